@@ -1,0 +1,50 @@
+const nodeProject = (name) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
+  transform: {
+    '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${esmOnlyPackages.join('|')})/)`],
+  setupFiles: ['<rootDir>/core/test/support/seed.ts'],
+});
+
+// Jest cannot require ES modules, so these are compiled along with the source.
+const esmOnlyPackages = [
+  '@exodus',
+  'flatbush',
+  'flatqueue',
+  'html-encoding-sniffer',
+  'node-pg-migrate',
+  'pbf',
+  'quick-lru',
+  'uuid',
+];
+
+const nativePackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@?expo[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  'moti',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    ...['core', 'region', 'backend', 'mobile', 'dev'].map(nodeProject),
+    {
+      displayName: 'screens',
+      rootDir: 'mobile',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native.ts'],
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${[...nativePackages, ...esmOnlyPackages].join('|')})/)`,
+      ],
+    },
+  ],
+};
