@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const MAX_LINE_POINTS = 100_000;
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParams = z.object({ id: idSchema });
+export const instantSchema = z.iso.datetime({ offset: true });
+export const latSchema = z.number().min(-90).max(90);
+export const lonSchema = z.number().min(-180).max(180);
+export const eleSchema = z.number().min(-12_000).max(100_000);
+export const metresSchema = z.number().nonnegative().max(1e13);
+export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
+export const linePointSchema = z.tuple([latSchema, lonSchema, eleSchema.optional()]);
+export const lineSchema = z.array(linePointSchema).min(2).max(MAX_LINE_POINTS);
+
+/** Text on one line, without the control characters and lone surrogates that SQL and XML refuse. */
+export const tidyText = (text: string): string =>
+  text.replace(/[\s\u0000-\u001F\u007F-\u009F\uD800-\uDFFF\uFFFE\uFFFF]+/gu, ' ').trim();
+
+export const textSchema = (min: number, max: number): z.ZodString =>
+  z
+    .string()
+    .overwrite(tidyText)
+    .min(min, min === 1 ? 'This cannot be empty' : `Use at least ${min} characters`)
+    .max(max, `Use at most ${max} characters`);

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { metresSchema, textSchema } from './common';
+
+const MAX_GUIDE_ITEMS = 20_000;
+
+/** A place where the rider has to choose a way. */
+export const cueSchema = z.object({
+  atM: metresSchema,
+  turn: z.enum([
+    'straight',
+    'slight-left',
+    'left',
+    'sharp-left',
+    'slight-right',
+    'right',
+    'sharp-right',
+    'keep-left',
+    'keep-right',
+    'u-turn',
+    'roundabout',
+  ]),
+  /** The roundabout exit, counted from 1. */
+  exit: z.int().min(1).max(50).optional(),
+  /** The name or number of the way taken. */
+  road: textSchema(1, 120).optional(),
+});
+
+export const surfaceSchema = z.enum(['paved', 'gravel', 'rough', 'trail', 'unknown', 'off-map']);
+
+export const surfaceSpanSchema = z.object({
+  fromM: metresSchema,
+  toM: metresSchema,
+  surface: surfaceSchema,
+  /** Estimated riding time of this span. */
+  durationS: z.number().nonnegative().max(1e13),
+});
+
+export const cautionSchema = z.object({
+  atM: metresSchema,
+  kind: z.enum(['gate', 'ford', 'permit', 'seasonal', 'closed']),
+  /** Absent for a single spot, such as a gate. */
+  lengthM: metresSchema.optional(),
+  note: textSchema(1, 200).optional(),
+});
+
+/** What the map knows about a line. Each list runs in order; spans may leave parts uncovered. */
+export const guideSchema = z.object({
+  cues: z.array(cueSchema).max(MAX_GUIDE_ITEMS),
+  surfaces: z.array(surfaceSpanSchema).max(MAX_GUIDE_ITEMS),
+  cautions: z.array(cautionSchema).max(MAX_GUIDE_ITEMS),
+});
+
+export type Cue = z.infer<typeof cueSchema>;
+export type Surface = z.infer<typeof surfaceSchema>;
+export type SurfaceSpan = z.infer<typeof surfaceSpanSchema>;
+export type Caution = z.infer<typeof cautionSchema>;
+export type Guide = z.infer<typeof guideSchema>;

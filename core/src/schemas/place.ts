@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { latLonSchema } from './common';
+
+export const poiKindSchema = z.enum(['fuel', 'food']);
+
+export const poiSchema = latLonSchema.extend({
+  id: z.string(),
+  kind: poiKindSchema,
+  name: z.string().optional(),
+});
+
+/** Anything that search can find. */
+export const placeSchema = poiSchema.extend({
+  kind: z.enum([...poiKindSchema.options, 'city', 'town', 'village', 'hamlet', 'pass', 'peak']),
+  ele: z.number().optional(),
+});
+
+export type PoiKind = z.infer<typeof poiKindSchema>;
+export type Poi = z.infer<typeof poiSchema>;
+export type Place = z.infer<typeof placeSchema>;

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { swatchSchema } from '../route/swatches';
+import {
+  idSchema,
+  instantSchema,
+  latLonSchema,
+  lineSchema,
+  metresSchema,
+  textSchema,
+} from './common';
+import { guideSchema } from './guide';
+
+export const MAX_WAYPOINTS = 5000;
+export const MAX_LANDMARKS = 5000;
+
+export const routeNameSchema = textSchema(1, 60);
+export const legModeSchema = z.enum(['manual', 'smart', 'straight']);
+export const ridingProfileSchema = z.enum(['road', 'offroad', 'hard', 'trail']);
+
+/** A waypoint describes the leg that arrives at it; the first one's leg fields are unused. */
+export const waypointSchema = latLonSchema.extend({
+  name: textSchema(1, 120).optional(),
+  legMode: legModeSchema,
+  /** The geometry point at which this waypoint's leg ends. */
+  index: z.int().nonnegative(),
+  /** Overrides the route's profile for a Smart leg. */
+  profile: ridingProfileSchema.optional(),
+  /** The hand-placed bends of a Manual leg. */
+  bends: z.array(latLonSchema).max(1000).optional(),
+  /** An imported or recorded Manual leg: its line is kept as it is and has no bend handles. */
+  exact: z.boolean().optional(),
+  /** A straight line that nobody chose, drawn dashed: a failed Smart leg or a gap in a file. */
+  dashed: z.enum(['failed', 'gap']).optional(),
+});
+
+/** A marked place that came with a route, such as a camp or a hazard. */
+export const landmarkSchema = latLonSchema.extend({
+  name: textSchema(1, 120).optional(),
+  symbol: textSchema(1, 60).optional(),
+  note: textSchema(1, 500).optional(),
+});
+
+export const routeFields = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  name: routeNameSchema,
+  color: swatchSchema,
+  profile: ridingProfileSchema,
+  waypoints: z.array(waypointSchema).min(2).max(MAX_WAYPOINTS),
+  geometry: lineSchema,
+  landmarks: z.array(landmarkSchema).max(MAX_LANDMARKS),
+  /** Absent until the line has been routed or matched to the map. */
+  guide: guideSchema.optional(),
+  distanceM: metresSchema,
+  ascentM: metresSchema,
+  maxGradePct: z.number().nonnegative().max(1e6),
+  hasElevation: z.boolean(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+
+export const routeSchema = routeFields.refine(
+  ({ waypoints, geometry }) =>
+    waypoints[0]?.index === 0 &&
+    waypoints.at(-1)?.index === geometry.length - 1 &&
+    waypoints.every((waypoint, i) => i === 0 || waypoint.index >= waypoints[i - 1].index),
+  { path: ['waypoints'], error: 'Waypoints must run in order from the first point to the last' },
+);
+
+export type LegMode = z.infer<typeof legModeSchema>;
+export type RidingProfile = z.infer<typeof ridingProfileSchema>;
+export type Waypoint = z.infer<typeof waypointSchema>;
+export type Landmark = z.infer<typeof landmarkSchema>;
+export type Route = z.infer<typeof routeSchema>;
