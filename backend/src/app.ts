@@ -1,0 +1,82 @@
+import { EventEmitter, once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { schedule } from 'node-cron';
+import type { ServerContext } from './config/context';
+import { connectDatabase } from './config/database';
+import { loggable } from './config/logger';
+import { migrate } from './config/migrate';
+import { answerErrors, refuseUnknownPath } from './middleware/errorHandler';
+import { apiRoutes } from './routes';
+import { tileRoutes } from './routes/tile.routes';
+import { removeExpired } from './services/housekeeping.service';
+import { loadRegionPlaces } from './services/place.service';
+
+const DRAIN_MS = 10_000;
+
+export interface ServerParts extends Pick<ServerContext, 'region' | 'mailer' | 'logger' | 'now'> {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** The proxies whose forwarded addresses are believed, as Express reads them. */
+  trustProxy?: string;
+}
+
+export interface RunningServer {
+  port: number;
+  context: ServerContext;
+  /** Finishes the requests under way, then lets go of everything but the region. */
+  close(): Promise<void>;
+}
+
+function createApp(context: ServerContext, trustProxy = 'loopback'): Express {
+  const app = express();
+  app.set('trust proxy', trustProxy).set('etag', false).disable('x-powered-by');
+  // Tiles are public images and most of the traffic, so they pass by the API's middleware.
+  for (const mount of tileRoutes) mount(app, context);
+  // Any origin may call: the API has no cookies, so a page gains nothing without a token.
+  app.use(helmet(), cors({ maxAge: 7200 }), compression());
+  for (const mount of apiRoutes) mount(app, context);
+  app.use(refuseUnknownPath, answerErrors(context.logger));
+  return app;
+}
+
+export async function startServer({
+  databaseUrl,
+  host,
+  port,
+  trustProxy,
+  ...handedIn
+}: ServerParts): Promise<RunningServer> {
+  const { logger } = handedIn;
+  await migrate(databaseUrl, join(__dirname, '../migrations'));
+  const context: ServerContext = {
+    ...handedIn,
+    db: connectDatabase(databaseUrl, logger),
+    accountEvents: new EventEmitter(),
+  };
+  await loadRegionPlaces(context);
+
+  const http = createServer(createApp(context, trustProxy)).listen(port, host);
+  await once(http, 'listening');
+  const housekeeping = schedule('*/10 * * * *', () =>
+    removeExpired(context).catch((error) => logger.warn('housekeeping failed', loggable(error))),
+  );
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    context,
+    async close() {
+      await housekeeping.destroy();
+      const cutOff = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+      await once(http.close(), 'close');
+      clearTimeout(cutOff);
+      await context.db.close();
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const required = (what: string): z.ZodString => z.string(`Set it to ${what}.`);
+
+const settingsSchema = z.object({
+  DATABASE_URL: required('the address of a PostgreSQL database with PostGIS'),
+  REGION_DIR: required('a pack made by "npm run region:build"'),
+  SMTP_URL: required('a mail server, such as smtps://user:password@mail.example.com'),
+  MAIL_FROM: required('the address that sign-in codes come from'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  REDIS_URL: z.string().optional(),
+  TRUST_PROXY: z.string().optional(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = settingsSchema.safeParse(given);
+  if (result.success) return result.data;
+  throw new Error(
+    result.error.issues
+      .map(({ path, message }) => `${String(path[0])} is missing or wrong. ${message}`)
+      .join('\n'),
+  );
+}

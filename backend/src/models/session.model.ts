@@ -1,0 +1,42 @@
+import type { Queryable } from '../config/database';
+
+export interface Session {
+  userId: string;
+  sessionId: string;
+}
+
+export async function insertSession(
+  db: Queryable,
+  userId: string,
+  tokenHash: Buffer,
+  expiresAt: Date,
+): Promise<void> {
+  await db.rows('INSERT INTO sessions (user_id, token_hash, expires_at) VALUES ($1, $2, $3)', [
+    userId,
+    tokenHash,
+    expiresAt,
+  ]);
+}
+
+export const findSession = (
+  db: Queryable,
+  tokenHash: Buffer,
+  now: Date,
+): Promise<(Session & { expiresAt: string }) | undefined> =>
+  db.row(
+    `SELECT id AS "sessionId", user_id AS "userId", expires_at AS "expiresAt"
+     FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
+    [tokenHash, now],
+  );
+
+export async function extendSession(db: Queryable, id: string, expiresAt: Date): Promise<void> {
+  await db.rows('UPDATE sessions SET expires_at = $2 WHERE id = $1', [id, expiresAt]);
+}
+
+export async function deleteSession(db: Queryable, id: string): Promise<void> {
+  await db.rows('DELETE FROM sessions WHERE id = $1', [id]);
+}
+
+export async function deleteExpiredSessions(db: Queryable, now: Date): Promise<void> {
+  await db.rows('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

@@ -1,0 +1,42 @@
+import type { RequestHandler, Router } from 'express';
+import type { Endpoint } from '@dustline/core/api/endpoint';
+import { MINUTE_MS } from '@dustline/core/time';
+import type { ServerContext } from '../config/context';
+import type { Call, Controller } from '../controllers/controller';
+import { requireSession } from '../middleware/auth';
+import { limitRate, type RateLimit } from '../middleware/rateLimiter';
+import { parseInput } from '../middleware/validation';
+import type { Session } from '../models/session.model';
+
+export type RouteMount = (router: Router, context: ServerContext) => void;
+
+interface RouteOptions<E extends Endpoint> {
+  /** Calls a minute for each rider, counted before the body is read. */
+  perMinute?: number;
+  /** Further limits, which can count by the checked input. */
+  limits?: RateLimit<Call<E>>[];
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  controller: Controller<E>,
+  { perMinute = 300, limits = [] }: RouteOptions<E> = {},
+): RouteMount {
+  return (router, context) => {
+    const guards = endpoint.public
+      ? []
+      : [
+          requireSession(context),
+          limitRate<Session>({ limit: perMinute, windowMs: MINUTE_MS, per: (call) => call.userId }),
+        ];
+    const answer: RequestHandler = async (_request, response) => {
+      response.json({ success: true, data: await controller(context, response.locals as Call<E>) });
+    };
+    router[endpoint.method](endpoint.path, [
+      ...guards,
+      ...parseInput(endpoint),
+      ...limits.map(limitRate),
+      answer,
+    ]);
+  };
+}

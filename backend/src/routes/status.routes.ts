@@ -1,0 +1,8 @@
+import { statusApi } from '@dustline/core/api/status';
+import { statusController } from '../controllers/status.controller';
+import { route } from './route';
+
+export const statusRoutes = [
+  route(statusApi.health, statusController.health),
+  route(statusApi.region, statusController.region),
+];

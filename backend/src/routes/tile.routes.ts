@@ -1,0 +1,3 @@
+import type { RouteMount } from './route';
+
+export const tileRoutes: RouteMount[] = []; // SLOT

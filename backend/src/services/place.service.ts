@@ -1,0 +1,3 @@
+import type { ServerContext } from '../config/context';
+
+export async function loadRegionPlaces(_context: ServerContext): Promise<void> {} // SLOT

@@ -1,0 +1,42 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { Refusal } from '@dustline/core/api/errors';
+import { DAY_MS } from '@dustline/core/time';
+import type { ServerContext } from '../config/context';
+import {
+  deleteSession,
+  extendSession,
+  findSession,
+  insertSession,
+  type Session,
+} from '../models/session.model';
+
+// Long enough that a bike laid up for the winter does not cost its rider the session.
+const IDLE_LIFETIME_MS = 365 * DAY_MS;
+
+const hashToken = (token: string): Buffer => createHash('sha256').update(token).digest();
+
+export const signedOutRefusal = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
+
+export async function beginSession({ db, now }: ServerContext, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(db, userId, hashToken(token), new Date(now() + IDLE_LIFETIME_MS));
+  return token;
+}
+
+export async function resumeSession({ db, now }: ServerContext, token: string): Promise<Session> {
+  const found = token && (await findSession(db, hashToken(token), new Date(now())));
+  if (!found) throw signedOutRefusal();
+  const renewedUntil = now() + IDLE_LIFETIME_MS;
+  if (renewedUntil - Date.parse(found.expiresAt) > DAY_MS) {
+    await extendSession(db, found.sessionId, new Date(renewedUntil));
+  }
+  return { userId: found.userId, sessionId: found.sessionId };
+}
+
+export async function endSession(
+  context: ServerContext,
+  { userId, sessionId }: Session,
+): Promise<void> {
+  await deleteSession(context.db, sessionId);
+  context.accountEvents.emit('signedOut', { userId, sessionId });
+}

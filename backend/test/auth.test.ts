@@ -1,0 +1,124 @@
+import { authApi } from '@dustline/core/api/auth';
+import { DAY_MS, MINUTE_MS } from '@dustline/core/time';
+import { apiClient } from '@dustline/dev/server/apiClient';
+import { readSettings } from '../src/config/env';
+import { testServer } from './support/server';
+
+const server = testServer();
+
+async function askForCode(email: string) {
+  await apiClient(server.url)(authApi.requestCode, { body: { email } });
+  return server.inbox.latestCode(email);
+}
+const verify = (email: string, code: string) =>
+  apiClient(server.url)(authApi.verifyCode, { body: { email, code } });
+const otherThan = (code: string, step = 1) => String((Number(code) + step) % 1e6).padStart(6, '0');
+const wrongCode = { code: 'invalid_code' };
+
+test('a mailed code signs in once, however the address and code are typed', async () => {
+  await apiClient(server.url)(authApi.requestCode, { body: { email: ' Ana <Ana@Example.com> ' } });
+  const code = server.inbox.latestCode('ana@example.com');
+  const { user } = await verify('ANA@example.com\u200B', ` ${code.slice(0, 3)}-${code.slice(3)}\n`);
+  expect(user).toMatchObject({ email: 'ana@example.com', communityVisible: false });
+  await expect(verify('ana@example.com', code)).rejects.toMatchObject(wrongCode);
+});
+
+test('a code dies after ten minutes', async () => {
+  const code = await askForCode('late@example.com');
+  server.advanceClock(10 * MINUTE_MS);
+  await expect(verify('late@example.com', code)).rejects.toMatchObject(wrongCode);
+});
+
+test('parallel guesses get five tries between them, and then the right code is dead', async () => {
+  const email = 'guess@example.com';
+  const code = await askForCode(email);
+  await Promise.allSettled(
+    Array.from({ length: 40 }, (_, i) => verify(email, otherThan(code, i + 1))),
+  );
+  const { db } = server.context;
+  expect(await db.row('SELECT tries FROM sign_in_codes WHERE email = $1', [email])).toEqual({
+    tries: 5,
+  });
+  await expect(verify(email, code)).rejects.toMatchObject(wrongCode);
+});
+
+test('the right code still works after four wrong ones', async () => {
+  const email = 'clumsy@example.com';
+  const code = await askForCode(email);
+  for (let i = 0; i < 4; i++)
+    await expect(verify(email, otherThan(code))).rejects.toMatchObject(wrongCode);
+  expect((await verify(email, code)).user.email).toBe(email);
+});
+
+test('a code sent twice at once gives one session', async () => {
+  const code = await askForCode('twice@example.com');
+  const results = await Promise.allSettled([1, 2, 3].map(() => verify('twice@example.com', code)));
+  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+});
+
+test('replies are the same with and without an account', async () => {
+  const { user } = await server.signUp('Known');
+  const ask = (email: string) => apiClient(server.url)(authApi.requestCode, { body: { email } });
+  expect(await ask(user.email)).toEqual(await ask('unknown@example.com'));
+});
+
+test('one address is limited without holding up others on its network', async () => {
+  for (let i = 0; i < 5; i++) await askForCode('eager@example.com');
+  await expect(askForCode('eager@example.com')).rejects.toMatchObject({ code: 'rate_limited' });
+  const codes = await Promise.all(
+    Array.from({ length: 100 }, (_, i) => askForCode(`guest${i}@example.com`)),
+  );
+  expect(new Set(codes).size).toBeGreaterThan(95);
+});
+
+test('neither codes nor tokens are stored in the clear', async () => {
+  const { token } = await server.signUp('Secret');
+  const code = await askForCode('hash@example.com');
+  const stored = await server.context.db.rows(
+    'SELECT token_hash AS hash FROM sessions UNION SELECT code_hash FROM sign_in_codes',
+  );
+  expect(stored.filter(({ hash }) => hash.includes(token) || hash.includes(code))).toEqual([]);
+});
+
+test('signing out ends that session only', async () => {
+  const phone = await server.signUp('Two phones');
+  const tablet = await server.signIn(phone.user.email);
+  await phone.call(authApi.signOut);
+  await expect(phone.call(authApi.me)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect((await tablet.call(authApi.me)).displayName).toBe('Two phones');
+});
+
+test('a session lives while it is used, and expires after an idle year', async () => {
+  const rider = await server.signUp('Seasonal');
+  for (const days of [300, 300]) {
+    server.advanceClock(days * DAY_MS);
+    expect((await rider.call(authApi.me)).id).toBe(rider.user.id);
+  }
+  server.advanceClock(366 * DAY_MS);
+  await expect(rider.call(authApi.me)).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('profile text stays text, and a bad field is named', async () => {
+  const rider = await server.signUp('Bobby');
+  const displayName = "x'); DROP TABLE users;-- 🏍";
+  const saved = await rider.call(authApi.updateMe, { body: { displayName: `${displayName}\0` } });
+  expect(saved.displayName).toBe(displayName);
+  await expect(rider.call(authApi.updateMe, { body: { defaultColor: '#123456' } })).rejects.toThrow(
+    'defaultColor: Choose one of the eight route colours',
+  );
+});
+
+test.each([
+  ['{"email":', 400, 'invalid_input'],
+  [JSON.stringify({ email: 'a'.repeat(100_000) }), 413, 'too_large'],
+])('a bad body gets the error envelope (%#)', async (body, status, code) => {
+  const headers = { 'content-type': 'application/json' };
+  const response = await fetch(`${server.url}/auth/request`, { method: 'POST', headers, body });
+  expect(response.status).toBe(status);
+  expect(await response.json()).toEqual({ success: false, code, error: expect.any(String) });
+});
+
+test('a missing setting is named', () => {
+  const settings = { DATABASE_URL: 'postgres://db', REGION_DIR: 'pack', MAIL_FROM: 'a@b.c' };
+  expect(() => readSettings(settings)).toThrow(/^SMTP_URL is missing/);
+});
