@@ -1,0 +1,72 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { DialogHost } from './src/components/kit/Dialog';
+import { NoticeHost } from './src/components/kit/NoticeHost';
+import { GpxOverlay } from './src/components/recording/GpxOverlay';
+import { RidersOverlay } from './src/components/riders/RidersOverlay';
+import { LiveOverlay } from './src/components/together/LiveOverlay';
+import { SosOverlay } from './src/components/together/SosOverlay';
+import { colors } from './src/config/theme';
+import { RootStack } from './src/navigation/RootStack';
+import { useStage } from './src/navigation/useStage';
+import { boot, keepTicking } from './src/services/boot.service';
+import { useDialogStore } from './src/stores/dialogStore';
+import { useSessionStore } from './src/stores/sessionStore';
+
+const FONTS = { Inter_500Medium, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
+const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ink } };
+
+export default function App(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const starting = useSessionStore((state) => state.status === 'starting');
+  const behindDialog = useDialogStore((state) => state.dialogs.length > 0);
+  const riding = useStage() === 'riding';
+  useEffect(() => {
+    void boot();
+    return keepTicking();
+  }, []);
+
+  // The splash screen stays until something is drawn.
+  if (starting || !(fontsLoaded || fontError)) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+          <CrashBoundary>
+            <View style={styles.root} aria-hidden={behindDialog}>
+              <BottomSheetModalProvider>
+                <RootStack />
+              </BottomSheetModalProvider>
+            </View>
+            {riding && (
+              <>
+                <GpxOverlay />
+                <RidersOverlay />
+                <LiveOverlay />
+              </>
+            )}
+            <DialogHost />
+            <NoticeHost />
+          </CrashBoundary>
+          {riding && <SosOverlay />}
+        </NavigationContainer>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.ink, overflow: 'hidden' },
+});

@@ -1,0 +1,3 @@
+export function SessionBanner(): null {
+  return null; // SLOT
+}

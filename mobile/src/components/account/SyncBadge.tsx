@@ -1,0 +1,3 @@
+export function SyncBadge(_props: { id: string }): null {
+  return null; // SLOT
+}

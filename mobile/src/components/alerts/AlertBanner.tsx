@@ -1,0 +1,3 @@
+export function AlertBanner(): null {
+  return null; // SLOT
+}

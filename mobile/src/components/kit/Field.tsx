@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors, fonts, radius, sizes, space, typography } from '../../config/theme';
+import { phone } from '../../platform/phone';
+import { AppText } from './AppText';
+import { Column } from './Layout';
+
+interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string;
+  /** Lets the sheet around it make room for the keyboard. */
+  inSheet?: boolean;
+  /** Large and letter-spaced, for a sign-in or invite code. */
+  code?: boolean;
+}
+
+export function Field({ label, error, inSheet, code, ...props }: FieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const { SheetTextInput } = phone();
+  const Input = inSheet ? SheetTextInput : TextInput;
+  return (
+    <Column gap="sm">
+      <AppText variant="label" color="quiet">
+        {label}
+      </AppText>
+      <Input
+        aria-label={label}
+        placeholderTextColor={colors.quiet}
+        selectionColor={colors.accent}
+        keyboardAppearance="dark"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.input,
+          code && styles.code,
+          focused && styles.focused,
+          !!error && styles.wrong,
+        ]}
+        {...props}
+      />
+      {error ? (
+        <AppText role="alert" color="error">
+          {error}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: sizes.control,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.handle,
+    backgroundColor: colors.raised,
+    color: colors.text,
+    fontFamily: fonts.medium,
+    fontSize: typography.ride.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  code: {
+    fontFamily: fonts.heavy,
+    fontSize: typography.figure.fontSize,
+    letterSpacing: space.sm,
+    textAlign: 'center',
+  },
+  focused: { borderColor: colors.accent },
+  wrong: { borderColor: colors.error },
+});

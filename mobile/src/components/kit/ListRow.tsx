@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, space, surfaces } from '../../config/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** In place of the icon, such as a thumbnail or an avatar. */
+  leading?: ReactNode;
+  /** In place of the chevron. */
+  trailing?: ReactNode;
+  /** Under the two lines, such as badges. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** Without a card of its own, for rows that share one. */
+  bare?: boolean;
+  danger?: boolean;
+  /** Makes the row a switch. */
+  checked?: boolean;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  children,
+  onPress,
+  bare,
+  danger,
+  checked,
+}: ListRowProps): ReactElement {
+  const style = [styles.row, !bare && styles.card];
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <View style={styles.tile}>
+          <Icon name={icon} color={danger ? 'error' : 'highlight'} />
+        </View>
+      )}
+      <Column grow gap="hair">
+        <AppText variant="row" color={danger ? 'error' : 'text'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+      {trailing ??
+        (onPress && <Icon name="chevron-forward" size={sizes.smallIcon} color="quiet" />)}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      label={detail ? `${title}, ${detail}` : title}
+      role={checked === undefined ? 'button' : 'switch'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: sizes.control },
+  card: { ...surfaces.card, padding: space.md },
+  tile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radius.tile,
+    backgroundColor: colors.raised,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

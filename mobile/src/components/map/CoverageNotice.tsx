@@ -1,0 +1,3 @@
+export function CoverageNotice(): null {
+  return null; // SLOT
+}

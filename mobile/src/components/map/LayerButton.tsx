@@ -1,0 +1,3 @@
+export function LayerButton(): null {
+  return null; // SLOT
+}

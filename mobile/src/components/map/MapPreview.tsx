@@ -1,0 +1,29 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { radius, sizes } from '../../config/theme';
+import type { MapScene } from '../../platform/mapScene';
+import { fitLine } from './cameras';
+import { RideMap } from './RideMap';
+
+interface MapPreviewProps extends Partial<Pick<MapScene, 'lines' | 'markers'>> {
+  fit: readonly LinePoint[];
+}
+
+export function MapPreview({ fit, ...scene }: MapPreviewProps): ReactElement {
+  const camera = useMemo(() => fitLine(fit), [fit]);
+  return (
+    <View style={styles.frame}>
+      <RideMap preview camera={camera} {...scene} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    height: sizes.mapPreview,
+    borderRadius: radius.panel,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import type { Fix } from '@dustline/core/geo/fix';
+import type { SceneCamera } from '../../platform/mapScene';
+import { useLocationStore } from '../../stores/locationStore';
+import { useMapStore } from '../../stores/mapStore';
+import { CLOSE_ZOOM } from './cameras';
+
+export interface FollowCamera {
+  /** Absent until there is something to look at; the map then shows the region. */
+  camera?: SceneCamera;
+  following: boolean;
+  follow: () => void;
+  /** Stops following and leaves the map where it is. */
+  release: () => void;
+  look: (camera: SceneCamera) => void;
+}
+
+/** A camera that stays on the rider until they pan or it is sent elsewhere. */
+export function useFollowCamera(initial?: SceneCamera): FollowCamera {
+  const [camera, setCamera] = useState(initial);
+  const [following, setFollowing] = useState(!initial);
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (!following || !focused) return;
+    let arrived = false;
+    const centreOn = (fix: Fix | undefined): void => {
+      // The zoom is the rider's own once the map has come close.
+      arrived ||= (useMapStore.getState().viewport?.zoom ?? 0) > CLOSE_ZOOM - 1;
+      if (fix) setCamera({ centre: fix, zoom: arrived ? undefined : CLOSE_ZOOM });
+    };
+    centreOn(useLocationStore.getState().fix);
+    return useLocationStore.subscribe(({ fix }) => centreOn(fix));
+  }, [following, focused]);
+
+  return {
+    camera,
+    following,
+    follow: useCallback(() => setFollowing(true), []),
+    release: useCallback(() => setFollowing(false), []),
+    look: useCallback((next: SceneCamera) => {
+      setFollowing(false);
+      setCamera(next);
+    }, []),
+  };
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { useOnline } from '../../stores/networkStore';
+import { Badge } from '../kit/Badge';
+
+export function OfflineIndicator(): ReactElement | null {
+  return useOnline() ? null : <Badge icon="cloud-offline" label="Offline" />;
+}

@@ -1,0 +1,3 @@
+export function GpxOverlay(): null {
+  return null; // SLOT
+}

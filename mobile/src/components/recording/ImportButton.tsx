@@ -1,0 +1,3 @@
+export function ImportButton(_props: { wide?: boolean }): null {
+  return null; // SLOT
+}

@@ -1,0 +1,3 @@
+export function RecordingBar(_props: { compact?: boolean }): null {
+  return null; // SLOT
+}

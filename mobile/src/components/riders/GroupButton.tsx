@@ -1,0 +1,3 @@
+export function GroupButton(): null {
+  return null; // SLOT
+}

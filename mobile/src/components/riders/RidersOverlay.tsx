@@ -1,0 +1,3 @@
+export function RidersOverlay(): null {
+  return null; // SLOT
+}

@@ -1,0 +1,3 @@
+export function LiveOverlay(): null {
+  return null; // SLOT
+}

@@ -1,0 +1,3 @@
+export function QuickMessageButton(): null {
+  return null; // SLOT
+}

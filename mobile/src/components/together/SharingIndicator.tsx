@@ -1,0 +1,3 @@
+export function SharingIndicator(): null {
+  return null; // SLOT
+}

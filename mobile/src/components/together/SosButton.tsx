@@ -1,0 +1,3 @@
+export function SosButton(): null {
+  return null; // SLOT
+}

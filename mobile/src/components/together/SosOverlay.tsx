@@ -1,0 +1,3 @@
+export function SosOverlay(): null {
+  return null; // SLOT
+}

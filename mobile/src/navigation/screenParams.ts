@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+export type TabParams = {
+  Map: undefined;
+  Routes: undefined;
+  Trips: undefined;
+  Riders: { section?: 'groups' | 'events' | 'community' } | undefined;
+  Profile: undefined;
+};
+
+export type ScreenParams = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  SafetyNote: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Planner: undefined;
+  RouteDetail: { routeId: string };
+  Navigation: undefined;
+  /** Without an id, the route being navigated. */
+  CueSheet: { routeId?: string };
+  TripSave: undefined;
+  TripDetail: { tripId: string };
+  Group: { groupId: string };
+  EventDetail: { eventId: string };
+  EventEditor: { eventId?: string };
+  CrewBoard: { eventId: string };
+  BlockedRiders: undefined;
+  LiveMap: { scopeId: string };
+  EditProfile: undefined;
+  SignInAgain: undefined;
+  Storage: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof ScreenParams> = StackScreenProps<ScreenParams, Name>;
+
+/** The stack screens of one area. */
+export type Screens = { [Name in keyof ScreenParams]?: ComponentType<ScreenProps<Name>> };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the library's way to type useNavigation
+    interface RootParamList extends ScreenParams {}
+  }
+}

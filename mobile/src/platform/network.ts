@@ -1,0 +1,30 @@
+import type { AxiosAdapter } from 'axios';
+
+export interface SocketListeners {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also for a socket that never opened. */
+  onClose(): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface Network {
+  /** With no trailing slash. */
+  serverUrl: string;
+  httpAdapter: AxiosAdapter;
+  openSocket(url: string, listeners: SocketListeners): Socket;
+  /** A hint that the server came into reach or left it. Nothing is withheld on its word. */
+  onReachability(listener: (reachable: boolean) => void): void;
+}
+
+export function openWebSocket(url: string, listeners: SocketListeners): Socket {
+  const socket = new WebSocket(url);
+  socket.onopen = () => listeners.onOpen();
+  socket.onmessage = ({ data }) => listeners.onMessage(String(data));
+  socket.onclose = () => listeners.onClose();
+  return socket;
+}

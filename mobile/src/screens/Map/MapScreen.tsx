@@ -1,0 +1,96 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import type { LatLon } from '@dustline/core/geo/point';
+import { SessionBanner } from '../../components/account/SessionBanner';
+import { AlertBanner } from '../../components/alerts/AlertBanner';
+import { Column, Row } from '../../components/kit/Layout';
+import { Wordmark } from '../../components/kit/Wordmark';
+import { closeUp } from '../../components/map/cameras';
+import { CoverageNotice } from '../../components/map/CoverageNotice';
+import { LayerButton } from '../../components/map/LayerButton';
+import { LocationBanner } from '../../components/map/LocationBanner';
+import { MapOverlay, RecentrePill, TitleCapsule } from '../../components/map/MapOverlay';
+import { RideMap } from '../../components/map/RideMap';
+import { useFollowCamera } from '../../components/map/useFollowCamera';
+import { useRouteScene } from '../../components/map/useRouteScene';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
+import { PoiButton } from '../../components/places/PoiButton';
+import { SearchButton } from '../../components/places/SearchButton';
+import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
+import { RecordButton } from '../../components/recording/RecordButton';
+import { RecordingBar } from '../../components/recording/RecordingBar';
+import { useTrackLines } from '../../components/recording/useTrackLines';
+import { GroupButton } from '../../components/riders/GroupButton';
+import { QuickMessageButton } from '../../components/together/QuickMessageButton';
+import { SharingIndicator } from '../../components/together/SharingIndicator';
+import { SosButton } from '../../components/together/SosButton';
+import { useRiderMarkers } from '../../components/together/useRiderMarkers';
+import { typography } from '../../config/theme';
+import { useMapStore } from '../../stores/mapStore';
+
+export function MapScreen(): ReactElement {
+  const route = useMapStore((state) => state.activeRoute);
+  const focus = useMapStore((state) => state.focus);
+  const view = useFollowCamera();
+  const { look } = view;
+  useEffect(() => focus && look(focus), [focus, look]);
+
+  const routeScene = useRouteScene(route);
+  const track = useTrackLines();
+  const places = usePlaceMarkers();
+  const riders = useRiderMarkers();
+  const lines = useMemo(() => [...routeScene.lines, ...track], [routeScene, track]);
+  const markers = useMemo(
+    () => [...routeScene.markers, ...places, ...riders],
+    [routeScene, places, riders],
+  );
+  const placeActions = { onShow: (place: LatLon) => look(closeUp(place)) };
+
+  return (
+    <>
+      <RideMap
+        aboveTabs
+        lines={lines}
+        markers={markers}
+        camera={view.camera}
+        onPan={view.release}
+      />
+      <MapOverlay
+        aboveTabs
+        header={
+          <TitleCapsule>
+            <Column grow>
+              <Wordmark size={typography.heading.fontSize} />
+            </Column>
+            <SearchButton small {...placeActions} />
+          </TitleCapsule>
+        }
+        notices={
+          <>
+            <AlertBanner />
+            <SharingIndicator />
+            <OfflineIndicator />
+            <SessionBanner />
+            <CoverageNotice />
+          </>
+        }
+        controls={
+          <>
+            <LayerButton />
+            <PoiButton line={route?.geometry} {...placeActions} />
+            <GroupButton />
+            <QuickMessageButton />
+          </>
+        }
+      >
+        <RecentrePill view={view} />
+        <LocationBanner />
+        <Row gap="sm">
+          <RecordButton />
+          <Column grow />
+          <SosButton />
+        </Row>
+        <RecordingBar />
+      </MapOverlay>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function RidersScreen(): null {
+  return null; // SLOT
+}

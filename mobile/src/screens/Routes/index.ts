@@ -1,0 +1,3 @@
+import type { Screens } from '../../navigation/screenParams';
+
+export const routesScreens: Screens = {}; // SLOT

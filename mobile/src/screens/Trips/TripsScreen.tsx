@@ -1,0 +1,3 @@
+export function TripsScreen(): null {
+  return null; // SLOT
+}

@@ -1,0 +1,27 @@
+import { guidanceFeature } from './guidance.service';
+import { libraryFeature } from './library.service';
+import { liveFeature } from './live.service';
+import { locationFeature } from './location.service';
+import { mapFeature } from './map.service';
+import { offlineFeature } from './offline.service';
+import { placeFeature } from './place.service';
+import { plannerFeature } from './planner.service';
+import type { Feature } from './pulse.service';
+import { recordingFeature } from './recording.service';
+import { ridersFeature } from './riders.service';
+import { sosFeature } from './sos.service';
+
+/** In opening order. Location is last, so that it finds out who still needs the running task. */
+export const FEATURES: readonly Feature[] = [
+  libraryFeature,
+  mapFeature,
+  offlineFeature,
+  placeFeature,
+  plannerFeature,
+  recordingFeature,
+  guidanceFeature,
+  ridersFeature,
+  liveFeature,
+  sosFeature,
+  locationFeature,
+];

@@ -1,0 +1,3 @@
+import type { Feature } from './pulse.service';
+
+export const recordingFeature: Feature = {}; // SLOT

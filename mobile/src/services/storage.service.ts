@@ -1,0 +1,59 @@
+import { phone } from '../platform/phone';
+import { currentRider } from '../stores/sessionStore';
+import { createSerialQueue } from '../utils/serialQueue';
+
+const FORMAT = 1;
+
+/** One JSON value on the phone. */
+export interface Stored<Value> {
+  load(): Promise<Value | undefined>;
+  save(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+const encode = (value: unknown): string => JSON.stringify({ format: FORMAT, value });
+
+function decode<Value>(text: string | null | undefined): Value | undefined {
+  if (!text) return undefined;
+  const { format, value } = JSON.parse(text) as { format: number; value: Value };
+  if (format !== FORMAT) throw new Error(`Stored format ${format} needs a newer Dustline.`);
+  return value;
+}
+
+/** Where a rider's files and keys live, apart from every other account's. */
+export const riderPath = (name: string, riderId = currentRider().id): string =>
+  `riders/${riderId}/${name}`;
+
+/** A small value. */
+export const storedValue = <Value>(key: string): Stored<Value> => ({
+  load: async () => decode<Value>(await phone().keyValues.getItem(key)),
+  save: (value) => phone().keyValues.setItem(key, encode(value)),
+  remove: () => phone().keyValues.removeItem(key),
+});
+
+const inTurn = createSerialQueue();
+
+/**
+ * A value of any size, kept as numbered files in `folder`. A save is written aside and renamed to
+ * the next number before the old one goes, so a kill at any moment leaves a whole version.
+ */
+export function storedDocument<Value>(folder: string): Stored<Value> {
+  const { files } = phone();
+  const fileOf = (revision: number): string => `${folder}/${revision}.json`;
+  const revisions = async (): Promise<number[]> =>
+    (await files.list(folder)).map(({ name }) => parseInt(name, 10)).filter(Number.isInteger);
+  return {
+    load: () =>
+      inTurn(async () =>
+        decode<Value>(await files.readText(fileOf(Math.max(0, ...(await revisions()))))),
+      ),
+    save: (value) =>
+      inTurn(async () => {
+        const old = await revisions();
+        await files.write(`${folder}/next`, encode(value));
+        await files.move(`${folder}/next`, fileOf(Math.max(0, ...old) + 1));
+        for (const revision of old) await files.remove(fileOf(revision));
+      }),
+    remove: () => inTurn(() => files.remove(folder)),
+  };
+}

@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+export interface Notice {
+  text: string;
+  tone?: 'info' | 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useNoticeStore = create<{ latest?: Notice }>(() => ({}));
+
+/** Shows a passing toast. */
+export function showNotice(text: string, options?: Omit<Notice, 'text'>): void {
+  useNoticeStore.setState({ latest: { text, ...options } });
+}

@@ -1,0 +1,130 @@
+import { randomBytes } from 'node:crypto';
+import axios from 'axios';
+import { WebSocket } from 'ws';
+import { authApi } from '@dustline/core/api/auth';
+import type { Fix } from '@dustline/core/geo/fix';
+import { recordFiles, type FileRecord } from '@dustline/dev/phone/recordFiles';
+import { switchableNetwork, type SwitchableNetwork } from '@dustline/dev/phone/switchableNetwork';
+import { apiClient } from '@dustline/dev/server/apiClient';
+import type { Stack } from '@dustline/dev/server/stack';
+import { openWebSocket } from '../../src/platform/network';
+
+Object.assign(globalThis, { WebSocket });
+
+/** The app's services and stores with no screens, on a phone whose storage outlives a restart. */
+export class HeadlessPhone {
+  readonly disk = new Map<string, FileRecord>();
+  readonly values = new Map<string, string>();
+  /** Calls to the phone's signals and sharing, as `[name, ...arguments]`. */
+  readonly signals: [string, ...any[]][] = [];
+  readonly reportedErrors: unknown[] = [];
+  token: string | null = null;
+  tracking = false;
+  freeBytes = 8e9;
+  network!: SwitchableNetwork;
+  private modules = new Map<string, any>();
+  private life = { alive: false };
+
+  /** `modulePaths` are the files under `src/` that the test will reach through `app`. */
+  constructor(
+    private readonly serverUrl: string,
+    private readonly modulePaths: string[] = [],
+  ) {}
+
+  /** This phone's own copy of a module. */
+  app = <Module = any>(path: string): Module => this.modules.get(path);
+
+  /** Starts the app afresh, as after a kill. */
+  async launch({ connected = true } = {}) {
+    this.kill();
+    this.life = { alive: true };
+    this.network = switchableNetwork(
+      {
+        serverUrl: this.serverUrl,
+        httpAdapter: axios.getAdapter('fetch'),
+        openSocket: openWebSocket,
+      },
+      connected,
+    );
+    const services = ['boot', 'pulse', 'session'].map((name) => `services/${name}.service`);
+    jest.isolateModules(() => {
+      for (const path of ['platform/phone', ...services, ...this.modulePaths]) {
+        this.modules.set(path, jest.requireActual(`../../src/${path}`));
+      }
+    });
+    this.app('platform/phone').installPhone(this.adapters());
+    await this.app('services/boot.service').boot();
+    return this;
+  }
+
+  /** From now on the running app reaches neither storage nor the network. */
+  kill() {
+    this.life.alive = false;
+    this.network?.setConnected(false);
+  }
+
+  async signIn(server: Stack, email: string) {
+    await apiClient(server.url)(authApi.requestCode, { body: { email } });
+    await this.app('services/session.service').signIn(email, server.inbox.latestCode(email));
+    return this;
+  }
+
+  tick = (now?: number): Promise<void> => this.app('services/pulse.service').tick(now);
+  receive = (fixes: Fix[]): Promise<void> =>
+    this.app('services/boot.service').receiveTrackedFixes(fixes);
+
+  private adapters() {
+    const { disk, values, life } = this;
+    const whileAlive = (methods: Record<string, (...input: any[]) => unknown>): any =>
+      new Proxy(methods, {
+        get:
+          (_, name: string) =>
+          async (...input: unknown[]) =>
+            life.alive ? methods[name](...input) : new Promise(() => {}),
+      });
+    const logged = new Proxy(
+      {},
+      {
+        get:
+          (_, name: string) =>
+          async (...input: unknown[]) =>
+            !!this.signals.push([name, ...input]),
+      },
+    );
+    const undoable = () => () => {};
+    const table = whileAlive({
+      get: (path) => disk.get(path),
+      set: (path, record) => disk.set(path, record),
+      delete: (paths: string[]) => paths.forEach((path) => disk.delete(path)),
+      pathsStartingWith: (prefix) => [...disk.keys()].filter((path) => path.startsWith(prefix)),
+    });
+    return {
+      files: recordFiles(table, () => this.freeBytes),
+      keyValues: whileAlive({
+        getItem: (key) => values.get(key) ?? null,
+        setItem: (key, value) => values.set(key, value),
+        removeItem: (key) => values.delete(key),
+        getAllKeys: () => [...values.keys()],
+      }),
+      token: whileAlive({
+        read: () => this.token,
+        write: (token) => (this.token = token),
+        clear: () => (this.token = null),
+      }),
+      location: whileAlive({
+        access: () => 'precise',
+        requestAccess: () => 'precise',
+        watch: undoable,
+        startTracking: () => (this.tracking = true),
+        stopTracking: () => (this.tracking = false),
+        isTracking: () => this.tracking,
+      }),
+      network: this.network,
+      signals: logged,
+      exchange: logged,
+      display: { keepAwake: undoable, allowLandscape: undoable, onForeground() {} },
+      randomBytes,
+      reportError: (error: unknown) => life.alive && this.reportedErrors.push(error),
+    };
+  }
+}
