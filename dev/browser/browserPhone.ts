@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { TextInput } from 'react-native';
+import { openWebSocket } from '@dustline/mobile/src/platform/network';
+import type { Phone } from '@dustline/mobile/src/platform/phone';
+import { switchableNetwork } from '../phone/switchableNetwork';
+import { DateTimeInput } from './DateTimeInput';
+import { SERVER_URL, useDeviceStore } from './deviceStore';
+import { browserExchange } from './exchange';
+import { browserFiles } from './files';
+import { simulatedLocation } from './gps';
+import { LeafletCanvas } from './map/LeafletCanvas';
+import { loggedSignals, logSignal } from './signals';
+
+const TOKEN_KEY = 'dev-token';
+
+const network = switchableNetwork(
+  { serverUrl: SERVER_URL, httpAdapter: axios.getAdapter('xhr'), openSocket: openWebSocket },
+  useDeviceStore.getState().connected,
+);
+useDeviceStore.subscribe(({ connected }, before) => {
+  if (connected !== before.connected) network.setConnected(connected);
+});
+
+function logWhile(kind: string): () => void {
+  logSignal(kind, 'on');
+  return () => logSignal(kind, 'off');
+}
+
+export const browserPhone: Phone = {
+  files: browserFiles,
+  keyValues: AsyncStorage,
+  token: {
+    read: async () => localStorage.getItem(TOKEN_KEY),
+    write: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    clear: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  exchange: browserExchange,
+  location: simulatedLocation,
+  network,
+  signals: loggedSignals,
+  display: {
+    keepAwake: () => logWhile('awake'),
+    allowLandscape: () => logWhile('landscape'),
+    onForeground: (listener) => window.addEventListener('focus', listener),
+  },
+  randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  reportError: (error) => console.error('Reported:', error),
+  MapCanvas: LeafletCanvas,
+  DateTimeInput,
+  SheetTextInput: TextInput,
+};

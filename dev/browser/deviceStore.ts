@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { LocationAccess } from '@dustline/mobile/src/platform/location';
+import type { UntimedFix } from '../phone/rideFixes';
+import { portsFrom } from '../ports';
+
+interface DeviceState {
+  access: LocationAccess;
+  tracking: boolean;
+  position?: UntimedFix;
+  /** The last fix's time. Fast-forwarding puts it ahead of the clock. */
+  gpsTime: number;
+  connected: boolean;
+  freeBytes: number;
+}
+
+/** The state of the simulated phone, which outlives a reload as a real one outlives the app. */
+export const useDeviceStore = create<DeviceState>()(
+  persist(
+    (): DeviceState => ({
+      access: 'precise',
+      tracking: false,
+      gpsTime: 0,
+      connected: true,
+      freeBytes: 8e9,
+    }),
+    {
+      name: 'dev-device',
+    },
+  ),
+);
+
+const ports = portsFrom(Number(location.port) - 1);
+const urlOf = (port: number): string => `${location.protocol}//${location.hostname}:${port}`;
+
+export const SERVER_URL = localStorage.getItem('dev-server-url') ?? urlOf(ports.server);
+export const TOOLS_URL = urlOf(ports.tools);

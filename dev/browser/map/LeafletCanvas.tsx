@@ -1,0 +1,121 @@
+import 'leaflet/dist/leaflet.css';
+import { map as createMap, type Map as LeafletMap } from 'leaflet';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
+import type { MapCanvasProps, SceneCamera } from '@dustline/mobile/src/platform/mapScene';
+import { openMaps } from './frontMap';
+import { LeafletLines } from './LeafletLines';
+import { LeafletMarker } from './LeafletMarker';
+import { sceneTileLayer } from './tileLayer';
+
+function aim(map: LeafletMap, camera: SceneCamera): void {
+  if ('centre' in camera) {
+    map.setView([camera.centre.lat, camera.centre.lon], camera.zoom ?? map.getZoom(), {
+      animate: false,
+    });
+    return;
+  }
+  const { bounds, padding } = camera;
+  map.fitBounds(
+    [
+      [bounds.south, bounds.west],
+      [bounds.north, bounds.east],
+    ],
+    {
+      paddingTopLeft: [padding.left, padding.top],
+      paddingBottomRight: [padding.right, padding.bottom],
+      maxZoom: MAX_TILE_ZOOM - 1,
+      animate: false,
+    },
+  );
+}
+
+/** Draws a scene with Leaflet, in place of react-native-maps. */
+export function LeafletCanvas(props: MapCanvasProps): ReactElement {
+  const { tiles, lines, markers, camera } = props.scene;
+  const container = useRef<HTMLDivElement>(null);
+  const aimedAt = useRef<SceneCamera>(undefined);
+  const [map, setMap] = useState<LeafletMap>();
+  const current = useEffectEvent(() => props);
+
+  // A hidden map has no size to fit anything into, so its camera waits until it is shown.
+  const settle = useEffectEvent((target: LeafletMap) => {
+    if (!target.getContainer().clientHeight) return;
+    target.invalidateSize();
+    if (aimedAt.current !== camera) aim(target, camera);
+    aimedAt.current = camera;
+  });
+
+  useEffect(() => {
+    if (!container.current) return;
+    const created = createMap(container.current, {
+      zoomControl: false,
+      attributionControl: false,
+      doubleClickZoom: false,
+      keyboard: false,
+      zoomSnap: 0.25,
+      minZoom: 2,
+      maxZoom: MAX_TILE_ZOOM + 2,
+      center: [0, 0],
+      zoom: 14,
+    });
+    created
+      .on('click', ({ latlng }) => current().onPress?.({ lat: latlng.lat, lon: latlng.wrap().lng }))
+      .on('dragstart', () => current().onPan?.())
+      .on('moveend', () => {
+        const { lat, lng } = created.getCenter().wrap();
+        current().onViewportChange?.({ centre: { lat, lon: lng }, zoom: created.getZoom() });
+      });
+    const resizes = new ResizeObserver(() => {
+      settle(created);
+      setMap(created);
+    });
+    resizes.observe(container.current);
+    openMaps.add(created);
+    return () => {
+      resizes.disconnect();
+      openMaps.delete(created);
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => map && settle(map), [map, camera]);
+
+  useEffect(() => {
+    const layer = map && sceneTileLayer(tiles).addTo(map);
+    return () => void layer?.remove();
+  }, [map, tiles]);
+
+  // Leaflet cannot rotate, so heading-up turns a map large enough to cover the corners.
+  const headingDeg = ('centre' in camera && camera.headingDeg) || 0;
+  const turned = {
+    inset: headingDeg ? 'calc(50% - hypot(50cqw, 50cqh))' : 0,
+    rotate: `${-headingDeg}deg`,
+    '--map-heading': `${headingDeg}deg`,
+  };
+  return (
+    <div data-testid="map" data-layer={tiles.layer} data-heading={headingDeg} style={frame}>
+      <div style={{ position: 'absolute', ...turned }}>
+        <div ref={container} style={canvas} />
+      </div>
+      {map && <LeafletLines map={map} lines={lines} />}
+      {map && markers.map((marker) => <LeafletMarker key={marker.id} map={map} marker={marker} />)}
+    </div>
+  );
+}
+
+const frame: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'clip',
+  zIndex: 0,
+  containerType: 'size',
+};
+const canvas: CSSProperties = { width: '100%', height: '100%', background: 'none' };

@@ -1,0 +1,3 @@
+export function RidersCard(): null {
+  return null; // SLOT
+}

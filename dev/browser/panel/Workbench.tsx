@@ -1,0 +1,52 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radius, space } from '@dustline/mobile/src/config/theme';
+import { DeviceCard } from './DeviceCard';
+import { GpsCard } from './GpsCard';
+import { InboxCard } from './InboxCard';
+import { RidersCard } from './RidersCard';
+
+const WIDE_WINDOW = 1000;
+const UPRIGHT = { width: 406, height: 860 };
+const SIDEWAYS = { width: UPRIGHT.height, height: UPRIGHT.width };
+
+/** On a wide window, the app in a phone frame with the controls beside it. */
+export function Workbench({ children }: { children: ReactNode }): ReactElement {
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const [sideways, setSideways] = useState(false);
+  return (
+    <View style={[styles.page, wide && styles.bench]}>
+      <View style={wide ? [styles.frame, sideways ? SIDEWAYS : UPRIGHT] : styles.page}>
+        {children}
+      </View>
+      {wide && (
+        <ScrollView style={styles.panel} contentContainerStyle={styles.cards}>
+          <InboxCard />
+          <GpsCard />
+          <DeviceCard sideways={sideways} onTurn={setSideways} />
+          <RidersCard />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.ink },
+  bench: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: space.section,
+    padding: space.lg,
+  },
+  frame: {
+    maxHeight: '100%',
+    borderRadius: radius.sheet,
+    borderWidth: space.sm,
+    borderColor: colors.handle,
+    overflow: 'hidden',
+  },
+  panel: { flexGrow: 0, flexBasis: 440, maxHeight: '100%' },
+  cards: { gap: space.md },
+});

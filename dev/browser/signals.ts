@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import type { Signals } from '@dustline/mobile/src/platform/signals';
+
+const SPOKEN_MS_PER_LETTER = 20;
+
+export const useSignalLog = create<{ entries: { kind: string; text: string }[] }>(() => ({
+  entries: [],
+}));
+
+export function logSignal(kind: string, text: string): void {
+  useSignalLog.setState(({ entries }) => ({ entries: [...entries.slice(-500), { kind, text }] }));
+}
+
+/** Writes down what a phone would sound or show. */
+export const loggedSignals: Signals = {
+  haptic() {},
+  speak(phrase) {
+    logSignal('speech', phrase);
+    return new Promise((resolve) => setTimeout(resolve, phrase.length * SPOKEN_MS_PER_LETTER));
+  },
+  stopSpeaking() {},
+  startAlarm: () => logSignal('alarm', 'on'),
+  stopAlarm: () => logSignal('alarm', 'off'),
+  allowNotifications: async () => true,
+  notify: async ({ title, body }) => logSignal('notification', `${title}: ${body}`),
+  async dismissNotification() {},
+};

@@ -1,0 +1,57 @@
+import { startServer, type ServerParts } from '@dustline/backend/app';
+import type { ServerContext } from '@dustline/backend/config/context';
+import { createLogger } from '@dustline/backend/config/logger';
+import { createMailer } from '@dustline/backend/config/mailer';
+import { openRegion } from '@dustline/region/region';
+import { throwAwayDatabase } from './databases';
+import { startInbox, type Inbox } from './inbox';
+import { testLogins, type TestLogins } from './testLogins';
+
+/** The real server, with the stand-ins that it was handed. */
+export interface Stack extends TestLogins {
+  url: string;
+  context: ServerContext;
+  inbox: Inbox;
+  advanceClock(ms: number): void;
+  close(): Promise<void>;
+}
+
+type StackParts = Pick<ServerParts, 'databaseUrl'> & Partial<ServerParts>;
+
+export async function startStack(packDir: string, parts: StackParts): Promise<Stack> {
+  const inbox = await startInbox();
+  const region = await openRegion(packDir, { workerExecArgv: ['--require', 'tsx/cjs'] });
+  let clockAheadMs = 0;
+  const server = await startServer({
+    host: '127.0.0.1',
+    port: 0,
+    region,
+    mailer: createMailer(inbox.smtpUrl, 'Dustline <codes@dustline.example>'),
+    logger: createLogger('error'),
+    now: () => Date.now() + clockAheadMs,
+    ...parts,
+  });
+  const url = `http://127.0.0.1:${server.port}`;
+  return {
+    ...testLogins(url, inbox),
+    url,
+    inbox,
+    context: server.context,
+    advanceClock(ms) {
+      clockAheadMs += ms;
+    },
+    async close() {
+      await server.close();
+      await Promise.all([region.close(), inbox.close()]);
+    },
+  };
+}
+
+export async function startThrowAwayStack(
+  packDir: string,
+  parts?: Partial<ServerParts>,
+): Promise<Stack> {
+  const database = await throwAwayDatabase();
+  const stack = await startStack(packDir, { databaseUrl: database.url, ...parts });
+  return { ...stack, close: () => stack.close().then(database.drop) };
+}

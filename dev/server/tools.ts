@@ -1,0 +1,17 @@
+import type { Server } from 'node:http';
+import cors from 'cors';
+import express from 'express';
+import type { Stack } from './stack';
+
+/** Serves the panel beside the app. Only the app's own page may read it: it holds sign-in codes. */
+export function serveTools(
+  stack: Stack,
+  host: string,
+  ports: { app: number; tools: number },
+): Server {
+  const origin = ['localhost', '127.0.0.1', host].map((name) => `http://${name}:${ports.app}`);
+  return express()
+    .use(cors({ origin }), express.json())
+    .get('/inbox', (_request, response) => response.json(stack.inbox.mails.slice(0, 20)))
+    .listen(ports.tools, host);
+}

@@ -1,0 +1,76 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import type {} from '@dustline/dev/phone/devControls';
+import type { RideOptions } from '@dustline/dev/phone/rideFixes';
+import type { Stack } from '@dustline/dev/server/stack';
+
+// Screens under the one in front stay in the page, hidden from assistive technology.
+const IN_FRONT = ':not([aria-hidden=true] *)';
+
+/** One browser, driven the way that a rider uses a phone. */
+export class BrowserPhone {
+  constructor(
+    readonly page: Page,
+    private readonly server: Stack,
+  ) {}
+
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+  text = (text: string | RegExp) => this.page.getByText(text).and(this.page.locator(IN_FRONT));
+  field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
+  map = () => this.page.locator(`[data-testid=map]${IN_FRONT}`);
+  /** The strokes whose id starts with `id`, without their outlines. */
+  lines = (id: string) => this.map().locator(`[data-line^="${id}"]:not([data-line$=outline])`);
+
+  tap = (name: string | RegExp) => this.button(name).click();
+  choose = (name: string) => this.page.getByRole('radio', { name, exact: true }).click();
+  openTab = (name: string) => this.page.getByRole('tab', { name }).click();
+  hold = (name: string | RegExp, ms: number) => this.button(name).click({ delay: ms });
+
+  place = (at: LatLon) => this.page.evaluate((to) => dustline.place(to), at);
+  showArea = (points: LatLon[]) => this.page.evaluate((area) => dustline.showArea(area), points);
+  pixelOf = (at: LatLon) => this.page.evaluate((place) => dustline.pixelOf(place), at);
+  setConnected = (on: boolean) => this.page.evaluate((next) => dustline.setConnected(next), on);
+  ride = (line: LinePoint[], options: RideOptions) =>
+    this.page.evaluate((ride) => dustline.ride(ride.line, ride.options), { line, options });
+  fastForward = (line: LinePoint[], options: RideOptions) =>
+    this.page.evaluate((ride) => dustline.fastForward(ride.line, ride.options), { line, options });
+
+  async signals(kind: string) {
+    const entries = await this.page.evaluate(() => dustline.signals());
+    return entries.filter((entry) => entry.kind === kind).map(({ text }) => text);
+  }
+
+  async tapMap(at: LatLon) {
+    const { x, y } = await this.pixelOf(at);
+    await this.page.mouse.click(x, y);
+  }
+
+  async signIn(email: string) {
+    await this.field('Email').fill(email);
+    await this.tap('Send code');
+    await this.field('6-digit code').waitFor();
+    await this.field('6-digit code').fill(this.server.inbox.latestCode(email));
+  }
+
+  /** Checks the screen's accessibility, and saves its picture when SCREENSHOT_DIR is set. */
+  async inspect(name: string) {
+    const folder = process.env.SCREENSHOT_DIR;
+    if (folder) {
+      await this.page.waitForTimeout(1200);
+      await this.page.screenshot({ path: join(folder, `${name}.png`) });
+    }
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .withTags(['wcag2a', 'wcag2aa'])
+      .exclude('[aria-hidden=true]')
+      .analyze();
+    expect
+      .soft(
+        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+        name,
+      )
+      .toEqual([]);
+  }
+}
