@@ -1,0 +1,91 @@
+import { boundsAround } from '../geo/bounds';
+import type { LineIndex } from '../geo/lineIndex';
+import {
+  bearingDeg,
+  distanceM,
+  projectOnSegment,
+  toLatLon,
+  toLinePoint,
+  wrapDegrees,
+  type LatLon,
+} from '../geo/point';
+import type { Trail } from './trail';
+
+const REACH_M = 45;
+/** Mean offsets: up to which a rider is on a road, and up to which two passes are one road. */
+const ON_ROAD_M = 25;
+const SAME_ROAD_M = 8;
+const STRETCH_M = 60;
+
+interface Passage {
+  /** Grows along the road. */
+  place: number;
+  offsetM: number;
+  headingDeg: number;
+}
+
+/** A road that is known from a route or a trail: it lists where it passes near a point. */
+export type Road = (point: LatLon) => Passage[];
+
+/** Where a rider is on a road, and which way they are riding it. */
+export interface Course {
+  place: number;
+  direction: 1 | -1;
+}
+
+export const roadOfRoute =
+  (route: LineIndex): Road =>
+  (point) =>
+    route.near(point, REACH_M).map(({ atM, offsetM, segment }) => ({
+      place: atM,
+      offsetM,
+      headingDeg: bearingDeg(toLatLon(route.line[segment]), toLatLon(route.line[segment + 1])),
+    }));
+
+export const roadOfTrail =
+  (trail: Trail): Road =>
+  (point) => {
+    const { south, north } = boundsAround(point, REACH_M);
+    const passages: Passage[] = [];
+    for (let i = 1; i < trail.length; i++) {
+      const from = trail[i - 1];
+      const to = trail[i];
+      if (Math.max(from.lat, to.lat) < south || Math.min(from.lat, to.lat) > north) continue;
+      const { fraction, offsetM } = projectOnSegment(point, toLinePoint(from), toLinePoint(to));
+      if (offsetM > REACH_M) continue;
+      passages.push({ place: i + fraction, offsetM, headingDeg: bearingDeg(from, to) });
+    }
+    return passages;
+  };
+
+function latestStretch(trail: Trail): Trail {
+  let first = trail.length - 1;
+  for (let lengthM = 0; first > 0 && lengthM < STRETCH_M; first--) {
+    lengthM += distanceM(trail[first - 1], trail[first]);
+  }
+  return trail.slice(first);
+}
+
+/** Fits the end of a trail to a road. One point could belong to the next leg of a hairpin. */
+export function courseOn(road: Road, trail: Trail): Course | undefined {
+  const stretch = latestStretch(trail).map((sighting) => ({ sighting, passages: road(sighting) }));
+  const fit = (direction: Course['direction']): Course & { offsetM: number } => {
+    let place = NaN;
+    let sumM = 0;
+    for (const { sighting, passages } of stretch) {
+      let nearestM = REACH_M;
+      for (const passage of passages) {
+        const turn = wrapDegrees(passage.headingDeg - (sighting.headingDeg ?? NaN));
+        if (passage.offsetM > nearestM || (90 - Math.abs(turn)) * direction < 0) continue;
+        nearestM = passage.offsetM;
+        place = passage.place;
+      }
+      sumM += nearestM;
+    }
+    return { place, direction, offsetM: sumM / stretch.length };
+  };
+  const [best, other] = [fit(1), fit(-1)].sort((a, b) => a.offsetM - b.offsetM);
+  if (best.offsetM > ON_ROAD_M) return undefined;
+  // Where the road doubles back on itself, everyone is placed on its first pass.
+  return other.offsetM <= SAME_ROAD_M && other.place < best.place ? other : best;
+}
