@@ -57,3 +57,33 @@ export function storedDocument<Value>(folder: string): Stored<Value> {
     remove: () => inTurn(() => files.remove(folder)),
   };
 }
+
+/** A value that is written once, and that nothing refers to until the write has finished. */
+export const storedFile = <Value>(path: string): Stored<Value> => ({
+  load: async () => decode<Value>(await phone().files.readText(path)),
+  save: (value) => phone().files.write(path, encode(value)),
+  remove: () => phone().files.remove(path),
+});
+
+interface StoredLog<Value> {
+  load(): Promise<Value[]>;
+  append(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** Values added one to a line. A line that a kill cut short is passed over, and harms no other. */
+export const storedLog = <Value>(path: string): StoredLog<Value> => ({
+  async load() {
+    const lines = ((await phone().files.readText(path)) ?? '').split('\n').filter(Boolean);
+    return lines.flatMap((line) => {
+      try {
+        return [decode<Value>(line) as Value];
+      } catch (error) {
+        if (error instanceof SyntaxError) return [];
+        throw error;
+      }
+    });
+  },
+  append: (value) => phone().files.append(path, `\n${encode(value)}`),
+  remove: () => phone().files.remove(path),
+});

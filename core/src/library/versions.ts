@@ -1,0 +1,36 @@
+import { tidyText } from '../schemas/common';
+import { REMEMBERED_EDITS, type LibraryItem, type Version } from '../schemas/library';
+
+const MAX_NAME_LENGTH = 60;
+
+type Lineage = Pick<Version, 'edits' | 'enrichments'>;
+
+const descendsFrom = (a: Lineage, b: Lineage): boolean =>
+  a.edits.includes(b.edits[b.edits.length - 1]);
+
+/** How `a` stands to `b`. No clock is asked, since a phone's may be wrong. */
+export function compareVersions(a: Lineage, b: Lineage): 'newer' | 'older' | 'same' | 'rival' {
+  const ahead = descendsFrom(a, b);
+  const behind = descendsFrom(b, a);
+  if (ahead !== behind) return ahead ? 'newer' : 'older';
+  if (!ahead) return 'rival';
+  if (a.enrichments === b.enrichments) return 'same';
+  return a.enrichments > b.enrichments ? 'newer' : 'older';
+}
+
+export const afterEdit = (earlier: Lineage | undefined, randomId: string): Lineage => ({
+  edits: [...(earlier?.edits ?? []), randomId.slice(0, 8)].slice(-REMEMBERED_EDITS),
+  enrichments: 0,
+});
+
+export const afterEnrichment = ({ edits, enrichments }: Lineage): Lineage => ({
+  edits,
+  enrichments: enrichments + 1,
+});
+
+/** An edit that met another edit, or a deletion, as an item of its own. */
+export function keptCopy(item: LibraryItem, id: string, met: 'edit' | 'deletion'): LibraryItem {
+  const suffix = met === 'edit' ? ' (other version)' : ' (recovered)';
+  const name = tidyText(item.name.slice(0, MAX_NAME_LENGTH - suffix.length)) + suffix;
+  return { ...item, id, name };
+}
