@@ -1,8 +1,69 @@
+import { closeSync } from 'node:fs';
+import { contains } from '@dustline/core/geo/bounds';
+import { openRasterFiles } from '../raster/raster';
+import {
+  coversCell,
+  openRasterStore,
+  readRasters,
+  type CellAt,
+  type RasterKind,
+  type RasterStore,
+} from '../raster/rasterStore';
+import { writeRasterStore } from '../raster/writeRasterStore';
 import type { HeightAt, RegionSources } from '../sources';
+import { openHeightFile } from './heightFiles';
+import { withVoidsFilled } from './voids';
 
-// SLOT
-export async function buildTerrain(_sources: RegionSources, _packDir: string): Promise<void> {}
+export interface Terrain {
+  heightAt: HeightAt;
+  close(): void;
+}
 
-export async function openTerrain(_packDir: string): Promise<{ heightAt: HeightAt }> {
-  return { heightAt: () => undefined };
+/** Part of the way from `a` to `b`, or whichever of them is known. */
+const between = (a: number, b: number, fraction: number): number =>
+  Number.isNaN(a) ? b : Number.isNaN(b) ? a : a + (b - a) * fraction;
+
+export const HEIGHTS: RasterKind<Float32Array> = {
+  name: 'terrain',
+  createCells: (length) => new Float32Array(length),
+  merge: (a, b, c, d) => between(between(a, b, 0.5), between(c, d, 0.5), 0.5),
+};
+
+export function bilinearHeight(at: CellAt, column: number, row: number): number {
+  const x = Math.floor(column - 0.5);
+  const y = Math.floor(row - 0.5);
+  const across = column - 0.5 - x;
+  const upper = between(at(x, y), at(x + 1, y), across);
+  const lower = between(at(x, y + 1), at(x + 1, y + 1), across);
+  return between(upper, lower, row - 0.5 - y);
+}
+
+function heightReader(store: RasterStore): HeightAt {
+  const rasters = readRasters(store, HEIGHTS);
+  return (lat, lon) => {
+    const point = { lat, lon };
+    for (const raster of rasters) {
+      if (!contains(raster.bounds, point)) continue;
+      const [column, row] = raster.toCell(lat, lon);
+      if (!coversCell(raster, column, row)) continue;
+      const height = bilinearHeight(raster.levels[0], column, row);
+      if (!Number.isNaN(height)) return height;
+    }
+    return undefined;
+  };
+}
+
+export async function buildTerrain(
+  { elevationFiles }: Pick<RegionSources, 'elevationFiles'>,
+  packDir: string,
+): Promise<void> {
+  const files = await openRasterFiles(elevationFiles, openHeightFile);
+  await writeRasterStore(packDir, HEIGHTS, files, (file, coarser) =>
+    withVoidsFilled(file, heightReader(coarser)),
+  );
+}
+
+export async function openTerrain(packDir: string): Promise<Terrain> {
+  const store = openRasterStore(packDir, HEIGHTS);
+  return { heightAt: heightReader(store), close: () => closeSync(store.file) };
 }

@@ -1,0 +1,69 @@
+import proj4 from 'proj4';
+import { distanceM, wrapDegrees, type LatLon } from '@dustline/core/geo/point';
+
+export const DEGREES_EPSG = 4326;
+
+/** Heights with NaN for no data, or RGBA pixels with zero for no data. */
+export type Cells = Float32Array | Uint32Array;
+
+/** Where a grid of cells lies on the Earth. */
+export interface Placement {
+  epsg: number;
+  width: number;
+  height: number;
+  /** The outer corner of the first cell, in the projection's units. */
+  origin: [x: number, y: number];
+  step: [x: number, y: number];
+}
+
+/** A source file, read a band of rows at a time because it may not fit in memory. */
+export interface RasterFile<C extends Cells> {
+  placement: Placement;
+  readRows(top: number, bottom: number): Promise<C>;
+}
+
+/** Converts between the Earth and cells, where the first cell spans 0…1. */
+export interface CellProjection {
+  toCell(lat: number, lon: number): [column: number, row: number];
+  toLatLon(column: number, row: number): LatLon;
+}
+
+export function cellProjection({ epsg, width, origin, step }: Placement): CellProjection {
+  const converter = epsg === DEGREES_EPSG ? undefined : proj4(`EPSG:${epsg}`);
+  const middle = origin[0] + (step[0] * width) / 2;
+  return {
+    toCell(lat, lon) {
+      const point = converter?.forward([lon, lat]) ?? [middle + wrapDegrees(lon - middle), lat];
+      return [(point[0] - origin[0]) / step[0], (point[1] - origin[1]) / step[1]];
+    },
+    toLatLon(column, row) {
+      const point = [origin[0] + column * step[0], origin[1] + row * step[1]];
+      const [lon, lat] = converter?.inverse(point) ?? point;
+      return { lat, lon };
+    },
+  };
+}
+
+/** The north–south size of a cell on the ground. */
+export function cellSizeM(placement: Placement): number {
+  const { toLatLon } = cellProjection(placement);
+  const [column, row] = [placement.width / 2, placement.height / 2];
+  return distanceM(toLatLon(column, row), toLatLon(column, row + 1));
+}
+
+/** Opens files, coarsest first, so that any failure to read one names it. */
+export async function openRasterFiles<C extends Cells>(
+  paths: string[],
+  open: (path: string) => Promise<RasterFile<C>>,
+): Promise<RasterFile<C>[]> {
+  const files: RasterFile<C>[] = [];
+  for (const path of paths) {
+    const blame = (cause: Error | string): never => {
+      const reason = typeof cause === 'string' ? cause : cause.message;
+      throw new Error(`${path} could not be read: ${reason}`, { cause });
+    };
+    const { placement, readRows } = await open(path).catch(blame);
+    files.push({ placement, readRows: (top, bottom) => readRows(top, bottom).catch(blame) });
+  }
+  return files.sort((a, b) => cellSizeM(b.placement) - cellSizeM(a.placement));
+}
