@@ -1,0 +1,162 @@
+import { LineIndex } from '../geo/lineIndex';
+import { toLatLon, toLinePoint, type LatLon } from '../geo/point';
+import type { LegMode, RidingProfile } from '../schemas/route';
+import { joinShapes, splitShape } from './legShape';
+import type { PlannedLeg, Stop } from './plan';
+
+// A place this near an exact line is on it.
+const ON_LINE_M = 15;
+
+export type NamedPoint = LatLon & { name?: string };
+
+const replaced = <Item>(items: readonly Item[], index: number, ...added: Item[]): Item[] => [
+  ...items.slice(0, index),
+  ...added,
+  ...items.slice(index + 1),
+];
+
+export const newStop = ({ lat, lon, name }: NamedPoint, legMode: LegMode): Stop => ({
+  lat,
+  lon,
+  name,
+  legMode,
+});
+
+/** An exact line keeps its course: only the end that touches the waypoint follows it. */
+export function moveStop(stops: readonly Stop[], index: number, to: LatLon): Stop[] {
+  const point = toLinePoint(to);
+  return stops.map((stop, i) => {
+    const line = stop.exact?.geometry;
+    if (i === index)
+      return {
+        ...stop,
+        ...newStop(to, stop.legMode),
+        exact: line && { geometry: [...line.slice(0, -1), point] },
+      };
+    return i === index + 1 && line
+      ? { ...stop, exact: { geometry: [point, ...line.slice(1)] } }
+      : stop;
+  });
+}
+
+export function removeStop(
+  stops: readonly Stop[],
+  legs: readonly PlannedLeg[],
+  index: number,
+): Stop[] {
+  const [removed, next] = [stops[index], stops[index + 1]];
+  const rest = replaced(stops, index);
+  if (!next) return rest;
+  if (index === 0) return replaced(rest, 0, newStop(next, next.legMode));
+  if (removed.exact || next.exact) {
+    const { geometry } = joinShapes([legs[index - 1].shape, legs[index].shape]);
+    return replaced(rest, index, { ...newStop(next, 'manual'), exact: { geometry } });
+  }
+  const bends =
+    next.legMode === 'manual' ? [...(removed.bends ?? []), ...(next.bends ?? [])] : undefined;
+  return replaced(rest, index, { ...next, bends });
+}
+
+/** Puts a waypoint into the leg that arrives at stop `index`. */
+export function insertStop(
+  stops: readonly Stop[],
+  legs: readonly PlannedLeg[],
+  index: number,
+  place: NamedPoint,
+): Stop[] {
+  const stop = stops[index];
+  const { shape } = legs[index - 1];
+  const added = { ...stop, ...newStop(place, stop.legMode) };
+  if (!stop.exact) {
+    const bendsBefore = bendSlot(stops, index, place);
+    return replaced(
+      stops,
+      index,
+      { ...added, bends: stop.bends?.slice(0, bendsBefore) },
+      { ...stop, bends: stop.bends?.slice(bendsBefore) },
+    );
+  }
+  const { atM, offsetM } = new LineIndex(shape.geometry).nearest(place);
+  const [before, after] = splitShape(shape, atM);
+  const fork = toLatLon(after.geometry[0]);
+  const visit =
+    offsetM <= ON_LINE_M
+      ? [{ ...added, ...fork, exact: before }]
+      : [
+          { ...newStop(fork, 'manual'), exact: before },
+          newStop(place, 'smart'),
+          newStop(fork, 'smart'),
+        ];
+  return replaced(stops, index, ...visit, { ...stop, exact: after });
+}
+
+/** Puts a waypoint into whichever leg passes nearest to it. */
+export function insertAlong(
+  stops: readonly Stop[],
+  legs: readonly PlannedLeg[],
+  place: NamedPoint,
+): Stop[] {
+  const offsets = legs.map(({ shape }) => new LineIndex(shape.geometry).nearest(place).offsetM);
+  return insertStop(stops, legs, offsets.indexOf(Math.min(...offsets)) + 1, place);
+}
+
+export const setLegMode = (stops: readonly Stop[], index: number, legMode: LegMode): Stop[] =>
+  replaced(
+    stops,
+    index,
+    stops[index].legMode === legMode
+      ? { ...stops[index], gap: undefined }
+      : newStop(stops[index], legMode),
+  );
+
+export const setLegProfile = (
+  stops: readonly Stop[],
+  index: number,
+  profile: RidingProfile | undefined,
+): Stop[] => replaced(stops, index, { ...stops[index], profile });
+
+/** How many of a leg's bends come before a place. */
+function bendSlot(stops: readonly Stop[], index: number, place: LatLon): number {
+  const corners = [stops[index - 1], ...(stops[index].bends ?? []), stops[index]];
+  return new LineIndex(corners.map(toLinePoint)).nearest(place).segment;
+}
+
+export function addBend(
+  stops: readonly Stop[],
+  index: number,
+  at: LatLon,
+  slot = bendSlot(stops, index, at),
+): Stop[] {
+  const { bends = [] } = stops[index];
+  return replaced(stops, index, {
+    ...stops[index],
+    bends: [...bends.slice(0, slot), at, ...bends.slice(slot)],
+  });
+}
+
+/** Moves a bend, or removes it when it is given nowhere to go. */
+export const changeBend = (
+  stops: readonly Stop[],
+  index: number,
+  slot: number,
+  ...to: [LatLon] | []
+): Stop[] =>
+  replaced(stops, index, {
+    ...stops[index],
+    bends: replaced(stops[index].bends ?? [], slot, ...to),
+  });
+
+export function reverseStops(stops: readonly Stop[]): Stop[] {
+  return stops
+    .map((stop, index): Stop => {
+      const leg = stops[index + 1];
+      if (!leg) return newStop(stop, stop.legMode);
+      return {
+        ...leg,
+        ...newStop(stop, leg.legMode),
+        bends: leg.bends && [...leg.bends].reverse(),
+        exact: leg.exact && { geometry: [...leg.exact.geometry].reverse() },
+      };
+    })
+    .reverse();
+}

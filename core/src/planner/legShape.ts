@@ -1,0 +1,56 @@
+import { cumulativeM, lengthM, sliceLine } from '../geo/line';
+import { bearingDeg, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
+import { EMPTY_GUIDE, joinGuides, shiftGuide, sliceGuide } from '../route/guide';
+import type { Guide } from '../schemas/guide';
+import type { LegShape } from './plan';
+
+const U_TURN_DEG = 170;
+
+export interface JoinedShapes {
+  geometry: LinePoint[];
+  guide: Guide;
+  /** The index at which each shape ends. */
+  ends: number[];
+}
+
+function doublesBack(arriving: readonly LinePoint[], leaving: readonly LinePoint[]): boolean {
+  const [before, end, start, after] = [...arriving.slice(-2), ...leaving.slice(0, 2)].map(toLatLon);
+  return Math.abs(wrapDegrees(bearingDeg(before, end) - bearingDeg(start, after))) > U_TURN_DEG;
+}
+
+export function joinShapes(shapes: readonly LegShape[]): JoinedShapes {
+  const geometry: LinePoint[] = [];
+  const guides: Guide[] = [];
+  let atM = 0;
+  const ends = shapes.map(({ geometry: points, guide }, index) => {
+    const [first] = points;
+    const last = geometry.at(-1);
+    if (last?.[0] !== first[0] || last[1] !== first[1]) geometry.push(first);
+    else if (last[2] === undefined) geometry[geometry.length - 1] = first;
+    if (last) atM += lengthM([last, first]);
+    // Neither leg knows of a turn back at the waypoint between them.
+    if (guide && shapes[index - 1]?.guide && doublesBack(shapes[index - 1].geometry, points)) {
+      guides.push({ ...EMPTY_GUIDE, cues: [{ atM, turn: 'u-turn' }] });
+    }
+    if (guide) guides.push(shiftGuide(guide, atM));
+    for (let i = 1; i < points.length; i++) geometry.push(points[i]);
+    atM += lengthM(points);
+    return geometry.length - 1;
+  });
+  const guide = joinGuides(guides);
+  const cues = guide.cues.filter(
+    (cue, i, all) => i === 0 || cue.turn !== all[i - 1].turn || cue.atM - all[i - 1].atM > 1,
+  );
+  return { geometry, guide: { ...guide, cues }, ends };
+}
+
+export function splitShape({ geometry, guide }: LegShape, atM: number): LegShape[] {
+  const distances = cumulativeM(geometry);
+  return [
+    [0, atM],
+    [atM, Infinity],
+  ].map(([fromM, toM]) => ({
+    geometry: sliceLine(geometry, distances, fromM, toM),
+    guide: guide && sliceGuide(guide, fromM, toM),
+  }));
+}

@@ -1,0 +1,135 @@
+import fc from 'fast-check';
+import { toLinePoint } from '../src/geo/point';
+import { courseOf, planOf } from '../src/planner/course';
+import {
+  addBend,
+  insertAlong,
+  insertStop,
+  moveStop,
+  newStop,
+  removeStop,
+  reverseStops,
+  setLegMode,
+} from '../src/planner/edits';
+import { legsOf, type LegShapes, type Stop } from '../src/planner/plan';
+import { EMPTY_GUIDE, surfaceReport } from '../src/route/guide';
+import { fillHeights } from '../src/route/heights';
+import { routeSchema } from '../src/schemas/route';
+import { at, northward } from './support/lines';
+import { routeAlong } from './support/routes';
+
+const planWith = (stops: Stop[]) => ({ profile: 'offroad' as const, stops });
+const legs = (stops: Stop[], shapes: LegShapes = {}) => legsOf(planWith(stops), shapes);
+const course = (stops: Stop[], shapes: LegShapes = {}) => courseOf(planWith(stops), shapes);
+const smartStops = (...northM: number[]) => northM.map((north) => newStop(at(0, north), 'smart'));
+
+/** Settles each leg with a left turn 100 m into it. */
+const routed = (stops: Stop[]): LegShapes =>
+  Object.fromEntries(
+    legs(stops).map(({ key, shape }) => [
+      key,
+      { ...shape, guide: { ...EMPTY_GUIDE, cues: [{ atM: 100, turn: 'left' }] } },
+    ]),
+  );
+
+const zigzag = Array.from({ length: 101 }, (_, i) => toLinePoint(at((i % 2) * 30, i * 100)));
+const imported = () => planOf(routeAlong(zigzag)).plan.stops;
+
+test('moving a waypoint leaves only its two legs to be routed', () => {
+  const stops = smartStops(0, 1000, 2000, 3000, 4000);
+  const after = legs(moveStop(stops, 2, at(500, 2000)), routed(stops));
+  expect(after.map(({ settled }) => settled)).toEqual([true, false, false, true]);
+});
+
+test('cues are measured from the start, a turn back is cued once, and editing keeps them', () => {
+  const stops = smartStops(0, 1000, 2000, 500);
+  const planned = course(stops, routed(stops));
+  const { plan, shapes } = planOf(planned);
+  for (const { guide } of [planned, courseOf(plan, shapes)]) {
+    expect(guide?.cues.map(({ atM, turn }) => `${Math.round(atM)} ${turn}`)).toEqual([
+      '100 left',
+      '1100 left',
+      '2000 u-turn',
+      '2100 left',
+    ]);
+  }
+});
+
+test('reversing keeps each leg its mode and bends', () => {
+  const stops = addBend(
+    [newStop(at(0, 0), 'smart'), newStop(at(0, 1000), 'manual'), newStop(at(0, 2000), 'straight')],
+    1,
+    at(200, 500),
+  );
+  const reversed = reverseStops(stops);
+  expect(reversed.slice(1).map(({ legMode }) => legMode)).toEqual(['straight', 'manual']);
+  expect(course(reversed).geometry).toEqual(course(stops).geometry.reverse());
+});
+
+test('rerouting the middle of an imported line leaves the rest point for point', () => {
+  let stops = imported();
+  for (const northM of [4000, 6000]) stops = insertAlong(stops, legs(stops), at(0, northM));
+  const { geometry } = course(setLegMode(stops, 2, 'straight'));
+  expect(geometry).toEqual([...zigzag.slice(0, 41), ...zigzag.slice(60)]);
+});
+
+test('a place beside an imported line is visited from where the line passes it', () => {
+  const stops = insertAlong(imported(), legs(imported()), { ...at(-600, 5000), name: 'Fuel' });
+  expect(stops.map(({ legMode, name }) => name ?? legMode)).toEqual([
+    'manual',
+    'manual',
+    'Fuel',
+    'smart',
+    'manual',
+  ]);
+  expect(course(stops).distanceM).toBeCloseTo(course(imported()).distanceM + 1200, -1);
+});
+
+test('deleting a waypoint between exact legs keeps the line', () => {
+  const stops = insertAlong(imported(), legs(imported()), at(0, 4000));
+  expect(course(removeStop(stops, legs(stops), 1)).geometry).toEqual(zigzag);
+});
+
+test('any run of edits gives a valid route that reopens as it was', () => {
+  const metres = fc.integer({ min: -3000, max: 12_000 });
+  const edit = fc.record({ kind: fc.nat(5), pick: fc.nat(), east: metres, north: metres });
+  fc.assert(
+    fc.property(fc.array(edit, { maxLength: 12 }), (edits) => {
+      let stops = imported();
+      for (const { kind, pick, east, north } of edits) {
+        const [place, index] = [at(east, north), 1 + (pick % (stops.length - 1))];
+        stops = [
+          () => [...stops, newStop(place, 'smart')],
+          () => moveStop(stops, index - (pick % 2), place),
+          () => (stops.length > 2 ? removeStop(stops, legs(stops), index - (pick % 2)) : stops),
+          () => insertStop(stops, legs(stops), index, place),
+          () => setLegMode(stops, index, 'straight'),
+          () => reverseStops(stops),
+        ][kind]();
+      }
+      const route = routeSchema.parse({ ...routeAlong(zigzag), ...course(stops) });
+      const { plan, shapes } = planOf(route);
+      expect(courseOf(plan, shapes).distanceM).toBeCloseTo(route.distanceM);
+    }),
+  );
+});
+
+test('what no guide covers is reported as unknown', () => {
+  const guide = {
+    ...EMPTY_GUIDE,
+    surfaces: [{ fromM: 0, toM: 600, surface: 'gravel' as const, durationS: 60 }],
+  };
+  expect(surfaceReport(guide, 1600)).toEqual({
+    shares: [
+      { surface: 'gravel', lengthM: 600 },
+      { surface: 'unknown', lengthM: 1000 },
+    ],
+    durationS: 204,
+  });
+});
+
+test('filled heights meet the file’s own without a step, and stay unknown off the map', () => {
+  const line = northward([0, 1050], [100], [200, 1070], [300], [400]);
+  const filled = fillHeights(line, [1000, 1005, 1010, 1015, null]);
+  expect(filled.map((point) => point[2])).toEqual([1050, 1060, 1070, 1075, undefined]);
+});
