@@ -1,0 +1,81 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { formatDistance, formatHeight } from '@dustline/core/text/units';
+import { colors, opacity, sizes, space } from '../../config/theme';
+import { useUnits } from '../../stores/sessionStore';
+import { AppText } from '../kit/AppText';
+import { Banner } from '../kit/Banner';
+import { Card, Row } from '../kit/Layout';
+import { chartShapes, type ChartShape } from './chartShapes';
+import { LegendItem } from './LegendItem';
+
+interface ElevationChartProps {
+  line: readonly LinePoint[];
+  color?: string;
+  /** Marks the stretches of at least this grade in red. */
+  steepThresholdPct?: number;
+}
+
+const drawShape = (
+  { stroke, area }: ChartShape,
+  color: string,
+  fillOpacity: number,
+): ReactElement => (
+  <G>
+    <Path d={area} fill={color} fillOpacity={fillOpacity} />
+    <Path d={stroke} fill="none" stroke={color} strokeWidth={space.hair} strokeLinejoin="round" />
+  </G>
+);
+
+export function ElevationChart({
+  line,
+  color = colors.accent,
+  steepThresholdPct,
+}: ElevationChartProps): ReactElement {
+  const units = useUnits();
+  const [width, setWidth] = useState(0);
+  const chart = useMemo(
+    () => chartShapes(line, width, sizes.chart, steepThresholdPct),
+    [line, width, steepThresholdPct],
+  );
+  if (!chart) {
+    const consequence = steepThresholdPct ? ', so there are no steep-grade warnings' : '';
+    return <Banner icon="trending-up" text={`No elevation data${consequence}.`} />;
+  }
+  const range = `${formatHeight(chart.lowM, units)} to ${formatHeight(chart.highM, units)}`;
+  return (
+    <Card gap="sm" accessible role="img" aria-label={`Elevation chart, ${range}`}>
+      <Row wrap gap="xs" style={styles.spread}>
+        <AppText variant="chip">{range}</AppText>
+        {chart.steep.stroke ? (
+          <LegendItem color={colors.steep} label={`${steepThresholdPct}% or more`} />
+        ) : null}
+      </Row>
+      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Svg width={width} height={sizes.chart}>
+          {drawShape(chart.profile, color, opacity.faint)}
+          {drawShape(chart.steep, colors.steep, 1 - opacity.faint)}
+        </Svg>
+      </View>
+      <Row style={styles.spread}>
+        {[0, 0.5, 1].map((part) => (
+          <AppText key={part} variant="caption" color="quiet">
+            {part ? formatDistance(chart.distanceM * part, units) : 'Start'}
+          </AppText>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between' },
+  plot: {
+    height: sizes.chart,
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colors.handle,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Polyline } from 'react-native-svg';
+import { boundsOf } from '@dustline/core/geo/bounds';
+import { RADIANS, wrapDegrees, type LinePoint } from '@dustline/core/geo/point';
+import { colors, radius, sizes, space } from '../../config/theme';
+
+interface LineThumbnailProps {
+  line: readonly LinePoint[];
+  color: string;
+}
+
+function fitToTile(line: readonly LinePoint[]): string {
+  const flat = line.map(([lat, lon]): LinePoint => [
+    -lat,
+    wrapDegrees(lon - line[0][1]) * Math.cos(line[0][0] * RADIANS),
+  ]);
+  const { south, west, north, east } = boundsOf(flat);
+  const scale = (sizes.tile - 2 * space.sm) / (Math.max(north - south, east - west) || 1);
+  const place = (value: number, low: number, high: number): number =>
+    sizes.tile / 2 + (value - (low + high) / 2) * scale;
+  return flat.map(([y, x]) => `${place(x, west, east)},${place(y, south, north)}`).join(' ');
+}
+
+export function LineThumbnail({ line, color }: LineThumbnailProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.tile}>
+      <Svg width={sizes.tile} height={sizes.tile}>
+        <Polyline
+          points={fitToTile(line)}
+          fill="none"
+          stroke={color}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.tile, backgroundColor: colors.raised },
+});

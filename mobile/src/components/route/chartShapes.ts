@@ -1,0 +1,67 @@
+import { cumulativeM, pointAt } from '@dustline/core/geo/line';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { steepStretches } from '@dustline/core/route/grade';
+
+// A flat ride is not stretched into mountains.
+const LEAST_RANGE_M = 80;
+const POINTS_PER_SAMPLE = 1.5;
+
+export interface ChartShape {
+  stroke: string;
+  area: string;
+}
+
+export interface ChartShapes {
+  distanceM: number;
+  lowM: number;
+  highM: number;
+  profile: ChartShape;
+  steep: ChartShape;
+}
+
+/** SVG paths of a line's heights, broken wherever the height is unknown. */
+export function chartShapes(
+  line: readonly LinePoint[],
+  width: number,
+  height: number,
+  steepThresholdPct = Infinity,
+): ChartShapes | undefined {
+  const heights = line.flatMap((point) => point[2] ?? []);
+  if (heights.length < 2) return undefined;
+  const lowM = heights.reduce((a, b) => Math.min(a, b));
+  const highM = heights.reduce((a, b) => Math.max(a, b));
+  const distances = cumulativeM(line);
+  const distanceM = distances[line.length - 1] || 1;
+  const rangeM = Math.max(highM - lowM, LEAST_RANGE_M) * 1.2;
+
+  function trace(stretches: readonly { fromM: number; toM: number }[]): ChartShape {
+    const runs: [x: number, y: number][][] = [];
+    for (const { fromM, toM } of stretches) {
+      const steps = Math.ceil(((toM - fromM) / distanceM) * (width / POINTS_PER_SAMPLE)) || 1;
+      runs.push([]);
+      for (let step = 0; step <= steps; step++) {
+        const atM = fromM + ((toM - fromM) * step) / steps;
+        const ele = pointAt(line, distances, atM)[2];
+        if (ele === undefined) runs.push([]);
+        else
+          runs[runs.length - 1].push([
+            (atM / distanceM) * width,
+            height * (0.5 - (ele - (lowM + highM) / 2) / rangeM),
+          ]);
+      }
+    }
+    const drawn = runs.filter((run) => run.length > 1);
+    return {
+      stroke: drawn.map((run) => `M${run.join(' ')}`).join(''),
+      area: drawn.map((run) => `M${run.join(' ')}V${height}H${run[0][0]}Z`).join(''),
+    };
+  }
+
+  return {
+    distanceM,
+    lowM,
+    highM,
+    profile: trace([{ fromM: 0, toM: distanceM }]),
+    steep: trace(steepStretches(line, steepThresholdPct, distances)),
+  };
+}
