@@ -1,16 +1,40 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { resolve, sep } from 'node:path';
+import type { RegionInfo } from '@dustline/core/schemas/region';
+import { writeManifest } from './manifest';
+import { coverageOf } from './osm/mappedArea';
+import { readSources } from './readSources';
+import { replacePack } from './replacePack';
+import { buildRoads } from './roads/roads';
+import { buildTerrain, openTerrain } from './terrain/terrain';
+import { buildTiles } from './tiles/tiles';
 
-// SLOT
-export async function buildPack(_sourcesDir: string, packDir: string): Promise<void> {
-  await mkdir(packDir, { recursive: true });
-  const info = {
-    name: 'Empty',
-    version: '0',
-    bounds: { south: 42.4, west: 1.4, north: 42.7, east: 1.8 },
-    hasElevation: false,
-    hasImagery: false,
-    credits: { map: '© OpenStreetMap contributors' },
-  };
-  await writeFile(join(packDir, 'manifest.json'), JSON.stringify(info));
+/** Turns a sources folder into a pack. If it fails, the pack that was there stays as it was. */
+export async function buildPack(
+  sourcesDir: string,
+  packDir: string,
+  onStep: (step: string) => void = () => {},
+): Promise<RegionInfo> {
+  if ((resolve(sourcesDir) + sep).startsWith(resolve(packDir) + sep)) {
+    throw new Error(`Keep the sources outside ${packDir}: a build replaces that whole folder.`);
+  }
+  return replacePack(packDir, async (dir) => {
+    onStep('Reading the map');
+    const sources = await readSources(sourcesDir);
+    onStep('Shaping the terrain');
+    await buildTerrain(sources, dir);
+    const { heightAt } = await openTerrain(dir);
+    onStep('Joining roads and tracks');
+    await buildRoads(sources.osm, heightAt, dir);
+    onStep('Preparing the map layers');
+    await buildTiles(sources, dir);
+    onStep('Sealing the pack');
+    return writeManifest(dir, {
+      name: sources.name,
+      credits: sources.credits,
+      hasElevation: sources.elevationFiles.length > 0,
+      hasImagery: sources.imageryFiles.length > 0,
+      bounds: sources.osm.bounds,
+      coverage: coverageOf(sources.osm),
+    });
+  });
 }

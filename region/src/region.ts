@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { regionInfoSchema, type RegionInfo } from '@dustline/core/schemas/region';
+import type { RegionInfo } from '@dustline/core/schemas/region';
+import { readRegionInfo } from './manifest';
 import { openRoads, type Roads } from './roads/roads';
 import type { RegionOptions } from './sources';
 import { openTerrain } from './terrain/terrain';
@@ -14,9 +13,7 @@ export interface Region {
 }
 
 export async function openRegion(packDir: string, options: RegionOptions = {}): Promise<Region> {
-  const info = regionInfoSchema.parse(
-    JSON.parse(await readFile(join(packDir, 'manifest.json'), 'utf8')),
-  );
+  const info = await readRegionInfo(packDir);
   const { heightAt } = await openTerrain(packDir);
   const roads = await openRoads(packDir, heightAt, options);
   const tiles = await openTiles(packDir, info, options);
