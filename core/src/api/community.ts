@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { idParams, idSchema, latLonSchema } from '../schemas/common';
+import type { Endpoint } from './endpoint';
+
+const riderCardSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  vehicle: z.string().nullable(),
+});
+
+const nearbyRiderSchema = riderCardSchema.extend({
+  /** Between the two riders' grid cells, in steps of 5 km. Zero is the same cell. */
+  roughDistanceM: z.number(),
+  /** Rounded down to five minutes. */
+  lastSeenAgoS: z.number(),
+  /** The month in which they joined Dustline, such as 2027-01. */
+  memberSince: z.string(),
+});
+
+export type RiderCard = z.infer<typeof riderCardSchema>;
+export type NearbyRider = z.infer<typeof nearbyRiderSchema>;
+
+export const communityApi = {
+  /**
+   * The nearest 100 opted-in riders seen within 25 km in the last 48 hours. A caller who has opted
+   * in is seen there too. It is a POST to keep the position out of proxies' logs.
+   */
+  nearby: {
+    method: 'post',
+    path: '/community/nearby',
+    body: latLonSchema,
+    response: z.array(nearbyRiderSchema),
+  },
+  blocked: { method: 'get', path: '/community/blocks', response: z.array(riderCardSchema) },
+  /** Hides two riders from each other in the community. Groups, events and SOS are untouched. */
+  block: { method: 'put', path: '/community/blocks/:id', params: idParams, response: z.null() },
+  unblock: {
+    method: 'delete',
+    path: '/community/blocks/:id',
+    params: idParams,
+    response: z.null(),
+  },
+} satisfies Record<string, Endpoint>;

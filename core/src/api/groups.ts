@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { idParams } from '../schemas/common';
+import { routeSchema } from '../schemas/route';
+import { groupSchema, joinCodeSchema, scopeNameSchema } from '../schemas/scope';
+import type { Endpoint } from './endpoint';
+import { sharedRouteParams } from './scopes';
+
+const named = z.object({ name: scopeNameSchema });
+
+export const groupsApi = {
+  /** Creating and joining switch the rider's sharing on. Joining again changes nothing. */
+  create: { method: 'post', path: '/groups', body: named, response: groupSchema },
+  join: {
+    method: 'post',
+    path: '/groups/join',
+    body: z.object({ code: joinCodeSchema }),
+    response: groupSchema,
+  },
+  /** These three are the owner's. */
+  rename: {
+    method: 'patch',
+    path: '/groups/:id',
+    params: idParams,
+    body: named,
+    response: groupSchema,
+  },
+  replaceCode: {
+    method: 'post',
+    path: '/groups/:id/code',
+    params: idParams,
+    response: groupSchema,
+  },
+  delete: { method: 'delete', path: '/groups/:id', params: idParams, response: z.null() },
+  /** For any member. Sharing a route again replaces its earlier copy. */
+  shareRoute: {
+    method: 'post',
+    path: '/groups/:id/routes',
+    largeBody: true,
+    params: idParams,
+    body: z.object({ route: routeSchema }),
+    response: groupSchema,
+  },
+  /** For the rider who shared it, and the owner. */
+  unshareRoute: {
+    method: 'delete',
+    path: '/groups/:id/routes/:routeId',
+    params: sharedRouteParams,
+    response: groupSchema,
+  },
+} satisfies Record<string, Endpoint>;

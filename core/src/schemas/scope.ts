@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import {
+  idSchema,
+  instantSchema,
+  latSchema,
+  linePointSchema,
+  lonSchema,
+  textSchema,
+} from './common';
+import { routeFields } from './route';
+
+export const JOIN_CODE_LENGTH = 6;
+
+/** A code as it is typed or pasted: in any case, with spaces or dashes. */
+export const joinCodeSchema = z
+  .string('Enter the 6-character code')
+  .max(64, { error: 'Enter the 6-character code', abort: true })
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s.\-\u200B-\u2015\u202A-\u202E]/g, ''))
+  .toUpperCase()
+  .regex(/^[A-Z0-9]{6}$/, 'Enter the 6-character code');
+
+export const scopeNameSchema = textSchema(1, 60);
+
+export const membershipSchema = z.object({
+  userId: idSchema,
+  scopeType: z.enum(['group', 'event']),
+  scopeId: idSchema,
+  /** In a group everyone is a member, the owner too. */
+  role: z.enum(['member', 'organizer', 'sweeper']),
+  joinedAt: instantSchema,
+  displayName: z.string(),
+  vehicle: z.string().nullable(),
+  /** The rider's own switch. It is never on in an event that is not live. */
+  sharing: z.boolean(),
+});
+
+/** A scope's own copy of a route, without its line. A changed route is a new copy with a new id. */
+export const sharedRouteSchema = routeFields
+  .pick({ id: true, ownerId: true, name: true, color: true, distanceM: true, ascentM: true })
+  .extend({ thumbnail: z.array(linePointSchema), sharedAt: instantSchema });
+
+const scopeFields = z.object({
+  id: idSchema,
+  name: z.string(),
+  code: z.string(),
+  createdAt: instantSchema,
+  /** Longest-standing first. */
+  members: z.array(membershipSchema),
+});
+
+export const groupSchema = scopeFields.extend({
+  type: z.literal('group'),
+  ownerId: idSchema,
+  /** Newest first. */
+  routes: z.array(sharedRouteSchema),
+});
+
+/** In the order that an event passes through them. */
+export const eventStateSchema = z.enum(['draft', 'scheduled', 'live', 'ended']);
+
+export const eventSchema = scopeFields.extend({
+  type: z.literal('event'),
+  /** Null, and `members` is empty, for a rider who has not joined. */
+  code: z.string().nullable(),
+  /** These four are null once the organizer has deleted their account. */
+  organizerId: idSchema.nullable(),
+  organizerName: z.string().nullable(),
+  routeId: idSchema.nullable(),
+  route: sharedRouteSchema.nullable(),
+  startAt: instantSchema,
+  meetLat: latSchema,
+  meetLon: lonSchema,
+  state: eventStateSchema,
+  endReason: z.enum(['finished', 'cancelled', 'organizer-left']).nullable(),
+  /** An unlisted event is found only by its code. */
+  listed: z.boolean(),
+  riderCount: z.int(),
+});
+
+export type Membership = z.infer<typeof membershipSchema>;
+export type Role = Membership['role'];
+export type SharedRoute = z.infer<typeof sharedRouteSchema>;
+export type Group = z.infer<typeof groupSchema>;
+export type RideEvent = z.infer<typeof eventSchema>;
+export type EventState = RideEvent['state'];
+/** Riders who see each other: a group or an event. */
+export type Scope = Group | RideEvent;

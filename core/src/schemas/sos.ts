@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { ageSchema } from './age';
+import { idSchema, instantSchema, latSchema, lonSchema } from './common';
+
+export const sosReasonSchema = z.enum(['crash', 'breakdown', 'medical', 'lost']);
+
+export const sosRequestSchema = z
+  .object({
+    /** Chosen by the phone. Repeating it succeeds, and can add the reason or a newer position. */
+    id: idSchema,
+    lat: latSchema.nullish(),
+    lon: lonSchema.nullish(),
+    reason: sosReasonSchema.nullish(),
+    heldAgoS: ageSchema,
+    fixAgoS: ageSchema,
+  })
+  .refine(({ lat, lon }) => (typeof lat === 'number') === (typeof lon === 'number'), {
+    error: 'Give both lat and lon, or neither',
+  });
+
+/** An alert as one rider sees it. Its ages are those at the moment that the server sent it. */
+export const sosAlertSchema = z.object({
+  id: idSchema,
+  /** Grows with each change: of two copies, the higher one is the truth. */
+  version: z.int(),
+  senderId: idSchema,
+  senderName: z.string(),
+  /** A group or event through which it reaches this rider. Null if it went to none. */
+  scopeId: idSchema.nullable(),
+  lat: latSchema.nullable(),
+  lon: lonSchema.nullable(),
+  fixAgoS: z.number().nullable(),
+  reason: sosReasonSchema.nullable(),
+  state: z.enum(['active', 'acknowledged', 'resolved']),
+  /** When the button was held, by the server's clock. */
+  createdAt: instantSchema,
+  heldAgoS: z.number(),
+  /** Who acknowledged, earliest first, and their names in the same order. */
+  acks: z.array(idSchema),
+  ackNames: z.array(z.string()),
+  /** How many other riders it is meant for, and how many of their phones have it. */
+  receiverCount: z.int(),
+  receivedCount: z.int(),
+  /** True for the sender, and for the organizer and sweepers of an event that it went to. */
+  canResolve: z.boolean(),
+  resolvedByName: z.string().nullable(),
+});
+
+export type SosReason = z.infer<typeof sosReasonSchema>;
+export type SosRequest = z.output<typeof sosRequestSchema>;
+export type SosAlert = z.infer<typeof sosAlertSchema>;
