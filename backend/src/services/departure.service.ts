@@ -9,3 +9,11 @@ export async function withdrawRider(
 ): Promise<void> {
   await context.db.transaction(erase); // SLOT
 }
+
+/** What the server holds about a rider's riding with others, for their data export. */
+export async function togetherDataOf(
+  _context: ServerContext,
+  _userId: string,
+): Promise<Record<string, unknown>> {
+  return {}; // SLOT
+}
