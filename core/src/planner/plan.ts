@@ -1,6 +1,6 @@
 import { toLinePoint, type LatLon, type LinePoint } from '../geo/point';
 import type { Guide } from '../schemas/guide';
-import type { LegMode, RidingProfile, Route, Waypoint } from '../schemas/route';
+import type { LegMode, RidingProfile, Waypoint } from '../schemas/route';
 
 export interface LegShape {
   geometry: LinePoint[];

@@ -10,10 +10,11 @@ import {
 } from './common';
 import { guideSchema } from './guide';
 
+export const MAX_NAME_LENGTH = 60;
 export const MAX_WAYPOINTS = 5000;
 export const MAX_LANDMARKS = 5000;
 
-export const routeNameSchema = textSchema(1, 60);
+export const routeNameSchema = textSchema(1, MAX_NAME_LENGTH);
 export const legModeSchema = z.enum(['manual', 'smart', 'straight']);
 export const ridingProfileSchema = z.enum(['road', 'offroad', 'hard', 'trail']);
 

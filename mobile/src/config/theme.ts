@@ -88,6 +88,7 @@ export const radius = {
 
 export const sizes = {
   smallIcon: 18,
+  handle: 22,
   icon: 24,
   largeIcon: 36,
   avatar: 32,

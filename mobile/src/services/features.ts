@@ -1,3 +1,4 @@
+import { enrichmentFeature } from './enrichment.service';
 import { guidanceFeature } from './guidance.service';
 import { libraryFeature } from './library.service';
 import { liveFeature } from './live.service';
@@ -18,6 +19,7 @@ export const FEATURES: readonly Feature[] = [
   offlineFeature,
   placeFeature,
   plannerFeature,
+  enrichmentFeature,
   recordingFeature,
   guidanceFeature,
   ridersFeature,

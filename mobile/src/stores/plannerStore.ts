@@ -1,0 +1,38 @@
+import { create } from 'zustand';
+import type { LegShapes, Plan } from '@dustline/core/planner/plan';
+import type { Swatch } from '@dustline/core/route/swatches';
+import type { Landmark, LegMode, Route } from '@dustline/core/schemas/route';
+
+export interface Draft {
+  plan: Plan;
+  shapes: LegShapes;
+  /** The mode of the next leg that the rider adds. */
+  mode: LegMode;
+  /** Absent while it is the rider's default. */
+  color?: Swatch;
+  name: string;
+  landmarks: Landmark[];
+  /** The saved route that this draft will replace. */
+  editing?: Pick<Route, 'id' | 'createdAt' | 'updatedAt'>;
+  /** Holds work that is saved nowhere else. */
+  changed: boolean;
+}
+
+interface PlannerState extends Draft {
+  undoable: Plan[];
+  redoable: Plan[];
+}
+
+export const usePlannerStore = create<PlannerState>(() => ({
+  plan: { profile: 'offroad', stops: [] },
+  shapes: {},
+  mode: 'smart',
+  name: '',
+  landmarks: [],
+  changed: false,
+  undoable: [],
+  redoable: [],
+}));
+
+export const hasUnsavedWork = ({ changed, plan }: Draft): boolean =>
+  changed && plan.stops.length > 0;
