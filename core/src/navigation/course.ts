@@ -1,0 +1,121 @@
+import type { LinePoint } from '../geo/point';
+import { steepStretches } from '../route/grade';
+import type { Caution, Cue, Guide, Surface, SurfaceSpan } from '../schemas/guide';
+import type { Waypoint } from '../schemas/route';
+import type { Profile } from '../schemas/user';
+import { PassFinder } from './passes';
+import { buildTimetable, type Timetable } from './timetable';
+
+const STEEP_GAP_M = 300;
+// A bridge deck or a paved ramp is not worth two announcements.
+const SHORTEST_SURFACE_M = 100;
+
+export interface CourseLine {
+  geometry: readonly LinePoint[];
+  waypoints?: readonly Pick<Waypoint, 'index' | 'name'>[];
+  guide?: Guide;
+}
+
+export type Warnings = Pick<Profile, 'warnSteep' | 'warnOffRoute' | 'gradeThresholdPct'>;
+
+const USUAL_WARNINGS: Warnings = { warnSteep: true, warnOffRoute: true, gradeThresholdPct: 12 };
+
+interface SignDetails {
+  turn: Cue;
+  /** A negative grade is a descent. */
+  steep: { gradePct: number; lengthM: number };
+  surface: { surface: Exclude<Surface, 'unknown'> };
+  caution: { caution: Caution['kind']; lengthM?: number; note?: string };
+  /** `dryM` is set at the last station before a stretch that a tank will not cover. */
+  fuel: { name?: string; dryM?: number };
+  waypoint: { number: number; name?: string };
+}
+
+export type SignKind = keyof SignDetails;
+
+/** Something along the way that a rider is told about. */
+export type Sign<Kind extends SignKind = SignKind> = {
+  [K in Kind]: { kind: K; atM: number } & SignDetails[K];
+}[Kind];
+
+/** A route made ready to be followed: built once, then only read. */
+export interface Course {
+  finder: PassFinder;
+  /** Each list is in riding order. */
+  signs: { [Kind in SignKind]: Sign<Kind>[] };
+  timetable: Timetable;
+  warnings: Warnings;
+}
+
+function steepSigns({ line, distances }: PassFinder, thresholdPct: number): Sign<'steep'>[] {
+  const signs: Sign<'steep'>[] = [];
+  const latest = new Map<number, Sign<'steep'>>();
+  for (const { fromM, toM, gradePct } of steepStretches(line, thresholdPct, distances)) {
+    const alike = latest.get(Math.sign(gradePct));
+    if (alike && fromM - (alike.atM + alike.lengthM) <= STEEP_GAP_M) {
+      alike.lengthM = toM - alike.atM;
+      if (Math.abs(gradePct) > Math.abs(alike.gradePct)) alike.gradePct = gradePct;
+    } else {
+      const sign: Sign<'steep'> = { kind: 'steep', atM: fromM, lengthM: toM - fromM, gradePct };
+      signs.push(sign);
+      latest.set(Math.sign(gradePct), sign);
+    }
+  }
+  return signs;
+}
+
+function surfaceSigns(spans: readonly SurfaceSpan[]): Sign<'surface'>[] {
+  const signs: Sign<'surface'>[] = [];
+  let underWheel: Surface | undefined;
+  let atM = 0;
+  spans.forEach(({ surface, fromM, toM }, i) => {
+    if (surface !== spans[i - 1]?.surface) atM = fromM;
+    if (surface === 'unknown' || surface === underWheel) return;
+    if (atM > 0 && toM - atM < SHORTEST_SURFACE_M) return;
+    if (underWheel || (atM > 0 && surface !== 'paved'))
+      signs.push({ kind: 'surface', atM, surface });
+    underWheel = surface;
+  });
+  return signs;
+}
+
+export function buildCourse(
+  { geometry, waypoints = [], guide }: CourseLine,
+  warnings: Warnings = USUAL_WARNINGS,
+): Course {
+  const finder = new PassFinder(geometry);
+  const { cues = [], surfaces = [], cautions = [] } = guide ?? {};
+  return {
+    finder,
+    warnings,
+    timetable: buildTimetable(surfaces, finder.lengthM),
+    signs: {
+      turn: cues.map((cue) => ({ ...cue, kind: 'turn' })),
+      steep: steepSigns(finder, warnings.gradeThresholdPct),
+      surface: surfaceSigns(surfaces),
+      caution: cautions.map((caution) => ({ ...caution, kind: 'caution', caution: caution.kind })),
+      fuel: [],
+      waypoint: waypoints.slice(1, -1).map(({ index, name }, i) => ({
+        kind: 'waypoint',
+        atM: finder.distances[index],
+        number: i + 2,
+        name,
+      })),
+    },
+  };
+}
+
+/** The index of the first sign beyond `atM`, which is the list's length if there is none. */
+export function indexBeyond(signs: readonly { atM: number }[], atM: number): number {
+  let low = 0;
+  let high = signs.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (signs[middle].atM > atM) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** Where a sign stops applying. */
+export const endOf = (sign: Sign): number => sign.atM + (('lengthM' in sign && sign.lengthM) || 0);

@@ -1,0 +1,49 @@
+import type { Fix } from '../geo/fix';
+import { bearingDeg, distanceM } from '../geo/point';
+import { SECOND_MS } from '../time';
+import type { Sighting } from './placement';
+
+const TRAIL_FIXES = 6;
+const TRAIL_MS = 30 * SECOND_MS;
+const MOVING_KMH = 5;
+const SHORTEST_BASELINE_M = 10;
+const BEYOND_JITTER_M = 100;
+
+export interface Motion {
+  speedKmh: number;
+  /** The last direction of real travel, held through a standstill so that the map does not spin. */
+  headingDeg?: number;
+  trail: Sighting[];
+}
+
+export const AT_REST: Motion = { speedKmh: 0, trail: [] };
+
+/** Jitter covers ground too, but gets nowhere: only a trail that leads away has a speed. */
+function trailSpeedKmh(trail: Sighting[], wasMoving: boolean): number {
+  const [first] = trail;
+  const last = trail[trail.length - 1];
+  const directM = distanceM(first, last);
+  const pathM = trail.reduce((sum, seen, i) => sum + (i && distanceM(trail[i - 1], seen)), 0);
+  const isStraight = wasMoving
+    ? directM > pathM * 0.5
+    : directM > pathM * 0.9 && trail.length === TRAIL_FIXES;
+  const leadsAway = directM > (isStraight ? SHORTEST_BASELINE_M : BEYOND_JITTER_M);
+  return leadsAway ? (pathM / ((last.t - first.t) / SECOND_MS)) * 3.6 : 0;
+}
+
+function trailHeadingDeg(trail: Sighting[], fix: Fix): number | undefined {
+  const behind = trail.filter((seen) => distanceM(seen, fix) >= SHORTEST_BASELINE_M).at(-1);
+  return behind && bearingDeg(behind, fix);
+}
+
+/** Speed and heading: the GPS's own where it gives them, and otherwise from the last few fixes. */
+export function trackMotion(before: Motion, fix: Fix): Motion {
+  const trail = before.trail
+    .filter(({ t }) => t < fix.t && fix.t - t <= TRAIL_MS)
+    .slice(1 - TRAIL_FIXES);
+  trail.push({ lat: fix.lat, lon: fix.lon, t: fix.t });
+  const speedKmh = fix.speedKmh ?? trailSpeedKmh(trail, before.speedKmh > 0);
+  const headingDeg =
+    speedKmh >= MOVING_KMH ? (fix.headingDeg ?? trailHeadingDeg(trail, fix)) : undefined;
+  return { speedKmh, headingDeg: headingDeg ?? before.headingDeg, trail };
+}

@@ -1,0 +1,184 @@
+import type { Fix } from '../geo/fix';
+import { distanceM, type LatLon } from '../geo/point';
+import { dueCalls, type Call, type Called } from './calls';
+import type { Course } from './course';
+import { AT_REST, trackMotion, type Motion } from './motion';
+import {
+  isLoop,
+  locate,
+  ON_LINE_M,
+  placedAt,
+  placeOf,
+  START_ZONE_M,
+  UNPLACED,
+  type Placement,
+} from './placement';
+
+// Leaving takes 50 m and coming back takes 30, each for several fixes, so that nothing flaps.
+const BACK_ON_LINE_M = 30;
+const CONVINCING_FIXES = 3;
+const PARKED_FIXES = 8;
+const WRONG_WAY_M = 120;
+const ARRIVAL_M = 30;
+// Progress that outruns the rider's own movement by this much was a leap, and was not ridden.
+const LEAP_M = 150;
+
+export type NavigatorEvent =
+  Call | { kind: 'off-route' | 'back-on-route' | 'wrong-way' | 'arrived' };
+
+/** Plain JSON, so that it can be stored and a ride taken up again on the right pass. */
+export interface NavigatorState {
+  /** `approaching` lasts until the rider first reaches the line. */
+  status: 'approaching' | 'on-route' | 'wrong-way' | 'off-route' | 'arrived';
+  /** How far along the line the rider is, or was before leaving it. */
+  progressM: number;
+  /** The last fix that was good enough to use. */
+  fix?: Fix;
+  motion: Motion;
+  placement: Placement;
+  called: Called;
+  /** Fixes in a row that lay off the line. */
+  strayFixes: number;
+  /** A return to the line that has yet to convince. */
+  rejoining?: { placement: Placement; fromM: number; fixes: number };
+  /** Ground lately lost by riding against the line. */
+  backwardM: number;
+  riddenM: number;
+  joinedAtM: number;
+  origin?: LatLon;
+}
+
+export interface NavigatorStep {
+  state: NavigatorState;
+  events: NavigatorEvent[];
+}
+
+export const NAVIGATOR_START: NavigatorState = {
+  status: 'approaching',
+  progressM: 0,
+  motion: AT_REST,
+  placement: UNPLACED,
+  called: {},
+  strayFixes: 0,
+  backwardM: 0,
+  riddenM: 0,
+  joinedAtM: 0,
+};
+
+export const isOnLine = ({ status }: NavigatorState): boolean =>
+  status !== 'approaching' && status !== 'off-route';
+
+/** Puts the rider at a place that they are known to have reached, such as a detour's end. */
+export const resumeAt = (state: NavigatorState, atM: number, fix: Fix): NavigatorState => ({
+  ...state,
+  status: 'on-route',
+  placement: placedAt(atM, fix),
+  progressM: atM,
+  // A junction that was missed is called afresh, but not the hill that the rider is still on.
+  called: atM < state.progressM - LEAP_M ? {} : { ...state.called, turn: -1, junction: -1 },
+  joinedAtM: state.status === 'approaching' ? atM : state.joinedAtM,
+  rejoining: undefined,
+  strayFixes: 0,
+  backwardM: 0,
+});
+
+function approach({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+  const placement = locate(finder, state.placement, fix);
+  const atM = placeOf(placement);
+  if (atM === undefined || placement.offsetM === undefined) return state;
+  return { ...resumeAt(state, atM, fix), placement };
+}
+
+function rejoin({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+  const placement = locate(finder, state.rejoining?.placement ?? state.placement, fix);
+  const atM = placeOf(placement);
+  if (atM === undefined || (placement.offsetM ?? Infinity) > BACK_ON_LINE_M) {
+    return { ...state, rejoining: undefined };
+  }
+  const fromM = state.rejoining?.fromM ?? atM;
+  const fixes = (state.rejoining?.fixes ?? 0) + 1;
+  // A rider who only cuts across some other part of the route has not rejoined it.
+  const isFollowing =
+    Math.abs(atM - fromM) >= BACK_ON_LINE_M || Math.abs(atM - state.progressM) <= LEAP_M;
+  if (fixes < (isFollowing ? CONVINCING_FIXES : PARKED_FIXES)) {
+    return { ...state, rejoining: { placement, fromM, fixes } };
+  }
+  return { ...resumeAt(state, atM, fix), placement };
+}
+
+function follow({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+  const placement = locate(finder, state.placement, fix);
+  const atM = placeOf(placement);
+  if (atM === undefined || placement.offsetM === undefined) {
+    const strayFixes = state.strayFixes + 1;
+    const status = strayFixes < CONVINCING_FIXES ? state.status : 'off-route';
+    return { ...state, strayFixes, status };
+  }
+  const stepM = atM - state.progressM;
+  const isLeap = Math.abs(stepM) > 2 * distanceM(state.fix ?? fix, fix) + LEAP_M;
+  // No single fix, however wild, is enough to call the wrong way.
+  const lostM = Math.min(-stepM, WRONG_WAY_M / CONVINCING_FIXES);
+  const backwardM = isLeap ? 0 : Math.min(WRONG_WAY_M, Math.max(0, state.backwardM + lostM));
+  const isWrongWay = backwardM >= (state.status === 'wrong-way' ? WRONG_WAY_M / 2 : WRONG_WAY_M);
+  return {
+    ...state,
+    status: isWrongWay ? 'wrong-way' : 'on-route',
+    placement,
+    progressM: atM,
+    called: isWrongWay || (isLeap && stepM < 0) ? {} : state.called,
+    strayFixes: 0,
+    backwardM,
+    riddenM: Math.max(0, state.riddenM + (isLeap ? 0 : stepM)),
+  };
+}
+
+/** Being at the finish is not enough to arrive: on a loop, that is also where the day begins. */
+function settleFinish({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+  const { lengthM } = finder;
+  if (state.status !== 'on-route' || lengthM - state.progressM > ARRIVAL_M) return state;
+  const neededM = Math.max((lengthM - state.joinedAtM) / 3, Math.min(lengthM / 10, 5000));
+  const cameFromElsewhere =
+    !isLoop(finder) && distanceM(state.origin ?? fix, finder.pointAt(lengthM)) > START_ZONE_M;
+  if (state.riddenM >= neededM || cameFromElsewhere) {
+    return { ...state, status: 'arrived', progressM: lengthM };
+  }
+  return isLoop(finder) ? { ...resumeAt(state, 0, fix), riddenM: 0, joinedAtM: 0 } : state;
+}
+
+function statusEvents(
+  { warnings }: Course,
+  from: NavigatorState['status'],
+  to: NavigatorState['status'],
+): NavigatorEvent[] {
+  if (to === from || to === 'approaching') return [];
+  if (to === 'arrived') return [{ kind: to }];
+  if (!warnings.warnOffRoute || from === 'approaching') return [];
+  return [{ kind: to === 'on-route' ? 'back-on-route' : to }];
+}
+
+const STEP_BY_STATUS = {
+  approaching: approach,
+  'on-route': follow,
+  'wrong-way': follow,
+  'off-route': rejoin,
+  arrived: (_course: Course, state: NavigatorState) => state,
+};
+
+/** A state and a fix give a new state, and what the rider should be told. */
+export function navigate(course: Course, before: NavigatorState, fix: Fix): NavigatorStep {
+  if (fix.accuracyM > ON_LINE_M) return { state: before, events: [] };
+
+  const state: NavigatorState = {
+    ...settleFinish(course, STEP_BY_STATUS[before.status](course, before, fix), fix),
+    fix,
+    motion: trackMotion(before.motion, fix),
+    origin: before.origin ?? fix,
+  };
+  const events = statusEvents(course, before.status, state.status);
+  if (state.status === 'on-route' && state.strayFixes === 0) {
+    const due = dueCalls(course, state.called, state.progressM, state.motion.speedKmh);
+    state.called = due.called;
+    events.push(...due.calls);
+  }
+  return { state, events };
+}
