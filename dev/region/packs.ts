@@ -1,38 +1,74 @@
 import { spawn } from 'node:child_process';
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { CACHE_DIR, PROJECT_DIR, SHARED_DIR } from '../paths';
 
 export const ANDORRA_SOURCES = join(SHARED_DIR, 'regions/andorra');
 
-const filesUnder = (dir: string): string[] =>
-  readdirSync(dir, { recursive: true, encoding: 'utf8' })
-    .sort()
-    .map((name) => join(dir, name))
-    .filter((path) => statSync(path).isFile());
+const BUILDER = join(PROJECT_DIR, 'region/src/cli.ts');
+const PRACTICE_GENERATOR = join(__dirname, 'practice/main.ts');
+/** More than one, since a server that is still running may be reading an older pack. */
+const VERSIONS_KEPT = 3;
 
-/** The pack of a sources folder, built again only when the sources or the builder change. */
-export async function cachedPack(sourcesDir: string): Promise<string> {
-  const hash = createHash('sha1');
-  for (const path of filesUnder(sourcesDir)) hash.update(`${path} ${statSync(path).mtimeMs}`);
-  for (const path of filesUnder(join(PROJECT_DIR, 'region/src'))) hash.update(readFileSync(path));
-  const packDir = join(
-    CACHE_DIR,
-    'packs',
-    `${basename(sourcesDir)}-${hash.digest('hex').slice(0, 10)}`,
-  );
-  if (!existsSync(packDir)) {
-    const cli = join(PROJECT_DIR, 'region/src/cli.ts');
-    const builder = spawn(process.execPath, ['--require', 'tsx/cjs', cli, sourcesDir, packDir], {
-      stdio: 'inherit',
-    });
-    const [exitCode] = await once(builder, 'exit');
-    if (exitCode !== 0) throw new Error(`The region in ${sourcesDir} could not be built.`);
+/** The text of a script and of all the project's files that it imports. */
+function codeOf(script: string): string[] {
+  const paths = new Set([script]);
+  const texts = [readFileSync(join(PROJECT_DIR, 'package-lock.json'), 'utf8')];
+  for (const path of paths) {
+    const text = readFileSync(path, 'utf8');
+    texts.push(text);
+    for (const [, workspace, name] of text.matchAll(/from '(?:@dustline\/(\w+)|(?=\.))(.+)';/g)) {
+      paths.add(
+        join(workspace ? join(PROJECT_DIR, workspace, 'src') : dirname(path), `${name}.ts`),
+      );
+    }
   }
-  return packDir;
+  return texts;
 }
 
+function pruneOldVersions(shelf: string): void {
+  readdirSync(shelf)
+    .filter((name) => !name.includes('.'))
+    .map((name) => join(shelf, name))
+    .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs)
+    .slice(VERSIONS_KEPT)
+    .forEach((dir) => rmSync(dir, { recursive: true, force: true }));
+}
+
+/** The folder that `script INPUTS… OUTPUT` writes, made again only when code or inputs change. */
+async function cachedOutput(shelf: string, script: string, inputDirs: string[]): Promise<string> {
+  const inputs = inputDirs.flatMap((dir) =>
+    readdirSync(dir, { recursive: true, encoding: 'utf8' })
+      .sort()
+      .map((name) => `${join(dir, name)} ${statSync(join(dir, name)).mtimeMs}`),
+  );
+  const key = createHash('sha1')
+    .update([...codeOf(script), ...inputs].join())
+    .digest('hex');
+  const dir = join(CACHE_DIR, shelf, key.slice(0, 10));
+  if (existsSync(dir)) return dir;
+
+  const draft = `${dir}.${randomUUID()}`;
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', script, ...inputDirs, draft], {
+    stdio: 'inherit',
+  });
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode !== 0) throw new Error(`The region "${basename(shelf)}" could not be built.`);
+  // Of test workers that race, the first keeps its folder, which it may be reading already.
+  await rename(draft, dir).catch(() => rmSync(draft, { recursive: true }));
+  pruneOldVersions(dirname(dir));
+  return dir;
+}
+
+export const cachedPack = (sourcesDir: string, name = basename(sourcesDir)): Promise<string> =>
+  cachedOutput(join('packs', name), BUILDER, [sourcesDir]);
+
+export const practiceSources = (): Promise<string> =>
+  cachedOutput('sources/practice', PRACTICE_GENERATOR, []);
+
 export const andorraPack = (): Promise<string> => cachedPack(ANDORRA_SOURCES);
-export const practicePack = (): Promise<string> => andorraPack(); // SLOT
+export const practicePack = async (): Promise<string> =>
+  cachedPack(await practiceSources(), 'practice');

@@ -22,9 +22,9 @@ export async function buildPack(
     const sources = await readSources(sourcesDir);
     onStep('Shaping the terrain');
     await buildTerrain(sources, dir);
-    const { heightAt } = await openTerrain(dir);
+    const terrain = await openTerrain(dir);
     onStep('Joining roads and tracks');
-    await buildRoads(sources.osm, heightAt, dir);
+    await buildRoads(sources.osm, terrain.heightAt, dir).finally(terrain.close);
     onStep('Preparing the map layers');
     await buildTiles(sources, dir);
     onStep('Sealing the pack');

@@ -14,8 +14,8 @@ export interface Region {
 
 export async function openRegion(packDir: string, options: RegionOptions = {}): Promise<Region> {
   const info = await readRegionInfo(packDir);
-  const { heightAt } = await openTerrain(packDir);
-  const roads = await openRoads(packDir, heightAt, options);
+  const terrain = await openTerrain(packDir);
+  const roads = await openRoads(packDir, terrain.heightAt, options);
   const tiles = await openTiles(packDir, info, options);
   return {
     info,
@@ -23,6 +23,7 @@ export async function openRegion(packDir: string, options: RegionOptions = {}): 
     tiles,
     async close() {
       await Promise.all([roads.close(), tiles.close()]);
+      terrain.close();
     },
   };
 }
