@@ -45,6 +45,10 @@ export async function consumeCode(
   return consumed !== undefined;
 }
 
+export async function deleteCode(db: Queryable, email: string): Promise<void> {
+  await db.rows('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+}
+
 export async function deleteExpiredCodes(db: Queryable, now: Date): Promise<void> {
   await db.rows('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
 }

@@ -49,3 +49,11 @@ export async function updateUser(
     ...fields.map((field) => changes[field]),
   ]);
 }
+
+/** Holds off the rider's other writes, and their deletion, until the transaction ends. */
+export const lockUser = async (tx: Queryable, id: string): Promise<boolean> =>
+  (await tx.row('SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE', [id])) !== undefined;
+
+export async function deleteUser(db: Queryable, id: string): Promise<void> {
+  await db.rows('DELETE FROM users WHERE id = $1', [id]);
+}

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { idSchema } from './common';
-import { routeSchema, type Route } from './route';
-import { tripSchema, type Trip } from './trip';
+import type { Route } from './route';
+import type { Trip } from './trip';
 
 /** About 25 kB once compressed, which a weak link carries between two dropouts. */
 export const PIECE_CHARS = 100_000;
-export const MAX_PIECES = 400;
+const MAX_PIECES = 400;
 export const REMEMBERED_EDITS = 200;
 
-export const itemKindSchema = z.enum(['route', 'trip']);
-export const ITEM_SCHEMAS = { route: routeSchema, trip: tripSchema };
+const itemKindSchema = z.enum(['route', 'trip']);
 
 /** One state of a route or trip, apart from its content. */
 export const versionSchema = z.object({
@@ -26,6 +25,17 @@ export const versionSchema = z.object({
   contentId: idSchema.nullable(),
 });
 
+/** A version as it travels. Its content follows as JSON text, cut into pieces. */
+export const sentVersionSchema = versionSchema
+  .extend({
+    pieceCount: z.int().nonnegative().max(MAX_PIECES, 'This is too large to sync'),
+  })
+  .refine(({ contentId, pieceCount }) => (contentId === null) === (pieceCount === 0), {
+    path: ['pieceCount'],
+    error: 'Content has pieces, and a deletion has none',
+  });
+
+export type SentVersion = z.infer<typeof sentVersionSchema>;
 export type ItemKind = z.infer<typeof itemKindSchema>;
 export type Version = z.infer<typeof versionSchema>;
 export type LibraryItem = Route | Trip;
