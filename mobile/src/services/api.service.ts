@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import {
   requestPath,
   type AnyRequestInput,
@@ -27,20 +28,27 @@ export class Unreachable extends Refusal {
 interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Sends the body compressed. */
+  gzip?: boolean;
+  /** In place of the signed-in rider's. */
+  token?: string;
 }
 
 export async function api<E extends Endpoint>(
   endpoint: E,
-  ...[given, { signal, timeoutMs } = {}]: CallArguments<E, CallOptions>
+  ...[given, options = {}]: CallArguments<E, CallOptions>
 ): Promise<ResponseData<E>> {
   const input = (given ?? {}) as AnyRequestInput;
-  const { token } = useSessionStore.getState();
+  const { signal, timeoutMs, gzip, token = useSessionStore.getState().token } = options;
   const response = await http
     .request<{ success?: boolean; data: ResponseData<E> } | undefined>({
       method: endpoint.method,
       url: phone().network.serverUrl + requestPath(endpoint, input),
-      data: input.body,
-      headers: token && !endpoint.public ? { Authorization: `Bearer ${token}` } : {},
+      data: gzip ? gzipSync(strToU8(JSON.stringify(input.body))) : input.body,
+      headers: {
+        ...(token && !endpoint.public && { Authorization: `Bearer ${token}` }),
+        ...(gzip && { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' }),
+      },
       timeout: timeoutMs ?? (endpoint.largeBody ? 120 : 15) * SECOND_MS,
       signal,
     })

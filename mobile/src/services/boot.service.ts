@@ -2,20 +2,35 @@ import type { Fix } from '@dustline/core/geo/fix';
 import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../platform/phone';
 import { useNetworkStore } from '../stores/networkStore';
+import { revocation } from './credentials.service';
 import { acceptFixes, reconcileLocation } from './location.service';
 import { tick } from './pulse.service';
-import { restoreSession } from './session.service';
+import { recoverToken, restoreSession, syncAccount } from './session.service';
 
 let booted: Promise<void> | undefined;
+
+/** The features tick only for a signed-in rider, but tokens need tending either way. */
+async function tickEverything(): Promise<void> {
+  revocation.tick(Date.now());
+  await recoverToken();
+  await tick();
+}
+
+async function catchUp(): Promise<void> {
+  await restoreSession();
+  await recoverToken();
+  void syncAccount();
+  await reconcileLocation();
+}
 
 async function start(): Promise<void> {
   const { network, display, reportError } = phone();
   network.onReachability((online) => useNetworkStore.setState({ online }));
   useNetworkStore.subscribe(({ online }, before) => {
-    if (online !== before.online) void tick();
+    if (online !== before.online) void tickEverything();
   });
   await restoreSession().catch(reportError);
-  display.onForeground(() => void reconcileLocation().catch(reportError));
+  display.onForeground(() => void catchUp().catch(reportError));
 }
 
 /** Starts the app's services once, for the screens or for a background task with no screens. */
@@ -23,12 +38,12 @@ export const boot = (): Promise<void> => (booted ??= start());
 
 /** Ticks every second while timers run, until the returned function is called. */
 export function keepTicking(): () => void {
-  const timer = setInterval(() => void tick(), SECOND_MS);
+  const timer = setInterval(() => void tickEverything(), SECOND_MS);
   return () => clearInterval(timer);
 }
 
 export async function receiveTrackedFixes(fixes: Fix[]): Promise<void> {
   await boot();
   await acceptFixes(fixes);
-  await tick();
+  await tickEverything();
 }

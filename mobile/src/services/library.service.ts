@@ -7,11 +7,13 @@ import { useLibraryStore, type RouteSummary, type TripSummary } from '../stores/
 import { useMapStore } from '../stores/mapStore';
 import { currentRider } from '../stores/sessionStore';
 import { newId } from '../utils/ids';
+import { createErrand, type Errand } from './errand.service';
+import { createLibrarySync } from './librarySync.service';
 import { setActiveRoute } from './map.service';
 import type { Feature } from './pulse.service';
 import { createShelf, type Shelf, type ShelfChange } from './shelf.service';
 
-let opened: { shelf: Shelf } | undefined;
+let opened: { shelf: Shelf; sync: Errand } | undefined;
 
 function shelf(): Shelf {
   if (!opened) throw new Error('Nobody is signed in.');
@@ -51,8 +53,12 @@ async function publish(changes: ShelfChange[]): Promise<void> {
   }
 }
 
+/** Says whether the round got through. */
+export const syncLibrary = async (): Promise<boolean> => opened?.sync.run() ?? false;
+
 const change: Shelf['change'] = async (decide) => {
   await shelf().change(decide);
+  void syncLibrary();
 };
 
 const storedUpdatedAt = (id: string): string | undefined =>
@@ -68,12 +74,21 @@ function saving(item: LibraryItem): ShelfChange {
   return { version, item, synced: false };
 }
 
+/** Puts what the server refused back in the outbox. */
+const retryingRefused = (exceptId?: string): ShelfChange[] =>
+  [...shelf().entries.values()]
+    .filter(({ refusal, version }) => refusal && version.id !== exceptId)
+    .map((entry) => ({ ...entry, refusal: undefined }));
+
+export const retryRefused = (): Promise<void> => shelf().change(() => retryingRefused());
+
 const deleteItem = (id: string): Promise<void> =>
   change(() => {
     const earlier = shelf().entries.get(id)?.version;
     if (!earlier?.contentId) return [];
     const version = { ...earlier, ...afterEdit(earlier, newId()), contentId: null };
-    return [{ version, synced: false }];
+    // It may make room for something that was over the quota.
+    return [{ version, synced: false }, ...retryingRefused(id)];
   });
 
 /** Saves all of the routes or none. One with an unchanged `updatedAt` does not count as edited. */
@@ -105,10 +120,14 @@ export const deleteTrip = (id: string): Promise<void> => deleteItem(id);
 
 export const libraryFeature: Feature = {
   async open() {
-    opened = { shelf: createShelf(currentRider().id, publish) };
-    await shelf().ready();
+    const riderId = currentRider().id;
+    const own = createShelf(riderId, publish);
+    opened = { shelf: own, sync: createErrand(createLibrarySync(riderId, own)) };
+    await retryRefused();
   },
+  tick: (now) => opened?.sync.tick(now),
   async close() {
+    opened?.sync.stop();
     try {
       await shelf().ready();
     } finally {

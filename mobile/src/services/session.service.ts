@@ -1,52 +1,102 @@
 import { authApi } from '@dustline/core/api/auth';
-import type { Profile, User } from '@dustline/core/schemas/user';
+import type { User } from '@dustline/core/schemas/user';
 import { phone } from '../platform/phone';
-import { useSessionStore } from '../stores/sessionStore';
+import { currentRider, useSessionStore } from '../stores/sessionStore';
+import { createSerialQueue } from '../utils/serialQueue';
 import { api } from './api.service';
+import {
+  dropCredentials,
+  keepCredentials,
+  readCurrentToken,
+  readSignedInRiderId,
+  revocation,
+} from './credentials.service';
 import { FEATURES } from './features';
+import { syncLibrary } from './library.service';
 import { reconcileLocation } from './location.service';
+import { adoptProfile, profileFeature, storedProfile, syncProfile } from './profile.service';
 import { closeFeatures, openFeatures, tick } from './pulse.service';
-import { storedValue } from './storage.service';
+import { eraseRider, storedRiderIds } from './storage.service';
 
-const storedRider = storedValue<User>('rider');
+const inTurn = createSerialQueue();
 
-async function enter(rider: User, token: string | undefined): Promise<void> {
-  useSessionStore.setState({ rider, token, expired: false });
-  await openFeatures(FEATURES);
+const isSignedIn = (): boolean => useSessionStore.getState().status === 'signedIn';
+
+/** Says whether both the profile and the library got through. */
+export const syncAccount = async (): Promise<boolean> =>
+  (await Promise.all([syncProfile(), syncLibrary()])).every(Boolean);
+
+/** A locked vault proves nothing and is left for later. An empty one means signing in again. */
+const loadToken = (): Promise<void> =>
+  readCurrentToken().then(
+    (token) => useSessionStore.setState({ token, expired: !token }),
+    () => {},
+  );
+
+async function enter(): Promise<void> {
+  await openFeatures([profileFeature, ...FEATURES]);
   useSessionStore.setState({ status: 'signedIn' });
   void tick();
 }
 
-export async function restoreSession(): Promise<void> {
-  const rider = await storedRider.load();
-  if (rider)
-    return enter(
-      rider,
-      (await phone()
-        .token.read()
-        .catch(() => null)) ?? undefined,
-    );
-  useSessionStore.setState({ status: 'signedOut' });
-  // The iOS keychain and a registered task can both outlive an earlier install.
-  await Promise.all([phone().token.clear(), reconcileLocation()]);
+async function leave(): Promise<void> {
+  await dropCredentials();
+  await closeFeatures();
+  useSessionStore.setState({ status: 'signedOut', token: undefined, expired: false });
+  void revocation.run();
 }
 
+/** Reads the token again, if the phone was locked when the app started. */
+export async function recoverToken(): Promise<void> {
+  const isUnread = (): boolean => {
+    const { token, expired } = useSessionStore.getState();
+    return isSignedIn() && !token && !expired;
+  };
+  if (isUnread()) await inTurn(async () => isUnread() && loadToken());
+}
+
+/** If the phone cannot be read this shows sign-in, removes nothing, and can be tried again. */
+export const restoreSession = (): Promise<void> =>
+  inTurn(async () => {
+    if (isSignedIn()) return;
+    const kept = await readSignedInRiderId()
+      .then((riderId) => (riderId ? storedProfile(riderId).load() : undefined))
+      .catch((error) => void phone().reportError(error));
+    if (!kept) {
+      useSessionStore.setState({ status: 'signedOut' });
+      // A registered location task can outlive its rider.
+      await reconcileLocation();
+      return;
+    }
+    useSessionStore.setState(kept);
+    await loadToken();
+    await enter();
+  });
+
+/** An address has one account at a time, so an earlier one was deleted from another phone. */
+async function eraseEarlierAccounts({ id, email }: User): Promise<void> {
+  for (const riderId of await storedRiderIds()) {
+    const kept = await storedProfile(riderId).load();
+    if (riderId !== id && kept?.rider.email === email) await eraseRider(riderId);
+  }
+}
+
+/** For the rider who is signed in already, this only renews the token: a ride carries on. */
 export async function signIn(email: string, code: string): Promise<void> {
   const { token, user } = await api(authApi.verifyCode, { body: { email, code } });
-  await phone().token.write(token);
-  await storedRider.save(user);
-  await enter(user, token);
+  await inTurn(async () => {
+    if (isSignedIn() && currentRider().id !== user.id) await leave();
+    const kept = await storedProfile(user.id)
+      .load()
+      .catch((error) => void phone().reportError(error));
+    await adoptProfile(user, kept?.unsyncedProfile ?? {});
+    await keepCredentials(user.id, token);
+    useSessionStore.setState({ token, expired: false });
+    if (isSignedIn()) void syncAccount();
+    else await enter();
+    await eraseEarlierAccounts(user).catch(phone().reportError);
+  });
 }
 
-export async function saveProfileStep(body: Partial<Profile>): Promise<void> {
-  const rider = await api(authApi.updateMe, { body });
-  await storedRider.save(rider);
-  useSessionStore.setState({ rider });
-}
-
-export async function signOut(): Promise<void> {
-  await closeFeatures();
-  await api(authApi.signOut).catch(() => {});
-  await Promise.all([storedRider.remove(), phone().token.clear()]);
-  useSessionStore.setState({ status: 'signedOut', token: undefined });
-}
+/** Needs no signal. What is not synced stays on the phone for this rider's return. */
+export const signOut = (): Promise<void> => inTurn(leave);

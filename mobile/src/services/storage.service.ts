@@ -20,9 +20,25 @@ function decode<Value>(text: string | null | undefined): Value | undefined {
   return value;
 }
 
+const riderFolder = (riderId: string): string => `riders/${riderId}`;
+
 /** Where a rider's files and keys live, apart from every other account's. */
 export const riderPath = (name: string, riderId = currentRider().id): string =>
-  `riders/${riderId}/${name}`;
+  `${riderFolder(riderId)}/${name}`;
+
+/** The ids of the riders who have kept something on this phone. */
+export async function storedRiderIds(): Promise<string[]> {
+  const keys = await phone().keyValues.getAllKeys();
+  return [...new Set(keys.flatMap((key) => /^riders\/([^/]+)\//.exec(key)?.[1] ?? []))];
+}
+
+export async function eraseRider(riderId: string): Promise<void> {
+  const { files, keyValues } = phone();
+  await files.remove(riderFolder(riderId));
+  for (const key of await keyValues.getAllKeys()) {
+    if (key.startsWith(riderFolder(riderId))) await keyValues.removeItem(key);
+  }
+}
 
 /** A small value. */
 export const storedValue = <Value>(key: string): Stored<Value> => ({

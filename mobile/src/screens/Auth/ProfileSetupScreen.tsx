@@ -9,7 +9,7 @@ import { Column } from '../../components/kit/Layout';
 import { Screen } from '../../components/kit/Screen';
 import { SwitchRow } from '../../components/kit/SwitchRow';
 import { useAction } from '../../hooks/useAction';
-import { saveProfileStep } from '../../services/session.service';
+import { updateProfile } from '../../services/profile.service';
 
 const setupSchema = profileSchema.pick({
   displayName: true,
@@ -24,7 +24,7 @@ export function ProfileSetupScreen(): ReactElement {
   const problems = submitted && error ? z.flattenError(error).fieldErrors : {};
   const save = useAction(async () => {
     setSubmitted(true);
-    if (data) await saveProfileStep({ ...data, vehicle: data.vehicle || null });
+    if (data) await updateProfile({ ...data, vehicle: data.vehicle || null });
   });
   return (
     <Screen

@@ -4,10 +4,10 @@ import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
-import { saveProfileStep } from '../../services/session.service';
+import { updateProfile } from '../../services/profile.service';
 
 export function SafetyNoteScreen(): ReactElement {
-  const accept = useAction(() => saveProfileStep({ safetyAccepted: true }));
+  const accept = useAction(() => updateProfile({ safetyAccepted: true }));
   return (
     <Screen
       kind="first"
