@@ -15,7 +15,8 @@ const REACH_M = 45;
 /** Mean offsets: up to which a rider is on a road, and up to which two passes are one road. */
 const ON_ROAD_M = 25;
 const SAME_ROAD_M = 8;
-const STRETCH_M = 60;
+const STRETCH_M = 100;
+const CRAWL_KMH = 10;
 
 interface Passage {
   /** Grows along the road. */
@@ -45,47 +46,60 @@ export const roadOfRoute =
 export const roadOfTrail =
   (trail: Trail): Road =>
   (point) => {
-    const { south, north } = boundsAround(point, REACH_M);
+    const { south, west, north, east } = boundsAround(point, REACH_M);
     const passages: Passage[] = [];
     for (let i = 1; i < trail.length; i++) {
       const from = trail[i - 1];
       const to = trail[i];
+      if (to.afterGap) continue;
       if (Math.max(from.lat, to.lat) < south || Math.min(from.lat, to.lat) > north) continue;
+      if (Math.max(from.lon, to.lon) < west || Math.min(from.lon, to.lon) > east) continue;
       const { fraction, offsetM } = projectOnSegment(point, toLinePoint(from), toLinePoint(to));
       if (offsetM > REACH_M) continue;
-      passages.push({ place: i + fraction, offsetM, headingDeg: bearingDeg(from, to) });
+      passages.push({ place: i - 1 + fraction, offsetM, headingDeg: bearingDeg(from, to) });
     }
     return passages;
   };
 
+/** It begins after any crawl, since that is where a rider can have turned round. */
 function latestStretch(trail: Trail): Trail {
   let first = trail.length - 1;
   for (let lengthM = 0; first > 0 && lengthM < STRETCH_M; first--) {
+    if (trail[first - 1].speedKmh < CRAWL_KMH) break;
     lengthM += distanceM(trail[first - 1], trail[first]);
   }
   return trail.slice(first);
 }
 
+function fit(road: Road, stretch: Trail, direction: 1 | -1): Course & { offsetM: number } {
+  let place = NaN;
+  let sumM = 0;
+  for (const sighting of stretch) {
+    let nearestM = REACH_M;
+    for (const passage of road(sighting)) {
+      const turn = wrapDegrees(passage.headingDeg - (sighting.headingDeg ?? NaN));
+      if (passage.offsetM > nearestM || (90 - Math.abs(turn)) * direction < 0) continue;
+      nearestM = passage.offsetM;
+      place = passage.place;
+    }
+    sumM += nearestM;
+  }
+  return { place, direction, offsetM: sumM / stretch.length };
+}
+
 /** Fits the end of a trail to a road. One point could belong to the next leg of a hairpin. */
 export function courseOn(road: Road, trail: Trail): Course | undefined {
-  const stretch = latestStretch(trail).map((sighting) => ({ sighting, passages: road(sighting) }));
-  const fit = (direction: Course['direction']): Course & { offsetM: number } => {
-    let place = NaN;
-    let sumM = 0;
-    for (const { sighting, passages } of stretch) {
-      let nearestM = REACH_M;
-      for (const passage of passages) {
-        const turn = wrapDegrees(passage.headingDeg - (sighting.headingDeg ?? NaN));
-        if (passage.offsetM > nearestM || (90 - Math.abs(turn)) * direction < 0) continue;
-        nearestM = passage.offsetM;
-        place = passage.place;
-      }
-      sumM += nearestM;
-    }
-    return { place, direction, offsetM: sumM / stretch.length };
-  };
-  const [best, other] = [fit(1), fit(-1)].sort((a, b) => a.offsetM - b.offsetM);
+  const stretch = latestStretch(trail);
+  const [best, other] = [fit(road, stretch, 1), fit(road, stretch, -1)].sort(
+    (a, b) => a.offsetM - b.offsetM,
+  );
   if (best.offsetM > ON_ROAD_M) return undefined;
   // Where the road doubles back on itself, everyone is placed on its first pass.
   return other.offsetM <= SAME_ROAD_M && other.place < best.place ? other : best;
+}
+
+/** Riders are at the end of their own trail, unless they have turned back along it. */
+export function courseOnOwnTrail(trail: Trail): Course {
+  const back = fit(roadOfTrail(trail), latestStretch(trail), -1);
+  return back.offsetM <= SAME_ROAD_M ? back : { place: trail.length, direction: 1 };
 }

@@ -1,16 +1,15 @@
 import type { LineIndex } from '../geo/lineIndex';
 import { bearingDeg, distanceM, RADIANS, wrapDegrees } from '../geo/point';
-import { SECOND_MS } from '../time';
-import { courseOn, roadOfRoute, roadOfTrail, type Road } from './course';
-import type { Sighting, Trail } from './trail';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import { courseOn, courseOnOwnTrail, roadOfRoute, roadOfTrail, type Course } from './course';
+import { MOVING_KMH, type Sighting, type Trail } from './trail';
 
 export const ONCOMING_RANGE_M = 500;
 export const ONCOMING_REPEAT_MS = 60 * SECOND_MS;
 const FRESH_MS = 10 * SECOND_MS;
 const OPPOSED_DEG = 135;
 const CLOSING_KMH = 10;
-/** Below this a GPS heading is noise. */
-const MOVING_KMH = 3;
+const LONGEST_GAP_MS = 5 * MINUTE_MS;
 /** Riders who come into range this soon after one another are one pack. */
 const PACK_GAP_MS = 20 * SECOND_MS;
 
@@ -25,12 +24,29 @@ function headOn(a: Sighting, b: Sighting): boolean {
   return closingKmh > CLOSING_KMH;
 }
 
-/** Both are on this road, and either ride it the same way or have already passed each other. */
-function willNotMeet(road: Road, mine: Trail, theirs: Trail): boolean {
-  const me = courseOn(road, mine);
-  const them = me && courseOn(road, theirs);
-  if (!me || !them) return false;
-  return me.direction === them.direction || (them.place - me.place) * me.direction < 0;
+/** Both are on one road, and either ride it the same way or have already passed each other. */
+const willNotMeet = (a: Course | undefined, b: Course | undefined): boolean =>
+  !!a && !!b && (a.direction === b.direction || (b.place - a.place) * a.direction < 0);
+
+/** The follower lately rode into the stretch on which the leader had no signal. */
+function followsThroughGap(follower: Trail, leader: Trail): boolean {
+  return leader.some(({ afterGap, t }, i) => {
+    if (!afterGap || i === 0) return false;
+    const entry = courseOn(roadOfTrail(follower), leader.slice(0, i));
+    if (entry?.direction !== 1) return false;
+    const sinceMs = follower[follower.length - 1].t - follower[Math.floor(entry.place)].t;
+    return sinceMs < Math.min(2 * (t - leader[i - 1].t), LONGEST_GAP_MS);
+  });
+}
+
+function follows(follower: Trail, leader: Trail): boolean {
+  const ahead = courseOnOwnTrail(leader);
+  if (willNotMeet(ahead, courseOn(roadOfTrail(leader), follower))) return true;
+  return (
+    ahead.direction === 1 &&
+    followsThroughGap(follower, leader) &&
+    courseOnOwnTrail(follower).direction === 1
+  );
 }
 
 /**
@@ -48,8 +64,9 @@ export function oncomingDistanceM(
   if (!me || !them || now - Math.min(me.t, them.t) >= FRESH_MS) return null;
   const apartM = distanceM(me, them);
   if (apartM > ONCOMING_RANGE_M || !headOn(me, them)) return null;
-  const roads = [...(route ? [roadOfRoute(route)] : []), roadOfTrail(mine), roadOfTrail(theirs)];
-  return roads.some((road) => willNotMeet(road, mine, theirs)) ? null : apartM;
+  const road = route && roadOfRoute(route);
+  if (road && willNotMeet(courseOn(road, mine), courseOn(road, theirs))) return null;
+  return follows(mine, theirs) || follows(theirs, mine) ? null : apartM;
 }
 
 /** When each rider was last counted as oncoming. */

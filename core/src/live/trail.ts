@@ -1,5 +1,9 @@
 import { distanceM, type LatLon } from '../geo/point';
+import { SECOND_MS } from '../time';
 
+/** Below this a rider counts as stopped, and a GPS heading is noise. */
+export const MOVING_KMH = 3;
+const GAP_MS = 12 * SECOND_MS;
 const SPACING_M = 15;
 // At least 6 km, so that the head of a long convoy still has its tail on its trail.
 const MAX_SIGHTINGS = 400;
@@ -10,6 +14,8 @@ export interface Sighting extends LatLon {
   t: number;
   headingDeg: number | null;
   speedKmh: number;
+  /** The rider rode unseen since the sighting before, so the way between is unknown. */
+  afterGap?: boolean;
 }
 
 /** The way a rider came, oldest first. It ends with their latest sighting. */
@@ -19,5 +25,8 @@ export type Trail = readonly Sighting[];
 export function extendTrail(trail: Trail, sighting: Sighting): Trail {
   const last = trail.length - 1;
   const settled = last < 1 || distanceM(trail[last - 1], trail[last]) >= SPACING_M;
-  return [...(settled ? trail.slice(1 - MAX_SIGHTINGS) : trail.slice(0, last)), sighting];
+  const afterGap =
+    last >= 0 && trail[last].speedKmh >= MOVING_KMH && sighting.t - trail[last].t > GAP_MS;
+  const kept = settled ? trail.slice(1 - MAX_SIGHTINGS) : trail.slice(0, last);
+  return [...kept, afterGap ? { ...sighting, afterGap } : sighting];
 }

@@ -1,0 +1,92 @@
+import { LineIndex } from '../src/geo/lineIndex';
+import { logOncoming, oncomingDistanceM } from '../src/live/oncoming';
+import { extendTrail, type Sighting, type Trail } from '../src/live/trail';
+import { hairpinPass, rideConvoy } from './support/convoy';
+import { at } from './support/lines';
+
+const rider = (northM: number, headingDeg: number | null, speedKmh = 50, t = 0): Sighting[] => [
+  { ...at(0, northM), headingDeg, speedKmh, t },
+];
+
+test.each([
+  ['head on at 490 m', rider(490, 180), true],
+  ['beyond 500 m', rider(510, 180), false],
+  ['at 135°', rider(300, 135), true],
+  ['at 225°', rider(300, 225), true],
+  ['crossing at 134°', rider(300, 134), false],
+  ['already past', rider(-100, 180), false],
+  ['parked, facing this way', rider(300, 180, 0), false],
+  ['with no heading', rider(300, null), false],
+  ['last seen 9 s ago', rider(300, 180, 50, -9000), true],
+  ['last seen 10 s ago', rider(300, 180, 50, -10_000), false],
+])('a rider %s', (_, other, oncoming) => {
+  expect(oncomingDistanceM(rider(0, 0), other, 0) !== null).toBe(oncoming);
+  expect(oncomingDistanceM(other, rider(0, 0), 0) !== null).toBe(oncoming);
+});
+
+test('the two must close at over 10 km/h', () => {
+  expect(oncomingDistanceM(rider(0, 0, 5), rider(100, 180, 4.9), 0)).toBeNull();
+  expect(oncomingDistanceM(rider(0, 0, 5), rider(100, 180, 6), 0)).toBeCloseTo(100);
+});
+
+test('a rider warns once a minute, and a later one warns again', () => {
+  const { log, warn } = logOncoming({}, ['anna'], 0);
+  expect(warn).toBe(true);
+  expect(logOncoming(log, ['anna'], 59_000).warn).toBe(false);
+  expect(logOncoming(log, ['anna'], 60_000).warn).toBe(true);
+  expect(logOncoming(log, ['anna', 'biel'], 30_000).warn).toBe(true);
+});
+
+test('a long stop does not push the way here off a trail', () => {
+  let trail: Trail = rider(-500, 0);
+  for (let second = 0; second < 3600; second++) {
+    trail = extendTrail(trail, rider(second % 5, null, 0, second * 1000)[0]);
+  }
+  expect(trail).toHaveLength(3);
+  expect(trail[2].t).toBe(3_599_000);
+});
+
+const pass = hairpinPass();
+const forty = Array.from({ length: 40 }, (_, i) => ({ startM: 2000 + i * 100 }));
+
+describe.each([
+  ['a route', new LineIndex(pass)],
+  ['no route', undefined],
+])('on 12 hairpins, with %s', (_, route) => {
+  test('40 riders in convoy raise no alert', () => {
+    expect(rideConvoy(pass, forty, { seconds: 750, route }).flat()).toEqual([]);
+  });
+
+  test('nor do they when each is out of signal a quarter of the time', () => {
+    const patchy = forty
+      .filter((_, i) => i % 2)
+      .map((plan, i) => ({ ...plan, heard: (second: number) => (second + i * 37) % 200 > 50 }));
+    expect(rideConvoy(pass, patchy, { seconds: 750, seed: 2, route }).flat()).toEqual([]);
+  });
+
+  test('a rider who comes down is announced to each climber, and nobody else is', () => {
+    const descending = { startM: 10_500, direction: -1 };
+    const [, ...climbers] = rideConvoy(pass, [descending, ...forty.slice(20, 24)], {
+      seconds: 330,
+      route,
+    });
+    for (const alerts of climbers) {
+      expect(alerts[0].aheadM).toBeGreaterThan(100);
+      expect(new Set(alerts.flatMap(({ about }) => about))).toEqual(new Set([0]));
+    }
+  });
+
+  test('a mate who turns back is one alert for each of them', () => {
+    const mates = [{ startM: 5000 }, { startM: 5300, turnsBackAtS: 100 }];
+    const [behind, turned] = rideConvoy(pass, mates, { seconds: 200, route });
+    expect([behind.length, turned.length]).toEqual([1, 1]);
+    expect(behind[0].aheadM).toBeGreaterThan(100);
+  });
+
+  test('a pack of ten is one alert', () => {
+    const pack = Array.from({ length: 10 }, (_, i) => ({ startM: 3000 + i * 120, direction: -1 }));
+    expect(rideConvoy(pass, [{ startM: 1000 }, ...pack], { seconds: 150, route })[0]).toHaveLength(
+      1,
+    );
+  });
+});
