@@ -6,6 +6,7 @@ const LINKED_TURN_M = 120;
 
 /** A sign, at the moment that the rider should hear of it. */
 export type Call = Sign & {
+  /** Negative on a stretch that has already begun. */
   inM: number;
   /** A turn's second call, at the junction itself. */
   imminent?: boolean;
@@ -30,10 +31,10 @@ function leadsM(speedKmh: number): Required<Called> {
   };
 }
 
-/** The turn that comes hard on the heels of the one at `index`. */
-export function linkedTurn(turns: Sign<'turn'>[], index: number): Sign<'turn'> | undefined {
-  const following = turns[index + 1];
-  return following && following.atM - turns[index].atM <= LINKED_TURN_M ? following : undefined;
+/** The turn that comes hard on the heels of another. */
+export function linkedTurn(turns: Sign<'turn'>[], turn: Sign<'turn'>): Sign<'turn'> | undefined {
+  const following = turns.at(indexBeyond(turns, turn.atM));
+  return following && following.atM - turn.atM <= LINKED_TURN_M ? following : undefined;
 }
 
 /** The first sign not yet called, counting a stretch that the rider is already on. */
@@ -55,12 +56,11 @@ export function dueCalls(
   const called = { ...before };
   const calls: Call[] = [];
 
-  const turnIndex = indexBeyond(signs.turn, progressM);
-  const turn = signs.turn[turnIndex];
+  const turn = signs.turn.at(indexBeyond(signs.turn, progressM));
   if (turn && turn.atM > (called.junction ?? -1)) {
     const inM = turn.atM - progressM;
     if (inM <= leads.junction) {
-      calls.push({ ...turn, inM, imminent: true, followedBy: linkedTurn(signs.turn, turnIndex) });
+      calls.push({ ...turn, inM, imminent: true, followedBy: linkedTurn(signs.turn, turn) });
       called.junction = turn.atM;
     } else if (inM <= leads.turn && inM > leads.junction * 1.5 && turn.atM !== called.turn) {
       calls.push({ ...turn, inM });
@@ -75,7 +75,7 @@ export function dueCalls(
     // A gate and the closed stretch behind it begin at the very same place.
     for (const sign of signs[kind].filter(({ atM }) => atM === first.atM)) {
       const isWanted = sign.kind === 'fuel' ? sign.dryM : kind !== 'steep' || warnings.warnSteep;
-      if (isWanted) calls.push({ ...sign, inM: Math.max(0, sign.atM - progressM) });
+      if (isWanted) calls.push({ ...sign, inM: sign.atM - progressM });
     }
   }
   return { called, calls };

@@ -18,6 +18,8 @@ export interface Motion {
 
 export const AT_REST: Motion = { speedKmh: 0, trail: [] };
 
+export const isMoving = ({ speedKmh }: Pick<Motion, 'speedKmh'>): boolean => speedKmh >= MOVING_KMH;
+
 /** Jitter covers ground too, but gets nowhere: only a trail that leads away has a speed. */
 function trailSpeedKmh(trail: Sighting[], wasMoving: boolean): number {
   const [first] = trail;
@@ -43,7 +45,8 @@ export function trackMotion(before: Motion, fix: Fix): Motion {
     .slice(1 - TRAIL_FIXES);
   trail.push({ lat: fix.lat, lon: fix.lon, t: fix.t });
   const speedKmh = fix.speedKmh ?? trailSpeedKmh(trail, before.speedKmh > 0);
-  const headingDeg =
-    speedKmh >= MOVING_KMH ? (fix.headingDeg ?? trailHeadingDeg(trail, fix)) : undefined;
+  const headingDeg = isMoving({ speedKmh })
+    ? (fix.headingDeg ?? trailHeadingDeg(trail, fix))
+    : undefined;
   return { speedKmh, headingDeg: headingDeg ?? before.headingDeg, trail };
 }

@@ -2,7 +2,7 @@ import type { Fix } from '../geo/fix';
 import { distanceM, type LatLon } from '../geo/point';
 import { dueCalls, type Call, type Called } from './calls';
 import type { Course } from './course';
-import { AT_REST, trackMotion, type Motion } from './motion';
+import { AT_REST, isMoving, trackMotion, type Motion } from './motion';
 import {
   isLoop,
   locate,
@@ -13,6 +13,7 @@ import {
   UNPLACED,
   type Placement,
 } from './placement';
+import { PLANNED_PACE, trackPace, type Pace } from './timetable';
 
 // Leaving takes 50 m and coming back takes 30, each for several fixes, so that nothing flaps.
 const BACK_ON_LINE_M = 30;
@@ -45,6 +46,7 @@ export interface NavigatorState {
   backwardM: number;
   riddenM: number;
   joinedAtM: number;
+  pace: Pace;
   origin?: LatLon;
 }
 
@@ -63,13 +65,16 @@ export const NAVIGATOR_START: NavigatorState = {
   backwardM: 0,
   riddenM: 0,
   joinedAtM: 0,
+  pace: PLANNED_PACE,
 };
+
+/** A fix that is vaguer than the off-route limit can prove nothing. */
+export const isUsable = (fix: Fix): boolean => fix.accuracyM <= ON_LINE_M;
 
 export const isOnLine = ({ status }: NavigatorState): boolean =>
   status !== 'approaching' && status !== 'off-route';
 
-/** Puts the rider at a place that they are known to have reached, such as a detour's end. */
-export const resumeAt = (state: NavigatorState, atM: number, fix: Fix): NavigatorState => ({
+const resumeAt = (state: NavigatorState, atM: number, fix: Fix): NavigatorState => ({
   ...state,
   status: 'on-route',
   placement: placedAt(atM, fix),
@@ -106,7 +111,7 @@ function rejoin({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorS
   return { ...resumeAt(state, atM, fix), placement };
 }
 
-function follow({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix): NavigatorState {
   const placement = locate(finder, state.placement, fix);
   const atM = placeOf(placement);
   if (atM === undefined || placement.offsetM === undefined) {
@@ -114,8 +119,9 @@ function follow({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorS
     const status = strayFixes < CONVINCING_FIXES ? state.status : 'off-route';
     return { ...state, strayFixes, status };
   }
+  const last = state.fix ?? fix;
   const stepM = atM - state.progressM;
-  const isLeap = Math.abs(stepM) > 2 * distanceM(state.fix ?? fix, fix) + LEAP_M;
+  const isLeap = Math.abs(stepM) > 2 * distanceM(last, fix) + LEAP_M;
   // No single fix, however wild, is enough to call the wrong way.
   const lostM = Math.min(-stepM, WRONG_WAY_M / CONVINCING_FIXES);
   const backwardM = isLeap ? 0 : Math.min(WRONG_WAY_M, Math.max(0, state.backwardM + lostM));
@@ -129,6 +135,10 @@ function follow({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorS
     strayFixes: 0,
     backwardM,
     riddenM: Math.max(0, state.riddenM + (isLeap ? 0 : stepM)),
+    pace:
+      isLeap || isWrongWay || !isMoving(state.motion)
+        ? state.pace
+        : trackPace(timetable, state.pace, state.progressM, atM, fix.t - last.t),
   };
 }
 
@@ -166,7 +176,7 @@ const STEP_BY_STATUS = {
 
 /** A state and a fix give a new state, and what the rider should be told. */
 export function navigate(course: Course, before: NavigatorState, fix: Fix): NavigatorStep {
-  if (fix.accuracyM > ON_LINE_M) return { state: before, events: [] };
+  if (!isUsable(fix)) return { state: before, events: [] };
 
   const state: NavigatorState = {
     ...settleFinish(course, STEP_BY_STATUS[before.status](course, before, fix), fix),

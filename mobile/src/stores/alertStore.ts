@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Sign } from '@dustline/core/navigation/course';
 
 /** Most urgent first. */
 export const ALERT_PRIORITY = [
@@ -6,9 +7,12 @@ export const ALERT_PRIORITY = [
   'oncoming',
   'off-route',
   'turn',
+  'caution',
   'grade',
   'fuel',
   'message',
+  'surface',
+  'progress',
   'recording',
 ] as const;
 
@@ -19,14 +23,34 @@ export interface RideAlert {
   kind: AlertKind;
   title: string;
   detail?: string;
+  /** What along the route it is about, which gives it its symbol. */
+  sign?: Sign;
   /** Spoken once, when the alert is raised. */
   speech?: string;
   /** Epoch milliseconds; without it the alert stays until cleared. */
   expiresAt?: number;
 }
 
-export const useAlertStore = create<Partial<Record<AlertKind, RideAlert>>>(() => ({}));
+type Alerts = Partial<Record<AlertKind, RideAlert>>;
+
+export const useAlertStore = create<Alerts>(() => ({}));
+
+/** The one alert to show, leaving out kinds that a screen shows in its own way. */
+export function mostUrgent(
+  alerts: Alerts,
+  except: readonly AlertKind[] = [],
+): RideAlert | undefined {
+  const first = ALERT_PRIORITY.find((kind) => alerts[kind] && !except.includes(kind));
+  return first && alerts[first];
+}
 
 export const raiseAlert = (alert: RideAlert): void =>
   useAlertStore.setState({ [alert.kind]: alert });
 export const clearAlert = (kind: AlertKind): void => useAlertStore.setState({ [kind]: undefined });
+
+export function expireAlerts(now: number): void {
+  const alerts = useAlertStore.getState();
+  for (const kind of ALERT_PRIORITY) {
+    if (now >= (alerts[kind]?.expiresAt ?? Infinity)) clearAlert(kind);
+  }
+}

@@ -1,0 +1,130 @@
+import type { Call } from '@dustline/core/navigation/calls';
+import { endOf, type SignKind } from '@dustline/core/navigation/course';
+import { leadingLine, type Journey, type JourneyEvent } from '@dustline/core/navigation/journey';
+import type { Instruction } from '@dustline/core/navigation/outlook';
+import {
+  compassPoint,
+  HERE_M,
+  signDetail,
+  signTitle,
+  spokenCall,
+  spokenDistance,
+} from '@dustline/core/navigation/phrases';
+import { formatDistance } from '@dustline/core/text/units';
+import { SECOND_MS } from '@dustline/core/time';
+import { phone } from '../../platform/phone';
+import { clearAlert, raiseAlert, type AlertKind, type RideAlert } from '../../stores/alertStore';
+import { currentRider } from '../../stores/sessionStore';
+
+const NEWS_MS = 8 * SECOND_MS;
+// A long hill's banner gives way after this much of it, so that lesser alerts can be seen.
+const LINGER_M = 200;
+
+const ALERT_OF: Record<SignKind, AlertKind> = {
+  turn: 'turn',
+  caution: 'caution',
+  steep: 'grade',
+  fuel: 'fuel',
+  surface: 'surface',
+  waypoint: 'progress',
+};
+
+/** The calls whose signs the rider has yet to pass. */
+let standing: Call[] = [];
+let isAstray = false;
+
+function callAlert(call: Call, progressM: number, isNew: boolean): RideAlert {
+  const { units } = currentRider();
+  const inM = call.atM - progressM;
+  return {
+    kind: ALERT_OF[call.kind],
+    title: signTitle(call) + (inM < HERE_M ? '' : ` in ${formatDistance(inM, units)}`),
+    detail: signDetail(call, units),
+    sign: call,
+    speech: isNew ? spokenCall({ ...call, inM }, units) : undefined,
+  };
+}
+
+function stillStands(call: Call, progressM: number): boolean {
+  const calledAtM = call.atM - call.inM;
+  const lastM = Math.min(endOf(call), Math.max(call.atM, calledAtM) + LINGER_M);
+  return progressM >= calledAtM - LINGER_M && progressM <= lastM;
+}
+
+/** Counts each call down to its sign. One that a late batch of fixes has overtaken is never said. */
+function showCalls(fresh: Call[], progressM: number | undefined): void {
+  const before = standing;
+  standing = [...before, ...fresh].filter(
+    (call) => progressM !== undefined && stillStands(call, progressM),
+  );
+  for (const { kind } of before) {
+    if (!standing.some((call) => call.kind === kind)) clearAlert(ALERT_OF[kind]);
+  }
+  // The nearest of each kind is raised last, and so is the one left showing.
+  for (const call of standing.sort((a, b) => b.atM - a.atM)) {
+    raiseAlert(callAlert(call, progressM ?? 0, fresh.includes(call)));
+  }
+  if (fresh.some((call) => standing.includes(call))) phone().signals.haptic('warning');
+}
+
+function astrayAlert(instruction: Instruction): RideAlert | undefined {
+  const { units } = currentRider();
+  if (instruction.kind === 'wrong-way') {
+    return {
+      kind: 'off-route',
+      title: 'Wrong way',
+      detail: 'Turn around when it is safe',
+      speech: 'Riding the wrong way. Turn around',
+    };
+  }
+  if (instruction.kind !== 'off-route') return undefined;
+  const side = compassPoint(instruction.bearingDeg);
+  return {
+    kind: 'off-route',
+    title: 'Off route',
+    detail: `The route is ${formatDistance(instruction.inM, units)} ${side}`,
+    speech: `Off route. The route is ${spokenDistance(instruction.inM, units)} ${side}`,
+  };
+}
+
+function showAstray(instruction: Instruction, isNew: boolean): void {
+  const alert = isAstray || isNew ? astrayAlert(instruction) : undefined;
+  if (alert) raiseAlert(isNew ? alert : { ...alert, speech: undefined });
+  else if (isAstray) clearAlert('off-route');
+  if (alert && isNew) phone().signals.haptic('warning');
+  isAstray = !!alert;
+}
+
+function newsOf(event: JourneyEvent): string | undefined {
+  if (event.kind === 'arrived') return 'You have arrived';
+  if (event.kind === 'back-on-route') return 'Back on the route';
+  if (event.kind !== 'detour-done') return undefined;
+  return event.to.purpose === 'way-back'
+    ? 'Back on the route'
+    : `You have reached ${event.to.name}`;
+}
+
+export const announceNews = (title: string, speech = title): void =>
+  raiseAlert({ kind: 'progress', title, speech, expiresAt: Date.now() + NEWS_MS });
+
+/** Brings the alerts into line with the journey, after fixes that gave these events. */
+export function announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void {
+  const state = leadingLine(journey)?.state;
+  const isFollowing = state?.status === 'on-route' && !journey.arrived;
+  showCalls(
+    events.filter((event) => 'inM' in event),
+    isFollowing ? state.progressM : undefined,
+  );
+  showAstray(
+    instruction,
+    events.some(({ kind }) => kind === 'off-route' || kind === 'wrong-way'),
+  );
+  const news = events.flatMap((event) => newsOf(event) ?? []).at(-1);
+  if (news && !isAstray) announceNews(news);
+}
+
+/** Takes down what was said about a line that the rider is no longer following. */
+export function withdrawAnnouncements(): void {
+  showCalls([], undefined);
+  showAstray({ kind: 'waiting' }, false);
+}

@@ -1,0 +1,79 @@
+import type { Leg } from '@dustline/core/api/routing';
+import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
+import { NEW_JOURNEY, type Destination, type Following } from '@dustline/core/navigation/journey';
+import { NAVIGATOR_START, type NavigatorState } from '@dustline/core/navigation/navigator';
+import type { Route } from '@dustline/core/schemas/route';
+import { phone } from '../../platform/phone';
+import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
+import { currentRider } from '../../stores/sessionStore';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { riderPath, storedDocument, storedValue, type Stored } from '../storage.service';
+
+interface Bookmark {
+  /** Tells whether the state belongs to the stored line, should a kill have come between them. */
+  lengthM: number;
+  state: NavigatorState;
+}
+
+/** The small part, which is written all through the ride. The lines are written as they change. */
+interface Progress {
+  route?: Bookmark;
+  detour?: { to: Destination; pastLastWay?: boolean; way?: Bookmark };
+}
+
+const storedProgress = (): Stored<Progress> => storedValue(riderPath('navigation'));
+const storedRoute = (): Stored<Route> => storedDocument(riderPath('navigation/route'));
+const storedLeg = (): Stored<Leg> => storedDocument(riderPath('navigation/leg'));
+
+const inTurn = createSerialQueue();
+let written: Pick<GuidanceState, 'route' | 'leg'> = {};
+
+const write = <Value>(stored: Stored<Value>, value: Value | undefined): Promise<void> =>
+  value ? stored.save(value) : stored.remove();
+
+const bookmarkOf = (line?: Following): Bookmark | undefined =>
+  line && { lengthM: line.course.finder.lengthM, state: line.state };
+
+function reopen(line?: CourseLine, bookmark?: Bookmark): Following | undefined {
+  if (!line || !bookmark) return undefined;
+  const course = buildCourse(line, currentRider());
+  return {
+    course,
+    state: course.finder.lengthM === bookmark.lengthM ? bookmark.state : NAVIGATOR_START,
+  };
+}
+
+/** Stores the journey as it stands, or removes one that is over. A full disk stops nothing. */
+export function saveJourney(): Promise<void> {
+  const guidance = useGuidanceStore.getState();
+  const { journey, route, leg }: Partial<GuidanceState> = guidance.journey?.arrived ? {} : guidance;
+  const progress = journey && {
+    route: bookmarkOf(journey.route),
+    detour: journey.detour && { ...journey.detour, way: bookmarkOf(journey.detour.way) },
+  };
+  const stored = { progress: storedProgress(), route: storedRoute(), leg: storedLeg() };
+  return inTurn(async () => {
+    await write(stored.progress, progress);
+    const before = written;
+    written = { route, leg };
+    if (route !== before.route) await write(stored.route, route);
+    if (leg !== before.leg) await write(stored.leg, leg);
+  }).catch(phone().reportError);
+}
+
+export async function loadJourney(): Promise<Pick<GuidanceState, 'journey' | 'route' | 'leg'>> {
+  written = {};
+  const progress = await storedProgress().load();
+  if (!progress) return {};
+  const [route, leg] = await Promise.all([
+    progress.route && storedRoute().load(),
+    storedLeg().load(),
+  ]);
+  written = { route, leg };
+  const journey = {
+    ...NEW_JOURNEY,
+    route: reopen(route, progress.route),
+    detour: progress.detour && { ...progress.detour, way: reopen(leg, progress.detour.way) },
+  };
+  return journey.route || journey.detour ? { journey, route, leg } : {};
+}
