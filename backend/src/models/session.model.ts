@@ -37,12 +37,6 @@ export async function deleteSession(db: Queryable, id: string): Promise<void> {
   await db.rows('DELETE FROM sessions WHERE id = $1', [id]);
 }
 
-export const deleteSessionsOf = (db: Queryable, userId: string): Promise<Session[]> =>
-  db.rows(
-    'DELETE FROM sessions WHERE user_id = $1 RETURNING id AS "sessionId", user_id AS "userId"',
-    [userId],
-  );
-
 export const listSessionsOf = (db: Queryable, userId: string): Promise<{ expiresAt: string }[]> =>
   db.rows('SELECT expires_at AS "expiresAt" FROM sessions WHERE user_id = $1', [userId]);
 

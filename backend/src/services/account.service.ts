@@ -1,10 +1,10 @@
 import type { accountApi } from '@dustline/core/api/account';
 import type { ResponseData } from '@dustline/core/api/endpoint';
 import type { ServerContext } from '../config/context';
-import { deleteSessionsOf, listSessionsOf, type Session } from '../models/session.model';
+import { listSessionsOf } from '../models/session.model';
 import { deleteCode } from '../models/signInCode.model';
 import { deleteUser, findUser } from '../models/user.model';
-import { withdrawRider } from './departure.service';
+import { togetherDataOf, withdrawRider } from './departure.service';
 import { readProfile } from './profile.service';
 
 export const accountExists = async ({ db }: ServerContext, userId: string): Promise<boolean> =>
@@ -16,16 +16,14 @@ export const gatherAccountData = async (
 ): Promise<ResponseData<typeof accountApi.exportData>> => ({
   user: await readProfile(context, userId),
   sessions: await listSessionsOf(context.db, userId),
+  ...(await togetherDataOf(context, userId)),
 });
 
-/** Every other row of the rider cascades from theirs in `users`. */
+/** Every other row of the rider, each session too, cascades from theirs in `users`. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   const { email } = await readProfile(context, userId);
-  let sessions: Session[] = [];
   await withdrawRider(context, userId, async (tx) => {
-    sessions = await deleteSessionsOf(tx, userId);
     await deleteCode(tx, email);
     await deleteUser(tx, userId);
   });
-  for (const session of sessions) context.accountEvents.emit('signedOut', session);
 }
