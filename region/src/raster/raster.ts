@@ -1,5 +1,5 @@
 import proj4 from 'proj4';
-import { distanceM, wrapDegrees, type LatLon } from '@dustline/core/geo/point';
+import { distanceM, type LatLon } from '@dustline/core/geo/point';
 
 export const DEGREES_EPSG = 4326;
 
@@ -28,12 +28,11 @@ export interface CellProjection {
   toLatLon(column: number, row: number): LatLon;
 }
 
-export function cellProjection({ epsg, width, origin, step }: Placement): CellProjection {
+export function cellProjection({ epsg, origin, step }: Placement): CellProjection {
   const converter = epsg === DEGREES_EPSG ? undefined : proj4(`EPSG:${epsg}`);
-  const middle = origin[0] + (step[0] * width) / 2;
   return {
     toCell(lat, lon) {
-      const point = converter?.forward([lon, lat]) ?? [middle + wrapDegrees(lon - middle), lat];
+      const point = converter?.forward([lon, lat]) ?? [lon, lat];
       return [(point[0] - origin[0]) / step[0], (point[1] - origin[1]) / step[1]];
     },
     toLatLon(column, row) {

@@ -1,12 +1,12 @@
 import { closeSync } from 'node:fs';
 import { contains } from '@dustline/core/geo/bounds';
+import { between, HEIGHTS } from '../raster/cellKinds';
 import { openRasterFiles } from '../raster/raster';
 import {
   coversCell,
   openRasterStore,
   readRasters,
   type CellAt,
-  type RasterKind,
   type RasterStore,
 } from '../raster/rasterStore';
 import { writeRasterStore } from '../raster/writeRasterStore';
@@ -19,17 +19,7 @@ export interface Terrain {
   close(): void;
 }
 
-/** Part of the way from `a` to `b`, or whichever of them is known. */
-const between = (a: number, b: number, fraction: number): number =>
-  Number.isNaN(a) ? b : Number.isNaN(b) ? a : a + (b - a) * fraction;
-
-export const HEIGHTS: RasterKind<Float32Array> = {
-  name: 'terrain',
-  createCells: (length) => new Float32Array(length),
-  merge: (a, b, c, d) => between(between(a, b, 0.5), between(c, d, 0.5), 0.5),
-};
-
-export function bilinearHeight(at: CellAt, column: number, row: number): number {
+function bilinearHeight(at: CellAt, column: number, row: number): number {
   const x = Math.floor(column - 0.5);
   const y = Math.floor(row - 0.5);
   const across = column - 0.5 - x;

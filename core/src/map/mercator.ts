@@ -1,0 +1,27 @@
+import { RADIANS, type LatLon } from '../geo/point';
+
+const MAX_LATITUDE = 85.0511;
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** Web Mercator, with the world spanning 0…1 from west to east and from north to south. */
+export const mercatorX = (lon: number): number => lon / 360 + 0.5;
+
+export function mercatorY(lat: number): number {
+  const shown = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+  return 0.5 - Math.atanh(Math.sin(shown * RADIANS)) / (2 * Math.PI);
+}
+
+export const mercatorLon = (x: number): number => (x - 0.5) * 360;
+
+export const mercatorLat = (y: number): number =>
+  Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
+
+export function tileAt({ lat, lon }: LatLon, z: number): TileAddress {
+  const x = mercatorX(lon);
+  return { z, x: Math.floor((x - Math.floor(x)) * 2 ** z), y: Math.floor(mercatorY(lat) * 2 ** z) };
+}

@@ -1,0 +1,31 @@
+import type { GeoTIFFImage } from 'geotiff';
+import { PIXELS } from './cellKinds';
+import { openGeoTiff } from './geoTiff';
+import { openRasterFiles } from './raster';
+import { writeRasterStore } from './writeRasterStore';
+
+const OPAQUE = 0xff000000;
+const ALPHA_SAMPLES = [1, 2];
+
+async function readPixels(image: GeoTIFFImage, window: number[]): Promise<Uint32Array> {
+  if (image.getBitsPerSample() !== 8) throw new Error('it must hold 8-bit colour.');
+  // A fourth band may as well be infrared.
+  const enableAlpha = ALPHA_SAMPLES.includes(
+    image.fileDirectory.getValue('ExtraSamples')?.[0] ?? 0,
+  );
+  const bytes = await image.readRGB({ window, enableAlpha, interleave: true });
+  const pixels = new Uint32Array(bytes.width * bytes.height);
+  const stride = bytes.length / pixels.length;
+  // Satellite scenes come in a black collar that they seldom declare.
+  const blank = (image.getGDALNoData() ?? 0) * 0x010101;
+  for (let i = 0, at = 0; i < pixels.length; i++, at += stride) {
+    const color = bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16);
+    if (stride > 3 ? bytes[at + 3] >= 128 : color !== blank) pixels[i] = color | OPAQUE;
+  }
+  return pixels;
+}
+
+export async function buildImagery(paths: string[], packDir: string): Promise<void> {
+  const files = await openRasterFiles(paths, (path) => openGeoTiff(path, readPixels));
+  await writeRasterStore(packDir, PIXELS, files);
+}

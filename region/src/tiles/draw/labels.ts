@@ -1,0 +1,98 @@
+import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import {
+  curvedWidth,
+  direction,
+  measurePath,
+  textBlockSize,
+  type Label,
+  type Point,
+} from '../label';
+import { fontOf, LABEL_STYLES, LINE_HEIGHT } from '../style/labelStyles';
+import { SYMBOLS, type SymbolName } from '../style/symbols';
+import type { Tones } from '../style/shapeStyles';
+
+const HALO: Tones = { bright: '#FCFBF6E6', dark: '#10141AD9' };
+const HALO_WIDTH = 2.8;
+const TEXT_ON_DARK = '#FFFFFF';
+const SHIELD_FILLS = { main: '#FFE6B3', minor: '#FFFFFF' };
+/** How far the baseline lies below the middle of the letters, for their size. */
+const BASELINE_DROP = 0.35;
+
+/** A piece of text, centred on a point. */
+interface Run {
+  text: string;
+  at: Point;
+  angle: number;
+}
+
+function runsOf({ kind, text, points }: Label): Run[] {
+  const { form, size } = LABEL_STYLES[kind];
+  if (form !== 'curved') {
+    const [x, y] = points[1];
+    return text.split('\n').map((line, i, lines) => ({
+      text: line,
+      at: [x, y + (i - (lines.length - 1) / 2) * size * LINE_HEIGHT],
+      angle: 0,
+    }));
+  }
+  const path = measurePath(points);
+  let along = (path.length - curvedWidth(kind, text)) / 2;
+  return Array.from(text, (letter) => {
+    const width = curvedWidth(kind, letter);
+    const middle = along + width / 2;
+    along += width;
+    const [before, on, after] = [-0.7, 0, 0.7].map((offset) => path.at(middle + offset * size));
+    return { text: letter, at: on, angle: direction(before, after) };
+  });
+}
+
+function drawSymbol(pen: SKRSContext2D, symbol: SymbolName, [x, y]: Point): void {
+  pen.save();
+  pen.translate(x, y);
+  pen.lineCap = 'round';
+  for (const { path, fill, stroke, width = 1 } of SYMBOLS[symbol].marks) {
+    const outline = new Path2D(path);
+    pen.strokeStyle = stroke ?? 'transparent';
+    pen.fillStyle = fill ?? 'transparent';
+    pen.lineWidth = width;
+    pen.stroke(outline);
+    pen.fill(outline, 'evenodd');
+  }
+  pen.restore();
+}
+
+function drawShield(pen: SKRSContext2D, { kind, text, points: [, [x, y]] }: Label): void {
+  const [width, height] = textBlockSize(kind, text);
+  pen.beginPath();
+  pen.roundRect(x - width / 2, y - height / 2, width, height, 4);
+  pen.fillStyle = kind === 'mainNumber' ? SHIELD_FILLS.main : SHIELD_FILLS.minor;
+  pen.fill();
+  pen.strokeStyle = `${LABEL_STYLES[kind].color}99`;
+  pen.lineWidth = 0.7;
+  pen.stroke();
+}
+
+export function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
+  const style = LABEL_STYLES[label.kind];
+  const runs = runsOf(label);
+  const write = (method: 'strokeText' | 'fillText'): void => {
+    for (const { text, at, angle } of runs) {
+      pen.save();
+      pen.translate(...at);
+      pen.rotate(angle);
+      pen[method](text, 0, style.size * BASELINE_DROP);
+      pen.restore();
+    }
+  };
+  pen.font = fontOf(style);
+  pen.textAlign = 'center';
+  if (style.symbol) drawSymbol(pen, style.symbol, label.points[0]);
+  if (style.form === 'shield') drawShield(pen, label);
+  else {
+    pen.strokeStyle = HALO[tone];
+    pen.lineWidth = HALO_WIDTH;
+    write('strokeText');
+  }
+  pen.fillStyle = tone === 'dark' && style.form !== 'shield' ? TEXT_ON_DARK : style.color;
+  write('fillText');
+}

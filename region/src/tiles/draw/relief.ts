@@ -1,0 +1,87 @@
+import type { Bounds } from '@dustline/core/geo/bounds';
+import { mercatorLat, mercatorX, mercatorY } from '@dustline/core/map/mercator';
+import type { Raster } from '../../raster/rasterStore';
+import { metresPerPoint, TILE_POINTS } from '../featureTable';
+import { atZoom } from '../style/shapeStyles';
+import { cellsPerTile, resample, TAPS, touchesTile } from './resample';
+import { LATTICE_MARGIN, latticeOf, paintLattice, type Lattice, type Sheet } from './sheet';
+
+const SHADOW = [44, 58, 84];
+const SUNLIGHT = [255, 253, 236];
+/** From the north-west, as on printed maps, and 45° up. */
+const SUN = { east: -0.5, south: -0.5, up: Math.SQRT1_2 };
+/** Slopes flatten as heights are averaged, so far views are made steeper. */
+const EXAGGERATION = { 5: 6, 9: 1.9, 12: 1.15, 14: 1 };
+
+export interface Relief extends Lattice {
+  /** NaN where there is no terrain. */
+  heights: Float32Array;
+}
+
+export function sampleRelief({ address }: Sheet, terrain: Raster[]): Relief | undefined {
+  const rasters = terrain.filter((raster) => touchesTile(raster, address));
+  if (rasters.length === 0) return undefined;
+  const lattice = latticeOf(cellsPerTile(terrain[0], address.z) > 80 ? 256 : 128);
+  const heights = new Float32Array(lattice.side ** 2).fill(NaN);
+  for (const raster of rasters) {
+    resample(raster, address, lattice, {
+      smoothing: 1,
+      wants: (point) => Number.isNaN(heights[point]),
+      take(point, cells, weights) {
+        let sum = 0;
+        for (let tap = 0; tap < TAPS; tap++) sum += cells[tap] * weights[tap];
+        heights[point] = sum;
+      },
+    });
+  }
+  return { ...lattice, heights };
+}
+
+export function drawHillshade(sheet: Sheet, relief: Relief, strength: number): void {
+  const { steps, side, heights } = relief;
+  const { z, y } = sheet.address;
+  const rgba = new Uint8ClampedArray(side * side * 4);
+  const exaggeration = atZoom(EXAGGERATION, z);
+  for (let row = 1; row < side - 1; row++) {
+    const lat = mercatorLat((y + (row - LATTICE_MARGIN) / steps) / 2 ** z);
+    const perMetre = exaggeration / ((2 * metresPerPoint(z, lat) * TILE_POINTS) / steps);
+    for (let point = row * side + 1; point < (row + 1) * side - 1; point++) {
+      const eastward = (heights[point + 1] - heights[point - 1]) * perMetre;
+      const southward = (heights[point + side] - heights[point - side]) * perMetre;
+      const facing = SUN.up - eastward * SUN.east - southward * SUN.south;
+      const light = facing / Math.sqrt(1 + eastward * eastward + southward * southward) - SUN.up;
+      const tint = light < 0 ? SHADOW : SUNLIGHT;
+      for (let channel = 0; channel < 3; channel++) rgba[point * 4 + channel] = tint[channel];
+      rgba[point * 4 + 3] = 255 * strength * (light < 0 ? -light : 3 * light);
+    }
+  }
+  paintLattice(sheet, relief, rgba);
+}
+
+/** Rubs a sheet out between the region's bounds and the terrain's, which would show as a box. */
+export function fadeBeyondRegion(
+  { pen, address, size }: Sheet,
+  region: Bounds,
+  terrain: Raster[],
+): void {
+  pen.globalCompositeOperation = 'destination-out';
+  for (const edge of ['west', 'east', 'south', 'north'] as const) {
+    const outward = edge === 'east' || edge === 'north' ? 1 : -1;
+    const beyond = Math.max(
+      ...terrain.map(({ bounds }) => (bounds[edge] - region[edge]) * outward),
+    );
+    if (beyond <= 0) continue;
+    const place = (degrees: number): [number, number] =>
+      edge === 'west' || edge === 'east'
+        ? [(mercatorX(degrees) * 2 ** address.z - address.x) * size, 0]
+        : [0, (mercatorY(degrees) * 2 ** address.z - address.y) * size];
+    const [from, to] = [place(region[edge]), place(region[edge] + beyond * outward)];
+    const start = from[0] + from[1];
+    if (to[0] + to[1] > start ? start >= size : start <= 0) continue;
+    const fade = pen.createLinearGradient(...from, ...to);
+    fade.addColorStop(0, 'transparent');
+    fade.addColorStop(1, 'black');
+    pen.fillStyle = fade;
+    pen.fillRect(0, 0, size, size);
+  }
+}
