@@ -59,6 +59,10 @@ module.exports = defineConfig([
     },
   },
   {
+    // These guard variables that a bundler inlines, and the app has none.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     // Playwright names its fixture callback `use`.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
