@@ -6,6 +6,8 @@ const nodeProject = (name) => ({
     '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnlyPackages.join('|')})/)`],
+  // Looking a global up through Jest's sandbox makes geometry ten times slower.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['<rootDir>/core/test/support/seed.ts'],
 });
 

@@ -29,5 +29,6 @@ export const browserExchange: Exchange = {
     const href = URL.createObjectURL(new Blob([content as BlobPart]));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  async forgetSharedFiles() {},
   shareText: async (text) => logSignal('share', text),
 };

@@ -1,7 +1,7 @@
 import { surfaceSchema, type Guide, type Surface } from '../schemas/guide';
 
 // For stretches that follow no known way.
-const UNKNOWN_GROUND_KMH = 25;
+export const UNKNOWN_GROUND_KMH = 25;
 
 export const EMPTY_GUIDE: Guide = { cues: [], surfaces: [], cautions: [] };
 

@@ -9,7 +9,11 @@ import {
   type ReactElement,
 } from 'react';
 import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
-import type { MapCanvasProps, SceneCamera } from '@dustline/mobile/src/platform/mapScene';
+import {
+  CLOSEST_FIT_ZOOM,
+  type MapCanvasProps,
+  type SceneCamera,
+} from '@dustline/mobile/src/platform/mapScene';
 import { openMaps } from './frontMap';
 import { LeafletLines } from './LeafletLines';
 import { LeafletMarker } from './LeafletMarker';
@@ -31,7 +35,7 @@ function aim(map: LeafletMap, camera: SceneCamera): void {
     {
       paddingTopLeft: [padding.left, padding.top],
       paddingBottomRight: [padding.right, padding.bottom],
-      maxZoom: MAX_TILE_ZOOM - 1,
+      maxZoom: CLOSEST_FIT_ZOOM,
       animate: false,
     },
   );

@@ -54,6 +54,7 @@ const digits: TextStyle = {
 export const typography = {
   title: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.heavy, fontSize: 21, lineHeight: 26, letterSpacing: -0.4 },
+  cueFigure: { ...digits, fontSize: 44, lineHeight: 48 },
   rideFigure: { ...digits, fontSize: 32, lineHeight: 38 },
   figure: { ...digits, fontSize: 26, lineHeight: 32 },
   section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
@@ -99,6 +100,7 @@ export const sizes = {
   emblem: 88,
   chart: 150,
   mapPreview: 240,
+  cockpitColumn: 320,
   dialog: 420,
   sheetHandle: { width: 40, height: 5 },
 } as const;

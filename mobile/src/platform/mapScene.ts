@@ -49,6 +49,9 @@ export interface Insets {
   left: number;
 }
 
+/** Fitting a very short line goes no closer than this. */
+export const CLOSEST_FIT_ZOOM = 16;
+
 /** A canvas moves whenever it gets a new camera object. Zoom is that of the 256-point XYZ grid. */
 export type SceneCamera =
   { centre: LatLon; zoom?: number; headingDeg?: number } | { bounds: Bounds; padding: Insets };

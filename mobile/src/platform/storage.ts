@@ -51,5 +51,7 @@ export interface Exchange {
   onFileOpened(listener: (file: IncomingFile) => void): () => void;
   /** `name` is a safe file name with its extension. */
   shareFile(name: string, content: string | Uint8Array, type: 'gpx' | 'zip'): Promise<void>;
+  /** Removes the copies that sharing left on the phone. */
+  forgetSharedFiles(): Promise<void>;
   shareText(text: string): Promise<void>;
 }

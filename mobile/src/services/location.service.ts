@@ -44,9 +44,13 @@ export const reconcileLocation = (): Promise<void> =>
       stopWatching = undefined;
     }
     const wasTracking = await location.isTracking();
-    // Android refuses a start from the background; the next return to the front tries again.
-    if (usable && reasons.size > 0 && !wasTracking)
-      await location.startTracking(TRACKING_NOTICE).catch(reportError);
+    // Android refuses a start from the background, and revives a task there without its service,
+    // so each return to the front starts it again.
+    if (usable && reasons.size > 0) {
+      await location
+        .startTracking(TRACKING_NOTICE)
+        .catch((error) => wasTracking || reportError(error));
+    }
     if (reasons.size === 0 && wasTracking) await location.stopTracking();
     useLocationStore.setState({ access, tracking: usable && (await location.isTracking()) });
   });

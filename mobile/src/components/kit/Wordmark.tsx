@@ -12,19 +12,19 @@ export function Wordmark({ size }: { size: number }): ReactElement {
       <Svg width={markSize} height={markSize} viewBox={`0 0 ${BRAND_MARK.size} ${BRAND_MARK.size}`}>
         <Path
           d={BRAND_MARK.peaks}
-          fill={colors.handle}
-          stroke={colors.handle}
+          fill={BRAND_MARK.palette.peaks}
+          stroke={BRAND_MARK.palette.peaks}
           strokeWidth={BRAND_MARK.trailWidth}
           strokeLinejoin="round"
         />
         <Path
           d={BRAND_MARK.trail}
           fill="none"
-          stroke={colors.highlight}
+          stroke={BRAND_MARK.palette.trail}
           strokeWidth={BRAND_MARK.trailWidth}
           strokeLinecap="round"
         />
-        <Circle {...BRAND_MARK.rider} fill={colors.live} />
+        <Circle {...BRAND_MARK.rider} fill={BRAND_MARK.palette.rider} />
       </Svg>
       <Text
         allowFontScaling={false}

@@ -4,7 +4,7 @@ import type { Fix } from '@dustline/core/geo/fix';
 import type { SceneCamera } from '../../platform/mapScene';
 import { useLocationStore } from '../../stores/locationStore';
 import { useMapStore } from '../../stores/mapStore';
-import { CLOSE_ZOOM } from './cameras';
+import { CLOSE_ZOOM, closeUp } from './cameras';
 
 export interface FollowCamera {
   /** Absent until there is something to look at; the map then shows the region. */
@@ -28,7 +28,7 @@ export function useFollowCamera(initial?: SceneCamera): FollowCamera {
     const centreOn = (fix: Fix | undefined): void => {
       // The zoom is the rider's own once the map has come close.
       arrived ||= (useMapStore.getState().viewport?.zoom ?? 0) > CLOSE_ZOOM - 1;
-      if (fix) setCamera({ centre: fix, zoom: arrived ? undefined : CLOSE_ZOOM });
+      if (fix) setCamera(arrived ? { centre: fix } : closeUp(fix));
     };
     centreOn(useLocationStore.getState().fix);
     return useLocationStore.subscribe(({ fix }) => centreOn(fix));

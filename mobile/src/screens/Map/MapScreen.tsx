@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import type { LatLon } from '@dustline/core/geo/point';
+import type { NamedPoint } from '@dustline/core/planner/edits';
 import { SessionBanner } from '../../components/account/SessionBanner';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Column, Row } from '../../components/kit/Layout';
+import { RoundButton } from '../../components/kit/RoundButton';
 import { Wordmark } from '../../components/kit/Wordmark';
 import { closeUp } from '../../components/map/cameras';
 import { CoverageNotice } from '../../components/map/CoverageNotice';
@@ -20,14 +23,18 @@ import { RecordButton } from '../../components/recording/RecordButton';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { useTrackLines } from '../../components/recording/useTrackLines';
 import { GroupButton } from '../../components/riders/GroupButton';
+import { openForEditing } from '../../components/route/draftQuestions';
 import { QuickMessageButton } from '../../components/together/QuickMessageButton';
 import { SharingIndicator } from '../../components/together/SharingIndicator';
 import { SosButton } from '../../components/together/SosButton';
 import { useRiderMarkers } from '../../components/together/useRiderMarkers';
 import { typography } from '../../config/theme';
+import { visitPlace } from '../../services/planner.service';
 import { useMapStore } from '../../stores/mapStore';
+import { ActiveRoutePanel } from './ActiveRoutePanel';
 
 export function MapScreen(): ReactElement {
+  const navigation = useNavigation();
   const route = useMapStore((state) => state.activeRoute);
   const focus = useMapStore((state) => state.focus);
   const view = useFollowCamera();
@@ -43,7 +50,14 @@ export function MapScreen(): ReactElement {
     () => [...routeScene.markers, ...places, ...riders],
     [routeScene, places, riders],
   );
-  const placeActions = { onShow: (place: LatLon) => look(closeUp(place)) };
+  const placeActions = {
+    onShow: (place: LatLon) => look(closeUp(place)),
+    async onAddWaypoint(place: NamedPoint) {
+      if (route && !(await openForEditing(route))) return;
+      visitPlace(place);
+      navigation.navigate('Planner');
+    },
+  };
 
   return (
     <>
@@ -86,9 +100,16 @@ export function MapScreen(): ReactElement {
         <LocationBanner />
         <Row gap="sm">
           <RecordButton />
+          <RoundButton
+            captioned
+            icon="create"
+            label="Plan"
+            onPress={() => navigation.navigate('Planner')}
+          />
           <Column grow />
           <SosButton />
         </Row>
+        <ActiveRoutePanel route={route} />
         <RecordingBar />
       </MapOverlay>
     </>

@@ -1,3 +1,59 @@
-export function RoutesScreen(): null {
-  return null; // SLOT
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { RoundButton } from '../../components/kit/RoundButton';
+import { pageContent, Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/States';
+import { ImportButton } from '../../components/recording/ImportButton';
+import { useLibraryStore } from '../../stores/libraryStore';
+import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
+import { RouteRow } from './RouteRow';
+
+export function RoutesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const routes = useLibraryStore((state) => state.routes);
+  const hasDraft = usePlannerStore(hasUnsavedWork);
+  const plan = (): void => navigation.navigate('Planner');
+  return (
+    <Screen
+      kind="tab"
+      title="Routes"
+      scrolls={false}
+      actions={
+        routes.length > 0 && (
+          <>
+            <ImportButton />
+            <RoundButton small active icon="add" label="Plan a route" onPress={plan} />
+          </>
+        )
+      }
+    >
+      <FlatList
+        data={routes}
+        renderItem={({ item }) => <RouteRow route={item} />}
+        contentContainerStyle={pageContent}
+        ListHeaderComponent={
+          hasDraft ? (
+            <Banner
+              icon="create"
+              text="You have an unsaved route."
+              action={{ label: 'Continue', onPress: plan }}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="trail-sign"
+            title="No routes yet – plan or import one"
+            detail="Routes stay on this phone, so they open with no signal."
+          >
+            <Button icon="add" label="Plan a route" onPress={plan} />
+            <ImportButton wide />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

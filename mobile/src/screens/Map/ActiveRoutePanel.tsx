@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Route } from '@dustline/core/schemas/route';
+import { formatDistance } from '@dustline/core/text/units';
+import { AppText } from '../../components/kit/AppText';
+import { Button } from '../../components/kit/Button';
+import { Panel } from '../../components/kit/Layout';
+import { RoundButton } from '../../components/kit/RoundButton';
+import { Touchable } from '../../components/kit/Touchable';
+import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
+import { sizes, space } from '../../config/theme';
+import { startNavigation } from '../../services/guidance.service';
+import { setActiveRoute } from '../../services/map.service';
+import { useIsNavigating } from '../../stores/guidanceStore';
+import { focusHomeMap } from '../../stores/mapStore';
+import { useUnits } from '../../stores/sessionStore';
+import { showFailure } from '../../utils/errors';
+
+export function ActiveRoutePanel({ route }: { route?: Route }): ReactElement | null {
+  const navigation = useNavigation();
+  const units = useUnits();
+  if (useIsNavigating()) {
+    return (
+      <Button
+        icon="navigate"
+        label="Back to navigation"
+        onPress={() => navigation.navigate('Navigation')}
+      />
+    );
+  }
+  if (!route) return null;
+  const navigate = (): Promise<void> =>
+    startNavigation(route).then(() => navigation.navigate('Navigation'), showFailure);
+  return (
+    <Panel gap="sm" style={styles.panel}>
+      <Touchable
+        label={`Show all of ${route.name}`}
+        onPress={() => focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING))}
+        style={styles.name}
+      >
+        <AppText variant="row" numberOfLines={1}>
+          {route.name}
+        </AppText>
+        <AppText variant="ride" color="secondary">
+          {formatDistance(route.distanceM, units)}
+        </AppText>
+      </Touchable>
+      <RoundButton icon="close" label="Hide route" onPress={() => setActiveRoute(undefined)} />
+      <RoundButton active icon="navigate" label="Navigate" onPress={navigate} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', padding: space.sm },
+  name: { flex: 1, minHeight: sizes.control, justifyContent: 'center', paddingLeft: space.sm },
+});

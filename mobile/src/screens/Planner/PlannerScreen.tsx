@@ -1,0 +1,137 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { toLinePoint, type LatLon } from '@dustline/core/geo/point';
+import { courseOf } from '@dustline/core/planner/course';
+import { addBend, insertStop, type NamedPoint } from '@dustline/core/planner/edits';
+import { legsOf } from '@dustline/core/planner/plan';
+import { routeNameSchema } from '@dustline/core/schemas/route';
+import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
+import { Column } from '../../components/kit/Layout';
+import { ask } from '../../components/kit/prompts';
+import { RoundButton } from '../../components/kit/RoundButton';
+import { closeUp, CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
+import { CoverageNotice } from '../../components/map/CoverageNotice';
+import { LayerButton } from '../../components/map/LayerButton';
+import { MapOverlay, TitleCapsule } from '../../components/map/MapOverlay';
+import { RideMap } from '../../components/map/RideMap';
+import { routeLines } from '../../components/map/sceneLines';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
+import { PoiButton } from '../../components/places/PoiButton';
+import { SearchButton } from '../../components/places/SearchButton';
+import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
+import { SosButton } from '../../components/together/SosButton';
+import type { ScreenProps } from '../../navigation/screenParams';
+import type { SceneCamera } from '../../platform/mapScene';
+import { retryFailedLegs } from '../../services/legShapes.service';
+import { appendStop, editStops, saveDraft, visitPlace } from '../../services/planner.service';
+import { useMapStore } from '../../stores/mapStore';
+import { usePlannerStore } from '../../stores/plannerStore';
+import { useRider } from '../../stores/sessionStore';
+import { moveSelected, plannerMarkers, type Selection } from './plannerMarkers';
+import { PlanPanel } from './PlanPanel';
+import { SelectionPanel } from './SelectionPanel';
+
+function cameraOnDraft(): SceneCamera | undefined {
+  const { plan, shapes } = usePlannerStore.getState();
+  const { stops } = plan;
+  if (stops.length < 2) return stops[0] ? closeUp(stops[0]) : useMapStore.getState().viewport;
+  const line = legsOf(plan, shapes).flatMap(({ shape }) => shape.geometry);
+  return fitLine([...line, ...stops.map(toLinePoint)], CONTROLS_PADDING);
+}
+
+export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElement {
+  const { defaultColor, gradeThresholdPct } = useRider();
+  const { plan, shapes, name, color = defaultColor } = usePlannerStore();
+  const [camera, setCamera] = useState(cameraOnDraft);
+  const [selection, select] = useState<Selection>();
+
+  const legs = useMemo(() => legsOf(plan, shapes), [plan, shapes]);
+  const course = useMemo(() => courseOf(plan, shapes), [plan, shapes]);
+  const lines = useMemo(
+    () => routeLines({ ...course, color }, gradeThresholdPct),
+    [course, color, gradeThresholdPct],
+  );
+  const places = usePlaceMarkers();
+  const markers = useMemo(
+    () => [...places, ...plannerMarkers(plan.stops, legs, selection, select)],
+    [places, plan, legs, selection],
+  );
+  const failed = legs.filter(({ shape }) => shape.dashed === 'failed');
+
+  const onMapPress = (at: LatLon): void => {
+    if (!selection) return appendStop(at);
+    const { index, bend, awaiting } = selection;
+    if (awaiting === 'bend') return editStops((stops) => addBend(stops, index, at));
+    if (awaiting === 'move') moveSelected(selection, at);
+    if (awaiting === 'insert') editStops((stops) => insertStop(stops, legs, index, at));
+    select(awaiting && { index, bend });
+  };
+  const placeActions = (add: (place: NamedPoint) => void) => ({
+    onShow: (place: LatLon) => setCamera(closeUp(place)),
+    onAddWaypoint(place: NamedPoint) {
+      add(place);
+      select(undefined);
+      setCamera(cameraOnDraft());
+    },
+  });
+  const save = async (): Promise<void> => {
+    const field = { label: 'Route name', schema: routeNameSchema, initial: name };
+    if (await ask({ title: 'Save route', field, confirmLabel: 'Save', onConfirm: saveDraft })) {
+      navigation.popTo('Tabs', { screen: 'Routes' });
+    }
+  };
+
+  return (
+    <>
+      <RideMap lines={lines} markers={markers} camera={camera} onPress={onMapPress} />
+      <MapOverlay
+        header={
+          <>
+            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
+            <TitleCapsule>
+              <Column grow>
+                <AppText role="heading" variant="section" numberOfLines={1}>
+                  {name || 'Plan a route'}
+                </AppText>
+              </Column>
+              <SearchButton small {...placeActions(appendStop)} />
+            </TitleCapsule>
+          </>
+        }
+        notices={
+          <>
+            <OfflineIndicator />
+            <CoverageNotice />
+          </>
+        }
+        controls={
+          <>
+            <LayerButton />
+            <PoiButton
+              line={legs.length > 0 ? course.geometry : undefined}
+              {...placeActions(visitPlace)}
+            />
+            <SosButton />
+          </>
+        }
+      >
+        {failed.length > 0 && (
+          <Banner
+            tone="warning"
+            text={`${failed.length === 1 ? 'A Smart leg is' : `${failed.length} Smart legs are`} drawn straight. ${failed.at(-1)?.shape.failure ?? ''}`}
+            action={{ label: 'Retry', onPress: retryFailedLegs }}
+          />
+        )}
+        {selection ? (
+          <SelectionPanel plan={plan} selection={selection} select={select} />
+        ) : (
+          <PlanPanel
+            course={course}
+            settling={legs.some(({ settled }) => !settled)}
+            onSave={save}
+          />
+        )}
+      </MapOverlay>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { setLegMode, setLegProfile } from '@dustline/core/planner/edits';
+import type { Plan } from '@dustline/core/planner/plan';
+import { AppText } from '../../components/kit/AppText';
+import { Button } from '../../components/kit/Button';
+import { Chips } from '../../components/kit/Chips';
+import { Column, Panel, Row } from '../../components/kit/Layout';
+import { RoundButton } from '../../components/kit/RoundButton';
+import { editStops } from '../../services/planner.service';
+import { LEG_MODES, PROFILES } from './choices';
+import { deleteSelected, takesBends, type Selection } from './plannerMarkers';
+
+const PROMPTS = {
+  move: 'Tap its new place on the map',
+  insert: 'Tap where the new waypoint goes',
+  bend: 'Tap the map to bend this leg',
+};
+
+interface SelectionPanelProps {
+  plan: Plan;
+  selection: Selection;
+  select: (selection?: Selection) => void;
+}
+
+export function SelectionPanel({ plan, selection, select }: SelectionPanelProps): ReactElement {
+  const { index, bend, awaiting } = selection;
+  const stop = plan.stops[index];
+  const hasLeg = bend === undefined && index > 0;
+  const legNote = `${stop.exact ? 'Exact line' : 'Leg'} from waypoint ${index}`;
+  return (
+    <Panel gap="sm">
+      <Row>
+        <Column grow gap="hair">
+          <AppText variant="section" numberOfLines={1}>
+            {bend === undefined ? (stop.name ?? `Waypoint ${index + 1}`) : 'Bend'}
+          </AppText>
+          {(awaiting || hasLeg) && (
+            <AppText color={awaiting ? 'highlight' : 'secondary'}>
+              {awaiting ? PROMPTS[awaiting] : legNote}
+            </AppText>
+          )}
+        </Column>
+        <RoundButton small icon="checkmark" label="Done" onPress={select} />
+      </Row>
+      {!awaiting && hasLeg && (
+        <Chips
+          label="Mode of this leg"
+          options={LEG_MODES}
+          value={stop.legMode}
+          onChange={(mode) => editStops((stops) => setLegMode(stops, index, mode))}
+        />
+      )}
+      {!awaiting && hasLeg && stop.legMode === 'smart' && (
+        <Chips
+          label="Riding profile of this leg"
+          options={PROFILES}
+          value={stop.profile ?? plan.profile}
+          onChange={(profile) =>
+            editStops((stops) =>
+              setLegProfile(stops, index, profile === plan.profile ? undefined : profile),
+            )
+          }
+        />
+      )}
+      {!awaiting && (
+        <Row gap="sm">
+          <Button
+            grow
+            tone="secondary"
+            label="Move"
+            onPress={() => select({ ...selection, awaiting: 'move' })}
+          />
+          {hasLeg && (
+            <Button
+              grow
+              tone="secondary"
+              label="Insert"
+              onPress={() => select({ index, awaiting: 'insert' })}
+            />
+          )}
+          {hasLeg && takesBends(stop) && (
+            <Button
+              grow
+              tone="secondary"
+              label="Bend"
+              onPress={() => select({ index, awaiting: 'bend' })}
+            />
+          )}
+          <RoundButton
+            icon="trash"
+            label="Delete"
+            onPress={() => {
+              select();
+              deleteSelected(selection);
+            }}
+          />
+        </Row>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,126 @@
+import { useEffect, type ReactElement } from 'react';
+import type { Route } from '@dustline/core/schemas/route';
+import { SyncBadge } from '../../components/account/SyncBadge';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { Card, Row } from '../../components/kit/Layout';
+import { ListRow } from '../../components/kit/ListRow';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
+import { RidePackCard } from '../../components/offline/RidePackCard';
+import { FuelRangeCard } from '../../components/places/FuelRangeCard';
+import { ExportRouteRow } from '../../components/recording/ExportRouteRow';
+import { ShareRouteRow } from '../../components/riders/ShareRouteRow';
+import { openForEditing } from '../../components/route/draftQuestions';
+import { RouteOverview } from '../../components/route/RouteOverview';
+import { useSavedRoute } from '../../hooks/useSavedRoute';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { fillDrawnLegs } from '../../services/enrichment.service';
+import { startNavigation } from '../../services/guidance.service';
+import { retryFailedLegs } from '../../services/legShapes.service';
+import { setActiveRoute } from '../../services/map.service';
+import { saveCopy } from '../../services/planner.service';
+import { focusHomeMap } from '../../stores/mapStore';
+import { showNotice } from '../../stores/noticeStore';
+import { showFailure } from '../../utils/errors';
+import { deleteWithUndo } from './routeActions';
+
+type Navigation = ScreenProps<'RouteDetail'>['navigation'];
+
+function RouteDetail({
+  route,
+  navigation,
+}: {
+  route: Route;
+  navigation: Navigation;
+}): ReactElement {
+  useEffect(() => void fillDrawnLegs(route).catch(showFailure), [route]);
+
+  const edit = async (): Promise<boolean> => {
+    if (!(await openForEditing(route))) return false;
+    navigation.navigate('Planner');
+    return true;
+  };
+  const navigate = async (): Promise<void> => {
+    await startNavigation(route);
+    navigation.popTo('Tabs', { screen: 'Map' });
+    navigation.navigate('Navigation');
+  };
+  const showOnMap = (): void => {
+    void setActiveRoute(route);
+    focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING));
+    navigation.popTo('Tabs', { screen: 'Map' });
+  };
+  const duplicate = async (): Promise<void> => {
+    const copy = await saveCopy(route, ' (copy)');
+    navigation.replace('RouteDetail', { routeId: copy.id });
+    showNotice('This is the new copy.', { tone: 'success' });
+  };
+  const remove = (): void => {
+    navigation.goBack();
+    deleteWithUndo(route).catch(showFailure);
+  };
+
+  return (
+    <Screen
+      title={route.name}
+      footer={
+        <Row gap="sm">
+          <Button tone="secondary" icon="create" label="Edit" onPress={edit} />
+          <Button
+            grow
+            icon="navigate"
+            label="Navigate"
+            onPress={() => navigate().catch(showFailure)}
+          />
+        </Row>
+      }
+    >
+      {route.waypoints.some(({ dashed }) => dashed === 'failed') && (
+        <Banner
+          tone="warning"
+          text="A dashed leg could not be routed, and is drawn straight."
+          action={{ label: 'Retry', onPress: async () => (await edit()) && retryFailedLegs() }}
+        />
+      )}
+      <RouteOverview route={route} />
+      <FuelRangeCard route={route} />
+      <RidePackCard route={route} />
+      <Card gap="sm">
+        <ListRow bare icon="map" title="Show on map" onPress={showOnMap} />
+        <ListRow
+          bare
+          icon="list"
+          title="Cue sheet"
+          onPress={() => navigation.navigate('CueSheet', { routeId: route.id })}
+        />
+        <ExportRouteRow route={route} />
+        <ShareRouteRow route={route} />
+        <ListRow
+          bare
+          icon="copy"
+          title="Duplicate"
+          onPress={() => duplicate().catch(showFailure)}
+        />
+        <ListRow bare danger icon="trash" title="Delete route" onPress={remove} />
+      </Card>
+      <SyncBadge id={route.id} />
+    </Screen>
+  );
+}
+
+export function RouteDetailScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'RouteDetail'>): ReactElement {
+  const { value: route, loading, error, retry } = useSavedRoute(params.routeId);
+  if (route) return <RouteDetail route={route} navigation={navigation} />;
+  return (
+    <Screen title="Route">
+      {loading && <Skeleton />}
+      {error && <ErrorState error={error} onRetry={retry} />}
+      {!loading && !error && <EmptyState icon="trash" title="This route was deleted" />}
+    </Screen>
+  );
+}

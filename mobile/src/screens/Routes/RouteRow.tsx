@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { formatDistance, formatHeight } from '@dustline/core/text/units';
+import { SyncBadge } from '../../components/account/SyncBadge';
+import { Badge } from '../../components/kit/Badge';
+import { Icon } from '../../components/kit/Icon';
+import { ListRow } from '../../components/kit/ListRow';
+import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { colors, radius, sizes, space } from '../../config/theme';
+import type { RouteSummary } from '../../stores/libraryStore';
+import { useUnits } from '../../stores/sessionStore';
+import { showFailure } from '../../utils/errors';
+import { deleteWithUndo } from './routeActions';
+
+const renderDelete = (): ReactElement => (
+  <View style={styles.deleting}>
+    <Icon name="trash" />
+  </View>
+);
+
+export const RouteRow = memo(function RouteRow({ route }: { route: RouteSummary }): ReactElement {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const swiping = useRef(false);
+  const [failures, setFailures] = useState(0);
+  const climb = route.hasElevation ? ` · ${formatHeight(route.ascentM, units)} up` : '';
+  const remove = (): void =>
+    void deleteWithUndo(route).catch((error) => {
+      showFailure(error);
+      swiping.current = false;
+      setFailures(failures + 1);
+    });
+  return (
+    <Swipeable
+      // A row that could not be deleted slides back.
+      key={failures}
+      rightThreshold={2 * sizes.control}
+      renderRightActions={renderDelete}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableOpen={remove}
+    >
+      <ListRow
+        title={route.name}
+        detail={formatDistance(route.distanceM, units) + climb}
+        leading={<LineThumbnail line={route.thumbnail} color={route.color} />}
+        onPress={() => swiping.current || navigation.navigate('RouteDetail', { routeId: route.id })}
+      >
+        {route.hasFailedLeg && <Badge icon="warning" color="warning" label="Has an unrouted leg" />}
+        <SyncBadge id={route.id} />
+      </ListRow>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  deleting: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    padding: space.gutter,
+    borderRadius: radius.card,
+    backgroundColor: colors.sos,
+  },
+});
