@@ -2,6 +2,7 @@ import { resolve, sep } from 'node:path';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { writeManifest } from './manifest';
 import { coverageOf } from './osm/mappedArea';
+import { buildPlaces } from './places/places';
 import { readSources } from './readSources';
 import { replacePack } from './replacePack';
 import { buildRoads } from './roads/roads';
@@ -27,6 +28,8 @@ export async function buildPack(
     await buildRoads(sources.osm, terrain.heightAt, dir).finally(terrain.close);
     onStep('Preparing the map layers');
     await buildTiles(sources, dir);
+    onStep('Listing towns, peaks, fuel and food');
+    await buildPlaces(sources.osm, dir);
     onStep('Sealing the pack');
     return writeManifest(dir, {
       name: sources.name,

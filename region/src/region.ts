@@ -1,5 +1,7 @@
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { readRegionInfo } from './manifest';
+import type { RegionPlace } from './places/findPlaces';
+import { readPlaces } from './places/places';
 import { openRoads, type Roads } from './roads/roads';
 import type { RegionOptions } from './sources';
 import { openTerrain } from './terrain/terrain';
@@ -9,6 +11,7 @@ export interface Region {
   info: RegionInfo;
   roads: Roads;
   tiles: Tiles;
+  readPlaces(): Promise<RegionPlace[]>;
   close(): Promise<void>;
 }
 
@@ -21,6 +24,7 @@ export async function openRegion(packDir: string, options: RegionOptions = {}): 
     info,
     roads,
     tiles,
+    readPlaces: () => readPlaces(packDir),
     async close() {
       await Promise.all([roads.close(), tiles.close()]);
       terrain.close();

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { latLonSchema } from './common';
 
+export const NEARBY_M = 5000;
+export const CORRIDOR_M = 1000;
+
 export const poiKindSchema = z.enum(['fuel', 'food']);
 
 export const poiSchema = latLonSchema.extend({
@@ -18,3 +21,4 @@ export const placeSchema = poiSchema.extend({
 export type PoiKind = z.infer<typeof poiKindSchema>;
 export type Poi = z.infer<typeof poiSchema>;
 export type Place = z.infer<typeof placeSchema>;
+export type PlaceKind = Place['kind'];

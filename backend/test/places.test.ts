@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+import { placeApi } from '@dustline/core/api/places';
+import { LineIndex } from '@dustline/core/geo/lineIndex';
+import { travel } from '@dustline/core/geo/point';
+import { encodeLine } from '@dustline/core/geo/polyline';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
+import type { TestRider } from '@dustline/dev/server/testLogins';
+import { loadRegionPlaces } from '../src/services/place.service';
+import { testServer } from './support/server';
+
+const server = testServer();
+let rider: TestRider;
+beforeAll(async () => {
+  rider = await server.signUp('Ana');
+});
+
+const names = (places) => places.map(({ name }) => name);
+const nearby = (query) => rider.call(placeApi.nearby, { query: { kind: 'fuel', ...query } });
+const search = (q, near = {}) => rider.call(placeApi.search, { query: { q, ...near } });
+const corridor = (line, kind: any = 'fuel') =>
+  rider.call(placeApi.corridor, {
+    query: { kind, polyline: encodeLine(line) },
+  });
+
+describe('nearby', () => {
+  it('lists plain records of one kind within the radius, nearest first', async () => {
+    const found = await nearby({ ...spots.vallpols, radius: 5000 });
+    expect(names(found)).toEqual([
+      'Benzinera Vallpols',
+      'Benzinera del Pont',
+      'Cooperativa del Mas',
+    ]);
+    expect(await nearby({ ...spots.vallpols, radius: 500 })).toEqual([
+      { id: expect.any(String), kind: 'fuel', name: 'Benzinera Vallpols', ...spots.fuelVallpols },
+    ]);
+    expect(names(await nearby({ ...spots.pass, kind: 'food', radius: 500 }))).toEqual([
+      'Bar del Coll',
+    ]);
+  });
+
+  it.each([
+    ['lat', ''],
+    ['lat', undefined],
+    ['lat', 91],
+    ['lon', 'east'],
+    ['radius', -1],
+    ['radius', 1e9],
+    ['kind', 'peak'],
+  ])('refuses %s=%s by name', async (field, value) => {
+    await expect(nearby({ ...spots.vallpols, [field]: value })).rejects.toMatchObject({
+      code: 'invalid_input',
+      message: expect.stringMatching(`^${field}: `),
+    });
+  });
+});
+
+describe('corridor', () => {
+  it('lists what lies within 1 km, in riding order', async () => {
+    const line = practiceLine(
+      'vallpols',
+      'toClimb',
+      'toTunnel',
+      'tunnel',
+      'fromTunnel',
+      'toSantGenis',
+    );
+    const inOrder = ['Benzinera del Pont', 'Benzinera Vallpols', 'Estació Sant Genís'];
+    expect(names(await corridor(line))).toEqual(inOrder);
+    expect(names(await corridor(line.reverse()))).toEqual(inOrder.reverse());
+  });
+
+  it('draws the limit at 1 km, also round a single point', async () => {
+    const from = (metres) => Object.values(travel(spots.fuelBordanova, 45, metres));
+    expect(await corridor([from(995)])).toHaveLength(1);
+    expect(await corridor([from(1005), from(1005)])).toEqual([]);
+  });
+
+  it('agrees with measuring every POI against the line', async () => {
+    const all = await nearby({ ...spots.crossroads, kind: 'food', radius: 50_000 });
+    const within = (middle) => fc.integer({ min: -9000, max: 9000 }).map((n) => middle + n / 1e5);
+    const lines = fc.array(fc.tuple(within(42.55), within(1.55)), { minLength: 2, maxLength: 8 });
+    const matches = fc.asyncProperty(lines, async (line) => {
+      const index = new LineIndex(line);
+      const expected = all.filter((poi) => index.nearest(poi).offsetM <= 1000);
+      expect(names(await corridor(line, 'food')).sort()).toEqual(names(expected).sort());
+    });
+    await fc.assert(matches, { numRuns: 30 });
+  });
+
+  it('copes with poles, antipodes and the antimeridian', async () => {
+    const line = Array.from({ length: 200 }, (_, i) => [[90, -90, 0][i % 3], i % 2 ? 180 : -179]);
+    expect(await corridor(line)).toEqual([]);
+  });
+
+  it.each(['', 'not a polyline', '_p~iF', '_p~iF~ps|', '~~~~~~~~~~~~??', encodeLine([[95, 0]])])(
+    'refuses the polyline "%s"',
+    async (polyline) => {
+      const call = rider.call(placeApi.corridor, { query: { kind: 'fuel', polyline } });
+      await expect(call).rejects.toMatchObject({ code: 'invalid_input' });
+    },
+  );
+});
+
+describe('search', () => {
+  it.each([
+    ['SANT GENIS', 'Sant Genís', 'town'],
+    ['  geni\u0301s ', 'Sant Genís', 'town'],
+    ['vallp', 'Vallpols', 'town'],
+    ['vent coll', 'Coll del Vent', 'pass'],
+    ["pic de l'aliga", 'Pic de l’Àliga', 'peak'],
+    ['laliga', 'Pic de l’Àliga', 'peak'],
+    ['cafe placa', 'Cafè de la Plaça', 'food'],
+  ])('finds "%s"', async (text, name, kind) => {
+    expect((await search(text))[0]).toMatchObject({ name, kind });
+  });
+
+  it('puts the nearer of two equal matches first', async () => {
+    expect((await search('benzinera', spots.fuelBridge))[0].name).toBe('Benzinera del Pont');
+    expect((await search('benzinera', spots.santGenis))[0].name).toBe('Benzinera Vallpols');
+  });
+
+  it.each(['%%', "x':* | 'v", 'zz\\ & !(', '🏍️🏍️', 'zz\u0000zz', 'ﷺ'.repeat(100)])(
+    'takes odd text %# as text',
+    async (text) => expect(await search(text)).toEqual([]),
+  );
+});
+
+describe('loading a region', () => {
+  const load = (version, readPlaces) => {
+    const { region } = server.context;
+    const info = { ...region.info, version };
+    return loadRegionPlaces({ ...server.context, region: { ...region, info, readPlaces } });
+  };
+  afterEach(() => loadRegionPlaces(server.context));
+
+  it('replaces the places once for each version, though servers start together', async () => {
+    const pump = { id: 'n1', kind: 'fuel', ...spots.vallpols };
+    const readPlaces = jest.fn(async () => [{ ...pump, otherNames: [] }]);
+    await Promise.all([1, 2, 3].map(() => load('next', readPlaces)));
+    expect(readPlaces).toHaveBeenCalledTimes(1);
+    expect(await nearby(spots.vallpols)).toEqual([pump]);
+  });
+
+  it('keeps the old places when the new ones cannot be stored', async () => {
+    await expect(load('bad', async () => [{ id: 'n1', otherNames: [] }])).rejects.toThrow();
+    expect(await nearby(spots.vallpols)).toHaveLength(3);
+  });
+});

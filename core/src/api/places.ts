@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { decodeLine } from '../geo/polyline';
+import { latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
+import { CORRIDOR_M, NEARBY_M, placeSchema, poiKindSchema, poiSchema } from '../schemas/place';
+import type { Endpoint } from './endpoint';
+
+export const SEARCH_LENGTH = { min: 2, max: 100 };
+
+/** A query's values arrive as text. Plain coercion would read an empty one as zero. */
+const fromText = (schema: z.ZodNumber): z.ZodType<number, number | string> =>
+  z
+    .union([z.number(), z.string().trim().min(1, 'Give a number')], 'Give a number')
+    .transform((value) => Number(value))
+    .pipe(schema);
+
+const polylineSchema = z
+  .string()
+  .max(16_000, { abort: true })
+  .regex(/^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/, 'Not a polyline encoded at precision 5')
+  .transform(decodeLine)
+  .pipe(z.array(linePointSchema));
+
+export const placeApi = {
+  /** Nearest first. */
+  nearby: {
+    method: 'get',
+    path: '/poi',
+    query: z.object({
+      kind: poiKindSchema,
+      lat: fromText(latSchema),
+      lon: fromText(lonSchema),
+      radius: fromText(z.number().positive().max(100_000)).default(NEARBY_M),
+    }),
+    response: z.array(poiSchema),
+  },
+  /** In the order in which the line reaches them. */
+  corridor: {
+    method: 'get',
+    path: '/poi/corridor',
+    query: z.object({
+      kind: poiKindSchema,
+      polyline: polylineSchema,
+      radius: fromText(z.number().positive().max(NEARBY_M)).default(CORRIDOR_M),
+    }),
+    response: z.array(poiSchema),
+  },
+  /** Best match first. Of equal matches, the nearest to `lat` and `lon` leads. */
+  search: {
+    method: 'get',
+    path: '/search',
+    query: z.object({
+      q: textSchema(SEARCH_LENGTH.min, SEARCH_LENGTH.max),
+      lat: fromText(latSchema).optional(),
+      lon: fromText(lonSchema).optional(),
+    }),
+    response: z.array(placeSchema),
+  },
+} satisfies Record<string, Endpoint>;

@@ -1,0 +1,87 @@
+import { pointAt } from '../geo/line';
+import { LineIndex } from '../geo/lineIndex';
+import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
+import { simplifyLine } from '../geo/simplify';
+import { CORRIDOR_M, type Poi } from '../schemas/place';
+
+const THINNING_M = 80;
+/** A corridor this wide round the thinned pieces holds the whole corridor of the exact line. */
+export const PIECE_RADIUS_M = CORRIDOR_M + THINNING_M + 20;
+// Even at their longest, this many encoded points fit the 8 kB that proxies allow an address.
+const PIECE_POINTS = 200;
+const PROBE_STEP_M = 250;
+const MAX_PROBES = 4000;
+
+/** A POI where a route passes it. */
+export interface RoutePoi extends Poi {
+  atM: number;
+  offsetM: number;
+}
+
+export interface RoutePois {
+  lengthM: number;
+  /** In riding order. A place that the route comes back to is listed each time. */
+  pois: RoutePoi[];
+  /** Where there is no data, so that the lack of a POI means nothing. */
+  unknown: { fromM: number; toM: number }[];
+}
+
+/** A line of any length, thinned and cut into pieces that are small enough to ask about. */
+export function corridorPieces(line: readonly LinePoint[]): LinePoint[][] {
+  const thinned = simplifyLine(line, THINNING_M);
+  const pieces: LinePoint[][] = [];
+  for (let first = 0; first < thinned.length - 1; first += PIECE_POINTS - 1) {
+    pieces.push(thinned.slice(first, first + PIECE_POINTS));
+  }
+  return pieces;
+}
+
+function passesOf(index: LineIndex, poi: Poi): RoutePoi[] {
+  const passes: RoutePoi[] = [];
+  let lastNearM = -Infinity;
+  for (const { atM, offsetM } of index.near(poi, CORRIDOR_M).sort((a, b) => a.atM - b.atM)) {
+    const pass = passes[passes.length - 1];
+    if (atM - lastNearM > 2 * CORRIDOR_M) passes.push({ ...poi, atM, offsetM });
+    else if (offsetM < pass.offsetM) Object.assign(pass, { atM, offsetM });
+    lastNearM = atM;
+  }
+  return passes;
+}
+
+function unknownStretches(
+  { line, distances, lengthM }: LineIndex,
+  hasData: (point: LatLon) => boolean,
+): RoutePois['unknown'] {
+  const stretches: RoutePois['unknown'] = [];
+  const probes = Math.min(MAX_PROBES, Math.floor(lengthM / PROBE_STEP_M) + 1);
+  for (let probe = 0; probe < probes; probe++) {
+    const fromM = (probe / probes) * lengthM;
+    const toM = ((probe + 1) / probes) * lengthM;
+    if (hasData(toLatLon(pointAt(line, distances, (fromM + toM) / 2)))) continue;
+    const last = stretches.at(-1);
+    if (last?.toM === fromM) last.toM = toM;
+    else stretches.push({ fromM, toM });
+  }
+  return stretches;
+}
+
+/** Keeps the candidates that lie within the corridor of the exact line, and places them on it. */
+export function placeAlong(
+  line: readonly LinePoint[],
+  candidates: readonly Poi[],
+  hasData: (point: LatLon) => boolean,
+): RoutePois {
+  const index = new LineIndex(line);
+  return {
+    lengthM: index.lengthM,
+    pois: candidates.flatMap((poi) => passesOf(index, poi)).sort((a, b) => a.atM - b.atM),
+    unknown: unknownStretches(index, hasData),
+  };
+}
+
+/** How much of a route, or of a part of it, has no data. */
+export const unknownM = ({ unknown }: RoutePois, fromM = 0, toM = Infinity): number =>
+  unknown.reduce(
+    (sum, part) => sum + Math.max(0, Math.min(toM, part.toM) - Math.max(fromM, part.fromM)),
+    0,
+  );

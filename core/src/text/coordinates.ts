@@ -1,0 +1,61 @@
+import type { LatLon } from '../geo/point';
+
+const DECIMAL = '(-?\\d+(?:\\.\\d+)?)';
+
+/** Where map links keep a position. A dropped pin comes before the middle of the view. */
+const LINK_POSITIONS = [
+  `!3d${DECIMAL}!4d${DECIMAL}`,
+  `[?&]m?lat=${DECIMAL}&m?(?:lon|lng)=${DECIMAL}`,
+  `[?&](?:q|query|ll|coordinate|destination|daddr|pin)=(?:loc:)?${DECIMAL}(?:,|%2C)(?:\\+|%20)?${DECIMAL}`,
+  `(?:geo:|/@?)${DECIMAL},\\+?${DECIMAL}`,
+  `#map=[\\d.]+/${DECIMAL}/${DECIMAL}`,
+].map((pattern) => new RegExp(pattern, 'i'));
+
+const AXIS_LABEL = /\b(?:LAT(?:ITUDE)?|LON(?:G|GITUDE)?|LNG)\b/g;
+
+/** The text cut down to its numbers and compass letters, or nothing if it holds other words. */
+function bareText(text: string): string | undefined {
+  const linked = LINK_POSITIONS.map((pattern) => pattern.exec(text)).find(Boolean);
+  if (linked) return `${linked[1]} ${linked[2]}`;
+  const hasDecimalCommas = !/\d\.\d/.test(text) && (text.match(/\d,(?=\d)/g) ?? []).length > 1;
+  const bare = (hasDecimalCommas ? text.replace(/(\d+),(\d+)/g, '$1.$2') : text)
+    .toUpperCase()
+    .replace(AXIS_LABEL, ' ')
+    .replace(/[−–‑]/g, '-')
+    .replace(/\.(?!\d)|[\s\u200B-\u200F\u202A-\u202E°º˚'"‘’“”′″´`,;:=/+()[\]{}]/g, ' ');
+  return /^[\d.NSEW -]+$/.test(bare) ? bare : undefined;
+}
+
+const numbersIn = (text: string): string[] => text.match(/-?[\d.]+/g) ?? [];
+
+/** Degrees, with minutes and seconds if they are given; NaN if those make no sense. */
+function toDegrees(parts: string[], letter = ''): number {
+  const [degrees, minutes = 0, seconds = 0] = parts.map((part) => Math.abs(Number(part)));
+  const fractionTooEarly = parts.slice(0, -1).some((part) => part.includes('.'));
+  if (parts.length > 3 || fractionTooEarly || minutes >= 60 || seconds > 60) return NaN;
+  const isNegative = parts[0].startsWith('-') || /[SW]/.test(letter);
+  return (isNegative ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
+}
+
+/**
+ * Reads a position in decimal degrees, degrees and minutes (and seconds), or a map link. Gives
+ * nothing for text that is not meant as one, and 'invalid' for one that is nowhere on Earth.
+ */
+export function parseCoordinates(text: string): LatLon | 'invalid' | undefined {
+  const bare = bareText(text);
+  if (!bare) return undefined;
+  const letters: string[] = bare.match(/[NSEW]/g) ?? [];
+  const numbers = numbersIn(bare);
+  const half = numbers.length / 2;
+  const halves = Number.isInteger(half) ? [numbers.slice(0, half), numbers.slice(half)] : [];
+  const axes = (letters.length > 0 ? bare.split(/[NSEW]/).map(numbersIn) : halves).filter(
+    (parts) => parts.length > 0,
+  );
+  if (axes.length !== 2) return undefined;
+  if (!/^([NS][EW]|[EW][NS])?$/.test(letters.join(''))) return 'invalid';
+
+  const values = axes.map((parts, i) => toDegrees(parts, letters[i]));
+  const lonComesFirst = /[EW]/.test(letters[0] ?? '') || /^\W*(lon|lng)/i.test(text);
+  const [lat, lon] = lonComesFirst ? values.reverse() : values;
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : 'invalid';
+}

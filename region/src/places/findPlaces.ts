@@ -1,0 +1,120 @@
+import Flatbush from 'flatbush';
+import { boundsAround, boundsOf, centreOf } from '@dustline/core/geo/bounds';
+import { distanceM, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import { tidyText } from '@dustline/core/schemas/common';
+import type { Place, PlaceKind } from '@dustline/core/schemas/place';
+import type { OsmData, OsmWay, Tags } from '../sources';
+import { nameWords } from './nameWords';
+
+export interface RegionPlace extends Place {
+  /** Its brand and its names in other languages, by which search also finds it. */
+  otherNames: string[];
+}
+
+const FOOD_AMENITIES = [
+  'restaurant',
+  'cafe',
+  'fast_food',
+  'food_court',
+  'pub',
+  'bar',
+  'biergarten',
+];
+const SETTLEMENTS = ['city', 'town', 'village', 'hamlet'] as const;
+const NAME_KEY = /^(brand|(alt_|int_|loc_|official_|short_)?name(:[a-z]{2})?)$/;
+
+/** How far apart two objects of one kind may be, and still be the same place mapped twice. */
+const TWIN_M = { fuel: 60, food: 30, other: 300 };
+
+const isShut = (tags: Tags): boolean =>
+  tags.access === 'no' ||
+  tags.access === 'private' ||
+  tags.disused === 'yes' ||
+  tags.abandoned === 'yes' ||
+  tags.opening_hours === 'closed';
+
+function kindOf(tags: Tags): PlaceKind | undefined {
+  if (tags.amenity && !isShut(tags)) {
+    const amenities = tags.amenity.split(/\s*;\s*/);
+    if (amenities.includes('fuel')) return 'fuel';
+    if (amenities.some((amenity) => FOOD_AMENITIES.includes(amenity))) return 'food';
+  }
+  if (!tags.name) return undefined;
+  if (tags.mountain_pass === 'yes' || tags.natural === 'saddle') return 'pass';
+  if (tags.natural === 'peak' || tags.natural === 'volcano') return 'peak';
+  return SETTLEMENTS.find((kind) => kind === tags.place);
+}
+
+function middleOf(ways: OsmWay[]): LatLon | undefined {
+  const points = ways.flatMap(({ nodeIds, coordinates }) =>
+    Array.from(nodeIds, (_, i): LinePoint => [coordinates[2 * i], coordinates[2 * i + 1]]),
+  );
+  return points.length > 0 ? centreOf(boundsOf(points)) : undefined;
+}
+
+function mappedPlaces({ nodes, ways, relations }: OsmData): RegionPlace[] {
+  const places = new Map<string, RegionPlace>();
+  const add = (id: string, tags: Tags, at: LatLon | undefined): void => {
+    const kind = kindOf(tags);
+    if (!kind || !at) return;
+    const metres = /^-?\d{1,4}(\.\d+)?(?= ?m?$)/.exec(tags.ele ?? '');
+    places.set(id, {
+      id,
+      kind,
+      name: tidyText(tags.name ?? tags.brand ?? tags.operator ?? '') || undefined,
+      lat: Number(at.lat.toFixed(7)),
+      lon: Number(at.lon.toFixed(7)),
+      ele: metres ? Number(metres[0]) : undefined,
+      otherNames: Object.entries(tags).flatMap(([key, name = '']) =>
+        NAME_KEY.test(key) ? name : [],
+      ),
+    });
+  };
+
+  const areas = relations.filter(({ tags }) => tags.amenity && kindOf(tags));
+  const outlines = new Map(
+    areas.flatMap(({ members }) => members.map(({ ref }) => [ref, [] as OsmWay[]])),
+  );
+  for (const node of nodes) add(`n${node.id}`, node.tags, node);
+  for (const way of ways) {
+    outlines.get(way.id)?.push(way);
+    if (kindOf(way.tags)) add(`w${way.id}`, way.tags, middleOf([way]));
+  }
+  for (const { id, tags, members } of areas) {
+    const outline = members.flatMap(({ type, ref }) => (type === 'way' && outlines.get(ref)) || []);
+    add(`r${id}`, tags, middleOf(outline));
+  }
+  return [...places.values()];
+}
+
+/** "Repsol" agrees with "Repsol Encamp", and a missing name agrees with any. */
+function namesAgree(a: Place, b: Place): boolean {
+  const [shorter, longer] = [a, b]
+    .map(({ name = '' }) => nameWords(name))
+    .sort((first, second) => first.length - second.length);
+  return shorter.every((word) => longer.includes(word));
+}
+
+/** One record for each real place, though a station is often mapped as pumps, roof and forecourt. */
+export function findPlaces(osm: OsmData): RegionPlace[] {
+  const places = mappedPlaces(osm).sort((a, b) => (b.name?.length ?? 0) - (a.name?.length ?? 0));
+  if (places.length === 0) return [];
+  const index = new Flatbush(places.length);
+  for (const { lat, lon } of places) index.add(lon, lat);
+  index.finish();
+
+  const kept = new Set<RegionPlace>();
+  for (const place of places) {
+    const { kind } = place;
+    const twinM = kind === 'fuel' || kind === 'food' ? TWIN_M[kind] : TWIN_M.other;
+    const { west, south, east, north } = boundsAround(place, twinM);
+    const twin = index
+      .search(west, south, east, north)
+      .map((i) => places[i])
+      .filter((other) => kept.has(other) && other.kind === kind)
+      .find((other) => distanceM(place, other) <= twinM && namesAgree(place, other));
+    if (twin) twin.otherNames.push(...place.otherNames);
+    else kept.add(place);
+  }
+  return [...kept];
+}
