@@ -10,6 +10,9 @@ const legRequestSchema = z.object({
   profile: ridingProfileSchema.default('offroad'),
 });
 
+const tarmacRequestSchema = legRequestSchema.omit({ to: true });
+const lineBodySchema = z.object({ geometry: lineSchema });
+
 const legSchema = z.object({
   geometry: lineSchema,
   distanceM: metresSchema,
@@ -18,10 +21,13 @@ const legSchema = z.object({
 });
 
 export type LegRequest = z.output<typeof legRequestSchema>;
+export type TarmacRequest = z.output<typeof tarmacRequestSchema>;
 export type Leg = z.infer<typeof legSchema>;
 
 export const routingApi = {
   leg: { method: 'post', path: '/route/leg', body: legRequestSchema, response: legSchema },
+  /** The quickest way out to a paved road. It has no length for a rider who is on one. */
+  tarmac: { method: 'post', path: '/route/tarmac', body: tarmacRequestSchema, response: legSchema },
   /**
    * The line with its missing heights filled where the region has terrain. With `densify`, points
    * are added along long segments, so that a straight leg shows the ground that it crosses.
@@ -30,15 +36,31 @@ export const routingApi = {
     method: 'post',
     path: '/route/elevation',
     largeBody: true,
-    body: z.object({ geometry: lineSchema, densify: z.boolean().default(false) }),
-    response: z.object({ geometry: lineSchema }),
+    body: lineBodySchema.extend({ densify: z.boolean().default(false) }),
+    response: lineBodySchema,
   },
   /** The guide of an imported or recorded line, and a true height (or null) for each point. */
   match: {
     method: 'post',
     path: '/route/match',
     largeBody: true,
-    body: z.object({ geometry: lineSchema }),
+    body: lineBodySchema,
     response: z.object({ guide: guideSchema, heights: z.array(z.number().nullable()) }),
+  },
+  /** The ways within 5 km of a line, in base64, for `readGraph` and `Router` on the phone. */
+  graph: {
+    method: 'post',
+    path: '/route/graph',
+    largeBody: true,
+    body: lineBodySchema,
+    response: z.object({ graph: z.string() }),
+  },
+  /** The size of that graph once it is decoded. */
+  graphSize: {
+    method: 'post',
+    path: '/route/graph/size',
+    largeBody: true,
+    body: lineBodySchema,
+    response: z.object({ bytes: z.number() }),
   },
 } satisfies Record<string, Endpoint>;

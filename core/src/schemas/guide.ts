@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { metresSchema, textSchema } from './common';
 
-const MAX_GUIDE_ITEMS = 20_000;
+export const MAX_GUIDE_ITEMS = 20_000;
 
 /** A place where the rider has to choose a way. */
 export const cueSchema = z.object({

@@ -1,0 +1,115 @@
+import type { Cue } from '../schemas/guide';
+import { classOf, exitsOf, hasFlag, isLawful, isWrongWay, turnDeg } from './arcs';
+import type { Graph } from './graph';
+import { toTenths, type Path } from './path';
+import { readText } from './texts';
+import { FLAG, type WayClass } from './ways';
+
+const STRAIGHT_DEG = 20;
+const SLIGHT_DEG = 45;
+const SHARP_DEG = 130;
+/** Two ways that part by less than this look like a fork. */
+const FORK_DEG = 45;
+const MAX_EXIT = 50;
+
+/** How much like the main way each class looks from the saddle. */
+const STANDING: Record<WayClass, number> = {
+  motorway: 6,
+  trunk: 5,
+  primary: 5,
+  secondary: 4,
+  tertiary: 3,
+  lane: 2,
+  street: 2,
+  service: 1,
+  track: 1,
+  path: 0,
+};
+
+const standingOf = (graph: Graph, arc: number): number =>
+  STANDING[classOf(graph, arc)] - (hasFlag(graph, arc, FLAG.slipRoad) ? 0.5 : 0);
+
+function isSameRoad({ edgeName, edgeRef }: Graph, a: number, b: number): boolean {
+  const share = (texts: Uint32Array): boolean =>
+    texts[a >> 1] > 0 && texts[a >> 1] === texts[b >> 1];
+  return share(edgeRef) || share(edgeName);
+}
+
+/** Signs show a road's number, but a bare "1" would be heard as part of a distance. */
+function roadLabel(graph: Graph, arc: number): Pick<Cue, 'road'> {
+  const ref = readText(graph, graph.edgeRef[arc >> 1]);
+  const road = /\D/.test(ref) ? ref : readText(graph, graph.edgeName[arc >> 1]) || ref;
+  return road ? { road } : {};
+}
+
+function turnByAngle(angle: number): Cue['turn'] {
+  const side = angle < 0 ? 'left' : 'right';
+  if (Math.abs(angle) < STRAIGHT_DEG) return 'straight';
+  if (Math.abs(angle) < SLIGHT_DEG) return `slight-${side}`;
+  return Math.abs(angle) < SHARP_DEG ? side : `sharp-${side}`;
+}
+
+/** What to call at a junction, or nothing where a rider would go the right way untold. */
+function junctionTurn(graph: Graph, from: number, to: number): Cue['turn'] | undefined {
+  // A closed way counts, since a rider who is not told may well ride into it.
+  const choices = exitsOf(graph, graph.arcHead[from]).filter(
+    (arc) => arc !== to && arc !== (from ^ 1) && !isWrongWay(graph, arc),
+  );
+  if (choices.length === 0) return undefined;
+  const standing = standingOf(graph, to);
+  const keepsName = isSameRoad(graph, from, to);
+  const rivals = choices.filter(
+    (arc) =>
+      standingOf(graph, arc) >= Math.min(standing, standingOf(graph, from)) ||
+      (!keepsName && classOf(graph, arc) !== 'path' && isSameRoad(graph, from, arc)),
+  );
+  if (rivals.length === 0) return undefined;
+
+  const angle = turnDeg(graph, from, to);
+  const rivalAngles = rivals.map((arc) => turnDeg(graph, from, arc));
+  const straighterByDeg = Math.min(...rivalAngles.map(Math.abs)) - Math.abs(angle);
+  const rivalKeepsName = rivals.some((arc) => isSameRoad(graph, from, arc));
+  const leavesRoad =
+    (rivalKeepsName && !keepsName) ||
+    (standing < standingOf(graph, from) && rivals.some((arc) => standingOf(graph, arc) > standing));
+  if (Math.abs(angle) >= SLIGHT_DEG) {
+    return !leavesRoad && keepsName && straighterByDeg > FORK_DEG ? undefined : turnByAngle(angle);
+  }
+
+  const isPlainlyAhead = straighterByDeg > (keepsName && !rivalKeepsName ? STRAIGHT_DEG : 30);
+  if (isPlainlyAhead && !leavesRoad) return undefined;
+  const forks = rivalAngles.filter((rival) => Math.abs(rival - angle) < FORK_DEG);
+  if (forks.length === 0) return turnByAngle(angle);
+  if (forks.every((rival) => rival > angle)) return 'keep-left';
+  return forks.every((rival) => rival < angle) ? 'keep-right' : 'straight';
+}
+
+const passesExit = (graph: Graph, arc: number): boolean =>
+  exitsOf(graph, graph.arcHead[arc]).some(
+    (exit) =>
+      isLawful(graph, exit) &&
+      !hasFlag(graph, exit, FLAG.roundabout) &&
+      classOf(graph, exit) !== 'path',
+  );
+
+export function cuesAlong(graph: Graph, path: Path): Cue[] {
+  const cues: Cue[] = [];
+  let roundabout = { atM: 0, exit: 1 };
+  let riddenM = 0;
+  for (let i = 1; i < path.length; i++) {
+    const from = path[i - 1].arc;
+    const to = path[i].arc;
+    riddenM += path[i - 1].toM - path[i - 1].fromM;
+    const wasCircling = hasFlag(graph, from, FLAG.roundabout);
+    if (hasFlag(graph, to, FLAG.roundabout)) {
+      if (!wasCircling) roundabout = { atM: toTenths(riddenM), exit: 1 };
+      else if (passesExit(graph, from) && roundabout.exit < MAX_EXIT) roundabout.exit++;
+    } else if (wasCircling) {
+      cues.push({ ...roundabout, turn: 'roundabout', ...roadLabel(graph, to) });
+    } else {
+      const turn = to === (from ^ 1) ? 'u-turn' : junctionTurn(graph, from, to);
+      if (turn) cues.push({ atM: toTenths(riddenM), turn, ...roadLabel(graph, to) });
+    }
+  }
+  return cues;
+}

@@ -1,0 +1,125 @@
+import { Refusal } from '../api/errors';
+import { cumulativeM, pointAt } from '../geo/line';
+import { toLatLon, type LinePoint } from '../geo/point';
+import { classOf, exitsOf, hasFlag, linkNodes } from './arcs';
+import { writeGraph, type Columns, type Graph } from './graph';
+import { measureLandmarks } from './landmarks';
+import { PROFILE_ORDER } from './profiles';
+import { chunksAround, indexEdges } from './snap';
+import { readText, TextTable } from './texts';
+import { FLAG } from './ways';
+
+/** An extract holds every open way within this distance of its line, and some beyond. */
+export const CORRIDOR_M = 5000;
+const STEP_M = 1000;
+const MAX_LINE_M = 10_000_000;
+const MAX_POINTS = 2_000_000;
+/** A corridor is long and thin, so landmarks at its few ends bound nearly as well as many. */
+const LANDMARKS = 4;
+
+const tooLarge = (): Refusal =>
+  new Refusal('too_large', 'This route is too long for one offline pack. Split it into parts.');
+
+function corridorEdges(graph: Graph, line: readonly LinePoint[]): number[] {
+  const distances = cumulativeM(line);
+  const lengthM = distances[line.length - 1];
+  if (lengthM > MAX_LINE_M) throw tooLarge();
+  const edges = new Set<number>();
+  for (let atM = 0; atM < lengthM + STEP_M; atM += STEP_M) {
+    const centre = toLatLon(pointAt(line, distances, atM));
+    for (const chunk of chunksAround(graph, centre, CORRIDOR_M + STEP_M / 2)) {
+      edges.add(graph.chunkEdge[chunk]);
+    }
+  }
+  const isPath = (arc: number): boolean => classOf(graph, arc) === 'path';
+  const isTrail = (arc: number): boolean => isPath(arc) && !hasFlag(graph, arc, FLAG.closed);
+  // Footpaths matter to a leg only where they fork off a trail, which makes a cue.
+  const meetsTrail = (arc: number): boolean => exitsOf(graph, graph.arcHead[arc]).some(isTrail);
+  return [...edges]
+    .filter((edge) => !isPath(2 * edge) || meetsTrail(2 * edge) || meetsTrail(2 * edge + 1))
+    .sort((a, b) => a - b);
+}
+
+/** The rows of a column that `ids` name, in that order. */
+function pick<Column extends Columns[keyof Columns]>(column: Column, ids: number[]): Column {
+  const picked = new (column.constructor as new (length: number) => Column)(ids.length);
+  ids.forEach((id, i) => (picked[i] = column[id]));
+  return picked;
+}
+
+/** The runs that an `xFirstY` column gives to `ids`: their items, and the column for those alone. */
+function pickRuns(
+  firsts: Uint32Array,
+  ids: number[],
+  keep: (item: number) => boolean = () => true,
+): { items: number[]; firsts: Uint32Array } {
+  const items: number[] = [];
+  const ends = ids.map((id) => {
+    for (let item = firsts[id]; item < firsts[id + 1]; item++) if (keep(item)) items.push(item);
+    return items.length;
+  });
+  return { items, firsts: new Uint32Array([0].concat(ends)) };
+}
+
+/** Gives an old id its place among those that are kept, or -1. */
+function renumbering(kept: number[]): (id: number) => number {
+  const places = new Map(kept.map((id, place) => [id, place]));
+  return (id) => places.get(id) ?? -1;
+}
+
+/** The part of a graph around a line, with the costs and turns that it has in the whole. */
+export function extractCorridor(graph: Graph, line: readonly LinePoint[]): ArrayBuffer {
+  const edges = corridorEdges(graph, line);
+  const points = pickRuns(graph.edgeFirstPoint, edges);
+  if (points.items.length > MAX_POINTS) throw tooLarge();
+
+  const arcs = edges.flatMap((edge) => [2 * edge, 2 * edge + 1]);
+  const newArc = renumbering(arcs);
+  const nodes = [...new Set(pick(graph.arcHead, arcs))];
+  const states = arcs.slice();
+  for (let state = graph.arcHead.length; state < graph.stateArc.length; state++) {
+    if (newArc(graph.stateArc[state]) >= 0) states.push(state);
+  }
+  const newState = renumbering(states);
+  const turns = pickRuns(
+    graph.stateFirstTurn,
+    states,
+    (turn) => newState(graph.turnState[turn]) >= 0,
+  );
+  const profileEdges = PROFILE_ORDER.flatMap((_, i) =>
+    edges.map((edge) => i * graph.edgeClass.length + edge),
+  );
+  const texts = new TextTable();
+  const newText = (id: number): number => texts.idOf(readText(graph, id));
+
+  const part = {
+    ...linkNodes(pick(graph.arcHead, arcs).map(renumbering(nodes)), nodes.length),
+    pointLat: pick(graph.pointLat, points.items),
+    pointLon: pick(graph.pointLon, points.items),
+    pointHeightDm: pick(graph.pointHeightDm, points.items),
+    pointAtM: pick(graph.pointAtM, points.items),
+    edgeFirstPoint: points.firsts,
+    edgeClass: pick(graph.edgeClass, edges),
+    edgeSurface: pick(graph.edgeSurface, edges),
+    edgeFlags: pick(graph.edgeFlags, edges),
+    edgeSpeedKmh: pick(graph.edgeSpeedKmh, edges),
+    edgeName: pick(graph.edgeName, edges).map(newText),
+    edgeRef: pick(graph.edgeRef, edges).map(newText),
+    edgeNote: pick(graph.edgeNote, edges).map(newText),
+    edgeCost: pick(graph.edgeCost, profileEdges),
+    edgeNetwork: pick(graph.edgeNetwork, profileEdges),
+    arcBearing: pick(graph.arcBearing, arcs),
+    nodeFlags: pick(graph.nodeFlags, nodes),
+    nodeNote: pick(graph.nodeNote, nodes).map(newText),
+    stateArc: pick(graph.stateArc, states).map(newArc),
+    stateFirstTurn: turns.firsts,
+    turnState: pick(graph.turnState, turns.items).map(newState),
+    turnCost: pick(graph.turnCost, turns.items),
+  };
+  return writeGraph({
+    ...part,
+    ...indexEdges(part),
+    ...texts.toColumns(),
+    landmarkCost: measureLandmarks(part, LANDMARKS),
+  });
+}

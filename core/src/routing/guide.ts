@@ -1,0 +1,82 @@
+import type { Caution, Guide, SurfaceSpan } from '../schemas/guide';
+import { isWrongWay } from './arcs';
+import { cuesAlong } from './cues';
+import type { Graph } from './graph';
+import { toTenths, type Path } from './path';
+import { readText } from './texts';
+import { FLAG, WAY_SURFACES } from './ways';
+
+const CAUTION_KINDS = ['closed', 'gate', 'ford', 'permit', 'seasonal'] as const;
+const ANY_CAUTION = CAUTION_KINDS.reduce((flags, kind) => flags | FLAG[kind], 0);
+/** Like cautions this close together are one, as is a ford mapped as both a way and a node. */
+const SAME_CAUTION_M = 15;
+
+export const ridingTimeS = (metres: number, speedKmh: number): number => (metres * 3.6) / speedKmh;
+
+function surfacesAlong(graph: Graph, path: Path): SurfaceSpan[] {
+  const spans: SurfaceSpan[] = [];
+  let span: SurfaceSpan | undefined;
+  for (const { arc, fromM, toM } of path) {
+    const surface = WAY_SURFACES[graph.edgeSurface[arc >> 1]];
+    if (span?.surface !== surface) {
+      const atM: number = span?.toM ?? 0;
+      span = { fromM: atM, toM: atM, surface, durationS: 0 };
+      spans.push(span);
+    }
+    span.toM += toM - fromM;
+    span.durationS += ridingTimeS(toM - fromM, graph.edgeSpeedKmh[arc >> 1]);
+  }
+  return spans.map(({ fromM, toM, surface, durationS }) => ({
+    fromM: toTenths(fromM),
+    toM: toTenths(toM),
+    surface,
+    durationS: toTenths(durationS),
+  }));
+}
+
+function cautionsAlong(graph: Graph, path: Path): Caution[] {
+  const cautions: Caution[] = [];
+  const latest: Partial<Record<Caution['kind'], Caution>> = {};
+
+  const add = (kind: Caution['kind'], note: string, fromM: number, toM: number): void => {
+    let caution = latest[kind];
+    if (
+      !caution ||
+      (caution.note ?? '') !== note ||
+      fromM > caution.atM + (caution.lengthM ?? 0) + SAME_CAUTION_M
+    ) {
+      caution = latest[kind] = { atM: toTenths(fromM), kind, ...(note ? { note } : {}) };
+      cautions.push(caution);
+    }
+    if (toM > fromM) caution.lengthM = toTenths(Math.max(0, toM - caution.atM));
+  };
+  const addFlagged = (flags: number, noteId: number, fromM: number, toM: number): void => {
+    if (!(flags & ANY_CAUTION)) return;
+    for (const kind of CAUTION_KINDS) {
+      if (flags & FLAG[kind])
+        add(kind, kind === 'seasonal' ? readText(graph, noteId) : '', fromM, toM);
+    }
+  };
+
+  let atM = 0;
+  path.forEach(({ arc, fromM, toM }, i) => {
+    const endM = atM + toM - fromM;
+    const node = graph.arcHead[arc ^ 1];
+    const turnedBack = i > 0 && path[i - 1].arc === (arc ^ 1);
+    if (fromM === 0 && !turnedBack) {
+      // Setting out from a closed barrier is not passing it.
+      const flags = graph.nodeFlags[node] & (i === 0 ? ~FLAG.closed : ~0);
+      addFlagged(flags, graph.nodeNote[node], atM, atM);
+    }
+    addFlagged(graph.edgeFlags[arc >> 1], graph.edgeNote[arc >> 1], atM, endM);
+    if (isWrongWay(graph, arc)) add('closed', 'One-way in the other direction', atM, endM);
+    atM = endM;
+  });
+  return cautions;
+}
+
+export const guideAlong = (graph: Graph, path: Path): Guide => ({
+  cues: cuesAlong(graph, path),
+  surfaces: surfacesAlong(graph, path),
+  cautions: cautionsAlong(graph, path),
+});

@@ -1,0 +1,161 @@
+import { Refusal } from '../api/errors';
+import { cumulativeM, pointAt, segmentAt } from '../geo/line';
+import { distanceM, interpolate, toLatLon, type LatLon, type LinePoint } from '../geo/point';
+import { EMPTY_GUIDE, joinGuides } from '../route/guide';
+import { MAX_GUIDE_ITEMS, type Guide } from '../schemas/guide';
+import { edgeLengthM } from './arcs';
+import { OutOfSteps } from './frontier';
+import type { Graph } from './graph';
+import { guideAlong, ridingTimeS } from './guide';
+import { pathLine, toTenths, type Path } from './path';
+import { SURFACE_SPEED_KMH } from './profiles';
+import { MAX_STEP_M, OFF_MAP, tracePoints, type Guess } from './trace';
+
+/** Closer points than this add more noise than shape. */
+const MIN_STEP_M = 30;
+/** No road runs straight for longer, so a longer segment is a gap in the line. */
+const MAX_SEGMENT_M = 50_000;
+const MAX_SAMPLES = 200_000;
+/** A line's first and last metres are too few to tell which way it came or went. */
+const UNSURE_END_M = 20;
+
+export interface LineMatch {
+  guide: Guide;
+  /** The height of the way under each point of the line, where there is one. */
+  heights: (number | undefined)[];
+}
+
+interface Sample extends LatLon {
+  lineM: number;
+}
+
+/** A part of the line that follows the graph, with the places that agree on the two. */
+interface Run {
+  path: Path;
+  pathM: number[];
+  lineM: number[];
+}
+
+const tooLong = (): Refusal =>
+  new Refusal('too_large', 'This line is too long to match to the map. Split it into days.');
+
+function sampleLine(line: readonly LinePoint[], distances: Float64Array): Sample[] {
+  const samples = [{ ...toLatLon(line[0]), lineM: 0 }];
+  for (let i = 1; i < line.length; i++) {
+    const segmentM = distances[i] - distances[i - 1];
+    const parts =
+      segmentM > MAX_SEGMENT_M ? 1 : 1 + Math.floor(segmentM / (MAX_STEP_M - 2 * MIN_STEP_M));
+    for (let part = 1; part <= parts; part++) {
+      const point = toLatLon(interpolate(line[i - 1], line[i], part / parts));
+      if (i < line.length - 1 && distanceM(samples[samples.length - 1], point) < MIN_STEP_M)
+        continue;
+      samples.push({ ...point, lineM: distances[i] - segmentM * (1 - part / parts) });
+    }
+    if (samples.length > MAX_SAMPLES) throw tooLong();
+  }
+  return samples;
+}
+
+function runsOf(graph: Graph, trace: Guess[], samples: Sample[]): Run[] {
+  const runs: Run[] = [];
+  let riddenM = 0;
+  for (const { point, arc, atM, before, entered } of trace) {
+    if (arc === OFF_MAP) continue;
+    if (before?.arc === OFF_MAP) {
+      runs.push({ path: [{ arc, fromM: atM, toM: atM }], pathM: [], lineM: [] });
+      riddenM = 0;
+    }
+    const { path, pathM, lineM } = runs[runs.length - 1];
+    const rideOnTo = (toM: number): void => {
+      const stretch = path[path.length - 1];
+      const endM = Math.min(Math.max(toM, stretch.toM), edgeLengthM(graph, stretch.arc >> 1));
+      riddenM += endM - stretch.toM;
+      stretch.toM = endM;
+    };
+    for (const next of entered) {
+      rideOnTo(Infinity);
+      path.push({ arc: next, fromM: 0, toM: 0 });
+    }
+    const turnedRound = arc !== path[path.length - 1].arc;
+    if (turnedRound) path.push({ arc, fromM: atM, toM: atM });
+    rideOnTo(atM);
+    pathM.push(riddenM);
+    lineM.push(samples[point].lineM);
+  }
+  return runs.filter(({ lineM }) => lineM[lineM.length - 1] > lineM[0]);
+}
+
+/** Carries a distance from one scale to another, given places that agree on the two. */
+function convert(atM: number, from: number[], to: number[]): number {
+  const i = segmentAt(from, atM);
+  const fraction = atM >= from[i + 1] ? 1 : (atM - from[i]) / (from[i + 1] - from[i]);
+  return to[i] + (to[i + 1] - to[i]) * fraction;
+}
+
+function guideOfRun(graph: Graph, { path, pathM, lineM }: Run): Guide {
+  const { cues, surfaces, cautions } = guideAlong(graph, path);
+  const onLine = (atM: number): number => toTenths(convert(atM, pathM, lineM));
+  const lastSureM = pathM[pathM.length - 1] - UNSURE_END_M;
+  return {
+    cues: cues
+      .filter(({ atM, turn }) => turn === 'roundabout' || (atM > UNSURE_END_M && atM < lastSureM))
+      .map((cue) => ({ ...cue, atM: onLine(cue.atM) })),
+    surfaces: surfaces
+      .map((span, i) => ({
+        ...span,
+        fromM: i === 0 ? toTenths(lineM[0]) : onLine(span.fromM),
+        toM: onLine(i === surfaces.length - 1 ? Infinity : span.toM),
+      }))
+      .filter(({ fromM, toM }) => toM > fromM),
+    cautions: cautions
+      .filter(({ atM, lengthM = 0 }) => atM + lengthM > UNSURE_END_M && atM < lastSureM)
+      .map(({ lengthM, ...caution }) => ({
+        ...caution,
+        atM: onLine(caution.atM),
+        ...(lengthM
+          ? { lengthM: toTenths(onLine(caution.atM + lengthM) - onLine(caution.atM)) }
+          : {}),
+      })),
+  };
+}
+
+function offMapGuide(startM: number, endM: number): Guide {
+  const [fromM, toM] = [toTenths(startM), toTenths(endM)];
+  if (toM <= fromM) return EMPTY_GUIDE;
+  const durationS = toTenths(ridingTimeS(toM - fromM, SURFACE_SPEED_KMH.unknown));
+  return { ...EMPTY_GUIDE, surfaces: [{ fromM, toM, surface: 'off-map', durationS }] };
+}
+
+function findRuns(graph: Graph, samples: Sample[]): Run[] {
+  try {
+    return runsOf(graph, tracePoints(graph, samples), samples);
+  } catch (error) {
+    throw error instanceof OutOfSteps ? tooLong() : error;
+  }
+}
+
+/** What the map knows of a line that came from elsewhere, measured along that line as it is. */
+export function matchLine(graph: Graph, line: readonly LinePoint[]): LineMatch {
+  const distances = cumulativeM(line);
+  const heights: LineMatch['heights'] = line.map(() => undefined);
+  const guides: Guide[] = [];
+  let describedM = 0;
+  let point = 0;
+  for (const run of findRuns(graph, sampleLine(line, distances))) {
+    guides.push(offMapGuide(describedM, run.lineM[0]), guideOfRun(graph, run));
+    describedM = run.lineM[run.lineM.length - 1];
+    const way = pathLine(graph, run.path);
+    const wayDistances = cumulativeM(way);
+    for (; distances[point] <= describedM; point++) {
+      if (distances[point] < run.lineM[0]) continue;
+      heights[point] = pointAt(
+        way,
+        wayDistances,
+        convert(distances[point], run.lineM, run.pathM),
+      )[2];
+    }
+  }
+  const guide = joinGuides([...guides, offMapGuide(describedM, distances[line.length - 1])]);
+  if (Object.values(guide).some((items) => items.length > MAX_GUIDE_ITEMS)) throw tooLong();
+  return { guide, heights };
+}

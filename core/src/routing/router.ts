@@ -1,0 +1,111 @@
+import { Refusal } from '../api/errors';
+import type { Leg, LegRequest, TarmacRequest } from '../api/routing';
+import type { LatLon } from '../geo/point';
+import type { RidingProfile } from '../schemas/route';
+import { edgeLengthM, forProfile } from './arcs';
+import { Frontier } from './frontier';
+import type { Graph } from './graph';
+import { guideAlong, ridingTimeS } from './guide';
+import { pathLine, toTenths, type Path } from './path';
+import { cheapestPath, placeGoal, tarmacGoal } from './search';
+import { snapsAround, type Snap } from './snap';
+import { FLAG } from './ways';
+
+const MAX_SNAP_M = 1000;
+// Most points lie on or beside a way, so the search for one starts small.
+const SNAP_RADII_M = [10, 60, 250, MAX_SNAP_M];
+
+interface RouterOptions {
+  /** Whether the graph would hold the ways near a point, if there were any. */
+  covers(point: LatLon): boolean;
+  /** A request that needs more steps of searching than this throws OutOfSteps. */
+  maxSteps?: number;
+}
+
+/** Finds legs on a graph: a whole region's on the server, or an extract of it on a phone. */
+export class Router {
+  private readonly frontier: Frontier;
+  private readonly escapeCosts: Partial<Record<RidingProfile, Float32Array>> = {};
+
+  constructor(
+    private readonly graph: Graph,
+    private readonly options: RouterOptions,
+  ) {
+    this.frontier = new Frontier(graph.stateArc.length);
+  }
+
+  leg({ from, to, profile }: LegRequest): Leg {
+    const { graph, frontier } = this;
+    const edgeCost = forProfile(graph.edgeCost, profile);
+    const between = (start: Snap, end: Snap): Path | undefined =>
+      cheapestPath(graph, frontier, edgeCost, start, placeGoal(graph, profile, end));
+
+    frontier.stepsLeft = this.options.maxSteps ?? Infinity;
+    const direct = between(this.nearestWay(from, profile), this.nearestWay(to, profile));
+    if (direct) return this.toLeg(direct);
+
+    const ends = this.nearestByNetwork(to, profile);
+    for (const [network, start] of this.nearestByNetwork(from, profile)) {
+      const end = ends.get(network);
+      const path = end && between(start, end);
+      if (path && path[0].toM > path[0].fromM) return this.toLeg(path);
+    }
+    throw new Refusal('no_path', 'No way that is open to motorcycles joins these two points.');
+  }
+
+  /** The quickest way out to a paved road. It has no length for a rider who is on one. */
+  tarmac({ from, profile }: TarmacRequest): Leg {
+    const { graph, frontier } = this;
+    frontier.stepsLeft = this.options.maxSteps ?? Infinity;
+    const nearest = this.nearestWay(from, profile);
+    for (const start of [nearest, ...this.nearestByNetwork(from, profile).values()]) {
+      const path =
+        graph.edgeFlags[start.edge] & FLAG.tarmac
+          ? [{ arc: 2 * start.edge, fromM: start.atM, toM: start.atM }]
+          : cheapestPath(graph, frontier, this.escapeCost(profile), start, tarmacGoal(graph));
+      if (path) return this.toLeg(path);
+    }
+    throw new Refusal('no_path', 'No way that is open to motorcycles leads to tarmac from here.');
+  }
+
+  /** A rider who wants out still avoids what the profile avoids, but no longer seeks dirt. */
+  private escapeCost(profile: RidingProfile): Float32Array {
+    const { graph } = this;
+    return (this.escapeCosts[profile] ??= forProfile(graph.edgeCost, profile).map((cost, edge) =>
+      Math.max(cost, ridingTimeS(edgeLengthM(graph, edge), graph.edgeSpeedKmh[edge])),
+    ));
+  }
+
+  private nearestWay(point: LatLon, profile: RidingProfile): Snap {
+    const edgeCost = forProfile(this.graph.edgeCost, profile);
+    for (const radiusM of SNAP_RADII_M) {
+      const snaps = snapsAround(this.graph, point, radiusM);
+      const nearest = snaps.find(({ edge }) => edgeCost[edge] < Infinity);
+      if (nearest) return nearest;
+    }
+    throw this.options.covers(point)
+      ? new Refusal('no_way_nearby', 'No road or track that you may ride is near this point.')
+      : new Refusal('outside_region', 'This point is outside the area that the map covers.');
+  }
+
+  /** The nearest place on each connected network within reach, nearest first. */
+  private nearestByNetwork(point: LatLon, profile: RidingProfile): Map<number, Snap> {
+    const networks = forProfile(this.graph.edgeNetwork, profile);
+    const nearest = new Map<number, Snap>();
+    for (const snap of snapsAround(this.graph, point, MAX_SNAP_M)) {
+      const network = networks[snap.edge];
+      if (network > 0 && !nearest.has(network)) nearest.set(network, snap);
+    }
+    return nearest;
+  }
+
+  private toLeg(path: Path): Leg {
+    const guide = guideAlong(this.graph, path);
+    return {
+      geometry: pathLine(this.graph, path),
+      distanceM: guide.surfaces[guide.surfaces.length - 1].toM,
+      durationS: toTenths(guide.surfaces.reduce((sum, span) => sum + span.durationS, 0)),
+      guide,
+    };
+  }
+}

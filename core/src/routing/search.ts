@@ -1,0 +1,109 @@
+import type { RidingProfile } from '../schemas/route';
+import { edgeLengthM, exitsOf, hasFlag, isLawful } from './arcs';
+import type { Frontier } from './frontier';
+import type { Graph } from './graph';
+import { lowerBoundTo } from './landmarks';
+import { pathAlong, type Path } from './path';
+import { DESTINATION_COST } from './profiles';
+import { alongArcM, junctionOf, type Snap } from './snap';
+import { FLAG } from './ways';
+
+// Landmark costs are rounded, so the search looks this far past its best find before it trusts it.
+const ROUNDING_COST = 0.5;
+
+export interface Goal {
+  /** How far along an arc the goal lies, or -1 if it is not on it. */
+  placeOn(arc: number): number;
+  /** The least that it can cost to reach the goal from the end of an arc. */
+  leastCostAfter(arc: number): number;
+}
+
+export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap): Goal {
+  const { arcHead, edgeFlags } = graph;
+  const { destination } = FLAG;
+  const junction = junctionOf(graph, end);
+  const edge = junction < 0 ? end.edge : -1;
+  const lowerBound = lowerBoundTo(graph, profile, end);
+  const entryCost = edge >= 0 && edgeFlags[edge] & destination ? DESTINATION_COST : 0;
+  return {
+    placeOn(arc) {
+      if (arc >> 1 === edge) return alongArcM(graph, end, arc);
+      if (arcHead[arc ^ 1] === junction) return 0;
+      return arcHead[arc] === junction ? edgeLengthM(graph, arc >> 1) : -1;
+    },
+    leastCostAfter: (arc) =>
+      lowerBound(arcHead[arc]) + (edgeFlags[arc >> 1] & destination ? 0 : entryCost),
+  };
+}
+
+export const tarmacGoal = (graph: Graph): Goal => ({
+  placeOn: (arc) => (hasFlag(graph, arc, FLAG.tarmac) ? 0 : -1),
+  leastCostAfter: () => 0,
+});
+
+interface Departure {
+  arc: number;
+  atM: number;
+  cost: number;
+}
+
+/** The ways to set out: along the edge in either direction, or from a junction by any exit. */
+function departuresFrom(graph: Graph, edgeCost: Float32Array, start: Snap): Departure[] {
+  const isRidden = (arc: number): boolean => isLawful(graph, arc) && edgeCost[arc >> 1] < Infinity;
+  const isThrough = (arc: number): boolean => !hasFlag(graph, arc, FLAG.destination);
+  const junction = junctionOf(graph, start);
+  const exits = junction < 0 ? [] : exitsOf(graph, junction).filter(isRidden);
+  if (exits.length > 0) {
+    const entryCost = exits.some(isThrough) ? DESTINATION_COST : 0;
+    return exits.map((arc) => ({ arc, atM: 0, cost: isThrough(arc) ? 0 : entryCost }));
+  }
+  return [2 * start.edge, 2 * start.edge + 1]
+    .filter(isRidden)
+    .map((arc) => ({ arc, atM: alongArcM(graph, start, arc), cost: 0 }));
+}
+
+/** A* over the graph's states. The law is all in the turns, so no set of costs can relax it. */
+export function cheapestPath(
+  graph: Graph,
+  frontier: Frontier,
+  edgeCost: Float32Array,
+  start: Snap,
+  goal: Goal,
+): Path | undefined {
+  const { stateArc, stateFirstTurn, turnState, turnCost } = graph;
+  const costOf = (arc: number, metres: number): number =>
+    (edgeCost[arc >> 1] * metres) / edgeLengthM(graph, arc >> 1);
+  const departures = departuresFrom(graph, edgeCost, start);
+  let best = { cost: Infinity, before: -1, arc: -1, atM: 0 };
+
+  frontier.restart();
+  for (const { arc, atM, cost } of departures) {
+    const goalM = goal.placeOn(arc);
+    const direct = goalM >= atM ? cost + costOf(arc, goalM - atM) : Infinity;
+    if (direct < best.cost) best = { cost: direct, before: -1, arc, atM: goalM };
+    const atEnd = cost + costOf(arc, edgeLengthM(graph, arc >> 1) - atM);
+    frontier.reach(arc, -1, atEnd, atEnd + goal.leastCostAfter(arc));
+  }
+
+  for (let state; (state = frontier.next(best.cost + ROUNDING_COST)) >= 0;) {
+    for (let turn = stateFirstTurn[state]; turn < stateFirstTurn[state + 1]; turn++) {
+      const next = turnState[turn];
+      const arc = stateArc[next];
+      const atStart = frontier.costs[state] + turnCost[turn];
+      const atEnd = atStart + edgeCost[arc >> 1];
+      const goalM = goal.placeOn(arc);
+      if (goalM >= 0) {
+        const cost = atStart + costOf(arc, goalM);
+        if (cost < best.cost) best = { cost, before: state, arc, atM: goalM };
+      }
+      if (frontier.improves(next, atEnd)) {
+        frontier.reach(next, state, atEnd, atEnd + goal.leastCostAfter(arc));
+      }
+    }
+  }
+
+  if (best.arc < 0) return undefined;
+  const arcs = [...frontier.trailTo(best.before).map((state) => stateArc[state]), best.arc];
+  const [departure] = departures.filter(({ arc }) => arc === arcs[0]);
+  return pathAlong(graph, arcs, departure.atM, best.atM);
+}

@@ -1,0 +1,127 @@
+import { distanceM, type LatLon } from '../geo/point';
+import { edgeLengthM, exitsOf, isLawful } from './arcs';
+import { Frontier } from './frontier';
+import type { Graph } from './graph';
+import { alongArcM, snapsAround } from './snap';
+
+// Costs are in metres ridden on an open way, and the cheapest account of the whole line wins.
+const REACH_M = 50;
+const MAX_SNAPS = 8;
+const offsetCost = (offsetM: number): number => offsetM ** 2 / 20;
+/** Keeps a noisy line on the road, and off the pavement or the other carriageway beside it. */
+const UNLAWFUL_RATE = 1.5;
+const UNLAWFUL_TURN_COST = 80;
+const OFF_MAP_RATE = 2;
+const OFF_MAP_POINT_COST = 30;
+const MAP_EDGE_COST = 150;
+/** An account this much dearer than the best will not catch up. */
+const BEAM_COST = 300;
+/** Points further apart than this say nothing of the way between them. */
+export const MAX_STEP_M = 400;
+const MAX_SEARCH_STEPS = 20_000_000;
+
+export const OFF_MAP = -1;
+
+/** One place that a point may stand for, with the cheapest account of how the rider got there. */
+export interface Guess {
+  point: number;
+  arc: number;
+  atM: number;
+  cost: number;
+  before?: Guess;
+  /** The arcs entered since the guess before. */
+  entered: number[];
+}
+
+const rateOf = (graph: Graph, arc: number): number => (isLawful(graph, arc) ? 1 : UNLAWFUL_RATE);
+const cheapest = (guesses: Guess[]): Guess => guesses.reduce((a, b) => (b.cost < a.cost ? b : a));
+
+function turnCost(graph: Graph, from: number, to: number): number {
+  if (to === (from ^ 1)) return UNLAWFUL_TURN_COST;
+  for (let turn = graph.stateFirstTurn[from]; turn < graph.stateFirstTurn[from + 1]; turn++) {
+    if (graph.stateArc[graph.turnState[turn]] === to) return 0;
+  }
+  return isLawful(graph, from) ? UNLAWFUL_TURN_COST : 0;
+}
+
+function offer(guess: Guess, cost: number, before: Guess, entered: number[] = []): void {
+  if (cost < guess.cost) Object.assign(guess, { cost, before, entered });
+}
+
+/** Offers each of `places` its cheapest ride from any of `origins`, all in one search. */
+function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places: Guess[]): void {
+  const originByArc = new Map<number, Guess>();
+  frontier.restart();
+  for (const origin of origins) {
+    const { arc, atM, cost } = origin;
+    for (const place of places) {
+      if (place.arc !== arc) continue;
+      // Noise can put a point a little behind the one before it.
+      const movedM = place.atM >= atM ? place.atM - atM : 3 * (atM - place.atM);
+      offer(place, cost + movedM * rateOf(graph, arc), origin);
+    }
+    const atEnd = cost + (edgeLengthM(graph, arc >> 1) - atM) * rateOf(graph, arc);
+    if (!frontier.improves(arc, atEnd)) continue;
+    frontier.reach(arc, -1, atEnd, atEnd);
+    originByArc.set(arc, origin);
+  }
+
+  for (let arc; (arc = frontier.next(cheapest(places).cost + BEAM_COST)) >= 0;) {
+    for (const exit of exitsOf(graph, graph.arcHead[arc])) {
+      const atStart = frontier.costs[arc] + turnCost(graph, arc, exit);
+      for (const place of places) {
+        if (place.arc !== exit) continue;
+        const [first, ...entered] = frontier.trailTo(arc);
+        const cost = atStart + place.atM * rateOf(graph, exit);
+        offer(place, cost, originByArc.get(first) as Guess, [...entered, exit]);
+      }
+      const atEnd = atStart + edgeLengthM(graph, exit >> 1) * rateOf(graph, exit);
+      if (frontier.improves(exit, atEnd)) frontier.reach(exit, arc, atEnd, atEnd);
+    }
+  }
+}
+
+/** The likeliest place on the graph, or off it, of each point in turn (Viterbi's algorithm). */
+export function tracePoints(graph: Graph, points: LatLon[]): Guess[] {
+  const frontier = new Frontier(graph.arcHead.length);
+  frontier.stepsLeft = MAX_SEARCH_STEPS;
+  let offMap: Guess = { point: -1, arc: OFF_MAP, atM: 0, cost: 0, entered: [] };
+  let onMap: Guess[] = [];
+
+  points.forEach((position, point) => {
+    const stepM = distanceM(points[point - 1] ?? position, position);
+    const leaving = cheapest([
+      offMap,
+      ...onMap.map((on) => ({ ...on, cost: on.cost + MAP_EDGE_COST })),
+    ]);
+    const crossedCost = leaving.cost + stepM * OFF_MAP_RATE;
+    offMap = { ...offMap, point, cost: crossedCost + OFF_MAP_POINT_COST, before: leaving };
+
+    const snaps = snapsAround(graph, position, REACH_M).slice(0, MAX_SNAPS);
+    const cost = crossedCost + (point === 0 ? 0 : MAP_EDGE_COST);
+    const places = snaps.flatMap((snap) =>
+      [2 * snap.edge, 2 * snap.edge + 1].map((arc): Guess => ({
+        point,
+        arc,
+        atM: alongArcM(graph, snap, arc),
+        cost,
+        before: offMap,
+        entered: [],
+      })),
+    );
+    if (places.length > 0 && stepM <= MAX_STEP_M) rideBetween(graph, frontier, onMap, places);
+    snaps.forEach((snap, i) => {
+      const [forward, back] = [places[2 * i], places[2 * i + 1]];
+      offer(forward, back.cost + UNLAWFUL_TURN_COST, back);
+      offer(back, forward.cost + UNLAWFUL_TURN_COST, forward);
+      forward.cost += offsetCost(snap.offsetM);
+      back.cost += offsetCost(snap.offsetM);
+    });
+    onMap = places;
+  });
+
+  const trace: Guess[] = [];
+  for (let guess = cheapest([offMap, ...onMap]); guess.before; guess = guess.before)
+    trace.push(guess);
+  return trace.reverse();
+}
