@@ -1,0 +1,49 @@
+import type { ResponseData } from '@dustline/core/api/endpoint';
+import type { routingApi } from '@dustline/core/api/routing';
+import { covers } from '@dustline/core/geo/coverage';
+import { extractCorridor } from '@dustline/core/routing/extract';
+import { readGraph } from '@dustline/core/routing/graph';
+import { matchLine } from '@dustline/core/routing/match';
+import { toTenths } from '@dustline/core/routing/path';
+import { Router } from '@dustline/core/routing/router';
+import type { Coverage } from '@dustline/core/schemas/region';
+import type { z } from 'zod';
+import type { HeightAt } from '../sources';
+import { drapeLine } from './elevation';
+
+export type Question = keyof typeof routingApi;
+export type Input<Q extends Question> = z.output<(typeof routingApi)[Q]['body']>;
+export type Answer<Q extends Question> = ResponseData<(typeof routingApi)[Q]>;
+type Answers = { [Q in Question]: (input: Input<Q>) => Answer<Q> };
+
+/** What each thread needs; the graph's memory is shared between them. */
+export interface RoadData {
+  packDir: string;
+  graphBytes: SharedArrayBuffer;
+  coverage: Coverage;
+}
+
+/** Answers each question of the routing API on the calling thread. */
+export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: number): Answers {
+  const graph = readGraph(data.graphBytes);
+  const router = new Router(graph, { covers: (point) => covers(data.coverage, point), maxSteps });
+  return {
+    leg: (request) => router.leg(request),
+    tarmac: (request) => router.tarmac(request),
+    elevation: ({ geometry, densify }) => ({ geometry: drapeLine(geometry, densify, heightAt) }),
+    match({ geometry }) {
+      const { guide, heights } = matchLine(graph, geometry);
+      return {
+        guide,
+        heights: geometry.map(([lat, lon], i) => {
+          const height = heights[i] ?? heightAt(lat, lon);
+          return height === undefined ? null : toTenths(height);
+        }),
+      };
+    },
+    graph: ({ geometry }) => ({
+      graph: Buffer.from(extractCorridor(graph, geometry)).toString('base64'),
+    }),
+    graphSize: ({ geometry }) => ({ bytes: extractCorridor(graph, geometry).byteLength }),
+  };
+}

@@ -1,0 +1,75 @@
+import { edgeLengthM, forProfile, linkNodes } from '@dustline/core/routing/arcs';
+import { writeGraph } from '@dustline/core/routing/graph';
+import { measureLandmarks } from '@dustline/core/routing/landmarks';
+import { ridingTimeS } from '@dustline/core/routing/guide';
+import { PROFILE_ORDER, PROFILES } from '@dustline/core/routing/profiles';
+import { indexEdges } from '@dustline/core/routing/snap';
+import { TextTable } from '@dustline/core/routing/texts';
+import { FLAG, WAY_CLASSES, WAY_SURFACES } from '@dustline/core/routing/ways';
+import { tidyText } from '@dustline/core/schemas/common';
+import type { RidingProfile } from '@dustline/core/schemas/route';
+import type { HeightAt, OsmData } from '../sources';
+import { splitWays, type Edge } from './edges';
+import { wayHeights } from './heights';
+import { edgeNetworks, tarmacEdges } from './networks';
+import { readRestrictions } from './restrictions';
+import { shapeEdges, type Shapes } from './shapes';
+import { lawfulTurns } from './turns';
+
+const LANDMARKS = 16;
+const MAX_TEXT_LENGTH = 120;
+
+function edgeCosts(edges: Edge[], shapes: Shapes, profile: RidingProfile): number[] {
+  const { surfaces, classes } = PROFILES[profile];
+  return edges.map(({ traits }, edge) => {
+    if (traits.flags & FLAG.closed) return Infinity;
+    const weight = surfaces[traits.surface] * (classes[traits.wayClass] ?? 1);
+    // No two ways round a block cost quite the same, so the server and a phone choose alike.
+    const tieBreak = 1 + 1e-4 * Math.sin(edge * edge);
+    return ridingTimeS(edgeLengthM(shapes, edge), traits.speedKmh) * weight * tieBreak;
+  });
+}
+
+/** The road graph of a map, for every riding profile. */
+export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
+  const split = splitWays(osm);
+  const { edges, passages } = split;
+  const traits = edges.map((edge) => edge.traits);
+  const texts = new TextTable();
+  const textId = (text = ''): number =>
+    texts.idOf(text && tidyText(text.slice(0, MAX_TEXT_LENGTH)));
+  const network = {
+    ...shapeEdges(edges, heightAt),
+    ...linkNodes(new Uint32Array(edges.flatMap(({ head, tail }) => [head, tail])), passages.length),
+    edgeClass: Uint8Array.from(traits, ({ wayClass }) => WAY_CLASSES.indexOf(wayClass)),
+    edgeSurface: Uint8Array.from(traits, ({ surface }) => WAY_SURFACES.indexOf(surface)),
+    edgeFlags: Uint16Array.from(traits, ({ flags }) => flags),
+    edgeSpeedKmh: Uint8Array.from(traits, ({ speedKmh }) => speedKmh),
+    edgeName: Uint32Array.from(traits, ({ name }) => textId(name)),
+    edgeRef: Uint32Array.from(traits, ({ ref }) => textId(ref)),
+    edgeNote: Uint32Array.from(traits, ({ note }) => textId(note)),
+    nodeFlags: Uint16Array.from(passages, (passage) => passage?.flags ?? 0),
+    nodeNote: Uint32Array.from(passages, (passage) => textId(passage?.note)),
+  };
+  for (const edge of tarmacEdges(network)) network.edgeFlags[edge] |= FLAG.tarmac;
+
+  const graph = {
+    ...network,
+    ...lawfulTurns(network, readRestrictions(osm.relations, split, network)),
+    edgeCost: new Float32Array(PROFILE_ORDER.length * edges.length),
+    edgeNetwork: new Uint8Array(PROFILE_ORDER.length * edges.length),
+  };
+  for (const profile of PROFILE_ORDER) {
+    const edgeCost = forProfile(graph.edgeCost, profile);
+    edgeCost.set(edgeCosts(edges, graph, profile));
+    forProfile(graph.edgeNetwork, profile).set(edgeNetworks(graph, edgeCost));
+  }
+
+  return writeGraph({
+    ...graph,
+    ...indexEdges(graph),
+    ...texts.toColumns(),
+    pointHeightDm: wayHeights(graph, heightAt),
+    landmarkCost: measureLandmarks(graph, LANDMARKS),
+  });
+}

@@ -1,0 +1,34 @@
+import { cumulativeM } from '@dustline/core/geo/line';
+import { interpolate, type LinePoint } from '@dustline/core/geo/point';
+import { toTenths } from '@dustline/core/routing/path';
+import { MAX_LINE_POINTS } from '@dustline/core/schemas/common';
+import type { HeightAt } from '../sources';
+
+/** About the size of a terrain cell. */
+const STEP_M = 30;
+const MAX_ADDED_POINTS = 2000;
+
+/** Gives heights to the points that lack them and, with `densify`, to the ground between them. */
+export function drapeLine(line: LinePoint[], densify: boolean, heightAt: HeightAt): LinePoint[] {
+  const draped = ([lat, lon, ele]: LinePoint): LinePoint => {
+    const height = ele ?? heightAt(lat, lon);
+    return height === undefined ? [lat, lon] : [lat, lon, ele ?? toTenths(height)];
+  };
+  if (!densify) return line.map(draped);
+
+  const distances = cumulativeM(line);
+  const room = Math.min(MAX_ADDED_POINTS, MAX_LINE_POINTS - line.length);
+  const stepM = Math.max(STEP_M, distances[line.length - 1] / room);
+  const dense = [draped(line[0])];
+  for (let i = 1; i < line.length; i++) {
+    const parts = Math.ceil((distances[i] - distances[i - 1]) / stepM);
+    for (let part = 1; part < parts; part++) {
+      const [lat, lon] = interpolate(line[i - 1], line[i], part / parts);
+      const point = draped([lat, lon]);
+      // Where the terrain ends, one point without a height marks all that follows as unknown.
+      if (point[2] !== undefined || dense[dense.length - 1][2] !== undefined) dense.push(point);
+    }
+    dense.push(draped(line[i]));
+  }
+  return dense;
+}
