@@ -1,3 +1,13 @@
-import type { RouteMount } from './route';
+import { routingApi } from '@dustline/core/api/routing';
+import { routingController } from '../controllers/routing.controller';
+import { route } from './route';
 
-export const routingRoutes: RouteMount[] = []; // SLOT
+export const routingRoutes = [
+  // Reversing a long route, or changing its profile, asks for all its legs at once.
+  route(routingApi.leg, routingController.leg, { perMinute: 3000 }),
+  route(routingApi.elevation, routingController.elevation, { perMinute: 1200 }),
+  route(routingApi.tarmac, routingController.tarmac),
+  route(routingApi.match, routingController.match, { perMinute: 120 }),
+  route(routingApi.graph, routingController.graph, { perMinute: 20 }),
+  route(routingApi.graphSize, routingController.graphSize, { perMinute: 60 }),
+];
