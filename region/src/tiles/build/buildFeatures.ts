@@ -8,6 +8,7 @@ import { writeLabels } from './placeLabels';
 import { bordersBeyond, mergeCoasts } from './seams';
 import { ShapeTables, zoomToShow } from './shapeTables';
 import {
+  asRidden,
   countrySubject,
   innerPoint,
   lakeSubjects,
@@ -109,19 +110,18 @@ function addLines({ shapes, subjects }: Draft, ways: DrawnWay[]): void {
 }
 
 function addPoints({ osm, subjects }: Draft, ways: DrawnWay[]): void {
-  // A garden gate or a stepping stone is nothing to a rider.
-  const obstacles = new Map<number, Subject[]>();
-  for (const node of osm.nodes) {
-    const found = pointSubjects(node.tags, node);
-    if (found.some(({ kind }) => kind === 'gate' || kind === 'ford')) obstacles.set(node.id, found);
-    else subjects.push(...found);
-  }
+  const onRiddenWay = new Map(
+    osm.nodes.filter(({ tags }) => pointKindOf(tags)).map(({ id }) => [id, false]),
+  );
   for (const { drawn, tags, nodeIds } of ways) {
     if (!tags.highway || tags.highway === 'service' || drawn.kind === 'path') continue;
-    for (const id of nodeIds) {
-      subjects.push(...(obstacles.get(id) ?? []));
-      obstacles.delete(id);
-    }
+    for (const id of nodeIds) if (onRiddenWay.has(id)) onRiddenWay.set(id, true);
+  }
+  for (const node of osm.nodes) {
+    const found = pointSubjects(node.tags, node);
+    if (onRiddenWay.get(node.id)) subjects.push(...found.map(asRidden));
+    // A garden gate or a stepping stone is nothing to a rider.
+    else subjects.push(...found.filter(({ kind }) => kind !== 'gate' && kind !== 'ford'));
   }
 }
 

@@ -28,7 +28,7 @@ const REPEAT_POINTS = 200;
 /** Labels that would crowd the map if they merely kept from touching keep this far from their like. */
 const BREATHING_ROOM: Partial<Record<LabelKind, [family: string, points: number]>> = {
   peak: ['summit', 62],
-  pass: ['summit', 62],
+  saddle: ['summit', 62],
   distantVillage: ['village', 36],
   locality: ['locality', 70],
   mainNumber: ['number', 60],

@@ -44,7 +44,7 @@ const POINT_RULES = {
   city: { rank: 1, minZoom: 5, maxZoom: 15, distant: 'distantCity' },
   town: { rank: 2, minZoom: 6, maxZoom: 15, distant: 'distantTown' },
   village: { rank: 3, minZoom: 8, maxZoom: 16, distant: 'distantVillage' },
-  pass: { rank: 7, minZoom: 11 },
+  saddle: { rank: 7, minZoom: 12 },
   fuel: { rank: 5, minZoom: 13, namedFrom: 16 },
   gate: { rank: 12, minZoom: 15, namedFrom: Infinity },
   ford: { rank: 11, minZoom: 13, namedFrom: Infinity },
@@ -69,7 +69,7 @@ export const pointKindOf = tagMatcher<keyof typeof POINT_RULES>({
   town: { place: 'town' },
   village: { place: 'village' },
   hamlet: { place: 'hamlet suburb' },
-  pass: { mountain_pass: 'yes', natural: 'saddle' },
+  saddle: { mountain_pass: 'yes', natural: 'saddle' },
   peak: { natural: 'peak volcano' },
   fuel: { amenity: 'fuel' },
   camp: { tourism: 'camp_site' },
@@ -90,7 +90,7 @@ export function pointSubjects(tags: Tags, place: LatLon): Subject[] {
       { ...subject, minZoom: namedFrom },
     ];
   }
-  if (kind === 'peak' || kind === 'pass') {
+  if (kind === 'peak' || kind === 'saddle') {
     const heightM = /^\d+(\.\d+)?( ?m)?$/.test(tags.ele ?? '') && parseFloat(tags.ele ?? '');
     if (heightM) {
       subject.detail = `${Math.round(heightM)} m`;
@@ -108,6 +108,12 @@ export function pointSubjects(tags: Tags, place: LatLon): Subject[] {
     { ...subject, minZoom: LAST_DISTANT_ZOOM + 1 },
   ];
 }
+
+/** A pass that can be ridden comes before everything but towns and villages. */
+export const asRidden = (subject: Subject): Subject =>
+  subject.kind === 'saddle' && subject.name
+    ? { ...subject, kind: 'pass', rank: subject.rank / 2, minZoom: 10 }
+    : subject;
 
 /** The middle of an area's widest crossing at half its height, which unlike its centre is inside it. */
 export function innerPoint(rings: LinePoint[][]): LatLon {
@@ -179,7 +185,7 @@ export function lineSubjects(tags: Tags, line: LinePoint[], drawn: LineClass): S
   const part = toWorld(line);
   const name = nameOf(tags);
   const naming = LINE_NAMES[drawn.kind];
-  if (name && naming) {
+  if (name && naming && name !== tags.ref) {
     const [kind, minZoom] = naming;
     subjects.push({
       kind,

@@ -68,8 +68,8 @@ export function drawContours({ pen, size }: Sheet, contours: Contour[]): void {
 }
 
 /** Heights for the index contours. They stay inside the tile, so its neighbours need not know. */
-export function contourLabels({ size }: Sheet, contours: Contour[], others: Label[]): Label[] {
-  const taken = others.flatMap(labelBoxes);
+export function contourLabels({ size }: Sheet, contours: Contour[], obstacles: Box[]): Label[] {
+  const taken = [...obstacles];
   const isFree = (box: Box): boolean =>
     box.every((edge) => edge > 12 && edge < size - 12) &&
     !taken.some((other) => overlaps(box, other));

@@ -2,8 +2,8 @@ import type { TileAddress } from '@dustline/core/map/mercator';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import { readRasters } from '../../raster/rasterStore';
 import { HEIGHTS, PIXELS } from '../../raster/cellKinds';
-import { featureSearch } from '../featureTable';
-import { LABEL_REACH, toPoints, type Label } from '../label';
+import { featureSearch, type Box, type Feature } from '../featureTable';
+import { LABEL_REACH, labelBoxes, toPoints, type Label, type Point } from '../label';
 import { SHAPE_ZOOMS, type MapData } from '../packFiles';
 import type { LabelKind } from '../style/labelStyles';
 import {
@@ -21,13 +21,21 @@ import { contourLabels, drawContours, traceContours, type Contour } from './cont
 import { drawLabel } from './labels';
 import { drawImagery } from './photo';
 import { drawHillshade, fadeBeyondRegion, sampleRelief } from './relief';
+import { cellsPerTile } from './resample';
 import { drawLines, fillShapes, SHAPE_MARGIN, type Shape } from './shapes';
-import { createSheet, searchBox, type Sheet } from './sheet';
+import { createSheet, drawOverlay, searchBox, type Sheet } from './sheet';
 
 const SHADE_STRENGTH = {
   street: { 12: 0.26, 14: 0.2, 17: 0.1 },
-  topo: { 12: 0.52, 14: 0.44, 17: 0.3 },
+  topo: { 12: 0.5, 14: 0.46, 17: 0.34 },
+  satellite: { 12: 0.5 },
 };
+/** Sunlit slopes against shaded ones: a bright ground needs far more light to show it. */
+const SUN_SHARE = { street: 3, topo: 3, satellite: 0.9 };
+const SHARP_CELLS_PER_TILE = 64;
+const WAYS_ON_PHOTO = { opacity: 0.82, weight: 0.62 };
+/** Before this zoom only the topo layer names peaks. */
+const FIRST_PEAK_ZOOM = 12;
 const TUNNEL_OPACITY = 0.38;
 const FIRST_LEVELS_ZOOM = 12;
 
@@ -63,14 +71,27 @@ function drawBuildings(sheet: Sheet, shapes: Shape[], tone: keyof Tones): void {
   sheet.pen.stroke();
 }
 
-function drawWays(sheet: Sheet, shapes: Shape[]): void {
-  if (sheet.zoom < FIRST_LEVELS_ZOOM) return drawLines(sheet, shapes, WAY_STYLES);
+function drawWays(sheet: Sheet, shapes: Shape[], weight = 1): void {
+  if (sheet.zoom < FIRST_LEVELS_ZOOM) return drawLines(sheet, shapes, WAY_STYLES, { weight });
   for (const level of [-1, 0, 1]) {
     sheet.pen.globalAlpha = level < 0 ? TUNNEL_OPACITY : 1;
     const onLevel = shapes.filter((shape) => shape.level === level);
-    drawLines(sheet, onLevel, WAY_STYLES, level === 0 ? 'round' : 'butt');
+    drawLines(sheet, onLevel, WAY_STYLES, { weight, casingCap: level === 0 ? 'round' : 'butt' });
   }
 }
+
+const pointsOf = ({ unitsPerPoint, left, top }: Sheet, { parts }: Feature<string>): Point[] =>
+  toPoints(parts[0], unitsPerPoint, left, top);
+
+const wayBoxes = (sheet: Sheet, shapes: Shape[]): Box[] =>
+  shapes
+    .filter(({ kind }) => kind in WAY_STYLES)
+    .flatMap((way) =>
+      pointsOf(sheet, way).map(([x, y], i, points): Box => {
+        const [toX, toY] = points[i + 1] ?? [x, y];
+        return [Math.min(x, toX), Math.min(y, toY), Math.max(x, toX), Math.max(y, toY)];
+      }),
+    );
 
 /** Returns a function that draws any tile of any layer, as RGBA pixels. */
 export function tileDrawer(data: MapData): (request: TileRequest) => Uint8Array {
@@ -84,39 +105,48 @@ export function tileDrawer(data: MapData): (request: TileRequest) => Uint8Array 
     return search(searchBox(sheet, SHAPE_MARGIN)).filter(({ minZoom }) => minZoom <= sheet.zoom);
   }
 
-  const findLabels = (sheet: Sheet): Label[] =>
-    labelSearches[sheet.zoom](searchBox(sheet, LABEL_REACH)).map(({ kind, text, parts }) => ({
-      kind,
-      text,
-      points: toPoints(parts[0], sheet.unitsPerPoint, sheet.left, sheet.top),
-    }));
+  const findLabels = (sheet: Sheet, layer: MapLayer): Label[] =>
+    labelSearches[sheet.zoom](searchBox(sheet, LABEL_REACH))
+      .filter(({ kind }) => kind !== 'peak' || layer === 'topo' || sheet.zoom >= FIRST_PEAK_ZOOM)
+      .map((label) => ({ ...label, points: pointsOf(sheet, label) }));
 
-  function drawTerrain(sheet: Sheet, layer: keyof typeof SHADE_STRENGTH): Contour[] {
+  function drawTerrain(sheet: Sheet, layer: MapLayer): Contour[] {
     const relief = sampleRelief(sheet, terrain);
     if (!relief) return [];
-    const overlay = createSheet(sheet.address);
     const contours = layer === 'topo' ? traceContours(sheet, relief) : [];
-    drawHillshade(overlay, relief, atZoom(SHADE_STRENGTH[layer], sheet.zoom));
-    drawContours(overlay, contours);
-    fadeBeyondRegion(overlay, data.bounds, terrain);
-    sheet.pen.drawImage(overlay.pen.canvas, 0, 0, sheet.size, sheet.size);
+    drawOverlay(sheet, 1, (overlay) => {
+      drawHillshade(overlay, relief, atZoom(SHADE_STRENGTH[layer], sheet.zoom), SUN_SHARE[layer]);
+      drawContours(overlay, contours);
+      fadeBeyondRegion(overlay, data.bounds, terrain);
+    });
     return contours;
   }
 
+  /** Past the imagery's resolution, shading gives the blur its shape back. */
+  const hasSharpImagery = ({ address }: Sheet): boolean =>
+    imagery.some((raster) => cellsPerTile(raster, address.z) >= SHARP_CELLS_PER_TILE);
+
   return ({ layer, ...address }) => {
     const sheet = createSheet(address);
-    const tone = layer === 'satellite' ? 'dark' : 'bright';
+    const isPhoto = layer === 'satellite';
+    const tone = isPhoto ? 'dark' : 'bright';
     const shapes = findShapes(sheet);
-    const labels = findLabels(sheet);
+    const labels = findLabels(sheet, layer);
     drawGround(sheet, shapes, tone);
-    if (layer === 'satellite') drawImagery(sheet, imagery);
-    else
-      for (const label of contourLabels(sheet, drawTerrain(sheet, layer), labels))
-        drawLabel(sheet.pen, label, tone);
+    if (isPhoto) drawImagery(sheet, imagery);
+    const contours = isPhoto && hasSharpImagery(sheet) ? [] : drawTerrain(sheet, layer);
     drawWater(sheet, shapes, tone);
     drawBuildings(sheet, shapes, tone);
-    drawLines(sheet, shapes, BORDER_STYLES, 'butt');
-    drawWays(sheet, shapes);
+    drawLines(sheet, shapes, BORDER_STYLES, { casingCap: 'butt' });
+    if (isPhoto)
+      drawOverlay(sheet, WAYS_ON_PHOTO.opacity, (overlay) =>
+        drawWays(overlay, shapes, WAYS_ON_PHOTO.weight),
+      );
+    else drawWays(sheet, shapes);
+    if (contours.length > 0) {
+      const obstacles = [...labels.flatMap(labelBoxes), ...wayBoxes(sheet, shapes)];
+      labels.push(...contourLabels(sheet, contours, obstacles));
+    }
     for (const label of labels) drawLabel(sheet.pen, label, tone);
     return sheet.pen.canvas.data();
   };

@@ -5,6 +5,8 @@ import { latticeOf, paintLattice, type Sheet } from './sheet';
 
 const POINTS_PER_CELL = 4;
 const MIN_STEPS = 64;
+/** True colour from orbit is too dark to read in sunlight, so its shadows are lifted. */
+const LIFTED = Uint8Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** 0.74);
 
 /** Paints imagery, given finest first, so that each shows through the no-data of those before it. */
 export function drawImagery(sheet: Sheet, imagery: Raster[]): void {
@@ -42,5 +44,6 @@ export function drawImagery(sheet: Sheet, imagery: Raster[]): void {
       },
     });
   }
+  for (let i = 0; i < rgba.length; i++) rgba[i] = LIFTED[rgba[i]];
   paintLattice(sheet, lattice, rgba);
 }

@@ -6,12 +6,14 @@ import { atZoom } from '../style/shapeStyles';
 import { cellsPerTile, resample, TAPS, touchesTile } from './resample';
 import { LATTICE_MARGIN, latticeOf, paintLattice, type Lattice, type Sheet } from './sheet';
 
-const SHADOW = [44, 58, 84];
+const SHADOW = [34, 56, 88];
 const SUNLIGHT = [255, 253, 236];
 /** From the north-west, as on printed maps, and 45° up. */
 const SUN = { east: -0.5, south: -0.5, up: Math.SQRT1_2 };
 /** Slopes flatten as heights are averaged, so far views are made steeper. */
 const EXAGGERATION = { 5: 6, 9: 1.9, 12: 1.15, 14: 1 };
+
+const LEAST_FADE_POINTS = 24;
 
 export interface Relief extends Lattice {
   /** NaN where there is no terrain. */
@@ -37,7 +39,12 @@ export function sampleRelief({ address }: Sheet, terrain: Raster[]): Relief | un
   return { ...lattice, heights };
 }
 
-export function drawHillshade(sheet: Sheet, relief: Relief, strength: number): void {
+export function drawHillshade(
+  sheet: Sheet,
+  relief: Relief,
+  strength: number,
+  sunShare: number,
+): void {
   const { steps, side, heights } = relief;
   const { z, y } = sheet.address;
   const rgba = new Uint8ClampedArray(side * side * 4);
@@ -52,7 +59,7 @@ export function drawHillshade(sheet: Sheet, relief: Relief, strength: number): v
       const light = facing / Math.sqrt(1 + eastward * eastward + southward * southward) - SUN.up;
       const tint = light < 0 ? SHADOW : SUNLIGHT;
       for (let channel = 0; channel < 3; channel++) rgba[point * 4 + channel] = tint[channel];
-      rgba[point * 4 + 3] = 255 * strength * (light < 0 ? -light : 3 * light);
+      rgba[point * 4 + 3] = 255 * strength * (light < 0 ? -light : sunShare * light);
     }
   }
   paintLattice(sheet, relief, rgba);
@@ -66,19 +73,20 @@ export function fadeBeyondRegion(
 ): void {
   pen.globalCompositeOperation = 'destination-out';
   for (const edge of ['west', 'east', 'south', 'north'] as const) {
-    const outward = edge === 'east' || edge === 'north' ? 1 : -1;
-    const beyond = Math.max(
-      ...terrain.map(({ bounds }) => (bounds[edge] - region[edge]) * outward),
-    );
-    if (beyond <= 0) continue;
-    const place = (degrees: number): [number, number] =>
-      edge === 'west' || edge === 'east'
-        ? [(mercatorX(degrees) * 2 ** address.z - address.x) * size, 0]
-        : [0, (mercatorY(degrees) * 2 ** address.z - address.y) * size];
-    const [from, to] = [place(region[edge]), place(region[edge] + beyond * outward)];
-    const start = from[0] + from[1];
-    if (to[0] + to[1] > start ? start >= size : start <= 0) continue;
-    const fade = pen.createLinearGradient(...from, ...to);
+    const sideways = edge === 'west' || edge === 'east';
+    const outward = edge === 'east' || edge === 'south' ? 1 : -1;
+    const pointsOut = (bounds: Bounds): number =>
+      outward *
+      size *
+      (sideways
+        ? mercatorX(bounds[edge]) * 2 ** address.z - address.x
+        : mercatorY(bounds[edge]) * 2 ** address.z - address.y);
+    const end = Math.max(...terrain.map(({ bounds }) => pointsOut(bounds)));
+    const start = Math.min(pointsOut(region), end - LEAST_FADE_POINTS);
+    if (start >= size) continue;
+    const place = (out: number): [number, number] =>
+      sideways ? [out * outward, 0] : [0, out * outward];
+    const fade = pen.createLinearGradient(...place(start), ...place(end));
     fade.addColorStop(0, 'transparent');
     fade.addColorStop(1, 'black');
     pen.fillStyle = fade;

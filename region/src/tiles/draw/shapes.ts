@@ -73,14 +73,14 @@ export function drawLines(
   sheet: Sheet,
   shapes: Shape[],
   styles: Partial<Record<ShapeKind, LineStyle>>,
-  casingCap: 'butt' | 'round' = 'round',
+  { casingCap = 'round', weight = 1 }: { casingCap?: 'butt' | 'round'; weight?: number } = {},
 ): void {
   const groups = Object.entries(styles).map(([kind, style]) => ({
     ...style,
-    width: atZoom(style.width, sheet.zoom),
+    width: atZoom(style.width, sheet.zoom) * weight,
     lines: shapes.filter((shape) => shape.kind === kind),
   }));
-  const edge = atZoom(CASING_WIDTH, sheet.zoom);
+  const edge = atZoom(CASING_WIDTH, sheet.zoom) * weight;
   for (const { lines, width, casing, under = [] } of groups) {
     const strokes = casing ? [{ color: casing, scale: 1 + (2 * edge) / width }] : under;
     strokeLines(sheet, lines, width, strokes, casingCap);

@@ -29,6 +29,15 @@ export function createSheet(address: TileAddress): Sheet {
   return { pen, address, zoom, size, left, top, span, unitsPerPoint: unitsPerPoint(zoom) };
 }
 
+/** Draws on a clear sheet and lays that over the tile as a whole. */
+export function drawOverlay(sheet: Sheet, opacity: number, draw: (overlay: Sheet) => void): void {
+  const overlay = createSheet(sheet.address);
+  draw(overlay);
+  sheet.pen.globalAlpha = opacity;
+  sheet.pen.drawImage(overlay.pen.canvas, 0, 0, sheet.size, sheet.size);
+  sheet.pen.globalAlpha = 1;
+}
+
 /** The tile and a margin around it, in world units. */
 export function searchBox({ left, top, span, unitsPerPoint }: Sheet, marginPoints: number): Box {
   const margin = marginPoints * unitsPerPoint;

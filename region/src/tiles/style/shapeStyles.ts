@@ -109,9 +109,9 @@ export const WAY_STYLES = {
     strokes: WAY_LOOKS.unpavedRoad.slice(1),
   },
   minor: road('#FFFFFF', '#B0A899', { 10: 0.6, 12: 1.1, 14: 2.6, 17: 9.5 }),
-  tertiary: road('#FFFFFF', '#9E9584', { 8: 0.7, 11: 1.5, 14: 3.6, 17: 11 }),
-  secondary: road('#FFF3B8', '#B5A05A', { 7: 0.7, 11: 1.9, 14: 4.2, 17: 12 }),
-  primary: road('#FFD68F', '#C4924A', { 5: 0.7, 8: 1.6, 11: 2.6, 14: 5, 17: 13.5 }),
+  tertiary: road('#FFFFFF', '#9E9584', { 8: 0.7, 11: 1.4, 14: 3.2, 17: 11 }),
+  secondary: road('#FFF3B8', '#A8934E', { 7: 0.7, 11: 1.7, 14: 3.6, 17: 12 }),
+  primary: road('#FFDC9E', '#B98843', { 5: 0.7, 8: 1.5, 11: 2.3, 14: 4.2, 17: 13 }),
   motorway: road('#F9B08C', '#C47450', { 5: 0.9, 8: 2, 11: 3, 14: 5.5, 17: 15 }),
 } satisfies Record<string, LineStyle>;
 
