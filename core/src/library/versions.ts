@@ -1,5 +1,5 @@
-import { tidyText } from '../schemas/common';
 import { REMEMBERED_EDITS, type LibraryItem, type Version } from '../schemas/library';
+import { shorten } from '../text/shorten';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -31,6 +31,6 @@ export const afterEnrichment = ({ edits, enrichments }: Lineage): Lineage => ({
 /** An edit that met another edit, or a deletion, as an item of its own. */
 export function keptCopy(item: LibraryItem, id: string, met: 'edit' | 'deletion'): LibraryItem {
   const suffix = met === 'edit' ? ' (other version)' : ' (recovered)';
-  const name = tidyText(item.name.slice(0, MAX_NAME_LENGTH - suffix.length)) + suffix;
+  const name = shorten(item.name, MAX_NAME_LENGTH - suffix.length) + suffix;
   return { ...item, id, name };
 }

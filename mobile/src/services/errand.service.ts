@@ -1,7 +1,6 @@
-import { Refusal } from '@dustline/core/api/errors';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
-import { phone } from '../platform/phone';
 import { useNetworkStore } from '../stores/networkStore';
+import { explainError } from '../utils/errors';
 import { createSerialQueue } from '../utils/serialQueue';
 
 const FIRST_RETRY_MS = SECOND_MS;
@@ -17,7 +16,10 @@ export interface Errand {
   stop(): void;
 }
 
-export function createErrand(work: (signal: AbortSignal) => Promise<void>): Errand {
+export function createErrand(
+  work: (signal: AbortSignal) => Promise<void>,
+  onOutcome?: (failure: string | undefined) => void,
+): Errand {
   const life = new AbortController();
   const inTurn = createSerialQueue();
   let nextRound: Promise<boolean> | undefined;
@@ -31,17 +33,13 @@ export function createErrand(work: (signal: AbortSignal) => Promise<void>): Erra
     nextRound = undefined;
     if (life.signal.aborted) return false;
     busy = true;
-    try {
-      await work(life.signal);
-      failures = 0;
-      waitMs = RESTING_MS;
-    } catch (error) {
-      if (!(error instanceof Refusal) && failures === 0) phone().reportError(error);
-      waitMs = Math.min(RESTING_MS, FIRST_RETRY_MS * 2 ** failures++);
-    }
+    const failure = await work(life.signal).then(() => undefined, explainError);
+    failures = failure ? failures + 1 : 0;
+    waitMs = failure ? Math.min(RESTING_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) : RESTING_MS;
     busy = false;
     endedAt = Date.now();
-    return failures === 0;
+    if (!life.signal.aborted) onOutcome?.(failure);
+    return !failure;
   }
 
   const run = (): Promise<boolean> => (nextRound ??= inTurn(round));

@@ -122,7 +122,10 @@ export const libraryFeature: Feature = {
   async open() {
     const riderId = currentRider().id;
     const own = createShelf(riderId, publish);
-    opened = { shelf: own, sync: createErrand(createLibrarySync(riderId, own)) };
+    const sync = createErrand(createLibrarySync(riderId, own), (syncFailure) =>
+      useLibraryStore.setState({ syncFailure }),
+    );
+    opened = { shelf: own, sync };
     await retryRefused();
   },
   tick: (now) => opened?.sync.tick(now),

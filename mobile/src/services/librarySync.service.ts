@@ -1,7 +1,9 @@
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
 import { libraryApi } from '@dustline/core/api/library';
+import { statusApi } from '@dustline/core/api/status';
 import { afterEdit, compareVersions, keptCopy } from '@dustline/core/library/versions';
 import type { LibraryItem, SentVersion, Version } from '@dustline/core/schemas/library';
+import { useNetworkStore } from '../stores/networkStore';
 import { showNotice } from '../stores/noticeStore';
 import { explainError } from '../utils/errors';
 import { newId } from '../utils/ids';
@@ -99,7 +101,11 @@ export function createLibrarySync(
 
   return async (signal) => {
     await shelf.ready();
+    // Out of reach, this spares reading and packing a long trip on every try.
+    if (!useNetworkStore.getState().online) await api(statusApi.health, undefined, { signal });
     await sendOutbox(signal);
     await takeChanges(signal);
+    // Conflicts leave copies to send.
+    await sendOutbox(signal);
   };
 }

@@ -81,6 +81,10 @@ async function eraseEarlierAccounts({ id, email }: User): Promise<void> {
   }
 }
 
+export async function requestCode(email: string): Promise<void> {
+  await api(authApi.requestCode, { body: { email } });
+}
+
 /** For the rider who is signed in already, this only renews the token: a ride carries on. */
 export async function signIn(email: string, code: string): Promise<void> {
   const { token, user } = await api(authApi.verifyCode, { body: { email, code } });

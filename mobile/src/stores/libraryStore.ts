@@ -18,6 +18,8 @@ interface LibraryState {
   trips: TripSummary[];
   /** The saves and deletions that the server does not have yet. */
   unsyncedCount: number;
+  /** Why the last round of sync did not get through. */
+  syncFailure?: string;
 }
 
 export const useLibraryStore = create<LibraryState>(() => ({

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { colors } from '../../config/theme';
+import { useAction } from '../../hooks/useAction';
+import { exportAllData } from '../../services/account.service';
+import { showNotice } from '../../stores/noticeStore';
+import { Banner } from '../kit/Banner';
+import { ListRow } from '../kit/ListRow';
+
+export function ExportDataRow({ bare }: { bare?: boolean }): ReactElement {
+  const { run, busy, error } = useAction(async () => {
+    if ((await exportAllData()) === 'phone only') {
+      showNotice('The server could not add its part, so this holds only what is on this phone.');
+    }
+  });
+  return (
+    <>
+      <ListRow
+        bare={bare}
+        icon="download"
+        title="Export all my data"
+        detail={busy ? 'Packing your data…' : 'A zip of GPX and JSON files'}
+        trailing={busy ? <ActivityIndicator aria-hidden color={colors.highlight} /> : undefined}
+        onPress={run}
+      />
+      {error && <Banner tone="error" text={error} action={{ label: 'Retry', onPress: run }} />}
+    </>
+  );
+}

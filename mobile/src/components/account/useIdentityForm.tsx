@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { profileSchema } from '@dustline/core/schemas/user';
+import { currentRider } from '../../stores/sessionStore';
+import { Field } from '../kit/Field';
+
+const identitySchema = profileSchema.pick({ displayName: true, vehicle: true });
+
+interface IdentityForm {
+  fields: ReactElement;
+  changed: boolean;
+  /** Gives the checked values, or nothing while the fields show what is wrong. */
+  submit: () => z.infer<typeof identitySchema> | undefined;
+}
+
+/** The name and vehicle that other riders see. */
+export function useIdentityForm(): IdentityForm {
+  const [before] = useState(currentRider);
+  const [displayName, setDisplayName] = useState(before.displayName);
+  const [vehicle, setVehicle] = useState(before.vehicle ?? '');
+  const [submitted, setSubmitted] = useState(false);
+  const { data, error } = identitySchema.safeParse({ displayName, vehicle });
+  const problems = submitted && error ? z.flattenError(error).fieldErrors : {};
+  return {
+    fields: (
+      <>
+        <Field
+          label="Display name"
+          autoComplete="name"
+          value={displayName}
+          onChangeText={setDisplayName}
+          error={problems.displayName?.[0]}
+        />
+        <Field
+          label="Vehicle (optional)"
+          placeholder="Ténéré 700"
+          value={vehicle}
+          onChangeText={setVehicle}
+          error={problems.vehicle?.[0]}
+        />
+      </>
+    ),
+    changed: displayName !== before.displayName || vehicle !== (before.vehicle ?? ''),
+    submit() {
+      setSubmitted(true);
+      return data && { ...data, vehicle: data.vehicle || null };
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
+import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { ListRow } from '../../components/kit/ListRow';
+import { ask } from '../../components/kit/prompts';
+import { Screen } from '../../components/kit/Screen';
+import { useAction } from '../../hooks/useAction';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { accountExists, deleteAccount } from '../../services/account.service';
+import { requestCode } from '../../services/session.service';
+import { useRider } from '../../stores/sessionStore';
+import { CodeStep } from './CodeStep';
+
+const askToClearPhone = (): Promise<boolean> =>
+  ask({
+    title: 'Remove its routes and trips?',
+    message: 'This phone may hold the last copy. This cannot be undone.',
+    confirmLabel: 'Remove',
+    danger: true,
+    onConfirm: deleteAccount,
+  });
+
+function AccountDeleted(): ReactElement {
+  return (
+    <Screen
+      title="Account deleted"
+      footer={<Button tone="danger" label="Remove from this phone" onPress={askToClearPhone} />}
+    >
+      <AppText color="secondary">
+        The server no longer has this account. Its routes and trips are still on this phone, and you
+        can export them before you remove them.
+      </AppText>
+      <ExportDataRow />
+    </Screen>
+  );
+}
+
+export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>): ReactElement {
+  const { displayName, email } = useRider();
+  const [step, setStep] = useState<'start' | 'code' | 'deleted'>('start');
+  const send = useAction(async () => {
+    if (!(await accountExists())) return setStep('deleted');
+    await requestCode(email);
+    setStep('code');
+  });
+  if (step === 'deleted') return <AccountDeleted />;
+  return (
+    <Screen title="Sign in again">
+      {step === 'code' ? (
+        <CodeStep email={email} onSignedIn={navigation.goBack} />
+      ) : (
+        <>
+          <AppText color="secondary">
+            Your routes, trips and recording keep working on this phone. Sync, sharing and SOS need
+            a new code.
+          </AppText>
+          <ListRow icon="mail" title={displayName} detail={email} />
+          {send.error && <Banner tone="error" text={send.error} />}
+          <Button label="Send code" busy={send.busy} onPress={send.run} />
+        </>
+      )}
+    </Screen>
+  );
+}

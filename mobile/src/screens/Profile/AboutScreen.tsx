@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { SafetyPoints } from '../../components/account/SafetyPoints';
+import { AppText } from '../../components/kit/AppText';
+import { Card } from '../../components/kit/Layout';
+import { ListRow, type ListRowProps } from '../../components/kit/ListRow';
+import { Screen, Section } from '../../components/kit/Screen';
+import { Wordmark } from '../../components/kit/Wordmark';
+import { typography } from '../../config/theme';
+import { useMapStore } from '../../stores/mapStore';
+
+const SHARING: ListRowProps[] = [
+  {
+    icon: 'lock-closed',
+    title: 'Only you',
+    detail:
+      'Your email, settings, trips and routes. The server stores them for your other phones. Others see a route only if you share it with a group or use it for an event.',
+  },
+  {
+    icon: 'people',
+    title: 'Your groups and live events',
+    detail:
+      'Your name and vehicle, your position while the sharing indicator shows, and any SOS that you send. The server keeps only your latest position.',
+  },
+  {
+    icon: 'radio',
+    title: 'Riders nearby',
+    detail:
+      'Nothing, unless you choose to be visible. Then they see your name, vehicle, rough distance and when you were last seen.',
+  },
+  {
+    icon: 'bug',
+    title: 'Crash reports',
+    detail: 'Faults may be sent to Firebase Crashlytics, without your position or email.',
+  },
+];
+
+const Facts = ({ rows }: { rows: ListRowProps[] }): ReactElement => (
+  <Card gap="lg">
+    {rows.map((row) => (row.detail ? <ListRow key={row.title} bare {...row} /> : null))}
+  </Card>
+);
+
+export function AboutScreen(): ReactElement {
+  const region = useMapStore((state) => state.region);
+  return (
+    <Screen title="About">
+      <Wordmark size={typography.title.fontSize} />
+      <SafetyPoints />
+      <Section title="What is shared with whom">
+        <Facts rows={SHARING} />
+      </Section>
+      <Section title="Data credits">
+        {region ? (
+          <Facts
+            rows={[
+              { icon: 'map', title: region.name, detail: region.credits.map },
+              { icon: 'analytics', title: 'Elevation', detail: region.credits.elevation },
+              { icon: 'earth', title: 'Imagery', detail: region.credits.imagery },
+            ]}
+          />
+        ) : (
+          <AppText color="secondary">The credits come with the map, once you are online.</AppText>
+        )}
+      </Section>
+    </Screen>
+  );
+}
