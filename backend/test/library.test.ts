@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { libraryApi } from '@dustline/core/api/library';
+import { toPieces } from '@dustline/core/library/pieces';
+import { afterEdit } from '@dustline/core/library/versions';
+import type { SentVersion } from '@dustline/core/schemas/library';
+import { DAY_MS } from '@dustline/core/time';
+import { sampleRoute } from '@dustline/dev/phone/sampleItems';
+import type { TestRider } from '@dustline/dev/server/testLogins';
+import { removeExpired } from '../src/services/housekeeping.service';
+import { testServer } from './support/server';
+
+const server = testServer();
+
+function offerOf(route = sampleRoute('Ridge'), earlier?: SentVersion) {
+  const pieces = toPieces(route).map((text, index) => ({ text, index }));
+  const version: SentVersion = {
+    id: route.id,
+    kind: 'route',
+    ...afterEdit(earlier, randomUUID()),
+    contentId: randomUUID(),
+    pieceCount: pieces.length,
+  };
+  return { route, version, pieces, piece: pieces[0] };
+}
+const deletionOf = (version: SentVersion) => ({
+  version: { ...version, ...afterEdit(version, randomUUID()), contentId: null, pieceCount: 0 },
+});
+const offer = (rider: TestRider, { version, piece }: any) =>
+  rider.call(libraryApi.offer, { body: { version, piece } });
+const changes = (rider: TestRider, after = 0) =>
+  rider.call(libraryApi.changes, { query: { after } });
+const firstPiece = (rider: TestRider, { id, contentId }: SentVersion) =>
+  rider.call(libraryApi.piece, { params: { id, contentId: contentId!, index: 0 } });
+
+test('a repeated write changes nothing, and a late one does not undo a deletion', async () => {
+  const rider = await server.signUp('Marta');
+  const first = offerOf();
+  await Promise.all([offer(rider, first), offer(rider, first)]);
+  const { versions, cursor } = await changes(rider);
+  expect(versions).toEqual([first.version]);
+  await offer(rider, first);
+  expect((await changes(rider, cursor)).versions).toEqual([]);
+
+  const deletion = deletionOf(first.version);
+  await offer(rider, deletion);
+  expect(await offer(rider, first)).toEqual({ held: deletion.version });
+  await expect(firstPiece(rider, first.version)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a reader that follows the cursor misses none of many parallel writes', async () => {
+  const rider = await server.signUp('Marta');
+  const offers = Array.from({ length: 60 }, () => offerOf());
+  let written = false;
+  void Promise.all(offers.map((each) => offer(rider, each))).finally(() => (written = true));
+  const seen: string[] = [];
+  for (let cursor = 0, last = false; !last;) {
+    last = written;
+    const page = await changes(rider, cursor);
+    seen.push(...page.versions.map(({ id }) => id));
+    cursor = page.cursor;
+  }
+  expect(seen.sort()).toEqual(offers.map(({ route }) => route.id).sort());
+});
+
+test('another rider can neither read nor replace an item, even knowing its ids', async () => {
+  const [owner, other] = [await server.signUp('Marta'), await server.signUp('Nil')];
+  const { version, piece } = offerOf();
+  await offer(owner, { version, piece });
+  expect((await changes(other)).versions).toEqual([]);
+  await expect(firstPiece(other, version)).rejects.toMatchObject({ code: 'not_found' });
+  await offer(other, deletionOf(version));
+  expect(await firstPiece(owner, version)).toEqual({ text: piece.text });
+});
+
+test('half an upload is in no feed, resumes where it stopped, and goes after 14 days', async () => {
+  const rider = await server.signUp('Marta');
+  const { version, pieces } = offerOf(sampleRoute('Long', 5000));
+  for (const index of [0, 0, 2]) {
+    expect(await offer(rider, { version, piece: pieces[index] })).toEqual({ nextPiece: 1 });
+  }
+  expect((await changes(rider)).versions).toEqual([]);
+
+  const whole = offerOf();
+  await offer(rider, whole);
+  server.advanceClock(14 * DAY_MS);
+  await removeExpired(server.context);
+  expect(await offer(rider, { version })).toEqual({ nextPiece: 0 });
+  expect(await firstPiece(rider, whole.version)).toEqual({ text: whole.piece.text });
+});
+
+test('content that is not the route it claims to be is refused', async () => {
+  const rider = await server.signUp('Marta');
+  const { version, route } = offerOf();
+  const offTheGlobe = JSON.stringify(route).replace('[42.5,', '[91,');
+  for (const text of ['{"id":', 'null', '\u0000', offTheGlobe, offerOf().piece.text]) {
+    await expect(offer(rider, { version, piece: { index: 0, text } })).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
+  }
+  await expect(offer(rider, { version: { ...version, pieceCount: 401 } })).rejects.toThrow(
+    'too large to sync',
+  );
+});
+
+test('a full account refuses new items, but can still edit and make room', async () => {
+  const rider = await server.signUp('Marta');
+  const first = offerOf();
+  await offer(rider, first);
+  await server.context.db.rows(
+    `INSERT INTO library_items
+       (owner_id, id, kind, edits, enrichments, content_id, piece_count, change_number)
+     SELECT $1, gen_random_uuid(), 'route', '{00000000}', 0, gen_random_uuid(), 1, n
+     FROM generate_series(1, 9999) n`,
+    [rider.user.id],
+  );
+  const extra = offerOf();
+  await expect(offer(rider, extra)).rejects.toThrow('up to 10,000 routes and trips');
+  const edit = offerOf(first.route, first.version);
+  expect(await offer(rider, edit)).toEqual({ held: edit.version });
+  await offer(rider, deletionOf(edit.version));
+  expect(await offer(rider, extra)).toEqual({ held: extra.version });
+});

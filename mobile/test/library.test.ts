@@ -1,0 +1,92 @@
+import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
+import { testServer } from '../../backend/test/support/server';
+import { edited, phonesOfOneRider, type LibraryPhone } from './support/libraryPhone';
+
+const server = testServer();
+
+async function offlinePhone() {
+  const [phone] = await phonesOfOneRider(server, 1);
+  phone.goOffline();
+  return phone;
+}
+const contentFiles = ({ disk }: LibraryPhone) =>
+  [...disk.keys()].filter((path) => path.includes('/library/content/'));
+
+test('start-up lists everything from small summaries, and opens no content', async () => {
+  const phone = await offlinePhone();
+  const route = sampleRoute('Long', 5000);
+  route.waypoints[1].dashed = 'failed';
+  await phone.library.saveRoute(route);
+  await phone.library.saveTrip(sampleTrip('Day', 5000));
+
+  const reads = jest.spyOn(phone.disk, 'get');
+  await phone.launch({ connected: false });
+  expect(reads.mock.calls.filter(([path]) => path.includes('/content/'))).toEqual([]);
+  const listed = phone.state('Library');
+  expect(listed).toMatchObject({
+    routes: [{ name: 'Long', hasElevation: true, hasFailedLeg: true, hasGuide: true }],
+    trips: [{ name: 'Day', synced: false }],
+    unsyncedCount: 2,
+  });
+  expect(JSON.stringify(listed).length).toBeLessThan(3000);
+
+  await phone.session.syncAccount();
+  expect(reads.mock.calls.filter(([path]) => path.includes('/content/'))).toEqual([]);
+  expect(await phone.library.loadRoute(route.id)).toEqual(route);
+});
+
+test('a save that is cut short keeps all of its routes or none, and spoils no later save', async () => {
+  const phone = await offlinePhone();
+  const first = sampleRoute('Before', 2);
+  await phone.library.saveRoute(first);
+  const before = new Map(phone.disk);
+  await phone.library.saveRoutes([edited(first, { name: 'Après' }), sampleRoute('New', 2)]);
+  const after = new Map(phone.disk);
+  const log = [...after.keys()].find((path) => path.endsWith('library/log'))!;
+  const { bytes } = after.get(log)!;
+  const { libraryFeature } = phone.library;
+
+  const start = before.get(log)!.bytes.length;
+  const insideLetter = bytes.indexOf(0xc3) + 1;
+  for (const cut of [
+    start,
+    start + 1,
+    insideLetter,
+    ...[3, 2, 1, 0].map((n) => bytes.length - n),
+  ]) {
+    await libraryFeature.close!();
+    for (const [path, file] of [...before, ...after]) phone.disk.set(path, file);
+    phone.disk.set(log, { bytes: bytes.slice(0, cut), modifiedAt: 0 });
+    await libraryFeature.open!();
+    await phone.library.saveRoute(sampleRoute('Z', 2));
+    await libraryFeature.close!();
+    await libraryFeature.open!();
+    const expected = cut === bytes.length ? ['Après', 'New', 'Z'] : ['Before', 'Z'];
+    expect(phone.routeNames()).toEqual(expected);
+    expect((await phone.library.loadRoute(first.id))?.name).toBe(expected[0]);
+  }
+});
+
+test('on a full disk a batch fails whole and leaves no file behind', async () => {
+  const phone = await offlinePhone();
+  await phone.library.saveRoute(sampleRoute('Kept'));
+  phone.freeBytes = 10_000;
+  await expect(
+    phone.library.saveRoutes([sampleRoute('Small'), sampleRoute('Large', 2000)]),
+  ).rejects.toThrow('No space left');
+  await phone.launch({ connected: false });
+  expect(phone.routeNames()).toEqual(['Kept']);
+  expect(contentFiles(phone)).toHaveLength(1);
+});
+
+test('a long log is folded away, along with content that a kill left unlisted', async () => {
+  const phone = await offlinePhone();
+  const route = sampleRoute('Ridge');
+  for (let i = 0; i <= 120; i++) await phone.library.saveRoute(edited(route, { name: `v${i}` }));
+  phone.disk.set(`${contentFiles(phone)[0]}-stray`, { bytes: new Uint8Array(9), modifiedAt: 0 });
+  await phone.launch({ connected: false });
+  await phone.launch({ connected: false });
+  expect((await phone.library.loadRoute(route.id))?.name).toBe('v120');
+  expect(contentFiles(phone)).toHaveLength(1);
+  expect([...phone.disk.keys()].filter((path) => path.endsWith('library/log'))).toEqual([]);
+});

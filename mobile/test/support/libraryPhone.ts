@@ -1,0 +1,73 @@
+import type { Stack } from '@dustline/dev/server/stack';
+import type * as Library from '../../src/services/library.service';
+import type * as Session from '../../src/services/session.service';
+import { HeadlessPhone } from './headlessPhone';
+
+const MODULES = [
+  ...['account', 'credentials', 'library', 'map', 'profile'].map(
+    (name) => `services/${name}.service`,
+  ),
+  ...['library', 'map', 'session'].map((name) => `stores/${name}Store`),
+];
+
+let edits = 0;
+
+/** An edit as the screens make it, with a new `updatedAt`. */
+export const edited = <Item>(item: Item, changes: Partial<Item>): Item => ({
+  ...item,
+  ...changes,
+  updatedAt: new Date(Date.UTC(2026, 6) + ++edits).toISOString(),
+});
+
+export type LinkFault = 'none' | 'request lost' | 'answer lost';
+
+/** A headless phone with short ways to its library and session. */
+export class LibraryPhone extends HeadlessPhone {
+  static async signedIn(server: Stack, email: string) {
+    const phone = await new LibraryPhone(server.url, MODULES).launch();
+    await phone.signIn(server, email);
+    await phone.sync();
+    return phone;
+  }
+
+  get library() {
+    return this.app<typeof Library>('services/library.service');
+  }
+  get session() {
+    return this.app<typeof Session>('services/session.service');
+  }
+  state = (name: string) =>
+    this.app(`stores/${name.toLowerCase()}Store`)[`use${name}Store`].getState();
+  routeNames = (): string[] =>
+    this.state('Library')
+      .routes.map(({ name }: any) => name)
+      .sort();
+  goOffline = () => this.network.setConnected(false);
+
+  /** Comes online for a round. */
+  sync() {
+    this.network.setConnected(true);
+    return this.session.syncAccount();
+  }
+
+  /** Until the returned function is called, each call meets the fault chosen for it. */
+  spoilLink(faultFor: (request: any) => LinkFault | Promise<LinkFault>) {
+    const { network } = this;
+    const sound = network.httpAdapter;
+    network.httpAdapter = async (request) => {
+      const fault = await faultFor(request);
+      if (fault === 'request lost') throw new Error(fault);
+      const response = await sound(request);
+      if (fault === 'answer lost') throw new Error(fault);
+      return response;
+    };
+    return () => void (network.httpAdapter = sound);
+  }
+}
+
+export async function phonesOfOneRider(server: Stack, count: number) {
+  const { user } = await server.signUp('Marta');
+  const phones: LibraryPhone[] = [];
+  while (phones.length < count) phones.push(await LibraryPhone.signedIn(server, user.email));
+  return phones;
+}

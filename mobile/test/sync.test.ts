@@ -1,0 +1,168 @@
+import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
+import { testServer } from '../../backend/test/support/server';
+import { edited, phonesOfOneRider, type LibraryPhone } from './support/libraryPhone';
+
+const server = testServer();
+
+async function settle(...phones: LibraryPhone[]) {
+  for (const phone of [...phones, phones[0]]) {
+    phone.network.setConnected(true);
+    expect(await phone.library.syncLibrary()).toBe(true);
+  }
+}
+
+let pair: LibraryPhone[] | undefined;
+
+/** Launching a phone is slow, so the tests share two, emptied each time. */
+async function twoPhones() {
+  pair ??= await phonesOfOneRider(server, 2);
+  for (const { id } of pair[0].state('Library').routes) await pair[0].library.deleteRoute(id);
+  await settle(...pair);
+  return pair;
+}
+
+async function twoOfflineWithRidge() {
+  const [a, b] = await twoPhones();
+  const ridge = sampleRoute('Ridge');
+  await a.library.saveRoute(ridge);
+  await settle(a, b);
+  a.goOffline();
+  b.goOffline();
+  const expectOnBoth = (names: string[]) =>
+    expect([a.routeNames(), b.routeNames()]).toEqual([names, names]);
+  return { a, b, ridge, expectOnBoth };
+}
+
+test('a second phone gets everything, and afterwards only the changes', async () => {
+  const [a, b] = await twoPhones();
+  const routes = Array.from({ length: 105 }, (_, i) => sampleRoute(`Čez 🏔 ${i}`));
+  await a.library.saveRoutes(routes);
+  await settle(a, b);
+  expect(b.state('Library')).toEqual(a.state('Library'));
+  expect(await b.library.loadRoute(routes[104].id)).toEqual(routes[104]);
+
+  await a.library.saveRoute(edited(routes[0], { name: 'Renamed' }));
+  await a.sync();
+  const calls = jest.spyOn(b.network, 'httpAdapter');
+  await b.library.syncLibrary();
+  expect(calls).toHaveBeenCalledTimes(2);
+  expect(b.routeNames()).toContain('Renamed');
+});
+
+test('a save whose answer was lost is not doubled, even once another phone built on it', async () => {
+  const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+  const mend = a.spoilLink(({ method }) => (method === 'post' ? 'answer lost' : 'none'));
+  await a.library.saveRoute(edited(ridge, { name: 'Second' }));
+  await a.library.syncLibrary();
+  a.network.setConnected(true);
+  expect(await a.library.syncLibrary()).toBe(false);
+  await b.sync();
+  expect([b.routeNames(), a.state('Library').unsyncedCount]).toEqual([['Second'], 1]);
+  await b.library.saveRoute(edited(ridge, { name: 'Third' }));
+  mend();
+  await settle(b, a);
+  expectOnBoth(['Third']);
+});
+
+test('conflicting edits keep both versions, under a name that still fits', async () => {
+  const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+  await a.library.saveRoute(edited(ridge, { name: 'North' }));
+  await b.library.saveRoute(edited(ridge, { name: `S${'🏍'.repeat(29)}` }));
+  await settle(a, b);
+  expectOnBoth(['North', `S${'🏍'.repeat(21)}… (other version)`]);
+});
+
+test('an edit that arrives while the planner is open is kept beside the planner’s', async () => {
+  const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+  await a.library.saveRoute(edited(ridge, { name: 'North' }), ridge.updatedAt);
+  await settle(a, b);
+  await b.library.saveRoute(edited(ridge, { name: 'South' }), ridge.updatedAt);
+  await settle(b, a);
+  expectOnBoth(['North (other version)', 'South']);
+});
+
+describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
+  const inOrder = (it: LibraryPhone, other: LibraryPhone) =>
+    order === 'first' ? settle(it, other) : settle(other, it);
+
+  test('a deletion stands, and an edit made without knowing of it is kept apart', async () => {
+    const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+    await a.library.deleteRoute(ridge.id);
+    await b.library.saveRoute(edited(ridge, { name: 'Reworked' }));
+    await inOrder(a, b);
+    expectOnBoth(['Reworked (recovered)']);
+    expect(await b.library.loadRoute(ridge.id)).toBeUndefined();
+  });
+
+  test.each([
+    ['another', ['Ridge']],
+    ['an edit', ['Edited']],
+    ['a deletion', []],
+  ])('an enrichment makes no copy beside %s', async (rival, names) => {
+    const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+    await a.library.saveRoute({ ...ridge, ascentM: 1 });
+    if (rival === 'another') await b.library.saveEnrichedRoute({ ...ridge, ascentM: 2 });
+    if (rival === 'an edit') await b.library.saveRoute(edited(ridge, { name: 'Edited' }));
+    if (rival === 'a deletion') await b.library.deleteRoute(ridge.id);
+    await inOrder(a, b);
+    expect(await a.library.loadRoute(ridge.id)).toEqual(await b.library.loadRoute(ridge.id));
+    await a.library.saveEnrichedRoute({ ...ridge, ascentM: 3 });
+    await settle(a, b);
+    expectOnBoth(names);
+  });
+});
+
+test('Undo brings back a route whose deletion has synced, and the map follows each step', async () => {
+  const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+  await b.app('services/map.service').setActiveRoute(ridge);
+  const renamed = edited(ridge, { name: 'Renamed' });
+  await a.library.saveRoute(renamed);
+  await settle(a, b);
+  expect(b.state('Map').activeRoute).toEqual(renamed);
+
+  await a.library.deleteRoute(ridge.id);
+  await settle(a, b);
+  expectOnBoth([]);
+  expect(b.state('Map').activeRoute).toBeUndefined();
+
+  await a.library.saveRoute(renamed);
+  await settle(a, b);
+  expectOnBoth(['Renamed']);
+});
+
+test('a refused item says why, and holds up nothing else', async () => {
+  const [a, b] = await twoPhones();
+  const broken = { ...sampleRoute('Broken'), distanceM: -1 };
+  await a.library.saveRoutes([broken, sampleRoute('Sound')]);
+  await settle(a, b);
+  expect(b.routeNames()).toEqual(['Sound']);
+  expect(a.state('Library').routes).toMatchObject([
+    { name: 'Broken', synced: false, refusal: 'The server cannot read this route.' },
+    { name: 'Sound', synced: true },
+  ]);
+  await a.library.saveRoute(edited(broken, { distanceM: 1 }));
+  await settle(a, b);
+  expect(b.routeNames()).toEqual(['Broken', 'Sound']);
+});
+
+test('a 12-hour trip and a 50,000-point route cross a link that drops every fifth call', async () => {
+  const [a, b] = await twoPhones();
+  const trip = sampleTrip('Long day', 12 * 3600);
+  const route = sampleRoute('Long way', 50_000);
+  const sentBytes: number[] = [];
+  for (const phone of [a, b]) {
+    phone.spoilLink(({ data }) => {
+      const count = sentBytes.push(data?.byteLength ?? 0);
+      return count % 5 ? 'none' : count % 10 ? 'answer lost' : 'request lost';
+    });
+  }
+  await a.library.saveTrip(trip);
+  await a.library.saveRoute(route);
+  for (const phone of [a, b]) while (!(await phone.library.syncLibrary()));
+
+  const arrived = [await b.library.loadTrip(trip.id), await b.library.loadRoute(route.id)];
+  const whole = JSON.stringify([trip, route]);
+  expect(JSON.stringify(arrived) === whole).toBe(true);
+  expect(Math.max(...sentBytes)).toBeLessThan(50_000);
+  expect(sentBytes.reduce((sum, bytes) => sum + bytes)).toBeLessThan(whole.length / 2);
+}, 120_000);
