@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { KeyboardTypeOptions } from 'react-native';
 import type { z } from 'zod';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { useAction } from '../../hooks/useAction';
@@ -22,6 +23,7 @@ interface Question {
     initial?: string;
     placeholder?: string;
     code?: boolean;
+    keyboardType?: KeyboardTypeOptions;
   };
   /** Runs with the dialog open, so that a failure shows there and nothing typed is lost. */
   onConfirm?: (text: string) => Promise<unknown>;
@@ -56,6 +58,7 @@ function QuestionDialog({
           label={field.label}
           placeholder={field.placeholder}
           code={field.code}
+          keyboardType={field.keyboardType}
           autoCapitalize={field.code ? 'characters' : 'sentences'}
           autoCorrect={false}
           autoFocus
