@@ -1,0 +1,32 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { MOVING_KMH, type Sighting } from './trail';
+
+const MOVING_EVERY_MS = 5 * SECOND_MS;
+const STOPPED_EVERY_MS = 30 * SECOND_MS;
+// Fixes come a second apart, give or take, and one that is a little early must not cost a second.
+const SLACK_MS = SECOND_MS / 4;
+const SILENT_AFTER_MS = 2 * MINUTE_MS;
+const HIDDEN_AFTER_MS = 10 * MINUTE_MS;
+export const POSITION_KEPT_MS = 48 * HOUR_MS;
+
+/** A `silent` rider is greyed. A `hidden` one has left the map, but stays in lists. */
+export type Presence = 'live' | 'silent' | 'hidden';
+
+export function presenceOf(seenAt: number, now: number): Presence {
+  if (now - seenAt >= HIDDEN_AFTER_MS) return 'hidden';
+  return now - seenAt >= SILENT_AFTER_MS ? 'silent' : 'live';
+}
+
+export interface SentReport {
+  sighting: Sighting;
+  sentAt: number;
+}
+
+/** Coming to a stop and moving off are both reported at the quicker rate. */
+export function isReportDue(latest: Sighting, last: SentReport | undefined, now: number): boolean {
+  if (presenceOf(latest.t, now) === 'hidden') return false;
+  if (!last) return true;
+  const moving = Math.max(latest.speedKmh, last.sighting.speedKmh) >= MOVING_KMH;
+  const everyMs = moving ? MOVING_EVERY_MS : STOPPED_EVERY_MS;
+  return latest !== last.sighting && Math.abs(now - last.sentAt) >= everyMs - SLACK_MS;
+}

@@ -1,0 +1,69 @@
+import type { Membership, RideEvent, Scope } from '../schemas/scope';
+
+/** A rider's groups and events, by id. */
+export type Scopes = Readonly<Record<string, Scope>>;
+
+/** Positions, quick messages and SOS pass in any group, and in an event while it is live. */
+export const isActive = (scope: Scope): boolean => scope.type === 'group' || scope.state === 'live';
+
+export const memberOf = (scope: Scope | undefined, userId: string): Membership | undefined =>
+  scope?.members.find((member) => member.userId === userId);
+
+export function withoutScope(scopes: Scopes, scopeId: string): Scopes {
+  return Object.fromEntries(Object.entries(scopes).filter(([id]) => id !== scopeId));
+}
+
+/** Adds or replaces a member, or with null removes them. */
+export function withMember(
+  scopes: Scopes,
+  { scopeId, userId, member }: { scopeId: string; userId: string; member: Membership | null },
+): Scopes {
+  const scope = scopes[scopeId];
+  if (!scope) return scopes;
+  const members = memberOf(scope, userId)
+    ? scope.members.flatMap((known) => (known.userId === userId ? (member ?? []) : known))
+    : scope.members.concat(member ?? []);
+  const count = scope.type === 'event' && { riderCount: members.length };
+  return { ...scopes, [scopeId]: { ...scope, members, ...count } };
+}
+
+const ENDINGS = {
+  finished: 'has ended',
+  cancelled: 'was cancelled',
+  'organizer-left': 'has ended, as its organizer left Dustline',
+};
+
+function eventNews(before: RideEvent, after: RideEvent, riderId: string): string[] {
+  const { name } = after;
+  if (after.organizerId === riderId || before.state === 'ended') return [];
+  const [was, is] = [memberOf(before, riderId), memberOf(after, riderId)];
+  if (after.state === 'ended') {
+    const sharing = was?.sharing ? ' Sharing with it has stopped.' : '';
+    return [`${name} ${ENDINGS[after.endReason ?? 'finished']}.${sharing}`];
+  }
+  const moved = before.meetLat !== after.meetLat || before.meetLon !== after.meetLon;
+  return [
+    before.routeId !== after.routeId && `The route of ${name} has changed.`,
+    before.startAt !== after.startAt && `${name} has a new start time.`,
+    moved && `${name} has a new meeting point.`,
+    was?.role !== is?.role &&
+      `You are ${is?.role === 'sweeper' ? 'now' : 'no longer'} a sweeper of ${name}.`,
+  ].filter((news) => news !== false);
+}
+
+/** What a rider should be told of a change, however long they were away while it happened. */
+export function scopeNews(before: Scope, after: Scope | undefined, riderId: string): string[] {
+  if (before.type === 'event' && after?.type === 'event') return eventNews(before, after, riderId);
+  const mattered = before.type === 'group' || ['scheduled', 'live'].includes(before.state);
+  return !after && mattered ? [`You are no longer in ${before.name}.`] : [];
+}
+
+/** Such as "Dust Devils and Pyrenees Rally". */
+export function listNames(names: readonly string[], most = 3): string {
+  const parts =
+    names.length > most
+      ? [...names.slice(0, most - 1), `${names.length - most + 1} more`]
+      : [...names];
+  const last = parts.pop() ?? '';
+  return parts.length > 0 ? `${parts.join(', ')} and ${last}` : last;
+}

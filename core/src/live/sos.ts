@@ -1,0 +1,105 @@
+import type { ClientMessage } from '../api/socket';
+import { distanceM, type LatLon } from '../geo/point';
+import type { SosAlert, SosReason } from '../schemas/sos';
+import { MINUTE_MS, SECOND_MS } from '../time';
+
+export const SOS_HOLD_MS = 3 * SECOND_MS;
+export const SOS_RETRY_MS = 10 * SECOND_MS;
+const MOVED_M = 25;
+const PLACE_REFRESH_MS = 1.5 * MINUTE_MS;
+const SAME_EMERGENCY_MS = 10 * MINUTE_MS;
+
+export interface SosPlace extends LatLon {
+  t: number;
+}
+
+/**
+ * What one phone knows of an alert: what its rider wants, and what the server has confirmed.
+ * Whatever differs between the two is still to be sent. Times are by the phone's clock.
+ */
+export interface SosCase {
+  id: string;
+  mine: boolean;
+  heldAt: number;
+  place?: SosPlace;
+  reason: SosReason | null;
+  /** The server's latest copy. */
+  alert?: SosAlert;
+  /** Raised on this phone, which therefore speaks for its place and reason. */
+  heldHere?: boolean;
+  placeUnsent?: boolean;
+  acknowledging?: boolean;
+  resolving?: boolean;
+  /** The server no longer shows it to this rider. */
+  withdrawn?: boolean;
+  /** The rider has touched it, so it rings no more. */
+  noticed?: boolean;
+  aside?: boolean;
+}
+
+export const isOpen = ({ alert, withdrawn }: SosCase): boolean =>
+  !withdrawn && alert?.state !== 'resolved';
+
+/** Copies arrive twice and out of order, by socket and by HTTP. An older one changes nothing. */
+export function withAlert(
+  known: SosCase | undefined,
+  alert: SosAlert,
+  riderId: string,
+  now: number,
+): SosCase {
+  if (known?.alert && known.alert.version > alert.version) return known;
+  const { id, lat, lon, reason } = alert;
+  if (known?.heldHere) {
+    const placeUnsent = known.placeUnsent && (known.place?.lat !== lat || known.place.lon !== lon);
+    return { ...known, alert, placeUnsent, withdrawn: false };
+  }
+  const t = now - (alert.fixAgoS ?? 0) * SECOND_MS;
+  return {
+    ...known,
+    id,
+    mine: alert.senderId === riderId,
+    heldAt: now - alert.heldAgoS * SECOND_MS,
+    place: lat === null || lon === null ? undefined : { lat, lon, t },
+    reason,
+    alert,
+    withdrawn: false,
+  };
+}
+
+/** An open alert follows its sender, who may get their first fix late, or walk out for signal. */
+export function withPlace(sos: SosCase, { lat, lon, t }: SosPlace): SosCase {
+  const sinceMs = sos.place ? Math.abs(t - sos.place.t) : Infinity;
+  const moved = sos.place && distanceM(sos.place, { lat, lon }) > MOVED_M;
+  if (sinceMs < (moved ? SOS_RETRY_MS : PLACE_REFRESH_MS)) return sos;
+  return { ...sos, place: { lat, lon, t }, placeUnsent: true };
+}
+
+/** Holding again soon after is the same call for help. Much later, it must ring for all anew. */
+export const coversNewHold = (sos: SosCase, now: number): boolean =>
+  !!sos.heldHere &&
+  !sos.resolving &&
+  (!sos.alert || (sos.alert.receiverCount > 0 && now - sos.heldAt < SAME_EMERGENCY_MS));
+
+export type SosMessage = Extract<ClientMessage, { type: `sos${string}` }>;
+
+/** What the server has yet to confirm. */
+export function unsentMessage(sos: SosCase, riderId: string, now: number): SosMessage | undefined {
+  const { id, alert, place, reason } = sos;
+  if (!isOpen(sos)) return undefined;
+  if (sos.resolving) return { type: 'sos:resolve', id };
+  if (sos.acknowledging && !alert?.acks.includes(riderId)) return { type: 'sos:ack', id };
+  if (!sos.heldHere || (alert?.reason === reason && !sos.placeUnsent)) return undefined;
+  const agoS = (moment: number): number => Math.max(0, now - moment) / SECOND_MS;
+  const position = place && { lat: place.lat, lon: place.lon, fixAgoS: agoS(place.t) };
+  return { type: 'sos', id, reason, heldAgoS: agoS(sos.heldAt), ...position };
+}
+
+/** An alert is `delivered` only once another rider's phone has it. */
+export type SosDelivery = 'on-phone' | 'on-server' | 'nobody' | 'delivered' | 'acknowledged';
+
+export function deliveryOf({ alert }: SosCase): SosDelivery {
+  if (!alert) return 'on-phone';
+  if (alert.acks.length > 0) return 'acknowledged';
+  if (alert.receivedCount > 0) return 'delivered';
+  return alert.receiverCount > 0 ? 'on-server' : 'nobody';
+}

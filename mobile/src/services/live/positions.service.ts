@@ -1,0 +1,73 @@
+import { decodePositions, type PositionBatch } from '@dustline/core/api/positionBatch';
+import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
+import { SECOND_MS } from '@dustline/core/time';
+import { useLiveStore, type Positions } from '../../stores/liveStore';
+import { activeScopes, useRidersStore } from '../../stores/ridersStore';
+import type { Feature } from '../pulse.service';
+import { riderPath, storedDocument, type Stored } from '../storage.service';
+import { toPhoneTime } from './link.service';
+import { watchForOncoming } from './oncoming.service';
+
+const SAVE_EVERY_MS = 30 * SECOND_MS;
+
+// A sweeper whose phone restarts in a dead zone still needs to know where everyone was last seen.
+const stored = (): Stored<Positions> => storedDocument(riderPath('positions'));
+
+let saved: { positions?: Positions; at: number } = { at: 0 };
+let stopWatching: (() => void) | undefined;
+
+export function acceptPositions(batch: PositionBatch): void {
+  const arrived = decodePositions(batch, Math.min(Date.now(), toPhoneTime(batch.now)));
+  useLiveStore.setState(({ positions }) => ({
+    positions: {
+      ...positions,
+      [batch.scopeId]: {
+        ...(!batch.complete && positions[batch.scopeId]),
+        ...Object.fromEntries(arrived.map((position) => [position.userId, position])),
+      },
+    },
+  }));
+  watchForOncoming(arrived);
+}
+
+function keepOnly(wanted: (position: Positions[string][string]) => boolean): void {
+  const before = useLiveStore.getState().positions;
+  if (Object.values(before).every((riders) => Object.values(riders).every(wanted))) return;
+  const positions: Positions = {};
+  for (const position of Object.values(before).flatMap((riders) => Object.values(riders))) {
+    if (wanted(position)) (positions[position.scopeId] ??= {})[position.userId] = position;
+  }
+  useLiveStore.setState({ positions });
+}
+
+const sharers = (state: ReturnType<typeof useRidersStore.getState>): Set<string> =>
+  new Set(
+    activeScopes(state).flatMap(({ id, members }) =>
+      members.flatMap(({ userId, sharing }) => (sharing ? id + userId : [])),
+    ),
+  );
+
+export const positionsFeature: Feature = {
+  async open() {
+    // Only a change removes a position: one may arrive before the news that its rider has joined.
+    stopWatching = useRidersStore.subscribe((state, before) => {
+      const [were, are] = [sharers(before), sharers(state)];
+      keepOnly(({ scopeId, userId }) => are.has(scopeId + userId) || !were.has(scopeId + userId));
+    });
+    const positions = (await stored().load()) ?? {};
+    saved = { positions, at: 0 };
+    useLiveStore.setState({ positions });
+  },
+  close() {
+    stopWatching?.();
+    useLiveStore.setState({ positions: {} });
+  },
+  async tick(now) {
+    if (Math.abs(now - saved.at) < SAVE_EVERY_MS) return;
+    keepOnly(({ ts }) => now - ts < POSITION_KEPT_MS);
+    const { positions } = useLiveStore.getState();
+    const changed = positions !== saved.positions;
+    saved = { positions, at: now };
+    if (changed) await stored().save(positions);
+  },
+};

@@ -1,0 +1,143 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { scopesApi } from '@dustline/core/api/scopes';
+import { isActive, listNames } from '@dustline/core/live/scopes';
+import {
+  hasStoodTooLong,
+  isRiding,
+  STANDSTILL_HOURS,
+  trackStandstill,
+} from '@dustline/core/live/standstill';
+import { phone } from '../../platform/phone';
+import { useLocationStore } from '../../stores/locationStore';
+import { showNotice } from '../../stores/noticeStore';
+import { activeScopes, useRidersStore } from '../../stores/ridersStore';
+import { currentRider } from '../../stores/sessionStore';
+import { sharedScopes, useSharingStore } from '../../stores/sharingStore';
+import { openCases } from '../../stores/sosStore';
+import { api } from '../api.service';
+import { createErrand, type Errand } from '../errand.service';
+import { needTracking } from '../location.service';
+import { updateProfile } from '../profile.service';
+import type { Feature } from '../pulse.service';
+import { rememberMember } from '../riders.service';
+import { keptStore } from './keptStore.service';
+import { tellNews } from './news.service';
+import { ownSighting } from './ownPosition.service';
+
+const kept = keptStore(useSharingStore, 'sharing');
+let delivery: Errand | undefined;
+let stopWatching: (() => void) | undefined;
+let sharedIds: string[] = [];
+
+async function deliverSwitches(signal: AbortSignal): Promise<void> {
+  for (const [id, body] of Object.entries(useSharingStore.getState().unsent)) {
+    const member = await api(scopesApi.setSharing, { params: { id }, body }, { signal }).catch(
+      (error) => {
+        // The rider has left, or the event is over, so there is nothing to switch.
+        if (!(error instanceof Refusal) || !['not_found', 'conflict'].includes(error.code))
+          throw error;
+      },
+    );
+    if (signal.aborted) return;
+    if (member) rememberMember({ scopeId: id, userId: member.userId, member });
+    useSharingStore.setState(({ unsent }) => ({
+      unsent: Object.fromEntries(Object.entries(unsent).filter(([, held]) => held !== body)),
+    }));
+  }
+}
+
+export const sendSwitches = (): void => void delivery?.run();
+
+/** Runs the location task for as long as anyone can see the rider, and says when someone new can. */
+function followAudience(): void {
+  const shared = sharedScopes();
+  const added = shared.filter(({ id }) => !sharedIds.includes(id));
+  sharedIds = shared.map(({ id }) => id);
+  needTracking('sharing', shared.length > 0).catch(phone().reportError);
+  if (added.length === 0) return;
+  markAnswered(sharedIds);
+  useSharingStore.setState({ standstill: { since: Date.now() } });
+  showNotice(`${listNames(added.map(({ name }) => name))} can now see where you are.`, {
+    tone: 'success',
+  });
+}
+
+function markAnswered(scopeIds: readonly string[]): void {
+  useSharingStore.setState(({ answered }) => ({
+    answered: activeScopes()
+      .map(({ id }) => id)
+      .filter((id) => answered.includes(id) || scopeIds.includes(id)),
+  }));
+}
+
+/** Holds at once on this phone, and reaches the server when it can. */
+export function setSharing(scopeIds: readonly string[], sharing: boolean): void {
+  useSharingStore.setState(({ unsent }) => ({
+    unsent: { ...unsent, ...Object.fromEntries(scopeIds.map((id) => [id, { sharing }])) },
+  }));
+  markAnswered(scopeIds);
+  followAudience();
+  sendSwitches();
+}
+
+export function stopAllSharing(): void {
+  const stopped = sharedIds;
+  const { communityVisible } = currentRider();
+  const switchAll = (on: boolean): void => {
+    setSharing(stopped, on);
+    if (communityVisible) updateProfile({ communityVisible: on }).catch(phone().reportError);
+  };
+  switchAll(false);
+  showNotice('You have stopped sharing your position.', {
+    action: { label: 'Undo', onPress: () => switchAll(true) },
+  });
+}
+
+function followStandstill(now: number): void {
+  const before = useSharingStore.getState().standstill;
+  const { fix } = useLocationStore.getState();
+  const wanted = sharedIds.length > 0 || currentRider().communityVisible;
+  let standstill = wanted ? (before ?? { since: now }) : undefined;
+  if (standstill && fix) standstill = trackStandstill(standstill, fix, now);
+  if (standstill !== before) useSharingStore.setState({ standstill });
+}
+
+/** It comes before `followStandstill`, so that an app opened days later at home shares nothing. */
+function endAtStandstill(now: number): void {
+  const { standstill } = useSharingStore.getState();
+  if (sharedIds.length === 0 || !standstill || !hasStoodTooLong(standstill, now)) return;
+  if (isRiding(ownSighting(), now) || openCases().length > 0) return;
+  setSharing(sharedIds, false);
+  tellNews({
+    id: 'standstill',
+    title: 'Sharing has stopped',
+    body: `Sharing stopped after ${STANDSTILL_HOURS} hours at a standstill. Switch it on again before you ride.`,
+  });
+}
+
+export const sharingFeature: Feature = {
+  async open() {
+    await kept.open();
+    delivery = createErrand(deliverSwitches);
+    sharedIds = sharedScopes().map(({ id }) => id);
+    followAudience();
+    stopWatching = useRidersStore.subscribe((_, before) => {
+      followAudience();
+      for (const { id, name } of activeScopes()) {
+        if (!before.scopes[id] || isActive(before.scopes[id]) || sharedIds.includes(id)) continue;
+        const body = 'Open Dustline to share your position with the ride.';
+        void phone().signals.notify({ id, title: `${name} is live`, body });
+      }
+    });
+  },
+  close() {
+    stopWatching?.();
+    delivery?.stop();
+    return kept.close();
+  },
+  tick(now) {
+    endAtStandstill(now);
+    followStandstill(now);
+    delivery?.tick(now);
+  },
+};

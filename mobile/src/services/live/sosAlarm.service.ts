@@ -1,0 +1,96 @@
+import { deliveryOf, isOpen, type SosCase } from '@dustline/core/live/sos';
+import { SOS_DISCLAIMER, SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
+import { formatWayTo } from '@dustline/core/text/whereabouts';
+import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
+import { phone } from '../../platform/phone';
+import { clearAlert, raiseAlert } from '../../stores/alertStore';
+import { showNotice } from '../../stores/noticeStore';
+import { currentRider } from '../../stores/sessionStore';
+import { tellNews } from './news.service';
+import { ownSighting } from './ownPosition.service';
+
+// The banner outranks turns, which a rider needs on the way to the scene.
+const BANNER_MS = 12 * SECOND_MS;
+// The siren rests, so that a rider who cannot stop yet can still ride, and hear the voice.
+const RING_MS = 15 * SECOND_MS;
+const RING_EVERY_MS = MINUTE_MS;
+
+let callingSince: number | undefined;
+let ringing = false;
+
+const isCalling = (sos: SosCase): boolean => isOpen(sos) && !sos.mine && !sos.noticed;
+
+const senderOf = ({ alert }: SosCase): string => alert?.senderId ?? currentRider().id;
+
+function say(title: string, speech: string): void {
+  raiseAlert({ kind: 'sos', title, speech, expiresAt: Date.now() + BANNER_MS });
+}
+
+export function tendSiren(now: number): void {
+  const due = callingSince !== undefined && Math.abs(now - callingSince) % RING_EVERY_MS < RING_MS;
+  if (due === ringing) return;
+  ringing = due;
+  if (due) phone().signals.startAlarm();
+  else phone().signals.stopAlarm();
+}
+
+function announceArrival(sos: SosCase): void {
+  const here = ownSighting();
+  const title = sosTitle(sos);
+  const reason = sos.reason && SOS_REASONS[sos.reason];
+  const way = here && sos.place && formatWayTo(here, sos.place, currentRider().units);
+  const facts = [reason, way].filter(Boolean).join(', ') || 'They need help';
+  callingSince = Date.now();
+  say(title, `Emergency. ${title}. ${reason ?? ''}`.trim());
+  void phone().signals.notify({
+    id: sos.id,
+    title,
+    body: `${facts}. ${SOS_DISCLAIMER}.`,
+    urgent: true,
+  });
+}
+
+function announceEnd(sos: SosCase): void {
+  const title = sosTitle(sos);
+  const by = sos.alert?.resolvedByName;
+  if (sos.resolving) {
+    void phone().signals.dismissNotification(sos.id);
+    showNotice(`${title} is resolved.`, { tone: 'success' });
+    return;
+  }
+  const body = by ? `${title} was resolved by ${by}.` : `${title} is no longer open.`;
+  tellNews({ id: sos.id, title: 'SOS over', body });
+  raiseAlert({
+    kind: 'message',
+    title: 'SOS over',
+    speech: body,
+    expiresAt: Date.now() + BANNER_MS,
+  });
+}
+
+/** A rider who is hurt may not be able to look at the screen. */
+function announceProgress(sos: SosCase): void {
+  const [name] = sos.alert?.ackNames ?? [];
+  if (deliveryOf(sos) === 'delivered') say('SOS delivered', 'Your SOS has been delivered');
+  if (name) say('SOS acknowledged', `Your SOS was acknowledged by ${name}`);
+}
+
+/** Sounds, speaks and notifies whatever is new between two states of the phone's alerts. */
+export function announceSos(cases: readonly SosCase[], before: readonly SosCase[]): void {
+  for (const sos of cases) {
+    const was = before.find(({ id }) => id === sos.id);
+    if (!was) {
+      if (isCalling(sos)) announceArrival(sos);
+    } else if (!isOpen(sos)) {
+      const replaced = cases.some((other) => isOpen(other) && senderOf(other) === senderOf(sos));
+      if (isOpen(was) && !replaced) announceEnd(sos);
+    } else if (sos.mine && deliveryOf(sos) !== deliveryOf(was)) {
+      announceProgress(sos);
+    }
+  }
+  if (callingSince !== undefined && !cases.some(isCalling)) {
+    callingSince = undefined;
+    clearAlert('sos');
+  }
+  tendSiren(Date.now());
+}

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import type { QuickKind, QuickMessage } from '@dustline/core/schemas/quickMessage';
+
+export const QUICK_LABELS: Record<QuickKind, string> = {
+  'need-fuel': 'Need fuel',
+  puncture: 'Puncture',
+  regroup: 'Regroup here',
+  'track-blocked': 'Track blocked',
+  'all-ok': 'All OK',
+};
+
+export interface HeldMessage extends Omit<QuickMessage, 'tappedAgoS'> {
+  /** By this phone's clock. */
+  tappedAt: number;
+  /** The rider's own, until the server confirms it. */
+  unsent?: boolean;
+}
+
+/** Those that have not expired, oldest first. */
+export const useQuickMessageStore = create<{ messages: HeldMessage[] }>(() => ({ messages: [] }));
