@@ -1,5 +1,6 @@
 import proj4 from 'proj4';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import { readNamed } from '../readSources';
 
 export const DEGREES_EPSG = 4326;
 
@@ -57,12 +58,11 @@ export async function openRasterFiles<C extends Cells>(
 ): Promise<RasterFile<C>[]> {
   const files: RasterFile<C>[] = [];
   for (const path of paths) {
-    const blame = (cause: Error | string): never => {
-      const reason = typeof cause === 'string' ? cause : cause.message;
-      throw new Error(`${path} could not be read: ${reason}`, { cause });
-    };
-    const { placement, readRows } = await open(path).catch(blame);
-    files.push({ placement, readRows: (top, bottom) => readRows(top, bottom).catch(blame) });
+    const { placement, readRows } = await readNamed(path, open);
+    files.push({
+      placement,
+      readRows: (top, bottom) => readNamed(path, () => readRows(top, bottom)),
+    });
   }
   return files.sort((a, b) => cellSizeM(b.placement) - cellSizeM(a.placement));
 }

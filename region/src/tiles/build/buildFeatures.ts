@@ -1,5 +1,6 @@
 import type { LinePoint } from '@dustline/core/geo/point';
 import type { OsmData, OsmWay, Tags } from '../../sources';
+import { SHAPE_ZOOMS } from '../packFiles';
 import { areasOf, memberWayFinder, type MemberWays } from './areas';
 import { appendTo, joinWays } from './chains';
 import { areaKindOf, levelOf, lineClassOf, type LineClass } from './classify';
@@ -8,20 +9,21 @@ import { writeLabels } from './placeLabels';
 import { bordersBeyond, mergeCoasts } from './seams';
 import { ShapeTables, zoomToShow } from './shapeTables';
 import {
-  asRidden,
   countrySubject,
   innerPoint,
   lakeSubjects,
   lineSubjects,
   pointKindOf,
   pointSubjects,
+  waysideSubjects,
   type Subject,
 } from './subjects';
 
-const LAST_COARSE_WORLD_ZOOM = 4;
+const LAST_COARSE_WORLD_ZOOM = SHAPE_ZOOMS[0];
 const FIRST_REGION_ZOOM = LAST_COARSE_WORLD_ZOOM + 1;
 const FIRST_BUILDING_ZOOM = 14;
 const FIRST_PROVINCE_ZOOM = 7;
+const NOT_RIDDEN = ['path', 'pedestrian', 'closed'];
 
 interface Draft {
   osm: OsmData;
@@ -44,7 +46,7 @@ function bordersOf({ osm, memberWays }: Draft, adminLevel: string): LinePoint[][
 async function addWorld(draft: Draft): Promise<void> {
   const { osm, shapes, subjects } = draft;
   const coarse = await readWorld('coarse');
-  const far = { minZoom: 0, maxZoom: LAST_COARSE_WORLD_ZOOM };
+  const far = { minZoom: 0, maxZoom: LAST_COARSE_WORLD_ZOOM, generalised: true };
   for (const ring of coarse.coasts) shapes.addArea({ kind: 'land', ...far }, [ring]);
   for (const line of coarse.borders) shapes.addLine({ kind: 'worldBorder', ...far }, line);
   for (const { name, rings } of coarse.countries()) subjects.push(countrySubject(name, rings));
@@ -66,7 +68,7 @@ async function addWorld(draft: Draft): Promise<void> {
 
 function addAreas({ osm, memberWays, shapes, subjects }: Draft): void {
   // Places are named at their nodes, where their mappers put the centre.
-  const hasSymbol = (tags: Tags): boolean => !tags.place && !tags.highway && !!pointKindOf(tags);
+  const hasSymbol = (tags: Tags): boolean => !tags.place && !!pointKindOf(tags);
   for (const area of areasOf(osm, memberWays, (tags) => !!areaKindOf(tags) || hasSymbol(tags))) {
     const { tags, rings, areaM2 } = area;
     if (hasSymbol(tags)) subjects.push(...pointSubjects(tags, innerPoint(rings)));
@@ -110,19 +112,17 @@ function addLines({ shapes, subjects }: Draft, ways: DrawnWay[]): void {
 }
 
 function addPoints({ osm, subjects }: Draft, ways: DrawnWay[]): void {
-  const onRiddenWay = new Map(
-    osm.nodes.filter(({ tags }) => pointKindOf(tags)).map(({ id }) => [id, false]),
-  );
+  const elsewhere = new Map(osm.nodes.map((node) => [node.id, node]));
   for (const { drawn, tags, nodeIds } of ways) {
-    if (!tags.highway || tags.highway === 'service' || drawn.kind === 'path') continue;
-    for (const id of nodeIds) if (onRiddenWay.has(id)) onRiddenWay.set(id, true);
+    if (!tags.highway || tags.highway === 'service' || NOT_RIDDEN.includes(drawn.kind)) continue;
+    for (const id of nodeIds) {
+      const node = elsewhere.get(id);
+      if (!node) continue;
+      elsewhere.delete(id);
+      subjects.push(...waysideSubjects(node.tags, node));
+    }
   }
-  for (const node of osm.nodes) {
-    const found = pointSubjects(node.tags, node);
-    if (onRiddenWay.get(node.id)) subjects.push(...found.map(asRidden));
-    // A garden gate or a stepping stone is nothing to a rider.
-    else subjects.push(...found.filter(({ kind }) => kind !== 'gate' && kind !== 'ford'));
-  }
+  for (const node of elsewhere.values()) subjects.push(...pointSubjects(node.tags, node));
 }
 
 /** Writes every shape and label that tiles are drawn from. */

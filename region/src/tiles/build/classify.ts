@@ -1,3 +1,6 @@
+import { FLAG } from '@dustline/core/routing/ways';
+import { isSet } from '../../roads/access';
+import { wayTraits } from '../../roads/wayTraits';
 import type { Tags } from '../../sources';
 import type { AreaKind, LineKind } from '../style/shapeStyles';
 
@@ -34,8 +37,6 @@ const coverKindOf = tagMatcher<AreaKind>({
   industry: { landuse: 'industrial railway', aeroway: 'aerodrome' },
   paving: { amenity: 'parking', aeroway: 'apron' },
 });
-
-export const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
 
 export function areaKindOf(tags: Tags): AreaKind | undefined {
   if (isSet(tags.building)) return 'building';
@@ -96,9 +97,28 @@ const otherLineOf = tagMatcher<keyof typeof OTHER_LINE_ZOOMS>({
   cliff: { natural: 'cliff' },
 });
 
+const FIRST_TRACK_ZOOM = 11;
+/** A track with a number is a through route, like Iceland's mountain roads. */
+const FIRST_NUMBERED_TRACK_ZOOM = 8;
+const FIRST_CLOSED_ZOOM = 12;
+
+/** Ways are read by the router's own rules, so the map never shows as open what it would refuse. */
 function highwayClassOf(tags: Tags): LineClass | undefined {
-  const paved = HIGHWAYS.get(tags.highway);
-  return paved;
+  const plain = HIGHWAYS.get(tags.highway);
+  const traits = wayTraits(tags);
+  if (!plain || !traits) return undefined;
+  const { wayClass, surface, flags } = traits;
+  if (flags & FLAG.closed) {
+    if (wayClass === 'path') return tags.footway ? undefined : plain;
+    return from(wayClass === 'service' ? 15 : Math.max(plain.minZoom, FIRST_CLOSED_ZOOM), 'closed');
+  }
+  if (wayClass === 'track' || wayClass === 'path') {
+    const minZoom = tags.ref && wayClass === 'track' ? FIRST_NUMBERED_TRACK_ZOOM : FIRST_TRACK_ZOOM;
+    return from(minZoom, surface === 'paved' ? 'service' : surface);
+  }
+  const minZoom = tags.service ? 15 : plain.minZoom;
+  if (surface !== 'gravel' && surface !== 'rough') return from(minZoom, plain.kind);
+  return from(minZoom, surface === 'rough' || wayClass === 'service' ? surface : 'unpavedRoad');
 }
 
 export function lineClassOf(tags: Tags): LineClass | undefined {

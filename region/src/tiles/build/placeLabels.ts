@@ -35,6 +35,7 @@ const BREATHING_ROOM: Partial<Record<LabelKind, [family: string, points: number]
   minorNumber: ['number', 70],
   fuel: ['fuel', 26],
   gate: ['gate', 20],
+  barrier: ['barrier', 20],
 };
 
 /** The room taken so far at one zoom. */

@@ -1,5 +1,8 @@
 import { boundsOf, centreOf } from '@dustline/core/geo/bounds';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import { FLAG } from '@dustline/core/routing/ways';
+import { shorten } from '@dustline/core/text/shorten';
+import { nodePassage } from '../../roads/access';
 import type { Tags } from '../../sources';
 import { toWorld } from '../featureTable';
 import type { LabelKind } from '../style/labelStyles';
@@ -31,14 +34,12 @@ function nameOf(tags: Tags): string {
   const local = tags.name ?? '';
   const name = local.search(UNDRAWABLE) < 0 ? local : (tags['name:en'] ?? tags.int_name ?? local);
   const drawable = name.replace(UNDRAWABLE, ' ').replace(/\s+/g, ' ').trim().normalize();
-  return drawable.length > MAX_NAME_LETTERS
-    ? `${drawable.slice(0, MAX_NAME_LETTERS - 1)}…`
-    : drawable;
+  return shorten(drawable, MAX_NAME_LETTERS);
 }
 
 const at = ({ lat, lon }: LatLon): Int32Array => toWorld([[lat, lon]]);
 
-const RANKS = { country: 0, number: 6, lake: 9, line: 20 };
+const RANKS = { country: 0, number: 6, lake: 9, obstacle: 11, line: 20 };
 
 const POINT_RULES = {
   city: { rank: 1, minZoom: 5, maxZoom: 15, distant: 'distantCity' },
@@ -46,8 +47,6 @@ const POINT_RULES = {
   village: { rank: 3, minZoom: 8, maxZoom: 16, distant: 'distantVillage' },
   saddle: { rank: 7, minZoom: 12 },
   fuel: { rank: 5, minZoom: 13, namedFrom: 16 },
-  gate: { rank: 12, minZoom: 15, namedFrom: Infinity },
-  ford: { rank: 11, minZoom: 13, namedFrom: Infinity },
   peak: { rank: 7, minZoom: 10 },
   hamlet: { rank: 4, minZoom: 12 },
   camp: { rank: 10, minZoom: 13, namedFrom: 14 },
@@ -74,8 +73,6 @@ export const pointKindOf = tagMatcher<keyof typeof POINT_RULES>({
   fuel: { amenity: 'fuel' },
   camp: { tourism: 'camp_site' },
   hut: { tourism: 'alpine_hut wilderness_hut' },
-  gate: { barrier: 'gate lift_gate swing_gate chain' },
-  ford: { ford: 'yes', highway: 'ford' },
   locality: { place: 'locality isolated_dwelling farm neighbourhood quarter island islet' },
 });
 
@@ -109,11 +106,23 @@ export function pointSubjects(tags: Tags, place: LatLon): Subject[] {
   ];
 }
 
-/** A pass that can be ridden comes before everything but towns and villages. */
-export const asRidden = (subject: Subject): Subject =>
-  subject.kind === 'saddle' && subject.name
-    ? { ...subject, kind: 'pass', rank: subject.rank / 2, minZoom: 10 }
-    : subject;
+const OBSTACLES = [
+  { flag: FLAG.closed, kind: 'barrier', minZoom: 14 },
+  { flag: FLAG.ford, kind: 'ford', minZoom: 13 },
+  { flag: FLAG.gate, kind: 'gate', minZoom: 14 },
+] as const;
+
+/** For a node of a way that can be ridden, where obstacles matter and a pass outranks any peak. */
+export function waysideSubjects(tags: Tags, place: LatLon): Subject[] {
+  const { flags } = nodePassage(tags);
+  const obstacle = OBSTACLES.find(({ flag }) => flags & flag);
+  if (obstacle) return [{ ...obstacle, name: '', rank: RANKS.obstacle, part: at(place) }];
+  return pointSubjects(tags, place).map((subject) =>
+    subject.kind === 'saddle' && subject.name
+      ? { ...subject, kind: 'pass', rank: subject.rank / 2, minZoom: 10 }
+      : subject,
+  );
+}
 
 /** The middle of an area's widest crossing at half its height, which unlike its centre is inside it. */
 export function innerPoint(rings: LinePoint[][]): LatLon {
@@ -203,7 +212,7 @@ export function lineSubjects(tags: Tags, line: LinePoint[], drawn: LineClass): S
       name: number,
       part,
       rank: RANKS.number + drawn.minZoom / 20 - 1,
-      minZoom: drawn.minZoom + (isMain ? 2 : 3),
+      minZoom: drawn.minZoom + 2,
     });
   }
   return subjects;

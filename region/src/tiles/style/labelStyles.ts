@@ -47,6 +47,7 @@ const styles = {
   camp: { font: 'MapMedium', size: 10, color: '#33693A', symbol: 'camp' },
   hut: { font: 'MapMedium', size: 10, color: '#33693A', symbol: 'hut' },
   gate: { font: 'MapMedium', size: 10, color: SLATE, symbol: 'gate' },
+  barrier: { font: 'MapMedium', size: 10, color: SLATE, symbol: 'barrier' },
   ford: { font: 'MapMedium', size: 10, color: BLUE, symbol: 'ford' },
   mainNumber: { font: 'MapBold', size: 9.5, color: '#6B4410', form: 'shield' },
   minorNumber: { font: 'MapSemiBold', size: 9.5, color: SLATE, form: 'shield' },

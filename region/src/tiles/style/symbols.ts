@@ -39,6 +39,13 @@ const symbols = {
       { path: GATE, stroke: '#30343C', width: 1.1 },
     ],
   },
+  barrier: {
+    radius: 5,
+    marks: [
+      { path: circle(4.4), fill: '#C9403F', stroke: WHITE, width: 1.6 },
+      { path: 'M-2.8-.9H2.8V.9H-2.8Z', fill: WHITE },
+    ],
+  },
   ford: {
     radius: 5.5,
     marks: [
