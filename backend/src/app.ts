@@ -1,4 +1,4 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
@@ -7,10 +7,13 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { schedule } from 'node-cron';
+import { ChangeFeed } from './config/changeFeed';
 import type { ServerContext } from './config/context';
 import { connectDatabase } from './config/database';
 import { loggable } from './config/logger';
 import { migrate } from './config/migrate';
+import { joinOtherServers } from './config/relay';
+import { startHub } from './live/hub';
 import { answerErrors, refuseUnknownPath } from './middleware/errorHandler';
 import { apiRoutes } from './routes';
 import { tileRoutes } from './routes/tile.routes';
@@ -18,9 +21,14 @@ import { removeExpired } from './services/housekeeping.service';
 import { loadRegionPlaces } from './services/place.service';
 
 const DRAIN_MS = 10_000;
+const MAX_CONNECTIONS = 50_000;
 
-export interface ServerParts extends Pick<ServerContext, 'region' | 'mailer' | 'logger' | 'now'> {
+export interface ServerParts extends Pick<
+  ServerContext,
+  'region' | 'mailer' | 'push' | 'logger' | 'now'
+> {
   databaseUrl: string;
+  redisUrl?: string;
   host: string;
   port: number;
   /** The proxies whose forwarded addresses are believed, as Express reads them. */
@@ -48,6 +56,7 @@ function createApp(context: ServerContext, trustProxy = 'loopback'): Express {
 
 export async function startServer({
   databaseUrl,
+  redisUrl,
   host,
   port,
   trustProxy,
@@ -55,15 +64,16 @@ export async function startServer({
 }: ServerParts): Promise<RunningServer> {
   const { logger } = handedIn;
   await migrate(databaseUrl, join(__dirname, '../migrations'));
-  const context: ServerContext = {
-    ...handedIn,
-    db: connectDatabase(databaseUrl, logger),
-    accountEvents: new EventEmitter(),
-  };
+  const db = connectDatabase(databaseUrl, logger);
+  const { relay, redis } = await joinOtherServers(redisUrl, logger);
+  const changes = new ChangeFeed(db, relay);
+  const context: ServerContext = { ...handedIn, db, relay, redis, changes };
   await loadRegionPlaces(context);
 
-  const http = createServer(createApp(context, trustProxy)).listen(port, host);
-  await once(http, 'listening');
+  const http = createServer(createApp(context, trustProxy));
+  http.maxConnections = MAX_CONNECTIONS;
+  const hub = await startHub(context, http);
+  await once(http.listen(port, host), 'listening');
   const housekeeping = schedule('*/10 * * * *', () =>
     removeExpired(context).catch((error) => logger.warn('housekeeping failed', loggable(error))),
   );
@@ -74,9 +84,10 @@ export async function startServer({
     async close() {
       await housekeeping.destroy();
       const cutOff = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-      await once(http.close(), 'close');
+      await Promise.all([once(http.close(), 'close'), hub.close()]);
       clearTimeout(cutOff);
-      await context.db.close();
+      relay.close();
+      await db.close();
     },
   };
 }

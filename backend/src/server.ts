@@ -12,6 +12,7 @@ async function serve(): Promise<void> {
   const region = await openRegion(settings.REGION_DIR);
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,
+    redisUrl: settings.REDIS_URL,
     host: settings.HOST,
     port: settings.PORT,
     trustProxy: settings.TRUST_PROXY,

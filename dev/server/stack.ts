@@ -4,6 +4,7 @@ import { createLogger } from '@dustline/backend/config/logger';
 import { createMailer } from '@dustline/backend/config/mailer';
 import { openRegion } from '@dustline/region/region';
 import { throwAwayDatabase } from './databases';
+import { fakePush, type FakePush } from './fakePush';
 import { startInbox, type Inbox } from './inbox';
 import { testLogins, type TestLogins } from './testLogins';
 
@@ -12,6 +13,7 @@ export interface Stack extends TestLogins {
   url: string;
   context: ServerContext;
   inbox: Inbox;
+  push: FakePush;
   advanceClock(ms: number): void;
   close(): Promise<void>;
 }
@@ -21,11 +23,13 @@ type StackParts = Pick<ServerParts, 'databaseUrl'> & Partial<ServerParts>;
 export async function startStack(packDir: string, parts: StackParts): Promise<Stack> {
   const inbox = await startInbox();
   const region = await openRegion(packDir, { workerExecArgv: ['--require', 'tsx/cjs'] });
+  const push = fakePush();
   let clockAheadMs = 0;
   const server = await startServer({
     host: '127.0.0.1',
     port: 0,
     region,
+    push,
     mailer: createMailer(inbox.smtpUrl, 'Dustline <codes@dustline.example>'),
     logger: createLogger('error'),
     now: () => Date.now() + clockAheadMs,
@@ -36,6 +40,7 @@ export async function startStack(packDir: string, parts: StackParts): Promise<St
     ...testLogins(url, inbox),
     url,
     inbox,
+    push,
     context: server.context,
     advanceClock(ms) {
       clockAheadMs += ms;

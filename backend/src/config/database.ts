@@ -33,8 +33,9 @@ function queryable(client: Pool | PoolClient): Queryable {
 }
 
 function explainOutage(error: { severity?: string; code?: string }): never {
-  // Classes 08, 53 and 57 are PostgreSQL's lost connections, exhaustion and shutdowns.
-  if (error.severity && !/^(08|53|57)/.test(error.code ?? '')) throw error;
+  // PostgreSQL's lost connections, exhaustion and shutdowns, and races lost to another
+  // transaction: a deadlock, or a row deleted just as it was referred to.
+  if (error.severity && !/^(08|53|57|40|23503)/.test(error.code ?? '')) throw error;
   throw new Refusal('unavailable', 'The server is having trouble. Try again in a moment.');
 }
 

@@ -7,7 +7,7 @@ export const refuseUnknownPath: RequestHandler = () => {
   throw new Refusal('not_found', 'There is nothing at this address.');
 };
 
-function toRefusal(error: unknown): Refusal {
+export function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   // Express and its body parser mark the client's faults with a status.
   const { status = 500 } = Object(error) as { status?: number };

@@ -1,5 +1,7 @@
 import type { RequestHandler } from 'express';
-import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, MemoryStore, rateLimit, type Store } from 'express-rate-limit';
+import type { Redis } from 'ioredis';
+import { RedisStore, type RedisReply } from 'rate-limit-redis';
 import { Refusal } from '@dustline/core/api/errors';
 
 export interface RateLimit<Call> {
@@ -7,18 +9,44 @@ export interface RateLimit<Call> {
   windowMs: number;
   /** Whose allowance a call uses. Many riders may share one network, so its limit is a backstop. */
   per: 'network' | ((call: Call) => string);
+  /** Gives back the allowance that a successful call used. */
+  failuresOnly?: true;
   message?: string;
 }
 
-export const limitRate = <Call>({
-  limit,
-  windowMs,
-  per,
-  message,
-}: RateLimit<Call>): RequestHandler =>
+/** Counts for all servers in Redis, and for this one in memory, which holds while Redis is away. */
+function sharedStore(redis: Redis, name: string): Store {
+  const own = new MemoryStore();
+  const shared = new RedisStore({
+    prefix: `dustline:limit:${name}:`,
+    sendCommand: (command, ...args) => redis.call(command, ...args) as Promise<RedisReply>,
+  });
+  const doWithout = (): undefined => undefined;
+  return {
+    async init(options) {
+      own.init(options);
+      await shared.init(options).catch(doWithout);
+    },
+    async increment(key) {
+      const ownCount = { ...(await own.increment(key)) };
+      return (await shared.increment(key).catch(doWithout)) ?? ownCount;
+    },
+    decrement: (key) => own.decrement(key).then(() => shared.decrement(key).catch(doWithout)),
+    resetKey: (key) => own.resetKey(key).then(() => shared.resetKey(key)),
+  };
+}
+
+/** `name` tells this limit's counts from those of others, and is the same on every server. */
+export const limitRate = <Call>(
+  { limit, windowMs, per, failuresOnly, message }: RateLimit<Call>,
+  name: string,
+  redis: Redis | undefined,
+): RequestHandler =>
   rateLimit({
     limit,
     windowMs,
+    store: redis && sharedStore(redis, name),
+    skipSuccessfulRequests: failuresOnly,
     legacyHeaders: false,
     standardHeaders: true,
     validate: { singleCount: false },

@@ -1,10 +1,14 @@
 import { accountRoutes } from './account.routes';
 import { authRoutes } from './auth.routes';
+import { communityRoutes } from './community.routes';
+import { eventRoutes } from './event.routes';
+import { groupRoutes } from './group.routes';
 import { libraryRoutes } from './library.routes';
 import { placeRoutes } from './place.routes';
 import { routingRoutes } from './routing.routes';
+import { scopeRoutes } from './scope.routes';
+import { sosRoutes } from './sos.routes';
 import { statusRoutes } from './status.routes';
-import { togetherRoutes } from './together.routes';
 
 export const apiRoutes = [
   ...routingRoutes,
@@ -13,5 +17,9 @@ export const apiRoutes = [
   ...accountRoutes,
   ...libraryRoutes,
   ...placeRoutes,
-  ...togetherRoutes,
+  ...scopeRoutes,
+  ...groupRoutes,
+  ...eventRoutes,
+  ...sosRoutes,
+  ...communityRoutes,
 ];

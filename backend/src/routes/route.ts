@@ -23,11 +23,16 @@ export function route<E extends Endpoint>(
   { perMinute = 300, limits = [] }: RouteOptions<E> = {},
 ): RouteMount {
   return (router, context) => {
+    const limiter = <Counted>(limit: RateLimit<Counted>, label: string | number): RequestHandler =>
+      limitRate(limit, `${endpoint.method}${endpoint.path}:${label}`, context.redis);
     const guards = endpoint.public
       ? []
       : [
           requireSession(context),
-          limitRate<Session>({ limit: perMinute, windowMs: MINUTE_MS, per: (call) => call.userId }),
+          limiter<Session>(
+            { limit: perMinute, windowMs: MINUTE_MS, per: (call) => call.userId },
+            'rider',
+          ),
         ];
     const answer: RequestHandler = async (_request, response) => {
       response.json({ success: true, data: await controller(context, response.locals as Call<E>) });
@@ -35,7 +40,7 @@ export function route<E extends Endpoint>(
     router[endpoint.method](endpoint.path, [
       ...guards,
       ...parseInput(endpoint),
-      ...limits.map(limitRate),
+      ...limits.map(limiter),
       answer,
     ]);
   };

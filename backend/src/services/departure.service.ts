@@ -1,19 +1,63 @@
 import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
+import { findBlocked, findPresence } from '../models/community.model';
+import { findScopeIdsOf } from '../models/membership.model';
+import { findPositionsOf } from '../models/position.model';
+import { findQuickMessages } from '../models/quickMessage.model';
+import { lockScope } from '../models/scope.model';
+import { findRoutesSharedBy } from '../models/sharedRoute.model';
+import { findAlertsFor, findReceiversOfOpenAlerts } from '../models/sos.model';
+import { lockUser } from '../models/user.model';
+import { callOffEvent } from './event.service';
+import { dropMember } from './membership.service';
+import { loadScopes } from './scopeView.service';
 
 /** Hands a rider's groups on and ends their events, then runs `erase` in the same transaction. */
-export async function withdrawRider(
-  context: ServerContext,
-  _userId: string,
+export const withdrawRider = (
+  { changes, now }: ServerContext,
+  userId: string,
   erase: (tx: Queryable) => Promise<void>,
-): Promise<void> {
-  await context.db.transaction(erase); // SLOT
-}
+): Promise<void> =>
+  changes.commit(async (tx) => {
+    // From here on the rider can found and join nothing, so no group is left without an owner.
+    await lockUser(tx, userId);
+    tx.announce({ kind: 'account', userId });
+    for (const receiverId of await findReceiversOfOpenAlerts(tx, userId)) {
+      tx.announce({ kind: 'sos:open', userId: receiverId });
+    }
+    // In a fixed order, so that two riders who go at once do not deadlock.
+    for (const scopeId of (await findScopeIdsOf(tx, userId, 'unended')).sort()) {
+      const scope = await lockScope(tx, scopeId);
+      if (!scope) continue;
+      await dropMember(tx, scope, userId, now());
+      if (scope.type === 'event' && scope.ownerId === userId) {
+        await callOffEvent(tx, scope, 'organizer-left', now());
+      }
+    }
+    await erase(tx);
+  });
 
-/** What the server holds about a rider's riding with others, for their data export. */
+/** What the server holds about a rider's riding with others, and nothing of those others' own. */
 export async function togetherDataOf(
-  _context: ServerContext,
-  _userId: string,
+  { db, now }: ServerContext,
+  userId: string,
 ): Promise<Record<string, unknown>> {
-  return {}; // SLOT
+  const scopeIds = await findScopeIdsOf(db, userId, 'all');
+  const scopes = (await loadScopes(db, scopeIds)).map(({ members, ...scope }) => ({
+    ...scope,
+    membership: members.find((member) => member.userId === userId),
+  }));
+  const alerts = await findAlertsFor(db, userId, 'all', new Date(now()));
+  const isOwn = ({ senderId }: { senderId: string }): boolean => senderId === userId;
+  return {
+    groups: scopes.filter(({ type }) => type === 'group'),
+    events: scopes.filter(({ type }) => type === 'event'),
+    sharedRoutes: await findRoutesSharedBy(db, userId),
+    lastPositions: await findPositionsOf(db, userId),
+    quickMessages: (await findQuickMessages(db, scopeIds, now())).filter(isOwn),
+    sosAlerts: alerts.filter(isOwn),
+    acknowledgedAlertIds: alerts.filter(({ acks }) => acks.includes(userId)).map(({ id }) => id),
+    communityPresence: (await findPresence(db, userId)) ?? null,
+    blockedRiders: await findBlocked(db, userId),
+  };
 }

@@ -1,11 +1,30 @@
+import { POSITION_LIFETIME_MS } from '@dustline/core/live/heldPosition';
+import { QUICK_MESSAGE_LIFETIME_MS } from '@dustline/core/schemas/quickMessage';
+import { DAY_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
+import { deleteOldLogEntries } from '../models/change.model';
+import { deletePresencesBefore } from '../models/community.model';
 import { deleteAbandonedPieces } from '../models/library.model';
+import { deletePositionsBefore } from '../models/position.model';
+import { deleteQuickMessagesBefore } from '../models/quickMessage.model';
+import { deleteScopesEndedBefore } from '../models/scope.model';
 import { deleteExpiredSessions } from '../models/session.model';
 import { deleteExpiredCodes } from '../models/signInCode.model';
+import { deleteAlertsUnchangedSince } from '../models/sos.model';
+
+// Under 30 days, by which the event of an organizer who deleted their account must be gone.
+const HISTORY_MS = 28 * DAY_MS;
 
 export async function removeExpired({ db, now }: ServerContext): Promise<void> {
   const moment = new Date(now());
+  const ago = (ms: number): Date => new Date(now() - ms);
   await deleteExpiredCodes(db, moment);
   await deleteAbandonedPieces(db, moment);
   await deleteExpiredSessions(db, moment);
+  await deletePositionsBefore(db, ago(POSITION_LIFETIME_MS));
+  await deletePresencesBefore(db, ago(POSITION_LIFETIME_MS));
+  await deleteQuickMessagesBefore(db, ago(QUICK_MESSAGE_LIFETIME_MS));
+  await deleteAlertsUnchangedSince(db, ago(HISTORY_MS));
+  await deleteScopesEndedBefore(db, ago(HISTORY_MS));
+  await deleteOldLogEntries(db);
 }

@@ -1,5 +1,7 @@
 import type { Profile, User } from '@dustline/core/schemas/user';
 import type { ServerContext } from '../config/context';
+import { deletePresence } from '../models/community.model';
+import { findScopeIdsOf } from '../models/membership.model';
 import { findUser, updateUser } from '../models/user.model';
 import { signedOutRefusal } from './session.service';
 
@@ -14,8 +16,15 @@ export async function changeProfile(
   userId: string,
   changes: Partial<Profile>,
 ): Promise<User> {
-  await updateUser(context.db, userId, changes);
-  const user = await readProfile(context, userId);
-  context.accountEvents.emit('profileChanged', user);
-  return user;
+  await context.changes.commit(async (tx) => {
+    await updateUser(tx, userId, changes);
+    if (changes.communityVisible === false) await deletePresence(tx, userId);
+    if ('communityVisible' in changes) tx.announce({ kind: 'account', userId });
+    if ('displayName' in changes || 'vehicle' in changes) {
+      for (const scopeId of await findScopeIdsOf(tx, userId, 'unended')) {
+        tx.announce({ kind: 'member', scopeId, userId });
+      }
+    }
+  });
+  return readProfile(context, userId);
 }

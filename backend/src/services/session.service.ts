@@ -37,6 +37,8 @@ export async function endSession(
   context: ServerContext,
   { userId, sessionId }: Session,
 ): Promise<void> {
-  await deleteSession(context.db, sessionId);
-  context.accountEvents.emit('signedOut', { userId, sessionId });
+  await context.changes.commit(async (tx) => {
+    await deleteSession(tx, sessionId);
+    tx.announce({ kind: 'account', userId });
+  });
 }

@@ -9,7 +9,7 @@ const riderCardSchema = z.object({
 });
 
 const nearbyRiderSchema = riderCardSchema.extend({
-  /** Between the two riders' grid cells, in steps of 5 km. Zero is the same cell. */
+  /** Between the two riders' grid cells, rounded up to 5, 10, 15, 20 or 25 km. */
   roughDistanceM: z.number(),
   /** Rounded down to five minutes. */
   lastSeenAgoS: z.number(),

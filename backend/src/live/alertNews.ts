@@ -1,0 +1,56 @@
+import type { ServerMessage } from '@dustline/core/api/socket';
+import type { ServerContext } from '../config/context';
+import type { AlertChange } from '../models/change.model';
+import { findAlertWithAudience } from '../models/sos.model';
+import { readOpenAlerts } from '../services/sos.service';
+import { frameOf } from './link';
+import type { OnlineRiders } from './onlineRiders';
+import { gathering, Turns } from './turns';
+
+const ANSWERS_GATHER_MS = 150;
+
+/** Brings alerts, and the answers to them, to the riders who may see them. */
+export class AlertNews {
+  /** A rider's list must not follow an alert that is newer than it, which it would seem to end. */
+  private readonly riderTurns = new Turns();
+
+  /** Many riders answer one alert, and are told of each other in rounds. */
+  private readonly deliverAnswers = gathering<AlertChange['kind']>(
+    (alertId, kinds) =>
+      this.deliver({ alertId, kind: kinds.includes('sos:ack') ? 'sos:ack' : 'sos:received' }),
+    ANSWERS_GATHER_MS,
+  );
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly riders: OnlineRiders,
+  ) {}
+
+  alertChanged(change: AlertChange): Promise<void> {
+    return change.kind === 'sos'
+      ? this.deliver(change)
+      : this.deliverAnswers(change.alertId, change.kind);
+  }
+
+  sendOpenAlerts(userId: string, send: (message: ServerMessage) => void): Promise<void> {
+    return this.riderTurns.take(userId, async () => {
+      if (!this.riders.has(userId)) return;
+      send({ type: 'sos:open', alerts: await readOpenAlerts(this.context, userId) });
+    });
+  }
+
+  private async deliver({ kind, alertId }: AlertChange): Promise<void> {
+    const { db, now } = this.context;
+    const found = await findAlertWithAudience(db, alertId, new Date(now()));
+    if (!found) return;
+    const { audience, ...alert } = found;
+    const type = kind === 'sos:ack' ? kind : 'sos';
+    for (const { userIds, ...viewpoint } of audience) {
+      const frame = frameOf({ type, alert: { ...alert, ...viewpoint } });
+      for (const userId of userIds) {
+        if (kind === 'sos:received' && userId !== alert.senderId) continue;
+        void this.riderTurns.take(userId, () => this.riders.sendFrame(userId, frame));
+      }
+    }
+  }
+}

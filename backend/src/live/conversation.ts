@@ -1,0 +1,100 @@
+import { Refusal } from '@dustline/core/api/errors';
+import type {
+  CheckedClientMessage,
+  PositionReport,
+  ServerMessage,
+} from '@dustline/core/api/socket';
+import { sightingOf } from '@dustline/core/live/heldPosition';
+import { loggable } from '../config/logger';
+import { findScopeIdsOf } from '../models/membership.model';
+import { sendQuickMessage } from '../services/quickMessage.service';
+import { resumeSession, signedOutRefusal } from '../services/session.service';
+import { acknowledgeSos, raiseSos, resolveSos } from '../services/sos.service';
+import type { Link } from './link';
+import type { LiveState } from './liveState';
+import type { OnlineRider } from './onlineRiders';
+
+const RIDING_KMH = 10;
+
+type Request = Exclude<CheckedClientMessage, { type: 'auth' | 'position' | 'sos:received' }>;
+
+async function greet(live: LiveState, link: Link, token: string): Promise<OnlineRider> {
+  const { context, riders, rooms } = live;
+  const session = await resumeSession(context, token);
+  if (!link.isOpen) throw new Refusal('unavailable', 'The connection was lost.');
+  const { userId } = session;
+  // Online first, then read: a change is thus either in what is read, or applied after it.
+  const rider = riders.enter(link, session);
+  await riders.refresh(userId);
+  const scopeIds = await findScopeIdsOf(context.db, userId, 'unended');
+  for (const scopeId of scopeIds) await rooms.turns.take(scopeId, () => rooms.open(scopeId));
+
+  const send = (message: ServerMessage): void => link.send(message);
+  link.isReady = true;
+  send({ type: 'ready', now: context.now() });
+  await live.alertNews.sendOpenAlerts(userId, send);
+  await live.scopeNews.brief(scopeIds, userId, send);
+  context.push
+    ?.register(session)
+    .catch((error) => context.logger.warn('push registration failed', loggable(error)));
+  return rider;
+}
+
+function takePosition(
+  { context, rooms, strangers }: LiveState,
+  rider: OnlineRider,
+  link: Link,
+  report: PositionReport,
+): void {
+  // A tablet left on at home must not pull its owner off the mountain.
+  const sessionId = rider.links.get(link);
+  if (report.speedKmh >= RIDING_KMH) rider.ridingSessionId = sessionId;
+  if ((rider.ridingSessionId ?? sessionId) !== sessionId) return;
+
+  const sighting = sightingOf(report, context.now());
+  const shownIn = rooms.report(rider.userId, sighting, report.scopeIds);
+  if (report.community && rider.communityVisible) strangers.report(rider, sighting, shownIn);
+}
+
+async function answer(
+  { context }: LiveState,
+  userId: string,
+  link: Link,
+  request: Request,
+): Promise<void> {
+  const { type, id } = request;
+  switch (type) {
+    case 'sos':
+      return link.send({ type, alert: await raiseSos(context, userId, request) });
+    case 'sos:ack':
+      return link.send({ type, alert: await acknowledgeSos(context, userId, id) });
+    case 'sos:resolve':
+      return link.send({ type: 'sos', alert: await resolveSos(context, userId, id) });
+    case 'quick':
+      return sendQuickMessage(context, userId, request);
+  }
+}
+
+/** Serves one socket. Who sent a message is always the rider whose token opened it. */
+export function converse(live: LiveState, link: Link): void {
+  let greeting: Promise<OnlineRider> | undefined;
+  let lastRequest: Promise<unknown> = Promise.resolve();
+
+  link.onMessage(async (message) => {
+    if (message.type === 'auth') {
+      if (greeting) throw new Refusal('conflict', 'This connection is signed in already.');
+      greeting = greet(live, link, message.token);
+      // A phone that was not told everything must connect again.
+      await greeting.catch((error) => link.dismiss(error));
+      return;
+    }
+    const rider = await greeting;
+    if (!rider) throw signedOutRefusal();
+    if (message.type === 'position') return takePosition(live, rider, link, message);
+    if (message.type === 'sos:received') return live.recordReceipt(message.id, rider.userId);
+    // In order, so that an alert is raised before it is resolved.
+    const answered = lastRequest.then(() => answer(live, rider.userId, link, message));
+    lastRequest = answered.catch(() => {});
+    await answered;
+  });
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '@dustline/core/api/errors';
+import type { ServerMessage } from '@dustline/core/api/socket';
+import type { ServerContext } from '../config/context';
+import { findAccountStanding, type Session } from '../models/session.model';
+import { signedOutRefusal } from '../services/session.service';
+import { frameOf, type Link } from './link';
+import { Turns } from './turns';
+
+const MAX_LINKS_PER_RIDER = 8;
+
+export interface OnlineRider {
+  userId: string;
+  /** The session of each link, oldest first. */
+  links: Map<Link, string>;
+  communityVisible: boolean;
+  /** When the community list was last told of them. */
+  listedAt?: number;
+  /** The phone that last reported riding. */
+  ridingSessionId?: string;
+}
+
+/** The riders who have a socket open to this server. */
+export class OnlineRiders {
+  private readonly riders = new Map<string, OnlineRider>();
+  private readonly turns = new Turns();
+
+  constructor(private readonly context: ServerContext) {}
+
+  has(userId: string): boolean {
+    return this.riders.has(userId);
+  }
+
+  enter(link: Link, { userId, sessionId }: Session): OnlineRider {
+    const rider: OnlineRider = this.riders.get(userId) ?? {
+      userId,
+      links: new Map(),
+      communityVisible: false,
+    };
+    this.riders.set(userId, rider);
+    rider.links.set(link, sessionId);
+    link.onClose(() => {
+      rider.links.delete(link);
+      if (rider.links.size === 0) this.riders.delete(userId);
+    });
+    // The oldest are likely to be dead ones that patchy signal left behind.
+    for (const surplus of [...rider.links.keys()].slice(0, -MAX_LINKS_PER_RIDER)) {
+      surplus.dismiss(new Refusal('limit_reached', 'This account is open on too many phones.'));
+    }
+    return rider;
+  }
+
+  send(userId: string, message: ServerMessage): void {
+    if (this.has(userId)) this.sendFrame(userId, frameOf(message));
+  }
+
+  sendFrame(userId: string, frame: Buffer): void {
+    for (const link of this.riders.get(userId)?.links.keys() ?? []) {
+      if (link.isReady) link.sendFrame(frame);
+    }
+  }
+
+  /** Takes in a sign-out, a deletion or a change of community visibility. */
+  refresh(userId: string): Promise<void> {
+    return this.turns.take(userId, async () => {
+      const rider = this.riders.get(userId);
+      if (!rider) return;
+      const links = [...rider.links];
+      const { communityVisible, sessionIds } = await findAccountStanding(this.context.db, userId);
+      rider.communityVisible = communityVisible;
+      rider.listedAt = undefined;
+      rider.ridingSessionId = sessionIds.find((id) => id === rider.ridingSessionId);
+      for (const [link, sessionId] of links) {
+        if (!sessionIds.includes(sessionId)) link.dismiss(signedOutRefusal());
+      }
+    });
+  }
+}

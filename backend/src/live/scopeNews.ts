@@ -1,0 +1,84 @@
+import type { ServerMessage } from '@dustline/core/api/socket';
+import type { Scope } from '@dustline/core/schemas/scope';
+import type { ServerContext } from '../config/context';
+import { findMember, type MemberKey } from '../models/membership.model';
+import { findQuickMessages } from '../models/quickMessage.model';
+import { loadScopes } from '../services/scopeView.service';
+import type { OnlineRiders } from './onlineRiders';
+import type { Rooms } from './rooms';
+
+const wholeScope = (scope: Scope): ServerMessage =>
+  scope.type === 'group'
+    ? { type: 'group:update', group: scope }
+    : { type: 'event:state', event: scope };
+
+/** Brings a room up to date with a change to its scope, and tells its riders. */
+export class ScopeNews {
+  constructor(
+    private readonly context: ServerContext,
+    private readonly riders: OnlineRiders,
+    private readonly rooms: Rooms,
+  ) {}
+
+  scopeChanged(scopeId: string): Promise<void> {
+    return this.rooms.turns.take(scopeId, async () => {
+      const room = this.rooms.get(scopeId);
+      if (!room) return;
+      const [scope] = await loadScopes(this.context.db, [scopeId]);
+      if (!scope) for (const userId of room.roster.keys()) this.dismiss({ scopeId, userId });
+      room.setMembers(scope?.members ?? []);
+      if (scope) room.broadcast(wholeScope(scope));
+    });
+  }
+
+  memberChanged({ scopeId, userId }: MemberKey, hasJoined: boolean): Promise<void> {
+    return this.rooms.turns.take(scopeId, async () => {
+      const room = this.rooms.get(scopeId);
+      if (!room && !this.riders.has(userId)) return;
+      const member = await findMember(this.context.db, { scopeId, userId });
+      room?.setMember(userId, member);
+      if (!member) this.dismiss({ scopeId, userId });
+      else if (hasJoined && this.riders.has(userId)) await this.welcome(member);
+      room?.broadcast({ type: 'member:update', scopeId, userId, member: member ?? null });
+    });
+  }
+
+  quickMessageSent(scopeId: string, messageId: string): Promise<void> {
+    return this.rooms.turns.take(scopeId, async () => {
+      const room = this.rooms.get(scopeId);
+      if (!room) return;
+      const messages = await findQuickMessages(this.context.db, [scopeId], this.context.now());
+      const message = messages.find(({ id }) => id === messageId);
+      if (message) room.broadcast({ type: 'quick', message });
+    });
+  }
+
+  /** Sends what is going on in these open rooms: everyone's position, and the quick messages. */
+  async brief(
+    scopeIds: string[],
+    userId: string,
+    send: (message: ServerMessage) => void,
+  ): Promise<void> {
+    const messages = await findQuickMessages(this.context.db, scopeIds, this.context.now());
+    for (const scopeId of scopeIds) {
+      const room = this.rooms.get(scopeId);
+      if (!room?.roster.has(userId)) continue;
+      send(room.allPositions());
+      for (const message of messages) {
+        if (message.scopeId === scopeId) send({ type: 'quick', message });
+      }
+    }
+  }
+
+  private async welcome({ scopeId, userId }: MemberKey): Promise<void> {
+    await this.rooms.open(scopeId);
+    const [scope] = await loadScopes(this.context.db, [scopeId]);
+    if (!scope) return;
+    this.riders.send(userId, wholeScope(scope));
+    await this.brief([scopeId], userId, (message) => this.riders.send(userId, message));
+  }
+
+  private dismiss({ scopeId, userId }: MemberKey): void {
+    this.riders.send(userId, { type: 'member:update', scopeId, userId, member: null });
+  }
+}

@@ -1,0 +1,46 @@
+import type { HeldPosition } from '@dustline/core/live/heldPosition';
+import type { Queryable } from '../config/database';
+
+async function selectPositions(
+  db: Queryable,
+  column: 'scope_id' | 'user_id',
+  ids: string[],
+): Promise<HeldPosition[]> {
+  const rows = await db.rows<{ position: HeldPosition }>(
+    `SELECT last_position AS position FROM memberships
+     WHERE ${column} = ANY($1) AND last_position IS NOT NULL`,
+    [ids],
+  );
+  return rows.map(({ position }) => position);
+}
+
+export const findPositionsIn = (db: Queryable, scopeIds: string[]): Promise<HeldPosition[]> =>
+  selectPositions(db, 'scope_id', scopeIds);
+
+export const findPositionsOf = (db: Queryable, userId: string): Promise<HeldPosition[]> =>
+  selectPositions(db, 'user_id', [userId]);
+
+/** Passes over a membership that is being changed, so that a batch can be in no deadlock. */
+export async function savePositions(db: Queryable, positions: HeldPosition[]): Promise<void> {
+  await db.rows(
+    `UPDATE memberships SET last_position = newer.position
+     FROM (
+       SELECT scope_id, user_id, position
+       FROM jsonb_array_elements($1) AS position, LATERAL (
+         SELECT scope_id, user_id FROM memberships
+         WHERE scope_id = (position->>'scopeId')::uuid AND user_id = (position->>'userId')::uuid
+           AND sharing AND (last_position IS NULL OR last_position->'ts' <= position->'ts')
+         FOR NO KEY UPDATE SKIP LOCKED
+       ) AS member
+     ) AS newer
+     WHERE memberships.scope_id = newer.scope_id AND memberships.user_id = newer.user_id`,
+    [JSON.stringify(positions)],
+  );
+}
+
+export async function deletePositionsBefore(db: Queryable, moment: Date): Promise<void> {
+  await db.rows(
+    `UPDATE memberships SET last_position = NULL WHERE (last_position->'ts')::numeric < $1`,
+    [moment.getTime()],
+  );
+}

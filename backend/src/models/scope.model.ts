@@ -1,0 +1,126 @@
+import type { EventPlan } from '@dustline/core/api/events';
+import type { EventState, RideEvent, Scope } from '@dustline/core/schemas/scope';
+import type { Queryable } from '../config/database';
+
+/** A group or an event. A group has no use for the fields of an event's plan. */
+export interface ScopeRow extends Omit<EventPlan, 'route'> {
+  id: string;
+  type: Scope['type'];
+  code: string;
+  ownerId: string | null;
+  state: EventState;
+  endReason: RideEvent['endReason'];
+  createdAt: string;
+}
+
+const SCOPE_FIELDS = `id, type, name, code, owner_id AS "ownerId", state, listed,
+  start_at AS "startAt", meet_lat AS "meetLat", meet_lon AS "meetLon",
+  end_reason AS "endReason", created_at AS "createdAt"`;
+
+// A deleted group's row stays for as long as an open SOS needs its members.
+const NOT_DELETED = `NOT (type = 'group' AND state = 'ended')`;
+
+export async function insertScope(
+  db: Queryable,
+  scope: Pick<ScopeRow, 'type' | 'name' | 'code' | 'ownerId' | 'state'>,
+  now: Date,
+): Promise<string> {
+  const [{ id }] = await db.rows<{ id: string }>(
+    `INSERT INTO scopes (type, name, code, owner_id, state, went_live, created_at)
+     VALUES ($1, $2, $3, $4, $5, $5 = 'live', $6) RETURNING id`,
+    [scope.type, scope.name, scope.code, scope.ownerId, scope.state, now],
+  );
+  return id;
+}
+
+/** Makes other changes to this scope wait for the transaction. An SOS to it does not wait. */
+export const lockScope = (tx: Queryable, id: string): Promise<ScopeRow | undefined> =>
+  tx.row(`SELECT ${SCOPE_FIELDS} FROM scopes WHERE id = $1 AND ${NOT_DELETED} FOR NO KEY UPDATE`, [
+    id,
+  ]);
+
+export const findScopes = (
+  db: Queryable,
+  ids: string[],
+): Promise<(ScopeRow & { ownerName: string | null; riderCount: number })[]> =>
+  db.rows(
+    `SELECT ${SCOPE_FIELDS},
+       (SELECT display_name FROM users WHERE users.id = owner_id) AS "ownerName",
+       (SELECT count(*)::int FROM memberships WHERE scope_id = scopes.id) AS "riderCount"
+     FROM scopes WHERE id = ANY($1) AND ${NOT_DELETED} ORDER BY array_position($1, id)`,
+    [ids],
+  );
+
+export const findScopeByCode = (db: Queryable, code: string): Promise<ScopeRow | undefined> =>
+  db.row(`SELECT ${SCOPE_FIELDS} FROM scopes WHERE code = $1`, [code]);
+
+export async function findListedEventIds(
+  db: Queryable,
+  since: { scheduled: Date; live: Date },
+  after: { afterStartAt?: string; afterId?: string },
+  limit: number,
+): Promise<string[]> {
+  const events = await db.rows<{ id: string }>(
+    `SELECT id FROM scopes
+     WHERE listed AND state IN ('scheduled', 'live')
+       AND start_at > $2 AND (state = 'live' OR start_at > $1)
+       AND ($3::timestamptz IS NULL OR (start_at, id) > ($3, $4))
+     ORDER BY start_at, id LIMIT $5`,
+    [
+      since.scheduled,
+      since.live,
+      after.afterStartAt && new Date(after.afterStartAt),
+      after.afterId,
+      limit,
+    ],
+  );
+  return events.map(({ id }) => id);
+}
+
+export async function updateScope(
+  db: Queryable,
+  id: string,
+  { name, code, ownerId, listed, startAt, meetLat, meetLon }: Partial<ScopeRow>,
+): Promise<void> {
+  await db.rows(
+    `UPDATE scopes SET name = coalesce($2, name), code = coalesce($3, code),
+       owner_id = coalesce($4, owner_id), listed = coalesce($5, listed),
+       start_at = coalesce($6, start_at),
+       meet_lat = coalesce($7, meet_lat), meet_lon = coalesce($8, meet_lon)
+     WHERE id = $1`,
+    [id, name, code, ownerId, listed, startAt && new Date(startAt), meetLat, meetLon],
+  );
+}
+
+export async function advanceScope(db: Queryable, id: string, state: EventState): Promise<void> {
+  await db.rows(`UPDATE scopes SET state = $2, went_live = ($2 = 'live') WHERE id = $1`, [
+    id,
+    state,
+  ]);
+}
+
+export async function markScopeEnded(
+  db: Queryable,
+  id: string,
+  reason: RideEvent['endReason'],
+  now: Date,
+): Promise<void> {
+  await db.rows(`UPDATE scopes SET state = 'ended', end_reason = $2, ended_at = $3 WHERE id = $1`, [
+    id,
+    reason,
+    now,
+  ]);
+}
+
+export async function deleteScope(db: Queryable, id: string): Promise<void> {
+  await db.rows('DELETE FROM scopes WHERE id = $1', [id]);
+}
+
+export async function deleteScopesEndedBefore(db: Queryable, moment: Date): Promise<void> {
+  await db.rows(
+    `DELETE FROM scopes WHERE ended_at < $1 AND NOT EXISTS (
+       SELECT FROM sos_scopes JOIN sos_alerts ON sos_alerts.id = alert_id
+       WHERE scope_id = scopes.id AND NOT resolved)`,
+    [moment],
+  );
+}

@@ -1,0 +1,14 @@
+import { groupsApi } from '@dustline/core/api/groups';
+import { groupController } from '../controllers/group.controller';
+import { route } from './route';
+import { codeGuessLimits } from './scope.routes';
+
+export const groupRoutes = [
+  route(groupsApi.create, groupController.create),
+  route(groupsApi.join, groupController.join, { limits: codeGuessLimits }),
+  route(groupsApi.rename, groupController.rename),
+  route(groupsApi.replaceCode, groupController.replaceCode),
+  route(groupsApi.delete, groupController.delete),
+  route(groupsApi.shareRoute, groupController.shareRoute, { perMinute: 60 }),
+  route(groupsApi.unshareRoute, groupController.unshareRoute),
+];

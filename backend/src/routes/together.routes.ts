@@ -1,3 +1,0 @@
-import type { RouteMount } from './route';
-
-export const togetherRoutes: RouteMount[] = []; // SLOT

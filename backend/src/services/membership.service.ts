@@ -1,0 +1,165 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { MAX_SCOPES_PER_RIDER } from '@dustline/core/api/socket';
+import type { Membership, Role, Scope } from '@dustline/core/schemas/scope';
+import type { Announcer } from '../config/changeFeed';
+import type { ServerContext } from '../config/context';
+import {
+  countMembers,
+  deleteMember,
+  findMember,
+  findMembers,
+  findScopeIdsOf,
+  insertBan,
+  insertMember,
+  isBanned,
+  updateSharing,
+  type MemberKey,
+} from '../models/membership.model';
+import {
+  findScopeByCode,
+  insertScope,
+  lockScope,
+  updateScope,
+  type ScopeRow,
+} from '../models/scope.model';
+import { lockUser } from '../models/user.model';
+import { endScope, lockAsMember, lockAsOwner, unusedCode } from './scope.service';
+import { isOpenToAll, unknownScopeRefusal } from './scopeView.service';
+
+const MAX_MEMBERS = { group: 250, event: 2000 };
+
+async function enrol(
+  tx: Announcer,
+  newcomer: MemberKey,
+  { role, sharing }: { role: Role; sharing: boolean },
+  now: number,
+): Promise<void> {
+  if ((await findScopeIdsOf(tx, newcomer.userId, 'unended')).length >= MAX_SCOPES_PER_RIDER) {
+    throw new Refusal(
+      'limit_reached',
+      `You are in ${MAX_SCOPES_PER_RIDER} groups and events already. Leave one first.`,
+    );
+  }
+  await insertMember(tx, { ...newcomer, role, sharing }, new Date(now));
+  tx.announce({ kind: 'joined', ...newcomer });
+  tx.announce({ kind: 'sos:open', userId: newcomer.userId });
+}
+
+/** Creates a group, or the draft of an event, with its founder in it. */
+export async function foundScope(
+  tx: Announcer,
+  userId: string,
+  { type, name }: Pick<Scope, 'type' | 'name'>,
+  now: number,
+): Promise<string> {
+  await lockUser(tx, userId);
+  const isGroup = type === 'group';
+  const scopeId = await insertScope(
+    tx,
+    { type, name, code: await unusedCode(tx), ownerId: userId, state: isGroup ? 'live' : 'draft' },
+    new Date(now),
+  );
+  const role = isGroup ? 'member' : 'organizer';
+  await enrol(tx, { scopeId, userId }, { role, sharing: isGroup }, now);
+  return scopeId;
+}
+
+function join(
+  { changes, now }: ServerContext,
+  newcomer: MemberKey,
+  isInvited: (scope: ScopeRow) => boolean,
+): Promise<void> {
+  return changes.commit(async (tx) => {
+    await lockUser(tx, newcomer.userId);
+    const scope = await lockScope(tx, newcomer.scopeId);
+    if (scope && (await findMember(tx, newcomer))) return;
+    if (!scope || !isInvited(scope)) throw unknownScopeRefusal();
+    if (await isBanned(tx, newcomer)) {
+      throw new Refusal('forbidden', 'The organizer has removed you from this event.');
+    }
+    if (scope.state === 'draft') throw new Refusal('conflict', 'This event is not open yet.');
+    if (scope.state === 'ended') throw new Refusal('conflict', 'This event has ended.');
+    const places = MAX_MEMBERS[scope.type];
+    if ((await countMembers(tx, scope.id)) >= places) {
+      throw new Refusal('limit_reached', `This ${scope.type} is full, with ${places} riders.`);
+    }
+    await enrol(tx, newcomer, { role: 'member', sharing: scope.state === 'live' }, now());
+  });
+}
+
+export const joinListedEvent = (context: ServerContext, newcomer: MemberKey): Promise<void> =>
+  join(context, newcomer, isOpenToAll);
+
+/** Returns the id of the scope. */
+export async function joinByCode(
+  context: ServerContext,
+  userId: string,
+  type: Scope['type'],
+  code: string,
+): Promise<string> {
+  const scope = await findScopeByCode(context.db, code);
+  if (!scope) throw new Refusal('not_found', `No ${type} has this code. Check it and try again.`);
+  if (scope.type !== type) {
+    const kind =
+      scope.type === 'group' ? 'a group. Enter it under Groups' : 'an event. Enter it under Events';
+    throw new Refusal('not_found', `This code is for ${kind}.`);
+  }
+  await join(context, { scopeId: scope.id, userId }, (locked) => locked.code === code);
+  return scope.id;
+}
+
+export const setSharing = (
+  { changes }: ServerContext,
+  caller: MemberKey,
+  sharing: boolean,
+): Promise<Membership> =>
+  changes.commit(async (tx) => {
+    const { scope, member } = await lockAsMember(tx, caller);
+    if (member.sharing === sharing) return member;
+    if (scope.state !== 'live') {
+      throw new Refusal('conflict', 'An event shares positions only while it is live.');
+    }
+    await updateSharing(tx, caller, sharing);
+    tx.announce({ kind: 'member', ...caller });
+    return { ...member, sharing };
+  });
+
+/** Takes a rider out of a locked scope. Their group passes to its longest-standing member. */
+export async function dropMember(
+  tx: Announcer,
+  { id: scopeId, type, ownerId }: ScopeRow,
+  userId: string,
+  now: number,
+): Promise<void> {
+  await deleteMember(tx, { scopeId, userId });
+  tx.announce({ kind: 'member', scopeId, userId });
+  tx.announce({ kind: 'sos:open', userId });
+  if (type !== 'group' || ownerId !== userId) return;
+  const [heir] = await findMembers(tx, [scopeId]);
+  if (!heir) return endScope(tx, scopeId, null, now);
+  await updateScope(tx, scopeId, { ownerId: heir.userId });
+  tx.announce({ kind: 'scope', scopeId });
+}
+
+export const leaveScope = ({ changes, now }: ServerContext, caller: MemberKey): Promise<void> =>
+  changes.commit(async (tx) => {
+    const { scope, member } = await lockAsMember(tx, caller);
+    if (member.role === 'organizer' && scope.state !== 'ended') {
+      throw new Refusal('conflict', 'End or cancel your event before you leave it.');
+    }
+    await dropMember(tx, scope, caller.userId, now());
+  });
+
+export const removeMember = (
+  { changes, now }: ServerContext,
+  caller: MemberKey,
+  userId: string,
+): Promise<void> =>
+  changes.commit(async (tx) => {
+    const scope = await lockAsOwner(tx, caller);
+    if (userId === caller.userId) throw new Refusal('conflict', 'You cannot remove yourself.');
+    const removed = { scopeId: scope.id, userId };
+    if (!(await findMember(tx, removed))) return;
+    if (scope.type === 'event') await insertBan(tx, removed);
+    await dropMember(tx, scope, userId, now());
+  });

@@ -1,0 +1,123 @@
+import { Refusal } from '@dustline/core/api/errors';
+import type { SosAlert, SosRequest } from '@dustline/core/schemas/sos';
+import { SECOND_MS } from '@dustline/core/time';
+import type { Announcer } from '../config/changeFeed';
+import type { ServerContext } from '../config/context';
+import { loggable } from '../config/logger';
+import type { AlertChange } from '../models/change.model';
+import {
+  addAlertDetails,
+  addAlertScopes,
+  claimAlert,
+  findAlertFor,
+  findAlertsFor,
+  findAlertWithAudience,
+  insertAck,
+  insertReceipts,
+  markResolved,
+  raiseAlertVersion,
+} from '../models/sos.model';
+
+const MAX_OPEN_PER_SENDER = 200;
+/** Of later acknowledgements only the sender is told, or a large event would drown in them. */
+const MAX_ACKS_TOLD_TO_ALL = 50;
+
+async function publish(tx: Announcer, change: AlertChange, now: number): Promise<void> {
+  await raiseAlertVersion(tx, change.alertId, new Date(now));
+  tx.announce(change);
+}
+
+export async function readAlert(
+  { db, now }: ServerContext,
+  userId: string,
+  id: string,
+): Promise<SosAlert> {
+  const alert = await findAlertFor(db, userId, id, new Date(now()));
+  if (!alert) throw new Refusal('not_found', 'This alert is gone, or was not sent to you.');
+  return alert;
+}
+
+export const readOpenAlerts = ({ db, now }: ServerContext, userId: string): Promise<SosAlert[]> =>
+  findAlertsFor(db, userId, 'open', new Date(now()));
+
+async function pushAlert({ db, now, push }: ServerContext, id: string): Promise<void> {
+  const alert = push && (await findAlertWithAudience(db, id, new Date(now())));
+  if (!alert?.receiverCount) return;
+  await push?.send(
+    alert.audience.flatMap(({ userIds }) => userIds).filter((userId) => userId !== alert.senderId),
+    { title: `SOS from ${alert.senderName}`, body: 'Open Dustline to see where they are.' },
+  );
+}
+
+export async function raiseSos(
+  context: ServerContext,
+  userId: string,
+  request: SosRequest,
+): Promise<SosAlert> {
+  const { id } = request;
+  const now = context.now();
+  const ago = (seconds: number): Date => new Date(now - seconds * SECOND_MS);
+  const isNew = await context.changes.commit(async (tx) => {
+    const claim = await claimAlert(tx, id, userId, ago(request.heldAgoS));
+    if (claim.senderId !== userId) throw new Refusal('conflict', 'Another alert has this id.');
+    if (claim.resolved) return false;
+    if (claim.isNew && claim.otherOpenCount >= MAX_OPEN_PER_SENDER) {
+      throw new Refusal('limit_reached', 'You have too many open alerts. Resolve one first.');
+    }
+    const reachesMore = await addAlertScopes(tx, id);
+    const saysMore = await addAlertDetails(tx, request, ago(request.fixAgoS));
+    if (claim.isNew || reachesMore || saysMore)
+      await publish(tx, { kind: 'sos', alertId: id }, now);
+    return claim.isNew;
+  });
+  if (isNew) {
+    pushAlert(context, id).catch((error) => context.logger.warn('push failed', loggable(error)));
+  }
+  return readAlert(context, userId, id);
+}
+
+export const recordReceipts = (
+  { changes, now }: ServerContext,
+  alertId: string,
+  userIds: string[],
+): Promise<void> =>
+  changes.commit(async (tx) => {
+    if (await insertReceipts(tx, alertId, userIds)) {
+      await publish(tx, { kind: 'sos:received', alertId }, now());
+    }
+  });
+
+export async function acknowledgeSos(
+  context: ServerContext,
+  userId: string,
+  alertId: string,
+): Promise<SosAlert> {
+  const alert = await readAlert(context, userId, alertId);
+  if (alert.senderId === userId) {
+    throw new Refusal('forbidden', 'Only another rider can acknowledge your alert.');
+  }
+  if (alert.state === 'resolved') return alert;
+  const kind = alert.acks.length < MAX_ACKS_TOLD_TO_ALL ? 'sos:ack' : 'sos:received';
+  await context.changes.commit(async (tx) => {
+    if (await insertAck(tx, alertId, userId, new Date(context.now()))) {
+      await publish(tx, { kind, alertId }, context.now());
+    }
+  });
+  return readAlert(context, userId, alertId);
+}
+
+export async function resolveSos(
+  context: ServerContext,
+  userId: string,
+  alertId: string,
+): Promise<SosAlert> {
+  if (!(await readAlert(context, userId, alertId)).canResolve) {
+    throw new Refusal('forbidden', 'Only the sender, the organizer or a sweeper can resolve it.');
+  }
+  await context.changes.commit(async (tx) => {
+    if (await markResolved(tx, alertId, userId)) {
+      await publish(tx, { kind: 'sos', alertId }, context.now());
+    }
+  });
+  return readAlert(context, userId, alertId);
+}

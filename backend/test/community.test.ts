@@ -1,0 +1,119 @@
+import { authApi } from '@dustline/core/api/auth';
+import { communityApi } from '@dustline/core/api/community';
+import { travel, type LatLon } from '@dustline/core/geo/point';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dustline/core/time';
+import type { TestRider } from '@dustline/dev/server/testLogins';
+import { findPresence } from '../src/models/community.model';
+import { byId, connect, eventually, groupOf, type TestLink } from './support/live';
+import { testServer } from './support/server';
+
+const server = testServer();
+const optedIn = (name: string) => server.signUp(name, { communityVisible: true, vehicle: 'KLR' });
+const nearby = (rider: TestRider, body: LatLon) => rider.call(communityApi.nearby, { body });
+const namesNear = async (rider: TestRider, place: LatLon) =>
+  (await nearby(rider, place)).map(({ displayName }) => displayName);
+
+test('opted-in riders within 25 km are listed, nearest first and without a position', async () => {
+  const town = { lat: 10, lon: 179.99 };
+  for (const [name, km] of [
+    ['Far', 20],
+    ['Near', 4],
+    ['Beyond', 30],
+  ] as const) {
+    await nearby(await optedIn(name), travel(town, 90, km * 1000));
+  }
+  const hidden = await server.signUp('Hidden');
+  await nearby(hidden, town);
+  server.advanceClock(12 * MINUTE_MS);
+
+  const card = {
+    id: expect.any(String),
+    vehicle: 'KLR',
+    lastSeenAgoS: 600,
+    memberSince: expect.stringMatching(/^\d{4}-\d\d$/),
+  };
+  expect(await nearby(await server.signUp('Asker'), town)).toEqual([
+    { ...card, displayName: 'Near', roughDistanceM: 5000 },
+    { ...card, displayName: 'Far', roughDistanceM: 25_000 },
+  ]);
+  expect(await findPresence(server.context.db, hidden.user.id)).toBeUndefined();
+  server.advanceClock(48 * HOUR_MS);
+  expect(await nearby(hidden, town)).toEqual([]);
+});
+
+test('a rider is listed from their live link, and forgotten on opting out', async () => {
+  const town = { lat: 20, lon: 20 };
+  const [ana, ben] = await Promise.all([optedIn('Ana'), server.signUp('Ben')]);
+  (await connect(server, ana)).report([], { ...town, community: true });
+  await eventually(async () => expect(await namesNear(ben, town)).toEqual(['Ana']));
+  await ana.call(authApi.updateMe, { body: { communityVisible: false } });
+  expect(await findPresence(server.context.db, ana.user.id)).toBeUndefined();
+});
+
+test('a block hides both riders from each other until it is lifted', async () => {
+  const town = { lat: 30, lon: 30 };
+  const [ana, ben] = await Promise.all([optedIn('Ana'), optedIn('Ben')]);
+  await nearby(ben, town);
+  await ana.call(communityApi.block, byId(ben.user));
+  expect([await namesNear(ana, town), await namesNear(ben, town)]).toEqual([[], []]);
+  expect(await ana.call(communityApi.blocked)).toMatchObject([{ displayName: 'Ben' }]);
+  await ben.call(communityApi.unblock, byId(ana.user));
+  expect(await namesNear(ben, town)).toEqual([]);
+  await ana.call(communityApi.unblock, byId(ben.user));
+  expect(await namesNear(ben, town)).toEqual(['Ana']);
+});
+
+describe('two riders who approach each other', () => {
+  let roads = 0;
+
+  /** Rides both at 54 km/h from 900 m apart until they pass, and returns each one's warnings. */
+  async function meet(
+    riders: TestRider[],
+    { scopes = [] as { id: string }[], parked = false } = {},
+  ) {
+    const middle = { lat: 40 + roads++, lon: 5 };
+    const links = await Promise.all(riders.map((rider) => connect(server, rider)));
+    const settle = () => Promise.all(links.map((link) => link.settle()));
+    const report = (link: TestLink, headingDeg: number, toGoM: number, speedKmh: number) =>
+      link.report(scopes, {
+        ...travel(middle, headingDeg, -toGoM),
+        headingDeg,
+        speedKmh,
+        community: true,
+      });
+    for (let toGoM = 450; toGoM >= -75; toGoM -= 75) {
+      server.advanceClock(5 * SECOND_MS);
+      report(links[0], 0, toGoM, 54);
+      report(links[1], 180, parked ? 0 : toGoM, parked ? 0 : 54);
+      await settle();
+    }
+    return links.map((link) => link.all('oncoming'));
+  }
+  const twoOptedIn = () => Promise.all([optedIn('Ana'), optedIn('Ben')]);
+
+  test('each get one anonymous warning', async () => {
+    expect(await meet(await twoOptedIn())).toEqual([
+      [{ type: 'oncoming' }],
+      [{ type: 'oncoming' }],
+    ]);
+  });
+
+  test('get none if one has not opted in', async () => {
+    expect(await meet([await optedIn('Ana'), await server.signUp('Ben')])).toEqual([[], []]);
+  });
+
+  test('get none if one is parked', async () => {
+    expect(await meet(await twoOptedIn(), { parked: true })).toEqual([[], []]);
+  });
+
+  test('get none if one has blocked the other', async () => {
+    const [ana, ben] = await twoOptedIn();
+    await ana.call(communityApi.block, byId(ben.user));
+    expect(await meet([ana, ben])).toEqual([[], []]);
+  });
+
+  test('get none from the server if their phones see each other', async () => {
+    const [ana, ben] = await twoOptedIn();
+    expect(await meet([ana, ben], { scopes: [await groupOf(ana, ben)] })).toEqual([[], []]);
+  });
+});

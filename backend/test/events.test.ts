@@ -1,0 +1,120 @@
+import { accountApi } from '@dustline/core/api/account';
+import { EVENTS_PAGE_SIZE, eventsApi } from '@dustline/core/api/events';
+import { groupsApi } from '@dustline/core/api/groups';
+import { scopesApi } from '@dustline/core/api/scopes';
+import { byId, connect, eventOf, memberOf, moveEvent, shortRoute, signUpAll } from './support/live';
+import { testServer } from './support/server';
+
+const server = testServer();
+const conflict = { code: 'conflict' };
+
+test('an event takes its four states in order, and shares only while live and allowed', async () => {
+  const [olga, early, late] = await signUpAll(server, 'Olga', 'Early', 'Late');
+  const event = await eventOf({ state: 'draft' }, olga);
+  const byCode = { body: { code: event.code! } };
+  const switchOn = { ...byId(event), body: { sharing: true } };
+  await expect(early.call(eventsApi.joinByCode, byCode)).rejects.toThrow('not open yet');
+  await expect(moveEvent(olga, event, 'live')).rejects.toMatchObject(conflict);
+
+  await moveEvent(olga, event, 'scheduled');
+  await early.call(eventsApi.join, byId(event));
+  await expect(early.call(scopesApi.setSharing, switchOn)).rejects.toMatchObject(conflict);
+  const [olgaLink, earlyLink] = await Promise.all([connect(server, olga), connect(server, early)]);
+
+  await moveEvent(olga, event, 'live');
+  await earlyLink.take('event:state', { event: { state: 'live' } });
+  earlyLink.report([event], { lat: 1 });
+  await earlyLink.settle();
+  const { members } = await late.call(eventsApi.joinByCode, byCode);
+  expect(members.map(({ sharing }) => sharing)).toEqual([false, false, true]);
+  await early.call(scopesApi.setSharing, switchOn);
+  earlyLink.report([event], { lat: 2 });
+  await olgaLink.sees(early);
+  expect(olgaLink.positionsOf(early)).toMatchObject([{ lat: 2 }]);
+
+  await moveEvent(olga, event, 'ended');
+  const nobodySharing = Array(3).fill({ sharing: false });
+  await earlyLink.take('event:state', { event: { endReason: 'finished', members: nobodySharing } });
+  expect(await moveEvent(olga, event, 'ended')).toMatchObject({ state: 'ended' });
+  await expect(moveEvent(olga, event, 'live')).rejects.toMatchObject(conflict);
+  await expect(early.call(scopesApi.setSharing, switchOn)).rejects.toMatchObject(conflict);
+  await late.call(scopesApi.leave, byId(event));
+  await expect(late.call(eventsApi.joinByCode, byCode)).rejects.toThrow('has ended');
+});
+
+test('a sweeper must be a participant, and everyone learns of the role', async () => {
+  const [olga, sam, rita, outsider] = await signUpAll(server, 'Olga', 'Sam', 'Rita', 'Outsider');
+  const event = await eventOf({ state: 'live' }, olga, sam, rita);
+  const ritaLink = await connect(server, rita);
+  const body = { role: 'sweeper' } as const;
+  await expect(
+    olga.call(eventsApi.setRole, { ...memberOf(event, outsider), body }),
+  ).rejects.toThrow('not in the event');
+  await olga.call(eventsApi.setRole, { ...memberOf(event, sam), body });
+  await ritaLink.take('member:update', { member: { displayName: 'Sam', role: 'sweeper' } });
+});
+
+test('riders are told of a new route, and an edit without one keeps the copy', async () => {
+  const [olga, rita] = await signUpAll(server, 'Olga', 'Rita');
+  const event = await eventOf({ state: 'scheduled', listed: false }, olga, rita);
+  const ritaLink = await connect(server, rita);
+  const startAt = '2999-06-02T10:00:00+02:00';
+  expect(await olga.call(eventsApi.edit, { ...byId(event), body: { startAt } })).toEqual({
+    ...event,
+    startAt: '2999-06-02T08:00:00.000Z',
+  });
+
+  await olga.call(eventsApi.edit, { ...byId(event), body: { route: shortRoute('Low road') } });
+  const told = await ritaLink.take('event:state', { event: { route: { name: 'Low road' } } });
+  const read = (routeId: string) =>
+    rita.call(scopesApi.route, { params: { id: event.id, routeId } });
+  expect(await read(told.event.routeId!)).toMatchObject({ name: 'Low road' });
+  await expect(read(event.routeId!)).rejects.toThrow('changed or removed');
+});
+
+test("an event's code entered as a group's says where it belongs", async () => {
+  const [olga, rita] = await signUpAll(server, 'Olga', 'Rita');
+  const { code } = await eventOf({ state: 'scheduled' }, olga);
+  await expect(rita.call(groupsApi.join, { body: { code: code! } })).rejects.toThrow(
+    'under Events',
+  );
+});
+
+test.each([
+  ['cancelled', eventsApi.cancel],
+  ['organizer-left', accountApi.remove],
+])(
+  'riders are told when an event ends as %s, also those who were away',
+  async (endReason, call) => {
+    const [olga, rita, away] = await signUpAll(server, 'Olga', 'Rita', 'Away');
+    const event = await eventOf({ state: 'live' }, olga, rita, away);
+    const ritaLink = await connect(server, rita);
+    await olga.call(call as typeof eventsApi.cancel, byId(event));
+    await ritaLink.take('event:state', { event: { state: 'ended', endReason } });
+    expect((await away.call(scopesApi.mine)).events).toMatchObject([{ state: 'ended', endReason }]);
+  },
+);
+
+test('the list pages through open events only, and shows a stranger no riders or code', async () => {
+  const [olga, otto, stranger] = await signUpAll(server, 'Olga', 'Otto', 'Stranger');
+  const startAt = '2998-01-01T08:00:00.000Z';
+  const open = await Promise.all(
+    Array.from({ length: EVENTS_PAGE_SIZE + 2 }, (_, i) =>
+      eventOf({ state: 'scheduled', startAt }, i % 2 ? olga : otto),
+    ),
+  );
+  await eventOf({ state: 'draft', startAt }, olga);
+  await eventOf({ state: 'ended', startAt }, olga);
+  await eventOf({ state: 'live', startAt, listed: false }, olga);
+  await eventOf({ state: 'scheduled', startAt: '2020-01-01T08:00:00Z' }, olga);
+
+  const first = await stranger.call(eventsApi.upcoming, { query: {} });
+  expect(first).toMatchObject(
+    Array(EVENTS_PAGE_SIZE).fill({ startAt, code: null, members: [], riderCount: 1 }),
+  );
+  const query = { afterStartAt: startAt, afterId: first.at(-1)!.id };
+  const listed = [...first, ...(await stranger.call(eventsApi.upcoming, { query }))];
+  expect(listed.filter((event) => event.startAt === startAt).map(({ id }) => id)).toEqual(
+    open.map(({ id }) => id).sort(),
+  );
+});
