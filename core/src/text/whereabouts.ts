@@ -1,8 +1,11 @@
+import type { LivePosition } from '../api/positionBatch';
 import { bearingDeg, distanceM, type LatLon } from '../geo/point';
+import { presenceOf } from '../live/presence';
+import { MOVING_KMH } from '../live/trail';
 import { compassPoint } from '../navigation/phrases';
 import type { Units } from '../schemas/user';
-import { MINUTE_MS } from '../time';
-import { formatDistance, formatDuration } from './units';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import { formatDistance, formatDuration, formatSpeed } from './units';
 
 const ON_THE_SPOT_M = 15;
 
@@ -23,3 +26,19 @@ export const formatCoordinates = ({ lat, lon }: LatLon): [lat: string, lon: stri
   `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`,
   `${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`,
 ];
+
+function activityOf({ ts, stillSince, speedKmh }: LivePosition, units: Units, now: number): string {
+  if (presenceOf(ts, now) !== 'live') return `Last seen ${formatAge(now - ts)}`;
+  if (speedKmh >= MOVING_KMH) return `Riding at ${formatSpeed(speedKmh, units)}`;
+  const stillMs = ts - stillSince;
+  return stillMs < MINUTE_MS ? 'Stopped' : `Stopped for ${formatDuration(stillMs / SECOND_MS)}`;
+}
+
+/** Such as "Stopped for 12 min · 1.2 km north". */
+export const formatRiderState = (
+  position: LivePosition,
+  from: LatLon | undefined,
+  units: Units,
+  now: number,
+): string =>
+  activityOf(position, units, now) + (from ? ` · ${formatWayTo(from, position, units)}` : '');

@@ -31,6 +31,7 @@ function act(id: string, changes: Partial<SosCase>): Promise<void> {
 
 export function raiseSos(): Promise<void> {
   const heldAt = Date.now();
+  useSosPromptStore.setState({}, true);
   const earlier = openCases().filter(({ mine }) => mine);
   const same = earlier.find((sos) => coversNewHold(sos, heldAt));
   if (same) return act(same.id, { aside: false });
@@ -44,6 +45,7 @@ export function raiseSos(): Promise<void> {
 export const giveSosReason = (id: string, reason: SosReason): Promise<void> => act(id, { reason });
 export const acknowledgeSos = (id: string): Promise<void> => act(id, { acknowledging: true });
 export const resolveSos = (id: string): Promise<void> => act(id, { resolving: true, aside: true });
+export const putSosAside = (id: string): void => changeCase(id, { aside: true, noticed: true });
 
 /** The location task keeps the app awake, to retry and to follow the rider, with the screen off. */
 function followCases(cases: readonly SosCase[], before: readonly SosCase[]): void {
@@ -65,7 +67,7 @@ export const sosFeature: Feature = {
     stopWatching = undefined;
     stopSosDelivery();
     announceSos([], []);
-    useSosPromptStore.setState({ prompt: undefined });
+    useSosPromptStore.setState({}, true);
     return kept.close();
   },
   tick(now) {

@@ -1,8 +1,5 @@
 import { create } from 'zustand';
-import type { LivePosition } from '@dustline/core/api/positionBatch';
-
-/** By scope, then by rider. */
-export type Positions = Record<string, Record<string, LivePosition>>;
+import type { Positions } from '@dustline/core/live/roster';
 
 interface LiveState {
   /** The socket is open and the server has accepted the rider. */

@@ -18,3 +18,13 @@ export interface HeldMessage extends Omit<QuickMessage, 'tappedAgoS'> {
 
 /** Those that have not expired, oldest first. */
 export const useQuickMessageStore = create<{ messages: HeldMessage[] }>(() => ({ messages: [] }));
+
+/** A rider's latest word replaces their earlier ones, but a blocked track stays blocked. */
+export const standingMessages = (messages: readonly HeldMessage[]): HeldMessage[] =>
+  messages.filter(
+    ({ kind, senderId, scopeId }, i) =>
+      kind === 'track-blocked' ||
+      !messages
+        .slice(i + 1)
+        .some((later) => later.senderId === senderId && later.scopeId === scopeId),
+  );

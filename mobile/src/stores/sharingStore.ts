@@ -27,6 +27,9 @@ export function useSharedScopes(): Scope[] {
   return useActiveScopes().filter((scope) => isShared(scope, unsent));
 }
 
+export const useIsSharing = (scopeId: string): boolean =>
+  useSharedScopes().some(({ id }) => id === scopeId);
+
 /** An event that went live, in which the rider has yet to say whether they share. */
 export function useUnansweredEvent(): Scope | undefined {
   const answered = useSharingStore((state) => state.answered);

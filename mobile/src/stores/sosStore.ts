@@ -13,5 +13,13 @@ export const changeCase = (id: string, changes: Partial<SosCase>): void =>
     cases: cases.map((sos) => (sos.id === id ? { ...sos, ...changes } : sos)),
   }));
 
-/** What an SOS button has put on the screen before any alert is raised. */
-export const useSosPromptStore = create<{ prompt?: 'holding' | 'briefing' }>(() => ({}));
+export const showCase = (id: string): void => changeCase(id, { aside: false });
+
+interface SosPrompt {
+  /** From 0 to 1, while an SOS button is held. */
+  holdProgress?: number;
+  /** A short press opened the page that says who an SOS would reach. */
+  briefing?: boolean;
+}
+
+export const useSosPromptStore = create<SosPrompt>(() => ({}));

@@ -1,3 +1,35 @@
+import { useEffect } from 'react';
+import { setSharing, startSharing } from '../../services/live/sharing.service';
+import { showDialog } from '../../stores/dialogStore';
+import { useUnansweredEvent } from '../../stores/sharingStore';
+import { Button } from '../kit/Button';
+import { Dialog } from '../kit/Dialog';
+import { Row } from '../kit/Layout';
+
+/** Asks when an event goes live, wherever the rider is in the app, and stops asking if it ends. */
 export function LiveOverlay(): null {
-  return null; // SLOT
+  const { id, name } = useUnansweredEvent() ?? {};
+  useEffect(() => {
+    if (!id) return;
+    let withdraw: (() => void) | undefined;
+    void showDialog<'share' | 'withdrawn'>((close) => {
+      withdraw = () => close('withdrawn');
+      return (
+        <Dialog
+          title={`${name} is live`}
+          message="Share your position with its riders until it ends? You can stop at any time."
+        >
+          <Row gap="sm">
+            <Button grow tone="secondary" label="Not now" onPress={() => close()} />
+            <Button grow label="Share" onPress={() => close('share')} />
+          </Row>
+        </Dialog>
+      );
+    }).then((answer) => {
+      if (answer === 'share') startSharing(id);
+      else if (!answer) setSharing([id], false);
+    });
+    return withdraw;
+  }, [id, name]);
+  return null;
 }

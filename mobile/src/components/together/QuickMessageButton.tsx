@@ -1,3 +1,54 @@
-export function QuickMessageButton(): null {
-  return null; // SLOT
+import { useState, type ReactElement } from 'react';
+import type { QuickKind } from '@dustline/core/schemas/quickMessage';
+import { sendQuickMessage } from '../../services/live/quickMessage.service';
+import { QUICK_LABELS } from '../../stores/quickMessageStore';
+import { useActiveScopes } from '../../stores/ridersStore';
+import { useSharedScopes } from '../../stores/sharingStore';
+import { Button } from '../kit/Button';
+import { Column } from '../kit/Layout';
+import { RoundButton } from '../kit/RoundButton';
+import { Sheet } from '../kit/Sheet';
+import { QUICK_ICONS } from './looks';
+
+/** Speaks to the group or event that is named, or else to the one that the rider is riding with. */
+export function QuickMessageButton({ scopeId }: { scopeId?: string }): ReactElement | null {
+  const [open, setOpen] = useState(false);
+  const [chosenId, setChosenId] = useState<string>();
+  const scopes = useActiveScopes().filter(({ id }) => id === (scopeId ?? id));
+  const ridingWithId = useSharedScopes().at(0)?.id;
+  const scope = scopes.find(({ id }) => id === (chosenId ?? ridingWithId)) ?? scopes.at(0);
+  if (!scope) return null;
+  const next = scopes[(scopes.indexOf(scope) + 1) % scopes.length];
+  const send = (kind: QuickKind): void => {
+    setOpen(false);
+    sendQuickMessage(scope.id, kind);
+  };
+  return (
+    <>
+      <RoundButton icon="chatbubble-ellipses" label="Quick message" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={`Tell ${scope.name}`} onClose={() => setOpen(false)}>
+          <Column gap="sm">
+            {(Object.keys(QUICK_LABELS) as QuickKind[]).map((kind) => (
+              <Button
+                key={kind}
+                tone="secondary"
+                icon={QUICK_ICONS[kind]}
+                label={QUICK_LABELS[kind]}
+                onPress={() => send(kind)}
+              />
+            ))}
+            {next !== scope && (
+              <Button
+                tone="plain"
+                icon="swap-horizontal"
+                label={`Tell ${next.name} instead`}
+                onPress={() => setChosenId(next.id)}
+              />
+            )}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
 }

@@ -1,3 +1,25 @@
-export function SosOverlay(): null {
-  return null; // SLOT
+import type { ReactElement } from 'react';
+import { useOpenCases, useSosPromptStore } from '../../stores/sosStore';
+import { HoldCard } from './sos/HoldCard';
+import { ReceivedSos } from './sos/ReceivedSos';
+import { SentSos } from './sos/SentSos';
+import { SosBriefing } from './sos/SosBriefing';
+import { SosStrip } from './sos/SosStrip';
+
+/** Above everything else in the app. Of several alerts, the newest has the screen. */
+export function SosOverlay(): ReactElement {
+  const cases = useOpenCases();
+  const briefing = useSosPromptStore((state) => state.briefing);
+  const front = cases.filter(({ aside }) => !aside).at(-1);
+  return (
+    <>
+      {!front && cases.length > 0 && <SosStrip cases={cases} />}
+      {!front && briefing && <SosBriefing />}
+      {front?.mine && <SentSos key={front.id} sos={front} />}
+      {front?.alert && !front.mine && (
+        <ReceivedSos key={front.id} sos={front} alert={front.alert} />
+      )}
+      <HoldCard />
+    </>
+  );
 }

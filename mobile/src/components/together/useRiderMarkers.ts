@@ -1,5 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { presenceOf } from '@dustline/core/live/presence';
+import { placedRiders } from '@dustline/core/live/roster';
+import { memberOf } from '@dustline/core/live/scopes';
+import { formatRiderState } from '@dustline/core/text/whereabouts';
+import { useNow } from '../../hooks/useNow';
 import type { SceneMarker } from '../../platform/mapScene';
+import { useLiveStore } from '../../stores/liveStore';
+import { useLocationStore } from '../../stores/locationStore';
+import { showNotice } from '../../stores/noticeStore';
+import { standingMessages, useQuickMessageStore } from '../../stores/quickMessageStore';
+import { useActiveScopes } from '../../stores/ridersStore';
+import { currentRider, useRider } from '../../stores/sessionStore';
+import { useOpenCases } from '../../stores/sosStore';
+import { ROLE_TAGS } from './looks';
+import { messageMarker, ownBadgeMarker, riderMarker, sosMarker } from './riderMarkers';
 
-const NONE: SceneMarker[] = [];
+const CROWD_SIZE = 12;
 
-export const useRiderMarkers = (): SceneMarker[] => NONE; // SLOT
+/**
+ * The riders and quick messages of one group or event, or of them all, and every open SOS.
+ * `soughtId` is a rider who stays on the map however long they have been silent.
+ */
+export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarker[] {
+  const now = useNow();
+  const focused = useIsFocused();
+  const riderId = useRider().id;
+  const active = useActiveScopes();
+  const scopes = useMemo(
+    () => active.filter(({ id }) => id === (scopeId ?? id)),
+    [active, scopeId],
+  );
+  const positions = useLiveStore((state) => (focused ? state.positions : undefined));
+  const messages = useQuickMessageStore((state) => state.messages);
+  const cases = useOpenCases();
+  const ownBadge = scopes
+    .map((scope) => ROLE_TAGS[memberOf(scope, riderId)?.role ?? 'member'])
+    .find(Boolean);
+  const fix = useLocationStore((state) => (focused && ownBadge ? state.fix : undefined));
+
+  return useMemo(() => {
+    const riders = placedRiders(scopes, positions ?? {}).filter(
+      ({ position: { userId, ts } }) =>
+        userId !== riderId && (userId === soughtId || presenceOf(ts, now) !== 'hidden'),
+    );
+    return [
+      ...riders.map(({ member, position }) =>
+        riderMarker(member, position, {
+          silent: presenceOf(position.ts, now) !== 'live',
+          crowded: riders.length > CROWD_SIZE && member.userId !== soughtId,
+          onPress() {
+            const from = useLocationStore.getState().fix;
+            const state = formatRiderState(position, from, currentRider().units, Date.now());
+            showNotice(`${member.displayName}\n${state}`);
+          },
+        }),
+      ),
+      ...standingMessages(messages).flatMap((message) =>
+        message.position && scopes.some(({ id }) => id === message.scopeId)
+          ? messageMarker(message, message.position)
+          : [],
+      ),
+      ...cases.flatMap((sos) => (sos.place ? sosMarker(sos, sos.place) : [])),
+      ...(fix && ownBadge ? [ownBadgeMarker(fix, ownBadge)] : []),
+    ];
+  }, [scopes, positions, riderId, soughtId, now, messages, cases, fix, ownBadge]);
+}

@@ -1,3 +1,4 @@
 import type { Screens } from '../../navigation/screenParams';
+import { LiveMapScreen } from './LiveMapScreen';
 
-export const liveScreens: Screens = {}; // SLOT
+export const liveScreens: Screens = { LiveMap: LiveMapScreen };

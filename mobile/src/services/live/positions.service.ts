@@ -1,7 +1,12 @@
-import { decodePositions, type PositionBatch } from '@dustline/core/api/positionBatch';
+import {
+  decodePositions,
+  type LivePosition,
+  type PositionBatch,
+} from '@dustline/core/api/positionBatch';
 import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
+import type { Positions } from '@dustline/core/live/roster';
 import { SECOND_MS } from '@dustline/core/time';
-import { useLiveStore, type Positions } from '../../stores/liveStore';
+import { useLiveStore } from '../../stores/liveStore';
 import { activeScopes, useRidersStore } from '../../stores/ridersStore';
 import type { Feature } from '../pulse.service';
 import { riderPath, storedDocument, type Stored } from '../storage.service';
@@ -30,7 +35,7 @@ export function acceptPositions(batch: PositionBatch): void {
   watchForOncoming(arrived);
 }
 
-function keepOnly(wanted: (position: Positions[string][string]) => boolean): void {
+function keepOnly(wanted: (position: LivePosition) => boolean): void {
   const before = useLiveStore.getState().positions;
   if (Object.values(before).every((riders) => Object.values(riders).every(wanted))) return;
   const positions: Positions = {};

@@ -16,7 +16,7 @@ import { sharedScopes, useSharingStore } from '../../stores/sharingStore';
 import { openCases } from '../../stores/sosStore';
 import { api } from '../api.service';
 import { createErrand, type Errand } from '../errand.service';
-import { needTracking } from '../location.service';
+import { askForLocation, needTracking } from '../location.service';
 import { updateProfile } from '../profile.service';
 import type { Feature } from '../pulse.service';
 import { rememberMember } from '../riders.service';
@@ -78,6 +78,11 @@ export function setSharing(scopeIds: readonly string[], sharing: boolean): void 
   markAnswered(scopeIds);
   followAudience();
   sendSwitches();
+}
+
+export function startSharing(scopeId: string): void {
+  setSharing([scopeId], true);
+  askForLocation().catch(phone().reportError);
 }
 
 export function stopAllSharing(): void {

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { isActive } from '@dustline/core/live/scopes';
+import type { Scope } from '@dustline/core/schemas/scope';
+import { setSharing, startSharing } from '../../services/live/sharing.service';
+import { useIsSharing, useSharingStore } from '../../stores/sharingStore';
+import { SwitchRow } from '../kit/SwitchRow';
+
+export function SharingSwitch({ scope }: { scope: Scope }): ReactElement | null {
+  const sharing = useIsSharing(scope.id);
+  const unsent = useSharingStore((state) => scope.id in state.unsent);
+  if (!isActive(scope)) return null;
+  const whenOff = unsent
+    ? 'Your last position is removed once the server is in reach.'
+    : 'They cannot see you. Your SOS still reaches them.';
+  return (
+    <SwitchRow
+      icon="radio"
+      title="Share my position"
+      detail={sharing ? `Everyone in this ${scope.type} sees where you are.` : whenOff}
+      value={sharing}
+      onChange={(on) => (on ? startSharing(scope.id) : setSharing([scope.id], false))}
+    />
+  );
+}

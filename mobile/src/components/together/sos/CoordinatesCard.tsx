@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import type { SosPlace } from '@dustline/core/live/sos';
+import { formatAge, formatCoordinates } from '@dustline/core/text/whereabouts';
+import { useNow } from '../../../hooks/useNow';
+import { phone } from '../../../platform/phone';
+import { AppText } from '../../kit/AppText';
+import { Card, Column, Row } from '../../kit/Layout';
+import { RoundButton } from '../../kit/RoundButton';
+
+interface CoordinatesCardProps {
+  /** The rider who is there. */
+  name: string;
+  place?: SosPlace;
+}
+
+/** Large enough to read out to a rescue service. */
+export function CoordinatesCard({ name, place }: CoordinatesCardProps): ReactElement {
+  const now = useNow();
+  if (!place) {
+    return (
+      <Card gap="xs">
+        <AppText variant="heading">No position yet</AppText>
+        <AppText variant="ride" color="secondary">
+          It appears here as soon as the phone has a GPS fix.
+        </AppText>
+      </Card>
+    );
+  }
+  const [lat, lon] = formatCoordinates(place);
+  const age = `Position taken ${formatAge(now - place.t)}`;
+  const share = (): void => {
+    const link = `geo:${place.lat.toFixed(5)},${place.lon.toFixed(5)}`;
+    phone()
+      .exchange.shareText(`${name} is at ${lat}, ${lon}. ${age}. ${link}`)
+      .catch(phone().reportError);
+  };
+  return (
+    <Card gap="xs">
+      <Row>
+        <Column grow gap="hair">
+          <AppText variant="rideFigure">{lat}</AppText>
+          <AppText variant="rideFigure">{lon}</AppText>
+        </Column>
+        <RoundButton icon="share-outline" label="Share position" onPress={share} />
+      </Row>
+      <AppText variant="ride" color="secondary">
+        {age}
+      </AppText>
+    </Card>
+  );
+}

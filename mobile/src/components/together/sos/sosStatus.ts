@@ -1,0 +1,59 @@
+import { listNames } from '@dustline/core/live/scopes';
+import { deliveryOf, type SosCase } from '@dustline/core/live/sos';
+import type { ColorName } from '../../../config/theme';
+import type { IconName } from '../../kit/Icon';
+
+interface SosStatus {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  detail: string;
+}
+
+const WAITING = { icon: 'hourglass', color: 'warning' } as const;
+
+/** How far the rider's own alert has got. */
+export function sosStatus(sos: SosCase): SosStatus {
+  if (sos.resolving) {
+    const detail = 'The others are told as soon as the server is in reach.';
+    return { ...WAITING, title: 'Resolving', detail };
+  }
+  const { receivedCount, receiverCount, ackNames = [] } = sos.alert ?? {};
+  const received = `Received by ${receivedCount} of ${receiverCount}.`;
+  switch (deliveryOf(sos)) {
+    case 'on-phone':
+      return {
+        ...WAITING,
+        title: 'Not delivered yet',
+        detail:
+          'The server does not have it yet. Dustline tries again every 10 seconds, so leave it running.',
+      };
+    case 'on-server':
+      return {
+        ...WAITING,
+        title: 'Not delivered yet',
+        detail: 'The server has it, and passes it on as soon as another rider is in reach.',
+      };
+    case 'nobody':
+      return {
+        icon: 'close-circle',
+        color: 'error',
+        title: 'Nobody will receive this',
+        detail: 'You are in no group or live event with other riders. Call the emergency number.',
+      };
+    case 'delivered':
+      return {
+        icon: 'checkmark-circle',
+        color: 'highlight',
+        title: 'Delivered',
+        detail: `${received} Nobody has acknowledged it yet.`,
+      };
+    case 'acknowledged':
+      return {
+        icon: 'checkmark-done-circle',
+        color: 'live',
+        title: 'Acknowledged',
+        detail: `By ${listNames(ackNames, 6)}. ${received}`,
+      };
+  }
+}

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { toLatLon, type LatLon } from '@dustline/core/geo/point';
+import { memberOf } from '@dustline/core/live/scopes';
+import type { Scope } from '@dustline/core/schemas/scope';
+import { AlertBanner } from '../../components/alerts/AlertBanner';
+import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
+import { Row } from '../../components/kit/Layout';
+import { RoundButton } from '../../components/kit/RoundButton';
+import { LayerButton } from '../../components/map/LayerButton';
+import { LocationBanner } from '../../components/map/LocationBanner';
+import { MapOverlay, TitleCapsule } from '../../components/map/MapOverlay';
+import { RideMap } from '../../components/map/RideMap';
+import { useRouteScene } from '../../components/map/useRouteScene';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
+import { ROLE_TAGS } from '../../components/together/looks';
+import { QuickMessageButton } from '../../components/together/QuickMessageButton';
+import { SharingIndicator } from '../../components/together/SharingIndicator';
+import { SosButton } from '../../components/together/SosButton';
+import { useRiderMarkers } from '../../components/together/useRiderMarkers';
+import { space } from '../../config/theme';
+import { useLoaded } from '../../hooks/useLoaded';
+import { loadSharedRoute } from '../../services/live/sharedRoutes.service';
+import { startSharing } from '../../services/live/sharing.service';
+import { useLiveStore } from '../../stores/liveStore';
+import { useLocationStore } from '../../stores/locationStore';
+import { useMapStore } from '../../stores/mapStore';
+import { useOnline } from '../../stores/networkStore';
+import { useRider } from '../../stores/sessionStore';
+import { useIsSharing } from '../../stores/sharingStore';
+import { RiderFinder } from './RiderFinder';
+import { useRidersCamera } from './useRidersCamera';
+
+interface LiveMapProps {
+  scope: Scope;
+  /** The rider to open on. */
+  riderId?: string;
+}
+
+export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
+  const navigation = useNavigation();
+  const [soughtId, setSoughtId] = useState(riderId);
+  const sought = useLiveStore(({ positions }) =>
+    soughtId ? positions[scope.id]?.[soughtId] : undefined,
+  );
+  const fix = useLocationStore((state) => state.fix);
+  const sharing = useIsSharing(scope.id);
+  const isCrew = ROLE_TAGS[memberOf(scope, useRider().id)?.role ?? 'member'] !== undefined;
+
+  const eventRoute = scope.type === 'event' ? scope.route : null;
+  const ownRoute = useMapStore((state) => state.activeRoute);
+  const loaded = useLoaded(`${eventRoute?.id} ${useOnline()}`, async () =>
+    eventRoute ? loadSharedRoute(scope.id, eventRoute.id) : undefined,
+  );
+  const routeScene = useRouteScene(eventRoute ? loaded.value : ownRoute);
+  const riders = useRiderMarkers(scope.id, soughtId);
+  const markers = useMemo(() => [...routeScene.markers, ...riders], [routeScene, riders]);
+
+  const company: LatLon[] = riders.flatMap(({ at }) => (at === fix ? [] : at));
+  const scenery = company.length > 0 ? company : (eventRoute?.thumbnail.map(toLatLon) ?? []);
+  const view = useRidersCamera(sought ? [sought] : scenery.concat(fix ?? []));
+  const seek = (userId?: string): void => {
+    setSoughtId(userId);
+    view.fit();
+  };
+
+  return (
+    <>
+      <RideMap
+        lines={routeScene.lines}
+        markers={markers}
+        camera={view.camera}
+        onPan={view.release}
+      />
+      <MapOverlay
+        header={
+          <>
+            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
+            <TitleCapsule>
+              <AppText role="heading" variant="row" numberOfLines={2} style={styles.title}>
+                {scope.name}
+              </AppText>
+            </TitleCapsule>
+          </>
+        }
+        notices={
+          <>
+            <AlertBanner />
+            <SharingIndicator />
+            {!sharing && (
+              <Banner
+                icon="eye-off"
+                text="They cannot see you."
+                action={{ label: 'Share', onPress: () => startSharing(scope.id) }}
+              />
+            )}
+            <OfflineIndicator />
+            {loaded.error && (
+              <Banner
+                tone="error"
+                text="The route did not load."
+                action={{ label: 'Retry', onPress: loaded.retry }}
+              />
+            )}
+          </>
+        }
+        controls={
+          <>
+            <LayerButton />
+            <RoundButton
+              icon="scan"
+              label="Show everyone"
+              active={view.fitting && !sought}
+              onPress={() => seek()}
+            />
+            <QuickMessageButton scopeId={scope.id} />
+            {isCrew && (
+              <RoundButton
+                icon="clipboard"
+                label="Crew board"
+                onPress={() => navigation.navigate('CrewBoard', { eventId: scope.id })}
+              />
+            )}
+          </>
+        }
+      >
+        <LocationBanner />
+        <Row gap="sm">
+          <RiderFinder scope={scope} onFind={seek} />
+          <SosButton />
+        </Row>
+      </MapOverlay>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1, marginRight: space.md } });

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { rollCall } from '@dustline/core/live/roster';
+import type { Scope } from '@dustline/core/schemas/scope';
+import { AppText } from '../../components/kit/AppText';
+import { Avatar } from '../../components/kit/Avatar';
+import { Icon } from '../../components/kit/Icon';
+import { Column } from '../../components/kit/Layout';
+import { Sheet } from '../../components/kit/Sheet';
+import { Touchable } from '../../components/kit/Touchable';
+import { MemberRow } from '../../components/together/MemberRow';
+import { sizes, space, surfaces } from '../../config/theme';
+import { useNow } from '../../hooks/useNow';
+import { useLiveStore } from '../../stores/liveStore';
+
+interface RiderFinderProps {
+  scope: Scope;
+  onFind: (userId: string) => void;
+}
+
+const AVATARS_SHOWN = 2;
+
+/** Counts who is live, and opens the list from which the map is sent to a rider. */
+export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const now = useNow();
+  const positions = useLiveStore((state) => state.positions);
+  const { live, silent, unseen } = rollCall(scope, positions, now);
+  const count = `${live.length} of ${scope.members.length} live`;
+  const detail = silent.length > 0 ? `${silent.length} silent` : 'Find a rider';
+  const find = (userId: string): void => {
+    setOpen(false);
+    onFind(userId);
+  };
+  return (
+    <>
+      <Touchable label={`${count}, ${detail}`} onPress={() => setOpen(true)} style={styles.bar}>
+        <View style={styles.avatars}>
+          {scope.members.slice(0, AVATARS_SHOWN).map(({ userId, displayName }) => (
+            <View key={userId} style={styles.avatar}>
+              <Avatar name={displayName} />
+            </View>
+          ))}
+        </View>
+        <Column grow gap="hair">
+          <AppText variant="row">{count}</AppText>
+          <AppText variant="ride" color={silent.length > 0 ? 'warning' : 'secondary'}>
+            {detail}
+          </AppText>
+        </Column>
+        <Icon name="chevron-up" color="quiet" />
+      </Touchable>
+      {open && (
+        <Sheet
+          title="Riders"
+          count={scope.members.length}
+          height="70%"
+          onClose={() => setOpen(false)}
+        >
+          {[...silent, ...live].map((rider) => (
+            <MemberRow
+              key={rider.member.userId}
+              {...rider}
+              now={now}
+              bare
+              onPress={() => find(rider.member.userId)}
+            />
+          ))}
+          {unseen.map((member) => (
+            <MemberRow key={member.userId} member={member} now={now} bare />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...surfaces.floating,
+    flex: 1,
+    minHeight: sizes.control + space.sm,
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  avatars: { flexDirection: 'row', paddingLeft: space.sm },
+  avatar: { marginLeft: -space.sm },
+});
