@@ -73,4 +73,5 @@ export async function deleteAccount(): Promise<void> {
   });
   await signOut();
   await eraseRider(id);
+  await phone().exchange.forgetSharedFiles();
 }
