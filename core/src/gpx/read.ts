@@ -8,6 +8,7 @@ import {
   type RidingProfile,
   type Waypoint,
 } from '../schemas/route';
+import { shorten } from '../text/shorten';
 import { nearestSwatch } from './colors';
 import { checkGpxLimit, notGpx } from './limits';
 import { childOf, descendants, parseInPieces, textOf, type XmlNode } from './xml';
@@ -42,7 +43,7 @@ const LOWEST_M = eleSchema.minValue ?? 0;
 const HIGHEST_M = eleSchema.maxValue ?? 0;
 
 export const shortened = (text: string, length: number): string | undefined =>
-  tidyText(tidyText(text).slice(0, length)) || undefined;
+  shorten(tidyText(text), length) || undefined;
 
 const numberOf = (text = ''): number => (text.trim() ? Number(text) : NaN);
 

@@ -1,0 +1,71 @@
+import type { Fix } from '../geo/fix';
+import { distanceM } from '../geo/point';
+import type { TrackPoint } from '../schemas/trip';
+import { secondsBetween, speedKmhBetween } from './filters';
+import type { FixSink } from './screen';
+
+const KEEP_AFTER_M = 10;
+const KEEP_AFTER_S = 5;
+const MOVING_KMH = 3;
+const SPEED_BASELINE_S = 5;
+// A top speed must be the median of this long. One mistimed fix taints a whole baseline.
+const HELD_FOR_S = { reported: 2, derived: 2 * SPEED_BASELINE_S };
+
+/** Drops the oldest entries, for as long as the rest still span `spanS`. */
+function keepLast(entries: { t: number }[], spanS: number): void {
+  while (entries.length > 2 && secondsBetween(entries[1], entries[entries.length - 1]) >= spanS)
+    entries.shift();
+}
+
+/** Keeps the points of a track from clean fixes, and sums its figures. */
+export class TrackLog implements FixSink {
+  readonly points: TrackPoint[] = [];
+  distanceM = 0;
+  movingTimeS = 0;
+  maxSpeedKmh = 0;
+  /** The latest speed, and the time of the fix that gave it. */
+  pace = { t: 0, speedKmh: 0 };
+  private stretchStart = { t: 0 };
+  private baseline: Fix[] = [];
+  private paces: (typeof this.pace)[] = [];
+
+  add(fix: Fix): void {
+    const last = this.points.at(-1);
+    if (!last) this.points.push(fix);
+    else if (this.baseline.length === 0) this.points.push({ ...fix, afterGap: true });
+    else if (distanceM(last, fix) >= KEEP_AFTER_M || secondsBetween(last, fix) >= KEEP_AFTER_S)
+      this.keep(last, fix);
+    this.gaugeSpeed(fix);
+  }
+
+  endStretch(): void {
+    const [last, end] = [this.points.at(-1), this.baseline.at(-1)];
+    if (last && end && end.t > last.t) this.keep(last, end);
+    this.baseline = [];
+    this.paces = [];
+  }
+
+  private keep(last: TrackPoint, fix: Fix): void {
+    this.points.push(fix);
+    this.distanceM += distanceM(last, fix);
+    if (speedKmhBetween(last, fix) >= MOVING_KMH) this.movingTimeS += secondsBetween(last, fix);
+  }
+
+  private gaugeSpeed(fix: Fix): void {
+    if (this.baseline.push(fix) === 1) {
+      this.stretchStart = this.pace = { t: fix.t, speedKmh: 0 };
+      return;
+    }
+    keepLast(this.baseline, SPEED_BASELINE_S);
+    // Android reports an unknown speed as zero.
+    this.pace = { t: fix.t, speedKmh: fix.speedKmh || speedKmhBetween(this.baseline[0], fix) };
+    this.paces.push(this.pace);
+    const heldForS = fix.speedKmh ? HELD_FOR_S.reported : HELD_FOR_S.derived;
+    keepLast(this.paces, heldForS);
+    if (secondsBetween(this.stretchStart, fix) < heldForS) return;
+    const faster = this.paces
+      .map(({ speedKmh }) => speedKmh)
+      .filter((kmh) => kmh > this.maxSpeedKmh);
+    this.maxSpeedKmh = faster.sort((a, b) => b - a)[this.paces.length >> 1] ?? this.maxSpeedKmh;
+  }
+}
