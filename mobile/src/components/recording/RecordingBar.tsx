@@ -1,3 +1,80 @@
-export function RecordingBar(_props: { compact?: boolean }): null {
-  return null; // SLOT
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { distanceMeasure, formatDistance, speedMeasure } from '@dustline/core/text/units';
+import { radius, sizes, space } from '../../config/theme';
+import { pauseRecording, resumeRecording, stopRecording } from '../../services/recording.service';
+import { useLocationStore } from '../../stores/locationStore';
+import { useRecordingStore } from '../../stores/recordingStore';
+import { useUnits } from '../../stores/sessionStore';
+import { showFailure } from '../../utils/errors';
+import { AppText } from '../kit/AppText';
+import { Banner } from '../kit/Banner';
+import { Figures } from '../kit/Figures';
+import { Icon } from '../kit/Icon';
+import { Column, Panel, Row } from '../kit/Layout';
+import { RoundButton } from '../kit/RoundButton';
+import { elapsedMeasure, recordingStatus } from './recordingStatus';
+
+export function RecordingBar({ compact }: { compact?: boolean }): ReactElement | null {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const access = useLocationStore((state) => state.access);
+  const recording = useRecordingStore((state) => state.recording);
+  if (!recording) return null;
+
+  const openTripSave = (): void => navigation.navigate('TripSave');
+  if (recording.state === 'stopped') {
+    const action = { label: 'Review', onPress: openTripSave };
+    return <Banner icon="flag" text="Your trip is not saved yet" action={action} />;
+  }
+
+  const paused = recording.state === 'paused';
+  const status = recordingStatus(recording, access);
+  const elapsed = elapsedMeasure(recording.elapsedS);
+  const controls = (
+    <Row gap="sm" style={styles.controls}>
+      <Icon name={status.icon} color={status.color} size={sizes.smallIcon} />
+      <Column grow gap="hair">
+        <AppText role="status" variant="row" color={status.color}>
+          {status.label}
+        </AppText>
+        {compact && (
+          <AppText variant="row" numberOfLines={1}>
+            {formatDistance(recording.distanceM, units)} · {elapsed.value} {elapsed.unit}
+          </AppText>
+        )}
+      </Column>
+      <RoundButton
+        active={paused}
+        icon={paused ? 'play' : 'pause'}
+        label={paused ? 'Resume' : 'Pause'}
+        onPress={() => (paused ? resumeRecording() : pauseRecording()).catch(showFailure)}
+      />
+      <RoundButton
+        icon="stop"
+        label="Stop"
+        onPress={() => stopRecording().then(openTripSave, showFailure)}
+      />
+    </Row>
+  );
+  if (compact) return <Panel style={styles.compact}>{controls}</Panel>;
+  return (
+    <Panel gap="sm">
+      <Figures
+        look="riding"
+        figures={[
+          { label: 'Time', ...elapsed },
+          { label: 'Distance', ...distanceMeasure(recording.distanceM, units) },
+          { label: 'Speed', ...speedMeasure(recording.speedKmh, units) },
+        ]}
+      />
+      {controls}
+    </Panel>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingLeft: space.sm },
+  compact: { padding: space.xs, borderRadius: radius.sheet },
+});

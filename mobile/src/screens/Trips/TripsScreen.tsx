@@ -1,3 +1,87 @@
-export function TripsScreen(): null {
-  return null; // SLOT
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { distanceMeasure, formatDistance, formatDuration } from '@dustline/core/text/units';
+import { SyncBadge } from '../../components/account/SyncBadge';
+import { Button } from '../../components/kit/Button';
+import { Figures } from '../../components/kit/Figures';
+import { Column } from '../../components/kit/Layout';
+import { ListRow } from '../../components/kit/ListRow';
+import { pageContent, Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/States';
+import { RecordingBar } from '../../components/recording/RecordingBar';
+import { elapsedMeasure } from '../../components/recording/recordingStatus';
+import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { colors } from '../../config/theme';
+import { startRecording } from '../../services/recording.service';
+import { useLibraryStore, type TripSummary } from '../../stores/libraryStore';
+import { useRecordingStore } from '../../stores/recordingStore';
+import { useUnits } from '../../stores/sessionStore';
+import { showFailure } from '../../utils/errors';
+
+function TripRow({ trip }: { trip: TripSummary }): ReactElement {
+  const navigation = useNavigation();
+  const distance = formatDistance(trip.distanceM, useUnits());
+  return (
+    <ListRow
+      title={trip.name}
+      detail={`${format(trip.startedAt, 'd MMM yyyy')} · ${distance} · ${formatDuration(trip.movingTimeS)}`}
+      leading={<LineThumbnail line={trip.thumbnail} color={colors.text} />}
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+    >
+      <SyncBadge id={trip.id} />
+    </ListRow>
+  );
+}
+
+function Totals({ trips }: { trips: TripSummary[] }): ReactElement {
+  const units = useUnits();
+  const total = (figure: 'distanceM' | 'movingTimeS'): number =>
+    trips.reduce((sum, trip) => sum + trip[figure], 0);
+  return (
+    <Figures
+      figures={[
+        { label: 'Trips', value: String(trips.length) },
+        { label: 'Ridden', ...distanceMeasure(total('distanceM'), units) },
+        { label: 'Moving', ...elapsedMeasure(total('movingTimeS')) },
+      ]}
+    />
+  );
+}
+
+function NoTrips(): ReactElement {
+  const navigation = useNavigation();
+  const idle = useRecordingStore(({ recording }) => !recording);
+  const record = (): Promise<void> =>
+    startRecording().then(() => navigation.navigate('Tabs', { screen: 'Map' }), showFailure);
+  return (
+    <EmptyState
+      icon="speedometer"
+      title="No trips yet"
+      detail="Record a ride to keep its track and figures. It works with no signal and the screen off."
+    >
+      {idle && <Button icon="radio-button-on" label="Record a trip" onPress={record} />}
+    </EmptyState>
+  );
+}
+
+export function TripsScreen(): ReactElement {
+  const trips = useLibraryStore((state) => state.trips);
+  return (
+    <Screen kind="tab" title="Trips" scrolls={false}>
+      <FlatList
+        data={trips}
+        renderItem={({ item }) => <TripRow trip={item} />}
+        contentContainerStyle={pageContent}
+        ListHeaderComponent={
+          <Column>
+            <RecordingBar compact />
+            {trips.length > 0 && <Totals trips={trips} />}
+          </Column>
+        }
+        ListEmptyComponent={NoTrips}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,38 @@
+import type { ColorName } from '../../config/theme';
+import type { LocationAccess } from '../../platform/location';
+import type { RecordingView } from '../../stores/recordingStore';
+import type { IconName } from '../kit/Icon';
+
+interface RecordingStatus {
+  label: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+const ALL_WELL: RecordingStatus = { label: 'Recording', icon: 'ellipse', color: 'live' };
+
+const trouble = (label: string, icon: IconName = 'warning'): RecordingStatus => ({
+  label,
+  icon,
+  color: 'warning',
+});
+
+export function recordingStatus(
+  { state, signal, storageFull }: RecordingView,
+  access: LocationAccess = 'precise',
+): RecordingStatus {
+  if (state === 'paused') return trouble('Paused', 'pause-circle');
+  if (access === 'approximate') return trouble('Needs precise location');
+  if (access !== 'precise') return trouble('Location is off');
+  if (storageFull) return trouble('Storage full');
+  if (signal === 'none') return trouble('Waiting for GPS');
+  return signal === 'weak' ? trouble('Weak GPS') : ALL_WELL;
+}
+
+/** Minutes and seconds in the first hour, and then hours and minutes, so that it stays short. */
+export function elapsedMeasure(seconds: number): { value: string; unit?: string } {
+  const inHours = seconds >= 3600;
+  const count = Math.floor(inHours ? seconds / 60 : seconds);
+  const value = `${Math.floor(count / 60)}:${String(count % 60).padStart(2, '0')}`;
+  return { value, unit: inHours ? 'h' : undefined };
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { parseOrRefuse } from '@dustline/core/api/errors';
+import { routeNameSchema } from '@dustline/core/schemas/route';
+import { Button } from '../../components/kit/Button';
+import { Field } from '../../components/kit/Field';
+import { Row } from '../../components/kit/Layout';
+import { ask } from '../../components/kit/prompts';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/States';
+import { useAction } from '../../hooks/useAction';
+import type { ScreenProps } from '../../navigation/screenParams';
+import {
+  discardRecording,
+  recordedTrip,
+  resumeRecording,
+  saveRecording,
+} from '../../services/recording.service';
+import { showFailure } from '../../utils/errors';
+import { TripOverview } from './TripOverview';
+
+export function TripSaveScreen({ navigation }: ScreenProps<'TripSave'>): ReactElement {
+  const [trip] = useState(recordedTrip);
+  const [name, setName] = useState(trip?.name ?? '');
+  const save = useAction(async (tripId: string) => {
+    await saveRecording(parseOrRefuse(routeNameSchema, name));
+    navigation.replace('TripDetail', { tripId });
+  });
+  const resume = (): Promise<void> => resumeRecording().then(navigation.goBack, showFailure);
+  const discard = async (): Promise<void> => {
+    const discarded = await ask({
+      title: 'Discard this trip?',
+      message: 'Its track will be gone for good.',
+      confirmLabel: 'Discard trip',
+      cancelLabel: 'Keep',
+      danger: true,
+      onConfirm: discardRecording,
+    });
+    if (discarded) navigation.goBack();
+  };
+
+  const hasTrack = !!trip && trip.points.length > 0;
+  return (
+    <Screen
+      title="Save trip"
+      actions={<Button tone="plainDanger" label="Discard" onPress={discard} />}
+      footer={
+        <Row gap="sm">
+          <Button grow tone="secondary" icon="play" label="Resume" onPress={resume} />
+          {hasTrack && (
+            <Button
+              grow
+              icon="checkmark"
+              label="Save"
+              busy={save.busy}
+              onPress={() => save.run(trip.id)}
+            />
+          )}
+        </Row>
+      }
+    >
+      {hasTrack ? (
+        <>
+          <Field
+            label="Trip name"
+            value={name}
+            onChangeText={setName}
+            onSubmitEditing={() => save.run(trip.id)}
+            selectTextOnFocus
+            error={save.error}
+          />
+          <TripOverview trip={trip} />
+        </>
+      ) : (
+        <EmptyState
+          icon="locate"
+          title="Nothing was recorded"
+          detail="No precise position came in. Resume under open sky, or discard this trip."
+        />
+      )}
+    </Screen>
+  );
+}

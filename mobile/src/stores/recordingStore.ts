@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+import type { RecorderState } from '@dustline/core/recording/recorder';
+import type { TrackPoint } from '@dustline/core/schemas/trip';
+
+export interface RecordingView {
+  state: RecorderState;
+  elapsedS: number;
+  distanceM: number;
+  speedKmh: number;
+  signal: 'good' | 'weak' | 'none';
+  /** The phone would not store the latest part of the ride. */
+  storageFull: boolean;
+  /** One array for the whole recording, which grows in place. Watch `pointCount`. */
+  points: readonly TrackPoint[];
+  pointCount: number;
+}
+
+export const useRecordingStore = create<{ recording?: RecordingView }>(() => ({}));
