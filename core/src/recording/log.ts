@@ -25,7 +25,7 @@ export class TrackLog implements FixSink {
   maxSpeedKmh = 0;
   /** The latest speed, and the time of the fix that gave it. */
   pace = { t: 0, speedKmh: 0 };
-  private stretchStart = { t: 0 };
+  private stretchStart = this.pace;
   private baseline: Fix[] = [];
   private paces: (typeof this.pace)[] = [];
 
