@@ -3,7 +3,7 @@ import { classOf, exitsOf, hasFlag, isLawful, isWrongWay, turnDeg } from './arcs
 import type { Graph } from './graph';
 import { toTenths, type Path } from './path';
 import { readText } from './texts';
-import { FLAG, type WayClass } from './ways';
+import { FLAG, WAY_CLASSES, type WayClass } from './ways';
 
 const STRAIGHT_DEG = 20;
 const SLIGHT_DEG = 45;
@@ -26,14 +26,16 @@ const STANDING: Record<WayClass, number> = {
   path: 0,
 };
 
-const standingOf = (graph: Graph, arc: number): number =>
-  STANDING[classOf(graph, arc)] - (hasFlag(graph, arc, FLAG.slipRoad) ? 0.5 : 0);
+const STANDING_BY_CLASS = WAY_CLASSES.map((wayClass) => STANDING[wayClass]);
 
-function isSameRoad({ edgeName, edgeRef }: Graph, a: number, b: number): boolean {
-  const share = (texts: Uint32Array): boolean =>
-    texts[a >> 1] > 0 && texts[a >> 1] === texts[b >> 1];
-  return share(edgeRef) || share(edgeName);
-}
+const standingOf = (graph: Graph, arc: number): number =>
+  STANDING_BY_CLASS[graph.edgeClass[arc >> 1]] - (hasFlag(graph, arc, FLAG.slipRoad) ? 0.5 : 0);
+
+const shareText = (texts: Uint32Array, a: number, b: number): boolean =>
+  texts[a >> 1] > 0 && texts[a >> 1] === texts[b >> 1];
+
+const isSameRoad = ({ edgeName, edgeRef }: Graph, a: number, b: number): boolean =>
+  shareText(edgeRef, a, b) || shareText(edgeName, a, b);
 
 /** Signs show a road's number, but a bare "1" would be heard as part of a distance. */
 function roadLabel(graph: Graph, arc: number): Pick<Cue, 'road'> {
@@ -49,22 +51,28 @@ function turnByAngle(angle: number): Cue['turn'] {
   return Math.abs(angle) < SHARP_DEG ? side : `sharp-${side}`;
 }
 
+/** The other ways on that could be taken for the right one. A closed way looks no different. */
+function rivalsOf(graph: Graph, from: number, to: number): number[] {
+  const standing = Math.min(standingOf(graph, from), standingOf(graph, to));
+  return exitsOf(graph, graph.arcHead[from]).filter(
+    (arc) =>
+      arc !== to &&
+      arc !== (from ^ 1) &&
+      (standingOf(graph, arc) >= standing ||
+        (isSameRoad(graph, from, arc) &&
+          !isSameRoad(graph, from, to) &&
+          classOf(graph, arc) !== 'path')) &&
+      !isWrongWay(graph, arc),
+  );
+}
+
 /** What to call at a junction, or nothing where a rider would go the right way untold. */
 function junctionTurn(graph: Graph, from: number, to: number): Cue['turn'] | undefined {
-  // A closed way counts, since a rider who is not told may well ride into it.
-  const choices = exitsOf(graph, graph.arcHead[from]).filter(
-    (arc) => arc !== to && arc !== (from ^ 1) && !isWrongWay(graph, arc),
-  );
-  if (choices.length === 0) return undefined;
-  const standing = standingOf(graph, to);
-  const keepsName = isSameRoad(graph, from, to);
-  const rivals = choices.filter(
-    (arc) =>
-      standingOf(graph, arc) >= Math.min(standing, standingOf(graph, from)) ||
-      (!keepsName && classOf(graph, arc) !== 'path' && isSameRoad(graph, from, arc)),
-  );
+  const rivals = rivalsOf(graph, from, to);
   if (rivals.length === 0) return undefined;
 
+  const standing = standingOf(graph, to);
+  const keepsName = isSameRoad(graph, from, to);
   const angle = turnDeg(graph, from, to);
   const rivalAngles = rivals.map((arc) => turnDeg(graph, from, arc));
   const straighterByDeg = Math.min(...rivalAngles.map(Math.abs)) - Math.abs(angle);

@@ -30,11 +30,16 @@ export class Frontier {
     return cost < (this.seenInSearch[item] === this.search ? this.costs[item] : Infinity);
   }
 
-  /** Queues an item that was reached from `parent`, or from -1 if the search starts there. */
-  reach(item: number, parent: number, cost: number, priority: number): void {
+  /** Notes that an item was reached from `parent`, or from -1 if the search starts there. */
+  reach(item: number, parent: number, cost: number): void {
     this.seenInSearch[item] = this.search;
     this.costs[item] = cost;
     this.parents[item] = parent;
+  }
+
+  /** Reaches an item and queues it, so that `next` will give it in its turn. */
+  enqueue(item: number, parent: number, cost: number, priority: number = cost): void {
+    this.reach(item, parent, cost);
     this.waiting[item] = 1;
     this.queue.push(item, priority);
   }

@@ -11,13 +11,13 @@ function costsFrom(links: Links, edgeCost: Float32Array, origin: number): Float3
   const costs = new Float32Array(nodeFirstExit.length - 1).fill(Infinity);
   const frontier = new Frontier(costs.length);
   frontier.restart();
-  frontier.reach(origin, -1, 0, 0);
+  frontier.enqueue(origin, -1, 0);
   for (let node = frontier.next(Infinity); node >= 0; node = frontier.next(Infinity)) {
     costs[node] = frontier.costs[node];
     for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
       const arc = exitArc[exit];
       const cost = frontier.costs[node] + edgeCost[arc >> 1];
-      if (frontier.improves(arcHead[arc], cost)) frontier.reach(arcHead[arc], node, cost, cost);
+      if (frontier.improves(arcHead[arc], cost)) frontier.enqueue(arcHead[arc], node, cost);
     }
   }
   return costs;

@@ -82,22 +82,27 @@ export function cheapestPath(
     const direct = goalM >= atM ? cost + costOf(arc, goalM - atM) : Infinity;
     if (direct < best.cost) best = { cost: direct, before: -1, arc, atM: goalM };
     const atEnd = cost + costOf(arc, edgeLengthM(graph, arc >> 1) - atM);
-    frontier.reach(arc, -1, atEnd, atEnd + goal.leastCostAfter(arc));
+    frontier.enqueue(arc, -1, atEnd, atEnd + goal.leastCostAfter(arc));
   }
 
-  for (let state; (state = frontier.next(best.cost + ROUNDING_COST)) >= 0;) {
-    for (let turn = stateFirstTurn[state]; turn < stateFirstTurn[state + 1]; turn++) {
-      const next = turnState[turn];
-      const arc = stateArc[next];
-      const atStart = frontier.costs[state] + turnCost[turn];
-      const atEnd = atStart + edgeCost[arc >> 1];
-      const goalM = goal.placeOn(arc);
-      if (goalM >= 0) {
-        const cost = atStart + costOf(arc, goalM);
-        if (cost < best.cost) best = { cost, before: state, arc, atM: goalM };
-      }
-      if (frontier.improves(next, atEnd)) {
-        frontier.reach(next, state, atEnd, atEnd + goal.leastCostAfter(arc));
+  for (let fork; (fork = frontier.next(best.cost + ROUNDING_COST)) >= 0;) {
+    for (let choice = stateFirstTurn[fork]; choice < stateFirstTurn[fork + 1]; choice++) {
+      // About half of all states have one way on, and are ridden through without being queued.
+      for (let state = fork, turn = choice; ; turn = stateFirstTurn[state]) {
+        const next = turnState[turn];
+        const arc = stateArc[next];
+        const atStart = frontier.costs[state] + turnCost[turn];
+        const atEnd = atStart + edgeCost[arc >> 1];
+        const goalM = goal.placeOn(arc);
+        const atGoal = goalM < 0 ? Infinity : atStart + costOf(arc, goalM);
+        if (atGoal < best.cost) best = { cost: atGoal, before: state, arc, atM: goalM };
+        if (!frontier.improves(next, atEnd)) break;
+        if (stateFirstTurn[next + 1] - stateFirstTurn[next] !== 1) {
+          frontier.enqueue(next, state, atEnd, atEnd + goal.leastCostAfter(arc));
+          break;
+        }
+        frontier.reach(next, state, atEnd);
+        state = next;
       }
     }
   }

@@ -62,7 +62,7 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
     }
     const atEnd = cost + (edgeLengthM(graph, arc >> 1) - atM) * rateOf(graph, arc);
     if (!frontier.improves(arc, atEnd)) continue;
-    frontier.reach(arc, -1, atEnd, atEnd);
+    frontier.enqueue(arc, -1, atEnd);
     originByArc.set(arc, origin);
   }
 
@@ -76,7 +76,7 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
         offer(place, cost, originByArc.get(first) as Guess, [...entered, exit]);
       }
       const atEnd = atStart + edgeLengthM(graph, exit >> 1) * rateOf(graph, exit);
-      if (frontier.improves(exit, atEnd)) frontier.reach(exit, arc, atEnd, atEnd);
+      if (frontier.improves(exit, atEnd)) frontier.enqueue(exit, arc, atEnd);
     }
   }
 }

@@ -2,6 +2,8 @@ import type { OsmData } from '../sources';
 import { nodePassage, type Passage } from './access';
 import { wayTraits, type WayTraits } from './wayTraits';
 
+const Z_ORDER_BITS = 18;
+
 /** The part of a way between two nodes of the graph. */
 export interface Edge {
   wayId: number;
@@ -30,12 +32,24 @@ function repeatedIds(lists: Float64Array[]): Set<number> {
   return new Set(ids.sort().filter((id, i) => id === ids[i + 1]));
 }
 
+/** Sorting by this puts neighbours on the ground together in memory, where a search reads them. */
+function zOrder(lat: number, lon: number): number {
+  const row = ((lat + 90) / 360) * 2 ** Z_ORDER_BITS;
+  const column = ((lon + 180) / 360) * 2 ** Z_ORDER_BITS;
+  let order = 0;
+  for (let bit = Z_ORDER_BITS - 1; bit >= 0; bit--) {
+    order = 4 * order + 2 * ((row >> bit) & 1) + ((column >> bit) & 1);
+  }
+  return order;
+}
+
 /** Cuts the roads, tracks and paths of a map at each junction, barrier and ford. */
 export function splitWays(osm: OsmData): SplitWays {
   const ways = osm.ways.flatMap((way) => {
     const traits = wayTraits(way.tags);
-    return traits ? { way, traits } : [];
+    return traits ? { way, traits, order: zOrder(way.coordinates[0], way.coordinates[1]) } : [];
   });
+  ways.sort((a, b) => a.order - b.order);
   const cuts = repeatedIds(ways.map(({ way }) => way.nodeIds));
   const passageByOsmId = new Map<number, Passage>();
   for (const { id, tags } of osm.nodes) {

@@ -12,7 +12,7 @@ import { FLAG } from '@dustline/core/routing/ways';
 import type { Restriction } from './restrictions';
 
 // In seconds. They keep a leg from zigzagging through a town, or through every gravel lay-by.
-const RIGHT_ANGLE_COST = 8;
+const RIGHT_ANGLE_COST = 6;
 const U_TURN_COST = 90;
 const GATE_COST = 30;
 const FREE_TURN_DEG = 25;
@@ -85,7 +85,8 @@ export function lawfulTurns(network: Network, restrictions: Restriction[]): Turn
         ),
     );
     const isDeadEnd = !allowed.some((exit) => exit !== (arc ^ 1) && isRoad(exit));
-    const isJunction = exits.filter(isRoad).length > 2;
+    // A roundabout is paid for once, on the way in.
+    const isJunction = exits.filter(isRoad).length > 2 && !hasFlag(network, arc, FLAG.roundabout);
     for (const exit of allowed) {
       if (exit === (arc ^ 1) && !isDeadEnd) continue;
       turnState.push(endings.map((key) => stateByRun.get(`${key},${exit}`)).find(Boolean) ?? exit);
