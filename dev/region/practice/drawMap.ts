@@ -1,7 +1,8 @@
 import type { OsmDraft } from '../encodeOsm';
 import type { Grid } from './grid';
-import { drawCover, type Cover } from './landCover';
+import type { Cover } from './landCover';
 import { LANDMARKS, PEAKS } from './landmarks';
+import { outlinesOf } from './outlines';
 import { ringAround, type Xy, type Xyz } from './plane';
 import { ROADS, ROUNDABOUT } from './roads';
 import { Sketch } from './sketch';
@@ -34,6 +35,6 @@ export function drawMap(ground: Grid, covers: Cover[]): OsmDraft {
   for (const [name, line] of Object.entries(STREAMS))
     sketch.way(line, { waterway: 'stream', name });
   sketch.way(LAKE_SHORE, { natural: 'water', water: 'lake', name: 'Estany Llarg' });
-  for (const cover of covers) drawCover(sketch, cover);
+  for (const { strength, tags } of covers) sketch.multipolygon(outlinesOf(strength), tags);
   return sketch.finish();
 }

@@ -48,9 +48,13 @@ function wildGround(): Grid {
     return spur + rise * mix(0.4, 1, Math.tanh(fromStreams.at(x, y) / 1000));
   });
   return new Grid(CELL_M, (x, y) => {
-    const crests = 0.3 * Math.abs(noise(x, y, 2900)) + 0.13 * Math.abs(noise(x, y, 1100));
-    const bumps = 0.03 * noise(x, y, 450) + 0.009 * noise(x, y, 170);
-    const height = floors.at(x, y) + rises.at(x, y) * (1.15 - crests + bumps) + 100 * bumps;
+    const spurs = noise(x, y, 1100);
+    const knolls = noise(x, y, 450);
+    const crests = 0.3 * Math.abs(noise(x, y, 2900)) + 0.13 * Math.abs(spurs);
+    const bumps = 0.03 * knolls + 0.007 * noise(x, y, 170);
+    // Reading the coarse grid a little askew hides its squares.
+    const rise = rises.at(x + 70 * spurs + 20 * knolls, y - 70 * spurs + 20 * knolls);
+    const height = floors.at(x, y) + rise * (1.15 - crests + bumps) + 150 * bumps;
     return mix(LAKE.level, height, ramp(lakeReach(x, y), 1, 1.9));
   });
 }

@@ -1,14 +1,10 @@
 import type { Tags } from '@dustline/region/sources';
 import { Grid } from './grid';
-import { gapM, HALF_HEIGHT_M, HALF_WIDTH_M, noise, ramp, ringAround, type Xy } from './plane';
-import type { Sketch } from './sketch';
+import { gapM, noise, ramp } from './plane';
 import { centreOfTown, TOWNS } from './towns';
 import { lakeReach } from './waters';
 
-const CELL_M = 50;
-const PATCH_SPACING_M = 300;
-const PATCH_REACH_M = 450;
-const PATCH_STEP_M = 10;
+const CELL_M = 60;
 
 export interface Cover {
   tags: Tags;
@@ -23,7 +19,8 @@ export function growCover(ground: Grid): Cover[] {
   const ragged = new Grid(CELL_M, (x, y) => 0.5 * noise(x, y, 700) + 0.2 * noise(x, y, 240));
   const meadow = new Grid(CELL_M, (x, y) => {
     const townM = Math.min(...towns.map((town) => gapM(town, [x, y])));
-    return Math.max(2.4 - townM / 350, 3 - 2 * lakeReach(x, y)) + ragged.at(x, y);
+    const fields = 1.3 - townM / 550 + 1.2 * ragged.at(x, y);
+    return Math.max(fields, 3 - 2 * lakeReach(x, y) + ragged.at(x, y));
   });
   const forest = new Grid(CELL_M, (x, y) => {
     const vigour = 0.45 + 0.6 * noise(x, y, 2300) - 2.2 * ramp(ground.at(x, y), 1650, 2250);
@@ -35,21 +32,4 @@ export function growCover(ground: Grid): Cover[] {
     { tags: { landuse: 'forest' }, rgb: [44, 74, 44], strength: forest },
     { tags: { natural: 'bare_rock' }, rgb: [156, 150, 140], strength: rock },
   ];
-}
-
-/** Maps a cover as overlapping patches, each spreading from a seed as far as the cover grows. */
-export function drawCover(sketch: Sketch, { tags, strength }: Cover): void {
-  const grows = ([x, y]: Xy): boolean =>
-    Math.abs(x) < HALF_WIDTH_M && Math.abs(y) < HALF_HEIGHT_M && strength.at(x, y) > 0;
-  new Grid(PATCH_SPACING_M).eachCell((x, y) => {
-    if (!grows([x, y])) return;
-    const patch = ringAround([x, y], 32, (east, north) => {
-      let reachM = PATCH_STEP_M;
-      while (reachM < PATCH_REACH_M && grows([x + east * reachM, y + north * reachM])) {
-        reachM += PATCH_STEP_M;
-      }
-      return reachM;
-    });
-    sketch.way(patch, tags);
-  });
 }

@@ -6,6 +6,7 @@ import { locate, type Xy } from './plane';
 export class Sketch {
   private readonly nodes = new Map<string, OsmNode>();
   private readonly ways: OsmDraft['ways'] = [];
+  private readonly relations: OsmDraft['relations'] = [];
 
   node(point: Xy, tags: Tags = {}): number {
     const { lat, lon } = locate(point);
@@ -16,12 +17,24 @@ export class Sketch {
     return node.id;
   }
 
-  way(points: readonly Xy[], tags: Tags): void {
+  way(points: readonly Xy[], tags: Tags = {}): number {
     const nodeIds = points.map((point) => this.node(point));
-    this.ways.push({ id: this.ways.length + 1, tags, nodeIds });
+    return this.ways.push({ id: this.ways.length + 1, tags, nodeIds });
+  }
+
+  /** An area whose clockwise rings are holes. */
+  multipolygon(rings: Xy[][], tags: Tags): void {
+    const members = rings.map((ring) => {
+      const turning = ring
+        .slice(1)
+        .reduce((sum, [x, y], i) => sum + ring[i][0] * y - ring[i][1] * x, 0);
+      return { type: 'way' as const, ref: this.way(ring), role: turning > 0 ? 'outer' : 'inner' };
+    });
+    const id = this.relations.length + 1;
+    this.relations.push({ id, tags: { type: 'multipolygon', ...tags }, members });
   }
 
   finish(): OsmDraft {
-    return { nodes: [...this.nodes.values()], ways: this.ways, relations: [] };
+    return { nodes: [...this.nodes.values()], ways: this.ways, relations: this.relations };
   }
 }

@@ -28,13 +28,16 @@ export const STREAMS: Record<string, Xy[]> = {
 
 export const LAKE = { centre: [0, 5150], halfWidthM: 800, halfHeightM: 320, level: 1528 } as const;
 
-/** How far a point is from the middle of the lake, with its shore at about 1. */
-export const lakeReach = (x: number, y: number): number =>
-  Math.sqrt(
-    ((x - LAKE.centre[0]) / LAKE.halfWidthM) ** 2 + ((y - LAKE.centre[1]) / LAKE.halfHeightM) ** 2,
-  );
+/** How far a point is from the middle of the lake, with its shore at 1. */
+export function lakeReach(x: number, y: number): number {
+  const east = (x - LAKE.centre[0]) / LAKE.halfWidthM;
+  const north = (y - LAKE.centre[1]) / LAKE.halfHeightM;
+  const reach = Math.sqrt(east * east + north * north);
+  return reach > 3 ? reach : reach / (0.85 + 0.2 * noise(east / reach, north / reach, 1.3));
+}
 
-export const LAKE_SHORE = ringAround(LAKE.centre, 90, (east, north) => {
-  const radiusM = 1 / lakeReach(LAKE.centre[0] + east, LAKE.centre[1] + north);
-  return radiusM * (0.88 + 0.12 * noise(east * radiusM, north * radiusM, 450));
-});
+export const LAKE_SHORE = ringAround(
+  LAKE.centre,
+  180,
+  (east, north) => 1 / lakeReach(LAKE.centre[0] + east, LAKE.centre[1] + north),
+);
