@@ -23,10 +23,18 @@ const FOOD_AMENITIES = [
 const SETTLEMENTS = ['city', 'town', 'village', 'hamlet'] as const;
 const NAME_KEY = /^(brand|(alt_|int_|loc_|official_|short_)?name(:[a-z]{2})?)$/;
 
-/** How far apart two objects of one kind may be, and still be the same place mapped twice. */
-const TWIN_M = { fuel: 60, food: 30, other: 300 };
+/** How far apart two objects of one kind may be and still be one place, by how their names agree. */
+const TWIN_M = {
+  fuel: { same: 80, compatible: 60, different: 25 },
+  food: { same: 60, compatible: 20, different: -1 },
+  other: { same: 300, compatible: -1, different: -1 },
+};
 
-const isShut = (tags: Tags): boolean =>
+/** Shut, private, or a pump for aircraft or boats: a rider must not count on it. */
+const isNotForRiders = (tags: Tags): boolean =>
+  tags.aeroway !== undefined ||
+  tags.waterway === 'fuel' ||
+  (tags.amenity === 'fuel' && tags.motorcycle === 'no') ||
   tags.access === 'no' ||
   tags.access === 'private' ||
   tags.disused === 'yes' ||
@@ -34,7 +42,7 @@ const isShut = (tags: Tags): boolean =>
   tags.opening_hours === 'closed';
 
 function kindOf(tags: Tags): PlaceKind | undefined {
-  if (tags.amenity && !isShut(tags)) {
+  if (tags.amenity && !isNotForRiders(tags)) {
     const amenities = tags.amenity.split(/\s*;\s*/);
     if (amenities.includes('fuel')) return 'fuel';
     if (amenities.some((amenity) => FOOD_AMENITIES.includes(amenity))) return 'food';
@@ -87,12 +95,13 @@ function mappedPlaces({ nodes, ways, relations }: OsmData): RegionPlace[] {
   return [...places.values()];
 }
 
-/** "Repsol" agrees with "Repsol Encamp", and a missing name agrees with any. */
-function namesAgree(a: Place, b: Place): boolean {
+/** "Repsol" is compatible with "Repsol Encamp", and a missing name with any. */
+function compareNames(a: Place, b: Place): 'same' | 'compatible' | 'different' {
   const [shorter, longer] = [a, b]
     .map(({ name = '' }) => nameWords(name))
     .sort((first, second) => first.length - second.length);
-  return shorter.every((word) => longer.includes(word));
+  if (shorter.some((word) => !longer.includes(word))) return 'different';
+  return shorter.length > 0 && shorter.length === longer.length ? 'same' : 'compatible';
 }
 
 /** One record for each real place, though a station is often mapped as pumps, roof and forecourt. */
@@ -107,12 +116,12 @@ export function findPlaces(osm: OsmData): RegionPlace[] {
   for (const place of places) {
     const { kind } = place;
     const twinM = kind === 'fuel' || kind === 'food' ? TWIN_M[kind] : TWIN_M.other;
-    const { west, south, east, north } = boundsAround(place, twinM);
+    const { west, south, east, north } = boundsAround(place, twinM.same);
     const twin = index
       .search(west, south, east, north)
       .map((i) => places[i])
       .filter((other) => kept.has(other) && other.kind === kind)
-      .find((other) => distanceM(place, other) <= twinM && namesAgree(place, other));
+      .find((other) => distanceM(place, other) <= twinM[compareNames(place, other)]);
     if (twin) twin.otherNames.push(...place.otherNames);
     else kept.add(place);
   }

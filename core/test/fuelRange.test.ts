@@ -1,0 +1,71 @@
+import { LineIndex } from '../src/geo/lineIndex';
+import { METRES_PER_DEGREE, toLatLon, type LinePoint } from '../src/geo/point';
+import { encodeLine } from '../src/geo/polyline';
+import { corridorPieces, PIECE_RADIUS_M, placeAlong, unknownM } from '../src/route/corridor';
+import { exceedsRange, fuelGaps, longestGap } from '../src/route/fuelRange';
+import { CORRIDOR_M, type Poi } from '../src/schemas/place';
+
+const KM = 1000 / METRES_PER_DEGREE;
+const at = (eastKm, northKm = 0): LinePoint => [northKm * KM, eastKm * KM];
+const station = (id, eastKm, northKm = 0): Poi => ({
+  id,
+  kind: 'fuel',
+  ...toLatLon(at(eastKm, northKm)),
+});
+const everywhere = () => true;
+const km = (metres) => Math.round(metres / 100) / 10;
+const passes = ({ pois }) => pois.map(({ id, atM, offsetM }) => [id, km(atM), km(offsetM)]);
+
+describe('the corridor', () => {
+  it('keeps what is within 1 km, in riding order', () => {
+    const candidates = [station('late', 80, 0.99), station('far', 50, 1.01), station('early', 10)];
+    expect(passes(placeAlong([at(0), at(100)], candidates, everywhere))).toEqual([
+      ['early', 10, 0],
+      ['late', 80, 1],
+    ]);
+  });
+
+  it('lists a station on the way out and on the way back, but not for every hairpin', () => {
+    expect(passes(placeAlong([at(0), at(50), at(0)], [station('a', 10)], everywhere))).toEqual([
+      ['a', 10, 0],
+      ['a', 90, 0],
+    ]);
+    const hairpins = Array.from({ length: 14 }, (_, i) => at(i % 2 ? 0.4 : 0, i * 0.06));
+    expect(placeAlong(hairpins, [station('a', 0)], everywhere).pois).toHaveLength(1);
+  });
+
+  it('cuts 50,000 points into short addresses that miss none of the corridor', () => {
+    const line = Array.from({ length: 50_000 }, (_, i) => at(i / 30, Math.sin(i / 20) / 2));
+    const pieces = corridorPieces(line);
+    const thinned = new LineIndex(pieces.flat());
+    const strayM = line
+      .filter((_, i) => i % 11 === 0)
+      .map((point) => thinned.nearest(toLatLon(point)).offsetM);
+    expect(Math.max(...strayM)).toBeLessThan(PIECE_RADIUS_M - CORRIDOR_M);
+    for (const [i, piece] of pieces.entries()) {
+      expect(encodeURIComponent(encodeLine(piece)).length).toBeLessThan(7500);
+      expect(piece.at(-1)).toEqual(pieces[i + 1]?.[0] ?? line.at(-1));
+    }
+  });
+});
+
+describe('fuel range', () => {
+  const stations = [station('a', 20), station('b', 230), station('c', 260)];
+
+  it('finds the longest stretch, and holds it against the range', () => {
+    const gap = longestGap(fuelGaps(placeAlong([at(0), at(300)], stations, everywhere)));
+    expect(gap).toMatchObject({ from: { id: 'a' }, to: { id: 'b' }, uncertain: false });
+    expect([209, 211, null].map((range) => exceedsRange(gap, range))).toEqual([true, false, false]);
+  });
+
+  it('counts a route without stations as one stretch', () => {
+    const gaps = fuelGaps(placeAlong([at(0), at(15)], stations, everywhere));
+    expect(gaps.map(({ fromM, toM }) => [fromM, km(toM)])).toEqual([[0, 15]]);
+  });
+
+  it('is uncertain only of the stretches that leave the data', () => {
+    const fuel = placeAlong([at(0), at(600)], stations, ({ lon }) => lon < 300 * KM);
+    expect(unknownM(fuel)).toBeCloseTo(300_000, -3);
+    expect(fuelGaps(fuel).map(({ uncertain }) => uncertain)).toEqual([false, false, false, true]);
+  });
+});

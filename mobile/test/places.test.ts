@@ -1,0 +1,83 @@
+import { cumulativeM, lengthM, pointAt } from '@dustline/core/geo/line';
+import { toLinePoint } from '@dustline/core/geo/point';
+import { unknownM } from '@dustline/core/route/corridor';
+import { DAY_MS } from '@dustline/core/time';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
+import { testServer } from '../../backend/test/support/server';
+import { HeadlessPhone } from './support/headlessPhone';
+
+const server = testServer();
+const valley = practiceLine(
+  'vallpols',
+  'toClimb',
+  'toTunnel',
+  'tunnel',
+  'fromTunnel',
+  'toSantGenis',
+);
+const VALLEY_FUEL = ['Benzinera del Pont', 'Benzinera Vallpols', 'Estació Sant Genís'];
+const names = ({ pois }) => pois.map(({ name }) => name);
+
+let phone: HeadlessPhone;
+const places = () => phone.app('services/place.service');
+
+beforeEach(async () => {
+  const { user } = await server.signUp('Ana');
+  phone = await new HeadlessPhone(server.url, ['services/place.service']).launch();
+  await phone.signIn(server, user.email);
+  await phone.tick(Date.now() + DAY_MS);
+});
+afterEach(() => {
+  phone.kill();
+  jest.restoreAllMocks();
+});
+
+it('finds fuel along 50,000 points, and tells which part of them has no data', async () => {
+  const distances = cumulativeM(valley);
+  const inside = Array.from({ length: 25_000 }, (_, i) => pointAt(valley, distances, i / 2));
+  const { lat, lon } = spots.outside;
+  const abroad = inside.map((_, i) => [lat + Math.sin(i / 20) / 200, lon + i / 3000]);
+  const found = await places().poisAlong([...inside, ...abroad], 'fuel');
+  expect(names(found)).toEqual(VALLEY_FUEL);
+  expect(found.unknown).toEqual([{ fromM: expect.closeTo(15_000, -4), toM: found.lengthM }]);
+});
+
+it('tells no fuel from no data', async () => {
+  expect(await places().poisNear(spots.aiguaclara, 'fuel')).toMatchObject({
+    pois: [],
+    covered: true,
+  });
+  expect(await places().poisNear(spots.outside, 'fuel')).toMatchObject({
+    pois: [],
+    covered: false,
+  });
+});
+
+it('answers from the cache for 7 days, through a restart, when the call fails', async () => {
+  await places().poisAlong(valley, 'fuel');
+  await phone.launch({ connected: false });
+  const start = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(start + 6.9 * DAY_MS);
+
+  expect(names(await places().poisAlong(valley, 'fuel'))).toEqual(VALLEY_FUEL);
+  const nearby = await places().poisNear(spots.santGenis, 'fuel');
+  expect(nearby).toMatchObject({ pois: [{ name: 'Estació Sant Genís' }], fromCache: true });
+  await expect(places().poisAlong(valley, 'food')).rejects.toThrow('Cannot reach the server');
+
+  clock.mockReturnValue(start + 7.1 * DAY_MS);
+  await expect(places().poisAlong(valley, 'fuel')).rejects.toThrow('Cannot reach the server');
+});
+
+it('does not take the part of a route that was never fetched for a part without fuel', async () => {
+  await places().poisAlong(valley, 'fuel');
+  phone.network.setConnected(false);
+  const longer = [toLinePoint(spots.bordanova), ...valley];
+  const found = await places().poisAlong(longer, 'fuel');
+  expect(names(found)).toEqual(VALLEY_FUEL);
+  expect(unknownM(found)).toBeCloseTo(lengthM(longer) - lengthM(valley), -3);
+});
+
+it('gives fresh answers on a phone that is too full to keep them', async () => {
+  phone.freeBytes = 0;
+  expect(names(await places().poisAlong(valley, 'fuel'))).toEqual(VALLEY_FUEL);
+});

@@ -1,0 +1,187 @@
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { covers } from '@dustline/core/geo/coverage';
+import { distanceM } from '@dustline/core/geo/point';
+import { encodeOsm } from '@dustline/dev/region/encodeOsm';
+import { ANDORRA_SOURCES } from '@dustline/dev/region/packs';
+import { describeWith } from '../../core/test/support/needs';
+import { buildPack } from '../src/build';
+import { readRegionInfo } from '../src/manifest';
+import { coverageOf } from '../src/osm/mappedArea';
+import { findPlaces } from '../src/places/findPlaces';
+import { nameWords } from '../src/places/nameWords';
+import { readSources } from '../src/readSources';
+
+const node = (id, lat, lon, tags = {}) => ({ id, lat, lon, tags });
+const way = (id, nodeIds, tags: any = { highway: 'primary' }) => ({ id, nodeIds, tags });
+const extract = ({ nodes = [], ways = [], relations = [] }: any = {}) =>
+  encodeOsm({
+    nodes: [node(1, 10, 20), node(2, 10.001, 20), ...nodes],
+    ways: [way(1, [1, 2]), ...ways],
+    relations,
+  });
+
+let root: string, sources: string, pack: string;
+function write(path, content) {
+  mkdirSync(dirname(join(root, path)), { recursive: true });
+  writeFileSync(join(root, path), content);
+}
+async function read(elements) {
+  write('valley/map.osm.pbf', extract(elements));
+  return (await readSources(sources)).osm;
+}
+
+beforeEach(() => {
+  root = mkdtempSync(join(tmpdir(), 'dustline-'));
+  [sources, pack] = [join(root, 'valley'), join(root, 'pack')];
+  write('valley/map.osm.pbf', extract());
+});
+afterEach(() => rmSync(root, { recursive: true }));
+
+describe('reading sources', () => {
+  it('splits a way where the border clipped it, whatever the order and size of ids', async () => {
+    const big = 12_345_678_901;
+    const { ways } = await read({
+      nodes: [node(big, -1, -2), node(-5, 3, 4), node(7, 5, 6), node(7, 5, 6), node(8, 7, 8)],
+      ways: [way(2, [90, big, -5, 91, 1, 92, 7, 8, 93])],
+    });
+    expect(
+      ways.slice(1).map((part) => [part.id, [...part.nodeIds], [...part.coordinates]]),
+    ).toEqual([
+      [2, [big, -5], [-1, -2, 3, 4]],
+      [2, [7, 8], [5, 6, 7, 8]],
+    ]);
+  });
+
+  it('takes its name and credits from region.json, or else from the folder', async () => {
+    write('valley/._map.osm.pbf', 'left by a copy');
+    const map = '© OpenStreetMap contributors';
+    expect(await readSources(sources)).toMatchObject({ name: 'valley', credits: { map } });
+    write('valley/region.json', '\uFEFF{"name": "Vall d’Aran", "credits": {"imagery": "Mine"}}');
+    expect(await readSources(sources)).toMatchObject({
+      name: 'Vall d’Aran',
+      credits: { map, imagery: 'Mine' },
+    });
+  });
+
+  it('covers the land that roads enclose, but no empty corner and no ferry', async () => {
+    const ring = Array.from({ length: 360 }, (_, i) =>
+      node(10 + i, 10 + Math.sin(i / 57), 21 + Math.cos(i / 57)),
+    );
+    const osm = await read({
+      nodes: [...ring, node(999, 10, 5)],
+      ways: [
+        way(
+          2,
+          ring.map(({ id }) => id),
+        ),
+        way(3, [1, 999], { route: 'ferry' }),
+      ],
+    });
+    const coverage = coverageOf(osm);
+    expect([...ring, { lat: 10, lon: 21 }].filter((point) => !covers(coverage, point))).toEqual([]);
+    expect(covers(coverage, { lat: 10.9, lon: 21.9 })).toBe(false);
+    expect(covers(coverage, { lat: 10, lon: 5 })).toBe(false);
+    expect(osm.bounds.west).toBe(20);
+  });
+});
+
+describe('places', () => {
+  it('gives one record for each real place, from nodes, ways and multipolygons', async () => {
+    const osm = await read({
+      nodes: [
+        node(3, 10.0005, 20.0002, { amenity: 'fuel' }),
+        node(4, 10.0006, 20.0002, { amenity: 'fuel', brand: 'Olís' }),
+        node(5, 10.0005, 19.9998, { amenity: 'fuel', name: 'Rival' }),
+        node(6, 10.0005, 20, { amenity: 'cafe', name: 'Olís' }),
+        node(7, 10.1, 20, { amenity: 'fuel', access: 'private' }),
+      ],
+      ways: [way(2, [1, 2, 1], { amenity: 'fuel', name: 'OLIS\u0000Höfn' })],
+      relations: [
+        {
+          id: 1,
+          tags: { amenity: 'restaurant', name: 'Inn' },
+          members: [{ type: 'way', ref: 1, role: 'outer' }],
+        },
+      ],
+    });
+    expect(
+      findPlaces(osm)
+        .map(({ id, kind, name }) => `${id} ${kind} ${name}`)
+        .sort(),
+    ).toEqual(['n5 fuel Rival', 'n6 food Olís', 'r1 food Inn', 'w2 fuel OLIS Höfn']);
+  });
+
+  it('spells names as a plain keyboard would', () => {
+    expect(nameWords('Þórsmörk, Großglockner-Straße (Łódź)').join(' ')).toBe(
+      'thorsmork grossglockner strasse lodz',
+    );
+  });
+});
+
+describe('building', () => {
+  it('changes the version with the content, and only with it', async () => {
+    const { version } = await buildPack(sources, pack);
+    expect((await buildPack(sources, pack)).version).toBe(version);
+    write('valley/map.osm.pbf', extract({ nodes: [node(3, 10, 20, { amenity: 'fuel' })] }));
+    await buildPack(sources, pack);
+    expect((await readRegionInfo(pack)).version).not.toBe(version);
+  });
+
+  it.each([
+    ['map.osm.pbf', extract().subarray(0, -9), 'cut off'],
+    ['map.osm.pbf', '<html>404</html>', 'PBF format'],
+    ['map.osm.pbf', '', 'no roads'],
+    ['map.osm.pbf', Buffer.concat([extract().subarray(0, -9), Buffer.alloc(9)]), ''],
+    ['region.json', '{"name": 5}', 'name'],
+    ['elevation/N10E020.hgt', 'too short', ''],
+    ['imagery/photo.tif', 'not a picture', ''],
+  ])('names a bad %s (%#) and leaves the old pack whole', async (name, content, reason) => {
+    const before = await buildPack(sources, pack);
+    write(`valley/${name}`, content);
+    await expect(buildPack(sources, pack)).rejects.toThrow(new RegExp(`${name}.*${reason}`));
+    expect(await readRegionInfo(pack)).toEqual(before);
+    expect(readdirSync(root)).toEqual(['pack', 'valley']);
+  });
+
+  it('lets builds of one pack race', async () => {
+    const [first] = await Promise.all([1, 2, 3].map(() => buildPack(sources, pack)));
+    expect(await readRegionInfo(pack)).toEqual(first);
+    expect(readdirSync(root)).toEqual(['pack', 'valley']);
+  });
+
+  it('replaces neither a folder that is not a pack nor its own sources', async () => {
+    write('pack/manifest.json', '{"name": "my web site"}');
+    await expect(buildPack(sources, pack)).rejects.toThrow('is not a region pack');
+    await expect(buildPack(sources, root)).rejects.toThrow('Keep the sources outside');
+    expect(readFileSync(join(pack, 'manifest.json'), 'utf8')).toContain('my web site');
+  });
+
+  it('says what to do about a missing pack and one of another format', async () => {
+    await expect(readRegionInfo(pack)).rejects.toThrow(/not a region pack.*region:build/);
+    write('pack/manifest.json', '{"dustlinePackFormat": 0, "region": {}}');
+    await expect(readRegionInfo(pack)).rejects.toThrow(/format 0.*region:build/);
+  });
+});
+
+describeWith('shared data')('Andorra', () => {
+  it('has its towns and stations once each, and does not claim Spain or France', async () => {
+    const { osm } = await readSources(ANDORRA_SOURCES);
+    const places = findPlaces(osm);
+    const coverage = coverageOf(osm);
+    const tracks = osm.ways.filter(({ tags }) => tags.highway === 'track');
+    expect(tracks).toHaveLength(744);
+    expect(places.filter(({ name, kind }) => name === 'Ordino' && kind === 'town')).toHaveLength(1);
+
+    const stations = places.filter(({ kind }) => kind === 'fuel');
+    const hasTwin = (a) =>
+      stations.some((b) => a !== b && a.name === b.name && distanceM(a, b) < 50);
+    expect(stations.length).toBeGreaterThan(45);
+    expect(stations.filter((station) => hasTwin(station) || !covers(coverage, station))).toEqual(
+      [],
+    );
+    expect(covers(coverage, { lat: 42.44, lon: 1.77 })).toBe(false);
+    expect(covers(coverage, { lat: 42.67, lon: 1.75 })).toBe(false);
+  });
+});
