@@ -39,11 +39,11 @@ function toDegrees(parts: string[], letter = ''): number {
 
 /**
  * Reads a position in decimal degrees, degrees and minutes (and seconds), or a map link. Gives
- * nothing for text that is not meant as one, and 'invalid' for one that is nowhere on Earth.
+ * nothing for text that is not meant as one, and 'invalid' where none can be read from it.
  */
 export function parseCoordinates(text: string): LatLon | 'invalid' | undefined {
   const bare = bareText(text);
-  if (!bare) return undefined;
+  if (!bare) return text.includes('://') ? 'invalid' : undefined;
   const letters: string[] = bare.match(/[NSEW]/g) ?? [];
   const numbers = numbersIn(bare);
   const half = numbers.length / 2;
@@ -59,3 +59,6 @@ export function parseCoordinates(text: string): LatLon | 'invalid' | undefined {
   const [lat, lon] = lonComesFirst ? values.reverse() : values;
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : 'invalid';
 }
+
+export const formatCoordinates = ({ lat, lon }: LatLon): string =>
+  `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

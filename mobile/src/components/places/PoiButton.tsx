@@ -1,12 +1,27 @@
-import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import type { ReactElement } from 'react';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { RoundButton } from '../kit/RoundButton';
+import { PoiSheet } from './PoiSheet';
+import { usePlaceSheet, type PlaceActions } from './usePlaceSheet';
 
-type Found = LatLon & { name?: string };
-
-export function PoiButton(_props: {
+interface PoiButtonProps extends PlaceActions {
   small?: boolean;
+  /** The route to look along. */
   line?: readonly LinePoint[];
-  onShow: (place: Found) => void;
-  onAddWaypoint?: (place: Found) => void;
-}): null {
-  return null; // SLOT
+}
+
+export function PoiButton({ small, line = [], ...actions }: PoiButtonProps): ReactElement {
+  const { open, sheet } = usePlaceSheet(actions);
+  return (
+    <>
+      <RoundButton
+        small={small}
+        icon="fuel"
+        label="Fuel and food"
+        active={!!sheet}
+        onPress={open}
+      />
+      {sheet && <PoiSheet line={line.length > 1 ? line : undefined} {...sheet} />}
+    </>
+  );
 }

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { Refusal } from '@dustline/core/api/errors';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { poiKindSchema, type PoiKind } from '@dustline/core/schemas/place';
+import { formatDistance } from '@dustline/core/text/units';
+import { useLoaded } from '../../hooks/useLoaded';
+import { useUnits } from '../../stores/sessionStore';
+import { AppText } from '../kit/AppText';
+import { Banner } from '../kit/Banner';
+import { Chips } from '../kit/Chips';
+import { Sheet } from '../kit/Sheet';
+import { EmptyState, ErrorState, Skeleton } from '../kit/States';
+import { ClearMarksButton } from './ClearMarksButton';
+import { PLACE_KINDS } from './placeKinds';
+import { PoiList } from './PoiList';
+import { listAlong, listNearby } from './poiListing';
+import type { PlaceSheetProps } from './usePlaceSheet';
+
+const KINDS = poiKindSchema.options.map((value) => ({ value, ...PLACE_KINDS[value] }));
+
+const REACH = { km: { nearby: '5 km', route: '1 km' }, mi: { nearby: '3 mi', route: '0.6 mi' } };
+
+export function PoiSheet({
+  line,
+  origin,
+  close,
+  ...actions
+}: PlaceSheetProps & { line?: readonly LinePoint[] }): ReactElement {
+  const units = useUnits();
+  const [kind, setKind] = useState<PoiKind>('fuel');
+  const [scope, setScope] = useState<'nearby' | 'route'>(line ? 'route' : 'nearby');
+  // The length is in the key because a Smart leg may arrive while the sheet is open.
+  const { value, loading, error, retry } = useLoaded(
+    `${kind} ${scope} ${line?.length}`,
+    async () => {
+      if (scope === 'route' && line) return listAlong(line, kind, units);
+      if (origin) return listNearby(origin, kind, units);
+      throw new Refusal(
+        'invalid_input',
+        'Allow location, or move the map to where you want to look.',
+      );
+    },
+  );
+  const listing = loading || error ? undefined : value;
+  const reach = REACH[units];
+  const centre = origin?.isRider ? 'you' : 'the middle of the map';
+
+  return (
+    <Sheet
+      title="Fuel and food"
+      count={listing?.rows.length || undefined}
+      height="88%"
+      onClose={close}
+    >
+      <Chips label="Kind of place" options={KINDS} value={kind} onChange={setKind} />
+      <Chips
+        label="Where to look"
+        options={[
+          { value: 'nearby', label: `Nearby (${reach.nearby})` },
+          { value: 'route', label: `Along route (${reach.route} corridor)`, disabled: !line },
+        ]}
+        value={scope}
+        onChange={setScope}
+      />
+      {loading && <Skeleton />}
+      {error ? <ErrorState error={error} onRetry={retry} /> : null}
+      {listing?.fromCache && (
+        <Banner
+          icon="cloud-offline"
+          text="Showing saved places. There may be more."
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      )}
+      {listing?.covered && listing.missingM > 0 && (
+        <Banner text={`No data for ${formatDistance(listing.missingM, units)} of this route.`} />
+      )}
+      {listing?.rows.length === 0 &&
+        (listing.covered ? (
+          <EmptyState
+            icon={PLACE_KINDS[kind].icon}
+            title={`No ${kind} here`}
+            detail={`None is mapped within ${reach[scope]} of ${scope === 'route' ? 'the route' : centre}.`}
+          />
+        ) : (
+          <EmptyState
+            icon="map"
+            title="No data for this area"
+            detail={`Dustline’s map does not reach here, so there may be ${kind} that it cannot list.`}
+          />
+        ))}
+      {listing && listing.rows.length > 0 && (
+        <>
+          <AppText variant="caption" color="quiet">
+            {scope === 'route' ? 'By distance along the route' : `By distance from ${centre}`}
+          </AppText>
+          <PoiList rows={listing.rows} {...actions} />
+        </>
+      )}
+      <ClearMarksButton />
+    </Sheet>
+  );
+}

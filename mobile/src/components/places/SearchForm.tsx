@@ -1,0 +1,108 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { SEARCH_LENGTH } from '@dustline/core/api/places';
+import { tidyText } from '@dustline/core/schemas/common';
+import { formatCoordinates, parseCoordinates } from '@dustline/core/text/coordinates';
+import { useLoaded } from '../../hooks/useLoaded';
+import { searchPlaces } from '../../services/place.service';
+import { Field } from '../kit/Field';
+import { EmptyState, ErrorState, Skeleton } from '../kit/States';
+import { ClearMarksButton } from './ClearMarksButton';
+import { SearchResult } from './SearchResult';
+import type { PlaceSheetProps } from './usePlaceSheet';
+
+const TYPING_PAUSE_MS = 200;
+const EXAMPLES = '\n42.5562, 1.5332\nN42° 33.372′ E1° 31.992′';
+
+function useSheetHasOpened(): boolean {
+  const { animatedIndex } = useBottomSheet();
+  const [hasOpened, setHasOpened] = useState(false);
+  useAnimatedReaction(
+    () => animatedIndex.get() >= 0,
+    (isOpen) => {
+      if (isOpen) scheduleOnRN(setHasOpened, true);
+    },
+  );
+  return hasOpened;
+}
+
+function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): ReactElement {
+  const [asked, setAsked] = useState(name);
+  useEffect(() => {
+    const pause = setTimeout(() => setAsked(name), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [name]);
+  const { value: places, error, retry } = useLoaded(asked, () => searchPlaces(asked, sheet.origin));
+
+  if (error) return <ErrorState error={`${error} Coordinates still work.`} onRetry={retry} />;
+  if (!places) return <Skeleton />;
+  if (places.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Nothing by that name"
+        detail="Check the spelling, try the nearest town, or paste its coordinates."
+      />
+    );
+  }
+  return (
+    <>
+      {places.map((place) => (
+        <SearchResult key={place.id} place={place} {...sheet} />
+      ))}
+    </>
+  );
+}
+
+function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactElement {
+  const position = parseCoordinates(text);
+  const name = tidyText(text.trim().slice(0, SEARCH_LENGTH.max));
+  if (position === 'invalid') {
+    return (
+      <EmptyState
+        icon="location"
+        title="No position found in that"
+        detail={`Give latitude, then longitude, such as${EXAMPLES}`}
+      />
+    );
+  }
+  if (position) {
+    const id = formatCoordinates(position);
+    return <SearchResult place={{ id, name: id, kind: 'position', ...position }} {...sheet} />;
+  }
+  if (name.length >= SEARCH_LENGTH.min) return <NameMatches name={name} {...sheet} />;
+  return (
+    <EmptyState
+      icon="search"
+      title="Where to?"
+      detail={`Type a name, or paste coordinates such as${EXAMPLES}`}
+    >
+      <ClearMarksButton />
+    </EmptyState>
+  );
+}
+
+export function SearchForm(sheet: PlaceSheetProps): ReactElement {
+  const [text, setText] = useState('');
+  // A field that takes the focus while its sheet is still sliding in is scrolled out of place.
+  const isOpen = useSheetHasOpened();
+  return (
+    <>
+      <Field
+        inSheet
+        key={String(isOpen)}
+        autoFocus={isOpen}
+        autoCorrect={false}
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+        label="Name or coordinates"
+        placeholder="Town, pass, peak, fuel or food"
+        value={text}
+        onChangeText={setText}
+      />
+      <Matches text={text} {...sheet} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import type { LatLon } from '@dustline/core/geo/point';
+import { useLocationStore } from '../../stores/locationStore';
+import { useMapStore } from '../../stores/mapStore';
+import { markPlace, type FoundPlace } from '../../stores/placeStore';
+import { titleOf } from './placeKinds';
+
+type Stop = LatLon & { name?: string };
+
+/** What a screen does with a place that the rider picks. */
+export interface PlaceActions {
+  onShow: (place: Stop) => void;
+  onAddWaypoint?: (place: Stop) => void;
+}
+
+export interface PlaceSheetProps {
+  /** Taken as the sheet opens, so that rows do not move under the thumb. */
+  origin?: LatLon & { isRider: boolean };
+  /** Marks the place, with any others listed beside it, and moves the map there. */
+  show: (place: FoundPlace, listed?: readonly FoundPlace[]) => void;
+  addWaypoint?: (place: FoundPlace) => void;
+  close: () => void;
+}
+
+function currentOrigin(): PlaceSheetProps['origin'] {
+  const { fix } = useLocationStore.getState();
+  const at = fix ?? useMapStore.getState().viewport?.centre;
+  return at && { lat: at.lat, lon: at.lon, isRider: !!fix };
+}
+
+/** Opens a sheet of places, and closes it when the rider picks one. */
+export function usePlaceSheet({ onShow, onAddWaypoint }: PlaceActions): {
+  open: () => void;
+  sheet?: PlaceSheetProps;
+} {
+  const [opened, setOpened] = useState<Pick<PlaceSheetProps, 'origin'>>();
+  const close = (): void => setOpened(undefined);
+  const hand = (place: FoundPlace, action: (stop: Stop) => void): void => {
+    close();
+    action({ lat: place.lat, lon: place.lon, name: titleOf(place) });
+  };
+  return {
+    open: () => setOpened({ origin: currentOrigin() }),
+    sheet: opened && {
+      ...opened,
+      close,
+      show(place, listed) {
+        markPlace(place, listed);
+        hand(place, onShow);
+      },
+      addWaypoint: onAddWaypoint && ((place) => hand(place, onAddWaypoint)),
+    },
+  };
+}
