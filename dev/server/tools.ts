@@ -1,6 +1,7 @@
 import type { Server } from 'node:http';
 import cors from 'cors';
 import express from 'express';
+import { crewControls } from '../riders/crewControls';
 import type { Stack } from './stack';
 
 /** Serves the panel beside the app. Only the app's own page may read it: it holds sign-in codes. */
@@ -11,7 +12,8 @@ export function serveTools(
 ): Server {
   const origin = ['localhost', '127.0.0.1', host].map((name) => `http://${name}:${ports.app}`);
   return express()
-    .use(cors({ origin }), express.json())
+    .use(cors({ origin }), express.json({ limit: '16mb' }))
+    .use('/riders', crewControls(stack))
     .get('/inbox', (_request, response) => response.json(stack.inbox.mails.slice(0, 20)))
     .listen(ports.tools, host);
 }

@@ -5,6 +5,7 @@ import type {
   ServerMessage,
 } from '@dustline/core/api/socket';
 import { sightingOf } from '@dustline/core/live/heldPosition';
+import { isRiding } from '@dustline/core/live/standstill';
 import { loggable } from '../config/logger';
 import { findScopeIdsOf } from '../models/membership.model';
 import { sendQuickMessage } from '../services/quickMessage.service';
@@ -13,8 +14,6 @@ import { acknowledgeSos, raiseSos, resolveSos } from '../services/sos.service';
 import type { Link } from './link';
 import type { LiveState } from './liveState';
 import type { OnlineRider } from './onlineRiders';
-
-const RIDING_KMH = 10;
 
 type Request = Exclude<CheckedClientMessage, { type: 'auth' | 'position' | 'sos:received' }>;
 
@@ -46,12 +45,13 @@ function takePosition(
   link: Link,
   report: PositionReport,
 ): void {
+  const now = context.now();
+  const sighting = sightingOf(report, now);
   // A tablet left on at home must not pull its owner off the mountain.
   const sessionId = rider.links.get(link);
-  if (report.speedKmh >= RIDING_KMH) rider.ridingSessionId = sessionId;
+  if (isRiding(sighting, now)) rider.ridingSessionId = sessionId;
   if ((rider.ridingSessionId ?? sessionId) !== sessionId) return;
 
-  const sighting = sightingOf(report, context.now());
   const shownIn = rooms.report(rider.userId, sighting, report.scopeIds);
   if (report.community && rider.communityVisible) strangers.report(rider, sighting, shownIn);
 }

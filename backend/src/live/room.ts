@@ -1,6 +1,7 @@
 import { encodePositions } from '@dustline/core/api/positionBatch';
 import type { ServerMessage } from '@dustline/core/api/socket';
-import { POSITION_LIFETIME_MS, type HeldPosition } from '@dustline/core/live/heldPosition';
+import type { HeldPosition } from '@dustline/core/live/heldPosition';
+import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
 import type { Membership } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
 import { frameOf } from './link';
@@ -56,7 +57,7 @@ export class Room {
   allPositions(): ServerMessage {
     const now = this.now();
     for (const [userId, { ts }] of this.positions) {
-      if (now - ts > POSITION_LIFETIME_MS) this.positions.delete(userId);
+      if (now - ts > POSITION_KEPT_MS) this.positions.delete(userId);
     }
     return { ...encodePositions(this.scopeId, [...this.positions.values()], now), complete: true };
   }
