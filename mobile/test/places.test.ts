@@ -53,6 +53,11 @@ it('tells no fuel from no data', async () => {
   });
 });
 
+it('does not answer a wide search from a narrower one', async () => {
+  expect(names(await places().poisNear(spots.aiguaclara, 'fuel'))).toHaveLength(0);
+  expect(names(await places().poisNear(spots.aiguaclara, 'fuel', 50_000))).toHaveLength(5);
+});
+
 it('answers from the cache for 7 days, through a restart, when the call fails', async () => {
   await places().poisAlong(valley, 'fuel');
   await phone.launch({ connected: false });

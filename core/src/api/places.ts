@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { decodeLine } from '../geo/polyline';
 import { latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
-import { CORRIDOR_M, NEARBY_M, placeSchema, poiKindSchema, poiSchema } from '../schemas/place';
+import {
+  CORRIDOR_M,
+  MAX_NEARBY_M,
+  NEARBY_M,
+  placeSchema,
+  poiKindSchema,
+  poiSchema,
+} from '../schemas/place';
 import type { Endpoint } from './endpoint';
 
 export const SEARCH_LENGTH = { min: 2, max: 100 };
@@ -29,7 +36,7 @@ export const placeApi = {
       kind: poiKindSchema,
       lat: fromText(latSchema),
       lon: fromText(lonSchema),
-      radius: fromText(z.number().positive().max(100_000)).default(NEARBY_M),
+      radius: fromText(z.number().positive().max(MAX_NEARBY_M)).default(NEARBY_M),
     }),
     response: z.array(poiSchema),
   },

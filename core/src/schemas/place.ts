@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { latLonSchema } from './common';
 
 export const NEARBY_M = 5000;
+export const MAX_NEARBY_M = 100_000;
 export const CORRIDOR_M = 1000;
 
 export const poiKindSchema = z.enum(['fuel', 'food']);

@@ -59,7 +59,8 @@ async function gather(
   const saved = await cache.load();
   const wanted = new Set(lines.map(encodeLine));
   const reused = saved.filter(
-    (area) => area.regionVersion === version && wanted.has(area.polyline),
+    (area) =>
+      area.regionVersion === version && area.radiusM >= radiusM && wanted.has(area.polyline),
   );
   for (const { polyline } of reused) wanted.delete(polyline);
 
@@ -112,18 +113,19 @@ export async function poisAlong(
   return { ...found, fromCache: !!failure };
 }
 
-/** The POIs within 5 km of a point. Fails only if the call does and nothing saved can stand in. */
+/** The POIs round a point. Fails only if the call does and nothing saved can stand in. */
 export async function poisNear(
   { lat, lon }: LatLon,
   kind: PoiKind,
+  radiusM = NEARBY_M,
 ): Promise<NearbyPois & Provenance> {
   const centre = { lat, lon };
   const ask = (): Promise<Poi[]> =>
-    api(placeApi.nearby, { query: { kind, ...centre, radius: NEARBY_M } }, PATIENCE);
-  const { areas, coverage, failure } = await gather(kind, [[toLinePoint(centre)]], NEARBY_M, ask);
+    api(placeApi.nearby, { query: { kind, ...centre, radius: radiusM } }, PATIENCE);
+  const { areas, coverage, failure } = await gather(kind, [[toLinePoint(centre)]], radiusM, ask);
   const pois = poisOf(areas)
     .map((poi) => ({ ...poi, awayM: distanceM(centre, poi) }))
-    .filter(({ awayM }) => awayM <= NEARBY_M)
+    .filter(({ awayM }) => awayM <= radiusM)
     .sort((a, b) => a.awayM - b.awayM);
   if (failure && pois.length === 0) throw failure;
   return { pois, covered: covers(coverage, centre), fromCache: !!failure };
