@@ -21,6 +21,7 @@ import { colors } from './src/config/theme';
 import { RootStack } from './src/navigation/RootStack';
 import { useStage } from './src/navigation/useStage';
 import { boot, keepTicking } from './src/services/boot.service';
+import { noteScreensStarted } from './src/services/recording.service';
 import { useDialogStore } from './src/stores/dialogStore';
 import { useSessionStore } from './src/stores/sessionStore';
 
@@ -33,6 +34,7 @@ export default function App(): ReactElement | null {
   const behindDialog = useDialogStore((state) => state.dialogs.length > 0);
   const riding = useStage() === 'riding';
   useEffect(() => {
+    void noteScreensStarted();
     void boot();
     return keepTicking();
   }, []);

@@ -27,7 +27,7 @@ export type ScreenParams = {
   EventEditor: { eventId?: string };
   CrewBoard: { eventId: string };
   BlockedRiders: undefined;
-  LiveMap: { scopeId: string };
+  LiveMap: { scopeId: string; riderId?: string };
   EditProfile: undefined;
   SignInAgain: undefined;
   Storage: undefined;
