@@ -103,6 +103,3 @@ export function readRasters({ file, rasters }: RasterStore, kind: RasterKind<Cel
     levels: raster.levels.map(readLevel),
   }));
 }
-
-export const coversCell = ({ placement }: Raster, column: number, row: number): boolean =>
-  column >= 0 && row >= 0 && column <= placement.width && row <= placement.height;

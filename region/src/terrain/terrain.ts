@@ -2,13 +2,7 @@ import { closeSync } from 'node:fs';
 import { contains } from '@dustline/core/geo/bounds';
 import { between, HEIGHTS } from '../raster/cellKinds';
 import { openRasterFiles } from '../raster/raster';
-import {
-  coversCell,
-  openRasterStore,
-  readRasters,
-  type CellAt,
-  type RasterStore,
-} from '../raster/rasterStore';
+import { openRasterStore, readRasters, type CellAt, type RasterStore } from '../raster/rasterStore';
 import { writeRasterStore } from '../raster/writeRasterStore';
 import type { HeightAt, RegionSources } from '../sources';
 import { openHeightFile } from './heightFiles';
@@ -35,7 +29,8 @@ function heightReader(store: RasterStore): HeightAt {
     for (const raster of rasters) {
       if (!contains(raster.bounds, point)) continue;
       const [column, row] = raster.toCell(lat, lon);
-      if (!coversCell(raster, column, row)) continue;
+      const { width, height } = raster.placement;
+      if (column < 0 || row < 0 || column > width || row > height) continue;
       const height = bilinearHeight(raster.levels[0], column, row);
       if (!Number.isNaN(height)) return height;
     }

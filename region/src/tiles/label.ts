@@ -84,7 +84,12 @@ export const curvedWidth = (kind: LabelKind, text: string): number =>
   textWidth(kind, text) + CURVED_SPACING * text.length;
 
 /** A left-to-right baseline centred `middle` along a path, if the path is calm enough there. */
-export function baselineAt(path: MeasuredPath, middle: number, width: number): Point[] | undefined {
+export function baselineAt(
+  path: MeasuredPath,
+  middle: number,
+  width: number,
+  lift = 0,
+): Point[] | undefined {
   const length = width * 1.04;
   const start = middle - length / 2;
   if (start < 0 || start + length > path.length) return undefined;
@@ -100,5 +105,7 @@ export function baselineAt(path: MeasuredPath, middle: number, width: number): P
     totalBend += bend;
     if (bend > MAX_BEND || totalBend > MAX_TOTAL_BEND) return undefined;
   }
-  return points[0][0] <= points[steps][0] ? points : points.reverse();
+  if (points[0][0] > points[steps][0]) points.reverse();
+  const angle = direction(points[0], points[steps]);
+  return points.map(([x, y]) => [x + lift * Math.sin(angle), y - lift * Math.cos(angle)]);
 }

@@ -4,7 +4,7 @@ import type { Bounds } from '@dustline/core/geo/bounds';
 import type { RasterStore } from '../raster/rasterStore';
 
 /** Shapes are generalised once for each run of zooms. These are the runs' closest zooms. */
-export const SHAPE_ZOOMS = [4, 7, 9, 11, 13, MAX_TILE_ZOOM];
+export const SHAPE_ZOOMS = [4, 7, 9, 11, 12, 13, MAX_TILE_ZOOM];
 /** Labels are placed afresh for every zoom. */
 export const LABEL_ZOOMS = Array.from({ length: MAX_TILE_ZOOM + 1 }, (_, zoom) => zoom);
 

@@ -126,13 +126,13 @@ export function* placeLabels(subjects: Subject[], zoom: number): Generator<Label
     const path = measurePath(line);
     const width = curvedWidth(kind, text);
     const families = own.concat([[kind + text, REPEAT_POINTS]]);
-    const isCurved = LABEL_STYLES[kind].form === 'curved';
+    const { form, lift } = LABEL_STYLES[kind];
     const slack = path.length - width;
     // Starting part-way in puts the label of a short street near its middle.
     let along = width / 2 + Math.min(slack * 0.3, REPEAT_POINTS / 3);
     for (; slack > 0 && along <= path.length - width / 2; along += TRY_EVERY_POINTS) {
       const place = path.at(along);
-      const points = isCurved ? baselineAt(path, along, width) : [place, place];
+      const points = form === 'curved' ? baselineAt(path, along, width, lift) : [place, place];
       if (!points || !claim({ kind, text, points }, place, families)) continue;
       yield { kind, text, points };
       along += REPEAT_POINTS * 1.5;

@@ -7,7 +7,7 @@ import { SHAPE_ZOOMS, shapesPath } from '../packFiles';
 import type { ShapeKind } from '../style/shapeStyles';
 import { ringAreaM2 } from './chains';
 
-const TOLERANCE_POINTS = 0.3;
+const TOLERANCE_POINTS = 0.35;
 const SMALLEST_RING_POINTS = 1.2;
 /** Lines are stored in pieces this long, so that a tile reads little beyond its edges. */
 const PIECE_POINTS = 96;

@@ -28,6 +28,7 @@ const INTERVALS_M: Record<number, number | undefined> = {
 };
 /** The tracer rounds to whole numbers, so it works on a much finer grid than the tile's. */
 const EXTENT = 16_384;
+const LEAST_STEP_POINTS = 1.8;
 const TRY_EVERY_POINTS = 20;
 const LABELS_APART_POINTS = 62;
 
@@ -57,9 +58,15 @@ export function traceContours({ zoom }: Sheet, { steps, side, heights }: Relief)
 export function drawContours({ pen, size }: Sheet, contours: Contour[]): void {
   const scale = size / EXTENT;
   pen.strokeStyle = CONTOUR_COLOR;
+  pen.lineJoin = 'bevel';
   for (const { isIndex, line } of contours) {
     pen.beginPath();
-    for (let i = 0; i < line.length; i += 2) pen.lineTo(line[i] * scale, line[i + 1] * scale);
+    for (let i = 0, drawn = 0; i < line.length; i += 2) {
+      const step = Math.abs(line[i] - line[drawn]) + Math.abs(line[i + 1] - line[drawn + 1]);
+      if (i > 0 && i < line.length - 2 && step * scale < LEAST_STEP_POINTS) continue;
+      pen.lineTo(line[i] * scale, line[i + 1] * scale);
+      drawn = i;
+    }
     pen.lineWidth = isIndex ? 0.85 : 0.5;
     pen.globalAlpha = isIndex ? 0.62 : 0.42;
     pen.stroke();

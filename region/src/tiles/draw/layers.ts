@@ -26,14 +26,14 @@ import { drawLines, fillShapes, SHAPE_MARGIN, type Shape } from './shapes';
 import { createSheet, drawOverlay, searchBox, type Sheet } from './sheet';
 
 const SHADE_STRENGTH = {
-  street: { 12: 0.26, 14: 0.2, 17: 0.1 },
+  street: { 12: 0.3, 14: 0.27, 17: 0.12 },
   topo: { 12: 0.5, 14: 0.46, 17: 0.34 },
   satellite: { 12: 0.5 },
 };
 /** Sunlit slopes against shaded ones: a bright ground needs far more light to show it. */
 const SUN_SHARE = { street: 3, topo: 3, satellite: 0.9 };
 const SHARP_CELLS_PER_TILE = 64;
-const WAYS_ON_PHOTO = { opacity: 0.82, weight: 0.62 };
+const WAYS_ON_PHOTO = { opacity: 0.82, roadWeight: 0.62 };
 /** Before this zoom only the topo layer names peaks. */
 const FIRST_PEAK_ZOOM = 12;
 const TUNNEL_OPACITY = 0.38;
@@ -71,12 +71,15 @@ function drawBuildings(sheet: Sheet, shapes: Shape[], tone: keyof Tones): void {
   sheet.pen.stroke();
 }
 
-function drawWays(sheet: Sheet, shapes: Shape[], weight = 1): void {
-  if (sheet.zoom < FIRST_LEVELS_ZOOM) return drawLines(sheet, shapes, WAY_STYLES, { weight });
+function drawWays(sheet: Sheet, shapes: Shape[], roadWeight = 1): void {
+  if (sheet.zoom < FIRST_LEVELS_ZOOM) return drawLines(sheet, shapes, WAY_STYLES, { roadWeight });
   for (const level of [-1, 0, 1]) {
     sheet.pen.globalAlpha = level < 0 ? TUNNEL_OPACITY : 1;
     const onLevel = shapes.filter((shape) => shape.level === level);
-    drawLines(sheet, onLevel, WAY_STYLES, { weight, casingCap: level === 0 ? 'round' : 'butt' });
+    drawLines(sheet, onLevel, WAY_STYLES, {
+      roadWeight,
+      casingCap: level === 0 ? 'round' : 'butt',
+    });
   }
 }
 
@@ -140,7 +143,7 @@ export function tileDrawer(data: MapData): (request: TileRequest) => Uint8Array 
     drawLines(sheet, shapes, BORDER_STYLES, { casingCap: 'butt' });
     if (isPhoto)
       drawOverlay(sheet, WAYS_ON_PHOTO.opacity, (overlay) =>
-        drawWays(overlay, shapes, WAYS_ON_PHOTO.weight),
+        drawWays(overlay, shapes, WAYS_ON_PHOTO.roadWeight),
       );
     else drawWays(sheet, shapes);
     if (contours.length > 0) {

@@ -1,10 +1,10 @@
 import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import type { Raster } from '../../raster/rasterStore';
-import { cellsPerTile, resample, TAPS, touchesTile } from './resample';
+import { cellsPerTile, resample, touchesTile } from './resample';
 import { latticeOf, paintLattice, type Sheet } from './sheet';
 
-const POINTS_PER_CELL = 4;
-const MIN_STEPS = 64;
+const POINTS_PER_CELL = 2;
+const MIN_STEPS = 128;
 /** True colour from orbit is too dark to read in sunlight, so its shadows are lifted. */
 const LIFTED = Uint8Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** 0.74);
 
@@ -25,7 +25,7 @@ export function drawImagery(sheet: Sheet, imagery: Raster[]): void {
           green = 0,
           blue = 0,
           alpha = 0;
-        for (let tap = 0; tap < TAPS; tap++) {
+        for (let tap = 0; tap < weights.length; tap++) {
           const pixel = pixels[tap] | 0;
           const weight = weights[tap];
           red += (pixel & 255) * weight;

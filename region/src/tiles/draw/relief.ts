@@ -3,7 +3,7 @@ import { mercatorLat, mercatorX, mercatorY } from '@dustline/core/map/mercator';
 import type { Raster } from '../../raster/rasterStore';
 import { metresPerPoint, TILE_POINTS } from '../featureTable';
 import { atZoom } from '../style/shapeStyles';
-import { cellsPerTile, resample, TAPS, touchesTile } from './resample';
+import { cellsPerTile, resample, touchesTile } from './resample';
 import { LATTICE_MARGIN, latticeOf, paintLattice, type Lattice, type Sheet } from './sheet';
 
 const SHADOW = [34, 56, 88];
@@ -31,7 +31,7 @@ export function sampleRelief({ address }: Sheet, terrain: Raster[]): Relief | un
       wants: (point) => Number.isNaN(heights[point]),
       take(point, cells, weights) {
         let sum = 0;
-        for (let tap = 0; tap < TAPS; tap++) sum += cells[tap] * weights[tap];
+        for (let tap = 0; tap < weights.length; tap++) sum += cells[tap] * weights[tap];
         heights[point] = sum;
       },
     });

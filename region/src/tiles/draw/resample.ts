@@ -1,10 +1,10 @@
 import { mercatorLat, mercatorLon, mercatorY, type TileAddress } from '@dustline/core/map/mercator';
-import { coversCell, type Raster } from '../../raster/rasterStore';
+import type { Raster } from '../../raster/rasterStore';
 import { LATTICE_MARGIN, type Lattice } from './sheet';
 
 /** Projecting is slow, so it is done this many points apart, and interpolated between. */
 const PROJECT_EVERY = 16;
-export const TAPS = 16;
+const TAPS = 16;
 
 /** A cubic filter, by Mitchell and Netravali's B. At 1 it smooths; at 0 it keeps every edge. */
 function cubicFilter(b: number): (fraction: number, weights: Float64Array) => void {
@@ -35,6 +35,39 @@ export function touchesTile({ bounds }: Raster, { z, x, y }: TileAddress): boole
 export const cellsPerTile = ({ bounds, placement }: Raster, z: number): number =>
   placement.height / (mercatorY(bounds.south) - mercatorY(bounds.north)) / 2 ** z;
 
+/** Where each point of a lattice falls among a raster's cells. */
+function projectLattice(
+  { toCell }: Raster,
+  { z, x, y }: TileAddress,
+  { steps, side }: Lattice,
+): { columns: Float64Array; rows: Float64Array } {
+  const knotsAcross = Math.floor(side / PROJECT_EVERY) + 2;
+  const along = (tile: number, knot: number): number =>
+    (tile + (knot * PROJECT_EVERY - LATTICE_MARGIN) / steps) / 2 ** z;
+  const knots = Array.from({ length: knotsAcross ** 2 }, (_, knot) =>
+    toCell(
+      mercatorLat(along(y, Math.floor(knot / knotsAcross))),
+      mercatorLon(along(x, knot % knotsAcross)),
+    ),
+  );
+  const spread = (axis: 0 | 1): Float64Array => {
+    const values = new Float64Array(side * side);
+    for (let j = 0; j < side; j++) {
+      const down = (j % PROJECT_EVERY) / PROJECT_EVERY;
+      const onRow = (knot: number): number =>
+        knots[knot][axis] * (1 - down) + knots[knot + knotsAcross][axis] * down;
+      for (let i = 0, knot = Math.floor(j / PROJECT_EVERY) * knotsAcross; i < side; knot++) {
+        const start = onRow(knot);
+        const step = (onRow(knot + 1) - start) / PROJECT_EVERY;
+        for (let k = 0; k < PROJECT_EVERY && i < side; k++, i++)
+          values[j * side + i] = start + k * step;
+      }
+    }
+    return values;
+  };
+  return { columns: spread(0), rows: spread(1) };
+}
+
 interface Resampling {
   smoothing: number;
   wants(point: number): boolean;
@@ -45,56 +78,41 @@ interface Resampling {
 /** Reprojects a raster onto the points of a tile's lattice that it covers. */
 export function resample(
   raster: Raster,
-  { z, x, y }: TileAddress,
-  { steps, side }: Lattice,
+  address: TileAddress,
+  lattice: Lattice,
   { smoothing, wants, take }: Resampling,
 ): void {
-  const wanted = Math.floor(Math.log2(cellsPerTile(raster, z) / steps));
+  const wanted = Math.floor(Math.log2(cellsPerTile(raster, address.z) / lattice.steps));
   const level = Math.max(0, Math.min(raster.levels.length - 1, wanted));
   const cellAt = raster.levels[level];
   const shrink = 2 ** -level;
 
-  const knotsAcross = Math.floor(side / PROJECT_EVERY) + 2;
-  const knots = Array.from({ length: knotsAcross ** 2 }, (_, knot) => {
-    const along = (tile: number, index: number): number =>
-      (tile + (index * PROJECT_EVERY - LATTICE_MARGIN) / steps) / 2 ** z;
-    const lat = mercatorLat(along(y, Math.floor(knot / knotsAcross)));
-    return raster.toCell(lat, mercatorLon(along(x, knot % knotsAcross)));
-  });
-  const project = (i: number, j: number, axis: 0 | 1): number => {
-    const knot = Math.floor(j / PROJECT_EVERY) * knotsAcross + Math.floor(i / PROJECT_EVERY);
-    const u = (i % PROJECT_EVERY) / PROJECT_EVERY;
-    const v = (j % PROJECT_EVERY) / PROJECT_EVERY;
-    const below = knot + knotsAcross;
-    const upper = knots[knot][axis] * (1 - u) + knots[knot + 1][axis] * u;
-    const lower = knots[below][axis] * (1 - u) + knots[below + 1][axis] * u;
-    return upper * (1 - v) + lower * v;
-  };
+  const { columns, rows } = projectLattice(raster, address, lattice);
 
   const weigh = cubicFilter(smoothing);
   const [across, down] = [new Float64Array(4), new Float64Array(4)];
   const [cells, weights] = [new Float64Array(TAPS), new Float64Array(TAPS)];
   let [readLeft, readTop] = [NaN, NaN];
-  for (let j = 0, point = 0; j < side; j++) {
-    for (let i = 0; i < side; i++, point++) {
-      if (!wants(point)) continue;
-      const fullColumn = project(i, j, 0);
-      const fullRow = project(i, j, 1);
-      if (!coversCell(raster, fullColumn, fullRow)) continue;
-      const column = fullColumn * shrink - 0.5;
-      const row = fullRow * shrink - 0.5;
-      const left = Math.floor(column);
-      const top = Math.floor(row);
-      if (left !== readLeft || top !== readTop) {
-        for (let tap = 0; tap < TAPS; tap++)
-          cells[tap] = cellAt(left - 1 + (tap & 3), top - 1 + (tap >> 2));
-        readLeft = left;
-        readTop = top;
-      }
-      weigh(column - left, across);
-      weigh(row - top, down);
-      for (let tap = 0; tap < TAPS; tap++) weights[tap] = across[tap & 3] * down[tap >> 2];
-      take(point, cells, weights);
-    }
+  const { width, height } = raster.placement;
+  for (let point = 0; point < columns.length; point++) {
+    const isInside =
+      columns[point] >= 0 && rows[point] >= 0 && columns[point] <= width && rows[point] <= height;
+    if (!isInside || !wants(point)) continue;
+    const column = columns[point] * shrink - 0.5;
+    const row = rows[point] * shrink - 0.5;
+    const left = Math.floor(column);
+    const top = Math.floor(row);
+    // Neighbouring points share most of their cells, so only the new columns are read.
+    const moved = top === readTop && left >= readLeft ? Math.min(4, left - readLeft) : 4;
+    const kept = TAPS - 4 * moved;
+    if (moved > 0) for (let tap = 0; tap < kept; tap++) cells[tap] = cells[tap + 4 * moved];
+    for (let tap = kept; tap < TAPS; tap++)
+      cells[tap] = cellAt(left - 1 + (tap >> 2), top - 1 + (tap & 3));
+    readLeft = left;
+    readTop = top;
+    weigh(column - left, across);
+    weigh(row - top, down);
+    for (let tap = 0; tap < TAPS; tap++) weights[tap] = across[tap >> 2] * down[tap & 3];
+    take(point, cells, weights);
   }
 }

@@ -73,14 +73,17 @@ export function drawLines(
   sheet: Sheet,
   shapes: Shape[],
   styles: Partial<Record<ShapeKind, LineStyle>>,
-  { casingCap = 'round', weight = 1 }: { casingCap?: 'butt' | 'round'; weight?: number } = {},
+  {
+    casingCap = 'round',
+    roadWeight = 1,
+  }: { casingCap?: 'butt' | 'round'; roadWeight?: number } = {},
 ): void {
   const groups = Object.entries(styles).map(([kind, style]) => ({
     ...style,
-    width: atZoom(style.width, sheet.zoom) * weight,
+    width: atZoom(style.width, sheet.zoom) * (style.casing ? roadWeight : 1),
     lines: shapes.filter((shape) => shape.kind === kind),
   }));
-  const edge = atZoom(CASING_WIDTH, sheet.zoom) * weight;
+  const edge = atZoom(CASING_WIDTH, sheet.zoom) * roadWeight;
   for (const { lines, width, casing, under = [] } of groups) {
     const strokes = casing ? [{ color: casing, scale: 1 + (2 * edge) / width }] : under;
     strokeLines(sheet, lines, width, strokes, casingCap);

@@ -21,6 +21,8 @@ export interface LabelStyle {
   color: string;
   /** Text stands upright, unless it follows its line or sits on a road sign. */
   form?: 'curved' | 'shield';
+  /** How far above its line curved text runs, where it would hide a thin one. */
+  lift?: number;
   symbol?: SymbolName;
 }
 
@@ -52,7 +54,7 @@ const styles = {
   mainNumber: { font: 'MapBold', size: 9.5, color: '#6B4410', form: 'shield' },
   minorNumber: { font: 'MapSemiBold', size: 9.5, color: SLATE, form: 'shield' },
   roadName: { font: 'MapMedium', size: 10.5, color: '#3B3F47', form: 'curved' },
-  trackName: { font: 'MapMedium', size: 10, color: UMBER, form: 'curved' },
+  trackName: { font: 'MapMedium', size: 10, color: UMBER, form: 'curved', lift: 9 },
   riverName: { font: 'MapItalic', size: 10, color: BLUE, form: 'curved' },
   contour: { font: 'MapMedium', size: 8.5, color: '#8F6335', form: 'curved' },
 } satisfies Record<string, LabelStyle>;
