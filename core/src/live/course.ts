@@ -98,6 +98,12 @@ export function courseOn(road: Road, trail: Trail): Course | undefined {
   return other.offsetM <= SAME_ROAD_M && other.place < best.place ? other : best;
 }
 
+/** Where the end of a trail lies on a road, if it runs the road's own way. */
+export function placeAlong(road: Road, trail: Trail): number | undefined {
+  const { place, offsetM } = fit(road, latestStretch(trail), 1);
+  return offsetM <= ON_ROAD_M ? place : undefined;
+}
+
 /** Riders are at the end of their own trail, unless they have turned back along it. */
 export function courseOnOwnTrail(trail: Trail): Course {
   const back = fit(roadOfTrail(trail), latestStretch(trail), -1);

@@ -1,7 +1,14 @@
 import type { LineIndex } from '../geo/lineIndex';
 import { bearingDeg, distanceM, RADIANS, wrapDegrees } from '../geo/point';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { courseOn, courseOnOwnTrail, roadOfRoute, roadOfTrail, type Course } from './course';
+import {
+  courseOn,
+  courseOnOwnTrail,
+  placeAlong,
+  roadOfRoute,
+  roadOfTrail,
+  type Course,
+} from './course';
 import { MOVING_KMH, type Sighting, type Trail } from './trail';
 
 export const ONCOMING_RANGE_M = 500;
@@ -32,9 +39,9 @@ const willNotMeet = (a: Course | undefined, b: Course | undefined): boolean =>
 function followsThroughGap(follower: Trail, leader: Trail): boolean {
   return leader.some(({ afterGap, t }, i) => {
     if (!afterGap || i === 0) return false;
-    const entry = courseOn(roadOfTrail(follower), leader.slice(0, i));
-    if (entry?.direction !== 1) return false;
-    const sinceMs = follower[follower.length - 1].t - follower[Math.floor(entry.place)].t;
+    const entry = placeAlong(roadOfTrail(follower), leader.slice(0, i));
+    if (entry === undefined) return false;
+    const sinceMs = follower[follower.length - 1].t - follower[Math.floor(entry)].t;
     return sinceMs < Math.min(2 * (t - leader[i - 1].t), LONGEST_GAP_MS);
   });
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import { MOVING_KMH, type Sighting } from './trail';
 
 const MOVING_EVERY_MS = 5 * SECOND_MS;
@@ -7,7 +7,6 @@ const STOPPED_EVERY_MS = 30 * SECOND_MS;
 const SLACK_MS = SECOND_MS / 4;
 const SILENT_AFTER_MS = 2 * MINUTE_MS;
 const HIDDEN_AFTER_MS = 10 * MINUTE_MS;
-export const POSITION_KEPT_MS = 48 * HOUR_MS;
 
 /** A `silent` rider is greyed. A `hidden` one has left the map, but stays in lists. */
 export type Presence = 'live' | 'silent' | 'hidden';

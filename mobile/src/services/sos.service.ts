@@ -59,7 +59,7 @@ function followCases(cases: readonly SosCase[], before: readonly SosCase[]): voi
 export const sosFeature: Feature = {
   async open() {
     await kept.open();
-    followCases(openCases(), []);
+    followCases(openCases(), openCases());
     stopWatching = useSosStore.subscribe(({ cases }, before) => followCases(cases, before.cases));
   },
   close() {

@@ -3,7 +3,7 @@ import {
   type LivePosition,
   type PositionBatch,
 } from '@dustline/core/api/positionBatch';
-import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
+import { POSITION_LIFETIME_MS } from '@dustline/core/live/heldPosition';
 import type { Positions } from '@dustline/core/live/roster';
 import { SECOND_MS } from '@dustline/core/time';
 import { useLiveStore } from '../../stores/liveStore';
@@ -69,7 +69,7 @@ export const positionsFeature: Feature = {
   },
   async tick(now) {
     if (Math.abs(now - saved.at) < SAVE_EVERY_MS) return;
-    keepOnly(({ ts }) => now - ts < POSITION_KEPT_MS);
+    keepOnly(({ ts }) => now - ts < POSITION_LIFETIME_MS);
     const { positions } = useLiveStore.getState();
     const changed = positions !== saved.positions;
     saved = { positions, at: now };

@@ -88,7 +88,10 @@ export function announceSos(cases: readonly SosCase[], before: readonly SosCase[
       announceProgress(sos);
     }
   }
-  if (callingSince !== undefined && !cases.some(isCalling)) {
+  if (cases.some(isCalling)) {
+    // After a restart, an alert that the rider never touched rings on.
+    callingSince ??= Date.now();
+  } else if (callingSince !== undefined) {
     callingSince = undefined;
     clearAlert('sos');
   }
