@@ -31,8 +31,8 @@ function heightReader(store: RasterStore): HeightAt {
       const [column, row] = raster.toCell(lat, lon);
       const { width, height } = raster.placement;
       if (column < 0 || row < 0 || column > width || row > height) continue;
-      const height = bilinearHeight(raster.levels[0], column, row);
-      if (!Number.isNaN(height)) return height;
+      const heightM = bilinearHeight(raster.levels[0], column, row);
+      if (!Number.isNaN(heightM)) return heightM;
     }
     return undefined;
   };
