@@ -1,4 +1,6 @@
 import type { LinePoint } from '../geo/point';
+import type { RoutePois } from '../route/corridor';
+import { exceedsRange, fuelGaps } from '../route/fuelRange';
 import { steepStretches } from '../route/grade';
 import type { Caution, Cue, Guide, Surface, SurfaceSpan } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
@@ -7,6 +9,8 @@ import { PassFinder } from './passes';
 import { buildTimetable, type Timetable } from './timetable';
 
 const STEEP_GAP_M = 300;
+// A rider who sets off from just past the last station can still turn back to it.
+const FORECOURT_M = 200;
 // A bridge deck or a paved ramp is not worth two announcements.
 const SHORTEST_SURFACE_M = 100;
 
@@ -27,7 +31,7 @@ interface SignDetails {
   surface: { surface: Exclude<Surface, 'unknown'> };
   caution: { caution: Caution['kind']; lengthM?: number; note?: string };
   /** `dryM` is set at the last station before a stretch that a tank will not cover. */
-  fuel: { name?: string; dryM?: number };
+  fuel: { name?: string; lengthM: number; dryM?: number; uncertain: boolean };
   waypoint: { number: number; name?: string };
 }
 
@@ -104,6 +108,26 @@ export function buildCourse(
     },
   };
 }
+
+export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | null): Course {
+  const stations = fuelGaps(fuel)
+    .slice(1)
+    .map((gap): Sign<'fuel'> => ({
+      kind: 'fuel',
+      atM: gap.fromM,
+      lengthM: FORECOURT_M,
+      name: gap.from?.name,
+      dryM: exceedsRange(gap, tankRangeKm) ? gap.toM - gap.fromM : undefined,
+      uncertain: gap.uncertain,
+    }));
+  return { ...course, signs: { ...course.signs, fuel: stations } };
+}
+
+/** Every sign in riding order. */
+export const cueSheetOf = ({ signs }: Course): Sign[] =>
+  Object.values(signs)
+    .flat()
+    .sort((a, b) => a.atM - b.atM);
 
 /** The index of the first sign beyond `atM`, which is the list's length if there is none. */
 export function indexBeyond(signs: readonly { atM: number }[], atM: number): number {

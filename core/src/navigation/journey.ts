@@ -12,7 +12,7 @@ import {
 } from './navigator';
 import { ON_LINE_M, START_ZONE_M } from './placement';
 
-const REACHED_M = 30;
+export const REACHED_M = 30;
 
 export interface Following {
   course: Course;

@@ -25,10 +25,11 @@ function trailSpeedKmh(trail: Sighting[], wasMoving: boolean): number {
   const [first] = trail;
   const last = trail[trail.length - 1];
   const directM = distanceM(first, last);
-  const pathM = trail.reduce((sum, seen, i) => sum + (i && distanceM(trail[i - 1], seen)), 0);
+  const stepsM = trail.slice(1).map((seen, i) => distanceM(trail[i], seen));
+  const pathM = stepsM.reduce((sum, stepM) => sum + stepM, 0);
   const isStraight = wasMoving
     ? directM > pathM * 0.5
-    : directM > pathM * 0.9 && trail.length === TRAIL_FIXES;
+    : directM > pathM * 0.9 && Math.max(...stepsM) < pathM * 0.4;
   const leadsAway = directM > (isStraight ? SHORTEST_BASELINE_M : BEYOND_JITTER_M);
   return leadsAway ? (pathM / ((last.t - first.t) / SECOND_MS)) * 3.6 : 0;
 }

@@ -134,6 +134,8 @@ function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix):
     called: isWrongWay || (isLeap && stepM < 0) ? {} : state.called,
     strayFixes: 0,
     backwardM,
+    // A latecomer's first fix may have been put on the wrong pass.
+    joinedAtM: isLeap && state.riddenM < LEAP_M ? atM : state.joinedAtM,
     riddenM: Math.max(0, state.riddenM + (isLeap ? 0 : stepM)),
     pace:
       isLeap || isWrongWay || !isMoving(state.motion)

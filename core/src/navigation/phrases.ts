@@ -84,7 +84,10 @@ function factsOf(sign: Sign, distance: (metres: number) => string, percent: stri
     case 'caution':
       return known(sign.lengthM && `For ${distance(sign.lengthM)}`, sign.note);
     case 'fuel':
-      return known(sign.name, sign.dryM && `Then none for ${distance(sign.dryM)}`);
+      return known(
+        sign.name,
+        sign.dryM && `Then none${sign.uncertain ? ' known' : ''} for ${distance(sign.dryM)}`,
+      );
     case 'waypoint':
       return known(sign.name);
   }

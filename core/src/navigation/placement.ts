@@ -3,17 +3,23 @@ import { SECOND_MS } from '../time';
 import type { Pass, PassFinder } from './passes';
 
 export const ON_LINE_M = 50;
-/** Within this of a line's first point, a rider who has not set off is at its start. */
+/** Within this of a loop's first point, a rider who has not set off is at its start. */
 export const START_ZONE_M = 150;
 
-const GPS_NOISE_M = 20;
-const LEASH_M = 30;
 const TOP_SPEED_MPS = 55;
-const MAX_GUESSES = 8;
+const MAX_GUESSES = 12;
+const WAKE_S = 20;
+const SCATTER_M = { first: 3.5, least: 1, most: 5.5, memory: 60 };
 
-// Costs are in the manner of negative log likelihoods: a guess that costs 3 more is far less likely.
-const LATER_PASS_COST = 0.6;
-const STRAY_SIGHTING_COST = 3;
+// Costs are in the manner of negative log likelihoods, and were fitted to simulated noisy rides.
+const COST = {
+  laterPass: 1.5,
+  straySighting: 3,
+  uTurn: 5,
+  leap: 3,
+  perMetreReversing: 1 / 15,
+  perMetreWrongWay: 1 / 60,
+};
 
 export interface Sighting extends LatLon {
   /** Epoch milliseconds. */
@@ -22,6 +28,8 @@ export interface Sighting extends LatLon {
 
 interface Guess {
   atM: number;
+  /** 1 along the line, -1 against it. */
+  direction: number;
   cost: number;
   /** The last sighting that this guess explains. */
   seen: Sighting;
@@ -31,44 +39,57 @@ interface Guess {
 export interface Placement {
   /** Likeliest first. Empty until the rider has been seen on the line. */
   guesses: Guess[];
-  /** Trails the rider on a leash, so that real travel moves it and GPS jitter does not. */
-  anchor?: LatLon;
+  /** The mean of the latest positions. Travel leaves it behind, and GPS jitter does not. */
+  wake?: LatLon;
+  /** The mean distance of sightings from the line, as a measure of how good the GPS is. */
+  scatterM: number;
   /** How far from the line the last sighting was; absent beyond `ON_LINE_M`. */
   offsetM?: number;
 }
 
-export const UNPLACED: Placement = { guesses: [] };
+export const UNPLACED: Placement = { guesses: [], scatterM: SCATTER_M.first };
 
 /** A rider who is known to be at this place. */
 export const placedAt = (atM: number, seen: Sighting): Placement => ({
-  guesses: [{ atM, cost: 0, seen }],
+  ...UNPLACED,
+  guesses: [{ atM, direction: 1, cost: 0, seen }],
 });
 
 /** How far along the line the rider is, or was when last seen on it. */
 export const placeOf = ({ guesses }: Placement): number | undefined => guesses[0]?.atM;
 
-/** How unlikely it is that the rider went from a guess to a place, having truly moved `movedM`. */
-function stepCost(guess: Guess, toM: number, seen: Sighting, movedM: number): number {
-  const seconds = Math.max(1, Math.abs(seen.t - guess.seen.t) / SECOND_MS);
-  const directM = Math.min(distanceM(guess.seen, seen), seconds * TOP_SPEED_MPS);
-  const unexplainedM = Math.max(0, Math.abs(toM - guess.atM) - directM - GPS_NOISE_M / 2);
-  // Between sightings that lie far apart, a road has room to wind.
-  const windingM = 30 + directM * 0.75 + Math.min(movedM, 15) * Math.min(seconds, 60);
-  const backM = Math.min(75, Math.max(0, guess.atM - toM));
-  return 3 * Math.log1p(unexplainedM / windingM) + Math.min(backM, movedM) / 25 + backM / 100;
-}
-
 export const isLoop = ({ line }: PassFinder): boolean =>
   distanceM(toLatLon(line[0]), toLatLon(line[line.length - 1])) <= START_ZONE_M;
+
+const secondsBetween = (a: Sighting, b: Sighting): number => Math.abs(b.t - a.t) / SECOND_MS;
+
+/** How unlikely one guess is to follow another. `travelling` runs from 0 for parked to 1. */
+function stepCost(from: Guess, to: Guess, travelling: number): number {
+  const seconds = Math.max(1, secondsBetween(from.seen, to.seen));
+  const directM = Math.min(distanceM(from.seen, to.seen), seconds * TOP_SPEED_MPS);
+  const movedM = Math.min(75, directM * travelling);
+  const unexplainedM = Math.max(0, Math.abs(to.atM - from.atM) - directM - 10);
+  // Between sightings that lie far apart a road has room to wind, though not over a lunch break.
+  const windingM = 30 + directM * 0.75 + (seconds > 60 ? 0 : Math.min(movedM, 10) * seconds);
+  const reversingM = Math.min(75, Math.max(0, (from.atM - to.atM) * to.direction));
+  return (
+    COST.leap * Math.log1p(unexplainedM / windingM) +
+    COST.perMetreReversing * reversingM * Math.max(0.15, travelling) +
+    (to.direction === from.direction ? 0 : COST.uTurn) +
+    (to.direction > 0 ? 0 : COST.perMetreWrongWay * movedM)
+  );
+}
 
 /** A loop's finish lies beside its start, and must not tempt a rider who has yet to set off. */
 function withoutFinish(finder: PassFinder, passes: Pass[], lastM: number, seen: LatLon): Pass[] {
   const reachM = Math.min(2 * START_ZONE_M, finder.lengthM / 3);
-  const isSettingOff =
-    lastM <= reachM && isLoop(finder) && distanceM(seen, finder.pointAt(0)) <= START_ZONE_M;
-  if (!isSettingOff) return passes;
+  const zoneM = isLoop(finder) ? START_ZONE_M : ON_LINE_M;
+  if (lastM > reachM || distanceM(seen, finder.pointAt(0)) > zoneM) return passes;
   const early = passes.filter(({ atM }) => atM <= lastM + reachM);
-  return early.length > 0 ? early : [{ atM: lastM, offsetM: ON_LINE_M }];
+  if (early.length > 0) return early;
+  return passes.map((pass) =>
+    finder.lengthM - pass.atM > reachM ? pass : { ...pass, atM: lastM },
+  );
 }
 
 /**
@@ -78,35 +99,39 @@ function withoutFinish(finder: PassFinder, passes: Pass[], lastM: number, seen: 
 export function locate(finder: PassFinder, before: Placement, sighting: Sighting): Placement {
   const seen = { lat: sighting.lat, lon: sighting.lon, t: sighting.t };
   const nearby = finder.near(seen, ON_LINE_M);
-  if (nearby.length === 0) return { guesses: before.guesses, anchor: before.anchor };
+  if (nearby.length === 0) return { ...before, offsetM: undefined };
 
-  const { anchor = seen, guesses: earlier } = before;
-  const leashM = distanceM(anchor, seen);
-  const movedM = Math.max(0, leashM - LEASH_M);
+  const { wake = seen, guesses: earlier, scatterM } = before;
+  const best = earlier.at(0);
+  const unseenS = secondsBetween(best?.seen ?? seen, seen);
+  const jitterM = 5 * Math.min(SCATTER_M.most, Math.max(SCATTER_M.least, scatterM));
+  const travelling = Math.min(1, Math.max(0, distanceM(wake, seen) / jitterM - 1));
   // An hour parked nearer to the wrong hairpin is no evidence, so nearness counts by the metre.
-  const weight = earlier.length === 0 ? 1 : Math.min(1, movedM / 15);
+  const nearnessWeight = best ? Math.min(2, (travelling * distanceM(best.seen, seen)) / 60) : 2;
 
-  const guesses = withoutFinish(finder, nearby, placeOf(before) ?? 0, seen).map(
-    ({ atM, offsetM }, i): Guess => {
-      const arrivalCost =
-        earlier.length === 0
-          ? Math.sign(i) * LATER_PASS_COST
-          : Math.min(...earlier.map((guess) => guess.cost + stepCost(guess, atM, seen, movedM)));
-      return { atM, seen, cost: arrivalCost + (weight * (offsetM / GPS_NOISE_M) ** 2) / 2 };
-    },
+  const passes = withoutFinish(finder, nearby, best?.atM ?? 0, seen);
+  const nearestM = passes.reduce((least, pass) => Math.min(least, pass.offsetM), ON_LINE_M);
+  const guesses = passes.flatMap(({ atM, offsetM }, i) =>
+    [1, -1].map((direction) => {
+      const cost = (nearnessWeight * (offsetM ** 2 - nearestM ** 2)) / (2 * (7 + jitterM / 2) ** 2);
+      const guess = { atM, direction, seen, cost };
+      guess.cost += best
+        ? Math.min(...earlier.map((from) => from.cost + stepCost(from, guess, travelling)))
+        : (i === 0 ? 0 : COST.laterPass) + (direction > 0 ? 0 : COST.uTurn);
+      return guess;
+    }),
   );
-  if (earlier.length > 0) {
-    // The sighting may be a stray one, with the rider still about where they were.
-    const unseenS = Math.abs(seen.t - earlier[0].seen.t) / SECOND_MS;
-    guesses.push({ ...earlier[0], cost: STRAY_SIGHTING_COST + unseenS / 2 });
-  }
+  // The sighting may be a stray one, with the rider still about where they were.
+  if (best) guesses.push({ ...best, cost: COST.straySighting + unseenS / 2 });
   guesses.sort((a, b) => a.cost - b.cost);
 
+  const catchUp = 1 - Math.exp(-unseenS / WAKE_S);
   return {
     guesses: guesses
       .slice(0, MAX_GUESSES)
       .map((guess) => ({ ...guess, cost: guess.cost - guesses[0].cost })),
-    anchor: toLatLon(interpolate(toLinePoint(anchor), toLinePoint(seen), movedM / (leashM || 1))),
-    offsetM: nearby.reduce((least, { offsetM }) => Math.min(least, offsetM), ON_LINE_M),
+    wake: toLatLon(interpolate(toLinePoint(wake), toLinePoint(seen), catchUp)),
+    scatterM: scatterM + (nearestM - scatterM) / SCATTER_M.memory,
+    offsetM: nearestM,
   };
 }

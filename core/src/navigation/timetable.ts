@@ -1,9 +1,8 @@
 import { segmentAt } from '../geo/line';
+import { UNKNOWN_GROUND_KMH } from '../route/guide';
 import type { SurfaceSpan } from '../schemas/guide';
 import { SECOND_MS } from '../time';
 
-// For ground that the map says nothing about: a mixed day's average.
-const UNKNOWN_GROUND_MPS = 40 / 3.6;
 const LONGEST_STEP_MS = 15 * SECOND_MS;
 
 /** The estimated riding time from the start of a line to places along it. */
@@ -19,7 +18,7 @@ export function buildTimetable(spans: readonly SurfaceSpan[], lengthM: number): 
     const last = atM.length - 1;
     const stepM = Math.max(0, toM - atM[last]);
     atM.push(atM[last] + stepM);
-    seconds.push(seconds[last] + (durationS || stepM / UNKNOWN_GROUND_MPS));
+    seconds.push(seconds[last] + (durationS || stepM / (UNKNOWN_GROUND_KMH / 3.6)));
   };
   for (const { fromM, toM, durationS } of spans) {
     extend(fromM);
