@@ -16,6 +16,7 @@ import { useMapStore } from '../stores/mapStore';
 import { currentRider, useSessionStore } from '../stores/sessionStore';
 import { withdrawAnnouncements } from './guidance/announcer';
 import { beginDetour, detourToRoute, keepDetourRouted } from './guidance/detours';
+import { forgetFuel, keepFuelKnown, markFuel } from './guidance/fuel';
 import { loadJourney, saveJourney } from './guidance/journeyRecord';
 import { changeCourse, freshFix, steer } from './guidance/steering';
 import { askForLocation, needTracking } from './location.service';
@@ -27,7 +28,7 @@ import { speakAlerts, speakNext } from './voice.service';
 const SAVE_EVERY_MS = 3 * SECOND_MS;
 const SIGNAL_LOST_MS = 10 * SECOND_MS;
 const SAME_LINE_M = 5;
-const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct'] as const;
+const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tankRangeKm'] as const;
 
 const storedNorthUp = storedValue<boolean>('north-up');
 
@@ -45,8 +46,9 @@ async function startTracking(): Promise<void> {
 export async function startNavigation(route: Route): Promise<void> {
   const current = useGuidanceStore.getState();
   if (current.route?.id !== route.id || current.journey?.arrived) {
+    forgetJourney();
     const following = beginFollowing(buildCourse(route, currentRider()));
-    await changeCourse({ ...NEW_JOURNEY, route: following }, { route, fuelData: 'unknown' });
+    await changeCourse({ ...NEW_JOURNEY, route: following }, { route });
   }
   await Promise.all([setActiveRoute(route), startTracking()]);
 }
@@ -60,6 +62,7 @@ export async function navigateTo({ lat, lon, name }: LatLon & { name: string }):
 function forgetJourney(): void {
   withdrawAnnouncements();
   clearAlert('progress');
+  forgetFuel();
   useGuidanceStore.setState(
     ({ northUp }) => ({ ...useGuidanceStore.getInitialState(), northUp }),
     true,
@@ -89,6 +92,7 @@ function rebuildCourses(route = useGuidanceStore.getState().route): void {
   if (!journey) return;
   const detour = journey.detour && { ...journey.detour, way: rebuilt(leg, journey.detour.way) };
   steer({ ...journey, route: rebuilt(route, journey.route), detour }, [], { route });
+  markFuel();
   void saveJourney();
 }
 
@@ -125,7 +129,7 @@ export const guidanceFeature: Feature = {
 
   async onFixes(fixes) {
     const before = useGuidanceStore.getState().journey;
-    if (!before) return;
+    if (!before || before.arrived) return;
     if (fixes.some(isUsable)) heardAt = Date.now();
     const events = steer(before, fixes);
     const { route, arrived } = useGuidanceStore.getState().journey ?? before;
@@ -145,6 +149,8 @@ export const guidanceFeature: Feature = {
     const { journey, signalLost } = useGuidanceStore.getState();
     const isSilent = !!journey?.fix && !journey.arrived && now - heardAt > SIGNAL_LOST_MS;
     if (isSilent !== signalLost) useGuidanceStore.setState({ signalLost: isSilent });
-    return keepDetourRouted(now);
+    // Fixes wait for a tick, and must not wait for the network.
+    void keepDetourRouted(now);
+    void keepFuelKnown(now);
   },
 };

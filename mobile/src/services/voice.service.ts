@@ -45,7 +45,8 @@ const rank = ({ kind }: Phrase): number => ALERT_PRIORITY.indexOf(kind);
 function isWorthSaying({ kind, staleAt }: Phrase, now: number): boolean {
   const { voice } = currentRider();
   const isWanted = voice === 'all' || (voice === 'alerts' && !MANNERS[kind].routine);
-  return isWanted && now < staleAt && useAlertStore.getState()[kind] !== undefined;
+  const stillHolds = kind === 'message' || useAlertStore.getState()[kind] !== undefined;
+  return isWanted && stillHolds && now < staleAt;
 }
 
 function hush(): void {

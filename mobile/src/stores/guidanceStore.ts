@@ -2,26 +2,28 @@ import { create } from 'zustand';
 import type { Leg } from '@dustline/core/api/routing';
 import type { Journey } from '@dustline/core/navigation/journey';
 import type { Outlook } from '@dustline/core/navigation/outlook';
+import type { RoutePois } from '@dustline/core/route/corridor';
 import type { Route } from '@dustline/core/schemas/route';
 
 export interface GuidanceState {
   /** Present for as long as navigation is on, and `outlook` with it. */
   journey?: Journey;
   outlook?: Outlook;
+  /** Epoch milliseconds by the phone's clock. */
+  arrivalAt?: number;
   /** Absent when the rider is only being led to a place. */
   route?: Route;
   /** What the detour's way was built from. */
   leg?: Leg;
   /** Why the detour has no way, once routing has been tried. */
   wayProblem?: string;
-  /** Whether the stations along the route are known. */
-  fuelData: 'unknown' | 'partial' | 'complete';
+  /** The stations along the route, once they are known. */
+  fuel?: RoutePois & { fromCache: boolean };
   signalLost: boolean;
   northUp: boolean;
 }
 
 export const useGuidanceStore = create<GuidanceState>(() => ({
-  fuelData: 'unknown',
   signalLost: false,
   northUp: false,
 }));

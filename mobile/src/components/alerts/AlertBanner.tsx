@@ -1,3 +1,59 @@
-export function AlertBanner(): null {
-  return null; // SLOT
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius, sizes, space, surfaces, type ColorName } from '../../config/theme';
+import { mostUrgent, useAlertStore, type AlertKind } from '../../stores/alertStore';
+import { AppText } from '../kit/AppText';
+import { Icon, type IconName } from '../kit/Icon';
+import { Column, Row } from '../kit/Layout';
+import { SignSymbol } from './SignSymbol';
+
+const LOOKS: Record<AlertKind, { ground: ColorName; icon?: IconName }> = {
+  sos: { ground: 'sos', icon: 'alert-circle' },
+  oncoming: { ground: 'warning', icon: 'swap-vertical' },
+  'off-route': { ground: 'warning' },
+  turn: { ground: 'ink' },
+  caution: { ground: 'warning' },
+  grade: { ground: 'warning' },
+  fuel: { ground: 'warning' },
+  message: { ground: 'ink', icon: 'chatbubble-ellipses' },
+  surface: { ground: 'ink' },
+  progress: { ground: 'ink', icon: 'checkmark-circle' },
+  recording: { ground: 'warning' },
+};
+
+/** The most urgent alert, if there is one. */
+export function AlertBanner({ except }: { except?: readonly AlertKind[] }): ReactElement | null {
+  const alert = useAlertStore((alerts) => mostUrgent(alerts, except));
+  if (!alert) return null;
+  const { ground, icon = 'warning' } = LOOKS[alert.kind];
+  const color = ground === 'warning' ? 'ink' : 'text';
+  return (
+    <Row role="alert" gap="sm" style={[styles.banner, { backgroundColor: colors[ground] }]}>
+      {alert.sign ? (
+        <SignSymbol sign={alert.sign} size={sizes.avatar} color={color} />
+      ) : (
+        <Icon name={icon} size={sizes.avatar} color={color} />
+      )}
+      <Column grow gap="hair">
+        <AppText variant="section" color={color}>
+          {alert.title}
+        </AppText>
+        {alert.detail ? (
+          <AppText variant="row" color={color} numberOfLines={2}>
+            {alert.detail}
+          </AppText>
+        ) : null}
+      </Column>
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    ...surfaces.floating,
+    borderRadius: radius.field,
+    borderColor: colors.ink,
+    minHeight: sizes.control,
+    padding: space.sm,
+  },
+});

@@ -1,23 +1,28 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { Leg } from '@dustline/core/api/routing';
-import type { LatLon } from '@dustline/core/geo/point';
+import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { buildCourse } from '@dustline/core/navigation/course';
 import {
   beginFollowing,
   needsWay,
   NEW_JOURNEY,
+  REACHED_M,
   type Destination,
 } from '@dustline/core/navigation/journey';
 import { rejoinPoint } from '@dustline/core/navigation/outlook';
+import { MAX_NEARBY_M } from '@dustline/core/schemas/place';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { currentRider } from '../../stores/sessionStore';
 import { explainError } from '../../utils/errors';
-import { findLeg } from '../routing.service';
+import { poisNear } from '../place.service';
+import { findLeg, findTarmac } from '../routing.service';
 import { changeCourse, freshFix } from './steering';
 
 const REROUTE_MS = 15 * SECOND_MS;
+// The nearest station as the crow flies may be over a ridge, so a few are routed.
+const STATIONS_ROUTED = 4;
 
 let routedAt = 0;
 
@@ -79,4 +84,40 @@ export async function detourToRoute(): Promise<void> {
   const route = useGuidanceStore.getState().journey?.route;
   if (!route) return;
   await beginDetour({ ...rejoinPoint(route, position()), name: 'the route', purpose: 'way-back' });
+}
+
+/** For a search that the rider may have given up on by ending navigation. */
+async function takeFoundDetour(to: Destination, leg?: Leg): Promise<void> {
+  if (useGuidanceStore.getState().journey) await (leg ? takeDetour(to, leg) : beginDetour(to));
+}
+
+export async function detourToFuel(): Promise<void> {
+  const from = position();
+  const onRoute = useGuidanceStore.getState().fuel?.pois ?? [];
+  const around = await poisNear(from, 'fuel', MAX_NEARBY_M).catch((error: unknown) => {
+    if (onRoute.length === 0) throw error;
+    return { pois: onRoute };
+  });
+  const stations = [...around.pois].sort((a, b) => distanceM(from, a) - distanceM(from, b));
+  if (stations.length === 0) throw new Refusal('not_found', 'No fuel is known around here.');
+
+  const options = await Promise.all(
+    stations.slice(0, STATIONS_ROUTED).map(async ({ lat, lon, name = 'the fuel station' }) => {
+      const leg = await findLeg({ from, to: { lat, lon }, profile: ridingProfile() }).catch(
+        () => undefined,
+      );
+      return { to: { lat, lon, name }, leg, awayM: leg?.distanceM ?? Number.MAX_VALUE };
+    }),
+  );
+  const [{ to, leg }] = options.sort((a, b) => a.awayM - b.awayM);
+  await takeFoundDetour({ ...to, purpose: 'fuel' }, leg);
+}
+
+export async function detourToTarmac(): Promise<void> {
+  const from = position();
+  const leg = await findTarmac(from, ridingProfile());
+  const end = toLatLon(leg.geometry[leg.geometry.length - 1]);
+  if (distanceM(from, end) <= REACHED_M)
+    throw new Refusal('conflict', 'You are already on tarmac.');
+  await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);
 }

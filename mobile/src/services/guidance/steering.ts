@@ -28,7 +28,9 @@ export function steer(
     return step.events;
   });
   const outlook = outlookOf(journey);
-  useGuidanceStore.setState({ ...changes, journey, outlook });
+  const { remainingS } = outlook;
+  const arrivalAt = remainingS === undefined ? undefined : Date.now() + remainingS * SECOND_MS;
+  useGuidanceStore.setState({ ...changes, journey, outlook, arrivalAt });
   announce(journey, outlook.instruction, events);
   return events;
 }

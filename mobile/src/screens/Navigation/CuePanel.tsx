@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Instruction } from '@dustline/core/navigation/outlook';
+import { TurnArrow } from '../../components/alerts/TurnArrow';
+import { AppText } from '../../components/kit/AppText';
+import { Button } from '../../components/kit/Button';
+import { Icon } from '../../components/kit/Icon';
+import { Panel, Row } from '../../components/kit/Layout';
+import { colors, sizes, space, type ColorName } from '../../config/theme';
+import { endNavigation } from '../../services/guidance.service';
+import { detourToRoute, detourToStart } from '../../services/guidance/detours';
+import { mostUrgent, useAlertStore } from '../../stores/alertStore';
+import { useGuidanceStore } from '../../stores/guidanceStore';
+import { useUnits } from '../../stores/sessionStore';
+import { showFailure } from '../../utils/errors';
+import { cueWording } from './cueWording';
+import { NextStops } from './NextStops';
+
+const SYMBOL_SIZE = 2 * sizes.largeIcon;
+
+interface CueSymbolProps {
+  instruction: Instruction;
+  /** The compass direction of the top of the screen. */
+  upDeg: number;
+  color: ColorName;
+}
+
+function CueSymbol({ instruction, upDeg, color }: CueSymbolProps): ReactElement {
+  const look = { size: SYMBOL_SIZE, color };
+  switch (instruction.kind) {
+    case 'waiting':
+      return <Icon name="locate" {...look} />;
+    case 'arrived':
+      return <Icon name="flag" {...look} />;
+    case 'wrong-way':
+      return <TurnArrow turn="u-turn" {...look} />;
+    case 'follow':
+      return <TurnArrow turn="straight" {...look} />;
+    case 'turn':
+      return <TurnArrow turn={instruction.turn} exit={instruction.exit} {...look} />;
+    default:
+      return <TurnArrow turn="straight" turnedDeg={instruction.bearingDeg - upDeg} {...look} />;
+  }
+}
+
+/** What the rider can do about being away from the line, or else the stops ahead. */
+function CueFooter({ kind }: Pick<Instruction, 'kind'>): ReactElement {
+  const onDetour = useGuidanceStore(({ journey }) => !!journey?.detour);
+  const offer = (label: string, act: () => Promise<void>): ReactElement => (
+    <Button grow tone="secondary" label={label} onPress={() => act().catch(showFailure)} />
+  );
+  if (kind === 'arrived') return <Button label="Done" onPress={endNavigation} />;
+  if (kind === 'off-route' && !onDetour)
+    return <Row>{offer('Way back to the route', detourToRoute)}</Row>;
+  if (kind !== 'approaching' || onDetour) return <NextStops />;
+  return (
+    <Row gap="sm">
+      {offer('To the start', detourToStart)}
+      {offer('Nearest point', detourToRoute)}
+    </Row>
+  );
+}
+
+/** The one thing to do next, large enough for half a second's glance. */
+export function CuePanel(): ReactElement | null {
+  const guidance = useGuidanceStore();
+  const units = useUnits();
+  const isAlarm = useAlertStore((alerts) => mostUrgent(alerts)?.kind === 'off-route');
+  const { journey, outlook, northUp } = guidance;
+  if (!journey || !outlook) return null;
+
+  const { instruction } = outlook;
+  const { figure, title, detail } = cueWording(instruction, guidance, units);
+  const color = isAlarm ? 'ink' : 'text';
+  return (
+    <Panel
+      role="region"
+      aria-label="Next cue"
+      gap="xs"
+      style={[styles.panel, isAlarm && styles.alarm]}
+    >
+      <Row role={isAlarm ? 'alert' : undefined} style={styles.cue}>
+        <CueSymbol
+          instruction={instruction}
+          upDeg={northUp ? 0 : (journey.motion.headingDeg ?? 0)}
+          color={isAlarm ? 'ink' : 'highlight'}
+        />
+        <View style={styles.words}>
+          {figure && (
+            <AppText variant="cueFigure" color={color} numberOfLines={1}>
+              {figure.value}
+              <AppText variant="heading" color={color}>{` ${figure.unit}`}</AppText>
+            </AppText>
+          )}
+          <AppText variant={figure ? 'heading' : 'figure'} color={color} numberOfLines={1}>
+            {title}
+          </AppText>
+          {detail && (
+            <AppText variant="ride" color={isAlarm ? 'ink' : 'secondary'} numberOfLines={1}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </Row>
+      <CueFooter kind={instruction.kind} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: space.sm, paddingTop: space.xs },
+  alarm: { backgroundColor: colors.warning, borderColor: colors.ink },
+  // As tall with a road's name as without, so that the map does not jump from cue to cue.
+  cue: { minHeight: sizes.emblem + space.sm, paddingLeft: space.xs },
+  words: { flex: 1 },
+});

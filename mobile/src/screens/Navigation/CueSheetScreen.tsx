@@ -1,0 +1,66 @@
+import { useMemo, type ReactElement } from 'react';
+import { buildCourse, withFuel } from '@dustline/core/navigation/course';
+import { leadingLine } from '@dustline/core/navigation/journey';
+import type { Route } from '@dustline/core/schemas/route';
+import { Column } from '../../components/kit/Layout';
+import { pageContent, Screen } from '../../components/kit/Screen';
+import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { useLoaded } from '../../hooks/useLoaded';
+import { useSavedRoute } from '../../hooks/useSavedRoute';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { poisAlong } from '../../services/place.service';
+import { useGuidanceStore } from '../../stores/guidanceStore';
+import { useRider } from '../../stores/sessionStore';
+import { CueList } from './CueList';
+
+function RouteCues({ route }: { route: Route }): ReactElement {
+  const rider = useRider();
+  const fuel = useLoaded(route.updatedAt, () => poisAlong(route.geometry, 'fuel')).value;
+  const bare = useMemo(() => buildCourse(route, rider), [route, rider]);
+  const course = fuel ? withFuel(bare, fuel, rider.tankRangeKm) : bare;
+  return <CueList name={route.name} course={course} hasGuide={!!route.guide} />;
+}
+
+function SavedCues({ routeId }: { routeId: string }): ReactElement {
+  const { value: route, loading, error, retry } = useSavedRoute(routeId);
+  if (route) return <RouteCues route={route} />;
+  return (
+    <Column style={pageContent}>
+      {loading && <Skeleton />}
+      {error && <ErrorState error={error} onRetry={retry} />}
+      {!loading && !error && <EmptyState icon="trail-sign" title="This route has been deleted" />}
+    </Column>
+  );
+}
+
+function CuesAhead(): ReactElement {
+  const { journey, route } = useGuidanceStore();
+  const line = journey && leadingLine(journey);
+  if (!line) {
+    return (
+      <Column style={pageContent}>
+        <EmptyState
+          icon="compass"
+          title="No cues"
+          detail="With no way to follow, ride by the bearing and distance."
+        />
+      </Column>
+    );
+  }
+  return (
+    <CueList
+      name={journey.detour ? `To ${journey.detour.to.name}` : (route?.name ?? '')}
+      course={line.course}
+      hasGuide={!!(journey.detour ?? route?.guide)}
+      fromM={line.state.progressM}
+    />
+  );
+}
+
+export function CueSheetScreen({ route: { params } }: ScreenProps<'CueSheet'>): ReactElement {
+  return (
+    <Screen title="Cue sheet" scrolls={false}>
+      {params.routeId ? <SavedCues routeId={params.routeId} /> : <CuesAhead />}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../../components/kit/Layout';
+import { RecordingBar } from '../../components/recording/RecordingBar';
+import { sizes, space } from '../../config/theme';
+import { useBackButton } from '../../hooks/useBackButton';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { phone } from '../../platform/phone';
+import { useIsNavigating } from '../../stores/guidanceStore';
+import { CockpitMap } from './CockpitMap';
+import { CuePanel } from './CuePanel';
+import { MapControls } from './MapControls';
+import { RideFigures } from './RideFigures';
+
+const ignore = (): void => {};
+
+/** The cockpit. Panels stand above and below the open map, or to its left in landscape. */
+export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): ReactElement {
+  const isNavigating = useIsNavigating();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const [screen, setScreen] = useState<LayoutRectangle>();
+  const [opening, setOpening] = useState<LayoutRectangle>();
+  const [following, setFollowing] = useState(true);
+  const [locked, setLocked] = useState(false);
+
+  useEffect(() => phone().display.keepAwake('navigation'), []);
+  useEffect(() => phone().display.allowLandscape(), []);
+  useEffect(() => {
+    if (!isNavigating && isFocused) navigation.goBack();
+  }, [isNavigating, isFocused, navigation]);
+  useEffect(() => navigation.setOptions({ gestureEnabled: !locked }), [locked, navigation]);
+  useBackButton(locked ? ignore : undefined);
+
+  const isLandscape = !!screen && screen.width > screen.height;
+  const edges = {
+    paddingTop: insets.top + space.sm,
+    paddingRight: insets.right + space.sm,
+    paddingBottom: insets.bottom + space.gutter,
+    paddingLeft: insets.left + space.sm,
+  };
+  const gauges = (
+    <Column gap="xs">
+      <RecordingBar compact />
+      <RideFigures />
+    </Column>
+  );
+  // A screen that is covered by another may be laid out with no size.
+  const keepShown = (keep: (layout: LayoutRectangle) => void, layout: LayoutRectangle): void => {
+    if (layout.width > 0) keep(layout);
+  };
+
+  return (
+    <>
+      <CockpitMap
+        screen={screen}
+        opening={opening}
+        following={following || locked}
+        onPan={() => setFollowing(false)}
+      />
+      <Column
+        gap="sm"
+        onLayout={({ nativeEvent }) => keepShown(setScreen, nativeEvent.layout)}
+        style={[StyleSheet.absoluteFill, edges, isLandscape && styles.landscape]}
+      >
+        <Column gap="xs" style={isLandscape && styles.side}>
+          <CuePanel />
+          {isLandscape && gauges}
+        </Column>
+        <Column
+          grow
+          onLayout={({ nativeEvent }) => keepShown(setOpening, nativeEvent.layout)}
+          style={styles.opening}
+        >
+          <MapControls
+            locked={locked}
+            onLock={setLocked}
+            view={{ following, follow: () => setFollowing(true) }}
+          />
+        </Column>
+        {!isLandscape && gauges}
+        {locked && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flexDirection: 'row' },
+  side: { width: sizes.cockpitColumn, justifyContent: 'space-between' },
+  // Above the touch lock's shield, which is how SOS keeps working.
+  opening: { zIndex: 1, minHeight: 0 },
+});

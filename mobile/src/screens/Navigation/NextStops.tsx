@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { signTitle } from '@dustline/core/navigation/phrases';
+import { unknownM } from '@dustline/core/route/corridor';
+import type { Units } from '@dustline/core/schemas/user';
+import { formatDistance } from '@dustline/core/text/units';
+import { AppText } from '../../components/kit/AppText';
+import { Icon } from '../../components/kit/Icon';
+import { Row } from '../../components/kit/Layout';
+import { colors, radius, sizes, space } from '../../config/theme';
+import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
+import { useUnits } from '../../stores/sessionStore';
+
+function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): string {
+  if (outlook?.fuel) return formatDistance(outlook.fuel.inM, units);
+  return fuel && unknownM(fuel, journey?.route?.state.progressM) === 0 ? 'None' : 'No data';
+}
+
+/** How far it is to the next waypoint and the next fuel, or where a detour leads. */
+export function NextStops(): ReactElement {
+  const guidance = useGuidanceStore();
+  const units = useUnits();
+  const detour = guidance.journey?.detour;
+  const { waypoint, remainingM = 0 } = guidance.outlook ?? {};
+  if (detour) {
+    return (
+      <Row gap="xs" style={styles.strip}>
+        <Icon name="flag" size={sizes.smallIcon} color="live" />
+        <AppText variant="row" numberOfLines={1} style={styles.name}>
+          To {detour.to.name}
+        </AppText>
+      </Row>
+    );
+  }
+  const name = waypoint ? (waypoint.name ?? signTitle(waypoint)) : 'Finish';
+  const distance = formatDistance(waypoint?.inM ?? remainingM, units);
+  const fuel = nextFuel(guidance, units);
+  return (
+    <Row style={styles.strip}>
+      <Row grow gap="xs" accessible role="group" aria-label={`Next waypoint: ${name}, ${distance}`}>
+        <Icon name={waypoint ? 'location' : 'flag'} size={sizes.smallIcon} color="highlight" />
+        <AppText variant="row">{distance}</AppText>
+        <AppText variant="ride" color="secondary" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+      </Row>
+      <Row gap="xs" accessible role="group" aria-label={`Next fuel: ${fuel}`}>
+        <Icon name="fuel" size={sizes.smallIcon} color="highlight" />
+        <AppText variant="row">{fuel}</AppText>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.raised,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { distanceMeasure, speedMeasure } from '@dustline/core/text/units';
+import { AppText } from '../../components/kit/AppText';
+import { Panel } from '../../components/kit/Layout';
+import { space } from '../../config/theme';
+import { useGuidanceStore } from '../../stores/guidanceStore';
+import { useUnits } from '../../stores/sessionStore';
+
+interface GaugeProps {
+  label: string;
+  value?: string;
+  /** Under the figure, so that three wide ones still fit across a small phone. */
+  caption: string;
+  unit?: string;
+}
+
+function Gauge({ label, value, caption, unit = '' }: GaugeProps): ReactElement {
+  const reading = value ? `${value} ${unit}`.trim() : 'unknown';
+  return (
+    <View accessible role="group" aria-label={`${label}: ${reading}`} style={styles.gauge}>
+      <AppText variant="rideFigure">{value ?? '–'}</AppText>
+      <AppText variant="ride" color="secondary">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+export function RideFigures(): ReactElement | null {
+  const { journey, outlook, arrivalAt, signalLost } = useGuidanceStore();
+  const units = useUnits();
+  if (!journey || !outlook) return null;
+  const speed = speedMeasure(journey.motion.speedKmh, units);
+  const left =
+    outlook.remainingM === undefined ? undefined : distanceMeasure(outlook.remainingM, units);
+  const hasSpeed = journey.fix && !signalLost && !journey.arrived;
+  return (
+    <Panel gap="xs" style={styles.panel}>
+      <Gauge label="Speed" {...(hasSpeed && speed)} caption={speed.unit} />
+      <Gauge label="Remaining" {...left} caption={`${left?.unit ?? units} left`} />
+      <Gauge
+        label="Arrival"
+        value={arrivalAt ? format(arrivalAt, 'HH:mm') : undefined}
+        caption="arrival"
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', padding: space.xs },
+  gauge: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { AlertBanner } from '../../components/alerts/AlertBanner';
+import { Banner } from '../../components/kit/Banner';
+import { LocationBanner } from '../../components/map/LocationBanner';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
+import { SharingIndicator } from '../../components/together/SharingIndicator';
+import type { AlertKind } from '../../stores/alertStore';
+import { useGuidanceStore } from '../../stores/guidanceStore';
+
+const IN_CUE_PANEL: AlertKind[] = ['off-route', 'turn'];
+const SETTING_OFF_M = 500;
+
+export function RideNotices(): ReactElement {
+  const signalLost = useGuidanceStore((state) => state.signalLost);
+  const arrived = useGuidanceStore(({ journey }) => journey?.arrived);
+  const lacksElevation = useGuidanceStore(
+    ({ route, journey }) =>
+      route?.hasElevation === false && (journey?.route?.state.riddenM ?? 0) < SETTING_OFF_M,
+  );
+  return (
+    <>
+      <AlertBanner except={arrived ? [...IN_CUE_PANEL, 'progress'] : IN_CUE_PANEL} />
+      <LocationBanner />
+      {signalLost && <Banner icon="locate" text="No GPS signal" />}
+      {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
+      <SharingIndicator compact />
+      <OfflineIndicator />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import type { IconName } from '../../components/kit/Icon';
+import { Column, Row } from '../../components/kit/Layout';
+import { Sheet } from '../../components/kit/Sheet';
+import { SharingIndicator } from '../../components/together/SharingIndicator';
+import { useAction } from '../../hooks/useAction';
+import { chooseNorthUp } from '../../services/guidance.service';
+import { cancelDetour, detourToFuel, detourToTarmac } from '../../services/guidance/detours';
+import { updateProfile } from '../../services/profile.service';
+import { useGuidanceStore } from '../../stores/guidanceStore';
+import { useRider } from '../../stores/sessionStore';
+import { showFailure } from '../../utils/errors';
+
+const VOICES = {
+  all: { label: 'Voice: all', icon: 'volume-high', next: 'alerts' },
+  alerts: { label: 'Voice: alerts', icon: 'volume-low', next: 'off' },
+  off: { label: 'Voice: off', icon: 'volume-mute', next: 'all' },
+} as const;
+
+export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const voice = VOICES[useRider().voice];
+  const northUp = useGuidanceStore((state) => state.northUp);
+  const wayProblem = useGuidanceStore((state) => state.wayProblem);
+  const canCancel = useGuidanceStore(({ journey }) => !!journey?.route && !!journey.detour);
+  const [chosen, setChosen] = useState<string>();
+  const choose = useAction(async (label: string, act: () => unknown) => {
+    setChosen(label);
+    await act();
+    onClose();
+  });
+  const option = (label: string, icon: IconName, act: () => unknown): ReactElement => (
+    <Button
+      grow
+      tone="secondary"
+      label={label}
+      icon={icon}
+      busy={choose.busy && chosen === label}
+      onPress={() => choose.run(label, act)}
+    />
+  );
+  const problem = choose.error ?? wayProblem;
+  return (
+    <Sheet title="Ride options" onClose={onClose}>
+      <Column gap="sm">
+        {problem && <Banner tone="error" text={problem} />}
+        {canCancel && <Row>{option('Cancel the detour', 'return-up-back', cancelDetour)}</Row>}
+        <Row gap="sm">
+          {option('Nearest fuel', 'fuel', detourToFuel)}
+          {option('Nearest tarmac', 'exit', detourToTarmac)}
+        </Row>
+        <Row gap="sm">
+          {option(northUp ? 'Heading up' : 'North up', 'compass', () => chooseNorthUp(!northUp))}
+          <Button
+            grow
+            tone="secondary"
+            label={voice.label}
+            icon={voice.icon}
+            onPress={() => updateProfile({ voice: voice.next }).catch(showFailure)}
+          />
+        </Row>
+        <Row gap="sm">
+          {option('Cue sheet', 'list', () => navigation.navigate('CueSheet', {}))}
+          {option('Minimise', 'contract', navigation.goBack)}
+        </Row>
+        <SharingIndicator />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/kit/AppText';
+import { Icon } from '../../components/kit/Icon';
+import { Touchable } from '../../components/kit/Touchable';
+import { colors, motion, radius, sizes, space } from '../../config/theme';
+import { phone } from '../../platform/phone';
+
+/** Takes a hold, since rain makes taps of its own. */
+export function UnlockButton({ onUnlock }: { onUnlock: () => void }): ReactElement {
+  const unlock = (): void => {
+    phone().signals.haptic('success');
+    onUnlock();
+  };
+  return (
+    <Touchable
+      label="Hold to unlock"
+      onPress={() => {}}
+      onLongPress={unlock}
+      delayLongPress={2 * motion.longPressMs}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={unlock}
+      style={styles.button}
+    >
+      <Icon name="lock-closed" color="ink" />
+      <AppText variant="row" color="ink" selectable={false}>
+        {'Hold to\nunlock'}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+});

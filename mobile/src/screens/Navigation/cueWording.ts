@@ -1,0 +1,54 @@
+import type { Instruction } from '@dustline/core/navigation/outlook';
+import { compassPoint, HERE_M, signTitle } from '@dustline/core/navigation/phrases';
+import type { Units } from '@dustline/core/schemas/user';
+import { distanceMeasure, type Measure } from '@dustline/core/text/units';
+import type { GuidanceState } from '../../stores/guidanceStore';
+
+interface CueWording {
+  figure?: Measure;
+  title: string;
+  detail?: string;
+}
+
+export function cueWording(
+  instruction: Instruction,
+  { journey, route, wayProblem }: GuidanceState,
+  units: Units,
+): CueWording {
+  const detour = journey?.detour;
+  const goal = detour?.to.name ?? route?.name;
+  const figure = 'inM' in instruction ? distanceMeasure(instruction.inM, units) : undefined;
+  const side = 'to' in instruction ? compassPoint(instruction.bearingDeg) : '';
+  switch (instruction.kind) {
+    case 'waiting':
+      return { title: 'Waiting for GPS', detail: goal };
+    case 'arrived':
+      return { title: 'You have arrived', detail: goal };
+    case 'wrong-way':
+      return { title: 'Wrong way', detail: 'Turn around when it is safe' };
+    case 'approaching':
+      return { figure, title: `Head ${side}`, detail: `to join the ${detour ? 'way' : 'route'}` };
+    case 'off-route':
+      return { figure, title: 'Off route', detail: `The route is ${side}` };
+    case 'direct': {
+      const noWay = detour?.pastLastWay
+        ? 'No way goes nearer'
+        : wayProblem && 'No routing: straight line';
+      return { figure, title: `Head ${side}`, detail: noWay ?? 'Finding a way…' };
+    }
+    case 'follow':
+      return {
+        figure,
+        title: 'Follow the line',
+        detail: detour || route?.guide ? undefined : 'No junction cues yet',
+      };
+    case 'turn': {
+      const { inM, followedBy, road } = instruction;
+      return {
+        figure: inM < HERE_M ? { value: 'Now', unit: '' } : figure,
+        title: signTitle(instruction),
+        detail: followedBy ? `then ${signTitle(followedBy).toLowerCase()}` : road,
+      };
+    }
+  }
+}
