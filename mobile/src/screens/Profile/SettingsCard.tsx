@@ -45,6 +45,7 @@ const askForTankRange = ({ units, tankRangeKm }: Profile): Promise<boolean> =>
     field: {
       label: `Range (${units})`,
       schema: z.string(),
+      keyboardType: 'number-pad',
       initial: tankRangeKm ? distanceMeasure(tankRangeKm * 1000, units).value : '',
     },
     onConfirm: (text) =>
