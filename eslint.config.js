@@ -29,6 +29,16 @@ const importsOnly = (files, allowed, alsoBanned = []) => ({
   },
 });
 
+// What the compiler's libraries promise and a phone lacks. It refuses anything newer than ES2023.
+const notOnHermes = {
+  globals: [
+    ...['Atomics', 'FinalizationRegistry', 'Intl', 'SharedArrayBuffer', 'WebAssembly'],
+    ...['Buffer', 'crypto', 'document', 'DOMParser', 'indexedDB', 'localStorage', 'window'],
+    ...['CompressionStream', 'DecompressionStream', 'MessageChannel', 'Worker'],
+  ],
+  properties: [{ property: 'toSorted', message: 'Hermes lacks it.' }],
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', 'mobile/{android,ios}']),
   expo,
@@ -72,10 +82,18 @@ module.exports = defineConfig([
   importsOnly(['backend/src/**'], ['core', 'region']),
   importsOnly(['mobile/src/**', 'mobile/{index.ts,App.tsx}'], ['core'], nodeModules),
   {
+    files: ['core/src/**', 'mobile/src/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...notOnHermes.globals],
+      'no-restricted-properties': ['error', ...notOnHermes.properties],
+    },
+  },
+  {
     files: ['core/src/**'],
     rules: {
       'no-restricted-properties': [
         'error',
+        ...notOnHermes.properties,
         { object: 'Date', property: 'now', message: 'Core has no clock: take the time as input.' },
       ],
     },

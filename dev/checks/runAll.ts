@@ -6,6 +6,7 @@ import { has } from './requirements';
 const STAGES = [
   'concurrently --group --timings --names format,lint,types "prettier --check ." "npm:lint" "npm:types"',
   'npm run test:unit',
+  'npm run test:bundles',
   'npm run test:e2e',
 ];
 

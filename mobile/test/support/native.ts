@@ -6,3 +6,57 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { serverUrl: 'https://dustline.test' } },
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(),
+  getInitialURL: async () => null,
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+  getItemAsync: jest.fn(async () => null),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+jest.mock('expo-location', () => ({
+  ...jest.createMockFromModule<object>('expo-location'),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  startLocationUpdatesAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidAudioUsage: { ALARM: 4 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: async () => {},
+  requestPermissionsAsync: async () => ({ granted: true }),
+}));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  UrlTile: 'UrlTile',
+  Polyline: 'Polyline',
+  Marker: 'Marker',
+}));
+
+// Hermes has no Buffer. Seeing Node's, this library would take Expo's TextDecoder for a full one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeGlobals = { Buffer };
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  Object.assign(globalThis, nodeGlobals);
+  return library;
+});

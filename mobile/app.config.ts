@@ -1,0 +1,140 @@
+import type { ExpoConfig } from 'expo/config';
+import {
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+const INK = '#0F1115';
+const GPX_TYPE = 'com.topografix.gpx';
+const GPX_MIME = 'application/gpx+xml';
+const LOCATION_USE =
+  'Dustline shows where you are. While you record, navigate or share your position with riders you chose, it keeps using your location with the screen off.';
+
+const {
+  DUSTLINE_SERVER_URL = '',
+  DUSTLINE_APP_ID = 'app.dustline',
+  GOOGLE_MAPS_ANDROID_KEY,
+  GOOGLE_SERVICES_JSON,
+  GOOGLE_SERVICES_PLIST,
+} = process.env;
+
+const serverUrl = DUSTLINE_SERVER_URL.trim().replace(/\/+$/, '') || 'http://localhost:4000';
+const crashReports = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST);
+
+/** Android caps AsyncStorage at 6 MB unless told otherwise. */
+const withRoomyStorage: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '50' }] };
+  });
+
+/** Notifications are local, so the push entitlement that their plugin adds is not needed. */
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+const config: ExpoConfig = {
+  name: 'Dustline',
+  slug: 'dustline',
+  scheme: 'dustline',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  backgroundColor: INK,
+  userInterfaceStyle: 'dark',
+  orientation: 'portrait',
+  extra: { serverUrl, crashReports },
+  ios: {
+    bundleIdentifier: DUSTLINE_APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      // Speech and the SOS siren sound with the screen off.
+      UIBackgroundModes: ['audio'],
+      // The cockpit unlocks these for handlebar mounts.
+      UISupportedInterfaceOrientations: ['Portrait', 'LandscapeLeft', 'LandscapeRight'].map(
+        (name) => `UIInterfaceOrientation${name}`,
+      ),
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'GPX',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [GPX_TYPE],
+        },
+      ],
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: GPX_TYPE,
+          UTTypeDescription: 'GPS Exchange Format',
+          UTTypeConformsTo: ['public.xml'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': ['gpx'],
+            'public.mime-type': [GPX_MIME],
+          },
+        },
+      ],
+    },
+  },
+  android: {
+    package: DUSTLINE_APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark-white.png',
+      backgroundColor: INK,
+    },
+    // A restored backup would have the rider's files but not their token.
+    allowBackup: false,
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [GPX_MIME, 'application/gpx', 'application/octet-stream'].map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
+  },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 260, backgroundColor: INK }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_USE,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', sounds: ['./assets/siren.wav'] }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+    ['expo-build-properties', crashReports ? { ios: { useFrameworks: 'dynamic' } } : {}],
+    ...(crashReports ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+  ],
+};
+
+export default withoutPush(withRoomyStorage(config));

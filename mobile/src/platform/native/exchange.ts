@@ -1,0 +1,61 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Linking from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Exchange, IncomingFile } from '../storage';
+
+const SHARED_TYPES = {
+  gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+};
+
+let launchFileTaken = false;
+
+function incoming(uri: string, name?: string): IncomingFile {
+  const file = new File(uri);
+  return {
+    name: name ?? file.name,
+    size: file.size,
+    async readBytes() {
+      const bytes = await file.bytes();
+      // The picker, and iOS when it hands a file over, leave a copy of their own with the app.
+      if (uri.startsWith(Paths.cache.uri) || uri.includes('/Documents/Inbox/')) file.delete();
+      return bytes;
+    },
+  };
+}
+
+const outgoingFolder = (): Directory => new Directory(Paths.cache, 'outgoing');
+
+async function forgetSharedFiles(): Promise<void> {
+  if (outgoingFolder().exists) outgoingFolder().delete();
+}
+
+export const nativeExchange: Exchange = {
+  async pickFile() {
+    // Phones disagree on the type of a GPX file, so its content decides.
+    const [picked] =
+      (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets ?? [];
+    return picked && incoming(picked.uri, picked.name);
+  },
+  onFileOpened(listener) {
+    const offer = (url: string | null): void => {
+      if (url && /^(file|content):/.test(url)) listener(incoming(url));
+    };
+    if (!launchFileTaken) offer(Linking.getLinkingURL());
+    launchFileTaken = true;
+    const subscription = Linking.addEventListener('url', ({ url }) => offer(url));
+    return () => subscription.remove();
+  },
+  async shareFile(name, content, type) {
+    // The receiving app may read the file long after the sheet closes, so it stays until the next.
+    await forgetSharedFiles();
+    outgoingFolder().create();
+    const file = new File(outgoingFolder(), name);
+    file.write(content);
+    await shareAsync(file.uri, SHARED_TYPES[type]);
+  },
+  forgetSharedFiles,
+  shareText: async (message) => void (await Share.share({ message })),
+};

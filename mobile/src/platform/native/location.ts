@@ -1,0 +1,76 @@
+import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
+import type { Fix } from '@dustline/core/geo/fix';
+import { SECOND_MS } from '@dustline/core/time';
+import { colors } from '../../config/theme';
+import type { LocationAccess, LocationSource } from '../location';
+
+export const LOCATION_TASK = 'dustline-location';
+
+// Below walking pace a GPS heading is noise.
+const LEAST_HEADING_KMH = 3;
+const UNKNOWN_ACCURACY_M = 9999;
+
+const EVERY_FIX = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: SECOND_MS,
+  distanceInterval: 0,
+};
+
+/** Android reports what it does not know as 0, and iOS as a negative number. */
+const known = (value: number | null): number | undefined =>
+  value === null || value < 0 || (value === 0 && Platform.OS === 'android') ? undefined : value;
+
+export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  const speed = known(coords.speed);
+  const speedKmh = speed === undefined ? undefined : speed * 3.6;
+  return {
+    t: Math.round(timestamp),
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: known(coords.accuracy) ?? UNKNOWN_ACCURACY_M,
+    ele: (coords.altitudeAccuracy ?? 0) < 0 ? undefined : coords.altitude || undefined,
+    speedKmh,
+    headingDeg: (speedKmh ?? 0) < LEAST_HEADING_KMH ? undefined : known(coords.heading),
+  };
+}
+
+async function access(): Promise<LocationAccess> {
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  const { granted, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return canAskAgain ? 'askable' : 'blocked';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
+}
+
+export const nativeLocation: LocationSource = {
+  access,
+  async requestAccess() {
+    const before = await access();
+    if (before === 'askable') await Location.requestForegroundPermissionsAsync();
+    // This rejects when the rider says no, which the answer below already tells.
+    else if (before === 'off' && Platform.OS === 'android')
+      await Location.enableNetworkProviderAsync().catch(() => {});
+    else if (before !== 'precise') await Linking.openSettings();
+    return access();
+  },
+  async watch(listener) {
+    const subscription = await Location.watchPositionAsync(EVERY_FIX, (location) =>
+      listener(toFix(location)),
+    );
+    return () => subscription.remove();
+  },
+  startTracking: ({ title, body }) =>
+    Location.startLocationUpdatesAsync(LOCATION_TASK, {
+      ...EVERY_FIX,
+      activityType: Location.ActivityType.OtherNavigation,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: title,
+        notificationBody: body,
+        notificationColor: colors.accent,
+      },
+    }),
+  stopTracking: () => Location.stopLocationUpdatesAsync(LOCATION_TASK),
+  isTracking: () => Location.hasStartedLocationUpdatesAsync(LOCATION_TASK),
+};

@@ -1,0 +1,30 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import type { Phone } from '../phone';
+import { reportError } from './crashReports';
+import { DateTimeInput } from './DateTimeInput';
+import { nativeDisplay } from './display';
+import { nativeExchange } from './exchange';
+import { nativeFiles } from './files';
+import { nativeLocation } from './location';
+import { NativeMapCanvas } from './map/NativeMapCanvas';
+import { nativeNetwork } from './network';
+import { nativeSignals } from './signals';
+import { nativeTokenVault } from './tokenVault';
+
+export const nativePhone: Phone = {
+  files: nativeFiles,
+  keyValues: AsyncStorage,
+  token: nativeTokenVault,
+  exchange: nativeExchange,
+  location: nativeLocation,
+  network: nativeNetwork,
+  signals: nativeSignals,
+  display: nativeDisplay,
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+  reportError,
+  MapCanvas: NativeMapCanvas,
+  DateTimeInput,
+  SheetTextInput: BottomSheetTextInput,
+};

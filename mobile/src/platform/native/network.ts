@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+import { openWebSocket, type Network } from '../network';
+import { buildSettings } from './buildSettings';
+
+const { serverUrl } = buildSettings;
+
+// By default iOS probes a Google host, and Android believes a network that leads nowhere.
+NetInfo.configure({
+  reachabilityUrl: `${serverUrl}/health`,
+  reachabilityMethod: 'HEAD',
+  reachabilityTest: async ({ status }) => status === 200,
+  useNativeReachability: false,
+});
+
+export const nativeNetwork: Network = {
+  serverUrl,
+  httpAdapter: (request) => axios.getAdapter('xhr')(request),
+  openSocket: openWebSocket,
+  onReachability(listener) {
+    NetInfo.addEventListener(({ isInternetReachable }) => {
+      if (typeof isInternetReachable === 'boolean') listener(isInternetReachable);
+    });
+  },
+};

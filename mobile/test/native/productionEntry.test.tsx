@@ -1,0 +1,102 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { defineTask } from 'expo-task-manager';
+import { at } from '../../../core/test/support/lines';
+import { CrashBoundary } from '../../src/components/CrashBoundary';
+import { storedProfile } from '../../src/services/profile.service';
+import {
+  pauseRecording,
+  recordedTrip,
+  resumeRecording,
+  startRecording,
+} from '../../src/services/recording.service';
+import { storedValue } from '../../src/services/storage.service';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import '../../index';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+
+const [[App]] = jest.requireMock('expo').registerRootComponent.mock.calls;
+const [[taskName, runTask]] = jest.mocked<any>(defineTask).mock.calls;
+
+const rider: any = {
+  id: '6f1e5c1a-3b0e-4c57-9d55-0a4c1d2e3f40',
+  displayName: 'Ana',
+  units: 'km',
+  voice: 'off',
+  gradeThresholdPct: 12,
+  safetyAccepted: true,
+};
+
+function locationAt(second: number, startedAt: number) {
+  const { lat, lon } = at(0, second * 15);
+  const coords = {
+    latitude: lat,
+    longitude: lon,
+    accuracy: 4,
+    speed: 15,
+    heading: 0,
+    altitude: 1200,
+  };
+  return { timestamp: startedAt + second * 1000, coords };
+}
+
+// One process lives through these steps in order, as it would on a phone.
+test('the task alone starts the app on a locked phone, without signing the rider out', async () => {
+  await storedProfile(rider.id).save({ rider, unsyncedProfile: {} });
+  await storedValue('signed-in-rider').save(rider.id);
+  jest
+    .mocked(SecureStore.getItemAsync)
+    .mockRejectedValue(new Error('User interaction is not allowed'));
+
+  await runTask({ data: null, error: { message: 'No fix' } });
+  expect(taskName).toBe('dustline-location');
+  expect(useSessionStore.getState()).toMatchObject({ status: 'signedIn', expired: false });
+  expect(SecureStore.deleteItemAsync).not.toHaveBeenCalled();
+  expect(await AsyncStorage.getAllKeys()).toContain('signed-in-rider');
+});
+
+test('with no screens, batches that are shuffled and overlap are recorded in order, once', async () => {
+  await startRecording();
+  const startedAt = Date.now();
+  const batch = (...seconds: number[]) =>
+    runTask({ data: { locations: seconds.map((second) => locationAt(second, startedAt)) } });
+  await Promise.all([batch(3, 0, 2, 1, 5, 4), batch(5, 6, 8, 7, 10, 9)]);
+  await pauseRecording();
+  const times = recordedTrip()?.points.map(({ t }) => (t - startedAt) / 1000);
+  expect(times).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  await resumeRecording();
+});
+
+test('the screens then open on the map, with the recording still running', async () => {
+  jest.useFakeTimers();
+  render(<App />);
+  expect(await screen.findByLabelText('Pause', {}, { timeout: 30_000 })).toBeOnTheScreen();
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 780 } },
+  });
+  expect(screen.UNSAFE_getByType('UrlTile' as any).props.urlTemplate).toMatch(
+    'https://dustline.test/tiles/street/{z}/{x}/{y}',
+  );
+  for (const tab of ['Routes', 'Trips', 'Riders', 'Profile'])
+    fireEvent.press(screen.getByRole('tab', { name: tab }));
+  expect(await screen.findByText('Ana')).toBeOnTheScreen();
+});
+
+test('a screen that throws gives way to the recovery screen, and comes back', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('broken');
+    return null;
+  }
+  render(
+    <CrashBoundary>
+      <Fragile />
+    </CrashBoundary>,
+  );
+  broken = false;
+  fireEvent.press(screen.getByLabelText('Back to the map'));
+  expect(screen.queryByText('This screen broke down')).toBeNull();
+});
