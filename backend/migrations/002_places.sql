@@ -1,4 +1,5 @@
 -- Up Migration
+-- The planner overrates prefix searches, and starting workers takes longer than the search.
 CREATE TABLE places (
   id text PRIMARY KEY,
   kind text NOT NULL,
@@ -10,7 +11,7 @@ CREATE TABLE places (
   -- Without case, accents or punctuation: its name, and the words of all its names.
   plain_name text NOT NULL,
   words tsvector NOT NULL
-);
+) WITH (parallel_workers = 0);
 -- One for each kind, so that asking for fuel does not wade through a city's restaurants.
 CREATE INDEX ON places USING gist (position) WHERE kind = 'fuel';
 CREATE INDEX ON places USING gist (position) WHERE kind = 'food';

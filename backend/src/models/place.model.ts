@@ -61,7 +61,10 @@ export const findPoisNear = (
     [kind, lon, lat, radiusM, limit],
   );
 
-/** Each piece is one look-up in the index, so short pieces keep it close to the line. */
+/**
+ * Each piece is one look-up in the index, so short pieces keep it close to the line. The subquery
+ * hides their number from the planner, which would spend longer compiling than answering.
+ */
 export const findPoisAlong = (
   db: Queryable,
   kind: PoiKind,
@@ -73,7 +76,7 @@ export const findPoisAlong = (
     db,
     `SELECT ${POI} FROM (
        SELECT DISTINCT ON (id) id, kind, name, lat, lon, position, piece.*
-       FROM unnest($2::text[]::geography[]) WITH ORDINALITY AS piece (line, number)
+       FROM unnest((SELECT $2::text[]::geography[])) WITH ORDINALITY AS piece (line, number)
        JOIN places ON kind = $1 AND ST_DWithin(position, line, $3, false)
        ORDER BY id, position <-> line, number
      ) AS found
@@ -100,7 +103,7 @@ export const findPlacesNamed = (
        CASE kind WHEN 'city' THEN 6 WHEN 'town' THEN 5 WHEN 'village' THEN 4
                  WHEN 'fuel' THEN 0 WHEN 'food' THEN 0 ELSE 2 END
        + CASE WHEN plain_name = $2 THEN 4 WHEN starts_with(plain_name, $2) THEN 1 ELSE 0 END DESC,
-       position <-> ST_Point($3, $4)::geography, plain_name, id
+       ((lon - $3) * cosd($4)) ^ 2 + (lat - $4) ^ 2, plain_name, id
      LIMIT $5`,
     [words.map((word) => `'${word}':*`).join(' & '), words.join(' '), lon, lat, limit],
   );

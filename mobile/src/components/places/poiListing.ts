@@ -32,7 +32,8 @@ export async function listAlong(
   const rows = found.pois.map((poi) => {
     const offset =
       poi.offsetM < ROADSIDE_M ? 'on the route' : `${formatDistance(poi.offsetM, units)} off route`;
-    return { poi, detail: `At ${formatDistance(poi.atM, units)} · ${offset}` };
+    const place = poi.atM < ROADSIDE_M ? 'the start' : formatDistance(poi.atM, units);
+    return { poi, detail: `At ${place} · ${offset}` };
   });
   const missingM = unknownM(found);
   return { rows, missingM, covered: missingM < found.lengthM, fromCache: found.fromCache };
