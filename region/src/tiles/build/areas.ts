@@ -49,7 +49,9 @@ export function* areasOf(
   memberWays: MemberWays,
   isWanted: (tags: Tags) => boolean,
 ): Generator<Area> {
-  for (const way of osm.ways) if (isWanted(way.tags)) yield* assemble(way.tags, [way], []);
+  const piecesOfWays = new Map<number, OsmWay[]>();
+  for (const way of osm.ways) if (isWanted(way.tags)) appendTo(piecesOfWays, way.id, way);
+  for (const pieces of piecesOfWays.values()) yield* assemble(pieces[0].tags, pieces, []);
   for (const { tags, members } of osm.relations) {
     if (tags.type !== 'multipolygon' || !isWanted(tags)) continue;
     yield* assemble(
