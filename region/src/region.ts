@@ -3,9 +3,8 @@ import { readRegionInfo } from './manifest';
 import type { RegionPlace } from './places/findPlaces';
 import { readPlaces } from './places/places';
 import { openRoads, type Roads } from './roads/roads';
-import type { RegionOptions } from './sources';
 import { openTerrain } from './terrain/terrain';
-import { openTiles, type Tiles } from './tiles/tiles';
+import { openTiles, type TileOptions, type Tiles } from './tiles/tiles';
 
 export interface Region {
   info: RegionInfo;
@@ -15,7 +14,7 @@ export interface Region {
   close(): Promise<void>;
 }
 
-export async function openRegion(packDir: string, options: RegionOptions = {}): Promise<Region> {
+export async function openRegion(packDir: string, options: TileOptions = {}): Promise<Region> {
   const info = await readRegionInfo(packDir);
   const terrain = await openTerrain(packDir);
   const roads = await openRoads(packDir, terrain.heightAt, options);
