@@ -7,21 +7,14 @@ import type { TestRider } from '@dustline/dev/server/testLogins';
 import { at } from '../../core/test/support/lines';
 import { findPositionsOf } from '../src/models/position.model';
 import { removeExpired } from '../src/services/housekeeping.service';
-import { byId, connect, eventually, groupOf, memberOf, signUpAll } from './support/live';
+import { byId, connect, eventually, groupOf, memberOf, twoRiding } from './support/live';
 import { testServer } from './support/server';
 
 const server = testServer();
 const stored = ({ user }: TestRider) => findPositionsOf(server.context.db, user.id);
 
-async function twoRiding() {
-  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
-  const group = await groupOf(ana, ben);
-  const [anaLink, benLink] = await Promise.all([connect(server, ana), connect(server, ben)]);
-  return { ana, ben, group, anaLink, benLink };
-}
-
 test('a burst is batched, only the latest is kept, and a newcomer gets it at once', async () => {
-  const { ana, group, anaLink, benLink } = await twoRiding();
+  const { ana, group, anaLink, benLink } = await twoRiding(server);
   for (let lat = 1; lat <= 40; lat++) anaLink.report([group], { lat });
   await benLink.sees(ana, { lat: 40, scopeId: group.id, headingDeg: 0, speedKmh: 50 });
   expect(benLink.positionsOf(ana).length).toBeLessThan(5);
@@ -34,7 +27,7 @@ test('a burst is batched, only the latest is kept, and a newcomer gets it at onc
 });
 
 test('a position goes under its true sender, and only to the scopes that the phone names', async () => {
-  const { ana, ben, group, anaLink, benLink } = await twoRiding();
+  const { ana, ben, group, anaLink, benLink } = await twoRiding(server);
   await groupOf(ana, ben);
   anaLink.report([group], { userId: ben.user.id });
   await anaLink.settle();
@@ -44,7 +37,7 @@ test('a position goes under its true sender, and only to the scopes that the pho
 });
 
 test('an old or held-up fix keeps its age, and never replaces a newer one', async () => {
-  const { ana, ben, group, anaLink, benLink } = await twoRiding();
+  const { ana, ben, group, anaLink, benLink } = await twoRiding(server);
   const sentAt = server.context.now() - 20_000;
   anaLink.report([group], { lat: 1, fixAgoS: 100, sentAt });
   expect((await benLink.sees(ana)).ts).toBeCloseTo(sentAt - 100_000, -3);
@@ -57,7 +50,7 @@ test('an old or held-up fix keeps its age, and never replaces a newer one', asyn
 });
 
 test('a newcomer learns how long a rider has stood', async () => {
-  const { ana, ben, group, anaLink } = await twoRiding();
+  const { ana, ben, group, anaLink } = await twoRiding(server);
   for (const driftM of [0, 20, -15]) {
     server.advanceClock(10 * MINUTE_MS);
     anaLink.report([group], { ...at(driftM, 0), speedKmh: 0 });
@@ -68,7 +61,7 @@ test('a newcomer learns how long a rider has stood', async () => {
 });
 
 test('a second phone left at home does not displace the one that is riding', async () => {
-  const { ana, ben, group, anaLink } = await twoRiding();
+  const { ana, ben, group, anaLink } = await twoRiding(server);
   const tablet = await connect(server, await server.signIn(ana.user.email));
   anaLink.report([group], { lat: 1 });
   (await anaLink.settle()).socket.terminate();
@@ -78,7 +71,7 @@ test('a second phone left at home does not displace the one that is riding', asy
 });
 
 test("a rider's own stop removes their position, and they still see the others", async () => {
-  const { ana, ben, group, anaLink, benLink } = await twoRiding();
+  const { ana, ben, group, anaLink, benLink } = await twoRiding(server);
   anaLink.report([group]);
   await eventually(async () => expect(await stored(ana)).toHaveLength(1));
   anaLink.report([group]);
@@ -94,7 +87,7 @@ test("a rider's own stop removes their position, and they still see the others",
 });
 
 test('a removed rider gets not even the batch that was waiting to go', async () => {
-  const { ana, ben, group, anaLink, benLink } = await twoRiding();
+  const { ana, ben, group, anaLink, benLink } = await twoRiding(server);
   for (const lat of [1, 2]) anaLink.report([group], { lat });
   await ana.call(scopesApi.removeMember, memberOf(group, ben));
   await benLink.take('member:update', { member: null });
@@ -105,7 +98,7 @@ test('a removed rider gets not even the batch that was waiting to go', async () 
 });
 
 test('signing out closes that phone at once, and deleting the account closes the rest', async () => {
-  const { ana, anaLink } = await twoRiding();
+  const { ana, anaLink } = await twoRiding(server);
   const tablet = await server.signIn(ana.user.email);
   const tabletLink = await connect(server, tablet);
   await ana.call(authApi.signOut);
@@ -119,7 +112,7 @@ test('signing out closes that phone at once, and deleting the account closes the
 });
 
 test('the last position of a rider who went silent is kept for 48 hours', async () => {
-  const { ana, ben, group, anaLink } = await twoRiding();
+  const { ana, ben, group, anaLink } = await twoRiding(server);
   anaLink.report([group]);
   await eventually(async () => expect(await stored(ana)).toHaveLength(1));
   anaLink.socket.terminate();

@@ -81,8 +81,7 @@ export function converse(live: LiveState, link: Link): void {
   let lastRequest: Promise<unknown> = Promise.resolve();
 
   link.onMessage(async (message) => {
-    if (message.type === 'auth') {
-      if (greeting) throw new Refusal('conflict', 'This connection is signed in already.');
+    if (message.type === 'auth' && !greeting) {
       greeting = greet(live, link, message.token);
       // A phone that was not told everything must connect again.
       await greeting.catch((error) => link.dismiss(error));
@@ -90,6 +89,7 @@ export function converse(live: LiveState, link: Link): void {
     }
     const rider = await greeting;
     if (!rider) throw signedOutRefusal();
+    if (message.type === 'auth') throw new Refusal('conflict', 'You are signed in already.');
     if (message.type === 'position') return takePosition(live, rider, link, message);
     if (message.type === 'sos:received') return live.recordReceipt(message.id, rider.userId);
     // In order, so that an alert is raised before it is resolved.

@@ -39,12 +39,14 @@ export function createLiveState(context: ServerContext): LiveState {
   };
 }
 
-export function applyChange(
+export async function applyChange(
   { riders, scopeNews, alertNews }: LiveState,
   change: Change,
 ): Promise<void> {
   switch (change.kind) {
-    case 'account':
+    case 'signedOut':
+      return riders.signOut(change.sessionId);
+    case 'visibility':
       return riders.refresh(change.userId);
     case 'scope':
       return scopeNews.scopeChanged(change.scopeId);

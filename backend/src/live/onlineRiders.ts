@@ -59,7 +59,14 @@ export class OnlineRiders {
     }
   }
 
-  /** Takes in a sign-out, a deletion or a change of community visibility. */
+  signOut(sessionId: string): void {
+    for (const rider of this.riders.values()) {
+      if (rider.ridingSessionId === sessionId) rider.ridingSessionId = undefined;
+      for (const [link, id] of rider.links) if (id === sessionId) link.dismiss(signedOutRefusal());
+    }
+  }
+
+  /** Reads the rider's visibility, and catches a session that ended as its socket signed in. */
   refresh(userId: string): Promise<void> {
     return this.turns.take(userId, async () => {
       const rider = this.riders.get(userId);
@@ -68,7 +75,6 @@ export class OnlineRiders {
       const { communityVisible, sessionIds } = await findAccountStanding(this.context.db, userId);
       rider.communityVisible = communityVisible;
       rider.listedAt = undefined;
-      rider.ridingSessionId = sessionIds.find((id) => id === rider.ridingSessionId);
       for (const [link, sessionId] of links) {
         if (!sessionIds.includes(sessionId)) link.dismiss(signedOutRefusal());
       }

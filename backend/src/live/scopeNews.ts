@@ -1,5 +1,5 @@
 import type { ServerMessage } from '@dustline/core/api/socket';
-import type { Scope } from '@dustline/core/schemas/scope';
+import type { Membership, Scope } from '@dustline/core/schemas/scope';
 import type { ServerContext } from '../config/context';
 import { findMember, type MemberKey } from '../models/membership.model';
 import { findQuickMessages } from '../models/quickMessage.model';
@@ -11,6 +11,12 @@ const wholeScope = (scope: Scope): ServerMessage =>
   scope.type === 'group'
     ? { type: 'group:update', group: scope }
     : { type: 'event:state', event: scope };
+
+const memberUpdate = (key: MemberKey, member: Membership | null = null): ServerMessage => ({
+  type: 'member:update',
+  ...key,
+  member,
+});
 
 /** Brings a room up to date with a change to its scope, and tells its riders. */
 export class ScopeNews {
@@ -25,8 +31,12 @@ export class ScopeNews {
       const room = this.rooms.get(scopeId);
       if (!room) return;
       const [scope] = await loadScopes(this.context.db, [scopeId]);
-      if (!scope) for (const userId of room.roster.keys()) this.dismiss({ scopeId, userId });
+      const before = [...room.roster.keys()];
       room.setMembers(scope?.members ?? []);
+      for (const userId of before.filter((id) => !room.roster.has(id))) {
+        this.riders.send(userId, memberUpdate({ scopeId, userId }));
+        room.broadcast(memberUpdate({ scopeId, userId }));
+      }
       if (scope) room.broadcast(wholeScope(scope));
     });
   }
@@ -37,9 +47,9 @@ export class ScopeNews {
       if (!room && !this.riders.has(userId)) return;
       const member = await findMember(this.context.db, { scopeId, userId });
       room?.setMember(userId, member);
-      if (!member) this.dismiss({ scopeId, userId });
+      if (!member) this.riders.send(userId, memberUpdate({ scopeId, userId }));
       else if (hasJoined && this.riders.has(userId)) await this.welcome(member);
-      room?.broadcast({ type: 'member:update', scopeId, userId, member: member ?? null });
+      room?.broadcast(memberUpdate({ scopeId, userId }, member));
     });
   }
 
@@ -76,9 +86,5 @@ export class ScopeNews {
     if (!scope) return;
     this.riders.send(userId, wholeScope(scope));
     await this.brief([scopeId], userId, (message) => this.riders.send(userId, message));
-  }
-
-  private dismiss({ scopeId, userId }: MemberKey): void {
-    this.riders.send(userId, { type: 'member:update', scopeId, userId, member: null });
   }
 }

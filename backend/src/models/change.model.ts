@@ -7,7 +7,8 @@ export interface AlertChange {
 
 /** Names what changed, never its content: whoever applies it reads the present state. */
 export type Change =
-  | { kind: 'account'; userId: string }
+  | { kind: 'signedOut'; sessionId: string }
+  | { kind: 'visibility'; userId: string }
   | { kind: 'scope'; scopeId: string }
   | { kind: 'joined' | 'member'; scopeId: string; userId: string }
   | { kind: 'quick'; scopeId: string; messageId: string }
@@ -45,6 +46,10 @@ export async function findLogEntriesSince(
   return found;
 }
 
+export async function deleteLogEntriesNaming(db: Queryable, userId: string): Promise<void> {
+  await db.rows('DELETE FROM change_log WHERE strpos(changes::text, $1) > 0', [userId]);
+}
+
 export async function deleteOldLogEntries(db: Queryable): Promise<void> {
-  await db.rows(`DELETE FROM change_log WHERE logged_at < now() - interval '1 day'`);
+  await db.rows(`DELETE FROM change_log WHERE logged_at < now() - interval '1 hour'`);
 }

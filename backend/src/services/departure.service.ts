@@ -1,10 +1,12 @@
 import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
+import { deleteLogEntriesNaming } from '../models/change.model';
 import { findBlocked, findPresence } from '../models/community.model';
 import { findScopeIdsOf } from '../models/membership.model';
 import { findPositionsOf } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
 import { lockScope } from '../models/scope.model';
+import { findAccountStanding } from '../models/session.model';
 import { findRoutesSharedBy } from '../models/sharedRoute.model';
 import { findAlertsFor, findReceiversOfOpenAlerts } from '../models/sos.model';
 import { lockUser } from '../models/user.model';
@@ -21,7 +23,12 @@ export const withdrawRider = (
   changes.commit(async (tx) => {
     // From here on the rider can found and join nothing, so no group is left without an owner.
     await lockUser(tx, userId);
-    tx.announce({ kind: 'account', userId });
+    // Not even the change log may name them, so it is told only of sessions and whole scopes.
+    await deleteLogEntriesNaming(tx, userId);
+    const unannounced = { ...tx, announce() {} };
+    for (const sessionId of (await findAccountStanding(tx, userId)).sessionIds) {
+      tx.announce({ kind: 'signedOut', sessionId });
+    }
     for (const receiverId of await findReceiversOfOpenAlerts(tx, userId)) {
       tx.announce({ kind: 'sos:open', userId: receiverId });
     }
@@ -29,10 +36,11 @@ export const withdrawRider = (
     for (const scopeId of (await findScopeIdsOf(tx, userId, 'unended')).sort()) {
       const scope = await lockScope(tx, scopeId);
       if (!scope) continue;
-      await dropMember(tx, scope, userId, now());
+      await dropMember(unannounced, scope, userId, now());
       if (scope.type === 'event' && scope.ownerId === userId) {
-        await callOffEvent(tx, scope, 'organizer-left', now());
+        await callOffEvent(unannounced, scope, 'organizer-left', now());
       }
+      tx.announce({ kind: 'scope', scopeId });
     }
     await erase(tx);
   });

@@ -19,7 +19,7 @@ export async function changeProfile(
   await context.changes.commit(async (tx) => {
     await updateUser(tx, userId, changes);
     if (changes.communityVisible === false) await deletePresence(tx, userId);
-    if ('communityVisible' in changes) tx.announce({ kind: 'account', userId });
+    if ('communityVisible' in changes) tx.announce({ kind: 'visibility', userId });
     if ('displayName' in changes || 'vehicle' in changes) {
       for (const scopeId of await findScopeIdsOf(tx, userId, 'unended')) {
         tx.announce({ kind: 'member', scopeId, userId });

@@ -33,12 +33,9 @@ export async function resumeSession({ db, now }: ServerContext, token: string): 
   return { userId: found.userId, sessionId: found.sessionId };
 }
 
-export async function endSession(
-  context: ServerContext,
-  { userId, sessionId }: Session,
-): Promise<void> {
+export async function endSession(context: ServerContext, { sessionId }: Session): Promise<void> {
   await context.changes.commit(async (tx) => {
     await deleteSession(tx, sessionId);
-    tx.announce({ kind: 'account', userId });
+    tx.announce({ kind: 'signedOut', sessionId });
   });
 }

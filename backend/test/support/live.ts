@@ -7,13 +7,17 @@ import type { ServerMessage } from '@dustline/core/api/socket';
 import { sosApi } from '@dustline/core/api/sos';
 import { eventStateSchema, type EventState } from '@dustline/core/schemas/scope';
 import { LiveClient } from '@dustline/dev/riders/liveClient';
+import type { Stack } from '@dustline/dev/server/stack';
 import type { TestRider } from '@dustline/dev/server/testLogins';
 import { northward, ORIGIN } from '../../../core/test/support/lines';
 import { routeAlong } from '../../../core/test/support/routes';
 
 /** Tries a check until it passes. */
-export async function eventually<Result>(check: () => Result | Promise<Result>): Promise<Result> {
-  for (const deadline = Date.now() + 20_000; ; await sleep(20)) {
+export async function eventually<Result>(
+  check: () => Result | Promise<Result>,
+  everyMs = 25,
+): Promise<Result> {
+  for (const deadline = Date.now() + 20_000; ; await sleep(everyMs)) {
     try {
       return await check();
     } catch (error) {
@@ -145,7 +149,12 @@ export const quickMessage = (scope: { id: string }, fields: object = {}) =>
     ...fields,
   }) as const;
 
-export const signUpAll = (
-  server: { signUp(name: string): Promise<TestRider> },
-  ...names: string[]
-) => Promise.all(names.map((name) => server.signUp(name)));
+export const signUpAll = (server: Stack, ...names: string[]) =>
+  Promise.all(names.map((name) => server.signUp(name)));
+
+export async function twoRiding(server: Stack) {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const group = await groupOf(ana, ben);
+  const [anaLink, benLink] = await Promise.all([connect(server, ana), connect(server, ben)]);
+  return { ana, ben, group, anaLink, benLink };
+}
