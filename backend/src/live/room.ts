@@ -1,7 +1,6 @@
 import { encodePositions } from '@dustline/core/api/positionBatch';
 import type { ServerMessage } from '@dustline/core/api/socket';
-import type { HeldPosition } from '@dustline/core/live/heldPosition';
-import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
+import { POSITION_LIFETIME_MS, type HeldPosition } from '@dustline/core/live/heldPosition';
 import type { Membership } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
 import { frameOf } from './link';
@@ -57,7 +56,7 @@ export class Room {
   allPositions(): ServerMessage {
     const now = this.now();
     for (const [userId, { ts }] of this.positions) {
-      if (now - ts > POSITION_KEPT_MS) this.positions.delete(userId);
+      if (now - ts > POSITION_LIFETIME_MS) this.positions.delete(userId);
     }
     return { ...encodePositions(this.scopeId, [...this.positions.values()], now), complete: true };
   }

@@ -6,7 +6,7 @@ import {
   roughAgeS,
 } from '@dustline/core/community/neighbourhood';
 import type { LatLon } from '@dustline/core/geo/point';
-import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
+import { POSITION_LIFETIME_MS } from '@dustline/core/live/heldPosition';
 import type { ServerContext } from '../config/context';
 import {
   findBlocked,
@@ -32,7 +32,7 @@ export async function listNearbyRiders(
     context.db,
     userId,
     [...distances.keys()],
-    new Date(now - POSITION_KEPT_MS),
+    new Date(now - POSITION_LIFETIME_MS),
     MAX_NEARBY,
   );
   return riders.map(({ cell, seenAt, ...card }) => ({

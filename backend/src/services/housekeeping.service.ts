@@ -1,4 +1,4 @@
-import { POSITION_KEPT_MS } from '@dustline/core/live/presence';
+import { POSITION_LIFETIME_MS } from '@dustline/core/live/heldPosition';
 import { QUICK_MESSAGE_LIFETIME_MS } from '@dustline/core/schemas/quickMessage';
 import { DAY_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
@@ -21,8 +21,8 @@ export async function removeExpired({ db, now }: ServerContext): Promise<void> {
   await deleteExpiredCodes(db, moment);
   await deleteAbandonedPieces(db, moment);
   await deleteExpiredSessions(db, moment);
-  await deletePositionsBefore(db, ago(POSITION_KEPT_MS));
-  await deletePresencesBefore(db, ago(POSITION_KEPT_MS));
+  await deletePositionsBefore(db, ago(POSITION_LIFETIME_MS));
+  await deletePresencesBefore(db, ago(POSITION_LIFETIME_MS));
   await deleteQuickMessagesBefore(db, ago(QUICK_MESSAGE_LIFETIME_MS));
   await deleteAlertsUnchangedSince(db, ago(HISTORY_MS));
   await deleteScopesEndedBefore(db, ago(HISTORY_MS));

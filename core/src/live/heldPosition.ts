@@ -1,8 +1,11 @@
 import type { LivePosition } from '../api/positionBatch';
 import type { PositionReport } from '../api/socket';
 import { distanceM, type LatLon } from '../geo/point';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { Sighting } from './trail';
+
+/** How long the last position of a rider who went silent is kept. */
+export const POSITION_LIFETIME_MS = 48 * HOUR_MS;
 
 /** Wide enough for GPS drift, and for a rider who walks round the bike. */
 const SPOT_RADIUS_M = 50;
