@@ -15,5 +15,5 @@ export function CoverageNotice(): ReactElement | null {
     return isInSight || covers(region.coverage, centre) ? undefined : region;
   });
   if (!regionLeft) return null;
-  return <Banner icon="map" text={`No detailed map here. It covers ${regionLeft.name}.`} />;
+  return <Banner icon="map" text={`No detailed map here, outside ${regionLeft.name}.`} />;
 }

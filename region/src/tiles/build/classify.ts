@@ -114,7 +114,7 @@ function highwayClassOf(tags: Tags): LineClass | undefined {
   }
   if (wayClass === 'track' || wayClass === 'path') {
     const minZoom = tags.ref && wayClass === 'track' ? FIRST_NUMBERED_TRACK_ZOOM : FIRST_TRACK_ZOOM;
-    return from(minZoom, surface === 'paved' ? 'service' : surface);
+    return from(minZoom, surface === 'paved' ? 'minor' : surface);
   }
   const minZoom = tags.service ? 15 : plain.minZoom;
   if (surface !== 'gravel' && surface !== 'rough') return from(minZoom, plain.kind);

@@ -20,7 +20,7 @@ import type { Subject } from './subjects';
 
 const CELL_POINTS = 128;
 const WRAP_POINTS = 88;
-const GAP_POINTS = 3;
+const GAP_POINTS = 2;
 /** A line is tried this often along its length, and its label repeats no closer than this. */
 const TRY_EVERY_POINTS = 24;
 const REPEAT_POINTS = 200;
@@ -37,6 +37,8 @@ const BREATHING_ROOM: Partial<Record<LabelKind, [family: string, points: number]
   gate: ['gate', 20],
   barrier: ['barrier', 20],
 };
+
+const KEPT_CLEAR: LabelKind[] = ['distantCity', 'distantTown', 'pass'];
 
 /** The room taken so far at one zoom. */
 class Room {
@@ -142,14 +144,22 @@ export function* placeLabels(subjects: Subject[], zoom: number): Generator<Label
   const shown = subjects.filter(
     ({ minZoom, maxZoom = Infinity }) => minZoom <= zoom && zoom <= maxZoom,
   );
+  // A name steps aside, if it can, from the spot that a town or a pass will need later.
+  const spokenFor = new Room();
+  for (const { kind, part } of shown) {
+    if (KEPT_CLEAR.includes(kind))
+      spokenFor.take(boxAround(toPoints(part, unitsPerPoint(zoom))[0], 8));
+  }
+  const intrusion = (choice: Label): number => Number(!spokenFor.isFree(labelBoxes(choice)[0]));
+
   for (const subject of shown.sort((a, b) => a.rank - b.rank)) {
     const points = toPoints(subject.part, unitsPerPoint(zoom));
     const families = [BREATHING_ROOM[subject.kind]].filter((family) => family !== undefined);
     if (points.length > 1) yield* alongLine(subject, points, families);
     else {
-      const label = pointChoices(subject, points[0]).find((choice) =>
-        claim(choice, points[0], families),
-      );
+      const label = pointChoices(subject, points[0])
+        .sort((a, b) => intrusion(a) - intrusion(b))
+        .find((choice) => claim(choice, points[0], families));
       if (label) yield label;
     }
   }

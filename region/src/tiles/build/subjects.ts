@@ -150,7 +150,7 @@ export function lakeSubjects({ tags, rings, areaM2 }: Area): Subject[] {
   const name = nameOf(tags);
   if (!name || tags.waterway || tags.water === 'river') return [];
   const place = innerPoint(rings);
-  const minZoom = Math.min(15, zoomToShow(Math.sqrt(areaM2), 16, place.lat));
+  const minZoom = Math.min(15, zoomToShow(Math.sqrt(areaM2), 26, place.lat));
   return [{ kind: 'lake', name, rank: RANKS.lake + minZoom / 20, minZoom, part: at(place) }];
 }
 

@@ -18,9 +18,9 @@ const CONTOUR_COLOR = '#A9773F';
 const INDEX_EVERY = 5;
 const INTERVALS_M: Record<number, number | undefined> = {
   10: 200,
-  11: 100,
-  12: 50,
-  13: 40,
+  11: 200,
+  12: 100,
+  13: 50,
   14: 20,
   15: 10,
   16: 10,

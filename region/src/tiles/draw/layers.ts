@@ -1,3 +1,4 @@
+import type { Bounds } from '@dustline/core/geo/bounds';
 import type { TileAddress } from '@dustline/core/map/mercator';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import { readRasters } from '../../raster/rasterStore';
@@ -21,7 +22,7 @@ import { contourLabels, drawContours, traceContours, type Contour } from './cont
 import { drawLabel } from './labels';
 import { drawImagery } from './photo';
 import { drawHillshade, fadeBeyondRegion, sampleRelief } from './relief';
-import { cellsPerTile } from './resample';
+import { cellsPerTile, touchesTile } from './resample';
 import { drawLines, fillShapes, SHAPE_MARGIN, type Shape } from './shapes';
 import { createSheet, drawOverlay, searchBox, type Sheet } from './sheet';
 
@@ -36,6 +37,9 @@ const SHARP_CELLS_PER_TILE = 64;
 const WAYS_ON_PHOTO = { opacity: 0.82, roadWeight: 0.62 };
 /** Before this zoom only the topo layer names peaks. */
 const FIRST_PEAK_ZOOM = 12;
+const GRID_COLOR = '#8A857A24';
+const GRID_POINTS = 64;
+const FIRST_GRID_ZOOM = 12;
 const TUNNEL_OPACITY = 0.38;
 const FIRST_LEVELS_ZOOM = 12;
 
@@ -51,6 +55,16 @@ function drawGround(sheet: Sheet, shapes: Shape[], tone: keyof Tones): void {
   sheet.pen.fillRect(0, 0, sheet.size, sheet.size);
   for (const [kind, tones] of Object.entries(COVER_TONES))
     fillShapes(sheet, ofKind(shapes, kind), tones[tone]);
+}
+
+/** Plain land far from the region would look like a map that failed to load, and never seem to move. */
+function drawGridOutside({ pen, size, address, zoom }: Sheet, bounds: Bounds): void {
+  if (zoom < FIRST_GRID_ZOOM || touchesTile(bounds, address)) return;
+  pen.fillStyle = GRID_COLOR;
+  for (let at = GRID_POINTS / 2; at < size; at += GRID_POINTS) {
+    pen.fillRect(at, 0, 1, size);
+    pen.fillRect(0, at, size, 1);
+  }
 }
 
 function drawWater(sheet: Sheet, shapes: Shape[], tone: keyof Tones): void {
@@ -136,6 +150,7 @@ export function tileDrawer(data: MapData): (request: TileRequest) => Uint8Array 
     const shapes = findShapes(sheet);
     const labels = findLabels(sheet, layer);
     drawGround(sheet, shapes, tone);
+    drawGridOutside(sheet, data.bounds);
     if (isPhoto) drawImagery(sheet, imagery);
     const contours = isPhoto && hasSharpImagery(sheet) ? [] : drawTerrain(sheet, layer);
     drawWater(sheet, shapes, tone);

@@ -11,7 +11,7 @@ const LIFTED = Uint8Array.from({ length: 256 }, (_, level) => 255 * (level / 255
 /** Paints imagery, given finest first, so that each shows through the no-data of those before it. */
 export function drawImagery(sheet: Sheet, imagery: Raster[]): void {
   const { address } = sheet;
-  const rasters = imagery.filter((raster) => touchesTile(raster, address));
+  const rasters = imagery.filter(({ bounds }) => touchesTile(bounds, address));
   if (rasters.length === 0) return;
   const enough = Math.ceil(cellsPerTile(rasters[0], address.z) * POINTS_PER_CELL);
   const lattice = latticeOf(Math.max(MIN_STEPS, Math.min(TILE_SIZE_PX, enough)));

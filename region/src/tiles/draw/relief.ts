@@ -21,7 +21,7 @@ export interface Relief extends Lattice {
 }
 
 export function sampleRelief({ address }: Sheet, terrain: Raster[]): Relief | undefined {
-  const rasters = terrain.filter((raster) => touchesTile(raster, address));
+  const rasters = terrain.filter(({ bounds }) => touchesTile(bounds, address));
   if (rasters.length === 0) return undefined;
   const lattice = latticeOf(cellsPerTile(terrain[0], address.z) > 80 ? 256 : 128);
   const heights = new Float32Array(lattice.side ** 2).fill(NaN);

@@ -1,3 +1,4 @@
+import type { Bounds } from '@dustline/core/geo/bounds';
 import { mercatorLat, mercatorLon, mercatorY, type TileAddress } from '@dustline/core/map/mercator';
 import type { Raster } from '../../raster/rasterStore';
 import { LATTICE_MARGIN, type Lattice } from './sheet';
@@ -21,7 +22,7 @@ function cubicFilter(b: number): (fraction: number, weights: Float64Array) => vo
   };
 }
 
-export function touchesTile({ bounds }: Raster, { z, x, y }: TileAddress): boolean {
+export function touchesTile(bounds: Bounds, { z, x, y }: TileAddress): boolean {
   const edge = (index: number): number => index / 2 ** z;
   return (
     bounds.west <= mercatorLon(edge(x + 1.1)) &&
