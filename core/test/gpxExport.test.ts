@@ -1,0 +1,165 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { importGpxBytes } from '@dustline/dev/commands/gpxFiles';
+import { SHARED_DIR } from '@dustline/dev/paths';
+import type { LinePoint } from '../src/geo/point';
+import { gpxFileName, routeToGpx, tripToGpx } from '../src/gpx/export';
+import { thinRoute, thinTrip } from '../src/gpx/thin';
+import { SWATCHES } from '../src/route/swatches';
+import { tidyText } from '../src/schemas/common';
+import { legModeSchema, ridingProfileSchema, type Route } from '../src/schemas/route';
+import type { Trip } from '../src/schemas/trip';
+import { fixesNorth } from './support/jitter';
+import { describeWith } from './support/needs';
+import { routeAlong } from './support/routes';
+
+const reread = (gpx: string) => importGpxBytes(Buffer.from(gpx), 'file.gpx').routes[0];
+
+const maybe = <T>(value: fc.Arbitrary<T>) => fc.option(value, { nil: undefined, freq: 2 });
+const degrees = (limit: number) =>
+  fc.integer({ min: -limit * 1e7, max: limit * 1e7 - 1 }).map((n) => n / 1e7);
+const place = { lat: degrees(90), lon: degrees(180) };
+const height = fc.integer({ min: -40_000, max: 800_000 }).map((cm) => cm / 100);
+const profile = fc.constantFrom(...ridingProfileSchema.options);
+const words = fc
+  .oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string(),
+    fc.constantFrom('007', '&amp;', ']]><!ENTITY', '</name>'),
+  )
+  .map(tidyText)
+  .filter(Boolean);
+const leg = fc.record({
+  line: fc.array(fc.oneof(fc.tuple(place.lat, place.lon), fc.tuple(place.lat, place.lon, height)), {
+    maxLength: 4,
+  }),
+  waypoint: fc.record({
+    ...place,
+    name: maybe(words),
+    legMode: fc.constantFrom(...legModeSchema.options),
+    profile: maybe(profile),
+    bends: maybe(fc.array(fc.record(place), { minLength: 1, maxLength: 3 })),
+    exact: maybe(fc.constant(true)),
+    dashed: maybe(fc.constantFrom('failed' as const, 'gap' as const)),
+  }),
+});
+const anyRoute = fc
+  .record({
+    name: words,
+    color: fc.constantFrom(...SWATCHES),
+    profile,
+    landmarks: fc.array(
+      fc.record({
+        ...place,
+        name: maybe(words),
+        symbol: maybe(words),
+        note: maybe(words.map((note) => `Note ${note}`)),
+      }),
+    ),
+    legs: fc.array(leg),
+  })
+  .map(({ legs, ...fields }): Route => {
+    const geometry: LinePoint[] = [
+      [1e-7, 0],
+      [1, 1],
+    ];
+    const ends = geometry.map(([lat, lon], index) => ({
+      lat,
+      lon,
+      index,
+      legMode: 'smart' as const,
+    }));
+    const waypoints = legs.map(({ line, waypoint }) => ({
+      ...waypoint,
+      index: geometry.push(...line) - 1,
+    }));
+    return routeAlong(geometry, { ...fields, waypoints: [...ends, ...waypoints] });
+  });
+
+const tripOf = (seconds: number) =>
+  ({
+    name: 'Fish & <chips>',
+    points: fixesNorth([seconds, 36]).map((fix, i) => ({ ...fix, ele: 1000, afterGap: i === 5 })),
+  }) as Trip;
+
+test('a route comes back from its rte as it was', () => {
+  fc.assert(
+    fc.property(anyRoute, (route) => {
+      expect({ ...route, ...reread(routeToGpx(route)) }).toEqual(route);
+    }),
+  );
+});
+
+test('a route comes back from its trk with its line, name and colour', () => {
+  fc.assert(
+    fc.property(anyRoute, (route) => {
+      const { geometry, name, color } = route;
+      expect(reread(routeToGpx(route, 'trk'))).toMatchObject({ geometry, name, color });
+    }),
+  );
+});
+
+test('a trip is a trk with times and heights, and a segment for each stretch', () => {
+  const gpx = tripToGpx(tripOf(10));
+  expect(gpx).toContain('<ele>1000</ele><time>2027-05-01T09:00:10.000Z</time></trkpt>');
+  expect(reread(gpx).waypoints.map(({ index, dashed }) => dashed ?? index)).toEqual([
+    0,
+    4,
+    'gap',
+    10,
+  ]);
+});
+
+test('what has too many points to import again is thinned, and keeps its corners', () => {
+  const trip = tripOf(50_000);
+  const back = reread(tripToGpx(thinTrip(trip)));
+  expect(back.distanceM).toBeCloseTo(500_000, 0);
+  expect(back.waypoints).toHaveLength(4);
+  const { geometry, waypoints } = thinRoute(
+    routeAlong(trip.points.map(({ lat, lon }) => [lat, lon])),
+  );
+  expect(geometry.length).toBeLessThan(50_000);
+  expect(waypoints.map(({ index }) => index)).toEqual([0, geometry.length - 1]);
+});
+
+test.each([
+  ['../a/b: "c"?', 'a b c.gpx'],
+  ['...', 'Dustline.gpx'],
+  ['Vršič 🏍', 'Vršič 🏍.gpx'],
+])('the file for %j is named %j', (name, file) => expect(gpxFileName(name)).toBe(file));
+
+describeWith(
+  'shared data',
+  'xmllint',
+  'gpsbabel',
+)('other tools', () => {
+  const routes = [
+    ...fc.sample(anyRoute, 4),
+    routeAlong([
+      [0, 180],
+      [1, 179.99999999],
+    ]),
+  ];
+  const files: [gpx: string, kind: string, pointCount: number][] = [
+    [tripToGpx(tripOf(10)), '-t', 11],
+    ...routes.flatMap((route): typeof files => [
+      [routeToGpx(route, 'rte'), '-r', route.geometry.length],
+      [routeToGpx(route, 'trk'), '-t', route.geometry.length],
+    ]),
+  ];
+  const run = (program: string, args: string[], input: string) =>
+    execFileSync(program, args, { input, encoding: 'utf8', stdio: 'pipe' });
+
+  test('find exports valid against the schema', () => {
+    const args = ['--nonet', '--noout', '--schema', join(SHARED_DIR, 'gpx/gpx-1.1.xsd'), '-'];
+    for (const [gpx] of files) expect(() => run('xmllint', args, gpx)).not.toThrow();
+  });
+
+  test('read every point of an export', () => {
+    for (const [gpx, kind, pointCount] of files) {
+      const copy = run('gpsbabel', [kind, '-i', 'gpx', '-f', '-', '-o', 'gpx', '-F', '-'], gpx);
+      expect(copy.match(/<(trk|rte)pt /g)).toHaveLength(pointCount);
+    }
+  });
+});

@@ -1,0 +1,154 @@
+import fc from 'fast-check';
+import { importGpxBytes } from '@dustline/dev/commands/gpxFiles';
+import { Refusal } from '../src/api/errors';
+import { importGpx } from '../src/gpx/import';
+import { routeSchema } from '../src/schemas/route';
+import { routeAlong } from './support/routes';
+
+const read = (text: string, name = 'Ridge run.GPX') => importGpxBytes(Buffer.from(text), name);
+const gpx = (content: string) => `<?xml version="1.0"?>\n<gpx version="1.1">${content}</gpx>`;
+const repeat = (count: number, part: (i: number) => string) =>
+  Array.from({ length: count }, (_, i) => part(i)).join('\n');
+const points = (tag: string, count: number, from = 0, content = '') =>
+  repeat(count, (i) => `<${tag} lat="${(from + i) / 1000}" lon="1">${content}</${tag}>`);
+const segment = (count: number, from = 0) => `<trkseg>${points('trkpt', count, from)}</trkseg>`;
+const track = (heading = '') => `<trk>${heading}${segment(2)}</trk>`;
+
+test.each([
+  ['007', '007'],
+  ['1e3', '1e3'],
+  ['&#268;ez &amp;amp; &lt;b&gt;', 'Čez &amp; <b>'],
+  ['Up <![CDATA[&amp; <over>]]> it', 'Up &amp; <over> it'],
+  ['\n  Two\r\n\tlines ', 'Two lines'],
+  ['🏍'.repeat(40), `${'🏍'.repeat(29)}…`],
+  [' ', 'Ridge run'],
+])('the name %j reads as %j', (written, name) => {
+  expect(read(gpx(track(`<name>${written}</name>`))).routes[0].name).toBe(name);
+});
+
+test('a missing name comes from the metadata of either version', () => {
+  for (const heading of ['<metadata><name>Tour</name></metadata>', '<name>Tour</name>'])
+    expect(read(gpx(heading + track())).routes[0].name).toBe('Tour');
+});
+
+test.each([
+  ['<x:TrackExtension><x:DisplayColor>Magenta</x:DisplayColor></x:TrackExtension>', '#9333EA'],
+  ['<line><color>00FF55</color></line>', '#4ADE80'],
+  ['<osmand:color>#b4ff7800</osmand:color>', '#FF9900'],
+  ['<DisplayColor>Transparent</DisplayColor>', '#06B6D4'],
+])('the colour %s becomes %s', (extension, color) => {
+  expect(read(gpx(track(`<extensions>${extension}</extensions>`))).routes[0].color).toBe(color);
+});
+
+test('a height that is empty or absurd is unknown, and zero is a height', () => {
+  const heights = ['<ele/>', '<ele> </ele>', '<ele>NaN</ele>', '<ele>1e25</ele>', '<ele> 0 </ele>'];
+  const { routes } = read(gpx(`<rte>${repeat(5, (i) => points('rtept', 1, i, heights[i]))}</rte>`));
+  expect(routes[0].geometry.map((point) => point[2] ?? 'unknown')).toEqual([
+    ...Array(4).fill('unknown'),
+    0,
+  ]);
+});
+
+test('the named points of an rte are its waypoints, unless nearly all are named', () => {
+  const named = (count: number) =>
+    read(
+      gpx(
+        `<rte>${points('rtept', 50)}${points('rtept', count, 50, '<name>Col</name>')}${points('rtept', 50, 900)}</rte>`,
+      ),
+    ).routes[0].waypoints;
+  expect(named(1)).toMatchObject([
+    { index: 0 },
+    { index: 50, name: 'Col', exact: true },
+    { index: 100 },
+  ]);
+  expect(named(800)).toHaveLength(2);
+});
+
+test('a long file is read in pieces that leave no seam, even at a comment', () => {
+  const text = gpx(
+    `<trk>${segment(5000)}${segment(5000, 6000)}<!--${segment(3000)}--></trk><rte>${points('rtept', 9)}</rte>`,
+  );
+  const [trk, rte] = read(text).routes;
+  expect([trk.geometry.length, rte.geometry.length]).toEqual([10_000, 9]);
+  expect(trk.waypoints.map(({ index, dashed }) => dashed ?? index)).toEqual([0, 4999, 'gap', 9999]);
+  const progress = [...importGpx(Buffer.from(text), '', '#06B6D4')];
+  expect(progress.length).toBeGreaterThan(5);
+  expect(progress).toEqual([...progress].sort());
+});
+
+test('thousands of segments do not become thousands of markers', () => {
+  const [route] = read(
+    gpx(`<trk>${repeat(3000, (i) => segment(2, 2 * i))}${segment(2, 9000)}</trk>`),
+  ).routes;
+  expect(route.waypoints.length).toBeLessThanOrEqual(502);
+  expect(route.waypoints.at(-2)).toMatchObject({ index: 6000, dashed: 'gap' });
+});
+
+test('each route shows the waypoints, and in a large collection those nearest to it', () => {
+  const fuel = '<name>Repsol</name><desc>Cash only</desc><sym>Gas Station</sym>';
+  for (const { landmarks } of read(gpx(points('wpt', 1, 0, fuel) + track() + track())).routes)
+    expect(landmarks).toEqual([
+      { lat: 0, lon: 1, name: 'Repsol', note: 'Cash only', symbol: 'Gas Station' },
+    ]);
+  const { routes } = read(
+    gpx(points('wpt', 400) + repeat(40, (i) => `<trk>${segment(10, 10 * i)}</trk>`)),
+  );
+  expect(routes.map(({ landmarks }) => landmarks.length)).toEqual(Array(40).fill(10));
+});
+
+test.each([
+  ['plain text', 'Meet at nine'],
+  ['nothing', ''],
+  ['other XML', '<kml><gpx/></kml>'],
+  ['a cut-off file', gpx(track()).slice(0, -3)],
+  ['a long cut-off file', gpx(`<trk>${segment(4000)}</trk>`).slice(0, -6)],
+  ['crossed tags', gpx(`<trk>${segment(2)}</rte>`)],
+  ['its own entities', `<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>${track()}</gpx>`],
+  ['deep nesting', gpx(track('<a>'.repeat(500) + '</a>'.repeat(500)))],
+])('%s is not a valid GPX file', (_, text) => {
+  expect(() => read(text)).toThrow(/^Not a valid GPX file$/);
+});
+
+test.each([
+  ['larger than 10 MB', () => ' '.repeat(10.5e6)],
+  ['more than 50,000 points', () => `<trk>${segment(50_001)}</trk>`],
+  ['more than 5,000 waypoints', () => points('wpt', 5001)],
+  ['more than 1,000 tracks', () => track().repeat(1001)],
+  ['has no points', () => '<trk/>'],
+  ['too few points', () => `<trk>${segment(1)}${segment(1)}</trk>`],
+  ['“42,5” is not a latitude', () => '<wpt lat="42,5" lon="1"/>'],
+  ['“181” is not a longitude', () => '<wpt lat="42" lon="181"/>'],
+  ['a point has no latitude', () => '<wpt lat="" lon="1"/>'],
+])('a file is refused with “%s”', (message, content) => {
+  expect(() => read(gpx(content()))).toThrow(message);
+});
+
+test('a damaged file gives valid routes or a refusal', () => {
+  const own =
+    '<extensions><legEnd lat="1" lon="1" legMode="smart"/><rpt lat="2" lon="1"/></extensions>';
+  const sound = gpx(
+    `${points('wpt', 2, 0, '<name>A &amp; B</name>')}<rte>${points('rtept', 3, 0, `<ele>5</ele>${own}`)}</rte>${track('<name><![CDATA[C]]></name>')}`,
+  );
+  const junk = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 3 }),
+    fc.constantFrom('', '9', '&#0;', '&#xD800;', '<a/>', '<constructor/>'),
+  );
+  const damage = fc.array(fc.tuple(fc.nat(sound.length), fc.nat(3), junk), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  fc.assert(
+    fc.property(damage, (edits) => {
+      const text = edits.reduce(
+        (all, [at, length, put]) => all.slice(0, at) + put + all.slice(at + length),
+        sound,
+      );
+      try {
+        for (const route of read(text).routes) routeSchema.parse(routeAlong(route.geometry, route));
+      } catch (error) {
+        expect(error).toBeInstanceOf(Refusal);
+      }
+    }),
+    { numRuns: 1000 },
+  );
+});

@@ -1,0 +1,121 @@
+import { tripSchema } from '@dustline/core/schemas/trip';
+import { testServer } from '../../backend/test/support/server';
+import { fixesNorth, START_T } from '../../core/test/support/jitter';
+import type * as Gpx from '../src/services/gpx.service';
+import type * as Recording from '../src/services/recording.service';
+import { LibraryPhone } from './support/libraryPhone';
+
+const server = testServer();
+
+const MODULES = [
+  ...['recording', 'gpx', 'library'].map((name) => `services/${name}.service`),
+  ...['recording', 'library', 'alert'].map((name) => `stores/${name}Store`),
+];
+
+let phone: LibraryPhone;
+let email: string;
+const service = () => phone.app<typeof Recording>('services/recording.service');
+const view = () => phone.state('Recording').recording;
+
+const road = fixesNorth([5000, 36]);
+const clockOffset = Date.now() + 600_000 - START_T;
+const nextFixes = (seconds: number) =>
+  road.splice(0, seconds).map((fix) => ({ ...fix, t: fix.t + clockOffset }));
+/** Rides on at 10 m a second. */
+const ride = (seconds: number) => phone.receive(nextFixes(seconds));
+
+async function savedTrip() {
+  await service().stopRecording();
+  const { id } = service().recordedTrip()!;
+  await service().saveRecording('Ride');
+  expect([view(), phone.tracking]).toEqual([undefined, false]);
+  return tripSchema.parse(await phone.library.loadTrip(id));
+}
+
+beforeAll(async () => {
+  email = (await server.signUp('Marta')).user.email;
+  phone = await new LibraryPhone(server.url, MODULES).launch();
+  await phone.signIn(server, email);
+});
+
+afterEach(() => expect(phone.reportedErrors).toEqual([]));
+
+test('the task alone carries a killed recording on', async () => {
+  await service().startRecording();
+  await ride(51);
+  await phone.launch();
+  await ride(50);
+  await service().noteScreensStarted();
+  expect([view().state, phone.tracking]).toEqual(['recording', true]);
+  expect(await savedTrip()).toMatchObject({ distanceM: expect.closeTo(1000, 0), movingTimeS: 100 });
+});
+
+test('opened by the rider it resumes as paused, and says so when they ride on', async () => {
+  await service().startRecording();
+  await ride(51);
+  await phone.launch();
+  await service().noteScreensStarted();
+  expect(view()).toMatchObject({
+    state: 'paused',
+    distanceM: expect.closeTo(500, 0),
+    elapsedS: 50,
+  });
+
+  await ride(30);
+  expect(phone.state('Alert').recording.title).toBe('Recording is paused');
+  await service().resumeRecording();
+  expect(phone.state('Alert').recording).toBeUndefined();
+  await ride(21);
+  expect((await savedTrip()).distanceM).toBeCloseTo(700, 0);
+});
+
+test('a full disk is reported, and loses nothing once there is space', async () => {
+  await service().startRecording();
+  await ride(31);
+  phone.freeBytes = 0;
+  await ride(70);
+  expect([view().storageFull, phone.state('Alert').recording.title]).toEqual([
+    true,
+    'Storage is full',
+  ]);
+  await expect(service().saveRecording('Ride')).rejects.toThrow();
+
+  phone.freeBytes = 8e9;
+  await phone.tick();
+  expect(view().storageFull).toBe(false);
+  await phone.launch();
+  expect((await savedTrip()).distanceM).toBeCloseTo(1000, 0);
+});
+
+test('sign-out keeps the ride for its rider alone', async () => {
+  await service().startRecording();
+  await ride(41);
+  await phone.session.signOut();
+  expect(phone.tracking).toBe(false);
+  await phone.signIn(server, (await server.signUp('Pau')).user.email);
+  expect(view()).toBeUndefined();
+
+  await phone.session.signOut();
+  await phone.signIn(server, email);
+  expect(view()).toMatchObject({ state: 'paused', distanceM: expect.closeTo(400, 0) });
+  await service().discardRecording();
+  expect([...phone.disk.keys()].filter((path) => path.includes('recording'))).toEqual([]);
+});
+
+test('a weak or silent GPS is shown', async () => {
+  await service().startRecording();
+  await ride(5);
+  expect(view()).toMatchObject({ signal: 'good', speedKmh: 36 });
+  await phone.receive(nextFixes(1).map((fix) => ({ ...fix, accuracyM: 80 })));
+  expect(view().signal).toBe('weak');
+  await phone.tick(Date.now() + 20_000);
+  expect(view()).toMatchObject({ signal: 'none', speedKmh: 0 });
+  await service().discardRecording();
+});
+
+test('an oversized file is refused unread', async () => {
+  const file = { name: 'film.mp4', size: 2e9, readBytes: jest.fn() };
+  const { importFile } = phone.app<typeof Gpx>('services/gpx.service');
+  await expect(importFile(file)).rejects.toThrow('larger than 10 MB');
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
