@@ -33,8 +33,8 @@ async function savedTrip() {
 }
 
 beforeAll(async () => {
-  email = (await server.signUp('Marta')).user.email;
   phone = await new LibraryPhone(server.url, MODULES).launch();
+  email = (await server.signUp('Marta')).user.email;
   await phone.signIn(server, email);
 });
 
