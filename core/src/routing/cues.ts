@@ -1,5 +1,5 @@
 import type { Cue } from '../schemas/guide';
-import { classOf, exitsOf, hasFlag, isLawful, isWrongWay, turnDeg } from './arcs';
+import { classOf, edgeLengthM, exitsOf, hasFlag, isLawful, isWrongWay, turnDeg } from './arcs';
 import type { Graph } from './graph';
 import { toTenths, type Path } from './path';
 import { readText } from './texts';
@@ -8,9 +8,14 @@ import { FLAG, WAY_CLASSES, type WayClass } from './ways';
 const STRAIGHT_DEG = 20;
 const SLIGHT_DEG = 45;
 const SHARP_DEG = 130;
+const U_TURN_DEG = 160;
 /** Two ways that part by less than this look like a fork. */
 const FORK_DEG = 45;
 const MAX_EXIT = 50;
+/** Nodes closer than this are one junction to a rider, as at a staggered crossing. */
+const ONE_JUNCTION_M = 12;
+/** A turn onto a nameless slip road is called by the road that it joins within this distance. */
+const NAME_AHEAD_M = 150;
 
 /** How much like the main way each class looks from the saddle. */
 const STANDING: Record<WayClass, number> = {
@@ -66,15 +71,28 @@ function rivalsOf(graph: Graph, from: number, to: number): number[] {
   );
 }
 
-/** What to call at a junction, or nothing where a rider would go the right way untold. */
-function junctionTurn(graph: Graph, from: number, to: number): Cue['turn'] | undefined {
+/** The arc that shows the rider's heading at step `i`: past a stub within a junction, the next. */
+function headingArc(graph: Graph, path: Path, i: number, onward: 1 | -1): number {
+  const isStub = edgeLengthM(graph, path[i].arc >> 1) < ONE_JUNCTION_M;
+  return (isStub ? (path[i + onward] ?? path[i]) : path[i]).arc;
+}
+
+/** What to call before step `i`, or nothing where a rider would go the right way untold. */
+function junctionTurn(graph: Graph, path: Path, i: number): Cue['turn'] | undefined {
+  const from = path[i - 1].arc;
+  const to = path[i].arc;
+  if (to === (from ^ 1)) return 'u-turn';
   const rivals = rivalsOf(graph, from, to);
   if (rivals.length === 0) return undefined;
 
+  const approach = headingArc(graph, path, i - 1, -1);
+  const departure = headingArc(graph, path, i, 1);
+  const angle = turnDeg(graph, approach, departure);
+  if (departure !== to && Math.abs(angle) > U_TURN_DEG) return 'u-turn';
+
   const standing = standingOf(graph, to);
   const keepsName = isSameRoad(graph, from, to);
-  const angle = turnDeg(graph, from, to);
-  const rivalAngles = rivals.map((arc) => turnDeg(graph, from, arc));
+  const rivalAngles = rivals.map((arc) => turnDeg(graph, approach, arc));
   const straighterByDeg = Math.min(...rivalAngles.map(Math.abs)) - Math.abs(angle);
   const rivalKeepsName = rivals.some((arc) => isSameRoad(graph, from, arc));
   const leavesRoad =
@@ -115,8 +133,12 @@ export function cuesAlong(graph: Graph, path: Path): Cue[] {
     } else if (wasCircling) {
       cues.push({ ...roundabout, turn: 'roundabout', ...roadLabel(graph, to) });
     } else {
-      const turn = to === (from ^ 1) ? 'u-turn' : junctionTurn(graph, from, to);
+      const last = cues.at(-1);
+      const sinceM = riddenM - (last?.atM ?? -Infinity);
+      const turn = sinceM < ONE_JUNCTION_M ? undefined : junctionTurn(graph, path, i);
       if (turn) cues.push({ atM: toTenths(riddenM), turn, ...roadLabel(graph, to) });
+      else if (last && !last.road && sinceM < NAME_AHEAD_M)
+        Object.assign(last, roadLabel(graph, to));
     }
   }
   return cues;

@@ -1,23 +1,22 @@
 import { Refusal } from '../api/errors';
 import { cumulativeM, pointAt, segmentAt } from '../geo/line';
 import { distanceM, interpolate, toLatLon, type LatLon, type LinePoint } from '../geo/point';
-import { EMPTY_GUIDE, joinGuides } from '../route/guide';
+import { EMPTY_GUIDE, joinGuides, UNKNOWN_GROUND_KMH } from '../route/guide';
 import { MAX_GUIDE_ITEMS, type Guide } from '../schemas/guide';
 import { edgeLengthM } from './arcs';
 import { OutOfSteps } from './frontier';
 import type { Graph } from './graph';
 import { guideAlong, ridingTimeS } from './guide';
 import { pathLine, toTenths, type Path } from './path';
-import { SURFACE_SPEED_KMH } from './profiles';
-import { MAX_STEP_M, OFF_MAP, tracePoints, type Guess } from './trace';
+import { MAX_STEP_M, noiseOf, OFF_MAP, tracePoints, type Guess } from './trace';
 
-/** Closer points than this add more noise than shape. */
-const MIN_STEP_M = 30;
+/** Points closer together than this add more noise than shape; a precise line may have closer. */
+const MIN_STEP_M = 40;
+const PRECISE_STEP_M = 12;
+const PRECISE_NOISE_M = 1.5;
 /** No road runs straight for longer, so a longer segment is a gap in the line. */
 const MAX_SEGMENT_M = 50_000;
-const MAX_SAMPLES = 200_000;
-/** A line's first and last metres are too few to tell which way it came or went. */
-const UNSURE_END_M = 20;
+const MAX_SAMPLES = 120_000;
 
 export interface LineMatch {
   guide: Guide;
@@ -39,7 +38,7 @@ interface Run {
 const tooLong = (): Refusal =>
   new Refusal('too_large', 'This line is too long to match to the map. Split it into days.');
 
-function sampleLine(line: readonly LinePoint[], distances: Float64Array): Sample[] {
+function sampleLine(line: readonly LinePoint[], distances: Float64Array, stepM: number): Sample[] {
   const samples = [{ ...toLatLon(line[0]), lineM: 0 }];
   for (let i = 1; i < line.length; i++) {
     const segmentM = distances[i] - distances[i - 1];
@@ -47,8 +46,7 @@ function sampleLine(line: readonly LinePoint[], distances: Float64Array): Sample
       segmentM > MAX_SEGMENT_M ? 1 : 1 + Math.floor(segmentM / (MAX_STEP_M - 2 * MIN_STEP_M));
     for (let part = 1; part <= parts; part++) {
       const point = toLatLon(interpolate(line[i - 1], line[i], part / parts));
-      if (i < line.length - 1 && distanceM(samples[samples.length - 1], point) < MIN_STEP_M)
-        continue;
+      if (i < line.length - 1 && distanceM(samples[samples.length - 1], point) < stepM) continue;
       samples.push({ ...point, lineM: distances[i] - segmentM * (1 - part / parts) });
     }
     if (samples.length > MAX_SAMPLES) throw tooLong();
@@ -92,13 +90,15 @@ function convert(atM: number, from: number[], to: number[]): number {
   return to[i] + (to[i + 1] - to[i]) * fraction;
 }
 
-function guideOfRun(graph: Graph, { path, pathM, lineM }: Run): Guide {
+function guideOfRun(graph: Graph, { path, pathM, lineM }: Run, noiseM: number): Guide {
   const { cues, surfaces, cautions } = guideAlong(graph, path);
   const onLine = (atM: number): number => toTenths(convert(atM, pathM, lineM));
-  const lastSureM = pathM[pathM.length - 1] - UNSURE_END_M;
+  // Within its noise of either end, a line cannot tell which way it came or went.
+  const firstSureM = 2 * noiseM;
+  const lastSureM = pathM[pathM.length - 1] - firstSureM;
   return {
     cues: cues
-      .filter(({ atM, turn }) => turn === 'roundabout' || (atM > UNSURE_END_M && atM < lastSureM))
+      .filter(({ atM, turn }) => turn === 'roundabout' || (atM > firstSureM && atM < lastSureM))
       .map((cue) => ({ ...cue, atM: onLine(cue.atM) })),
     surfaces: surfaces
       .map((span, i) => ({
@@ -108,7 +108,7 @@ function guideOfRun(graph: Graph, { path, pathM, lineM }: Run): Guide {
       }))
       .filter(({ fromM, toM }) => toM > fromM),
     cautions: cautions
-      .filter(({ atM, lengthM = 0 }) => atM + lengthM > UNSURE_END_M && atM < lastSureM)
+      .filter(({ atM, lengthM = 0 }) => atM + lengthM > firstSureM && atM < lastSureM)
       .map(({ lengthM, ...caution }) => ({
         ...caution,
         atM: onLine(caution.atM),
@@ -122,13 +122,13 @@ function guideOfRun(graph: Graph, { path, pathM, lineM }: Run): Guide {
 function offMapGuide(startM: number, endM: number): Guide {
   const [fromM, toM] = [toTenths(startM), toTenths(endM)];
   if (toM <= fromM) return EMPTY_GUIDE;
-  const durationS = toTenths(ridingTimeS(toM - fromM, SURFACE_SPEED_KMH.unknown));
+  const durationS = toTenths(ridingTimeS(toM - fromM, UNKNOWN_GROUND_KMH));
   return { ...EMPTY_GUIDE, surfaces: [{ fromM, toM, surface: 'off-map', durationS }] };
 }
 
-function findRuns(graph: Graph, samples: Sample[]): Run[] {
+function findRuns(graph: Graph, samples: Sample[], noiseM: number): Run[] {
   try {
-    return runsOf(graph, tracePoints(graph, samples), samples);
+    return runsOf(graph, tracePoints(graph, samples, noiseM), samples);
   } catch (error) {
     throw error instanceof OutOfSteps ? tooLong() : error;
   }
@@ -137,12 +137,15 @@ function findRuns(graph: Graph, samples: Sample[]): Run[] {
 /** What the map knows of a line that came from elsewhere, measured along that line as it is. */
 export function matchLine(graph: Graph, line: readonly LinePoint[]): LineMatch {
   const distances = cumulativeM(line);
+  const sparse = sampleLine(line, distances, MIN_STEP_M);
+  const noiseM = noiseOf(graph, sparse);
+  const samples = noiseM > PRECISE_NOISE_M ? sparse : sampleLine(line, distances, PRECISE_STEP_M);
   const heights: LineMatch['heights'] = line.map(() => undefined);
   const guides: Guide[] = [];
   let describedM = 0;
   let point = 0;
-  for (const run of findRuns(graph, sampleLine(line, distances))) {
-    guides.push(offMapGuide(describedM, run.lineM[0]), guideOfRun(graph, run));
+  for (const run of findRuns(graph, samples, noiseM)) {
+    guides.push(offMapGuide(describedM, run.lineM[0]), guideOfRun(graph, run, noiseM));
     describedM = run.lineM[run.lineM.length - 1];
     const way = pathLine(graph, run.path);
     const wayDistances = cumulativeM(way);

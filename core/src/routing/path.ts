@@ -3,6 +3,8 @@ import { interpolate, type LinePoint } from '../geo/point';
 import { edgeLengthM } from './arcs';
 import { UNITS_PER_DEGREE, type Graph } from './graph';
 
+const SAME_POINT_M = 0.1;
+
 /** The part of an arc that is ridden, measured from the arc's start. */
 export interface Stretch {
   arc: number;
@@ -59,7 +61,8 @@ export function pathLine(graph: Graph, path: Path): LinePoint[] {
     for (let step = 1; step < last - first; step++) {
       const point = arc & 1 ? last - step : first + step;
       const alongM = arc & 1 ? lengthM - pointAtM[point] : pointAtM[point];
-      if (alongM > fromM && alongM < toM) line.push(storedPoint(graph, point));
+      const isBetween = alongM > fromM + SAME_POINT_M && alongM < toM - SAME_POINT_M;
+      if (isBetween) line.push(storedPoint(graph, point));
     }
     line.push(
       toM < lengthM ? pointOnArc(graph, arc, toM) : storedPoint(graph, arc & 1 ? first : last),

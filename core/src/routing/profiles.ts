@@ -38,11 +38,11 @@ const DIRT_CLASSES = { motorway: 1.6, trunk: 1.2, primary: 1.1, street: 2, servi
 
 export const PROFILES: Record<RidingProfile, Preferences> = {
   road: {
-    surfaces: { paved: 1, gravel: 3, rough: 10, trail: Infinity, unknown: 1.2 },
+    surfaces: { paved: 1, gravel: 5, rough: 12, trail: Infinity, unknown: 1.2 },
     classes: { service: 1.5, track: 8 },
   },
   offroad: {
-    surfaces: { paved: 1, gravel: 0.38, rough: 4, trail: Infinity, unknown: 0.42 },
+    surfaces: { paved: 1, gravel: 0.38, rough: 8, trail: Infinity, unknown: 0.42 },
     classes: { ...DIRT_CLASSES, track: 0.45 },
   },
   hard: {

@@ -1,16 +1,18 @@
 import { distanceM, type LatLon } from '../geo/point';
-import { edgeLengthM, exitsOf, isLawful } from './arcs';
+import { edgeLengthM, exitsOf, isLawful, turnDeg } from './arcs';
 import { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { alongArcM, snapsAround } from './snap';
 
 // Costs are in metres ridden on an open way, and the cheapest account of the whole line wins.
 const REACH_M = 50;
-const MAX_SNAPS = 8;
-const offsetCost = (offsetM: number): number => offsetM ** 2 / 20;
+const MAX_SNAPS = 12;
+/** Riders mostly go straight on and keep to the greater road, so noise alone makes no detour. */
+const RIGHT_ANGLE_COST = 25;
+const LESSER_WAY_COST = 25;
 /** Keeps a noisy line on the road, and off the pavement or the other carriageway beside it. */
 const UNLAWFUL_RATE = 1.5;
-const UNLAWFUL_TURN_COST = 80;
+const UNLAWFUL_TURN_COST = 120;
 const OFF_MAP_RATE = 2;
 const OFF_MAP_POINT_COST = 30;
 const MAP_EDGE_COST = 150;
@@ -18,7 +20,8 @@ const MAP_EDGE_COST = 150;
 const BEAM_COST = 300;
 /** Points further apart than this say nothing of the way between them. */
 export const MAX_STEP_M = 400;
-const MAX_SEARCH_STEPS = 20_000_000;
+const MAX_SEARCH_STEPS = 5_000_000;
+const NOISE_SAMPLES = 200;
 
 export const OFF_MAP = -1;
 
@@ -36,12 +39,29 @@ export interface Guess {
 const rateOf = (graph: Graph, arc: number): number => (isLawful(graph, arc) ? 1 : UNLAWFUL_RATE);
 const cheapest = (guesses: Guess[]): Guess => guesses.reduce((a, b) => (b.cost < a.cost ? b : a));
 
+/** A precise line tells two close ways apart, yet one stray point of it costs no fortune. */
+const offsetCost = (offsetM: number, noiseM: number): number =>
+  8 * Math.log(1 + (offsetM / noiseM / 2.5) ** 2) + (offsetM / 12) ** 2;
+
 function turnCost(graph: Graph, from: number, to: number): number {
   if (to === (from ^ 1)) return UNLAWFUL_TURN_COST;
+  const cost =
+    RIGHT_ANGLE_COST * Math.min(1, (turnDeg(graph, from, to) / 90) ** 2) +
+    (graph.edgeClass[to >> 1] > graph.edgeClass[from >> 1] ? LESSER_WAY_COST : 0);
   for (let turn = graph.stateFirstTurn[from]; turn < graph.stateFirstTurn[from + 1]; turn++) {
-    if (graph.stateArc[graph.turnState[turn]] === to) return 0;
+    if (graph.stateArc[graph.turnState[turn]] === to) return cost;
   }
-  return isLawful(graph, from) ? UNLAWFUL_TURN_COST : 0;
+  return isLawful(graph, from) ? UNLAWFUL_TURN_COST : cost;
+}
+
+/** How far some points typically stray from the ways that they follow. */
+export function noiseOf(graph: Graph, points: LatLon[]): number {
+  const stride = Math.ceil(points.length / NOISE_SAMPLES);
+  const offsetsM = points
+    .flatMap((point, i) => (i % stride ? [] : snapsAround(graph, point, REACH_M).slice(0, 1)))
+    .map(({ offsetM }) => offsetM)
+    .sort((a, b) => a - b);
+  return Math.max(0.5, offsetsM[Math.floor(offsetsM.length * 0.75)] ?? 0);
 }
 
 function offer(guess: Guess, cost: number, before: Guess, entered: number[] = []): void {
@@ -82,7 +102,7 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
 }
 
 /** The likeliest place on the graph, or off it, of each point in turn (Viterbi's algorithm). */
-export function tracePoints(graph: Graph, points: LatLon[]): Guess[] {
+export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): Guess[] {
   const frontier = new Frontier(graph.arcHead.length);
   frontier.stepsLeft = MAX_SEARCH_STEPS;
   let offMap: Guess = { point: -1, arc: OFF_MAP, atM: 0, cost: 0, entered: [] };
@@ -97,7 +117,11 @@ export function tracePoints(graph: Graph, points: LatLon[]): Guess[] {
     const crossedCost = leaving.cost + stepM * OFF_MAP_RATE;
     offMap = { ...offMap, point, cost: crossedCost + OFF_MAP_POINT_COST, before: leaving };
 
-    const snaps = snapsAround(graph, position, REACH_M).slice(0, MAX_SNAPS);
+    const leader = cheapest([offMap, ...onMap]);
+    const snaps = snapsAround(graph, position, REACH_M).filter(
+      // In a town the nearest places may all be on pavements and drives, so the way so far stays in.
+      ({ edge }, i) => i < MAX_SNAPS || graph.edgeClass[edge] <= graph.edgeClass[leader.arc >> 1],
+    );
     const cost = crossedCost + (point === 0 ? 0 : MAP_EDGE_COST);
     const places = snaps.flatMap((snap) =>
       [2 * snap.edge, 2 * snap.edge + 1].map((arc): Guess => ({
@@ -114,8 +138,8 @@ export function tracePoints(graph: Graph, points: LatLon[]): Guess[] {
       const [forward, back] = [places[2 * i], places[2 * i + 1]];
       offer(forward, back.cost + UNLAWFUL_TURN_COST, back);
       offer(back, forward.cost + UNLAWFUL_TURN_COST, forward);
-      forward.cost += offsetCost(snap.offsetM);
-      back.cost += offsetCost(snap.offsetM);
+      forward.cost += offsetCost(snap.offsetM, noiseM);
+      back.cost += offsetCost(snap.offsetM, noiseM);
     });
     onMap = places;
   });

@@ -26,7 +26,7 @@ function edgeCosts(edges: Edge[], shapes: Shapes, profile: RidingProfile): numbe
     const weight = surfaces[traits.surface] * (classes[traits.wayClass] ?? 1);
     // No two ways round a block cost quite the same, so the server and a phone choose alike.
     const tieBreak = 1 + 1e-4 * Math.sin(edge * edge);
-    return ridingTimeS(edgeLengthM(shapes, edge), traits.speedKmh) * weight * tieBreak;
+    return ridingTimeS(edgeLengthM(shapes, edge), shapes.edgeSpeedKmh[edge]) * weight * tieBreak;
   });
 }
 
@@ -44,7 +44,6 @@ export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
     edgeClass: Uint8Array.from(traits, ({ wayClass }) => WAY_CLASSES.indexOf(wayClass)),
     edgeSurface: Uint8Array.from(traits, ({ surface }) => WAY_SURFACES.indexOf(surface)),
     edgeFlags: Uint16Array.from(traits, ({ flags }) => flags),
-    edgeSpeedKmh: Uint8Array.from(traits, ({ speedKmh }) => speedKmh),
     edgeName: Uint32Array.from(traits, ({ name }) => textId(name)),
     edgeRef: Uint32Array.from(traits, ({ ref }) => textId(ref)),
     edgeNote: Uint32Array.from(traits, ({ note }) => textId(note)),

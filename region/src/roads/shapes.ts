@@ -3,10 +3,13 @@ import {
   bearingDeg,
   haversineM,
   interpolate,
+  RADIANS,
   toLatLon,
+  wrapDegrees,
   type LinePoint,
 } from '@dustline/core/geo/point';
 import { UNITS_PER_DEGREE, type Columns } from '@dustline/core/routing/graph';
+import { ridingTimeS } from '@dustline/core/routing/guide';
 import { FLAG } from '@dustline/core/routing/ways';
 import type { HeightAt } from '../sources';
 import type { Edge } from './edges';
@@ -17,10 +20,11 @@ const MAX_SEGMENT_M = 40;
 const BEARING_M = 20;
 /** Two nodes may be mapped at one spot, and costs are shared out by length. */
 const MIN_EDGE_M = 0.001;
+const BEND_S_PER_DEG_KMH = 7 / 180 / 60;
 
 export type Shapes = Pick<
   Columns,
-  'edgeFirstPoint' | 'pointLat' | 'pointLon' | 'pointAtM' | 'arcBearing'
+  'edgeFirstPoint' | 'pointLat' | 'pointLon' | 'pointAtM' | 'arcBearing' | 'edgeSpeedKmh'
 >;
 
 const toUnits = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
@@ -46,9 +50,27 @@ function lineOf({ coordinates, traits }: Edge, heightAt: HeightAt): LinePoint[] 
   return line;
 }
 
+/** A way's speed less what its bends take, which is more the faster it is: 7 s a hairpin at 60. */
+function speedThroughBendsKmh(line: LinePoint[], lengthM: number, straightKmh: number): number {
+  const lonScale = Math.cos(line[0][0] * RADIANS);
+  let turnedDeg = 0;
+  for (let i = 1, before = 0; i < line.length; i++) {
+    const heading = Math.atan2(
+      (line[i][1] - line[i - 1][1]) * lonScale,
+      line[i][0] - line[i - 1][0],
+    );
+    if (i > 1) turnedDeg += Math.abs(wrapDegrees((heading - before) / RADIANS));
+    before = heading;
+  }
+  const straightS = ridingTimeS(lengthM, straightKmh);
+  const lostS = Math.min(straightS, turnedDeg * straightKmh * BEND_S_PER_DEG_KMH);
+  return Math.round((straightKmh * straightS) / (straightS + lostS));
+}
+
 export function shapeEdges(edges: Edge[], heightAt: HeightAt): Shapes {
   const edgeFirstPoint = new Uint32Array(edges.length + 1);
   const arcBearing = new Uint16Array(2 * edges.length);
+  const edgeSpeedKmh = new Uint8Array(edges.length);
   const lats: number[] = [];
   const lons: number[] = [];
   const atM: number[] = [];
@@ -62,6 +84,7 @@ export function shapeEdges(edges: Edge[], heightAt: HeightAt): Shapes {
       atM.push(i < line.length - 1 ? distances[i] : lengthM);
     });
     edgeFirstPoint[edge + 1] = lats.length;
+    edgeSpeedKmh[edge] = speedThroughBendsKmh(line, lengthM, source.traits.speedKmh);
     const [start, afterStart, beforeEnd, end] = [0, BEARING_M, lengthM - BEARING_M, lengthM].map(
       (placeM) => toLatLon(pointAt(line, distances, placeM)),
     );
@@ -71,6 +94,7 @@ export function shapeEdges(edges: Edge[], heightAt: HeightAt): Shapes {
   return {
     edgeFirstPoint,
     arcBearing,
+    edgeSpeedKmh,
     pointLat: new Int32Array(lats),
     pointLon: new Int32Array(lons),
     pointAtM: new Float32Array(atM),

@@ -58,9 +58,10 @@ const TRACK_TYPES = meanings<WaySurface>({
 const ROUGH_SMOOTHNESS = ['very_bad', 'horrible', 'very_horrible', 'impassable'];
 const OFTEN_UNPAVED: WayClass[] = ['lane', 'service', 'track'];
 
-function surfaceOf(tags: Tags, wayClass: WayClass): WaySurface {
-  if (wayClass === 'path') return 'trail';
+function surfaceOf(tags: Tags, wayClass: WayClass, isClosed: boolean): WaySurface {
   const material = SURFACES.get(listOf(tags.surface)[0]);
+  const isPavement = isClosed && (material === 'paved' || tags.highway === 'pedestrian');
+  if (wayClass === 'path') return isPavement ? 'paved' : 'trail';
   const firmness = TRACK_TYPES.get(tags.tracktype);
   if (material === 'paved') return material;
   if (firmness === 'rough' || ROUGH_SMOOTHNESS.includes(tags.smoothness ?? '')) return 'rough';
@@ -86,7 +87,7 @@ export function wayTraits(tags: Tags): WayTraits | undefined {
     isForMotors && tags.smoothness !== 'impassable'
       ? wayPassage(tags, isRoundabout || tags.highway === 'motorway')
       : CLOSED;
-  const surface = surfaceOf(tags, wayClass);
+  const surface = surfaceOf(tags, wayClass, flags === FLAG.closed);
   return {
     wayClass,
     surface,

@@ -1,0 +1,38 @@
+import { cumulativeM } from '@dustline/core/geo/line';
+import { haversineM, type LinePoint } from '@dustline/core/geo/point';
+import type { OsmData, Tags } from '../../src/sources';
+
+export const pointKey = (lat: number, lon: number) =>
+  (Math.round(lat * 1e6) % 2 ** 24) * 2 ** 27 + Math.round(lon * 1e6);
+
+/**
+ * Finds where a line runs along the map's own ways that have certain tags, without asking the
+ * graph. `forward` tells `select` whether the line runs the way that the way was drawn.
+ */
+export function stretchFinder(osm: OsmData, select: (tags: Tags, forward: boolean) => boolean) {
+  const onward = new Map<number, number[]>();
+  for (const { tags, coordinates } of osm.ways) {
+    const [forward, back] = [true, false].map(
+      (direction) => tags.highway && select(tags, direction),
+    );
+    for (let i = 2; (forward || back) && i < coordinates.length; i += 2) {
+      const a = pointKey(coordinates[i - 2], coordinates[i - 1]);
+      const b = pointKey(coordinates[i], coordinates[i + 1]);
+      onward.set(a, (onward.get(a) ?? []).concat(forward ? b : []));
+      onward.set(b, (onward.get(b) ?? []).concat(back ? a : []));
+    }
+  }
+  return (line: LinePoint[]) => {
+    const distances = cumulativeM(line);
+    const mapped = line
+      .map(([lat, lon], i) => ({ lat, lon, key: pointKey(lat, lon), atM: distances[i] }))
+      .filter(({ key }) => onward.has(key));
+    return mapped.slice(1).flatMap((to, i) => {
+      const from = mapped[i];
+      const isDirect = to.atM - from.atM < haversineM(from.lat, from.lon, to.lat, to.lon) + 0.01;
+      return isDirect && onward.get(from.key)?.includes(to.key)
+        ? { fromM: from.atM, toM: to.atM }
+        : [];
+    });
+  };
+}
