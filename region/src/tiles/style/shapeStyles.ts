@@ -29,7 +29,7 @@ export const COVER_TONES = {
   industry: { bright: '#E9E4E6', dark: '#605D5E' },
   forest: { bright: '#CDE4BC', dark: '#2F462D' },
   park: { bright: '#D2EAC2', dark: '#43603A' },
-  glacier: { bright: '#F9FDFF', dark: '#B9C4CA' },
+  glacier: { bright: '#F1F9FF', dark: '#B9C4CA' },
   paving: { bright: '#E9E7E4', dark: '#686763' },
 } satisfies Record<string, Tones>;
 
@@ -53,7 +53,7 @@ const road = (color: string, casing: string, width: Ramp): LineStyle => ({
   strokes: [{ color }],
 });
 
-const TRACK_WIDTH = { 9: 0.7, 11: 1.1, 13: 1.6, 15: 2.3, 17: 3.4 };
+const TRACK_WIDTH = { 8: 1, 11: 1.15, 13: 1.6, 15: 2.3, 17: 3.4 };
 
 const track = (strokes: readonly Stroke[]): LineStyle => ({
   width: TRACK_WIDTH,
