@@ -66,7 +66,7 @@ async function cachedOutput(shelf: string, script: string, inputDirs: string[]):
 export const cachedPack = (sourcesDir: string, name = basename(sourcesDir)): Promise<string> =>
   cachedOutput(join('packs', name), BUILDER, [sourcesDir]);
 
-export const practiceSources = (): Promise<string> =>
+const practiceSources = (): Promise<string> =>
   cachedOutput('sources/practice', PRACTICE_GENERATOR, []);
 
 export const andorraPack = (): Promise<string> => cachedPack(ANDORRA_SOURCES);

@@ -93,7 +93,7 @@ describe('places', () => {
       nodes: [
         node(3, 10.0005, 20.0002, { amenity: 'fuel' }),
         node(4, 10.0006, 20.0002, { amenity: 'fuel', brand: 'Olís' }),
-        node(5, 10.0005, 19.9998, { amenity: 'fuel', name: 'Rival' }),
+        node(5, 10.0005, 19.9996, { amenity: 'fuel', name: 'Rival' }),
         node(6, 10.0005, 20, { amenity: 'cafe', name: 'Olís' }),
         node(7, 10.1, 20, { amenity: 'fuel', access: 'private' }),
       ],

@@ -98,12 +98,15 @@ export const findPlacesNamed = (
 ): Promise<Place[]> =>
   records(
     db,
-    `SELECT ${PLACE} FROM places WHERE words @@ $1::tsquery
-     ORDER BY
-       CASE kind WHEN 'city' THEN 6 WHEN 'town' THEN 5 WHEN 'village' THEN 4
-                 WHEN 'fuel' THEN 0 WHEN 'food' THEN 0 ELSE 2 END
-       + CASE WHEN plain_name = $2 THEN 4 WHEN starts_with(plain_name, $2) THEN 1 ELSE 0 END DESC,
-       ((lon - $3) * cosd($4)) ^ 2 + (lat - $4) ^ 2, plain_name, id
-     LIMIT $5`,
+    `SELECT ${PLACE} FROM (
+       SELECT id, kind, name, lat, lon, ele,
+         CASE kind WHEN 'city' THEN 6 WHEN 'town' THEN 5 WHEN 'village' THEN 4
+                   WHEN 'fuel' THEN 0 WHEN 'food' THEN 0 ELSE 2 END +
+         CASE WHEN plain_name = $2 THEN 4 WHEN starts_with(plain_name, $2) THEN 1 ELSE 0 END AS fit,
+         ((lon - $3) * cosd($4)) ^ 2 + (lat - $4) ^ 2 AS remoteness
+       FROM places WHERE words @@ $1::tsquery
+       ORDER BY fit DESC, remoteness, name LIMIT $5
+     ) AS best
+     ORDER BY fit DESC, remoteness, name`,
     [words.map((word) => `'${word}':*`).join(' & '), words.join(' '), lon, lat, limit],
   );
