@@ -58,7 +58,10 @@ export class BrowserPhone {
   async inspect(name: string) {
     const folder = process.env.SCREENSHOT_DIR;
     if (folder) {
-      await this.page.waitForTimeout(1200);
+      await expect(this.map().locator('.leaflet-tile:not(.leaflet-tile-loaded)'))
+        .toHaveCount(0)
+        .catch(() => {});
+      await this.page.waitForTimeout(600);
       await this.page.screenshot({ path: join(folder, `${name}.png`) });
     }
     const { violations } = await new AxeBuilder({ page: this.page })

@@ -64,7 +64,6 @@ export function LeafletCanvas(props: MapCanvasProps): ReactElement {
       attributionControl: false,
       doubleClickZoom: false,
       keyboard: false,
-      zoomSnap: 0.25,
       minZoom: 2,
       maxZoom: MAX_TILE_ZOOM + 2,
       center: [0, 0],

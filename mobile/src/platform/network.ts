@@ -25,6 +25,8 @@ export function openWebSocket(url: string, listeners: SocketListeners): Socket {
   const socket = new WebSocket(url);
   socket.onopen = () => listeners.onOpen();
   socket.onmessage = ({ data }) => listeners.onMessage(String(data));
+  // A close follows every error.
+  socket.onerror = () => {};
   socket.onclose = () => listeners.onClose();
   return socket;
 }
