@@ -14,9 +14,11 @@ const FORECOURT_M = 200;
 // A bridge deck or a paved ramp is not worth two announcements.
 const SHORTEST_SURFACE_M = 100;
 
+type Stop = Pick<Waypoint, 'index' | 'name' | 'dashed'>;
+
 export interface CourseLine {
   geometry: readonly LinePoint[];
-  waypoints?: readonly Pick<Waypoint, 'index' | 'name'>[];
+  waypoints?: readonly Stop[];
   guide?: Guide;
 }
 
@@ -83,6 +85,13 @@ function surfaceSigns(spans: readonly SurfaceSpan[]): Sign<'surface'>[] {
   return signs;
 }
 
+/** The waypoints between start and finish, except those that only mark a break in a file. */
+const waypointSigns = (stops: readonly Stop[], { distances }: PassFinder): Sign<'waypoint'>[] =>
+  stops.slice(1, -1).flatMap(({ index, name, dashed }, i) => {
+    const isBreak = !name && (dashed === 'gap' || stops[i + 2].dashed === 'gap');
+    return isBreak ? [] : { kind: 'waypoint', atM: distances[index], number: i + 2, name };
+  });
+
 export function buildCourse(
   { geometry, waypoints = [], guide }: CourseLine,
   warnings: Warnings = USUAL_WARNINGS,
@@ -99,12 +108,7 @@ export function buildCourse(
       surface: surfaceSigns(surfaces),
       caution: cautions.map((caution) => ({ ...caution, kind: 'caution', caution: caution.kind })),
       fuel: [],
-      waypoint: waypoints.slice(1, -1).map(({ index, name }, i) => ({
-        kind: 'waypoint',
-        atM: finder.distances[index],
-        number: i + 2,
-        name,
-      })),
+      waypoint: waypointSigns(waypoints, finder),
     },
   };
 }

@@ -7,12 +7,14 @@ import {
   isUsable,
   navigate,
   NAVIGATOR_START,
+  withCallsForgotten,
   type NavigatorEvent,
   type NavigatorState,
 } from './navigator';
-import { ON_LINE_M, START_ZONE_M } from './placement';
+import { ON_LINE_M } from './placement';
 
 export const REACHED_M = 30;
+const RIDDEN_OFF_M = 150;
 
 export interface Following {
   course: Course;
@@ -28,8 +30,8 @@ export interface Detour {
   to: Destination;
   /** Without one, the rider is given a bearing and a distance. */
   way?: Following;
-  /** The way has been ridden to its end, and the destination lies beyond it. */
-  pastLastWay?: boolean;
+  /** Once the way has been ridden to its end: how far beyond it the destination lies. */
+  shortfallM?: number;
 }
 
 /** A route, a detour, or a detour that has the rider's attention while the route waits. */
@@ -52,16 +54,26 @@ export const NEW_JOURNEY: Journey = { motion: AT_REST, arrived: false };
 
 export const beginFollowing = (course: Course): Following => ({ course, state: NAVIGATOR_START });
 
+/** Keeps the rider's place on a changed course, if the change has left that place where it was. */
+export function carryOver(before: Following, course: Course): Following {
+  const { progressM } = before.state;
+  const movedM = distanceM(
+    before.course.finder.pointAt(progressM),
+    course.finder.pointAt(progressM),
+  );
+  return movedM <= REACHED_M ? { ...before, course } : beginFollowing(course);
+}
+
 /** The line that the rider is being guided along now. */
 export const leadingLine = ({ route, detour }: Journey): Following | undefined =>
   detour ? detour.way : route;
 
 /** Whether a detour should be routed afresh from where the rider is. */
-export function needsWay({ way, pastLastWay }: Detour): boolean {
-  if (!way) return !pastLastWay;
+export function needsWay({ way, shortfallM }: Detour): boolean {
+  if (!way) return shortfallM === undefined;
   const { status, origin, fix } = way.state;
   if (status !== 'approaching') return status !== 'on-route';
-  return !!origin && !!fix && distanceM(origin, fix) > START_ZONE_M;
+  return !!origin && !!fix && distanceM(origin, fix) > RIDDEN_OFF_M;
 }
 
 function step(line: Following | undefined, fix: Fix): [Following | undefined, NavigatorEvent[]] {
@@ -70,28 +82,36 @@ function step(line: Following | undefined, fix: Fix): [Following | undefined, Na
   return [{ ...line, state }, events];
 }
 
-/** The route keeps its place in silence, though not on the way to its start, and cannot finish. */
-function waitingRoute({ route, detour }: Journey, fix: Fix): Following | undefined {
-  if (detour?.to.purpose === 'start') return route;
+/** During a detour the route keeps its place, but makes no calls and cannot finish. */
+function stepInSilence(route: Following | undefined, fix: Fix): Following | undefined {
   const [moved] = step(route, fix);
-  return moved?.state.status === 'arrived' ? route : moved;
+  if (!moved || moved.state.status === 'arrived') return route;
+  return { ...moved, state: withCallsForgotten(moved.state) };
 }
 
 function advanceDetour(journey: Journey, detour: Detour, fix: Fix): JourneyStep {
   const { to } = detour;
-  const route = waitingRoute(journey, fix);
   const [way, events] = step(detour.way, fix);
   const wayEnded = way?.state.status === 'arrived';
-  const isBack = to.purpose === 'way-back' && !!route && isOnLine(route.state);
+  const awayM = distanceM(fix, to);
+  const isThere = awayM <= (wayEnded ? ON_LINE_M : REACHED_M);
+  // The way to a route's start often runs along the route itself, which is not yet being ridden.
+  const route =
+    to.purpose === 'start' && !isThere ? journey.route : stepInSilence(journey.route, fix);
+  const isDone = to.purpose === 'way-back' ? !!route && isOnLine(route.state) : isThere;
 
-  if (isBack || distanceM(fix, to) <= REACHED_M + (wayEnded ? ON_LINE_M : 0)) {
+  if (isDone) {
     return route
       ? { journey: { ...journey, route, detour: undefined }, events: [{ kind: 'detour-done', to }] }
       : { journey: { ...journey, arrived: true }, events: [{ kind: 'arrived' }] };
   }
-  return wayEnded
-    ? { journey: { ...journey, route, detour: { to, pastLastWay: true } }, events: [] }
-    : { journey: { ...journey, route, detour: { ...detour, way } }, events };
+  if (wayEnded)
+    return { journey: { ...journey, route, detour: { to, shortfallM: awayM } }, events: [] };
+  const hasRiddenOff = awayM > (detour.shortfallM ?? Infinity) + RIDDEN_OFF_M;
+  return {
+    journey: { ...journey, route, detour: hasRiddenOff ? { to } : { ...detour, way } },
+    events,
+  };
 }
 
 export function advance(before: Journey, fix: Fix): JourneyStep {

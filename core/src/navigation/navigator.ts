@@ -74,13 +74,19 @@ export const isUsable = (fix: Fix): boolean => fix.accuracyM <= ON_LINE_M;
 export const isOnLine = ({ status }: NavigatorState): boolean =>
   status !== 'approaching' && status !== 'off-route';
 
+/** For a rider who may not have heard, or may not remember, what was called. */
+export const withCallsForgotten = (state: NavigatorState): NavigatorState => ({
+  ...state,
+  called: {},
+});
+
 const resumeAt = (state: NavigatorState, atM: number, fix: Fix): NavigatorState => ({
   ...state,
   status: 'on-route',
   placement: placedAt(atM, fix),
   progressM: atM,
-  // A junction that was missed is called afresh, but not the hill that the rider is still on.
-  called: atM < state.progressM - LEAP_M ? {} : { ...state.called, turn: -1, junction: -1 },
+  // What lies ahead is called afresh, but not the hill that the rider is still on.
+  called: Object.fromEntries(Object.entries(state.called).filter(([, signM]) => signM <= atM)),
   joinedAtM: state.status === 'approaching' ? atM : state.joinedAtM,
   rejoining: undefined,
   strayFixes: 0,

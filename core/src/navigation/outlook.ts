@@ -4,10 +4,12 @@ import { indexBeyond, type Sign, type SignKind } from './course';
 import { leadingLine, type Following, type Journey } from './journey';
 import { secondsLeft } from './timetable';
 
-export type SignAhead<Kind extends SignKind> = Sign<Kind> & { inM: number };
+const SLACK_M = 300;
+
+type SignAhead<Kind extends SignKind> = Sign<Kind> & { inM: number };
 
 /** A straight pointer, for a rider with no line under their wheels. */
-export interface Pointer {
+interface Pointer {
   kind: 'approaching' | 'off-route' | 'direct';
   to: LatLon;
   bearingDeg: number;
@@ -33,9 +35,9 @@ export interface Outlook {
 /** The nearest place on a line, passing over what has been ridden unless that is much nearer. */
 export function rejoinPoint({ course: { finder }, state }: Following, from: LatLon): LatLon {
   const nearest = finder.nearest(from);
-  if (nearest.atM >= state.progressM) return finder.pointAt(nearest.atM);
+  if (nearest.atM >= state.progressM - SLACK_M) return finder.pointAt(nearest.atM);
   const [onward = nearest] = finder
-    .near(from, nearest.offsetM * 1.5)
+    .near(from, nearest.offsetM + Math.min(nearest.offsetM / 2, SLACK_M))
     .filter(({ atM }) => atM >= state.progressM)
     .sort((a, b) => a.offsetM - b.offsetM);
   return finder.pointAt(onward.atM);
