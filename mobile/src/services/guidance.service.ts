@@ -2,6 +2,7 @@ import type { LatLon } from '@dustline/core/geo/point';
 import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
 import {
   beginFollowing,
+  carryOver,
   NEW_JOURNEY,
   type Following,
   type JourneyEvent,
@@ -27,7 +28,6 @@ import { speakAlerts, speakNext } from './voice.service';
 
 const SAVE_EVERY_MS = 3 * SECOND_MS;
 const SIGNAL_LOST_MS = 10 * SECOND_MS;
-const SAME_LINE_M = 5;
 const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tankRangeKm'] as const;
 
 const storedNorthUp = storedValue<boolean>('north-up');
@@ -79,12 +79,8 @@ export async function chooseNorthUp(northUp: boolean): Promise<void> {
   await storedNorthUp.save(northUp).catch(phone().reportError);
 }
 
-function rebuilt(line?: CourseLine, before?: Following): Following | undefined {
-  if (!line || !before) return undefined;
-  const course = buildCourse(line, currentRider());
-  const isSameLine = Math.abs(course.finder.lengthM - before.course.finder.lengthM) < SAME_LINE_M;
-  return isSameLine ? { ...before, course } : beginFollowing(course);
-}
+const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
+  line && before && carryOver(before, buildCourse(line, currentRider()));
 
 /** Takes in, mid-ride, new settings or a route that was edited or has gained its cues. */
 function rebuildCourses(route = useGuidanceStore.getState().route): void {
@@ -104,7 +100,8 @@ export const guidanceFeature: Feature = {
   async open() {
     subscriptions = [
       speakAlerts(),
-      useMapStore.subscribe(({ activeRoute }) => {
+      useMapStore.subscribe(({ activeRoute }, before) => {
+        if (activeRoute === before.activeRoute) return;
         const { route } = useGuidanceStore.getState();
         if (activeRoute !== route && activeRoute?.id === route?.id) rebuildCourses(activeRoute);
       }),

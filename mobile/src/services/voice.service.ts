@@ -45,6 +45,7 @@ const rank = ({ kind }: Phrase): number => ALERT_PRIORITY.indexOf(kind);
 function isWorthSaying({ kind, staleAt }: Phrase, now: number): boolean {
   const { voice } = currentRider();
   const isWanted = voice === 'all' || (voice === 'alerts' && !MANNERS[kind].routine);
+  // A message is still worth hearing after its banner has gone.
   const stillHolds = kind === 'message' || useAlertStore.getState()[kind] !== undefined;
   return isWanted && stillHolds && now < staleAt;
 }

@@ -5,8 +5,10 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { LayerButton } from '../../components/map/LayerButton';
 import { RecentrePill } from '../../components/map/MapOverlay';
 import type { FollowCamera } from '../../components/map/useFollowCamera';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { QuickMessageButton } from '../../components/together/QuickMessageButton';
+import { SharingIndicator } from '../../components/together/SharingIndicator';
 import { SosButton } from '../../components/together/SosButton';
 import { endNavigation } from '../../services/guidance.service';
 import { RideNotices } from './RideNotices';
@@ -25,17 +27,27 @@ export function MapControls({ locked, onLock, view }: MapControlsProps): ReactEl
   return (
     <Row grow gap="sm" style={styles.frame}>
       <Column grow gap="xs">
-        <Column gap="sm" style={styles.corner}>
-          {locked ? (
-            <UnlockButton onUnlock={() => onLock(false)} />
-          ) : (
-            <>
-              {view.following ? <LayerButton /> : <RecentrePill view={view} />}
-              <RoundButton icon="lock-open" label="Lock the screen" onPress={() => onLock(true)} />
-              <RecordButton />
-            </>
-          )}
-        </Column>
+        <Row gap="sm" style={styles.foot}>
+          <Column gap="xs" style={styles.corner}>
+            {locked ? (
+              <UnlockButton onUnlock={() => onLock(false)} />
+            ) : (
+              <>
+                {view.following ? <LayerButton /> : <RecentrePill view={view} />}
+                <RoundButton
+                  icon="lock-open"
+                  label="Lock the screen"
+                  onPress={() => onLock(true)}
+                />
+                <RecordButton />
+              </>
+            )}
+          </Column>
+          <Column grow gap="xs">
+            <OfflineIndicator />
+            <SharingIndicator compact />
+          </Column>
+        </Row>
         <RideNotices />
       </Column>
       <Column gap="xs" style={styles.rail}>
@@ -60,7 +72,9 @@ export function MapControls({ locked, onLock, view }: MapControlsProps): ReactEl
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'stretch', minHeight: 0 },
-  corner: { position: 'absolute', left: 0, bottom: 0, alignItems: 'flex-start' },
+  // Behind the rider, where it hides only road that has been ridden.
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'flex-end' },
+  corner: { alignItems: 'flex-start' },
   // On a screen too short for them all, the rail overflows upward and SOS keeps its place.
   rail: { alignItems: 'flex-end', justifyContent: 'flex-end' },
 });

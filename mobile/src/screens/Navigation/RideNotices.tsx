@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
 import { LocationBanner } from '../../components/map/LocationBanner';
-import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
-import { SharingIndicator } from '../../components/together/SharingIndicator';
 import type { AlertKind } from '../../stores/alertStore';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 
@@ -23,8 +21,6 @@ export function RideNotices(): ReactElement {
       <LocationBanner />
       {signalLost && <Banner icon="locate" text="No GPS signal" />}
       {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
-      <SharingIndicator compact />
-      <OfflineIndicator />
     </>
   );
 }

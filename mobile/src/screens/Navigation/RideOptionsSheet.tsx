@@ -48,10 +48,8 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
       <Column gap="sm">
         {problem && <Banner tone="error" text={problem} />}
         {canCancel && <Row>{option('Cancel the detour', 'return-up-back', cancelDetour)}</Row>}
-        <Row gap="sm">
-          {option('Nearest fuel', 'fuel', detourToFuel)}
-          {option('Nearest tarmac', 'exit', detourToTarmac)}
-        </Row>
+        <Row>{option('Nearest fuel', 'fuel', detourToFuel)}</Row>
+        <Row>{option('Nearest tarmac', 'exit', detourToTarmac)}</Row>
         <Row gap="sm">
           {option(northUp ? 'Heading up' : 'North up', 'compass', () => chooseNorthUp(!northUp))}
           <Button

@@ -6,7 +6,8 @@ import type { SceneCamera } from '../../platform/mapScene';
 
 const EQUATOR_M_PER_POINT = (2 * Math.PI * EARTH_RADIUS_M) / 256;
 const LOOK_AHEAD_S = 25;
-const LEAST_VIEW_M = 200;
+const LEAST_VIEW_M = 250;
+const CLOSEST_ZOOM = 16.5;
 const ZOOM_STEP = 0.25;
 // Heading up, the rider sits low so that most of the map is road to come.
 const RIDER_DOWN = { headingUp: 0.74, northUp: 0.5 };
@@ -42,7 +43,7 @@ export function cockpitCamera({
   const aheadPoints = Math.max(1, opening.height) * RIDER_DOWN[northUp ? 'northUp' : 'headingUp'];
   const worldMPerPoint = EQUATOR_M_PER_POINT * Math.cos(at.lat * RADIANS);
   const exactZoom = Math.log2((worldMPerPoint * aheadPoints) / viewM(motion, instruction));
-  const zoom = Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP;
+  const zoom = Math.min(CLOSEST_ZOOM, Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP);
 
   const right = screen.width / 2 - (opening.x + opening.width / 2);
   const up = opening.y + aheadPoints - screen.height / 2;

@@ -1,3 +1,4 @@
+import type { Detour } from '@dustline/core/navigation/journey';
 import type { Instruction } from '@dustline/core/navigation/outlook';
 import { compassPoint, HERE_M, signTitle } from '@dustline/core/navigation/phrases';
 import type { Units } from '@dustline/core/schemas/user';
@@ -8,6 +9,12 @@ interface CueWording {
   figure?: Measure;
   title: string;
   detail?: string;
+}
+
+function whyByBearing(detour?: Detour, wayProblem?: string): string {
+  if (detour?.shortfallM === undefined)
+    return wayProblem ? 'No routing: straight line' : 'Finding a way…';
+  return detour.to.purpose === 'way-back' ? 'to join the route' : 'No way goes nearer';
 }
 
 export function cueWording(
@@ -30,12 +37,8 @@ export function cueWording(
       return { figure, title: `Head ${side}`, detail: `to join the ${detour ? 'way' : 'route'}` };
     case 'off-route':
       return { figure, title: 'Off route', detail: `The route is ${side}` };
-    case 'direct': {
-      const noWay = detour?.pastLastWay
-        ? 'No way goes nearer'
-        : wayProblem && 'No routing: straight line';
-      return { figure, title: `Head ${side}`, detail: noWay ?? 'Finding a way…' };
-    }
+    case 'direct':
+      return { figure, title: `Head ${side}`, detail: whyByBearing(detour, wayProblem) };
     case 'follow':
       return {
         figure,

@@ -28,6 +28,11 @@ let routedAt = 0;
 
 const ridingProfile = (): RidingProfile => useGuidanceStore.getState().route?.profile ?? 'offroad';
 
+const byDistanceFrom =
+  (from: LatLon) =>
+  (a: LatLon, b: LatLon): number =>
+    distanceM(from, a) - distanceM(from, b);
+
 function position(): LatLon {
   const fix = freshFix();
   if (!fix) throw new Refusal('unavailable', 'Waiting for GPS. Try again under open sky.');
@@ -98,7 +103,7 @@ export async function detourToFuel(): Promise<void> {
     if (onRoute.length === 0) throw error;
     return { pois: onRoute };
   });
-  const stations = [...around.pois].sort((a, b) => distanceM(from, a) - distanceM(from, b));
+  const stations = [...around.pois].sort(byDistanceFrom(from));
   if (stations.length === 0) throw new Refusal('not_found', 'No fuel is known around here.');
 
   const options = await Promise.all(
@@ -113,10 +118,27 @@ export async function detourToFuel(): Promise<void> {
   await takeFoundDetour({ ...to, purpose: 'fuel' }, leg);
 }
 
+/** The nearest tarmac that the route itself is known to have, for when nothing can be routed. */
+function tarmacOnRoute(from: LatLon): LatLon | undefined {
+  const { route, journey } = useGuidanceStore.getState();
+  if (!journey?.route) return undefined;
+  const { course, state } = journey.route;
+  return route?.guide?.surfaces
+    .filter(({ surface }) => surface === 'paved')
+    .map(({ fromM, toM }) => course.finder.pointAt(Math.min(toM, Math.max(fromM, state.progressM))))
+    .sort(byDistanceFrom(from))[0];
+}
+
 export async function detourToTarmac(): Promise<void> {
   const from = position();
-  const leg = await findTarmac(from, ridingProfile());
-  const end = toLatLon(leg.geometry[leg.geometry.length - 1]);
+  const { end, leg } = await findTarmac(from, ridingProfile()).then(
+    (found) => ({ leg: found, end: toLatLon(found.geometry[found.geometry.length - 1]) }),
+    (error: unknown) => {
+      const known = tarmacOnRoute(from);
+      if (!known) throw error;
+      return { leg: undefined, end: known };
+    },
+  );
   if (distanceM(from, end) <= REACHED_M)
     throw new Refusal('conflict', 'You are already on tarmac.');
   await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);

@@ -1,7 +1,11 @@
 import type { Leg } from '@dustline/core/api/routing';
 import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
-import { NEW_JOURNEY, type Destination, type Following } from '@dustline/core/navigation/journey';
-import { NAVIGATOR_START, type NavigatorState } from '@dustline/core/navigation/navigator';
+import { NEW_JOURNEY, type Detour, type Following } from '@dustline/core/navigation/journey';
+import {
+  NAVIGATOR_START,
+  withCallsForgotten,
+  type NavigatorState,
+} from '@dustline/core/navigation/navigator';
 import type { Route } from '@dustline/core/schemas/route';
 import { phone } from '../../platform/phone';
 import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
@@ -18,7 +22,7 @@ interface Bookmark {
 /** The small part, which is written all through the ride. The lines are written as they change. */
 interface Progress {
   route?: Bookmark;
-  detour?: { to: Destination; pastLastWay?: boolean; way?: Bookmark };
+  detour?: Omit<Detour, 'way'> & { way?: Bookmark };
 }
 
 const storedProgress = (): Stored<Progress> => storedValue(riderPath('navigation'));
@@ -39,7 +43,10 @@ function reopen(line?: CourseLine, bookmark?: Bookmark): Following | undefined {
   const course = buildCourse(line, currentRider());
   return {
     course,
-    state: course.finder.lengthM === bookmark.lengthM ? bookmark.state : NAVIGATOR_START,
+    state:
+      course.finder.lengthM === bookmark.lengthM
+        ? withCallsForgotten(bookmark.state)
+        : NAVIGATOR_START,
   };
 }
 

@@ -30,7 +30,8 @@ export function steer(
   const outlook = outlookOf(journey);
   const { remainingS } = outlook;
   const arrivalAt = remainingS === undefined ? undefined : Date.now() + remainingS * SECOND_MS;
-  useGuidanceStore.setState({ ...changes, journey, outlook, arrivalAt });
+  const spent = journey.detour?.way ? {} : { leg: undefined };
+  useGuidanceStore.setState({ ...changes, ...spent, journey, outlook, arrivalAt });
   announce(journey, outlook.instruction, events);
   return events;
 }
@@ -39,6 +40,6 @@ export function steer(
 export function changeCourse(journey: Journey, changes?: Partial<GuidanceState>): Promise<void> {
   withdrawAnnouncements();
   const fix = freshFix();
-  steer(journey, fix ? [fix] : [], { leg: undefined, wayProblem: undefined, ...changes });
+  steer(journey, fix ? [fix] : [], { wayProblem: undefined, ...changes });
   return saveJourney();
 }
