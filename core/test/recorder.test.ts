@@ -108,6 +108,12 @@ describe('a break in the fixes', () => {
     expect([Math.round(track.distanceM), track.movingTimeS]).toEqual([10_000, 1000]);
   });
 
+  test('is bridged past a wild first fix at the end of a tunnel', () => {
+    const wild = { ...ride[400], ...travel(ride[400], 90, 200) };
+    const { track } = record([...ride.slice(0, 100), wild, ...ride.slice(401)]);
+    expect(track.distanceM).toBeCloseTo(10_000, 0);
+  });
+
   test('is a gap after that, which adds no distance, time or ascent', () => {
     const { distanceM: metres, movingTimeS, points } = lostFor(601).track;
     expect([Math.round(metres), movingTimeS]).toEqual([3990, 399]);

@@ -1,9 +1,15 @@
 import { tripSchema } from '@dustline/core/schemas/trip';
 import { testServer } from '../../backend/test/support/server';
 import { fixesNorth, START_T } from '../../core/test/support/jitter';
+import { growingTrackLines } from '../src/components/recording/trackLines';
 import type * as Gpx from '../src/services/gpx.service';
 import type * as Recording from '../src/services/recording.service';
 import { LibraryPhone } from './support/libraryPhone';
+
+jest.mock('@dustline/core/schemas/trip', () => ({
+  ...jest.requireActual('@dustline/core/schemas/trip'),
+  MAX_TRIP_POINTS: 300,
+}));
 
 const server = testServer();
 
@@ -100,6 +106,23 @@ test('sign-out keeps the ride for its rider alone', async () => {
   expect(view()).toMatchObject({ state: 'paused', distanceM: expect.closeTo(400, 0) });
   await service().discardRecording();
   expect([...phone.disk.keys()].filter((path) => path.includes('recording'))).toEqual([]);
+});
+
+test('a trip that is full is saved, and the next one begins', async () => {
+  await service().startRecording();
+  const { id } = service().recordedTrip()!;
+  await ride(300);
+  await ride(21);
+  expect((await phone.library.loadTrip(id))?.distanceM).toBeCloseTo(2990, 0);
+  expect((await savedTrip()).distanceM).toBeCloseTo(200, 0);
+});
+
+test('only the tail of a long track is drawn again', () => {
+  const points = fixesNorth([1200, 50]);
+  const before = growingTrackLines(points, points.length);
+  const after = growingTrackLines(points, points.push({ ...points[0] }));
+  const redrawn = after.filter((line) => !before.includes(line)).map(({ id }) => id);
+  expect([after.length, redrawn]).toEqual([6, ['track-2-0-outline', 'track-2-0']]);
 });
 
 test('a weak or silent GPS is shown', async () => {

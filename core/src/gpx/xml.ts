@@ -13,12 +13,17 @@ export type XmlNode = { [tag: string]: XmlNode[] | undefined } & {
 interface GpxPiece {
   /** What the `gpx` element holds. */
   content: XmlNode[];
-  /** Its first trk or rte carries on from the piece before. */
+  /** A trk or rte at its very start carries on from the piece before. */
   continues: boolean;
   fractionRead: number;
 }
 
 const PIECE_LENGTH = 64_000;
+const ANCESTORS: Record<string, string[]> = {
+  trkpt: ['gpx', 'trk', 'trkseg'],
+  rtept: ['gpx', 'rte'],
+  wpt: ['gpx'],
+};
 
 const parser = new XMLParser({
   preserveOrder: true,
@@ -74,12 +79,12 @@ function findCut(
   xml: string,
   from: number,
 ): { at: number; close: string; open: string } | undefined {
-  const pointTag = /<([\w-]{1,40}:)?(trkpt|rtept)\s/g;
+  const pointTag = /<([\w-]{1,40}:)?(trkpt|rtept|wpt)\s/g;
   pointTag.lastIndex = from;
   const match = pointTag.exec(xml);
   if (!match) return undefined;
   const [, prefix = '', point] = match;
-  const path = point === 'trkpt' ? ['gpx', 'trk', 'trkseg'] : ['gpx', 'rte'];
+  const path = ANCESTORS[point];
   return {
     at: match.index,
     open: path.reduce((tags, tag) => `${tags}<${prefix}${tag}>`, ''),

@@ -41,6 +41,8 @@ const leewayM = (firstS: number, secondS: number): number =>
   SPIKE_M + (USUAL_ACCELERATION_MPS2 * firstS * secondS) / 2;
 
 export const isSpike = (before: Fix, fix: Fix, after: Fix): boolean =>
+  !isReachable(before, fix) ||
+  !isReachable(fix, after) ||
   strayM(before, fix, after) > leewayM(secondsBetween(before, fix), secondsBetween(fix, after));
 
 /** The first or last fix has neighbours on one side only, so it is judged by their pace. */

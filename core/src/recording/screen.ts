@@ -57,7 +57,7 @@ export class FixScreen implements FixSink {
     const before = this.passed.at(-1);
     if (!before) return;
     const [fix, after] = this.held;
-    this.settle(fix, isSpike(before, fix, after) || !isReachable(before, fix));
+    this.settle(fix, isSpike(before, fix, after));
     this.held.shift();
   }
 

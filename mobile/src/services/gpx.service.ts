@@ -15,6 +15,7 @@ import { newId } from '../utils/ids';
 import { createSerialQueue } from '../utils/serialQueue';
 import { saveRoutes } from './library.service';
 
+const LONG_FILE_BYTES = 500_000;
 const WORK_SLICE_MS = 100;
 
 const inTurn = createSerialQueue();
@@ -24,9 +25,15 @@ function owned(route: UnsavedRoute): Route {
   return { ...route, id: newId(), ownerId: currentRider().id, createdAt: now, updatedAt: now };
 }
 
-/** A long read shows its progress, and leaves time for the screen and for fixes. */
+/** Also leaves time for the screen and for fixes. */
+function showProgress(fileName: string, fraction: number): Promise<void> {
+  useImportStore.setState({ progress: { fileName, fraction } });
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 async function readFile(file: IncomingFile): Promise<GpxImport> {
   checkGpxLimit('bytes', file.size);
+  if (file.size > LONG_FILE_BYTES) await showProgress(file.name, 0);
   const bytes = await file.readBytes().catch(() => {
     throw new Refusal('unavailable', 'That file would not open. Save it to the phone first.');
   });
@@ -35,8 +42,7 @@ async function readFile(file: IncomingFile): Promise<GpxImport> {
     const step = steps.next();
     if (step.done) return step.value;
     if (Date.now() - sliceStart < WORK_SLICE_MS) continue;
-    useImportStore.setState({ progress: { fileName: file.name, fraction: step.value } });
-    await new Promise<void>((resolve) => setTimeout(resolve));
+    await showProgress(file.name, step.value);
     sliceStart = Date.now();
   }
 }

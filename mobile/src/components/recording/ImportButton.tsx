@@ -6,7 +6,7 @@ import { RoundButton } from '../kit/RoundButton';
 import { useGpxImport } from './useGpxImport';
 
 export function ImportButton({ wide }: { wide?: boolean }): ReactElement {
-  const importGpx = useGpxImport();
+  const importGpx = useGpxImport({ inRoutesList: true });
   const onPress = (): Promise<void> =>
     phone()
       .exchange.pickFile()

@@ -14,7 +14,8 @@ import { Figures } from '../kit/Figures';
 import { Icon } from '../kit/Icon';
 import { Column, Panel, Row } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
-import { elapsedMeasure, recordingStatus } from './recordingStatus';
+import { recordingStatus } from './recordingStatus';
+import { timeMeasure } from './timeMeasure';
 
 export function RecordingBar({ compact }: { compact?: boolean }): ReactElement | null {
   const navigation = useNavigation();
@@ -31,7 +32,8 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
 
   const paused = recording.state === 'paused';
   const status = recordingStatus(recording, access);
-  const elapsed = elapsedMeasure(recording.elapsedS);
+  const elapsed = timeMeasure(recording.elapsedS);
+  const speed = speedMeasure(recording.speedKmh, units);
   const controls = (
     <Row gap="sm" style={styles.controls}>
       <Icon name={status.icon} color={status.color} size={sizes.smallIcon} />
@@ -64,9 +66,10 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
       <Figures
         look="riding"
         figures={[
-          { label: 'Time', ...elapsed },
+          // With every unit beside its figure, a long fast ride would not fit a small phone.
+          { label: elapsed.unit === 'h' ? 'Hours' : 'Time', value: elapsed.value },
           { label: 'Distance', ...distanceMeasure(recording.distanceM, units) },
-          { label: 'Speed', ...speedMeasure(recording.speedKmh, units) },
+          { label: speed.unit, value: speed.value },
         ]}
       />
       {controls}

@@ -28,11 +28,3 @@ export function recordingStatus(
   if (signal === 'none') return trouble('Waiting for GPS');
   return signal === 'weak' ? trouble('Weak GPS') : ALL_WELL;
 }
-
-/** Minutes and seconds in the first hour, and then hours and minutes, so that it stays short. */
-export function elapsedMeasure(seconds: number): { value: string; unit?: string } {
-  const inHours = seconds >= 3600;
-  const count = Math.floor(inHours ? seconds / 60 : seconds);
-  const value = `${Math.floor(count / 60)}:${String(count % 60).padStart(2, '0')}`;
-  return { value, unit: inHours ? 'h' : undefined };
-}

@@ -30,7 +30,7 @@ async function offerRoute({ name, landmarks }: GpxImport): Promise<boolean> {
 }
 
 /** Imports a file, and shows the rider what came of it. */
-export function useGpxImport(): (file: IncomingFile) => Promise<void> {
+export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile) => Promise<void> {
   const navigation = useNavigation();
   const run = async (file: IncomingFile): Promise<void> => {
     const found = await importFile(file);
@@ -44,7 +44,8 @@ export function useGpxImport(): (file: IncomingFile) => Promise<void> {
         ? navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true })
         : navigation.navigate('RouteDetail', { routeId: route.id });
     const what = others.length > 0 ? `${found.saved.length} routes` : `“${route.name}”`;
-    showNotice(`Imported ${what}`, { tone: 'success', action: { label: 'View', onPress } });
+    const action = inRoutesList ? undefined : { label: 'View', onPress };
+    showNotice(`Imported ${what}`, { tone: 'success', action });
   };
   return (file) => run(file).catch(showFailure);
 }

@@ -8,7 +8,7 @@ import { AppText } from '../../components/kit/AppText';
 import { Figures } from '../../components/kit/Figures';
 import { discMarker } from '../../components/map/discMarker';
 import { MapPreview } from '../../components/map/MapPreview';
-import { elapsedMeasure } from '../../components/recording/recordingStatus';
+import { timeMeasure } from '../../components/recording/timeMeasure';
 import { trackLines } from '../../components/recording/trackLines';
 import { ElevationChart } from '../../components/route/ElevationChart';
 import { markerLayers } from '../../config/theme';
@@ -42,14 +42,14 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
       <Figures
         figures={[
           { label: 'Distance', ...distanceMeasure(distanceM, units) },
-          { label: 'Moving', ...elapsedMeasure(movingTimeS) },
-          { label: 'Ascent', ...heightMeasure(ascentM, units) },
+          { label: 'Moving', ...timeMeasure(movingTimeS) },
+          { label: 'Top speed', ...speedMeasure(maxSpeedKmh, units) },
         ]}
       />
       <Figures
         figures={[
           { label: 'Average', ...speedMeasure(averageKmh, units) },
-          { label: 'Top speed', ...speedMeasure(maxSpeedKmh, units) },
+          { label: 'Ascent', ...heightMeasure(ascentM, units) },
         ]}
       />
       <ElevationChart line={profile} />

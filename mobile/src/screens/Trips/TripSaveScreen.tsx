@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { parseOrRefuse } from '@dustline/core/api/errors';
 import { routeNameSchema } from '@dustline/core/schemas/route';
+import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Row } from '../../components/kit/Layout';
@@ -21,8 +21,10 @@ import { TripOverview } from './TripOverview';
 export function TripSaveScreen({ navigation }: ScreenProps<'TripSave'>): ReactElement {
   const [trip] = useState(recordedTrip);
   const [name, setName] = useState(trip?.name ?? '');
+  const checkedName = routeNameSchema.safeParse(name);
   const save = useAction(async (tripId: string) => {
-    await saveRecording(parseOrRefuse(routeNameSchema, name));
+    if (!checkedName.success) return;
+    await saveRecording(checkedName.data);
     navigation.replace('TripDetail', { tripId });
   });
   const resume = (): Promise<void> => resumeRecording().then(navigation.goBack, showFailure);
@@ -52,6 +54,7 @@ export function TripSaveScreen({ navigation }: ScreenProps<'TripSave'>): ReactEl
               icon="checkmark"
               label="Save"
               busy={save.busy}
+              disabled={!checkedName.success}
               onPress={() => save.run(trip.id)}
             />
           )}
@@ -66,8 +69,9 @@ export function TripSaveScreen({ navigation }: ScreenProps<'TripSave'>): ReactEl
             onChangeText={setName}
             onSubmitEditing={() => save.run(trip.id)}
             selectTextOnFocus
-            error={save.error}
+            error={checkedName.error?.issues[0].message}
           />
+          {save.error ? <Banner tone="error" text={save.error} /> : null}
           <TripOverview trip={trip} />
         </>
       ) : (

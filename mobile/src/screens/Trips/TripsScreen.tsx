@@ -11,7 +11,7 @@ import { ListRow } from '../../components/kit/ListRow';
 import { pageContent, Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/States';
 import { RecordingBar } from '../../components/recording/RecordingBar';
-import { elapsedMeasure } from '../../components/recording/recordingStatus';
+import { timeMeasure } from '../../components/recording/timeMeasure';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors } from '../../config/theme';
 import { startRecording } from '../../services/recording.service';
@@ -42,9 +42,9 @@ function Totals({ trips }: { trips: TripSummary[] }): ReactElement {
   return (
     <Figures
       figures={[
-        { label: 'Trips', value: String(trips.length) },
+        { label: trips.length === 1 ? 'Trip' : 'Trips', value: String(trips.length) },
         { label: 'Ridden', ...distanceMeasure(total('distanceM'), units) },
-        { label: 'Moving', ...elapsedMeasure(total('movingTimeS')) },
+        { label: 'Moving', ...timeMeasure(total('movingTimeS')) },
       ]}
     />
   );
