@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import core from '../core/package.json';
 import region from '../region/package.json';
@@ -6,7 +6,11 @@ import backend from './package.json';
 
 const libraries = [core, region, backend]
   .flatMap((workspace) => Object.keys(workspace.dependencies))
-  .filter((name) => !name.startsWith('@dustline/'));
+  .filter((name) => !name.startsWith('@dustline/'))
+  // A library that npm nested under another workspace cannot be reached from dist, so it is bundled.
+  .filter(
+    (name) => !['core', 'region'].some((dir) => existsSync(`../${dir}/node_modules/${name}`)),
+  );
 
 // Each lands beside the server, where `require.resolve('./name.worker')` finds it.
 const workers = readdirSync('../region/src', { recursive: true, encoding: 'utf8' })
