@@ -1,8 +1,9 @@
-import sharp from 'sharp';
 import { tileAt } from '@dustline/core/map/mercator';
 import { mapLayerSchema } from '@dustline/core/schemas/region';
 import { spots } from '@dustline/dev/region/practiceSpots';
 import { testServer } from './support/server';
+
+const JPEG_OF_512_PX = /^ffd8.*?ffc000110802000200/;
 
 const server = testServer();
 const get = (path) => fetch(`${server.url}/tiles/${path}`);
@@ -26,8 +27,7 @@ describe('GET /tiles', () => {
           'content-type': 'image/jpeg',
           'access-control-allow-origin': '*',
         });
-        const image = await sharp(Buffer.from(await response.arrayBuffer())).metadata();
-        expect(image).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
+        expect(Buffer.from(await response.arrayBuffer()).toString('hex')).toMatch(JPEG_OF_512_PX);
       }
     },
   );

@@ -71,8 +71,8 @@ const osm = {
 };
 
 let tiles: Tiles;
+const packDir = newDir();
 beforeAll(async () => {
-  const packDir = newDir();
   const [left, top] = proj4('EPSG:32629').forward([-8.55, 40.55]);
   const redWithCollar = (x) => (x < left + 3000 ? [0, 0, 0] : [255, 0, 0]);
   const imageryFiles = [
@@ -187,12 +187,24 @@ describe('the satellite layer', () => {
   });
 });
 
+it('fails the tiles, not the process, when a thread cannot start', async () => {
+  const workerExecArgv = ['--require', write('crash.js', 'throw new Error("crash")')];
+  const broken = await openTiles(
+    packDir,
+    { version: 'test', bounds },
+    { workerExecArgv, tileCacheDir: newDir() },
+  );
+  for (const x of [0, 1])
+    await expect(broken.image({ layer: 'street', z: 1, x, y: 0 })).rejects.toThrow();
+  await broken.close();
+});
+
 describeWith('shared data')('a real Sentinel-2 scene', () => {
   it('is drawn where it has data, and not in its black collar', async () => {
     const path = join(SHARED_DIR, 'regions/formats/sentinel2-10m-utm31n.tif');
-    const packDir = newDir();
-    await buildImagery([path], packDir);
-    const rasters = readRasters(openRasterStore(packDir, PIXELS), PIXELS);
+    const sceneDir = newDir();
+    await buildImagery([path], sceneDir);
+    const rasters = readRasters(openRasterStore(sceneDir, PIXELS), PIXELS);
     const tiff = await fromFile(path);
     const image = await tiff.getImage();
     const [, green] = await image.readRasters();

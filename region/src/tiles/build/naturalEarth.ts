@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { feature, mesh } from 'topojson-client';
-import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 import { boundsOf } from '@dustline/core/geo/bounds';
 import { wrapDegrees, type LinePoint } from '@dustline/core/geo/point';
 import { wound } from './areas';
@@ -12,10 +11,10 @@ const FILES = {
   fine: require.resolve('world-atlas/countries-10m.json'),
 };
 
-type Atlas = Topology<{
-  land: GeometryCollection;
-  countries: GeometryCollection<{ name: string }>;
-}>;
+type Topology = Parameters<typeof mesh>[0];
+type GeometryObject = Topology['objects'][string];
+type Collection = Extract<GeometryObject, { type: 'GeometryCollection' }>;
+type Atlas = Topology & { objects: Record<'land' | 'countries', Collection> };
 
 export interface World {
   /** Each ring has land on its left. */

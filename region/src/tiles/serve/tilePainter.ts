@@ -15,16 +15,26 @@ export interface TilePainter {
 }
 
 export function startTilePainter(data: MapData, { workerExecArgv }: RegionOptions): TilePainter {
-  const pool = new Piscina<TileRequest, Uint8Array>({
-    filename: require.resolve('./tile.worker'),
-    execArgv: workerExecArgv,
-    workerData: data,
-    minThreads: 0,
-    maxThreads: TILE_THREADS,
-    idleTimeout: Infinity,
-    // Canvases are freed from the event loop, which a thread that waits on atomics never turns.
-    atomics: 'disabled',
-  });
+  function startPool(): Piscina<TileRequest, Uint8Array> {
+    const started = new Piscina<TileRequest, Uint8Array>({
+      filename: require.resolve('./tile.worker'),
+      execArgv: workerExecArgv,
+      workerData: data,
+      minThreads: 0,
+      maxThreads: TILE_THREADS,
+      idleTimeout: Infinity,
+      // Canvases are freed from the event loop, which a thread that waits on atomics never turns.
+      atomics: 'disabled',
+    });
+    // A thread that fails outside a task would otherwise end the server, or leave tiles waiting.
+    return started.on('error', () => {
+      if (pool !== started) return;
+      pool = startPool();
+      void started.destroy();
+    });
+  }
+  let pool = startPool();
+
   return {
     // Shaded relief makes a PNG several times larger. Whole chroma keeps thin coloured lines sharp.
     paint: async (request) =>
