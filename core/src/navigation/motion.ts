@@ -5,7 +5,8 @@ import type { Sighting } from './placement';
 
 const TRAIL_FIXES = 6;
 const TRAIL_MS = 30 * SECOND_MS;
-const MOVING_KMH = 5;
+// Slower than this, a GPS's heading is noise.
+const UNDER_WAY_KMH = 5;
 const SHORTEST_BASELINE_M = 10;
 const BEYOND_JITTER_M = 100;
 
@@ -18,7 +19,8 @@ export interface Motion {
 
 export const AT_REST: Motion = { speedKmh: 0, trail: [] };
 
-export const isMoving = ({ speedKmh }: Pick<Motion, 'speedKmh'>): boolean => speedKmh >= MOVING_KMH;
+export const isMoving = ({ speedKmh }: Pick<Motion, 'speedKmh'>): boolean =>
+  speedKmh >= UNDER_WAY_KMH;
 
 /** Jitter covers ground too, but gets nowhere: only a trail that leads away has a speed. */
 function trailSpeedKmh(trail: Sighting[], wasMoving: boolean): number {

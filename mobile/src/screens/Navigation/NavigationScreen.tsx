@@ -57,7 +57,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
       <CockpitMap
         screen={screen}
         opening={opening}
-        following={following || locked}
+        following={following}
         onPan={() => setFollowing(false)}
       />
       <Column
@@ -76,7 +76,10 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
         >
           <MapControls
             locked={locked}
-            onLock={setLocked}
+            onLock={(isLocked) => {
+              setLocked(isLocked);
+              setFollowing(true);
+            }}
             view={{ following, follow: () => setFollowing(true) }}
           />
         </Column>

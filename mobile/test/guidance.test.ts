@@ -1,0 +1,234 @@
+import { routingApi } from '@dustline/core/api/routing';
+import { lengthM } from '@dustline/core/geo/line';
+import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
+import { EMPTY_GUIDE } from '@dustline/core/route/guide';
+import { rideFixes } from '@dustline/dev/phone/rideFixes';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
+import { testServer } from '../../backend/test/support/server';
+import { routeAlong } from '../../core/test/support/routes';
+import { HeadlessPhone } from './support/headlessPhone';
+
+const server = testServer();
+const valley = practiceLine('toTunnel', 'tunnel', 'fromTunnel');
+const climb = practiceLine('climb');
+
+class GuidedPhone extends HeadlessPhone {
+  private t = Date.now();
+
+  get guidance() {
+    return { ...this.app('services/guidance.service'), ...this.app('services/guidance/detours') };
+  }
+  get state() {
+    return this.app('stores/guidanceStore').useGuidanceStore.getState();
+  }
+  get alerts() {
+    return this.app('stores/alertStore').useAlertStore.getState();
+  }
+  get spoken() {
+    return this.signals.filter(([name]) => name === 'speak').map(([, phrase]) => phrase);
+  }
+
+  async ride(line, { batch = 1, ...options } = {} as any) {
+    const fixes = [...rideFixes(line, { speedKmh: 60, ...options })].map((fix) => ({
+      ...fix,
+      t: (this.t += 1000),
+    }));
+    while (fixes.length > 0) await this.receive(fixes.splice(0, batch));
+  }
+  async standAt(place) {
+    for (let i = 0; i < 3; i++)
+      await this.receive([{ ...place, accuracyM: 5, t: (this.t += 1000) }]);
+  }
+  /** Waits for a part of the state that comes from the server. */
+  async learn(name) {
+    while (!this.state[name]) await new Promise((resolve) => setTimeout(resolve, 5));
+    return this.state[name];
+  }
+}
+
+let phone: GuidedPhone;
+
+beforeEach(async () => {
+  const { user } = await server.signUp('Ana');
+  phone = new GuidedPhone(server.url, [
+    ...['guidance.service', 'guidance/detours', 'map.service', 'profile.service'].map(
+      (name) => `services/${name}`,
+    ),
+    ...['guidance', 'alert', 'map'].map((name) => `stores/${name}Store`),
+  ]);
+  await phone.launch();
+  await phone.signIn(server, user.email);
+});
+
+afterEach(() => {
+  phone.kill();
+  expect(phone.reportedErrors).toEqual([]);
+});
+
+it('talks a rider along a routed leg with no screen, and lets go of the GPS on arrival', async () => {
+  const rider = await server.signUp('Planner');
+  const body = { from: spots.tunnelEast, to: spots.southRidge, profile: 'hard' };
+  const { geometry, guide } = await rider.call(routingApi.leg, { body });
+  await phone.guidance.startNavigation(routeAlong(geometry, { guide }));
+  expect(phone.tracking).toBe(true);
+  await phone.ride(geometry);
+
+  const transcript = phone.spoken.join('\n');
+  for (const phrase of [
+    /^(Turn|Bear).* right in \d+ metres/m,
+    /^Gravel in \d+ metres/m,
+    /^Ford in 250 metres/m,
+  ]) {
+    expect(transcript).toMatch(phrase);
+  }
+  expect(transcript).not.toMatch(/^\d/m);
+  expect(phone.spoken.at(-1)).toBe('You have arrived');
+  expect(phone.tracking).toBe(false);
+  expect((await phone.launch()).state.journey).toBeUndefined();
+});
+
+it('counts a warning down, and takes up a new threshold mid-ride', async () => {
+  await phone.guidance.startNavigation(routeAlong(climb));
+  await phone.app('services/profile.service').updateProfile({ gradeThresholdPct: 20 });
+  await phone.ride(climb, { toM: 450 });
+  expect(phone.alerts.grade).toBeUndefined();
+  await phone.app('services/profile.service').updateProfile({ gradeThresholdPct: 12 });
+  await phone.ride(climb, { fromM: 450, toM: 580 });
+  expect(phone.alerts.grade.title).toMatch(/^Steep climb in (9|1[0-2])0 m/);
+  await phone.ride(climb, { fromM: 580, toM: 1000 });
+  expect(phone.alerts.grade).toBeUndefined();
+  expect(phone.spoken).toHaveLength(1);
+});
+
+it('says nothing of a hill that a late batch of fixes has already passed', async () => {
+  await phone.guidance.startNavigation(routeAlong(climb));
+  await phone.ride(climb, { toM: 1350, batch: 1000 });
+  expect(phone.spoken).toEqual([]);
+});
+
+it('is on the way back of an out-and-back after a restart with no signal', async () => {
+  const line = [...valley, ...[...valley].reverse()];
+  const lunchM = lengthM(line) * 0.7;
+  await phone.guidance.startNavigation(routeAlong(line));
+  await phone.ride(line, { toM: lunchM, batch: 20 });
+  await phone.launch({ connected: false });
+  await phone.ride(line, { fromM: lunchM, toM: lunchM });
+  expect(phone.state.outlook.remainingM).toBeCloseTo(lengthM(line) * 0.3, -1);
+
+  await phone.guidance.endNavigation();
+  expect(phone.tracking).toBe(false);
+  expect((await phone.launch()).state.journey).toBeUndefined();
+});
+
+it('keeps its place when the route gains its cues, and starts over when it is reversed', async () => {
+  const route = routeAlong(valley);
+  const { setActiveRoute } = phone.app('services/map.service');
+  await phone.guidance.startNavigation(route);
+  await phone.ride(valley, { toM: 500 });
+  await setActiveRoute({
+    ...route,
+    guide: { cues: [{ atM: 2000, turn: 'left' }], surfaces: [], cautions: [] },
+  });
+  expect(phone.state.outlook.instruction).toMatchObject({
+    turn: 'left',
+    inM: expect.closeTo(1500, -1),
+  });
+
+  await setActiveRoute({ ...route, geometry: [...valley].reverse() });
+  await phone.ride(valley, { fromM: 500, toM: 500 });
+  expect(phone.state.outlook.remainingM).toBeCloseTo(500, -1);
+});
+
+describe('a detour', () => {
+  const surfaces = [{ fromM: 0, toM: lengthM(valley), surface: 'paved', durationS: 300 }];
+  const route = routeAlong(valley, { profile: 'hard', guide: { ...EMPTY_GUIDE, surfaces } });
+  const rideDetour = async () => phone.ride((await phone.learn('leg')).geometry);
+  beforeEach(() => phone.guidance.startNavigation(route));
+
+  function expectHandedBack() {
+    expect(phone.state.journey).toMatchObject({ detour: undefined, arrived: false });
+    expect(phone.state.outlook.instruction.kind).toBe('follow');
+    expect(phone.app('stores/mapStore').useMapStore.getState().activeRoute).toEqual(route);
+  }
+
+  it('leads a rider from far away to the start', async () => {
+    await phone.standAt(spots.vallpols);
+    expect(phone.state.outlook.instruction.kind).toBe('approaching');
+    await phone.guidance.detourToStart();
+    await rideDetour();
+    expectHandedBack();
+    expect(phone.state.outlook.remainingM).toBeCloseTo(route.distanceM, -2);
+  });
+
+  it('leads back to the route', async () => {
+    await phone.ride(climb, { toM: 600 });
+    expect(phone.spoken).toEqual([
+      expect.stringMatching(/^Off route\. The route is \d+ metres south/),
+    ]);
+    await phone.guidance.detourToRoute();
+    expect(phone.alerts['off-route']).toBeUndefined();
+    await rideDetour();
+    await phone.ride(valley, { toM: 100 });
+    expectHandedBack();
+    expect(phone.spoken.filter((phrase) => phrase === 'Back on the route')).toHaveLength(1);
+  });
+
+  it('leads to the nearest fuel, through a restart, and then back by itself', async () => {
+    await phone.ride(valley, { toM: 300 });
+    await phone.guidance.detourToFuel();
+    expect(distanceM(phone.state.journey.detour.to, spots.fuelVallpols)).toBeLessThan(5);
+    await phone.launch();
+    await rideDetour();
+    await phone.standAt(spots.fuelVallpols);
+    expect(phone.spoken).toContainEqual(expect.stringMatching(/^You have reached/));
+    await rideDetour();
+    await phone.ride(valley, { toM: 100 });
+    expectHandedBack();
+  });
+
+  it('leads out to tarmac', async () => {
+    await phone.standAt(spots.ford);
+    await phone.guidance.detourToTarmac();
+    expect(distanceM(phone.state.journey.detour.to, spots.gravelTurn)).toBeLessThan(30);
+    await phone.standAt(spots.vallpols);
+    await expect(phone.guidance.detourToTarmac()).rejects.toThrow('already on tarmac');
+  });
+
+  it('points at the route’s own tarmac when nothing can be routed', async () => {
+    phone.network.setConnected(false);
+    await phone.standAt(spots.wilderness);
+    await phone.guidance.detourToTarmac();
+    expect(phone.state.outlook.instruction).toMatchObject({ kind: 'direct', to: spots.climbTurn });
+  });
+
+  it('is routed afresh when the rider leaves it', async () => {
+    await phone.standAt(spots.vallpols);
+    await phone.guidance.navigateTo({ ...spots.santGenis, name: 'Ben' });
+    await phone.learn('leg');
+    await phone.standAt(spots.viewpoint);
+    const { leg } = phone.state;
+    await phone.tick(Date.now() + 16_000);
+    while (phone.state.leg === leg) await new Promise((resolve) => setTimeout(resolve, 5));
+    expect(distanceM(toLatLon(phone.state.leg.geometry[0]), spots.viewpoint)).toBeLessThan(30);
+  });
+});
+
+it('gives a bearing with no signal, a way when it returns, and a bearing beyond the last way', async () => {
+  const casualty = travel(spots.climbStart, 90, 200);
+  phone.network.setConnected(false);
+  await phone.standAt(spots.climbTurn);
+  await phone.guidance.navigateTo({ ...casualty, name: 'Ben' });
+  expect(await phone.learn('wayProblem')).toBeTruthy();
+  expect(phone.state.outlook.instruction).toMatchObject({
+    kind: 'direct',
+    inM: distanceM(spots.climbTurn, casualty),
+  });
+
+  phone.network.setConnected(true);
+  await phone.tick(Date.now() + 16_000);
+  const { geometry } = await phone.learn('leg');
+  await phone.ride(geometry);
+  expect(phone.state.outlook.instruction.kind).toBe('direct');
+  await phone.ride([geometry.at(-1), toLinePoint(casualty)], { speedKmh: 20 });
+  expect(phone.state.outlook.instruction.kind).toBe('arrived');
+});
