@@ -12,7 +12,7 @@ const FILES = {
 };
 
 type Topology = Parameters<typeof mesh>[0];
-type GeometryObject = Topology['objects'][string];
+type GeometryObject = NonNullable<Parameters<typeof mesh>[1]>;
 type Collection = Extract<GeometryObject, { type: 'GeometryCollection' }>;
 type Atlas = Topology & { objects: Record<'land' | 'countries', Collection> };
 
