@@ -111,6 +111,7 @@ export function extractCorridor(graph: Graph, line: readonly LinePoint[]): Array
     arcBearing: pick(graph.arcBearing, arcs),
     nodeFlags: pick(graph.nodeFlags, nodes),
     nodeNote: pick(graph.nodeNote, nodes).map(newText),
+    nodePocket: pick(graph.nodePocket, nodes),
     stateArc: pick(graph.stateArc, states).map(newArc),
     stateFirstTurn: turns.firsts,
     turnState: pick(graph.turnState, turns.items).map(newState),

@@ -38,6 +38,8 @@ const COLUMNS = {
   exitArc: Uint32Array,
   nodeFlags: Uint16Array,
   nodeNote: Uint32Array,
+  /** Shared by the nodes of a dead end, however it branches; 0 on a through way. */
+  nodePocket: Uint32Array,
   stateArc: Uint32Array,
   stateFirstTurn: Uint32Array,
   turnState: Uint32Array,

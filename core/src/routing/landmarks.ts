@@ -1,29 +1,27 @@
+import FlatQueue from 'flatqueue';
 import type { RidingProfile } from '../schemas/route';
 import { edgeLengthM, forProfile, joinedEdges, type Links } from './arcs';
-import { Frontier } from './frontier';
 import type { Columns, Graph } from './graph';
 import { PROFILE_ORDER } from './profiles';
 import type { Snap } from './snap';
 
 /** The cost from a node to every other, ignoring one-ways and turns, so never above the true cost. */
-function costsFrom(links: Links, edgeCost: Float32Array, origin: number): Float32Array {
+function costsFrom(links: Links, edgeCost: Float32Array, origin: number): Float64Array {
   const { nodeFirstExit, exitArc, arcHead } = links;
-  const costs = new Float32Array(nodeFirstExit.length - 1).fill(Infinity);
-  const frontier = new Frontier(costs.length);
-  frontier.restart();
-  frontier.enqueue(origin, -1, 0);
-  for (let node = frontier.next(Infinity); node >= 0; node = frontier.next(Infinity)) {
-    costs[node] = frontier.costs[node];
+  const costs = new Float64Array(nodeFirstExit.length - 1).fill(Infinity);
+  const queue = new FlatQueue<number>();
+  queue.push(origin, (costs[origin] = 0));
+  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
     for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
-      const arc = exitArc[exit];
-      const cost = frontier.costs[node] + edgeCost[arc >> 1];
-      if (frontier.improves(arcHead[arc], cost)) frontier.enqueue(arcHead[arc], node, cost);
+      const next = arcHead[exitArc[exit]];
+      const cost = costs[node] + edgeCost[exitArc[exit] >> 1];
+      if (cost < costs[next]) queue.push(next, (costs[next] = cost));
     }
   }
   return costs;
 }
 
-function farthestNode(costs: Float32Array): number {
+function farthestNode(costs: Float64Array): number {
   let farthest = 0;
   let highest = -1;
   for (let node = 0; node < costs.length; node++) {

@@ -60,3 +60,9 @@ export const PROFILE_ORDER = ridingProfileSchema.options;
 
 /** Dearer than any detour, so a destination-only way is entered only when no other way leads there. */
 export const DESTINATION_COST = 60_000;
+
+/**
+ * For entering a dead end. Every way to a place inside pays it alike, so it only keeps a rider from
+ * being sent in to turn round, and spares the search most of a town.
+ */
+export const POCKET_COST = 600;

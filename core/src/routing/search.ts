@@ -4,7 +4,7 @@ import type { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { lowerBoundTo } from './landmarks';
 import { pathAlong, type Path } from './path';
-import { DESTINATION_COST } from './profiles';
+import { DESTINATION_COST, POCKET_COST } from './profiles';
 import { alongArcM, junctionOf, type Snap } from './snap';
 import { FLAG } from './ways';
 
@@ -19,20 +19,25 @@ export interface Goal {
 }
 
 export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap): Goal {
-  const { arcHead, edgeFlags } = graph;
+  const { arcHead, edgeFlags, nodePocket } = graph;
   const { destination } = FLAG;
   const junction = junctionOf(graph, end);
   const edge = junction < 0 ? end.edge : -1;
   const lowerBound = lowerBoundTo(graph, profile, end);
   const entryCost = edge >= 0 && edgeFlags[edge] & destination ? DESTINATION_COST : 0;
+  const endNodes = junction < 0 ? [arcHead[2 * edge], arcHead[2 * edge + 1]] : [junction];
+  const pocket = Math.max(...endNodes.map((node) => nodePocket[node]));
+  const pocketCost = pocket ? POCKET_COST : 0;
   return {
     placeOn(arc) {
-      if (arc >> 1 === edge) return alongArcM(graph, end, arc);
+      if (junction < 0) return arc >> 1 === edge ? alongArcM(graph, end, arc) : -1;
       if (arcHead[arc ^ 1] === junction) return 0;
       return arcHead[arc] === junction ? edgeLengthM(graph, arc >> 1) : -1;
     },
     leastCostAfter: (arc) =>
-      lowerBound(arcHead[arc]) + (edgeFlags[arc >> 1] & destination ? 0 : entryCost),
+      lowerBound(arcHead[arc]) +
+      (edgeFlags[arc >> 1] & destination ? 0 : entryCost) +
+      (nodePocket[arcHead[arc]] === pocket ? 0 : pocketCost),
   };
 }
 

@@ -12,6 +12,7 @@ import type { HeightAt, OsmData } from '../sources';
 import { splitWays, type Edge } from './edges';
 import { wayHeights } from './heights';
 import { edgeNetworks, tarmacEdges } from './networks';
+import { findPockets } from './pockets';
 import { readRestrictions } from './restrictions';
 import { shapeEdges, type Shapes } from './shapes';
 import { lawfulTurns } from './turns';
@@ -41,20 +42,22 @@ export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
   const network = {
     ...shapeEdges(edges, heightAt),
     ...linkNodes(new Uint32Array(edges.flatMap(({ head, tail }) => [head, tail])), passages.length),
-    edgeClass: Uint8Array.from(traits, ({ wayClass }) => WAY_CLASSES.indexOf(wayClass)),
-    edgeSurface: Uint8Array.from(traits, ({ surface }) => WAY_SURFACES.indexOf(surface)),
-    edgeFlags: Uint16Array.from(traits, ({ flags }) => flags),
-    edgeName: Uint32Array.from(traits, ({ name }) => textId(name)),
-    edgeRef: Uint32Array.from(traits, ({ ref }) => textId(ref)),
-    edgeNote: Uint32Array.from(traits, ({ note }) => textId(note)),
-    nodeFlags: Uint16Array.from(passages, (passage) => passage?.flags ?? 0),
-    nodeNote: Uint32Array.from(passages, (passage) => textId(passage?.note)),
+    edgeClass: new Uint8Array(traits.map(({ wayClass }) => WAY_CLASSES.indexOf(wayClass))),
+    edgeSurface: new Uint8Array(traits.map(({ surface }) => WAY_SURFACES.indexOf(surface))),
+    edgeFlags: new Uint16Array(traits.map(({ flags }) => flags)),
+    edgeName: new Uint32Array(traits.map(({ name }) => textId(name))),
+    edgeRef: new Uint32Array(traits.map(({ ref }) => textId(ref))),
+    edgeNote: new Uint32Array(traits.map(({ note }) => textId(note))),
+    nodeFlags: new Uint16Array(passages.map((passage) => passage?.flags ?? 0)),
+    nodeNote: new Uint32Array(passages.map((passage) => textId(passage?.note))),
   };
   for (const edge of tarmacEdges(network)) network.edgeFlags[edge] |= FLAG.tarmac;
 
+  const nodePocket = findPockets(network);
   const graph = {
     ...network,
-    ...lawfulTurns(network, readRestrictions(osm.relations, split, network)),
+    nodePocket,
+    ...lawfulTurns({ ...network, nodePocket }, readRestrictions(osm.relations, split, network)),
     edgeCost: new Float32Array(PROFILE_ORDER.length * edges.length),
     edgeNetwork: new Uint8Array(PROFILE_ORDER.length * edges.length),
   };

@@ -7,7 +7,7 @@ import {
   type Links,
 } from '@dustline/core/routing/arcs';
 import type { Columns } from '@dustline/core/routing/graph';
-import { DESTINATION_COST } from '@dustline/core/routing/profiles';
+import { DESTINATION_COST, POCKET_COST } from '@dustline/core/routing/profiles';
 import { FLAG } from '@dustline/core/routing/ways';
 import type { Restriction } from './restrictions';
 
@@ -18,7 +18,8 @@ const GATE_COST = 30;
 const FREE_TURN_DEG = 25;
 
 export type Turns = Pick<Columns, 'stateArc' | 'stateFirstTurn' | 'turnState' | 'turnCost'>;
-type Network = Links & Pick<Columns, 'edgeFlags' | 'edgeClass' | 'nodeFlags' | 'arcBearing'>;
+type Network = Links &
+  Pick<Columns, 'edgeFlags' | 'edgeClass' | 'nodeFlags' | 'nodePocket' | 'arcBearing'>;
 
 /** What may follow a run of arcs. */
 interface Rule {
@@ -42,13 +43,16 @@ function rulesByRun(restrictions: Restriction[]): Map<string, Rule> {
 }
 
 function costOfTurn(network: Network, from: number, to: number, isJunction: boolean): number {
-  if (to === (from ^ 1)) return U_TURN_COST;
-  const nodeFlags = network.nodeFlags[network.arcHead[from]];
+  const { arcHead, nodePocket } = network;
+  const pocketCost = nodePocket[arcHead[to]] && !nodePocket[arcHead[from]] ? POCKET_COST : 0;
+  if (to === (from ^ 1)) return pocketCost + U_TURN_COST;
+  const nodeFlags = network.nodeFlags[arcHead[from]];
   const angle = Math.abs(turnDeg(network, from, to));
   const entersDestination =
     !hasFlag(network, from, FLAG.destination) &&
     (hasFlag(network, to, FLAG.destination) || nodeFlags & FLAG.destination);
   return (
+    pocketCost +
     (isJunction && angle > FREE_TURN_DEG ? Math.round((RIGHT_ANGLE_COST * angle) / 90) : 0) +
     (nodeFlags & FLAG.gate ? GATE_COST : 0) +
     (entersDestination ? DESTINATION_COST : 0)
