@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { clockLeadMs, readClock, reconnectWaitMs } from '../src/live/link';
-import { isReportDue, presenceOf } from '../src/live/presence';
+import { isReportDue, presenceOf, trustedFix } from '../src/live/presence';
 import { listNames } from '../src/live/scopes';
 import {
   deliveryOf,
@@ -30,6 +30,15 @@ test.each([
   const due = (s: number) =>
     isReportDue(seen(isKmh, s * 1000), { sighting: seen(wasKmh, 0), sentAt: 0 }, s * 1000);
   expect([due(dueS - 1), due(dueS)]).toEqual([false, true]);
+});
+
+test('a fix from cell masts does not move a rider off a good one, unless it rules that out', () => {
+  const good = { ...ORIGIN, headingDeg: null, speedKmh: 0, t: 0 };
+  const rough = (northM: number, t: number) =>
+    trustedFix({ ...at(0, northM), t, accuracyM: 1500 }, good, t);
+  expect(rough(1200, 5000)).toBeUndefined();
+  expect(rough(1200, 60_000)).toMatchObject({ ...ORIGIN, t: 60_000 });
+  expect(rough(9000, 600_000)).toMatchObject(at(0, 9000));
 });
 
 test('reconnection backs off to 10 s, however long it has failed', () => {

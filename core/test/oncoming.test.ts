@@ -93,3 +93,10 @@ describe.each([
     );
   });
 });
+
+test('with a route, two who will meet in a bend are warned though they never face each other', () => {
+  const pair = [{ startM: 4000 }, { startM: 11_150, direction: -1 }];
+  const [alerts] = rideConvoy(pass, pair, { seconds: 450, seed: 6, route: new LineIndex(pass) });
+  expect(alerts).toHaveLength(1);
+  expect(alerts[0].aheadM).toBeGreaterThan(100);
+});

@@ -16,13 +16,14 @@ export const ONCOMING_REPEAT_MS = 60 * SECOND_MS;
 const FRESH_MS = 10 * SECOND_MS;
 const OPPOSED_DEG = 135;
 const CLOSING_KMH = 10;
+/** Riders this close may be on the two legs of one bend. */
+const BEND_M = 120;
 const LONGEST_GAP_MS = 5 * MINUTE_MS;
 /** Riders who come into range this soon after one another are one pack. */
 const PACK_GAP_MS = 20 * SECOND_MS;
 
 function headOn(a: Sighting, b: Sighting): boolean {
   if (a.headingDeg === null || b.headingDeg === null) return false;
-  if (Math.min(a.speedKmh, b.speedKmh) < MOVING_KMH) return false;
   if (Math.abs(wrapDegrees(a.headingDeg - b.headingDeg)) < OPPOSED_DEG) return false;
   const bearing = bearingDeg(a, b);
   const closingKmh =
@@ -31,9 +32,9 @@ function headOn(a: Sighting, b: Sighting): boolean {
   return closingKmh > CLOSING_KMH;
 }
 
-/** Both are on one road, and either ride it the same way or have already passed each other. */
-const willNotMeet = (a: Course | undefined, b: Course | undefined): boolean =>
-  !!a && !!b && (a.direction === b.direction || (b.place - a.place) * a.direction < 0);
+/** Unknown unless both are on the road. They meet if they ride it towards each other. */
+const willMeet = (a: Course | undefined, b: Course | undefined): boolean | undefined =>
+  a && b && a.direction !== b.direction && (b.place - a.place) * a.direction >= 0;
 
 /** The follower lately rode into the stretch on which the leader had no signal. */
 function followsThroughGap(follower: Trail, leader: Trail): boolean {
@@ -46,19 +47,19 @@ function followsThroughGap(follower: Trail, leader: Trail): boolean {
   });
 }
 
-function follows(follower: Trail, leader: Trail): boolean {
+function willMeetOnTrail(leader: Trail, follower: Trail): boolean | undefined {
   const ahead = courseOnOwnTrail(leader);
-  if (willNotMeet(ahead, courseOn(roadOfTrail(leader), follower))) return true;
-  return (
-    ahead.direction === 1 &&
-    followsThroughGap(follower, leader) &&
-    courseOnOwnTrail(follower).direction === 1
-  );
+  const verdict = willMeet(ahead, courseOn(roadOfTrail(leader), follower));
+  if (verdict === false || ahead.direction === -1) return verdict;
+  const isBehind =
+    followsThroughGap(follower, leader) && courseOnOwnTrail(follower).direction === 1;
+  return isBehind ? false : verdict;
 }
 
 /**
- * How far away the other rider is, if they are oncoming. On hairpins a mate one leg up also faces
- * the rider and closes in, so the route and both trails are asked whether the two can meet.
+ * How far away the other rider is, if they are oncoming. Hairpins fool the compass both ways: a
+ * mate one leg up faces the rider and closes in, while two who will meet in the bend ride towards
+ * it side by side. So the route and both trails are asked, and headings decide where none knows.
  */
 export function oncomingDistanceM(
   mine: Trail,
@@ -70,10 +71,21 @@ export function oncomingDistanceM(
   const them = theirs.at(-1);
   if (!me || !them || now - Math.min(me.t, them.t) >= FRESH_MS) return null;
   const apartM = distanceM(me, them);
-  if (apartM > ONCOMING_RANGE_M || !headOn(me, them)) return null;
+  if (apartM > ONCOMING_RANGE_M || Math.min(me.speedKmh, them.speedKmh) < MOVING_KMH) return null;
+  let oncoming = headOn(me, them);
+  if (!oncoming && (apartM > BEND_M || me.speedKmh + them.speedKmh <= CLOSING_KMH)) return null;
   const road = route && roadOfRoute(route);
-  if (road && willNotMeet(courseOn(road, mine), courseOn(road, theirs))) return null;
-  return follows(mine, theirs) || follows(theirs, mine) ? null : apartM;
+  const witnesses = [
+    () => road && willMeet(courseOn(road, mine), courseOn(road, theirs)),
+    () => willMeetOnTrail(theirs, mine),
+    () => willMeetOnTrail(mine, theirs),
+  ];
+  for (const ask of witnesses) {
+    const verdict = ask();
+    if (verdict === false) return null;
+    oncoming ||= verdict === true;
+  }
+  return oncoming ? apartM : null;
 }
 
 /** When each rider was last counted as oncoming. */

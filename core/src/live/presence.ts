@@ -1,3 +1,5 @@
+import type { Fix } from '../geo/fix';
+import { distanceM } from '../geo/point';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { MOVING_KMH, type Sighting } from './trail';
 
@@ -5,6 +7,7 @@ const MOVING_EVERY_MS = 5 * SECOND_MS;
 const STOPPED_EVERY_MS = 30 * SECOND_MS;
 // Fixes come a second apart, give or take, and one that is a little early must not cost a second.
 const SLACK_MS = SECOND_MS / 4;
+const ROUGH_FIX_M = 100;
 const SILENT_AFTER_MS = 2 * MINUTE_MS;
 const HIDDEN_AFTER_MS = 10 * MINUTE_MS;
 
@@ -28,4 +31,15 @@ export function isReportDue(latest: Sighting, last: SentReport | undefined, now:
   const moving = Math.max(latest.speedKmh, last.sighting.speedKmh) >= MOVING_KMH;
   const everyMs = moving ? MOVING_EVERY_MS : STOPPED_EVERY_MS;
   return latest !== last.sighting && Math.abs(now - last.sentAt) >= everyMs - SLACK_MS;
+}
+
+/**
+ * What a fix says of the rider. One from cell masts must not move them off a good one, as after a
+ * crash in a gorge: unless it rules that place out, it only confirms it now and then.
+ */
+export function trustedFix(fix: Fix, latest: Sighting | undefined, now: number): Fix | undefined {
+  if (!latest || fix.accuracyM <= ROUGH_FIX_M) return fix;
+  if (Math.abs(now - latest.t) < STOPPED_EVERY_MS) return undefined;
+  if (distanceM(latest, fix) > 2 * fix.accuracyM) return fix;
+  return { ...fix, lat: latest.lat, lon: latest.lon, speedKmh: 0 };
 }

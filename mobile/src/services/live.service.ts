@@ -9,14 +9,13 @@ import {
   quickMessageFeature,
 } from './live/quickMessage.service';
 import { sendSwitches, sharingFeature } from './live/sharing.service';
-import { acceptAlert, acceptOpenAlerts, resendSos } from './live/sosDelivery.service';
+import { acceptAlert, acceptOpenAlerts } from './live/sosDelivery.service';
 import { tick, type Feature } from './pulse.service';
 import { refreshScopes, rememberMember, rememberScope } from './riders.service';
 
 function dispatch(message: ServerMessage): void {
   switch (message.type) {
     case 'ready':
-      resendSos();
       sendSwitches();
       reportAgain();
       return void refreshScopes();

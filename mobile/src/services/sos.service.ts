@@ -1,17 +1,18 @@
 import { coversNewHold, withPlace, type SosCase } from '@dustline/core/live/sos';
 import type { SosReason } from '@dustline/core/schemas/sos';
 import { phone } from '../platform/phone';
+import { useLiveStore } from '../stores/liveStore';
 import { changeCase, openCases, useSosPromptStore, useSosStore } from '../stores/sosStore';
 import { newId } from '../utils/ids';
 import { keptStore } from './live/keptStore.service';
 import { ownSighting } from './live/ownPosition.service';
 import { announceSos, tendSiren } from './live/sosAlarm.service';
-import { deliverSos, hurrySos, stopSosDelivery } from './live/sosDelivery.service';
+import { deliverSos, hurrySos, resendSos, stopSosDelivery } from './live/sosDelivery.service';
 import { needTracking } from './location.service';
 import type { Feature } from './pulse.service';
 
 const kept = keptStore(useSosStore, 'sos');
-let stopWatching: (() => void) | undefined;
+let subscriptions: (() => void)[] | undefined;
 
 /** Nothing leaves the phone before it is on disk, so a kill can neither lose nor repeat an alert. */
 async function saveAndDeliver(now: number): Promise<void> {
@@ -20,7 +21,7 @@ async function saveAndDeliver(now: number): Promise<void> {
     state = useSosStore.getState();
     await kept.saved();
   } while (state !== useSosStore.getState());
-  if (stopWatching) deliverSos(now);
+  if (subscriptions) deliverSos(now);
 }
 
 function act(id: string, changes: Partial<SosCase>): Promise<void> {
@@ -60,11 +61,14 @@ export const sosFeature: Feature = {
   async open() {
     await kept.open();
     followCases(openCases(), openCases());
-    stopWatching = useSosStore.subscribe(({ cases }, before) => followCases(cases, before.cases));
+    subscriptions = [
+      useSosStore.subscribe(({ cases }, before) => followCases(cases, before.cases)),
+      useLiveStore.subscribe(({ linked }, before) => linked !== before.linked && resendSos()),
+    ];
   },
   close() {
-    stopWatching?.();
-    stopWatching = undefined;
+    subscriptions?.forEach((unsubscribe) => unsubscribe());
+    subscriptions = undefined;
     stopSosDelivery();
     announceSos([], []);
     useSosPromptStore.setState({}, true);

@@ -4,6 +4,7 @@ import { sendQuickMessage } from '../../services/live/quickMessage.service';
 import { QUICK_LABELS } from '../../stores/quickMessageStore';
 import { useActiveScopes } from '../../stores/ridersStore';
 import { useSharedScopes } from '../../stores/sharingStore';
+import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { Column } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
@@ -29,6 +30,9 @@ export function QuickMessageButton({ scopeId }: { scopeId?: string }): ReactElem
       {open && (
         <Sheet title={`Tell ${scope.name}`} onClose={() => setOpen(false)}>
           <Column gap="sm">
+            <AppText variant="ride" color="secondary">
+              They hear it, and see where you sent it.
+            </AppText>
             {(Object.keys(QUICK_LABELS) as QuickKind[]).map((kind) => (
               <Button
                 key={kind}

@@ -41,10 +41,16 @@ export function SharingIndicator({ compact }: SharingIndicatorProps): ReactEleme
   );
   if (compact) {
     return (
-      <Row role="status" gap="sm" style={[styles.indicator, styles.compact]}>
+      <Row
+        accessible
+        role="status"
+        aria-label={state + audience}
+        gap="sm"
+        style={[styles.indicator, styles.compact]}
+      >
         {icon}
         <AppText variant="ride" numberOfLines={1} style={styles.line}>
-          {state + audience}
+          {audience}
         </AppText>
       </Row>
     );

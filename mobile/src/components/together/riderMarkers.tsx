@@ -16,6 +16,7 @@ import { Icon } from '../kit/Icon';
 import { discMarker } from '../map/discMarker';
 import { QUICK_ICONS, ROLE_TAGS, type Tag } from './looks';
 
+const SILENT_ICON = 'cloud-offline';
 const TAG_HEIGHT = typography.tag.lineHeight + 2 * space.hair;
 const TAG_WIDTH = 2 * sizes.control;
 
@@ -54,7 +55,7 @@ const drawn = new WeakMap<LatLon, SceneMarker>();
 
 /** A disc centred on its place, with a tag hanging under it. */
 function pin({ disc, size, tag, tagAbove, ...fields }: Pin): SceneMarker {
-  const look = [fields.label, size, tag?.label].join();
+  const look = [fields.label, fields.zIndex, size, tag?.label].join();
   const known = drawn.get(fields.at);
   if (known?.look === look) return known;
   const box = tag
@@ -74,39 +75,39 @@ interface RiderLook {
   silent: boolean;
   /** In a crowd only the crew is tagged, so that it stands out. */
   crowded: boolean;
+  sought: boolean;
   onPress?: () => void;
 }
 
 export function riderMarker(
   { userId, displayName, role }: Membership,
   at: LatLon,
-  { silent, crowded, onPress }: RiderLook,
+  { silent, crowded, sought, onPress }: RiderLook,
 ): SceneMarker {
   const badge = ROLE_TAGS[role];
-  const size = badge ? sizes.touch : crowded ? sizes.icon + space.hair : sizes.largeIcon;
+  const plain = crowded && !sought;
+  const size = badge ? sizes.touch : plain ? sizes.icon + space.hair : sizes.largeIcon;
   const name: Tag = { label: displayName.split(' ')[0], color: 'ink' };
-  const tag = badge ?? (crowded ? undefined : name);
+  const tag = badge ?? (plain ? undefined : name);
+  const collar = { backgroundColor: colors[silent || !badge ? 'quiet' : badge.color] };
+  const face =
+    silent && !tag ? (
+      discMarker(
+        { id: userId, at, label: displayName },
+        { icon: SILENT_ICON, ground: 'quiet', ink: 'ink', size },
+      ).view
+    ) : (
+      <Avatar name={displayName} size={badge ? sizes.avatar : size} greyed={silent} />
+    );
   return pin({
     id: `rider-${userId}`,
     at,
     label: [displayName, badge?.label, silent && 'silent'].filter(Boolean).join(', '),
-    zIndex: badge ? markerLayers.crew : markerLayers.rider,
+    zIndex: badge || sought ? markerLayers.crew : markerLayers.rider,
     onPress,
     size,
-    tag: tag && silent ? { ...tag, icon: 'cloud-offline', color: 'quiet' } : tag,
-    disc: badge ? (
-      <View
-        style={[
-          styles.centre,
-          styles.collar,
-          { backgroundColor: colors[silent ? 'quiet' : badge.color] },
-        ]}
-      >
-        <Avatar name={displayName} greyed={silent} />
-      </View>
-    ) : (
-      <Avatar name={displayName} size={size} greyed={silent} />
-    ),
+    tag: tag && silent ? { ...tag, icon: SILENT_ICON, color: 'quiet' } : tag,
+    disc: badge ? <View style={[styles.centre, styles.collar, collar]}>{face}</View> : face,
   });
 }
 

@@ -48,7 +48,8 @@ export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarke
       ...riders.map(({ member, position }) =>
         riderMarker(member, position, {
           silent: presenceOf(position.ts, now) !== 'live',
-          crowded: riders.length > CROWD_SIZE && member.userId !== soughtId,
+          crowded: riders.length > CROWD_SIZE,
+          sought: member.userId === soughtId,
           onPress() {
             const from = useLocationStore.getState().fix;
             const state = formatRiderState(position, from, currentRider().units, Date.now());

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { memberOf } from '@dustline/core/live/scopes';
@@ -61,10 +61,14 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   const company: LatLon[] = riders.flatMap(({ at }) => (at === fix ? [] : at));
   const scenery = company.length > 0 ? company : (eventRoute?.thumbnail.map(toLatLon) ?? []);
   const view = useRidersCamera(sought ? [sought] : scenery.concat(fix ?? []));
-  const seek = (userId?: string): void => {
-    setSoughtId(userId);
-    view.fit();
-  };
+  const { fit } = view;
+  const seek = useCallback(
+    (userId?: string) => {
+      setSoughtId(userId);
+      fit();
+    },
+    [fit],
+  );
 
   return (
     <>

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { rollCall } from '@dustline/core/live/roster';
+import { rollCall, type PlacedRider } from '@dustline/core/live/roster';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AppText } from '../../components/kit/AppText';
 import { Avatar } from '../../components/kit/Avatar';
@@ -9,6 +9,8 @@ import { Column } from '../../components/kit/Layout';
 import { Sheet } from '../../components/kit/Sheet';
 import { Touchable } from '../../components/kit/Touchable';
 import { MemberRow } from '../../components/together/MemberRow';
+import { SharingSwitch } from '../../components/together/SharingSwitch';
+import { SosReachNotice } from '../../components/together/SosReachNotice';
 import { sizes, space, surfaces } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
 import { useLiveStore } from '../../stores/liveStore';
@@ -20,6 +22,14 @@ interface RiderFinderProps {
 
 const AVATARS_SHOWN = 2;
 
+// Positions come every second, and only the rows of those who moved need drawing again.
+const PlacedRow = memo(function PlacedRow({
+  onFind,
+  ...row
+}: PlacedRider & Pick<RiderFinderProps, 'onFind'> & { now: number }) {
+  return <MemberRow bare {...row} onPress={() => onFind(row.member.userId)} />;
+});
+
 /** Counts who is live, and opens the list from which the map is sent to a rider. */
 export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -28,10 +38,13 @@ export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
   const { live, silent, unseen } = rollCall(scope, positions, now);
   const count = `${live.length} of ${scope.members.length} live`;
   const detail = silent.length > 0 ? `${silent.length} silent` : 'Find a rider';
-  const find = (userId: string): void => {
-    setOpen(false);
-    onFind(userId);
-  };
+  const find = useCallback(
+    (userId: string) => {
+      setOpen(false);
+      onFind(userId);
+    },
+    [onFind],
+  );
   return (
     <>
       <Touchable label={`${count}, ${detail}`} onPress={() => setOpen(true)} style={styles.bar}>
@@ -57,14 +70,10 @@ export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
           height="70%"
           onClose={() => setOpen(false)}
         >
+          <SharingSwitch scope={scope} />
+          <SosReachNotice scope={scope} />
           {[...silent, ...live].map((rider) => (
-            <MemberRow
-              key={rider.member.userId}
-              {...rider}
-              now={now}
-              bare
-              onPress={() => find(rider.member.userId)}
-            />
+            <PlacedRow key={rider.member.userId} {...rider} now={now} onFind={find} />
           ))}
           {unseen.map((member) => (
             <MemberRow key={member.userId} member={member} now={now} bare />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { boundsAround, boundsOf, contains, type Bounds } from '@dustline/core/geo/bounds';
 import { distanceM, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { CONTROLS_PADDING } from '../../components/map/cameras';
@@ -50,7 +50,7 @@ export function useRidersCamera(places: readonly LatLon[]): {
   return {
     camera,
     fitting: mode !== 'free',
-    fit: () => setMode('due'),
+    fit: useCallback(() => setMode('due'), []),
     release: () => setMode('free'),
   };
 }

@@ -1,5 +1,5 @@
 import type { Fix } from '@dustline/core/geo/fix';
-import { isReportDue, presenceOf, type SentReport } from '@dustline/core/live/presence';
+import { isReportDue, trustedFix, type SentReport } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { hasStoodTooLong } from '@dustline/core/live/standstill';
 import { extendTrail, MOVING_KMH, type Sighting, type Trail } from '@dustline/core/live/trail';
@@ -11,8 +11,6 @@ import { sharedScopes, useSharingStore } from '../../stores/sharingStore';
 import type { Feature } from '../pulse.service';
 import { sendOnLink, toServerTime } from './link.service';
 
-const ROUGH_FIX_M = 100;
-
 let motion = AT_REST;
 let trail: Trail = [];
 let last: (SentReport & { audience: string }) | undefined;
@@ -20,10 +18,10 @@ let last: (SentReport & { audience: string }) | undefined;
 export const ownTrail = (): Trail => trail;
 export const ownSighting = (): Sighting | undefined => trail.at(-1);
 
-function sight(fix: Fix): void {
+function sight(reading: Fix): void {
   const now = Date.now();
-  const latest = ownSighting();
-  if (fix.accuracyM > ROUGH_FIX_M && latest && presenceOf(latest.t, now) === 'live') return;
+  const fix = trustedFix(reading, ownSighting(), now);
+  if (!fix) return;
   // A fix is stamped by the phone's clock or by the satellites', which the server's agrees with.
   const ageMs = Math.max(0, Math.min(now - fix.t, Math.abs(toServerTime(now) - fix.t)));
   motion = trackMotion(motion, fix);

@@ -9,6 +9,7 @@ import {
 } from '@dustline/core/live/sos';
 import type { SosAlert } from '@dustline/core/schemas/sos';
 import { SECOND_MS } from '@dustline/core/time';
+import { phone } from '../../platform/phone';
 import { useLiveStore } from '../../stores/liveStore';
 import { activeScopes } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
@@ -102,7 +103,7 @@ function send(message: SosMessage, now: number): void {
     return;
   }
   attempt.byHttp = true;
-  void post(message);
+  post(message).catch(phone().reportError);
 }
 
 /** Sends whatever the server lacks. Nothing is awaited, as a background task has only seconds. */
@@ -123,7 +124,7 @@ export function deliverSos(now: number): void {
 /** Makes every message due now, such as after the rider changed one. */
 export const hurrySos = (): void => tries.clear();
 
-/** Whatever went out on the last socket may have gone down with it. */
+/** For when a socket closes or opens: whatever went out before may have been lost. */
 export function resendSos(): void {
   hurrySos();
   receiptsSent.clear();

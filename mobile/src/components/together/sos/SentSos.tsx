@@ -16,6 +16,7 @@ import { Card, Row } from '../../kit/Layout';
 import { Touchable } from '../../kit/Touchable';
 import { LocationBanner } from '../../map/LocationBanner';
 import { CoordinatesCard } from './CoordinatesCard';
+import { SceneMap } from './SceneMap';
 import { SosPage } from './SosPage';
 import { sosStatus } from './sosStatus';
 import { TwoStepButton } from './TwoStepButton';
@@ -105,6 +106,7 @@ export function SentSos({ sos }: { sos: SosCase }): ReactElement {
           <ReasonPicker sos={sos} />
         </>
       )}
+      {sos.place && <SceneMap sos={sos} place={sos.place} />}
     </SosPage>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SosCase } from '@dustline/core/live/sos';
-import { sosTitle } from '@dustline/core/text/sos';
+import { SOS_DISCLAIMER, sosTitle } from '@dustline/core/text/sos';
 import { formatWayTo } from '@dustline/core/text/whereabouts';
 import { colors, sizes, space } from '../../../config/theme';
 import { useLocationStore } from '../../../stores/locationStore';
@@ -38,6 +38,7 @@ export function SosStrip({ cases }: { cases: SosCase[] }): ReactElement {
           <AppText variant="ride" numberOfLines={1}>
             {detail}
           </AppText>
+          {sos.mine && <AppText variant="tag">{SOS_DISCLAIMER}</AppText>}
         </Column>
         <Icon name="chevron-up" />
       </Touchable>
@@ -49,9 +50,10 @@ const styles = StyleSheet.create({
   strip: { backgroundColor: colors.sos },
   row: {
     minHeight: sizes.control,
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
   },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../kit/Button';
 import type { IconName } from '../../kit/Icon';
-import { Row } from '../../kit/Layout';
+import { Column } from '../../kit/Layout';
 
 interface TwoStepButtonProps {
   icon: IconName;
@@ -10,7 +10,10 @@ interface TwoStepButtonProps {
   onConfirm: () => void;
 }
 
-/** Asks in place, because dialogs open underneath an SOS page. */
+/**
+ * Asks in place, because dialogs open underneath an SOS page. "Not yet" takes the first button's
+ * spot at the foot of the page, so that a shaken rider who keeps tapping confirms nothing.
+ */
 export function TwoStepButton({
   confirmLabel,
   onConfirm,
@@ -19,9 +22,9 @@ export function TwoStepButton({
   const [asking, setAsking] = useState(false);
   if (!asking) return <Button tone="secondary" {...first} onPress={() => setAsking(true)} />;
   return (
-    <Row gap="sm">
-      <Button grow tone="secondary" label="Not yet" onPress={() => setAsking(false)} />
-      <Button grow label={confirmLabel} onPress={onConfirm} />
-    </Row>
+    <Column gap="sm">
+      <Button label={confirmLabel} onPress={onConfirm} />
+      <Button tone="secondary" label="Not yet" onPress={() => setAsking(false)} />
+    </Column>
   );
 }
