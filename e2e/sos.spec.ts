@@ -1,0 +1,102 @@
+import { sosApi } from '@dustline/core/api/sos';
+import { formatCoordinates } from '@dustline/core/text/whereabouts';
+import { spots } from '@dustline/dev/region/practiceSpots';
+import { groupOf, signUpAll } from '../backend/test/support/live';
+import type { BrowserPhone } from './support/browserPhone';
+import { expect, test } from './support/fixtures';
+
+const DISCLAIMER = 'This does not contact emergency services';
+const sosPage = ({ page }: BrowserPhone) => page.getByRole('alertdialog');
+
+test('acceptance 9: B and C get A’s SOS with its position, and B acknowledges it', async ({
+  riderPhone,
+  server,
+}) => {
+  const [anna, biel, carla] = await signUpAll(
+    server,
+    'Anna Puigdomènech i Vilarrubla',
+    'Biel',
+    'Carla',
+  );
+  await groupOf(anna, biel, carla);
+  const [a, b, c] = await Promise.all([anna, biel, carla].map((rider) => riderPhone(rider)));
+  await c.page.setViewportSize({ width: 360, height: 640 });
+  await Promise.all([a.place(spots.hairpinsTop), b.place(spots.hairpinsFoot), c.place(spots.pass)]);
+
+  await a.hold('SOS', 1000);
+  expect(await anna.call(sosApi.open)).toEqual([]);
+  await expect(sosPage(a)).toBeHidden();
+  await a.hold('SOS', 3200);
+  await expect(sosPage(a)).toContainText('Received by 2 of 2');
+  await a.choose('Crash');
+  for (const receiver of [b, c]) {
+    for (const text of [
+      'SOS from Anna',
+      'Crash',
+      ...formatCoordinates(spots.hairpinsTop),
+      DISCLAIMER,
+    ]) {
+      await expect(sosPage(receiver)).toContainText(text);
+    }
+    expect((await receiver.signals('alarm'))[0]).toBe('on');
+    expect(await receiver.signals('notification')).toEqual([
+      expect.stringContaining('SOS from Anna'),
+    ]);
+  }
+  await b.inspect('sos-received');
+
+  await b.tap('Acknowledge');
+  await expect(sosPage(a)).toContainText(/Acknowledged.*By Biel/);
+  expect(await anna.call(sosApi.open)).toMatchObject([{ state: 'acknowledged' }]);
+  await expect(sosPage(c)).toContainText('Acknowledged by Biel');
+  await a.inspect('sos-acknowledged');
+  await c.inspect('sos-received-small');
+
+  await b.tap('Navigate to');
+  await expect(b.button(/^SOS from Anna.*m north/)).toBeVisible();
+  await expect(b.lines('detour').first()).toBeAttached();
+  await b.inspect('sos-riding-there');
+
+  await a.tap('Resolve SOS');
+  await a.inspect('sos-resolve');
+  await a.tap('Yes, I am safe');
+  await expect(sosPage(c)).toBeHidden();
+  await expect(b.button(/^SOS from Anna/)).toHaveCount(0);
+
+  // A rider who cannot hold the button gets there by taps.
+  for (const button of ['SOS', 'Send SOS now', 'Yes, send']) await c.tap(button);
+  await expect(sosPage(a)).toContainText('SOS from Carla');
+});
+
+test('acceptance 10: an SOS raised offline is delivered once the connection returns', async ({
+  riderPhone,
+  server,
+}) => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const [a, b] = await Promise.all([riderPhone(anna), riderPhone(biel)]);
+  await a.page.setViewportSize({ width: 360, height: 640 });
+  await a.place(spots.ford);
+  await expect(a.button('SOS')).toContainText('No riders');
+  await a.tap('SOS');
+  await expect(sosPage(a)).toContainText('Nobody would receive it');
+  await expect(sosPage(a)).toContainText(DISCLAIMER);
+  await a.inspect('sos-alone');
+  await a.tap('Close');
+
+  await groupOf(anna, biel);
+  await expect(a.button('SOS')).not.toContainText('No riders');
+  await a.setConnected(false);
+  await a.hold('SOS', 3200);
+  await expect(sosPage(a)).toContainText(/Not delivered yet.*The server does not have it/);
+  await a.inspect('sos-not-delivered');
+  await a.page.reload();
+  await expect(sosPage(a)).toContainText('Not delivered yet');
+  await a.tap('Put aside');
+  await expect(a.button('Your SOS, Not delivered yet')).toBeVisible();
+  await expect(sosPage(b)).toBeHidden();
+  await a.inspect('sos-aside');
+
+  await a.setConnected(true);
+  await expect(sosPage(b)).toContainText(formatCoordinates(spots.ford)[0]);
+  await expect(a.button('Your SOS, Delivered')).toBeVisible();
+});

@@ -1,0 +1,149 @@
+import { authApi } from '@dustline/core/api/auth';
+import { presenceOf } from '@dustline/core/live/presence';
+import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
+import { apiClient } from '@dustline/dev/server/apiClient';
+import { connect, groupOf, signUpAll } from '../../backend/test/support/live';
+import { testServer } from '../../backend/test/support/server';
+import { at, ORIGIN } from '../../core/test/support/lines';
+import { livePhones, movableClock, until, type LivePhone } from './support/livePhone';
+
+const server = testServer();
+const advanceClock = movableClock();
+const phonesOf = livePhones(server);
+const NORTHWARD = { speedKmh: 50, headingDeg: 0 };
+
+async function pair() {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const group = await groupOf(anna, biel);
+  const [phone, mate] = await phonesOf(anna, biel);
+  const seen = () => mate.positionOf(anna, group);
+  return { phone, mate, both: [phone, mate], group, seen };
+}
+
+const relinked = (phone: LivePhone) =>
+  until([phone], () => expect(phone.state('Live').linked).toBe(true));
+
+test('fixes alone drive a position every 5 s while moving', async () => {
+  const { phone, mate, seen } = await pair();
+  for (let second = 0; second <= 15; second++) {
+    await phone.fixAt(at(0, second * 14), NORTHWARD);
+    advanceClock(1000);
+  }
+  const times = phone.reports().map(({ sentAt }) => sentAt);
+  expect(times.length).toBeGreaterThanOrEqual(4);
+  expect(Math.min(...times.slice(1).map((time, i) => time - times[i]))).toBeGreaterThan(4500);
+  await until([mate], () => expect(seen().lat).toBeCloseTo(phone.reports().at(-1).lat, 4));
+});
+
+test.each([3, -3])('phones whose clocks are %i hours out see each other live', async (hours) => {
+  server.advanceClock(hours * HOUR_MS);
+  try {
+    const { phone, both, seen } = await pair();
+    await phone.fixAt(ORIGIN, { t: server.context.now() });
+    await until(both, () => expect(Math.abs(Date.now() - seen().ts)).toBeLessThan(MINUTE_MS));
+  } finally {
+    server.advanceClock(-hours * HOUR_MS);
+  }
+});
+
+test('a fix that the system held back arrives as old as it is, and outlives a restart', async () => {
+  const { phone, mate, both, seen } = await pair();
+  await phone.fixAt(ORIGIN, { t: Date.now() - 3 * MINUTE_MS });
+  await until(both, () => expect(presenceOf(seen().ts, Date.now())).toBe('silent'));
+  advanceClock(10 * MINUTE_MS);
+  await mate.tick();
+  await mate.launch({ connected: false });
+  expect(seen()).toMatchObject(ORIGIN);
+  expect(presenceOf(seen().ts, Date.now())).toBe('hidden');
+});
+
+test('a socket that goes quiet is replaced, and tries never stop or get 10 s apart', async () => {
+  const [phone] = await phonesOf(await server.signUp('Anna'));
+  const { openSocket } = phone.network;
+  const tries: number[] = [];
+  let second = 0;
+  phone.network.openSocket = (_url, { onClose }) => {
+    tries.push(second);
+    queueMicrotask(onClose);
+    return { send() {}, close() {} };
+  };
+  for (; second < 300; second++) {
+    advanceClock(1000);
+    await phone.tick();
+  }
+  expect(tries[0]).toBeLessThan(30);
+  const waits = [...tries.slice(1), second].map((time, i) => time - tries[i]);
+  expect(Math.max(...waits)).toBeLessThanOrEqual(10);
+  expect(tries.length).toBeLessThan(65);
+
+  phone.network.openSocket = openSocket;
+  phone.goOffline();
+  await phone.tick();
+  phone.network.setConnected(true);
+  await until([], () => expect(phone.state('Live').linked).toBe(true));
+});
+
+test('a session that the server ends asks to sign in again, and then links again', async () => {
+  const [phone] = await phonesOf(await server.signUp('Anna'));
+  await apiClient(server.url, phone.token!)(authApi.signOut);
+  await until([phone], () => expect(phone.state('Session').expired).toBe(true));
+  expect(phone.state('Live').linked).toBe(false);
+  await phone.signIn(server, phone.rider.user.email);
+  await relinked(phone);
+});
+
+test.each([true, false])(
+  'with the warning %s, an oncoming mate is announced or not',
+  async (warnOncoming) => {
+    const [anna, biel] = [
+      await server.signUp('Anna', { warnOncoming }),
+      await server.signUp('Biel'),
+    ];
+    const group = await groupOf(anna, biel);
+    const [phone] = await phonesOf(anna);
+    const link = await connect(server, biel);
+    await phone.fixAt(ORIGIN, NORTHWARD);
+    link.report([group], { ...at(0, 400), headingDeg: 180 });
+    await until([phone], () => expect(phone.positionOf(biel, group)).toBeDefined());
+    expect(phone.state('Alert').oncoming?.detail).toBe(warnOncoming ? 'Biel, 400 m' : undefined);
+    expect(phone.signalled('speak')).toEqual(warnOncoming ? ['Caution, oncoming rider'] : []);
+  },
+);
+
+test('a community rider coming the other way is announced without a name', async () => {
+  const [anna, stranger] = await Promise.all(
+    ['Anna', 'Pau'].map((name) => server.signUp(name, { communityVisible: true })),
+  );
+  const [phone] = await phonesOf(anna);
+  const link = await connect(server, stranger);
+  await phone.fixAt(ORIGIN, NORTHWARD);
+  link.report([], { ...at(0, 300), headingDeg: 180, community: true });
+  await until([phone], () =>
+    expect(phone.state('Alert').oncoming).toMatchObject({ detail: 'Keep to your side' }),
+  );
+  expect(phone.state('Live').positions).toEqual({});
+});
+
+test('a quick message waits for signal, is spoken once, and expires', async () => {
+  const { phone, mate, both, group } = await pair();
+  const held = () => mate.app('stores/quickMessageStore').useQuickMessageStore.getState().messages;
+  await phone.fixAt(ORIGIN);
+  phone.goOffline();
+  phone.quick.sendQuickMessage(group.id, 'puncture');
+  await phone.tick();
+  await phone.launch();
+  await until(both, () => expect(held()).toMatchObject([{ kind: 'puncture', position: ORIGIN }]));
+  await until(both, () => expect(phone.notices.at(-1)).toBe('“Puncture” was sent.'));
+
+  await relinked(await mate.launch());
+  phone.quick.sendQuickMessage(group.id, 'all-ok');
+  await until(both, () =>
+    expect(mate.signalled('speak')).toEqual([
+      'Message from Anna: Puncture',
+      'Message from Anna: All OK',
+    ]),
+  );
+  expect(phone.signalled('speak')).toEqual([]);
+  advanceClock(30 * MINUTE_MS);
+  await until(both, () => expect(held()).toEqual([]));
+});

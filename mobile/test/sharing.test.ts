@@ -1,0 +1,137 @@
+import { eventsApi } from '@dustline/core/api/events';
+import { groupsApi } from '@dustline/core/api/groups';
+import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
+import {
+  byId,
+  eventOf,
+  groupOf,
+  moveEvent,
+  shortRoute,
+  signUpAll,
+} from '../../backend/test/support/live';
+import { testServer } from '../../backend/test/support/server';
+import { at, ORIGIN } from '../../core/test/support/lines';
+import { livePhones, movableClock, until } from './support/livePhone';
+
+const server = testServer();
+const advanceClock = movableClock();
+const phonesOf = livePhones(server);
+
+async function sharingRider() {
+  const anna = await server.signUp('Anna');
+  await groupOf(anna);
+  const [phone] = await phonesOf(anna);
+  await phone.fixAt(ORIGIN);
+  return phone;
+}
+
+test('joining a group turns sharing on, says so, and asks for notifications', async () => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const { code } = await groupOf(anna);
+  const [phone] = await phonesOf(biel);
+  await phone.fixAt(ORIGIN);
+  expect([phone.reports(), phone.signals, phone.tracking]).toEqual([[], [], false]);
+  await biel.call(groupsApi.join, { body: { code } });
+  await until([phone], () => expect([phone.reports().length, phone.tracking]).toEqual([1, true]));
+  expect(phone.notices).toEqual(['Sunday crew can now see where you are.']);
+  expect(phone.signalled('allowNotifications')).toHaveLength(1);
+});
+
+test('a stop made with no signal holds at once, through a restart, and reaches the others', async () => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const group = await groupOf(anna, biel);
+  const [phone, mate] = await phonesOf(anna, biel);
+  await phone.fixAt(ORIGIN);
+  await until([phone, mate], () => expect(mate.positionOf(anna, group)).toMatchObject(ORIGIN));
+  phone.goOffline();
+  phone.sharing.stopAllSharing();
+  await until([phone], () => expect(phone.tracking).toBe(false));
+
+  phone.httpFault = ({ method }) => (method === 'put' ? 'request lost' : 'none');
+  await phone.launch();
+  await until([phone], () => expect(phone.state('Live').linked).toBe(true));
+  await phone.fixAt(at(0, 500));
+  expect(phone.reports()).toHaveLength(1);
+  phone.httpFault = () => 'none';
+  advanceClock(10_000);
+  await until([phone, mate], () => expect(mate.positionOf(anna, group)).toBeUndefined());
+});
+
+test('an event that goes live asks, shares only on a yes, and stops when it ends', async () => {
+  const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
+  const event = await eventOf({ state: 'scheduled' }, olga, biel);
+  const [phone] = await phonesOf(biel);
+  await phone.fixAt(ORIGIN);
+  await moveEvent(olga, event, 'live');
+  await until([phone], () =>
+    expect(phone.signalled('notify')).toMatchObject([{ title: 'Three passes is live' }]),
+  );
+  expect([phone.reports(), phone.tracking]).toEqual([[], false]);
+  phone.sharing.startSharing(event.id);
+  await until([phone], () => expect(phone.positionOf(biel, event)).toMatchObject(ORIGIN));
+  await moveEvent(olga, event, 'ended');
+  await until([phone], () => expect(phone.tracking).toBe(false));
+  expect(phone.notices.at(-1)).toBe('Three passes has ended. Sharing with it has stopped.');
+  expect(phone.positionOf(biel, event)).toBeUndefined();
+});
+
+test('a rider who was away hears of a new route, and then has it with no signal', async () => {
+  const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
+  const event = await eventOf({ state: 'scheduled' }, olga, biel);
+  const [phone] = await phonesOf(biel);
+  const routeFiles = () =>
+    [...phone.disk.keys()].filter((path) => /shared-routes.*json/.test(path));
+  await until([phone], () => expect(routeFiles()).toHaveLength(1));
+  phone.kill();
+  const { routeId } = await olga.call(eventsApi.edit, {
+    ...byId(event),
+    body: { route: shortRoute('Plan B') },
+  });
+  await phone.launch();
+  await until([phone], () => expect(routeFiles()).toEqual([expect.stringContaining(routeId!)]));
+  expect(phone.notices).toEqual(['The route of Three passes has changed.']);
+
+  await phone.launch({ connected: false });
+  expect(phone.state('Riders').scopes[event.id]).toMatchObject({ routeId });
+  const { loadSharedRoute } = phone.app('services/live/sharedRoutes.service');
+  expect(await loadSharedRoute(event.id, routeId)).toMatchObject({ name: 'Plan B' });
+});
+
+describe('six hours', () => {
+  test('at one spot end sharing, with a notice', async () => {
+    const phone = await sharingRider();
+    advanceClock(6 * HOUR_MS - MINUTE_MS);
+    await phone.fixAt(at(60, 0));
+    expect(phone.sharedNames()).toEqual(['Sunday crew']);
+    advanceClock(MINUTE_MS);
+    await until([phone], () => expect([phone.sharedNames(), phone.tracking]).toEqual([[], false]));
+    expect(phone.signalled('notify')).toMatchObject([{ title: 'Sharing has stopped' }]);
+  });
+
+  test('with the app closed end it before home is sent', async () => {
+    const phone = await sharingRider();
+    phone.kill();
+    advanceClock(30 * HOUR_MS);
+    await phone.launch();
+    await phone.fixAt(at(90_000, 0));
+    await until([phone], () => expect(phone.state('Live').linked).toBe(true));
+    expect([phone.sharedNames(), phone.reports().length]).toEqual([[], 1]);
+  });
+
+  test('of riding do not', async () => {
+    const phone = await sharingRider();
+    for (let hour = 1; hour <= 9; hour++) {
+      advanceClock(HOUR_MS);
+      await phone.fixAt(at(hour * 1000, 0));
+    }
+    expect(phone.sharedNames()).toEqual(['Sunday crew']);
+  });
+
+  test('with an open SOS do not', async () => {
+    const phone = await sharingRider();
+    await phone.sos.raiseSos();
+    advanceClock(9 * HOUR_MS);
+    await phone.fixAt(ORIGIN);
+    expect(phone.sharedNames()).toEqual(['Sunday crew']);
+  });
+});

@@ -1,0 +1,157 @@
+import { scopesApi } from '@dustline/core/api/scopes';
+import { sosApi } from '@dustline/core/api/sos';
+import { deliveryOf } from '@dustline/core/live/sos';
+import { MINUTE_MS } from '@dustline/core/time';
+import {
+  byId,
+  eventOf,
+  groupOf,
+  memberOf,
+  moveEvent,
+  raiseSos,
+  signUpAll,
+} from '../../backend/test/support/live';
+import { testServer } from '../../backend/test/support/server';
+import { at, ORIGIN } from '../../core/test/support/lines';
+import { livePhones, movableClock, until } from './support/livePhone';
+
+const server = testServer();
+const advanceClock = movableClock();
+const phonesOf = livePhones(server);
+
+async function pair() {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const group = await groupOf(anna, biel);
+  const [sender, mate] = await phonesOf(anna, biel);
+  return { sender, mate, both: [sender, mate], group };
+}
+
+test('an alert is not delivered until another phone has it, and rings until it is touched', async () => {
+  const { sender, mate, both } = await pair();
+  const delivery = () => deliveryOf(sender.cases()[0]);
+  await sender.fixAt(ORIGIN);
+  advanceClock(5 * MINUTE_MS);
+  for (const phone of both) phone.goOffline();
+  await sender.sos.raiseSos();
+  expect(delivery()).toBe('on-phone');
+
+  await sender.launch();
+  await until(both, () => expect(delivery()).toBe('on-server'));
+  mate.network.setConnected(true);
+  await until(both, () => expect(delivery()).toBe('delivered'));
+  const [{ id, place }] = mate.cases();
+  expect(place).toMatchObject(ORIGIN);
+  expect((Date.now() - place!.t) / MINUTE_MS).toBeCloseTo(5, 0);
+  expect(mate.signalled('notify')).toMatchObject([{ title: 'SOS from Anna', urgent: true }]);
+  expect(mate.signalled('speak')).toEqual(['Emergency. SOS from Anna.']);
+  expect(mate.signalled('startAlarm')).toHaveLength(1);
+
+  await sender.sos.giveSosReason(id, 'crash');
+  await mate.sos.acknowledgeSos(id);
+  expect(mate.signalled('stopAlarm')).toHaveLength(1);
+  await until(both, () =>
+    expect([delivery(), mate.cases()[0].reason]).toEqual(['acknowledged', 'crash']),
+  );
+  await sender.sos.resolveSos(id);
+  await until(both, () => expect(both.flatMap((phone) => phone.cases())).toEqual([]));
+  expect(mate.notices.at(-1)).toBe('SOS from Anna was resolved by Anna.');
+});
+
+test('with no fix and sharing off it goes anyway, and the position follows', async () => {
+  const { sender, mate, both, group } = await pair();
+  sender.sharing.setSharing([group.id], false);
+  await sender.sos.raiseSos();
+  await until(both, () => expect(mate.cases()).toMatchObject([{ place: undefined }]));
+  expect(sender.tracking).toBe(true);
+  await sender.fixAt(at(0, 80));
+  advanceClock(10_000);
+  await until(both, () => expect(mate.cases()[0].place).toMatchObject(at(0, 80)));
+  expect(sender.reports()).toEqual([]);
+});
+
+test('it gets through a network that carries no sockets', async () => {
+  const { sender, mate, both } = await pair();
+  for (const phone of both) phone.socketFault = () => 'stalled';
+  await sender.sos.raiseSos();
+  advanceClock(2000);
+  await until(both, () => expect(deliveryOf(sender.cases()[0])).toBe('on-server'));
+  advanceClock(30_000);
+  await until(both, async () =>
+    expect(await sender.rider.call(sosApi.open)).toMatchObject([{ receivedCount: 1 }]),
+  );
+  advanceClock(10_000);
+  await until(both, () => expect(deliveryOf(sender.cases()[0])).toBe('delivered'));
+  expect(mate.state('Live').linked).toBe(false);
+});
+
+test('a full disk does not stop it', async () => {
+  const { sender, mate, both } = await pair();
+  sender.values.set = () => {
+    throw new Error('No space left on device');
+  };
+  await sender.sos.raiseSos();
+  await until(both, () => expect(mate.cases()).toHaveLength(1));
+  sender.kill();
+  expect(sender.reportedErrors.splice(0)).not.toEqual([]);
+});
+
+test('holding again is the same alert, unless it is much later', async () => {
+  const { sender, mate, both } = await pair();
+  await Promise.all([sender.sos.raiseSos(), sender.sos.raiseSos()]);
+  await until(both, () => expect(sender.cases().map(deliveryOf)).toEqual(['delivered']));
+  advanceClock(30 * MINUTE_MS);
+  await sender.sos.raiseSos();
+  await until(both, () => {
+    expect(mate.signalled('notify').filter(({ urgent }) => urgent)).toHaveLength(2);
+    expect(mate.cases()).toHaveLength(1);
+  });
+});
+
+test('one that is taken back before there is signal wakes nobody', async () => {
+  const { sender, mate, both } = await pair();
+  sender.goOffline();
+  await sender.sos.raiseSos();
+  await sender.sos.resolveSos(sender.cases()[0].id);
+  await sender.launch();
+  await until(both, () => expect(sender.cases()).toEqual([]));
+  expect(mate.signalled('startAlarm')).toEqual([]);
+});
+
+test('it reaches an event that ended while it waited, and the organizer can resolve it', async () => {
+  const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
+  const event = await eventOf({ state: 'live' }, olga, biel);
+  const [sender] = await phonesOf(biel);
+  sender.goOffline();
+  await sender.sos.raiseSos();
+  advanceClock(20 * MINUTE_MS);
+  await moveEvent(olga, event, 'ended');
+  advanceClock(20 * MINUTE_MS);
+  sender.network.setConnected(true);
+  await until([sender], async () => expect(await olga.call(sosApi.open)).toHaveLength(1));
+  await olga.call(sosApi.resolve, byId(sender.cases()[0]));
+  await until([sender], () => expect(sender.cases()).toEqual([]));
+  expect(sender.signalled('notify')).toContainEqual(expect.objectContaining({ title: 'SOS over' }));
+});
+
+test('a rider who is removed loses the alert, and its siren stops', async () => {
+  const { sender, mate, both, group } = await pair();
+  await raiseSos(sender.rider);
+  await until(both, () => expect(mate.cases()).toHaveLength(1));
+  await sender.rider.call(scopesApi.removeMember, memberOf(group, mate.rider));
+  await until(both, () => expect(mate.cases()).toEqual([]));
+  expect(mate.signalled('stopAlarm')).toHaveLength(1);
+});
+
+test('the next rider on the phone finds nothing of the last', async () => {
+  const { sender, mate, both, group } = await pair();
+  await sender.fixAt(ORIGIN);
+  await sender.sos.raiseSos();
+  await until(both, () =>
+    expect(mate.cases().length && mate.positionOf(sender.rider, group)).toBeTruthy(),
+  );
+  await mate.session.signOut();
+  expect(mate.signalled('stopAlarm')).toHaveLength(1);
+  await mate.signIn(server, (await server.signUp('Carla')).user.email);
+  await until(both, () => expect(mate.state('Live')).toEqual({ linked: true, positions: {} }));
+  expect([mate.cases(), mate.state('Riders').scopes, mate.tracking]).toEqual([[], {}, false]);
+});
