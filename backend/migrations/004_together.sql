@@ -67,7 +67,7 @@ CREATE TABLE quick_messages (
 
 CREATE TABLE sos_alerts (
   id uuid PRIMARY KEY,
-  version integer NOT NULL DEFAULT 0,
+  version integer NOT NULL DEFAULT 1,
   sender_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   held_at timestamptz NOT NULL,
   lat double precision,

@@ -1,4 +1,5 @@
 import type { SosAlert, SosRequest } from '@dustline/core/schemas/sos';
+import { SECOND_MS } from '@dustline/core/time';
 import type { Queryable } from '../config/database';
 
 /** What differs between the riders who see one alert. */
@@ -69,61 +70,43 @@ export const findAlertWithAudience = (
     [now, id],
   );
 
-interface Claim {
-  senderId: string;
-  isNew: boolean;
-  resolved: boolean;
-  otherOpenCount: number;
-}
+// A retry of the same fix seems later by the time that it spent on its way.
+const HAS_LATER_FIX = `($5::timestamptz IS NOT NULL AND (alert.fix_at IS NULL OR $5 >= alert.fix_at +
+  CASE WHEN (alert.lat, alert.lon) = ($3, $4) THEN interval '1 minute' ELSE interval '0' END))`;
 
-/** Creates the alert, or locks the one that has this id. */
-export async function claimAlert(
-  tx: Queryable,
-  id: string,
+/**
+ * Creates an alert for the sender's scopes that have been live since the hold. A repeat adds any
+ * new scope, reason or later fix, and yields nothing if there is none. It is one statement because
+ * on a busy server each round trip would delay the alert.
+ */
+export function saveAlert(
+  db: Queryable,
   senderId: string,
-  heldAt: Date,
-): Promise<Claim> {
-  const [claimed] = await tx.rows<Claim>(
-    `INSERT INTO sos_alerts (id, sender_id, held_at, changed_at) VALUES ($1, $2, $3, $3)
-     ON CONFLICT (id) DO UPDATE SET version = sos_alerts.version
-     RETURNING sender_id AS "senderId", version = 0 AS "isNew", resolved,
-       (SELECT count(*)::int FROM sos_alerts WHERE sender_id = $2 AND NOT resolved AND id <> $1)
-         AS "otherOpenCount"`,
-    [id, senderId, heldAt],
+  { id, lat, lon, reason, heldAgoS, fixAgoS }: SosRequest,
+  now: number,
+): Promise<{ isNew: boolean; openBefore: number } | undefined> {
+  const ago = (seconds: number): Date => new Date(now - seconds * SECOND_MS);
+  const fixAt = typeof lat === 'number' ? ago(fixAgoS) : null;
+  return db.row(
+    `WITH new_scopes AS (
+       INSERT INTO sos_scopes SELECT $1, scope_id FROM memberships JOIN scopes ON id = scope_id
+       WHERE user_id = $2 AND went_live AND (ended_at IS NULL OR ended_at >= $7) AND NOT EXISTS (
+         SELECT FROM sos_alerts WHERE id = $1 AND (resolved OR sender_id <> $2))
+       ON CONFLICT DO NOTHING RETURNING scope_id
+     )
+     INSERT INTO sos_alerts AS alert (id, sender_id, lat, lon, fix_at, reason, held_at, changed_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (id) DO UPDATE SET version = alert.version + 1, changed_at = $8,
+       reason = coalesce($6, alert.reason),
+       lat = CASE WHEN ${HAS_LATER_FIX} THEN $3 ELSE alert.lat END,
+       lon = CASE WHEN ${HAS_LATER_FIX} THEN $4 ELSE alert.lon END,
+       fix_at = CASE WHEN ${HAS_LATER_FIX} THEN $5 ELSE alert.fix_at END
+     WHERE alert.sender_id = $2 AND NOT alert.resolved AND (${HAS_LATER_FIX}
+       OR alert.reason IS DISTINCT FROM coalesce($6, alert.reason) OR EXISTS (TABLE new_scopes))
+     RETURNING version = 1 AS "isNew",
+       (SELECT count(*)::int FROM sos_alerts WHERE sender_id = $2 AND NOT resolved) AS "openBefore"`,
+    [id, senderId, lat, lon, fixAt, reason, ago(heldAgoS), ago(0)],
   );
-  return claimed;
-}
-
-/** Adds the sender's scopes that have been live at any time since the hold. True if one is new. */
-export async function addAlertScopes(tx: Queryable, id: string): Promise<boolean> {
-  return !!(await tx.row(
-    `INSERT INTO sos_scopes
-     SELECT alert.id, scope_id FROM sos_alerts AS alert
-       JOIN memberships ON user_id = sender_id JOIN scopes ON scopes.id = scope_id
-     WHERE alert.id = $1 AND went_live AND (ended_at IS NULL OR ended_at >= held_at)
-     ON CONFLICT DO NOTHING RETURNING scope_id`,
-    [id],
-  ));
-}
-
-/** Takes a new reason, and a position from a later fix. True if there was either. */
-export async function addAlertDetails(
-  tx: Queryable,
-  { id, lat, lon, reason }: SosRequest,
-  fixAt: Date,
-): Promise<boolean> {
-  // A retry of the same fix seems later by the time that it spent on its way.
-  const laterFix = `($2::float8 IS NOT NULL AND (fix_at IS NULL OR
-    $4 >= fix_at + CASE WHEN (lat, lon) = ($2, $3) THEN interval '1 minute' ELSE interval '0' END))`;
-  return !!(await tx.row(
-    `UPDATE sos_alerts SET reason = coalesce($5, reason),
-       lat = CASE WHEN ${laterFix} THEN $2 ELSE lat END,
-       lon = CASE WHEN ${laterFix} THEN $3 ELSE lon END,
-       fix_at = CASE WHEN ${laterFix} THEN $4 ELSE fix_at END
-     WHERE id = $1 AND (${laterFix} OR reason IS DISTINCT FROM coalesce($5, reason))
-     RETURNING id`,
-    [id, lat, lon, fixAt, reason],
-  ));
 }
 
 export async function raiseAlertVersion(tx: Queryable, id: string, now: Date): Promise<void> {

@@ -6,9 +6,6 @@ import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
 import type { AlertChange } from '../models/change.model';
 import {
-  addAlertDetails,
-  addAlertScopes,
-  claimAlert,
   findAlertFor,
   findAlertsFor,
   findAlertWithAudience,
@@ -16,6 +13,7 @@ import {
   insertReceipts,
   markResolved,
   raiseAlertVersion,
+  saveAlert,
 } from '../models/sos.model';
 
 const MAX_OPEN_PER_SENDER = 200;
@@ -55,25 +53,20 @@ export async function raiseSos(
   request: SosRequest,
 ): Promise<SosAlert> {
   const { id } = request;
-  const now = context.now();
-  const ago = (seconds: number): Date => new Date(now - seconds * SECOND_MS);
   const isNew = await context.changes.commit(async (tx) => {
-    const claim = await claimAlert(tx, id, userId, ago(request.heldAgoS));
-    if (claim.senderId !== userId) throw new Refusal('conflict', 'Another alert has this id.');
-    if (claim.resolved) return false;
-    if (claim.isNew && claim.otherOpenCount >= MAX_OPEN_PER_SENDER) {
+    const saved = await saveAlert(tx, userId, request, context.now());
+    if (saved?.isNew && saved.openBefore >= MAX_OPEN_PER_SENDER) {
       throw new Refusal('limit_reached', 'You have too many open alerts. Resolve one first.');
     }
-    const reachesMore = await addAlertScopes(tx, id);
-    const saysMore = await addAlertDetails(tx, request, ago(request.fixAgoS));
-    if (claim.isNew || reachesMore || saysMore)
-      await publish(tx, { kind: 'sos', alertId: id }, now);
-    return claim.isNew;
+    if (saved) tx.announce({ kind: 'sos', alertId: id });
+    return saved?.isNew;
   });
   if (isNew) {
     pushAlert(context, id).catch((error) => context.logger.warn('push failed', loggable(error)));
   }
-  return readAlert(context, userId, id);
+  const alert = await findAlertFor(context.db, userId, id, new Date(context.now()));
+  if (alert?.senderId !== userId) throw new Refusal('conflict', 'Another alert has this id.');
+  return alert;
 }
 
 export const recordReceipts = (
