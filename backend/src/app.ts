@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import compression from 'compression';
@@ -22,6 +22,8 @@ import { loadRegionPlaces } from './services/place.service';
 
 const DRAIN_MS = 10_000;
 const MAX_CONNECTIONS = 50_000;
+// Longer than proxies keep an idle connection, so that none sends a request into one that is closing.
+const KEEP_ALIVE_MS = 125_000;
 
 export interface ServerParts extends Pick<
   ServerContext,
@@ -54,6 +56,16 @@ function createApp(context: ServerContext, trustProxy = 'loopback'): Express {
   return app;
 }
 
+async function drain(http: Server): Promise<void> {
+  const deadline = performance.now() + DRAIN_MS;
+  const sweep = setInterval(() => {
+    if (performance.now() < deadline) http.closeIdleConnections();
+    else http.closeAllConnections();
+  }, 50);
+  await once(http.close(), 'close');
+  clearInterval(sweep);
+}
+
 export async function startServer({
   databaseUrl,
   redisUrl,
@@ -72,6 +84,7 @@ export async function startServer({
 
   const http = createServer(createApp(context, trustProxy));
   http.maxConnections = MAX_CONNECTIONS;
+  http.keepAliveTimeout = KEEP_ALIVE_MS;
   const hub = await startHub(context, http);
   await once(http.listen(port, host), 'listening');
   const housekeeping = schedule('*/10 * * * *', () =>
@@ -83,9 +96,7 @@ export async function startServer({
     context,
     async close() {
       await housekeeping.destroy();
-      const cutOff = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-      await Promise.all([once(http.close(), 'close'), hub.close()]);
-      clearTimeout(cutOff);
+      await Promise.all([drain(http), hub.close()]);
       relay.close();
       await db.close();
     },

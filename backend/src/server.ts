@@ -9,7 +9,10 @@ async function serve(): Promise<void> {
   loadDotEnv({ quiet: true });
   const settings = readSettings(process.env);
   const logger = createLogger('info');
-  const region = await openRegion(settings.REGION_DIR);
+  const region = await openRegion(settings.REGION_DIR, {
+    tileCacheDir: settings.TILE_CACHE_DIR,
+    tileCacheMb: settings.TILE_CACHE_MB,
+  });
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,
     redisUrl: settings.REDIS_URL,

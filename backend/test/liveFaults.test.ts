@@ -65,7 +65,7 @@ test('heartbeats cut a half-open socket and one that never signs in, but not a q
   await quiet.settle();
 });
 
-test('a phone that never reads is cut off, and holds up nobody', async () => {
+test('a phone that never reads is cut off', async () => {
   const { ana, group, anaLink, benLink } = await twoRiding(server);
   anaLink.socket.close();
   for (let i = 0; i < 20; i++) {

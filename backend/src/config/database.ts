@@ -45,6 +45,8 @@ export function connectDatabase(url: string, logger: Logger): Database {
     types: isoTimestamps,
     connectionTimeoutMillis: 5000,
     query_timeout: 30_000,
+    // Frees the locks of a server that was cut off in the middle of a transaction.
+    idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
   });
   // Without listeners a dropped connection, idle or in use, would end the process.

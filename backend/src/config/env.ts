@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   REDIS_URL: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
+  TILE_CACHE_DIR: z.string().optional(),
+  TILE_CACHE_MB: z.coerce.number().int().min(1).optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

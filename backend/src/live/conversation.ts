@@ -14,13 +14,14 @@ import { acknowledgeSos, raiseSos, resolveSos } from '../services/sos.service';
 import type { Link } from './link';
 import type { LiveState } from './liveState';
 import type { OnlineRider } from './onlineRiders';
+import { Turns } from './turns';
 
 type Request = Exclude<CheckedClientMessage, { type: 'auth' | 'position' | 'sos:received' }>;
 
 async function greet(live: LiveState, link: Link, token: string): Promise<OnlineRider> {
   const { context, riders, rooms } = live;
-  const session = await resumeSession(context, token);
-  if (!link.isOpen) throw new Refusal('unavailable', 'The connection was lost.');
+  const session = link.isOpen && (await resumeSession(context, token));
+  if (!session || !link.isOpen) throw new Refusal('unavailable', 'The connection was lost.');
   const { userId } = session;
   // Online first, then read: a change is thus either in what is read, or applied after it.
   const rider = riders.enter(link, session);
@@ -78,11 +79,11 @@ async function answer(
 /** Serves one socket. Who sent a message is always the rider whose token opened it. */
 export function converse(live: LiveState, link: Link): void {
   let greeting: Promise<OnlineRider> | undefined;
-  let lastRequest: Promise<unknown> = Promise.resolve();
+  const lanes = new Turns();
 
   link.onMessage(async (message) => {
     if (message.type === 'auth' && !greeting) {
-      greeting = greet(live, link, message.token);
+      greeting = live.admit(() => greet(live, link, message.token));
       // A phone that was not told everything must connect again.
       await greeting.catch((error) => link.dismiss(error));
       return;
@@ -92,9 +93,10 @@ export function converse(live: LiveState, link: Link): void {
     if (message.type === 'auth') throw new Refusal('conflict', 'You are signed in already.');
     if (message.type === 'position') return takePosition(live, rider, link, message);
     if (message.type === 'sos:received') return live.recordReceipt(message.id, rider.userId);
-    // In order, so that an alert is raised before it is resolved.
-    const answered = lastRequest.then(() => answer(live, rider.userId, link, message));
-    lastRequest = answered.catch(() => {});
-    await answered;
+    // An alert waits for nothing else, and is raised before anything that was sent after it.
+    const respond = (): Promise<void> => answer(live, rider.userId, link, message);
+    if (message.type === 'sos') return lanes.take('alerts', respond);
+    await lanes.take('alerts', () => {});
+    return lanes.take('others', respond);
   });
 }

@@ -17,11 +17,11 @@ export async function eventually<Result>(
   check: () => Result | Promise<Result>,
   everyMs = 25,
 ): Promise<Result> {
-  for (const deadline = Date.now() + 20_000; ; await sleep(everyMs)) {
+  for (const deadline = performance.now() + 20_000; ; await sleep(everyMs)) {
     try {
       return await check();
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (performance.now() > deadline) throw error;
     }
   }
 }

@@ -57,6 +57,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('sos:open'), alerts: z.array(sosAlertSchema) }),
   /** An alert is new, changed or resolved. Only its sender is told of each receipt. */
   z.object({ type: z.literal('sos'), alert: sosAlertSchema }),
+  /** Past the first 50 riders to acknowledge, only the sender is told. */
   z.object({ type: z.literal('sos:ack'), alert: sosAlertSchema }),
   /** The whole event: this rider joined it, or its state, details or route changed. */
   z.object({ type: z.literal('event:state'), event: eventSchema }),
