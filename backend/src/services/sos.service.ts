@@ -1,6 +1,5 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { SosAlert, SosRequest } from '@dustline/core/schemas/sos';
-import { SECOND_MS } from '@dustline/core/time';
 import type { Announcer } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
