@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { communityApi, type RiderCard } from '@dustline/core/api/community';
+import { Avatar } from '../../../components/kit/Avatar';
+import { Button } from '../../../components/kit/Button';
+import { ListRow } from '../../../components/kit/ListRow';
+import { pageContent, Screen } from '../../../components/kit/Screen';
+import { EmptyState } from '../../../components/kit/States';
+import { sizes } from '../../../config/theme';
+import { useAction } from '../../../hooks/useAction';
+import { useLoaded } from '../../../hooks/useLoaded';
+import { api } from '../../../services/api.service';
+import { showFailure } from '../../../utils/errors';
+import { Awaited } from '../shared/states';
+
+function BlockedRow({
+  rider,
+  onUnblocked,
+}: {
+  rider: RiderCard;
+  onUnblocked: () => void;
+}): ReactElement {
+  const { id, displayName, vehicle } = rider;
+  const unblock = useAction(() =>
+    api(communityApi.unblock, { params: { id } }).then(onUnblocked, showFailure),
+  );
+  return (
+    <ListRow
+      title={displayName}
+      detail={vehicle ?? undefined}
+      leading={<Avatar name={displayName} size={sizes.tile} greyed />}
+      trailing={<Button tone="plain" label="Unblock" busy={unblock.busy} onPress={unblock.run} />}
+    />
+  );
+}
+
+export function BlockedRidersScreen(): ReactElement {
+  const { value: riders, ...load } = useLoaded('blocked', () => api(communityApi.blocked));
+  const empty = (
+    <EmptyState
+      icon="ban"
+      title="Nobody is blocked"
+      detail="To block a rider, open their card in the community."
+    />
+  );
+  return (
+    <Screen title="Blocked riders" scrolls={false}>
+      <FlatList
+        data={load.error ? [] : riders}
+        renderItem={({ item }) => <BlockedRow rider={item} onUnblocked={load.retry} />}
+        contentContainerStyle={pageContent}
+        ListEmptyComponent={riders && !load.error ? empty : <Awaited {...load} />}
+      />
+    </Screen>
+  );
+}

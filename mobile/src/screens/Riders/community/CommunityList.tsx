@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { CommunitySwitch } from '../../../components/account/CommunitySwitch';
+import { Button } from '../../../components/kit/Button';
+import { pageContent } from '../../../components/kit/Screen';
+import { EmptyState } from '../../../components/kit/States';
+import { askForLocation, canLocate } from '../../../services/location.service';
+import { updateProfile } from '../../../services/profile.service';
+import { useLocationStore } from '../../../stores/locationStore';
+import { useRider } from '../../../stores/sessionStore';
+import { showFailure } from '../../../utils/errors';
+import { NearbyRiders } from './NearbyRiders';
+
+const locate = (): void => void askForLocation().catch(showFailure);
+
+function Neighbourhood(): ReactElement {
+  const allowed = useLocationStore(({ access }) => canLocate(access));
+  const hasFix = useLocationStore(({ fix }) => fix !== undefined);
+  if (allowed && hasFix) return <NearbyRiders />;
+  return (
+    <EmptyState
+      icon="locate"
+      title={allowed ? 'Waiting for a GPS fix' : 'Where are you?'}
+      detail="Dustline needs your position to find the riders around you."
+    >
+      {!allowed && <Button label="Allow location" onPress={locate} />}
+    </EmptyState>
+  );
+}
+
+/** No position leaves the phone until the rider opts in, or asks to look. */
+export function CommunityList(): ReactElement {
+  const navigation = useNavigation();
+  const { communityVisible } = useRider();
+  const [looking, setLooking] = useState(false);
+  const setVisible = (visible: boolean): void => {
+    updateProfile({ communityVisible: visible }).catch(showFailure);
+    if (visible) locate();
+  };
+  const look = (): void => {
+    setLooking(true);
+    locate();
+  };
+  return (
+    <ScrollView contentContainerStyle={pageContent}>
+      <CommunitySwitch value={communityVisible} onChange={setVisible} />
+      {communityVisible || looking ? (
+        <Neighbourhood />
+      ) : (
+        <EmptyState
+          icon="eye-off"
+          title="You are hidden"
+          detail="Switch on to be listed. Visible riders also get a nameless warning when they ride towards each other."
+        >
+          <Button tone="secondary" icon="search" label="Look without being seen" onPress={look} />
+        </EmptyState>
+      )}
+      <Button
+        tone="plain"
+        icon="ban"
+        label="Blocked riders"
+        onPress={() => navigation.navigate('BlockedRiders')}
+      />
+    </ScrollView>
+  );
+}

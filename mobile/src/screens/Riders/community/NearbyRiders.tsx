@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { communityApi, type NearbyRider } from '@dustline/core/api/community';
+import { Avatar } from '../../../components/kit/Avatar';
+import { ListRow } from '../../../components/kit/ListRow';
+import { Section } from '../../../components/kit/Screen';
+import { EmptyState } from '../../../components/kit/States';
+import { countRiders } from '../../../components/riders/wording';
+import { sizes } from '../../../config/theme';
+import { useLoaded } from '../../../hooks/useLoaded';
+import { api } from '../../../services/api.service';
+import { useLocationStore } from '../../../stores/locationStore';
+import { useSessionStore } from '../../../stores/sessionStore';
+import { FoldedList } from '../shared/FoldedList';
+import { Awaited } from '../shared/states';
+import { useRefreshKey } from '../shared/useRefreshKey';
+import { showRiderCard, SightingBadges } from './RiderCard';
+
+async function findNearby(): Promise<NearbyRider[]> {
+  const { fix } = useLocationStore.getState();
+  return fix ? api(communityApi.nearby, { body: { lat: fix.lat, lon: fix.lon } }) : [];
+}
+
+export function NearbyRiders(): ReactElement {
+  // Asking also lists the rider, but only once the server knows that they opted in.
+  const unsentSwitch = useSessionStore((state) => state.unsyncedProfile.communityVisible);
+  const { value: riders, ...load } = useLoaded(`${useRefreshKey()} ${unsentSwitch}`, findNearby);
+  if (!riders || load.error) return <Awaited {...load} />;
+  if (riders.length === 0) {
+    return (
+      <EmptyState
+        icon="compass"
+        title="Nobody nearby"
+        detail="No visible rider has been around here in the last two days."
+      />
+    );
+  }
+  return (
+    <Section title={`${countRiders(riders.length)} nearby`}>
+      <FoldedList>
+        {riders.map((rider) => (
+          <ListRow
+            key={rider.id}
+            title={rider.displayName}
+            detail={rider.vehicle ?? undefined}
+            leading={<Avatar name={rider.displayName} size={sizes.tile} />}
+            onPress={() => showRiderCard(rider, load.retry)}
+          >
+            <SightingBadges rider={rider} />
+          </ListRow>
+        ))}
+      </FoldedList>
+    </Section>
+  );
+}

@@ -1,0 +1,126 @@
+import { useState, type ReactElement } from 'react';
+import {
+  BEHIND_M,
+  isStillOut,
+  LONG_STOP_MS,
+  needsAttention,
+  STANDINGS,
+  type Standing,
+} from '@dustline/core/crew/board';
+import type { RideEvent } from '@dustline/core/schemas/scope';
+import type { Units } from '@dustline/core/schemas/user';
+import { formatDistance } from '@dustline/core/text/units';
+import { MINUTE_MS } from '@dustline/core/time';
+import { AppText } from '../../../components/kit/AppText';
+import { Banner } from '../../../components/kit/Banner';
+import { Button } from '../../../components/kit/Button';
+import { Figures } from '../../../components/kit/Figures';
+import { Card } from '../../../components/kit/Layout';
+import { Screen, Section } from '../../../components/kit/Screen';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { useLiveStore } from '../../../stores/liveStore';
+import { useScope } from '../../../stores/ridersStore';
+import { useRider } from '../../../stores/sessionStore';
+import { FoldedList } from '../shared/FoldedList';
+import { MemberSheet } from '../shared/MemberSheet';
+import { GoneScreen } from '../shared/states';
+import { useSharedRoute } from '../shared/useSharedRoute';
+import { EntryRow, OpenAlerts } from './boardRows';
+import { askToEnd } from './EndEventDialog';
+import { useCrewBoard } from './useCrewBoard';
+
+const titlesIn = (units: Units): Record<Standing, string> => ({
+  silent: 'Silent',
+  'off-route': 'Off route',
+  behind: `More than ${formatDistance(BEHIND_M, units)} behind`,
+  stopped: `Stopped for ${LONG_STOP_MS / MINUTE_MS} min or more`,
+  riding: 'On the route',
+  unseen: 'No position',
+  finished: 'Finished',
+});
+
+function CrewBoard({ event }: { event: RideEvent }): ReactElement {
+  const { id: riderId, units } = useRider();
+  const [chosenId, setChosenId] = useState<string>();
+  const linked = useLiveStore((state) => state.linked);
+  const route = useSharedRoute(event.id, event.routeId);
+  const { entries, sweeper, alerts, now } = useCrewBoard(event);
+  const counts = {
+    Out: entries.filter(isStillOut),
+    'To check': entries.filter(needsAttention),
+    Finished: entries.filter(({ finished }) => finished),
+  };
+  return (
+    <Screen title="Crew board">
+      <OpenAlerts alerts={alerts} now={now} />
+      {!linked && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          text="You have no signal. Riders show as last heard, so they all turn silent."
+        />
+      )}
+      {route.error && (
+        <Banner
+          tone="error"
+          text="The route did not load, so nobody can be placed on it."
+          action={{ label: 'Retry', onPress: route.retry }}
+        />
+      )}
+      <Figures
+        figures={Object.entries(counts).map(([label, { length }]) => ({
+          label,
+          value: String(length),
+        }))}
+      />
+      <AppText variant="ride" color="secondary">
+        {sweeper
+          ? `Gaps are measured along the route from ${sweeper.userId === riderId ? 'you' : sweeper.displayName}.`
+          : 'No sweeper is on the route, so nobody counts as behind.'}
+      </AppText>
+      {STANDINGS.map((standing) => {
+        const listed = entries.filter((entry) => entry.standing === standing);
+        const title = titlesIn(units)[standing];
+        return (
+          listed.length > 0 && (
+            <Section key={standing} title={`${title} · ${listed.length}`}>
+              <Card role="group" aria-label={title}>
+                <FoldedList>
+                  {listed.map((entry) => (
+                    <EntryRow
+                      key={entry.member.userId}
+                      entry={entry}
+                      sweeperId={sweeper?.userId}
+                      now={now}
+                      onPress={() => setChosenId(entry.member.userId)}
+                    />
+                  ))}
+                </FoldedList>
+              </Card>
+            </Section>
+          )
+        );
+      })}
+      {event.organizerId === riderId && (
+        <Button
+          tone="secondary"
+          icon="flag"
+          label="End event"
+          onPress={() => askToEnd(event, 'finish')}
+        />
+      )}
+      <MemberSheet scope={event} userId={chosenId} onClose={() => setChosenId(undefined)} />
+    </Screen>
+  );
+}
+
+export function CrewBoardScreen({ route: { params } }: ScreenProps<'CrewBoard'>): ReactElement {
+  const event = useScope(params.eventId);
+  if (event?.type === 'event' && event.state === 'live') return <CrewBoard event={event} />;
+  return (
+    <GoneScreen
+      title="Crew board"
+      why={event ? 'This event has ended' : 'You are no longer in this event'}
+    />
+  );
+}

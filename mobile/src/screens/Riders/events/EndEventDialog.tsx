@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { isStillOut } from '@dustline/core/crew/board';
+import { listNames } from '@dustline/core/live/scopes';
+import type { RideEvent } from '@dustline/core/schemas/scope';
+import { AppText } from '../../../components/kit/AppText';
+import { Banner } from '../../../components/kit/Banner';
+import { Button } from '../../../components/kit/Button';
+import { Dialog } from '../../../components/kit/Dialog';
+import { Row } from '../../../components/kit/Layout';
+import { countRiders } from '../../../components/riders/wording';
+import { useAction } from '../../../hooks/useAction';
+import { cancelEvent, moveEvent } from '../../../services/riders/scopeChanges.service';
+import { showDialog } from '../../../stores/dialogStore';
+import { FoldedList } from '../shared/FoldedList';
+import { EntryRow, OpenAlerts } from './boardRows';
+import { useCrewBoard } from './useCrewBoard';
+
+const ENDINGS = {
+  finish: { verb: 'End', end: (id: string) => moveEvent(id, 'ended') },
+  cancel: { verb: 'Cancel', end: cancelEvent },
+};
+
+function LastRollCall({ event }: { event: RideEvent }): ReactElement {
+  const { entries, alerts, now } = useCrewBoard(event);
+  const others = entries.filter(({ member }) => member.role !== 'organizer');
+  const out = others.filter(isStillOut);
+  const unseen = others.flatMap(({ standing, member }) =>
+    standing === 'unseen' ? member.displayName : [],
+  );
+  return (
+    <>
+      <OpenAlerts alerts={alerts} now={now} />
+      {out.length > 0 && (
+        <AppText role="heading" variant="section">
+          {countRiders(out.length)} still out
+        </AppText>
+      )}
+      <FoldedList>
+        {out.map((entry) => (
+          <EntryRow key={entry.member.userId} entry={entry} now={now} />
+        ))}
+      </FoldedList>
+      {unseen.length > 0 && (
+        <Banner icon="eye-off" text={`There is no position for ${listNames(unseen)}.`} />
+      )}
+      {out.length + unseen.length === 0 && <Banner tone="success" text="Nobody is still out." />}
+    </>
+  );
+}
+
+interface EndEventDialogProps {
+  event: RideEvent;
+  ending: keyof typeof ENDINGS;
+  close: () => void;
+}
+
+function EndEventDialog({ event, ending, close }: EndEventDialogProps): ReactElement {
+  const { verb, end } = ENDINGS[ending];
+  const isLive = event.state === 'live';
+  const confirm = useAction(async () => {
+    await end(event.id);
+    close();
+  });
+  return (
+    <Dialog
+      title={`${verb} ${event.name}?`}
+      message={`${isLive ? 'Its riders stop seeing each other at once' : 'Its riders are told'}. This cannot be undone.`}
+    >
+      {isLive && <LastRollCall event={event} />}
+      {confirm.error && <Banner tone="error" text={confirm.error} />}
+      <Row gap="sm">
+        <Button grow tone="secondary" label="Not now" onPress={close} />
+        <Button
+          grow
+          tone="danger"
+          label={`${verb} event`}
+          busy={confirm.busy}
+          onPress={confirm.run}
+        />
+      </Row>
+    </Dialog>
+  );
+}
+
+/** For a live event, it first lists who is still out and any open SOS. */
+export const askToEnd = (event: RideEvent, ending: keyof typeof ENDINGS): Promise<unknown> =>
+  showDialog((close) => <EndEventDialog event={event} ending={ending} close={close} />);

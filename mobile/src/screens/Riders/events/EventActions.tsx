@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { RideEvent, Role } from '@dustline/core/schemas/scope';
+import { Card } from '../../../components/kit/Layout';
+import { ListRow } from '../../../components/kit/ListRow';
+import { ask } from '../../../components/kit/prompts';
+import { cancelEvent, leaveScope } from '../../../services/riders/scopeChanges.service';
+import { askToEnd } from './EndEventDialog';
+
+const askToLeave = ({ id, name, state }: RideEvent): Promise<boolean> =>
+  ask({
+    title: `Leave ${name}?`,
+    message:
+      state === 'live'
+        ? 'The crew stops looking out for you, and your SOS no longer reaches its riders.'
+        : undefined,
+    confirmLabel: 'Leave',
+    danger: true,
+    onConfirm: () => leaveScope(id),
+  });
+
+const askToDelete = ({ id }: RideEvent): Promise<boolean> =>
+  ask({
+    title: 'Delete this draft?',
+    confirmLabel: 'Delete',
+    danger: true,
+    onConfirm: () => cancelEvent(id),
+  });
+
+export function EventActions({ event, role }: { event: RideEvent; role: Role }): ReactElement {
+  const navigation = useNavigation();
+  const goBackIf = (gone: boolean): unknown => gone && navigation.goBack();
+  if (role !== 'organizer' || event.state === 'ended') {
+    return (
+      <ListRow
+        danger
+        icon="exit"
+        title="Leave event"
+        onPress={() => askToLeave(event).then(goBackIf)}
+      />
+    );
+  }
+  if (event.state === 'draft') {
+    return (
+      <ListRow
+        danger
+        icon="trash"
+        title="Delete draft"
+        onPress={() => askToDelete(event).then(goBackIf)}
+      />
+    );
+  }
+  return (
+    <Card gap="sm">
+      {event.state === 'live' && (
+        <ListRow bare icon="flag" title="End event" onPress={() => askToEnd(event, 'finish')} />
+      )}
+      <ListRow
+        bare
+        danger
+        icon="close-circle"
+        title="Cancel event"
+        onPress={() => askToEnd(event, 'cancel')}
+      />
+    </Card>
+  );
+}

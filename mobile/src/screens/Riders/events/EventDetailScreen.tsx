@@ -1,0 +1,164 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Refusal } from '@dustline/core/api/errors';
+import { eventsApi } from '@dustline/core/api/events';
+import { memberOf } from '@dustline/core/live/scopes';
+import type { RideEvent } from '@dustline/core/schemas/scope';
+import { formatCoordinates } from '@dustline/core/text/whereabouts';
+import { Banner } from '../../../components/kit/Banner';
+import { Card } from '../../../components/kit/Layout';
+import { ListRow } from '../../../components/kit/ListRow';
+import { RoundButton } from '../../../components/kit/RoundButton';
+import { Screen, Section } from '../../../components/kit/Screen';
+import { RidePackCard } from '../../../components/offline/RidePackCard';
+import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
+import { showInvite } from '../../../components/riders/InviteDialog';
+import { formatStart } from '../../../components/riders/wording';
+import { RouteOverview } from '../../../components/route/RouteOverview';
+import { SharingSwitch } from '../../../components/together/SharingSwitch';
+import { SosReachNotice } from '../../../components/together/SosReachNotice';
+import { useLoaded } from '../../../hooks/useLoaded';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { api } from '../../../services/api.service';
+import { navigateTo, startNavigation } from '../../../services/guidance.service';
+import { useScope } from '../../../stores/ridersStore';
+import { useRider } from '../../../stores/sessionStore';
+import { KeepRouteRows } from '../shared/KeepRouteRows';
+import { MemberList } from '../shared/MemberList';
+import { Awaited, GoneScreen, LastSeenBanner } from '../shared/states';
+import { useCockpit } from '../shared/useCockpit';
+import { useRefreshKey } from '../shared/useRefreshKey';
+import { useSharedRoute } from '../shared/useSharedRoute';
+import { CrewBoardRow } from './CrewBoardRow';
+import { EventActions } from './EventActions';
+import { EventFooter } from './EventFooter';
+import { EventBadges } from './EventRow';
+import { meetingMarker } from './meetingMarker';
+
+function EventPage({ event }: { event: RideEvent }): ReactElement {
+  const navigation = useNavigation();
+  const openCockpit = useCockpit();
+  const role = memberOf(event, useRider().id)?.role;
+  const { value: route, ...routeLoad } = useSharedRoute(event.id, event.routeId);
+  const { id, state } = event;
+  const meeting = { lat: event.meetLat, lon: event.meetLon, name: 'Meeting point' };
+  const isOver = state === 'ended';
+  const actions = role && !isOver && (
+    <>
+      {state !== 'draft' && (
+        <RoundButton small icon="person-add" label="Invite" onPress={() => showInvite(event)} />
+      )}
+      {role === 'organizer' && (
+        <RoundButton
+          small
+          icon="create"
+          label="Edit event"
+          onPress={() => navigation.navigate('EventEditor', { eventId: id })}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={event.name}
+      actions={actions}
+      footer={!isOver && <EventFooter event={event} role={role} route={route} />}
+    >
+      <EventBadges event={event} />
+      <LastSeenBanner />
+      {state === 'draft' && (
+        <Banner text="Only you can see this draft. Publish it to let riders join." />
+      )}
+      {event.endReason === 'organizer-left' && (
+        <Banner text="This event ended when its organizer left Dustline." />
+      )}
+      {role && <SharingSwitch scope={event} />}
+      {role && <SosReachNotice scope={event} />}
+      {role && role !== 'member' && state === 'live' && <CrewBoardRow event={event} />}
+      {role && route && !isOver && <RidePackCard route={route} />}
+      <Card gap="sm">
+        <ListRow
+          bare
+          icon="calendar"
+          title={formatStart(event.startAt)}
+          detail="Start, in this phone’s time zone"
+        />
+        {event.organizerName && (
+          <ListRow bare icon="star" title={event.organizerName} detail="Organizer" />
+        )}
+        <ListRow
+          bare
+          icon="location"
+          title="Meeting point"
+          detail={formatCoordinates(meeting).join(', ')}
+          trailing={
+            <RoundButton
+              small
+              icon="navigate"
+              label="Navigate to the meeting point"
+              onPress={() => openCockpit(navigateTo(meeting))}
+            />
+          }
+        />
+      </Card>
+      {event.route && (
+        <Section title={event.route.name}>
+          {route ? (
+            <>
+              <RouteOverview route={route} markers={[meetingMarker(meeting)]} />
+              <FuelRangeCard route={route} />
+            </>
+          ) : (
+            <Awaited {...routeLoad} />
+          )}
+          {role && route && (
+            <Card gap="sm">
+              {state !== 'live' && (
+                <ListRow
+                  bare
+                  icon="navigate"
+                  title="Navigate"
+                  onPress={() => openCockpit(startNavigation(route))}
+                />
+              )}
+              <KeepRouteRows route={route} />
+            </Card>
+          )}
+        </Section>
+      )}
+      {role && (
+        <>
+          <Section title="Riders">
+            <MemberList scope={event} />
+          </Section>
+          <Section title="Manage">
+            <EventActions event={event} role={role} />
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+/** A listed event, as a rider who has not joined sees it. */
+function EventPreview({ id }: { id: string }): ReactElement {
+  const { value: event, ...load } = useLoaded(String(useRefreshKey()), () =>
+    api(eventsApi.read, { params: { id } }).catch((error) => {
+      if (error instanceof Refusal && error.code === 'not_found') return null;
+      throw error;
+    }),
+  );
+  if (event) return <EventPage event={event} />;
+  if (event === null) return <GoneScreen title="Event" why="This event is no longer open to you" />;
+  return (
+    <Screen title="Event">
+      <Awaited {...load} />
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({ route: { params } }: ScreenProps<'EventDetail'>): ReactElement {
+  const joined = useScope(params.eventId);
+  if (joined?.type === 'event') return <EventPage event={joined} />;
+  return <EventPreview key={params.eventId} id={params.eventId} />;
+}

@@ -1,0 +1,175 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { toLatLon } from '@dustline/core/geo/point';
+import { outlineOf } from '@dustline/core/library/outline';
+import { formatDistance } from '@dustline/core/text/units';
+import { formatCoordinates } from '@dustline/core/text/whereabouts';
+import { AppText } from '../../../components/kit/AppText';
+import { Banner } from '../../../components/kit/Banner';
+import { Button } from '../../../components/kit/Button';
+import { Field } from '../../../components/kit/Field';
+import { Column } from '../../../components/kit/Layout';
+import { ListRow } from '../../../components/kit/ListRow';
+import { Screen } from '../../../components/kit/Screen';
+import { SwitchRow } from '../../../components/kit/SwitchRow';
+import { LineThumbnail } from '../../../components/route/LineThumbnail';
+import { useAction } from '../../../hooks/useAction';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { phone } from '../../../platform/phone';
+import { createEvent } from '../../../services/riders/scopeChanges.service';
+import { useScope } from '../../../stores/ridersStore';
+import { useUnits } from '../../../stores/sessionStore';
+import { RoutePicker } from '../shared/RoutePicker';
+import { GoneScreen } from '../shared/states';
+import { useSharedRoute } from '../shared/useSharedRoute';
+import { formOf, problemsIn, saveEdits, type EventForm } from './eventForm';
+import { describeMeeting, MeetingPicker } from './MeetingPicker';
+import { SweeperSwitches } from './SweeperSwitches';
+
+function Labelled({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="sm">
+      <AppText variant="label" color="quiet">
+        {label}
+      </AppText>
+      {children}
+      {error && (
+        <AppText role="alert" color="error">
+          {error}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+export function EventEditorScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'EventEditor'>): ReactElement {
+  const { DateTimeInput } = phone();
+  const units = useUnits();
+  const { eventId = '' } = params;
+  const scope = useScope(eventId);
+  const event = scope?.type === 'event' ? scope : undefined;
+  const eventRoute = useSharedRoute(eventId, event?.routeId ?? null).value;
+  const [edits, setEdits] = useState<Partial<EventForm>>({});
+  const [submitted, setSubmitted] = useState(false);
+  const [picking, setPicking] = useState<'route' | 'meeting'>();
+  const markSaved = useDiscardGuard(Object.keys(edits).length > 0);
+
+  const edit = (changes: Partial<EventForm>): void =>
+    setEdits((before) => ({ ...before, ...changes }));
+  const stopPicking = (): void => setPicking(undefined);
+  const form = { ...formOf(event), ...edits };
+  const outline =
+    useMemo(
+      () => edits.route && { ...outlineOf(edits.route), color: edits.route.color },
+      [edits.route],
+    ) ?? event?.route;
+  const start = outline ? toLatLon(outline.thumbnail[0]) : undefined;
+  const meeting = form.meeting ?? start;
+  const problems = submitted ? problemsIn(form, event) : {};
+
+  const save = useAction(async () => {
+    setSubmitted(true);
+    if (Object.values(problemsIn(form, event)).some(Boolean)) return;
+    const { name, route, startAt, listed } = form;
+    if (event) {
+      await saveEdits(event, edits);
+      markSaved();
+      navigation.goBack();
+    } else if (route && meeting) {
+      const where = { meetLat: meeting.lat, meetLon: meeting.lon };
+      const { id } = await createEvent({
+        name,
+        route,
+        listed,
+        startAt: startAt.toISOString(),
+        ...where,
+      });
+      markSaved();
+      navigation.replace('EventDetail', { eventId: id });
+    }
+  });
+
+  if (eventId && !event) return <GoneScreen title="Edit event" why="This event was deleted" />;
+  if (picking === 'meeting') {
+    return (
+      <MeetingPicker
+        route={form.route ?? eventRoute}
+        initial={meeting}
+        onPick={(picked) => edit({ meeting: picked })}
+        onClose={stopPicking}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={event ? 'Edit event' : 'New event'}
+      footer={
+        <>
+          {save.error && <Banner tone="error" text={save.error} />}
+          <Button label={event ? 'Save' : 'Save draft'} busy={save.busy} onPress={save.run} />
+        </>
+      }
+    >
+      <Column gap="gutter">
+        <Field
+          label="Event name"
+          value={form.name}
+          onChangeText={(name) => edit({ name })}
+          error={problems.name}
+        />
+        <Labelled label="Route" error={problems.route}>
+          <ListRow
+            title={outline?.name ?? 'Choose a route'}
+            detail={outline ? formatDistance(outline.distanceM, units) : undefined}
+            icon={outline ? undefined : 'trail-sign'}
+            leading={outline && <LineThumbnail line={outline.thumbnail} color={outline.color} />}
+            onPress={() => setPicking('route')}
+          />
+        </Labelled>
+        <Labelled label="Start time" error={problems.startAt}>
+          <DateTimeInput
+            label="Start time"
+            value={form.startAt}
+            onChange={(startAt) => edit({ startAt })}
+          />
+        </Labelled>
+        <Labelled label="Meeting point">
+          <ListRow
+            icon="location"
+            title={describeMeeting(meeting, start, units)}
+            detail={meeting && formatCoordinates(meeting).join(', ')}
+            onPress={() => setPicking('meeting')}
+          />
+        </Labelled>
+        <SwitchRow
+          icon="eye-off"
+          title="Unlisted"
+          detail="Only riders with its code can find it."
+          value={!form.listed}
+          onChange={(unlisted) => edit({ listed: !unlisted })}
+        />
+        <Labelled label="Sweepers">
+          <SweeperSwitches
+            members={event?.members ?? []}
+            sweeps={form.sweeps}
+            onChange={(sweeps) => edit({ sweeps })}
+          />
+        </Labelled>
+      </Column>
+      {picking === 'route' && (
+        <RoutePicker onPick={(route) => edit({ route })} onClose={stopPicking} />
+      )}
+    </Screen>
+  );
+}

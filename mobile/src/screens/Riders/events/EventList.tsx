@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { isActive } from '@dustline/core/live/scopes';
+import type { RideEvent } from '@dustline/core/schemas/scope';
+import { Button } from '../../../components/kit/Button';
+import { Row } from '../../../components/kit/Layout';
+import { pageContent, Section } from '../../../components/kit/Screen';
+import { EmptyState } from '../../../components/kit/States';
+import { askForCode } from '../../../components/riders/joinQuestions';
+import { useOpenScope } from '../../../components/riders/useOpenScope';
+import { useRidersStore } from '../../../stores/ridersStore';
+import { Awaited, LastSeenBanner } from '../shared/states';
+import { EventRow } from './EventRow';
+import { useUpcomingEvents } from './useUpcomingEvents';
+
+const liveThenSoonest = (a: RideEvent, b: RideEvent): number =>
+  Number(isActive(b)) - Number(isActive(a)) || Date.parse(a.startAt) - Date.parse(b.startAt);
+
+function EventSection({
+  title,
+  events,
+}: {
+  title: string;
+  events: RideEvent[];
+}): ReactElement | null {
+  if (events.length === 0) return null;
+  return (
+    <Section title={title}>
+      {events.map((event) => (
+        <EventRow key={event.id} event={event} />
+      ))}
+    </Section>
+  );
+}
+
+export function EventList(): ReactElement {
+  const navigation = useNavigation();
+  const open = useOpenScope();
+  const scopes = useRidersStore((state) => state.scopes);
+  const upcoming = useUpcomingEvents();
+  const joined = Object.values(scopes)
+    .filter((scope) => scope.type === 'event')
+    .sort(liveThenSoonest);
+  const current = joined.filter(({ state }) => state !== 'ended');
+  const past = joined.filter(({ state }) => state === 'ended').reverse();
+  const others = upcoming.value?.filter(({ id }) => !scopes[id]) ?? [];
+  const answered = upcoming.value && !upcoming.error;
+  return (
+    <ScrollView contentContainerStyle={pageContent}>
+      <Row gap="sm">
+        <Button
+          grow
+          tone="secondary"
+          icon="keypad"
+          label="Join by code"
+          onPress={() => askForCode('event', open)}
+        />
+        <Button
+          grow
+          icon="add"
+          label="Create event"
+          onPress={() => navigation.navigate('EventEditor', {})}
+        />
+      </Row>
+      {joined.length + others.length > 0 && <LastSeenBanner />}
+      <EventSection title="Your events" events={current} />
+      <EventSection title="Upcoming" events={others} />
+      {upcoming.showMore && (
+        <Button tone="plain" icon="chevron-down" label="Show more" onPress={upcoming.showMore} />
+      )}
+      {!answered && <Awaited {...upcoming} />}
+      {answered && current.length + others.length === 0 && (
+        <EmptyState
+          icon="flag"
+          title="No upcoming events"
+          detail="Organize a ride of your own, or join an unlisted one by its code."
+        />
+      )}
+      <EventSection title="Past" events={past} />
+    </ScrollView>
+  );
+}

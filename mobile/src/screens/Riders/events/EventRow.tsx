@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { memberOf } from '@dustline/core/live/scopes';
+import type { RideEvent } from '@dustline/core/schemas/scope';
+import { formatDistance } from '@dustline/core/text/units';
+import { Badge } from '../../../components/kit/Badge';
+import { Row } from '../../../components/kit/Layout';
+import { ListRow } from '../../../components/kit/ListRow';
+import { useOpenScope } from '../../../components/riders/useOpenScope';
+import { countRiders, formatStart, stateTagOf } from '../../../components/riders/wording';
+import { LineThumbnail } from '../../../components/route/LineThumbnail';
+import { ROLE_TAGS } from '../../../components/together/looks';
+import { useRider } from '../../../stores/sessionStore';
+
+export function EventBadges({ event }: { event: RideEvent }): ReactElement {
+  const role = ROLE_TAGS[memberOf(event, useRider().id)?.role ?? 'member'];
+  return (
+    <Row gap="xs" wrap>
+      <Badge {...stateTagOf(event)} />
+      {role && <Badge {...role} />}
+      <Badge icon="people" label={countRiders(event.riderCount)} />
+      {!event.listed && <Badge icon="eye-off" label="Unlisted" />}
+    </Row>
+  );
+}
+
+export function EventRow({ event }: { event: RideEvent }): ReactElement {
+  const open = useOpenScope();
+  const { units } = useRider();
+  const { name, route, startAt } = event;
+  return (
+    <ListRow
+      title={name}
+      detail={formatStart(startAt) + (route ? ` · ${formatDistance(route.distanceM, units)}` : '')}
+      icon={route ? undefined : 'flag'}
+      leading={route && <LineThumbnail line={route.thumbnail} color={route.color} />}
+      onPress={() => open(event)}
+    >
+      <EventBadges event={event} />
+    </ListRow>
+  );
+}

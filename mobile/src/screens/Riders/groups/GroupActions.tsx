@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { scopeNameSchema, type Group } from '@dustline/core/schemas/scope';
+import { Card } from '../../../components/kit/Layout';
+import { ListRow } from '../../../components/kit/ListRow';
+import { ask } from '../../../components/kit/prompts';
+import { showInvite } from '../../../components/riders/InviteDialog';
+import {
+  deleteGroup,
+  leaveScope,
+  renameGroup,
+  replaceGroupCode,
+} from '../../../services/riders/scopeChanges.service';
+import { useRider } from '../../../stores/sessionStore';
+
+const askToRename = ({ id, name }: Group): Promise<boolean> =>
+  ask({
+    title: 'Rename group',
+    confirmLabel: 'Save',
+    field: { label: 'Group name', schema: scopeNameSchema, initial: name },
+    onConfirm: (typed) => renameGroup(id, typed),
+  });
+
+const askToReplaceCode = ({ id }: Group): Promise<boolean> =>
+  ask({
+    title: 'Replace the code?',
+    message: 'The old code and its links stop working. Members stay in the group.',
+    confirmLabel: 'Replace',
+    onConfirm: () => replaceGroupCode(id).then(showInvite),
+  });
+
+function askToLeave({ id, name, members, ownerId }: Group, isOwner: boolean): Promise<boolean> {
+  const heir = members.find(({ userId }) => userId !== ownerId);
+  const handover = heir
+    ? `${heir.displayName} becomes its owner.`
+    : 'You are its last member, so it is deleted.';
+  return ask({
+    title: `Leave ${name}?`,
+    message: isOwner
+      ? handover
+      : 'You stop seeing each other, and your SOS no longer reaches them.',
+    confirmLabel: 'Leave',
+    danger: true,
+    onConfirm: () => leaveScope(id),
+  });
+}
+
+const askToDelete = ({ id, name }: Group): Promise<boolean> =>
+  ask({
+    title: `Delete ${name}?`,
+    message: 'Its members stop seeing each other at once, and lose its shared routes.',
+    confirmLabel: 'Delete',
+    danger: true,
+    onConfirm: () => deleteGroup(id),
+  });
+
+export function GroupActions({ group }: { group: Group }): ReactElement {
+  const navigation = useNavigation();
+  const isOwner = useRider().id === group.ownerId;
+  const goBackIf = (gone: boolean): unknown => gone && navigation.goBack();
+  return (
+    <Card gap="sm">
+      {isOwner && (
+        <>
+          <ListRow bare icon="create" title="Rename group" onPress={() => askToRename(group)} />
+          <ListRow
+            bare
+            icon="refresh"
+            title="Replace code"
+            onPress={() => askToReplaceCode(group)}
+          />
+        </>
+      )}
+      <ListRow
+        bare
+        danger
+        icon="exit"
+        title="Leave group"
+        onPress={() => askToLeave(group, isOwner).then(goBackIf)}
+      />
+      {isOwner && (
+        <ListRow
+          bare
+          danger
+          icon="trash"
+          title="Delete group"
+          onPress={() => askToDelete(group).then(goBackIf)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/kit/Button';
+import { Card } from '../../../components/kit/Layout';
+import { ListRow } from '../../../components/kit/ListRow';
+import { ask } from '../../../components/kit/prompts';
+import { Screen } from '../../../components/kit/Screen';
+import { RidePackCard } from '../../../components/offline/RidePackCard';
+import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
+import { RouteOverview } from '../../../components/route/RouteOverview';
+import type { ScreenProps } from '../../../navigation/screenParams';
+import { startNavigation } from '../../../services/guidance.service';
+import { unshareRoute } from '../../../services/riders/scopeChanges.service';
+import { useScope } from '../../../stores/ridersStore';
+import { useRider } from '../../../stores/sessionStore';
+import { KeepRouteRows } from '../shared/KeepRouteRows';
+import { Awaited, GoneScreen } from '../shared/states';
+import { useCockpit } from '../shared/useCockpit';
+import { useSharedRoute } from '../shared/useSharedRoute';
+
+export function SharedRouteScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'SharedRoute'>): ReactElement {
+  const { groupId, routeId } = params;
+  const openCockpit = useCockpit();
+  const riderId = useRider().id;
+  const group = useScope(groupId);
+  const { value: route, ...load } = useSharedRoute(groupId, routeId);
+  const shared = group?.type === 'group' && group.routes.find(({ id }) => id === routeId);
+  if (!shared) return <GoneScreen title="Route" why="This route was replaced or removed" />;
+
+  const remove = (): Promise<boolean> =>
+    ask({
+      title: `Remove from ${group.name}?`,
+      message: 'The copies that members have saved stay theirs.',
+      confirmLabel: 'Remove',
+      danger: true,
+      onConfirm: () => unshareRoute(groupId, routeId).then(() => navigation.goBack()),
+    });
+  return (
+    <Screen
+      title={shared.name}
+      footer={
+        route && (
+          <Button
+            icon="navigate"
+            label="Navigate"
+            onPress={() => openCockpit(startNavigation(route))}
+          />
+        )
+      }
+    >
+      {route ? (
+        <>
+          <RouteOverview route={route} />
+          <FuelRangeCard route={route} />
+          <RidePackCard route={route} />
+          <Card gap="sm">
+            <KeepRouteRows route={route} />
+            {[group.ownerId, shared.ownerId].includes(riderId) && (
+              <ListRow bare danger icon="trash" title="Remove from group" onPress={remove} />
+            )}
+          </Card>
+        </>
+      ) : (
+        <Awaited {...load} />
+      )}
+    </Screen>
+  );
+}

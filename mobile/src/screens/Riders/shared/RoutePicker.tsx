@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import type { Route } from '@dustline/core/schemas/route';
+import { formatDistance } from '@dustline/core/text/units';
+import { Banner } from '../../../components/kit/Banner';
+import { ListRow } from '../../../components/kit/ListRow';
+import { Sheet } from '../../../components/kit/Sheet';
+import { EmptyState, Skeleton } from '../../../components/kit/States';
+import { LineThumbnail } from '../../../components/route/LineThumbnail';
+import { useAction } from '../../../hooks/useAction';
+import { loadRoute } from '../../../services/library.service';
+import { useLibraryStore } from '../../../stores/libraryStore';
+import { useUnits } from '../../../stores/sessionStore';
+import { FoldedList } from './FoldedList';
+
+interface RoutePickerProps {
+  /** Runs with the sheet open, so that a failure shows there. */
+  onPick: (route: Route) => unknown;
+  onClose: () => void;
+}
+
+export function RoutePicker({ onPick, onClose }: RoutePickerProps): ReactElement {
+  const routes = useLibraryStore((state) => state.routes);
+  const units = useUnits();
+  const pick = useAction(async (id: string) => {
+    const route = await loadRoute(id);
+    if (!route) return;
+    await onPick(route);
+    onClose();
+  });
+  return (
+    <Sheet title="Your routes" count={routes.length} height="70%" onClose={onClose}>
+      {pick.error && <Banner tone="error" text={pick.error} />}
+      {routes.length === 0 && (
+        <EmptyState
+          icon="trail-sign"
+          title="No routes yet"
+          detail="Plan or import one in the Routes tab."
+        />
+      )}
+      {pick.busy ? (
+        <Skeleton rows={1} />
+      ) : (
+        <FoldedList>
+          {routes.map(({ id, name, distanceM, thumbnail, color }) => (
+            <ListRow
+              key={id}
+              title={name}
+              detail={formatDistance(distanceM, units)}
+              leading={<LineThumbnail line={thumbnail} color={color} />}
+              onPress={() => pick.run(id)}
+            />
+          ))}
+        </FoldedList>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components/kit/Banner';
+import { Screen } from '../../../components/kit/Screen';
+import { EmptyState, ErrorState, Skeleton } from '../../../components/kit/States';
+import type { Loaded } from '../../../hooks/useLoaded';
+import { useOnline } from '../../../stores/networkStore';
+
+/** Stands in for a value that is on its way, or that failed to come. */
+export function Awaited({ error, retry }: Pick<Loaded<unknown>, 'error' | 'retry'>): ReactElement {
+  return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />;
+}
+
+export function LastSeenBanner(): ReactElement | null {
+  return useOnline() ? null : (
+    <Banner icon="cloud-offline" text="You are offline. This is how things last stood." />
+  );
+}
+
+/** For a screen whose subject went away while it was open. */
+export function GoneScreen({ title, why }: { title: string; why: string }): ReactElement {
+  return (
+    <Screen title={title}>
+      <EmptyState icon="exit" title={why} />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { showFailure } from '../../../utils/errors';
+
+/** Opens the cockpit once the guidance that it is handed has started. */
+export function useCockpit(): (guidance: Promise<void>) => void {
+  const navigation = useNavigation();
+  return (guidance) =>
+    void guidance.then(
+      () => navigation.navigate('Navigation', undefined, { pop: true }),
+      showFailure,
+    );
+}
