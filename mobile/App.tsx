@@ -55,10 +55,10 @@ export default function App(): ReactElement | null {
             {riding && (
               <>
                 <GpxOverlay />
-                <RidersOverlay />
                 <LiveOverlay />
               </>
             )}
+            <RidersOverlay />
             <DialogHost />
             <NoticeHost />
           </CrashBoundary>

@@ -12,7 +12,7 @@ const SLACK_M = 200;
 const TANGENT_M = 10;
 const OPPOSED_DEG = 120;
 // On the scale of the tracker's own costs.
-const COST = { ridingOnUnseen: 2, againstHeading: 10, hopeless: 9 };
+const COST = { ridingOnUnseen: 1, againstHeading: 10, hopeless: 9 };
 
 const canReach = (from: Guess, to: Guess): boolean =>
   Math.abs(to.atM - from.atM) <=

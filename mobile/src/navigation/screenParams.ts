@@ -23,6 +23,7 @@ export type ScreenParams = {
   TripSave: undefined;
   TripDetail: { tripId: string };
   Group: { groupId: string };
+  SharedRoute: { groupId: string; routeId: string };
   EventDetail: { eventId: string };
   EventEditor: { eventId?: string };
   CrewBoard: { eventId: string };

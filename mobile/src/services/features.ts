@@ -10,6 +10,7 @@ import { plannerFeature } from './planner.service';
 import type { Feature } from './pulse.service';
 import { recordingFeature } from './recording.service';
 import { ridersFeature } from './riders.service';
+import { crewFeature } from './riders/crew.service';
 import { sosFeature } from './sos.service';
 
 /** In opening order. Location is last, so that it finds out who still needs the running task. */
@@ -24,6 +25,7 @@ export const FEATURES: readonly Feature[] = [
   guidanceFeature,
   ridersFeature,
   liveFeature,
+  crewFeature,
   sosFeature,
   locationFeature,
 ];

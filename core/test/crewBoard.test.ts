@@ -1,0 +1,234 @@
+import { practiceLine } from '@dustline/dev/region/practiceSpots';
+import { crewBoard, isStillOut } from '../src/crew/board';
+import { NOT_STARTED, trackProgress, withoutPosition, type Progress } from '../src/crew/progress';
+import { bearingDeg, toLinePoint, travel, type LinePoint } from '../src/geo/point';
+import { holdPosition, type HeldPosition } from '../src/live/heldPosition';
+import { PassFinder } from '../src/navigation/passes';
+import { formatStanding } from '../src/text/standing';
+import { MINUTE_MS } from '../src/time';
+import { at } from './support/lines';
+import { seededRandom } from './support/random';
+
+const through = (...corners: [number, number][]) =>
+  corners.map(([east, north]) => toLinePoint(at(east, north)));
+const ONE_WAY = through([0, 0], [0, 20_000]);
+const OUT_AND_BACK = through([0, 0], [0, 10_000], [0, 0]);
+const LOOP = through([0, 0], [0, 5000], [5000, 5000], [5000, 0], [0, 0]);
+const EIGHT = through([0, 0], [0, 3000], [3000, 0], [0, 0], [-3000, 0], [0, -3000], [0, 0]);
+const SPEED_MPS = 15;
+
+/** An event as one phone follows it. A rider whose name begins with "sweeper" is one. */
+function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0, 0) } = {}) {
+  const finder = new PassFinder(line);
+  const random = seededRandom(everyS);
+  const positions: Record<string, HeldPosition> = {};
+  const progress: Record<string, Progress> = {};
+  let now = 0;
+
+  function see(userId: string, atM: number, { way = 1, asideM = 0 } = {}) {
+    now += 1000;
+    const lineDeg = bearingDeg(finder.pointAt(atM - 1), finder.pointAt(atM + 1));
+    const truly = travel(finder.pointAt(atM), lineDeg - 90, asideM);
+    const sighting = {
+      ...travel(truly, random() * 360, random() * scatterM),
+      headingDeg: way ? (lineDeg + (way > 0 ? 0 : 180)) % 360 : null,
+      speedKmh: way ? SPEED_MPS * 3.6 : 0,
+      t: now,
+    };
+    positions[userId] = holdPosition({ userId, scopeId: 'event' }, sighting, positions[userId]);
+    const tracked = trackProgress(finder, progress[userId] ?? NOT_STARTED, sighting);
+    progress[userId] = JSON.parse(JSON.stringify(tracked));
+  }
+  function ride(userId: string, fromM: number, toM: number, onStep = (_atM: number) => {}) {
+    const steps = Math.ceil(Math.abs(toM - fromM) / (SPEED_MPS * everyS));
+    for (let step = 0; step <= steps; step++) {
+      const atM = fromM + ((toM - fromM) * step) / steps;
+      now += (everyS - 1) * 1000;
+      see(userId, atM, { way: Math.sign(toM - fromM) });
+      onStep(atM);
+    }
+  }
+  function board(viewer = 'organizer') {
+    const members = Object.keys(progress).map((userId) => ({
+      userId,
+      role: userId.startsWith('sweeper') ? 'sweeper' : 'member',
+    }));
+    const event: any = {
+      members,
+      meetLat: meeting.lat,
+      meetLon: meeting.lon,
+      route: { distanceM: finder.lengthM },
+    };
+    return crewBoard(event, { positions, progress }, viewer, now);
+  }
+  return {
+    see,
+    ride,
+    board,
+    lengthM: finder.lengthM,
+    wait: (minutes: number) => (now += minutes * MINUTE_MS),
+    of: (userId: string, viewer?: string) =>
+      board(viewer).entries.find(({ member }) => member.userId === userId)!,
+    stopSharing(userId: string) {
+      delete positions[userId];
+      return (progress[userId] = withoutPosition(progress[userId]));
+    },
+  };
+}
+
+const near = (metres: number) => expect.closeTo(metres, -2);
+
+test('behind means more than 2 km along the route, and the rearmost is listed first', () => {
+  const { see, board, of } = eventOn(ONE_WAY);
+  for (const [name, atM] of Object.entries({
+    sweeper: 9000,
+    close: 7050,
+    late: 6950,
+    last: 1000,
+    ahead: 15_000,
+  }))
+    see(name, atM);
+  const behind = board().entries.filter(({ standing }) => standing === 'behind');
+  expect(behind.map(({ member }) => member.userId)).toEqual(['last', 'late']);
+  expect(formatStanding(of('last'), 'you', 'km')).toBe('8.0 km behind you');
+  expect(formatStanding(of('ahead'), 'the sweeper', 'mi')).toBe('3.7 mi ahead of the sweeper');
+});
+
+test('a sweeper measures from themselves, and the organizer from the last one who is heard', () => {
+  const { see, wait, board, of } = eventOn(ONE_WAY);
+  see('rider', 5000);
+  expect(of('rider')).toMatchObject({ standing: 'riding', behindM: undefined });
+  see('sweeper lost', 500);
+  wait(3);
+  for (const [name, atM] of Object.entries({
+    rider: 5000,
+    'sweeper mid': 12_000,
+    'sweeper rear': 6000,
+  }))
+    see(name, atM);
+  expect(board().sweeper?.userId).toBe('sweeper rear');
+  expect(of('rider').standing).toBe('riding');
+  expect(of('rider', 'sweeper mid')).toMatchObject({ standing: 'behind', behindM: near(7000) });
+});
+
+test('it lists who is off route, stopped for long or silent, however long the silence', () => {
+  const { see, wait, of } = eventOn(ONE_WAY);
+  see('crashed', 4000);
+  wait(180);
+  see('strayed', 3000);
+  see('parked', 5000, { way: 0, asideM: 80 });
+  wait(2);
+  see('pausing', 6000, { way: 0 });
+  wait(3);
+  see('strayed', 3500, { asideM: 400 });
+  see('parked', 5000, { way: 0, asideM: 80 });
+  see('pausing', 6000, { way: 0 });
+  expect(of('crashed')).toMatchObject({ standing: 'silent', atM: near(4000) });
+  expect(of('strayed')).toMatchObject({
+    standing: 'off-route',
+    atM: near(3000),
+    offRouteM: near(400),
+  });
+  expect(of('parked')).toMatchObject({ standing: 'stopped', atM: near(5000) });
+  expect(of('pausing').standing).toBe('riding');
+});
+
+test('a rider left at a meeting point beside the route is behind, and not off route', () => {
+  const { see, of } = eventOn(ONE_WAY, { meeting: at(-600, 0) });
+  see('left', 0, { way: 0, asideM: 600 });
+  see('sweeper', 2500);
+  expect(of('left').standing).toBe('behind');
+});
+
+describe.each([5, 20])('followed every %i s', (everyS) => {
+  test.each([
+    ['a loop', LOOP],
+    ['an out-and-back', OUT_AND_BACK],
+  ])(
+    'of riders side by side where %s starts, only the one who went round has finished',
+    (_, line) => {
+      const { ride, see, of, lengthM } = eventOn(line, { everyS });
+      ride('round', 0, lengthM);
+      ride('came by the last stretch', lengthM - 3000, lengthM);
+      ride('forgot gloves', 0, 600);
+      ride('forgot gloves', 600, 0);
+      ride('sweeper', 0, 8000);
+      for (const name of ['round', 'never left', 'came by the last stretch', 'forgot gloves']) {
+        see(name, 0, { way: 0 });
+        expect([name, of(name).standing]).toEqual([name, name === 'round' ? 'finished' : 'behind']);
+      }
+    },
+  );
+
+  test('riders who pass each other on an out-and-back are far apart along it', () => {
+    const { ride, see, of } = eventOn(OUT_AND_BACK, { everyS });
+    ride('sweeper', 0, 12_000);
+    ride('slow', 0, 8000);
+    see('sweeper', 12_000, { way: 0 });
+    expect(of('slow')).toMatchObject({ standing: 'behind', behindM: near(4000) });
+  });
+
+  test('turning back early on an out-and-back is falling behind', () => {
+    const { ride, see, of } = eventOn(OUT_AND_BACK, { everyS });
+    ride('rider', 0, 5000);
+    ride('rider', 5000, 2000);
+    see('sweeper', 5000);
+    expect(of('rider')).toMatchObject({ standing: 'behind', atM: near(2000) });
+  });
+
+  test('crossing the start halfway round a figure of eight is not finishing', () => {
+    const { ride, of, lengthM } = eventOn(EIGHT, { everyS });
+    ride('rider', 0, lengthM - 400, () => expect(of('rider').finished).toBe(false));
+    ride('rider', lengthM - 400, lengthM);
+    expect(of('rider').finished).toBe(true);
+  });
+
+  test('a noisy ride up twelve hairpins and down again is never far misplaced', () => {
+    const up = practiceLine('toHairpins', 'hairpins', 'toPass');
+    const { ride, of, lengthM } = eventOn([...up, ...[...up].reverse()], { everyS, scatterM: 20 });
+    ride('rider', 0, lengthM, (atM) => expect(Math.abs(of('rider').atM! - atM)).toBeLessThan(300));
+    expect(of('rider').finished).toBe(true);
+  });
+});
+
+test('one report places a moving rider on the right pass', () => {
+  const { see, of } = eventOn(OUT_AND_BACK);
+  see('outward', 4000);
+  see('homeward', 16_000);
+  expect([of('outward').atM, of('homeward').atM]).toEqual([near(4000), near(16_000)]);
+});
+
+test.each([
+  { minutes: 30, atM: 18_000, way: 1 },
+  { minutes: 30, atM: 6000, way: 1 },
+  { minutes: 3, atM: 2000, way: -1 },
+])('a rider last heard at 3 km is found again: %j', ({ minutes, atM, way }) => {
+  const { ride, wait, see, of } = eventOn(OUT_AND_BACK);
+  ride('rider', 0, 3000);
+  wait(minutes);
+  see('rider', atM, { way });
+  expect(of('rider').atM).toEqual(near(atM));
+});
+
+test('one who comes out of a dead zone parked on the way home is placed once they ride on', () => {
+  const { ride, wait, see, of } = eventOn(OUT_AND_BACK);
+  ride('rider', 0, 3000);
+  wait(30);
+  for (let i = 0; i < 20; i++) {
+    wait(0.5);
+    see('rider', 15_000, { way: 0 });
+  }
+  ride('rider', 15_000, 15_300);
+  expect(of('rider').atM).toEqual(near(15_300));
+});
+
+test('a finisher stays finished at the hotel and after sharing stops, but not on a second lap', () => {
+  const { ride, see, wait, of, board, stopSharing, lengthM } = eventOn(LOOP);
+  for (const name of ['hotel', 'private', 'again']) ride(name, 0, lengthM);
+  see('hotel', 100, { asideM: 3000 });
+  expect(JSON.stringify(stopSharing('private'))).not.toContain('lat');
+  wait(30);
+  ride('again', 0, 3000);
+  expect(board().entries.filter(isStillOut)).toEqual([of('again')]);
+  expect([of('hotel').standing, of('private').standing]).toEqual(['finished', 'finished']);
+});
