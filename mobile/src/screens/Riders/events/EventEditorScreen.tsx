@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { toLatLon } from '@dustline/core/geo/point';
 import { outlineOf } from '@dustline/core/library/outline';
+import type { Route } from '@dustline/core/schemas/route';
+import type { SharedRoute } from '@dustline/core/schemas/scope';
 import { formatDistance } from '@dustline/core/text/units';
 import { formatCoordinates } from '@dustline/core/text/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
@@ -50,6 +52,9 @@ function Labelled({
   );
 }
 
+const useOutline = (route?: Route): (Route & Pick<SharedRoute, 'thumbnail'>) | undefined =>
+  useMemo(() => route && { ...route, thumbnail: outlineOf(route).thumbnail }, [route]);
+
 export function EventEditorScreen({
   route: { params },
   navigation,
@@ -63,17 +68,14 @@ export function EventEditorScreen({
   const [edits, setEdits] = useState<Partial<EventForm>>({});
   const [submitted, setSubmitted] = useState(false);
   const [picking, setPicking] = useState<'route' | 'meeting'>();
+  const picked = useOutline(edits.route);
   const markSaved = useDiscardGuard(Object.keys(edits).length > 0);
 
   const edit = (changes: Partial<EventForm>): void =>
     setEdits((before) => ({ ...before, ...changes }));
   const stopPicking = (): void => setPicking(undefined);
   const form = { ...formOf(event), ...edits };
-  const outline =
-    useMemo(
-      () => edits.route && { ...outlineOf(edits.route), color: edits.route.color },
-      [edits.route],
-    ) ?? event?.route;
+  const outline = picked ?? event?.route;
   const start = outline ? toLatLon(outline.thumbnail[0]) : undefined;
   const meeting = form.meeting ?? start;
   const problems = submitted ? problemsIn(form, event) : {};
@@ -106,7 +108,7 @@ export function EventEditorScreen({
       <MeetingPicker
         route={form.route ?? eventRoute}
         initial={meeting}
-        onPick={(picked) => edit({ meeting: picked })}
+        onPick={(place) => edit({ meeting: place })}
         onClose={stopPicking}
       />
     );
