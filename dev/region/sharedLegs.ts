@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { LatLon } from '@dustline/core/geo/point';
 import { SHARED_DIR } from '../paths';
 
-export interface SharedLeg {
+interface SharedLeg {
   from: LatLon;
   to: LatLon;
   valhallaM: number;

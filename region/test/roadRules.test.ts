@@ -155,6 +155,13 @@ describe('turn restrictions', () => {
     expect(map.ride('I', 'A')).toBe('IGDCBA');
   });
 
+  test('a banned turn with no way round is made after turning at a dead end', () => {
+    const restrictions = { 'AB B BD': { restriction: 'no_right_turn' } };
+    const map = sketch('A B C\n  D', { AB: {}, BC: {}, BD: {} }, { restrictions });
+    expect(map.ride('A', 'D')).toBe('ABCBD');
+    expect(map.leg('A', 'D').guide.cues).toMatchObject([{ turn: 'u-turn' }, { turn: 'left' }]);
+  });
+
   test('a restriction that begins inside another still holds', () => {
     const map = town({
       'AB BC CD DG GI': { restriction: 'no_straight_on' },
@@ -168,6 +175,7 @@ describe('cautions', () => {
   test.each<[Tags, Tags, object]>([
     [{}, { barrier: 'gate' }, { kind: 'gate', atM: 400 }],
     [{}, { ford: 'yes' }, { kind: 'ford', atM: 400 }],
+    [{}, { highway: 'ford' }, { kind: 'ford', atM: 400 }],
     [{ ford: 'yes' }, { ford: 'yes' }, { kind: 'ford', atM: 200, lengthM: 400 }],
     [{ motor_vehicle: 'permit' }, {}, { kind: 'permit', atM: 200, lengthM: 400 }],
     [

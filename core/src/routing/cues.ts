@@ -11,6 +11,8 @@ const SHARP_DEG = 130;
 const U_TURN_DEG = 160;
 /** Two ways that part by less than this look like a fork. */
 const FORK_DEG = 45;
+/** A way that is this much straighter than the others needs no call, even without the name. */
+const PLAINLY_DEG = 30;
 const MAX_EXIT = 50;
 /** Nodes closer than this are one junction to a rider, as at a staggered crossing. */
 const ONE_JUNCTION_M = 12;
@@ -102,7 +104,8 @@ function junctionTurn(graph: Graph, path: Path, i: number): Cue['turn'] | undefi
     return !leavesRoad && keepsName && straighterByDeg > FORK_DEG ? undefined : turnByAngle(angle);
   }
 
-  const isPlainlyAhead = straighterByDeg > (keepsName && !rivalKeepsName ? STRAIGHT_DEG : 30);
+  const isPlainlyAhead =
+    straighterByDeg > (keepsName && !rivalKeepsName ? STRAIGHT_DEG : PLAINLY_DEG);
   if (isPlainlyAhead && !leavesRoad) return undefined;
   const forks = rivalAngles.filter((rival) => Math.abs(rival - angle) < FORK_DEG);
   if (forks.length === 0) return turnByAngle(angle);
@@ -137,8 +140,9 @@ export function cuesAlong(graph: Graph, path: Path): Cue[] {
       const sinceM = riddenM - (last?.atM ?? -Infinity);
       const turn = sinceM < ONE_JUNCTION_M ? undefined : junctionTurn(graph, path, i);
       if (turn) cues.push({ atM: toTenths(riddenM), turn, ...roadLabel(graph, to) });
-      else if (last && !last.road && sinceM < NAME_AHEAD_M)
+      else if (last && !last.road && sinceM < NAME_AHEAD_M) {
         Object.assign(last, roadLabel(graph, to));
+      }
     }
   }
   return cues;

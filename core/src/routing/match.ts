@@ -18,7 +18,7 @@ const PRECISE_NOISE_M = 1.5;
 const MAX_SEGMENT_M = 50_000;
 const MAX_SAMPLES = 120_000;
 
-export interface LineMatch {
+interface LineMatch {
   guide: Guide;
   /** The height of the way under each point of the line, where there is one. */
   heights: (number | undefined)[];

@@ -6,7 +6,7 @@ import { UNITS_PER_DEGREE, type Graph } from './graph';
 const SAME_POINT_M = 0.1;
 
 /** The part of an arc that is ridden, measured from the arc's start. */
-export interface Stretch {
+interface Stretch {
   arc: number;
   fromM: number;
   toM: number;

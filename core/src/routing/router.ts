@@ -1,6 +1,7 @@
 import { Refusal } from '../api/errors';
 import type { Leg, LegRequest, TarmacRequest } from '../api/routing';
 import type { LatLon } from '../geo/point';
+import { MAX_LINE_POINTS } from '../schemas/common';
 import type { RidingProfile } from '../schemas/route';
 import { edgeLengthM, forProfile } from './arcs';
 import { Frontier } from './frontier';
@@ -100,9 +101,13 @@ export class Router {
   }
 
   private toLeg(path: Path): Leg {
+    const geometry = pathLine(this.graph, path);
+    if (geometry.length > MAX_LINE_POINTS) {
+      throw new Refusal('too_large', 'This leg is too long for one route. Plan it in parts.');
+    }
     const guide = guideAlong(this.graph, path);
     return {
-      geometry: pathLine(this.graph, path),
+      geometry,
       distanceM: guide.surfaces[guide.surfaces.length - 1].toM,
       durationS: toTenths(guide.surfaces.reduce((sum, span) => sum + span.durationS, 0)),
       guide,

@@ -11,7 +11,7 @@ import { FLAG } from './ways';
 // Landmark costs are rounded, so the search looks this far past its best find before it trusts it.
 const ROUNDING_COST = 0.5;
 
-export interface Goal {
+interface Goal {
   /** How far along an arc the goal lies, or -1 if it is not on it. */
   placeOn(arc: number): number;
   /** The least that it can cost to reach the goal from the end of an arc. */

@@ -62,9 +62,10 @@ export const expresslyAllowsMotorcycles = (tags: Tags): boolean =>
 function withCautions(tags: Tags, flags: number): Passage {
   const condition = firstValue(tags, CONDITIONAL_KEYS);
   const season = isSet(tags.seasonal) && tags.seasonal !== 'yes' ? `Open in ${tags.seasonal}` : '';
+  const isFord = isSet(tags.ford) || tags.highway === 'ford';
   const seasonal = condition || isSet(tags.seasonal) || tags.winter_service === 'no';
   return {
-    flags: flags | (seasonal ? FLAG.seasonal : 0) | (isSet(tags.ford) ? FLAG.ford : 0),
+    flags: flags | (seasonal ? FLAG.seasonal : 0) | (isFord ? FLAG.ford : 0),
     note:
       condition?.replace(/^no\s*@\s*\(?([^()@]*)\)?$/, 'Closed $1') ?? season.replace(/_/g, ' '),
   };
