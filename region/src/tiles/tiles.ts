@@ -1,6 +1,7 @@
 import { closeSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { stampTile } from '@dustline/core/map/tileStamp';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { HEIGHTS, PIXELS } from '../raster/cellKinds';
 import { buildImagery } from '../raster/imagery';
@@ -15,7 +16,7 @@ import { startTilePainter, TILE_THREADS } from './serve/tilePainter';
 import { createWorkQueue, type IsWanted } from './serve/workQueue';
 
 /** Raise this when the same pack would be drawn differently, so that cached tiles are left behind. */
-const STYLE_REVISION = 1;
+const STYLE_REVISION = 2;
 const MAX_WAITING_TILES = 1000;
 const DEFAULT_CACHE_MB = 1024;
 
@@ -66,7 +67,7 @@ export async function openTiles(
       const { layer, z, x, y } = request;
       const key = `${version}-${STYLE_REVISION}-${layer}-${z}-${x}-${y}`;
       const paintAndKeep = async (): Promise<Buffer> => {
-        const image = await painter.paint(request);
+        const image = Buffer.from(stampTile(await painter.paint(request), version));
         await cache.write(key, image);
         return image;
       };
