@@ -1,0 +1,36 @@
+import { Refusal } from '../api/errors';
+import { cumulativeM, lengthM, pointAt } from '../geo/line';
+import { haversineM, type LatLon, type LinePoint } from '../geo/point';
+import { CORRIDOR_M } from '../routing/extract';
+
+const STEP_M = 200;
+const SAME_PLACE_M = 30;
+const MAX_LENGTH_M = 3_000_000;
+
+export function evenlySpaced(line: readonly LinePoint[], count: number): LinePoint[] {
+  const distances = cumulativeM(line);
+  const stepM = distances[line.length - 1] / (count - 1);
+  return Array.from({ length: count }, (_, i) => {
+    const [lat, lon] = pointAt(line, distances, i * stepM);
+    return [lat, lon];
+  });
+}
+
+/** All that a ride pack knows of its route: a point about every 200 m, with no heights. */
+export function spineOf(line: readonly LinePoint[]): LinePoint[] {
+  const totalM = lengthM(line);
+  if (totalM > MAX_LENGTH_M) {
+    throw new Refusal('too_large', 'This route is too long for one pack. Split it into parts.');
+  }
+  return evenlySpaced(line, Math.floor(totalM / STEP_M) + 2);
+}
+
+/** Whether a line still runs where it did when the spine was taken from it. */
+export const hasSpine = (line: readonly LinePoint[], spine: readonly LinePoint[]): boolean =>
+  evenlySpaced(line, spine.length).every(
+    ([lat, lon], i) => haversineM(lat, lon, spine[i][0], spine[i][1]) <= SAME_PLACE_M,
+  );
+
+/** Whether the pack round a spine holds the ways at a point. */
+export const packReaches = (spine: readonly LinePoint[], { lat, lon }: LatLon): boolean =>
+  spine.some((point) => haversineM(lat, lon, point[0], point[1]) <= CORRIDOR_M);

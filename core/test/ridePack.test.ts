@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { cumulativeM, pointAt } from '../src/geo/line';
+import { toLatLon, toLinePoint, travel, type LatLon, type LinePoint } from '../src/geo/point';
+import { tileAt } from '../src/map/mercator';
+import { stampTile, tileVersion } from '../src/map/tileStamp';
+import { packTiles, PARENT_ZOOMS } from '../src/offline/packTiles';
+import { hasSpine, packReaches, spineOf } from '../src/offline/spine';
+import { MAX_TILE_ZOOM } from '../src/schemas/region';
+import { formatBytes } from '../src/text/bytes';
+
+const START = { lat: 46, lon: 14 };
+
+function lineFrom(start: LatLon, headings: number[], legM = 4000): LinePoint[] {
+  const points = [start];
+  for (const heading of headings) points.push(travel(points[points.length - 1], heading, legM));
+  return points.map(toLinePoint);
+}
+
+test('wherever a pack can route, it has a tile or a near parent at every zoom', () => {
+  const heading = fc.integer({ min: 0, max: 359 });
+  const start = fc.record({
+    lat: fc.integer({ min: -70, max: 78 }),
+    lon: fc.constantFrom(-19, 0, 100, 179.99),
+  });
+  const headings = fc.array(heading, { minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(start, headings, fc.nat(16_000), heading, (from, turns, atM, aside) => {
+      const line = lineFrom(from, turns);
+      const spine = spineOf(line);
+      const held = new Set(packTiles(spine, ['topo']));
+      const point = travel(toLatLon(pointAt(line, cumulativeM(line), atM)), aside, 4850);
+      const zooms = Array.from({ length: MAX_TILE_ZOOM - 1 }, (_, i) => i + 2);
+      const heldZooms = zooms.filter((z) => {
+        const { x, y } = tileAt(point, z);
+        return held.has(`topo/${z}/${x}/${y}`);
+      });
+      const isBlank = (z: number) => !heldZooms.some((up) => up <= z && z - up <= PARENT_ZOOMS);
+      expect(packReaches(spine, point)).toBe(true);
+      expect(zooms.filter(isBlank)).toEqual([]);
+    }),
+  );
+});
+
+test('a spine knows its line through heights and added points, and no other line', () => {
+  const line = lineFrom(START, [0, 90]);
+  const spine = spineOf(line);
+  const distances = cumulativeM(line);
+  const draped = Array.from({ length: 161 }, (_, i): LinePoint => {
+    const [lat, lon] = pointAt(line, distances, i * 50);
+    return [lat, lon, 900 + i];
+  });
+  expect(hasSpine(draped, spine)).toBe(true);
+  for (const turns of [[0], [0, 90, 90], [0, 92], [90, 0]]) {
+    expect(hasSpine(lineFrom(START, turns), spine)).toBe(false);
+  }
+});
+
+test('a route of no length has a pack, and one of over 3,000 km is refused', () => {
+  expect(packTiles(spineOf(lineFrom(START, [0], 0)), ['street'])).toContain('street/2/2/1');
+  expect(() => spineOf(lineFrom(START, [180], 3_001_000))).toThrow('Split it into parts');
+});
+
+test('only a whole, stamped image has a version', () => {
+  const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0xdb, 1, 2, 3, 0xff, 0xd9);
+  const tile = stampTile(jpeg, 'a1b2');
+  expect(tileVersion(tile)).toBe('a1b2');
+  const errorPage = new TextEncoder().encode('<h1>502 Bad Gateway</h1>');
+  for (const junk of [jpeg, tile.slice(0, -1), errorPage, new Uint8Array()]) {
+    expect(tileVersion(junk)).toBeUndefined();
+  }
+});
+
+test.each([
+  [0, '0 MB'],
+  [900, '0.1 MB'],
+  [9_960_000, '10 MB'],
+  [999_600_000, '1.0 GB'],
+  [64e9, '64 GB'],
+])('%d bytes read as %s', (bytes, text) => expect(formatBytes(bytes)).toBe(text));
