@@ -13,6 +13,13 @@ export interface FileTable {
   pathsStartingWith(prefix: string): Promise<string[]>;
 }
 
+export const memoryTable = (disk: Map<string, FileRecord>): FileTable => ({
+  get: async (path) => disk.get(path),
+  set: async (path, record) => void disk.set(path, record),
+  delete: async (paths) => paths.forEach((path) => disk.delete(path)),
+  pathsStartingWith: async (prefix) => [...disk.keys()].filter((path) => path.startsWith(prefix)),
+});
+
 const encode = (content: string | Uint8Array): Uint8Array =>
   typeof content === 'string' ? new TextEncoder().encode(content) : content;
 

@@ -8,6 +8,8 @@ import { useLibraryStore } from '../stores/libraryStore';
 import { currentRider } from '../stores/sessionStore';
 import { api } from './api.service';
 import { loadRoute, loadTrip } from './library.service';
+import { requireServer } from './offline/reach';
+import { clearViewedTiles } from './offline/tileCache';
 import { signOut, syncAccount } from './session.service';
 import { eraseRider } from './storage.service';
 
@@ -43,8 +45,10 @@ function addItem(add: AddFile, folder: string, item: LibraryItem, gpx: string): 
 
 /** Shares a zip, and says whether the server could add its part. */
 export async function exportAllData(): Promise<'everything' | 'phone only'> {
-  const synced = await syncAccount();
-  const held = await api(accountApi.exportData).catch(() => undefined);
+  const synced = await requireServer().then(syncAccount, () => false);
+  const held = await requireServer()
+    .then(() => api(accountApi.exportData))
+    .catch(() => undefined);
   const { routes, trips } = useLibraryStore.getState();
   const bytes = await zipOf(async (add) => {
     add('account.json', JSON.stringify({ ...held, user: currentRider() }, null, 2));
@@ -73,5 +77,7 @@ export async function deleteAccount(): Promise<void> {
   });
   await signOut();
   await eraseRider(id);
+  // Tiles tell where the rider went, and those of their packs are now in nobody's.
+  await clearViewedTiles();
   await phone().exchange.forgetSharedFiles();
 }

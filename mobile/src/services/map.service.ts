@@ -28,6 +28,15 @@ export async function setActiveRoute(activeRoute: Route | undefined): Promise<vo
   await (activeRoute ? stored.save(activeRoute) : stored.remove()).catch(phone().reportError);
 }
 
+export async function refreshRegion(signal?: AbortSignal): Promise<RegionInfo> {
+  const region = await api(statusApi.region, undefined, { signal });
+  if (region.version !== useMapStore.getState().region?.version) {
+    useMapStore.setState({ region });
+    await storedRegion.save(region).catch(phone().reportError);
+  }
+  return region;
+}
+
 export const mapFeature: Feature = {
   async open() {
     regionAskedAt = 0;
@@ -44,9 +53,6 @@ export const mapFeature: Feature = {
     const settled = useNetworkStore.getState().online && useMapStore.getState().region;
     if (Math.abs(now - regionAskedAt) < (settled ? HOUR_MS : RETRY_MS)) return;
     regionAskedAt = now;
-    const region = await api(statusApi.region).catch(() => undefined);
-    if (!region || region.version === useMapStore.getState().region?.version) return;
-    useMapStore.setState({ region });
-    await storedRegion.save(region);
+    await refreshRegion().catch(() => {});
   },
 };

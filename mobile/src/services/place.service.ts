@@ -1,5 +1,4 @@
 import { placeApi } from '@dustline/core/api/places';
-import { statusApi } from '@dustline/core/api/status';
 import { covers } from '@dustline/core/geo/coverage';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { distanceM, toLinePoint, type LatLon, type LinePoint } from '@dustline/core/geo/point';
@@ -18,11 +17,14 @@ import {
   type Poi,
   type PoiKind,
 } from '@dustline/core/schemas/place';
-import type { Coverage } from '@dustline/core/schemas/region';
+import type { Coverage, RegionInfo } from '@dustline/core/schemas/region';
 import { SECOND_MS } from '@dustline/core/time';
 import { useMapStore } from '../stores/mapStore';
 import { clearPlaceMarks } from '../stores/placeStore';
 import { api } from './api.service';
+import { refreshRegion } from './map.service';
+import { packedAreas } from './offline/packPlaces';
+import { requireServer } from './offline/reach';
 import { poiCache, type PoiArea } from './poiCache.service';
 import type { Feature } from './pulse.service';
 
@@ -55,7 +57,8 @@ async function gather(
   ask: (polyline: string) => Promise<Poi[]>,
 ): Promise<Gathered> {
   const cache = poiCache(kind);
-  const { version, coverage } = useMapStore.getState().region ?? (await api(statusApi.region));
+  const { version, coverage }: RegionInfo =
+    useMapStore.getState().region ?? (await requireServer().then(() => refreshRegion()));
   const saved = await cache.load();
   const wanted = new Set(lines.map(encodeLine));
   const reused = saved.filter(
@@ -67,12 +70,14 @@ async function gather(
   const fresh: PoiArea[] = [];
   try {
     for (const polyline of wanted) {
+      await requireServer();
       const pois = await ask(polyline);
       fresh.push({ polyline, radiusM, pois, fetchedAt: Date.now(), regionVersion: version });
     }
     return { areas: [...fresh, ...reused], coverage };
   } catch (failure) {
-    return { areas: [...fresh, ...saved], coverage, failure };
+    const areas = [...fresh, ...saved, ...(await packedAreas(kind))];
+    return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, failure };
   } finally {
     if (fresh.length > 0) await cache.add(fresh);
   }
@@ -132,6 +137,8 @@ export async function poisNear(
 }
 
 export const searchPlaces = (q: string, near?: LatLon): Promise<Place[]> =>
-  api(placeApi.search, { query: { q, lat: near?.lat, lon: near?.lon } });
+  requireServer().then(() =>
+    api(placeApi.search, { query: { q, lat: near?.lat, lon: near?.lon } }),
+  );
 
 export const placeFeature: Feature = { close: clearPlaceMarks };

@@ -14,6 +14,7 @@ import {
 import { FEATURES } from './features';
 import { syncLibrary } from './library.service';
 import { reconcileLocation } from './location.service';
+import { clearViewedTiles } from './offline/tileCache';
 import { adoptProfile, profileFeature, storedProfile, syncProfile } from './profile.service';
 import { closeFeatures, openFeatures, tick } from './pulse.service';
 import { eraseRider, storedRiderIds } from './storage.service';
@@ -77,7 +78,9 @@ export const restoreSession = (): Promise<void> =>
 async function eraseEarlierAccounts({ id, email }: User): Promise<void> {
   for (const riderId of await storedRiderIds()) {
     const kept = await storedProfile(riderId).load();
-    if (riderId !== id && kept?.rider.email === email) await eraseRider(riderId);
+    if (riderId === id || kept?.rider.email !== email) continue;
+    await eraseRider(riderId);
+    await clearViewedTiles();
   }
 }
 

@@ -3,7 +3,7 @@ import axios from 'axios';
 import { WebSocket } from 'ws';
 import { authApi } from '@dustline/core/api/auth';
 import type { Fix } from '@dustline/core/geo/fix';
-import { recordFiles, type FileRecord } from '@dustline/dev/phone/recordFiles';
+import { memoryTable, recordFiles, type FileRecord } from '@dustline/dev/phone/recordFiles';
 import { switchableNetwork, type SwitchableNetwork } from '@dustline/dev/phone/switchableNetwork';
 import { apiClient } from '@dustline/dev/server/apiClient';
 import type { Stack } from '@dustline/dev/server/stack';
@@ -92,14 +92,8 @@ export class HeadlessPhone {
       },
     );
     const undoable = () => () => {};
-    const table = whileAlive({
-      get: (path) => disk.get(path),
-      set: (path, record) => disk.set(path, record),
-      delete: (paths: string[]) => paths.forEach((path) => disk.delete(path)),
-      pathsStartingWith: (prefix) => [...disk.keys()].filter((path) => path.startsWith(prefix)),
-    });
     return {
-      files: recordFiles(table, () => this.freeBytes),
+      files: recordFiles(whileAlive({ ...memoryTable(disk) }), () => this.freeBytes),
       keyValues: whileAlive({
         getItem: (key) => values.get(key) ?? null,
         setItem: (key, value) => values.set(key, value),

@@ -1,0 +1,204 @@
+import fc from 'fast-check';
+import { eventsApi } from '@dustline/core/api/events';
+import { routingApi } from '@dustline/core/api/routing';
+import { toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
+import { packReaches, spineOf } from '@dustline/core/offline/spine';
+import { ridingProfileSchema } from '@dustline/core/schemas/route';
+import { DAY_MS } from '@dustline/core/time';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
+import { eventOf, eventually } from '../../backend/test/support/live';
+import { testServer } from '../../backend/test/support/server';
+import { routeAlong } from '../../core/test/support/routes';
+import { edited } from './support/libraryPhone';
+import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
+
+const server = testServer();
+const climb = routeAlong(practiceLine('climb'));
+const valley = routeAlong(practiceLine('vallpols', 'toClimb', 'toTunnel'));
+
+let phone: OfflinePhone;
+beforeEach(async () => void (phone = await OfflinePhone.ofNewRider(server)));
+afterEach(() => {
+  phone.kill();
+  jest.restoreAllMocks();
+  expect(phone.reportedErrors).toEqual([]);
+});
+
+const expectPacks = (...packs: object[]) =>
+  eventually(async () => {
+    await phone.tick();
+    expect(phone.packs()).toMatchObject(packs);
+  });
+
+describe('a download', () => {
+  it('comes to about the size that was shown first', async () => {
+    const { estimatePack } = phone.app('services/offline/packEstimate');
+    const { bytes } = await estimatePack(climb.geometry);
+    await phone.download(climb);
+    expect(Math.abs(phone.packs()[0].bytes / (bytes.street + bytes.roads) - 1)).toBeLessThan(0.3);
+    const abroad = [spots.outside, travel(spots.outside, 0, 900)].map(toLinePoint);
+    await expect(estimatePack(abroad)).rejects.toThrow('does not reach this route');
+  });
+
+  it('resumes by itself after lost signal and a restart, and fetches nothing twice', async () => {
+    phone.watchTiles((count) => count === 60 && phone.goOffline());
+    expect(await phone.download(climb)).toBe(false);
+    expect(phone.progress().failure).toMatch('Cannot reach the server');
+    const before = phone.tilePaths().length;
+    expect(before).toBeGreaterThan(40);
+
+    await phone.launch({ connected: false });
+    await expectPacks({ complete: false });
+    const fetched = phone.watchTiles();
+    phone.network.setConnected(true);
+    await expectPacks({ complete: true });
+    expect(fetched).toHaveLength(phone.tilePaths().length - before);
+  });
+
+  it('is not ready until every tile reads back whole', async () => {
+    phone.watchTiles((count) => {
+      const tile = count === 60 && phone.disk.get(phone.tilePaths()[0]);
+      if (tile) tile.bytes = tile.bytes.slice(0, 100);
+    });
+    const failures: string[] = [];
+    phone
+      .app('stores/packStore')
+      .usePackStore.subscribe(() => failures.push(phone.progress()?.failure));
+    await phone.download(climb);
+    await expectPacks({ complete: true });
+    expect(failures).toContain('Part of the pack did not arrive whole.');
+    expect(phone.tilePaths().map(phone.versionAt)).not.toContain(undefined);
+  });
+
+  it('leaves the last of the disk to recordings, and goes on when there is room', async () => {
+    phone.watchTiles((count) => count === 30 && (phone.freeBytes = 99e6));
+    expect(await phone.download(climb)).toBe(false);
+    expect(phone.progress().failure).toMatch('100 MB are kept for recording');
+    expect(phone.tilePaths().length).toBeLessThan(30);
+    await expect(phone.download(valley)).rejects.toThrow('too full');
+    phone.freeBytes = 1e9;
+    expect(await phone.resume()).toBe(true);
+  });
+
+  it('leaves nothing behind when it is cancelled', async () => {
+    let cancelled;
+    phone.watchTiles((count) => {
+      if (count === 30) cancelled = phone.service('offline').removePack(phone.packs()[0]);
+    });
+    await phone.download(climb);
+    await cancelled;
+    expect(phone.packs()).toEqual([]);
+    expect([...phone.disk.keys()].filter((path) => /tiles|packs/.test(path))).toEqual([]);
+  });
+
+  it('is taken up again when a tile or the roads are later lost', async () => {
+    await phone.download(climb);
+    const tiles = phone.tilePaths();
+    phone.disk.delete(tiles[7]);
+    await phone.sweep();
+    expect(phone.packs()).toMatchObject([{ complete: false }]);
+    await phone.resume();
+    expect(phone.tilePaths()).toEqual(tiles);
+
+    phone.disk.delete([...phone.disk.keys()].find((path) => path.endsWith('/graph'))!);
+    await phone.launch({ connected: false });
+    await expectPacks({ complete: false });
+  });
+});
+
+describe('a pack', () => {
+  it('is out of date only when its line moves, and serves until the next is whole', async () => {
+    const flat = routeAlong(climb.geometry.map(([lat, lon]) => [lat, lon]));
+    await phone.library.saveRoute(flat);
+    await phone.download(flat);
+    const renamed = edited({ ...climb, id: flat.id }, { name: 'Viewpoint' });
+    await phone.library.saveRoute(renamed);
+    await expectPacks({ route: { name: 'Viewpoint' }, routeChanged: false });
+
+    const moved = edited(valley, { id: flat.id });
+    await phone.library.saveRoute(moved);
+    await expectPacks({ routeChanged: true });
+    phone.goOffline();
+    await phone.download(moved);
+    expect(phone.packs()).toMatchObject([{ complete: false }, { complete: true }]);
+    phone.network.setConnected(true);
+    await expectPacks({ complete: true, routeChanged: false });
+  });
+
+  it('follows an event whose route is replaced', async () => {
+    const organizer = await server.signUp('Olga');
+    const event = await eventOf({ state: 'scheduled', route: climb }, organizer, phone.rider);
+    await phone.service('riders').refreshScopes();
+    await phone.download({ ...climb, id: event.routeId! });
+    await expectPacks({ eventId: event.id, complete: true, routeChanged: false });
+
+    const change = { params: { id: event.id }, body: { route: valley } };
+    const { routeId } = await organizer.call(eventsApi.edit, change);
+    await phone.service('riders').refreshScopes();
+    await expectPacks({ route: { id: routeId }, routeChanged: true });
+  });
+
+  it('keeps every tile while a rebuilt region replaces them', async () => {
+    await phone.download(climb);
+    const tiles = phone.tilePaths();
+    const old = phone.packs()[0].regionVersion;
+    rebuildRegion(server, 'rebuilt');
+    phone.watchTiles((count) => count === 60 && phone.goOffline());
+    await phone.download(climb);
+    expect(new Set(tiles.map(phone.versionAt))).toEqual(new Set([old, 'rebuilt']));
+
+    phone.network.setConnected(true);
+    await phone.resume();
+    expect(phone.packs()).toMatchObject([{ complete: true, regionVersion: 'rebuilt' }]);
+    expect(new Set(tiles.map(phone.versionAt))).toEqual(new Set(['rebuilt']));
+  });
+});
+
+describe('with no signal', () => {
+  beforeEach(async () => {
+    await phone.download(valley);
+    await phone.launch({ connected: false });
+  });
+
+  it('a leg that lies inside the pack is the same as the server’s', async () => {
+    const spine = spineOf(valley.geometry);
+    const ways = (
+      ['climb', 'trail', 'grade3', 'fromForest', 'toSouthRidge', 'toFord', 'vallpols'] as const
+    ).flatMap((name) => practiceLine(name));
+    const place = fc
+      .tuple(fc.nat(ways.length - 1), fc.nat(359), fc.nat(80))
+      .map(([index, heading, awayM]) => travel(toLatLon(ways[index]), heading, awayM));
+    const profile = fc.constantFrom(...ridingProfileSchema.options);
+    const { findLeg, findTarmac } = phone.service('routing');
+    await fc.assert(
+      fc.asyncProperty(fc.record({ from: place, to: place, profile }), async (body) => {
+        const leg = await phone.rider.call(routingApi.leg, { body }).catch(() => undefined);
+        fc.pre(!!leg?.geometry.every((point) => packReaches(spine, toLatLon(point))));
+        expect(await findLeg(body)).toEqual(leg);
+        const wayOut = await phone.rider.call(routingApi.tarmac, { body });
+        expect((await findTarmac(body.from, body.profile)).geometry).toEqual(wayOut.geometry);
+      }),
+      { numRuns: 40 },
+    );
+  });
+
+  it('nothing waits on a link that swallows requests', async () => {
+    phone.spoilLink(() => new Promise(() => {}));
+    const legTo = (to: object) =>
+      phone.service('routing').findLeg({ from: spots.vallpols, to, profile: 'road' });
+    expect((await legTo(spots.viewpoint)).distanceM).toBeGreaterThan(2000);
+    await expect(legTo(spots.aiguaclara)).rejects.toThrow('Cannot reach the server');
+    await expect(phone.service('place').searchPlaces('Vall')).rejects.toThrow('Cannot reach');
+  });
+
+  it('fuel and food outlast the seven days of the cache', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY_MS);
+    const { poisAlong, poisNear } = phone.service('place');
+    expect(await poisAlong(valley.geometry, 'fuel')).toMatchObject({
+      pois: [{ name: 'Benzinera del Pont' }, { name: 'Benzinera Vallpols' }],
+      unknown: [],
+    });
+    expect((await poisNear(spots.vallpols, 'fuel')).pois).toHaveLength(3);
+    expect((await poisNear(spots.vallpols, 'food')).pois).not.toHaveLength(0);
+  });
+});

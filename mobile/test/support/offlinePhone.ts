@@ -1,0 +1,70 @@
+import { stampTile, tileVersion } from '@dustline/core/map/tileStamp';
+import type { Route } from '@dustline/core/schemas/route';
+import type { Stack } from '@dustline/dev/server/stack';
+import type { TestRider } from '@dustline/dev/server/testLogins';
+import type { Pack } from '../../src/stores/packStore';
+import { LibraryPhone } from './libraryPhone';
+
+const SERVICES = ['account', 'library', 'map', 'offline', 'place', 'riders', 'routing'];
+const MODULES = [
+  ...SERVICES.map((name) => `services/${name}.service`),
+  ...['packEstimate', 'tileCache'].map((name) => `services/offline/${name}`),
+  ...['network', 'pack'].map((name) => `stores/${name}Store`),
+];
+
+/** A headless phone with short ways to its packs and tiles. */
+export class OfflinePhone extends LibraryPhone {
+  rider!: TestRider;
+
+  static async ofNewRider(server: Stack) {
+    const phone = await new OfflinePhone(server.url, MODULES).launch();
+    await phone.changeRider(server);
+    return phone;
+  }
+
+  async changeRider(server: Stack, rider?: TestRider) {
+    this.rider = rider ?? (await server.signUp('Marta'));
+    await this.signIn(server, this.rider.user.email);
+    await this.service('map').refreshRegion();
+  }
+
+  service = (name: string) => this.app(`services/${name}.service`);
+  cache = () => this.app('services/offline/tileCache');
+  packs = (): Pack[] => this.state('Pack').packs;
+  progress = () => this.state('Pack').progress[this.packs()[0].id];
+  resume = (): Promise<boolean> => this.service('offline').resumePacks();
+  sweep = () => this.cache().tendTiles(new AbortController().signal);
+  tilePaths = () => [...this.disk.keys()].filter((path) => path.startsWith('tiles/')).sort();
+  versionAt = (path: string) => tileVersion(this.disk.get(path)!.bytes);
+
+  /** Says whether the pack got through. */
+  async download(route: Route, layers = ['street']) {
+    await this.service('offline').startPack(route, layers, 1e6);
+    return this.resume();
+  }
+
+  /** From now on, calls back before each request for a tile. Gives the list of their addresses. */
+  watchTiles(onRequest?: (count: number) => void) {
+    const urls: string[] = [];
+    this.spoilLink(({ url }) => {
+      if (url.includes('/tiles/')) {
+        urls.push(url);
+        onRequest?.(urls.length);
+      }
+      return 'none';
+    });
+    return urls;
+  }
+}
+
+/** Makes the server answer as if its region had been built anew, until mocks are restored. */
+export function rebuildRegion(
+  { context: { region } }: Stack,
+  version: string,
+  image = region.tiles.image,
+) {
+  jest.replaceProperty(region, 'info', { ...region.info, version });
+  jest
+    .spyOn(region.tiles, 'image')
+    .mockImplementation(async (tile) => Buffer.from(stampTile(await image(tile), version)));
+}

@@ -1,0 +1,110 @@
+import { stampTile } from '@dustline/core/map/tileStamp';
+import { HOUR_MS } from '@dustline/core/time';
+import { practiceLine } from '@dustline/dev/region/practiceSpots';
+import { eventually } from '../../backend/test/support/live';
+import { testServer } from '../../backend/test/support/server';
+import { routeAlong } from '../../core/test/support/routes';
+import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
+
+const server = testServer();
+const climb = routeAlong(practiceLine('climb'));
+const valley = routeAlong(practiceLine('vallpols', 'toClimb', 'toTunnel'));
+
+let phone: OfflinePhone;
+beforeEach(async () => void (phone = await OfflinePhone.ofNewRider(server)));
+afterEach(() => {
+  phone.kill();
+  jest.restoreAllMocks();
+  expect(phone.reportedErrors).toEqual([]);
+});
+
+/** Leaves tiles as the map would, each seen later than the one before. Gives their paths. */
+function view(count: number, size = 1000): string[] {
+  const jpeg = new Uint8Array(size - 20);
+  jpeg.set([0xff, 0xd9], jpeg.length - 2);
+  const bytes = stampTile(jpeg, server.context.region.info.version);
+  return Array.from({ length: count }, (_, i) => {
+    const path = `tiles/street/12/${i % 9}/${i}`;
+    phone.disk.set(path, { bytes, modifiedAt: Date.now() - HOUR_MS + i });
+    return path;
+  });
+}
+
+test('eviction holds the cap, takes the least recently used, and spares anyone’s packs', async () => {
+  await phone.download(climb);
+  const packed = phone.tilePaths();
+  for (const path of packed) phone.disk.get(path)!.modifiedAt = 0;
+  await phone.changeRider(server);
+  expect(phone.packs()).toEqual([]);
+
+  const viewed = view(700, 1e6);
+  phone.disk.get(viewed[0])!.modifiedAt = Date.now();
+  await phone.tick(Date.now() + HOUR_MS);
+  const kept = [...packed, viewed[0], ...viewed.slice(-449)].sort();
+  await eventually(() => expect(phone.tilePaths()).toEqual(kept));
+  expect(await phone.cache().viewedBytes()).toBeCloseTo(450e6, -6);
+});
+
+test('viewed tiles give way when the disk is nearly full', async () => {
+  const viewed = view(100, 1e6);
+  phone.freeBytes = 60.5e6;
+  await phone.sweep();
+  expect(phone.tilePaths()).toEqual(viewed.slice(40).sort());
+});
+
+test('error pages and torn files are purged', async () => {
+  const [page, torn, empty, sound] = view(4);
+  phone.disk.get(page)!.bytes = new TextEncoder().encode('<h1>Hotel Wi-Fi</h1>');
+  phone.disk.get(torn)!.bytes = phone.disk.get(sound)!.bytes.slice(0, 500);
+  phone.disk.get(empty)!.bytes = new Uint8Array();
+  await phone.sweep();
+  expect(phone.tilePaths()).toEqual([sound]);
+});
+
+test('after a rebuild, tiles stay until they are renewed: the latest, then any seen', async () => {
+  const viewed = view(305);
+  const renewed = () => viewed.filter((path) => phone.versionAt(path) === 'rebuilt');
+  await phone.sweep();
+  const { tiles } = server.context.region;
+  const sea = await tiles.image({ layer: 'street', z: 12, x: 0, y: 0 });
+  rebuildRegion(server, 'rebuilt', async () => sea);
+  await phone.service('map').refreshRegion();
+  await phone.sweep();
+  expect(renewed()).toEqual(viewed.slice(5));
+
+  const see = (path: string) => (phone.disk.get(path)!.modifiedAt = Date.now());
+  phone.goOffline();
+  see(viewed[4]);
+  await phone.sweep();
+  expect(phone.tilePaths()).toHaveLength(305);
+  phone.network.setConnected(true);
+  see(viewed[4]);
+  await phone.sweep();
+  expect(renewed()).toEqual(viewed.slice(4));
+});
+
+test('clearing spares packs, and deleting a pack spares the tiles that another shares', async () => {
+  await phone.download(climb);
+  const climbTiles = phone.tilePaths();
+  const fetched = phone.watchTiles();
+  await phone.download(valley);
+  view(5);
+  await phone.cache().clearViewedTiles();
+  expect(phone.tilePaths()).toHaveLength(climbTiles.length + fetched.length);
+  await phone.service('offline').removePack(phone.packs()[0]);
+  expect(phone.tilePaths()).toEqual(climbTiles);
+});
+
+test('deleting an account removes its packs and the viewed tiles, and no other pack', async () => {
+  const first = phone.rider;
+  await phone.download(climb);
+  const climbTiles = phone.tilePaths();
+  await phone.changeRider(server);
+  await phone.download(valley);
+  view(5);
+  await phone.service('account').deleteAccount();
+  expect(phone.tilePaths()).toEqual(climbTiles);
+  await phone.changeRider(server, first);
+  await phone.sweep();
+  expect(phone.packs()).toMatchObject([{ route: { id: climb.id }, complete: true }]);
+});
