@@ -5,8 +5,8 @@ import { covers } from '@dustline/core/geo/coverage';
 import { tileAt, type TileAddress } from '@dustline/core/map/mercator';
 import { mapLayerSchema, type MapLayer, type RegionInfo } from '@dustline/core/schemas/region';
 import { colors, radius, sizes, space } from '../../config/theme';
-import { phone } from '../../platform/phone';
 import { chooseLayer } from '../../services/map.service';
+import { tileUrl } from '../../services/offline/tileFiles';
 import { useMapStore } from '../../stores/mapStore';
 import { useOnline } from '../../stores/networkStore';
 import { AppText } from '../kit/AppText';
@@ -20,7 +20,7 @@ import { WayLegend } from './WayLegend';
 const PREVIEW_ZOOM = 13;
 const WHOLE_WORLD = { z: 0, x: 0, y: 0 };
 
-const LAYERS: Record<MapLayer, { name: string; icon: IconName }> = {
+export const LAYERS: Record<MapLayer, { name: string; icon: IconName }> = {
   street: { name: 'Street', icon: 'map' },
   topo: { name: 'Topo', icon: 'trail-sign' },
   satellite: { name: 'Satellite', icon: 'earth' },
@@ -43,6 +43,7 @@ function shortcomingOf(layer: MapLayer, region: RegionInfo | undefined): string 
 function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void }): ReactElement {
   const chosen = useMapStore((state) => state.layer === layer);
   const shortcoming = useMapStore((state) => shortcomingOf(layer, state.region));
+  const version = useMapStore((state) => state.region?.version);
   const [{ z, x, y }] = useState(previewTile);
   const { name, icon } = LAYERS[layer];
   return (
@@ -58,7 +59,7 @@ function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void 
           {/* Shows until the tile covers it, and for good with no signal. */}
           <Icon name={icon} size={sizes.largeIcon} color="quiet" />
           <Image
-            source={{ uri: `${phone().network.serverUrl}/tiles/${layer}/${z}/${x}/${y}` }}
+            source={{ uri: tileUrl(`${layer}/${z}/${x}/${y}`, version) }}
             style={styles.tile}
           />
           {chosen && (

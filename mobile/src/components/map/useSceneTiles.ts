@@ -1,19 +1,20 @@
 import { useMemo } from 'react';
 import type { SceneTiles } from '../../platform/mapScene';
-import { phone } from '../../platform/phone';
+import { tilePath, tileUrl } from '../../services/offline/tileFiles';
 import { useMapStore } from '../../stores/mapStore';
 import { useOnline } from '../../stores/networkStore';
 
 export function useSceneTiles(): SceneTiles {
   const layer = useMapStore((state) => state.layer);
+  const version = useMapStore((state) => state.region?.version);
   const online = useOnline();
   return useMemo(
     () => ({
       layer,
-      urlTemplate: `${phone().network.serverUrl}/tiles/${layer}/{z}/{x}/{y}`,
-      cacheFolder: `tiles/${layer}`,
+      urlTemplate: tileUrl(`${layer}/{z}/{x}/{y}`, version),
+      cacheFolder: tilePath(layer),
       offline: !online,
     }),
-    [layer, online],
+    [layer, version, online],
   );
 }

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../config/theme';
+import { colors, space } from '../../config/theme';
 import { phone } from '../../platform/phone';
 import { useImportStore } from '../../stores/importStore';
 import { Dialog } from '../kit/Dialog';
+import { ProgressBar } from '../kit/ProgressBar';
 import { useGpxImport } from './useGpxImport';
 
 /** Takes the files that other apps open in Dustline, and shows the progress of a long import. */
@@ -13,13 +14,10 @@ export function GpxOverlay(): ReactElement | null {
 
   const progress = useImportStore((state) => state.progress);
   if (!progress) return null;
-  const percent = Math.round(progress.fraction * 100);
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
       <Dialog title="Importing" message={progress.fileName}>
-        <View role="progressbar" aria-label="Importing" aria-valuenow={percent} style={styles.bar}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar label="Importing" fraction={progress.fraction} />
       </Dialog>
     </View>
   );
@@ -27,6 +25,4 @@ export function GpxOverlay(): ReactElement | null {
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim, justifyContent: 'center', padding: space.gutter },
-  bar: { borderRadius: radius.round, backgroundColor: colors.raised, overflow: 'hidden' },
-  done: { height: space.sm, backgroundColor: colors.accent },
 });

@@ -1,3 +1,4 @@
 import type { Screens } from '../../navigation/screenParams';
+import { StorageScreen } from './StorageScreen';
 
-export const offlineScreens: Screens = {}; // SLOT
+export const offlineScreens: Screens = { Storage: StorageScreen };

@@ -7,6 +7,7 @@ import { SyncBadge } from '../../components/account/SyncBadge';
 import { Badge } from '../../components/kit/Badge';
 import { Icon } from '../../components/kit/Icon';
 import { ListRow } from '../../components/kit/ListRow';
+import { RoutePackBadge } from '../../components/offline/PackBadge';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors, radius, sizes, space } from '../../config/theme';
 import type { RouteSummary } from '../../stores/libraryStore';
@@ -49,6 +50,7 @@ export const RouteRow = memo(function RouteRow({ route }: { route: RouteSummary 
         onPress={() => swiping.current || navigation.navigate('RouteDetail', { routeId: route.id })}
       >
         {route.hasFailedLeg && <Badge icon="warning" color="warning" label="Has an unrouted leg" />}
+        <RoutePackBadge routeId={route.id} />
         <SyncBadge id={route.id} />
       </ListRow>
     </Swipeable>

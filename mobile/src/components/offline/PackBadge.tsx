@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useRoutePack, type Pack } from '../../stores/packStore';
+import { Badge } from '../kit/Badge';
+import { usePackStanding } from './usePackStanding';
+
+export function PackBadge({ pack }: { pack: Pack }): ReactElement {
+  const { label, icon, color } = usePackStanding(pack);
+  return <Badge label={label} icon={icon} color={color} />;
+}
+
+export function RoutePackBadge({ routeId }: { routeId: string }): ReactElement | undefined {
+  const pack = useRoutePack(routeId);
+  return pack && <PackBadge pack={pack} />;
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { bytesMeasure, formatBytes } from '@dustline/core/text/bytes';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { Figures, type Figure } from '../../components/kit/Figures';
+import { Card } from '../../components/kit/Layout';
+import { ListRow } from '../../components/kit/ListRow';
+import { ask } from '../../components/kit/prompts';
+import { Screen, Section } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/States';
+import { useLoaded } from '../../hooks/useLoaded';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { phone } from '../../platform/phone';
+import { CACHE_CAP_BYTES, clearViewedTiles, viewedBytes } from '../../services/offline/tileCache';
+import { usePackStore } from '../../stores/packStore';
+import { StoredPack } from './StoredPack';
+
+const sizeFigure = (label: string, bytes: number | undefined): Figure =>
+  bytes === undefined ? { label, value: '…' } : { label, ...bytesMeasure(bytes) };
+
+export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElement {
+  const packs = usePackStore((state) => state.packs);
+  const complete = packs.filter((pack) => pack.complete);
+  const usage = useLoaded(`${packs.length} ${complete.length}`, async () => ({
+    viewed: await viewedBytes(),
+    free: await phone().files.freeBytes(),
+  }));
+  const askToClear = (): Promise<boolean> =>
+    ask({
+      title: 'Clear viewed maps?',
+      message: 'They will need signal to load again. Your ride packs stay.',
+      confirmLabel: 'Clear',
+      danger: true,
+      onConfirm: () => clearViewedTiles().finally(usage.retry),
+    });
+
+  return (
+    <Screen title="Storage">
+      <Figures
+        figures={[
+          sizeFigure('Viewed', usage.value?.viewed),
+          sizeFigure(
+            'Packs',
+            complete.reduce((sum, { bytes }) => sum + bytes, 0),
+          ),
+          sizeFigure('Free', usage.value?.free),
+        ]}
+      />
+      {usage.error && (
+        <Banner tone="error" text={usage.error} action={{ label: 'Retry', onPress: usage.retry }} />
+      )}
+      <Card>
+        <ListRow
+          bare
+          icon="map"
+          title="Viewed maps"
+          detail={`Kept for use with no signal, up to ${formatBytes(CACHE_CAP_BYTES)}. The oldest go first.`}
+        />
+        <Button
+          tone="secondary"
+          icon="trash"
+          label="Clear viewed maps"
+          disabled={usage.value?.viewed === 0}
+          onPress={askToClear}
+        />
+      </Card>
+      {packs.length > 0 ? (
+        <Section title="Ride packs">
+          {packs.map((pack) => (
+            <StoredPack key={pack.id} pack={pack} />
+          ))}
+        </Section>
+      ) : (
+        <EmptyState
+          icon="cloud-download"
+          title="No ride packs yet"
+          detail="Open a route and choose Download for offline."
+        >
+          <Button
+            tone="plain"
+            label="Go to Routes"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Routes' })}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

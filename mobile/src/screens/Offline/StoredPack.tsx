@@ -1,0 +1,37 @@
+import { useMemo, type ReactElement } from 'react';
+import { evenlySpaced } from '@dustline/core/offline/spine';
+import { Badge } from '../../components/kit/Badge';
+import { PackBadge } from '../../components/offline/PackBadge';
+import { PackCard } from '../../components/offline/PackCard';
+import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { packSpine } from '../../services/offline/packList';
+import { useLibraryStore } from '../../stores/libraryStore';
+import type { Pack } from '../../stores/packStore';
+import { useRidersStore } from '../../stores/ridersStore';
+
+const THUMBNAIL_POINTS = 48;
+
+function useHasRoute(routeId: string): boolean {
+  const isIt = ({ id }: { id: string }): boolean => id === routeId;
+  const isOwn = useLibraryStore(({ routes }) => routes.some(isIt));
+  const isShared = useRidersStore(({ scopes }) =>
+    Object.values(scopes).some((scope) =>
+      scope.type === 'event' ? scope.routeId === routeId : scope.routes.some(isIt),
+    ),
+  );
+  return isOwn || isShared;
+}
+
+export function StoredPack({ pack }: { pack: Pack }): ReactElement {
+  const { id, name, color } = pack.route;
+  const line = useMemo(() => evenlySpaced(packSpine(pack), THUMBNAIL_POINTS), [pack]);
+  const hasRoute = useHasRoute(id);
+  const badges = (
+    <>
+      <PackBadge pack={pack} />
+      {!hasRoute && <Badge icon="unlink" label="Its route is gone" />}
+    </>
+  );
+  const leading = <LineThumbnail line={line} color={color} />;
+  return <PackCard pack={pack} heading={{ title: name, leading, children: badges }} />;
+}
