@@ -1,5 +1,5 @@
 import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
-import { recordFiles } from '../phone/recordFiles';
+import { recordFiles, type FileRecord } from '../phone/recordFiles';
 import { useDeviceStore } from './deviceStore';
 
 const table = createStore('dustline-files', 'files');
@@ -18,3 +18,11 @@ export const browserFiles = recordFiles(
   },
   () => useDeviceStore.getState().freeBytes,
 );
+
+/** Reads a file and touches its time, as a phone's map does with each tile that it shows. */
+export const readAndTouch = (path: string): Promise<Uint8Array | undefined> =>
+  table('readwrite', async (files) => {
+    const record = await promisifyRequest<FileRecord | undefined>(files.get(path));
+    if (record) files.put({ ...record, modifiedAt: Date.now() }, path);
+    return record?.bytes;
+  });
