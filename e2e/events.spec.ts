@@ -4,7 +4,7 @@ import { routeToGpx } from '@dustline/core/gpx/export';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { startConvoy } from '@dustline/dev/riders/convoy';
 import { LiveClient } from '@dustline/dev/riders/liveClient';
-import { eventOf, memberOf } from '../backend/test/support/live';
+import { byId, eventOf, memberOf } from '../backend/test/support/live';
 import { routeAlong } from '../core/test/support/routes';
 import type { BrowserPhone } from './support/browserPhone';
 import { expect, test } from './support/fixtures';
@@ -90,7 +90,7 @@ test('the crew board finds who needs help, and ending lists who is still out', a
   const up = practiceLine('toHairpins', 'hairpins', 'toPass');
   const line = [...up, ...[...up].reverse()];
   const olga = await riderPhone('Olga Vidal');
-  const lost = await server.signUp('Maximiliane Oberhuber-Lindqvi');
+  const lost = await server.signUp('Maximiliane Oberhuber-Berg');
   const event = await eventOf(
     { state: 'live', name: 'Up and Down', route: routeAlong(line) },
     olga.rider,
@@ -142,4 +142,45 @@ test('the crew board finds who needs help, and ending lists who is still out', a
   await olga.tap('End event');
   await expect(olga.text('This event has ended')).toBeVisible();
   for (const rider of [sweeper, slow, strayed]) rider.goSilent();
+});
+
+test('an unlisted event is joined by code, and its changed route rides with no signal', async ({
+  riderPhone,
+  server,
+}) => {
+  const olga = await server.signUp('Olga Vidal');
+  const event = await eventOf({ state: 'scheduled', name: 'Friends Only', listed: false }, olga);
+  const sam = await riderPhone('Sam Keller');
+  await openEvents(sam);
+  await expect(sam.page.getByRole('progressbar')).toBeHidden();
+  await expect(sam.text('Friends Only')).toBeHidden();
+  await sam.tap('Join by code');
+  await sam.field('6-character code').fill(`Open dustline://join/event/${event.code}`);
+  await sam.tap('Join');
+  await expect(sam.text('You are in.')).toBeVisible();
+
+  const route = routeAlong(practiceLine('climb'), { name: 'Plan B' });
+  await olga.call(eventsApi.edit, { ...byId(event), body: { route } });
+  await expect(sam.text('The route of Friends Only has changed.')).toBeVisible();
+  await sam.tap('Export GPX');
+  const [download] = await Promise.all([sam.page.waitForEvent('download'), sam.tap(/^As a route/)]);
+  expect(download.suggestedFilename()).toBe('Plan B.gpx');
+
+  await sam.setConnected(false);
+  await sam.page.reload();
+  await openEvents(sam);
+  await sam.inspect('events-offline');
+  await sam.tap(/^Friends Only/);
+  await sam.inspect('event-offline');
+  await sam.tap('Navigate');
+  await sam.tap('Ride options');
+  await sam.tap('Minimise');
+
+  await olga.call(eventsApi.cancel, byId(event));
+  await sam.setConnected(true);
+  await expect(sam.text('Friends Only was cancelled.')).toBeVisible();
+  await sam.tap('Leave event');
+  await sam.tap('Leave');
+  await expect(sam.button('Create event')).toBeVisible();
+  await expect(sam.button(/^Friends Only/)).toBeHidden();
 });

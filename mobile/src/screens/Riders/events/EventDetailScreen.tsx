@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Refusal } from '@dustline/core/api/errors';
 import { eventsApi } from '@dustline/core/api/events';
 import { memberOf } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { formatCoordinates } from '@dustline/core/text/whereabouts';
 import { Banner } from '../../../components/kit/Banner';
-import { Card } from '../../../components/kit/Layout';
+import { Card, Column, Row } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { RoundButton } from '../../../components/kit/RoundButton';
 import { Screen, Section } from '../../../components/kit/Screen';
@@ -40,8 +40,9 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
   const openCockpit = useCockpit();
   const role = memberOf(event, useRider().id)?.role;
   const { value: route, ...routeLoad } = useSharedRoute(event.id, event.routeId);
-  const { id, state } = event;
-  const meeting = { lat: event.meetLat, lon: event.meetLon, name: 'Meeting point' };
+  const { id, state, meetLat: lat, meetLon: lon } = event;
+  const meeting = { lat, lon, name: 'Meeting point' };
+  const markers = useMemo(() => [meetingMarker({ lat, lon })], [lat, lon]);
   const isOver = state === 'ended';
   const actions = role && !isOver && (
     <>
@@ -61,10 +62,14 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
   return (
     <Screen
       title={event.name}
-      actions={actions}
       footer={!isOver && <EventFooter event={event} role={role} route={route} />}
     >
-      <EventBadges event={event} />
+      <Row gap="sm">
+        <Column grow>
+          <EventBadges event={event} />
+        </Column>
+        {actions}
+      </Row>
       <LastSeenBanner />
       {state === 'draft' && (
         <Banner text="Only you can see this draft. Publish it to let riders join." />
@@ -105,7 +110,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
         <Section title={event.route.name}>
           {route ? (
             <>
-              <RouteOverview route={route} markers={[meetingMarker(meeting)]} />
+              <RouteOverview route={route} markers={markers} />
               <FuelRangeCard route={route} />
             </>
           ) : (
@@ -159,6 +164,7 @@ function EventPreview({ id }: { id: string }): ReactElement {
 
 export function EventDetailScreen({ route: { params } }: ScreenProps<'EventDetail'>): ReactElement {
   const joined = useScope(params.eventId);
-  if (joined?.type === 'event') return <EventPage event={joined} />;
+  // Each state opens at the top of the page, which is where it shows.
+  if (joined?.type === 'event') return <EventPage key={joined.state} event={joined} />;
   return <EventPreview key={params.eventId} id={params.eventId} />;
 }

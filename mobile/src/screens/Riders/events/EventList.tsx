@@ -9,6 +9,7 @@ import { pageContent, Section } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { askForCode } from '../../../components/riders/joinQuestions';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
+import { useOnline } from '../../../stores/networkStore';
 import { useRidersStore } from '../../../stores/ridersStore';
 import { Awaited, LastSeenBanner } from '../shared/states';
 import { EventRow } from './EventRow';
@@ -45,6 +46,7 @@ export function EventList(): ReactElement {
   const current = joined.filter(({ state }) => state !== 'ended');
   const past = joined.filter(({ state }) => state === 'ended').reverse();
   const others = upcoming.value?.filter(({ id }) => !scopes[id]) ?? [];
+  const showsLastSeen = !useOnline() && joined.length + others.length > 0;
   const answered = upcoming.value && !upcoming.error;
   return (
     <ScrollView contentContainerStyle={pageContent}>
@@ -63,13 +65,13 @@ export function EventList(): ReactElement {
           onPress={() => navigation.navigate('EventEditor', {})}
         />
       </Row>
-      {joined.length + others.length > 0 && <LastSeenBanner />}
+      {showsLastSeen && <LastSeenBanner />}
       <EventSection title="Your events" events={current} />
       <EventSection title="Upcoming" events={others} />
       {upcoming.showMore && (
         <Button tone="plain" icon="chevron-down" label="Show more" onPress={upcoming.showMore} />
       )}
-      {!answered && <Awaited {...upcoming} />}
+      {!answered && !showsLastSeen && <Awaited {...upcoming} />}
       {answered && current.length + others.length === 0 && (
         <EmptyState
           icon="flag"

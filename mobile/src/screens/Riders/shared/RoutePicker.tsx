@@ -5,6 +5,7 @@ import { Banner } from '../../../components/kit/Banner';
 import { ListRow } from '../../../components/kit/ListRow';
 import { Sheet } from '../../../components/kit/Sheet';
 import { EmptyState, Skeleton } from '../../../components/kit/States';
+import { ImportButton } from '../../../components/recording/ImportButton';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
 import { useAction } from '../../../hooks/useAction';
 import { loadRoute } from '../../../services/library.service';
@@ -34,8 +35,10 @@ export function RoutePicker({ onPick, onClose }: RoutePickerProps): ReactElement
         <EmptyState
           icon="trail-sign"
           title="No routes yet"
-          detail="Plan or import one in the Routes tab."
-        />
+          detail="Import one here, or plan one in the Routes tab."
+        >
+          <ImportButton wide />
+        </EmptyState>
       )}
       {pick.busy ? (
         <Skeleton rows={1} />

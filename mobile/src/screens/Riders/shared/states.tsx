@@ -12,7 +12,7 @@ export function Awaited({ error, retry }: Pick<Loaded<unknown>, 'error' | 'retry
 
 export function LastSeenBanner(): ReactElement | null {
   return useOnline() ? null : (
-    <Banner icon="cloud-offline" text="You are offline. This is how things last stood." />
+    <Banner icon="cloud-offline" text="You are offline, so this may be out of date." />
   );
 }
 
