@@ -55,7 +55,7 @@ test('acceptance 8: a sweeper’s marker shows the badge on all devices', async 
   await openEvents(sam);
   await sam.tap(/^Sunrise Climb, Fri 1 May 2099, 07:30/);
   await expect(sam.text('Olga Vidal')).toBeVisible();
-  await expect(sam.map().getByLabel('Meeting point')).toBeVisible();
+  await expect(sam.map().getByLabel('Meeting point')).toBeInViewport();
   await sam.inspect('event-preview');
   await sam.tap('Join');
   await expect(sam.text('You are in.')).toBeVisible();

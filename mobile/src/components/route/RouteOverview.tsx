@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { toLinePoint } from '@dustline/core/geo/point';
 import type { Route } from '@dustline/core/schemas/route';
 import type { SceneMarker } from '../../platform/mapScene';
 import { useRider } from '../../stores/sessionStore';
@@ -15,16 +16,18 @@ interface RouteOverviewProps {
   markers?: SceneMarker[];
 }
 
-export function RouteOverview({ route, markers = [] }: RouteOverviewProps): ReactElement {
+const NO_MARKERS: SceneMarker[] = [];
+
+export function RouteOverview({ route, markers = NO_MARKERS }: RouteOverviewProps): ReactElement {
   const { units, gradeThresholdPct } = useRider();
   const scene = useRouteScene(route);
+  const fit = useMemo(
+    () => [...route.geometry, ...markers.map(({ at }) => toLinePoint(at))],
+    [route.geometry, markers],
+  );
   return (
     <>
-      <MapPreview
-        fit={route.geometry}
-        lines={scene.lines}
-        markers={[...scene.markers, ...markers]}
-      />
+      <MapPreview fit={fit} lines={scene.lines} markers={[...scene.markers, ...markers]} />
       <Figures figures={routeFigures(route, units)} />
       <ElevationChart
         line={route.hasElevation ? route.geometry : []}

@@ -18,6 +18,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { phone } from '../../../platform/phone';
+import { loadRoute } from '../../../services/library.service';
 import { createEvent } from '../../../services/riders/scopeChanges.service';
 import { useScope } from '../../../stores/ridersStore';
 import { useUnits } from '../../../stores/sessionStore';
@@ -83,9 +84,11 @@ export function EventEditorScreen({
   const save = useAction(async () => {
     setSubmitted(true);
     if (Object.values(problemsIn(form, event)).some(Boolean)) return;
-    const { name, route, startAt, listed } = form;
+    const { name, startAt, listed } = form;
+    // A route that was just imported may have gained its heights and turns since it was picked.
+    const route = form.route && ((await loadRoute(form.route.id)) ?? form.route);
     if (event) {
-      await saveEdits(event, edits);
+      await saveEdits(event, { ...edits, route });
       markSaved();
       navigation.goBack();
     } else if (route && meeting) {

@@ -28,7 +28,7 @@ export const formOf = (event?: RideEvent): EventForm => ({
   sweeps: {},
 });
 
-export type Problems = Partial<Record<'name' | 'route' | 'startAt', string>>;
+type Problems = Partial<Record<'name' | 'route' | 'startAt', string>>;
 
 export function problemsIn(form: EventForm, event?: RideEvent): Problems {
   const startsAt = form.startAt.getTime();
