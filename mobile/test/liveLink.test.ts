@@ -1,8 +1,9 @@
 import { authApi } from '@dustline/core/api/auth';
+import { scopesApi } from '@dustline/core/api/scopes';
 import { presenceOf } from '@dustline/core/live/presence';
 import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
 import { apiClient } from '@dustline/dev/server/apiClient';
-import { connect, groupOf, signUpAll } from '../../backend/test/support/live';
+import { byId, connect, groupOf, signUpAll } from '../../backend/test/support/live';
 import { testServer } from '../../backend/test/support/server';
 import { at, ORIGIN } from '../../core/test/support/lines';
 import { livePhones, movableClock, until, type LivePhone } from './support/livePhone';
@@ -126,13 +127,14 @@ test('a community rider coming the other way is announced without a name', async
 
 test('a quick message waits for signal, is spoken once, and expires', async () => {
   const { phone, mate, both, group } = await pair();
-  const held = () => mate.app('stores/quickMessageStore').useQuickMessageStore.getState().messages;
   await phone.fixAt(ORIGIN);
   phone.goOffline();
   phone.quick.sendQuickMessage(group.id, 'puncture');
   await phone.tick();
   await phone.launch();
-  await until(both, () => expect(held()).toMatchObject([{ kind: 'puncture', position: ORIGIN }]));
+  await until(both, () =>
+    expect(mate.messages()).toMatchObject([{ kind: 'puncture', position: ORIGIN }]),
+  );
   await until(both, () => expect(phone.notices.at(-1)).toBe('“Puncture” was sent.'));
 
   await relinked(await mate.launch());
@@ -145,5 +147,16 @@ test('a quick message waits for signal, is spoken once, and expires', async () =
   );
   expect(phone.signalled('speak')).toEqual([]);
   advanceClock(30 * MINUTE_MS);
-  await until(both, () => expect(held()).toEqual([]));
+  await until(both, () => expect(mate.messages()).toEqual([]));
+});
+
+test('a rider who leaves takes their position and their messages with them', async () => {
+  const { phone, mate, both, group, seen } = await pair();
+  await phone.fixAt(ORIGIN);
+  phone.quick.sendQuickMessage(group.id, 'need-fuel');
+  await until(both, () => expect(seen() && mate.messages()).toHaveLength(1));
+  await phone.rider.call(scopesApi.leave, byId(group));
+  await until(both, () =>
+    expect([seen(), mate.messages(), phone.tracking]).toEqual([undefined, [], false]),
+  );
 });

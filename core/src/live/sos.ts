@@ -95,7 +95,7 @@ export function unsentMessage(sos: SosCase, riderId: string, now: number): SosMe
 }
 
 /** An alert is `delivered` only once another rider's phone has it. */
-export type SosDelivery = 'on-phone' | 'on-server' | 'nobody' | 'delivered' | 'acknowledged';
+type SosDelivery = 'on-phone' | 'on-server' | 'nobody' | 'delivered' | 'acknowledged';
 
 export function deliveryOf({ alert }: SosCase): SosDelivery {
   if (!alert) return 'on-phone';

@@ -27,7 +27,7 @@ export function hairpinPass(): LinePoint[] {
   return [...points, at(125, northM), at(8000, northM)].map(toLinePoint);
 }
 
-export interface ConvoyRider {
+interface ConvoyRider {
   startM: number;
   direction?: number;
   turnsBackAtS?: number;

@@ -17,6 +17,10 @@ const MODULES = [
   ),
 ];
 
+// Loading this afresh would be half the cost of each launch.
+const zod = jest.requireActual('zod');
+jest.doMock('zod', () => zod);
+
 /** A `stalled` socket passes nothing more in either direction, and never says so. */
 type SocketFault = 'none' | 'closed' | 'stalled';
 
@@ -24,7 +28,11 @@ type SocketFault = 'none' | 'closed' | 'stalled';
 export function movableClock() {
   const realNow = Date.now;
   let aheadMs = 0;
-  beforeAll(() => void (Date.now = () => realNow() + aheadMs));
+  beforeAll(() => {
+    Date.now = () => realNow() + aheadMs;
+    // The server's scheduler warns of each run that a jump skips.
+    jest.spyOn(console, 'warn').mockImplementation();
+  });
   afterAll(() => void (Date.now = realNow));
   return (ms: number) => void (aheadMs += ms);
 }
@@ -35,7 +43,7 @@ export class LivePhone extends LibraryPhone {
   /** What it has sent on its sockets. */
   sent: any[] = [];
   notices: string[] = [];
-  httpFault = (_request: any): LinkFault => 'none';
+  httpFault = (_request: any): LinkFault | Promise<LinkFault> => 'none';
   socketFault = (_message: any): SocketFault => 'none';
 
   static async of(server: Stack, rider: TestRider) {
@@ -66,6 +74,7 @@ export class LivePhone extends LibraryPhone {
     this.state('Live').positions[scope.id]?.[other.user.id];
   signalled = (name: string) =>
     this.signals.filter(([kind]) => kind === name).map(([, what]) => what);
+  messages = () => this.app('stores/quickMessageStore').useQuickMessageStore.getState().messages;
   reports = () => this.sent.filter(({ type }) => type === 'position');
   fixAt = (place: LatLon, fields: object = {}) =>
     this.receive([{ ...place, t: Date.now(), accuracyM: 5, speedKmh: 0, ...fields }]);

@@ -1,4 +1,5 @@
 import { presenceOf } from '@dustline/core/live/presence';
+import { memberOf } from '@dustline/core/live/scopes';
 import {
   QUICK_MESSAGE_LIFETIME_MS,
   type QuickKind,
@@ -14,6 +15,7 @@ import {
   useQuickMessageStore,
   type HeldMessage,
 } from '../../stores/quickMessageStore';
+import { useRidersStore } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
 import { newId } from '../../utils/ids';
 import type { Feature } from '../pulse.service';
@@ -30,6 +32,7 @@ const sentAt = new WeakMap<HeldMessage, number>();
 /** Several can arrive together after a dead zone, and each gets its turn to be heard. */
 let unannounced: HeldMessage[] = [];
 let announcedAt = 0;
+let stopWatching: (() => void) | undefined;
 
 const heldMessage = (id?: string): HeldMessage | undefined =>
   useQuickMessageStore.getState().messages.find((message) => message.id === id);
@@ -107,8 +110,18 @@ export function dropRefusedMessage(id: string | undefined, error: string): void 
 }
 
 export const quickMessageFeature: Feature = {
-  open: kept.open,
+  async open() {
+    await kept.open();
+    stopWatching = useRidersStore.subscribe(({ scopes }, before) => {
+      for (const { id, scopeId, senderId } of useQuickMessageStore.getState().messages) {
+        const hasLeft =
+          memberOf(before.scopes[scopeId], senderId) && !memberOf(scopes[scopeId], senderId);
+        if (hasLeft) replace(id);
+      }
+    });
+  },
   close() {
+    stopWatching?.();
     unannounced = [];
     return kept.close();
   },
