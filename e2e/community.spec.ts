@@ -69,8 +69,8 @@ test('a rider is hidden until they opt in, and a block hides both ways', async (
   await phone.setConnected(false);
   await phone.tap('Blocked riders');
   await expect(phone.text('You are offline')).toBeVisible();
+  await expect(phone.button('Retry')).toBeVisible();
   await phone.setConnected(true);
-  await phone.tap('Retry');
   await phone.button('Unblock').waitFor();
   await phone.inspect('blocked-riders');
   await phone.tap('Unblock');

@@ -4,6 +4,7 @@ import type { Scope } from '@dustline/core/schemas/scope';
 import { phone } from '../../platform/phone';
 import { useRidersStore } from '../../stores/ridersStore';
 import { api } from '../api.service';
+import { requireServer } from '../offline/reach';
 import { riderPath, storedDocument } from '../storage.service';
 
 const FOLDER = 'shared-routes';
@@ -17,6 +18,7 @@ export async function loadSharedRoute(
   const stored = storedDocument<Route>(riderPath(`${FOLDER}/${routeId}`));
   const known = await stored.load();
   if (known) return known;
+  await requireServer();
   const route = await api(scopesApi.route, { params: { id: scopeId, routeId } }, { signal });
   await stored.save(route).catch(async (error) => {
     phone().reportError(error);

@@ -8,10 +8,10 @@ import { pageContent, Screen } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { sizes } from '../../../config/theme';
 import { useAction } from '../../../hooks/useAction';
-import { useLoaded } from '../../../hooks/useLoaded';
 import { api } from '../../../services/api.service';
 import { showFailure } from '../../../utils/errors';
 import { Awaited } from '../shared/states';
+import { useFetched } from '../shared/useFetched';
 
 function BlockedRow({
   rider,
@@ -35,7 +35,7 @@ function BlockedRow({
 }
 
 export function BlockedRidersScreen(): ReactElement {
-  const { value: riders, ...load } = useLoaded('blocked', () => api(communityApi.blocked));
+  const { value: riders, ...load } = useFetched(() => api(communityApi.blocked));
   const empty = (
     <EmptyState
       icon="ban"

@@ -6,13 +6,12 @@ import { Section } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { countRiders } from '../../../components/riders/wording';
 import { sizes } from '../../../config/theme';
-import { useLoaded } from '../../../hooks/useLoaded';
 import { api } from '../../../services/api.service';
 import { useLocationStore } from '../../../stores/locationStore';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { FoldedList } from '../shared/FoldedList';
 import { Awaited } from '../shared/states';
-import { useRefreshKey } from '../shared/useRefreshKey';
+import { useFetched } from '../shared/useFetched';
 import { showRiderCard, SightingBadges } from './RiderCard';
 
 async function findNearby(): Promise<NearbyRider[]> {
@@ -23,7 +22,7 @@ async function findNearby(): Promise<NearbyRider[]> {
 export function NearbyRiders(): ReactElement {
   // Asking also lists the rider, but only once the server knows that they opted in.
   const unsentSwitch = useSessionStore((state) => state.unsyncedProfile.communityVisible);
-  const { value: riders, ...load } = useLoaded(`${useRefreshKey()} ${unsentSwitch}`, findNearby);
+  const { value: riders, ...load } = useFetched(findNearby, String(unsentSwitch));
   if (!riders || load.error) return <Awaited {...load} />;
   if (riders.length === 0) {
     return (

@@ -17,7 +17,6 @@ import { formatStart } from '../../../components/riders/wording';
 import { RouteOverview } from '../../../components/route/RouteOverview';
 import { SharingSwitch } from '../../../components/together/SharingSwitch';
 import { SosReachNotice } from '../../../components/together/SosReachNotice';
-import { useLoaded } from '../../../hooks/useLoaded';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { api } from '../../../services/api.service';
 import { navigateTo, startNavigation } from '../../../services/guidance.service';
@@ -27,7 +26,7 @@ import { KeepRouteRows } from '../shared/KeepRouteRows';
 import { MemberList } from '../shared/MemberList';
 import { Awaited, GoneScreen, LastSeenBanner } from '../shared/states';
 import { useCockpit } from '../shared/useCockpit';
-import { useRefreshKey } from '../shared/useRefreshKey';
+import { useFetched } from '../shared/useFetched';
 import { useSharedRoute } from '../shared/useSharedRoute';
 import { CrewBoardRow } from './CrewBoardRow';
 import { EventActions } from './EventActions';
@@ -147,7 +146,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
 
 /** A listed event, as a rider who has not joined sees it. */
 function EventPreview({ id }: { id: string }): ReactElement {
-  const { value: event, ...load } = useLoaded(String(useRefreshKey()), () =>
+  const { value: event, ...load } = useFetched(() =>
     api(eventsApi.read, { params: { id } }).catch((error) => {
       if (error instanceof Refusal && error.code === 'not_found') return null;
       throw error;

@@ -6,16 +6,16 @@ import { pageContent } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { askForCode, askToCreateGroup } from '../../../components/riders/joinQuestions';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
-import { useLoaded } from '../../../hooks/useLoaded';
 import { Unreachable } from '../../../services/api.service';
 import { refreshScopes } from '../../../services/riders.service';
 import { useOnline } from '../../../stores/networkStore';
 import { useActiveScopes, useRidersStore } from '../../../stores/ridersStore';
 import { Awaited, LastSeenBanner } from '../shared/states';
+import { useFetched } from '../shared/useFetched';
 import { GroupRow } from './GroupRow';
 
 function FirstLoad(): ReactElement {
-  const load = useLoaded('scopes', async () => {
+  const load = useFetched(async () => {
     if (!(await refreshScopes())) throw new Unreachable();
   });
   return <Awaited {...load} />;

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { MINUTE_MS } from '@dustline/core/time';
+import { useLoaded, type Loaded } from '../../../hooks/useLoaded';
+import { requireServer } from '../../../services/offline/reach';
 import { useNetworkStore } from '../../../stores/networkStore';
 
-/**
- * Changes when a list that the live link does not carry is worth fetching again: on returning to
- * it, when the signal is back, and each minute. It never changes out of sight.
- */
-export function useRefreshKey(): number {
+function useRefreshKey(): number {
   const navigation = useNavigation();
   const [key, setKey] = useState(0);
   useEffect(() => {
@@ -25,3 +23,10 @@ export function useRefreshKey(): number {
   }, [navigation]);
   return key;
 }
+
+/**
+ * Fetches what the live link does not carry, and again while it is in sight: on returning to it,
+ * when the signal is back, and each minute.
+ */
+export const useFetched = <Value>(fetch: () => Promise<Value>, key = ''): Loaded<Value> =>
+  useLoaded(`${useRefreshKey()} ${key}`, () => requireServer().then(fetch));
