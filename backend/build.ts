@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import core from '../core/package.json';
 import region from '../region/package.json';
@@ -13,11 +13,13 @@ const libraries = [core, region, backend]
   );
 
 // Each lands beside the server, where `require.resolve('./name.worker')` finds it.
-const workers = readdirSync('../region/src', { recursive: true, encoding: 'utf8' })
-  .filter((path) => path.endsWith('.worker.ts'))
-  .map((path) => `../region/src/${path}`);
+const workers = ['src', '../region/src']
+  .flatMap((dir) =>
+    readdirSync(dir, { recursive: true, encoding: 'utf8' }).map((path) => `${dir}/${path}`),
+  )
+  .filter((path) => path.endsWith('.worker.ts'));
 
-buildSync({
+const { outputFiles } = buildSync({
   entryPoints: ['src/server.ts', ...workers],
   entryNames: '[name]',
   outdir: 'dist',
@@ -26,5 +28,13 @@ buildSync({
   target: 'node20',
   sourcemap: true,
   external: [...libraries, '*.worker'],
-  logLevel: 'info',
+  write: false,
 });
+
+// A running server may start a worker at any moment, and must not find half a file.
+mkdirSync('dist', { recursive: true });
+for (const { path, contents } of outputFiles) {
+  writeFileSync(`${path}.${process.pid}`, contents);
+  renameSync(`${path}.${process.pid}`, path);
+}
+console.log('Built the server in backend/dist. Run it with "npm start".');

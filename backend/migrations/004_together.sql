@@ -48,7 +48,8 @@ CREATE TABLE shared_routes (
   source_id uuid NOT NULL,
   format_version integer NOT NULL DEFAULT 1,
   outline json NOT NULL,
-  route json NOT NULL,
+  -- JSON, as text so that its size is known without reading it.
+  route text NOT NULL,
   shared_at timestamptz NOT NULL
 );
 CREATE INDEX ON shared_routes (scope_id);

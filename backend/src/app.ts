@@ -7,6 +7,8 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { schedule } from 'node-cron';
+import type { RegionOptions } from '@dustline/region/sources';
+import { startBulkReader } from './bulk/bulkReader';
 import { ChangeFeed } from './config/changeFeed';
 import type { ServerContext } from './config/context';
 import { connectDatabase } from './config/database';
@@ -35,6 +37,7 @@ export interface ServerParts extends Pick<
   port: number;
   /** The proxies whose forwarded addresses are believed, as Express reads them. */
   trustProxy?: string;
+  threadOptions: RegionOptions;
 }
 
 export interface RunningServer {
@@ -72,6 +75,7 @@ export async function startServer({
   host,
   port,
   trustProxy,
+  threadOptions,
   ...handedIn
 }: ServerParts): Promise<RunningServer> {
   const { logger } = handedIn;
@@ -79,7 +83,8 @@ export async function startServer({
   const db = connectDatabase(databaseUrl, logger);
   const { relay, redis } = await joinOtherServers(redisUrl, logger);
   const changes = new ChangeFeed(db, relay);
-  const context: ServerContext = { ...handedIn, db, relay, redis, changes };
+  const bulk = startBulkReader(threadOptions);
+  const context: ServerContext = { ...handedIn, db, relay, redis, changes, bulk };
   await loadRegionPlaces(context);
 
   const http = createServer(createApp(context, trustProxy));
@@ -98,7 +103,7 @@ export async function startServer({
       await housekeeping.destroy();
       await Promise.all([drain(http), hub.close()]);
       relay.close();
-      await db.close();
+      await Promise.all([db.close(), bulk.close()]);
     },
   };
 }

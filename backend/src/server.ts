@@ -9,7 +9,9 @@ async function serve(): Promise<void> {
   loadDotEnv({ quiet: true });
   const settings = readSettings(process.env);
   const logger = createLogger('info');
+  const threadOptions = { workersGiveWay: true };
   const region = await openRegion(settings.REGION_DIR, {
+    ...threadOptions,
     tileCacheDir: settings.TILE_CACHE_DIR,
     tileCacheMb: settings.TILE_CACHE_MB,
   });
@@ -20,6 +22,7 @@ async function serve(): Promise<void> {
     port: settings.PORT,
     trustProxy: settings.TRUST_PROXY,
     mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    threadOptions,
     region,
     logger,
     now: Date.now,

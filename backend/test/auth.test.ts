@@ -110,7 +110,7 @@ test('profile text stays text, and a bad field is named', async () => {
 
 test.each([
   ['{"email":', 400, 'invalid_input'],
-  [JSON.stringify({ email: 'a'.repeat(100_000) }), 413, 'too_large'],
+  [JSON.stringify({ email: 'a'.repeat(300_000) }), 413, 'too_large'],
 ])('a bad body gets the error envelope (%#)', async (body, status, code) => {
   const headers = { 'content-type': 'application/json' };
   const response = await fetch(`${server.url}/auth/request`, { method: 'POST', headers, body });

@@ -22,12 +22,14 @@ type StackParts = Pick<ServerParts, 'databaseUrl'> & Partial<ServerParts>;
 
 export async function startStack(packDir: string, parts: StackParts): Promise<Stack> {
   const inbox = await startInbox();
-  const region = await openRegion(packDir, { workerExecArgv: ['--require', 'tsx/cjs'] });
+  const threadOptions = { workerExecArgv: ['--require', 'tsx/cjs'] };
+  const region = await openRegion(packDir, threadOptions);
   const push = fakePush();
   let clockAheadMs = 0;
   const server = await startServer({
     host: '127.0.0.1',
     port: 0,
+    threadOptions,
     region,
     push,
     mailer: createMailer(inbox.smtpUrl, 'Dustline <codes@dustline.example>'),

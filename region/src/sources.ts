@@ -46,4 +46,6 @@ export type HeightAt = (lat: number, lon: number) => number | undefined;
 export interface RegionOptions {
   /** Node flags for worker threads; running from source needs a TypeScript loader. */
   workerExecArgv?: string[];
+  /** Lowers the priority of worker threads, so that on a busy machine the main one runs first. */
+  workersGiveWay?: boolean;
 }

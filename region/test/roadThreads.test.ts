@@ -63,7 +63,7 @@ test('a long search moves to a worker, and its refusal comes back with its reaso
 test('lines wait for a worker, and past the length of its queue are refused', async () => {
   const geometry = practiceLine('tunnel');
   const matches = Array.from({ length: 40 }, () =>
-    roads.ask('match', { geometry }).then(
+    roads.askAboutLine('match', JSON.stringify({ geometry })).then(
       () => 'matched',
       ({ code }) => code,
     ),

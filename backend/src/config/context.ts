@@ -1,6 +1,7 @@
 import type { Redis } from 'ioredis';
 import type { Logger } from 'winston';
 import type { Region } from '@dustline/region/region';
+import type { BulkReader } from '../bulk/bulkReader';
 import type { ChangeFeed } from './changeFeed';
 import type { Database } from './database';
 import type { Mailer } from './mailer';
@@ -14,6 +15,7 @@ export interface ServerContext {
   relay: Relay;
   redis?: Redis;
   region: Region;
+  bulk: BulkReader;
   mailer: Mailer;
   push?: PushService;
   logger: Logger;

@@ -24,7 +24,7 @@ export const groupController: Controllers<typeof groupsApi> = {
     return null;
   },
   async shareRoute(context, call) {
-    await shareRoute(context, callerOf(call), call.body.route);
+    await shareRoute(context, callerOf(call), call.body);
     return readGroup(context.db, call.userId, call.params.id);
   },
   async unshareRoute(context, call) {

@@ -1,5 +1,6 @@
 import type { WebSocket } from 'ws';
-import { parseOrRefuse, Refusal } from '@dustline/core/api/errors';
+import { Refusal } from '@dustline/core/api/errors';
+import { readJson } from '@dustline/core/api/json';
 import {
   clientMessageSchema,
   HEARTBEAT_MS,
@@ -17,16 +18,6 @@ const POLICY_VIOLATION = 1008;
 
 /** Encoded once, however many riders it goes to. */
 export const frameOf = (message: ServerMessage): Buffer => Buffer.from(JSON.stringify(message));
-
-function parseFrame(text: string): CheckedClientMessage {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    throw new Refusal('invalid_input', 'The message could not be read as JSON.');
-  }
-  return parseOrRefuse(clientMessageSchema, json);
-}
 
 /** One phone's socket, held to its limits. */
 export class Link {
@@ -57,7 +48,7 @@ export class Link {
       let message: CheckedClientMessage | undefined;
       this.unfinishedMessages++;
       try {
-        message = parseFrame(String(data));
+        message = readJson(clientMessageSchema, String(data));
         await handle(message);
       } catch (error) {
         if (this.isReady) this.refuse(error, message && 'id' in message ? message.id : undefined);

@@ -12,7 +12,7 @@ export function toRefusal(error: unknown): Refusal {
   // Express and its body parser mark the client's faults with a status.
   const { status = 500 } = Object(error) as { status?: number };
   if (status === 413) return new Refusal('too_large', 'The request is too large.');
-  if (status < 500) return new Refusal('invalid_input', 'The request could not be read as JSON.');
+  if (status < 500) return new Refusal('invalid_input', 'The request is not properly encoded.');
   return new Refusal('internal', 'Something went wrong on the server. Try again.');
 }
 

@@ -1,5 +1,5 @@
-import type { Route } from '@dustline/core/schemas/route';
 import type { SharedRoute } from '@dustline/core/schemas/scope';
+import { JsonText } from '../bulk/jsonText';
 import type { Queryable } from '../config/database';
 
 interface RouteCopy {
@@ -21,29 +21,42 @@ export async function findSharedRoute(
   db: Queryable,
   scopeId: string,
   id: string,
-): Promise<Route | undefined> {
-  const found = await db.row<{ route: Route }>(
+): Promise<JsonText | undefined> {
+  const found = await db.row<{ route: string }>(
     'SELECT route FROM shared_routes WHERE scope_id = $1 AND id = $2',
     [scopeId, id],
   );
-  return found?.route;
+  return found && new JsonText(found.route);
 }
 
-export const findRoutesSharedBy = (
-  db: Queryable,
-  userId: string,
-): Promise<{ scopeId: string; route: Route }[]> =>
-  db.rows('SELECT scope_id AS "scopeId", route FROM shared_routes WHERE owner_id = $1', [userId]);
+/** A list of `{scopeId, route}`. */
+export async function findRoutesSharedBy(db: Queryable, userId: string): Promise<JsonText> {
+  const [{ list }] = await db.rows<{ list: string }>(
+    `SELECT to_json(ARRAY(
+       SELECT json_build_object('scopeId', scope_id, 'route', route::json)
+       FROM shared_routes WHERE owner_id = $1))::text AS list`,
+    [userId],
+  );
+  return new JsonText(list);
+}
+
+export async function countBytesSharedBy(db: Queryable, userId: string): Promise<number> {
+  const [{ bytes }] = await db.rows<{ bytes: number }>(
+    `SELECT coalesce(sum(octet_length(route)), 0)::float8 AS bytes
+     FROM shared_routes WHERE owner_id = $1`,
+    [userId],
+  );
+  return bytes;
+}
 
 export async function insertRouteCopy(
   db: Queryable,
-  { scopeId, sourceId, outline }: RouteCopy,
-  route: Route,
+  { scopeId, sourceId, outline, json }: RouteCopy & { json: string },
 ): Promise<void> {
   await db.rows(
     `INSERT INTO shared_routes (id, scope_id, owner_id, source_id, outline, route, shared_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [outline.id, scopeId, outline.ownerId, sourceId, outline, route, outline.sharedAt],
+    [outline.id, scopeId, outline.ownerId, sourceId, outline, json, outline.sharedAt],
   );
 }
 

@@ -1,6 +1,7 @@
 import type { RequestHandler, Router } from 'express';
 import type { Endpoint } from '@dustline/core/api/endpoint';
 import { MINUTE_MS } from '@dustline/core/time';
+import { jsonObject } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Call, Controller } from '../controllers/controller';
 import { requireSession } from '../middleware/auth';
@@ -35,7 +36,8 @@ export function route<E extends Endpoint>(
           ),
         ];
     const answer: RequestHandler = async (_request, response) => {
-      response.json({ success: true, data: await controller(context, response.locals as Call<E>) });
+      const data = await controller(context, response.locals as Call<E>);
+      response.type('json').send(jsonObject({ success: true, data }).text);
     };
     router[endpoint.method](endpoint.path, [
       ...guards,

@@ -1,5 +1,4 @@
-import type { accountApi } from '@dustline/core/api/account';
-import type { ResponseData } from '@dustline/core/api/endpoint';
+import { jsonObject, type JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import { listSessionsOf } from '../models/session.model';
 import { deleteCode } from '../models/signInCode.model';
@@ -13,11 +12,12 @@ export const accountExists = async ({ db }: ServerContext, userId: string): Prom
 export const gatherAccountData = async (
   context: ServerContext,
   userId: string,
-): Promise<ResponseData<typeof accountApi.exportData>> => ({
-  user: await readProfile(context, userId),
-  sessions: await listSessionsOf(context.db, userId),
-  ...(await togetherDataOf(context, userId)),
-});
+): Promise<JsonText> =>
+  jsonObject({
+    user: await readProfile(context, userId),
+    sessions: await listSessionsOf(context.db, userId),
+    ...(await togetherDataOf(context, userId)),
+  });
 
 /** Every other row of the rider, each session too, cascades from theirs in `users`. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {

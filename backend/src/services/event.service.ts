@@ -1,5 +1,5 @@
 import { Refusal } from '@dustline/core/api/errors';
-import { EVENTS_PAGE_SIZE, type EventPlan } from '@dustline/core/api/events';
+import { EVENTS_PAGE_SIZE } from '@dustline/core/api/events';
 import {
   eventStateSchema,
   type EventState,
@@ -20,7 +20,7 @@ import {
 import { foundScope } from './membership.service';
 import { endScope, lockAsOwner } from './scope.service';
 import { loadScopes } from './scopeView.service';
-import { replaceEventRoute } from './sharedRoute.service';
+import { replaceEventRoute, sharerOf } from './sharedRoute.service';
 
 function refuseIfEnded({ state }: ScopeRow): void {
   if (state === 'ended') throw new Refusal('conflict', 'This event has ended.');
@@ -38,29 +38,35 @@ export async function listUpcomingEvents(
 }
 
 /** Returns its id. */
-export const createEvent = (
-  { changes, now }: ServerContext,
+export async function createEvent(
+  context: ServerContext,
   userId: string,
-  { route, ...plan }: EventPlan,
-): Promise<string> =>
-  changes.commit(async (tx) => {
+  json: string,
+): Promise<string> {
+  const { bulk, changes, now } = context;
+  const { route, ...plan } = await bulk.run('eventPlan', json, sharerOf(context, userId));
+  return changes.commit(async (tx) => {
     const scopeId = await foundScope(tx, userId, { type: 'event', name: plan.name }, now());
     await updateScope(tx, scopeId, plan);
-    await replaceEventRoute(tx, { scopeId, userId }, route, now());
+    await replaceEventRoute(tx, scopeId, route);
     return scopeId;
   });
+}
 
-export const editEvent = (
-  { changes, now }: ServerContext,
+export async function editEvent(
+  context: ServerContext,
   caller: MemberKey,
-  { route, ...plan }: Partial<EventPlan>,
-): Promise<void> =>
-  changes.commit(async (tx) => {
+  json: string,
+): Promise<void> {
+  const { bulk, changes } = context;
+  const { route, ...plan } = await bulk.run('eventEdits', json, sharerOf(context, caller.userId));
+  await changes.commit(async (tx) => {
     refuseIfEnded(await lockAsOwner(tx, caller, 'event'));
     await updateScope(tx, caller.scopeId, plan);
-    if (route) await replaceEventRoute(tx, caller, route, now());
+    if (route) await replaceEventRoute(tx, caller.scopeId, route);
     tx.announce({ kind: 'scope', scopeId: caller.scopeId });
   });
+}
 
 export const setEventState = (
   { changes, now }: ServerContext,

@@ -1,12 +1,8 @@
-import { z } from 'zod';
 import type { ResponseData } from '@dustline/core/api/endpoint';
 import { Refusal } from '@dustline/core/api/errors';
 import type { libraryApi, Piece } from '@dustline/core/api/library';
-import { fromPieces } from '@dustline/core/library/pieces';
 import { compareVersions } from '@dustline/core/library/versions';
 import { PIECE_CHARS, type SentVersion } from '@dustline/core/schemas/library';
-import { routeSchema } from '@dustline/core/schemas/route';
-import { tripSchema } from '@dustline/core/schemas/trip';
 import { DAY_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
@@ -29,9 +25,6 @@ const CHANGES_PER_PAGE = 100;
 const UPLOAD_LIFETIME_MS = 14 * DAY_MS;
 /** For each rider. Records count the deleted items too. */
 const QUOTA = { items: 10_000, records: 100_000, bytes: 2e9 };
-
-// Compiled, since checking a long trip holds up every other request.
-const ITEM_SCHEMAS = { route: z.compile(routeSchema), trip: z.compile(tripSchema) };
 
 export async function readChanges(
   { db }: ServerContext,
@@ -77,18 +70,9 @@ async function requireRoom(
   }
 }
 
-function isWhole({ id, kind }: SentVersion, pieces: string[]): boolean {
-  try {
-    const item = fromPieces(pieces);
-    return item.id === id && z.validate(ITEM_SCHEMAS[kind], item);
-  } catch {
-    return false;
-  }
-}
-
 /** Takes a version only if it follows the one that is held, so any call can safely be repeated. */
 export const takeOffer = (
-  { db, now }: ServerContext,
+  { bulk, db, now }: ServerContext,
   ownerId: string,
   offered: SentVersion,
   piece: Piece | undefined,
@@ -111,7 +95,8 @@ export const takeOffer = (
     }
     if (nextPiece < offered.pieceCount) return { nextPiece };
 
-    if (offered.contentId && !isWhole(offered, await listPieces(tx, key))) {
+    const json = offered.contentId && (await listPieces(tx, key)).join('');
+    if (json !== null && !(await bulk.run('isLibraryItem', json, offered))) {
       throw new Refusal('invalid_input', `The server cannot read this ${offered.kind}.`);
     }
     await putVersion(tx, ownerId, offered, now());

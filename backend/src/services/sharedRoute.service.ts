@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dustline/core/api/errors';
-import { outlineOf } from '@dustline/core/library/outline';
-import type { Route } from '@dustline/core/schemas/route';
-import { sharedRouteSchema } from '@dustline/core/schemas/scope';
+import type { PackedRoute, Sharer } from '../bulk/bulkTasks';
+import type { JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
 import type { MemberKey } from '../models/membership.model';
 import {
+  countBytesSharedBy,
   deleteRouteCopy,
   findRouteCopies,
   findSharedRoute,
@@ -16,40 +15,44 @@ import { lockAsMember } from './scope.service';
 import { readScope } from './scopeView.service';
 
 const MAX_GROUP_ROUTES = 20;
+const MAX_SHARED_MB = 100;
 
-async function copyRoute(
-  tx: Queryable,
-  { scopeId, userId }: MemberKey,
-  source: Route,
-  now: number,
-): Promise<void> {
-  const route = { ...source, id: randomUUID(), ownerId: userId };
-  const sharedAt = new Date(now).toISOString();
-  const outline = sharedRouteSchema.parse({ ...outlineOf(route), sharedAt });
-  await insertRouteCopy(tx, { scopeId, sourceId: source.id, outline }, route);
+export const sharerOf = ({ now }: ServerContext, userId: string): Sharer => ({
+  ownerId: userId,
+  sharedAt: new Date(now()).toISOString(),
+});
+
+async function keepCopy(tx: Queryable, scopeId: string, route: PackedRoute): Promise<void> {
+  if ((await countBytesSharedBy(tx, route.outline.ownerId)) >= MAX_SHARED_MB * 1e6) {
+    throw new Refusal(
+      'limit_reached',
+      `Your routes in groups and events take ${MAX_SHARED_MB} MB. Remove some first.`,
+    );
+  }
+  await insertRouteCopy(tx, { scopeId, ...route });
 }
 
 export async function replaceEventRoute(
   tx: Queryable,
-  organizer: MemberKey,
-  route: Route,
-  now: number,
+  scopeId: string,
+  route: PackedRoute,
 ): Promise<void> {
-  const [earlier] = await findRouteCopies(tx, [organizer.scopeId]);
+  const [earlier] = await findRouteCopies(tx, [scopeId]);
   if (earlier) await deleteRouteCopy(tx, earlier.outline.id);
-  await copyRoute(tx, organizer, route, now);
+  await keepCopy(tx, scopeId, route);
 }
 
-export const shareRoute = (
-  { changes, now }: ServerContext,
+export async function shareRoute(
+  context: ServerContext,
   caller: MemberKey,
-  route: Route,
-): Promise<void> =>
-  changes.commit(async (tx) => {
+  json: string,
+): Promise<void> {
+  const route = await context.bulk.run('sharedRoute', json, sharerOf(context, caller.userId));
+  await context.changes.commit(async (tx) => {
     await lockAsMember(tx, caller, 'group');
     const copies = await findRouteCopies(tx, [caller.scopeId]);
     const earlier = copies.find(
-      ({ sourceId, outline }) => sourceId === route.id && outline.ownerId === caller.userId,
+      ({ sourceId, outline }) => sourceId === route.sourceId && outline.ownerId === caller.userId,
     );
     if (earlier) await deleteRouteCopy(tx, earlier.outline.id);
     else if (copies.length >= MAX_GROUP_ROUTES) {
@@ -58,9 +61,10 @@ export const shareRoute = (
         `A group holds ${MAX_GROUP_ROUTES} routes. Remove one first.`,
       );
     }
-    await copyRoute(tx, caller, route, now());
+    await keepCopy(tx, caller.scopeId, route);
     tx.announce({ kind: 'scope', scopeId: caller.scopeId });
   });
+}
 
 export const unshareRoute = (
   { changes }: ServerContext,
@@ -83,7 +87,7 @@ export async function readSharedRoute(
   { db }: ServerContext,
   { scopeId, userId }: MemberKey,
   routeId: string,
-): Promise<Route> {
+): Promise<JsonText> {
   await readScope(db, userId, scopeId);
   const route = await findSharedRoute(db, scopeId, routeId);
   if (!route) throw new Refusal('not_found', 'This route has been changed or removed.');

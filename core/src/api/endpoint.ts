@@ -6,7 +6,7 @@ export interface Endpoint {
   path: string;
   /** Needs no session token. */
   public?: true;
-  /** Takes a body large enough for a whole route or trip. */
+  /** Takes a body large enough for a whole route. */
   largeBody?: true;
   params?: z.ZodType;
   query?: z.ZodType;

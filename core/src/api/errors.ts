@@ -36,9 +36,14 @@ export const failureSchema = z.object({
 });
 
 /** Parses input, or refuses it by naming the first field at fault. */
-export function parseOrRefuse<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
-  const result = schema.safeParse(input);
+export function parseOrRefuse<S extends z.core.$ZodType>(
+  schema: S,
+  input: unknown,
+  pathOfInput: PropertyKey[] = [],
+): z.output<S> {
+  const result = z.safeParse(schema, input);
   if (result.success) return result.data;
   const [{ path, message }] = result.error.issues;
-  throw new Refusal('invalid_input', path.length ? `${path.join('.')}: ${message}` : message);
+  const field = [...pathOfInput, ...path].join('.');
+  throw new Refusal('invalid_input', field ? `${field}: ${message}` : message);
 }

@@ -27,7 +27,6 @@ export const libraryApi = {
   offer: {
     method: 'post',
     path: '/library/versions',
-    largeBody: true,
     body: z.object({ version: sentVersionSchema, piece: pieceSchema.optional() }),
     response: z.union([z.object({ held: sentVersionSchema }), z.object({ nextPiece: z.int() })]),
   },

@@ -1,4 +1,5 @@
 import { workerData } from 'piscina';
+import { serveTasks } from '../../threads';
 import { tileDrawer } from '../draw/layers';
 
-export default tileDrawer(workerData);
+export default serveTasks({ draw: tileDrawer(workerData) });

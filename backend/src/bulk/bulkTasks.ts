@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { eventsApi, type EventPlan } from '@dustline/core/api/events';
+import { groupsApi } from '@dustline/core/api/groups';
+import { parseJson, readJson } from '@dustline/core/api/json';
+import { outlineOf } from '@dustline/core/library/outline';
+import type { Version } from '@dustline/core/schemas/library';
+import { routeSchema, type Route } from '@dustline/core/schemas/route';
+import { sharedRouteSchema, type SharedRoute } from '@dustline/core/schemas/scope';
+import { tripSchema } from '@dustline/core/schemas/trip';
+
+/** A scope's own copy of a rider's route, ready to be stored. */
+export interface PackedRoute {
+  sourceId: string;
+  outline: SharedRoute;
+  json: string;
+}
+
+export type PackedPlan = Omit<EventPlan, 'route'> & { route: PackedRoute };
+export type Sharer = Pick<SharedRoute, 'ownerId' | 'sharedAt'>;
+
+const ITEM_SCHEMAS = { route: z.compile(routeSchema), trip: z.compile(tripSchema) };
+
+function pack(source: Route, { ownerId, sharedAt }: Sharer): PackedRoute {
+  const copy = { ...source, id: randomUUID(), ownerId };
+  const outline = sharedRouteSchema.parse({ ...outlineOf(copy), sharedAt });
+  return { sourceId: source.id, outline, json: JSON.stringify(copy) };
+}
+
+/** Each reads JSON that may be long, and returns only what is cheap to pass between threads. */
+export const bulkTasks = {
+  sharedRoute: (json: string, sharer: Sharer): PackedRoute =>
+    pack(readJson(groupsApi.shareRoute.body, json).route, sharer),
+  eventPlan(json: string, sharer: Sharer): PackedPlan {
+    const plan = readJson(eventsApi.create.body, json);
+    return { ...plan, route: pack(plan.route, sharer) };
+  },
+  eventEdits(json: string, sharer: Sharer): Partial<PackedPlan> {
+    const edits = readJson(eventsApi.edit.body, json);
+    return { ...edits, route: edits.route && pack(edits.route, sharer) };
+  },
+  isLibraryItem(json: string, { id, kind }: Version): boolean {
+    try {
+      const item = parseJson(json);
+      return z.validate(ITEM_SCHEMAS[kind], item) && item.id === id;
+    } catch {
+      return false;
+    }
+  },
+};
