@@ -7,6 +7,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { schedule } from 'node-cron';
+import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { RegionOptions } from '@dustline/region/sources';
 import { startBulkReader } from './bulk/bulkReader';
 import { ChangeFeed } from './config/changeFeed';
@@ -25,7 +26,16 @@ import { loadRegionPlaces } from './services/place.service';
 const DRAIN_MS = 10_000;
 const MAX_CONNECTIONS = 50_000;
 // Longer than proxies keep an idle connection, so that none sends a request into one that is closing.
-const KEEP_ALIVE_MS = 125_000;
+const IDLE_MS = 125_000;
+/** Room for the longest polyline, percent-encoded. */
+const MAX_HEADER_BYTES = 64 * 1024;
+
+// A phone waits 15 s for an answer, so a request gives up on the database sooner.
+const POOLS = {
+  requests: { connections: 10, patienceMs: 10 * SECOND_MS },
+  sos: { connections: 3, patienceMs: 5 * SECOND_MS },
+  upkeep: { connections: 1, patienceMs: 5 * MINUTE_MS },
+};
 
 export interface ServerParts extends Pick<
   ServerContext,
@@ -80,20 +90,24 @@ export async function startServer({
 }: ServerParts): Promise<RunningServer> {
   const { logger } = handedIn;
   await migrate(databaseUrl, join(__dirname, '../migrations'));
-  const db = connectDatabase(databaseUrl, logger);
+  const db = connectDatabase(databaseUrl, logger, POOLS.requests);
+  const sosDb = connectDatabase(databaseUrl, logger, POOLS.sos);
   const { relay, redis } = await joinOtherServers(redisUrl, logger);
-  const changes = new ChangeFeed(db, relay);
+  const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
-  const context: ServerContext = { ...handedIn, db, relay, redis, changes, bulk };
-  await loadRegionPlaces(context);
+  const context: ServerContext = { ...handedIn, db, sosDb, relay, redis, changes, bulk };
+  const upkeep = { ...context, db: connectDatabase(databaseUrl, logger, POOLS.upkeep) };
+  await loadRegionPlaces(upkeep);
 
-  const http = createServer(createApp(context, trustProxy));
+  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, createApp(context, trustProxy));
   http.maxConnections = MAX_CONNECTIONS;
-  http.keepAliveTimeout = KEEP_ALIVE_MS;
+  http.keepAliveTimeout = IDLE_MS;
+  // Also frees the answer that a client has stopped reading.
+  http.timeout = IDLE_MS;
   const hub = await startHub(context, http);
   await once(http.listen(port, host), 'listening');
   const housekeeping = schedule('*/10 * * * *', () =>
-    removeExpired(context).catch((error) => logger.warn('housekeeping failed', loggable(error))),
+    removeExpired(upkeep).catch((error) => logger.warn('housekeeping failed', loggable(error))),
   );
 
   return {
@@ -103,7 +117,7 @@ export async function startServer({
       await housekeeping.destroy();
       await Promise.all([drain(http), hub.close()]);
       relay.close();
-      await Promise.all([db.close(), bulk.close()]);
+      await Promise.all([db, sosDb, upkeep.db, bulk].map((part) => part.close()));
     },
   };
 }

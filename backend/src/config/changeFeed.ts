@@ -27,6 +27,7 @@ export class ChangeFeed {
 
   constructor(
     private readonly db: Database,
+    private readonly sosDb: Database,
     private readonly relay: Relay,
   ) {}
 
@@ -36,9 +37,9 @@ export class ChangeFeed {
     await this.catchUp();
   }
 
-  async commit<Result>(work: (tx: Announcer) => Promise<Result>): Promise<Result> {
+  async commit<Result>(work: (tx: Announcer) => Promise<Result>, db = this.db): Promise<Result> {
     const entry: LogEntry = { id: randomUUID(), changes: [] };
-    const result = await this.db.transaction(async (tx) => {
+    const result = await db.transaction(async (tx) => {
       const made = await work({ ...tx, announce: (change) => entry.changes.push(change) });
       if (entry.changes.length) await insertLogEntry(tx, entry);
       return made;
@@ -51,7 +52,8 @@ export class ChangeFeed {
   }
 
   async catchUp(): Promise<void> {
-    const { snapshot, entries } = await findLogEntriesSince(this.db, this.snapshot);
+    // The log may hold an alert, and reading it there keeps a connection ready for the next.
+    const { snapshot, entries } = await findLogEntriesSince(this.sosDb, this.snapshot);
     await Promise.all(entries.map((entry) => this.applyOnce(entry)));
     this.snapshot = snapshot;
     for (const [id, { at }] of this.begun) {

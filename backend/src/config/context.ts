@@ -11,6 +11,8 @@ import type { Relay } from './relay';
 /** Everything that a service may reach. */
 export interface ServerContext {
   db: Database;
+  /** Connections kept free of other work, so that raising an alert never queues for one. */
+  sosDb: Database;
   changes: ChangeFeed;
   relay: Relay;
   redis?: Redis;

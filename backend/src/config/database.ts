@@ -1,6 +1,7 @@
 import { Pool, TypeOverrides, types, type PoolClient, type QueryResultRow } from 'pg';
 import type { Logger } from 'winston';
 import { Refusal } from '@dustline/core/api/errors';
+import { SECOND_MS } from '@dustline/core/time';
 import { loggable } from './logger';
 
 /** What models run SQL on: the pool, or one transaction. Timestamps come back as ISO text. */
@@ -39,14 +40,26 @@ function explainOutage(error: { severity?: string; code?: string }): never {
   throw new Refusal('unavailable', 'The server is having trouble. Try again in a moment.');
 }
 
-export function connectDatabase(url: string, logger: Logger): Database {
+/** Throws the refusal that a query would meet. */
+export async function requireDatabase(db: Queryable): Promise<void> {
+  await db.rows('SELECT');
+}
+
+export function connectDatabase(
+  url: string,
+  logger: Logger,
+  { connections, patienceMs }: { connections: number; patienceMs: number },
+): Database {
   const pool = new Pool({
     connectionString: url,
     types: isoTimestamps,
-    connectionTimeoutMillis: 5000,
-    query_timeout: 30_000,
+    max: connections,
+    connectionTimeoutMillis: 5 * SECOND_MS,
+    // The first gives up on a PostgreSQL that has gone silent, and the second stops its work.
+    query_timeout: patienceMs,
+    statement_timeout: patienceMs,
     // Frees the locks of a server that was cut off in the middle of a transaction.
-    idle_in_transaction_session_timeout: 60_000,
+    idle_in_transaction_session_timeout: 3 * patienceMs,
     keepAlive: true,
   });
   // Without listeners a dropped connection, idle or in use, would end the process.
@@ -67,7 +80,9 @@ export function connectDatabase(url: string, logger: Logger): Database {
         await tx.rows('COMMIT');
         return result;
       } catch (error) {
-        await tx.rows('ROLLBACK').catch(() => (broken = true));
+        // A silent connection would keep the caller waiting again. Closing it also rolls back.
+        broken = error instanceof Refusal && error.code === 'unavailable';
+        if (!broken) await tx.rows('ROLLBACK').catch(() => (broken = true));
         throw error;
       } finally {
         client.release(broken);

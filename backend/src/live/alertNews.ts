@@ -40,8 +40,12 @@ export class AlertNews {
   }
 
   private async deliver({ kind, alertId }: AlertChange): Promise<void> {
-    const { db, now } = this.context;
-    const found = await findAlertWithAudience(db, alertId, new Date(now()));
+    const { db, sosDb, now } = this.context;
+    const found = await findAlertWithAudience(
+      kind === 'sos' ? sosDb : db,
+      alertId,
+      new Date(now()),
+    );
     if (!found) return;
     const { audience, ...alert } = found;
     const type = kind === 'sos:ack' ? kind : 'sos';

@@ -1,12 +1,17 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { encodePositions } from '@dustline/core/api/positionBatch';
 import type { ServerMessage } from '@dustline/core/api/socket';
 import { POSITION_LIFETIME_MS, type HeldPosition } from '@dustline/core/live/heldPosition';
 import type { Membership } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
+import { pacing } from '../bulk/pacing';
 import { frameOf } from './link';
 import type { OnlineRiders } from './onlineRiders';
 
 const BATCH_MS = SECOND_MS;
+
+// Rooms write thousands of frames a second, which an SOS must not queue behind.
+const paced = pacing();
 
 /** A scope as this server knows it: who is in it, and where each of those who share is. */
 export class Room {
@@ -14,8 +19,9 @@ export class Room {
   readonly roster = new Map<string, boolean>();
   readonly positions = new Map<string, HeldPosition>();
   readonly openedAt = performance.now();
-  private readonly unsent = new Map<string, HeldPosition>();
-  private resting = false;
+  private readonly movedIds = new Set<string>();
+  private batchFrame?: Buffer;
+  private isSending = false;
 
   constructor(
     readonly scopeId: string,
@@ -33,7 +39,9 @@ export class Room {
     else this.roster.delete(userId);
     if (member?.sharing) return;
     this.positions.delete(userId);
-    this.unsent.delete(userId);
+    this.movedIds.delete(userId);
+    // The rest of a batch that is on its way out is encoded again, without them.
+    this.batchFrame = undefined;
   }
 
   setMembers(members: Membership[]): void {
@@ -48,8 +56,8 @@ export class Room {
     const { userId, ts } = position;
     if (!this.roster.get(userId) || ts < (this.positions.get(userId)?.ts ?? 0)) return false;
     this.positions.set(userId, position);
-    this.unsent.set(userId, position);
-    if (!this.resting) this.sendBatch();
+    this.movedIds.add(userId);
+    if (!this.isSending) void this.sendBatches();
     return true;
   }
 
@@ -61,17 +69,37 @@ export class Room {
     return { ...encodePositions(this.scopeId, [...this.positions.values()], now), complete: true };
   }
 
-  broadcast(message: ServerMessage): void {
+  broadcast(message: ServerMessage): Promise<void> {
     const frame = frameOf(message);
-    for (const userId of this.roster.keys()) this.riders.sendFrame(userId, frame);
+    return this.sendToAll(() => frame);
   }
 
-  // Each room keeps its own time, so that the sending is spread out and no SOS queues behind it.
-  private sendBatch(): void {
-    this.resting = this.unsent.size > 0;
-    if (!this.resting) return;
-    setTimeout(() => this.sendBatch(), BATCH_MS).unref();
-    this.broadcast(encodePositions(this.scopeId, [...this.unsent.values()], this.now()));
-    this.unsent.clear();
+  private async sendToAll(currentFrame: () => Buffer): Promise<void> {
+    const onlineIds = [...this.roster.keys()].filter((userId) => this.riders.has(userId));
+    await Promise.all(
+      onlineIds.map((userId) =>
+        paced(async () => {
+          if (this.roster.has(userId)) this.riders.sendFrame(userId, currentFrame());
+        }),
+      ),
+    );
+  }
+
+  private async sendBatches(): Promise<void> {
+    this.isSending = true;
+    while (this.movedIds.size > 0) {
+      const userIds = [...this.movedIds];
+      this.movedIds.clear();
+      const encode = (): Buffer => {
+        const moved = userIds.flatMap((userId) => this.positions.get(userId) ?? []);
+        return frameOf(encodePositions(this.scopeId, moved, this.now()));
+      };
+      this.batchFrame = undefined;
+      await Promise.all([
+        this.sendToAll(() => (this.batchFrame ??= encode())),
+        sleep(BATCH_MS, undefined, { ref: false }),
+      ]);
+    }
+    this.isSending = false;
   }
 }

@@ -35,9 +35,9 @@ export class ScopeNews {
       room.setMembers(scope?.members ?? []);
       for (const userId of before.filter((id) => !room.roster.has(id))) {
         this.riders.send(userId, memberUpdate({ scopeId, userId }));
-        room.broadcast(memberUpdate({ scopeId, userId }));
+        await room.broadcast(memberUpdate({ scopeId, userId }));
       }
-      if (scope) room.broadcast(wholeScope(scope));
+      if (scope) await room.broadcast(wholeScope(scope));
     });
   }
 
@@ -49,7 +49,7 @@ export class ScopeNews {
       room?.setMember(userId, member);
       if (!member) this.riders.send(userId, memberUpdate({ scopeId, userId }));
       else if (hasJoined && this.riders.has(userId)) await this.welcome(member);
-      room?.broadcast(memberUpdate({ scopeId, userId }, member));
+      await room?.broadcast(memberUpdate({ scopeId, userId }, member));
     });
   }
 
@@ -59,7 +59,7 @@ export class ScopeNews {
       if (!room) return;
       const messages = await findQuickMessages(this.context.db, [scopeId], this.context.now());
       const message = messages.find(({ id }) => id === messageId);
-      if (message) room.broadcast({ type: 'quick', message });
+      if (message) await room.broadcast({ type: 'quick', message });
     });
   }
 

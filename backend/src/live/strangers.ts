@@ -3,6 +3,7 @@ import { Grid } from '@dustline/core/geo/grid';
 import {
   logOncoming,
   ONCOMING_RANGE_M,
+  ONCOMING_REPEAT_MS,
   oncomingDistanceM,
   type OncomingLog,
 } from '@dustline/core/live/oncoming';
@@ -82,8 +83,8 @@ export class Strangers {
     const unseen: Mover[] = [];
     for (const cell of grid.cellsNear(mover.sighting, ONCOMING_RANGE_M)) {
       for (const other of this.cells.get(cell) ?? []) {
-        const warnsMover = this.needsWarning(mover, other);
-        const warnsOther = this.needsWarning(other, mover);
+        const warnsMover = this.needsWarning(mover, other, now);
+        const warnsOther = this.needsWarning(other, mover, now);
         if (other === mover || !(warnsMover || warnsOther)) continue;
         if (oncomingDistanceM(mover.trail, other.trail, now) === null) continue;
         if (warnsMover) unseen.push(other);
@@ -94,8 +95,12 @@ export class Strangers {
   }
 
   /** Each server warns the riders who are online with it. */
-  private needsWarning({ userId }: Mover, { shownIn }: Mover): boolean {
-    return this.riders.has(userId) && !shownIn.some((id) => this.rooms.get(id)?.roster.has(userId));
+  private needsWarning({ userId, warned }: Mover, other: Mover, now: number): boolean {
+    return (
+      this.riders.has(userId) &&
+      now - (warned[other.userId] ?? 0) >= ONCOMING_REPEAT_MS &&
+      !other.shownIn.some((id) => this.rooms.get(id)?.roster.has(userId))
+    );
   }
 
   private async warn(mover: Mover, oncoming: Mover[]): Promise<void> {

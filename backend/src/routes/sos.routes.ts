@@ -1,9 +1,13 @@
 import { sosApi } from '@dustline/core/api/sos';
 import { sosController } from '../controllers/sos.controller';
-import { route } from './route';
+import { route, type RouteMount } from './route';
+
+// Even its session is looked up on the connections that are kept for alerts.
+const raiseRoute: RouteMount = (router, context) =>
+  route(sosApi.raise, sosController.raise)(router, { ...context, db: context.sosDb });
 
 export const sosRoutes = [
-  route(sosApi.raise, sosController.raise),
+  raiseRoute,
   route(sosApi.open, sosController.open),
   route(sosApi.received, sosController.received),
   route(sosApi.ack, sosController.ack),

@@ -59,11 +59,11 @@ export async function raiseSos(
     }
     if (saved) tx.announce({ kind: 'sos', alertId: id });
     return saved?.isNew;
-  });
+  }, context.sosDb);
   if (isNew) {
     pushAlert(context, id).catch((error) => context.logger.warn('push failed', loggable(error)));
   }
-  const alert = await findAlertFor(context.db, userId, id, new Date(context.now()));
+  const alert = await findAlertFor(context.sosDb, userId, id, new Date(context.now()));
   if (alert?.senderId !== userId) throw new Refusal('conflict', 'Another alert has this id.');
   return alert;
 }

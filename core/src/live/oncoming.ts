@@ -12,7 +12,7 @@ import {
 import { MOVING_KMH, type Sighting, type Trail } from './trail';
 
 export const ONCOMING_RANGE_M = 500;
-const ONCOMING_REPEAT_MS = 60 * SECOND_MS;
+export const ONCOMING_REPEAT_MS = 60 * SECOND_MS;
 const FRESH_MS = 10 * SECOND_MS;
 const OPPOSED_DEG = 135;
 const CLOSING_KMH = 10;
