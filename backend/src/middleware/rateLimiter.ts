@@ -9,8 +9,8 @@ export interface RateLimit<Call> {
   windowMs: number;
   /** Whose allowance a call uses. Many riders may share one network, so its limit is a backstop. */
   per: 'network' | ((call: Call) => string);
-  /** Gives back the allowance that a successful call used. */
-  failuresOnly?: true;
+  /** A call that is answered with one of these statuses gets back the allowance that it used. */
+  freeStatuses?: number[];
   message?: string;
 }
 
@@ -38,7 +38,7 @@ function sharedStore(redis: Redis, name: string): Store {
 
 /** `name` tells this limit's counts from those of others, and is the same on every server. */
 export const limitRate = <Call>(
-  { limit, windowMs, per, failuresOnly, message }: RateLimit<Call>,
+  { limit, windowMs, per, freeStatuses = [], message }: RateLimit<Call>,
   name: string,
   redis: Redis | undefined,
 ): RequestHandler =>
@@ -46,7 +46,8 @@ export const limitRate = <Call>(
     limit,
     windowMs,
     store: redis && sharedStore(redis, name),
-    skipSuccessfulRequests: failuresOnly,
+    skipSuccessfulRequests: freeStatuses.length > 0,
+    requestWasSuccessful: (_request, { statusCode }) => freeStatuses.includes(statusCode),
     legacyHeaders: false,
     standardHeaders: true,
     validate: { singleCount: false },

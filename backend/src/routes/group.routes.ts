@@ -1,10 +1,10 @@
 import { groupsApi } from '@dustline/core/api/groups';
 import { groupController } from '../controllers/group.controller';
 import { route } from './route';
-import { codeGuessLimits } from './scope.routes';
+import { codeGuessLimits, foundingLimit } from './scope.routes';
 
 export const groupRoutes = [
-  route(groupsApi.create, groupController.create),
+  route(groupsApi.create, groupController.create, { limits: [foundingLimit] }),
   route(groupsApi.join, groupController.join, { limits: codeGuessLimits }),
   route(groupsApi.rename, groupController.rename),
   route(groupsApi.replaceCode, groupController.replaceCode),

@@ -1,5 +1,6 @@
+import { ERROR_STATUS } from '@dustline/core/api/errors';
 import { scopesApi } from '@dustline/core/api/scopes';
-import { MINUTE_MS } from '@dustline/core/time';
+import { DAY_MS, MINUTE_MS } from '@dustline/core/time';
 import { scopeController } from '../controllers/scope.controller';
 import type { RateLimit } from '../middleware/rateLimiter';
 import type { Session } from '../models/session.model';
@@ -7,14 +8,23 @@ import { route } from './route';
 
 const wrongCodes = {
   windowMs: 10 * MINUTE_MS,
-  failuresOnly: true,
+  freeStatuses: [200, ERROR_STATUS.conflict, ERROR_STATUS.unavailable],
   message: 'Too many wrong codes. Check yours, and try again in 10 minutes.',
-} as const;
+};
 
 export const codeGuessLimits: RateLimit<Session>[] = [
   { ...wrongCodes, limit: 10, per: ({ userId }) => userId },
   { ...wrongCodes, limit: 500, per: 'network' },
 ];
+
+/** An ended scope is kept for weeks, so the limit on unended ones does not bound them. */
+export const foundingLimit: RateLimit<Session> = {
+  limit: 200,
+  windowMs: DAY_MS,
+  per: ({ userId }) => userId,
+  freeStatuses: [ERROR_STATUS.invalid_input, ERROR_STATUS.unavailable],
+  message: 'You have created too many of these today. Try again tomorrow.',
+};
 
 export const scopeRoutes = [
   route(scopesApi.mine, scopeController.mine),

@@ -3,6 +3,7 @@ import { Refusal } from '@dustline/core/api/errors';
 import type { User } from '@dustline/core/schemas/user';
 import { MINUTE_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
+import { requireDatabase } from '../config/database';
 import { loggable } from '../config/logger';
 import { consumeCode, countTry, replaceCode } from '../models/signInCode.model';
 import { ensureUser } from '../models/user.model';
@@ -20,8 +21,8 @@ const hashCode = (code: string, salt: Buffer): Promise<Buffer> =>
 export async function mailSignInCode(context: ServerContext, email: string): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const salt = randomBytes(16);
-  const expiresAt = new Date(context.now() + CODE_LIFETIME_MS);
-  await replaceCode(context.db, email, { salt, codeHash: await hashCode(code, salt) }, expiresAt);
+  const codeHash = await hashCode(code, salt);
+  await requireDatabase(context.db);
   try {
     await context.mailer.send({
       to: email,
@@ -37,6 +38,9 @@ export async function mailSignInCode(context: ServerContext, email: string): Pro
       'The code could not be sent. Check the address and try again.',
     );
   }
+  // Only now, so that a mail that fails leaves the rider the code that they already have.
+  const expiresAt = new Date(context.now() + CODE_LIFETIME_MS);
+  await replaceCode(context.db, email, { salt, codeHash }, expiresAt);
 }
 
 export async function redeemSignInCode(

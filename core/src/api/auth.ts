@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { codeField } from '../schemas/common';
 import { profileSchema, userSchema } from '../schemas/user';
 import type { Endpoint } from './endpoint';
 
@@ -31,7 +32,7 @@ export const authApi = {
     method: 'post',
     path: '/auth/verify',
     public: true,
-    body: z.object({ email: emailSchema, code: signInCodeSchema }),
+    body: z.object({ email: emailSchema, code: codeField(signInCodeSchema) }),
     response: z.object({ token: z.string(), user: userSchema }),
   },
   signOut: { method: 'post', path: '/auth/signout', response: z.null() },

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idParams, idSchema, instantSchema, latSchema, lonSchema } from '../schemas/common';
 import { routeSchema } from '../schemas/route';
-import { eventSchema, eventStateSchema, joinCodeSchema, scopeNameSchema } from '../schemas/scope';
+import { eventSchema, eventStateSchema, scopeNameSchema } from '../schemas/scope';
 import type { Endpoint } from './endpoint';
-import { memberParams } from './scopes';
+import { joinBody, memberParams } from './scopes';
 
 export const EVENTS_PAGE_SIZE = 50;
 
@@ -36,7 +36,7 @@ export const eventsApi = {
   joinByCode: {
     method: 'post',
     path: '/events/join',
-    body: z.object({ code: joinCodeSchema }),
+    body: joinBody,
     response: eventSchema,
   },
   /** Makes a draft, with the caller as its organizer. The calls below are the organizer's. */

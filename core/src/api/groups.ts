@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idParams } from '../schemas/common';
 import { routeSchema } from '../schemas/route';
-import { groupSchema, joinCodeSchema, scopeNameSchema } from '../schemas/scope';
+import { groupSchema, scopeNameSchema } from '../schemas/scope';
 import type { Endpoint } from './endpoint';
-import { sharedRouteParams } from './scopes';
+import { joinBody, sharedRouteParams } from './scopes';
 
 const named = z.object({ name: scopeNameSchema });
 
@@ -13,7 +13,7 @@ export const groupsApi = {
   join: {
     method: 'post',
     path: '/groups/join',
-    body: z.object({ code: joinCodeSchema }),
+    body: joinBody,
     response: groupSchema,
   },
   /** These three are the owner's. */

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { idParams, idSchema } from '../schemas/common';
+import { codeField, idParams, idSchema } from '../schemas/common';
 import { routeSchema } from '../schemas/route';
-import { eventSchema, groupSchema, membershipSchema } from '../schemas/scope';
+import { eventSchema, groupSchema, joinCodeSchema, membershipSchema } from '../schemas/scope';
 import type { Endpoint } from './endpoint';
 
+export const joinBody = z.object({ code: codeField(joinCodeSchema) });
 export const memberParams = idParams.extend({ userId: idSchema });
 export const sharedRouteParams = idParams.extend({ routeId: idSchema });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const MAX_LINE_POINTS = 100_000;
 
-export const idSchema = z.uuid().toLowerCase();
+export const idSchema = z.guid().toLowerCase();
 export const idParams = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime({ offset: true });
 export const latSchema = z.number().min(-90).max(90);
@@ -12,6 +12,13 @@ export const metresSchema = z.number().nonnegative().max(1e13);
 export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
 export const linePointSchema = z.tuple([latSchema, lonSchema, eleSchema.optional()]);
 export const lineSchema = z.array(linePointSchema).min(2).max(MAX_LINE_POINTS);
+
+/** A six-character code, which also arrives as a JSON number that has lost its leading zeros. */
+export const codeField = (schema: z.ZodString): z.ZodType<string, string | number> =>
+  z.preprocess(
+    (code: string | number) => (typeof code === 'number' ? String(code).padStart(6, '0') : code),
+    schema,
+  );
 
 /** Text on one line, without the control characters and lone surrogates that SQL and XML refuse. */
 export const tidyText = (text: string): string =>
