@@ -34,12 +34,13 @@ CREATE TABLE memberships (
 ) WITH (fillfactor = 50);
 CREATE INDEX ON memberships (user_id);
 
-CREATE TABLE event_bans (
+-- Riders who were removed: from an event for good, from a group until its code is replaced.
+CREATE TABLE bans (
   scope_id uuid NOT NULL REFERENCES scopes ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   PRIMARY KEY (scope_id, user_id)
 );
-CREATE INDEX ON event_bans (user_id);
+CREATE INDEX ON bans (user_id);
 
 CREATE TABLE shared_routes (
   id uuid PRIMARY KEY,

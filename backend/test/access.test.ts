@@ -122,7 +122,7 @@ const ENDPOINTS: Row[] = [
   [groupsApi.unshareRoute, 'YYYF NNN UU', () => ({ params: ride.group })],
   [groupsApi.delete, 'NNNN NNN UU', event()],
   [groupsApi.delete, ORGANIZER, group(), restage],
-  [groupsApi.join, SIGNED_IN, () => ({ body: { code: ride.group.code } })],
+  [groupsApi.join, 'YYYY YFY UU', () => ({ body: { code: ride.group.code } })],
 
   [eventsApi.upcoming, SIGNED_IN],
   [eventsApi.create, SIGNED_IN, event(eventPlan())],

@@ -56,16 +56,26 @@ test('ten wrong codes stop a rider from trying even the right one', async () => 
   expect((await ben.call(groupsApi.join, { body: { code } })).members).toHaveLength(2);
 });
 
-test('a removed member cannot come back once the code is replaced', async () => {
+test('a removed member can come back only by being given a new code', async () => {
   const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
   const group = await groupOf(ana, ben);
   const benLink = await connect(server, ben);
   await ana.call(scopesApi.removeMember, memberOf(group, ben));
-  await ana.call(groupsApi.replaceCode, byId(group));
+  await expect(ben.call(groupsApi.join, { body: group })).rejects.toThrow('has removed you');
+  const { code } = await ana.call(groupsApi.replaceCode, byId(group));
 
   await benLink.take('member:update', { userId: ben.user.id, member: null });
   expect((await benLink.settle()).all('group:update')).toEqual([]);
   await expect(ben.call(groupsApi.join, { body: group })).rejects.toMatchObject(notFound);
+  expect((await ben.call(groupsApi.join, { body: { code } })).members).toHaveLength(2);
+});
+
+test('leaving just before a removal does not dodge it', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const group = await groupOf(ana, ben);
+  await ben.call(scopesApi.leave, byId(group));
+  await ana.call(scopesApi.removeMember, memberOf(group, ben));
+  await expect(ben.call(groupsApi.join, { body: group })).rejects.toThrow('has removed you');
 });
 
 test('a group passes to its longest-standing member, and goes with the last', async () => {
@@ -158,5 +168,5 @@ test("a rider's export holds their own doings and nobody else's position", async
       sosAlerts: [{ id }],
     });
     expect(JSON.stringify(data)).not.toContain('"lat":12.345');
-  });
+  }, 500);
 });

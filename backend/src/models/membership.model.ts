@@ -87,11 +87,15 @@ export async function deleteMember(db: Queryable, { scopeId, userId }: MemberKey
 }
 
 export async function insertBan(db: Queryable, { scopeId, userId }: MemberKey): Promise<void> {
-  await db.rows('INSERT INTO event_bans VALUES ($1, $2)', [scopeId, userId]);
+  await db.rows('INSERT INTO bans SELECT $1, id FROM users WHERE id = $2 ON CONFLICT DO NOTHING', [
+    scopeId,
+    userId,
+  ]);
+}
+
+export async function deleteBans(db: Queryable, scopeId: string): Promise<void> {
+  await db.rows('DELETE FROM bans WHERE scope_id = $1', [scopeId]);
 }
 
 export const isBanned = async (db: Queryable, { scopeId, userId }: MemberKey): Promise<boolean> =>
-  !!(await db.row('SELECT FROM event_bans WHERE scope_id = $1 AND user_id = $2', [
-    scopeId,
-    userId,
-  ]));
+  !!(await db.row('SELECT FROM bans WHERE scope_id = $1 AND user_id = $2', [scopeId, userId]));

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../config/context';
-import type { MemberKey } from '../models/membership.model';
+import { deleteBans, type MemberKey } from '../models/membership.model';
 import { updateScope } from '../models/scope.model';
 import { foundScope } from './membership.service';
 import { endScope, lockAsOwner, unusedCode } from './scope.service';
@@ -20,6 +20,8 @@ export const editGroup = (
   changes.commit(async (tx) => {
     const { id } = await lockAsOwner(tx, caller, 'group');
     await updateScope(tx, id, edits);
+    // Those who were removed do not know the new code, so giving it to one invites them back.
+    if (edits.code) await deleteBans(tx, id);
     tx.announce({ kind: 'scope', scopeId: id });
   });
 

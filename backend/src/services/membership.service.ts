@@ -27,6 +27,10 @@ import { endScope, lockAsMember, lockAsOwner, unusedCode } from './scope.service
 import { isOpenToAll, unknownScopeRefusal } from './scopeView.service';
 
 const MAX_MEMBERS = { group: 250, event: 2000 };
+const AFTER_REMOVAL = {
+  group: 'The owner has removed you from this group. To come back, you need a new code.',
+  event: 'The organizer has removed you from this event.',
+};
 
 async function enrol(
   tx: Announcer,
@@ -74,9 +78,7 @@ function join(
     const scope = await lockScope(tx, newcomer.scopeId);
     if (scope && (await findMember(tx, newcomer))) return;
     if (!scope || !isInvited(scope)) throw unknownScopeRefusal();
-    if (await isBanned(tx, newcomer)) {
-      throw new Refusal('forbidden', 'The organizer has removed you from this event.');
-    }
+    if (await isBanned(tx, newcomer)) throw new Refusal('forbidden', AFTER_REMOVAL[scope.type]);
     if (scope.state === 'draft') throw new Refusal('conflict', 'This event is not open yet.');
     if (scope.state === 'ended') throw new Refusal('conflict', 'This event has ended.');
     const places = MAX_MEMBERS[scope.type];
@@ -159,7 +161,7 @@ export const removeMember = (
     const scope = await lockAsOwner(tx, caller);
     if (userId === caller.userId) throw new Refusal('conflict', 'You cannot remove yourself.');
     const removed = { scopeId: scope.id, userId };
-    if (!(await findMember(tx, removed))) return;
-    if (scope.type === 'event') await insertBan(tx, removed);
-    await dropMember(tx, scope, userId, now());
+    // Also one who has just left, or stepping out for a moment would dodge the removal.
+    await insertBan(tx, removed);
+    if (await findMember(tx, removed)) await dropMember(tx, scope, userId, now());
   });

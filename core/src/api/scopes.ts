@@ -26,7 +26,7 @@ export const scopesApi = {
   },
   /** An owner's group passes to its longest-standing member. An organizer must end it first. */
   leave: { method: 'post', path: '/scopes/:id/leave', params: idParams, response: z.null() },
-  /** For the owner or organizer. Removal from an event is for good. */
+  /** For the owner or organizer. It lasts for good in an event, and in a group until a new code. */
   removeMember: {
     method: 'delete',
     path: '/scopes/:id/members/:userId',

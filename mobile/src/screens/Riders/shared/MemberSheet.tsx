@@ -17,7 +17,7 @@ import { useRider } from '../../../stores/sessionStore';
 import { useCockpit } from './useCockpit';
 
 const AFTER_REMOVAL = {
-  group: 'They stop seeing the group at once. Replace the code too, or they can join again.',
+  group: 'They stop seeing the group at once, and its code no longer lets them in.',
   event: 'They stop seeing the event’s riders at once, and cannot join it again.',
 };
 
