@@ -105,7 +105,9 @@ export async function startServer({
   // Also frees the answer that a client has stopped reading.
   http.timeout = IDLE_MS;
   const hub = await startHub(context, http);
-  await once(http.listen(port, host), 'listening');
+  await once(http.listen(port, host), 'listening').catch((error: Error) => {
+    throw new Error(`Cannot serve at ${host}:${port} (${error.message}). Change PORT or HOST.`);
+  });
   const housekeeping = schedule('*/10 * * * *', () =>
     removeExpired(upkeep).catch((error) => logger.warn('housekeeping failed', loggable(error))),
   );

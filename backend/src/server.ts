@@ -2,8 +2,11 @@ import { config as loadDotEnv } from 'dotenv';
 import { openRegion } from '@dustline/region/region';
 import { startServer } from './app';
 import { readSettings } from './config/env';
-import { createLogger } from './config/logger';
+import { createLogger, loggable } from './config/logger';
 import { createMailer } from './config/mailer';
+
+/** Longer than a drain, after which only a database that has gone silent can be in the way. */
+const EXIT_DEADLINE_MS = 25_000;
 
 async function serve(): Promise<void> {
   loadDotEnv({ quiet: true });
@@ -27,9 +30,17 @@ async function serve(): Promise<void> {
     logger,
     now: Date.now,
   });
+  // Node would print the error's message, which may quote a rider's data.
+  process.on('uncaughtException', (error) => {
+    logger.error('crashed', loggable(error));
+    process.exit(1);
+  });
+  // Still listening afterwards: a signal often comes twice, from the terminal and from npm.
+  const stopping = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info('listening', { host: settings.HOST, port: server.port, region: region.info.name });
 
-  await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  await stopping;
+  setTimeout(() => process.exit(1), EXIT_DEADLINE_MS).unref();
   await server.close();
   await region.close();
 }

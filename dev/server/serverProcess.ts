@@ -1,8 +1,9 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { PROJECT_DIR } from '../paths';
 
 export interface RunningProcess {
@@ -21,7 +22,7 @@ export function startProcess(
   urlIn: (log: string) => string | undefined,
 ): Promise<RunningProcess> {
   const child = spawn(command, args, { cwd: PROJECT_DIR, env: { ...process.env, ...settings } });
-  const exited = once(child, 'exit').then(([code]) => code as number | null);
+  const exited = once(child, 'close').then(([code]) => code as number | null);
   const stop: RunningProcess['stop'] = (signal = 'SIGKILL') => {
     child.kill(signal);
     return exited;
@@ -34,16 +35,21 @@ export function startProcess(
         if (url) resolve({ url, child, stop, log: () => log });
       });
     }
-    exited.then(() => reject(new Error(`${command} stopped: ${log}`)), reject);
+    exited.then((code) => reject(new Error(`Stopped with ${code}: ${log}`)), reject);
   });
 }
 
-/** The production entry point, from source, on a free loopback port. */
-export const startServerProcess = (
-  settings: Record<'DATABASE_URL' | 'REGION_DIR' | 'SMTP_URL', string> & { REDIS_URL?: string },
-): Promise<RunningProcess> =>
-  startProcess(
-    [process.execPath, '--require', 'tsx/cjs', join(PROJECT_DIR, 'backend/src/server.ts')],
+let building: Promise<unknown> | undefined;
+
+/** Builds the production server, and runs what was built on a free loopback port. */
+export async function startServerProcess(
+  settings: Record<string, string>,
+): Promise<RunningProcess> {
+  await (building ??= promisify(execFile)(process.execPath, ['--require', 'tsx/cjs', 'build.ts'], {
+    cwd: join(PROJECT_DIR, 'backend'),
+  }));
+  return startProcess(
+    [process.execPath, 'backend/dist/server.js'],
     {
       HOST: '127.0.0.1',
       PORT: '0',
@@ -54,8 +60,9 @@ export const startServerProcess = (
     (log) =>
       log.match(/(?<="listening".*"port":)\d+/)?.map((port) => `http://127.0.0.1:${port}`)[0],
   );
+}
 
-async function freePort(): Promise<string> {
+export async function freePort(): Promise<string> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;

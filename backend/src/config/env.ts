@@ -3,9 +3,14 @@ import { z } from 'zod';
 const required = (what: string): z.ZodString => z.string(`Set it to ${what}.`);
 
 const settingsSchema = z.object({
-  DATABASE_URL: required('the address of a PostgreSQL database with PostGIS'),
+  DATABASE_URL: required(
+    'a database with PostGIS, such as postgres://user:password@host/name',
+  ).regex(/^(postgres(ql)?:\/\/|socket:)/),
   REGION_DIR: required('a pack made by "npm run region:build"'),
-  SMTP_URL: required('a mail server, such as smtps://user:password@mail.example.com'),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'Set it to a mail server, such as smtps://user:password@mail.example.com.',
+  }),
   MAIL_FROM: required('the address that sign-in codes come from'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),

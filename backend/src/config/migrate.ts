@@ -1,6 +1,8 @@
 import { runner } from 'node-pg-migrate';
 import { Client } from 'pg';
 
+const NOT_ALLOWED = '42501';
+
 /** Connects, or fails with one line that says what to do. */
 export async function connectOnce(databaseUrl: string): Promise<Client> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
@@ -33,6 +35,12 @@ export async function migrate(databaseUrl: string, migrationsDir: string): Promi
       // Servers that start together take turns.
       advisoryLockMode: 'wait',
       log: () => {},
+    }).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== NOT_ALLOWED) throw error;
+      throw new Error(
+        `PostgreSQL refused to set up the database (${error.message}). As a superuser, make ` +
+          `${client.user} the owner of ${client.database}, and add PostGIS to it with "CREATE EXTENSION postgis".`,
+      );
     });
   } finally {
     await client.end();

@@ -21,6 +21,7 @@ const MAX_CORRIDOR_POIS = 20_000;
 const MAX_SEARCH_RESULTS = 20;
 const PIECE_M = 5000;
 const MAX_PIECES = 1000;
+const MAX_CORRIDOR_KM = 50_000;
 const LOCK_RETRY_MS = 100;
 
 const searchable = ({ otherNames, ...place }: RegionPlace): SearchablePlace => ({
@@ -58,6 +59,9 @@ export async function listPoisAlong(
 ): Promise<Poi[]> {
   const distances = cumulativeM(line);
   const lengthM = distances[line.length - 1];
+  if (lengthM > MAX_CORRIDOR_KM * 1000) {
+    throw new Refusal('too_large', 'This line is too long. Ask about it in parts.');
+  }
   const count = Math.min(MAX_PIECES, Math.floor(lengthM / PIECE_M) + 1);
   const pieces = Array.from({ length: count }, (_, i) =>
     sliceLine(line, distances, (i / count) * lengthM, ((i + 1) / count) * lengthM),
