@@ -4,6 +4,9 @@ export interface SwitchableNetwork extends Network {
   setConnected(connected: boolean): void;
 }
 
+const gzip = (text: string): Promise<ArrayBuffer> =>
+  new Response(new Blob([text]).stream().pipeThrough(new CompressionStream('gzip'))).arrayBuffer();
+
 /** A network whose signal can be cut: calls fail, answers under way are lost, and sockets close. */
 export function switchableNetwork(
   real: Omit<Network, 'onReachability'>,
@@ -18,8 +21,10 @@ export function switchableNetwork(
   return {
     serverUrl: real.serverUrl,
     async httpAdapter(request) {
+      const compressed = request.headers.get('Content-Encoding') === 'gzip';
+      const data = compressed ? await gzip(request.data) : request.data;
       requireSignal();
-      const response = await real.httpAdapter(request);
+      const response = await real.httpAdapter({ ...request, data });
       requireSignal();
       return response;
     },

@@ -15,6 +15,10 @@ export interface Socket {
 export interface Network {
   /** With no trailing slash. */
   serverUrl: string;
+  /**
+   * Compresses a text body that is marked `Content-Encoding: gzip`, as React Native does. Bytes
+   * cannot be sent so marked: Android drops the header.
+   */
   httpAdapter: AxiosAdapter;
   openSocket(url: string, listeners: SocketListeners): Socket;
   /** A hint that the server came into reach or left it. Nothing is withheld on its word. */

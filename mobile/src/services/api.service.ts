@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
 import {
   requestPath,
   type AnyRequestInput,
@@ -44,10 +43,10 @@ export async function api<E extends Endpoint>(
     .request<{ success?: boolean; data: ResponseData<E> } | undefined>({
       method: endpoint.method,
       url: phone().network.serverUrl + requestPath(endpoint, input),
-      data: gzip ? gzipSync(strToU8(JSON.stringify(input.body))) : input.body,
+      data: input.body,
       headers: {
         ...(token && !endpoint.public && { Authorization: `Bearer ${token}` }),
-        ...(gzip && { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' }),
+        ...(gzip && { 'Content-Encoding': 'gzip' }),
       },
       timeout: timeoutMs ?? (endpoint.largeBody ? 120 : 15) * SECOND_MS,
       signal,
