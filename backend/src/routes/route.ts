@@ -37,6 +37,8 @@ export function route<E extends Endpoint>(
         ];
     const answer: RequestHandler = async (_request, response) => {
       const data = await controller(context, response.locals as Call<E>);
+      // A phone's HTTP cache would keep the answer on disk, even after its account is deleted.
+      response.set('Cache-Control', 'no-store');
       response.type('json').send(jsonObject({ success: true, data }).text);
     };
     router[endpoint.method](endpoint.path, [
