@@ -1,4 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+import { createAudioPlayer } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
@@ -6,9 +8,11 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import { toFix } from '../../src/platform/native/location';
 import { nativePhone } from '../../src/platform/native/nativePhone';
+import { installPhone } from '../../src/platform/phone';
+import { api } from '../../src/services/api.service';
 
 const mockRecordError = jest.fn();
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -29,6 +33,7 @@ test('the location task asks for every fix, with a foreground service and no pau
     accuracy: Location.Accuracy.BestForNavigation,
     timeInterval: 1000,
     distanceInterval: 0,
+    mayShowUserSettingsDialog: false,
     activityType: Location.ActivityType.OtherNavigation,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
@@ -37,6 +42,24 @@ test('the location task asks for every fix, with a foreground service and no pau
       notificationBody: 'Recording',
     }),
   });
+});
+
+test('a phone with GPS alone is watched without asking for Google’s location help', async () => {
+  await location.watch(() => {});
+  expect(jest.mocked(Location.watchPositionAsync).mock.lastCall?.[0]).toMatchObject({
+    mayShowUserSettingsDialog: false,
+  });
+});
+
+test('one tap both switches location on and asks for permission', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
+  jest.mocked(Location.enableNetworkProviderAsync).mockResolvedValueOnce();
+  jest
+    .mocked(Location.getForegroundPermissionsAsync)
+    .mockResolvedValueOnce({ canAskAgain: true } as any);
+  expect(await location.requestAccess()).toBe('precise');
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalled();
 });
 
 test.each([
@@ -92,6 +115,17 @@ test('reachability is judged by our own server', () => {
   );
 });
 
+test('a body to compress is handed over as text, since Android unmarks bytes', async () => {
+  const xhr = jest.fn(async (_request: any): Promise<any> => ({ data: { success: true } }));
+  jest.spyOn(axios, 'getAdapter').mockReturnValue(xhr);
+  installPhone(nativePhone);
+  await (api as any)({ method: 'post', path: '/large' }, { body: { name: 'É' } }, { gzip: true });
+  expect(xhr.mock.lastCall?.[0]).toMatchObject({
+    data: '{"name":"É"}',
+    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+  });
+});
+
 test('files are written into new folders, appended to, moved, listed and removed', async () => {
   await files.write('a/b/one', 'É');
   await files.append('a/b/one', '2');
@@ -134,6 +168,24 @@ test('an export is shared as a GPX file', async () => {
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:\/\/.*\/Ridge\.gpx$/), {
     mimeType: 'application/gpx+xml',
     UTI: 'com.topografix.gpx',
+  });
+});
+
+test('a shared file’s address holds nothing that Android refuses', async () => {
+  await exchange.shareFile('Tour[2]^.gpx', '<gpx/>', 'gpx');
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Tour_2__\.gpx$/);
+});
+
+test('the siren leaves the audio session open, and one that cannot play still vibrates', () => {
+  const play = () => {
+    throw new Error('In a call');
+  };
+  jest.mocked(createAudioPlayer).mockReturnValue({ play } as any);
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+  signals.startAlarm();
+  expect(vibrate).toHaveBeenCalled();
+  expect(jest.mocked(createAudioPlayer).mock.lastCall?.[1]).toEqual({
+    keepAudioSessionActive: true,
   });
 });
 

@@ -16,7 +16,10 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
-jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => {},
+  createAudioPlayer: jest.fn(),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),

@@ -52,7 +52,8 @@ export const nativeExchange: Exchange = {
     // The receiving app may read the file long after the sheet closes, so it stays until the next.
     await forgetSharedFiles();
     outgoingFolder().create();
-    const file = new File(outgoingFolder(), name);
+    // These go unescaped into the file's address, which Android then refuses.
+    const file = new File(outgoingFolder(), name.replace(/[[\]^]/g, '_'));
     file.write(content);
     await shareAsync(file.uri, SHARED_TYPES[type]);
   },

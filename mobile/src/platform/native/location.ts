@@ -15,6 +15,8 @@ const EVERY_FIX = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: SECOND_MS,
   distanceInterval: 0,
+  // With GPS alone, Android would ask for Google's location help, and give no fixes if refused.
+  mayShowUserSettingsDialog: false,
 };
 
 /** Android reports what it does not know as 0, and iOS as a negative number. */
@@ -46,11 +48,11 @@ export const nativeLocation: LocationSource = {
   access,
   async requestAccess() {
     const before = await access();
-    if (before === 'askable') await Location.requestForegroundPermissionsAsync();
     // This rejects when the rider says no, which the answer below already tells.
-    else if (before === 'off' && Platform.OS === 'android')
+    if (before === 'off' && Platform.OS === 'android')
       await Location.enableNetworkProviderAsync().catch(() => {});
-    else if (before !== 'precise') await Linking.openSettings();
+    else if (before !== 'precise' && before !== 'askable') await Linking.openSettings();
+    if ((await access()) === 'askable') await Location.requestForegroundPermissionsAsync();
     return access();
   },
   async watch(listener) {

@@ -32,9 +32,17 @@ export const nativeSignals: Signals = {
   stopSpeaking: () => void Speech.stop().catch(reportError),
   startAlarm() {
     Vibration.vibrate(ALARM_VIBRATION_MS, true);
-    siren ??= createAudioPlayer(require('../../../assets/siren.wav'));
-    siren.loop = true;
-    siren.play();
+    try {
+      // Otherwise each rest of the siren closes the audio session, and cuts speech off.
+      siren ??= createAudioPlayer(require('../../../assets/siren.wav'), {
+        keepAudioSessionActive: true,
+      });
+      siren.loop = true;
+      siren.play();
+    } catch (error) {
+      // iOS can refuse to play during a phone call.
+      reportError(error);
+    }
   },
   stopAlarm() {
     Vibration.cancel();
