@@ -48,9 +48,12 @@ export default function App(): ReactElement | null {
         <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
           <CrashBoundary>
             <View style={styles.root} aria-hidden={behindDialog}>
-              <BottomSheetModalProvider>
-                <RootStack />
-              </BottomSheetModalProvider>
+              {/* Measured apart, because the SOS strip can come between it and the home bar. */}
+              <SafeAreaProvider>
+                <BottomSheetModalProvider>
+                  <RootStack />
+                </BottomSheetModalProvider>
+              </SafeAreaProvider>
             </View>
             {riding && (
               <>

@@ -42,7 +42,8 @@ export const browserPhone: Phone = {
   display: {
     keepAwake: () => logWhile('awake'),
     allowLandscape: () => logWhile('landscape'),
-    onForeground: (listener) => window.addEventListener('focus', listener),
+    onVisibility: (listener) =>
+      document.addEventListener('visibilitychange', () => listener(!document.hidden)),
   },
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
   reportError: (error) => console.error('Reported:', error),

@@ -1,14 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button while `onBack` is given. */
+/** Takes over Android's back button while `onBack` is given. The last to take it over has it. */
 export function useBackButton(onBack: (() => void) | undefined): void {
+  const wanted = onBack !== undefined && Platform.OS === 'android';
+  const goBack = useEffectEvent(() => onBack?.());
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return;
+    if (!wanted) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      goBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [wanted]);
 }

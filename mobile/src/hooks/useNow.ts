@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { SECOND_MS } from '@dustline/core/time';
+import { useDisplayStore } from '../stores/displayStore';
 
 const STEP_MS = 5 * SECOND_MS;
 
@@ -7,8 +8,15 @@ const STEP_MS = 5 * SECOND_MS;
 export function useNow(): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), STEP_MS);
-    return () => clearInterval(timer);
+    const advance = (): void => {
+      if (useDisplayStore.getState().inFront) setNow(Date.now());
+    };
+    const timer = setInterval(advance, STEP_MS);
+    const unsubscribe = useDisplayStore.subscribe(advance);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, []);
   return now;
 }

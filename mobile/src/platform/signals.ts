@@ -22,6 +22,6 @@ export interface Display {
   /** Each returns the function that undoes it. */
   keepAwake(tag: string): () => void;
   allowLandscape(): () => void;
-  /** Called whenever the app comes to the front. */
-  onForeground(listener: () => void): void;
+  /** Called whenever the app comes to the front or leaves it, and at once if it is not there. */
+  onVisibility(listener: (inFront: boolean) => void): void;
 }

@@ -1,11 +1,15 @@
 import type { Fix } from '@dustline/core/geo/fix';
 import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../platform/phone';
+import { useDisplayStore } from '../stores/displayStore';
 import { useNetworkStore } from '../stores/networkStore';
 import { revocation } from './credentials.service';
 import { acceptFixes, reconcileLocation } from './location.service';
 import { tick } from './pulse.service';
 import { recoverToken, restoreSession, syncAccount } from './session.service';
+
+// Android holds later fixes back while a task runs, and a tick may be waiting for the network.
+const TICK_PATIENCE_MS = SECOND_MS;
 
 let booted: Promise<void> | undefined;
 
@@ -29,8 +33,11 @@ async function start(): Promise<void> {
   useNetworkStore.subscribe(({ online }, before) => {
     if (online !== before.online) void tickEverything();
   });
+  display.onVisibility((inFront) => {
+    useDisplayStore.setState({ inFront });
+    if (inFront) catchUp().catch(reportError);
+  });
   await restoreSession().catch(reportError);
-  display.onForeground(() => void catchUp().catch(reportError));
 }
 
 /** Starts the app's services once, for the screens or for a background task with no screens. */
@@ -45,5 +52,10 @@ export function keepTicking(): () => void {
 export async function receiveTrackedFixes(fixes: Fix[]): Promise<void> {
   await boot();
   await acceptFixes(fixes);
-  await tickEverything();
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, TICK_PATIENCE_MS);
+    void tickEverything()
+      .then(resolve)
+      .then(() => clearTimeout(timer));
+  });
 }

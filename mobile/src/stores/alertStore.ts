@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import type { Sign } from '@dustline/core/navigation/course';
+import { createRideStore } from './displayStore';
 
 /** Most urgent first. */
 export const ALERT_PRIORITY = [
@@ -33,7 +33,7 @@ export interface RideAlert {
 
 type Alerts = Partial<Record<AlertKind, RideAlert>>;
 
-export const useAlertStore = create<Alerts>(() => ({}));
+export const useAlertStore = createRideStore<Alerts>(() => ({}));
 
 /** The one alert to show, leaving out kinds that a screen shows in its own way. */
 export function mostUrgent(

@@ -1,9 +1,9 @@
-import { create } from 'zustand';
 import type { Leg } from '@dustline/core/api/routing';
 import type { Journey } from '@dustline/core/navigation/journey';
 import type { Outlook } from '@dustline/core/navigation/outlook';
 import type { RoutePois } from '@dustline/core/route/corridor';
 import type { Route } from '@dustline/core/schemas/route';
+import { createRideStore } from './displayStore';
 
 export interface GuidanceState {
   /** Present for as long as navigation is on, and `outlook` with it. */
@@ -23,7 +23,7 @@ export interface GuidanceState {
   northUp: boolean;
 }
 
-export const useGuidanceStore = create<GuidanceState>(() => ({
+export const useGuidanceStore = createRideStore<GuidanceState>(() => ({
   signalLost: false,
   northUp: false,
 }));

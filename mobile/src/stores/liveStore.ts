@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import type { Positions } from '@dustline/core/live/roster';
+import { createRideStore } from './displayStore';
 
 interface LiveState {
   /** The socket is open and the server has accepted the rider. */
@@ -8,4 +8,4 @@ interface LiveState {
   positions: Positions;
 }
 
-export const useLiveStore = create<LiveState>(() => ({ linked: false, positions: {} }));
+export const useLiveStore = createRideStore<LiveState>(() => ({ linked: false, positions: {} }));

@@ -1,6 +1,6 @@
-import { create } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
 import type { LocationAccess } from '../platform/location';
+import { createRideStore } from './displayStore';
 
 interface LocationState {
   access?: LocationAccess;
@@ -11,4 +11,4 @@ interface LocationState {
   tracking: boolean;
 }
 
-export const useLocationStore = create<LocationState>(() => ({ tracking: false }));
+export const useLocationStore = createRideStore<LocationState>(() => ({ tracking: false }));

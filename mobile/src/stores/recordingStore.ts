@@ -1,6 +1,6 @@
-import { create } from 'zustand';
 import type { RecorderState } from '@dustline/core/recording/recorder';
 import type { TrackPoint } from '@dustline/core/schemas/trip';
+import { createRideStore } from './displayStore';
 
 export interface RecordingView {
   state: RecorderState;
@@ -15,4 +15,4 @@ export interface RecordingView {
   pointCount: number;
 }
 
-export const useRecordingStore = create<{ recording?: RecordingView }>(() => ({}));
+export const useRecordingStore = createRideStore<{ recording?: RecordingView }>(() => ({}));

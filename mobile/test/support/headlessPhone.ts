@@ -116,7 +116,7 @@ export class HeadlessPhone {
       network: this.network,
       signals: logged,
       exchange: logged,
-      display: { keepAwake: undoable, allowLandscape: undoable, onForeground() {} },
+      display: { keepAwake: undoable, allowLandscape: undoable, onVisibility() {} },
       randomBytes,
       reportError: (error: unknown) => life.alive && this.reportedErrors.push(error),
     };

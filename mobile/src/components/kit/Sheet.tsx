@@ -43,6 +43,11 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
   const insets = useSafeAreaInsets();
   useEffect(() => sheet.current?.present(), []);
   useBackButton(onClose);
+  const edges = {
+    paddingRight: insets.right + space.gutter,
+    paddingBottom: insets.bottom + space.gutter,
+    paddingLeft: insets.left + space.gutter,
+  };
   return (
     <BottomSheetModal
       ref={sheet}
@@ -53,16 +58,13 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
       topInset={insets.top + space.section}
+      keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
-        >
+        <Column role="dialog" aria-label={title} style={edges}>
           <Row>
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
@@ -94,6 +96,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.handle,
   },
-  content: { paddingHorizontal: space.gutter },
   title: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import type { Fix } from '@dustline/core/geo/fix';
 import type { SceneCamera } from '../../platform/mapScene';
+import { useDisplayStore } from '../../stores/displayStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { useMapStore } from '../../stores/mapStore';
 import { CLOSE_ZOOM, closeUp } from './cameras';
@@ -20,10 +21,11 @@ export interface FollowCamera {
 export function useFollowCamera(initial?: SceneCamera): FollowCamera {
   const [camera, setCamera] = useState(initial);
   const [following, setFollowing] = useState(!initial);
-  const focused = useIsFocused();
+  const inFront = useDisplayStore((state) => state.inFront);
+  const inSight = useIsFocused() && inFront;
 
   useEffect(() => {
-    if (!following || !focused) return;
+    if (!following || !inSight) return;
     let arrived = false;
     const centreOn = (fix: Fix | undefined): void => {
       // The zoom is the rider's own once the map has come close.
@@ -32,7 +34,7 @@ export function useFollowCamera(initial?: SceneCamera): FollowCamera {
     };
     centreOn(useLocationStore.getState().fix);
     return useLocationStore.subscribe(({ fix }) => centreOn(fix));
-  }, [following, focused]);
+  }, [following, inSight]);
 
   return {
     camera,

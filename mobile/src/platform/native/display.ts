@@ -15,9 +15,10 @@ export const nativeDisplay: Display = {
     lockAsync(OrientationLock.DEFAULT).catch(reportError);
     return holdUpright;
   },
-  onForeground(listener) {
+  onVisibility(listener) {
+    if (AppState.currentState === 'background') listener(false);
     AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
+      if (state === 'active' || state === 'background') listener(state === 'active');
     });
   },
 };
