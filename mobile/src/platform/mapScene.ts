@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Bounds } from '@dustline/core/geo/bounds';
-import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import { METRES_PER_DEGREE, RADIANS, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import type { MapLayer } from '@dustline/core/schemas/region';
 
 export interface SceneTiles {
@@ -68,10 +68,17 @@ export interface MapViewport {
   zoom: number;
 }
 
+export const TILE_POINTS = 256;
+
+export const metresPerPoint = ({ centre, zoom }: MapViewport): number =>
+  (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / (TILE_POINTS * 2 ** zoom);
+
 /** A canvas fills its parent. */
 export interface MapCanvasProps {
   scene: MapScene;
   interactive: boolean;
+  /** Another screen is in front of it. */
+  covered?: boolean;
   onPress?: (at: LatLon) => void;
   /** The rider began to drag the map. */
   onPan?: () => void;

@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, View } from 'react-native';
+import { at } from '../../../core/test/support/lines';
+import { growingTrackLines } from '../../src/components/recording/trackLines';
 import type { MapCanvasProps, MapScene, SceneLine } from '../../src/platform/mapScene';
 import { NativeMapCanvas } from '../../src/platform/native/map/NativeMapCanvas';
 
@@ -68,9 +70,9 @@ function draw(changes: Partial<MapScene> = {}, handlers: Partial<MapCanvasProps>
   };
   render(<NativeMapCanvas scene={scene} interactive {...handlers} />);
   fireEvent(native('map'), 'layout', { nativeEvent: { layout: { width: 512, height: 800 } } });
-  return (next: Partial<MapScene>) => {
+  return (next: Partial<MapScene>, props = handlers) => {
     mockAdded.length = mockRendered.length = 0;
-    screen.rerender(<NativeMapCanvas scene={{ ...scene, ...next }} interactive {...handlers} />);
+    screen.rerender(<NativeMapCanvas scene={{ ...scene, ...next }} interactive {...props} />);
   };
 }
 
@@ -105,6 +107,42 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     draw({ lines })({ lines: [lines[0], line('cyan'), lines[2]] });
     expect(mockAdded).toEqual(['cyan', 'red']);
     expect(screen.getAllByTestId('Polyline').map(({ props }) => props.zIndex)).toEqual([1, 2, 3]);
+  });
+
+  test('a line that comes back goes under those above it', () => {
+    const lines = [line('cyan'), line('white')];
+    const redraw = draw({ lines });
+    redraw({ lines: lines.slice(1) });
+    expect(mockAdded).toEqual([]);
+    redraw({ lines });
+    expect(mockAdded).toEqual(['cyan', 'white']);
+  });
+
+  test('a fix at the end of a 12-hour recording adds three lines again', () => {
+    const pointAt = (t: number) => ({ ...at(0, t * 10), t, accuracyM: 5 });
+    const points = Array.from({ length: 12 * 3600 }, (_, t) => pointAt(t));
+    const redraw = draw({ lines: growingTrackLines(points, points.length) });
+    redraw({ lines: growingTrackLines(points, points.push(pointAt(points.length))) });
+    expect(mockAdded).toHaveLength(3);
+  });
+
+  test('a map that is covered before it is ready starts afresh, and a ready one stays', () => {
+    const redraw = draw();
+    redraw({}, { covered: true });
+    expect(screen.queryByTestId('MapView')).toBeNull();
+    redraw({}, { covered: false });
+    fireEvent(native('MapView'), 'mapReady');
+    redraw({}, { covered: true });
+    expect(native('MapView')).toBeOnTheScreen();
+  });
+
+  test('a press on the rider’s own arrow goes to the marker under it, or else to the map', () => {
+    const [onWaypoint, onPress] = [jest.fn(), jest.fn()];
+    const redraw = draw({ markers: [marker('self')] }, { onPress });
+    fireEvent(screen.getByLabelText('self'), 'press');
+    redraw({ markers: [marker('start', { onPress: onWaypoint }), marker('self')] });
+    fireEvent(screen.getByLabelText('self'), 'press');
+    expect([onPress.mock.calls, onWaypoint.mock.calls]).toEqual([[[centre]], [[]]]);
   });
 
   test('dashes are square, and in the platform’s unit', () => {

@@ -2,11 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { radius, sizes } from '../../config/theme';
-import type { MapScene } from '../../platform/mapScene';
 import { fitLine } from './cameras';
-import { RideMap } from './RideMap';
+import { RideMap, type RideMapProps } from './RideMap';
 
-interface MapPreviewProps extends Partial<Pick<MapScene, 'lines' | 'markers'>> {
+interface MapPreviewProps extends Pick<RideMapProps, 'lines' | 'markers'> {
   fit: readonly LinePoint[];
 }
 

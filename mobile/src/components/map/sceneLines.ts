@@ -1,13 +1,16 @@
 import { cumulativeM, sliceLine } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { simplifyLine } from '@dustline/core/geo/simplify';
 import { steepStretches } from '@dustline/core/route/grade';
 import type { Route } from '@dustline/core/schemas/route';
 import { colors, mapLines } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
 
-// Less than a line's own width at the closest zoom.
-const DISPLAY_TOLERANCE_M = 1.5;
+/** Short strokes along a line, of which a map draws only those that can be seen. */
+export interface Marks {
+  marks: SceneLine[];
+}
+
+export type MapLine = SceneLine | Marks;
 
 export interface LinePart {
   id: string;
@@ -15,10 +18,10 @@ export interface LinePart {
   dashed?: boolean;
 }
 
-export function strokesOf(parts: readonly LinePart[], color: string, width: number): SceneLine[] {
+function strokesOf(parts: readonly LinePart[], color: string, width: number): SceneLine[] {
   return parts.map(({ id, points, dashed }) => ({
     id,
-    points: simplifyLine(points, DISPLAY_TOLERANCE_M),
+    points,
     color,
     width,
     dash: dashed ? mapLines.dash : undefined,
@@ -42,20 +45,20 @@ export function outlinedLines(
   return [...outlines, ...strokes];
 }
 
-export function steepLines(line: readonly LinePoint[], thresholdPct: number): SceneLine[] {
+function steepMarks(line: readonly LinePoint[], thresholdPct: number): Marks {
   const distances = cumulativeM(line);
   const parts = steepStretches(line, thresholdPct, distances).map(({ fromM, toM }, i) => ({
     id: `steep-${i}`,
     points: sliceLine(line, distances, fromM, toM),
   }));
-  return strokesOf(parts, colors.steep, mapLines.route.width);
+  return { marks: strokesOf(parts, colors.steep, mapLines.route.width) };
 }
 
 /** A route in its colour, with its dashed legs and its steep stretches. */
 export function routeLines(
   { geometry, waypoints, color }: Pick<Route, 'geometry' | 'waypoints' | 'color'>,
   steepThresholdPct: number,
-): SceneLine[] {
+): MapLine[] {
   const parts: LinePart[] = [];
   let start = 0;
   for (let i = 1; i < waypoints.length; i++) {
@@ -68,5 +71,5 @@ export function routeLines(
     });
     start = waypoints[i].index;
   }
-  return [...outlinedLines(parts, color, 'route'), ...steepLines(geometry, steepThresholdPct)];
+  return [...outlinedLines(parts, color, 'route'), steepMarks(geometry, steepThresholdPct)];
 }

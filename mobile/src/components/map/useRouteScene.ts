@@ -1,13 +1,13 @@
-import { useMemo } from 'react';
 import { toLatLon } from '@dustline/core/geo/point';
+import { remembered } from '@dustline/core/remembered';
 import type { Landmark, Route } from '@dustline/core/schemas/route';
 import { markerLayers, sizes } from '../../config/theme';
-import type { SceneLine, SceneMarker } from '../../platform/mapScene';
+import type { SceneMarker } from '../../platform/mapScene';
 import { showNotice } from '../../stores/noticeStore';
 import { useRider } from '../../stores/sessionStore';
 import { landmarkIcon } from '../route/landmarkIcon';
 import { discMarker } from './discMarker';
-import { routeLines } from './sceneLines';
+import { routeLines, type MapLine } from './sceneLines';
 
 function waypointMarkers({ waypoints, geometry }: Route): SceneMarker[] {
   return waypoints.map(({ index, name }, i) => {
@@ -38,17 +38,24 @@ function landmarkMarker(landmark: Landmark, position: number): SceneMarker {
   );
 }
 
-/** What a saved route puts on a map. */
-export function useRouteScene(route: Route | undefined): {
-  lines: SceneLine[];
+interface RouteScene {
+  lines: MapLine[];
   markers: SceneMarker[];
-} {
+}
+
+const NO_SCENE: RouteScene = { lines: [], markers: [] };
+
+// A route passes from its page to the home map and the cockpit, which share one scene.
+const scenesByThreshold = remembered<Route, Record<number, RouteScene | undefined>>(() => ({}));
+
+const sceneOf = (route: Route, steepThresholdPct: number): RouteScene =>
+  (scenesByThreshold(route)[steepThresholdPct] ??= {
+    lines: routeLines(route, steepThresholdPct),
+    markers: [...waypointMarkers(route), ...route.landmarks.map(landmarkMarker)],
+  });
+
+/** What a saved route puts on a map. */
+export function useRouteScene(route: Route | undefined): RouteScene {
   const { gradeThresholdPct } = useRider();
-  return useMemo(
-    () => ({
-      lines: route ? routeLines(route, gradeThresholdPct) : [],
-      markers: route ? [...waypointMarkers(route), ...route.landmarks.map(landmarkMarker)] : [],
-    }),
-    [route, gradeThresholdPct],
-  );
+  return route ? sceneOf(route, gradeThresholdPct) : NO_SCENE;
 }

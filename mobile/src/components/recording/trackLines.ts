@@ -1,5 +1,6 @@
 import { lineOf } from '@dustline/core/gpx/import';
 import { trackSegments } from '@dustline/core/recording/track';
+import { remembered } from '@dustline/core/remembered';
 import type { TrackPoint } from '@dustline/core/schemas/trip';
 import { colors } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
@@ -7,7 +8,12 @@ import { outlinedLines } from '../map/sceneLines';
 
 const CHUNK_POINTS = 500;
 
-const frozenChunks = new WeakMap<readonly TrackPoint[], SceneLine[][]>();
+interface Chunk {
+  outlines: SceneLine[];
+  strokes: SceneLine[];
+}
+
+const frozenChunks = remembered<readonly TrackPoint[], Chunk[]>(() => []);
 
 /** A track with its gaps left open. */
 export function trackLines(points: readonly TrackPoint[], id = 'track'): SceneLine[] {
@@ -17,18 +23,19 @@ export function trackLines(points: readonly TrackPoint[], id = 'track'): SceneLi
   return outlinedLines(parts, colors.text, 'track');
 }
 
-/** A map rebuilds the whole of a line that changes, so only the tail of a growing track does. */
+function chunkOf(points: readonly TrackPoint[], index: number): Chunk {
+  const part = points.slice(index * CHUNK_POINTS, (index + 1) * CHUNK_POINTS + 1);
+  const lines = trackLines(part, `track-${index}`);
+  return { outlines: lines.slice(0, lines.length / 2), strokes: lines.slice(lines.length / 2) };
+}
+
+/** A map rebuilds a changed line and all above it, so only the tail of a growing track changes. */
 export function growingTrackLines(points: readonly TrackPoint[], count: number): SceneLine[] {
-  const chunk = (index: number): SceneLine[] =>
-    trackLines(
-      points.slice(index * CHUNK_POINTS, (index + 1) * CHUNK_POINTS + 1),
-      `track-${index}`,
-    );
-  const frozen = frozenChunks.get(points) ?? [];
-  frozenChunks.set(points, frozen);
-  while ((frozen.length + 1) * CHUNK_POINTS < count) frozen.push(chunk(frozen.length));
-  const lines = [...frozen, chunk(frozen.length)].flat();
-  // Every outline goes under every stroke, or each join would show.
-  const isOutline = ({ color }: SceneLine): boolean => color === colors.ink;
-  return [...lines.filter(isOutline), ...lines.filter((line) => !isOutline(line))];
+  const frozen = frozenChunks(points);
+  while ((frozen.length + 1) * CHUNK_POINTS < count) frozen.push(chunkOf(points, frozen.length));
+  const tail = chunkOf(points, frozen.length);
+  // Each outline goes under the stroke before it, or their join would show.
+  return [...frozen, tail]
+    .flatMap(({ outlines }, index) => outlines.concat(frozen[index - 1]?.strokes ?? []))
+    .concat(tail.strokes);
 }

@@ -11,6 +11,9 @@ import { useLibraryStore } from '../../stores/libraryStore';
 import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
 import { RouteRow } from './RouteRow';
 
+// Each row has gestures and a drawing, and the usual 21 screens of them take seconds to build.
+const SCREENS_OF_ROWS = 5;
+
 export function RoutesScreen(): ReactElement {
   const navigation = useNavigation();
   const routes = useLibraryStore((state) => state.routes);
@@ -32,6 +35,7 @@ export function RoutesScreen(): ReactElement {
     >
       <FlatList
         data={routes}
+        windowSize={SCREENS_OF_ROWS}
         renderItem={({ item }) => <RouteRow route={item} />}
         contentContainerStyle={pageContent}
         ListHeaderComponent={

@@ -9,46 +9,42 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
+import { distanceM, type LatLon } from '@dustline/core/geo/point';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@dustline/core/schemas/region';
-import { motion, space } from '../../../config/theme';
-import type { MapCanvasProps, MapViewport, SceneLine } from '../../mapScene';
-import { plainPathOf } from '../files';
+import { motion, sizes, space } from '../../../config/theme';
 import {
-  firstCamera,
-  fromLatLng,
   metresPerPoint,
-  nativeCamera,
-  viewportOf,
-  type MapSize,
-} from './nativeCamera';
-import { NativeLine } from './NativeLine';
+  type MapCanvasProps,
+  type MapViewport,
+  type SceneMarker,
+} from '../../mapScene';
+import { plainPathOf } from '../files';
+import { firstCamera, fromLatLng, nativeCamera, viewportOf, type MapSize } from './nativeCamera';
+import { NativeLines } from './NativeLines';
 import { NativeMarker } from './NativeMarker';
 
 // iOS can follow a marker's press with a press on the map that is not marked as such.
 const MARKER_ECHO_MS = 500;
 
-const serials = new WeakMap<SceneLine, number>();
-let lastSerial = 0;
-
-/** iOS lifts a changed line to the top, so it is made anew, and so is every line above it. */
-function stacked(lines: readonly SceneLine[]): ReactElement[] {
-  let newestBelow = 0;
-  return lines.map((line, position) => {
-    const serial = serials.get(line) ?? ++lastSerial;
-    serials.set(line, serial);
-    newestBelow = Math.max(newestBelow, serial);
-    return <NativeLine key={`${line.id} ${newestBelow}`} line={line} zIndex={position + 1} />;
-  });
-}
+/** The marker in front of those that take a press within `reachM` of a place. */
+const pressableAt = (
+  markers: readonly SceneMarker[],
+  place: LatLon,
+  reachM: number,
+): SceneMarker | undefined =>
+  markers
+    .filter(({ at, onPress }) => onPress && distanceM(at, place) <= reachM)
+    .sort((a, b) => (b.zIndex ?? 0) - (a.zIndex ?? 0))[0];
 
 function SizedMap({
   scene,
   size,
   interactive,
+  covered,
   onPress,
   onPan,
   onViewportChange,
-}: MapCanvasProps & { size: MapSize }): ReactElement {
+}: MapCanvasProps & { size: MapSize }): ReactElement | null {
   const { tiles, lines, markers, camera } = scene;
   const map = useRef<MapView>(null);
   const [initialCamera] = useState(() => firstCamera(camera, size));
@@ -68,7 +64,19 @@ function SizedMap({
     [],
   );
   const onTouched = useCallback(() => void (markerTouchedAt.current = Date.now()), []);
+  // A marker takes every press, even the rider's own arrow, which lies where routes often start.
+  const pressUnder = useRef<(at: LatLon) => void>(undefined);
+  useEffect(() => {
+    pressUnder.current = (at) => {
+      const reachM = viewport.current ? (metresPerPoint(viewport.current) * sizes.touch) / 2 : 0;
+      const marker = pressableAt(markers, at, reachM);
+      if (marker) marker.onPress?.();
+      else onPress?.({ lat: at.lat, lon: at.lon });
+    };
+  });
 
+  // Android never draws on a map that left the screen before it was ready.
+  if (covered && !ready) return null;
   return (
     <MapView
       ref={map}
@@ -108,7 +116,7 @@ function SizedMap({
           shouldReplaceMapContent
           zIndex={-1}
         />
-        {stacked(lines)}
+        <NativeLines lines={lines} />
       </Fragment>
       {markers.map((marker) => (
         <NativeMarker
@@ -117,6 +125,7 @@ function SizedMap({
           screenHeadingDeg={marker.headingDeg === undefined ? 0 : marker.headingDeg - mapHeadingDeg}
           slipM={slipM}
           onTouched={onTouched}
+          pressUnder={pressUnder}
         />
       ))}
     </MapView>

@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
@@ -12,6 +12,7 @@ interface NativeMarkerProps {
   /** How far a finger may slip, at the present zoom, and still be holding rather than dragging. */
   slipM: () => number;
   onTouched: () => void;
+  pressUnder: RefObject<((at: LatLon) => void) | undefined>;
 }
 
 export const NativeMarker = memo(function NativeMarker({
@@ -19,6 +20,7 @@ export const NativeMarker = memo(function NativeMarker({
   screenHeadingDeg,
   slipM,
   onTouched,
+  pressUnder,
 }: NativeMarkerProps): ReactElement {
   const { at, width, height, headingDeg, onPress, onLongPress, onDragEnd } = marker;
   const pickedUpAt = useRef<LatLon>(undefined);
@@ -50,7 +52,8 @@ export const NativeMarker = memo(function NativeMarker({
       onDragEnd={({ nativeEvent }) => drop(fromLatLng(nativeEvent.coordinate))}
       onPress={() => {
         onTouched();
-        onPress?.();
+        if (onPress) onPress();
+        else pressUnder.current?.(at);
       }}
     >
       <View collapsable={false} style={{ width, height }}>

@@ -1,9 +1,14 @@
 import type { Camera, LatLng, Region } from 'react-native-maps';
-import { METRES_PER_DEGREE, RADIANS, type LatLon } from '@dustline/core/geo/point';
+import { RADIANS, type LatLon } from '@dustline/core/geo/point';
 import { mercatorLat, mercatorLon, mercatorX, mercatorY } from '@dustline/core/map/mercator';
-import { CLOSEST_FIT_ZOOM, type MapViewport, type SceneCamera } from '../../mapScene';
+import {
+  CLOSEST_FIT_ZOOM,
+  metresPerPoint,
+  TILE_POINTS,
+  type MapViewport,
+  type SceneCamera,
+} from '../../mapScene';
 
-const TILE_POINTS = 256;
 // MapKit looks down through a 30° vertical field of view.
 const APPLE_HALF_VIEW = Math.tan(15 * RADIANS);
 
@@ -17,9 +22,6 @@ export const fromLatLng = ({ latitude, longitude }: LatLng): LatLon => ({
   lat: latitude,
   lon: longitude,
 });
-
-export const metresPerPoint = ({ centre, zoom }: MapViewport): number =>
-  (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / (TILE_POINTS * 2 ** zoom);
 
 function centred(
   camera: SceneCamera,

@@ -1,0 +1,66 @@
+import { centreOf } from '@dustline/core/geo/bounds';
+import { distanceM, toLatLon, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import { simplifyLine } from '@dustline/core/geo/simplify';
+import { tileAt } from '@dustline/core/map/mercator';
+import { remembered } from '@dustline/core/remembered';
+import { markerLayers, sizes } from '../../config/theme';
+import {
+  CLOSEST_FIT_ZOOM,
+  metresPerPoint,
+  TILE_POINTS,
+  type MapViewport,
+  type SceneCamera,
+  type SceneLine,
+  type SceneMarker,
+} from '../../platform/mapScene';
+
+// Each marker and each line is a native view, and a long file may bring thousands of either.
+const MOST_VIEWS = 150;
+const MARKS_REACH_POINTS = 4 * TILE_POINTS;
+
+/** Every rider, and as many of the other markers as fit, nearest first. */
+export function limitMarkers(
+  markers: readonly SceneMarker[],
+  centre: LatLon,
+): readonly SceneMarker[] {
+  const fixed = markers.filter(({ zIndex = 0 }) => zIndex < markerLayers.rider);
+  if (fixed.length <= MOST_VIEWS) return markers;
+  const dropped = new Set(
+    fixed
+      .map((marker) => ({ marker, awayM: distanceM(marker.at, centre) }))
+      .sort((a, b) => a.awayM - b.awayM)
+      .slice(MOST_VIEWS)
+      .map(({ marker }) => marker),
+  );
+  return markers.filter((marker) => !dropped.has(marker));
+}
+
+/** Leaves out the marks that are far off the screen, or that a longer one would cover. */
+export function limitMarks(marks: SceneLine[], view: MapViewport): SceneLine[] {
+  if (marks.length <= MOST_VIEWS) return marks;
+  const reachM = MARKS_REACH_POINTS * metresPerPoint(view);
+  const bySpot = new Map<string, SceneLine>();
+  for (const mark of marks) {
+    const start = toLatLon(mark.points[0]);
+    if (distanceM(start, view.centre) > reachM) continue;
+    const { x, y } = tileAt(start, view.zoom + Math.log2(TILE_POINTS / mark.width));
+    const spot = `${x} ${y}`;
+    if (mark.points.length > (bySpot.get(spot)?.points.length ?? 0)) bySpot.set(spot, mark);
+  }
+  return [...bySpot.values()];
+}
+
+/** Simplifies each line once, and a stroke together with its outline. */
+export function lineSimplifier(toleranceM: number): (line: SceneLine) => SceneLine {
+  const simplify = remembered((points: readonly LinePoint[]) => simplifyLine(points, toleranceM));
+  return remembered((line: SceneLine) => ({ ...line, points: simplify(line.points) }));
+}
+
+/** About what a camera will show, before its map has said. */
+export function roughView(camera: SceneCamera): MapViewport {
+  if ('centre' in camera) return { centre: camera.centre, zoom: camera.zoom ?? CLOSEST_FIT_ZOOM };
+  const centre = centreOf(camera.bounds);
+  const acrossM = 2 * distanceM(centre, { lat: camera.bounds.north, lon: camera.bounds.east });
+  const zoom = Math.log2((metresPerPoint({ centre, zoom: 0 }) * sizes.mapPreview) / acrossM);
+  return { centre, zoom: Math.min(zoom, CLOSEST_FIT_ZOOM) };
+}

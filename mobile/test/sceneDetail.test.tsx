@@ -1,0 +1,35 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { distanceM, toLatLon } from '@dustline/core/geo/point';
+import { sampleRoute } from '@dustline/dev/phone/sampleItems';
+import { fitLine } from '../src/components/map/cameras';
+import { routeLines, type Marks } from '../src/components/map/sceneLines';
+import { useSceneDetail } from '../src/components/map/useSceneDetail';
+import type { SceneCamera, SceneLine } from '../src/platform/mapScene';
+
+const route = sampleRoute('Sawtooth', 20_000);
+route.geometry.forEach((point, i) => (point[2] = 20 * Math.sin(i / 6)));
+const lines = routeLines(route, 12);
+const { marks } = lines[2] as Marks;
+const viewAt = (index: number) => ({ centre: toLatLon(route.geometry[index]), zoom: 16 });
+const startOf = ({ points }: SceneLine) => toLatLon(points[0]);
+const detailFor = (camera: SceneCamera, preview = false) =>
+  renderHook(() => useSceneDetail(lines, [], camera, preview)).result;
+
+test('a close view draws every steep stretch near it, and chooses again only after a while', () => {
+  const detail = detailFor(viewAt(0));
+  act(() => detail.current.follow(viewAt(9000)));
+  const drawn = detail.current.lines;
+  const near = marks.filter((mark) => distanceM(startOf(mark), viewAt(9000).centre) < 5000);
+  expect(near.length).toBeGreaterThan(20);
+  expect(drawn.map(({ id }) => id)).toEqual(expect.arrayContaining(near.map(({ id }) => id)));
+  expect(drawn.length).toBeLessThan(marks.length / 5);
+  act(() => detail.current.follow(viewAt(9050)));
+  expect(detail.current.lines).toBe(drawn);
+});
+
+test('a preview draws few points, and still shows red all along a route that is steep', () => {
+  const [, stroke, ...steep] = detailFor(fitLine(route.geometry), true).current.lines;
+  expect(stroke.points.length + steep.length).toBeLessThan(500);
+  for (const mark of marks)
+    expect(steep.some((shown) => distanceM(startOf(shown), startOf(mark)) < 8000)).toBe(true);
+});
