@@ -18,17 +18,26 @@ const adjustInTurn = createSerialQueue();
 const passInTurn = createSerialQueue();
 let isOpen = false;
 let stopWatching: (() => void) | undefined;
-let lastTrackedT = 0;
 
 export const canLocate = (access?: LocationAccess): boolean =>
   access === 'precise' || access === 'approximate';
 
-// A fix that is far older than the last one means that the clock was set back.
-const follows = (t: number, lastT: number): boolean => t > lastT || t < lastT - HOUR_MS / 2;
+/** Passes each fix once and in order, and starts afresh when the GPS's or the phone's clock goes back. */
+function createFixGate(): (fix: Fix) => boolean {
+  let last = { t: 0, passedAt: 0 };
+  return ({ t }) => {
+    const now = Date.now();
+    const passes = t > last.t || t < last.t - HOUR_MS / 2 || now < last.passedAt;
+    if (passes) last = { t, passedAt: now };
+    return passes;
+  };
+}
+
+const isNewToScreen = createFixGate();
+const isNewToFeatures = createFixGate();
 
 function showFix(fix: Fix): void {
-  if (!follows(fix.t, useLocationStore.getState().fix?.t ?? 0)) return;
-  if (fix.lat === 0 && fix.lon === 0) return;
+  if ((fix.lat === 0 && fix.lon === 0) || !isNewToScreen(fix)) return;
   useLocationStore.setState({ fix, fixAt: Math.min(fix.t, Date.now()) });
 }
 
@@ -72,12 +81,7 @@ export async function needTracking(reason: TrackingReason, needed: boolean): Pro
 
 export const acceptFixes = (batch: Fix[]): Promise<void> =>
   passInTurn(async () => {
-    const fixes: Fix[] = [];
-    for (const fix of [...batch].sort((a, b) => a.t - b.t)) {
-      if (!follows(fix.t, lastTrackedT)) continue;
-      lastTrackedT = fix.t;
-      fixes.push(fix);
-    }
+    const fixes = [...batch].sort((a, b) => a.t - b.t).filter(isNewToFeatures);
     if (fixes.length === 0) return;
     showFix(fixes[fixes.length - 1]);
     await passFixes(fixes);

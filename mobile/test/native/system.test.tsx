@@ -37,6 +37,20 @@ test('the location task ends although a tick is still waiting for the network', 
   await closeFeatures();
 });
 
+test('fixes carry on when the phone’s clock is set back by minutes', async () => {
+  const onFixes = jest.fn();
+  const now = Date.now();
+  const earlier = now - 600_000;
+  await openFeatures([{ onFixes }]);
+  await receiveTrackedFixes([fixAt(now)]);
+  await receiveTrackedFixes([fixAt(earlier)]);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(earlier);
+  await receiveTrackedFixes([fixAt(earlier), fixAt(earlier)]);
+  clock.mockRestore();
+  expect(onFixes.mock.calls).toEqual([[[fixAt(now)]], [[fixAt(earlier)]]]);
+  expect(useLocationStore.getState().fix?.t).toBe(earlier);
+});
+
 test('Android’s back button stays with what opened last, however often the rest is drawn', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const listen = jest.spyOn(BackHandler, 'addEventListener');
