@@ -1,5 +1,6 @@
 import { cumulativeM, lengthM, sliceLine } from '../geo/line';
 import { bearingDeg, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
+import { remembered } from '../remembered';
 import { EMPTY_GUIDE, joinGuides, shiftGuide, sliceGuide } from '../route/guide';
 import type { Guide } from '../schemas/guide';
 import type { LegShape } from './plan';
@@ -12,6 +13,9 @@ export interface JoinedShapes {
   /** The index at which each shape ends. */
   ends: number[];
 }
+
+/** Most legs outlast an edit, so each is measured once. */
+export const distancesAlong = remembered(({ geometry }: LegShape) => cumulativeM(geometry));
 
 function doublesBack(arriving: readonly LinePoint[], leaving: readonly LinePoint[]): boolean {
   const [before, end, start, after] = [...arriving.slice(-2), ...leaving.slice(0, 2)].map(toLatLon);
@@ -34,7 +38,7 @@ export function joinShapes(shapes: readonly LegShape[]): JoinedShapes {
     }
     if (guide) guides.push(shiftGuide(guide, atM));
     for (let i = 1; i < points.length; i++) geometry.push(points[i]);
-    atM += lengthM(points);
+    atM += distancesAlong(shapes[index])[points.length - 1];
     return geometry.length - 1;
   });
   const guide = joinGuides(guides);

@@ -10,10 +10,11 @@ import { hasUnsavedWork, usePlannerStore, type Draft } from '../stores/plannerSt
 import { currentRider } from '../stores/sessionStore';
 import { newId } from '../utils/ids';
 import { createSerialQueue } from '../utils/serialQueue';
+import { storedDraft } from './draftStorage.service';
 import { settleLegs } from './legShapes.service';
 import { saveRoute } from './library.service';
 import type { Feature } from './pulse.service';
-import { riderPath, storedDocument, type Stored } from './storage.service';
+import type { Stored } from './storage.service';
 
 const UNDO_STEPS = 100;
 
@@ -122,7 +123,7 @@ let stopStoring: (() => void) | undefined;
 
 export const plannerFeature: Feature = {
   async open() {
-    const stored = storedDocument<Draft>(riderPath('draft'));
+    const stored = storedDraft();
     startDraft(await stored.load());
     let queued = false;
     // Changes that come during a write share the next one.

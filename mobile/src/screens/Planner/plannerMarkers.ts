@@ -1,4 +1,4 @@
-import { cumulativeM, pointAt } from '@dustline/core/geo/line';
+import { pointAt } from '@dustline/core/geo/line';
 import { interpolate, toLatLon, toLinePoint, type LatLon } from '@dustline/core/geo/point';
 import {
   addBend,
@@ -7,6 +7,7 @@ import {
   moveStop,
   removeStop,
 } from '@dustline/core/planner/edits';
+import { distancesAlong } from '@dustline/core/planner/legShape';
 import type { PlannedLeg, Stop } from '@dustline/core/planner/plan';
 import { discMarker } from '../../components/map/discMarker';
 import { markerLayers, sizes } from '../../config/theme';
@@ -40,9 +41,9 @@ function handle(id: string, label: string, at: LatLon, add: (at: LatLon) => void
   );
 }
 
-function middleOf({ shape: { geometry } }: PlannedLeg): LatLon {
-  const distances = cumulativeM(geometry);
-  return toLatLon(pointAt(geometry, distances, distances[geometry.length - 1] / 2));
+function middleOf({ shape }: PlannedLeg): LatLon {
+  const distances = distancesAlong(shape);
+  return toLatLon(pointAt(shape.geometry, distances, distances[distances.length - 1] / 2));
 }
 
 export function plannerMarkers(
