@@ -51,3 +51,12 @@ export function sliceLine(
     pointAt(line, distances, toM),
   ];
 }
+
+export function evenlySpaced(line: readonly LinePoint[], count: number): LinePoint[] {
+  const distances = cumulativeM(line);
+  const stepM = distances[line.length - 1] / (count - 1);
+  return Array.from({ length: count }, (_, i) => {
+    const [lat, lon] = pointAt(line, distances, i * stepM);
+    return [lat, lon];
+  });
+}

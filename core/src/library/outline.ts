@@ -1,5 +1,6 @@
-import { cumulativeM, pointAt } from '../geo/line';
+import { evenlySpaced } from '../geo/line';
 import { toLinePoint, type LinePoint } from '../geo/point';
+import { encodeLine } from '../geo/polyline';
 import type { ItemKind, LibraryItem } from '../schemas/library';
 import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
@@ -10,25 +11,18 @@ export interface RouteOutline extends Omit<
   Route,
   'geometry' | 'waypoints' | 'landmarks' | 'guide'
 > {
-  thumbnail: LinePoint[];
+  thumbnail: string;
   hasGuide: boolean;
   hasFailedLeg: boolean;
 }
 
 export interface TripOutline extends Omit<Trip, 'points'> {
-  thumbnail: LinePoint[];
+  thumbnail: string;
 }
 
-const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
-
-function thumbnailOf(line: LinePoint[]): LinePoint[] {
-  const distances = cumulativeM(line);
-  const stepM = distances[line.length - 1] / (THUMBNAIL_POINTS - 1);
-  const points =
-    line.length <= THUMBNAIL_POINTS
-      ? line
-      : Array.from({ length: THUMBNAIL_POINTS }, (_, i) => pointAt(line, distances, i * stepM));
-  return points.map(([lat, lon]) => [toMetre(lat), toMetre(lon)]);
+/** A few points of a line, as a polyline that only the rows in view need to decode. */
+export function thumbnailOf(line: readonly LinePoint[]): string {
+  return encodeLine(line.length > THUMBNAIL_POINTS ? evenlySpaced(line, THUMBNAIL_POINTS) : line);
 }
 
 export const kindOf = (item: LibraryItem): ItemKind => ('points' in item ? 'trip' : 'route');

@@ -1,20 +1,11 @@
 import { Refusal } from '../api/errors';
-import { cumulativeM, lengthM, pointAt } from '../geo/line';
+import { evenlySpaced, lengthM } from '../geo/line';
 import { haversineM, type LatLon, type LinePoint } from '../geo/point';
 import { CORRIDOR_M } from '../routing/extract';
 
 const STEP_M = 200;
 const SAME_PLACE_M = 30;
 const MAX_LENGTH_M = 3_000_000;
-
-export function evenlySpaced(line: readonly LinePoint[], count: number): LinePoint[] {
-  const distances = cumulativeM(line);
-  const stepM = distances[line.length - 1] / (count - 1);
-  return Array.from({ length: count }, (_, i) => {
-    const [lat, lon] = pointAt(line, distances, i * stepM);
-    return [lat, lon];
-  });
-}
 
 /** All that a ride pack knows of its route: a point about every 200 m, with no heights. */
 export function spineOf(line: readonly LinePoint[]): LinePoint[] {

@@ -1,12 +1,5 @@
 import { z } from 'zod';
-import {
-  idSchema,
-  instantSchema,
-  latSchema,
-  linePointSchema,
-  lonSchema,
-  textSchema,
-} from './common';
+import { idSchema, instantSchema, latSchema, lonSchema, textSchema } from './common';
 import { routeFields } from './route';
 
 export const JOIN_CODE_LENGTH = 6;
@@ -37,7 +30,7 @@ export const membershipSchema = z.object({
 /** A scope's own copy of a route, without its line. A changed route is a new copy with a new id. */
 export const sharedRouteSchema = routeFields
   .pick({ id: true, ownerId: true, name: true, color: true, distanceM: true, ascentM: true })
-  .extend({ thumbnail: z.array(linePointSchema), sharedAt: instantSchema });
+  .extend({ thumbnail: z.string(), sharedAt: instantSchema });
 
 const scopeFields = z.object({
   id: idSchema,

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { boundsOf } from '@dustline/core/geo/bounds';
 import { RADIANS, wrapDegrees, type LinePoint } from '@dustline/core/geo/point';
+import { decodeLine } from '@dustline/core/geo/polyline';
 import { colors, radius, sizes, space } from '../../config/theme';
 
 interface LineThumbnailProps {
-  line: readonly LinePoint[];
+  polyline: string;
   color: string;
 }
 
@@ -22,12 +23,12 @@ function fitToTile(line: readonly LinePoint[]): string {
   return flat.map(([y, x]) => `${place(x, west, east)},${place(y, south, north)}`).join(' ');
 }
 
-export function LineThumbnail({ line, color }: LineThumbnailProps): ReactElement {
+export function LineThumbnail({ polyline, color }: LineThumbnailProps): ReactElement {
   return (
     <View aria-hidden style={styles.tile}>
       <Svg width={sizes.tile} height={sizes.tile}>
         <Polyline
-          points={fitToTile(line)}
+          points={fitToTile(decodeLine(polyline))}
           fill="none"
           stroke={color}
           strokeWidth={2.5}

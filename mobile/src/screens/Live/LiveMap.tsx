@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { toLatLon, type LatLon } from '@dustline/core/geo/point';
+import { decodeLine } from '@dustline/core/geo/polyline';
 import { memberOf } from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
@@ -59,7 +60,8 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   const markers = useMemo(() => [...routeScene.markers, ...riders], [routeScene, riders]);
 
   const company: LatLon[] = riders.flatMap(({ at }) => (at === fix ? [] : at));
-  const scenery = company.length > 0 ? company : (eventRoute?.thumbnail.map(toLatLon) ?? []);
+  const scenery =
+    company.length > 0 ? company : decodeLine(eventRoute?.thumbnail ?? '').map(toLatLon);
   const view = useRidersCamera(sought ? [sought] : scenery.concat(fix ?? []));
   const { fit } = view;
   const seek = useCallback(

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { evenlySpaced } from '@dustline/core/offline/spine';
+import { thumbnailOf } from '@dustline/core/library/outline';
 import { Badge } from '../../components/kit/Badge';
 import { PackBadge } from '../../components/offline/PackBadge';
 import { PackCard } from '../../components/offline/PackCard';
@@ -8,8 +8,6 @@ import { packSpine } from '../../services/offline/packList';
 import { useLibraryStore } from '../../stores/libraryStore';
 import type { Pack } from '../../stores/packStore';
 import { useRidersStore } from '../../stores/ridersStore';
-
-const THUMBNAIL_POINTS = 48;
 
 function useHasRoute(routeId: string): boolean {
   const isIt = ({ id }: { id: string }): boolean => id === routeId;
@@ -24,7 +22,7 @@ function useHasRoute(routeId: string): boolean {
 
 export function StoredPack({ pack }: { pack: Pack }): ReactElement {
   const { id, name, color } = pack.route;
-  const line = useMemo(() => evenlySpaced(packSpine(pack), THUMBNAIL_POINTS), [pack]);
+  const thumbnail = useMemo(() => thumbnailOf(packSpine(pack)), [pack]);
   const hasRoute = useHasRoute(id);
   const badges = (
     <>
@@ -32,6 +30,6 @@ export function StoredPack({ pack }: { pack: Pack }): ReactElement {
       {!hasRoute && <Badge icon="unlink" label="Its route is gone" />}
     </>
   );
-  const leading = <LineThumbnail line={line} color={color} />;
+  const leading = <LineThumbnail polyline={thumbnail} color={color} />;
   return <PackCard pack={pack} heading={{ title: name, leading, children: badges }} />;
 }

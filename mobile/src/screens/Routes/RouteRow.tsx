@@ -46,7 +46,7 @@ export const RouteRow = memo(function RouteRow({ route }: { route: RouteSummary 
       <ListRow
         title={route.name}
         detail={formatDistance(route.distanceM, units) + climb}
-        leading={<LineThumbnail line={route.thumbnail} color={route.color} />}
+        leading={<LineThumbnail polyline={route.thumbnail} color={route.color} />}
         onPress={() => swiping.current || navigation.navigate('RouteDetail', { routeId: route.id })}
       >
         {route.hasFailedLeg && <Badge icon="warning" color="warning" label="Has an unrouted leg" />}

@@ -27,7 +27,7 @@ function TripRow({ trip }: { trip: TripSummary }): ReactElement {
     <ListRow
       title={trip.name}
       detail={`${format(trip.startedAt, 'd MMM yyyy')} · ${distance} · ${formatDuration(trip.movingTimeS)}`}
-      leading={<LineThumbnail line={trip.thumbnail} color={colors.text} />}
+      leading={<LineThumbnail polyline={trip.thumbnail} color={colors.text} />}
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
     >
       <SyncBadge id={trip.id} />

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { toLatLon } from '@dustline/core/geo/point';
+import { decodeLine } from '@dustline/core/geo/polyline';
 import { outlineOf } from '@dustline/core/library/outline';
 import type { Route } from '@dustline/core/schemas/route';
 import type { SharedRoute } from '@dustline/core/schemas/scope';
@@ -77,7 +78,7 @@ export function EventEditorScreen({
   const stopPicking = (): void => setPicking(undefined);
   const form = { ...formOf(event), ...edits };
   const outline = picked ?? event?.route;
-  const start = outline ? toLatLon(outline.thumbnail[0]) : undefined;
+  const start = outline ? toLatLon(decodeLine(outline.thumbnail)[0]) : undefined;
   const meeting = form.meeting ?? start;
   const problems = submitted ? problemsIn(form, event) : {};
 
@@ -138,7 +139,9 @@ export function EventEditorScreen({
             title={outline?.name ?? 'Choose a route'}
             detail={outline ? formatDistance(outline.distanceM, units) : undefined}
             icon={outline ? undefined : 'trail-sign'}
-            leading={outline && <LineThumbnail line={outline.thumbnail} color={outline.color} />}
+            leading={
+              outline && <LineThumbnail polyline={outline.thumbnail} color={outline.color} />
+            }
             onPress={() => setPicking('route')}
           />
         </Labelled>

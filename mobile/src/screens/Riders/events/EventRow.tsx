@@ -32,7 +32,7 @@ export function EventRow({ event }: { event: RideEvent }): ReactElement {
       title={name}
       detail={formatStart(startAt) + (route ? ` · ${formatDistance(route.distanceM, units)}` : '')}
       icon={route ? undefined : 'flag'}
-      leading={route && <LineThumbnail line={route.thumbnail} color={route.color} />}
+      leading={route && <LineThumbnail polyline={route.thumbnail} color={route.color} />}
       onPress={() => open(event)}
     >
       <EventBadges event={event} />

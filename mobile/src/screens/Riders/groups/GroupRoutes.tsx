@@ -21,7 +21,7 @@ export function GroupRoutes({ group }: { group: Group }): ReactElement {
           key={id}
           title={name}
           detail={`${formatDistance(distanceM, units)} · from ${memberOf(group, ownerId)?.displayName ?? 'a past member'}`}
-          leading={<LineThumbnail line={thumbnail} color={color} />}
+          leading={<LineThumbnail polyline={thumbnail} color={color} />}
           onPress={() => navigation.navigate('SharedRoute', { groupId: group.id, routeId: id })}
         />
       ))}

@@ -49,7 +49,7 @@ export function RoutePicker({ onPick, onClose }: RoutePickerProps): ReactElement
               key={id}
               title={name}
               detail={formatDistance(distanceM, units)}
-              leading={<LineThumbnail line={thumbnail} color={color} />}
+              leading={<LineThumbnail polyline={thumbnail} color={color} />}
               onPress={() => pick.run(id)}
             />
           ))}
