@@ -1,7 +1,7 @@
 import { GridLayer, type Coords, type DoneCallback, type TileEvent, Util } from 'leaflet';
 import type { TileAddress } from '@dustline/core/map/mercator';
 import { PARENT_ZOOMS } from '@dustline/core/offline/packTiles';
-import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@dustline/core/schemas/region';
+import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
 import type { SceneTiles } from '@dustline/mobile/src/platform/mapScene';
 import { useDeviceStore } from '../deviceStore';
 import { browserFiles, readAndTouch } from '../files';
@@ -11,16 +11,20 @@ type Source = 'stored' | 'fetched' | 'enlarged' | 'none';
 
 /** Draws a tile, or its share of one that is `zoomsUp` above it. */
 async function draw(
-  canvas: HTMLCanvasElement,
+  frame: HTMLElement,
   bytes: Uint8Array,
   { x, y }: TileAddress,
   zoomsUp = 0,
 ): Promise<void> {
-  const image = await createImageBitmap(new Blob([bytes as BlobPart]));
   const scale = 2 ** zoomsUp;
-  const [left, top] = [x, y].map((index) => -(index % scale) * TILE_SIZE_PX);
-  canvas.getContext('2d')?.drawImage(image, left, top, scale * TILE_SIZE_PX, scale * TILE_SIZE_PX);
-  image.close();
+  const [left, top] = [x, y].map((index) => `${-(index % scale) * 100}%`);
+  const image = frame.appendChild(new Image());
+  Object.assign(image.style, { position: 'absolute', left, top, width: `${scale * 100}%` });
+  image.alt = '';
+  image.src = URL.createObjectURL(new Blob([bytes as BlobPart]));
+  await new Promise((onload, onerror) => Object.assign(image, { onload, onerror })).finally(() =>
+    URL.revokeObjectURL(image.src),
+  );
 }
 
 /** Behaves as react-native-maps' UrlTile does, on the same folder of the file store. */
@@ -37,27 +41,23 @@ class StoredTileLayer extends GridLayer {
   }
 
   protected override createTile({ z, x, y }: Coords, done: DoneCallback): HTMLElement {
-    const canvas = document.createElement('canvas');
-    canvas.width = canvas.height = TILE_SIZE_PX;
+    const frame = document.createElement('div');
+    frame.style.overflow = 'clip';
     // Leaflet does this for images only. It hides the seams of a turned map.
-    canvas.style.mixBlendMode = 'plus-lighter';
+    frame.style.mixBlendMode = 'plus-lighter';
     const load = new AbortController();
-    this.loads.set(canvas, load);
-    void this.fill(canvas, { z, x, y }, load.signal)
+    this.loads.set(frame, load);
+    void this.fill(frame, { z, x, y }, load.signal)
       .catch((): Source => 'none')
       .then((source) => {
-        canvas.dataset.source = source;
+        frame.dataset.source = source;
         const failed = source === 'none' && !this.scene.offline;
-        if (!load.signal.aborted) done(failed ? new Error('No tile') : undefined, canvas);
+        if (!load.signal.aborted) done(failed ? new Error('No tile') : undefined, frame);
       });
-    return canvas;
+    return frame;
   }
 
-  private async fill(
-    canvas: HTMLCanvasElement,
-    tile: TileAddress,
-    signal: AbortSignal,
-  ): Promise<Source> {
+  private async fill(frame: HTMLElement, tile: TileAddress, signal: AbortSignal): Promise<Source> {
     const { cacheFolder, urlTemplate, offline } = this.scene;
     const pathOf = (up: number): string =>
       `${cacheFolder}/${tile.z - up}/${tile.x >> up}/${tile.y >> up}`;
@@ -65,7 +65,7 @@ class StoredTileLayer extends GridLayer {
       const stored = await readAndTouch(pathOf(up));
       signal.throwIfAborted();
       if (!stored) continue;
-      await draw(canvas, stored, tile, up);
+      await draw(frame, stored, tile, up);
       return up === 0 ? 'stored' : 'enlarged';
     }
     if (offline || !useDeviceStore.getState().connected) return 'none';
@@ -74,7 +74,7 @@ class StoredTileLayer extends GridLayer {
     const response = await fetch(Util.template(urlTemplate, tile), { signal });
     const bytes = new Uint8Array(await response.arrayBuffer());
     await browserFiles.write(pathOf(0), bytes).catch(() => {});
-    await draw(canvas, bytes, tile);
+    await draw(frame, bytes, tile);
     return 'fetched';
   }
 }
