@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import axios from 'axios';
 import { WebSocket } from 'ws';
 import { authApi } from '@dustline/core/api/auth';
@@ -10,6 +12,17 @@ import type { Stack } from '@dustline/dev/server/stack';
 import { openWebSocket } from '../../src/platform/network';
 
 Object.assign(globalThis, { WebSocket });
+
+// These hold no state, and loading them afresh would be most of the cost of each launch.
+const coreFolder = join(__dirname, '../../../core/src');
+const coreFiles = readdirSync(coreFolder, { recursive: true, encoding: 'utf8' })
+  .filter((file) => /(?<!\.d)\.ts$/.test(file))
+  .map((file) => join(coreFolder, file));
+const libraries = ['axios', 'date-fns/format', 'fflate', 'react', 'uuid', 'zod', 'zustand'];
+for (const name of [...coreFiles, ...libraries]) {
+  const shared = jest.requireActual(name);
+  jest.doMock(name, () => shared);
+}
 
 /** The app's services and stores with no screens, on a phone whose storage outlives a restart. */
 export class HeadlessPhone {

@@ -17,10 +17,6 @@ const MODULES = [
   ),
 ];
 
-// Loading this afresh would be half the cost of each launch.
-const zod = jest.requireActual('zod');
-jest.doMock('zod', () => zod);
-
 /** A `stalled` socket passes nothing more in either direction, and never says so. */
 type SocketFault = 'none' | 'closed' | 'stalled';
 
