@@ -1,4 +1,5 @@
 import { LineIndex } from '../src/geo/lineIndex';
+import { toLinePoint } from '../src/geo/point';
 import { logOncoming, oncomingDistanceM } from '../src/live/oncoming';
 import { extendTrail, type Sighting, type Trail } from '../src/live/trail';
 import { hairpinPass, rideConvoy } from './support/convoy';
@@ -46,6 +47,20 @@ test('a long stop does not push the way here off a trail', () => {
   expect(trail[2].t).toBe(3_599_000);
 });
 
+test.each([
+  ['straight', () => 0],
+  ['gently winding', (northM: number) => 60 * Math.sin(northM / 200)],
+])('on a %s road, with no route or history, two who meet are each warned once', (_, eastM) => {
+  const road = Array.from({ length: 200 }, (__, i) => toLinePoint(at(eastM(i * 20), i * 20)));
+  for (let seed = 1; seed <= 30; seed++) {
+    const pair = [{ startM: seed * 45 }, { startM: seed * 75 + 300, direction: -1 }];
+    for (const alerts of rideConvoy(road, pair, { seconds: 60, seed })) {
+      expect(alerts).toHaveLength(1);
+      expect(alerts[0].aheadM).toBeGreaterThan(150);
+    }
+  }
+});
+
 const pass = hairpinPass();
 const forty = Array.from({ length: 40 }, (_, i) => ({ startM: 1200 + i * 100 }));
 
@@ -86,6 +101,16 @@ describe.each([
     expect(behind[0].aheadM).toBeGreaterThan(100);
   });
 
+  test('so is one who turns only 250 m ahead, nine times in ten', () => {
+    const warned = Array.from({ length: 20 }, (__, i) => {
+      const mates = [{ startM: 5400 + i * 170 }, { startM: 5650 + i * 170, turnsBackAtS: 90 }];
+      return rideConvoy(pass, mates, { seconds: 110, seed: i + 1, route });
+    })
+      .flat()
+      .filter((alerts) => alerts.some(({ second, aheadM }) => second >= 90 && aheadM > 0));
+    expect(warned.length).toBeGreaterThanOrEqual(36);
+  });
+
   test('a pack of ten is one alert', () => {
     const pack = Array.from({ length: 10 }, (_, i) => ({ startM: 3000 + i * 120, direction: -1 }));
     expect(rideConvoy(pass, [{ startM: 1000 }, ...pack], { seconds: 150, route })[0]).toHaveLength(
@@ -99,4 +124,12 @@ test('with a route, two who will meet in a bend are warned though they never fac
   const [alerts] = rideConvoy(pass, pair, { seconds: 450, seed: 6, route: new LineIndex(pass) });
   expect(alerts).toHaveLength(1);
   expect(alerts[0].aheadM).toBeGreaterThan(100);
+});
+
+test('a convoy that finds signal halfway up, with no route, is seldom mistaken', () => {
+  const convoy = Array.from({ length: 16 }, (_, i) => ({
+    startM: 6000 + i * 130,
+    heard: (second: number) => second >= 60,
+  }));
+  expect(rideConvoy(pass, convoy, { seconds: 300 }).flat().length).toBeLessThanOrEqual(3);
 });

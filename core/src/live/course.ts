@@ -9,14 +9,13 @@ import {
   wrapDegrees,
   type LatLon,
 } from '../geo/point';
-import type { Trail } from './trail';
+import { CRAWL_KMH, type Trail } from './trail';
 
 const REACH_M = 45;
 /** Mean offsets: up to which a rider is on a road, and up to which two passes are one road. */
 const ON_ROAD_M = 25;
 const SAME_ROAD_M = 8;
 const STRETCH_M = 100;
-const CRAWL_KMH = 10;
 
 interface Passage {
   /** Grows along the road. */

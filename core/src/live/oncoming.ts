@@ -9,6 +9,7 @@ import {
   roadOfTrail,
   type Course,
 } from './course';
+import { willMeetOnHairpins } from './hairpins';
 import { MOVING_KMH, type Sighting, type Trail } from './trail';
 
 export const ONCOMING_RANGE_M = 500;
@@ -59,7 +60,8 @@ function willMeetOnTrail(leader: Trail, follower: Trail): boolean | undefined {
 /**
  * How far away the other rider is, if they are oncoming. Hairpins fool the compass both ways: a
  * mate one leg up faces the rider and closes in, while two who will meet in the bend ride towards
- * it side by side. So the route and both trails are asked, and headings decide where none knows.
+ * it side by side. So the route and both trails are asked, then the riders' latest bends, and
+ * headings decide where none of them knows.
  */
 export function oncomingDistanceM(
   mine: Trail,
@@ -72,20 +74,20 @@ export function oncomingDistanceM(
   if (!me || !them || now - Math.min(me.t, them.t) >= FRESH_MS) return null;
   const apartM = distanceM(me, them);
   if (apartM > ONCOMING_RANGE_M || Math.min(me.speedKmh, them.speedKmh) < MOVING_KMH) return null;
-  let oncoming = headOn(me, them);
-  if (!oncoming && (apartM > BEND_M || me.speedKmh + them.speedKmh <= CLOSING_KMH)) return null;
+  const facing = headOn(me, them);
+  if (!facing && (apartM > BEND_M || me.speedKmh + them.speedKmh <= CLOSING_KMH)) return null;
   const road = route && roadOfRoute(route);
   const witnesses = [
     () => road && willMeet(courseOn(road, mine), courseOn(road, theirs)),
     () => willMeetOnTrail(theirs, mine),
     () => willMeetOnTrail(mine, theirs),
   ];
+  let meeting: boolean | undefined;
   for (const ask of witnesses) {
-    const verdict = ask();
-    if (verdict === false) return null;
-    oncoming ||= verdict === true;
+    meeting = ask() ?? meeting;
+    if (meeting === false) return null;
   }
-  return oncoming ? apartM : null;
+  return (meeting ?? willMeetOnHairpins(mine, theirs) ?? facing) ? apartM : null;
 }
 
 /** When each rider was last counted as oncoming. */

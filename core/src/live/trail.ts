@@ -3,8 +3,10 @@ import { SECOND_MS } from '../time';
 
 /** Below this a rider counts as stopped, and a GPS heading is noise. */
 export const MOVING_KMH = 3;
+/** Below this a rider can turn round. */
+export const CRAWL_KMH = 10;
 const GAP_MS = 12 * SECOND_MS;
-const SPACING_M = 15;
+export const SPACING_M = 15;
 // At least 6 km, so that the head of a long convoy still has its tail on its trail.
 const MAX_SIGHTINGS = 400;
 
@@ -21,10 +23,14 @@ export interface Sighting extends LatLon {
 /** The way a rider came, oldest first. It ends with their latest sighting. */
 export type Trail = readonly Sighting[];
 
-/** The latest sighting is replaced until it is far enough on, so a lunch stop takes no room. */
+const isWorthKeeping = (sighting: Sighting, before: Sighting): boolean =>
+  distanceM(before, sighting) >= SPACING_M ||
+  (sighting.speedKmh < CRAWL_KMH && before.speedKmh >= CRAWL_KMH);
+
+/** The latest sighting is replaced until it is worth keeping, so a lunch stop takes no room. */
 export function extendTrail(trail: Trail, sighting: Sighting): Trail {
   const last = trail.length - 1;
-  const settled = last < 1 || distanceM(trail[last - 1], trail[last]) >= SPACING_M;
+  const settled = last < 1 || isWorthKeeping(trail[last], trail[last - 1]);
   const afterGap =
     last >= 0 && trail[last].speedKmh >= MOVING_KMH && sighting.t - trail[last].t > GAP_MS;
   const kept = settled ? trail.slice(1 - MAX_SIGHTINGS) : trail.slice(0, last);
