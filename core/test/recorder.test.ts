@@ -8,6 +8,7 @@ import { Recorder, type RecorderEvent } from '../src/recording/recorder';
 import { trackAscentM, trackProfile, trackSegments, tripAsRoute } from '../src/recording/track';
 import type { Trip } from '../src/schemas/trip';
 import { fixesNorth, jittered, START_T, withoutSpeed } from './support/jitter';
+import { along, noisy, path, timed } from './support/navigation';
 
 const eventOf = (step: Fix | RecorderEvent) => ('t' in step ? { fix: step } : step);
 
@@ -29,12 +30,12 @@ describe.each([
     ['white', 0],
     ['wandering', 30],
   ])('and 5 m of %s jitter', (_kind, wanderS) => {
-    const noisy = (fixes: Fix[], seed: number) =>
+    const trackOf = (fixes: Fix[], seed: number) =>
       record(asReported(jittered(fixes, seed, wanderS))).track;
 
     test('a parked hour adds under 50 m', () => {
       for (const seed of [1, 2, 3]) {
-        const track = noisy(fixesNorth([3600, 0]), seed);
+        const track = trackOf(fixesNorth([3600, 0]), seed);
         expect(track.distanceM).toBeLessThan(50);
         expect(track.movingTimeS).toBeLessThan(15);
       }
@@ -42,7 +43,7 @@ describe.each([
 
     test('a 1 km walk reads within 5%', () => {
       for (let seed = 1; seed <= 10; seed++)
-        expect(Math.abs(noisy(fixesNorth([720, 5]), seed).distanceM - 1000)).toBeLessThan(50);
+        expect(Math.abs(trackOf(fixesNorth([720, 5]), seed).distanceM - 1000)).toBeLessThan(50);
     });
   });
 
@@ -71,6 +72,53 @@ describe.each([
       { numRuns: 500 },
     );
   });
+});
+
+describe('slow riding on switchbacks', () => {
+  const trail = path(
+    ...Array.from({ length: 20 }, (_, i) => [
+      [i % 2 ? 100 : 0, i * 20],
+      [i % 2 ? 0 : 100, i * 20],
+    ]).flat(),
+  );
+  const shareRead = (afterS: number, noiseM: number) => {
+    const spots = along(trail, { mps: 3 * afterS }).map((spot) => ({ ...spot, afterS }));
+    return record(timed(noisy(spots, 1, noiseM), START_T)).track.distanceM / lengthM(trail);
+  };
+
+  test.each([
+    [1, 0, 0.95],
+    [5, 0, 0.92],
+    [1, 5, 0.85],
+    [5, 5, 0.8],
+  ])(
+    'with fixes %i s apart and %i m of jitter reads over %f of its length',
+    (afterS, noiseM, least) => {
+      expect(shareRead(afterS, noiseM)).toBeGreaterThan(least);
+      expect(shareRead(afterS, noiseM)).toBeLessThan(1);
+    },
+  );
+});
+
+test('the speed that the GPS reports tells a drift from a crawl', () => {
+  const there = fixesNorth([60, 0], [36, 4]);
+  const thereAndBack = [...there, ...there.toReversed()].map((fix, i) => ({
+    ...fix,
+    t: START_T + i * 1000,
+  }));
+  expect(record(thereAndBack).track.distanceM).toBeGreaterThan(70);
+  expect(record(thereAndBack.map((fix) => ({ ...fix, speedKmh: 0 }))).track.distanceM).toBe(0);
+});
+
+test('a phone that reports every speed as zero still records a ride', () => {
+  const ride = fixesNorth([60, 0], [100, 36], [60, 0], [360, 5]);
+  expect(record(ride.map((fix) => ({ ...fix, speedKmh: 0 }))).track.distanceM).toBeCloseTo(1500, 0);
+});
+
+test('one wild fix in a sparse log of a walk adds nothing', () => {
+  const walk = withoutSpeed(fixesNorth([720, 5])).filter((_, i) => i % 10 === 0);
+  const wild = { ...walk[30], ...travel(walk[30], 90, 100) };
+  expect(record(walk.with(30, wild)).track.distanceM).toBeCloseTo(1000, 0);
 });
 
 test('a point is kept after 10 m or 5 s', () => {
@@ -145,9 +193,19 @@ describe('a break in the fixes', () => {
     expect(trackSegments(recorder.track.points)).toHaveLength(2);
   });
 
-  test('by a clock that is set back loses nothing but one step', () => {
-    const { track } = record([...ride.slice(0, 500), ...later(ride.slice(500), -3600)]);
-    expect(track.distanceM).toBeCloseTo(9990, 0);
+  test.each([60, 3600])(
+    'by a clock that is set back %i s loses nothing but one step',
+    (seconds) => {
+      const { track } = record([...ride.slice(0, 500), ...later(ride.slice(500), -seconds)]);
+      expect(track.distanceM).toBeCloseTo(9990, 0);
+    },
+  );
+
+  test('by a batch that comes twice counts it once', () => {
+    expect(record([...ride.slice(0, 500), ...ride.slice(450)]).track.distanceM).toBeCloseTo(
+      10_000,
+      0,
+    );
   });
 
   test('by a lasting jump carries on at the new place', () => {

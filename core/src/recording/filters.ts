@@ -1,16 +1,14 @@
 import type { Fix } from '../geo/fix';
-import { distanceM, projectOnSegment, toLinePoint } from '../geo/point';
-import { SECOND_MS } from '../time';
+import { distanceM, interpolate, projectOnSegment, toLinePoint } from '../geo/point';
+import { secondsBetween } from '../time';
 
 export type Rejection = 'no-position' | 'inaccurate' | 'out-of-order' | 'too-fast' | 'spike';
 
 const MAX_ACCURACY_M = 30;
 const MAX_SPEED_MPS = 300 / 3.6;
 const SPIKE_M = 25;
+const ON_FOOT_MPS = 2.5;
 const USUAL_ACCELERATION_MPS2 = 3;
-
-export const secondsBetween = (a: { t: number }, b: { t: number }): number =>
-  Math.abs(b.t - a.t) / SECOND_MS;
 
 export const speedKmhBetween = (a: Fix, b: Fix): number =>
   a.t === b.t ? 0 : (distanceM(a, b) / secondsBetween(a, b)) * 3.6;
@@ -32,18 +30,26 @@ const FILTERS: [Rejection, (fix: Fix, before?: Fix) => boolean][] = [
 export const rejectionOf = (fix: Fix, before?: Fix): Rejection | undefined =>
   FILTERS.find(([, rejects]) => rejects(fix, before))?.[0];
 
-/** How far a fix lies from the way between its neighbours. */
-export const strayM = (before: Fix, fix: Fix, after: Fix): number =>
-  projectOnSegment(fix, toLinePoint(before), toLinePoint(after)).offsetM;
+export type Place = Pick<Fix, 'lat' | 'lon' | 'ele'>;
+
+export function partWay(a: Place, b: Place, fraction: number): Place {
+  const [lat, lon, ele] = interpolate([a.lat, a.lon, a.ele], [b.lat, b.lon, b.ele], fraction);
+  return { lat, lon, ele: ele ?? b.ele ?? a.ele };
+}
 
 /** How far a rider can turn or brake out of line, and a fix err, over two steps. */
 const leewayM = (firstS: number, secondS: number): number =>
   SPIKE_M + (USUAL_ACCELERATION_MPS2 * firstS * secondS) / 2;
 
-export const isSpike = (before: Fix, fix: Fix, after: Fix): boolean =>
-  !isReachable(before, fix) ||
-  !isReachable(fix, after) ||
-  strayM(before, fix, after) > leewayM(secondsBetween(before, fix), secondsBetween(fix, after));
+export function isSpike(earlier: Fix, before: Fix, fix: Fix, after: Fix): boolean {
+  if (!isReachable(before, fix) || !isReachable(fix, after)) return true;
+  const [firstS, secondS] = [secondsBetween(before, fix), secondsBetween(fix, after)];
+  // Sparse fixes leave a bike time for any swerve, but not someone who is parked or walking.
+  const paceMps = Math.max(speedKmhBetween(earlier, before), speedKmhBetween(before, after)) / 3.6;
+  const reachM = paceMps < ON_FOOT_MPS ? SPIKE_M + paceMps * (firstS + secondS) : Infinity;
+  const { offsetM } = projectOnSegment(fix, toLinePoint(before), toLinePoint(after));
+  return offsetM > Math.min(reachM, leewayM(firstS, secondS));
+}
 
 /** The first or last fix has neighbours on one side only, so it is judged by their pace. */
 export function isSpikeAtEnd(end: Fix, near: Fix, far: Fix): boolean {

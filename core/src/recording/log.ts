@@ -1,12 +1,13 @@
 import type { Fix } from '../geo/fix';
 import { distanceM } from '../geo/point';
 import type { TrackPoint } from '../schemas/trip';
-import { secondsBetween, speedKmhBetween } from './filters';
+import { secondsBetween } from '../time';
+import { speedKmhBetween } from './filters';
 import type { FixSink } from './screen';
 
 const KEEP_AFTER_M = 10;
 const KEEP_AFTER_S = 5;
-const MOVING_KMH = 3;
+export const MOVING_KMH = 3;
 const SPEED_BASELINE_S = 5;
 // A top speed must be the median of this long. One mistimed fix taints a whole baseline.
 const HELD_FOR_S = { reported: 2, derived: 2 * SPEED_BASELINE_S };
@@ -15,6 +16,22 @@ const HELD_FOR_S = { reported: 2, derived: 2 * SPEED_BASELINE_S };
 function keepLast(entries: { t: number }[], spanS: number): void {
   while (entries.length > 2 && secondsBetween(entries[1], entries[entries.length - 1]) >= spanS)
     entries.shift();
+}
+
+interface Pace {
+  t: number;
+  speedKmh: number;
+  /** Since the pace before. */
+  seconds: number;
+}
+
+/** The highest speed that was matched for over half of the time, and more than once. */
+function heldKmh(paces: Pace[]): number {
+  let neededS = paces.reduce((sum, { seconds }) => sum + seconds, 0) / 2;
+  const held = [...paces]
+    .sort((a, b) => b.speedKmh - a.speedKmh)
+    .find(({ seconds }, i) => (neededS -= seconds) < 0 && i > 0);
+  return (held ?? paces[0]).speedKmh;
 }
 
 /** Keeps the points of a track from clean fixes, and sums its figures. */
@@ -27,7 +44,7 @@ export class TrackLog implements FixSink {
   pace = { t: 0, speedKmh: 0 };
   private stretchStart = this.pace;
   private baseline: Fix[] = [];
-  private paces: (typeof this.pace)[] = [];
+  private paces: Pace[] = [];
 
   add(fix: Fix): void {
     const last = this.points.at(-1);
@@ -57,15 +74,14 @@ export class TrackLog implements FixSink {
       return;
     }
     keepLast(this.baseline, SPEED_BASELINE_S);
+    const seconds = secondsBetween(this.pace, fix);
     // Android reports an unknown speed as zero.
     this.pace = { t: fix.t, speedKmh: fix.speedKmh || speedKmhBetween(this.baseline[0], fix) };
-    this.paces.push(this.pace);
+    this.paces.push({ ...this.pace, seconds });
     const heldForS = fix.speedKmh ? HELD_FOR_S.reported : HELD_FOR_S.derived;
     keepLast(this.paces, heldForS);
     if (secondsBetween(this.stretchStart, fix) < heldForS) return;
-    const faster = this.paces
-      .map(({ speedKmh }) => speedKmh)
-      .filter((kmh) => kmh > this.maxSpeedKmh);
-    this.maxSpeedKmh = faster.sort((a, b) => b - a)[this.paces.length >> 1] ?? this.maxSpeedKmh;
+    if (this.paces.some(({ speedKmh }) => speedKmh > this.maxSpeedKmh))
+      this.maxSpeedKmh = Math.max(this.maxSpeedKmh, heldKmh(this.paces));
   }
 }

@@ -1,10 +1,10 @@
 import type { Fix } from '../geo/fix';
 import type { Trip } from '../schemas/trip';
-import { SECOND_MS } from '../time';
-import { secondsBetween } from './filters';
+import { SECOND_MS, secondsBetween } from '../time';
 import { TrackLog } from './log';
 import { FixScreen } from './screen';
-import { FixSteadier } from './steady';
+import { FixSmoother } from './smooth';
+import { StopFinder } from './stops';
 
 export type RecorderState = 'recording' | 'paused' | 'stopped';
 
@@ -17,7 +17,7 @@ const STALE_PACE_S = 5;
 /** A recording as the sum of its events: the same events always give the same trip. */
 export class Recorder {
   readonly track = new TrackLog();
-  readonly screen = new FixScreen(new FixSteadier(this.track));
+  readonly screen = new FixScreen(new FixSmoother(new StopFinder(this.track)));
   state: RecorderState = 'recording';
   /** The latest fix since the start or the last resume. */
   lastFix?: Fix;
@@ -51,7 +51,7 @@ export class Recorder {
   get speedKmh(): number {
     const { lastFix, track } = this;
     if (!lastFix) return 0;
-    // A pace goes stale while the steadier waits to see whether the rider moves on.
+    // A pace goes stale while fixes are held back to see whether the rider moves on.
     const share = Math.min(1, STALE_PACE_S / secondsBetween(track.pace, lastFix));
     return lastFix.speedKmh ?? track.pace.speedKmh * share;
   }

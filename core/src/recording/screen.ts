@@ -1,4 +1,5 @@
 import type { Fix } from '../geo/fix';
+import { distanceM } from '../geo/point';
 import { MINUTE_MS } from '../time';
 import { isReachable, isSpike, isSpikeAtEnd, rejectionOf, type Rejection } from './filters';
 
@@ -11,6 +12,7 @@ export interface FixSink {
 
 export const LONGEST_BRIDGE_MS = 10 * MINUTE_MS;
 const FIXES_TO_TRUST_A_JUMP = 10;
+const LEADS_ON_M = 50;
 
 /** Drops wild fixes, and breaks the track where GPS was lost for long. It holds the latest back. */
 export class FixScreen implements FixSink {
@@ -28,7 +30,7 @@ export class FixScreen implements FixSink {
     const latest = this.held.at(-1);
     // As long a step backwards means that the clock was set back.
     if (latest && Math.abs(fix.t - latest.t) > LONGEST_BRIDGE_MS) this.endStretch();
-    else if (latest && fix.t <= latest.t) return this.reject('out-of-order');
+    else if (latest && fix.t <= latest.t) return this.doubt(fix, 'out-of-order');
     const doubt = rejectionOf(fix, this.passed.at(-1));
     if (doubt) return this.doubt(fix, doubt);
     this.rivals = [];
@@ -57,7 +59,7 @@ export class FixScreen implements FixSink {
     const before = this.passed.at(-1);
     if (!before) return;
     const [fix, after] = this.held;
-    this.settle(fix, isSpike(before, fix, after));
+    this.settle(fix, isSpike(this.passed[0], before, fix, after));
     this.held.shift();
   }
 
@@ -73,6 +75,13 @@ export class FixScreen implements FixSink {
     const rivals = rejectionOf(fix, this.rivals.at(-1)) ? [fix] : [...this.rivals, fix];
     this.rivals = rivals;
     if (rivals.length < FIXES_TO_TRUST_A_JUMP) return;
+    // A batch that comes late or twice leads up to the track's end, and not on from it.
+    const end = this.held[this.held.length - 1];
+    if (
+      reason === 'out-of-order' &&
+      distanceM(end, fix) <= LEADS_ON_M + 3 * distanceM(end, rivals[0])
+    )
+      return;
     this.endStretch();
     for (const rival of rivals) this.add(rival);
   }
