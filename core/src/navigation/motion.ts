@@ -1,7 +1,7 @@
 import type { Fix } from '../geo/fix';
 import { bearingDeg, distanceM } from '../geo/point';
 import { SECOND_MS } from '../time';
-import type { Sighting } from './placement';
+import type { Sighting } from './guess';
 
 const TRAIL_FIXES = 6;
 const TRAIL_MS = 30 * SECOND_MS;

@@ -1,7 +1,8 @@
 import type { Fix } from '../geo/fix';
-import { distanceM, type LatLon } from '../geo/point';
+import { distanceM, projectOnSegment, toLinePoint, type LatLon } from '../geo/point';
 import { dueCalls, type Call, type Called } from './calls';
 import type { Course } from './course';
+import { canReach } from './guess';
 import { AT_REST, isMoving, trackMotion, type Motion } from './motion';
 import {
   isLoop,
@@ -21,6 +22,7 @@ const CONVINCING_FIXES = 3;
 const PARKED_FIXES = 8;
 const WRONG_WAY_M = 120;
 const ARRIVAL_M = 30;
+const STOPPED_MPS = 0.5;
 // Progress that outruns the rider's own movement by this much was a leap, and was not ridden.
 const LEAP_M = 150;
 
@@ -127,10 +129,11 @@ function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix):
   }
   const last = state.fix ?? fix;
   const stepM = atM - state.progressM;
-  const isLeap = Math.abs(stepM) > 2 * distanceM(last, fix) + LEAP_M;
+  const isLeap = Math.abs(stepM) > LEAP_M + (canReach(last, fix) ? 2 * distanceM(last, fix) : 0);
   // No single fix, however wild, is enough to call the wrong way.
   const lostM = Math.min(-stepM, WRONG_WAY_M / CONVINCING_FIXES);
-  const backwardM = isLeap ? 0 : Math.min(WRONG_WAY_M, Math.max(0, state.backwardM + lostM));
+  const startsAfresh = isLeap || atM < BACK_ON_LINE_M;
+  const backwardM = startsAfresh ? 0 : Math.min(WRONG_WAY_M, Math.max(0, state.backwardM + lostM));
   const isWrongWay = backwardM >= (state.status === 'wrong-way' ? WRONG_WAY_M / 2 : WRONG_WAY_M);
   return {
     ...state,
@@ -150,10 +153,26 @@ function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix):
   };
 }
 
+/** A rider may also pull up a little short, come by another road, or ride past between fixes. */
+function isAtFinish({ finder }: Course, state: NavigatorState, fix: Fix): boolean {
+  const { status, strayFixes, placement, fix: last = fix } = state;
+  const leftM = finder.lengthM - state.progressM;
+  const hasStopped = placement.guesses[0]?.speedMps < STOPPED_MPS;
+  if (strayFixes === 0)
+    return status === 'on-route' && leftM <= (hasStopped ? ON_LINE_M : ARRIVAL_M);
+  const finish = finder.pointAt(finder.lengthM);
+  return (
+    (status === 'off-route' || leftM <= LEAP_M + distanceM(last, fix)) &&
+    canReach(last, fix) &&
+    projectOnSegment(finish, toLinePoint(last), toLinePoint(fix)).offsetM <= ARRIVAL_M
+  );
+}
+
 /** Being at the finish is not enough to arrive: on a loop, that is also where the day begins. */
-function settleFinish({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+function settleFinish(course: Course, state: NavigatorState, fix: Fix): NavigatorState {
+  if (!isAtFinish(course, state, fix)) return state;
+  const { finder } = course;
   const { lengthM } = finder;
-  if (state.status !== 'on-route' || lengthM - state.progressM > ARRIVAL_M) return state;
   const neededM = Math.max((lengthM - state.joinedAtM) / 3, Math.min(lengthM / 10, 5000));
   const cameFromElsewhere =
     !isLoop(finder) && distanceM(state.origin ?? fix, finder.pointAt(lengthM)) > START_ZONE_M;

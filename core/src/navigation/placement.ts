@@ -1,58 +1,50 @@
 import { distanceM, interpolate, toLatLon, toLinePoint, type LatLon } from '../geo/point';
-import { SECOND_MS } from '../time';
+import { secondsBetween } from '../time';
+import {
+  canReach,
+  COST,
+  sequelsOf,
+  type Candidate,
+  type Guess,
+  type Noise,
+  type Sighting,
+} from './guess';
 import type { Pass, PassFinder } from './passes';
 
 export const ON_LINE_M = 50;
 /** Within this of a loop's first point, a rider who has not set off is at its start. */
 export const START_ZONE_M = 150;
 
-const TOP_SPEED_MPS = 55;
+// Among hairpins, a fix can fall on one pass and beyond `ON_LINE_M` of the true one.
+const RIVAL_REACH_M = 75;
+// Beyond this, it is more likely the line that is out than the GPS.
+const MOST_SCATTER_M = 10;
 const MAX_GUESSES = 12;
 const WAKE_S = 20;
-const SCATTER_M = { first: 3.5, least: 1, most: 5.5, memory: 60 };
-
-// Costs are in the manner of negative log likelihoods, and were fitted to simulated noisy rides.
-const COST = {
-  laterPass: 1.5,
-  straySighting: 3,
-  uTurn: 5,
-  leap: 3,
-  perMetreReversing: 1 / 15,
-  perMetreWrongWay: 1 / 60,
-};
-
-export interface Sighting extends LatLon {
-  /** Epoch milliseconds. */
-  t: number;
-}
-
-interface Guess {
-  atM: number;
-  /** 1 along the line, -1 against it. */
-  direction: number;
-  cost: number;
-  /** The last sighting that this guess explains. */
-  seen: Sighting;
-}
+const STIR_M = 15;
+const PARKED_S = 45;
+const NOISE_MEMORY_FIXES = 20;
 
 /** Where on a line a rider is, and the rival explanations still in the running. Plain JSON. */
-export interface Placement {
+export interface Placement extends Noise {
   /** Likeliest first. Empty until the rider has been seen on the line. */
   guesses: Guess[];
   /** The mean of the latest positions. Travel leaves it behind, and GPS jitter does not. */
   wake?: LatLon;
-  /** The mean distance of sightings from the line, as a measure of how good the GPS is. */
-  scatterM: number;
+  /** Where and when the wake was last seen to move. */
+  stirred?: Sighting;
+  /** Sightings in a row that were put down as wild. */
+  strays: number;
   /** How far from the line the last sighting was; absent beyond `ON_LINE_M`. */
   offsetM?: number;
 }
 
-export const UNPLACED: Placement = { guesses: [], scatterM: SCATTER_M.first };
+export const UNPLACED: Placement = { guesses: [], scatterM: 3, jitterM: 0, strays: 0 };
 
 /** A rider who is known to be at this place. */
 export const placedAt = (atM: number, seen: Sighting): Placement => ({
   ...UNPLACED,
-  guesses: [{ atM, direction: 1, cost: 0, seen }],
+  guesses: [{ atM, direction: 1, cost: 0, seen, speedMps: 0, lostM: 0 }],
 });
 
 /** How far along the line the rider is, or was when last seen on it. */
@@ -61,24 +53,13 @@ export const placeOf = ({ guesses }: Placement): number | undefined => guesses[0
 export const isLoop = ({ line }: PassFinder): boolean =>
   distanceM(toLatLon(line[0]), toLatLon(line[line.length - 1])) <= START_ZONE_M;
 
-const secondsBetween = (a: Sighting, b: Sighting): number => Math.abs(b.t - a.t) / SECOND_MS;
+const leastBy = <Item>(items: Item[], measure: (item: Item) => number): Item =>
+  items.reduce((least, item) => (measure(item) < measure(least) ? item : least));
 
-/** How unlikely one guess is to follow another. `travelling` runs from 0 for parked to 1. */
-function stepCost(from: Guess, to: Guess, travelling: number): number {
-  const seconds = Math.max(1, secondsBetween(from.seen, to.seen));
-  const directM = Math.min(distanceM(from.seen, to.seen), seconds * TOP_SPEED_MPS);
-  const movedM = Math.min(75, directM * travelling);
-  const unexplainedM = Math.max(0, Math.abs(to.atM - from.atM) - directM - 10);
-  // Between sightings that lie far apart a road has room to wind, though not over a lunch break.
-  const windingM = 30 + directM * 0.75 + (seconds > 60 ? 0 : Math.min(movedM, 10) * seconds);
-  const reversingM = Math.min(75, Math.max(0, (from.atM - to.atM) * to.direction));
-  return (
-    COST.leap * Math.log1p(unexplainedM / windingM) +
-    COST.perMetreReversing * reversingM * Math.max(0.15, travelling) +
-    (to.direction === from.direction ? 0 : COST.uTurn) +
-    (to.direction > 0 ? 0 : COST.perMetreWrongWay * movedM)
-  );
-}
+const cheapest = (guesses: Guess[]): Guess => leastBy(guesses, ({ cost }) => cost);
+const clamp = (value: number, most: number): number => Math.min(most, Math.max(0, value));
+const runningMean = (mean: number, sample: number): number =>
+  mean + (sample - mean) / NOISE_MEMORY_FIXES;
 
 /** A loop's finish lies beside its start, and must not tempt a rider who has yet to set off. */
 function withoutFinish(finder: PassFinder, passes: Pass[], lastM: number, seen: LatLon): Pass[] {
@@ -92,46 +73,93 @@ function withoutFinish(finder: PassFinder, passes: Pass[], lastM: number, seen: 
   );
 }
 
+/** Each pass in each direction, costed by its nearness alone. */
+function candidatesOf(
+  passes: Pass[],
+  seen: Sighting,
+  scatterM: number,
+  weight: number,
+): Candidate[] {
+  const nearestM = leastBy(passes, ({ offsetM }) => offsetM).offsetM;
+  return passes.flatMap(({ atM, offsetM }) => {
+    const cost = (weight * (offsetM ** 2 - nearestM ** 2)) / (2 * (2 + 3 * scatterM) ** 2);
+    return [1, -1].map((direction) => ({ atM, direction, cost, seen }));
+  });
+}
+
+function firstGuesses(passes: Pass[], seen: Sighting): Guess[] {
+  return candidatesOf(passes, seen, UNPLACED.scatterM, 1).map((guess) => ({
+    ...guess,
+    lostM: 0,
+    speedMps: 0,
+    cost:
+      guess.cost +
+      (guess.atM === passes[0].atM ? 0 : COST.laterPass) +
+      (guess.direction > 0 ? 0 : COST.uTurn),
+  }));
+}
+
+function nextGuesses(before: Placement, passes: Pass[], seen: Sighting): Guess[] {
+  const { guesses, wake = seen, stirred = seen, scatterM, jitterM } = before;
+  const travelling = clamp(distanceM(wake, seen) / (5 + 4 * scatterM) - 1, 1);
+  // Nearness counts by the metre, and for less if the GPS is steadily out to one side.
+  const tellingM = 60 / (1 + 2 * clamp(jitterM / (1 + scatterM), 1));
+  const weight = clamp((travelling * distanceM(guesses[0].seen, seen)) / tellingM, 1);
+  const candidates = candidatesOf(passes, seen, scatterM, weight);
+  const sequels = guesses.map((from) => sequelsOf(from, candidates, before, travelling));
+  const next = candidates.map((_, i) => cheapest(sequels.map((options) => options[i])));
+  if (travelling === 1 || secondsBetween(stirred, seen) <= PARKED_S) return next;
+  // Over a long stop, jitter alone would in the end carry some far-fetched rival into the lead.
+  const limit = cheapest(next).cost + COST.farFetched;
+  return next.filter(({ cost }) => cost < limit).map((guess) => ({ ...guess, direction: 1 }));
+}
+
+/** Likeliest first, except that a rival needs a clear lead, so that progress does not flicker. */
+function ranked(guesses: Guess[], last: Guess, seen: Sighting): Guess[] {
+  const dueM = last.atM + last.direction * last.speedMps * secondsBetween(last.seen, seen);
+  const score = (guess: Guess): number =>
+    guess.cost +
+    (guess.seen === seen && Math.abs(guess.atM - dueM) < ON_LINE_M ? 0 : COST.clearLead);
+  return guesses.sort((a, b) => score(a) - score(b));
+}
+
+/** The sighting may be a stray one, with the rider still about where they were. */
+function strayGuess({ guesses: [best], strays }: Placement, seen: Sighting): Guess {
+  const doubt = canReach(best.seen, seen) ? secondsBetween(best.seen, seen) / 2 : 0;
+  return { ...best, cost: COST.straySighting * (1 + strays) + doubt };
+}
+
 /**
  * Takes in one more sighting, a second or an hour after the last. Nearness alone cannot tell the
  * passes of a line apart, so each is scored by the whole ride that would lead to it (Viterbi).
  */
 export function locate(finder: PassFinder, before: Placement, sighting: Sighting): Placement {
   const seen = { lat: sighting.lat, lon: sighting.lon, t: sighting.t };
-  const nearby = finder.near(seen, ON_LINE_M);
-  if (nearby.length === 0) return { ...before, offsetM: undefined };
+  const nearby = finder.near(seen, RIVAL_REACH_M);
+  const nearestM = Math.min(...nearby.map(({ offsetM }) => offsetM));
+  if (nearestM > ON_LINE_M) return { ...before, offsetM: undefined };
 
-  const { wake = seen, guesses: earlier, scatterM } = before;
-  const best = earlier.at(0);
-  const unseenS = secondsBetween(best?.seen ?? seen, seen);
-  const jitterM = 5 * Math.min(SCATTER_M.most, Math.max(SCATTER_M.least, scatterM));
-  const travelling = Math.min(1, Math.max(0, distanceM(wake, seen) / jitterM - 1));
-  // An hour parked nearer to the wrong hairpin is no evidence, so nearness counts by the metre.
-  const nearnessWeight = best ? Math.min(2, (travelling * distanceM(best.seen, seen)) / 60) : 2;
+  const last = before.guesses.at(0);
+  const passes = withoutFinish(finder, nearby, last?.atM ?? 0, seen);
+  const guesses = last
+    ? ranked([...nextGuesses(before, passes, seen), strayGuess(before, seen)], last, seen)
+    : firstGuesses(passes, seen).sort((a, b) => a.cost - b.cost);
+  const [best] = guesses;
 
-  const passes = withoutFinish(finder, nearby, best?.atM ?? 0, seen);
-  const nearestM = passes.reduce((least, pass) => Math.min(least, pass.offsetM), ON_LINE_M);
-  const guesses = passes.flatMap(({ atM, offsetM }, i) =>
-    [1, -1].map((direction) => {
-      const cost = (nearnessWeight * (offsetM ** 2 - nearestM ** 2)) / (2 * (7 + jitterM / 2) ** 2);
-      const guess = { atM, direction, seen, cost };
-      guess.cost += best
-        ? Math.min(...earlier.map((from) => from.cost + stepCost(from, guess, travelling)))
-        : (i === 0 ? 0 : COST.laterPass) + (direction > 0 ? 0 : COST.uTurn);
-      return guess;
-    }),
-  );
-  // The sighting may be a stray one, with the rider still about where they were.
-  if (best) guesses.push({ ...best, cost: COST.straySighting + unseenS / 2 });
-  guesses.sort((a, b) => a.cost - b.cost);
-
-  const catchUp = 1 - Math.exp(-unseenS / WAKE_S);
+  const catchUp = 1 - Math.exp(-secondsBetween(last?.seen ?? seen, seen) / WAKE_S);
+  const wake = toLatLon(interpolate(toLinePoint(before.wake ?? seen), toLinePoint(seen), catchUp));
+  const { stirred } = before;
   return {
-    guesses: guesses
-      .slice(0, MAX_GUESSES)
-      .map((guess) => ({ ...guess, cost: guess.cost - guesses[0].cost })),
-    wake: toLatLon(interpolate(toLinePoint(wake), toLinePoint(seen), catchUp)),
-    scatterM: scatterM + (nearestM - scatterM) / SCATTER_M.memory,
+    guesses: guesses.slice(0, MAX_GUESSES).map((guess) => ({
+      ...guess,
+      atM: clamp(guess.atM, finder.lengthM),
+      cost: guess.cost - best.cost,
+    })),
+    wake,
+    stirred: stirred && distanceM(stirred, wake) < STIR_M ? stirred : { ...wake, t: seen.t },
+    scatterM: runningMean(before.scatterM, Math.min(MOST_SCATTER_M, nearestM)),
+    jitterM: runningMean(before.jitterM, Math.abs(nearestM - (before.offsetM ?? nearestM))),
+    strays: best.seen === seen ? 0 : before.strays + 1,
     offsetM: nearestM,
   };
 }
