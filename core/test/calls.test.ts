@@ -125,6 +125,19 @@ it('speaks up only at the last station before a stretch beyond the tank’s rang
   expect(heard(null)).toEqual([]);
 });
 
+it('warns at the start, and a latecomer too, while the first station is out of range', () => {
+  const line = northward([0], [300_000]);
+  const fuel = { lengthM: 300_000, pois: [{ ...at(0, 250_000), atM: 250_000 }], unknown: [] };
+  const course = withFuel(buildCourse({ geometry: line }), fuel, 200);
+  const heardFrom = (fromM) => heardOn(course, along(line, { fromM, toM: fromM + 500 }));
+  expect([0, 30_000, 60_000].map(heardFrom)).toEqual([
+    ['Fuel is out of range. None for 250 kilometres'],
+    ['Fuel is out of range. None for 220 kilometres'],
+    [],
+  ]);
+  expect(outlookAfter(course, along(line, { toM: 100 })).fuel.atM).toBe(250_000);
+});
+
 it.each([
   [42, '40 metres', '150 feet'],
   [300, '300 metres', '1000 feet'],

@@ -45,6 +45,12 @@ function firstUncalled(signs: Sign[], progressM: number, calledM = -1): Sign | u
     .find((sign) => sign.atM > calledM && endOf(sign) > progressM);
 }
 
+function callOf(sign: Sign, progressM: number): Call {
+  const inM = sign.atM - progressM;
+  const isPastFuel = sign.kind === 'fuel' && inM < 0;
+  return isPastFuel && sign.dryM ? { ...sign, inM, dryM: sign.dryM + inM } : { ...sign, inM };
+}
+
 /** The calls that fall due at this place and speed. Each is made once. */
 export function dueCalls(
   { signs, warnings }: Course,
@@ -75,7 +81,7 @@ export function dueCalls(
     // A gate and the closed stretch behind it begin at the very same place.
     for (const sign of signs[kind].filter(({ atM }) => atM === first.atM)) {
       const isWanted = sign.kind === 'fuel' ? sign.dryM : kind !== 'steep' || warnings.warnSteep;
-      if (isWanted) calls.push({ ...sign, inM: sign.atM - progressM });
+      if (isWanted) calls.push(callOf(sign, progressM));
     }
   }
   return { called, calls };

@@ -32,8 +32,8 @@ interface SignDetails {
   steep: { gradePct: number; lengthM: number };
   surface: { surface: Exclude<Surface, 'unknown'> };
   caution: { caution: Caution['kind']; lengthM?: number; note?: string };
-  /** `dryM` is set at the last station before a stretch that a tank will not cover. */
-  fuel: { name?: string; lengthM: number; dryM?: number; uncertain: boolean };
+  /** `dryM` is set ahead of a stretch that a tank will not cover: at a station, or at the start. */
+  fuel: { name?: string; lengthM: number; dryM?: number; uncertain: boolean; atStart: boolean };
   waypoint: { number: number; name?: string };
 }
 
@@ -115,11 +115,13 @@ export function buildCourse(
 
 export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | null): Course {
   const stations = fuelGaps(fuel)
-    .slice(1)
+    .filter((gap) => gap.from || exceedsRange(gap, tankRangeKm))
     .map((gap): Sign<'fuel'> => ({
       kind: 'fuel',
       atM: gap.fromM,
-      lengthM: FORECOURT_M,
+      // A latecomer is warned too, for as long as the first station is out of range.
+      lengthM: FORECOURT_M + (gap.from ? 0 : gap.toM - (tankRangeKm ?? 0) * 1000),
+      atStart: !gap.from,
       name: gap.from?.name,
       dryM: exceedsRange(gap, tankRangeKm) ? gap.toM - gap.fromM : undefined,
       uncertain: gap.uncertain,

@@ -65,6 +65,7 @@ export function signTitle(sign: Sign): string {
     case 'caution':
       return CAUTIONS[sign.caution];
     case 'fuel':
+      if (sign.atStart) return 'Fuel is out of range';
       return sign.dryM ? 'Last fuel' : 'Fuel';
     case 'waypoint':
       return `Waypoint ${sign.number}`;
@@ -86,7 +87,8 @@ function factsOf(sign: Sign, distance: (metres: number) => string, percent: stri
     case 'fuel':
       return known(
         sign.name,
-        sign.dryM && `Then none${sign.uncertain ? ' known' : ''} for ${distance(sign.dryM)}`,
+        sign.dryM &&
+          `${sign.atStart ? 'None' : 'Then none'}${sign.uncertain ? ' known' : ''} for ${distance(sign.dryM)}`,
       );
     case 'waypoint':
       return known(sign.name);
