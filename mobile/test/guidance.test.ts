@@ -5,6 +5,7 @@ import { EMPTY_GUIDE } from '@dustline/core/route/guide';
 import { rideFixes } from '@dustline/dev/phone/rideFixes';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { testServer } from '../../backend/test/support/server';
+import { northward } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
 import { HeadlessPhone } from './support/headlessPhone';
 
@@ -54,7 +55,7 @@ beforeEach(async () => {
     ...['guidance.service', 'guidance/detours', 'map.service', 'profile.service'].map(
       (name) => `services/${name}`,
     ),
-    ...['guidance', 'alert', 'map'].map((name) => `stores/${name}Store`),
+    ...['guidance', 'alert', 'map', 'notice'].map((name) => `stores/${name}Store`),
   ]);
   await phone.launch();
   await phone.signIn(server, user.email);
@@ -98,6 +99,34 @@ it('counts a warning down, and takes up a new threshold mid-ride', async () => {
   await phone.ride(climb, { fromM: 580, toM: 1000 });
   expect(phone.alerts.grade).toBeUndefined();
   expect(phone.spoken).toHaveLength(1);
+});
+
+it('shows each hill first, though a turn, a gate and another hill are counting down', async () => {
+  const line = northward([0, 0], [1000, 0], [1120, 18], [1240, 0], [2000, 0]);
+  const guide = {
+    surfaces: [],
+    cues: [{ atM: 1050, turn: 'left' }],
+    cautions: [{ atM: 940, kind: 'gate' }],
+  };
+  await phone.guidance.startNavigation(routeAlong(line, { guide }));
+  const shownAfter = async (fromM, toM) => {
+    await phone.ride(line, { fromM, toM });
+    return phone.app('stores/alertStore').mostUrgent(phone.alerts).title;
+  };
+  expect(await shownAfter(0, 740)).toMatch(/^Steep climb/);
+  expect(await shownAfter(740, 860)).toMatch(/^Steep descent/);
+  expect(await shownAfter(860, 960)).toMatch(/^Turn left/);
+});
+
+it('knows that GPS is lost after ten seconds without a usable fix', async () => {
+  await phone.guidance.startNavigation(routeAlong(valley));
+  await phone.ride(valley, { toM: 100 });
+  await phone.tick(Date.now() + 5000);
+  expect(phone.state.signalLost).toBe(false);
+  await phone.tick(Date.now() + 11_000);
+  expect(phone.state.signalLost).toBe(true);
+  await phone.ride(valley, { fromM: 300, toM: 320 });
+  expect(phone.state.signalLost).toBe(false);
 });
 
 it('says nothing of a hill that a late batch of fixes has already passed', async () => {
@@ -191,7 +220,10 @@ describe('a detour', () => {
     await phone.guidance.detourToTarmac();
     expect(distanceM(phone.state.journey.detour.to, spots.gravelTurn)).toBeLessThan(30);
     await phone.standAt(spots.vallpols);
-    await expect(phone.guidance.detourToTarmac()).rejects.toThrow('already on tarmac');
+    await phone.guidance.detourToTarmac();
+    expect(phone.app('stores/noticeStore').useNoticeStore.getState().latest).toEqual({
+      text: 'You are already on tarmac.',
+    });
   });
 
   it('points at the route’s own tarmac when nothing can be routed', async () => {

@@ -25,6 +25,8 @@ export interface RideAlert {
   detail?: string;
   /** What along the route it is about, which gives it its symbol. */
   sign?: Sign;
+  /** Shown ahead of a turn or a caution, whose countdown could otherwise outlast it. */
+  cutsIn?: boolean;
   /** Spoken once, when the alert is raised. */
   speech?: string;
   /** Epoch milliseconds; without it the alert stays until cleared. */
@@ -41,6 +43,7 @@ export function mostUrgent(
   except: readonly AlertKind[] = [],
 ): RideAlert | undefined {
   const first = ALERT_PRIORITY.find((kind) => alerts[kind] && !except.includes(kind));
+  if (alerts.grade?.cutsIn && (first === 'turn' || first === 'caution')) return alerts.grade;
   return first && alerts[first];
 }
 

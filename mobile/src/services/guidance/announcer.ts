@@ -19,6 +19,8 @@ import { currentRider } from '../../stores/sessionStore';
 const NEWS_MS = 8 * SECOND_MS;
 // A long hill's banner gives way after this much of it, so that lesser alerts can be seen.
 const LINGER_M = 200;
+// For this far after it is called, no other sign hides a hill's banner.
+const CUT_IN_M = 100;
 
 const ALERT_OF: Record<SignKind, AlertKind> = {
   turn: 'turn',
@@ -33,6 +35,11 @@ const ALERT_OF: Record<SignKind, AlertKind> = {
 let standing: Call[] = [];
 let isAstray = false;
 
+const calledAtM = ({ atM, inM }: Call): number => atM - inM;
+
+const cutsIn = (call: Call, progressM = 0): boolean =>
+  call.kind === 'steep' && progressM - calledAtM(call) < CUT_IN_M;
+
 function callAlert(call: Call, progressM: number, isNew: boolean): RideAlert {
   const { units } = currentRider();
   const inM = call.atM - progressM;
@@ -41,14 +48,14 @@ function callAlert(call: Call, progressM: number, isNew: boolean): RideAlert {
     title: signTitle(call) + (inM < HERE_M ? '' : ` in ${formatDistance(inM, units)}`),
     detail: signDetail(call, units),
     sign: call,
+    cutsIn: cutsIn(call, progressM),
     speech: isNew ? spokenCall({ ...call, inM }, units) : undefined,
   };
 }
 
 function stillStands(call: Call, progressM: number): boolean {
-  const calledAtM = call.atM - call.inM;
-  const lastM = Math.min(endOf(call), Math.max(call.atM, calledAtM) + LINGER_M);
-  return progressM >= calledAtM - LINGER_M && progressM <= lastM;
+  const lastM = Math.min(endOf(call), Math.max(call.atM, calledAtM(call)) + LINGER_M);
+  return progressM >= calledAtM(call) - LINGER_M && progressM <= lastM;
 }
 
 /** Counts each call down to its sign. One that a late batch of fixes has overtaken is never said. */
@@ -60,8 +67,9 @@ function showCalls(fresh: Call[], progressM: number | undefined): void {
   for (const { kind } of before) {
     if (!standing.some((call) => call.kind === kind)) clearAlert(ALERT_OF[kind]);
   }
-  // The nearest of each kind is raised last, and so is the one left showing.
-  for (const call of standing.sort((a, b) => b.atM - a.atM)) {
+  // Of each kind, a new hill or else the nearest sign is raised last, and so is left showing.
+  const rank = (call: Call): number => (cutsIn(call, progressM) ? -call.atM : call.atM);
+  for (const call of standing.sort((a, b) => rank(b) - rank(a))) {
     raiseAlert(callAlert(call, progressM ?? 0, fresh.includes(call)));
   }
   if (fresh.some((call) => standing.includes(call))) phone().signals.haptic('warning');
