@@ -80,17 +80,33 @@ test('a full disk is reported, and loses nothing once there is space', async () 
   await ride(31);
   phone.freeBytes = 0;
   await ride(70);
-  expect([view().storageFull, phone.state('Alert').recording.title]).toEqual([
-    true,
+  expect([view().storageTrouble, phone.state('Alert').recording.title]).toEqual([
+    'storageFull',
     'Storage is full',
   ]);
   await expect(service().saveRecording('Ride')).rejects.toThrow();
 
   phone.freeBytes = 8e9;
   await phone.tick();
-  expect(view().storageFull).toBe(false);
+  expect(view().storageTrouble).toBeUndefined();
   await phone.launch();
   expect((await savedTrip()).distanceM).toBeCloseTo(1000, 0);
+});
+
+test('a write that fails with space to spare is reported as a fault, and made good', async () => {
+  await service().startRecording();
+  const failure = new Error('I/O error');
+  const append = jest
+    .spyOn(phone.app('platform/phone').phone().files, 'append')
+    .mockRejectedValue(failure);
+  await ride(31);
+  expect(phone.state('Alert').recording.title).toBe('This ride is not being saved');
+  expect(phone.reportedErrors.splice(0)).toEqual([failure]);
+
+  append.mockRestore();
+  await phone.tick();
+  await phone.launch();
+  expect((await savedTrip()).distanceM).toBeCloseTo(300, 0);
 });
 
 test('sign-out keeps the ride for its rider alone', async () => {

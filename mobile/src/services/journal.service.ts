@@ -1,10 +1,14 @@
 import { phone } from '../platform/phone';
+import type { StorageTrouble } from '../stores/recordingStore';
 import { createSerialQueue } from '../utils/serialQueue';
 import { riderPath } from './storage.service';
 
+// A phone refuses writes while it still reports a little space.
+const NEARLY_FULL_BYTES = 50e6;
+
 const inTurn = createSerialQueue();
-/** By journal, the text that a full disk would not take. It outlives sign-out. */
-const unwritten = new Map<string, string>();
+/** By journal, the text that the disk would not take. It outlives sign-out. */
+const unwritten = new Map<string, { text: string; trouble: StorageTrouble }>();
 
 const journalPath = (): string => riderPath('recording.journal');
 
@@ -13,11 +17,13 @@ function withJournal<Result>(work: (path: string) => Promise<Result>): Promise<R
   return inTurn(() => work(path));
 }
 
-export const isJournalBehind = (): boolean => unwritten.has(journalPath());
+export const journalTrouble = (): StorageTrouble | undefined =>
+  unwritten.get(journalPath())?.trouble;
 
 export const readJournal = (): Promise<string> =>
   withJournal(
-    async (path) => ((await phone().files.readText(path)) ?? '') + (unwritten.get(path) ?? ''),
+    async (path) =>
+      ((await phone().files.readText(path)) ?? '') + (unwritten.get(path)?.text ?? ''),
   );
 
 export const beginJournal = (header: string): Promise<void> =>
@@ -26,13 +32,18 @@ export const beginJournal = (header: string): Promise<void> =>
 /** Never fails: what cannot be written now goes ahead of the next text. */
 export const appendToJournal = (text: string): Promise<void> =>
   withJournal(async (path) => {
-    const due = (unwritten.get(path) ?? '') + text;
+    const due = (unwritten.get(path)?.text ?? '') + text;
     if (!due) return;
     try {
       await phone().files.append(path, due);
       unwritten.delete(path);
-    } catch {
-      unwritten.set(path, due);
+    } catch (error) {
+      const freeBytes = await phone()
+        .files.freeBytes()
+        .catch(() => Infinity);
+      const trouble = freeBytes < NEARLY_FULL_BYTES ? 'storageFull' : 'storageFault';
+      if (trouble === 'storageFault' && !unwritten.has(path)) phone().reportError(error);
+      unwritten.set(path, { text: due, trouble });
     }
   });
 

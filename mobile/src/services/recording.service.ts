@@ -26,7 +26,7 @@ import { createSerialQueue } from '../utils/serialQueue';
 import {
   appendToJournal,
   beginJournal,
-  isJournalBehind,
+  journalTrouble,
   readJournal,
   removeJournal,
 } from './journal.service';
@@ -60,7 +60,7 @@ function publish(now = Date.now()): void {
       distanceM,
       speedKmh: signal === 'good' ? recorder.speedKmh : 0,
       signal,
-      storageFull: isJournalBehind(),
+      storageTrouble: journalTrouble(),
       points,
       pointCount: points.length,
     },
@@ -68,11 +68,12 @@ function publish(now = Date.now()): void {
 }
 
 async function commit(journal: Journal, events: RecorderEvent[]): Promise<void> {
-  const wasBehind = isJournalBehind();
+  const earlierTrouble = journalTrouble();
   await appendToJournal(events.map((event) => recordEvent(journal, event)).join(''));
   publish();
-  if (isJournalBehind() !== wasBehind)
-    await (wasBehind ? withdrawRecordingWarning() : warnAboutRecording('storageFull'));
+  const trouble = journalTrouble();
+  if (trouble !== earlierTrouble)
+    await (trouble ? warnAboutRecording(trouble) : withdrawRecordingWarning());
 }
 
 // The task runs through a pause, to notice a rider who forgets to resume.
@@ -201,6 +202,6 @@ export const recordingFeature: Feature = {
   async tick(now) {
     if (!recording) return;
     publish(now);
-    if (isJournalBehind()) await inTurn(async () => recording && commit(recording, []));
+    if (journalTrouble()) await inTurn(async () => recording && commit(recording, []));
   },
 };

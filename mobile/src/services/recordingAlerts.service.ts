@@ -8,6 +8,10 @@ const SHOWN_FOR_MS = 30 * SECOND_MS;
 const WARNINGS = {
   ridingPaused: { title: 'Recording is paused', detail: 'You are moving. Resume to record this.' },
   storageFull: { title: 'Storage is full', detail: 'Free some space to keep this ride safe.' },
+  storageFault: {
+    title: 'This ride is not being saved',
+    detail: 'Keep Dustline open while it tries again.',
+  },
 };
 
 /** Also as a notification, since the phone may be in a pocket. */

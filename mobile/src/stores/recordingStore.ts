@@ -2,14 +2,16 @@ import type { RecorderState } from '@dustline/core/recording/recorder';
 import type { TrackPoint } from '@dustline/core/schemas/trip';
 import { createRideStore } from './displayStore';
 
+export type StorageTrouble = 'storageFull' | 'storageFault';
+
 export interface RecordingView {
   state: RecorderState;
   elapsedS: number;
   distanceM: number;
   speedKmh: number;
   signal: 'good' | 'weak' | 'none';
-  /** The phone would not store the latest part of the ride. */
-  storageFull: boolean;
+  /** Why the phone would not store the latest part of the ride. */
+  storageTrouble?: StorageTrouble;
   /** One array for the whole recording, which grows in place. Watch `pointCount`. */
   points: readonly TrackPoint[];
   pointCount: number;

@@ -18,13 +18,14 @@ const trouble = (label: string, icon: IconName = 'warning'): RecordingStatus => 
 });
 
 export function recordingStatus(
-  { state, signal, storageFull }: RecordingView,
+  { state, signal, storageTrouble }: RecordingView,
   access: LocationAccess = 'precise',
 ): RecordingStatus {
   if (state === 'paused') return trouble('Paused', 'pause-circle');
   if (access === 'approximate') return trouble('Needs precise location');
   if (access !== 'precise') return trouble('Location is off');
-  if (storageFull) return trouble('Storage full');
+  if (storageTrouble)
+    return trouble(storageTrouble === 'storageFull' ? 'Storage full' : 'Not saving');
   if (signal === 'none') return trouble('Waiting for GPS');
   return signal === 'weak' ? trouble('Weak GPS') : ALL_WELL;
 }
