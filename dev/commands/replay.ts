@@ -12,13 +12,14 @@ interface Replay {
   alerts: { kind: string; fix: number }[];
 }
 
+const isTimed = ({ t }: Fix): boolean => !Number.isNaN(t);
+
 function fixesOf(file: string): Fix[] {
   const fixes = readGpxFile(file)
     .lines.filter(({ routePoints }) => routePoints.length === 0)
     .flatMap(({ points }) => points)
-    .map(({ time = '', ...place }) => ({ ...place, t: Date.parse(time), accuracyM: 5 }))
-    .filter(({ t }) => !Number.isNaN(t));
-  if (fixes.length === 0) throw new Error(`${file} has no track with times`);
+    .map(({ time = '', ...place }) => ({ ...place, t: Date.parse(time), accuracyM: 5 }));
+  if (!fixes.some(isTimed)) throw new Error(`${file} has no track with times`);
   return fixes;
 }
 
@@ -37,6 +38,7 @@ function follow(fixes: Fix[], routeFile: string): Omit<Replay, 'trip'> {
   const alerts: Replay['alerts'] = [];
   let state = NAVIGATOR_START;
   const progressM = fixes.map((fix, index) => {
+    if (!isTimed(fix)) return null;
     const step = navigate(course, state, fix);
     state = step.state;
     for (const { kind } of step.events) alerts.push({ kind, fix: index });
@@ -51,5 +53,5 @@ export function replayRide(rideFile: string, routeFile?: string): Replay {
   const guidance = routeFile
     ? follow(fixes, routeFile)
     : { progressM: fixes.map(() => null), alerts: [] };
-  return { trip: record(fixes), ...guidance };
+  return { trip: record(fixes.filter(isTimed)), ...guidance };
 }
