@@ -2,11 +2,13 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { centreOf } from '@dustline/core/geo/bounds';
+import { tileAt } from '@dustline/core/map/mercator';
 import { spawnExpo } from '../expo';
 import { portsFrom } from '../ports';
 import { ANDORRA_SOURCES, andorraPack, cachedPack, practicePack } from '../region/packs';
 import { ensureDevDatabase } from './databases';
-import { startStack } from './stack';
+import { startStack, type Stack } from './stack';
 import { serveTools } from './tools';
 
 function chosenPack(): Promise<string> {
@@ -15,12 +17,20 @@ function chosenPack(): Promise<string> {
   return existsSync(ANDORRA_SOURCES) ? andorraPack() : practicePack();
 }
 
+/** Starts the tile threads while the app is bundled, so that the first map does not wait for them. */
+async function warmTiles({ url, context }: Stack): Promise<void> {
+  const centre = centreOf(context.region.info.bounds);
+  const tiles = [9, 10, 11, 14].map((zoom) => tileAt(centre, zoom));
+  await Promise.allSettled(tiles.map(({ z, x, y }) => fetch(`${url}/tiles/street/${z}/${x}/${y}`)));
+}
+
 async function develop(): Promise<void> {
   const host = process.env.HOST || '127.0.0.1';
   const ports = portsFrom(Number(process.env.PORT || 4000));
   const databaseUrl = await ensureDevDatabase();
   const stack = await startStack(await chosenPack(), { databaseUrl, host, port: ports.server });
   serveTools(stack, '127.0.0.1', ports);
+  void warmTiles(stack);
 
   const bundler = spawnExpo('dev', ['start', '--web', '--localhost', '--port', String(ports.app)]);
   const ended = once(bundler, 'exit');

@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import './map.css';
 import { map as createMap, type Map as LeafletMap } from 'leaflet';
 import {
   useEffect,

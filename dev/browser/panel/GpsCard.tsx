@@ -49,6 +49,7 @@ export function GpsCard(): ReactElement {
         {position
           ? `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)} at ${position.speedKmh} km/h`
           : 'No fix yet. “Place me” uses the centre of the map.'}
+        {!activeRoute && '\nPlan a route and navigate it, then ride it from here.'}
       </AppText>
       <Row gap="sm">
         <Button

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column } from '@dustline/mobile/src/components/kit/Layout';
 import { colors, radius, space } from '@dustline/mobile/src/config/theme';
 import { DeviceCard } from './DeviceCard';
 import { GpsCard } from './GpsCard';
@@ -21,10 +22,14 @@ export function Workbench({ children }: { children: ReactNode }): ReactElement {
       </View>
       {wide && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.cards}>
-          <InboxCard />
-          <GpsCard />
-          <DeviceCard sideways={sideways} onTurn={setSideways} />
-          <RidersCard />
+          <Column style={styles.column}>
+            <InboxCard />
+            <GpsCard />
+          </Column>
+          <Column style={styles.column}>
+            <RidersCard />
+            <DeviceCard sideways={sideways} onTurn={setSideways} />
+          </Column>
         </ScrollView>
       )}
     </View>
@@ -47,6 +52,7 @@ const styles = StyleSheet.create({
     borderColor: colors.handle,
     overflow: 'hidden',
   },
-  panel: { flexGrow: 0, flexBasis: 440, maxHeight: '100%' },
-  cards: { gap: space.md },
+  panel: { flexGrow: 0, flexBasis: 840, maxHeight: '100%' },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
 });
