@@ -159,9 +159,16 @@ test('an unlisted event is joined by code, and its changed route rides with no s
   await sam.tap('Join');
   await expect(sam.text('You are in.')).toBeVisible();
 
-  const route = routeAlong(practiceLine('climb'), { name: 'Plan B' });
+  await sam.tap('Navigate');
+  await sam.button('End navigation').waitFor();
+  const route = routeAlong(practiceLine('climb'), { name: 'Plan B', color: '#FF9900' });
   await olga.call(eventsApi.edit, { ...byId(event), body: { route } });
   await expect(sam.text('The route of Friends Only has changed.')).toBeVisible();
+  await sam.inspect('cockpit-new-route');
+  await sam.tap('Switch');
+  await expect(sam.lines('route').first()).toHaveAttribute('stroke', route.color);
+  await expect(sam.button('Switch')).toBeHidden();
+  await sam.tap('End navigation');
   await sam.tap('Export GPX');
   const [download] = await Promise.all([sam.page.waitForEvent('download'), sam.tap(/^As a route/)]);
   expect(download.suggestedFilename()).toBe('Plan B.gpx');

@@ -45,6 +45,11 @@ test('acceptance 4: two tracks become two routes, and a text file is refused', a
   await expect(phone.lines('route-1')).toHaveAttribute('stroke-dasharray');
   await expect(phone.page.getByRole('img', { name: /^Elevation chart/ })).toBeVisible();
   await phone.inspect('imported-route');
+  await phone.tap('Enlarge the map');
+  await expect(phone.button('SOS')).toBeVisible();
+  await expect(phone.lines('route')).toHaveCount(3);
+  await phone.inspect('full-map');
+  await phone.tap('Back');
 
   await phone.tap('Export GPX');
   await phone.inspect('export-route');

@@ -97,6 +97,15 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await phone.tap('Way back to the route');
   await expect(cue(phone)).toContainText('No routing');
   await phone.inspect('cockpit-bearing');
+  expect(await phone.collisions()).toEqual([]);
+  await phone.tap('Ride options');
+  await phone.tap('Minimise');
+  await phone.button('Plan').waitFor();
+  await phone.showArea([spots.vallpols]);
+  await expect(phone.button('Re-centre')).toBeVisible();
+  await phone.inspect('map-with-everything');
+  expect(await phone.collisions()).toEqual([]);
+  await phone.tap('Back to navigation');
   await phone.setConnected(true);
   await phone.fastForward(line, { speedKmh: 60, fromM: turnM + 300, toM: turnM + 500 });
   await expect(figure(phone, /^Next waypoint/)).toBeVisible();

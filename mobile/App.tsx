@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
+import { TightText } from './src/components/kit/AppText';
 import { DialogHost } from './src/components/kit/Dialog';
 import { NoticeHost } from './src/components/kit/NoticeHost';
 import { GpxOverlay } from './src/components/recording/GpxOverlay';
@@ -46,26 +47,28 @@ export default function App(): ReactElement | null {
       <SafeAreaProvider>
         <StatusBar style="light" />
         <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-          <CrashBoundary>
-            <View style={styles.root} aria-hidden={behindDialog}>
-              {/* Measured apart, because the SOS strip can come between it and the home bar. */}
-              <SafeAreaProvider>
-                <BottomSheetModalProvider>
-                  <RootStack />
-                </BottomSheetModalProvider>
-              </SafeAreaProvider>
-            </View>
-            {riding && (
-              <>
-                <GpxOverlay />
-                <LiveOverlay />
-              </>
-            )}
-            <RidersOverlay />
-            <DialogHost />
-            <NoticeHost />
-          </CrashBoundary>
-          {riding && <SosOverlay />}
+          <View style={styles.root}>
+            <CrashBoundary>
+              <View style={styles.root} aria-hidden={behindDialog}>
+                {/* Measured apart, because the SOS strip can come between it and the home bar. */}
+                <SafeAreaProvider>
+                  <BottomSheetModalProvider>
+                    <RootStack />
+                  </BottomSheetModalProvider>
+                </SafeAreaProvider>
+              </View>
+              {riding && (
+                <>
+                  <GpxOverlay />
+                  <LiveOverlay />
+                </>
+              )}
+              <RidersOverlay />
+              <DialogHost />
+              <NoticeHost />
+            </CrashBoundary>
+          </View>
+          <TightText>{riding && <SosOverlay />}</TightText>
         </NavigationContainer>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -54,6 +54,21 @@ export class BrowserPhone {
     await this.field('6-digit code').fill(this.server.inbox.latestCode(email));
   }
 
+  /** The buttons, alerts and indicators over the map that lie on one another. */
+  collisions() {
+    const parts = `:is([role=button], [role=alert], [role=status], [role=region])${IN_FRONT}`;
+    return this.page.locator(`${parts}:not([data-testid=map] *)`).evaluateAll((elements) =>
+      elements.flatMap((one, index) =>
+        elements.slice(index + 1).flatMap((other) => {
+          const [a, b] = [one, other].map((element) => element.getBoundingClientRect());
+          const meet = a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+          const names = [one, other].map((element) => element.ariaLabel ?? element.textContent);
+          return meet && !one.contains(other) ? names.join(' and ') : [];
+        }),
+      ),
+    );
+  }
+
   /** Checks the screen's accessibility, and saves its picture when SCREENSHOT_DIR is set. */
   async inspect(name: string) {
     const folder = process.env.SCREENSHOT_DIR;

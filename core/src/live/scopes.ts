@@ -27,6 +27,23 @@ export function withMember(
   return { ...scopes, [scopeId]: { ...scope, members, ...count } };
 }
 
+/** Adds the routes that events have just replaced, and drops those of events that are gone. */
+export function withReplacedRoutes(
+  before: Scopes,
+  after: Scopes,
+  known: Record<string, string> = {},
+): Record<string, string> {
+  const earlier = Object.values(before).flatMap((scope) =>
+    scope.type === 'event' && scope.routeId ? [[scope.routeId, scope.id]] : [],
+  );
+  return Object.fromEntries(
+    [...Object.entries(known), ...earlier].filter(([routeId, eventId]) => {
+      const event = after[eventId];
+      return event?.type === 'event' && event.routeId !== routeId;
+    }),
+  );
+}
+
 const ENDINGS = {
   finished: 'has ended',
   cancelled: 'was cancelled',

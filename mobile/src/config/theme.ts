@@ -74,6 +74,9 @@ export const typography = {
   credit: { fontFamily: fonts.medium, fontSize: 10, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
 
+/** How far text may grow with the system's setting. */
+export const textScale = { roomy: 1.4, tight: 1.15 } as const;
+
 export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, section: 32 } as const;
 
 export const radius = {
@@ -102,6 +105,8 @@ export const sizes = {
   mapPreview: 240,
   cockpitColumn: 320,
   dialog: 420,
+  /** Heights of the home map under which its panels fold. */
+  mapRoom: { crowded: 660, cramped: 500 },
   sheetHandle: { width: 40, height: 5 },
 } as const;
 

@@ -5,6 +5,7 @@ import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { SafetyNoteScreen } from '../screens/Auth/SafetyNoteScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { liveScreens } from '../screens/Live';
+import { FullMapScreen } from '../screens/Map/FullMapScreen';
 import { navigationScreens } from '../screens/Navigation';
 import { offlineScreens } from '../screens/Offline';
 import { profileScreens } from '../screens/Profile';
@@ -23,6 +24,7 @@ const SCREENS: Record<Stage, Screens> = {
   safetyNote: { SafetyNote: SafetyNoteScreen },
   riding: {
     Tabs,
+    FullMap: FullMapScreen,
     ...routesScreens,
     ...navigationScreens,
     ...tripsScreens,

@@ -15,6 +15,7 @@ export type ScreenParams = {
   ProfileSetup: undefined;
   SafetyNote: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  FullMap: undefined;
   Planner: undefined;
   RouteDetail: { routeId: string };
   Navigation: undefined;

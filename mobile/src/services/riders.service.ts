@@ -1,6 +1,12 @@
 import { scopesApi } from '@dustline/core/api/scopes';
 import type { ServerMessage } from '@dustline/core/api/socket';
-import { scopeNews, withMember, withoutScope, type Scopes } from '@dustline/core/live/scopes';
+import {
+  scopeNews,
+  withMember,
+  withoutScope,
+  withReplacedRoutes,
+  type Scopes,
+} from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { phone } from '../platform/phone';
 import { useLiveStore } from '../stores/liveStore';
@@ -25,9 +31,12 @@ let overtaking: Change[] | undefined;
 
 function change(apply: Change): void {
   overtaking?.push(apply);
-  const before = useRidersStore.getState().scopes;
+  const { scopes: before, replacedRoutes } = useRidersStore.getState();
   const scopes = apply(before);
-  useRidersStore.setState({ scopes });
+  useRidersStore.setState({
+    scopes,
+    replacedRoutes: withReplacedRoutes(before, scopes, replacedRoutes),
+  });
   for (const scope of Object.values(before)) {
     const news = scopeNews(scope, scopes[scope.id], currentRider().id);
     if (news.length > 0) tellNews({ id: scope.id, title: scope.name, body: news.join(' ') });

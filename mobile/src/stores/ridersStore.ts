@@ -7,6 +7,8 @@ interface RidersState {
   scopes: Scopes;
   /** False until the server has answered once on this phone. */
   loaded: boolean;
+  /** The id of the event that each replaced route belonged to, by the route's id. */
+  replacedRoutes?: Record<string, string>;
 }
 
 export const useRidersStore = create<RidersState>(() => ({ scopes: {}, loaded: false }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes, space, surfaces, type ColorName } from '../../config/theme';
+import { colors, radius, sizes, space, type ColorName } from '../../config/theme';
 import { mostUrgent, useAlertStore, type AlertKind } from '../../stores/alertStore';
 import { AppText } from '../kit/AppText';
 import { Icon, type IconName } from '../kit/Icon';
@@ -50,7 +50,7 @@ export function AlertBanner({ except }: { except?: readonly AlertKind[] }): Reac
 
 const styles = StyleSheet.create({
   banner: {
-    ...surfaces.floating,
+    borderWidth: 1,
     borderRadius: radius.field,
     borderColor: colors.ink,
     minHeight: sizes.control,

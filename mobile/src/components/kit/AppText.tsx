@@ -1,25 +1,35 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName } from '../../config/theme';
+import { colors, textScale, typography, type ColorName } from '../../config/theme';
+
+const IsTight = createContext(false);
+
+/** Limits how far the text inside grows, where more would bury the map or break a row. */
+export function TightText({ children }: { children: ReactNode }): ReactElement {
+  return <IsTight value>{children}</IsTight>;
+}
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   centred?: boolean;
+  /** As inside `TightText`. */
+  tight?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   centred,
+  tight,
   style,
   ...props
 }: AppTextProps): ReactElement {
   const type = typography[variant];
+  const isTight = use(IsTight) || tight || type.fontSize > typography.section.fontSize;
   return (
     <Text
-      // Text that is already large grows less with the system's setting.
-      maxFontSizeMultiplier={type.fontSize > typography.section.fontSize ? 1.15 : 1.4}
+      maxFontSizeMultiplier={isTight ? textScale.tight : textScale.roomy}
       style={[type, { color: colors[color] }, centred && styles.centred, style]}
       {...props}
     />

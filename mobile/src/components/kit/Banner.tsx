@@ -13,10 +13,13 @@ const TONES = {
   error: { ground: 'errorWash', text: 'text', accent: 'error', icon: 'alert-circle' },
 } satisfies Record<string, Record<'ground' | 'text' | 'accent', ColorName> & { icon: IconName }>;
 
+const ONE_LINE_LETTERS = 8;
+
 interface BannerProps {
   text: string;
   tone?: keyof typeof TONES;
   icon?: IconName;
+  /** Takes the icon's room, so that the text keeps its own. */
   action?: { label: string; onPress: () => void };
 }
 
@@ -29,14 +32,16 @@ export function Banner({ text, tone = 'info', icon, action }: BannerProps): Reac
       gap="sm"
       style={[styles.banner, { backgroundColor: colors[look.ground] }]}
     >
-      <Icon name={icon ?? look.icon} color={look.accent} />
+      {!action && <Icon name={icon ?? look.icon} color={look.accent} />}
       <AppText variant="ride" color={look.text} style={styles.text}>
         {text}
       </AppText>
       {action && (
         <Touchable {...action} style={styles.action}>
-          <AppText variant="row" color={look.accent} centred>
-            {action.label}
+          <AppText variant="row" color={look.accent} centred tight>
+            {action.label.length > ONE_LINE_LETTERS
+              ? action.label.replace(' ', '\n')
+              : action.label}
           </AppText>
         </Touchable>
       )}
@@ -55,7 +60,6 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.control,
     minWidth: sizes.control,
-    maxWidth: '40%',
     justifyContent: 'center',
   },
 });

@@ -47,7 +47,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={sizes.smallIcon} color={text} />
       )}
-      <AppText variant="row" color={text} centred style={styles.label}>
+      <AppText variant="row" color={text} centred tight style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   grow: { flex: 1, paddingHorizontal: space.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: space.xs },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, radius, sizes, space, typography } from '../../config/theme';
+import { colors, fonts, radius, sizes, space, textScale, typography } from '../../config/theme';
 import { phone } from '../../platform/phone';
 import { AppText } from './AppText';
 import { Column } from './Layout';
@@ -28,6 +28,7 @@ export function Field({ label, error, inSheet, code, ...props }: FieldProps): Re
         placeholderTextColor={colors.quiet}
         selectionColor={colors.accent}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={textScale.roomy}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[

@@ -37,6 +37,7 @@ export function Figures({ figures, look = 'cards' }: FiguresProps): ReactElement
               <AppText
                 variant={riding ? 'row' : 'chip'}
                 color="secondary"
+                tight
                 style={styles.unit}
               >{` ${unit}`}</AppText>
             ) : null}
@@ -45,6 +46,7 @@ export function Figures({ figures, look = 'cards' }: FiguresProps): ReactElement
             variant={riding ? 'ride' : 'label'}
             color={riding ? 'secondary' : 'quiet'}
             centred
+            tight
           >
             {label}
           </AppText>

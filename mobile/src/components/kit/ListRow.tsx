@@ -46,7 +46,7 @@ export function ListRow({
         </View>
       )}
       <Column grow gap="hair">
-        <AppText variant="row" color={danger ? 'error' : 'text'} numberOfLines={2}>
+        <AppText variant="row" color={danger ? 'error' : 'text'} numberOfLines={3}>
           {title}
         </AppText>
         {detail ? (
@@ -75,8 +75,14 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: sizes.control },
-  card: { ...surfaces.card, padding: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.control,
+    paddingVertical: space.xs,
+  },
+  card: { ...surfaces.card, paddingVertical: space.md, paddingHorizontal: space.lg },
   tile: {
     width: sizes.tile,
     height: sizes.tile,

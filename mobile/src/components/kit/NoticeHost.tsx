@@ -1,30 +1,34 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { motion, radius, sizes, space, surfaces } from '../../config/theme';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { motion, radius, space, surfaces } from '../../config/theme';
 import { useNoticeStore, type Notice } from '../../stores/noticeStore';
+import { TightText } from './AppText';
 import { Banner } from './Banner';
+import { Column } from './Layout';
+import { useNoticePlaceStore } from './useNoticePlace';
 
-function renderNotice({
-  props: { text, tone, action },
-  isVisible,
-  hide,
-}: ToastConfigParams<Notice>): ReactElement | null {
-  if (!isVisible) return null;
+function NoticeCard({ text, tone, action }: Notice): ReactElement {
+  const { left = space.gutter, right = space.gutter } = useNoticePlaceStore();
   const onPress = (): void => {
-    hide();
+    Toast.hide();
     action?.onPress();
   };
   return (
-    <View style={styles.notice}>
-      <Banner text={text} tone={tone} action={action && { label: action.label, onPress }} />
+    <View style={[styles.notice, { marginLeft: left, marginRight: right }]}>
+      <TightText>
+        <Banner text={text} tone={tone} action={action && { label: action.label, onPress }} />
+      </TightText>
     </View>
   );
 }
 
+const CONFIG: ToastConfig = {
+  notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} />,
+};
+
 export function NoticeHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const bottom = useNoticePlaceStore((place) => place.bottom);
   useEffect(
     () =>
       useNoticeStore.subscribe(({ latest }) =>
@@ -35,21 +39,14 @@ export function NoticeHost(): ReactElement {
       ),
     [],
   );
-  // Below the header, so that Back and the title's actions stay in reach.
+  // The library fixes its offset as a toast appears, and a notice may outlast its screen.
   return (
-    <Toast
-      type="notice"
-      config={{ notice: renderNotice }}
-      topOffset={top + sizes.control + space.gutter}
-    />
+    <Column style={[StyleSheet.absoluteFill, { bottom }]}>
+      <Toast type="notice" config={CONFIG} position="bottom" bottomOffset={0} />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    ...surfaces.floating,
-    borderRadius: radius.field,
-    alignSelf: 'stretch',
-    marginHorizontal: space.gutter,
-  },
+  notice: { ...surfaces.floating, borderRadius: radius.field, alignSelf: 'stretch' },
 });

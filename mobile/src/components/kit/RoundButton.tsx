@@ -37,7 +37,7 @@ export function RoundButton({
     >
       <Icon name={icon} color={color} />
       {captioned && (
-        <AppText variant="row" color={color}>
+        <AppText variant="row" color={color} numberOfLines={1} style={styles.caption}>
           {props.label}
         </AppText>
       )}
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   active: { backgroundColor: colors.accent },
-  pill: { paddingHorizontal: space.lg, gap: space.sm },
+  pill: { flexShrink: 1, paddingLeft: space.md, paddingRight: space.lg, gap: space.sm },
+  caption: { flexShrink: 1 },
 });

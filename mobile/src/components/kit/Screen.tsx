@@ -3,10 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../config/theme';
+import { useHeight } from '../../hooks/useHeight';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
+import { useNoticePlace } from './useNoticePlace';
 
 interface ScreenProps {
   title?: string;
@@ -32,6 +34,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const edges = { paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom };
+  const [footerHeight, measureFooter] = useHeight();
+  useNoticePlace({
+    bottom:
+      insets.bottom + (kind === 'tab' ? sizes.tabBar : 0) + (footer ? footerHeight : space.md),
+  });
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Entrance style={[styles.fill, edges]}>
@@ -63,7 +70,7 @@ export function Screen({
           children
         )}
         {footer && (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" onLayout={measureFooter} style={styles.footer}>
             {footer}
           </Column>
         )}

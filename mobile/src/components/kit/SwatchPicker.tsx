@@ -28,7 +28,7 @@ export function SwatchPicker({ value, onChange }: SwatchPickerProps): ReactEleme
             <View style={[styles.disc, { backgroundColor: swatch }, chosen && styles.chosen]}>
               {chosen && <Icon name="checkmark" color="ink" />}
             </View>
-            <AppText variant="tag" color={chosen ? 'text' : 'quiet'} numberOfLines={1}>
+            <AppText variant="tag" color={chosen ? 'text' : 'quiet'} numberOfLines={1} tight>
               {SWATCH_NAMES[swatch]}
             </AppText>
           </Touchable>

@@ -17,5 +17,5 @@ export function LocationBanner(): ReactElement | null {
   const access = useLocationStore((state) => state.access);
   if (!access || access === 'precise') return null;
   const { text, label } = PROBLEMS[access];
-  return <Banner icon="navigate-circle" text={text} action={{ label, onPress: askForLocation }} />;
+  return <Banner text={text} action={{ label, onPress: askForLocation }} />;
 }

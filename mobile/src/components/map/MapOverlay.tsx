@@ -1,11 +1,14 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, sizes, space } from '../../config/theme';
+import { colors, sizes, space } from '../../config/theme';
+import { useHeight } from '../../hooks/useHeight';
 import { useLocationStore } from '../../stores/locationStore';
+import { AppText, TightText } from '../kit/AppText';
 import { Column, Row } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
+import { useNoticePlace } from '../kit/useNoticePlace';
 import type { FollowCamera } from './useFollowCamera';
 
 interface MapOverlayProps {
@@ -15,6 +18,8 @@ interface MapOverlayProps {
   notices?: ReactNode;
   /** Round controls down the right edge. */
   controls?: ReactNode;
+  /** Buttons in the bottom left corner of the open map. */
+  corner?: ReactNode;
   /** Stacked from the bottom edge. */
   children?: ReactNode;
   aboveTabs?: boolean;
@@ -25,6 +30,7 @@ export function MapOverlay({
   header,
   notices,
   controls,
+  corner,
   children,
   aboveTabs,
 }: MapOverlayProps): ReactElement {
@@ -33,17 +39,39 @@ export function MapOverlay({
     paddingTop: insets.top + space.md,
     paddingBottom: (aboveTabs ? 0 : insets.bottom) + space.gutter,
   };
+  const [dockHeight, measureDock] = useHeight();
+  const [cornerHeight, measureCorner] = useHeight();
+  const floor = insets.bottom + (aboveTabs ? sizes.tabBar : 0) + space.gutter;
+  useNoticePlace({
+    bottom: floor + dockHeight + cornerHeight + space.sm,
+    right: space.gutter + sizes.control + space.md,
+  });
   return (
-    <Column gap="sm" style={[StyleSheet.absoluteFill, styles.overlay, edges]}>
-      <Row gap="sm">{header}</Row>
-      <Row grow gap="sm" style={styles.middle}>
-        <Column grow gap="sm">
-          {notices}
+    <TightText>
+      <Column gap="sm" style={[StyleSheet.absoluteFill, styles.overlay, edges]}>
+        <Row gap="sm">{header}</Row>
+        <Row grow gap="sm" style={styles.middle}>
+          <Column grow gap="hair">
+            <ScrollView
+              tabIndex={0}
+              style={styles.notices}
+              contentContainerStyle={styles.noticeList}
+            >
+              {notices}
+            </ScrollView>
+            <Row gap="sm" onLayout={measureCorner} style={styles.corner}>
+              {corner}
+            </Row>
+          </Column>
+          <Column gap="sm" style={styles.controls}>
+            {controls}
+          </Column>
+        </Row>
+        <Column gap="sm" onLayout={measureDock}>
+          {children}
         </Column>
-        <Column gap="sm">{controls}</Column>
-      </Row>
-      {children}
-    </Column>
+      </Column>
+    </TightText>
   );
 }
 
@@ -57,6 +85,14 @@ export function TitleCapsule({ children }: { children: ReactNode }): ReactElemen
   );
 }
 
+export function MapTitle({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="row" numberOfLines={2} style={styles.title}>
+      {children}
+    </AppText>
+  );
+}
+
 export function RecentrePill({
   view,
 }: {
@@ -64,19 +100,21 @@ export function RecentrePill({
 }): ReactElement | null {
   const hasFix = useLocationStore((state) => state.fix !== undefined);
   if (view.following || !hasFix) return null;
-  return (
-    <Row style={styles.centred}>
-      <RoundButton captioned icon="locate" label="Re-centre" onPress={view.follow} />
-    </Row>
-  );
+  return <RoundButton captioned icon="locate" label="Re-centre" onPress={view.follow} />;
 }
 
 const styles = StyleSheet.create({
   overlay: { paddingHorizontal: space.gutter },
-  middle: { alignItems: 'flex-start', minHeight: 0 },
+  middle: { alignItems: 'stretch', minHeight: 0 },
+  // Where a small phone runs out of height, notices scroll and controls take a second column.
+  notices: { flexGrow: 0 },
+  noticeList: { gap: space.sm },
+  controls: { flexWrap: 'wrap-reverse', alignItems: 'center' },
+  corner: { minWidth: 4 * sizes.control, marginTop: 'auto', paddingTop: space.sm },
+  title: { flex: 1, marginRight: space.sm },
   capsule: {
     flex: 1,
-    borderRadius: radius.round,
+    borderRadius: sizes.control / 2,
     borderWidth: 1,
     borderColor: colors.edge,
     overflow: 'hidden',
@@ -87,5 +125,4 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     backgroundColor: colors.glass,
   },
-  centred: { justifyContent: 'center' },
 });

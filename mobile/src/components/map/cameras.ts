@@ -14,9 +14,9 @@ const PREVIEW_PADDING: Insets = {
 
 /** Keeps a line clear of the controls that float over a full-screen map. */
 export const CONTROLS_PADDING: Insets = {
-  top: 2 * sizes.control,
+  top: 2.5 * sizes.control,
   right: sizes.control + space.section,
-  bottom: 4 * sizes.control,
+  bottom: 3.5 * sizes.control,
   left: space.section,
 };
 

@@ -101,7 +101,7 @@ export function FuelRangeCard({ route }: { route: Route }): ReactElement {
   } = useLoaded(key, () => poisAlong(route.geometry, 'fuel'));
   if (error) {
     const action = { label: 'Retry', onPress: retry };
-    return <Banner icon="fuel" text={`Fuel stops did not load. ${error}`} action={action} />;
+    return <Banner text={`Fuel stops did not load. ${error}`} action={action} />;
   }
   return fuel && !loading ? <FuelReport fuel={fuel} /> : <Skeleton rows={1} />;
 }

@@ -17,7 +17,7 @@ type PoiListProps = Pick<PoiListing, 'rows'> & Pick<PlaceSheetProps, 'show' | 'a
 function RowAction(props: { label: string; onPress: () => void }): ReactElement {
   return (
     <Touchable {...props} style={styles.action}>
-      <AppText variant="chip" color="highlight" centred>
+      <AppText variant="chip" color="highlight" centred tight>
         {props.label}
       </AppText>
     </Touchable>

@@ -66,7 +66,6 @@ export function PoiSheet({
       {error ? <ErrorState error={error} onRetry={retry} /> : null}
       {listing?.fromCache && (
         <Banner
-          icon="cloud-offline"
           text="Showing saved places. There may be more."
           action={{ label: 'Retry', onPress: retry }}
         />

@@ -27,7 +27,7 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
   const openTripSave = (): void => navigation.navigate('TripSave');
   if (recording.state === 'stopped') {
     const action = { label: 'Review', onPress: openTripSave };
-    return <Banner icon="flag" text="Your trip is not saved yet" action={action} />;
+    return <Banner text="Your trip is not saved yet" action={action} />;
   }
 
   const paused = recording.state === 'paused';
@@ -62,7 +62,7 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
   );
   if (compact) return <Panel style={styles.compact}>{controls}</Panel>;
   return (
-    <Panel gap="sm">
+    <Panel gap="xs" style={styles.full}>
       <Figures
         look="riding"
         figures={[
@@ -79,5 +79,6 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
 
 const styles = StyleSheet.create({
   controls: { paddingLeft: space.sm },
+  full: { padding: space.sm },
   compact: { padding: space.xs, borderRadius: radius.sheet },
 });

@@ -27,7 +27,12 @@ export function RouteOverview({ route, markers = NO_MARKERS }: RouteOverviewProp
   );
   return (
     <>
-      <MapPreview fit={fit} lines={scene.lines} markers={[...scene.markers, ...markers]} />
+      <MapPreview
+        title={route.name}
+        fit={fit}
+        lines={scene.lines}
+        markers={[...scene.markers, ...markers]}
+      />
       <Figures figures={routeFigures(route, units)} />
       <ElevationChart
         line={route.hasElevation ? route.geometry : []}

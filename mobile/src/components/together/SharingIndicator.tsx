@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { listNames } from '@dustline/core/live/scopes';
 import { colors, radius, sizes, space, surfaces } from '../../config/theme';
@@ -14,13 +14,17 @@ import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Layout';
 import { Touchable } from '../kit/Touchable';
 
+const LINE_LETTERS = 36;
+
 interface SharingIndicatorProps {
-  /** One line with nothing to press, for the cockpit. */
-  compact?: boolean;
+  /** A `title` fills a map's capsule, and a `line` has nothing to press, for the cockpit. */
+  look?: 'card' | 'title' | 'line';
+  /** Shown while nobody can see the rider. */
+  fallback?: ReactNode;
 }
 
 /** Names who can see the rider, for as long as anyone can. The names lead to those riders. */
-export function SharingIndicator({ compact }: SharingIndicatorProps): ReactElement | null {
+export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorProps): ReactNode {
   const navigation = useNavigation();
   const scopes = useSharedScopes();
   const { communityVisible } = useRider();
@@ -29,9 +33,9 @@ export function SharingIndicator({ compact }: SharingIndicatorProps): ReactEleme
   const audience = listNames(
     scopes.map(({ name }) => name).concat(communityVisible ? 'nearby riders' : []),
   );
-  if (!audience) return null;
+  if (!audience) return fallback;
   const sending = linked && located;
-  const state = sending ? 'Sharing with ' : 'Waiting to share with ';
+  const state = sending ? 'Sharing with ' : 'Will share with ';
   const icon = (
     <Icon
       name={sending ? 'radio' : 'pause-circle'}
@@ -39,22 +43,18 @@ export function SharingIndicator({ compact }: SharingIndicatorProps): ReactEleme
       color={sending ? 'live' : 'warning'}
     />
   );
-  if (compact) {
+  if (look === 'line') {
+    const sentence = state + audience;
     return (
-      <Row
-        accessible
-        role="status"
-        aria-label={state + audience}
-        gap="sm"
-        style={[styles.indicator, styles.compact]}
-      >
+      <Row accessible role="status" aria-label={sentence} gap="xs" style={styles.line}>
         {icon}
-        <AppText variant="ride" numberOfLines={1} style={styles.line}>
-          {audience}
+        <AppText variant="ride" numberOfLines={2} allowFontScaling={false} style={styles.text}>
+          {sentence.length > LINE_LETTERS ? audience : sentence}
         </AppText>
       </Row>
     );
   }
+
   const showRiders = (): void =>
     scopes.length > 0
       ? navigation.navigate('LiveMap', { scopeId: scopes[0].id })
@@ -64,12 +64,16 @@ export function SharingIndicator({ compact }: SharingIndicatorProps): ReactEleme
           { pop: true },
         );
   return (
-    <Row role="status" gap="xs" style={styles.indicator}>
+    <Row role="status" gap="xs" grow={look === 'title'} style={look === 'card' && styles.card}>
       <Touchable label={state + audience} onPress={showRiders} style={styles.audience}>
-        {icon}
-        <AppText variant="ride" color="secondary" numberOfLines={3} style={styles.text}>
-          {state}
-          <AppText variant="row">{audience}</AppText>
+        <Row gap="xs">
+          {icon}
+          <AppText variant="ride" color="secondary" style={styles.text}>
+            {state}
+          </AppText>
+        </Row>
+        <AppText variant="row" numberOfLines={3}>
+          {audience}
         </AppText>
       </Touchable>
       <Touchable label="Stop sharing" onPress={stopAllSharing} style={styles.stop}>
@@ -81,19 +85,25 @@ export function SharingIndicator({ compact }: SharingIndicatorProps): ReactEleme
   );
 }
 
-const target = { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center' } as const;
-
 const styles = StyleSheet.create({
-  indicator: { ...surfaces.floating, borderRadius: radius.field },
-  compact: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: space.sm },
-  line: { flexShrink: 1, marginVertical: space.xs },
-  audience: { ...target, flex: 1, gap: space.sm, paddingLeft: space.sm },
-  text: { flex: 1, marginVertical: space.xs },
-  stop: {
-    ...target,
-    minWidth: sizes.control,
+  card: { ...surfaces.floating, borderRadius: radius.field, paddingLeft: space.md },
+  line: {
     justifyContent: 'center',
-    borderLeftWidth: 1,
+    paddingBottom: space.hair,
+    borderBottomWidth: 1,
     borderColor: colors.divider,
+  },
+  text: { flexShrink: 1 },
+  audience: {
+    flex: 1,
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  stop: {
+    minWidth: sizes.control,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
 });

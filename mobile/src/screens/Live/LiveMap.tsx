@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import { memberOf } from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
-import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { LayerButton } from '../../components/map/LayerButton';
 import { LocationBanner } from '../../components/map/LocationBanner';
-import { MapOverlay, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { useRouteScene } from '../../components/map/useRouteScene';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
@@ -21,7 +19,6 @@ import { QuickMessageButton } from '../../components/together/QuickMessageButton
 import { SharingIndicator } from '../../components/together/SharingIndicator';
 import { SosButton } from '../../components/together/SosButton';
 import { useRiderMarkers } from '../../components/together/useRiderMarkers';
-import { space } from '../../config/theme';
 import { useLoaded } from '../../hooks/useLoaded';
 import { loadSharedRoute } from '../../services/live/sharedRoutes.service';
 import { startSharing } from '../../services/live/sharing.service';
@@ -30,7 +27,7 @@ import { useLocationStore } from '../../stores/locationStore';
 import { useMapStore } from '../../stores/mapStore';
 import { useOnline } from '../../stores/networkStore';
 import { useRider } from '../../stores/sessionStore';
-import { useIsSharing } from '../../stores/sharingStore';
+import { useIsSharing, useSharedScopes } from '../../stores/sharingStore';
 import { RiderFinder } from './RiderFinder';
 import { useRidersCamera } from './useRidersCamera';
 
@@ -48,6 +45,7 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   );
   const fix = useLocationStore((state) => state.fix);
   const sharing = useIsSharing(scope.id);
+  const sharesHereOnly = useSharedScopes().length === 1 && sharing;
   const isCrew = ROLE_TAGS[memberOf(scope, useRider().id)?.role ?? 'member'] !== undefined;
 
   const eventRoute = scope.type === 'event' ? scope.route : null;
@@ -85,19 +83,20 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
           <>
             <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
             <TitleCapsule>
-              <AppText role="heading" variant="row" numberOfLines={2} style={styles.title}>
-                {scope.name}
-              </AppText>
+              {sharesHereOnly ? (
+                <SharingIndicator look="title" />
+              ) : (
+                <MapTitle>{scope.name}</MapTitle>
+              )}
             </TitleCapsule>
           </>
         }
         notices={
           <>
             <AlertBanner />
-            <SharingIndicator />
+            {!sharesHereOnly && <SharingIndicator />}
             {!sharing && (
               <Banner
-                icon="eye-off"
                 text="They cannot see you."
                 action={{ label: 'Share', onPress: () => startSharing(scope.id) }}
               />
@@ -141,5 +140,3 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ title: { flex: 1, marginRight: space.md } });

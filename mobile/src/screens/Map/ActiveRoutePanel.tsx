@@ -17,21 +17,29 @@ import { focusHomeMap } from '../../stores/mapStore';
 import { useUnits } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';
 
-export function ActiveRoutePanel({ route }: { route?: Route }): ReactElement | null {
+interface ActiveRoutePanelProps {
+  route?: Route;
+  /** Only the buttons, to stand in another row. */
+  folded?: boolean;
+}
+
+export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): ReactElement | null {
   const navigation = useNavigation();
   const units = useUnits();
+  const openCockpit = (): void => navigation.navigate('Navigation');
   if (useIsNavigating()) {
-    return (
-      <Button
-        icon="navigate"
-        label="Back to navigation"
-        onPress={() => navigation.navigate('Navigation')}
-      />
-    );
+    const back = { icon: 'navigate', label: 'Back to navigation', onPress: openCockpit } as const;
+    return folded ? <RoundButton active {...back} /> : <Button {...back} />;
   }
   if (!route) return null;
-  const navigate = (): Promise<void> =>
-    startNavigation(route).then(() => navigation.navigate('Navigation'), showFailure);
+  const navigate = (): Promise<void> => startNavigation(route).then(openCockpit, showFailure);
+  const buttons = (
+    <>
+      <RoundButton icon="eye-off" label="Hide route" onPress={() => setActiveRoute(undefined)} />
+      <RoundButton active icon="navigate" label="Navigate" onPress={navigate} />
+    </>
+  );
+  if (folded) return buttons;
   return (
     <Panel gap="sm" style={styles.panel}>
       <Touchable
@@ -46,8 +54,7 @@ export function ActiveRoutePanel({ route }: { route?: Route }): ReactElement | n
           {formatDistance(route.distanceM, units)}
         </AppText>
       </Touchable>
-      <RoundButton icon="close" label="Hide route" onPress={() => setActiveRoute(undefined)} />
-      <RoundButton active icon="navigate" label="Navigate" onPress={navigate} />
+      {buttons}
     </Panel>
   );
 }

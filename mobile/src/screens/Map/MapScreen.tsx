@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LatLon } from '@dustline/core/geo/point';
 import type { NamedPoint } from '@dustline/core/planner/edits';
 import { SessionBanner } from '../../components/account/SessionBanner';
@@ -23,20 +24,31 @@ import { RecordButton } from '../../components/recording/RecordButton';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { useTrackLines } from '../../components/recording/useTrackLines';
 import { GroupButton } from '../../components/riders/GroupButton';
+import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
 import { openForEditing } from '../../components/route/draftQuestions';
 import { QuickMessageButton } from '../../components/together/QuickMessageButton';
 import { SharingIndicator } from '../../components/together/SharingIndicator';
 import { SosButton } from '../../components/together/SosButton';
 import { useRiderMarkers } from '../../components/together/useRiderMarkers';
-import { typography } from '../../config/theme';
+import { sizes, typography } from '../../config/theme';
+import { useHeight } from '../../hooks/useHeight';
+import { startNavigation } from '../../services/guidance.service';
+import { setActiveRoute } from '../../services/map.service';
 import { visitPlace } from '../../services/planner.service';
+import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useMapStore } from '../../stores/mapStore';
+import { useRecordingStore } from '../../stores/recordingStore';
 import { ActiveRoutePanel } from './ActiveRoutePanel';
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
   const route = useMapStore((state) => state.activeRoute);
   const focus = useMapStore((state) => state.focus);
+  const isFollowed = useGuidanceStore((state) => state.route?.id === route?.id);
+  const isRecording = useRecordingStore(({ recording }) => !!recording);
+  const [height, measure] = useHeight();
+  const room = height - useSafeAreaInsets().top;
+  const isCrowded = isRecording && room < sizes.mapRoom.crowded;
   const view = useFollowCamera();
   const { look } = view;
   useEffect(() => focus && look(focus), [focus, look]);
@@ -60,7 +72,7 @@ export function MapScreen(): ReactElement {
   };
 
   return (
-    <>
+    <Column grow onLayout={measure}>
       <RideMap
         aboveTabs
         lines={lines}
@@ -72,18 +84,27 @@ export function MapScreen(): ReactElement {
         aboveTabs
         header={
           <TitleCapsule>
-            <Column grow>
-              <Wordmark size={typography.heading.fontSize} />
-            </Column>
+            <SharingIndicator
+              look="title"
+              fallback={
+                <Column grow>
+                  <Wordmark size={typography.heading.fontSize} />
+                </Column>
+              }
+            />
             <SearchButton small {...placeActions} />
           </TitleCapsule>
         }
         notices={
           <>
             <AlertBanner />
-            <SharingIndicator />
             <OfflineIndicator />
             <SessionBanner />
+            <LocationBanner />
+            <NewRouteBanner
+              routeId={route?.id}
+              onSwitch={isFollowed ? startNavigation : setActiveRoute}
+            />
             <CoverageNotice />
           </>
         }
@@ -92,26 +113,31 @@ export function MapScreen(): ReactElement {
             <LayerButton />
             <PoiButton line={route?.geometry} {...placeActions} />
             <GroupButton />
+          </>
+        }
+        corner={
+          <>
             <QuickMessageButton />
+            <RecentrePill view={view} />
           </>
         }
       >
-        <RecentrePill view={view} />
-        <LocationBanner />
         <Row gap="sm">
-          <RecordButton />
-          <RoundButton
-            captioned
-            icon="create"
-            label="Plan"
-            onPress={() => navigation.navigate('Planner')}
-          />
-          <Column grow />
+          <Row grow gap="sm">
+            <RecordButton />
+            <RoundButton
+              captioned
+              icon="create"
+              label="Plan"
+              onPress={() => navigation.navigate('Planner')}
+            />
+            {isCrowded && <ActiveRoutePanel folded route={route} />}
+          </Row>
           <SosButton />
         </Row>
-        <ActiveRoutePanel route={route} />
-        <RecordingBar />
+        {!isCrowded && <ActiveRoutePanel route={route} />}
+        <RecordingBar compact={room < sizes.mapRoom.cramped} />
       </MapOverlay>
-    </>
+    </Column>
   );
 }

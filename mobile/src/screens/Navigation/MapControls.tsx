@@ -8,7 +8,6 @@ import type { FollowCamera } from '../../components/map/useFollowCamera';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { QuickMessageButton } from '../../components/together/QuickMessageButton';
-import { SharingIndicator } from '../../components/together/SharingIndicator';
 import { SosButton } from '../../components/together/SosButton';
 import { endNavigation } from '../../services/guidance.service';
 import { RideNotices } from './RideNotices';
@@ -19,36 +18,37 @@ interface MapControlsProps {
   locked: boolean;
   onLock: (locked: boolean) => void;
   view: Pick<FollowCamera, 'following' | 'follow'>;
+  /** The open map is too low for four buttons down its edge. */
+  cramped: boolean;
 }
 
 /** What floats round the edges of the open map. Under the touch lock, only what must be held. */
-export function MapControls({ locked, onLock, view }: MapControlsProps): ReactElement {
+export function MapControls({ locked, onLock, view, cramped }: MapControlsProps): ReactElement {
   const [optionsOpen, setOptionsOpen] = useState(false);
   return (
     <Row grow gap="sm" style={styles.frame}>
       <Column grow gap="xs">
-        <Row gap="sm" style={styles.foot}>
-          <Column gap="xs" style={styles.corner}>
-            {locked ? (
-              <UnlockButton onUnlock={() => onLock(false)} />
-            ) : (
-              <>
-                {view.following ? <LayerButton /> : <RecentrePill view={view} />}
+        <Column gap="xs" style={styles.foot}>
+          {locked ? (
+            <UnlockButton onUnlock={() => onLock(false)} />
+          ) : (
+            <>
+              <RecordButton />
+              <Row gap="xs">
                 <RoundButton
                   icon="lock-open"
                   label="Lock the screen"
                   onPress={() => onLock(true)}
                 />
-                <RecordButton />
-              </>
-            )}
-          </Column>
-          <Column grow gap="xs">
-            <OfflineIndicator />
-            <SharingIndicator compact />
-          </Column>
-        </Row>
+                {cramped && <QuickMessageButton />}
+                {view.following && !cramped && <LayerButton />}
+                <RecentrePill view={view} />
+              </Row>
+            </>
+          )}
+        </Column>
         <RideNotices />
+        <OfflineIndicator />
       </Column>
       <Column gap="xs" style={styles.rail}>
         {!locked && (
@@ -59,7 +59,7 @@ export function MapControls({ locked, onLock, view }: MapControlsProps): ReactEl
               label="Ride options"
               onPress={() => setOptionsOpen(true)}
             />
-            <QuickMessageButton />
+            {!cramped && <QuickMessageButton />}
           </>
         )}
         <Column grow />
@@ -73,8 +73,7 @@ export function MapControls({ locked, onLock, view }: MapControlsProps): ReactEl
 const styles = StyleSheet.create({
   frame: { alignItems: 'stretch', minHeight: 0 },
   // Behind the rider, where it hides only road that has been ridden.
-  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'flex-end' },
-  corner: { alignItems: 'flex-start' },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'flex-start' },
   // On a screen too short for them all, the rail overflows upward and SOS keeps its place.
   rail: { alignItems: 'flex-end', justifyContent: 'flex-end' },
 });

@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TightText } from '../../components/kit/AppText';
 import { Column } from '../../components/kit/Layout';
+import { useNoticePlace } from '../../components/kit/useNoticePlace';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { sizes, space } from '../../config/theme';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -13,6 +15,8 @@ import { CockpitMap } from './CockpitMap';
 import { CuePanel } from './CuePanel';
 import { MapControls } from './MapControls';
 import { RideFigures } from './RideFigures';
+
+const FULL_RAIL = 4 * sizes.control + space.gutter;
 
 const ignore = (): void => {};
 
@@ -41,6 +45,14 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
     paddingBottom: insets.bottom + space.gutter,
     paddingLeft: insets.left + space.sm,
   };
+  // Over the figures, where they hide neither the cue nor the road ahead.
+  useNoticePlace({
+    bottom: edges.paddingBottom,
+    left: edges.paddingLeft,
+    right: isLandscape
+      ? screen.width - edges.paddingLeft - sizes.cockpitColumn
+      : edges.paddingRight,
+  });
   const gauges = (
     <Column gap="xs">
       <RecordingBar compact />
@@ -53,7 +65,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
   };
 
   return (
-    <>
+    <TightText>
       <CockpitMap
         screen={screen}
         opening={opening}
@@ -76,6 +88,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
         >
           <MapControls
             locked={locked}
+            cramped={!!opening && opening.height < FULL_RAIL}
             onLock={(isLocked) => {
               setLocked(isLocked);
               setFollowing(true);
@@ -86,7 +99,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
         {!isLandscape && gauges}
         {locked && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />}
       </Column>
-    </>
+    </TightText>
   );
 }
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { distanceMeasure, speedMeasure } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
-import { Panel } from '../../components/kit/Layout';
+import { Panel, Row } from '../../components/kit/Layout';
+import { SharingIndicator } from '../../components/together/SharingIndicator';
 import { space } from '../../config/theme';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useUnits } from '../../stores/sessionStore';
@@ -37,19 +38,22 @@ export function RideFigures(): ReactElement | null {
     outlook.remainingM === undefined ? undefined : distanceMeasure(outlook.remainingM, units);
   const hasSpeed = journey.fix && !signalLost && !journey.arrived;
   return (
-    <Panel gap="xs" style={styles.panel}>
-      <Gauge label="Speed" {...(hasSpeed && speed)} caption={speed.unit} />
-      <Gauge label="Remaining" {...left} caption={`${left?.unit ?? units} left`} />
-      <Gauge
-        label="Arrival"
-        value={arrivalAt ? format(arrivalAt, 'HH:mm') : undefined}
-        caption="arrival"
-      />
+    <Panel gap="hair" style={styles.panel}>
+      <SharingIndicator look="line" />
+      <Row gap="xs">
+        <Gauge label="Speed" {...(hasSpeed && speed)} caption={speed.unit} />
+        <Gauge label="Remaining" {...left} caption={`${left?.unit ?? units} left`} />
+        <Gauge
+          label="Arrival"
+          value={arrivalAt ? format(arrivalAt, 'HH:mm') : undefined}
+          caption="arrival"
+        />
+      </Row>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', padding: space.xs },
+  panel: { padding: space.xs },
   gauge: { flex: 1, alignItems: 'center' },
 });

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
 import { LocationBanner } from '../../components/map/LocationBanner';
+import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
+import { startNavigation } from '../../services/guidance.service';
 import type { AlertKind } from '../../stores/alertStore';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 
@@ -10,6 +12,7 @@ const SETTING_OFF_M = 500;
 
 export function RideNotices(): ReactElement {
   const signalLost = useGuidanceStore((state) => state.signalLost);
+  const routeId = useGuidanceStore(({ route }) => route?.id);
   const arrived = useGuidanceStore(({ journey }) => journey?.arrived);
   const lacksElevation = useGuidanceStore(
     ({ route, journey }) =>
@@ -19,6 +22,7 @@ export function RideNotices(): ReactElement {
     <>
       <AlertBanner except={arrived ? [...IN_CUE_PANEL, 'progress'] : IN_CUE_PANEL} />
       <LocationBanner />
+      <NewRouteBanner routeId={routeId} onSwitch={startNavigation} />
       {signalLost && <Banner icon="locate" text="No GPS signal" />}
       {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
     </>

@@ -4,15 +4,13 @@ import { courseOf } from '@dustline/core/planner/course';
 import { addBend, insertStop, type NamedPoint } from '@dustline/core/planner/edits';
 import { legsOf } from '@dustline/core/planner/plan';
 import { routeNameSchema } from '@dustline/core/schemas/route';
-import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
-import { Column } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { closeUp, CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { CoverageNotice } from '../../components/map/CoverageNotice';
 import { LayerButton } from '../../components/map/LayerButton';
-import { MapOverlay, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { routeLines } from '../../components/map/sceneLines';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
@@ -20,6 +18,7 @@ import { PoiButton } from '../../components/places/PoiButton';
 import { SearchButton } from '../../components/places/SearchButton';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
 import { SosButton } from '../../components/together/SosButton';
+import { sizes } from '../../config/theme';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { SceneCamera } from '../../platform/mapScene';
 import { retryFailedLegs } from '../../services/legShapes.service';
@@ -31,12 +30,14 @@ import { moveSelected, plannerMarkers, type Selection } from './plannerMarkers';
 import { PlanPanel } from './PlanPanel';
 import { SelectionPanel } from './SelectionPanel';
 
+const PADDING = { ...CONTROLS_PADDING, bottom: 5.25 * sizes.control };
+
 function cameraOnDraft(): SceneCamera | undefined {
   const { plan, shapes } = usePlannerStore.getState();
   const { stops } = plan;
   if (stops.length < 2) return stops[0] ? closeUp(stops[0]) : useMapStore.getState().viewport;
   const line = legsOf(plan, shapes).flatMap(({ shape }) => shape.geometry);
-  return fitLine([...line, ...stops.map(toLinePoint)], CONTROLS_PADDING);
+  return fitLine([...line, ...stops.map(toLinePoint)], PADDING);
 }
 
 export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElement {
@@ -89,11 +90,7 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
           <>
             <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
             <TitleCapsule>
-              <Column grow>
-                <AppText role="heading" variant="section" numberOfLines={1}>
-                  {name || 'Plan a route'}
-                </AppText>
-              </Column>
+              <MapTitle>{name || 'Plan a route'}</MapTitle>
               <SearchButton small {...placeActions(appendStop)} />
             </TitleCapsule>
           </>

@@ -41,7 +41,6 @@ export function RoutesScreen(): ReactElement {
         ListHeaderComponent={
           hasDraft ? (
             <Banner
-              icon="create"
               text="You have an unsaved route."
               action={{ label: 'Continue', onPress: plan }}
             />

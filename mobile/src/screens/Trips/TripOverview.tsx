@@ -37,7 +37,7 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
   const averageKmh = Math.min(maxSpeedKmh, movingTimeS && (distanceM / movingTimeS) * 3.6);
   return (
     <>
-      {points.length > 0 && <MapPreview {...scene} />}
+      {points.length > 0 && <MapPreview title="Your track" {...scene} />}
       <AppText color="secondary">{format(startedAt, "EEEE d MMMM yyyy 'at' HH:mm")}</AppText>
       <Figures
         figures={[

@@ -10,7 +10,7 @@ import { Column, Panel, Row } from '../../../components/kit/Layout';
 import { RoundButton } from '../../../components/kit/RoundButton';
 import { closeUp } from '../../../components/map/cameras';
 import { LayerButton } from '../../../components/map/LayerButton';
-import { MapOverlay, TitleCapsule } from '../../../components/map/MapOverlay';
+import { MapOverlay, MapTitle, TitleCapsule } from '../../../components/map/MapOverlay';
 import { RideMap } from '../../../components/map/RideMap';
 import { useRouteScene } from '../../../components/map/useRouteScene';
 import { SosButton } from '../../../components/together/SosButton';
@@ -63,9 +63,7 @@ export function MeetingPicker({
           <>
             <RoundButton icon="arrow-back" label="Back" onPress={onClose} />
             <TitleCapsule>
-              <AppText role="heading" variant="row">
-                Meeting point
-              </AppText>
+              <MapTitle>Meeting point</MapTitle>
             </TitleCapsule>
           </>
         }
