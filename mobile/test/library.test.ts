@@ -67,6 +67,22 @@ test('a save that is cut short keeps all of its routes or none, and spoils no la
   }
 });
 
+test.each([
+  ['an edit', 'Renamed'],
+  ['a deletion', undefined],
+])('after a kill just behind %s, the map shows what was saved', async (_, name) => {
+  const phone = await offlinePhone();
+  const route = sampleRoute('Ridge');
+  await phone.library.saveRoute(route);
+  await phone.app('services/map.service').setActiveRoute(route);
+  // The map's copy then hears of no change, as if the app had died first.
+  phone.app('stores/mapStore').useMapStore.setState({ activeRoute: undefined });
+  if (name) await phone.library.saveRoute(edited(route, { name }));
+  else await phone.library.deleteRoute(route.id);
+  await phone.launch({ connected: false });
+  expect(phone.state('Map').activeRoute?.name).toBe(name);
+});
+
 test('on a full disk a batch fails whole and leaves no file behind', async () => {
   const phone = await offlinePhone();
   await phone.library.saveRoute(sampleRoute('Kept'));

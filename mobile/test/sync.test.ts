@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dustline/core/time';
 import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
 import { testServer } from '../../backend/test/support/server';
 import { edited, phonesOfOneRider, type LibraryPhone } from './support/libraryPhone';
@@ -128,6 +129,47 @@ test('Undo brings back a route whose deletion has synced, and the map follows ea
   await a.library.saveRoute(renamed);
   await settle(a, b);
   expectOnBoth(['Renamed']);
+});
+
+describe('after the server is restored from a backup', () => {
+  /** Returns what restores it. */
+  async function backUp() {
+    const eachTable = async (...statements: string[]) => {
+      for (const table of ['library_items', 'library_pieces'])
+        for (const sql of statements) await server.context.db.rows(sql.replaceAll('%', table));
+    };
+    await eachTable('CREATE TABLE old_% AS TABLE %');
+    return () => eachTable('DELETE FROM %', 'INSERT INTO % TABLE old_%', 'DROP TABLE old_%');
+  }
+
+  test('it gets back each save, edit and deletion that it lost', async () => {
+    const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+    const doomed = sampleRoute('Doomed');
+    await a.library.saveRoute(doomed);
+    await settle(a, b);
+    b.goOffline();
+    const restore = await backUp();
+    await a.library.saveRoutes([edited(ridge, { name: 'Renamed' }), sampleRoute('New')]);
+    await a.library.deleteRoute(doomed.id);
+    await settle(a);
+    await restore();
+    await a.library.saveRoute(sampleRoute('Later'));
+    await settle(a, b);
+    expectOnBoth(['Later', 'New', 'Renamed']);
+  });
+
+  test('a lost edit is kept beside a later one, though the server’s clock went back', async () => {
+    const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+    const restore = await backUp();
+    server.advanceClock(HOUR_MS);
+    await a.library.saveRoute(edited(ridge, { name: 'Lost' }));
+    await settle(a);
+    await restore();
+    server.advanceClock(-HOUR_MS);
+    await b.library.saveRoute(edited(ridge, { name: 'Later' }));
+    await settle(b, a);
+    expectOnBoth(['Later', 'Lost (other version)']);
+  });
 });
 
 test('a refused item says why, and holds up nothing else', async () => {

@@ -34,6 +34,16 @@ export const listChanges = (
     [ownerId, after, limit],
   );
 
+export async function sumVersions(db: Queryable, ownerId: string): Promise<number> {
+  const [{ checksum }] = await db.rows<{ checksum: number }>(
+    `SELECT coalesce(sum(('x' || edits[cardinality(edits)])::bit(32)::bigint + enrichments), 0)::float8
+       AS checksum
+     FROM library_items WHERE owner_id = $1`,
+    [ownerId],
+  );
+  return checksum;
+}
+
 /** Change numbers keep up with the clock, so that cursors still hold after a backup is restored. */
 export async function putVersion(
   db: Queryable,

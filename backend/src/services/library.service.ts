@@ -16,6 +16,7 @@ import {
   listPieces,
   measureLibrary,
   putVersion,
+  sumVersions,
   type ContentKey,
 } from '../models/library.model';
 import { lockUser } from '../models/user.model';
@@ -36,6 +37,7 @@ export async function readChanges(
     versions: changes.map(({ changeNumber: _changeNumber, ...version }) => version),
     cursor: changes.at(-1)?.changeNumber ?? after,
     more: changes.length === CHANGES_PER_PAGE,
+    checksum: await sumVersions(db, ownerId),
   };
 }
 

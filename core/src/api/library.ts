@@ -21,6 +21,8 @@ export const libraryApi = {
       versions: z.array(sentVersionSchema),
       cursor: z.int(),
       more: z.boolean(),
+      /** `checksumOf` all the rider's versions, by which a phone sees that some were lost. */
+      checksum: z.int(),
     }),
   },
   /** Answers with the piece that it needs next, or with the version that it holds in the end. */

@@ -18,6 +18,13 @@ export function compareVersions(a: Lineage, b: Lineage): 'newer' | 'older' | 'sa
   return a.enrichments > b.enrichments ? 'newer' : 'older';
 }
 
+/** Equal for two libraries that hold the same versions. The server works it out in SQL. */
+export const checksumOf = (versions: readonly Lineage[]): number =>
+  versions.reduce(
+    (sum, { edits, enrichments }) => sum + parseInt(edits[edits.length - 1], 16) + enrichments,
+    0,
+  );
+
 export const afterEdit = (earlier: Lineage | undefined, randomId: string): Lineage => ({
   edits: [...(earlier?.edits ?? []), randomId.slice(0, 8)].slice(-REMEMBERED_EDITS),
   enrichments: 0,

@@ -15,8 +15,8 @@ import { sosFeature } from './sos.service';
 
 /** In opening order. Location is last, so that it finds out who still needs the running task. */
 export const FEATURES: readonly Feature[] = [
-  libraryFeature,
   mapFeature,
+  libraryFeature,
   offlineFeature,
   placeFeature,
   plannerFeature,

@@ -118,6 +118,18 @@ export const loadTrip = async (id: string): Promise<Trip | undefined> =>
   (await shelf().read(id)) as Trip | undefined;
 export const deleteTrip = (id: string): Promise<void> => deleteItem(id);
 
+/** A kill can come between a route's save and that of the map's copy of it. */
+async function renewActiveRoute(): Promise<void> {
+  const shown = useMapStore.getState().activeRoute;
+  const saved = useLibraryStore.getState().routes.find(({ id }) => id === shown?.id);
+  if (!shown || !saved) return;
+  const isSame =
+    saved.updatedAt === shown.updatedAt &&
+    saved.ascentM === shown.ascentM &&
+    saved.hasGuide === !!shown.guide;
+  if (!isSame) await setActiveRoute(await loadRoute(saved.id));
+}
+
 export const libraryFeature: Feature = {
   async open() {
     const riderId = currentRider().id;
@@ -126,6 +138,8 @@ export const libraryFeature: Feature = {
       useLibraryStore.setState({ syncFailure }),
     );
     opened = { shelf: own, sync };
+    await own.ready();
+    await renewActiveRoute();
     await retryRefused();
   },
   tick: (now) => opened?.sync.tick(now),

@@ -1,8 +1,13 @@
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
 import { libraryApi } from '@dustline/core/api/library';
 import { statusApi } from '@dustline/core/api/status';
-import { afterEdit, compareVersions, keptCopy } from '@dustline/core/library/versions';
-import type { LibraryItem, SentVersion, Version } from '@dustline/core/schemas/library';
+import { afterEdit, checksumOf, compareVersions, keptCopy } from '@dustline/core/library/versions';
+import {
+  REMEMBERED_EDITS,
+  type LibraryItem,
+  type SentVersion,
+  type Version,
+} from '@dustline/core/schemas/library';
 import { useNetworkStore } from '../stores/networkStore';
 import { showNotice } from '../stores/noticeStore';
 import { explainError } from '../utils/errors';
@@ -19,6 +24,11 @@ const PASSING_TROUBLE: ErrorCode[] = ['unavailable', 'unauthorized', 'rate_limit
 const sendingOrder = ({ version }: ShelfEntry): number =>
   version.contentId ? { route: 1, trip: 2 }[version.kind] : 0;
 
+interface Feed {
+  versions: ReadonlyMap<string, Version>;
+  checksum: number;
+}
+
 /** One round sends what the server lacks, then takes in what changed there. */
 export function createLibrarySync(
   riderId: string,
@@ -26,6 +36,8 @@ export function createLibrarySync(
 ): (signal: AbortSignal) => Promise<void> {
   const storedCursor = storedDocument<number>(riderPath('library/cursor', riderId));
   const download = createDownload();
+  /** Between the server's checksum and this phone's. Refused items leave one. */
+  let harmlessGap = 0;
 
   /** The copy is named after its content, so two phones that both make it make the same one. */
   function keepAside(
@@ -61,7 +73,8 @@ export function createLibrarySync(
       if (standing === 'same' && mine.version.contentId === theirs.contentId) {
         return mine.synced ? [] : [{ version: theirs, outline: mine.outline, synced: true }];
       }
-      if (standing !== 'rival' || mine.synced) return [adopted];
+      const mayHaveForgotten = mine.synced && theirs.edits.length === REMEMBERED_EDITS;
+      if (standing !== 'rival' || mayHaveForgotten) return [adopted];
       if (item && !mine.version.contentId) {
         const deletion = { ...mine.version, ...afterEdit(theirs, newId()) };
         return [{ version: deletion, synced: false }, ...keepAside(theirs, item, deletion)];
@@ -89,14 +102,35 @@ export function createLibrarySync(
     }
   }
 
-  async function takeChanges(signal: AbortSignal): Promise<void> {
-    let after = (await storedCursor.load()) ?? 0;
-    for (let more = true; more;) {
+  async function takeChanges(from: number, signal: AbortSignal): Promise<Feed> {
+    const versions = new Map<string, Version>();
+    for (let after = from; ;) {
       const page = await api(libraryApi.changes, { query: { after } }, { signal });
-      for (const version of page.versions) await receive(version, signal);
+      for (const version of page.versions) {
+        versions.set(version.id, version);
+        await receive(version, signal);
+      }
       if (page.cursor !== after && !signal.aborted) await storedCursor.save(page.cursor);
-      ({ cursor: after, more } = page);
+      if (!page.more) return { versions, checksum: page.checksum };
+      after = page.cursor;
     }
+  }
+
+  /** Puts back in the outbox whatever the server has lost, as by restoring a backup. */
+  async function findLost(checksum: number, signal: AbortSignal): Promise<void> {
+    const entries = [...shelf.entries.values()];
+    const gap = checksum - checksumOf(entries.map(({ version }) => version));
+    const isSending = entries.some(({ synced, refusal }) => !synced && !refusal);
+    if (isSending || gap === 0 || gap === harmlessGap) return;
+    const { versions } = await takeChanges(0, signal);
+    await shelf.change(() => {
+      const lost = [...shelf.entries.values()].filter(({ version, synced }) => {
+        const held = versions.get(version.id);
+        return synced && (!held || compareVersions(version, held) === 'newer');
+      });
+      harmlessGap = lost.length > 0 ? 0 : gap;
+      return signal.aborted ? [] : lost.map((entry) => ({ ...entry, synced: false }));
+    });
   }
 
   return async (signal) => {
@@ -104,8 +138,9 @@ export function createLibrarySync(
     // Out of reach, this spares reading and packing a long trip on every try.
     if (!useNetworkStore.getState().online) await api(statusApi.health, undefined, { signal });
     await sendOutbox(signal);
-    await takeChanges(signal);
-    // Conflicts leave copies to send.
+    const { checksum } = await takeChanges((await storedCursor.load()) ?? 0, signal);
+    await findLost(checksum, signal);
+    // What was lost is still to send, and so are the copies that conflicts leave.
     await sendOutbox(signal);
   };
 }
