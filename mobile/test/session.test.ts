@@ -130,6 +130,24 @@ test('an unreadable profile leads to sign-in, and costs no route', async () => {
   expect(phone.routeNames()).toEqual(['Safe']);
 });
 
+test('a sign-in that is cut short never leaves an earlier rider with its token', async () => {
+  const [phone] = await phonesOfOneRider(server, 1);
+  const profileKey = `riders/${riderOn(phone).id}/profile`;
+  const profile = phone.values.get(profileKey)!;
+  phone.values.set(profileKey, '{"form');
+  await phone.launch();
+  phone.values.set(profileKey, profile);
+  const write = phone.values.set.bind(phone.values);
+  phone.values.set = (key, value) => {
+    if (key === 'signed-in-rider') throw new Error('Cut short');
+    return write(key, value);
+  };
+  const guest = await server.signUp('Guest');
+  await expect(phone.signIn(server, guest.user.email)).rejects.toThrow('Cut short');
+  await phone.launch();
+  expect(phone.state('Session').status).toBe('signedOut');
+});
+
 test('deleting the account clears the phone, even if the first answer is lost', async () => {
   const [phone, second] = await phonesOfOneRider(server, 2);
   const { id, email } = riderOn(phone);

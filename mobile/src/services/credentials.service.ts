@@ -23,11 +23,18 @@ export const readSignedInRiderId = signedInRiderId.load;
 export const readCurrentToken = async (): Promise<string | undefined> =>
   (await inTurn(readTokens))[0];
 
+const addToken = async (token: string): Promise<void> =>
+  writeTokens([token, ...(await readableTokens())]);
+
 export const keepCredentials = (riderId: string, token: string): Promise<void> =>
   inTurn(async () => {
-    await writeTokens([token, ...(await readableTokens())]);
+    // Or a kill between the next two lines would leave an earlier rider with this one's token.
+    await signedInRiderId.remove();
+    await addToken(token);
     await signedInRiderId.save(riderId);
   });
+
+export const renewToken = (token: string): Promise<void> => inTurn(() => addToken(token));
 
 export const dropCredentials = (): Promise<void> => inTurn(signedInRiderId.remove);
 

@@ -9,6 +9,7 @@ import {
   keepCredentials,
   readCurrentToken,
   readSignedInRiderId,
+  renewToken,
   revocation,
 } from './credentials.service';
 import { FEATURES } from './features';
@@ -88,19 +89,25 @@ export async function requestCode(email: string): Promise<void> {
   await api(authApi.requestCode, { body: { email } });
 }
 
-/** For the rider who is signed in already, this only renews the token: a ride carries on. */
+/** A ride carries on through this, and a full disk does not keep an SOS from its new token. */
+async function renewSession(token: string): Promise<void> {
+  await renewToken(token).catch(phone().reportError);
+  useSessionStore.setState({ token, expired: false });
+  void syncAccount();
+}
+
 export async function signIn(email: string, code: string): Promise<void> {
   const { token, user } = await api(authApi.verifyCode, { body: { email, code } });
   await inTurn(async () => {
-    if (isSignedIn() && currentRider().id !== user.id) await leave();
+    if (isSignedIn() && currentRider().id === user.id) return renewSession(token);
+    if (isSignedIn()) await leave();
     const kept = await storedProfile(user.id)
       .load()
       .catch((error) => void phone().reportError(error));
     await adoptProfile(user, kept?.unsyncedProfile ?? {});
     await keepCredentials(user.id, token);
     useSessionStore.setState({ token, expired: false });
-    if (isSignedIn()) void syncAccount();
-    else await enter();
+    await enter();
     await eraseEarlierAccounts(user).catch(phone().reportError);
   });
 }
