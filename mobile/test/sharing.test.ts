@@ -97,6 +97,24 @@ test('a rider who was away hears of a new route, and then has it with no signal'
   expect(await loadSharedRoute(event.id, routeId)).toMatchObject({ name: 'Plan B' });
 });
 
+test('the community keeps the GPS on from moving off until an hour after, and never at home', async () => {
+  const [phone] = await phonesOf(await server.signUp('Anna', { communityVisible: true }));
+  const tracksAfter = async (minutes: number, northM: number, speedKmh = 0) => {
+    advanceClock(minutes * MINUTE_MS);
+    await phone.fixAt(at(0, northM), { speedKmh });
+    await phone.launch();
+    return phone.tracking;
+  };
+  expect(await tracksAfter(0, 0)).toBe(false);
+  expect(await tracksAfter(600, 20, 15)).toBe(false);
+  expect(await tracksAfter(1, 400, 40)).toBe(true);
+  expect(await tracksAfter(50, 400)).toBe(true);
+  expect(await tracksAfter(11, 400)).toBe(false);
+  expect(await tracksAfter(1, 900, 40)).toBe(true);
+  phone.sharing.stopAllSharing();
+  await until([phone], () => expect(phone.tracking).toBe(false));
+});
+
 describe('six hours', () => {
   test('at one spot end sharing, with a notice', async () => {
     const phone = await sharingRider();
@@ -125,6 +143,29 @@ describe('six hours', () => {
       await phone.fixAt(at(hour * 1000, 0));
     }
     expect(phone.sharedNames()).toEqual(['Sunday crew']);
+  });
+
+  test('on a phone left at home do not end the ride’s, and a stop made there is told', async () => {
+    const anna = await server.signUp('Anna');
+    const group = await groupOf(anna);
+    const [atHome, onBike] = await phonesOf(anna, anna);
+    await atHome.fixAt(ORIGIN);
+    await until([atHome], () => expect(atHome.positionOf(anna, group)).toBeDefined());
+    advanceClock(5 * HOUR_MS);
+    await onBike.fixAt(at(0, 50_000), { speedKmh: 60 });
+    await until([atHome, onBike], () => expect(atHome.positionOf(anna, group).speedKmh).toBe(60));
+    advanceClock(MINUTE_MS);
+    await onBike.fixAt(at(0, 51_000));
+    advanceClock(2 * HOUR_MS);
+    await atHome.fixAt(ORIGIN);
+    expect(atHome.sharedNames()).toEqual(['Sunday crew']);
+
+    atHome.sharing.stopAllSharing();
+    await until([atHome, onBike], () =>
+      expect(onBike.signalled('notify')).toMatchObject([
+        { body: expect.stringMatching(/another phone/) },
+      ]),
+    );
   });
 
   test('with an open SOS do not', async () => {

@@ -11,6 +11,8 @@ interface SharingState {
   /** The live events in which the rider has said yes or no. */
   answered: string[];
   standstill?: Standstill;
+  /** A rider who is visible to the community has moved off, and has had no long break since. */
+  onCommunityRide?: boolean;
 }
 
 export const useSharingStore = create<SharingState>(() => ({ unsent: {}, answered: [] }));

@@ -7,7 +7,7 @@ export function CommunitySwitch(
   return (
     <SwitchRow
       title="Visible to nearby riders"
-      detail="Riders within 25 km see your name, vehicle and rough distance, never your position."
+      detail="Riders within 25 km see your name, vehicle and rough distance, never your position. While you ride, GPS stays on to warn of oncoming riders."
       {...props}
     />
   );

@@ -6,8 +6,8 @@ import { riderPath, storedValue, type Stored } from '../storage.service';
 interface KeptStore {
   /** Loads the signed-in rider's state, and saves each change from then on. */
   open(): Promise<void>;
-  /** Resolves once every change so far is written, or has failed to be: a full disk stops nothing. */
-  saved(): Promise<void>;
+  /** Writes whatever is unsaved. It never rejects: a full disk leaves that to the next call. */
+  save(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -18,28 +18,36 @@ export function keptStore<State>(
   storage: (path: string) => Stored<State> = storedValue,
 ): KeptStore {
   const inTurn = createSerialQueue();
-  const saved = (): Promise<void> => inTurn(async () => {});
+  let unsaved: { write(): Promise<void>; failed?: boolean } | undefined;
   let unsubscribe: (() => void) | undefined;
+  const save = (): Promise<void> =>
+    inTurn(async () => {
+      const latest = unsaved;
+      if (!latest) return;
+      try {
+        await latest.write();
+        if (unsaved === latest) unsaved = undefined;
+      } catch (error) {
+        if (!latest.failed) phone().reportError(error);
+        latest.failed = true;
+      }
+    });
   return {
-    saved,
+    save,
     async open() {
       const stored = storage(riderPath(name));
-      let unsaved: State | undefined;
       const loaded = await stored.load().catch((error) => void phone().reportError(error));
       store.setState(loaded ?? store.getInitialState(), true);
       unsubscribe = store.subscribe((state) => {
-        unsaved = state;
-        inTurn(async () => {
-          const latest = unsaved;
-          unsaved = undefined;
-          if (latest) await stored.save(latest);
-        }).catch(phone().reportError);
+        unsaved = { write: () => stored.save(state) };
+        void save();
       });
     },
-    close() {
+    async close() {
       unsubscribe?.();
       store.setState(store.getInitialState(), true);
-      return saved();
+      await save();
+      unsaved = undefined;
     },
   };
 }

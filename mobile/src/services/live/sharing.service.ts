@@ -1,13 +1,16 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { scopesApi } from '@dustline/core/api/scopes';
-import { isActive, listNames } from '@dustline/core/live/scopes';
+import { isActive, listNames, type Scopes } from '@dustline/core/live/scopes';
 import {
   hasStoodTooLong,
+  isOutElsewhere,
+  isRideOver,
   isRiding,
   STANDSTILL_HOURS,
   trackStandstill,
 } from '@dustline/core/live/standstill';
 import { phone } from '../../platform/phone';
+import { useLiveStore } from '../../stores/liveStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { showNotice } from '../../stores/noticeStore';
 import { activeScopes, useRidersStore } from '../../stores/ridersStore';
@@ -48,12 +51,18 @@ async function deliverSwitches(signal: AbortSignal): Promise<void> {
 
 export const sendSwitches = (): void => void delivery?.run();
 
-/** Runs the location task for as long as anyone can see the rider, and says when someone new can. */
+/** The community keeps the GPS on only during a ride, when there are oncoming riders to warn of. */
+function trackWhileShared(): void {
+  const needed = sharedIds.length > 0 || !!useSharingStore.getState().onCommunityRide;
+  needTracking('sharing', needed).catch(phone().reportError);
+}
+
+/** Says when someone new can see the rider. */
 function followAudience(): void {
   const shared = sharedScopes();
   const added = shared.filter(({ id }) => !sharedIds.includes(id));
   sharedIds = shared.map(({ id }) => id);
-  needTracking('sharing', shared.length > 0).catch(phone().reportError);
+  trackWhileShared();
   if (added.length === 0) return;
   markAnswered(sharedIds);
   useSharingStore.setState({ standstill: { since: Date.now() } });
@@ -107,17 +116,49 @@ function followStandstill(now: number): void {
   if (standstill !== before) useSharingStore.setState({ standstill });
 }
 
+function followCommunityRide(now: number): void {
+  const { standstill, onCommunityRide: before = false } = useSharingStore.getState();
+  const onCommunityRide =
+    currentRider().communityVisible &&
+    !!standstill &&
+    !isRideOver(standstill, now) &&
+    (before || isRiding(ownSighting(), now));
+  if (onCommunityRide === before) return;
+  useSharingStore.setState({ onCommunityRide });
+  trackWhileShared();
+}
+
+const tellOfStop = (body: string): void =>
+  tellNews({ id: 'sharing', title: 'Sharing has stopped', body });
+
 /** It comes before `followStandstill`, so that an app opened days later at home shares nothing. */
 function endAtStandstill(now: number): void {
   const { standstill } = useSharingStore.getState();
   if (sharedIds.length === 0 || !standstill || !hasStoodTooLong(standstill, now)) return;
   if (isRiding(ownSighting(), now) || openCases().length > 0) return;
+  // The switches are the account's: a phone left at home must not turn off the one on the bike.
+  const { positions } = useLiveStore.getState();
+  const seen = sharedIds.flatMap((id) => positions[id]?.[currentRider().id] ?? []);
+  if (seen.some((position) => isOutElsewhere(standstill, position, now))) return;
   setSharing(sharedIds, false);
-  tellNews({
-    id: 'standstill',
-    title: 'Sharing has stopped',
-    body: `Sharing stopped after ${STANDSTILL_HOURS} hours at a standstill. Switch it on again before you ride.`,
-  });
+  tellOfStop(
+    `Sharing stopped after ${STANDSTILL_HOURS} hours at a standstill. Switch it on again before you ride.`,
+  );
+}
+
+function followScopes(before: Scopes): void {
+  const wereShared = sharedIds;
+  followAudience();
+  const unshared = activeScopes().filter(({ id }) => !sharedIds.includes(id));
+  const stopped = unshared.flatMap(({ id, name }) => (wereShared.includes(id) ? name : []));
+  if (stopped.length > 0) {
+    tellOfStop(`Sharing with ${listNames(stopped)} was switched off on another phone.`);
+  }
+  for (const { id, name } of unshared) {
+    if (!before[id] || isActive(before[id])) continue;
+    const body = 'Open Dustline to share your position with the ride.';
+    void phone().signals.notify({ id, title: `${name} is live`, body });
+  }
 }
 
 export const sharingFeature: Feature = {
@@ -126,14 +167,7 @@ export const sharingFeature: Feature = {
     delivery = createErrand(deliverSwitches);
     sharedIds = sharedScopes().map(({ id }) => id);
     followAudience();
-    stopWatching = useRidersStore.subscribe((_, before) => {
-      followAudience();
-      for (const { id, name } of activeScopes()) {
-        if (!before.scopes[id] || isActive(before.scopes[id]) || sharedIds.includes(id)) continue;
-        const body = 'Open Dustline to share your position with the ride.';
-        void phone().signals.notify({ id, title: `${name} is live`, body });
-      }
-    });
+    stopWatching = useRidersStore.subscribe((_, before) => followScopes(before.scopes));
   },
   close() {
     stopWatching?.();
@@ -143,6 +177,8 @@ export const sharingFeature: Feature = {
   tick(now) {
     endAtStandstill(now);
     followStandstill(now);
+    followCommunityRide(now);
     delivery?.tick(now);
+    return kept.save();
   },
 };
