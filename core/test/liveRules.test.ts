@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { clockLeadMs, readClock, reconnectWaitMs } from '../src/live/link';
-import { isReportDue, presenceOf, trustedFix } from '../src/live/presence';
+import { fixAgeMs, isReportDue, presenceOf, trustedFix } from '../src/live/presence';
 import { listNames } from '../src/live/scopes';
 import {
   deliveryOf,
@@ -39,6 +39,14 @@ test('a fix from cell masts does not move a rider off a good one, unless it rule
   expect(rough(1200, 5000)).toBeUndefined();
   expect(rough(1200, 60_000)).toMatchObject({ ...ORIGIN, t: 60_000 });
   expect(rough(9000, 600_000)).toMatchObject(at(0, 9000));
+});
+
+test.each([180, -180])('a fix has its true age on a phone that is %i minutes out', (minutes) => {
+  const phoneNow = minutes * MINUTE_MS;
+  const ages = [phoneNow, 0].map((stampedBy) =>
+    fixAgeMs({ ...ORIGIN, accuracyM: 5, t: stampedBy - 5 * MINUTE_MS }, phoneNow, 0),
+  );
+  expect(ages).toEqual([5 * MINUTE_MS, 5 * MINUTE_MS]);
 });
 
 test('reconnection backs off to 10 s, however long it has failed', () => {

@@ -58,6 +58,20 @@ test('a fix that the system held back arrives as old as it is, and outlives a re
   expect(presenceOf(seen().ts, Date.now())).toBe('hidden');
 });
 
+test('setting the clock back does not make an old position live, on either phone', async () => {
+  const { phone, mate, both, seen } = await pair();
+  await phone.fixAt(ORIGIN);
+  await until(both, () => expect(seen()).toBeDefined());
+  for (const each of both) each.goOffline();
+  for (const stepMs of [5 * MINUTE_MS, -5 * MINUTE_MS]) {
+    advanceClock(stepMs);
+    await Promise.all([phone.tick(), mate.tick()]);
+    expect(presenceOf(seen().ts, Date.now())).toBe('silent');
+  }
+  phone.network.setConnected(true);
+  await until([phone], () => expect(phone.reports().at(-1).fixAgoS).toBeGreaterThan(290));
+});
+
 test('a socket that goes quiet is replaced, and tries never stop or get 10 s apart', async () => {
   const [phone] = await phonesOf(await server.signUp('Anna'));
   const { openSocket } = phone.network;

@@ -16,7 +16,14 @@ export type Presence = 'live' | 'silent' | 'hidden';
 
 export function presenceOf(seenAt: number, now: number): Presence {
   if (now - seenAt >= HIDDEN_AFTER_MS) return 'hidden';
-  return now - seenAt >= SILENT_AFTER_MS ? 'silent' : 'live';
+  // A moment in the future was noted before the clock was set back, so its age is unknown.
+  return Math.abs(now - seenAt) >= SILENT_AFTER_MS ? 'silent' : 'live';
+}
+
+/** A fix is stamped by the phone's clock or by the satellites', which the server's agrees with. */
+export function fixAgeMs({ t }: Fix, phoneNow: number, serverNow: number): number {
+  const ages = [phoneNow - t, serverNow - t].filter((ageMs) => ageMs > -MINUTE_MS);
+  return ages.length > 0 ? Math.max(0, Math.min(...ages)) : 0;
 }
 
 export interface SentReport {

@@ -53,13 +53,18 @@ function parse(text: string): ServerMessage | undefined {
   }
 }
 
-function hear(from: Link, message: ServerMessage): void {
+const hasLapsed = ({ heardAt }: Link, now: number): boolean =>
+  Math.abs(now - heardAt) > LINK_SILENCE_MS[useLiveStore.getState().linked ? 'open' : 'connecting'];
+
+function hear(from: Link, message: ServerMessage, now: number): void {
+  // A lapse may be the phone's clock being changed, and only a new link reads the server's afresh.
+  if (!hasLapsed(from, now)) from.heardAt = now;
   if (message.type === 'ready') {
     failures = 0;
-    clock = readClock([], message.now, from.heardAt);
+    clock = readClock([], message.now, now);
     useLiveStore.setState({ linked: true });
   } else if (message.type === 'heartbeat') {
-    clock = readClock(clock, message.now, from.heardAt);
+    clock = readClock(clock, message.now, now);
   } else if (message.type === 'refused' && message.code === 'unauthorized') {
     if (from.token === useSessionStore.getState().token)
       useSessionStore.setState({ expired: true });
@@ -76,8 +81,7 @@ function connect(token: string, now: number, receive: Receiver): void {
     onMessage(text) {
       const message = parse(text);
       if (link?.socket !== socket || !message) return;
-      link.heardAt = Date.now();
-      hear(link, message);
+      hear(link, message, Date.now());
       receive(message);
     },
     onClose() {
@@ -102,9 +106,8 @@ export function tendLink(now: number, receive: Receiver): void {
   const signalReturned = online && !wasOnline;
   wasOnline = online;
   if (link) {
-    const silent = Math.abs(now - link.heardAt) > LINK_SILENCE_MS[linked ? 'open' : 'connecting'];
     const begunWithoutSignal = signalReturned && !linked;
-    if (!silent && !begunWithoutSignal && link.token === token && !expired) return;
+    if (!hasLapsed(link, now) && !begunWithoutSignal && link.token === token && !expired) return;
     drop(now);
   } else if (!signalReturned && Math.abs(now - droppedAt) < waitMs) {
     return;

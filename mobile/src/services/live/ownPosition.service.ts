@@ -1,5 +1,5 @@
 import type { Fix } from '@dustline/core/geo/fix';
-import { isReportDue, trustedFix, type SentReport } from '@dustline/core/live/presence';
+import { fixAgeMs, isReportDue, trustedFix, type SentReport } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { hasStoodTooLong } from '@dustline/core/live/standstill';
 import { extendTrail, MOVING_KMH, type Sighting, type Trail } from '@dustline/core/live/trail';
@@ -8,28 +8,33 @@ import { SECOND_MS } from '@dustline/core/time';
 import { useLocationStore } from '../../stores/locationStore';
 import { currentRider } from '../../stores/sessionStore';
 import { sharedScopes, useSharingStore } from '../../stores/sharingStore';
+import { createSetbackMeter } from '../../utils/setbackMeter';
 import type { Feature } from '../pulse.service';
 import { sendOnLink, toServerTime } from './link.service';
 
+const clockSetbackMs = createSetbackMeter();
 let motion = AT_REST;
 let trail: Trail = [];
 let last: (SentReport & { audience: string }) | undefined;
 
-export const ownTrail = (): Trail => trail;
-export const ownSighting = (): Sighting | undefined => trail.at(-1);
+export function ownTrail(): Trail {
+  const backMs = clockSetbackMs();
+  if (backMs > 0) trail = trail.map((sighting) => ({ ...sighting, t: sighting.t - backMs }));
+  return trail;
+}
+
+export const ownSighting = (): Sighting | undefined => ownTrail().at(-1);
 
 function sight(reading: Fix): void {
   const now = Date.now();
   const fix = trustedFix(reading, ownSighting(), now);
   if (!fix) return;
-  // A fix is stamped by the phone's clock or by the satellites', which the server's agrees with.
-  const ageMs = Math.max(0, Math.min(now - fix.t, Math.abs(toServerTime(now) - fix.t)));
   motion = trackMotion(motion, fix);
   const { speedKmh, headingDeg = null } = motion;
   trail = extendTrail(trail, {
     lat: fix.lat,
     lon: fix.lon,
-    t: now - ageMs,
+    t: now - fixAgeMs(fix, now, toServerTime(now)),
     headingDeg: speedKmh >= MOVING_KMH ? headingDeg : null,
     speedKmh,
   });

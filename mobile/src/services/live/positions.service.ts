@@ -8,6 +8,7 @@ import type { Positions } from '@dustline/core/live/roster';
 import { SECOND_MS } from '@dustline/core/time';
 import { useLiveStore } from '../../stores/liveStore';
 import { activeScopes, useRidersStore } from '../../stores/ridersStore';
+import { createSetbackMeter } from '../../utils/setbackMeter';
 import type { Feature } from '../pulse.service';
 import { riderPath, storedDocument, type Stored } from '../storage.service';
 import { toPhoneTime } from './link.service';
@@ -18,10 +19,38 @@ const SAVE_EVERY_MS = 30 * SECOND_MS;
 // A sweeper whose phone restarts in a dead zone still needs to know where everyone was last seen.
 const stored = (): Stored<Positions> => storedDocument(riderPath('positions'));
 
+const clockSetbackMs = createSetbackMeter();
 let saved: { positions?: Positions; at: number } = { at: 0 };
 let stopWatching: (() => void) | undefined;
 
+const heldPositions = (): LivePosition[] =>
+  Object.values(useLiveStore.getState().positions).flatMap((riders) => Object.values(riders));
+
+function hold(held: readonly LivePosition[]): void {
+  const positions: Positions = {};
+  for (const position of held) (positions[position.scopeId] ??= {})[position.userId] = position;
+  useLiveStore.setState({ positions });
+}
+
+function keepOnly(wanted: (position: LivePosition) => boolean): void {
+  const held = heldPositions();
+  if (!held.every(wanted)) hold(held.filter(wanted));
+}
+
+function keepAges(): void {
+  const backMs = clockSetbackMs();
+  if (backMs === 0) return;
+  hold(
+    heldPositions().map((position) => ({
+      ...position,
+      ts: position.ts - backMs,
+      stillSince: position.stillSince - backMs,
+    })),
+  );
+}
+
 export function acceptPositions(batch: PositionBatch): void {
+  keepAges();
   const arrived = decodePositions(batch, Math.min(Date.now(), toPhoneTime(batch.now)));
   useLiveStore.setState(({ positions }) => ({
     positions: {
@@ -33,16 +62,6 @@ export function acceptPositions(batch: PositionBatch): void {
     },
   }));
   watchForOncoming(arrived);
-}
-
-function keepOnly(wanted: (position: LivePosition) => boolean): void {
-  const before = useLiveStore.getState().positions;
-  if (Object.values(before).every((riders) => Object.values(riders).every(wanted))) return;
-  const positions: Positions = {};
-  for (const position of Object.values(before).flatMap((riders) => Object.values(riders))) {
-    if (wanted(position)) (positions[position.scopeId] ??= {})[position.userId] = position;
-  }
-  useLiveStore.setState({ positions });
 }
 
 const sharers = (state: ReturnType<typeof useRidersStore.getState>): Set<string> =>
@@ -68,6 +87,7 @@ export const positionsFeature: Feature = {
     useLiveStore.setState({ positions: {} });
   },
   async tick(now) {
+    keepAges();
     if (Math.abs(now - saved.at) < SAVE_EVERY_MS) return;
     keepOnly(({ ts }) => now - ts < POSITION_LIFETIME_MS);
     const { positions } = useLiveStore.getState();
