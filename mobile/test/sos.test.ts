@@ -1,7 +1,9 @@
+import { authApi } from '@dustline/core/api/auth';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { sosApi } from '@dustline/core/api/sos';
 import { deliveryOf } from '@dustline/core/live/sos';
-import { MINUTE_MS } from '@dustline/core/time';
+import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
+import { apiClient } from '@dustline/dev/server/apiClient';
 import {
   byId,
   eventOf,
@@ -84,15 +86,76 @@ test('it gets through a network that carries no sockets', async () => {
   expect(mate.state('Live').linked).toBe(false);
 });
 
-test('a full disk does not stop it', async () => {
+test('a full disk does not stop it, even with a session to renew first', async () => {
   const { sender, mate, both } = await pair();
-  sender.values.set = () => {
-    throw new Error('No space left on device');
-  };
+  await apiClient(server.url, sender.token!)(authApi.signOut);
+  sender.fillDisk();
   await sender.sos.raiseSos();
+  await sender.signIn(server, sender.rider.user.email);
   await until(both, () => expect(mate.cases()).toHaveLength(1));
   sender.kill();
   expect(sender.reportedErrors.splice(0)).not.toEqual([]);
+});
+
+test('one that found the disk full is written as soon as there is room', async () => {
+  const { sender, mate, both } = await pair();
+  sender.goOffline();
+  const makeRoom = sender.fillDisk();
+  await sender.sos.raiseSos();
+  makeRoom();
+  await sender.tick();
+  await sender.launch();
+  await until(both, () => expect(mate.cases()).toHaveLength(1));
+  expect(sender.reportedErrors.splice(0)).not.toEqual([]);
+});
+
+test('a hold is not lost in an alert that was resolved without the rider hearing', async () => {
+  const { sender, mate, both } = await pair();
+  await sender.sos.raiseSos();
+  await until(both, () => expect(sender.cases().map(deliveryOf)).toEqual(['delivered']));
+  sender.goOffline();
+  await sender.rider.call(sosApi.resolve, byId(sender.cases()[0]));
+  await until([mate], () => expect(mate.cases()).toEqual([]));
+  await sender.sos.raiseSos();
+  await sender.launch();
+  await until(both, () => expect(mate.cases()).toHaveLength(1));
+  expect(sender.signalled('notify')).toEqual([]);
+});
+
+test('one that the server lost is raised again, also for those who had it', async () => {
+  const { sender, mate, both } = await pair();
+  await sender.sos.raiseSos();
+  await sender.sos.giveSosReason(sender.cases()[0].id, 'crash');
+  await until(both, () => expect(mate.cases()).toMatchObject([{ reason: 'crash' }]));
+  await until(both, () => expect(sender.cases()).toMatchObject([{ alert: { reason: 'crash' } }]));
+  sender.kill();
+  await server.context.db.rows('DELETE FROM sos_alerts');
+  await mate.launch();
+  await until([mate], () => expect(mate.cases()).toEqual([]));
+  await sender.launch();
+  await until(both, () => expect(mate.cases()).toMatchObject([{ reason: 'crash' }]));
+});
+
+test('a rider on the way keeps a bearing with no signal, and follows a sender who moves', async () => {
+  const { sender, mate, both } = await pair();
+  const instruction = () => mate.state('Guidance').outlook.instruction;
+  await sender.fixAt(at(0, 900));
+  await sender.sos.raiseSos();
+  await until(both, () => expect(mate.cases()).toHaveLength(1));
+  mate.goOffline();
+  await mate.fixAt(ORIGIN);
+  await mate.app('services/live/rescue.service').rideToSos(mate.cases()[0]);
+  expect(instruction()).toMatchObject({ kind: 'direct', inM: expect.closeTo(900, 0) });
+
+  await mate.launch();
+  advanceClock(MINUTE_MS);
+  await sender.fixAt(at(400, 900));
+  await until(both, () =>
+    expect(mate.state('Guidance').journey.detour.to).toMatchObject({
+      ...at(400, 900),
+      name: 'Anna',
+    }),
+  );
 });
 
 test('holding again is the same alert, unless it is much later', async () => {
@@ -131,6 +194,36 @@ test('it reaches an event that ended while it waited, and the organizer can reso
   await olga.call(sosApi.resolve, byId(sender.cases()[0]));
   await until([sender], () => expect(sender.cases()).toEqual([]));
   expect(sender.signalled('notify')).toContainEqual(expect.objectContaining({ title: 'SOS over' }));
+});
+
+test('holding again after the event has ended leaves its riders their alert', async () => {
+  const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
+  const event = await eventOf({ state: 'live' }, olga, biel);
+  const [sender] = await phonesOf(biel);
+  await sender.sos.raiseSos();
+  await until([sender], () => expect(sender.cases().map(deliveryOf)).toEqual(['on-server']));
+  await moveEvent(olga, event, 'ended');
+  advanceClock(30 * MINUTE_MS);
+  await sender.sos.raiseSos();
+  await until([sender], () => expect(sender.cases().map(deliveryOf)).toContain('nobody'));
+  expect(await olga.call(sosApi.open)).toHaveLength(1);
+  await sender.sos.resolveSos(sender.cases()[1].id);
+  await until([sender], async () => expect(await biel.call(sosApi.open)).toEqual([]));
+});
+
+test('its ages stay true when the returning signal sets the clock back', async () => {
+  const [sender] = await phonesOf(await server.signUp('Anna'));
+  sender.goOffline();
+  await sender.fixAt(ORIGIN);
+  await sender.sos.raiseSos();
+  advanceClock(40 * MINUTE_MS);
+  await sender.tick();
+  advanceClock(-HOUR_MS);
+  sender.network.setConnected(true);
+  await until([sender], () => expect(sender.cases()[0].alert).toBeDefined());
+  const { heldAgoS, fixAgoS } = sender.cases()[0].alert!;
+  advanceClock(HOUR_MS);
+  expect([heldAgoS, fixAgoS!].map((seconds) => Math.round(seconds / 60))).toEqual([40, 40]);
 });
 
 test('a rider who is removed loses the alert, and its siren stops', async () => {

@@ -1,7 +1,7 @@
 import type { ClientMessage } from '../api/socket';
 import { distanceM, type LatLon } from '../geo/point';
 import type { SosAlert, SosReason } from '../schemas/sos';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 export const SOS_HOLD_MS = 3 * SECOND_MS;
 export const SOS_RETRY_MS = 10 * SECOND_MS;
@@ -28,6 +28,8 @@ export interface SosCase {
   /** Raised on this phone, which therefore speaks for its place and reason. */
   heldHere?: boolean;
   placeUnsent?: boolean;
+  /** The rider held again, and the server has yet to confirm that this alert is still open. */
+  heldAgain?: boolean;
   acknowledging?: boolean;
   resolving?: boolean;
   /** The server no longer shows it to this rider. */
@@ -35,6 +37,8 @@ export interface SosCase {
   /** The rider has touched it, so it rings no more. */
   noticed?: boolean;
   aside?: boolean;
+  /** The place that this phone's navigation was last given for it. */
+  ridingTo?: LatLon;
 }
 
 export const isOpen = ({ alert, withdrawn }: SosCase): boolean =>
@@ -47,11 +51,13 @@ export function withAlert(
   riderId: string,
   now: number,
 ): SosCase {
-  if (known?.alert && known.alert.version > alert.version) return known;
+  // One that the server lost is raised again, and counts its versions from the start.
+  if (known?.alert && !known.withdrawn && known.alert.version > alert.version) return known;
   const { id, lat, lon, reason } = alert;
   if (known?.heldHere) {
     const placeUnsent = known.placeUnsent && (known.place?.lat !== lat || known.place.lon !== lon);
-    return { ...known, alert, placeUnsent, withdrawn: false };
+    const heldAgain = known.heldAgain && alert.state === 'resolved';
+    return { ...known, alert, placeUnsent, heldAgain, withdrawn: false };
   }
   const t = now - (alert.fixAgoS ?? 0) * SECOND_MS;
   return {
@@ -77,8 +83,28 @@ export function withPlace(sos: SosCase, { lat, lon, t }: SosPlace): SosCase {
 /** Holding again soon after is the same call for help. Much later, it must ring for all anew. */
 export const coversNewHold = (sos: SosCase, now: number): boolean =>
   !!sos.heldHere &&
-  !sos.resolving &&
   (!sos.alert || (sos.alert.receiverCount > 0 && now - sos.heldAt < SAME_EMERGENCY_MS));
+
+/** Somebody else resolved it while the rider, who had not heard so, was holding again. */
+export const hasLostHold = (sos: SosCase): boolean =>
+  !!sos.heldAgain && !sos.resolving && !isOpen(sos);
+
+/** The earlier alert may be all that still reaches the riders of an event that has ended. */
+export const supersedes = ({ heldHere, alert }: SosCase, earlier: SosCase): boolean =>
+  !!heldHere && !!alert && !!earlier.alert && alert.receiverCount >= earlier.alert.receiverCount;
+
+/**
+ * For an alert that the server no longer lists as open. The rider's own is sent again: the answer
+ * says who resolved it, and a server that lost it has it anew.
+ */
+export const afterUnlisting = (sos: SosCase, now: number): SosCase =>
+  sos.heldHere && !sos.resolving && now - sos.heldAt < DAY_MS
+    ? { ...sos, alert: undefined }
+    : { ...sos, withdrawn: true };
+
+/** Whether a sender has moved far enough to matter to a helper who is at `here`. */
+export const hasOutrun = (place: LatLon, target: LatLon, here: LatLon = target): boolean =>
+  distanceM(place, target) > Math.max(MOVED_M, distanceM(here, target) / 10);
 
 export type SosMessage = Extract<ClientMessage, { type: `sos${string}` }>;
 
@@ -88,7 +114,8 @@ export function unsentMessage(sos: SosCase, riderId: string, now: number): SosMe
   if (!isOpen(sos)) return undefined;
   if (sos.resolving) return { type: 'sos:resolve', id };
   if (sos.acknowledging && !alert?.acks.includes(riderId)) return { type: 'sos:ack', id };
-  if (!sos.heldHere || (alert?.reason === reason && !sos.placeUnsent)) return undefined;
+  const confirmed = alert?.reason === reason && !sos.placeUnsent && !sos.heldAgain;
+  if (!sos.heldHere || confirmed) return undefined;
   const agoS = (moment: number): number => Math.max(0, now - moment) / SECOND_MS;
   const position = place && { lat: place.lat, lon: place.lon, fixAgoS: agoS(place.t) };
   return { type: 'sos', id, reason, heldAgoS: agoS(sos.heldAt), ...position };

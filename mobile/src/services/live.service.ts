@@ -37,7 +37,7 @@ function dispatch(message: ServerMessage): void {
     case 'oncoming':
       return warnOfStranger();
     case 'refused':
-      return dropRefusedMessage(message.id, message.error);
+      return dropRefusedMessage(message);
   }
 }
 

@@ -13,7 +13,7 @@ import { openWebSocket } from '../../src/platform/network';
 
 Object.assign(globalThis, { WebSocket });
 
-// These hold no state, and loading them afresh would be most of the cost of each launch.
+// These hold nothing of a phone's, and loading them afresh would be most of the cost of each launch.
 const coreFolder = join(__dirname, '../../../core/src');
 const coreFiles = readdirSync(coreFolder, { recursive: true, encoding: 'utf8' })
   .filter((file) => /(?<!\.d)\.ts$/.test(file))

@@ -44,6 +44,14 @@ export class LibraryPhone extends HeadlessPhone {
       .sort();
   goOffline = () => this.network.setConnected(false);
 
+  /** Until the returned function is called, no small value can be written. */
+  fillDisk() {
+    const writes = jest.spyOn(this.values, 'set').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    return () => writes.mockRestore();
+  }
+
   /** Comes online for a round. */
   sync() {
     this.network.setConnected(true);

@@ -9,12 +9,20 @@ import type * as Sos from '../../src/services/sos.service';
 import { LibraryPhone, type LinkFault } from './libraryPhone';
 
 const MODULES = [
-  ...['sos', 'live/sharing', 'live/quickMessage', 'live/sharedRoutes'].map(
+  ...['sos', 'live/sharing', 'live/quickMessage', 'live/rescue', 'live/sharedRoutes'].map(
     (name) => `services/${name}.service`,
   ),
-  ...['alert', 'live', 'notice', 'riders', 'session', 'sharing', 'sos', 'quickMessage'].map(
-    (name) => `stores/${name}Store`,
-  ),
+  ...[
+    'alert',
+    'guidance',
+    'live',
+    'notice',
+    'riders',
+    'session',
+    'sharing',
+    'sos',
+    'quickMessage',
+  ].map((name) => `stores/${name}Store`),
 ];
 
 /** A `stalled` socket passes nothing more in either direction, and never says so. */

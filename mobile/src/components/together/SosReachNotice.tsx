@@ -3,7 +3,9 @@ import { isActive } from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { askForLocation } from '../../services/location.service';
 import { useLocationStore } from '../../stores/locationStore';
+import { useSessionStore } from '../../stores/sessionStore';
 import { useIsSharing } from '../../stores/sharingStore';
+import { SessionBanner } from '../account/SessionBanner';
 import { Banner } from '../kit/Banner';
 
 const UNREACHABLE = 'An SOS cannot reach you with the screen off';
@@ -12,6 +14,8 @@ const UNREACHABLE = 'An SOS cannot reach you with the screen off';
 export function SosReachNotice({ scope }: { scope: Scope }): ReactElement | null {
   const tracking = useLocationStore((state) => state.tracking);
   const sharing = useIsSharing(scope.id);
+  const expired = useSessionStore((state) => state.expired);
+  if (expired) return <SessionBanner />;
   if (tracking || !isActive(scope)) return null;
   return sharing ? (
     <Banner

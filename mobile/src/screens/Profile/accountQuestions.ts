@@ -2,15 +2,20 @@ import { ask } from '../../components/kit/prompts';
 import { deleteAccount } from '../../services/account.service';
 import { signOut } from '../../services/session.service';
 import { showNotice } from '../../stores/noticeStore';
+import { openCases } from '../../stores/sosStore';
 
-export const askToSignOut = (): Promise<boolean> =>
-  ask({
-    title: 'Sign out?',
-    message:
-      'Recording, navigation and sharing stop, and no SOS will reach you. Anything not synced yet waits on this phone until you sign in again.',
+export function askToSignOut(): Promise<boolean> {
+  const calling = openCases().some(({ heldHere, resolving }) => heldHere && !resolving);
+  return ask({
+    title: calling ? 'Sign out with your SOS open?' : 'Sign out?',
+    message: calling
+      ? 'This phone stops sending it and your position, and you will not see who answers. If it is not delivered yet, nobody gets it until you sign in again.'
+      : 'Recording, navigation and sharing stop, and no SOS will reach you. Anything not synced yet waits on this phone until you sign in again.',
     confirmLabel: 'Sign out',
+    danger: calling,
     onConfirm: signOut,
   });
+}
 
 export async function askToDeleteAccount(): Promise<void> {
   const deleted = await ask({

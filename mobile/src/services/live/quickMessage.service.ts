@@ -1,3 +1,4 @@
+import type { ServerMessage } from '@dustline/core/api/socket';
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import {
@@ -102,9 +103,14 @@ export function acceptQuickMessage({ tappedAgoS, ...fields }: QuickMessage): voi
   if (message.senderId !== currentRider().id) unannounced.push(message);
 }
 
-export function dropRefusedMessage(id: string | undefined, error: string): void {
+/** Trouble of the server's own says nothing of the message, which is tried again. */
+export function dropRefusedMessage({
+  id,
+  code,
+  error,
+}: Extract<ServerMessage, { type: 'refused' }>): void {
   const refused = heldMessage(id);
-  if (!refused) return;
+  if (!refused || code === 'unavailable' || code === 'internal') return;
   replace(refused.id);
   showNotice(`“${QUICK_LABELS[refused.kind]}” was not sent. ${error}`, { tone: 'error' });
 }

@@ -1,4 +1,4 @@
-import { deliveryOf, isOpen, type SosCase } from '@dustline/core/live/sos';
+import { deliveryOf, hasLostHold, isOpen, type SosCase } from '@dustline/core/live/sos';
 import { SOS_DISCLAIMER, SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
 import { formatWayTo } from '@dustline/core/text/whereabouts';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
@@ -83,7 +83,7 @@ export function announceSos(cases: readonly SosCase[], before: readonly SosCase[
       if (isCalling(sos)) announceArrival(sos);
     } else if (!isOpen(sos)) {
       const replaced = cases.some((other) => isOpen(other) && senderOf(other) === senderOf(sos));
-      if (isOpen(was) && !replaced) announceEnd(sos);
+      if (isOpen(was) && !replaced && !hasLostHold(sos)) announceEnd(sos);
     } else if (sos.mine && deliveryOf(sos) !== deliveryOf(was)) {
       announceProgress(sos);
     }

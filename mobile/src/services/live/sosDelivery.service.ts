@@ -1,10 +1,12 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { sosApi } from '@dustline/core/api/sos';
 import {
+  afterUnlisting,
   isOpen,
   SOS_RETRY_MS,
   unsentMessage,
   withAlert,
+  type SosCase,
   type SosMessage,
 } from '@dustline/core/live/sos';
 import type { SosAlert } from '@dustline/core/schemas/sos';
@@ -30,24 +32,31 @@ let listInDoubt = false;
 
 const callOptions = (): { signal: AbortSignal } => ({ signal: life.signal });
 
+const isAmong = (list: readonly { id: string }[], sos: SosCase): boolean =>
+  list.some(({ id }) => id === sos.id);
+
+function doubtList(): void {
+  listInDoubt = true;
+  listedAt = 0;
+}
+
 export function acceptAlert(alert: SosAlert): void {
-  useSosStore.setState(({ cases }) => {
-    const known = cases.find(({ id }) => id === alert.id);
-    const updated = withAlert(known, alert, currentRider().id, Date.now());
-    const all = known ? cases.map((sos) => (sos === known ? updated : sos)) : [...cases, updated];
-    const forgotten = all
-      .filter((sos) => !isOpen(sos) && sos !== updated)
-      .slice(0, -CLOSED_CASES_KEPT);
-    return { cases: all.filter((sos) => !forgotten.includes(sos)) };
-  });
+  const { cases } = useSosStore.getState();
+  const known = cases.find(({ id }) => id === alert.id);
+  const updated = withAlert(known, alert, currentRider().id, Date.now());
+  const all = known ? cases.map((sos) => (sos === known ? updated : sos)) : [...cases, updated];
+  const forgotten = all
+    .filter((sos) => !isOpen(sos) && sos !== updated)
+    .slice(0, -CLOSED_CASES_KEPT);
+  useSosStore.setState({ cases: all.filter((sos) => !forgotten.includes(sos)) });
+  // Either it is open again, or this copy was held up on its way.
+  if (known?.withdrawn && isOpen(updated)) doubtList();
 }
 
 /** An HTTP answer can overtake the socket's list, so an alert that it lacks is checked first. */
 export function acceptOpenAlerts(alerts: readonly SosAlert[]): void {
   alerts.forEach(acceptAlert);
-  if (openCases().every((sos) => !sos.alert || alerts.some(({ id }) => id === sos.id))) return;
-  listInDoubt = true;
-  listedAt = 0;
+  if (openCases().some((sos) => sos.alert && !isAmong(alerts, sos))) doubtList();
 }
 
 async function fetchOpenAlerts(): Promise<void> {
@@ -62,8 +71,10 @@ async function fetchOpenAlerts(): Promise<void> {
     return;
   }
   alerts.forEach(acceptAlert);
-  for (const sos of confirmed) {
-    if (!alerts.some(({ id }) => id === sos.id)) changeCase(sos.id, { withdrawn: true });
+  for (const sos of openCases()) {
+    if (!isAmong(confirmed, sos) || isAmong(alerts, sos)) continue;
+    changeCase(sos.id, afterUnlisting(sos, Date.now()));
+    hurrySos();
   }
 }
 

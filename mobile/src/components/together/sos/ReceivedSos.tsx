@@ -6,7 +6,7 @@ import type { SosAlert } from '@dustline/core/schemas/sos';
 import { SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
 import { formatAge, formatWayTo } from '@dustline/core/text/whereabouts';
 import { useNow } from '../../../hooks/useNow';
-import { navigateTo } from '../../../services/guidance.service';
+import { rideToSos } from '../../../services/live/rescue.service';
 import { acknowledgeSos, putSosAside, resolveSos } from '../../../services/sos.service';
 import { useLocationStore } from '../../../stores/locationStore';
 import { useRider } from '../../../stores/sessionStore';
@@ -37,9 +37,7 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
   const acknowledged = sos.acknowledging || alert.acks.includes(rider.id);
 
   async function rideThere(): Promise<void> {
-    if (!place) return;
-    putSosAside(id);
-    await navigateTo({ lat: place.lat, lon: place.lon, name: alert.senderName });
+    await rideToSos(sos);
     navigation.navigate('Navigation');
   }
 
