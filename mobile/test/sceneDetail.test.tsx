@@ -1,10 +1,13 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { distanceM, toLatLon } from '@dustline/core/geo/point';
+import { courseOf, planOf } from '@dustline/core/planner/course';
+import { moveStop, newStop } from '@dustline/core/planner/edits';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { fitLine } from '../src/components/map/cameras';
 import { routeLines, type Marks } from '../src/components/map/sceneLines';
 import { useSceneDetail } from '../src/components/map/useSceneDetail';
 import type { SceneCamera, SceneLine } from '../src/platform/mapScene';
+import { draftLines } from '../src/screens/Planner/draftLines';
 
 const route = sampleRoute('Sawtooth', 20_000);
 route.geometry.forEach((point, i) => (point[2] = 20 * Math.sin(i / 6)));
@@ -32,4 +35,19 @@ test('a preview draws few points, and still shows red all along a route that is 
   expect(stroke.points.length + steep.length).toBeLessThan(500);
   for (const mark of marks)
     expect(steep.some((shown) => distanceM(startOf(shown), startOf(mark)) < 8000)).toBe(true);
+});
+
+test('an edit draws a long leg again only if it touches it', () => {
+  const { plan } = planOf(route);
+  const linesThrough = (stops: typeof plan.stops) =>
+    draftLines({ ...courseOf({ ...plan, stops }, {}), color: route.color }, 12) as SceneLine[];
+  const before = linesThrough(plan.stops);
+  const longer = [...plan.stops, newStop({ lat: 45, lon: 1 }, 'smart')];
+  const added = linesThrough(longer).filter((line) => !before.includes(line));
+  expect(added).toHaveLength(3);
+  expect(added[1]).toMatchObject({
+    points: [route.geometry.at(-1), [45, 1]],
+    dash: expect.any(Array),
+  });
+  expect(linesThrough(moveStop(longer, 0, { lat: 42, lon: 1 }))[1].points[0]).toEqual([42, 1]);
 });

@@ -1,9 +1,9 @@
-import { cumulativeM, sliceLine } from '@dustline/core/geo/line';
+import { sliceLine } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { steepStretches } from '@dustline/core/route/grade';
 import type { Route } from '@dustline/core/schemas/route';
 import { colors, mapLines } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
+import { steepnessOf } from '../route/steepness';
 
 /** Short strokes along a line, of which a map draws only those that can be seen. */
 export interface Marks {
@@ -46,8 +46,8 @@ export function outlinedLines(
 }
 
 function steepMarks(line: readonly LinePoint[], thresholdPct: number): Marks {
-  const distances = cumulativeM(line);
-  const parts = steepStretches(line, thresholdPct, distances).map(({ fromM, toM }, i) => ({
+  const { distances, stretchesOver } = steepnessOf(line);
+  const parts = stretchesOver(thresholdPct).map(({ fromM, toM }, i) => ({
     id: `steep-${i}`,
     points: sliceLine(line, distances, fromM, toM),
   }));

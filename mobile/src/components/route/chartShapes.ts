@@ -1,6 +1,6 @@
-import { cumulativeM, pointAt } from '@dustline/core/geo/line';
+import { pointAt } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { steepStretches } from '@dustline/core/route/grade';
+import { steepnessOf } from './steepness';
 
 // A flat ride is not stretched into mountains.
 const LEAST_RANGE_M = 80;
@@ -19,22 +19,38 @@ export interface ChartShapes {
   steep: ChartShape;
 }
 
+interface Stretch {
+  fromM: number;
+  toM: number;
+}
+
+/** Joins the stretches that lie too close together to be told apart. */
+function joinNear(stretches: readonly Stretch[], gapM: number): Stretch[] {
+  const joined: Stretch[] = [];
+  for (const { fromM, toM } of stretches) {
+    const last = joined.at(-1);
+    if (last && fromM - last.toM < gapM) last.toM = toM;
+    else joined.push({ fromM, toM });
+  }
+  return joined;
+}
+
 /** SVG paths of a line's heights, broken wherever the height is unknown. */
 export function chartShapes(
   line: readonly LinePoint[],
   width: number,
   height: number,
-  steepThresholdPct = Infinity,
+  steepThresholdPct?: number,
 ): ChartShapes | undefined {
-  const heights = line.flatMap((point) => point[2] ?? []);
+  const heights = line.map((point) => point[2]).filter((ele) => ele !== undefined);
   if (heights.length < 2) return undefined;
   const lowM = heights.reduce((a, b) => Math.min(a, b));
   const highM = heights.reduce((a, b) => Math.max(a, b));
-  const distances = cumulativeM(line);
+  const { distances, stretchesOver } = steepnessOf(line);
   const distanceM = distances[line.length - 1] || 1;
   const rangeM = Math.max(highM - lowM, LEAST_RANGE_M) * 1.2;
 
-  function trace(stretches: readonly { fromM: number; toM: number }[]): ChartShape {
+  function trace(stretches: readonly Stretch[]): ChartShape {
     const runs: [x: number, y: number][][] = [];
     for (const { fromM, toM } of stretches) {
       const steps = Math.ceil(((toM - fromM) / distanceM) * (width / POINTS_PER_SAMPLE)) || 1;
@@ -57,11 +73,12 @@ export function chartShapes(
     };
   }
 
+  const steep = steepThresholdPct ? stretchesOver(steepThresholdPct) : [];
   return {
     distanceM,
     lowM,
     highM,
     profile: trace([{ fromM: 0, toM: distanceM }]),
-    steep: trace(steepStretches(line, steepThresholdPct, distances)),
+    steep: trace(joinNear(steep, distanceM / width)),
   };
 }

@@ -12,7 +12,6 @@ import { CoverageNotice } from '../../components/map/CoverageNotice';
 import { LayerButton } from '../../components/map/LayerButton';
 import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
-import { routeLines } from '../../components/map/sceneLines';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { PoiButton } from '../../components/places/PoiButton';
 import { SearchButton } from '../../components/places/SearchButton';
@@ -26,6 +25,7 @@ import { appendStop, editStops, saveDraft, visitPlace } from '../../services/pla
 import { useMapStore } from '../../stores/mapStore';
 import { usePlannerStore } from '../../stores/plannerStore';
 import { useRider } from '../../stores/sessionStore';
+import { draftLines } from './draftLines';
 import { moveSelected, plannerMarkers, type Selection } from './plannerMarkers';
 import { PlanPanel } from './PlanPanel';
 import { SelectionPanel } from './SelectionPanel';
@@ -49,7 +49,7 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
   const legs = useMemo(() => legsOf(plan, shapes), [plan, shapes]);
   const course = useMemo(() => courseOf(plan, shapes), [plan, shapes]);
   const lines = useMemo(
-    () => routeLines({ ...course, color }, gradeThresholdPct),
+    () => draftLines({ ...course, color }, gradeThresholdPct),
     [course, color, gradeThresholdPct],
   );
   const places = usePlaceMarkers();

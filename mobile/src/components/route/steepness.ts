@@ -1,0 +1,20 @@
+import { cumulativeM } from '@dustline/core/geo/line';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { remembered } from '@dustline/core/remembered';
+import { steepStretches, type SteepStretch } from '@dustline/core/route/grade';
+
+interface Steepness {
+  distances: Float64Array;
+  stretchesOver(thresholdPct: number): SteepStretch[];
+}
+
+/** A line is measured once for its chart and its maps. */
+export const steepnessOf = remembered((line: readonly LinePoint[]): Steepness => {
+  const distances = cumulativeM(line);
+  const found: Record<number, SteepStretch[] | undefined> = {};
+  return {
+    distances,
+    stretchesOver: (thresholdPct) =>
+      (found[thresholdPct] ??= steepStretches(line, thresholdPct, distances)),
+  };
+});
