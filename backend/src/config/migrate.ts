@@ -16,17 +16,23 @@ export async function connectOnce(databaseUrl: string): Promise<Client> {
   return client;
 }
 
+async function requireSetUp(client: Client): Promise<void> {
+  const { host, user, database } = client;
+  const holds = async (sql: string): Promise<boolean> => !!(await client.query(sql)).rowCount;
+  if (!(await holds(`SELECT FROM pg_available_extensions WHERE name = 'postgis'`))) {
+    throw new Error(`PostgreSQL at ${host} has no PostGIS. Install PostGIS there and start again.`);
+  }
+  if (!(await holds(`SELECT WHERE has_schema_privilege('public', 'CREATE')`))) {
+    throw new Error(
+      `The PostgreSQL role ${user} may not create tables. Make it the owner of ${database}, and add PostGIS there as a superuser.`,
+    );
+  }
+}
+
 export async function migrate(databaseUrl: string, migrationsDir: string): Promise<void> {
   const client = await connectOnce(databaseUrl);
   try {
-    const postgis = await client.query(
-      `SELECT FROM pg_available_extensions WHERE name = 'postgis'`,
-    );
-    if (!postgis.rowCount) {
-      throw new Error(
-        `PostgreSQL at ${client.host} has no PostGIS. Install PostGIS there and start again.`,
-      );
-    }
+    await requireSetUp(client);
     await runner({
       dbClient: client,
       dir: migrationsDir,
@@ -36,10 +42,9 @@ export async function migrate(databaseUrl: string, migrationsDir: string): Promi
       advisoryLockMode: 'wait',
       log: () => {},
     }).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== NOT_ALLOWED) throw error;
+      if (error.code !== NOT_ALLOWED || !error.message.includes('postgis')) throw error;
       throw new Error(
-        `PostgreSQL refused to set up the database (${error.message}). As a superuser, make ` +
-          `${client.user} the owner of ${client.database}, and add PostGIS to it with "CREATE EXTENSION postgis".`,
+        `The PostgreSQL role ${client.user} may not add PostGIS. As a superuser, run "CREATE EXTENSION postgis" in ${client.database}.`,
       );
     });
   } finally {
