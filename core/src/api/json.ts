@@ -4,7 +4,12 @@ import { parseOrRefuse, Refusal } from './errors';
 /** More than the longest trip holds. */
 const MAX_JSON_VALUES = 2_000_000;
 
-const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+const compiledSchemas = new WeakMap<z.core.$ZodType, z.core.$ZodType>();
+
+function compiled<S extends z.core.$ZodType>(schema: S): S {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as S;
+}
 
 /** Parsing takes memory by the value, not by the byte, so the values are counted first. */
 export function parseJson(text: string): unknown {
@@ -19,26 +24,24 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** zod describes every fault that it finds, which takes seconds for a long line of junk. */
-function refuseFirstBadPart(schema: z.core.$ZodType, value: unknown, path: PropertyKey[]): void {
-  if (schema instanceof z.ZodOptional && value !== undefined) {
-    refuseFirstBadPart(schema.unwrap(), value, path);
-  } else if (schema instanceof z.ZodArray && Array.isArray(value)) {
-    value.forEach((item, index) => refuseFirstBadPart(schema.element, item, [...path, index]));
-  } else if (schema instanceof z.ZodObject && value && typeof value === 'object') {
+/** zod describes every fault that it finds, which takes seconds for a long list of junk. */
+function refuseFirstBadItem(schema: z.core.$ZodType, value: unknown, path: string[]): void {
+  if (schema instanceof z.ZodOptional) {
+    refuseFirstBadItem(schema.unwrap(), value, path);
+  } else if (schema instanceof z.ZodObject) {
     for (const [key, field] of Object.entries(schema.shape)) {
-      refuseFirstBadPart(field, Reflect.get(value, key), [...path, key]);
+      refuseFirstBadItem(field, Object(value)[key], [...path, key]);
     }
-  } else {
-    parseOrRefuse(schema, value, path);
+  } else if (schema instanceof z.ZodArray && Array.isArray(value)) {
+    const itemSchema = compiled(schema.element);
+    const index = value.findIndex((item) => !z.validate(itemSchema, item));
+    if (index >= 0) parseOrRefuse(itemSchema, value[index], [...path, index]);
   }
 }
 
 /** Parses and checks JSON that came from outside, at a cost that its length bounds. */
 export function readJson<S extends z.ZodType>(schema: S, text: string): z.output<S> {
-  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
-  const compiled = compiledSchemas.get(schema) as S;
   const json = parseJson(text);
-  if (!z.validate(compiled, json)) refuseFirstBadPart(schema, json, []);
-  return parseOrRefuse(compiled, json);
+  refuseFirstBadItem(schema, json, []);
+  return parseOrRefuse(compiled(schema), json);
 }

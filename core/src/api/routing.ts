@@ -7,7 +7,7 @@ import type { Endpoint } from './endpoint';
 const legRequestSchema = z.object({
   from: latLonSchema,
   to: latLonSchema,
-  profile: ridingProfileSchema.default('offroad'),
+  profile: ridingProfileSchema.nullish().transform((profile) => profile ?? 'offroad'),
 });
 
 const tarmacRequestSchema = legRequestSchema.omit({ to: true });
