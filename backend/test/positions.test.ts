@@ -62,12 +62,20 @@ test('a newcomer learns how long a rider has stood', async () => {
 
 test('a second phone left at home does not displace the one that is riding', async () => {
   const { ana, ben, group, anaLink } = await twoRiding(server);
-  const tablet = await connect(server, await server.signIn(ana.user.email));
+  const atHome = await server.signIn(ana.user.email);
   anaLink.report([group], { lat: 1 });
-  (await anaLink.settle()).socket.terminate();
-  tablet.report([group], { lat: 2, speedKmh: 0 });
-  await tablet.settle();
-  expect((await connect(server, ben)).positionsOf(ana)).toMatchObject([{ lat: 1 }]);
+  (await anaLink.settle()).socket.close();
+  await anaLink.closed;
+
+  const tablet = await connect(server, atHome);
+  async function shownAfterTabletReports() {
+    tablet.report([group], { lat: 2, speedKmh: 0 });
+    await tablet.settle();
+    return (await connect(server, ben)).positionsOf(ana).at(-1);
+  }
+  expect(await shownAfterTabletReports()).toMatchObject({ lat: 1 });
+  await ana.call(authApi.signOut);
+  expect(await shownAfterTabletReports()).toMatchObject({ lat: 2 });
 });
 
 test("a rider's own stop removes their position, and they still see the others", async () => {

@@ -27,7 +27,10 @@ async function greet(live: LiveState, link: Link, token: string): Promise<Online
   const rider = riders.enter(link, session);
   await riders.refresh(userId);
   const scopeIds = await findScopeIdsOf(context.db, userId, 'unended');
-  for (const scopeId of scopeIds) await rooms.turns.take(scopeId, () => rooms.open(scopeId));
+  // An open room's turn is not waited for: as a large event goes live, its queue is long.
+  for (const scopeId of scopeIds) {
+    if (!rooms.get(scopeId)) await rooms.turns.take(scopeId, () => rooms.open(scopeId));
+  }
 
   const send = (message: ServerMessage): void => link.send(message);
   link.isReady = true;
@@ -50,10 +53,12 @@ function takePosition(
   const sighting = sightingOf(report, now);
   // A tablet left on at home must not pull its owner off the mountain.
   const sessionId = rider.links.get(link);
-  if (isRiding(sighting, now)) rider.ridingSessionId = sessionId;
+  rider.ridingSessionId = isRiding(sighting, now)
+    ? sessionId
+    : (rooms.ridingSessionOf(rider, report.scopeIds) ?? rider.ridingSessionId);
   if ((rider.ridingSessionId ?? sessionId) !== sessionId) return;
 
-  const shownIn = rooms.report(rider.userId, sighting, report.scopeIds);
+  const shownIn = rooms.report(rider, sighting, report.scopeIds);
   if (report.community && rider.communityVisible) strangers.report(rider, sighting, shownIn);
 }
 

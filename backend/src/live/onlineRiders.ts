@@ -12,6 +12,8 @@ export interface OnlineRider {
   userId: string;
   /** The session of each link, oldest first. */
   links: Map<Link, string>;
+  /** All that the account is signed in with, online or not. */
+  sessionIds: Set<string>;
   communityVisible: boolean;
   /** When the community list was last told of them. */
   listedAt?: number;
@@ -34,6 +36,7 @@ export class OnlineRiders {
     const rider: OnlineRider = this.riders.get(userId) ?? {
       userId,
       links: new Map(),
+      sessionIds: new Set(),
       communityVisible: false,
     };
     this.riders.set(userId, rider);
@@ -61,6 +64,7 @@ export class OnlineRiders {
 
   signOut(sessionId: string): void {
     for (const rider of this.riders.values()) {
+      rider.sessionIds.delete(sessionId);
       if (rider.ridingSessionId === sessionId) rider.ridingSessionId = undefined;
       for (const [link, id] of rider.links) if (id === sessionId) link.dismiss(signedOutRefusal());
     }
@@ -73,6 +77,7 @@ export class OnlineRiders {
       if (!rider) return;
       const links = [...rider.links];
       const { communityVisible, sessionIds } = await findAccountStanding(this.context.db, userId);
+      rider.sessionIds = new Set(sessionIds);
       rider.communityVisible = communityVisible;
       rider.listedAt = undefined;
       for (const [link, sessionId] of links) {

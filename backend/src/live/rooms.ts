@@ -4,7 +4,7 @@ import { SECOND_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import { findMembers } from '../models/membership.model';
 import { findPositionsIn, savePositions } from '../models/position.model';
-import type { OnlineRiders } from './onlineRiders';
+import type { OnlineRider, OnlineRiders } from './onlineRiders';
 import { Room } from './room';
 import { Turns } from './turns';
 
@@ -39,11 +39,26 @@ export class Rooms {
     this.rooms.set(scopeId, room);
   }
 
+  /** As the rider's positions have it, which outlast a socket and reach every server. */
+  ridingSessionOf({ userId, sessionIds }: OnlineRider, scopeIds: string[]): string | undefined {
+    return scopeIds
+      .map((scopeId) => this.get(scopeId)?.positions.get(userId)?.ridingSessionId)
+      .find((sessionId) => sessionId && sessionIds.has(sessionId));
+  }
+
   /** Shows a rider in those of the scopes in which they are sharing, and returns these. */
-  report(userId: string, sighting: Sighting, scopeIds: string[]): string[] {
+  report(
+    { userId, ridingSessionId }: OnlineRider,
+    sighting: Sighting,
+    scopeIds: string[],
+  ): string[] {
     return scopeIds.filter((scopeId) => {
       const room = this.get(scopeId);
-      const position = holdPosition({ userId, scopeId }, sighting, room?.positions.get(userId));
+      const previous = room?.positions.get(userId);
+      const position = {
+        ...holdPosition({ userId, scopeId }, sighting, previous),
+        ridingSessionId,
+      };
       if (!room?.place(position)) return false;
       this.unsaved.set(scopeId + userId, position);
       this.context.relay.publish(scopeId, position);

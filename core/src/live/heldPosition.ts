@@ -16,6 +16,8 @@ const LONGEST_DELAY_MS = MINUTE_MS;
 export interface HeldPosition extends LivePosition {
   /** Where the rider was at `stillSince`. */
   spot: LatLon;
+  /** The session of the phone that last reported riding. */
+  ridingSessionId?: string;
 }
 
 /** A phone's report, timed by the clock of the server that it reached at `now`. */
