@@ -1,21 +1,25 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-/** Leads to a server by a loopback port of its own, and can be pulled out and plugged in again. */
-export async function cableTo(serverUrl: string, defaultPort: number) {
+export type Cable = Awaited<ReturnType<typeof cableTo>>;
+
+/** Leads to a server by a loopback port of its own, and can fail and be plugged in again. */
+export async function cableTo(serverUrl: string, defaultPort?: number) {
   const { hostname, port } = new URL(serverUrl);
   const ends = new Set<Socket>();
-  let isPluggedIn = true;
+  let state: 'sound' | 'pulled' | 'silent' = 'sound';
   const cable = createServer((near) => {
-    if (!isPluggedIn) return near.destroy();
+    ends.add(near.on('error', () => {}));
+    if (state === 'pulled') return near.destroy();
+    if (state === 'silent') return near.resume();
     const far = connect(Number(port || defaultPort), hostname);
+    ends.add(far.on('error', () => {}));
     for (const [from, to] of [
       [near, far],
       [far, near],
     ]) {
-      ends.add(from.setNoDelay());
       from
-        .on('error', () => {})
+        .setNoDelay()
         .on('close', () => to.destroy())
         .pipe(to);
     }
@@ -26,10 +30,16 @@ export async function cableTo(serverUrl: string, defaultPort: number) {
   return {
     url: url.href,
     pull() {
-      isPluggedIn = false;
+      state = 'pulled';
       for (const end of ends) end.destroy();
     },
-    plugIn: () => (isPluggedIn = true),
+    /** Swallows all that is sent. The connections made until `plugIn` stay open, and dead. */
+    goSilent() {
+      state = 'silent';
+      for (const end of ends) end.unpipe().resume();
+    },
+    nextConnection: () => once(cable, 'connection'),
+    plugIn: () => (state = 'sound'),
     close: () => cable.close(),
   };
 }

@@ -7,8 +7,7 @@ import type { ServerMessage } from '@dustline/core/api/socket';
 import { sosApi } from '@dustline/core/api/sos';
 import { eventStateSchema, type EventState } from '@dustline/core/schemas/scope';
 import { LiveClient } from '@dustline/dev/riders/liveClient';
-import type { Stack } from '@dustline/dev/server/stack';
-import type { TestRider } from '@dustline/dev/server/testLogins';
+import type { TestLogins, TestRider } from '@dustline/dev/server/testLogins';
 import { northward, ORIGIN } from '../../../core/test/support/lines';
 import { routeAlong } from '../../../core/test/support/routes';
 
@@ -149,10 +148,10 @@ export const quickMessage = (scope: { id: string }, fields: object = {}) =>
     ...fields,
   }) as const;
 
-export const signUpAll = (server: Stack, ...names: string[]) =>
+export const signUpAll = (server: TestLogins, ...names: string[]) =>
   Promise.all(names.map((name) => server.signUp(name)));
 
-export async function twoRiding(server: Stack) {
+export async function twoRiding(server: TestLogins & { url: string }) {
   const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
   const group = await groupOf(ana, ben);
   const [anaLink, benLink] = await Promise.all([connect(server, ana), connect(server, ben)]);

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { accountApi } from '@dustline/core/api/account';
+import { authApi } from '@dustline/core/api/auth';
+import { placeApi } from '@dustline/core/api/places';
+import { statusApi } from '@dustline/core/api/status';
+import { apiClient } from '@dustline/dev/server/apiClient';
+import { connectOnce } from '../src/config/migrate';
+import { builtServer, runSql } from './support/builtServer';
+import { connect, eventually, raiseSos, twoRiding } from './support/live';
+
+const server = builtServer();
+const SPOT = { lat: 12.3456, lon: 65.4321 };
+
+const isUnavailable = (call: Promise<unknown>) =>
+  expect(call).rejects.toMatchObject({ code: 'unavailable' });
+const requestCode = (email: string) =>
+  apiClient(server.url)(authApi.requestCode, { body: { email } });
+
+test('without PostgreSQL riders still see each other, and all recovers when it is back', async () => {
+  const { ana, ben, group, anaLink, benLink } = await twoRiding(server);
+  server.cables.database.pull();
+  anaLink.report([group], SPOT);
+  await benLink.sees(ana, SPOT);
+  const id = randomUUID();
+  anaLink.send({ type: 'sos', id, ...SPOT });
+  await anaLink.take('refused', { id, code: 'unavailable' });
+  await isUnavailable(raiseSos(ana, { id, ...SPOT }));
+  await isUnavailable(ana.call(placeApi.nearby, { query: { kind: 'fuel', ...SPOT } }));
+  await isUnavailable(connect(server, ben));
+  await isUnavailable(requestCode('newcomer@example.com'));
+  expect(() => server.inbox.latestCode('newcomer@example.com')).toThrow('No code');
+
+  server.cables.database.plugIn();
+  anaLink.send({ type: 'sos', id, ...SPOT });
+  await benLink.take('sos', { alert: { id } });
+  await eventually(
+    async () =>
+      expect(await ana.call(accountApi.exportData)).toMatchObject({ lastPositions: [SPOT] }),
+    500,
+  );
+});
+
+test('retrying without SMTP costs a rider neither the code that they have nor the next', async () => {
+  const email = 'patient@example.com';
+  await requestCode(email);
+  server.cables.mail.pull();
+  for (let retry = 0; retry < 8; retry++) await isUnavailable(requestCode(email));
+  const body = { email, code: server.inbox.latestCode(email) };
+  const { user } = await apiClient(server.url)(authApi.verifyCode, { body });
+
+  server.cables.mail.plugIn();
+  expect((await server.signIn(email)).user).toEqual(user);
+});
+
+test('when PostgreSQL or SMTP goes silent, calls are refused and not left waiting', async () => {
+  const { ana, group, anaLink, benLink } = await twoRiding(server);
+  const { database, mail } = server.cables;
+  mail.goSilent();
+  const mailing = isUnavailable(requestCode(ana.user.email));
+  await mail.nextConnection();
+  database.goSilent();
+  const id = randomUUID();
+  anaLink.send({ type: 'sos', id, ...SPOT });
+  anaLink.report([group], SPOT);
+  await Promise.all([
+    mailing,
+    benLink.sees(ana, SPOT),
+    anaLink.take('refused', { id, code: 'unavailable' }),
+    isUnavailable(ana.call(statusApi.health)),
+  ]);
+
+  for (const cable of [database, mail]) cable.plugIn();
+  await eventually(() => raiseSos(ana, { id, ...SPOT }));
+  await benLink.take('sos', { alert: { id } });
+  await eventually(() => server.signIn(ana.user.email));
+});
+
+test('an SOS passes requests that hold every ordinary database connection', async () => {
+  const { ana, benLink } = await twoRiding(server);
+  const blocker = await connectOnce(server.settings.DATABASE_URL);
+  await blocker.query('BEGIN; LOCK places');
+  let answered = 0;
+  const searches = Array.from({ length: 15 }, () =>
+    ana.call(placeApi.search, { query: { q: 'Vall' } }).finally(() => answered++),
+  );
+  await eventually(async () => {
+    const waiting = `SELECT FROM pg_locks WHERE relation = 'places'::regclass AND NOT granted`;
+    expect((await blocker.query(waiting)).rowCount).toBe(10);
+  });
+
+  const { id } = await raiseSos(ana);
+  await benLink.take('sos', { alert: { id } });
+  expect(answered).toBe(0);
+  await Promise.all([blocker.end(), ...searches]);
+});
+
+test('the log tells of faults, but holds no position, code, token or address', async () => {
+  const { ana, group, anaLink } = await twoRiding(server);
+  await runSql(
+    server.settings.DATABASE_URL,
+    `CREATE FUNCTION quote_row() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE ''%'', NEW; END';
+     CREATE TRIGGER fault BEFORE INSERT ON sos_alerts FOR EACH ROW EXECUTE FUNCTION quote_row();
+     CREATE TRIGGER fault BEFORE INSERT ON users FOR EACH ROW EXECUTE FUNCTION quote_row()`,
+  );
+  await expect(server.signUp('Cleo')).rejects.toThrow('Something went wrong');
+  anaLink.send({ type: 'sos', id: randomUUID(), ...SPOT });
+  await eventually(() => expect(server.log()).toContain('message failed'));
+
+  expect(server.log()).toContain('"route":"/auth/verify"');
+  const mailed = server.inbox.mails.flatMap(({ to, subject }) => [to, subject.slice(0, 6)]);
+  for (const secret of [...mailed, ana.token, group.code, ...Object.values(SPOT)]) {
+    expect(server.log()).not.toContain(String(secret));
+  }
+});
