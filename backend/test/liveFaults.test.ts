@@ -1,9 +1,6 @@
 import { once } from 'node:events';
-import { groupsApi } from '@dustline/core/api/groups';
 import { HEARTBEAT_MS } from '@dustline/core/api/socket';
-import { practiceLine } from '@dustline/dev/region/practiceSpots';
-import { routeAlong } from '../../core/test/support/routes';
-import { byId, connect, twoRiding, TestLink } from './support/live';
+import { connect, twoRiding, TestLink } from './support/live';
 import { testServer } from './support/server';
 
 const server = testServer();
@@ -31,17 +28,14 @@ test('heartbeats cut a half-open socket and one that never signs in, but not a q
 });
 
 test('a phone that never reads is cut off', async () => {
-  const { ana, group, anaLink, benLink } = await twoRiding(server);
+  const { group, anaLink, benLink } = await twoRiding(server);
   anaLink.socket.close();
-  for (let i = 0; i < 20; i++) {
-    await ana.call(groupsApi.shareRoute, {
-      ...byId(group),
-      body: { route: routeAlong(practiceLine('hairpins')) },
-    });
-  }
   benLink.socket.pause();
-  // Some 12 MB: more than the operating system will buffer.
-  const updates = 600;
+  // Each is a megabyte, and together they are more than the operating system will buffer.
+  const updates = 30;
+  await server.context.db.rows(`UPDATE scopes SET name = repeat('x', 1e6::int) WHERE id = $1`, [
+    group.id,
+  ]);
   await server.context.changes.commit(async (tx) => {
     for (let i = 0; i < updates; i++) tx.announce({ kind: 'scope', scopeId: group.id });
   });
