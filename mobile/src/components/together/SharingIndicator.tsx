@@ -16,6 +16,12 @@ import { Touchable } from '../kit/Touchable';
 
 const LINE_LETTERS = 36;
 
+const STATES = {
+  sending: { state: 'Sharing with ', name: 'radio', color: 'live' },
+  waiting: { state: 'Will share with ', name: 'pause-circle', color: 'warning' },
+  visible: { state: 'Visible to ', name: 'eye', color: 'highlight' },
+} as const;
+
 interface SharingIndicatorProps {
   /** A `title` fills a map's capsule, and a `line` has nothing to press, for the cockpit. */
   look?: 'card' | 'title' | 'line';
@@ -30,19 +36,14 @@ export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorPr
   const { communityVisible } = useRider();
   const linked = useLiveStore((state) => state.linked);
   const located = useLocationStore(({ access }) => canLocate(access));
+  const tracking = useLocationStore((state) => state.tracking);
   const audience = listNames(
     scopes.map(({ name }) => name).concat(communityVisible ? 'nearby riders' : []),
   );
   if (!audience) return fallback;
-  const sending = linked && located;
-  const state = sending ? 'Sharing with ' : 'Will share with ';
-  const icon = (
-    <Icon
-      name={sending ? 'radio' : 'pause-circle'}
-      size={sizes.smallIcon}
-      color={sending ? 'live' : 'warning'}
-    />
-  );
+  const { state, ...symbol } =
+    STATES[scopes.length === 0 && !tracking ? 'visible' : linked && located ? 'sending' : 'waiting'];
+  const icon = <Icon {...symbol} size={sizes.smallIcon} />;
   if (look === 'line') {
     const sentence = state + audience;
     return (
