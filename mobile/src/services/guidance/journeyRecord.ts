@@ -9,6 +9,7 @@ import {
 import type { Route } from '@dustline/core/schemas/route';
 import { phone } from '../../platform/phone';
 import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
+import { useMapStore } from '../../stores/mapStore';
 import { currentRider } from '../../stores/sessionStore';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { riderPath, storedDocument, storedValue, type Stored } from '../storage.service';
@@ -21,6 +22,7 @@ interface Bookmark {
 
 /** The small part, which is written all through the ride. The lines are written as they change. */
 interface Progress {
+  routeId?: string;
   route?: Bookmark;
   detour?: Omit<Detour, 'way'> & { way?: Bookmark };
 }
@@ -55,6 +57,7 @@ export function saveJourney(): Promise<void> {
   const guidance = useGuidanceStore.getState();
   const { journey, route, leg }: Partial<GuidanceState> = guidance.journey?.arrived ? {} : guidance;
   const progress = journey && {
+    routeId: route?.id,
     route: bookmarkOf(journey.route),
     detour: journey.detour && { ...journey.detour, way: bookmarkOf(journey.detour.way) },
   };
@@ -72,8 +75,10 @@ export async function loadJourney(): Promise<Pick<GuidanceState, 'journey' | 'ro
   written = {};
   const progress = await storedProgress().load();
   if (!progress) return {};
+  // The home map has usually read the same route already.
+  const { activeRoute } = useMapStore.getState();
   const [route, leg] = await Promise.all([
-    progress.route && storedRoute().load(),
+    progress.route && (activeRoute?.id === progress.routeId ? activeRoute : storedRoute().load()),
     storedLeg().load(),
   ]);
   written = { route, leg };
