@@ -85,7 +85,9 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
 
   await phone.tap('Ride options');
   await phone.tap('Nearest tarmac');
-  await expect(phone.text('You are already on tarmac.')).toBeVisible();
+  await expect(phone.text('You are already on tarmac')).toBeVisible();
+  await phone.inspect('cockpit-news');
+  await phone.tap('Ride options');
   await phone.inspect('cockpit-options');
   await phone.tap('North up');
   await expect(phone.map()).toHaveAttribute('data-heading', '0');

@@ -55,7 +55,7 @@ beforeEach(async () => {
     ...['guidance.service', 'guidance/detours', 'map.service', 'profile.service'].map(
       (name) => `services/${name}`,
     ),
-    ...['guidance', 'alert', 'map', 'notice'].map((name) => `stores/${name}Store`),
+    ...['guidance', 'alert', 'map'].map((name) => `stores/${name}Store`),
   ]);
   await phone.launch();
   await phone.signIn(server, user.email);
@@ -221,9 +221,7 @@ describe('a detour', () => {
     expect(distanceM(phone.state.journey.detour.to, spots.gravelTurn)).toBeLessThan(30);
     await phone.standAt(spots.vallpols);
     await phone.guidance.detourToTarmac();
-    expect(phone.app('stores/noticeStore').useNoticeStore.getState().latest).toEqual({
-      text: 'You are already on tarmac.',
-    });
+    expect(phone.alerts.progress.title).toBe('You are already on tarmac');
   });
 
   it('points at the route’s own tarmac when nothing can be routed', async () => {

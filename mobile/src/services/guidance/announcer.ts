@@ -112,6 +112,9 @@ function newsOf(event: JourneyEvent): string | undefined {
     : `You have reached ${event.to.name}`;
 }
 
+export const announceNews = (news: string): void =>
+  raiseAlert({ kind: 'progress', title: news, speech: news, expiresAt: Date.now() + NEWS_MS });
+
 /** Brings the alerts into line with the journey, after fixes that gave these events. */
 export function announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void {
   const state = leadingLine(journey)?.state;
@@ -125,8 +128,7 @@ export function announce(journey: Journey, instruction: Instruction, events: Jou
     events.some(({ kind }) => kind === 'off-route' || kind === 'wrong-way'),
   );
   const news = events.flatMap((event) => newsOf(event) ?? []).at(-1);
-  if (!news || isAstray) return;
-  raiseAlert({ kind: 'progress', title: news, speech: news, expiresAt: Date.now() + NEWS_MS });
+  if (news && !isAstray) announceNews(news);
 }
 
 /** Takes down what was said about a line that the rider is no longer following. */

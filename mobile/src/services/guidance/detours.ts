@@ -14,11 +14,11 @@ import { MAX_NEARBY_M } from '@dustline/core/schemas/place';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { useGuidanceStore } from '../../stores/guidanceStore';
-import { showNotice } from '../../stores/noticeStore';
 import { currentRider } from '../../stores/sessionStore';
 import { explainError } from '../../utils/errors';
 import { poisNear } from '../place.service';
 import { findLeg, findTarmac } from '../routing.service';
+import { announceNews } from './announcer';
 import { changeCourse, freshFix } from './steering';
 
 const REROUTE_MS = 15 * SECOND_MS;
@@ -140,6 +140,6 @@ export async function detourToTarmac(): Promise<void> {
       return { leg: undefined, end: known };
     },
   );
-  if (distanceM(from, end) <= REACHED_M) return showNotice('You are already on tarmac.');
+  if (distanceM(from, end) <= REACHED_M) return announceNews('You are already on tarmac');
   await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);
 }
