@@ -21,16 +21,23 @@ interface BannerProps {
   icon?: IconName;
   /** Takes the icon's room, so that the text keeps its own. */
   action?: { label: string; onPress: () => void };
+  minHeight?: number;
 }
 
 /** A message that stays in the layout, with the one thing to do about it. */
-export function Banner({ text, tone = 'info', icon, action }: BannerProps): ReactElement {
+export function Banner({
+  text,
+  tone = 'info',
+  icon,
+  action,
+  minHeight = sizes.control,
+}: BannerProps): ReactElement {
   const look = TONES[tone];
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
       gap="sm"
-      style={[styles.banner, { backgroundColor: colors[look.ground] }]}
+      style={[styles.banner, { minHeight, backgroundColor: colors[look.ground] }]}
     >
       {!action && <Icon name={icon ?? look.icon} color={look.accent} />}
       <AppText variant="ride" color={look.text} style={styles.text}>
@@ -51,7 +58,6 @@ export function Banner({ text, tone = 'info', icon, action }: BannerProps): Reac
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: sizes.control,
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     pointerEvents: 'auto',

@@ -43,7 +43,7 @@ export function Chips<Value extends string | number>({
             style={[styles.chip, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
-            <AppText variant="chip" color={color}>
+            <AppText variant="chip" color={color} tight>
               {option.label}
             </AppText>
           </Touchable>

@@ -9,7 +9,7 @@ import { Column } from './Layout';
 import { useNoticePlaceStore } from './useNoticePlace';
 
 function NoticeCard({ text, tone, action }: Notice): ReactElement {
-  const { left = space.gutter, right = space.gutter } = useNoticePlaceStore();
+  const { left = space.gutter, right = space.gutter, minHeight } = useNoticePlaceStore();
   const onPress = (): void => {
     Toast.hide();
     action?.onPress();
@@ -17,7 +17,12 @@ function NoticeCard({ text, tone, action }: Notice): ReactElement {
   return (
     <View style={[styles.notice, { marginLeft: left, marginRight: right }]}>
       <TightText>
-        <Banner text={text} tone={tone} action={action && { label: action.label, onPress }} />
+        <Banner
+          minHeight={minHeight}
+          text={text}
+          tone={tone}
+          action={action && { label: action.label, onPress }}
+        />
       </TightText>
     </View>
   );

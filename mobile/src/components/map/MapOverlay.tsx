@@ -78,7 +78,7 @@ export function MapOverlay({
 export function TitleCapsule({ children }: { children: ReactNode }): ReactElement {
   return (
     <BlurView tint="dark" style={styles.capsule}>
-      <Row gap="sm" style={styles.capsuleContent}>
+      <Row gap="hair" style={styles.capsuleContent}>
         {children}
       </Row>
     </BlurView>

@@ -66,6 +66,7 @@ function LayeredMap({
         onViewportChange={onViewportChange}
         {...canvas}
       />
+      {!preview && <View style={[styles.statusBarShade, { height: insets.top }]} />}
       {region && (
         <View style={[styles.credit, !preview && edges]}>
           <AppText variant="credit" color="secondary" numberOfLines={1} allowFontScaling={false}>
@@ -89,6 +90,14 @@ export function RideMap(props: RideMapProps): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.mapBackdrop },
+  // The clock and battery are white, and the map is bright.
+  statusBarShade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.scrim,
+  },
   credit: {
     position: 'absolute',
     left: 0,

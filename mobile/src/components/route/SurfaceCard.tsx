@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { surfaceReport, type SurfaceReport } from '@dustline/core/route/guide';
+import { surfaceReport, UNKNOWN_GROUND_KMH, type SurfaceReport } from '@dustline/core/route/guide';
 import type { Caution, Surface } from '@dustline/core/schemas/guide';
 import type { Route } from '@dustline/core/schemas/route';
-import { formatDistance, formatDuration } from '@dustline/core/text/units';
+import { formatDistance, formatDuration, speedMeasure } from '@dustline/core/text/units';
 import { radius, space, surfaceColors } from '../../config/theme';
 import { useUnits } from '../../stores/sessionStore';
 import { AppText } from '../kit/AppText';
@@ -54,6 +54,10 @@ export function SurfaceCard({
   const units = useUnits();
   const [shownCount, setShownCount] = useState(FIRST_CAUTIONS);
   const { shares, durationS } = surfaceReport(route.guide, route.distanceM);
+  const isMostlyOffMap = shares.some(
+    ({ surface, lengthM }) => surface === 'off-map' && lengthM > route.distanceM / 2,
+  );
+  const assumed = speedMeasure(UNKNOWN_GROUND_KMH, units);
   // A ban must not hide behind a list of gates.
   const cautions = [...(route.guide?.cautions ?? [])].sort(
     (a, b) => Number(b.kind === 'closed') - Number(a.kind === 'closed') || a.atM - b.atM,
@@ -71,6 +75,11 @@ export function SurfaceCard({
           />
         ))}
       </Row>
+      {isMostlyOffMap && (
+        <AppText variant="caption" color="quiet">
+          Off the map, the time assumes {assumed.value} {assumed.unit}.
+        </AppText>
+      )}
       {!route.guide && (
         <AppText variant="caption" color="quiet">
           Surfaces, cautions and turns appear once the server has matched this line to its map.

@@ -42,7 +42,9 @@ export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorPr
   );
   if (!audience) return fallback;
   const { state, ...symbol } =
-    STATES[scopes.length === 0 && !tracking ? 'visible' : linked && located ? 'sending' : 'waiting'];
+    STATES[
+      scopes.length === 0 && !tracking ? 'visible' : linked && located ? 'sending' : 'waiting'
+    ];
   const icon = <Icon {...symbol} size={sizes.smallIcon} />;
   if (look === 'line') {
     const sentence = state + audience;
@@ -65,7 +67,7 @@ export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorPr
           { pop: true },
         );
   return (
-    <Row role="status" gap="xs" grow={look === 'title'} style={look === 'card' && styles.card}>
+    <Row role="status" gap="hair" grow={look === 'title'} style={look === 'card' && styles.card}>
       <Touchable label={state + audience} onPress={showRiders} style={styles.audience}>
         <Row gap="xs">
           {icon}

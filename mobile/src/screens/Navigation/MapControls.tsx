@@ -9,6 +9,7 @@ import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { QuickMessageButton } from '../../components/together/QuickMessageButton';
 import { SosButton } from '../../components/together/SosButton';
+import { sizes, space } from '../../config/theme';
 import { endNavigation } from '../../services/guidance.service';
 import { RideNotices } from './RideNotices';
 import { RideOptionsSheet } from './RideOptionsSheet';
@@ -18,13 +19,20 @@ interface MapControlsProps {
   locked: boolean;
   onLock: (locked: boolean) => void;
   view: Pick<FollowCamera, 'following' | 'follow'>;
-  /** The open map is too low for four buttons down its edge. */
-  cramped: boolean;
+  /** Of the open map. */
+  height?: number;
 }
 
 /** What floats round the edges of the open map. Under the touch lock, only what must be held. */
-export function MapControls({ locked, onLock, view, cramped }: MapControlsProps): ReactElement {
+export function MapControls({
+  locked,
+  onLock,
+  view,
+  height = Infinity,
+}: MapControlsProps): ReactElement {
   const [optionsOpen, setOptionsOpen] = useState(false);
+  const railButtons = Math.floor((height - space.xs) / (sizes.control + space.xs));
+  const cramped = railButtons < 4;
   return (
     <Row grow gap="sm" style={styles.frame}>
       <Column grow gap="xs">
@@ -52,7 +60,7 @@ export function MapControls({ locked, onLock, view, cramped }: MapControlsProps)
       </Column>
       <Column gap="xs" style={styles.rail}>
         {!locked && (
-          <>
+          <Column gap="xs" style={railButtons < 3 && styles.abreast}>
             <RoundButton icon="close" label="End navigation" onPress={endNavigation} />
             <RoundButton
               icon="ellipsis-horizontal"
@@ -60,10 +68,11 @@ export function MapControls({ locked, onLock, view, cramped }: MapControlsProps)
               onPress={() => setOptionsOpen(true)}
             />
             {!cramped && <QuickMessageButton />}
-          </>
+          </Column>
         )}
-        <Column grow />
-        <SosButton holdOnly={locked} />
+        <Column style={styles.sos}>
+          <SosButton holdOnly={locked} />
+        </Column>
       </Column>
       {optionsOpen && <RideOptionsSheet onClose={() => setOptionsOpen(false)} />}
     </Row>
@@ -74,6 +83,8 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'stretch', minHeight: 0 },
   // Behind the rider, where it hides only road that has been ridden.
   foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'flex-start' },
+  abreast: { flexDirection: 'row' },
   // On a screen too short for them all, the rail overflows upward and SOS keeps its place.
   rail: { alignItems: 'flex-end', justifyContent: 'flex-end' },
+  sos: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -8,6 +8,7 @@ import { useNoticePlace } from '../../components/kit/useNoticePlace';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { sizes, space } from '../../config/theme';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useHeight } from '../../hooks/useHeight';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { phone } from '../../platform/phone';
 import { useIsNavigating } from '../../stores/guidanceStore';
@@ -15,8 +16,6 @@ import { CockpitMap } from './CockpitMap';
 import { CuePanel } from './CuePanel';
 import { MapControls } from './MapControls';
 import { RideFigures } from './RideFigures';
-
-const FULL_RAIL = 4 * sizes.control + space.gutter;
 
 const ignore = (): void => {};
 
@@ -45,8 +44,10 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
     paddingBottom: insets.bottom + space.gutter,
     paddingLeft: insets.left + space.sm,
   };
+  const [figuresHeight, measureFigures] = useHeight();
   // Over the figures, where they hide neither the cue nor the road ahead.
   useNoticePlace({
+    minHeight: figuresHeight,
     bottom: edges.paddingBottom,
     left: edges.paddingLeft,
     right: isLandscape
@@ -56,7 +57,9 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
   const gauges = (
     <Column gap="xs">
       <RecordingBar compact />
-      <RideFigures />
+      <Column onLayout={measureFigures}>
+        <RideFigures />
+      </Column>
     </Column>
   );
   // A screen that is covered by another may be laid out with no size.
@@ -88,7 +91,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
         >
           <MapControls
             locked={locked}
-            cramped={!!opening && opening.height < FULL_RAIL}
+            height={opening?.height}
             onLock={(isLocked) => {
               setLocked(isLocked);
               setFollowing(true);

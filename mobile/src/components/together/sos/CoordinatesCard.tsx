@@ -38,8 +38,12 @@ export function CoordinatesCard({ name, place }: CoordinatesCardProps): ReactEle
     <Card gap="xs">
       <Row>
         <Column grow gap="hair">
-          <AppText variant="rideFigure">{lat}</AppText>
-          <AppText variant="rideFigure">{lon}</AppText>
+          <AppText variant="rideFigure" allowFontScaling={false}>
+            {lat}
+          </AppText>
+          <AppText variant="rideFigure" allowFontScaling={false}>
+            {lon}
+          </AppText>
         </Column>
         <RoundButton icon="share-outline" label="Share position" onPress={share} />
       </Row>

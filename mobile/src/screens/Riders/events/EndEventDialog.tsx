@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { isStillOut } from '@dustline/core/crew/board';
 import { listNames } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
@@ -6,7 +7,7 @@ import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Dialog } from '../../../components/kit/Dialog';
-import { Row } from '../../../components/kit/Layout';
+import { Column, Row } from '../../../components/kit/Layout';
 import { countRiders } from '../../../components/riders/wording';
 import { useAction } from '../../../hooks/useAction';
 import { cancelEvent, moveEvent } from '../../../services/riders/scopeChanges.service';
@@ -27,24 +28,28 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
   const unseen = others.flatMap(({ standing, member }) =>
     standing === 'unseen' ? member.displayName : [],
   );
+  // However many are out, the dialog's buttons stay in view.
+  const maxHeight = useWindowDimensions().height / 3;
   return (
-    <>
-      <OpenAlerts alerts={alerts} now={now} />
-      {out.length > 0 && (
-        <AppText role="heading" variant="section">
-          {countRiders(out.length)} still out
-        </AppText>
-      )}
-      <FoldedList>
-        {out.map((entry) => (
-          <EntryRow key={entry.member.userId} entry={entry} now={now} />
-        ))}
-      </FoldedList>
-      {unseen.length > 0 && (
-        <Banner icon="eye-off" text={`There is no position for ${listNames(unseen)}.`} />
-      )}
-      {out.length + unseen.length === 0 && <Banner tone="success" text="Nobody is still out." />}
-    </>
+    <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
+      <Column>
+        <OpenAlerts alerts={alerts} now={now} />
+        {out.length > 0 && (
+          <AppText role="heading" variant="section">
+            {countRiders(out.length)} still out
+          </AppText>
+        )}
+        <FoldedList>
+          {out.map((entry) => (
+            <EntryRow key={entry.member.userId} entry={entry} now={now} />
+          ))}
+        </FoldedList>
+        {unseen.length > 0 && (
+          <Banner icon="eye-off" text={`There is no position for ${listNames(unseen)}.`} />
+        )}
+        {out.length + unseen.length === 0 && <Banner tone="success" text="Nobody is still out." />}
+      </Column>
+    </ScrollView>
   );
 }
 
