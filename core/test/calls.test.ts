@@ -125,6 +125,16 @@ it('speaks up only at the last station before a stretch beyond the tank’s rang
   expect(heard(null)).toEqual([]);
 });
 
+it('says when the last station lies out of sight of the route', () => {
+  const fuel = {
+    lengthM: 250_000,
+    pois: [{ ...at(800, 4000), atM: 4000, offsetM: 800 }],
+    unknown: [],
+  };
+  const course = withFuel(buildCourse({ geometry: northward([0], [250_000]) }), fuel, 200);
+  expect(heardOn(course)[0]).toContain('Off the route by 800 metres. Then none');
+});
+
 it('warns at the start, and a latecomer too, while the first station is out of range', () => {
   const line = northward([0], [300_000]);
   const fuel = { lengthM: 300_000, pois: [{ ...at(0, 250_000), atM: 250_000 }], unknown: [] };

@@ -33,7 +33,14 @@ interface SignDetails {
   surface: { surface: Exclude<Surface, 'unknown'> };
   caution: { caution: Caution['kind']; lengthM?: number; note?: string };
   /** `dryM` is set ahead of a stretch that a tank will not cover: at a station, or at the start. */
-  fuel: { name?: string; lengthM: number; dryM?: number; uncertain: boolean; atStart: boolean };
+  fuel: {
+    name?: string;
+    offsetM: number;
+    lengthM: number;
+    dryM?: number;
+    uncertain: boolean;
+    atStart: boolean;
+  };
   waypoint: { number: number; name?: string };
 }
 
@@ -123,6 +130,7 @@ export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | 
       lengthM: FORECOURT_M + (gap.from ? 0 : gap.toM - (tankRangeKm ?? 0) * 1000),
       atStart: !gap.from,
       name: gap.from?.name,
+      offsetM: gap.from?.offsetM ?? 0,
       dryM: exceedsRange(gap, tankRangeKm) ? gap.toM - gap.fromM : undefined,
       uncertain: gap.uncertain,
     }));

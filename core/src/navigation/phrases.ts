@@ -6,6 +6,7 @@ import type { Sign } from './course';
 
 // Closer than this, a distance is out of date before it has been said.
 export const HERE_M = 30;
+const IN_SIGHT_M = 150;
 
 const TURNS: Record<Cue['turn'], string> = {
   straight: 'Go straight on',
@@ -87,6 +88,7 @@ function factsOf(sign: Sign, distance: (metres: number) => string, percent: stri
     case 'fuel':
       return known(
         sign.name,
+        sign.offsetM > IN_SIGHT_M ? `Off the route by ${distance(sign.offsetM)}` : undefined,
         sign.dryM &&
           `${sign.atStart ? 'None' : 'Then none'}${sign.uncertain ? ' known' : ''} for ${distance(sign.dryM)}`,
       );
