@@ -29,3 +29,11 @@ test('a later format is refused, not misread', async () => {
   phone.disk.set('note/1.json', file('{"format":2,"value":"?"}'));
   await expect(noteOn(phone).load()).rejects.toThrow('needs a newer Dustline');
 });
+
+test('a log holds only ASCII, so that a cut never leaves half of a character', async () => {
+  const phone = await newPhone();
+  const log = phone.app(STORAGE).storedLog('log');
+  await log.append('Vršič 🏍');
+  expect(Math.max(...phone.disk.get('log')!.bytes)).toBeLessThan(128);
+  expect(await log.load()).toEqual(['Vršič 🏍']);
+});

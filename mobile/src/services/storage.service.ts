@@ -1,3 +1,4 @@
+import { asciiJson } from '@dustline/core/text/asciiJson';
 import { phone } from '../platform/phone';
 import { currentRider } from '../stores/sessionStore';
 import { createSerialQueue } from '../utils/serialQueue';
@@ -100,6 +101,7 @@ export const storedLog = <Value>(path: string): StoredLog<Value> => ({
       }
     });
   },
-  append: (value) => phone().files.append(path, `\n${encode(value)}`),
+  // iOS will not read a file as text if it holds half of a character.
+  append: (value) => phone().files.append(path, `\n${asciiJson(encode(value))}`),
   remove: () => phone().files.remove(path),
 });
