@@ -1,6 +1,7 @@
 import { divIcon, marker as createMarker, type Map as LeafletMap } from 'leaflet';
 import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+import { MarkerView } from '@dustline/mobile/src/components/map/MarkerView';
 import { motion } from '@dustline/mobile/src/config/theme';
 import type { SceneMarker } from '@dustline/mobile/src/platform/mapScene';
 
@@ -63,7 +64,7 @@ export const LeafletMarker = memo(function LeafletMarker({
       data-marker={marker.id}
       style={{ width, height, rotate, display: 'flex' }}
     >
-      {marker.view}
+      <MarkerView marker={marker} />
     </div>,
     host,
   );

@@ -2,11 +2,12 @@ import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
 import { courseOf, planOf } from '@dustline/core/planner/course';
 import { legsOf } from '@dustline/core/planner/plan';
+import { remembered } from '@dustline/core/remembered';
 import { measureLine } from '@dustline/core/route/grade';
 import { fillHeights } from '@dustline/core/route/heights';
 import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
-import { useLibraryStore } from '../stores/libraryStore';
+import { useLibraryStore, type RouteSummary } from '../stores/libraryStore';
 import { useNetworkStore } from '../stores/networkStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { api } from './api.service';
@@ -37,6 +38,9 @@ async function matchToMap(id: string): Promise<void> {
   await saveEnrichedRoute({ ...route, guide, geometry, ...measureLine(geometry) });
 }
 
+const unmatched = remembered((routes: RouteSummary[]) =>
+  routes.filter(({ hasGuide }) => !hasGuide),
+);
 const retryAt = new Map<string, number>();
 let matching = false;
 
@@ -46,11 +50,9 @@ export const enrichmentFeature: Feature = {
   async tick(now) {
     if (matching || !useNetworkStore.getState().online || useSessionStore.getState().expired)
       return;
-    const due = useLibraryStore
-      .getState()
-      .routes.find(
-        ({ id, updatedAt, hasGuide }) => !hasGuide && (retryAt.get(id + updatedAt) ?? 0) <= now,
-      );
+    const due = unmatched(useLibraryStore.getState().routes).find(
+      ({ id, updatedAt }) => (retryAt.get(id + updatedAt) ?? 0) <= now,
+    );
     if (!due) return;
     const version = due.id + due.updatedAt;
     matching = true;

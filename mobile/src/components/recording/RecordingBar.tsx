@@ -5,7 +5,6 @@ import { distanceMeasure, formatDistance, speedMeasure } from '@dustline/core/te
 import { radius, sizes, space } from '../../config/theme';
 import { pauseRecording, resumeRecording, stopRecording } from '../../services/recording.service';
 import { useLocationStore } from '../../stores/locationStore';
-import { useRecordingStore } from '../../stores/recordingStore';
 import { useUnits } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';
 import { AppText } from '../kit/AppText';
@@ -16,12 +15,13 @@ import { Column, Panel, Row } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
 import { recordingStatus } from './recordingStatus';
 import { timeMeasure } from './timeMeasure';
+import { useRecordingView } from './useRecordingView';
 
 export function RecordingBar({ compact }: { compact?: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const units = useUnits();
   const access = useLocationStore((state) => state.access);
-  const recording = useRecordingStore((state) => state.recording);
+  const recording = useRecordingView((view) => ({ ...view, elapsedS: Math.floor(view.elapsedS) }));
   if (!recording) return null;
 
   const openTripSave = (): void => navigation.navigate('TripSave');

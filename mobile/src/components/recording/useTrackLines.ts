@@ -1,13 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { SceneLine } from '../../platform/mapScene';
-import { useRecordingStore } from '../../stores/recordingStore';
 import { growingTrackLines } from './trackLines';
+import { useRecordingView } from './useRecordingView';
 
-/** The track that is being recorded. It does not grow on a screen that is covered. */
+/** The track that is being recorded. */
 export function useTrackLines(): SceneLine[] {
-  const focused = useIsFocused();
-  const points = useRecordingStore(({ recording }) => recording?.points);
-  const count = useRecordingStore(({ recording }) => (focused && recording?.pointCount) || 0);
-  return useMemo(() => (points ? growingTrackLines(points, count) : []), [points, count]);
+  const track = useRecordingView(({ points, pointCount }) => ({ points, pointCount }));
+  return useMemo(() => (track ? growingTrackLines(track.points, track.pointCount) : []), [track]);
 }

@@ -2,6 +2,7 @@ import { memo, useRef, useState, type ReactElement, type RefObject } from 'react
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import { MarkerView } from '../../../components/map/MarkerView';
 import type { SceneMarker } from '../../mapScene';
 import { fromLatLng, toLatLng } from './nativeCamera';
 
@@ -60,7 +61,7 @@ export const NativeMarker = memo(function NativeMarker({
         <View
           style={Platform.OS === 'ios' && { transform: [{ rotate: `${screenHeadingDeg}deg` }] }}
         >
-          {marker.view}
+          <MarkerView marker={marker} />
         </View>
       </View>
     </Marker>
