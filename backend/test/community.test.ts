@@ -69,7 +69,7 @@ describe('two riders who approach each other', () => {
   /** Rides both at 54 km/h from 900 m apart until they pass, and returns each one's warnings. */
   async function meet(
     riders: TestRider[],
-    { scopes = [] as { id: string }[], parked = false } = {},
+    { scopes = [] as { id: string }[], otherKmh = 54 } = {},
   ) {
     const middle = { lat: 40 + roads++, lon: 5 };
     const links = await Promise.all(riders.map((rider) => connect(server, rider)));
@@ -84,7 +84,7 @@ describe('two riders who approach each other', () => {
     for (let toGoM = 450; toGoM >= -75; toGoM -= 75) {
       server.advanceClock(5 * SECOND_MS);
       report(links[0], 0, toGoM, 54);
-      report(links[1], 180, parked ? 0 : toGoM, parked ? 0 : 54);
+      report(links[1], 180, (toGoM * otherKmh) / 54, otherKmh);
       await settle();
     }
     return links.map((link) => link.all('oncoming'));
@@ -102,8 +102,11 @@ describe('two riders who approach each other', () => {
     expect(await meet([await optedIn('Ana'), await server.signUp('Ben')])).toEqual([[], []]);
   });
 
-  test('get none if one is parked', async () => {
-    expect(await meet(await twoOptedIn(), { parked: true })).toEqual([[], []]);
+  test.each([
+    ['parked', 0],
+    ['only walking', 5],
+  ])('get none if one is %s', async (_state, otherKmh) => {
+    expect(await meet(await twoOptedIn(), { otherKmh })).toEqual([[], []]);
   });
 
   test('get none if one has blocked the other', async () => {

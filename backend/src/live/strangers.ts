@@ -7,6 +7,7 @@ import {
   oncomingDistanceM,
   type OncomingLog,
 } from '@dustline/core/live/oncoming';
+import { isRiding } from '@dustline/core/live/standstill';
 import { extendTrail, MOVING_KMH, type Sighting, type Trail } from '@dustline/core/live/trail';
 import { MINUTE_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
@@ -56,8 +57,11 @@ export class Strangers {
       this.unsaved.set(userId, { userId, cell: communityCellOf(sighting), seenAt });
     }
     const last = this.movers.get(userId)?.sighting;
-    const isParked = Math.max(sighting.speedKmh, last?.speedKmh ?? 0) < MOVING_KMH;
-    if (isParked || (last && sighting.t - last.t < MIN_REPORT_GAP_MS)) return;
+    // Following starts only at riding speed, or warnings could be used to find a rider walking at home.
+    const isUnderWay = last
+      ? Math.max(sighting.speedKmh, last.speedKmh) >= MOVING_KMH
+      : isRiding(sighting, this.context.now());
+    if (!isUnderWay || (last && sighting.t - last.t < MIN_REPORT_GAP_MS)) return;
     const report = { userId, sighting, shownIn };
     this.context.relay.publish(CHANNEL, report);
     this.follow(report);
