@@ -107,6 +107,15 @@ test('an event counts if it was live at the hold, and the alert outlives it', as
   expect((await olga.call(scopesApi.mine)).events).toEqual([]);
 });
 
+test('a repeat after the clock has jumped does not reach an event that ended before the hold', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  await eventOf({ state: 'ended' }, ana, ben);
+  server.advanceClock(60_000);
+  const { id } = await raiseSos(ben);
+  await raiseSos(ben, { id, heldAgoS: 3600 });
+  expect(await ana.call(sosApi.open)).toEqual([]);
+});
+
 test('an open alert follows membership, survives its group, and goes with its sender', async () => {
   const [ana, ben, rescuer] = await signUpAll(server, 'Ana', 'Ben', 'Rescuer');
   const { id } = await raiseSos(ana);

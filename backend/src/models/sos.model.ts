@@ -91,7 +91,8 @@ export function saveAlert(
     `WITH new_scopes AS (
        INSERT INTO sos_scopes SELECT $1, scope_id FROM memberships JOIN scopes ON id = scope_id
        WHERE user_id = $2 AND went_live AND (ended_at IS NULL OR ended_at >= $7) AND NOT EXISTS (
-         SELECT FROM sos_alerts WHERE id = $1 AND (resolved OR sender_id <> $2))
+         SELECT FROM sos_alerts
+         WHERE id = $1 AND (resolved OR sender_id <> $2 OR held_at > ended_at))
        ON CONFLICT DO NOTHING RETURNING scope_id
      )
      INSERT INTO sos_alerts AS alert (id, sender_id, lat, lon, fix_at, reason, held_at, changed_at)
