@@ -32,6 +32,7 @@ import {
 } from './support/live';
 import { oddPlace, spoilt } from './support/oddities';
 
+/** For each endpoint. Set FUZZ_RUNS for a deeper search. */
 const RUNS = Number(process.env.FUZZ_RUNS ?? 18);
 const server = builtServer();
 

@@ -74,13 +74,22 @@ test.each([
   ).rejects.toThrow(new RegExp(`^Stopped with 1: .*${advice}.*\n$`));
 });
 
-test('a role with too few rights is told what to ask for, until it can migrate', async () => {
+test('a missing PostGIS and missing rights are each named, until it can migrate', async () => {
   const database = await throwAwayDatabase();
   const url = new URL(database.url);
   const name = (url.username = url.password = url.pathname.slice(1));
   const migration = () => migrate(url.href, `${__dirname}/../migrations`);
   try {
     await runSql(database.url, `CREATE ROLE ${name} LOGIN PASSWORD '${name}'`);
+    // An empty table hides the catalogue's list of extensions from this role.
+    await runSql(
+      database.url,
+      `CREATE TABLE public.pg_available_extensions (name text);
+       ALTER ROLE ${name} SET search_path = public, pg_catalog;
+       GRANT SELECT ON public.pg_available_extensions TO ${name}`,
+    );
+    await expect(migration()).rejects.toThrow('Install PostGIS');
+    await runSql(database.url, 'DROP TABLE public.pg_available_extensions');
     await runSql(database.url, 'REVOKE CREATE ON SCHEMA public FROM PUBLIC');
     await expect(migration()).rejects.toThrow('may not create tables');
     await runSql(database.url, `GRANT CREATE ON SCHEMA public TO ${name}`);
