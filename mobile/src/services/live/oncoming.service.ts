@@ -4,6 +4,7 @@ import { logOncoming, oncomingDistanceM, type OncomingLog } from '@dustline/core
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { extendTrail, type Trail } from '@dustline/core/live/trail';
+import { remembered } from '@dustline/core/remembered';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
 import { SECOND_MS } from '@dustline/core/time';
@@ -19,7 +20,7 @@ import { loadSharedRoute } from './sharedRoutes.service';
 const SHOWN_MS = 10 * SECOND_MS;
 
 const trails = new Map<string, Trail>();
-const routeIndexes = new WeakMap<Route, LineIndex>();
+const indexOfRoute = remembered((route: Route) => new LineIndex(route.geometry));
 let log: OncomingLog = {};
 let eventRoute: { routeId: string; route: Route } | undefined;
 let routeLoading: Errand | undefined;
@@ -36,8 +37,7 @@ async function loadEventRoute(signal: AbortSignal): Promise<void> {
 
 function riddenRoute(): LineIndex | undefined {
   const route = eventRoute?.route ?? useMapStore.getState().activeRoute;
-  if (route && !routeIndexes.has(route)) routeIndexes.set(route, new LineIndex(route.geometry));
-  return route && routeIndexes.get(route);
+  return route && indexOfRoute(route);
 }
 
 function warn(riderIds: string[], detail: string): void {

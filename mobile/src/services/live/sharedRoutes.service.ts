@@ -9,17 +9,31 @@ import { riderPath, storedDocument } from '../storage.service';
 
 const FOLDER = 'shared-routes';
 
+const reads = new Map<string, Promise<Route | undefined>>();
+
+/** Several features want a live event's route at start-up, and a long one is slow to parse. */
+function readOnce(path: string): Promise<Route | undefined> {
+  const read =
+    reads.get(path) ??
+    storedDocument<Route>(path)
+      .load()
+      .finally(() => reads.delete(path));
+  reads.set(path, read);
+  return read;
+}
+
 /** A shared route never changes, so it is fetched once and then opens with no signal. */
 export async function loadSharedRoute(
   scopeId: string,
   routeId: string,
   signal?: AbortSignal,
 ): Promise<Route> {
-  const stored = storedDocument<Route>(riderPath(`${FOLDER}/${routeId}`));
-  const known = await stored.load();
+  const path = riderPath(`${FOLDER}/${routeId}`);
+  const known = await readOnce(path);
   if (known) return known;
   await requireServer();
   const route = await api(scopesApi.route, { params: { id: scopeId, routeId } }, { signal });
+  const stored = storedDocument<Route>(path);
   await stored.save(route).catch(async (error) => {
     phone().reportError(error);
     await stored.remove();
