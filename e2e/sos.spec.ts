@@ -99,4 +99,10 @@ test('acceptance 10: an SOS raised offline is delivered once the connection retu
   await a.setConnected(true);
   await expect(sosPage(b)).toContainText(formatCoordinates(spots.ford)[0]);
   await expect(a.button('Your SOS, Delivered')).toBeVisible();
+
+  await b.setConnected(false);
+  await b.place(spots.pass);
+  await b.tap('Navigate to');
+  await expect(b.page.getByRole('region', { name: 'Next cue' })).toContainText(/km.*Anna/);
+  await b.inspect('sos-bearing');
 });

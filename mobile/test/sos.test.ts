@@ -56,7 +56,8 @@ test('an alert is not delivered until another phone has it, and rings until it i
   );
   await sender.sos.resolveSos(id);
   await until(both, () => expect(both.flatMap((phone) => phone.cases())).toEqual([]));
-  expect(mate.notices.at(-1)).toBe('SOS from Anna was resolved by Anna.');
+  expect(mate.notices.at(-1)).toBe('Anna has resolved their SOS.');
+  expect(sender.state('Alert').sos).toBeUndefined();
 });
 
 test('with no fix and sharing off it goes anyway, and the position follows', async () => {

@@ -10,7 +10,7 @@ export function askToSignOut(): Promise<boolean> {
     title: calling ? 'Sign out with your SOS open?' : 'Sign out?',
     message: calling
       ? 'This phone stops sending it and your position, and you will not see who answers. If it is not delivered yet, nobody gets it until you sign in again.'
-      : 'Recording, navigation and sharing stop, and no SOS will reach you. Anything not synced yet waits on this phone until you sign in again.',
+      : 'Recording and navigation stop. Until you sign in again you share no position, no SOS reaches you, and anything not synced waits on this phone.',
     confirmLabel: 'Sign out',
     danger: calling,
     onConfirm: signOut,

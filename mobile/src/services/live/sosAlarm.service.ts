@@ -50,15 +50,20 @@ function announceArrival(sos: SosCase): void {
   });
 }
 
-function announceEnd(sos: SosCase): void {
-  const title = sosTitle(sos);
+function endingOf(sos: SosCase): string {
   const by = sos.alert?.resolvedByName;
+  if (!by) return `${sosTitle(sos)} is no longer open.`;
+  if (!sos.mine && by === sos.alert?.senderName) return `${by} has resolved their SOS.`;
+  return `${sosTitle(sos)} was resolved by ${by}.`;
+}
+
+function announceEnd(sos: SosCase): void {
   if (sos.resolving) {
     void phone().signals.dismissNotification(sos.id);
-    showNotice(`${title} is resolved.`, { tone: 'success' });
+    showNotice(`${sosTitle(sos)} is resolved.`, { tone: 'success' });
     return;
   }
-  const body = by ? `${title} was resolved by ${by}.` : `${title} is no longer open.`;
+  const body = endingOf(sos);
   tellNews({ id: sos.id, title: 'SOS over', body });
   raiseAlert({
     kind: 'message',
@@ -84,7 +89,7 @@ export function announceSos(cases: readonly SosCase[], before: readonly SosCase[
     } else if (!isOpen(sos)) {
       const replaced = cases.some((other) => isOpen(other) && senderOf(other) === senderOf(sos));
       if (isOpen(was) && !replaced && !hasLostHold(sos)) announceEnd(sos);
-    } else if (sos.mine && deliveryOf(sos) !== deliveryOf(was)) {
+    } else if (sos.mine && !sos.resolving && deliveryOf(sos) !== deliveryOf(was)) {
       announceProgress(sos);
     }
   }
@@ -95,5 +100,6 @@ export function announceSos(cases: readonly SosCase[], before: readonly SosCase[
     callingSince = undefined;
     clearAlert('sos');
   }
+  if (!cases.some((sos) => isOpen(sos) && !sos.resolving)) clearAlert('sos');
   tendSiren(Date.now());
 }
