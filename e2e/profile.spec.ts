@@ -99,3 +99,21 @@ test('a rider reads About, exports, and deletes the account on both phones', asy
   await second.tap('Remove');
   await expect(second.field('Email')).toBeVisible();
 });
+
+test('a phone that holds an earlier account’s rides asks before removing them', async ({
+  riderPhone,
+  server,
+}) => {
+  const phone = await riderPhone('Back again');
+  const { id, email } = phone.rider.user;
+  await server.context.db.rows('DELETE FROM users WHERE id = $1', [id]);
+  const { call } = await server.signIn(email);
+  await call(authApi.updateMe, { body: { displayName: 'Back again', safetyAccepted: true } });
+  await phone.page.evaluate(() => localStorage.removeItem('signed-in-rider'));
+  await phone.page.reload();
+  await phone.signIn(email);
+  await expect(phone.text('Keep your earlier rides?')).toBeVisible();
+  await phone.inspect('earlier-account');
+  await phone.tap('Keep');
+  await expect(phone.map()).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { EarlierAccountOverlay } from './src/components/account/EarlierAccountOverlay';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { TightText } from './src/components/kit/AppText';
 import { DialogHost } from './src/components/kit/Dialog';
@@ -59,6 +60,7 @@ export default function App(): ReactElement | null {
               </View>
               {riding && (
                 <>
+                  <EarlierAccountOverlay />
                   <GpxOverlay />
                   <LiveOverlay />
                 </>

@@ -166,8 +166,31 @@ test('deleting the account clears the phone, even if the first answer is lost', 
   await second.sync();
   expect(second.state('Session').expired).toBe(true);
   await second.signIn(server, email);
+  const { findEarlierAccount, removeEarlierAccount } = second.app(
+    'services/earlierAccount.service',
+  );
+  await removeEarlierAccount(await findEarlierAccount());
   await second.sync();
   expect([second.state('Library').trips, traces(second, id)]).toEqual([[], []]);
+});
+
+test('the rides of an account that the server lost can be kept in the new one', async () => {
+  const [phone] = await phonesOfOneRider(server, 1);
+  const { id, email } = riderOn(phone);
+  await phone.library.saveTrip(sampleTrip('Once only'));
+  await phone.library.saveRoute(sampleRoute('Ridge'));
+  await phone.sync();
+  await server.context.db.rows('DELETE FROM users WHERE id = $1', [id]);
+
+  await phone.signIn(server, email);
+  const { findEarlierAccount, adoptEarlierAccount } = phone.app('services/earlierAccount.service');
+  await adoptEarlierAccount(await findEarlierAccount());
+  await phone.sync();
+  expect(phone.state('Library')).toMatchObject({
+    routes: [{ name: 'Ridge', synced: true }],
+    trips: [{ name: 'Once only', synced: true }],
+  });
+  expect(await findEarlierAccount()).toBeUndefined();
 });
 
 test('an ended session does not pass for a deleted account', async () => {

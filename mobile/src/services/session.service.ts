@@ -1,5 +1,4 @@
 import { authApi } from '@dustline/core/api/auth';
-import type { User } from '@dustline/core/schemas/user';
 import { phone } from '../platform/phone';
 import { currentRider, useSessionStore } from '../stores/sessionStore';
 import { createSerialQueue } from '../utils/serialQueue';
@@ -15,10 +14,8 @@ import {
 import { FEATURES } from './features';
 import { syncLibrary } from './library.service';
 import { reconcileLocation } from './location.service';
-import { clearViewedTiles } from './offline/tileCache';
 import { adoptProfile, profileFeature, storedProfile, syncProfile } from './profile.service';
 import { closeFeatures, openFeatures, tick } from './pulse.service';
-import { eraseRider, storedRiderIds } from './storage.service';
 
 const inTurn = createSerialQueue();
 
@@ -75,16 +72,6 @@ export const restoreSession = (): Promise<void> =>
     await enter();
   });
 
-/** An address has one account at a time, so an earlier one was deleted from another phone. */
-async function eraseEarlierAccounts({ id, email }: User): Promise<void> {
-  for (const riderId of await storedRiderIds()) {
-    const kept = await storedProfile(riderId).load();
-    if (riderId === id || kept?.rider.email !== email) continue;
-    await eraseRider(riderId);
-    await clearViewedTiles();
-  }
-}
-
 export async function requestCode(email: string): Promise<void> {
   await api(authApi.requestCode, { body: { email } });
 }
@@ -108,7 +95,6 @@ export async function signIn(email: string, code: string): Promise<void> {
     await keepCredentials(user.id, token);
     useSessionStore.setState({ token, expired: false });
     await enter();
-    await eraseEarlierAccounts(user).catch(phone().reportError);
   });
 }
 

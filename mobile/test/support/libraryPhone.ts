@@ -4,7 +4,7 @@ import type * as Session from '../../src/services/session.service';
 import { HeadlessPhone } from './headlessPhone';
 
 const MODULES = [
-  ...['account', 'credentials', 'library', 'map', 'profile'].map(
+  ...['account', 'earlierAccount', 'credentials', 'library', 'map', 'profile'].map(
     (name) => `services/${name}.service`,
   ),
   ...['library', 'map', 'session'].map((name) => `stores/${name}Store`),
