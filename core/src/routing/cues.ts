@@ -61,16 +61,19 @@ function turnByAngle(angle: number): Cue['turn'] {
 /** The other ways on that could be taken for the right one. A closed way looks no different. */
 function rivalsOf(graph: Graph, from: number, to: number): number[] {
   const standing = Math.min(standingOf(graph, from), standingOf(graph, to));
-  return exitsOf(graph, graph.arcHead[from]).filter(
-    (arc) =>
-      arc !== to &&
-      arc !== (from ^ 1) &&
-      (standingOf(graph, arc) >= standing ||
-        (isSameRoad(graph, from, arc) &&
-          !isSameRoad(graph, from, to) &&
-          classOf(graph, arc) !== 'path')) &&
-      !isWrongWay(graph, arc),
-  );
+  const node = graph.arcHead[from];
+  const rivals: number[] = [];
+  for (let exit = graph.nodeFirstExit[node]; exit < graph.nodeFirstExit[node + 1]; exit++) {
+    const arc = graph.exitArc[exit];
+    if (arc === to || arc === (from ^ 1)) continue;
+    const takesName =
+      isSameRoad(graph, from, arc) &&
+      !isSameRoad(graph, from, to) &&
+      classOf(graph, arc) !== 'path';
+    if ((takesName || standingOf(graph, arc) >= standing) && !isWrongWay(graph, arc))
+      rivals.push(arc);
+  }
+  return rivals;
 }
 
 /** The arc that shows the rider's heading at step `i`: past a stub within a junction, the next. */

@@ -5,54 +5,77 @@ import type { Columns, Graph } from './graph';
 import { PROFILE_ORDER } from './profiles';
 import type { Snap } from './snap';
 
-/** The cost from a node to every other, ignoring one-ways and turns, so never above the true cost. */
-function costsFrom(links: Links, edgeCost: Float32Array, origin: number): Float64Array {
+/** Gives the cost from a node to every other. It ignores one-ways and turns, so is never too high. */
+function costFinder(links: Links, edgeCost: Float32Array): (origin: number) => Float64Array {
   const { nodeFirstExit, exitArc, arcHead } = links;
-  const costs = new Float64Array(nodeFirstExit.length - 1).fill(Infinity);
-  const queue = new FlatQueue<number>();
-  queue.push(origin, (costs[origin] = 0));
-  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
-    for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
-      const next = arcHead[exitArc[exit]];
-      const cost = costs[node] + edgeCost[exitArc[exit] >> 1];
-      if (cost < costs[next]) queue.push(next, (costs[next] = cost));
+  const exitHead = exitArc.map((arc) => arcHead[arc]);
+  const exitCost = new Float32Array(exitArc.length).map((_, exit) => edgeCost[exitArc[exit] >> 1]);
+  const costs = new Float64Array(nodeFirstExit.length - 1);
+  const queue = new FlatQueue<number>(exitArc.length + 1);
+  return (origin) => {
+    costs.fill(Infinity);
+    queue.push(origin, (costs[origin] = 0));
+    for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
+      for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
+        const next = exitHead[exit];
+        const cost = costs[node] + exitCost[exit];
+        if (cost >= costs[next]) continue;
+        costs[next] = cost;
+        if (nodeFirstExit[next + 1] - nodeFirstExit[next] > 1) queue.push(next, cost);
+      }
     }
-  }
-  return costs;
+    return costs;
+  };
 }
 
-function farthestNode(costs: Float64Array): number {
-  let farthest = 0;
-  let highest = -1;
-  for (let node = 0; node < costs.length; node++) {
-    if (costs[node] <= highest || costs[node] === Infinity) continue;
-    farthest = node;
-    highest = costs[node];
+/**
+ * Nodes of the largest network, each as many junctions as can be from those before it. Counting
+ * junctions puts them behind cities, where a loose bound would cost a search the most.
+ */
+function chooseLandmarks(links: Links, edgeCost: Float32Array, count: number): number[] {
+  const { nodeFirstExit, exitArc, arcHead } = links;
+  const isRidden = (edge: number): boolean => edgeCost[edge] < Infinity;
+  const [largest] = joinedEdges(links, isRidden).sort((a, b) => b.length - a.length);
+  if (!largest) return [];
+  const hops = new Float32Array(nodeFirstExit.length - 1).fill(Infinity);
+
+  function farthestAfter(taken: number): number {
+    hops[taken] = 0;
+    const reached = [taken];
+    for (const node of reached) {
+      for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
+        const next = arcHead[exitArc[exit]];
+        if (hops[next] <= hops[node] + 1 || !isRidden(exitArc[exit] >> 1)) continue;
+        hops[next] = hops[node] + 1;
+        reached.push(next);
+      }
+    }
+    let farthest = taken;
+    for (let node = 0; node < hops.length; node++)
+      if (hops[node] > hops[farthest] && hops[node] < Infinity) farthest = node;
+    return farthest;
   }
-  return farthest;
+
+  const landmarks = [farthestAfter(arcHead[2 * largest[0]])];
+  hops.fill(Infinity);
+  while (landmarks.length < count) landmarks.push(farthestAfter(landmarks[landmarks.length - 1]));
+  return landmarks;
 }
 
-/** Spreads landmarks round the rim of the largest network, each far from the others. */
 export function measureLandmarks(
   graph: Links & Pick<Columns, 'edgeCost'>,
   count: number,
 ): Columns['landmarkCost'] {
   const nodeCount = graph.nodeFirstExit.length - 1;
   const landmarkCost = new Float32Array(PROFILE_ORDER.length * nodeCount * count);
+  const landmarks = chooseLandmarks(graph, forProfile(graph.edgeCost, 'road'), count);
   for (const profile of PROFILE_ORDER) {
-    const edgeCost = forProfile(graph.edgeCost, profile);
+    const costsFrom = costFinder(graph, forProfile(graph.edgeCost, profile));
     const table = forProfile(landmarkCost, profile);
-    const networks = joinedEdges(graph, (edge) => edgeCost[edge] < Infinity);
-    const [largest] = networks.sort((a, b) => b.length - a.length);
-    if (!largest) continue;
-    const toNearest = costsFrom(graph, edgeCost, graph.arcHead[2 * largest[0]]);
-    for (let landmark = 0; landmark < count; landmark++) {
-      const costs = costsFrom(graph, edgeCost, farthestNode(toNearest));
-      for (let node = 0; node < nodeCount; node++) {
-        table[node * count + landmark] = costs[node];
-        if (landmark === 0 || costs[node] < toNearest[node]) toNearest[node] = costs[node];
-      }
-    }
+    landmarks.forEach((landmark, i) => {
+      const costs = costsFrom(landmark);
+      for (let node = 0; node < nodeCount; node++) table[node * count + i] = costs[node];
+    });
   }
   return landmarkCost;
 }
