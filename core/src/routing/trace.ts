@@ -6,7 +6,7 @@ import { alongArcM, snapsAround } from './snap';
 
 // Costs are in metres ridden on an open way, and the cheapest account of the whole line wins.
 const REACH_M = 50;
-const MAX_SNAPS = 12;
+const MAX_SNAPS = 24;
 /** Riders mostly go straight on and keep to the greater road, so noise alone makes no detour. */
 const RIGHT_ANGLE_COST = 25;
 const LESSER_WAY_COST = 25;
@@ -41,7 +41,7 @@ const cheapest = (guesses: Guess[]): Guess => guesses.reduce((a, b) => (b.cost <
 
 /** A precise line tells two close ways apart, yet one stray point of it costs no fortune. */
 const offsetCost = (offsetM: number, noiseM: number): number =>
-  8 * Math.log(1 + (offsetM / noiseM / 2.5) ** 2) + (offsetM / 12) ** 2;
+  8 * Math.log(1 + (offsetM / noiseM / 2.5) ** 2) + (offsetM / 8) ** 2;
 
 function turnCost(graph: Graph, from: number, to: number): number {
   if (to === (from ^ 1)) return UNLAWFUL_TURN_COST;
