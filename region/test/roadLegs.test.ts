@@ -1,7 +1,8 @@
 import { lengthM } from '@dustline/core/geo/line';
-import { distanceM } from '@dustline/core/geo/point';
+import { distanceM, travel } from '@dustline/core/geo/point';
 import { measureLine } from '@dustline/core/route/grade';
 import { readGraph } from '@dustline/core/routing/graph';
+import { Router } from '@dustline/core/routing/router';
 import { ORIGIN } from '../../core/test/support/lines';
 import type { Tags } from '../src/sources';
 import { sketch } from './support/sketch';
@@ -53,6 +54,21 @@ describe('snapping', () => {
     expect(() =>
       map.router.leg({ from: { lat: 90, lon: 180 }, to: ORIGIN, profile: 'road' }),
     ).toThrow(refusal('outside_region'));
+  });
+
+  test('a point is not moved across a fjord to the network on its other shore', () => {
+    const fjord = sketch('A       B\nC       D', { AB: {}, CD: {} }, { scaleM: 1500 });
+    const from = travel(fjord.places.A, 180, 600);
+    expect(() => fjord.router.leg({ from, to: fjord.places.D, profile: 'road' })).toThrow(
+      refusal('no_path'),
+    );
+  });
+
+  test('a scrap is told from the network without searching all of that', () => {
+    const router = new Router(map.graph, { covers: () => true, maxSteps: 0 });
+    expect(() => router.leg({ from: map.places.A, to: map.places.Z, profile: 'road' })).toThrow(
+      refusal('no_path'),
+    );
   });
 
   test('a leg to a place just past a locked gate stops at the gate', () => {

@@ -31,6 +31,11 @@ describe('access', () => {
     [{ 'motor_vehicle:forward': 'no' }, LONG],
     [{ access: 'destination' }, LONG],
     [{ smoothness: 'impassable' }, LONG],
+    [{ vehicle: 'yes', motor_vehicle: 'forestry' }, LONG],
+    [{ motor_vehicle: 'forestry;destination' }, LONG],
+    [{ highway: 'construction', construction: 'track' }, LONG],
+    [{ area: 'yes' }, LONG],
+    [{ service: 'emergency_access' }, LONG],
     [{ access: 'no', vehicle: 'yes' }, SHORT],
     [{ motor_vehicle: 'private', motorcycle: 'permissive' }, SHORT],
     [{ motorcar: 'no', foot: 'no' }, SHORT],
@@ -52,6 +57,11 @@ describe('access', () => {
     [{ barrier: 'gate', access: 'no', motorcycle: 'yes' }, SHORT],
     [{ barrier: 'gate' }, SHORT],
     [{ barrier: 'cattle_grid' }, SHORT],
+    [{ barrier: 'cattle_grid;block' }, LONG],
+    [{ barrier: 'stones' }, LONG],
+    [{ access: 'private' }, LONG],
+    [{ amenity: 'parking', access: 'private' }, SHORT],
+    [{ highway: 'crossing', motor_vehicle: 'no' }, SHORT],
   ])('a node with %j gives %s on every profile', (tags, expected) => {
     const map = shortcut({}, tags);
     for (const profile of PROFILES) expect(map.ride('A', 'D', profile)).toBe(expected);
@@ -76,10 +86,36 @@ describe('access', () => {
     expect(map.ride('B', 'C')).toBe('BEFC');
   });
 
+  test('road takes a long rough track before it rides through a destination way', () => {
+    const map = sketch(
+      'A B C D\n\n  E F',
+      {
+        AB: {},
+        BC: { access: 'destination' },
+        CD: {},
+        BEFC: { highway: 'track', tracktype: 'grade5' },
+      },
+      { scaleM: 2000 },
+    );
+    expect(map.ride('A', 'D', 'road')).toBe(LONG);
+  });
+
+  test('a locked gate on a junction is passed from no side', () => {
+    const map = sketch(
+      'A B C\n  D',
+      { ABC: {}, BD: {}, ADC: {} },
+      { nodes: { B: { barrier: 'gate', locked: 'yes' } } },
+    );
+    expect([map.ride('A', 'C'), map.ride('C', 'A')]).toEqual(['ADC', 'CDA']);
+  });
+
   test.each<[Tags, string, string]>([
     [{ oneway: 'yes' }, SHORT, 'DCFEBA'],
     [{ oneway: '-1' }, LONG, 'DCXBA'],
     [{ highway: 'motorway' }, SHORT, 'DCFEBA'],
+    [{ highway: 'motorway_link' }, SHORT, 'DCFEBA'],
+    [{ highway: 'motorway_link', oneway: 'no' }, SHORT, 'DCXBA'],
+    [{ oneway: 'no', 'oneway:motorcycle': '-1' }, LONG, 'DCXBA'],
     [{ oneway: 'yes', 'oneway:motorcycle': 'no' }, SHORT, 'DCXBA'],
   ])('%j gives %s out and %s back', (tags, out, back) => {
     expect([shortcut(tags).ride('A', 'D'), shortcut(tags).ride('D', 'A')]).toEqual([out, back]);
@@ -138,6 +174,9 @@ describe('turn restrictions', () => {
     ['CD D DG', { 'restriction:conditional': 'no_right_turn @ (07:00-09:00)' }, ROUND],
     ['CD D DG', { restriction: 'no_right_turn', except: 'bicycle' }, ROUND],
     ['CD D DG', { restriction: 'no_right_turn', except: 'psv; motorcycle' }, DIRECT],
+    ['CD D DG', { restriction: 'no_right_turn_on_red' }, DIRECT],
+    ['CD D DG', { restriction: 'no_right_turn', 'restriction:motorcycle': 'none' }, DIRECT],
+    ['CD D DG', { restriction: 'no_entry', 'restriction:vehicle:conditional': 'none @ Su' }, ROUND],
     ['CD D DG', { 'restriction:hgv': 'no_right_turn' }, DIRECT],
     ['AB D DG', { restriction: 'no_right_turn' }, DIRECT],
     ['CD D XY', { restriction: 'only_straight_on' }, DIRECT],
@@ -171,7 +210,30 @@ describe('turn restrictions', () => {
   });
 });
 
+describe('ferries', () => {
+  const strait = (tags: Tags) =>
+    sketch('A B M C D', { AB: {}, BC: { route: 'ferry', ...tags }, CD: {} }, { scaleM: 1000 });
+
+  test('one that carries vehicles is taken with a caution, but no leg ends at sea', () => {
+    const map = strait({ motorcar: 'yes' });
+    for (const profile of PROFILES) expect(map.ride('A', 'D', profile)).toBe('ABCD');
+    expect(map.leg('A', 'D').guide.cautions).toEqual([
+      { kind: 'ferry', atM: expect.closeTo(2000, -1), lengthM: expect.closeTo(4000, -1) },
+    ]);
+    expect(() => map.leg('A', 'M')).toThrow('No road or track');
+  });
+
+  test.each<Tags>([{}, { motor_vehicle: 'yes', motorcycle: 'no' }])('one with %j is not', (tags) =>
+    expect(() => strait(tags).leg('A', 'D')).toThrow('No way that is open'),
+  );
+});
+
 describe('cautions', () => {
+  test('a limit for lorries is no caution', () => {
+    const map = shortcut({ 'motor_vehicle:conditional': 'no @ (weight > 3.5)' });
+    expect(map.leg('A', 'D').guide.cautions).toEqual([]);
+  });
+
   test.each<[Tags, Tags, object]>([
     [{}, { barrier: 'gate' }, { kind: 'gate', atM: 400 }],
     [{}, { ford: 'yes' }, { kind: 'ford', atM: 400 }],

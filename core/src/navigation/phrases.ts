@@ -33,6 +33,7 @@ const SURFACES: Record<Sign<'surface'>['surface'], string> = {
 const CAUTIONS: Record<Sign<'caution'>['caution'], string> = {
   gate: 'Gate',
   ford: 'Ford',
+  ferry: 'Ferry',
   permit: 'Permit needed',
   seasonal: 'Seasonal closure',
   closed: 'Closed to motorcycles',

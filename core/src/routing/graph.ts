@@ -43,7 +43,7 @@ const COLUMNS = {
   stateArc: Uint32Array,
   stateFirstTurn: Uint32Array,
   turnState: Uint32Array,
-  turnCost: Uint16Array,
+  turnCost: Uint32Array,
   /** For each profile, each node's cost to each landmark. */
   landmarkCost: Float32Array,
   /** Names, numbers and notes. Text 0 is empty. */

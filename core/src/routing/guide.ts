@@ -6,7 +6,7 @@ import { toTenths, type Path } from './path';
 import { readText } from './texts';
 import { FLAG, WAY_SURFACES } from './ways';
 
-const CAUTION_KINDS = ['closed', 'gate', 'ford', 'permit', 'seasonal'] as const;
+const CAUTION_KINDS = ['closed', 'gate', 'ford', 'ferry', 'permit', 'seasonal'] as const;
 const ANY_CAUTION = CAUTION_KINDS.reduce((flags, kind) => flags | FLAG[kind], 0);
 /** Like cautions this close together are one, as is a ford mapped as both a way and a node. */
 const SAME_CAUTION_M = 15;

@@ -59,7 +59,7 @@ export const PROFILES: Record<RidingProfile, Preferences> = {
 export const PROFILE_ORDER = ridingProfileSchema.options;
 
 /** Dearer than any detour, so a destination-only way is entered only when no other way leads there. */
-export const DESTINATION_COST = 60_000;
+export const DESTINATION_COST = 100_000_000;
 
 /**
  * For entering a dead end. Every way to a place inside pays it alike, so it only keeps a rider from

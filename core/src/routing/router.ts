@@ -8,11 +8,13 @@ import { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { guideAlong, ridingTimeS } from './guide';
 import { pathLine, toTenths, type Path } from './path';
-import { cheapestPath, placeGoal, tarmacGoal } from './search';
+import { cheapestPath, isCutOff, placeGoal, tarmacGoal } from './search';
 import { snapsAround, type Snap } from './snap';
 import { FLAG } from './ways';
 
 const MAX_SNAP_M = 1000;
+/** A point by a network moves no further than this to another, so it never crosses a fjord. */
+const MAX_HOP_M = 150;
 // Most points lie on or beside a way, so the search for one starts small.
 const SNAP_RADII_M = [10, 60, 250, MAX_SNAP_M];
 
@@ -39,7 +41,9 @@ export class Router {
     const { graph, frontier } = this;
     const edgeCost = forProfile(graph.edgeCost, profile);
     const between = (start: Snap, end: Snap): Path | undefined =>
-      cheapestPath(graph, frontier, edgeCost, start, placeGoal(graph, profile, end));
+      isCutOff(graph, profile, start, end)
+        ? undefined
+        : cheapestPath(graph, frontier, edgeCost, start, placeGoal(graph, profile, end));
 
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
     const direct = between(this.nearestWay(from, profile), this.nearestWay(to, profile));
@@ -77,11 +81,18 @@ export class Router {
     ));
   }
 
+  /** The places near a point where a leg can begin or end, nearest first. */
+  private waysAround(point: LatLon, profile: RidingProfile, radiusM: number): Snap[] {
+    const { graph } = this;
+    const edgeCost = forProfile(graph.edgeCost, profile);
+    return snapsAround(graph, point, radiusM).filter(
+      ({ edge }) => edgeCost[edge] < Infinity && !(graph.edgeFlags[edge] & FLAG.ferry),
+    );
+  }
+
   private nearestWay(point: LatLon, profile: RidingProfile): Snap {
-    const edgeCost = forProfile(this.graph.edgeCost, profile);
     for (const radiusM of SNAP_RADII_M) {
-      const snaps = snapsAround(this.graph, point, radiusM);
-      const nearest = snaps.find(({ edge }) => edgeCost[edge] < Infinity);
+      const [nearest] = this.waysAround(point, profile, radiusM);
       if (nearest) return nearest;
     }
     throw this.options.covers(point)
@@ -93,9 +104,10 @@ export class Router {
   private nearestByNetwork(point: LatLon, profile: RidingProfile): Map<number, Snap> {
     const networks = forProfile(this.graph.edgeNetwork, profile);
     const nearest = new Map<number, Snap>();
-    for (const snap of snapsAround(this.graph, point, MAX_SNAP_M)) {
-      const network = networks[snap.edge];
-      if (network > 0 && !nearest.has(network)) nearest.set(network, snap);
+    const snaps = this.waysAround(point, profile, MAX_SNAP_M).filter(({ edge }) => networks[edge]);
+    for (const snap of snaps) {
+      if (snap.offsetM > snaps[0].offsetM + MAX_HOP_M) break;
+      if (!nearest.has(networks[snap.edge])) nearest.set(networks[snap.edge], snap);
     }
     return nearest;
   }

@@ -1,5 +1,5 @@
 import type { RidingProfile } from '../schemas/route';
-import { edgeLengthM, exitsOf, hasFlag, isLawful } from './arcs';
+import { edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
 import type { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { lowerBoundTo } from './landmarks';
@@ -45,6 +45,26 @@ export const tarmacGoal = (graph: Graph): Goal => ({
   placeOn: (arc) => (hasFlag(graph, arc, FLAG.tarmac) ? 0 : -1),
   leastCostAfter: () => 0,
 });
+
+/**
+ * Whether walking back from `end` meets neither `start` nor the main network. That is soon told on
+ * a scrap or an island, where a search would first ride every road of the region.
+ */
+export function isCutOff(graph: Graph, profile: RidingProfile, start: Snap, end: Snap): boolean {
+  const edgeCost = forProfile(graph.edgeCost, profile);
+  const networks = forProfile(graph.edgeNetwork, profile);
+  const isReached = (edge: number): boolean => edge === start.edge || networks[edge] === 1;
+  if (isReached(end.edge)) return false;
+  const nodes = new Set([graph.arcHead[2 * end.edge], graph.arcHead[2 * end.edge + 1]]);
+  for (const node of nodes) {
+    if (graph.nodeFlags[node] & FLAG.closed) continue;
+    for (const arc of exitsOf(graph, node)) {
+      if (isReached(arc >> 1)) return false;
+      if (isLawful(graph, arc ^ 1) && edgeCost[arc >> 1] < Infinity) nodes.add(graph.arcHead[arc]);
+    }
+  }
+  return true;
+}
 
 interface Departure {
   arc: number;

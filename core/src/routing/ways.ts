@@ -40,4 +40,5 @@ export const FLAG = {
   offGround: 1 << 10,
   /** Part of a paved road that leads somewhere, unlike a concrete bridge on a gravel road. */
   tarmac: 1 << 11,
+  ferry: 1 << 12,
 } as const;

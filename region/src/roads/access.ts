@@ -5,6 +5,7 @@ import type { Tags } from '../sources';
 export const VEHICLE_KEYS = ['motorcycle', 'motor_vehicle', 'vehicle'];
 const ACCESS_KEYS = [...VEHICLE_KEYS, 'access'];
 const MOTOR_KEYS = ['motorcycle', 'motor_vehicle'];
+const FERRY_KEYS = [...MOTOR_KEYS, 'motorcar', 'vehicle'];
 
 // From the most open down, since a list such as "forestry;destination" admits each of its users.
 const ACCESS_VALUES: [flags: number, values: string[]][] = [
@@ -20,9 +21,10 @@ const OPEN_BARRIERS = new Set(
   ),
 );
 const SOLID_BARRIERS = new Set(
-  `bollard block jersey_barrier chain rope log debris rock planter wall fence hedge ditch guard_rail
-  stile horse_stile turnstile full-height_turnstile kissing_gate cycle_barrier motorcycle_barrier
-  bus_trap sump_buster`.split(/\s+/),
+  `bollard block jersey_barrier chain rope log fallen_tree debris rock rocks stone stones boulder
+  planter tyres wall retaining_wall city_wall fence hedge ditch ravine berm embankment guard_rail
+  cable_barrier handrail stile horse_stile turnstile full-height_turnstile kissing_gate wicket_gate
+  cycle_barrier motorcycle_barrier bus_trap sump_buster tank_trap`.split(/\s+/),
 );
 
 /** What a way or a node means for a rider, and the words that go with a seasonal caution. */
@@ -31,6 +33,7 @@ export interface Passage {
   note: string;
 }
 
+const OPEN: Passage = { flags: 0, note: '' };
 export const CLOSED: Passage = { flags: FLAG.closed, note: '' };
 
 export const listOf = (value: string = ''): string[] => value.split(';').map((item) => item.trim());
@@ -50,17 +53,22 @@ const directedKeys = (direction: string): string[] =>
 const FORWARD_KEYS = directedKeys('forward');
 const BACKWARD_KEYS = directedKeys('backward');
 const CONDITIONAL_KEYS = ACCESS_KEYS.map((key) => `${key}:conditional`);
+/** A condition such as "no @ (weight > 3.5)", which no motorcycle meets. */
+const SIZE_LIMIT = /^[^@]*@[\s(]*\w*(weight|length|width|height|axleload)\w*\s*>[^@]*$/;
 const ONEWAY_KEYS = [...VEHICLE_KEYS.map((key) => `oneway:${key}`), 'oneway'];
-
-export const firstValue = (tags: Tags, keys: string[]): string | undefined =>
-  keys.map((key) => tags[key]).find(Boolean);
 
 /** `access=yes` on a footpath invites walkers; only a motor key opens it to motorcycles. */
 export const expresslyAllowsMotorcycles = (tags: Tags): boolean =>
   (accessBy(tags, MOTOR_KEYS) ?? FLAG.closed) !== FLAG.closed;
 
+/** Most ferries that say nothing of vehicles carry only people. */
+export const isVehicleFerry = (tags: Tags): boolean =>
+  tags.route === 'ferry' && (accessBy(tags, FERRY_KEYS) ?? FLAG.closed) !== FLAG.closed;
+
 function withCautions(tags: Tags, flags: number): Passage {
-  const condition = firstValue(tags, CONDITIONAL_KEYS);
+  const condition = CONDITIONAL_KEYS.map((key) => tags[key]).find(
+    (rule) => rule && !SIZE_LIMIT.test(rule),
+  );
   const season = isSet(tags.seasonal) && tags.seasonal !== 'yes' ? `Open in ${tags.seasonal}` : '';
   const isFord = isSet(tags.ford) || tags.highway === 'ford';
   const seasonal = condition || isSet(tags.seasonal) || tags.winter_service === 'no';
@@ -72,7 +80,8 @@ function withCautions(tags: Tags, flags: number): Passage {
 }
 
 function onewayFlags(tags: Tags, impliesOneway: boolean): number {
-  const oneway = firstValue(tags, ONEWAY_KEYS) ?? (impliesOneway ? 'yes' : 'no');
+  const oneway =
+    ONEWAY_KEYS.map((key) => tags[key]).find(Boolean) ?? (impliesOneway ? 'yes' : 'no');
   if (['yes', 'true', '1'].includes(oneway)) return FLAG.noBackward;
   if (['-1', 'reverse'].includes(oneway)) return FLAG.noForward;
   // Its direction changes by the hour, so neither can be relied on.
@@ -89,10 +98,15 @@ export function wayPassage(tags: Tags, impliesOneway: boolean): Passage {
   return flags & FLAG.noForward && flags & FLAG.noBackward ? CLOSED : withCautions(tags, flags);
 }
 
+/** A private car park or a footpath's crossing may share a node with a road that it does not close. */
+const isWayside = (tags: Tags): boolean =>
+  !!(tags.amenity ?? tags.shop ?? tags.tourism ?? tags.leisure) || tags.highway === 'crossing';
+
 export function nodePassage(tags: Tags): Passage {
-  const { barrier = 'no' } = tags;
-  const isSolid = SOLID_BARRIERS.has(barrier);
+  if (!tags.barrier && !tags.ford && isWayside(tags)) return OPEN;
+  const barriers = listOf(tags.barrier ?? 'no').filter((barrier) => !OPEN_BARRIERS.has(barrier));
+  const isSolid = barriers.some((barrier) => SOLID_BARRIERS.has(barrier));
   const access = accessBy(tags, ACCESS_KEYS) ?? (isSolid ? FLAG.closed : 0);
   if (access === FLAG.closed || tags.locked === 'yes') return CLOSED;
-  return withCautions(tags, access | (isSolid || OPEN_BARRIERS.has(barrier) ? 0 : FLAG.gate));
+  return withCautions(tags, access | (barriers.length > 0 && !isSolid ? FLAG.gate : 0));
 }

@@ -1,6 +1,6 @@
 import { exitsOf, type Links } from '@dustline/core/routing/arcs';
 import type { OsmRelation } from '../sources';
-import { firstValue, listOf, VEHICLE_KEYS } from './access';
+import { listOf, VEHICLE_KEYS } from './access';
 import type { SplitWays } from './edges';
 
 // A leg has no time of day, so a restriction that holds only at some hours is always obeyed.
@@ -19,7 +19,11 @@ export interface Restriction {
 function ruleFor({ tags }: OsmRelation): string | undefined {
   const isExempt = listOf(tags.except).some((vehicle) => VEHICLE_KEYS.includes(vehicle));
   if (isExempt || !RESTRICTION_KEYS.includes(tags.type ?? '')) return undefined;
-  return firstValue(tags, RESTRICTION_KEYS)?.match(/^(no|only)_\w+/)?.[0];
+  const rule = RESTRICTION_KEYS.map((key) => tags[key])
+    .find((value) => value && !/^none\s*@/.test(value))
+    ?.match(/^(no|only)_\w+/)?.[0];
+  // "No right turn on red" only makes a rider wait for green.
+  return rule?.endsWith('_on_red') ? undefined : rule;
 }
 
 const membersOf = ({ members }: OsmRelation, role: string, type: string): number[] =>

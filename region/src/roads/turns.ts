@@ -15,6 +15,7 @@ import type { Restriction } from './restrictions';
 const RIGHT_ANGLE_COST = 6;
 const U_TURN_COST = 90;
 const GATE_COST = 30;
+const BOARDING_COST = 1800;
 const FREE_TURN_DEG = 25;
 
 export type Turns = Pick<Columns, 'stateArc' | 'stateFirstTurn' | 'turnState' | 'turnCost'>;
@@ -51,10 +52,12 @@ function costOfTurn(network: Network, from: number, to: number, isJunction: bool
   const entersDestination =
     !hasFlag(network, from, FLAG.destination) &&
     (hasFlag(network, to, FLAG.destination) || nodeFlags & FLAG.destination);
+  const boards = hasFlag(network, to, FLAG.ferry) && !hasFlag(network, from, FLAG.ferry);
   return (
     pocketCost +
     (isJunction && angle > FREE_TURN_DEG ? Math.round((RIGHT_ANGLE_COST * angle) / 90) : 0) +
     (nodeFlags & FLAG.gate ? GATE_COST : 0) +
+    (boards ? BOARDING_COST : 0) +
     (entersDestination ? DESTINATION_COST : 0)
   );
 }
@@ -109,6 +112,6 @@ export function lawfulTurns(network: Network, restrictions: Restriction[]): Turn
     stateArc,
     stateFirstTurn,
     turnState: new Uint32Array(turnState),
-    turnCost: new Uint16Array(turnCost),
+    turnCost: new Uint32Array(turnCost),
   };
 }

@@ -5,6 +5,7 @@ import {
   CLOSED,
   expresslyAllowsMotorcycles,
   isSet,
+  isVehicleFerry,
   listOf,
   wayPassage,
   type Passage,
@@ -36,7 +37,7 @@ const HIGHWAYS = meanings<WayClass>({
   primary: 'primary primary_link',
   secondary: 'secondary secondary_link',
   tertiary: 'tertiary tertiary_link',
-  lane: 'unclassified road',
+  lane: 'unclassified road ford',
   street: 'residential living_street',
   service: 'service',
   track: 'track',
@@ -75,17 +76,32 @@ function speedLimitKmh({ maxspeed = '' }: Tags): number {
   return limit >= 5 ? limit : Infinity;
 }
 
+/** A crossing counts as a service road, which is as slow and which no profile seeks. */
+function ferryTraits(tags: Tags): WayTraits {
+  const { flags, note } = wayPassage(tags, false);
+  return {
+    wayClass: 'service',
+    surface: 'unknown',
+    speedKmh: CLASS_SPEED_KMH.service,
+    flags: flags | FLAG.ferry | FLAG.offGround,
+    name: tags.name ?? '',
+    ref: '',
+    note,
+  };
+}
+
 /** What a way is to a rider. Closed ways have traits too, so that a line on one can be told so. */
 export function wayTraits(tags: Tags): WayTraits | undefined {
+  if (isVehicleFerry(tags)) return ferryTraits(tags);
   const mapped = HIGHWAYS.get(tags.highway);
   if (!mapped || tags.area === 'yes') return undefined;
-  const isForMotors =
-    mapped !== 'path' || (tags.highway !== 'steps' && expresslyAllowsMotorcycles(tags));
+  const needsLeave = mapped === 'path' || tags.service === 'emergency_access';
+  const isForMotors = !needsLeave || (tags.highway !== 'steps' && expresslyAllowsMotorcycles(tags));
   const wayClass = isForMotors && tags.highway === 'pedestrian' ? 'service' : mapped;
   const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
   const { flags, note } =
-    isForMotors && tags.smoothness !== 'impassable'
-      ? wayPassage(tags, isRoundabout || tags.highway === 'motorway')
+    isForMotors && tags.smoothness !== 'impassable' && tags.impassable !== 'yes'
+      ? wayPassage(tags, isRoundabout || wayClass === 'motorway')
       : CLOSED;
   const surface = surfaceOf(tags, wayClass, flags === FLAG.closed);
   return {

@@ -45,9 +45,10 @@ export function sketch(drawing: string, ways: Record<string, Tags>, extras: Extr
       })),
       ways: wayNames.map((name, id) => ({
         id,
-        tags: ways[name].highway
-          ? ways[name]
-          : { highway: 'unclassified', surface: 'asphalt', ...ways[name] },
+        tags:
+          ways[name].highway || ways[name].route
+            ? ways[name]
+            : { highway: 'unclassified', surface: 'asphalt', ...ways[name] },
         nodeIds: Float64Array.from(name, (letter) => letter.charCodeAt(0)),
         coordinates: Float64Array.from(line(name).flat() as number[]),
       })),

@@ -8,6 +8,7 @@ import { TurnArrow } from './TurnArrow';
 const CAUTION_ICONS: Record<Caution['kind'], IconName> = {
   gate: 'lock-open',
   ford: 'water',
+  ferry: 'boat',
   permit: 'document-text',
   seasonal: 'calendar',
   closed: 'ban',

@@ -28,6 +28,7 @@ const SURFACE_NAMES: Record<Surface, string> = {
 const CAUTIONS: Record<Caution['kind'], { title: string; icon: IconName }> = {
   gate: { title: 'Gate, which may be locked', icon: 'lock-open' },
   ford: { title: 'Ford', icon: 'water' },
+  ferry: { title: 'Ferry: check its sailings', icon: 'boat' },
   permit: { title: 'Permit needed', icon: 'document-text' },
   seasonal: { title: 'Closed at times', icon: 'calendar' },
   closed: { title: 'Closed to motorcycles', icon: 'ban' },
