@@ -1,11 +1,13 @@
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
+import type { Bounds } from '@dustline/core/geo/bounds';
 import type { OsmNode, OsmRelation, Tags } from '@dustline/region/sources';
 
 export interface OsmDraft {
   nodes: OsmNode[];
   ways: { id: number; tags: Tags; nodeIds: number[] }[];
   relations: OsmRelation[];
+  box?: Bounds;
 }
 
 const deltas = (values: number[]): number[] =>
@@ -32,7 +34,7 @@ function fileBlock(type: string, content: Uint8Array): Buffer {
 }
 
 /** The bytes of a small .osm.pbf file. Field numbers are those of osmformat.proto. */
-export function encodeOsm({ nodes, ways, relations }: OsmDraft): Buffer {
+export function encodeOsm({ nodes, ways, relations, box }: OsmDraft): Buffer {
   const strings = new Map([['', 0]]);
   const stringId = (text = ''): number => {
     const id = strings.get(text) ?? strings.size;
@@ -70,6 +72,10 @@ export function encodeOsm({ nodes, ways, relations }: OsmDraft): Buffer {
   const list = (field: number, items: Uint8Array[]): Uint8Array =>
     message((pbf) => items.forEach((item) => pbf.writeBytesField(field, item)));
   const header = message((pbf) => {
+    const sides = box ? [box.west, box.east, box.north, box.south] : [];
+    const writeSides = (inner: PbfWriter): void =>
+      sides.forEach((side, i) => inner.writeSVarintField(i + 1, Math.round(side * 1e9)));
+    if (box) pbf.writeBytesField(1, message(writeSides));
     pbf.writeStringField(4, 'OsmSchema-V0.6');
     pbf.writeStringField(4, 'DenseNodes');
   });

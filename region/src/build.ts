@@ -1,7 +1,7 @@
 import { resolve, sep } from 'node:path';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { writeManifest } from './manifest';
-import { coverageOf } from './osm/mappedArea';
+import { coverageOf } from './osm/coverage';
 import { buildPlaces } from './places/places';
 import { readSources } from './readSources';
 import { replacePack } from './replacePack';

@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
-import { basename, join, resolve } from 'node:path';
+import { basename, join, resolve, sep } from 'node:path';
 import { z } from 'zod';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { textSchema } from '@dustline/core/schemas/common';
@@ -9,6 +9,8 @@ import { readOsm } from './osm/readOsm';
 import type { RegionSources } from './sources';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';
+const RASTER_NAMES = { elevation: /\.(tiff?|hgt|zip)$/i, imagery: /\.tiff?$/i };
+const UNREAD_RASTER_NAME = /\.(gz|zip|7z|tar|jp2|ecw|asc|bil|dem|dt[012]|img|nc|vrt|mbtiles)$/i;
 
 const descriptionSchema = z
   .object({ name: textSchema(1, 60), credits: regionInfoSchema.shape.credits.partial() })
@@ -33,16 +35,29 @@ async function readDescription(path: string): Promise<z.infer<typeof description
 }
 
 /** Hidden files are passed over, since macOS leaves a `._` twin beside each file that it copies. */
-async function filesIn(dir: string, pattern: RegExp, recursive: boolean): Promise<string[]> {
-  const names = existsSync(dir) ? await readdir(dir, { recursive }) : [];
+async function filesIn(dir: string, recursive: boolean): Promise<string[]> {
+  const names = await readNamed(dir, () => readdir(dir, { recursive }));
   return names
-    .filter((name) => pattern.test(name) && !basename(name).startsWith('.'))
+    .filter((name) => !name.split(sep).some((part) => part.startsWith('.')))
     .sort()
-    .map((name) => join(dir, name));
+    .map((name) => join(dir, name))
+    .filter((path) => !statSync(path, { throwIfNoEntry: false })?.isDirectory());
+}
+
+/** The rasters in a folder of the sources, whose name may be in any case. */
+async function rastersIn(dir: string, folder: keyof typeof RASTER_NAMES): Promise<string[]> {
+  const name = (await readdir(dir)).find((entry) => entry.toLowerCase() === folder);
+  const files = name ? await filesIn(join(dir, name), true) : [];
+  const rasters = files.filter((path) => RASTER_NAMES[folder].test(path));
+  const unread = files.find((path) => UNREAD_RASTER_NAME.test(path));
+  if (unread && rasters.length === 0) {
+    throw new Error(`Cannot read ${unread}: unpack it, or convert it to GeoTIFF.`);
+  }
+  return rasters;
 }
 
 export async function readSources(dir: string): Promise<RegionSources> {
-  const extracts = await readNamed(dir, () => filesIn(dir, /\.pbf$/i, false));
+  const extracts = (await filesIn(dir, false)).filter((path) => /\.pbf$/i.test(path));
   if (extracts.length !== 1) {
     throw new Error(`${dir} must be a folder with one .osm.pbf file; found ${extracts.length}.`);
   }
@@ -50,8 +65,8 @@ export async function readSources(dir: string): Promise<RegionSources> {
   return {
     name: name ?? basename(resolve(dir)),
     credits: { map: OSM_CREDIT, ...credits },
+    elevationFiles: await rastersIn(dir, 'elevation'),
+    imageryFiles: await rastersIn(dir, 'imagery'),
     osm: await readNamed(extracts[0], readOsm),
-    elevationFiles: await filesIn(join(dir, 'elevation'), /\.(tiff?|hgt|zip)$/i, true),
-    imageryFiles: await filesIn(join(dir, 'imagery'), /\.tiff?$/i, true),
   };
 }

@@ -31,6 +31,8 @@ export interface OsmData {
   ways: OsmWay[];
   relations: OsmRelation[];
   bounds: Bounds;
+  /** The box in the file's header. One that was cut along a border does not fill it. */
+  declaredBox?: Bounds;
 }
 
 /** A sources folder, with its map read and its rasters listed. */

@@ -1,9 +1,11 @@
 import { open } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
 import { PbfReader } from 'pbf';
+import type { Bounds } from '@dustline/core/geo/bounds';
 
-// Field numbers and limits are those of fileformat.proto.
+// Field numbers and limits are those of fileformat.proto and osmformat.proto.
 const HEADER = { type: 1, dataSize: 3 };
+const HEADER_BLOCK = { box: 1 };
 const BLOB = { raw: 1, zlib: 3 };
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOB_BYTES = 32 * 1024 * 1024;
@@ -29,8 +31,23 @@ function unpack(blob: Uint8Array): Uint8Array {
   throw new Error('it is compressed with something other than zlib');
 }
 
-/** The unpacked data blocks of an .osm.pbf file, one in memory at a time. */
-export async function* dataBlocks(path: string): AsyncGenerator<Uint8Array> {
+/** The box that a file's header says it was cut to. */
+export function readBox(headerBlock: Uint8Array): Bounds | undefined {
+  const pbf = new PbfReader(headerBlock);
+  for (let field; (field = pbf.nextField());) {
+    if (field !== HEADER_BLOCK.box) continue;
+    const sides: number[] = [];
+    pbf.readMessage((side) => (sides[side - 1] = pbf.readSVarint() / 1e9), undefined);
+    const [west, east, north, south] = sides;
+    return { south, west, north, east };
+  }
+  return undefined;
+}
+
+/** The unpacked blocks of an .osm.pbf file, one in memory at a time. */
+export async function* fileBlocks(
+  path: string,
+): AsyncGenerator<[type: string, content: Uint8Array]> {
   const file = await open(path);
   try {
     let bytesLeft = (await file.stat()).size;
@@ -44,7 +61,7 @@ export async function* dataBlocks(path: string): AsyncGenerator<Uint8Array> {
       const headerSize = (await take(4, 4)).readUInt32BE();
       const { type, dataSize } = readHeader(await take(headerSize, MAX_HEADER_BYTES));
       const blob = await take(dataSize, MAX_BLOB_BYTES);
-      if (type === 'OSMData') yield unpack(blob);
+      yield [type, unpack(blob)];
     }
   } finally {
     await file.close();

@@ -1,5 +1,5 @@
 import type { OsmData, OsmWay } from '../sources';
-import { dataBlocks } from './fileBlocks';
+import { fileBlocks, readBox } from './fileBlocks';
 import { mappedBounds } from './mappedArea';
 import { NodePositions } from './nodePositions';
 import { readPrimitives, type Primitives, type WayBatch } from './primitives';
@@ -30,10 +30,15 @@ function locateWays({ ways, refs }: WayBatch, positions: NodePositions): OsmWay[
 export async function readOsm(path: string): Promise<OsmData> {
   const positions = new NodePositions();
   const found: Primitives = { positions, taggedNodes: [], wayBatches: [], relations: [] };
-  for await (const block of dataBlocks(path)) readPrimitives(block, found);
+  let declaredBox: OsmData['declaredBox'];
+  for await (const [type, content] of fileBlocks(path)) {
+    if (type === 'OSMHeader') declaredBox = readBox(content);
+    if (type === 'OSMData') readPrimitives(content, found);
+  }
 
   const { taggedNodes: nodes, relations } = found;
   const ways = found.wayBatches.flatMap((batch) => locateWays(batch, positions));
-  if (!ways.some((way) => way.tags.highway)) throw new Error('it holds no roads');
-  return { nodes, ways, relations, bounds: mappedBounds({ nodes, ways }) };
+  if (!ways.some((way) => way.tags.highway))
+    throw new Error('it holds no roads, or not their nodes');
+  return { nodes, ways, relations, declaredBox, bounds: mappedBounds({ nodes, ways }) };
 }

@@ -3,6 +3,7 @@ import { boundsAround, boundsOf, centreOf } from '@dustline/core/geo/bounds';
 import { distanceM, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { tidyText } from '@dustline/core/schemas/common';
 import type { Place, PlaceKind } from '@dustline/core/schemas/place';
+import { memberWayFinder } from '../osm/members';
 import type { OsmData, OsmWay, Tags } from '../sources';
 import { nameWords } from './nameWords';
 
@@ -60,7 +61,7 @@ function middleOf(ways: OsmWay[]): LatLon | undefined {
   return points.length > 0 ? centreOf(boundsOf(points)) : undefined;
 }
 
-function mappedPlaces({ nodes, ways, relations }: OsmData): RegionPlace[] {
+function mappedPlaces(osm: OsmData): RegionPlace[] {
   const places = new Map<string, RegionPlace>();
   const add = (id: string, tags: Tags, at: LatLon | undefined): void => {
     const kind = kindOf(tags);
@@ -79,19 +80,11 @@ function mappedPlaces({ nodes, ways, relations }: OsmData): RegionPlace[] {
     });
   };
 
-  const areas = relations.filter(({ tags }) => tags.amenity && kindOf(tags));
-  const outlines = new Map(
-    areas.flatMap(({ members }) => members.map(({ ref }) => [ref, [] as OsmWay[]])),
-  );
-  for (const node of nodes) add(`n${node.id}`, node.tags, node);
-  for (const way of ways) {
-    outlines.get(way.id)?.push(way);
-    if (kindOf(way.tags)) add(`w${way.id}`, way.tags, middleOf([way]));
-  }
-  for (const { id, tags, members } of areas) {
-    const outline = members.flatMap(({ type, ref }) => (type === 'way' && outlines.get(ref)) || []);
-    add(`r${id}`, tags, middleOf(outline));
-  }
+  const memberWays = memberWayFinder(osm);
+  for (const node of osm.nodes) add(`n${node.id}`, node.tags, node);
+  for (const way of osm.ways) if (kindOf(way.tags)) add(`w${way.id}`, way.tags, middleOf([way]));
+  for (const { id, tags, members } of osm.relations)
+    if (tags.amenity) add(`r${id}`, tags, middleOf(memberWays(members)));
   return [...places.values()];
 }
 

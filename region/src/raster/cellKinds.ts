@@ -1,7 +1,5 @@
 import type { RasterKind } from './rasterStore';
 
-const ALTERNATE_BYTES = 0x00ff00ff;
-
 /** Part of the way from `a` to `b`, or whichever of them is known. */
 export const between = (a: number, b: number, fraction: number): number =>
   Number.isNaN(a) ? b : Number.isNaN(b) ? a : a + (b - a) * fraction;
@@ -12,16 +10,17 @@ export const HEIGHTS: RasterKind<Float32Array> = {
   merge: (a, b, c, d) => between(between(a, b, 0.5), between(c, d, 0.5), 0.5),
 };
 
+/** The mean of four pixels' first bytes and of their third, in one sum. */
+function meanOfAlternateBytes(a: number, b: number, c: number, d: number): number {
+  const mask = 0x00ff00ff;
+  return (((a & mask) + (b & mask) + (c & mask) + (d & mask) + 0x00020002) >>> 2) & mask;
+}
+
 /** Colours are premultiplied by their alpha, so that no-data blends in as nothing, not as black. */
 export const PIXELS: RasterKind<Uint32Array> = {
   name: 'imagery',
   createCells: (length) => new Uint32Array(length),
-  merge(a, b, c, d) {
-    const mean = (shift: number): number => {
-      const pair = (pixel: number): number => (pixel >>> shift) & ALTERNATE_BYTES;
-      const sum = pair(a) + pair(b) + pair(c) + pair(d) + 0x00020002;
-      return ((sum >>> 2) & ALTERNATE_BYTES) << shift;
-    };
-    return mean(0) | mean(8);
-  },
+  merge: (a, b, c, d) =>
+    meanOfAlternateBytes(a, b, c, d) |
+    (meanOfAlternateBytes(a >>> 8, b >>> 8, c >>> 8, d >>> 8) << 8),
 };

@@ -4,24 +4,35 @@ import { DEGREES_EPSG, type Cells, type Placement, type RasterFile } from './ras
 
 const GEOGRAPHIC_MODEL = 2;
 const PIXEL_IS_POINT = 2;
-const WEB_MERCATOR_EPSG = 3857;
-const UTM_NORTH_EPSG = 32600;
+const ALPHA_SAMPLES = [1, 2];
 
-const within = (value: number, low: number, high: number): boolean => value >= low && value <= high;
+/**
+ * Runs of EPSG codes, with the code that the first of each is read as. UTM on the datums of Europe,
+ * the Americas and Australia is within a metre or two of UTM on WGS 84.
+ */
+const PROJECTIONS = [
+  { first: 3857, last: 3857, readAs: 3857 },
+  { first: 32601, last: 32660, readAs: 32601 },
+  { first: 32701, last: 32760, readAs: 32701 },
+  { first: 25828, last: 25838, readAs: 32628 },
+  { first: 26901, last: 26923, readAs: 32601 },
+  { first: 6330, last: 6348, readAs: 32601 },
+  { first: 31965, last: 31976, readAs: 32611 },
+  { first: 31977, last: 31985, readAs: 32717 },
+  { first: 28348, last: 28358, readAs: 32748 },
+  { first: 7846, last: 7859, readAs: 32746 },
+];
 
 function projectionOf(image: GeoTIFFImage): number {
   const keys = image.getGeoKeys() ?? {};
   const code: number | undefined = keys.ProjectedCSTypeGeoKey;
   if (code === undefined) {
-    if (keys.GTModelTypeGeoKey === GEOGRAPHIC_MODEL || keys.GeographicTypeGeoKey)
-      return DEGREES_EPSG;
+    const isGeographic = keys.GTModelTypeGeoKey === GEOGRAPHIC_MODEL || keys.GeographicTypeGeoKey;
+    if (isGeographic && Math.abs(image.getOrigin()[1]) < 91) return DEGREES_EPSG;
     throw new Error('it does not say where on the Earth it lies.');
   }
-  if (code === WEB_MERCATOR_EPSG || within(code, 32601, 32660) || within(code, 32701, 32760))
-    return code;
-  // UTM on the European and North American datums is within a metre or two of UTM on WGS 84.
-  if (within(code, 25828, 25838) || within(code, 26901, 26923))
-    return UTM_NORTH_EPSG + (code % 100);
+  const run = PROJECTIONS.find(({ first, last }) => code >= first && code <= last);
+  if (run) return run.readAs + code - run.first;
   throw new Error(`its projection is EPSG:${code}. Convert it to EPSG:4326, EPSG:3857 or UTM.`);
 }
 
@@ -40,6 +51,10 @@ function placementOf(image: GeoTIFFImage): Placement {
     step: [stepX, stepY],
   };
 }
+
+/** A further band may as well be infrared. */
+export const hasAlpha = ({ fileDirectory }: GeoTIFFImage): boolean =>
+  ALPHA_SAMPLES.includes(fileDirectory.getValue('ExtraSamples')?.[0] ?? 0);
 
 /** The library reads zeros past the end of a file, which would pass for sea level. */
 async function isCutOff({ fileDirectory, isTiled }: GeoTIFFImage, bytes: number): Promise<boolean> {

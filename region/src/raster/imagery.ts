@@ -1,19 +1,21 @@
 import type { GeoTIFFImage } from 'geotiff';
 import { PIXELS } from './cellKinds';
-import { openGeoTiff } from './geoTiff';
+import { hasAlpha, openGeoTiff } from './geoTiff';
 import { openRasterFiles } from './raster';
 import { writeRasterStore } from './writeRasterStore';
 
 const OPAQUE = 0xff000000;
-const ALPHA_SAMPLES = [1, 2];
+const GREY = 1;
 
 async function readPixels(image: GeoTIFFImage, window: number[]): Promise<Uint32Array> {
   if (image.getBitsPerSample() !== 8) throw new Error('it must hold 8-bit colour.');
-  // A fourth band may as well be infrared.
-  const enableAlpha = ALPHA_SAMPLES.includes(
-    image.fileDirectory.getValue('ExtraSamples')?.[0] ?? 0,
-  );
-  const bytes = await image.readRGB({ window, enableAlpha, interleave: true });
+  // Tools that stack bands mark the result as grey, and the library would read only its red.
+  const isStacked =
+    image.fileDirectory.getValue('PhotometricInterpretation') === GREY &&
+    image.getSamplesPerPixel() >= 3;
+  const bytes = isStacked
+    ? await image.readRasters({ window, samples: [0, 1, 2], interleave: true })
+    : await image.readRGB({ window, enableAlpha: hasAlpha(image), interleave: true });
   const pixels = new Uint32Array(bytes.width * bytes.height);
   const stride = bytes.length / pixels.length;
   // Satellite scenes come in a black collar that they seldom declare.

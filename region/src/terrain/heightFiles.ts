@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { unzipSync } from 'fflate';
-import { openGeoTiff } from '../raster/geoTiff';
+import type { GeoTIFFImage } from 'geotiff';
+import { hasAlpha, openGeoTiff } from '../raster/geoTiff';
 import { DEGREES_EPSG, type RasterFile } from '../raster/raster';
 
 // Files mark voids with -32768, -9999 and the like, and do not always declare which.
@@ -17,7 +18,7 @@ async function readHgt(path: string): Promise<{ name: string; samples: DataView 
     ? unzipSync(content, { filter: ({ name }) => /^[^.].*\.hgt$/i.test(basename(name)) })
     : { [path]: content };
   const entries = Object.entries(files);
-  if (entries.length !== 1) throw new Error('it must hold exactly one .hgt file.');
+  if (entries.length !== 1) throw new Error('it must hold exactly one .hgt file. Unzip it.');
   const [[name, bytes]] = entries;
   return {
     name: basename(name),
@@ -52,12 +53,20 @@ async function openHgt(path: string): Promise<RasterFile<Float32Array>> {
   };
 }
 
-export function openHeightFile(path: string): Promise<RasterFile<Float32Array>> {
-  if (/\.(hgt|zip)$/i.test(path)) return openHgt(path);
-  return openGeoTiff(path, async (image, window) => {
-    if (image.getSamplesPerPixel() > 2) throw new Error('it holds colours, not heights.');
-    const noData = image.getGDALNoData();
-    const values = await image.readRasters({ window, samples: [0], interleave: true });
-    return new Float32Array(values).map((value) => (value === noData ? NaN : heightOrVoid(value)));
-  });
+async function readHeights(image: GeoTIFFImage, window: number[]): Promise<Float32Array> {
+  if (image.getSamplesPerPixel() > 2) throw new Error('it holds colours, not heights.');
+  // The library would undo the prediction in the wrong byte order, and give wrong heights.
+  if (!image.littleEndian && (image.fileDirectory.getValue('Predictor') ?? 1) > 1)
+    throw new Error('it is big-endian and has a predictor. Copy it with gdal_translate.');
+  const noData = image.getGDALNoData();
+  const { SCALE = 1, OFFSET = 0 } = (await image.getGDALMetadata(0)) ?? {};
+  const [scale, offset] = [Number(SCALE), Number(OFFSET)];
+  const [values, secondBand] = await image.readRasters({ window });
+  const alpha = hasAlpha(image) ? secondBand : undefined;
+  return new Float32Array(values).map((value, i) =>
+    value === noData || alpha?.[i] === 0 ? NaN : heightOrVoid(value * scale + offset),
+  );
 }
+
+export const openHeightFile = (path: string): Promise<RasterFile<Float32Array>> =>
+  /\.(hgt|zip)$/i.test(path) ? openHgt(path) : openGeoTiff(path, readHeights);

@@ -1,6 +1,7 @@
 import { lengthM } from '@dustline/core/geo/line';
 import { distanceM, toLatLon, type LinePoint } from '@dustline/core/geo/point';
-import type { OsmData, OsmRelation, OsmWay, Tags } from '../../sources';
+import type { MemberWays } from '../../osm/members';
+import type { OsmData, OsmWay, Tags } from '../../sources';
 import { appendTo, joinWays, ringAreaM2 } from './chains';
 
 /** A ring that the extract's border has cut is closed up, unless that would invent much of it. */
@@ -11,17 +12,6 @@ export interface Area {
   /** Outer rings run anticlockwise and holes clockwise. */
   rings: LinePoint[][];
   areaM2: number;
-}
-
-export type MemberWays = (members: OsmRelation['members']) => OsmWay[];
-
-export function memberWayFinder({ ways, relations }: OsmData): MemberWays {
-  const wayIds = (members: OsmRelation['members']): number[] =>
-    members.flatMap(({ type, ref }) => (type === 'way' ? ref : []));
-  const wanted = new Set(relations.flatMap(({ members }) => wayIds(members)));
-  const pieces = new Map<number, OsmWay[]>();
-  for (const way of ways) if (wanted.has(way.id)) appendTo(pieces, way.id, way);
-  return (members) => wayIds(members).flatMap((id) => pieces.get(id) ?? []);
 }
 
 export function closesWithin(chain: LinePoint[], gapShare: number): boolean {

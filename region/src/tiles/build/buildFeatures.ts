@@ -1,7 +1,8 @@
 import type { LinePoint } from '@dustline/core/geo/point';
+import { memberWayFinder, type MemberWays } from '../../osm/members';
 import type { OsmData, OsmWay, Tags } from '../../sources';
 import { SHAPE_ZOOMS } from '../packFiles';
-import { areasOf, memberWayFinder, type MemberWays } from './areas';
+import { areasOf } from './areas';
 import { appendTo, joinWays } from './chains';
 import { areaKindOf, levelOf, lineClassOf, type LineClass } from './classify';
 import { readWorld } from './naturalEarth';

@@ -38,13 +38,17 @@ export class ShapeTables {
     intoFeatures: (parts: LinePoint[][], pointM: number) => LinePoint[][][],
   ): void {
     let parts = original;
+    // A part that needs no simplifying is projected once for all its zooms.
+    const projected = new Map(generalised ? original.map((part) => [part, toWorld(part)]) : []);
     for (const { zoom, table } of this.closestFirst) {
       if (zoom < minZoom || zoom > maxZoom) continue;
       const pointM = metresPerPoint(zoom, original[0][0][0]);
       if (zoom < MAX_TILE_ZOOM && !generalised)
         parts = parts.map((part) => simplifyLine(part, pointM * TOLERANCE_POINTS));
-      for (const feature of intoFeatures(parts, pointM))
-        table.add({ kind, minZoom, level, text: '', parts: feature.map(toWorld) });
+      for (const feature of intoFeatures(parts, pointM)) {
+        const worldParts = feature.map((part) => projected.get(part) ?? toWorld(part));
+        table.add({ kind, minZoom, level, text: '', parts: worldParts });
+      }
     }
   }
 
