@@ -4,7 +4,7 @@ import proj4 from 'proj4';
 import { SHARED_DIR } from '@dustline/dev/paths';
 import { describeWith } from '../../core/test/support/needs';
 import { buildTerrain, openTerrain, type Terrain } from '../src/terrain/terrain';
-import { geoTiff, scratchFolder } from './support/rasters';
+import { geoTiff, retagged, scratchFolder, TAG } from './support/rasters';
 
 const { newDir, write } = scratchFolder();
 const opened: Terrain[] = [];
@@ -53,6 +53,32 @@ describe('terrain', () => {
       write('projected.tif', geoTiff({ epsg, left, top, step: 500, side: 40, valueAt })),
     );
     expect(heightAt(42.53, 1.47)).toBeCloseTo(slope(1.47, 42.53), 1);
+  });
+
+  it.each([32719, 31979])('reads a southern UTM zone as EPSG:%i', async (epsg) => {
+    const [left, top] = proj4('EPSG:32719').forward([-70.6, -33.4]);
+    const valueAt = (x, y) => -100 * proj4('EPSG:32719').inverse([x, y])[1];
+    const heightAt = await heightsOf(
+      write('south.tif', geoTiff({ epsg, left, top, step: 500, side: 40, valueAt })),
+    );
+    expect(heightAt(-33.5, -70.5)).toBeCloseTo(3350, 1);
+  });
+
+  it('takes masked cells for unknown, not for sea level', async () => {
+    const masked = degreeSquare(50, (lon) => (lon > 1.5 ? [0, 0] : [200, 255]), {
+      ExtraSamples: 2,
+    });
+    const heightAt = await heightsOf(write('masked.tif', masked));
+    expect([heightAt(42.5, 1.2), heightAt(42.5, 1.7)]).toEqual([200, undefined]);
+  });
+
+  it('applies the scale of a file that holds decimetres', async () => {
+    const GDAL_NODATA = '<Item name="SCALE" sample="0">0.1</Item>';
+    const tiff = degreeSquare(4, () => 7000, { GDAL_NODATA });
+    const heightAt = await heightsOf(
+      write('scaled.tif', retagged(tiff, TAG.gdalNoData, TAG.gdalMetadata)),
+    );
+    expect(heightAt(42.5, 1.5)).toBe(700);
   });
 
   it('knows a tie point at the centre of a cell from one at its corner', async () => {
@@ -105,6 +131,12 @@ describe('terrain', () => {
     ['short.tif', degreeSquare(40, slope).subarray(0, 3000), 'cut off'],
     ['page.tif', '<html>Not found</html>', 'byte order'],
     ['photo.tif', degreeSquare(4, () => [1, 2, 3]), 'not heights'],
+    ['metres.tif', geoTiff({ left: 4e5, top: 47e5, step: 30, side: 4, valueAt: slope }), 'where'],
+    [
+      'predicted.tif',
+      retagged(degreeSquare(4, slope, { ExtraSamples: 2 }), TAG.extraSamples, TAG.predictor),
+      'big-endian',
+    ],
     ['lambert.tif', degreeSquare(4, slope, { ProjectedCSTypeGeoKey: 2154 }), 'EPSG:2154'],
   ])('names the bad file %s', async (name, content, reason) => {
     await expect(heightsOf(write(name, content))).rejects.toThrow(

@@ -182,6 +182,20 @@ describe('the satellite layer', () => {
       expect(colorName((await rowThrough('satellite', lat, lon, z)).pixel)).toBe(color);
   });
 
+  it.each([
+    ['three bands marked as grey', [0, 0, 0], { PhotometricInterpretation: 1 }],
+    ['an alpha band that it does not declare', [9, 9, 9, 0], { PhotometricInterpretation: 2 }],
+  ])('keeps the colour and the no-data of a file with %s', async (_, blank, keys) => {
+    const valueAt = (x) => (x < 1 ? [1, 2, 3, 255].slice(0, blank.length) : blank);
+    const dir = newDir();
+    await buildImagery(
+      [write('odd.tif', geoTiff({ left: 0, top: 2, step: 1, side: 2, valueAt, keys }))],
+      dir,
+    );
+    const [pixelAt] = readRasters(openRasterStore(dir, PIXELS), PIXELS)[0].levels;
+    expect([pixelAt(0, 0), pixelAt(1, 0)]).toEqual([0xff030201, 0]);
+  });
+
   it('draws the whole world, most of which a UTM zone cannot express', async () => {
     expect(colorName((await rowThrough('satellite', 65, 100, 0)).pixel)).toBe('darkLand');
   });

@@ -1,9 +1,10 @@
 import { stat } from 'node:fs/promises';
-import { fromFile, type GeoTIFFImage } from 'geotiff';
+import { fromFile, type GeoTIFF, type GeoTIFFImage } from 'geotiff';
 import { DEGREES_EPSG, type Cells, type Placement, type RasterFile } from './raster';
 
 const GEOGRAPHIC_MODEL = 2;
 const PIXEL_IS_POINT = 2;
+const MASK_SUBFILE = 4;
 const ALPHA_SAMPLES = [1, 2];
 
 /**
@@ -52,7 +53,6 @@ function placementOf(image: GeoTIFFImage): Placement {
   };
 }
 
-/** A further band may as well be infrared. */
 export const hasAlpha = ({ fileDirectory }: GeoTIFFImage): boolean =>
   ALPHA_SAMPLES.includes(fileDirectory.getValue('ExtraSamples')?.[0] ?? 0);
 
@@ -64,27 +64,42 @@ async function isCutOff({ fileDirectory, isTiled }: GeoTIFFImage, bytes: number)
   return Array.from(offsets).some((offset, i) => Number(offset) + Number(lengths[i]) > bytes);
 }
 
-async function withImage<T>(path: string, read: (image: GeoTIFFImage) => Promise<T>): Promise<T> {
+async function withFile<T>(path: string, read: (tiff: GeoTIFF) => Promise<T>): Promise<T> {
   const tiff = await fromFile(path);
   try {
-    return await read(await tiff.getImage());
+    return await read(tiff);
   } finally {
     await tiff.close();
   }
 }
 
+/** JPEG keeps neither alpha nor an exact no-data colour, so such a file's second image is a mask. */
+async function readMask(tiff: GeoTIFF, window: number[]): Promise<ArrayLike<number>> {
+  const second = (await tiff.getImageCount()) > 1 ? await tiff.getImage(1) : undefined;
+  const isMask = second?.fileDirectory.getValue('NewSubfileType') === MASK_SUBFILE;
+  return isMask ? second.readRasters({ window, interleave: true }) : [];
+}
+
 export async function openGeoTiff<C extends Cells>(
   path: string,
   readWindow: (image: GeoTIFFImage, window: number[]) => Promise<C>,
+  noData: number,
 ): Promise<RasterFile<C>> {
   const { size } = await stat(path);
-  const placement = await withImage(path, async (image) => {
+  const placement = await withFile(path, async (tiff) => {
+    const image = await tiff.getImage();
     if (await isCutOff(image, size)) throw new Error('it is cut off.');
     return placementOf(image);
   });
   return {
     placement,
     readRows: (top, bottom) =>
-      withImage(path, (image) => readWindow(image, [0, top, placement.width, bottom])),
+      withFile(path, async (tiff) => {
+        const window = [0, top, placement.width, bottom];
+        const cells = await readWindow(await tiff.getImage(), window);
+        const mask = await readMask(tiff, window);
+        for (let i = 0; i < mask.length; i++) if (!mask[i]) cells[i] = noData;
+        return cells;
+      }),
   };
 }

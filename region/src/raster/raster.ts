@@ -45,7 +45,7 @@ export function cellProjection({ epsg, origin, step }: Placement): CellProjectio
 }
 
 /** The north–south size of a cell on the ground. */
-export function cellSizeM(placement: Placement): number {
+function cellSizeM(placement: Placement): number {
   const { toLatLon } = cellProjection(placement);
   const [column, row] = [placement.width / 2, placement.height / 2];
   return distanceM(toLatLon(column, row), toLatLon(column, row + 1));

@@ -24,7 +24,7 @@ export interface StoredLevel {
   firstBlock: number;
 }
 
-export interface StoredRaster {
+interface StoredRaster {
   placement: Placement;
   bounds: Bounds;
   /** The cells, then overviews of half the size each. */

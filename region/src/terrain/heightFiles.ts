@@ -56,7 +56,7 @@ async function openHgt(path: string): Promise<RasterFile<Float32Array>> {
 async function readHeights(image: GeoTIFFImage, window: number[]): Promise<Float32Array> {
   if (image.getSamplesPerPixel() > 2) throw new Error('it holds colours, not heights.');
   // The library would undo the prediction in the wrong byte order, and give wrong heights.
-  if (!image.littleEndian && (image.fileDirectory.getValue('Predictor') ?? 1) > 1)
+  if (!image.littleEndian && ((await image.fileDirectory.loadValue('Predictor')) ?? 1) > 1)
     throw new Error('it is big-endian and has a predictor. Copy it with gdal_translate.');
   const noData = image.getGDALNoData();
   const { SCALE = 1, OFFSET = 0 } = (await image.getGDALMetadata(0)) ?? {};
@@ -69,4 +69,4 @@ async function readHeights(image: GeoTIFFImage, window: number[]): Promise<Float
 }
 
 export const openHeightFile = (path: string): Promise<RasterFile<Float32Array>> =>
-  /\.(hgt|zip)$/i.test(path) ? openHgt(path) : openGeoTiff(path, readHeights);
+  /\.(hgt|zip)$/i.test(path) ? openHgt(path) : openGeoTiff(path, readHeights, NaN);

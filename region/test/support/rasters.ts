@@ -32,3 +32,13 @@ export function geoTiff({ epsg = 4326, left, top, step, side, valueAt, keys = {}
     }),
   );
 }
+
+export const TAG = { predictor: 317, extraSamples: 338, gdalMetadata: 42112, gdalNoData: 42113 };
+
+/** The library writes only some tags, so another is made by renumbering one of the same type. */
+export function retagged(tiff: Buffer, from: number, to: number) {
+  let entry = tiff.readUInt32BE(4) + 2;
+  while (tiff.readUInt16BE(entry) !== from) entry += 12;
+  tiff.writeUInt16BE(to, entry);
+  return tiff;
+}
