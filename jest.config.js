@@ -7,7 +7,7 @@ const nodeProject = (name) => ({
   },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnlyPackages.join('|')})/)`],
   // Looking a global up through Jest's sandbox makes geometry ten times slower.
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals: ['Math', 'Infinity', 'Number', 'Float64Array', 'Int32Array'],
   setupFiles: ['<rootDir>/core/test/support/seed.ts'],
 });
 

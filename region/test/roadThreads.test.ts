@@ -17,12 +17,12 @@ const street = (ids: number[]) => ({
   nodeIds: new Float64Array(ids),
   coordinates: new Float64Array(ids.flatMap((id) => Object.values(corner(id)))),
 });
-const [GATE, BEHIND_GATE] = [SIDE ** 2, 2 * SIDE ** 2];
+const [EDGE_OF_CITY, UP_ONE_WAY] = [SIDE ** 2 - SIDE, 2 * SIDE ** 2];
 
 let packDir: string;
 let roads: Roads;
 
-// A city so large that searching all of it, for a way round a locked gate, is long work.
+// A city so large that searching all of it, for a way up a one-way road, is long work.
 beforeAll(async () => {
   packDir = await mkdtemp(join(tmpdir(), 'dustline-roads-'));
   await cp(await practicePack(), packDir, { recursive: true });
@@ -32,8 +32,11 @@ beforeAll(async () => {
     across.map((j) => j * SIDE + i),
   ]);
   const osm = {
-    nodes: [{ id: GATE, ...corner(GATE), tags: { barrier: 'gate', locked: 'yes' } }],
-    ways: [...grid, [GATE - SIDE, GATE, BEHIND_GATE]].map(street),
+    nodes: [],
+    ways: [
+      ...grid.map(street),
+      { ...street([UP_ONE_WAY, EDGE_OF_CITY]), tags: { highway: 'motorway' } },
+    ],
     relations: [],
     bounds: { south: 42, west: 1, north: 43, east: 2 },
   };
@@ -55,7 +58,7 @@ test('a short search is answered at once', async () => {
 });
 
 test('a long search moves to a worker, and its refusal comes back with its reason', async () => {
-  const leg = roads.ask('leg', { from: corner(0), to: corner(BEHIND_GATE), profile: 'road' });
+  const leg = roads.ask('leg', { from: corner(0), to: corner(UP_ONE_WAY), profile: 'road' });
   expect(await leavesMainThreadFree(leg)).toBe(true);
   await expect(leg).rejects.toMatchObject({ code: 'no_path' });
 });

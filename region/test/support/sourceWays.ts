@@ -24,9 +24,11 @@ export function stretchFinder(osm: OsmData, select: (tags: Tags, forward: boolea
   }
   return (line: LinePoint[]) => {
     const distances = cumulativeM(line);
-    const mapped = line
-      .map(([lat, lon], i) => ({ lat, lon, key: pointKey(lat, lon), atM: distances[i] }))
-      .filter(({ key }) => onward.has(key));
+    const mapped: { lat: number; lon: number; key: number; atM: number }[] = [];
+    line.forEach((point, i) => {
+      const key = pointKey(point[0], point[1]);
+      if (onward.has(key)) mapped.push({ lat: point[0], lon: point[1], key, atM: distances[i] });
+    });
     return mapped.slice(1).flatMap((to, i) => {
       const from = mapped[i];
       const isDirect = to.atM - from.atM < haversineM(from.lat, from.lon, to.lat, to.lon) + 0.01;
