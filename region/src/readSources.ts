@@ -17,7 +17,10 @@ const descriptionSchema = z
   .partial();
 
 /** Runs `read`, and names the file in any error. */
-export async function readNamed<T>(path: string, read: (path: string) => Promise<T>): Promise<T> {
+export async function readNamed<T>(
+  path: string,
+  read: (path: string) => T | Promise<T>,
+): Promise<T> {
   try {
     return await read(path);
   } catch (cause) {

@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { inflateSync } from 'node:zlib';
 import { PbfReader } from 'pbf';
 import type { Bounds } from '@dustline/core/geo/bounds';
@@ -28,7 +28,7 @@ function unpack(blob: Uint8Array): Uint8Array {
       return inflateSync(pbf.readBytes(), { maxOutputLength: MAX_BLOB_BYTES, chunkSize: 1 << 18 });
     }
   }
-  throw new Error('it is compressed with something other than zlib');
+  throw new Error('it is damaged, or compressed with something other than zlib');
 }
 
 /** The box that a file's header says it was cut to. */
@@ -45,25 +45,22 @@ export function readBox(headerBlock: Uint8Array): Bounds | undefined {
 }
 
 /** The unpacked blocks of an .osm.pbf file, one in memory at a time. */
-export async function* fileBlocks(
-  path: string,
-): AsyncGenerator<[type: string, content: Uint8Array]> {
-  const file = await open(path);
+export function* fileBlocks(path: string): Generator<[type: string, content: Uint8Array]> {
+  const file = openSync(path, 'r');
   try {
-    let bytesLeft = (await file.stat()).size;
-    const take = async (length: number, limit: number): Promise<Buffer> => {
+    let bytesLeft = fstatSync(file).size;
+    const take = (length: number, limit: number): Buffer => {
       if (length > limit) throw new Error('it is not in the OpenStreetMap PBF format');
       if (length > bytesLeft) throw new Error('it is cut off, as after an unfinished download');
-      bytesLeft -= length;
-      return (await file.read(Buffer.alloc(length), 0, length)).buffer;
+      const bytes = Buffer.alloc(length);
+      bytesLeft -= readSync(file, bytes);
+      return bytes;
     };
     while (bytesLeft > 0) {
-      const headerSize = (await take(4, 4)).readUInt32BE();
-      const { type, dataSize } = readHeader(await take(headerSize, MAX_HEADER_BYTES));
-      const blob = await take(dataSize, MAX_BLOB_BYTES);
-      yield [type, unpack(blob)];
+      const { type, dataSize } = readHeader(take(take(4, 4).readUInt32BE(), MAX_HEADER_BYTES));
+      yield [type, unpack(take(dataSize, MAX_BLOB_BYTES))];
     }
   } finally {
-    await file.close();
+    closeSync(file);
   }
 }

@@ -1,5 +1,16 @@
 // OpenStreetMap's own precision, at which a coordinate fits 32 bits.
 const STEPS_PER_DEGREE = 1e7;
+const SAMPLE_EVERY = 64;
+
+function firstAtLeast(sorted: Float64Array, value: number, start: number, end: number): number {
+  let low = start;
+  for (let high = end; low < high;) {
+    const middle = (low + high) >>> 1;
+    if (sorted[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
 /** The position of every node by id, in 16 bytes each. Add them all before finding any. */
 export class NodePositions {
@@ -8,6 +19,8 @@ export class NodePositions {
   private count = 0;
   private sorted = true;
   private lastFound = 0;
+  /** Ids at even steps, few enough to stay in the processor's cache while they are searched. */
+  private samples = new Float64Array();
 
   add(id: number, lat: number, lon: number): void {
     if (this.count === this.ids.length) this.grow();
@@ -20,7 +33,7 @@ export class NodePositions {
 
   /** Latitude and longitude of each node in turn; NaN for a node that the extract lacks. */
   coordinatesOf(nodeIds: Float64Array): Float64Array {
-    if (!this.sorted) this.sort();
+    if (this.samples.length === 0) this.index();
     const coordinates = new Float64Array(2 * nodeIds.length);
     for (let i = 0; i < nodeIds.length; i++) {
       const index = this.indexOf(nodeIds[i]);
@@ -31,20 +44,23 @@ export class NodePositions {
   }
 
   private indexOf(id: number): number {
-    // Ids are whole numbers, so a node is no more places away than its id differs; and the nodes
-    // of a way were mostly made together. That leaves a few places to search instead of millions.
-    const { ids, lastFound } = this;
+    const { ids, lastFound, samples } = this;
+    // The nodes of a way were mostly made together, and are no more places apart than their ids.
     const gap = id - ids[lastFound];
-    let low = gap < 0 ? Math.max(0, lastFound + gap) | 0 : lastFound;
-    let high = gap < 0 ? lastFound : Math.min(this.count - 1, lastFound + gap) | 0;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (ids[middle] < id) low = middle + 1;
-      else high = middle;
-    }
-    if (ids[low] !== id) return -1;
-    this.lastFound = low;
-    return low;
+    const isNear = Math.abs(gap) < SAMPLE_EVERY;
+    const start = isNear
+      ? lastFound + Math.min(0, gap | 0)
+      : (firstAtLeast(samples, id + 1, 0, samples.length) - 1) * SAMPLE_EVERY;
+    const end = start + (isNear ? Math.abs(gap | 0) : SAMPLE_EVERY);
+    const index = firstAtLeast(ids, id, Math.max(0, start), Math.min(this.count, end));
+    return index < this.count && ids[index] === id ? (this.lastFound = index) : -1;
+  }
+
+  private index(): void {
+    if (!this.sorted) this.sort();
+    this.samples = new Float64Array(Math.ceil(this.count / SAMPLE_EVERY)).map(
+      (_, i) => this.ids[i * SAMPLE_EVERY],
+    );
   }
 
   private grow(): void {
@@ -68,6 +84,5 @@ export class NodePositions {
         steps[2 * from + 1] / STEPS_PER_DEGREE,
       );
     }
-    this.sorted = true;
   }
 }

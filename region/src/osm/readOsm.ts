@@ -27,11 +27,11 @@ function locateWays({ ways, refs }: WayBatch, positions: NodePositions): OsmWay[
   return located;
 }
 
-export async function readOsm(path: string): Promise<OsmData> {
+export function readOsm(path: string): OsmData {
   const positions = new NodePositions();
   const found: Primitives = { positions, taggedNodes: [], wayBatches: [], relations: [] };
   let declaredBox: OsmData['declaredBox'];
-  for await (const [type, content] of fileBlocks(path)) {
+  for (const [type, content] of fileBlocks(path)) {
     if (type === 'OSMHeader') declaredBox = readBox(content);
     if (type === 'OSMData') readPrimitives(content, found);
   }

@@ -55,6 +55,7 @@ const BACKWARD_KEYS = directedKeys('backward');
 const CONDITIONAL_KEYS = ACCESS_KEYS.map((key) => `${key}:conditional`);
 /** A condition such as "no @ (weight > 3.5)", which no motorcycle meets. */
 const SIZE_LIMIT = /^[^@]*@[\s(]*\w*(weight|length|width|height|axleload)\w*\s*>[^@]*$/;
+const PASSAGE_KEYS = new Set(['barrier', 'ford', 'highway', ...ACCESS_KEYS, ...CONDITIONAL_KEYS]);
 const ONEWAY_KEYS = [...VEHICLE_KEYS.map((key) => `oneway:${key}`), 'oneway'];
 
 /** `access=yes` on a footpath invites walkers; only a motor key opens it to motorcycles. */
@@ -103,6 +104,7 @@ const isWayside = (tags: Tags): boolean =>
   !!(tags.amenity ?? tags.shop ?? tags.tourism ?? tags.leisure) || tags.highway === 'crossing';
 
 export function nodePassage(tags: Tags): Passage {
+  if (!Object.keys(tags).some((key) => PASSAGE_KEYS.has(key))) return OPEN;
   if (!tags.barrier && !tags.ford && isWayside(tags)) return OPEN;
   const barriers = listOf(tags.barrier ?? 'no').filter((barrier) => !OPEN_BARRIERS.has(barrier));
   const isSolid = barriers.some((barrier) => SOLID_BARRIERS.has(barrier));

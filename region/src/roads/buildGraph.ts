@@ -37,11 +37,17 @@ export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
   const { edges, passages } = split;
   const traits = edges.map((edge) => edge.traits);
   const texts = new TextTable();
-  const textId = (text = ''): number =>
-    texts.idOf(text && tidyText(text.slice(0, MAX_TEXT_LENGTH)));
+  const textIds = new Map<string, number>();
+  const textId = (text = ''): number => {
+    if (!textIds.has(text)) textIds.set(text, texts.idOf(tidyText(text.slice(0, MAX_TEXT_LENGTH))));
+    return textIds.get(text) ?? 0;
+  };
+  const arcHead = new Uint32Array(2 * edges.length).map((_, arc) =>
+    arc & 1 ? edges[arc >> 1].tail : edges[arc >> 1].head,
+  );
   const network = {
     ...shapeEdges(edges, heightAt),
-    ...linkNodes(new Uint32Array(edges.flatMap(({ head, tail }) => [head, tail])), passages.length),
+    ...linkNodes(arcHead, passages.length),
     edgeClass: new Uint8Array(traits.map(({ wayClass }) => WAY_CLASSES.indexOf(wayClass))),
     edgeSurface: new Uint8Array(traits.map(({ surface }) => WAY_SURFACES.indexOf(surface))),
     edgeFlags: new Uint16Array(traits.map(({ flags }) => flags)),

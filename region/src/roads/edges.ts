@@ -21,15 +21,18 @@ export interface SplitWays {
   nodeByOsmId: Map<number, number>;
 }
 
-/** Sorting finds them in a fraction of the memory that counting each id would take. */
-function repeatedIds(lists: Float64Array[]): Set<number> {
-  const ids = new Float64Array(lists.reduce((count, list) => count + list.length, 0));
-  let filled = 0;
-  for (const list of lists) {
-    ids.set(list, filled);
-    filled += list.length;
-  }
-  return new Set(ids.sort().filter((id, i) => id === ids[i + 1]));
+/** Counting by an id's low bits first spares most of the millions of ids a look-up in a set. */
+function repeatedIds(lists: Float64Array[]): (id: number) => boolean {
+  const idCount = lists.reduce((count, list) => count + list.length, 0);
+  const mask = 2 ** Math.ceil(Math.log2(4 * idCount + 1)) - 1;
+  const counts = new Uint8ClampedArray(mask + 1);
+  for (const list of lists) for (let i = 0; i < list.length; i++) counts[list[i] & mask]++;
+  const suspects: number[] = [];
+  for (const list of lists)
+    for (let i = 0; i < list.length; i++) if (counts[list[i] & mask] > 1) suspects.push(list[i]);
+  const sorted = new Float64Array(suspects).sort();
+  const repeated = new Set(sorted.filter((id, i) => id === sorted[i + 1]));
+  return (id) => counts[id & mask] > 1 && repeated.has(id);
 }
 
 /** Sorting by this puts neighbours on the ground together in memory, where a search reads them. */
@@ -50,25 +53,26 @@ export function splitWays(osm: OsmData): SplitWays {
     return traits ? { way, traits, order: zOrder(way.coordinates[0], way.coordinates[1]) } : [];
   });
   ways.sort((a, b) => a.order - b.order);
-  const cuts = repeatedIds(ways.map(({ way }) => way.nodeIds));
   const passageByOsmId = new Map<number, Passage>();
   for (const { id, tags } of osm.nodes) {
     const passage = nodePassage(tags);
-    if (!passage.flags) continue;
-    passageByOsmId.set(id, passage);
-    cuts.add(id);
+    if (passage.flags) passageByOsmId.set(id, passage);
   }
+  const isCut = repeatedIds(
+    ways.map(({ way }) => way.nodeIds).concat([Float64Array.from(passageByOsmId.keys())]),
+  );
 
   const split: SplitWays = { edges: [], passages: [], nodeByOsmId: new Map() };
   const nodeOf = (osmId: number): number => {
-    const node = split.nodeByOsmId.get(osmId) ?? split.passages.push(passageByOsmId.get(osmId)) - 1;
-    split.nodeByOsmId.set(osmId, node);
-    return node;
+    const known = split.nodeByOsmId.get(osmId);
+    if (known !== undefined) return known;
+    split.nodeByOsmId.set(osmId, split.passages.length);
+    return split.passages.push(passageByOsmId.get(osmId)) - 1;
   };
   for (const { way, traits } of ways) {
     const { nodeIds } = way;
     for (let first = 0, last = 1; last < nodeIds.length; last++) {
-      if (last < nodeIds.length - 1 && !cuts.has(nodeIds[last])) continue;
+      if (last < nodeIds.length - 1 && !isCut(nodeIds[last])) continue;
       const isRepeatedNode = last === first + 1 && nodeIds[last] === nodeIds[first];
       if (!isRepeatedNode) {
         split.edges.push({

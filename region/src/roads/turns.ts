@@ -68,6 +68,7 @@ function costOfTurn(network: Network, from: number, to: number, isJunction: bool
  */
 export function lawfulTurns(network: Network, restrictions: Restriction[]): Turns {
   const rules = rulesByRun(restrictions);
+  const restrictedArcs = new Set(restrictions.flatMap(({ arcs }) => arcs));
   const arcCount = network.arcHead.length;
   const longRuns = [...rules.keys()].filter((key) => key.includes(','));
   const stateByRun = new Map(longRuns.map((key, i) => [key, arcCount + i]));
@@ -81,8 +82,8 @@ export function lawfulTurns(network: Network, restrictions: Restriction[]): Turn
     const node = network.arcHead[arc];
     const exits = exitsOf(network, node);
     // Restrictions may overlap, so each ending of the run has its say, the longest first.
-    const endings = run.map((_, i) => run.slice(i).join()).filter((key) => rules.has(key));
-    const binding = endings.flatMap((key) => rules.get(key) ?? []);
+    const endings = restrictedArcs.has(arc) ? run.map((_, i) => run.slice(i).join()) : [];
+    const binding = endings.map((key) => rules.get(key)).filter((rule) => rule !== undefined);
     const allowed = exits.filter(
       (exit) =>
         isLawful(network, exit) &&

@@ -6,7 +6,7 @@ import { SYMBOLS } from './style/symbols';
 /** No label reaches farther than this from the points that place it. */
 export const LABEL_REACH = 100;
 /** Curved text is spaced out, since its letters lean together inside a bend. */
-export const CURVED_SPACING = 0.25;
+const CURVED_SPACING = 0.25;
 
 const SHIELD_PADDING = [7, 3];
 const BASELINE_STEP = 14;
@@ -61,8 +61,7 @@ export interface MeasuredPath {
   at(distance: number): Point;
 }
 
-export const pointGap = (a: Point, b: Point): number =>
-  Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
+const pointGap = (a: Point, b: Point): number => Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
 export const direction = (a: Point, b: Point): number => Math.atan2(b[1] - a[1], b[0] - a[0]);
 
 export function measurePath(points: Point[]): MeasuredPath {
