@@ -21,9 +21,12 @@ import { sceneTileLayer } from './tileLayer';
 
 function aim(map: LeafletMap, camera: SceneCamera): void {
   if ('centre' in camera) {
+    // The cockpit places the rider for an exact zoom. Elsewhere whole zooms keep tiles sharp.
+    map.options.zoomSnap = 0;
     map.setView([camera.centre.lat, camera.centre.lon], camera.zoom ?? map.getZoom(), {
       animate: false,
     });
+    map.options.zoomSnap = 1;
     return;
   }
   const { bounds, padding } = camera;

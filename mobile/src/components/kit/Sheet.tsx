@@ -51,7 +51,8 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
   return (
     <BottomSheetModal
       ref={sheet}
-      onDismiss={onClose}
+      // An unmounted sheet reports once it has slid away, which must not close its successor.
+      onDismiss={() => sheet.current && onClose()}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

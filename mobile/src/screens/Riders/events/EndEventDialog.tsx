@@ -29,7 +29,7 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
     standing === 'unseen' ? member.displayName : [],
   );
   // However many are out, the dialog's buttons stay in view.
-  const maxHeight = useWindowDimensions().height / 3;
+  const maxHeight = useWindowDimensions().height * 0.4;
   return (
     <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
       <Column>
