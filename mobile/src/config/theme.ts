@@ -56,6 +56,7 @@ export const typography = {
   heading: { fontFamily: fonts.heavy, fontSize: 21, lineHeight: 26, letterSpacing: -0.4 },
   cueFigure: { ...digits, fontSize: 44, lineHeight: 48 },
   rideFigure: { ...digits, fontSize: 32, lineHeight: 38 },
+  rideWords: { fontFamily: fonts.heavy, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
   figure: { ...digits, fontSize: 26, lineHeight: 32 },
   section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   row: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },

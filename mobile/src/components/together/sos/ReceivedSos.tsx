@@ -64,7 +64,7 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
     >
       <Card gap="xs">
         {fix && place && (
-          <AppText variant="rideFigure">{formatWayTo(fix, place, rider.units)}</AppText>
+          <AppText variant="rideWords">{formatWayTo(fix, place, rider.units)}</AppText>
         )}
         <AppText role="status" variant="ride" color="secondary">
           {answerTo(sos, alert, rider.id)}
