@@ -11,7 +11,7 @@ import { pathLine, toTenths, type Path } from './path';
 import { MAX_STEP_M, noiseOf, OFF_MAP, tracePoints, type Guess } from './trace';
 
 /** Points closer together than this add more noise than shape; a precise line may have closer. */
-const MIN_STEP_M = 40;
+const MIN_STEP_M = 30;
 const PRECISE_STEP_M = 12;
 const PRECISE_NOISE_M = 1.5;
 /** No road runs straight for longer, so a longer segment is a gap in the line. */

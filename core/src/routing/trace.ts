@@ -3,13 +3,16 @@ import { edgeLengthM, exitsOf, isLawful, turnDeg } from './arcs';
 import { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { alongArcM, snapsAround } from './snap';
+import { FLAG } from './ways';
 
 // Costs are in metres ridden on an open way, and the cheapest account of the whole line wins.
 const REACH_M = 50;
 const MAX_SNAPS = 24;
 /** Riders mostly go straight on and keep to the greater road, so noise alone makes no detour. */
-const RIGHT_ANGLE_COST = 25;
-const LESSER_WAY_COST = 25;
+const RIGHT_ANGLE_COST = 20;
+const LESSER_WAY_COST = 20;
+const SIDE_LANE_COST = 15;
+const SIDE_LANE = FLAG.roundabout | FLAG.slipRoad;
 /** Keeps a noisy line on the road, and off the pavement or the other carriageway beside it. */
 const UNLAWFUL_RATE = 1.5;
 const UNLAWFUL_TURN_COST = 120;
@@ -41,13 +44,14 @@ const cheapest = (guesses: Guess[]): Guess => guesses.reduce((a, b) => (b.cost <
 
 /** A precise line tells two close ways apart, yet one stray point of it costs no fortune. */
 const offsetCost = (offsetM: number, noiseM: number): number =>
-  8 * Math.log(1 + (offsetM / noiseM / 2.5) ** 2) + (offsetM / 8) ** 2;
+  8 * Math.log(1 + (offsetM / noiseM / 2.5) ** 2) + (offsetM / 6) ** 2;
 
 function turnCost(graph: Graph, from: number, to: number): number {
   if (to === (from ^ 1)) return UNLAWFUL_TURN_COST;
   const cost =
     RIGHT_ANGLE_COST * Math.min(1, (turnDeg(graph, from, to) / 90) ** 2) +
-    (graph.edgeClass[to >> 1] > graph.edgeClass[from >> 1] ? LESSER_WAY_COST : 0);
+    (graph.edgeClass[to >> 1] > graph.edgeClass[from >> 1] ? LESSER_WAY_COST : 0) +
+    (graph.edgeFlags[to >> 1] & ~graph.edgeFlags[from >> 1] & SIDE_LANE ? SIDE_LANE_COST : 0);
   for (let turn = graph.stateFirstTurn[from]; turn < graph.stateFirstTurn[from + 1]; turn++) {
     if (graph.stateArc[graph.turnState[turn]] === to) return cost;
   }
