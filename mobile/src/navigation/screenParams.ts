@@ -10,7 +10,7 @@ export type TabParams = {
   Profile: undefined;
 };
 
-export type ScreenParams = {
+type ScreenParams = {
   SignIn: undefined;
   ProfileSetup: undefined;
   SafetyNote: undefined;

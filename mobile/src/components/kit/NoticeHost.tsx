@@ -47,7 +47,7 @@ export function NoticeHost(): ReactElement {
   // The library fixes its offset as a toast appears, and a notice may outlast its screen.
   return (
     <Column style={[StyleSheet.absoluteFill, { bottom }]}>
-      <Toast type="notice" config={CONFIG} position="bottom" bottomOffset={0} />
+      <Toast type="notice" config={CONFIG} position="bottom" bottomOffset={0} keyboardOffset={0} />
     </Column>
   );
 }
