@@ -47,7 +47,7 @@ test('a save that is cut short keeps all of its routes or none, and spoils no la
   const { libraryFeature } = phone.library;
 
   const start = before.get(log)!.bytes.length;
-  const insideLetter = bytes.indexOf(0xc3) + 1;
+  const insideLetter = Buffer.from(bytes).indexOf('u00e8') + 2;
   for (const cut of [
     start,
     start + 1,
