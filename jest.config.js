@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const nodeProject = (name) => ({
   displayName: name,
   testEnvironment: 'node',
@@ -35,6 +37,7 @@ const nativePackages = [
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   projects: [
     ...['core', 'region', 'backend', 'mobile', 'dev'].map(nodeProject),
     {
