@@ -17,13 +17,13 @@ import { DialogHost } from './src/components/kit/Dialog';
 import { NoticeHost } from './src/components/kit/NoticeHost';
 import { GpxOverlay } from './src/components/recording/GpxOverlay';
 import { RidersOverlay } from './src/components/riders/RidersOverlay';
-import { LiveOverlay } from './src/components/together/LiveOverlay';
-import { SosOverlay } from './src/components/together/SosOverlay';
+import { LiveOverlay } from './src/components/live/LiveOverlay';
+import { SosOverlay } from './src/components/live/SosOverlay';
 import { colors } from './src/config/theme';
 import { RootStack } from './src/navigation/RootStack';
 import { useStage } from './src/navigation/useStage';
 import { boot, keepTicking } from './src/services/boot.service';
-import { noteScreensStarted } from './src/services/recording.service';
+import { noteScreensStarted } from './src/services/recording/recording.service';
 import { useDialogStore } from './src/stores/dialogStore';
 import { useSessionStore } from './src/stores/sessionStore';
 

@@ -4,7 +4,7 @@ import { connectOnce } from '@dustline/backend/config/migrate';
 
 const UNKNOWN_DATABASE = '3D000';
 
-export const devDatabaseUrl = (): string =>
+const devDatabaseUrl = (): string =>
   process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/dustline';
 
 function siblingUrl(name: string): string {

@@ -7,7 +7,7 @@ import { at } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
 import { LivePhone, movableClock, until } from './support/livePhone';
 
-const CREW = 'services/riders/crew.service';
+const CREW = 'crew.service';
 const server = testServer();
 const pass = movableClock();
 const loop = [at(0, 0), at(0, 5000), at(5000, 5000), at(5000, 0), at(0, 0)];
@@ -21,12 +21,7 @@ test('progress is followed with the board closed, over a restart, and without si
   );
   const phones: LivePhone[] = [];
   for (const { user } of riders) {
-    const phone = await new LivePhone(server.url, [
-      CREW,
-      'stores/liveStore',
-      'stores/noticeStore',
-      'stores/ridersStore',
-    ]).launch();
+    const phone = await new LivePhone(server.url).launch();
     phones.push(await phone.signIn(server, user.email));
   }
   const [sweeper] = phones;

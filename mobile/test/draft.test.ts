@@ -1,8 +1,8 @@
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { HeadlessPhone } from './support/headlessPhone';
 
-const [DRAFTS, SESSION] = ['services/draftStorage.service', 'stores/sessionStore'];
-const phone = new HeadlessPhone('', [DRAFTS, SESSION]);
+const [DRAFTS, SESSION] = ['draftStorage.service', 'sessionStore'];
+const phone = new HeadlessPhone('');
 
 async function relaunch() {
   await phone.launch({ connected: false });

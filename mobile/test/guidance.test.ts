@@ -17,13 +17,13 @@ class GuidedPhone extends HeadlessPhone {
   private t = Date.now();
 
   get guidance() {
-    return { ...this.app('services/guidance.service'), ...this.app('services/guidance/detours') };
+    return { ...this.app('guidance.service'), ...this.app('detours.service') };
   }
   get state() {
-    return this.app('stores/guidanceStore').useGuidanceStore.getState();
+    return this.app('guidanceStore').useGuidanceStore.getState();
   }
   get alerts() {
-    return this.app('stores/alertStore').useAlertStore.getState();
+    return this.app('alertStore').useAlertStore.getState();
   }
   get spoken() {
     return this.signals.filter(([name]) => name === 'speak').map(([, phrase]) => phrase);
@@ -51,12 +51,7 @@ let phone: GuidedPhone;
 
 beforeEach(async () => {
   const { user } = await server.signUp('Ana');
-  phone = new GuidedPhone(server.url, [
-    ...['guidance.service', 'guidance/detours', 'map.service', 'profile.service'].map(
-      (name) => `services/${name}`,
-    ),
-    ...['guidance', 'alert', 'map'].map((name) => `stores/${name}Store`),
-  ]);
+  phone = new GuidedPhone(server.url);
   await phone.launch();
   await phone.signIn(server, user.email);
 });
@@ -90,10 +85,10 @@ it('talks a rider along a routed leg with no screen, and lets go of the GPS on a
 
 it('counts a warning down, and takes up a new threshold mid-ride', async () => {
   await phone.guidance.startNavigation(routeAlong(climb));
-  await phone.app('services/profile.service').updateProfile({ gradeThresholdPct: 20 });
+  await phone.app('profile.service').updateProfile({ gradeThresholdPct: 20 });
   await phone.ride(climb, { toM: 450 });
   expect(phone.alerts.grade).toBeUndefined();
-  await phone.app('services/profile.service').updateProfile({ gradeThresholdPct: 12 });
+  await phone.app('profile.service').updateProfile({ gradeThresholdPct: 12 });
   await phone.ride(climb, { fromM: 450, toM: 580 });
   expect(phone.alerts.grade.title).toMatch(/^Steep climb in (9|1[0-2])0 m/);
   await phone.ride(climb, { fromM: 580, toM: 1000 });
@@ -111,7 +106,7 @@ it('shows each hill first, though a turn, a gate and another hill are counting d
   await phone.guidance.startNavigation(routeAlong(line, { guide }));
   const shownAfter = async (fromM, toM) => {
     await phone.ride(line, { fromM, toM });
-    return phone.app('stores/alertStore').mostUrgent(phone.alerts).title;
+    return phone.app('alertStore').mostUrgent(phone.alerts).title;
   };
   expect(await shownAfter(0, 740)).toMatch(/^Steep climb/);
   expect(await shownAfter(740, 860)).toMatch(/^Steep descent/);
@@ -151,7 +146,7 @@ it('is on the way back of an out-and-back after a restart with no signal', async
 
 it('keeps its place when the route gains its cues, and starts over when it is reversed', async () => {
   const route = routeAlong(valley);
-  const { setActiveRoute } = phone.app('services/map.service');
+  const { setActiveRoute } = phone.app('map.service');
   await phone.guidance.startNavigation(route);
   await phone.ride(valley, { toM: 500 });
   await setActiveRoute({
@@ -177,7 +172,7 @@ describe('a detour', () => {
   function expectHandedBack() {
     expect(phone.state.journey).toMatchObject({ detour: undefined, arrived: false });
     expect(phone.state.outlook.instruction.kind).toBe('follow');
-    expect(phone.app('stores/mapStore').useMapStore.getState().activeRoute).toEqual(route);
+    expect(phone.app('mapStore').useMapStore.getState().activeRoute).toEqual(route);
   }
 
   it('leads a rider from far away to the start', async () => {

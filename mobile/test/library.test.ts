@@ -74,9 +74,9 @@ test.each([
   const phone = await offlinePhone();
   const route = sampleRoute('Ridge');
   await phone.library.saveRoute(route);
-  await phone.app('services/map.service').setActiveRoute(route);
+  await phone.app('map.service').setActiveRoute(route);
   // The map's copy then hears of no change, as if the app had died first.
-  phone.app('stores/mapStore').useMapStore.setState({ activeRoute: undefined });
+  phone.app('mapStore').useMapStore.setState({ activeRoute: undefined });
   if (name) await phone.library.saveRoute(edited(route, { name }));
   else await phone.library.deleteRoute(route.id);
   await phone.launch({ connected: false });

@@ -19,11 +19,11 @@ const VALLEY_FUEL = ['Benzinera del Pont', 'Benzinera Vallpols', 'Estació Sant 
 const names = ({ pois }) => pois.map(({ name }) => name);
 
 let phone: HeadlessPhone;
-const places = () => phone.app('services/place.service');
+const places = () => phone.app('place.service');
 
 beforeEach(async () => {
   const { user } = await server.signUp('Ana');
-  phone = await new HeadlessPhone(server.url, ['services/place.service']).launch();
+  phone = await new HeadlessPhone(server.url).launch();
   await phone.signIn(server, user.email);
   await phone.tick(Date.now() + DAY_MS);
 });

@@ -2,8 +2,8 @@ import { tripSchema } from '@dustline/core/schemas/trip';
 import { testServer } from '../../backend/test/support/server';
 import { fixesNorth, START_T } from '../../core/test/support/jitter';
 import { growingTrackLines } from '../src/components/recording/trackLines';
-import type * as Gpx from '../src/services/gpx.service';
-import type * as Recording from '../src/services/recording.service';
+import type * as Gpx from '../src/services/library/gpx.service';
+import type * as Recording from '../src/services/recording/recording.service';
 import { LibraryPhone } from './support/libraryPhone';
 
 jest.mock('@dustline/core/schemas/trip', () => ({
@@ -13,14 +13,9 @@ jest.mock('@dustline/core/schemas/trip', () => ({
 
 const server = testServer();
 
-const MODULES = [
-  ...['recording', 'gpx', 'library'].map((name) => `services/${name}.service`),
-  ...['recording', 'library', 'alert'].map((name) => `stores/${name}Store`),
-];
-
 let phone: LibraryPhone;
 let email: string;
-const service = () => phone.app<typeof Recording>('services/recording.service');
+const service = () => phone.app<typeof Recording>('recording.service');
 const view = () => phone.state('Recording').recording;
 
 const road = fixesNorth([5000, 36]);
@@ -39,7 +34,7 @@ async function savedTrip() {
 }
 
 beforeAll(async () => {
-  phone = await new LibraryPhone(server.url, MODULES).launch();
+  phone = await new LibraryPhone(server.url).launch();
   email = (await server.signUp('Marta')).user.email;
   await phone.signIn(server, email);
 });
@@ -96,9 +91,7 @@ test('a full disk is reported, and loses nothing once there is space', async () 
 test('a write that fails with space to spare is reported as a fault, and made good', async () => {
   await service().startRecording();
   const failure = new Error('I/O error');
-  const append = jest
-    .spyOn(phone.app('platform/phone').phone().files, 'append')
-    .mockRejectedValue(failure);
+  const append = jest.spyOn(phone.app('phone').phone().files, 'append').mockRejectedValue(failure);
   await ride(31);
   expect(phone.state('Alert').recording.title).toBe('This ride is not being saved');
   expect(phone.reportedErrors.splice(0)).toEqual([failure]);
@@ -154,7 +147,7 @@ test('a weak or silent GPS is shown', async () => {
 
 test('an oversized file is refused unread', async () => {
   const file = { name: 'film.mp4', size: 2e9, readBytes: jest.fn() };
-  const { importFile } = phone.app<typeof Gpx>('services/gpx.service');
+  const { importFile } = phone.app<typeof Gpx>('gpx.service');
   await expect(importFile(file)).rejects.toThrow('larger than 10 MB');
   expect(file.readBytes).not.toHaveBeenCalled();
 });

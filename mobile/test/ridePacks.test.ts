@@ -32,7 +32,7 @@ const expectPacks = (...packs: object[]) =>
 
 describe('a download', () => {
   it('comes to about the size that was shown first', async () => {
-    const { estimatePack } = phone.app('services/offline/packEstimate');
+    const { estimatePack } = phone.app('packEstimate.service');
     const { bytes } = await estimatePack(climb.geometry);
     await phone.download(climb);
     expect(Math.abs(phone.packs()[0].bytes / (bytes.street + bytes.roads) - 1)).toBeLessThan(0.3);
@@ -61,9 +61,7 @@ describe('a download', () => {
       if (tile) tile.bytes = tile.bytes.slice(0, 100);
     });
     const failures: string[] = [];
-    phone
-      .app('stores/packStore')
-      .usePackStore.subscribe(() => failures.push(phone.progress()?.failure));
+    phone.app('packStore').usePackStore.subscribe(() => failures.push(phone.progress()?.failure));
     await phone.download(climb);
     await expectPacks({ complete: true });
     expect(failures).toContain('Part of the pack did not arrive whole.');

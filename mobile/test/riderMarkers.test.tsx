@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { encodePositions } from '@dustline/core/api/positionBatch';
 import { MINUTE_MS } from '@dustline/core/time';
 import { at } from '../../core/test/support/lines';
-import { useRiderMarkers } from '../src/components/together/useRiderMarkers';
+import { useRiderMarkers } from '../src/components/live/useRiderMarkers';
 import { acceptPositions } from '../src/services/live/positions.service';
 import { useRidersStore } from '../src/stores/ridersStore';
 import { useSessionStore } from '../src/stores/sessionStore';

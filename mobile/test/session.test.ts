@@ -10,7 +10,7 @@ const server = testServer();
 
 const riderOn = (phone: LibraryPhone) => phone.state('Session').rider;
 const updateProfile = (phone: LibraryPhone, changes: object) =>
-  phone.app('services/profile.service').updateProfile(changes);
+  phone.app('profile.service').updateProfile(changes);
 const traces = (phone: LibraryPhone, riderId: string) =>
   [...phone.disk.keys(), ...phone.values].flat().filter((text) => text.includes(riderId));
 
@@ -55,7 +55,7 @@ test('signing out needs no signal; work waits for its rider, unseen by the next 
   expect(phone.state('Session').status).toBe('signedOut');
 
   phone.network.setConnected(true);
-  await phone.app('services/credentials.service').revocation.run();
+  await phone.app('credentials.service').revocation.run();
   await expect(apiClient(server.url, token)(authApi.me)).rejects.toThrow('Sign in');
   expect(phone.token).toBeNull();
 
@@ -151,7 +151,7 @@ test('a sign-in that is cut short never leaves an earlier rider with its token',
 test('deleting the account clears the phone, even if the first answer is lost', async () => {
   const [phone, second] = await phonesOfOneRider(server, 2);
   const { id, email } = riderOn(phone);
-  const { deleteAccount } = phone.app('services/account.service');
+  const { deleteAccount } = phone.app('account.service');
   await phone.library.saveTrip(sampleTrip('Private'));
   await phone.sync();
   await second.sync();
@@ -166,9 +166,7 @@ test('deleting the account clears the phone, even if the first answer is lost', 
   await second.sync();
   expect(second.state('Session').expired).toBe(true);
   await second.signIn(server, email);
-  const { findEarlierAccount, removeEarlierAccount } = second.app(
-    'services/earlierAccount.service',
-  );
+  const { findEarlierAccount, removeEarlierAccount } = second.app('earlierAccount.service');
   await removeEarlierAccount(await findEarlierAccount());
   await second.sync();
   expect([second.state('Library').trips, traces(second, id)]).toEqual([[], []]);
@@ -183,7 +181,7 @@ test('the rides of an account that the server lost can be kept in the new one', 
   await server.context.db.rows('DELETE FROM users WHERE id = $1', [id]);
 
   await phone.signIn(server, email);
-  const { findEarlierAccount, adoptEarlierAccount } = phone.app('services/earlierAccount.service');
+  const { findEarlierAccount, adoptEarlierAccount } = phone.app('earlierAccount.service');
   await adoptEarlierAccount(await findEarlierAccount());
   await phone.sync();
   expect(phone.state('Library')).toMatchObject({
@@ -196,7 +194,7 @@ test('the rides of an account that the server lost can be kept in the new one', 
 test('an ended session does not pass for a deleted account', async () => {
   const [phone] = await phonesOfOneRider(server, 1);
   await apiClient(server.url, phone.state('Session').token)(authApi.signOut);
-  await expect(phone.app('services/account.service').deleteAccount()).rejects.toThrow('Sign in');
+  await expect(phone.app('account.service').deleteAccount()).rejects.toThrow('Sign in');
   expect(phone.state('Session').status).toBe('signedIn');
 });
 
@@ -206,7 +204,7 @@ test('the export holds every route and trip, whatever their names, and the accou
   await second.library.saveTrip(trip);
   await second.sync();
   await phone.library.saveRoutes([sampleRoute('../Twin'), sampleRoute('../Twin')]);
-  const { exportAllData } = phone.app('services/account.service');
+  const { exportAllData } = phone.app('account.service');
   const shared = () => unzipSync(phone.signals.findLast(([name]) => name === 'shareFile')![2]);
 
   expect(await exportAllData()).toBe('everything');

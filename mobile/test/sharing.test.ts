@@ -93,7 +93,7 @@ test('a rider who was away hears of a new route, and then has it with no signal'
 
   await phone.launch({ connected: false });
   expect(phone.state('Riders').scopes[event.id]).toMatchObject({ routeId });
-  const { loadSharedRoute } = phone.app('services/live/sharedRoutes.service');
+  const { loadSharedRoute } = phone.app('sharedRoutes.service');
   expect(await loadSharedRoute(event.id, routeId)).toMatchObject({ name: 'Plan B' });
 });
 

@@ -145,7 +145,7 @@ test('a rider on the way keeps a bearing with no signal, and follows a sender wh
   await until(both, () => expect(mate.cases()).toHaveLength(1));
   mate.goOffline();
   await mate.fixAt(ORIGIN);
-  await mate.app('services/live/rescue.service').rideToSos(mate.cases()[0]);
+  await mate.app('rescue.service').rideToSos(mate.cases()[0]);
   expect(instruction()).toMatchObject({ kind: 'direct', inM: expect.closeTo(900, 0) });
 
   await mate.launch();

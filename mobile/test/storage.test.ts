@@ -1,7 +1,7 @@
 import { HeadlessPhone } from './support/headlessPhone';
 
-const STORAGE = 'services/storage.service';
-const newPhone = () => new HeadlessPhone('', [STORAGE]).launch({ connected: false });
+const STORAGE = 'storage.service';
+const newPhone = () => new HeadlessPhone('').launch({ connected: false });
 const noteOn = (phone: HeadlessPhone) => phone.app(STORAGE).storedDocument('note');
 const file = (text: string) => ({ bytes: new TextEncoder().encode(text), modifiedAt: 0 });
 

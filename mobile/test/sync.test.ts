@@ -115,7 +115,7 @@ describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
 
 test('Undo brings back a route whose deletion has synced, and the map follows each step', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-  await b.app('services/map.service').setActiveRoute(ridge);
+  await b.app('map.service').setActiveRoute(ridge);
   const renamed = edited(ridge, { name: 'Renamed' });
   await a.library.saveRoute(renamed);
   await settle(a, b);

@@ -1,5 +1,5 @@
 import { installPhone } from '../src/platform/phone';
-import { speakAlerts, speakNext } from '../src/services/voice.service';
+import { speakAlerts, speakNext } from '../src/services/guidance/voice.service';
 import {
   clearAlert,
   expireAlerts,

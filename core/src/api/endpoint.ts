@@ -17,7 +17,7 @@ export interface Endpoint {
 
 type RequestPart = 'params' | 'query' | 'body';
 
-export type RequestInput<E extends Endpoint> = { [K in RequestPart & keyof E]: z.input<E[K]> };
+type RequestInput<E extends Endpoint> = { [K in RequestPart & keyof E]: z.input<E[K]> };
 export type ParsedRequest<E extends Endpoint> = { [K in RequestPart & keyof E]: z.output<E[K]> };
 export type ResponseData<E extends Endpoint> = z.output<E['response']>;
 

@@ -4,7 +4,7 @@ import { metresSchema, textSchema } from './common';
 export const MAX_GUIDE_ITEMS = 20_000;
 
 /** A place where the rider has to choose a way. */
-export const cueSchema = z.object({
+const cueSchema = z.object({
   atM: metresSchema,
   turn: z.enum([
     'straight',
@@ -27,7 +27,7 @@ export const cueSchema = z.object({
 
 export const surfaceSchema = z.enum(['paved', 'gravel', 'rough', 'trail', 'unknown', 'off-map']);
 
-export const surfaceSpanSchema = z.object({
+const surfaceSpanSchema = z.object({
   fromM: metresSchema,
   toM: metresSchema,
   surface: surfaceSchema,
@@ -35,7 +35,7 @@ export const surfaceSpanSchema = z.object({
   durationS: z.number().nonnegative().max(1e13),
 });
 
-export const cautionSchema = z.object({
+const cautionSchema = z.object({
   atM: metresSchema,
   kind: z.enum(['gate', 'ford', 'ferry', 'permit', 'seasonal', 'closed']),
   /** Absent for a single spot, such as a gate. */

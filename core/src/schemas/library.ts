@@ -11,7 +11,7 @@ export const REMEMBERED_EDITS = 200;
 const itemKindSchema = z.enum(['route', 'trip']);
 
 /** One state of a route or trip, apart from its content. */
-export const versionSchema = z.object({
+const versionSchema = z.object({
   id: idSchema,
   kind: itemKindSchema,
   /** A random mark for each edit or deletion that led here, oldest first. */

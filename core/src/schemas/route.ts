@@ -35,7 +35,7 @@ export const waypointSchema = latLonSchema.extend({
 });
 
 /** A marked place that came with a route, such as a camp or a hazard. */
-export const landmarkSchema = latLonSchema.extend({
+const landmarkSchema = latLonSchema.extend({
   name: textSchema(1, 120).optional(),
   symbol: textSchema(1, 60).optional(),
   note: textSchema(1, 500).optional(),

@@ -5,7 +5,7 @@ import { routeNameSchema } from './route';
 /** Over 55 hours of riding at a point a second. */
 export const MAX_TRIP_POINTS = 200_000;
 
-export const trackPointSchema = latLonSchema.extend({
+const trackPointSchema = latLonSchema.extend({
   /** Epoch milliseconds. */
   t: z.number().nonnegative().max(8e15),
   ele: eleSchema.optional(),

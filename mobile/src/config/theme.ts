@@ -149,6 +149,15 @@ export const surfaces = {
     borderWidth: 1,
     borderColor: colors.hairline,
   },
+  /** Holds the icon of a row. */
+  tile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radius.tile,
+    backgroundColor: colors.raised,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   /** An opaque panel over the map. */
   floating: {
     backgroundColor: colors.ink,

@@ -1,5 +1,5 @@
 import type { Route } from '@dustline/core/schemas/route';
-import { loadRoute } from '../services/library.service';
+import { loadRoute } from '../services/library/library.service';
 import { useLibraryStore } from '../stores/libraryStore';
 import { useLoaded, type Loaded } from './useLoaded';
 

@@ -3,10 +3,10 @@ import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../platform/phone';
 import { useDisplayStore } from '../stores/displayStore';
 import { useNetworkStore } from '../stores/networkStore';
-import { revocation } from './credentials.service';
+import { revocation } from './account/credentials.service';
 import { acceptFixes, reconcileLocation } from './location.service';
 import { tick } from './pulse.service';
-import { recoverToken, restoreSession, syncAccount } from './session.service';
+import { recoverToken, restoreSession, syncAccount } from './account/session.service';
 
 // Android holds later fixes back while a task runs, and a tick may be waiting for the network.
 const TICK_PATIENCE_MS = SECOND_MS;

@@ -5,8 +5,8 @@ import type { Router } from '@dustline/core/routing/router';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { api } from './api.service';
-import { packsReaching, routeInPacks } from './offline/packRoads';
-import { requireServer } from './offline/reach';
+import { packsReaching, routeInPacks } from './offline/packRoads.service';
+import { requireServer } from './offline/reach.service';
 
 /** On one bar of signal there is little reason to wait for what the phone can work out itself. */
 const TIMEOUT_MS = { withPack: 3 * SECOND_MS, without: 8 * SECOND_MS };

@@ -4,13 +4,13 @@ import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { at } from '../../../core/test/support/lines';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
-import { storedProfile } from '../../src/services/profile.service';
+import { storedProfile } from '../../src/services/account/profile.service';
 import {
   pauseRecording,
   recordedTrip,
   resumeRecording,
   startRecording,
-} from '../../src/services/recording.service';
+} from '../../src/services/recording/recording.service';
 import { storedValue } from '../../src/services/storage.service';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import '../../index';

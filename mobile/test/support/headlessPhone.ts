@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import axios from 'axios';
 import { WebSocket } from 'ws';
 import { authApi } from '@dustline/core/api/auth';
 import type { Fix } from '@dustline/core/geo/fix';
+import { PROJECT_DIR } from '@dustline/dev/paths';
 import { memoryTable, recordFiles, type FileRecord } from '@dustline/dev/phone/recordFiles';
 import { switchableNetwork, type SwitchableNetwork } from '@dustline/dev/phone/switchableNetwork';
 import { apiClient } from '@dustline/dev/server/apiClient';
@@ -13,13 +14,19 @@ import { openWebSocket } from '../../src/platform/network';
 
 Object.assign(globalThis, { WebSocket });
 
+const sourcesIn = (folder: string) =>
+  readdirSync(join(PROJECT_DIR, folder), { recursive: true, encoding: 'utf8' })
+    .filter((file) => /(?<!\.d)\.ts$/.test(file))
+    .map((file) => join(PROJECT_DIR, folder, file));
+
+const appFiles = [
+  require.resolve('../../src/platform/phone'),
+  ...['mobile/src/services', 'mobile/src/stores'].flatMap(sourcesIn),
+];
+
 // These hold nothing of a phone's, and loading them afresh would be most of the cost of each launch.
-const coreFolder = join(__dirname, '../../../core/src');
-const coreFiles = readdirSync(coreFolder, { recursive: true, encoding: 'utf8' })
-  .filter((file) => /(?<!\.d)\.ts$/.test(file))
-  .map((file) => join(coreFolder, file));
 const libraries = ['axios', 'date-fns/format', 'fflate', 'react', 'uuid', 'zod', 'zustand'];
-for (const name of [...coreFiles, ...libraries]) {
+for (const name of [...sourcesIn('core/src'), ...libraries]) {
   const shared = jest.requireActual(name);
   jest.doMock(name, () => shared);
 }
@@ -38,14 +45,10 @@ export class HeadlessPhone {
   private modules = new Map<string, any>();
   private life = { alive: false };
 
-  /** `modulePaths` are the files under `src/` that the test will reach through `app`. */
-  constructor(
-    private readonly serverUrl: string,
-    private readonly modulePaths: string[] = [],
-  ) {}
+  constructor(private readonly serverUrl: string) {}
 
-  /** This phone's own copy of a module. */
-  app = <Module = any>(path: string): Module => this.modules.get(path);
+  /** This phone's own copy of a service or store, by the name of its file. */
+  app = <Module = any>(name: string): Module => this.modules.get(name);
 
   /** Starts the app afresh, as after a kill. */
   async launch({ connected = true } = {}) {
@@ -59,14 +62,12 @@ export class HeadlessPhone {
       },
       connected,
     );
-    const services = ['boot', 'pulse', 'session'].map((name) => `services/${name}.service`);
     jest.isolateModules(() => {
-      for (const path of ['platform/phone', ...services, ...this.modulePaths]) {
-        this.modules.set(path, jest.requireActual(`../../src/${path}`));
-      }
+      for (const file of appFiles)
+        this.modules.set(basename(file, '.ts'), jest.requireActual(file));
     });
-    this.app('platform/phone').installPhone(this.adapters());
-    await this.app('services/boot.service').boot();
+    this.app('phone').installPhone(this.adapters());
+    await this.app('boot.service').boot();
     return this;
   }
 
@@ -78,13 +79,12 @@ export class HeadlessPhone {
 
   async signIn(server: Stack, email: string) {
     await apiClient(server.url)(authApi.requestCode, { body: { email } });
-    await this.app('services/session.service').signIn(email, server.inbox.latestCode(email));
+    await this.app('session.service').signIn(email, server.inbox.latestCode(email));
     return this;
   }
 
-  tick = (now?: number): Promise<void> => this.app('services/pulse.service').tick(now);
-  receive = (fixes: Fix[]): Promise<void> =>
-    this.app('services/boot.service').receiveTrackedFixes(fixes);
+  tick = (now?: number): Promise<void> => this.app('pulse.service').tick(now);
+  receive = (fixes: Fix[]): Promise<void> => this.app('boot.service').receiveTrackedFixes(fixes);
 
   private adapters() {
     const { disk, values, life } = this;

@@ -1,14 +1,7 @@
 import type { Stack } from '@dustline/dev/server/stack';
-import type * as Library from '../../src/services/library.service';
-import type * as Session from '../../src/services/session.service';
+import type * as Library from '../../src/services/library/library.service';
+import type * as Session from '../../src/services/account/session.service';
 import { HeadlessPhone } from './headlessPhone';
-
-const MODULES = [
-  ...['account', 'earlierAccount', 'credentials', 'library', 'map', 'profile'].map(
-    (name) => `services/${name}.service`,
-  ),
-  ...['library', 'map', 'session'].map((name) => `stores/${name}Store`),
-];
 
 let edits = 0;
 
@@ -24,20 +17,19 @@ export type LinkFault = 'none' | 'request lost' | 'answer lost';
 /** A headless phone with short ways to its library and session. */
 export class LibraryPhone extends HeadlessPhone {
   static async signedIn(server: Stack, email: string) {
-    const phone = await new LibraryPhone(server.url, MODULES).launch();
+    const phone = await new LibraryPhone(server.url).launch();
     await phone.signIn(server, email);
     await phone.sync();
     return phone;
   }
 
   get library() {
-    return this.app<typeof Library>('services/library.service');
+    return this.app<typeof Library>('library.service');
   }
   get session() {
-    return this.app<typeof Session>('services/session.service');
+    return this.app<typeof Session>('session.service');
   }
-  state = (name: string) =>
-    this.app(`stores/${name.toLowerCase()}Store`)[`use${name}Store`].getState();
+  state = (name: string) => this.app(`${name.toLowerCase()}Store`)[`use${name}Store`].getState();
   routeNames = (): string[] =>
     this.state('Library')
       .routes.map(({ name }: any) => name)

@@ -5,25 +5,8 @@ import type { TestRider } from '@dustline/dev/server/testLogins';
 import { eventually } from '../../../backend/test/support/live';
 import type * as Quick from '../../src/services/live/quickMessage.service';
 import type * as Sharing from '../../src/services/live/sharing.service';
-import type * as Sos from '../../src/services/sos.service';
+import type * as Sos from '../../src/services/live/sos.service';
 import { LibraryPhone, type LinkFault } from './libraryPhone';
-
-const MODULES = [
-  ...['sos', 'live/sharing', 'live/quickMessage', 'live/rescue', 'live/sharedRoutes'].map(
-    (name) => `services/${name}.service`,
-  ),
-  ...[
-    'alert',
-    'guidance',
-    'live',
-    'notice',
-    'riders',
-    'session',
-    'sharing',
-    'sos',
-    'quickMessage',
-  ].map((name) => `stores/${name}Store`),
-];
 
 /** A `stalled` socket passes nothing more in either direction, and never says so. */
 type SocketFault = 'none' | 'closed' | 'stalled';
@@ -51,7 +34,7 @@ export class LivePhone extends LibraryPhone {
   socketFault = (_message: any): SocketFault => 'none';
 
   static async of(server: Stack, rider: TestRider) {
-    const phone = await new LivePhone(server.url, MODULES).launch();
+    const phone = await new LivePhone(server.url).launch();
     phone.rider = rider;
     await phone.signIn(server, rider.user.email);
     await until([phone], () =>
@@ -61,31 +44,31 @@ export class LivePhone extends LibraryPhone {
   }
 
   get sos() {
-    return this.app<typeof Sos>('services/sos.service');
+    return this.app<typeof Sos>('sos.service');
   }
   get sharing() {
-    return this.app<typeof Sharing>('services/live/sharing.service');
+    return this.app<typeof Sharing>('sharing.service');
   }
   get quick() {
-    return this.app<typeof Quick>('services/live/quickMessage.service');
+    return this.app<typeof Quick>('quickMessage.service');
   }
-  cases = (): SosCase[] => this.app('stores/sosStore').openCases();
+  cases = (): SosCase[] => this.app('sosStore').openCases();
   sharedNames = (): string[] =>
-    this.app('stores/sharingStore')
+    this.app('sharingStore')
       .sharedScopes()
       .map(({ name }: any) => name);
   positionOf = (other: TestRider, scope: { id: string }) =>
     this.state('Live').positions[scope.id]?.[other.user.id];
   signalled = (name: string) =>
     this.signals.filter(([kind]) => kind === name).map(([, what]) => what);
-  messages = () => this.app('stores/quickMessageStore').useQuickMessageStore.getState().messages;
+  messages = () => this.app('quickMessageStore').useQuickMessageStore.getState().messages;
   reports = () => this.sent.filter(({ type }) => type === 'position');
   fixAt = (place: LatLon, fields: object = {}) =>
     this.receive([{ ...place, t: Date.now(), accuracyM: 5, speedKmh: 0, ...fields }]);
 
   async launch({ connected = true } = {}) {
     await super.launch({ connected: false });
-    this.app('stores/noticeStore').useNoticeStore.subscribe(({ latest }: any) =>
+    this.app('noticeStore').useNoticeStore.subscribe(({ latest }: any) =>
       this.notices.push(latest.text),
     );
     this.spoilLink((request) => this.httpFault(request));

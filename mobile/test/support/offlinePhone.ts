@@ -5,19 +5,12 @@ import type { TestRider } from '@dustline/dev/server/testLogins';
 import type { Pack } from '../../src/stores/packStore';
 import { LibraryPhone } from './libraryPhone';
 
-const SERVICES = ['account', 'library', 'map', 'offline', 'place', 'riders', 'routing'];
-const MODULES = [
-  ...SERVICES.map((name) => `services/${name}.service`),
-  ...['packEstimate', 'tileCache'].map((name) => `services/offline/${name}`),
-  ...['network', 'pack'].map((name) => `stores/${name}Store`),
-];
-
 /** A headless phone with short ways to its packs and tiles. */
 export class OfflinePhone extends LibraryPhone {
   rider!: TestRider;
 
   static async ofNewRider(server: Stack) {
-    const phone = await new OfflinePhone(server.url, MODULES).launch();
+    const phone = await new OfflinePhone(server.url).launch();
     await phone.changeRider(server);
     return phone;
   }
@@ -28,8 +21,8 @@ export class OfflinePhone extends LibraryPhone {
     await this.service('map').refreshRegion();
   }
 
-  service = (name: string) => this.app(`services/${name}.service`);
-  cache = () => this.app('services/offline/tileCache');
+  service = (name: string) => this.app(`${name}.service`);
+  cache = () => this.app('tileCache.service');
   packs = (): Pack[] => this.state('Pack').packs;
   progress = () => this.state('Pack').progress[this.packs()[0].id];
   resume = (): Promise<boolean> => this.service('offline').resumePacks();

@@ -5,7 +5,7 @@ import {
   adoptEarlierAccount,
   findEarlierAccount,
   removeEarlierAccount,
-} from '../../services/earlierAccount.service';
+} from '../../services/account/earlierAccount.service';
 import { showDialog } from '../../stores/dialogStore';
 import { Banner } from '../kit/Banner';
 import { Button } from '../kit/Button';

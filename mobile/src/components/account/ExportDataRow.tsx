@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
-import { exportAllData } from '../../services/account.service';
+import { exportAllData } from '../../services/account/account.service';
 import { showNotice } from '../../stores/noticeStore';
 import { Banner } from '../kit/Banner';
 import { ListRow } from '../kit/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space, surfaces } from '../../config/theme';
+import { sizes, space, surfaces } from '../../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -41,7 +41,7 @@ export function ListRow({
     <>
       {leading}
       {icon && (
-        <View style={styles.tile}>
+        <View style={surfaces.tile}>
           <Icon name={icon} color={danger ? 'error' : 'highlight'} />
         </View>
       )}
@@ -83,12 +83,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   card: { ...surfaces.card, paddingVertical: space.md, paddingHorizontal: space.lg },
-  tile: {
-    width: sizes.tile,
-    height: sizes.tile,
-    borderRadius: radius.tile,
-    backgroundColor: colors.raised,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -6,7 +6,7 @@ import { tileAt, type TileAddress } from '@dustline/core/map/mercator';
 import { mapLayerSchema, type MapLayer, type RegionInfo } from '@dustline/core/schemas/region';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { chooseLayer } from '../../services/map.service';
-import { tileUrl } from '../../services/offline/tileFiles';
+import { tileUrl } from '../../services/offline/tileFiles.service';
 import { useMapStore } from '../../stores/mapStore';
 import { useOnline } from '../../stores/networkStore';
 import { AppText } from '../kit/AppText';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { SceneTiles } from '../../platform/mapScene';
-import { tilePath, tileUrl } from '../../services/offline/tileFiles';
+import { tilePath, tileUrl } from '../../services/offline/tileFiles.service';
 import { useMapStore } from '../../stores/mapStore';
 import { useOnline } from '../../stores/networkStore';
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { removePack, resumePacks } from '../../services/offline.service';
+import { removePack, resumePacks } from '../../services/offline/offline.service';
 import type { Pack } from '../../stores/packStore';
 import { Banner } from '../kit/Banner';
 import { Card } from '../kit/Layout';

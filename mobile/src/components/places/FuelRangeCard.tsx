@@ -6,7 +6,7 @@ import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
 import { colors, radius, space, type ColorName } from '../../config/theme';
 import { useLoaded } from '../../hooks/useLoaded';
-import { poisAlong } from '../../services/place.service';
+import { poisAlong } from '../../services/places/place.service';
 import { useOnline } from '../../stores/networkStore';
 import { useRider } from '../../stores/sessionStore';
 import { AppText } from '../kit/AppText';

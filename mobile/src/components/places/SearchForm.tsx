@@ -6,7 +6,7 @@ import { SEARCH_LENGTH } from '@dustline/core/api/places';
 import { tidyText } from '@dustline/core/schemas/common';
 import { formatCoordinates, parseCoordinates } from '@dustline/core/text/coordinates';
 import { useLoaded } from '../../hooks/useLoaded';
-import { searchPlaces } from '../../services/place.service';
+import { searchPlaces } from '../../services/places/place.service';
 import { Field } from '../kit/Field';
 import { EmptyState, ErrorState, Skeleton } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';

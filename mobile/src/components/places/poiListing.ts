@@ -3,7 +3,7 @@ import { unknownM } from '@dustline/core/route/corridor';
 import type { Poi, PoiKind } from '@dustline/core/schemas/place';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
-import { poisAlong, poisNear } from '../../services/place.service';
+import { poisAlong, poisNear } from '../../services/places/place.service';
 
 /** A forecourt lies about this far from the middle of its road. */
 const ROADSIDE_M = 40;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
-import { exportRoute } from '../../services/gpx.service';
+import { exportRoute } from '../../services/library/gpx.service';
 import { showDialog } from '../../stores/dialogStore';
 import { showFailure } from '../../utils/errors';
 import { Button } from '../kit/Button';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { startRecording } from '../../services/recording.service';
+import { startRecording } from '../../services/recording/recording.service';
 import { useRecordingStore } from '../../stores/recordingStore';
 import { showFailure } from '../../utils/errors';
 import { RoundButton } from '../kit/RoundButton';

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { distanceMeasure, formatDistance, speedMeasure } from '@dustline/core/text/units';
 import { radius, sizes, space } from '../../config/theme';
-import { pauseRecording, resumeRecording, stopRecording } from '../../services/recording.service';
+import {
+  pauseRecording,
+  resumeRecording,
+  stopRecording,
+} from '../../services/recording/recording.service';
 import { useLocationStore } from '../../stores/locationStore';
 import { useUnits } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';

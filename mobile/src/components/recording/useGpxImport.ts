@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GpxImport } from '@dustline/core/gpx/import';
 import type { IncomingFile } from '../../platform/storage';
-import { importFile } from '../../services/gpx.service';
-import { planThrough } from '../../services/planner.service';
+import { importFile } from '../../services/library/gpx.service';
+import { planThrough } from '../../services/planner/planner.service';
 import { showNotice } from '../../stores/noticeStore';
 import { showFailure } from '../../utils/errors';
 import { ask } from '../kit/prompts';

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import type { EventState, RideEvent } from '@dustline/core/schemas/scope';
-import type { Tag } from '../together/looks';
+import type { Tag } from '../live/looks';
 
 export const countRiders = (count: number): string =>
   `${count} ${count === 1 ? 'rider' : 'riders'}`;

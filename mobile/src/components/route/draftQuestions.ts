@@ -1,5 +1,5 @@
 import type { Route } from '@dustline/core/schemas/route';
-import { editRoute } from '../../services/planner.service';
+import { editRoute } from '../../services/planner/planner.service';
 import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
 import { ask } from '../kit/prompts';
 

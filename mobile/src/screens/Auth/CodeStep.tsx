@@ -6,7 +6,7 @@ import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Row } from '../../components/kit/Layout';
 import { useAction } from '../../hooks/useAction';
-import { requestCode, signIn } from '../../services/session.service';
+import { requestCode, signIn } from '../../services/account/session.service';
 import { showNotice } from '../../stores/noticeStore';
 
 interface CodeStepProps {

@@ -5,8 +5,8 @@ import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { Column } from '../../components/kit/Layout';
 import { Screen } from '../../components/kit/Screen';
-import { updateProfile } from '../../services/profile.service';
-import { signOut } from '../../services/session.service';
+import { updateProfile } from '../../services/account/profile.service';
+import { signOut } from '../../services/account/session.service';
 import { showFailure } from '../../utils/errors';
 
 export function ProfileSetupScreen(): ReactElement {

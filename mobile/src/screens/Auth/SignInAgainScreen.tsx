@@ -8,8 +8,8 @@ import { ask } from '../../components/kit/prompts';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { accountExists, deleteAccount } from '../../services/account.service';
-import { requestCode } from '../../services/session.service';
+import { accountExists, deleteAccount } from '../../services/account/account.service';
+import { requestCode } from '../../services/account/session.service';
 import { useRider } from '../../stores/sessionStore';
 import { CodeStep } from './CodeStep';
 

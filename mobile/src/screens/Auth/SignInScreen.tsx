@@ -6,7 +6,7 @@ import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
-import { requestCode } from '../../services/session.service';
+import { requestCode } from '../../services/account/session.service';
 import { CodeStep } from './CodeStep';
 import { Ridgeline } from './Ridgeline';
 

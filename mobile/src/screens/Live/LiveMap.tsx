@@ -14,11 +14,11 @@ import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOver
 import { RideMap } from '../../components/map/RideMap';
 import { useRouteScene } from '../../components/map/useRouteScene';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
-import { ROLE_TAGS } from '../../components/together/looks';
-import { QuickMessageButton } from '../../components/together/QuickMessageButton';
-import { SharingIndicator } from '../../components/together/SharingIndicator';
-import { SosButton } from '../../components/together/SosButton';
-import { useRiderMarkers } from '../../components/together/useRiderMarkers';
+import { ROLE_TAGS } from '../../components/live/looks';
+import { QuickMessageButton } from '../../components/live/QuickMessageButton';
+import { SharingIndicator } from '../../components/live/SharingIndicator';
+import { SosButton } from '../../components/live/SosButton';
+import { useRiderMarkers } from '../../components/live/useRiderMarkers';
 import { useLoaded } from '../../hooks/useLoaded';
 import { loadSharedRoute } from '../../services/live/sharedRoutes.service';
 import { startSharing } from '../../services/live/sharing.service';

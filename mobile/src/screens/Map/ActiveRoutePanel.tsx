@@ -10,7 +10,7 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { Touchable } from '../../components/kit/Touchable';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { sizes, space } from '../../config/theme';
-import { startNavigation } from '../../services/guidance.service';
+import { startNavigation } from '../../services/guidance/guidance.service';
 import { setActiveRoute } from '../../services/map.service';
 import { useIsNavigating } from '../../stores/guidanceStore';
 import { focusHomeMap } from '../../stores/mapStore';

@@ -8,7 +8,7 @@ import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOver
 import { useEnlargedPreview } from '../../components/map/MapPreview';
 import { RideMap } from '../../components/map/RideMap';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
-import { SosButton } from '../../components/together/SosButton';
+import { SosButton } from '../../components/live/SosButton';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 /** A page's map preview, at full size and free to move. */

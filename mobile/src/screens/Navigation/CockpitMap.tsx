@@ -8,7 +8,7 @@ import { RideMap } from '../../components/map/RideMap';
 import { outlinedLines } from '../../components/map/sceneLines';
 import { useRouteScene } from '../../components/map/useRouteScene';
 import { useTrackLines } from '../../components/recording/useTrackLines';
-import { useRiderMarkers } from '../../components/together/useRiderMarkers';
+import { useRiderMarkers } from '../../components/live/useRiderMarkers';
 import { colors, markerLayers } from '../../config/theme';
 import type { SceneCamera, SceneLine, SceneMarker } from '../../platform/mapScene';
 import { useGuidanceStore } from '../../stores/guidanceStore';

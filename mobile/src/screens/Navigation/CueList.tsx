@@ -8,7 +8,7 @@ import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Icon } from '../../components/kit/Icon';
 import { Column, Row } from '../../components/kit/Layout';
-import { colors, radius, sizes, space } from '../../config/theme';
+import { colors, sizes, space, surfaces } from '../../config/theme';
 import { useUnits } from '../../stores/sessionStore';
 
 interface CueRowProps {
@@ -27,7 +27,7 @@ function CueRow({ title, detail, sign, atM, afterM }: CueRowProps): ReactElement
   const units = useUnits();
   return (
     <Row accessible style={styles.row}>
-      <View style={[styles.tile, isWarning(sign) && styles.warning]}>
+      <View style={[surfaces.tile, isWarning(sign) && styles.warning]}>
         {sign ? (
           <SignSymbol
             sign={sign}
@@ -102,14 +102,6 @@ function SignRow({ sign, afterM }: { sign: Sign; afterM: number }): ReactElement
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.divider },
-  tile: {
-    width: sizes.tile,
-    height: sizes.tile,
-    borderRadius: radius.tile,
-    backgroundColor: colors.raised,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   warning: { backgroundColor: colors.warning },
   distances: { alignItems: 'flex-end' },
 });

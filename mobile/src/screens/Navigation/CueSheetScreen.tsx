@@ -8,7 +8,7 @@ import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { poisAlong } from '../../services/place.service';
+import { poisAlong } from '../../services/places/place.service';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useRider } from '../../stores/sessionStore';
 import { CueList } from './CueList';

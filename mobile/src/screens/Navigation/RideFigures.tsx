@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { distanceMeasure, speedMeasure } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Panel, Row } from '../../components/kit/Layout';
-import { SharingIndicator } from '../../components/together/SharingIndicator';
+import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { space } from '../../config/theme';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useUnits } from '../../stores/sessionStore';

@@ -3,7 +3,7 @@ import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
 import { LocationBanner } from '../../components/map/LocationBanner';
 import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
-import { startNavigation } from '../../services/guidance.service';
+import { startNavigation } from '../../services/guidance/guidance.service';
 import type { AlertKind } from '../../stores/alertStore';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 

@@ -5,11 +5,15 @@ import { Button } from '../../components/kit/Button';
 import type { IconName } from '../../components/kit/Icon';
 import { Column, Row } from '../../components/kit/Layout';
 import { Sheet } from '../../components/kit/Sheet';
-import { SharingIndicator } from '../../components/together/SharingIndicator';
+import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { useAction } from '../../hooks/useAction';
-import { chooseNorthUp } from '../../services/guidance.service';
-import { cancelDetour, detourToFuel, detourToTarmac } from '../../services/guidance/detours';
-import { updateProfile } from '../../services/profile.service';
+import { chooseNorthUp } from '../../services/guidance/guidance.service';
+import {
+  cancelDetour,
+  detourToFuel,
+  detourToTarmac,
+} from '../../services/guidance/detours.service';
+import { updateProfile } from '../../services/account/profile.service';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useRider } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';

@@ -11,7 +11,11 @@ import { EmptyState } from '../../components/kit/States';
 import { useLoaded } from '../../hooks/useLoaded';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { phone } from '../../platform/phone';
-import { CACHE_CAP_BYTES, clearViewedTiles, viewedBytes } from '../../services/offline/tileCache';
+import {
+  CACHE_CAP_BYTES,
+  clearViewedTiles,
+  viewedBytes,
+} from '../../services/offline/tileCache.service';
 import { usePackStore } from '../../stores/packStore';
 import { StoredPack } from './StoredPack';
 

@@ -4,7 +4,7 @@ import { Badge } from '../../components/kit/Badge';
 import { PackBadge } from '../../components/offline/PackBadge';
 import { PackCard } from '../../components/offline/PackCard';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
-import { packSpine } from '../../services/offline/packList';
+import { packSpine } from '../../services/offline/packList.service';
 import { useLibraryStore } from '../../stores/libraryStore';
 import type { Pack } from '../../stores/packStore';
 import { useRidersStore } from '../../stores/ridersStore';

@@ -10,7 +10,7 @@ import { Column, Panel, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { routeFigures } from '../../components/route/routeFigures';
 import { SurfaceBar } from '../../components/route/SurfaceCard';
-import { redoEdit, undoEdit } from '../../services/planner.service';
+import { redoEdit, undoEdit } from '../../services/planner/planner.service';
 import { usePlannerStore } from '../../stores/plannerStore';
 import { useUnits } from '../../stores/sessionStore';
 import { LEG_MODES, PROFILES } from './choices';

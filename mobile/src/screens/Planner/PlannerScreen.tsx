@@ -16,12 +16,17 @@ import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { PoiButton } from '../../components/places/PoiButton';
 import { SearchButton } from '../../components/places/SearchButton';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
-import { SosButton } from '../../components/together/SosButton';
+import { SosButton } from '../../components/live/SosButton';
 import { sizes } from '../../config/theme';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { SceneCamera } from '../../platform/mapScene';
-import { retryFailedLegs } from '../../services/legShapes.service';
-import { appendStop, editStops, saveDraft, visitPlace } from '../../services/planner.service';
+import { retryFailedLegs } from '../../services/planner/legShapes.service';
+import {
+  appendStop,
+  editStops,
+  saveDraft,
+  visitPlace,
+} from '../../services/planner/planner.service';
 import { useMapStore } from '../../stores/mapStore';
 import { usePlannerStore } from '../../stores/plannerStore';
 import { useRider } from '../../stores/sessionStore';

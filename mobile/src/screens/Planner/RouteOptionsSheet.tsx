@@ -9,7 +9,12 @@ import { Sheet } from '../../components/kit/Sheet';
 import { SwatchPicker } from '../../components/kit/SwatchPicker';
 import { mayReplaceDraft } from '../../components/route/draftQuestions';
 import { SurfaceCard } from '../../components/route/SurfaceCard';
-import { appendStop, changePlan, editStops, startDraft } from '../../services/planner.service';
+import {
+  appendStop,
+  changePlan,
+  editStops,
+  startDraft,
+} from '../../services/planner/planner.service';
 import { usePlannerStore } from '../../stores/plannerStore';
 import { useRider } from '../../stores/sessionStore';
 import { PROFILES } from './choices';

@@ -6,7 +6,7 @@ import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
 import { Column, Panel, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { editStops } from '../../services/planner.service';
+import { editStops } from '../../services/planner/planner.service';
 import { LEG_MODES, PROFILES } from './choices';
 import { deleteSelected, takesBends, type Selection } from './plannerMarkers';
 

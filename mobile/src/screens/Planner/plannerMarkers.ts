@@ -12,7 +12,7 @@ import type { PlannedLeg, Stop } from '@dustline/core/planner/plan';
 import { discMarker } from '../../components/map/discMarker';
 import { markerLayers, sizes } from '../../config/theme';
 import type { SceneMarker } from '../../platform/mapScene';
-import { editStops } from '../../services/planner.service';
+import { editStops } from '../../services/planner/planner.service';
 
 /** A waypoint, or one bend of the leg that arrives at it. */
 export interface Selection {

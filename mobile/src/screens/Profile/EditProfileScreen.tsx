@@ -7,7 +7,7 @@ import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { updateProfile } from '../../services/profile.service';
+import { updateProfile } from '../../services/account/profile.service';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const form = useIdentityForm();

@@ -17,7 +17,7 @@ import { Sheet } from '../../components/kit/Sheet';
 import { SwatchPicker } from '../../components/kit/SwatchPicker';
 import { SwitchRow } from '../../components/kit/SwitchRow';
 import { colors, radius, sizes } from '../../config/theme';
-import { updateProfile } from '../../services/profile.service';
+import { updateProfile } from '../../services/account/profile.service';
 import { useRider } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';
 

@@ -1,6 +1,6 @@
 import { ask } from '../../components/kit/prompts';
-import { deleteAccount } from '../../services/account.service';
-import { signOut } from '../../services/session.service';
+import { deleteAccount } from '../../services/account/account.service';
+import { signOut } from '../../services/account/session.service';
 import { showNotice } from '../../stores/noticeStore';
 import { openCases } from '../../stores/sosStore';
 

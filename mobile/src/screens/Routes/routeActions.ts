@@ -1,5 +1,5 @@
 import type { Route } from '@dustline/core/schemas/route';
-import { deleteRoute, loadRoute, saveRoute } from '../../services/library.service';
+import { deleteRoute, loadRoute, saveRoute } from '../../services/library/library.service';
 import { showNotice } from '../../stores/noticeStore';
 import { showFailure } from '../../utils/errors';
 

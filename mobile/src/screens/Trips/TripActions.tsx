@@ -5,8 +5,8 @@ import type { Trip } from '@dustline/core/schemas/trip';
 import { Card } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { ask } from '../../components/kit/prompts';
-import { saveTripAsRoute } from '../../services/gpx.service';
-import { deleteTrip, saveTrip } from '../../services/library.service';
+import { saveTripAsRoute } from '../../services/library/gpx.service';
+import { deleteTrip, saveTrip } from '../../services/library/library.service';
 
 export function TripActions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();

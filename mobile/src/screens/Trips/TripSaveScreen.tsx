@@ -14,7 +14,7 @@ import {
   recordedTrip,
   resumeRecording,
   saveRecording,
-} from '../../services/recording.service';
+} from '../../services/recording/recording.service';
 import { showFailure } from '../../utils/errors';
 import { TripOverview } from './TripOverview';
 

@@ -14,7 +14,7 @@ import { RecordingBar } from '../../components/recording/RecordingBar';
 import { timeMeasure } from '../../components/recording/timeMeasure';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors } from '../../config/theme';
-import { startRecording } from '../../services/recording.service';
+import { startRecording } from '../../services/recording/recording.service';
 import { useLibraryStore, type TripSummary } from '../../stores/libraryStore';
 import { useRecordingStore } from '../../stores/recordingStore';
 import { useUnits } from '../../stores/sessionStore';

@@ -2,8 +2,8 @@ import { distanceM } from '@dustline/core/geo/point';
 import { hasOutrun, type SosCase } from '@dustline/core/live/sos';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { changeCase, openCases } from '../../stores/sosStore';
-import { navigateTo } from '../guidance.service';
-import { beginDetour } from '../guidance/detours';
+import { navigateTo } from '../guidance/guidance.service';
+import { beginDetour } from '../guidance/detours.service';
 import { ownSighting } from './ownPosition.service';
 
 export async function rideToSos({ id, place, alert }: SosCase): Promise<void> {

@@ -4,7 +4,7 @@ import type { Scope } from '@dustline/core/schemas/scope';
 import { phone } from '../../platform/phone';
 import { useRidersStore } from '../../stores/ridersStore';
 import { api } from '../api.service';
-import { requireServer } from '../offline/reach';
+import { requireServer } from '../offline/reach.service';
 import { riderPath, storedDocument } from '../storage.service';
 
 const FOLDER = 'shared-routes';

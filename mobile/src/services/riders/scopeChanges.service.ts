@@ -9,7 +9,7 @@ import { phone } from '../../platform/phone';
 import { useRidersStore } from '../../stores/ridersStore';
 import { api } from '../api.service';
 import { askForLocation } from '../location.service';
-import { forgetScope, refreshScopes, rememberMember, rememberScope } from '../riders.service';
+import { forgetScope, refreshScopes, rememberMember, rememberScope } from './riders.service';
 
 /** If the live link spoke of the scope meanwhile, it is left to it: the answer may be the older. */
 async function keep(request: Promise<Scope>): Promise<Scope> {

@@ -6,7 +6,7 @@ import { Button } from '../../../components/kit/Button';
 import { pageContent } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { askForLocation, canLocate } from '../../../services/location.service';
-import { updateProfile } from '../../../services/profile.service';
+import { updateProfile } from '../../../services/account/profile.service';
 import { useLocationStore } from '../../../stores/locationStore';
 import { useRider } from '../../../stores/sessionStore';
 import { showFailure } from '../../../utils/errors';

@@ -19,7 +19,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { phone } from '../../../platform/phone';
-import { loadRoute } from '../../../services/library.service';
+import { loadRoute } from '../../../services/library/library.service';
 import { createEvent } from '../../../services/riders/scopeChanges.service';
 import { useScope } from '../../../stores/ridersStore';
 import { useUnits } from '../../../stores/sessionStore';

@@ -8,7 +8,7 @@ import { Button } from '../../../components/kit/Button';
 import { Row } from '../../../components/kit/Layout';
 import { ask } from '../../../components/kit/prompts';
 import { useAction } from '../../../hooks/useAction';
-import { startNavigation } from '../../../services/guidance.service';
+import { startNavigation } from '../../../services/guidance/guidance.service';
 import { joinEvent, moveEvent } from '../../../services/riders/scopeChanges.service';
 import { useCockpit } from '../shared/useCockpit';
 

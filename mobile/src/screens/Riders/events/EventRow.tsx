@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/kit/ListRow';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
 import { countRiders, formatStart, stateTagOf } from '../../../components/riders/wording';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
-import { ROLE_TAGS } from '../../../components/together/looks';
+import { ROLE_TAGS } from '../../../components/live/looks';
 import { useRider } from '../../../stores/sessionStore';
 
 export function EventBadges({ event }: { event: RideEvent }): ReactElement {

@@ -13,7 +13,7 @@ import { LayerButton } from '../../../components/map/LayerButton';
 import { MapOverlay, MapTitle, TitleCapsule } from '../../../components/map/MapOverlay';
 import { RideMap } from '../../../components/map/RideMap';
 import { useRouteScene } from '../../../components/map/useRouteScene';
-import { SosButton } from '../../../components/together/SosButton';
+import { SosButton } from '../../../components/live/SosButton';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { meetingMarker } from './meetingMarker';
 

@@ -6,7 +6,7 @@ import { sosTitle } from '@dustline/core/text/sos';
 import { formatAge } from '@dustline/core/text/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
-import { MemberRow } from '../../../components/together/MemberRow';
+import { MemberRow } from '../../../components/live/MemberRow';
 import { useRider } from '../../../stores/sessionStore';
 import { showCase } from '../../../stores/sosStore';
 

@@ -7,7 +7,7 @@ import { EmptyState } from '../../../components/kit/States';
 import { askForCode, askToCreateGroup } from '../../../components/riders/joinQuestions';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
 import { Unreachable } from '../../../services/api.service';
-import { refreshScopes } from '../../../services/riders.service';
+import { refreshScopes } from '../../../services/riders/riders.service';
 import { useOnline } from '../../../stores/networkStore';
 import { useActiveScopes, useRidersStore } from '../../../stores/ridersStore';
 import { Awaited, LastSeenBanner } from '../shared/states';

@@ -8,7 +8,7 @@ import { RidePackCard } from '../../../components/offline/RidePackCard';
 import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
 import { RouteOverview } from '../../../components/route/RouteOverview';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { startNavigation } from '../../../services/guidance.service';
+import { startNavigation } from '../../../services/guidance/guidance.service';
 import { unshareRoute } from '../../../services/riders/scopeChanges.service';
 import { useScope } from '../../../stores/ridersStore';
 import { useRider } from '../../../stores/sessionStore';

@@ -4,7 +4,7 @@ import { Banner } from '../../../components/kit/Banner';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ExportRouteRow } from '../../../components/recording/ExportRouteRow';
 import { useAction } from '../../../hooks/useAction';
-import { saveCopy } from '../../../services/planner.service';
+import { saveCopy } from '../../../services/planner/planner.service';
 
 /** The two ways to keep a route that belongs to a group or an event. */
 export function KeepRouteRows({ route }: { route: Route }): ReactElement {

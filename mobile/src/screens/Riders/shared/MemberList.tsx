@@ -3,7 +3,7 @@ import { rollCall } from '@dustline/core/live/roster';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { Badge } from '../../../components/kit/Badge';
 import { Card } from '../../../components/kit/Layout';
-import { MemberRow } from '../../../components/together/MemberRow';
+import { MemberRow } from '../../../components/live/MemberRow';
 import { useNow } from '../../../hooks/useNow';
 import { useLiveStore } from '../../../stores/liveStore';
 import { FoldedList } from './FoldedList';

@@ -8,7 +8,7 @@ import { EmptyState, Skeleton } from '../../../components/kit/States';
 import { ImportButton } from '../../../components/recording/ImportButton';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
 import { useAction } from '../../../hooks/useAction';
-import { loadRoute } from '../../../services/library.service';
+import { loadRoute } from '../../../services/library/library.service';
 import { useLibraryStore } from '../../../stores/libraryStore';
 import { useUnits } from '../../../stores/sessionStore';
 import { FoldedList } from './FoldedList';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { MINUTE_MS } from '@dustline/core/time';
 import { useLoaded, type Loaded } from '../../../hooks/useLoaded';
-import { requireServer } from '../../../services/offline/reach';
+import { requireServer } from '../../../services/offline/reach.service';
 import { useNetworkStore } from '../../../stores/networkStore';
 
 function useRefreshKey(): number {

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { listNames } from '@dustline/core/live/scopes';
+import type { SosCase } from '@dustline/core/live/sos';
+import type { SosAlert } from '@dustline/core/schemas/sos';
+import { SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
+import { formatAge, formatWayTo } from '@dustline/core/text/whereabouts';
+import { useNow } from '../../../hooks/useNow';
+import { rideToSos } from '../../../services/live/rescue.service';
+import { acknowledgeSos, putSosAside, resolveSos } from '../../../services/live/sos.service';
+import { useLocationStore } from '../../../stores/locationStore';
+import { useRider } from '../../../stores/sessionStore';
+import { showFailure } from '../../../utils/errors';
+import { AppText } from '../../kit/AppText';
+import { Button } from '../../kit/Button';
+import { Card, Row } from '../../kit/Layout';
+import { CoordinatesCard } from './CoordinatesCard';
+import { SceneMap } from './SceneMap';
+import { SosPage } from './SosPage';
+import { TwoStepButton } from './TwoStepButton';
+
+function answerTo({ acknowledging, resolving }: SosCase, alert: SosAlert, riderId: string): string {
+  if (resolving) return 'It is resolved as soon as the server is in reach.';
+  if (acknowledging && !alert.acks.includes(riderId))
+    return 'Your acknowledgement has not got through yet.';
+  if (alert.acks.length === 0) return 'Nobody has acknowledged it yet.';
+  const names = alert.acks.map((id, i) => (id === riderId ? 'you' : alert.ackNames[i]));
+  return `Acknowledged by ${listNames(names, 6)}.`;
+}
+
+export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): ReactElement {
+  const now = useNow();
+  const navigation = useNavigation();
+  const rider = useRider();
+  const fix = useLocationStore((state) => state.fix);
+  const { id, place, reason } = sos;
+  const acknowledged = sos.acknowledging || alert.acks.includes(rider.id);
+
+  async function rideThere(): Promise<void> {
+    await rideToSos(sos);
+    navigation.navigate('Navigation');
+  }
+
+  return (
+    <SosPage
+      title={sosTitle(sos)}
+      subtitle={`${reason ? SOS_REASONS[reason] : 'Needs help'} · ${formatAge(now - sos.heldAt)}`}
+      leave={{ icon: 'chevron-down', label: 'Put aside', onPress: () => putSosAside(id) }}
+      footer={
+        <Row gap="sm">
+          {!acknowledged && (
+            <Button grow icon="hand-left" label="Acknowledge" onPress={() => acknowledgeSos(id)} />
+          )}
+          <Button
+            grow
+            tone={acknowledged ? 'primary' : 'secondary'}
+            icon="navigate"
+            label="Navigate to"
+            disabled={!place}
+            onPress={() => rideThere().catch(showFailure)}
+          />
+        </Row>
+      }
+    >
+      <Card gap="xs">
+        {fix && place && (
+          <AppText variant="rideWords">{formatWayTo(fix, place, rider.units)}</AppText>
+        )}
+        <AppText role="status" variant="ride" color="secondary">
+          {answerTo(sos, alert, rider.id)}
+        </AppText>
+      </Card>
+      {place && <SceneMap sos={sos} place={place} />}
+      <CoordinatesCard name={alert.senderName} place={place} />
+      {alert.canResolve && !sos.resolving && (
+        <TwoStepButton
+          icon="checkmark"
+          label="Resolve for everyone"
+          confirmLabel="Yes, resolve"
+          onConfirm={() => resolveSos(id)}
+        />
+      )}
+    </SosPage>
+  );
+}

@@ -1,0 +1,103 @@
+import { SECOND_MS } from '@dustline/core/time';
+import { phone } from '../../platform/phone';
+import { ALERT_PRIORITY, useAlertStore, type AlertKind } from '../../stores/alertStore';
+import { currentRider } from '../../stores/sessionStore';
+
+// A speech engine that never reports the end of a phrase must not silence the rest of the ride.
+const LONGEST_PHRASE_MS = 20 * SECOND_MS;
+
+interface Manner {
+  /** How long a phrase may wait for its turn and still be true. */
+  freshS: number;
+  /** Cuts off a less urgent phrase. */
+  interrupts?: boolean;
+  /** Each phrase is news of its own, which a later one does not replace. */
+  stacks?: boolean;
+  /** Left out when the rider wants alerts only. */
+  routine?: boolean;
+}
+
+const MANNERS: Record<AlertKind, Manner> = {
+  sos: { freshS: 120, interrupts: true, stacks: true },
+  oncoming: { freshS: 6, interrupts: true },
+  'off-route': { freshS: 15, interrupts: true },
+  turn: { freshS: 6, interrupts: true, routine: true },
+  caution: { freshS: 12, stacks: true },
+  grade: { freshS: 12 },
+  fuel: { freshS: 30 },
+  message: { freshS: 60, stacks: true },
+  surface: { freshS: 10, routine: true },
+  progress: { freshS: 10, routine: true },
+  recording: { freshS: 60 },
+};
+
+interface Phrase {
+  kind: AlertKind;
+  text: string;
+  staleAt: number;
+}
+
+let waiting: Phrase[] = [];
+let speaking: { phrase: Phrase; since: number } | undefined;
+
+const rank = ({ kind }: Phrase): number => ALERT_PRIORITY.indexOf(kind);
+
+function isWorthSaying({ kind, staleAt }: Phrase, now: number): boolean {
+  const { voice } = currentRider();
+  const isWanted = voice === 'all' || (voice === 'alerts' && !MANNERS[kind].routine);
+  // A message is still worth hearing after its banner has gone.
+  const stillHolds = kind === 'message' || useAlertStore.getState()[kind] !== undefined;
+  return isWanted && stillHolds && now < staleAt;
+}
+
+function hush(): void {
+  if (speaking) phone().signals.stopSpeaking();
+  speaking = undefined;
+}
+
+/** Starts the most urgent phrase that is still true, if the voice is free or must give way. */
+export function speakNext(now = Date.now()): void {
+  if (speaking && now - speaking.since > LONGEST_PHRASE_MS) hush();
+  waiting = waiting
+    .filter((phrase) => isWorthSaying(phrase, now))
+    .sort((a, b) => rank(a) - rank(b) || a.staleAt - b.staleAt);
+  const phrase = waiting.at(0);
+  if (!phrase) return;
+  if (speaking) {
+    if (!MANNERS[phrase.kind].interrupts || rank(phrase) >= rank(speaking.phrase)) return;
+    const { phrase: cutOff } = speaking;
+    if (!waiting.some((later) => replaces(later, cutOff))) waiting.push(cutOff);
+    hush();
+  }
+  waiting.shift();
+  const turn = (speaking = { phrase, since: now });
+  void phone()
+    .signals.speak(phrase.text)
+    .then(() => {
+      if (speaking !== turn) return;
+      speaking = undefined;
+      speakNext();
+    });
+}
+
+const replaces = (later: Phrase, earlier: Phrase): boolean =>
+  later.kind === earlier.kind && !MANNERS[later.kind].stacks;
+
+/** Speaks each alert that any feature raises, until the returned function is called. */
+export function speakAlerts(): () => void {
+  const unsubscribe = useAlertStore.subscribe((alerts, before) => {
+    for (const kind of ALERT_PRIORITY) {
+      const text = alerts[kind] !== before[kind] && alerts[kind]?.speech;
+      if (!text) continue;
+      const phrase = { kind, text, staleAt: Date.now() + MANNERS[kind].freshS * SECOND_MS };
+      waiting = [...waiting.filter((earlier) => !replaces(phrase, earlier)), phrase];
+      // Alerts that one fix raises together are all queued before any is chosen.
+      void Promise.resolve().then(() => speakNext());
+    }
+  });
+  return () => {
+    unsubscribe();
+    waiting = [];
+    hush();
+  };
+}

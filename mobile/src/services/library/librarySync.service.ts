@@ -1,0 +1,146 @@
+import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
+import { libraryApi } from '@dustline/core/api/library';
+import { statusApi } from '@dustline/core/api/status';
+import { afterEdit, checksumOf, compareVersions, keptCopy } from '@dustline/core/library/versions';
+import {
+  REMEMBERED_EDITS,
+  type LibraryItem,
+  type SentVersion,
+  type Version,
+} from '@dustline/core/schemas/library';
+import { useNetworkStore } from '../../stores/networkStore';
+import { showNotice } from '../../stores/noticeStore';
+import { explainError } from '../../utils/errors';
+import { newId } from '../../utils/ids';
+import { api } from '../api.service';
+import { createDownload, upload } from './libraryTransfer.service';
+import type { Shelf, ShelfChange, ShelfEntry } from './shelf.service';
+import { riderPath, storedDocument } from '../storage.service';
+
+/** These say nothing about the item, so they end the round rather than mark it. */
+const PASSING_TROUBLE: ErrorCode[] = ['unavailable', 'unauthorized', 'rate_limited'];
+
+/** Deletions make room, and a long trip should not keep a route waiting. */
+const sendingOrder = ({ version }: ShelfEntry): number =>
+  version.contentId ? { route: 1, trip: 2 }[version.kind] : 0;
+
+interface Feed {
+  versions: ReadonlyMap<string, Version>;
+  checksum: number;
+}
+
+/** One round sends what the server lacks, then takes in what changed there. */
+export function createLibrarySync(
+  riderId: string,
+  shelf: Shelf,
+): (signal: AbortSignal) => Promise<void> {
+  const storedCursor = storedDocument<number>(riderPath('library/cursor', riderId));
+  const download = createDownload();
+  /** Between the server's checksum and this phone's. Refused items leave one. */
+  let harmlessGap = 0;
+
+  /** The copy is named after its content, so two phones that both make it make the same one. */
+  function keepAside(
+    loser: Version,
+    item: LibraryItem | undefined,
+    winner: Version,
+  ): ShelfChange[] {
+    const id = loser.contentId;
+    if (!id || !item || shelf.entries.has(id)) return [];
+    const copy = keptCopy(item, id, winner.contentId ? 'edit' : 'deletion');
+    showNotice(`Two phones changed the same ${loser.kind}. “${copy.name}” was kept.`);
+    const version = { id, kind: loser.kind, ...afterEdit(undefined, id), contentId: newId() };
+    return [{ version, item: copy, synced: false }];
+  }
+
+  async function receive(sent: SentVersion, signal: AbortSignal): Promise<void> {
+    const { pieceCount: _pieceCount, ...theirs } = sent;
+    const known = shelf.entries.get(theirs.id)?.version;
+    if (known && compareVersions(known, theirs) === 'newer') return;
+    const lacksContent = theirs.contentId !== null && theirs.contentId !== known?.contentId;
+    const item = lacksContent ? await download(sent, signal) : undefined;
+    // Whatever replaced it is further down the feed.
+    if (lacksContent && !item) return;
+
+    // The rider may have saved during the download, so the decision is made only now.
+    await shelf.change(async (read) => {
+      if (signal.aborted) return [];
+      const mine = shelf.entries.get(theirs.id);
+      const adopted = { version: theirs, item, synced: true };
+      if (!mine) return [adopted];
+      const standing = compareVersions(mine.version, theirs);
+      if (standing === 'newer') return [];
+      if (standing === 'same' && mine.version.contentId === theirs.contentId) {
+        return mine.synced ? [] : [{ version: theirs, outline: mine.outline, synced: true }];
+      }
+      const mayHaveForgotten = mine.synced && theirs.edits.length === REMEMBERED_EDITS;
+      if (standing !== 'rival' || mayHaveForgotten) return [adopted];
+      if (item && !mine.version.contentId) {
+        const deletion = { ...mine.version, ...afterEdit(theirs, newId()) };
+        return [{ version: deletion, synced: false }, ...keepAside(theirs, item, deletion)];
+      }
+      return [adopted, ...keepAside(mine.version, await read(theirs.id), theirs)];
+    });
+  }
+
+  async function send(entry: ShelfEntry, signal: AbortSignal): Promise<void> {
+    const { version } = entry;
+    const isCurrent = (): boolean => shelf.entries.get(version.id) === entry && !signal.aborted;
+    try {
+      const item = await shelf.read(version.id);
+      if (isCurrent()) await receive(await upload(version, item, signal), signal);
+    } catch (error) {
+      if (error instanceof Refusal && PASSING_TROUBLE.includes(error.code)) throw error;
+      await shelf.change(() => (isCurrent() ? [{ ...entry, refusal: explainError(error) }] : []));
+    }
+  }
+
+  async function sendOutbox(signal: AbortSignal): Promise<void> {
+    const outbox = [...shelf.entries.values()].filter(({ synced }) => !synced);
+    for (const entry of outbox.sort((a, b) => sendingOrder(a) - sendingOrder(b))) {
+      if (!entry.refusal) await send(entry, signal);
+    }
+  }
+
+  async function takeChanges(from: number, signal: AbortSignal): Promise<Feed> {
+    const versions = new Map<string, Version>();
+    for (let after = from; ;) {
+      const page = await api(libraryApi.changes, { query: { after } }, { signal });
+      for (const version of page.versions) {
+        versions.set(version.id, version);
+        await receive(version, signal);
+      }
+      if (page.cursor !== after && !signal.aborted) await storedCursor.save(page.cursor);
+      if (!page.more) return { versions, checksum: page.checksum };
+      after = page.cursor;
+    }
+  }
+
+  /** Puts back in the outbox whatever the server has lost, as by restoring a backup. */
+  async function findLost(checksum: number, signal: AbortSignal): Promise<void> {
+    const entries = [...shelf.entries.values()];
+    const gap = checksum - checksumOf(entries.map(({ version }) => version));
+    const isSending = entries.some(({ synced, refusal }) => !synced && !refusal);
+    if (isSending || gap === 0 || gap === harmlessGap) return;
+    const { versions } = await takeChanges(0, signal);
+    await shelf.change(() => {
+      const lost = [...shelf.entries.values()].filter(({ version, synced }) => {
+        const held = versions.get(version.id);
+        return synced && (!held || compareVersions(version, held) === 'newer');
+      });
+      harmlessGap = lost.length > 0 ? 0 : gap;
+      return signal.aborted ? [] : lost.map((entry) => ({ ...entry, synced: false }));
+    });
+  }
+
+  return async (signal) => {
+    await shelf.ready();
+    // Out of reach, this spares reading and packing a long trip on every try.
+    if (!useNetworkStore.getState().online) await api(statusApi.health, undefined, { signal });
+    await sendOutbox(signal);
+    const { checksum } = await takeChanges((await storedCursor.load()) ?? 0, signal);
+    await findLost(checksum, signal);
+    // What was lost is still to send, and so are the copies that conflicts leave.
+    await sendOutbox(signal);
+  };
+}

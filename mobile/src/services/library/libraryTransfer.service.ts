@@ -1,0 +1,54 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { libraryApi } from '@dustline/core/api/library';
+import { fromPieces, toPieces } from '@dustline/core/library/pieces';
+import type { LibraryItem, SentVersion, Version } from '@dustline/core/schemas/library';
+import { MINUTE_MS } from '@dustline/core/time';
+import { api } from '../api.service';
+
+const PIECE_TIMEOUT_MS = MINUTE_MS;
+
+/** Offers a version, and resolves to the one that the server holds afterwards. */
+export async function upload(
+  offered: Version,
+  item: LibraryItem | undefined,
+  signal: AbortSignal,
+): Promise<SentVersion> {
+  const pieces = item ? toPieces(item) : [];
+  const version = { ...offered, pieceCount: pieces.length };
+  // A long item first asks how far the last try got.
+  let piece = pieces.length === 1 ? { index: 0, text: pieces[0] } : undefined;
+  for (;;) {
+    const answer = await api(
+      libraryApi.offer,
+      { body: { version, piece } },
+      { signal, gzip: true, timeoutMs: PIECE_TIMEOUT_MS },
+    );
+    if ('held' in answer) return answer.held;
+    piece = { index: answer.nextPiece, text: pieces[answer.nextPiece] };
+  }
+}
+
+/** Resolves to nothing for a version that has no content on the server, or no longer has. */
+type Download = (version: SentVersion, signal: AbortSignal) => Promise<LibraryItem | undefined>;
+
+/** A download that was cut off carries on from the pieces that it had. */
+export function createDownload(): Download {
+  const unfinished = new Map<string, string[]>();
+  return async ({ id, contentId, pieceCount }, signal) => {
+    if (!contentId) return undefined;
+    const pieces = unfinished.get(contentId) ?? [];
+    unfinished.delete(contentId);
+    try {
+      while (pieces.length < pieceCount) {
+        const params = { id, contentId, index: pieces.length };
+        const options = { signal, timeoutMs: PIECE_TIMEOUT_MS };
+        pieces.push((await api(libraryApi.piece, { params }, options)).text);
+      }
+    } catch (error) {
+      if (error instanceof Refusal && error.code === 'not_found') return undefined;
+      unfinished.set(contentId, pieces);
+      throw error;
+    }
+    return fromPieces(pieces);
+  };
+}

@@ -1,0 +1,55 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { routingApi } from '@dustline/core/api/routing';
+import { covers } from '@dustline/core/geo/coverage';
+import { toLatLon, type LinePoint } from '@dustline/core/geo/point';
+import { packTiles, type TileKey } from '@dustline/core/offline/packTiles';
+import { spineOf } from '@dustline/core/offline/spine';
+import type { MapLayer } from '@dustline/core/schemas/region';
+import { api } from '../api.service';
+import { refreshRegion } from '../map.service';
+import { requireServer } from './reach.service';
+import { fetchTile } from './tileFiles.service';
+
+const SAMPLE_TILES = 12;
+
+export interface PackEstimate {
+  bytes: Record<MapLayer | 'roads', number>;
+  /** Part of the route lies beyond the region, so no pack can have a map of it. */
+  leavesMap: boolean;
+}
+
+/** A desert's tiles are a fraction of a city's, so a few of the real ones are weighed. */
+async function estimateTiles(keys: TileKey[], version: string): Promise<number> {
+  const share = keys.length / SAMPLE_TILES;
+  const samples = await Promise.all(
+    Array.from({ length: SAMPLE_TILES }, (_, i) =>
+      fetchTile(keys[Math.floor((i + 0.5) * share)], version),
+    ),
+  );
+  return samples.reduce((sum, { length }) => sum + length * share, 0);
+}
+
+export async function estimatePack(line: readonly LinePoint[]): Promise<PackEstimate> {
+  const spine = spineOf(line);
+  await requireServer();
+  const { version, coverage } = await refreshRegion();
+  const mapped = spine.filter((point) => covers(coverage, toLatLon(point)));
+  if (mapped.length === 0) {
+    throw new Refusal(
+      'outside_region',
+      'Dustline’s map does not reach this route. Its line can still be followed with no signal.',
+    );
+  }
+  const weigh = (layer: MapLayer): Promise<number> =>
+    estimateTiles(packTiles(spine, [layer]), version);
+  const [graph, street, topo, satellite] = await Promise.all([
+    api(routingApi.graphSize, { body: { geometry: spine } }),
+    weigh('street'),
+    weigh('topo'),
+    weigh('satellite'),
+  ]);
+  return {
+    bytes: { roads: graph.bytes, street, topo, satellite },
+    leavesMap: mapped.length < spine.length,
+  };
+}

@@ -1,0 +1,42 @@
+import { hasSpine } from '@dustline/core/offline/spine';
+import type { Route } from '@dustline/core/schemas/route';
+import { useLibraryStore } from '../../stores/libraryStore';
+import { usePackStore, type Pack } from '../../stores/packStore';
+import { useRidersStore } from '../../stores/ridersStore';
+import { loadRoute } from '../library/library.service';
+import { changePack, packSpine } from './packList.service';
+
+export const labelOf = ({ id, name, color, updatedAt }: Route): Pack['route'] => ({
+  id,
+  name,
+  color,
+  updatedAt,
+});
+
+function eventNews({ route, eventId }: Pack): Partial<Pack> | undefined {
+  for (const scope of Object.values(useRidersStore.getState().scopes)) {
+    if (scope.type !== 'event' || !scope.routeId) continue;
+    if (!eventId && scope.routeId === route.id) return { eventId: scope.id };
+    if (eventId === scope.id && scope.routeId !== route.id) {
+      return { route: { ...route, id: scope.routeId }, routeChanged: true };
+    }
+  }
+  return undefined;
+}
+
+async function libraryNews(pack: Pack): Promise<Partial<Pack> | undefined> {
+  const listed = useLibraryStore.getState().routes.find(({ id }) => id === pack.route.id);
+  if (!listed || listed.updatedAt === pack.route.updatedAt) return undefined;
+  const route = await loadRoute(listed.id);
+  if (!route) return undefined;
+  const routeChanged = !hasSpine(route.geometry, packSpine(pack));
+  return { route: labelOf(route), routeChanged };
+}
+
+/** Keeps each pack's name in step with its route, and notes when the line has left the pack's. */
+export async function followRoutes(): Promise<void> {
+  for (const pack of usePackStore.getState().packs) {
+    const news = eventNews(pack) ?? (await libraryNews(pack));
+    if (news) await changePack(pack.id, news);
+  }
+}

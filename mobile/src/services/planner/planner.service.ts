@@ -1,0 +1,143 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { courseOf, planOf } from '@dustline/core/planner/course';
+import { insertAlong, newStop, type NamedPoint } from '@dustline/core/planner/edits';
+import { legsOf, type Plan, type PlannedLeg, type Stop } from '@dustline/core/planner/plan';
+import { MAX_LINE_POINTS } from '@dustline/core/schemas/common';
+import { MAX_NAME_LENGTH, MAX_WAYPOINTS, type Route } from '@dustline/core/schemas/route';
+import { shorten } from '@dustline/core/text/shorten';
+import { phone } from '../../platform/phone';
+import { hasUnsavedWork, usePlannerStore, type Draft } from '../../stores/plannerStore';
+import { currentRider } from '../../stores/sessionStore';
+import { newId } from '../../utils/ids';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { storedDraft } from './draftStorage.service';
+import { settleLegs } from './legShapes.service';
+import { saveRoute } from '../library/library.service';
+import type { Feature } from '../pulse.service';
+import type { Stored } from '../storage.service';
+
+const UNDO_STEPS = 100;
+
+export function changePlan(changes: Partial<Plan>): void {
+  usePlannerStore.setState(({ plan, undoable }) => ({
+    plan: { ...plan, ...changes },
+    undoable: [plan, ...undoable].slice(0, UNDO_STEPS),
+    redoable: [],
+    changed: true,
+  }));
+  void settleLegs();
+}
+
+export function editStops(edit: (stops: Stop[], legs: PlannedLeg[]) => Stop[]): void {
+  const { plan, shapes } = usePlannerStore.getState();
+  changePlan({ stops: edit(plan.stops, legsOf(plan, shapes)) });
+}
+
+export const appendStop = (place: NamedPoint): void =>
+  editStops((stops) => [...stops, newStop(place, usePlannerStore.getState().mode)]);
+
+/** Adds a place where the route passes it. */
+export function visitPlace(place: NamedPoint): void {
+  if (usePlannerStore.getState().plan.stops.length < 2) appendStop(place);
+  else editStops((stops, legs) => insertAlong(stops, legs, place));
+}
+
+function travel(from: 'undoable' | 'redoable', to: 'undoable' | 'redoable'): void {
+  const state = usePlannerStore.getState();
+  const [plan, ...rest] = state[from];
+  if (plan) usePlannerStore.setState({ plan, [from]: rest, [to]: [state.plan, ...state[to]] });
+  void settleLegs();
+}
+
+export const undoEdit = (): void => travel('undoable', 'redoable');
+export const redoEdit = (): void => travel('redoable', 'undoable');
+
+/** Replaces the draft. A screen asks with `mayReplaceDraft` first. */
+export function startDraft(draft?: Partial<Draft>): void {
+  usePlannerStore.setState({ ...usePlannerStore.getInitialState(), ...draft }, true);
+  void settleLegs();
+}
+
+/** Someone else's route, such as an event's, is edited as a copy. */
+export function editRoute(route: Route): void {
+  const { id, createdAt, updatedAt, name, color, landmarks } = route;
+  const editing = route.ownerId === currentRider().id ? { id, createdAt, updatedAt } : undefined;
+  startDraft({ ...planOf(route), name, color, landmarks, editing });
+}
+
+export const planThrough = (points: readonly NamedPoint[], name: string): void =>
+  startDraft({
+    plan: { profile: 'offroad', stops: points.map((point) => newStop(point, 'smart')) },
+    name,
+    changed: true,
+  });
+
+export async function saveDraft(name: string): Promise<Route> {
+  await settleLegs();
+  const { plan, shapes, color, landmarks, editing } = usePlannerStore.getState();
+  const rider = currentRider();
+  const now = new Date().toISOString();
+  const route: Route = {
+    ...courseOf(plan, shapes),
+    id: editing?.id ?? newId(),
+    ownerId: rider.id,
+    name,
+    color: color ?? rider.defaultColor,
+    landmarks,
+    createdAt: editing?.createdAt ?? now,
+    updatedAt: now,
+  };
+  if (route.geometry.length > MAX_LINE_POINTS || route.waypoints.length > MAX_WAYPOINTS) {
+    throw new Refusal('too_large', 'This route is too long to save as one. Split it into days.');
+  }
+  await saveRoute(route, editing?.updatedAt);
+  startDraft();
+  return route;
+}
+
+/** Saves a route, the rider's own or a shared one, as a new route of theirs. */
+export async function saveCopy(route: Route, suffix = ''): Promise<Route> {
+  const now = new Date().toISOString();
+  const name = shorten(route.name, MAX_NAME_LENGTH - suffix.length) + suffix;
+  const copy = {
+    ...route,
+    id: newId(),
+    ownerId: currentRider().id,
+    name,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await saveRoute(copy);
+  return copy;
+}
+
+function storeDraft(stored: Stored<Draft>): Promise<void> {
+  const { undoable: _undoable, redoable: _redoable, ...draft } = usePlannerStore.getState();
+  if (!hasUnsavedWork(draft)) return stored.remove();
+  const inUse = legsOf(draft.plan, {}).map(({ key }) => [key, draft.shapes[key]]);
+  return stored.save({ ...draft, shapes: Object.fromEntries(inUse) });
+}
+
+const storeInTurn = createSerialQueue();
+let stopStoring: (() => void) | undefined;
+
+export const plannerFeature: Feature = {
+  async open() {
+    const stored = storedDraft();
+    startDraft(await stored.load());
+    let queued = false;
+    // Changes that come during a write share the next one.
+    stopStoring = usePlannerStore.subscribe(() => {
+      if (queued) return;
+      queued = true;
+      storeInTurn(() => {
+        queued = false;
+        return storeDraft(stored);
+      }).catch(phone().reportError);
+    });
+  },
+  close() {
+    stopStoring?.();
+    return storeInTurn(async () => startDraft());
+  },
+};
