@@ -80,6 +80,7 @@ export class BrowserPhone {
       await this.page.screenshot({ path: join(folder, `${name}.png`) });
     }
     const { violations } = await new AxeBuilder({ page: this.page })
+      .options({ resultTypes: ['violations'] })
       .setLegacyMode()
       .withTags(['wcag2a', 'wcag2aa'])
       .exclude('[aria-hidden=true]')
