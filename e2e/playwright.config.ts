@@ -14,6 +14,10 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   workers: 2,
   reporter: 'list',
+  projects: [
+    { name: 'checks', grep: /acceptance \d/, retries: 0 },
+    { name: 'journeys', grepInvert: /acceptance \d/, retries: process.env.CI ? 1 : 0 },
+  ],
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { authApi } from '@dustline/core/api/auth';
 import { groupsApi } from '@dustline/core/api/groups';
@@ -65,13 +66,15 @@ test.each([
 
 test('a rider can have four large bodies on their way, and more once those have ended', async () => {
   const headers = { authorization: `Bearer ${rider.token}`, expect: '100-continue' };
-  const stalled = Array.from({ length: 4 }, () =>
+  const stalled = Array.from({ length: 5 }, () =>
     request(`${server.url}/events`, { method: 'POST', headers }).on('error', () => {}),
   );
-  await Promise.all(stalled.map((upload) => once(upload, 'continue')));
+  const answers: Promise<string>[] = [];
+  for (const upload of stalled) upload.on('response', (answer) => answers.push(text(answer)));
+  await Promise.any(stalled.map((upload) => once(upload, 'response')));
   const another = () => refusalOf('/events', gzipSync('{}'));
-  await rider.call(authApi.me);
-  await eventually(async () => expect(await another()).toContain('Too many long routes'), 200);
+  expect(await another()).toContain('Too many long routes');
+  expect(await Promise.all(answers)).toEqual([expect.stringContaining('Too many long routes')]);
   for (const upload of stalled) upload.destroy();
   await eventually(async () => expect(await another()).toContain('invalid_input'), 200);
 });

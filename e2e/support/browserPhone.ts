@@ -23,7 +23,6 @@ export class BrowserPhone {
   /** The strokes whose id starts with `id`, without their outlines. */
   lines = (id: string) => this.map().locator(`[data-line^="${id}"]:not([data-line$=outline])`);
 
-  tap = (name: string | RegExp) => this.button(name).click();
   choose = (name: string) => this.page.getByRole('radio', { name, exact: true }).click();
   openTab = (name: string) => this.page.getByRole('tab', { name }).click();
   hold = (name: string | RegExp, ms: number) => this.button(name).click({ delay: ms });
@@ -40,6 +39,14 @@ export class BrowserPhone {
   async signals(kind: string) {
     const entries = await this.page.evaluate(() => dustline.signals());
     return entries.filter((entry) => entry.kind === kind).map(({ text }) => text);
+  }
+
+  /** A card that is still loading can move the button between the press and the release. */
+  async tap(name: string | RegExp) {
+    await this.button(name).waitFor();
+    const skeleton = this.page.locator(`[aria-label=Loading]${IN_FRONT}`).first();
+    await skeleton.waitFor({ state: 'hidden', timeout: 3000 }).catch(() => {});
+    await this.button(name).click();
   }
 
   async tapMap(at: LatLon) {

@@ -85,8 +85,8 @@ function RouteDetail({
         />
       )}
       <RouteOverview route={route} />
-      <FuelRangeCard route={route} />
       <RidePackCard route={route} />
+      <FuelRangeCard route={route} />
       <Card gap="sm">
         <ListRow bare icon="map" title="Show on map" onPress={showOnMap} />
         <ListRow
