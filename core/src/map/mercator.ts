@@ -1,6 +1,9 @@
-import { RADIANS, type LatLon } from '../geo/point';
+import { METRES_PER_DEGREE, RADIANS, type LatLon } from '../geo/point';
 
 const MAX_LATITUDE = 85.0511;
+
+/** A tile is shown this wide, whatever its pixels. Styles are in these points. */
+export const TILE_POINTS = 256;
 
 export interface TileAddress {
   z: number;
@@ -25,3 +28,6 @@ export function tileAt({ lat, lon }: LatLon, z: number): TileAddress {
   const x = mercatorX(lon);
   return { z, x: Math.floor((x - Math.floor(x)) * 2 ** z), y: Math.floor(mercatorY(lat) * 2 ** z) };
 }
+
+export const metresPerPoint = (zoom: number, lat: number): number =>
+  (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS)) / (TILE_POINTS * 2 ** zoom);

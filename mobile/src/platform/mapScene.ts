@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Bounds } from '@dustline/core/geo/bounds';
-import { METRES_PER_DEGREE, RADIANS, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import { metresPerPoint } from '@dustline/core/map/mercator';
 import type { MapLayer } from '@dustline/core/schemas/region';
 
 export interface SceneTiles {
@@ -68,10 +69,8 @@ export interface MapViewport {
   zoom: number;
 }
 
-export const TILE_POINTS = 256;
-
-export const metresPerPoint = ({ centre, zoom }: MapViewport): number =>
-  (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / (TILE_POINTS * 2 ** zoom);
+export const metresPerPointIn = ({ centre, zoom }: MapViewport): number =>
+  metresPerPoint(zoom, centre.lat);
 
 /** A canvas fills its parent. */
 export interface MapCanvasProps {

@@ -1,18 +1,13 @@
 import { open, writeFile } from 'node:fs/promises';
 import Flatbush from 'flatbush';
 import { LRUCache } from 'lru-cache';
-import { METRES_PER_DEGREE, RADIANS, type LinePoint } from '@dustline/core/geo/point';
-import { mercatorX, mercatorY } from '@dustline/core/map/mercator';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { mercatorX, mercatorY, TILE_POINTS } from '@dustline/core/map/mercator';
 
 /** Features lie on a Web Mercator grid this wide, whose step is under 4 cm. */
 export const WORLD_UNITS = 2 ** 30;
-/** A tile is shown this wide, whatever its pixels. Styles are in these points. */
-export const TILE_POINTS = 256;
 
 export const unitsPerPoint = (zoom: number): number => WORLD_UNITS / 2 ** zoom / TILE_POINTS;
-
-export const metresPerPoint = (zoom: number, lat: number): number =>
-  (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS)) / (TILE_POINTS * 2 ** zoom);
 
 export type Box = [left: number, top: number, right: number, bottom: number];
 

@@ -1,13 +1,12 @@
 import { centreOf } from '@dustline/core/geo/bounds';
 import { distanceM, toLatLon, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { simplifyLine } from '@dustline/core/geo/simplify';
-import { tileAt } from '@dustline/core/map/mercator';
+import { tileAt, TILE_POINTS } from '@dustline/core/map/mercator';
 import { remembered } from '@dustline/core/remembered';
 import { markerLayers, sizes } from '../../config/theme';
 import {
   CLOSEST_FIT_ZOOM,
-  metresPerPoint,
-  TILE_POINTS,
+  metresPerPointIn,
   type MapViewport,
   type SceneCamera,
   type SceneLine,
@@ -38,7 +37,7 @@ export function limitMarkers(
 /** Leaves out the marks that are far off the screen, or that a longer one would cover. */
 export function limitMarks(marks: SceneLine[], view: MapViewport): SceneLine[] {
   if (marks.length <= MOST_VIEWS) return marks;
-  const reachM = MARKS_REACH_POINTS * metresPerPoint(view);
+  const reachM = MARKS_REACH_POINTS * metresPerPointIn(view);
   const bySpot = new Map<string, SceneLine>();
   for (const mark of marks) {
     const start = toLatLon(mark.points[0]);
@@ -61,6 +60,6 @@ export function roughView(camera: SceneCamera): MapViewport {
   if ('centre' in camera) return { centre: camera.centre, zoom: camera.zoom ?? CLOSEST_FIT_ZOOM };
   const centre = centreOf(camera.bounds);
   const acrossM = 2 * distanceM(centre, { lat: camera.bounds.north, lon: camera.bounds.east });
-  const zoom = Math.log2((metresPerPoint({ centre, zoom: 0 }) * sizes.mapPreview) / acrossM);
+  const zoom = Math.log2((metresPerPointIn({ centre, zoom: 0 }) * sizes.mapPreview) / acrossM);
   return { centre, zoom: Math.min(zoom, CLOSEST_FIT_ZOOM) };
 }

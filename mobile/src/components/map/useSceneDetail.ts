@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { distanceM } from '@dustline/core/geo/point';
 import { remembered } from '@dustline/core/remembered';
+import { TILE_POINTS } from '@dustline/core/map/mercator';
 import {
-  metresPerPoint,
-  TILE_POINTS,
+  metresPerPointIn,
   type MapScene,
   type MapViewport,
   type SceneCamera,
@@ -29,7 +29,7 @@ function useSteppedView(
   const [view, setView] = useState(() => capped(roughView(camera)));
   const follow = (shown: MapViewport): void => {
     const next = capped(shown);
-    const movedPoints = distanceM(view.centre, next.centre) / metresPerPoint(next);
+    const movedPoints = distanceM(view.centre, next.centre) / metresPerPointIn(next);
     if (next.zoom !== view.zoom || movedPoints > TILE_POINTS / 2) setView(next);
   };
   return [view, follow];
@@ -48,7 +48,7 @@ export function useSceneDetail(
 ): SceneDetail {
   const [{ centre }, followClosely] = useSteppedView(camera);
   const [wideView, followWidely] = useSteppedView(camera, MARKS_APART_ZOOM);
-  const toleranceM = preview && metresPerPoint(roughView(camera)) * PREVIEW_TOLERANCE_POINTS;
+  const toleranceM = preview && metresPerPointIn(roughView(camera)) * PREVIEW_TOLERANCE_POINTS;
   const simplify = useMemo(
     () => (toleranceM ? lineSimplifier(toleranceM) : simplifyForAnyZoom),
     [toleranceM],

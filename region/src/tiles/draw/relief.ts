@@ -1,7 +1,12 @@
 import type { Bounds } from '@dustline/core/geo/bounds';
-import { mercatorLat, mercatorX, mercatorY } from '@dustline/core/map/mercator';
+import {
+  mercatorLat,
+  mercatorX,
+  mercatorY,
+  metresPerPoint,
+  TILE_POINTS,
+} from '@dustline/core/map/mercator';
 import type { Raster } from '../../raster/rasterStore';
-import { metresPerPoint, TILE_POINTS } from '../featureTable';
 import { atZoom } from '../style/shapeStyles';
 import { cellsPerTile, resample, touchesTile } from './resample';
 import { LATTICE_MARGIN, latticeOf, paintLattice, type Lattice, type Sheet } from './sheet';

@@ -13,7 +13,7 @@ import { distanceM, type LatLon } from '@dustline/core/geo/point';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import { motion, sizes, space } from '../../../config/theme';
 import {
-  metresPerPoint,
+  metresPerPointIn,
   type MapCanvasProps,
   type MapViewport,
   type SceneMarker,
@@ -60,7 +60,7 @@ function SizedMap({
   }, [ready, camera, size]);
 
   const slipM = useCallback(
-    () => (viewport.current ? metresPerPoint(viewport.current) * space.sm : 0),
+    () => (viewport.current ? metresPerPointIn(viewport.current) * space.sm : 0),
     [],
   );
   const onTouched = useCallback(() => void (markerTouchedAt.current = Date.now()), []);
@@ -68,7 +68,7 @@ function SizedMap({
   const pressUnder = useRef<(at: LatLon) => void>(undefined);
   useEffect(() => {
     pressUnder.current = (at) => {
-      const reachM = viewport.current ? (metresPerPoint(viewport.current) * sizes.touch) / 2 : 0;
+      const reachM = viewport.current ? (metresPerPointIn(viewport.current) * sizes.touch) / 2 : 0;
       const marker = pressableAt(markers, at, reachM);
       if (marker) marker.onPress?.();
       else onPress?.({ lat: at.lat, lon: at.lon });

@@ -1,10 +1,15 @@
 import type { Camera, LatLng, Region } from 'react-native-maps';
 import { RADIANS, type LatLon } from '@dustline/core/geo/point';
-import { mercatorLat, mercatorLon, mercatorX, mercatorY } from '@dustline/core/map/mercator';
+import {
+  mercatorLat,
+  mercatorLon,
+  mercatorX,
+  mercatorY,
+  TILE_POINTS,
+} from '@dustline/core/map/mercator';
 import {
   CLOSEST_FIT_ZOOM,
-  metresPerPoint,
-  TILE_POINTS,
+  metresPerPointIn,
   type MapViewport,
   type SceneCamera,
 } from '../../mapScene';
@@ -53,7 +58,7 @@ export function nativeCamera(camera: SceneCamera, size: MapSize): Camera {
   return {
     ...aim,
     zoom,
-    altitude: (metresPerPoint({ centre, zoom }) * size.height) / 2 / APPLE_HALF_VIEW,
+    altitude: (metresPerPointIn({ centre, zoom }) * size.height) / 2 / APPLE_HALF_VIEW,
   };
 }
 
