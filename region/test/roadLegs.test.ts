@@ -190,6 +190,31 @@ test('surface spans cover a leg from end to end and add up to its riding time', 
   expect(durationS).toBeCloseTo(106, 0);
 });
 
+describe('the quickest way', () => {
+  const ways = (map: ReturnType<typeof sketch>, profile: 'offroad' | 'hard') =>
+    [false, true].map((quickest) =>
+      map.spell(
+        map.router.leg({ from: map.places.A, to: map.places.B, profile, quickest }).geometry,
+      ),
+    );
+  const withShortCut = (AB: Tags, ACDB: Tags) => sketch('A         B\nC         D', { AB, ACDB });
+
+  test('does not seek dirt', () => {
+    const map = withShortCut({}, { highway: 'track', surface: 'gravel' });
+    expect(ways(map, 'offroad')).toEqual(['ACDB', 'AB']);
+  });
+
+  test('does not shun a town', () => {
+    const map = withShortCut({ highway: 'residential' }, { maxspeed: '30' });
+    expect(ways(map, 'offroad')).toEqual(['ACDB', 'AB']);
+  });
+
+  test('takes rough ground only on a bike that is fit for it', () => {
+    const map = withShortCut({ highway: 'track', tracktype: 'grade5' }, { maxspeed: '15' });
+    expect([ways(map, 'offroad')[1], ways(map, 'hard')[1]]).toEqual(['ACDB', 'AB']);
+  });
+});
+
 describe('the nearest tarmac', () => {
   const gravel = { highway: 'track', surface: 'gravel' };
   const map = sketch(

@@ -8,9 +8,11 @@ const legRequestSchema = z.object({
   from: latLonSchema,
   to: latLonSchema,
   profile: ridingProfileSchema.nullish().transform((profile) => profile ?? 'offroad'),
+  /** The quickest way that the profile's bike can ride, in place of the one it would enjoy. */
+  quickest: z.boolean().optional(),
 });
 
-const tarmacRequestSchema = legRequestSchema.omit({ to: true });
+const tarmacRequestSchema = legRequestSchema.pick({ from: true, profile: true });
 const lineBodySchema = z.object({ geometry: lineSchema });
 
 const legSchema = z.object({

@@ -3,11 +3,12 @@ import type { Leg, LegRequest, TarmacRequest } from '../api/routing';
 import type { LatLon } from '../geo/point';
 import { MAX_LINE_POINTS } from '../schemas/common';
 import type { RidingProfile } from '../schemas/route';
-import { edgeLengthM, forProfile } from './arcs';
+import { forProfile } from './arcs';
 import { Frontier } from './frontier';
 import type { Graph } from './graph';
-import { guideAlong, ridingTimeS } from './guide';
+import { guideAlong } from './guide';
 import { pathLine, toTenths, type Path } from './path';
+import { quickestCosts, type Costs } from './quickest';
 import { cheapestPath, isCutOff, placeGoal, tarmacGoal } from './search';
 import { snapsAround, type Snap } from './snap';
 import { FLAG } from './ways';
@@ -28,7 +29,7 @@ interface RouterOptions {
 /** Finds legs on a graph: a whole region's on the server, or an extract of it on a phone. */
 export class Router {
   private readonly frontier: Frontier;
-  private readonly escapeCosts: Partial<Record<RidingProfile, Float32Array>> = {};
+  private readonly quickestByProfile: Partial<Record<RidingProfile, Costs>> = {};
 
   constructor(
     private readonly graph: Graph,
@@ -37,13 +38,21 @@ export class Router {
     this.frontier = new Frontier(graph.stateArc.length);
   }
 
-  leg({ from, to, profile }: LegRequest): Leg {
+  leg({ from, to, profile, quickest }: LegRequest): Leg {
     const { graph, frontier } = this;
-    const edgeCost = forProfile(graph.edgeCost, profile);
+    const { edgeCost, boundShare } = quickest
+      ? this.quickestCosts(profile)
+      : { edgeCost: forProfile(graph.edgeCost, profile), boundShare: 1 };
     const between = (start: Snap, end: Snap): Path | undefined =>
       isCutOff(graph, profile, start, end)
         ? undefined
-        : cheapestPath(graph, frontier, edgeCost, start, placeGoal(graph, profile, end));
+        : cheapestPath(
+            graph,
+            frontier,
+            edgeCost,
+            start,
+            placeGoal(graph, profile, end, boundShare),
+          );
 
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
     const direct = between(this.nearestWay(from, profile), this.nearestWay(to, profile));
@@ -67,18 +76,20 @@ export class Router {
       const path =
         graph.edgeFlags[start.edge] & FLAG.tarmac
           ? [{ arc: 2 * start.edge, fromM: start.atM, toM: start.atM }]
-          : cheapestPath(graph, frontier, this.escapeCost(profile), start, tarmacGoal(graph));
+          : cheapestPath(
+              graph,
+              frontier,
+              this.quickestCosts(profile).edgeCost,
+              start,
+              tarmacGoal(graph),
+            );
       if (path) return this.toLeg(path);
     }
     throw new Refusal('no_path', 'No way that is open to motorcycles leads to tarmac from here.');
   }
 
-  /** A rider who wants out still avoids what the profile avoids, but no longer seeks dirt. */
-  private escapeCost(profile: RidingProfile): Float32Array {
-    const { graph } = this;
-    return (this.escapeCosts[profile] ??= forProfile(graph.edgeCost, profile).map((cost, edge) =>
-      Math.max(cost, ridingTimeS(edgeLengthM(graph, edge), graph.edgeSpeedKmh[edge])),
-    ));
+  private quickestCosts(profile: RidingProfile): Costs {
+    return (this.quickestByProfile[profile] ??= quickestCosts(this.graph, profile));
   }
 
   /** The places near a point where a leg can begin or end, nearest first. */

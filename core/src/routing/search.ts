@@ -18,7 +18,7 @@ interface Goal {
   leastCostAfter(arc: number): number;
 }
 
-export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap): Goal {
+export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap, boundShare = 1): Goal {
   const { arcHead, edgeFlags, nodePocket } = graph;
   const { destination } = FLAG;
   const junction = junctionOf(graph, end);
@@ -35,7 +35,7 @@ export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap): Goal
       return arcHead[arc] === junction ? edgeLengthM(graph, arc >> 1) : -1;
     },
     leastCostAfter: (arc) =>
-      lowerBound(arcHead[arc]) +
+      boundShare * lowerBound(arcHead[arc]) +
       (edgeFlags[arc >> 1] & destination ? 0 : entryCost) +
       (nodePocket[arcHead[arc]] === pocket ? 0 : pocketCost),
   };
