@@ -18,7 +18,6 @@ import { buildPack } from '../src/build';
 import { readRegionInfo } from '../src/manifest';
 import { coverageOf } from '../src/osm/coverage';
 import { findPlaces } from '../src/places/findPlaces';
-import { nameWords } from '../src/places/nameWords';
 import { readSources } from '../src/readSources';
 
 const node = (id, lat, lon, tags = {}) => ({ id, lat, lon, tags });
@@ -180,10 +179,27 @@ describe('places', () => {
     ).toEqual(['n5 fuel Rival', 'n6 food Olís', 'r1 food Inn', 'w2 fuel OLIS Höfn']);
   });
 
-  it('spells names as a plain keyboard would', () => {
-    expect(nameWords('Þórsmörk, Großglockner-Straße (Łódź)').join(' ')).toBe(
-      'thorsmork grossglockner strasse lodz',
-    );
+  it.each([
+    ['', true],
+    ['fuel:diesel=yes', true],
+    ['fuel:lpg=yes', true],
+    ['fuel:octane_95=yes fuel:cng=yes', true],
+    ['fuel:octane_95=no fuel:e10=yes', true],
+    ['fuel:octane_98=no', true],
+    ['access=customers hgv=yes', true],
+    ['access=no motorcycle=yes', true],
+    ['fuel:lpg=yes fuel:octane_95=no', false],
+    ['fuel:diesel=only', false],
+    ['fuel:cng=yes fuel:diesel=no', false],
+    ['fuel:LH2=yes fuel:h70=yes', false],
+    ['fuel:octane_95=yes hgv=only', false],
+    ['access=private', false],
+    ['motor_vehicle=no hgv=yes', false],
+    ['motorcycle=no', false],
+  ])('takes a station with "%s" for fuel: %s', async (tags, counts) => {
+    const pairs = `amenity=fuel ${tags}`.trim().split(' ');
+    const station = node(3, 10, 20, Object.fromEntries(pairs.map((pair) => pair.split('='))));
+    expect(findPlaces(await read({ nodes: [station] }))).toHaveLength(+counts);
   });
 });
 

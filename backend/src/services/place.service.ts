@@ -3,8 +3,8 @@ import { Refusal } from '@dustline/core/api/errors';
 import { cumulativeM, sliceLine } from '@dustline/core/geo/line';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { Place, Poi, PoiKind } from '@dustline/core/schemas/place';
+import { nameWords } from '@dustline/core/search/nameWords';
 import type { RegionPlace } from '@dustline/region/places/findPlaces';
-import { nameWords } from '@dustline/region/places/nameWords';
 import type { ServerContext } from '../config/context';
 import {
   findPlacesNamed,

@@ -3,9 +3,10 @@ import { boundsAround, boundsOf, centreOf } from '@dustline/core/geo/bounds';
 import { distanceM, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { tidyText } from '@dustline/core/schemas/common';
 import type { Place, PlaceKind } from '@dustline/core/schemas/place';
+import { nameWords } from '@dustline/core/search/nameWords';
 import { memberWayFinder } from '../osm/members';
 import type { OsmData, OsmWay, Tags } from '../sources';
-import { nameWords } from './nameWords';
+import { fuelsMotorcycles } from './petrol';
 
 export interface RegionPlace extends Place {
   /** Its brand and its names in other languages, by which search also finds it. */
@@ -31,13 +32,10 @@ const TWIN_M = {
   other: { same: 300, compatible: -1, different: -1 },
 };
 
-/** Shut, private, or a pump for aircraft or boats: a rider must not count on it. */
+/** Shut, or a pump for aircraft or boats: a rider must not count on it. */
 const isNotForRiders = (tags: Tags): boolean =>
   tags.aeroway !== undefined ||
   tags.waterway === 'fuel' ||
-  (tags.amenity === 'fuel' && tags.motorcycle === 'no') ||
-  tags.access === 'no' ||
-  tags.access === 'private' ||
   tags.disused === 'yes' ||
   tags.abandoned === 'yes' ||
   tags.opening_hours === 'closed';
@@ -45,8 +43,9 @@ const isNotForRiders = (tags: Tags): boolean =>
 function kindOf(tags: Tags): PlaceKind | undefined {
   if (tags.amenity && !isNotForRiders(tags)) {
     const amenities = tags.amenity.split(/\s*;\s*/);
-    if (amenities.includes('fuel')) return 'fuel';
-    if (amenities.some((amenity) => FOOD_AMENITIES.includes(amenity))) return 'food';
+    if (amenities.includes('fuel') && fuelsMotorcycles(tags)) return 'fuel';
+    const isPublic = tags.access !== 'no' && tags.access !== 'private';
+    if (isPublic && amenities.some((amenity) => FOOD_AMENITIES.includes(amenity))) return 'food';
   }
   if (!tags.name) return undefined;
   if (tags.mountain_pass === 'yes' || tags.natural === 'saddle') return 'pass';
