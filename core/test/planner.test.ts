@@ -12,8 +12,9 @@ import {
   setLegMode,
 } from '../src/planner/edits';
 import { legsOf, type LegShapes, type Stop } from '../src/planner/plan';
-import { EMPTY_GUIDE, surfaceReport } from '../src/route/guide';
+import { EMPTY_GUIDE, joinGuides, shiftGuide, sliceGuide, surfaceReport } from '../src/route/guide';
 import { fillHeights } from '../src/route/heights';
+import type { Guide } from '../src/schemas/guide';
 import { routeSchema } from '../src/schemas/route';
 import { at, northward } from './support/lines';
 import { routeAlong } from './support/routes';
@@ -114,18 +115,31 @@ test('any run of edits gives a valid route that reopens as it was', () => {
   );
 });
 
-test('what no guide covers is reported as unknown', () => {
-  const guide = {
-    ...EMPTY_GUIDE,
-    surfaces: [{ fromM: 0, toM: 600, surface: 'gravel' as const, durationS: 60 }],
+test('a mapped track is unrated, and only what no guide covers is unknown', () => {
+  const guide: Guide = {
+    cues: [],
+    surfaces: [
+      { fromM: 0, toM: 600, surface: 'gravel', durationS: 60 },
+      { fromM: 600, toM: 1400, surface: 'unknown', durationS: 100 },
+    ],
+    cautions: [{ kind: 'ferry', atM: 1100, lengthM: 300 }],
   };
-  expect(surfaceReport(guide, 1600)).toEqual({
+  expect(surfaceReport(guide, 2400)).toEqual({
     shares: [
       { surface: 'gravel', lengthM: 600 },
+      { surface: 'unrated', lengthM: 500 },
+      { surface: 'ferry', lengthM: 300 },
       { surface: 'unknown', lengthM: 1000 },
     ],
-    durationS: 204,
+    durationS: 304,
   });
+});
+
+test('a toll road that is cut in two is on both parts, and is one again when they are joined', () => {
+  const guide: Guide = { ...EMPTY_GUIDE, cautions: [{ kind: 'toll', atM: 100, lengthM: 800 }] };
+  const [before, after] = [sliceGuide(guide, 0, 400), sliceGuide(guide, 400, Infinity)];
+  expect(after.cautions).toEqual([{ kind: 'toll', atM: 0, lengthM: 500 }]);
+  expect(joinGuides([before, shiftGuide(after, 400)])).toEqual(guide);
 });
 
 test('filled heights meet the file’s own without a step, and stay unknown off the map', () => {

@@ -229,9 +229,15 @@ describe('ferries', () => {
 });
 
 describe('cautions', () => {
-  test('a limit for lorries is no caution', () => {
-    const map = shortcut({ 'motor_vehicle:conditional': 'no @ (weight > 3.5)' });
-    expect(map.leg('A', 'D').guide.cautions).toEqual([]);
+  test.each<[Tags, Tags]>([
+    [{ 'motor_vehicle:conditional': 'no @ (weight > 3.5)' }, {}],
+    [{ 'toll:hgv': 'yes' }, {}],
+    [
+      { toll: 'yes', 'toll:motorcycle': 'no' },
+      { barrier: 'toll_booth', 'toll:motorcycle': 'no' },
+    ],
+  ])('a way with %j and a node with %j do not concern a motorcycle', (way, node) => {
+    expect(shortcut(way, node).leg('A', 'D').guide.cautions).toEqual([]);
   });
 
   test.each<[Tags, Tags, object]>([
@@ -239,6 +245,8 @@ describe('cautions', () => {
     [{}, { ford: 'yes' }, { kind: 'ford', atM: 400 }],
     [{}, { highway: 'ford' }, { kind: 'ford', atM: 400 }],
     [{ ford: 'yes' }, { ford: 'yes' }, { kind: 'ford', atM: 200, lengthM: 400 }],
+    [{ toll: 'yes' }, { barrier: 'toll_booth' }, { kind: 'toll', atM: 200, lengthM: 400 }],
+    [{}, { barrier: 'toll_booth' }, { kind: 'toll', atM: 400 }],
     [{ motor_vehicle: 'permit' }, {}, { kind: 'permit', atM: 200, lengthM: 400 }],
     [
       { seasonal: 'summer' },

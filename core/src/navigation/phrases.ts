@@ -34,6 +34,7 @@ const CAUTIONS: Record<Sign<'caution'>['caution'], string> = {
   gate: 'Gate',
   ford: 'Ford',
   ferry: 'Ferry',
+  toll: 'Toll',
   permit: 'Permit needed',
   seasonal: 'Seasonal closure',
   closed: 'Closed to motorcycles',

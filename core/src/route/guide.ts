@@ -1,7 +1,10 @@
-import { surfaceSchema, type Guide, type Surface } from '../schemas/guide';
+import type { Caution, Guide } from '../schemas/guide';
 
 // For stretches that follow no known way.
 export const UNKNOWN_GROUND_KMH = 25;
+
+/** Like cautions this close together are one, as is a ford mapped as both a way and a node. */
+export const SAME_CAUTION_M = 15;
 
 export const EMPTY_GUIDE: Guide = { cues: [], surfaces: [], cautions: [] };
 
@@ -20,36 +23,76 @@ export function sliceGuide(guide: Guide, fromM: number, toM: number): Guide {
     const share = (part.toM - part.fromM) / (span.toM - span.fromM);
     return { ...span, ...part, durationS: span.durationS * share };
   });
-  return shiftGuide(
-    { cues: guide.cues.filter(inside), surfaces, cautions: guide.cautions.filter(inside) },
-    -fromM,
-  );
+  const cautions = guide.cautions.flatMap((caution) => {
+    if (!caution.lengthM) return inside(caution) ? caution : [];
+    const atM = Math.max(caution.atM, fromM);
+    const lengthM = Math.min(caution.atM + caution.lengthM, toM) - atM;
+    return lengthM >= Math.min(1, caution.lengthM / 2) ? { ...caution, atM, lengthM } : [];
+  });
+  return shiftGuide({ cues: guide.cues.filter(inside), surfaces, cautions }, -fromM);
+}
+
+/** A toll road or a ban with a waypoint on it is still one caution. */
+function joinCautions(cautions: readonly Caution[]): Caution[] {
+  const joined: Caution[] = [];
+  const latest: Partial<Record<Caution['kind'], Caution>> = {};
+  for (const caution of cautions) {
+    const { kind, note, atM, lengthM = 0 } = caution;
+    const last = latest[kind];
+    if (last?.lengthM && last.note === note && atM <= last.atM + last.lengthM + SAME_CAUTION_M)
+      last.lengthM = Math.max(last.lengthM, atM + lengthM - last.atM);
+    else joined.push((latest[kind] = { ...caution }));
+  }
+  return joined;
 }
 
 export const joinGuides = (guides: readonly Guide[]): Guide => ({
   cues: guides.flatMap(({ cues }) => cues),
   surfaces: guides.flatMap(({ surfaces }) => surfaces),
-  cautions: guides.flatMap(({ cautions }) => cautions),
+  cautions: joinCautions(guides.flatMap(({ cautions }) => cautions)),
 });
 
+const REPORTED_SURFACES = [
+  'paved',
+  'gravel',
+  'rough',
+  'trail',
+  'unrated',
+  'ferry',
+  'unknown',
+  'off-map',
+] as const;
+export type ReportedSurface = (typeof REPORTED_SURFACES)[number];
+
 export interface SurfaceReport {
-  shares: { surface: Surface; lengthM: number }[];
+  shares: { surface: ReportedSurface; lengthM: number }[];
   durationS: number;
 }
 
-/** How much of a route is on each surface. What the guide does not cover is unknown. */
-export function surfaceReport({ surfaces }: Guide = EMPTY_GUIDE, distanceM: number): SurfaceReport {
-  const lengths = new Map(surfaceSchema.options.map((surface) => [surface, 0]));
-  const add = (surface: Surface, lengthM: number): void =>
+/**
+ * How much of a route is on each surface. A mapped way with no surface given is unrated. Only what
+ * the guide does not cover is unknown, since there may be no way there at all.
+ */
+export function surfaceReport(
+  { surfaces, cautions }: Guide = EMPTY_GUIDE,
+  distanceM: number,
+): SurfaceReport {
+  const lengths = new Map(REPORTED_SURFACES.map((surface) => [surface, 0]));
+  const add = (surface: ReportedSurface, lengthM: number): void =>
     void lengths.set(surface, (lengths.get(surface) ?? 0) + lengthM);
   let uncoveredM = distanceM;
   let durationS = 0;
   for (const span of surfaces) {
-    add(span.surface, span.toM - span.fromM);
+    add(span.surface === 'unknown' ? 'unrated' : span.surface, span.toM - span.fromM);
     uncoveredM = Math.max(0, uncoveredM - (span.toM - span.fromM));
     durationS += span.durationS;
   }
   add('unknown', uncoveredM);
+  // A guide gives a crossing no surface, only a caution.
+  for (const { lengthM = 0 } of cautions.filter(({ kind }) => kind === 'ferry')) {
+    add('unrated', -lengthM);
+    add('ferry', lengthM);
+  }
   return {
     // A few metres are left over wherever legs meet.
     shares: [...lengths]

@@ -1,3 +1,4 @@
+import { SAME_CAUTION_M } from '../route/guide';
 import type { Caution, Guide, SurfaceSpan } from '../schemas/guide';
 import { isWrongWay } from './arcs';
 import { cuesAlong } from './cues';
@@ -6,10 +7,8 @@ import { toTenths, type Path } from './path';
 import { readText } from './texts';
 import { FLAG, WAY_SURFACES } from './ways';
 
-const CAUTION_KINDS = ['closed', 'gate', 'ford', 'ferry', 'permit', 'seasonal'] as const;
+const CAUTION_KINDS = ['closed', 'gate', 'ford', 'ferry', 'toll', 'permit', 'seasonal'] as const;
 const ANY_CAUTION = CAUTION_KINDS.reduce((flags, kind) => flags | FLAG[kind], 0);
-/** Like cautions this close together are one, as is a ford mapped as both a way and a node. */
-const SAME_CAUTION_M = 15;
 
 export const ridingTimeS = (metres: number, speedKmh: number): number => (metres * 3.6) / speedKmh;
 

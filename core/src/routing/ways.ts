@@ -41,4 +41,6 @@ export const FLAG = {
   /** Part of a paved road that leads somewhere, unlike a concrete bridge on a gravel road. */
   tarmac: 1 << 11,
   ferry: 1 << 12,
+  /** A way that motorcycles pay for, or a booth at which they pay. */
+  toll: 1 << 13,
 } as const;

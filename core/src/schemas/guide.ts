@@ -37,7 +37,7 @@ const surfaceSpanSchema = z.object({
 
 const cautionSchema = z.object({
   atM: metresSchema,
-  kind: z.enum(['gate', 'ford', 'ferry', 'permit', 'seasonal', 'closed']),
+  kind: z.enum(['gate', 'ford', 'ferry', 'toll', 'permit', 'seasonal', 'closed']),
   /** Absent for a single spot, such as a gate. */
   lengthM: metresSchema.optional(),
   note: textSchema(1, 200).optional(),

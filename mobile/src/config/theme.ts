@@ -32,6 +32,8 @@ export const surfaceColors = {
   gravel: '#FBBF24',
   rough: '#F97316',
   trail: '#4ADE80',
+  unrated: '#B08968',
+  ferry: '#38BDF8',
   unknown: '#64748B',
   'off-map': '#A78BFA',
 } as const;

@@ -56,6 +56,7 @@ const CONDITIONAL_KEYS = ACCESS_KEYS.map((key) => `${key}:conditional`);
 /** A condition such as "no @ (weight > 3.5)", which no motorcycle meets. */
 const SIZE_LIMIT = /^[^@]*@[\s(]*\w*(weight|length|width|height|axleload)\w*\s*>[^@]*$/;
 const PASSAGE_KEYS = new Set(['barrier', 'ford', 'highway', ...ACCESS_KEYS, ...CONDITIONAL_KEYS]);
+const TOLL_KEYS = [...VEHICLE_KEYS.map((key) => `toll:${key}`), 'toll'];
 const ONEWAY_KEYS = [...VEHICLE_KEYS.map((key) => `oneway:${key}`), 'oneway'];
 
 /** `access=yes` on a footpath invites walkers; only a motor key opens it to motorcycles. */
@@ -66,6 +67,11 @@ export const expresslyAllowsMotorcycles = (tags: Tags): boolean =>
 export const isVehicleFerry = (tags: Tags): boolean =>
   tags.route === 'ferry' && (accessBy(tags, FERRY_KEYS) ?? FLAG.closed) !== FLAG.closed;
 
+function takesToll(tags: Tags): boolean {
+  const said = TOLL_KEYS.map((key) => tags[key]).find(Boolean);
+  return said ? isSet(said) : tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry';
+}
+
 function withCautions(tags: Tags, flags: number): Passage {
   const condition = CONDITIONAL_KEYS.map((key) => tags[key]).find(
     (rule) => rule && !SIZE_LIMIT.test(rule),
@@ -74,7 +80,11 @@ function withCautions(tags: Tags, flags: number): Passage {
   const isFord = isSet(tags.ford) || tags.highway === 'ford';
   const seasonal = condition || isSet(tags.seasonal) || tags.winter_service === 'no';
   return {
-    flags: flags | (seasonal ? FLAG.seasonal : 0) | (isFord ? FLAG.ford : 0),
+    flags:
+      flags |
+      (seasonal ? FLAG.seasonal : 0) |
+      (isFord ? FLAG.ford : 0) |
+      (takesToll(tags) ? FLAG.toll : 0),
     note:
       condition?.replace(/^no\s*@\s*\(?([^()@]*)\)?$/, 'Closed $1') ?? season.replace(/_/g, ' '),
   };

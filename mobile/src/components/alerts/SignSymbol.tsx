@@ -9,6 +9,7 @@ const CAUTION_ICONS: Record<Caution['kind'], IconName> = {
   gate: 'lock-open',
   ford: 'water',
   ferry: 'boat',
+  toll: 'cash',
   permit: 'document-text',
   seasonal: 'calendar',
   closed: 'ban',

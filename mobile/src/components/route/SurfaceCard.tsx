@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { surfaceReport, UNKNOWN_GROUND_KMH, type SurfaceReport } from '@dustline/core/route/guide';
-import type { Caution, Surface } from '@dustline/core/schemas/guide';
+import {
+  surfaceReport,
+  UNKNOWN_GROUND_KMH,
+  type ReportedSurface,
+  type SurfaceReport,
+} from '@dustline/core/route/guide';
+import type { Caution } from '@dustline/core/schemas/guide';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance, formatDuration, speedMeasure } from '@dustline/core/text/units';
 import { radius, space, surfaceColors } from '../../config/theme';
@@ -16,11 +21,13 @@ import { LegendItem } from './LegendItem';
 const FIRST_CAUTIONS = 4;
 const MORE_CAUTIONS = 30;
 
-const SURFACE_NAMES: Record<Surface, string> = {
+const SURFACE_NAMES: Record<ReportedSurface, string> = {
   paved: 'Paved',
   gravel: 'Gravel',
   rough: 'Rough',
   trail: 'Trail',
+  unrated: 'Unrated track or lane',
+  ferry: 'Ferry',
   unknown: 'Unknown',
   'off-map': 'Off the map',
 };
@@ -29,6 +36,7 @@ const CAUTIONS: Record<Caution['kind'], { title: string; icon: IconName }> = {
   gate: { title: 'Gate, which may be locked', icon: 'lock-open' },
   ford: { title: 'Ford', icon: 'water' },
   ferry: { title: 'Ferry: check its sailings', icon: 'boat' },
+  toll: { title: 'Toll', icon: 'cash' },
   permit: { title: 'Permit needed', icon: 'document-text' },
   seasonal: { title: 'Closed at times', icon: 'calendar' },
   closed: { title: 'Closed to motorcycles', icon: 'ban' },
