@@ -30,6 +30,8 @@ export const SURFACE_SPEED_KMH: Record<WaySurface, number> = {
 interface Preferences {
   surfaces: Record<WaySurface, number>;
   classes: Partial<Record<WayClass, number>>;
+  /** Dirt that is steeper than this is avoided, and the more the steeper, whatever its tags say. */
+  easyGradePct: number;
 }
 
 // Dirt is slow, so its weights look smaller than they are: a kilometre of the best track counts
@@ -40,20 +42,27 @@ export const PROFILES: Record<RidingProfile, Preferences> = {
   road: {
     surfaces: { paved: 1, gravel: 5, rough: 12, trail: Infinity, unknown: 1.2 },
     classes: { service: 1.5, track: 8 },
+    easyGradePct: 25,
   },
   offroad: {
     surfaces: { paved: 1, gravel: 0.38, rough: 8, trail: Infinity, unknown: 0.42 },
     classes: { ...DIRT_CLASSES, track: 0.45 },
+    easyGradePct: 25,
   },
   hard: {
     surfaces: { paved: 1, gravel: 0.42, rough: 0.24, trail: Infinity, unknown: 0.38 },
     classes: { ...DIRT_CLASSES, track: 0.38 },
+    easyGradePct: 33,
   },
   trail: {
     surfaces: { paved: 1, gravel: 0.42, rough: 0.24, trail: 0.15, unknown: 0.38 },
     classes: { ...DIRT_CLASSES, track: 0.38, path: 0.38 },
+    easyGradePct: 38,
   },
 };
+
+/** What a metre of dirt costs beyond a profile's easy grade: at 5% over, 100 m count as 20 minutes. */
+export const steepCost = (excessPct: number): number => 0.5 * Math.max(0, excessPct) ** 2;
 
 /** The order in which a graph stores what differs by profile. */
 export const PROFILE_ORDER = ridingProfileSchema.options;

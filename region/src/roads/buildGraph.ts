@@ -12,6 +12,7 @@ import type { HeightAt, OsmData } from '../sources';
 import { splitWays, type Edge } from './edges';
 import { wayHeights } from './heights';
 import { edgeNetworks, tarmacEdges } from './networks';
+import { pitchCost, type HeightShapes } from './pitches';
 import { findPockets } from './pockets';
 import { readRestrictions } from './restrictions';
 import { shapeEdges, type Shapes } from './shapes';
@@ -20,14 +21,16 @@ import { lawfulTurns } from './turns';
 const LANDMARKS = 16;
 const MAX_TEXT_LENGTH = 120;
 
-function edgeCosts(edges: Edge[], shapes: Shapes, profile: RidingProfile): number[] {
-  const { surfaces, classes } = PROFILES[profile];
+function edgeCosts(edges: Edge[], shapes: Shapes & HeightShapes, profile: RidingProfile): number[] {
+  const { surfaces, classes, easyGradePct } = PROFILES[profile];
   return edges.map(({ traits }, edge) => {
     if (traits.flags & FLAG.closed) return Infinity;
     const weight = surfaces[traits.surface] * (classes[traits.wayClass] ?? 1);
     // No two ways round a block cost quite the same, so the server and a phone choose alike.
     const tieBreak = 1 + 1e-4 * Math.sin(edge * edge);
-    return ridingTimeS(edgeLengthM(shapes, edge), shapes.edgeSpeedKmh[edge]) * weight * tieBreak;
+    const timeS = ridingTimeS(edgeLengthM(shapes, edge), shapes.edgeSpeedKmh[edge]);
+    const pitchesS = traits.surface === 'paved' ? 0 : pitchCost(shapes, edge, easyGradePct);
+    return (timeS * weight + pitchesS) * tieBreak;
   });
 }
 
@@ -63,6 +66,7 @@ export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
   const graph = {
     ...network,
     nodePocket,
+    pointHeightDm: wayHeights(network, heightAt),
     ...lawfulTurns({ ...network, nodePocket }, readRestrictions(osm.relations, split, network)),
     edgeCost: new Float32Array(PROFILE_ORDER.length * edges.length),
     edgeNetwork: new Uint8Array(PROFILE_ORDER.length * edges.length),
@@ -77,7 +81,6 @@ export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
     ...graph,
     ...indexEdges(graph),
     ...texts.toColumns(),
-    pointHeightDm: wayHeights(graph, heightAt),
     landmarkCost: measureLandmarks(graph, LANDMARKS),
   });
 }
