@@ -8,6 +8,8 @@ export interface OsmDraft {
   ways: { id: number; tags: Tags; nodeIds: number[] }[];
   relations: OsmRelation[];
   box?: Bounds;
+  /** What a reader must understand, beyond the usual. */
+  features?: string[];
 }
 
 const deltas = (values: number[]): number[] =>
@@ -34,7 +36,7 @@ function fileBlock(type: string, content: Uint8Array): Buffer {
 }
 
 /** The bytes of a small .osm.pbf file. Field numbers are those of osmformat.proto. */
-export function encodeOsm({ nodes, ways, relations, box }: OsmDraft): Buffer {
+export function encodeOsm({ nodes, ways, relations, box, features = [] }: OsmDraft): Buffer {
   const strings = new Map([['', 0]]);
   const stringId = (text = ''): number => {
     const id = strings.get(text) ?? strings.size;
@@ -76,8 +78,8 @@ export function encodeOsm({ nodes, ways, relations, box }: OsmDraft): Buffer {
     const writeSides = (inner: PbfWriter): void =>
       sides.forEach((side, i) => inner.writeSVarintField(i + 1, Math.round(side * 1e9)));
     if (box) pbf.writeBytesField(1, message(writeSides));
-    pbf.writeStringField(4, 'OsmSchema-V0.6');
-    pbf.writeStringField(4, 'DenseNodes');
+    for (const feature of ['OsmSchema-V0.6', 'DenseNodes', ...features])
+      pbf.writeStringField(4, feature);
   });
   const stringTable = Array.from(strings.keys(), (text) => Buffer.from(text));
   const data = message((pbf) => {

@@ -5,7 +5,8 @@ import type { Bounds } from '@dustline/core/geo/bounds';
 
 // Field numbers and limits are those of fileformat.proto and osmformat.proto.
 const HEADER = { type: 1, dataSize: 3 };
-const HEADER_BLOCK = { box: 1 };
+const HEADER_BLOCK = { box: 1, requiredFeature: 4 };
+const READ_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 const BLOB = { raw: 1, zlib: 3 };
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOB_BYTES = 32 * 1024 * 1024;
@@ -31,17 +32,28 @@ function unpack(blob: Uint8Array): Uint8Array {
   throw new Error('it is damaged, or compressed with something other than zlib');
 }
 
-/** The box that a file's header says it was cut to. */
-export function readBox(headerBlock: Uint8Array): Bounds | undefined {
+function refuseUnlessRead(feature: string): void {
+  if (feature === 'HistoricalInformation') {
+    throw new Error('it is a history file, which also holds deleted roads. Use a current extract.');
+  }
+  if (!READ_FEATURES.includes(feature)) {
+    throw new Error(`it needs the PBF feature "${feature}". Use a plain extract.`);
+  }
+}
+
+/** Refuses a file that would be misread, and gives the box that it says it was cut to. */
+export function readFileHeader(headerBlock: Uint8Array): Bounds | undefined {
   const pbf = new PbfReader(headerBlock);
+  let box: Bounds | undefined;
   for (let field; (field = pbf.nextField());) {
+    if (field === HEADER_BLOCK.requiredFeature) refuseUnlessRead(pbf.readString());
     if (field !== HEADER_BLOCK.box) continue;
     const sides: number[] = [];
     pbf.readMessage((side) => (sides[side - 1] = pbf.readSVarint() / 1e9), undefined);
     const [west, east, north, south] = sides;
-    return { south, west, north, east };
+    box = { south, west, north, east };
   }
-  return undefined;
+  return box;
 }
 
 /** The unpacked blocks of an .osm.pbf file, one in memory at a time. */

@@ -1,5 +1,5 @@
 import type { OsmData, OsmWay } from '../sources';
-import { fileBlocks, readBox } from './fileBlocks';
+import { fileBlocks, readFileHeader } from './fileBlocks';
 import { mappedBounds } from './mappedArea';
 import { NodePositions } from './nodePositions';
 import { readPrimitives, type Primitives, type WayBatch } from './primitives';
@@ -32,7 +32,7 @@ export function readOsm(path: string): OsmData {
   const found: Primitives = { positions, taggedNodes: [], wayBatches: [], relations: [] };
   let declaredBox: OsmData['declaredBox'];
   for (const [type, content] of fileBlocks(path)) {
-    if (type === 'OSMHeader') declaredBox = readBox(content);
+    if (type === 'OSMHeader') declaredBox = readFileHeader(content);
     if (type === 'OSMData') readPrimitives(content, found);
   }
 
