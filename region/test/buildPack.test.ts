@@ -19,12 +19,13 @@ import { readRegionInfo } from '../src/manifest';
 import { coverageOf } from '../src/osm/coverage';
 import { findPlaces } from '../src/places/findPlaces';
 import { readSources } from '../src/readSources';
+import { openRegion } from '../src/region';
 
 const node = (id, lat, lon, tags = {}) => ({ id, lat, lon, tags });
 const way = (id, nodeIds, tags: any = { highway: 'primary' }) => ({ id, nodeIds, tags });
-const extract = ({ nodes = [], ways = [], relations = [], box }: any = {}) =>
+const extract = ({ nodes = [], ways = [], relations = [], ...header }: any = {}) =>
   encodeOsm({
-    box,
+    ...header,
     nodes: [node(1, 10, 20), node(2, 10.001, 20), ...nodes],
     ways: [way(1, [1, 2]), ...ways],
     relations,
@@ -218,6 +219,8 @@ describe('building', () => {
     ['map.osm.pbf', '<html>404</html>', 'PBF format'],
     ['map.osm.pbf', '', 'no roads'],
     ['map.osm.pbf', Buffer.concat([extract().subarray(0, -9), Buffer.alloc(9)]), ''],
+    ['map.osm.pbf', extract({ features: ['HistoricalInformation'] }), 'history file'],
+    ['map.osm.pbf', extract({ features: ['Holograms'] }), 'Holograms'],
     ['region.json', '{"name": 5}', 'name'],
     ['elevation/N10E020.hgt', 'too short', ''],
     ['region.json', '{"name": "Vall",}', 'JSON'],
@@ -237,6 +240,20 @@ describe('building', () => {
     await expect(buildPack(sources, pack)).rejects.toThrow('is not a region pack');
     await expect(buildPack(sources, root)).rejects.toThrow('Keep the sources outside');
     expect(readFileSync(join(pack, 'manifest.json'), 'utf8')).toContain('my web site');
+  });
+
+  it('refuses a pack with any file cut off or missing, and names the file', async () => {
+    cpSync(await practicePack(), pack, { recursive: true });
+    const names = readdirSync(pack).filter((name) => name !== 'manifest.json');
+    expect(names).toContain('terrain.bin');
+    for (const name of names) {
+      const whole = readFileSync(join(pack, name));
+      write(`pack/${name}`, whole.subarray(0, -1));
+      await expect(openRegion(pack)).rejects.toThrow(`${name} has ${whole.length - 1} bytes`);
+      rmSync(join(pack, name));
+      await expect(openRegion(pack)).rejects.toThrow(`${name} is missing`);
+      write(`pack/${name}`, whole);
+    }
   });
 
   it('says what to do about a missing pack and one of another format', async () => {

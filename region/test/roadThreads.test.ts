@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { practicePack } from '@dustline/dev/region/packs';
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
+import { readRegionInfo, writeManifest } from '../src/manifest';
 import { buildRoads, openRoads, type Roads } from '../src/roads/roads';
 
 const SIDE = 100;
@@ -40,7 +41,9 @@ beforeAll(async () => {
     relations: [],
     bounds: { south: 42, west: 1, north: 43, east: 2 },
   };
+  const info = await readRegionInfo(packDir);
   await buildRoads(osm, () => undefined, packDir);
+  await writeManifest(packDir, info);
   roads = await openRoads(packDir, () => undefined, { workerExecArgv: ['--require', 'tsx/cjs'] });
 }, 300_000);
 
