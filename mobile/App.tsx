@@ -61,10 +61,10 @@ export default function App(): ReactElement | null {
               {riding && (
                 <>
                   <EarlierAccountOverlay />
-                  <GpxOverlay />
                   <LiveOverlay />
                 </>
               )}
+              <GpxOverlay />
               <RidersOverlay />
               <DialogHost />
               <NoticeHost />

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { testServer } from '../../backend/test/support/server';
-import { edited, phonesOfOneRider, type LinkFault } from './support/libraryPhone';
+import { phonesOfOneRider, redrawn, type LinkFault } from './support/libraryPhone';
 
 const server = testServer();
 
@@ -39,7 +39,7 @@ test('two phones converge under any order of edits and failures, losing and doub
         const { library } = phone;
         const seen = await library.loadRoute(seeds[slot].id);
         if (action === (seen ? 'edit' : 'undo')) {
-          await library.saveRoute(edited(seeds[slot], { name: `edit${turn}` }));
+          await library.saveRoute(redrawn(seeds[slot], `edit${turn}`));
           owed.add(`edit${turn}`).delete(seen?.name ?? '');
         } else if (action === 'delete' && seen) {
           await library.deleteRoute(seen.id);

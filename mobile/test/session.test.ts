@@ -223,4 +223,19 @@ test('the export holds every route and trip, whatever their names, and the accou
   phone.goOffline();
   expect(await exportAllData()).toBe('phone only');
   expect(Object.keys(shared())).toEqual(Object.keys(files));
+
+  const unsaved = async () => {
+    await exportAllData();
+    return Object.entries(shared()).flatMap(([path, bytes]) =>
+      /^unsaved\/.*gpx$/.test(path) ? strFromU8(bytes) : [],
+    );
+  };
+  await phone.app('recording.service').startRecording();
+  const startedAt = Date.now();
+  await phone.receive(trip.points.map((point, i) => ({ ...point, t: startedAt + i * 1000 })));
+  for (const lat of [42.6, 42.61]) phone.app('planner.service').appendStop({ lat, lon: 1.51 });
+  expect(await unsaved()).toEqual([
+    expect.stringContaining('<trkpt'),
+    expect.stringContaining('lat="42.61'),
+  ]);
 });

@@ -1,7 +1,9 @@
+import { digestFields } from '@dustline/core/library/merge';
+import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS } from '@dustline/core/time';
 import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
 import { testServer } from '../../backend/test/support/server';
-import { edited, phonesOfOneRider, type LibraryPhone } from './support/libraryPhone';
+import { edited, phonesOfOneRider, redrawn, type LibraryPhone } from './support/libraryPhone';
 
 const server = testServer();
 
@@ -65,19 +67,29 @@ test('a save whose answer was lost is not doubled, even once another phone built
   expectOnBoth(['Third']);
 });
 
-test('conflicting edits keep both versions, under a name that still fits', async () => {
+test('two different lines are both kept, under a name that still fits', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-  await a.library.saveRoute(edited(ridge, { name: 'North' }));
-  await b.library.saveRoute(edited(ridge, { name: `S${'🏍'.repeat(29)}` }));
+  await a.library.saveRoute(redrawn(ridge, 'North'));
+  await b.library.saveRoute(redrawn(ridge, `S${'🏍'.repeat(29)}`));
   await settle(a, b);
   expectOnBoth(['North', `S${'🏍'.repeat(21)}… (other version)`]);
 });
 
-test('an edit that arrives while the planner is open is kept beside the planner’s', async () => {
+test('an edit that arrives while the planner is open is merged, or kept if both drew', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-  await a.library.saveRoute(edited(ridge, { name: 'North' }), ridge.updatedAt);
+  const opened = (route: Route) => ({ updatedAt: route.updatedAt, fields: digestFields(route) });
+  await a.library.saveRoute(edited(ridge, { name: 'Crest' }));
   await settle(a, b);
-  await b.library.saveRoute(edited(ridge, { name: 'South' }), ridge.updatedAt);
+  const longer = redrawn(ridge);
+  await b.library.saveRoute(longer, opened(ridge));
+  await settle(b, a);
+  expectOnBoth(['Crest']);
+  const crest = (await a.library.loadRoute(ridge.id))!;
+  expect(crest.geometry).toEqual(longer.geometry);
+
+  await a.library.saveRoute(redrawn(crest, 'North'));
+  await settle(a, b);
+  await b.library.saveRoute(redrawn(crest, 'South'), opened(crest));
   await settle(b, a);
   expectOnBoth(['North (other version)', 'South']);
 });
@@ -85,6 +97,37 @@ test('an edit that arrives while the planner is open is kept beside the planner�
 describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
   const inOrder = (it: LibraryPhone, other: LibraryPhone) =>
     order === 'first' ? settle(it, other) : settle(other, it);
+
+  test('a trip renamed on both phones stays one trip, with the later name', async () => {
+    const [a, b] = await twoPhones();
+    const trip = sampleTrip('Sunday');
+    await a.library.saveTrip(trip);
+    await settle(a, b);
+    a.goOffline();
+    b.goOffline();
+    await a.library.saveTrip(edited(trip, { name: 'Earlier' }));
+    await b.library.saveTrip(edited(trip, { name: 'Later' }));
+    await inOrder(a, b);
+    for (const phone of [a, b]) {
+      expect(phone.state('Library').trips).toMatchObject([{ name: 'Later', synced: true }]);
+    }
+    await a.library.deleteTrip(trip.id);
+  });
+
+  test('a new line stays beside a new name and colour', async () => {
+    const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
+    const { geometry, distanceM, ...longer } = redrawn(ridge);
+    await a.library.saveRoute({ ...longer, geometry, distanceM });
+    await b.library.saveRoute(edited(ridge, { name: 'Crest' }));
+    await b.library.saveRoute(edited(ridge, { name: 'Crest', color: '#F472B6' }));
+    await inOrder(a, b);
+    expectOnBoth(['Crest']);
+    expect(await b.library.loadRoute(ridge.id)).toMatchObject({
+      geometry,
+      distanceM,
+      color: '#F472B6',
+    });
+  });
 
   test('a deletion stands, and an edit made without knowing of it is kept apart', async () => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
@@ -162,11 +205,11 @@ describe('after the server is restored from a backup', () => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
     const restore = await backUp();
     server.advanceClock(HOUR_MS);
-    await a.library.saveRoute(edited(ridge, { name: 'Lost' }));
+    await a.library.saveRoute(redrawn(ridge, 'Lost'));
     await settle(a);
     await restore();
     server.advanceClock(-HOUR_MS);
-    await b.library.saveRoute(edited(ridge, { name: 'Later' }));
+    await b.library.saveRoute(redrawn(ridge, 'Later'));
     await settle(b, a);
     expectOnBoth(['Later', 'Lost (other version)']);
   });
@@ -185,6 +228,22 @@ test('a refused item says why, and holds up nothing else', async () => {
   await a.library.saveRoute(edited(broken, { distanceM: 1 }));
   await settle(a, b);
   expect(b.routeNames()).toEqual(['Broken', 'Sound']);
+});
+
+test('an item that meets a fault of the server holds up no other, and goes again by itself', async () => {
+  const [a, b] = await twoPhones();
+  const unlucky = sampleRoute('Unlucky');
+  const alter = (change: string) => server.context.db.rows(`ALTER TABLE library_items ${change}`);
+  const logged = jest.spyOn(server.context.logger, 'error').mockReturnThis();
+  await alter(`ADD CONSTRAINT fault CHECK (id <> '${unlucky.id}')`);
+  await a.library.saveRoutes([unlucky, sampleRoute('Sound')]);
+  expect(await a.library.syncLibrary()).toBe(false);
+  await b.sync();
+  expect(b.routeNames()).toEqual(['Sound']);
+  await alter('DROP CONSTRAINT fault');
+  logged.mockRestore();
+  await settle(a, b);
+  expect(b.routeNames()).toEqual(['Sound', 'Unlucky']);
 });
 
 test('a 12-hour trip and a 50,000-point route cross a link that drops every fifth call', async () => {

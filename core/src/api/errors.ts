@@ -29,6 +29,12 @@ export class Refusal extends Error {
   }
 }
 
+const PASSING_CODES: ErrorCode[] = ['unavailable', 'internal', 'rate_limited', 'unauthorized'];
+
+/** Whether a failure says nothing about the request itself, so that the same one may work later. */
+export const isPassing = (error: unknown): boolean =>
+  !(error instanceof Refusal) || PASSING_CODES.includes(error.code);
+
 export const failureSchema = z.object({
   success: z.literal(false),
   error: z.string(),

@@ -30,6 +30,20 @@ export const afterEdit = (earlier: Lineage | undefined, randomId: string): Linea
   enrichments: 0,
 });
 
+/** Follows both of two rival versions. */
+export const afterMerge = (mine: Lineage, theirs: Lineage, randomId: string): Lineage =>
+  afterEdit(
+    {
+      ...theirs,
+      edits: [...mine.edits.filter((edit) => !theirs.edits.includes(edit)), ...theirs.edits],
+    },
+    randomId,
+  );
+
+/** The last edit that two versions share. */
+export const forkOf = (mine: Lineage, theirs: Lineage): string | undefined =>
+  theirs.edits.findLast((edit) => mine.edits.includes(edit));
+
 export const afterEnrichment = ({ edits, enrichments }: Lineage): Lineage => ({
   edits,
   enrichments: enrichments + 1,

@@ -1,6 +1,10 @@
 import { create } from 'zustand';
 
-/** The file that is being imported, and the fraction of it that has been read. */
-export const useImportStore = create<{ progress?: { fileName: string; fraction: number } }>(
-  () => ({}),
-);
+interface ImportState {
+  /** The file that is being imported, and the fraction of it that has been read. */
+  progress?: { fileName: string; fraction: number };
+  /** The last file that was opened with nobody signed in. */
+  heldName?: string;
+}
+
+export const useImportStore = create<ImportState>(() => ({}));

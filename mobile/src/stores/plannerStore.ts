@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { FieldDigests } from '@dustline/core/library/merge';
 import type { LegShapes, Plan } from '@dustline/core/planner/plan';
 import type { Swatch } from '@dustline/core/route/swatches';
 import type { Landmark, LegMode, Route } from '@dustline/core/schemas/route';
@@ -13,7 +14,7 @@ export interface Draft {
   name: string;
   landmarks: Landmark[];
   /** The saved route that this draft will replace. */
-  editing?: Pick<Route, 'id' | 'createdAt' | 'updatedAt'>;
+  editing?: Pick<Route, 'id' | 'createdAt' | 'updatedAt'> & { fields?: FieldDigests };
   /** Holds work that is saved nowhere else. */
   changed: boolean;
 }

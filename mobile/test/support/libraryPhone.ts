@@ -1,3 +1,5 @@
+import type { Route } from '@dustline/core/schemas/route';
+import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import type { Stack } from '@dustline/dev/server/stack';
 import type * as Library from '../../src/services/library/library.service';
 import type * as Session from '../../src/services/account/session.service';
@@ -9,8 +11,14 @@ let edits = 0;
 export const edited = <Item>(item: Item, changes: Partial<Item>): Item => ({
   ...item,
   ...changes,
-  updatedAt: new Date(Date.UTC(2026, 6) + ++edits).toISOString(),
+  updatedAt: new Date(Date.UTC(2026, 6) + ++edits * 1000).toISOString(),
 });
+
+/** An edit that gives a route a line that it has not had lately. */
+export function redrawn(route: Route, name = route.name): Route {
+  const { id: _id, ownerId: _ownerId, ...changes } = sampleRoute(name, 6 + (edits % 50));
+  return edited(route, changes);
+}
 
 export type LinkFault = 'none' | 'request lost' | 'answer lost';
 

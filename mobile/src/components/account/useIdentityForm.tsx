@@ -9,8 +9,11 @@ const identitySchema = profileSchema.pick({ displayName: true, vehicle: true });
 interface IdentityForm {
   fields: ReactElement;
   changed: boolean;
-  /** Gives the checked values, or nothing while the fields show what is wrong. */
-  submit: () => z.infer<typeof identitySchema> | undefined;
+  /**
+   * Gives the values that the rider changed, since another phone may have changed the rest, or
+   * nothing while the fields show what is wrong.
+   */
+  submit: () => Partial<z.infer<typeof identitySchema>> | undefined;
 }
 
 /** The name and vehicle that other riders see. */
@@ -21,6 +24,8 @@ export function useIdentityForm(): IdentityForm {
   const [submitted, setSubmitted] = useState(false);
   const { data, error } = identitySchema.safeParse({ displayName, vehicle });
   const problems = submitted && error ? z.flattenError(error).fieldErrors : {};
+  const renamed = displayName !== before.displayName;
+  const vehicleChanged = vehicle !== (before.vehicle ?? '');
   return {
     fields: (
       <>
@@ -40,10 +45,15 @@ export function useIdentityForm(): IdentityForm {
         />
       </>
     ),
-    changed: displayName !== before.displayName || vehicle !== (before.vehicle ?? ''),
+    changed: renamed || vehicleChanged,
     submit() {
       setSubmitted(true);
-      return data && { ...data, vehicle: data.vehicle || null };
+      return (
+        data && {
+          ...(renamed && { displayName: data.displayName }),
+          ...(vehicleChanged && { vehicle: data.vehicle || null }),
+        }
+      );
     },
   };
 }

@@ -2,17 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { emailSchema } from '@dustline/core/api/auth';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
 import { requestCode } from '../../services/account/session.service';
+import { useImportStore } from '../../stores/importStore';
 import { CodeStep } from './CodeStep';
 import { Ridgeline } from './Ridgeline';
 
 export function SignInScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const [sentTo, setSentTo] = useState<string>();
+  const heldName = useImportStore((state) => state.heldName);
   const send = useAction(async () => {
     const email = parseOrRefuse(emailSchema, typed);
     await requestCode(email);
@@ -21,6 +24,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen kind="first">
       <Ridgeline />
+      {heldName && <Banner icon="document" text={`Sign in to import “${heldName}”.`} />}
       {sentTo ? (
         <CodeStep email={sentTo} onChangeEmail={() => setSentTo(undefined)} />
       ) : (

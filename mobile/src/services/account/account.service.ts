@@ -5,11 +5,14 @@ import { gpxFileName, routeToGpx, tripToGpx } from '@dustline/core/gpx/export';
 import type { LibraryItem } from '@dustline/core/schemas/library';
 import { phone } from '../../platform/phone';
 import { useLibraryStore } from '../../stores/libraryStore';
+import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
 import { currentRider } from '../../stores/sessionStore';
 import { api } from '../api.service';
 import { loadRoute, loadTrip } from '../library/library.service';
 import { requireServer } from '../offline/reach.service';
 import { clearViewedTiles } from '../offline/tileCache.service';
+import { draftAsRoute } from '../planner/planner.service';
+import { recordedTrip } from '../recording/recording.service';
 import { signOut, syncAccount } from './session.service';
 import { eraseRider } from '../storage.service';
 
@@ -43,6 +46,14 @@ function addItem(add: AddFile, folder: string, item: LibraryItem, gpx: string): 
   add(`${stem}.json`, JSON.stringify(item));
 }
 
+function addUnsaved(add: AddFile): void {
+  const ride = recordedTrip();
+  if (ride) addItem(add, 'unsaved', ride, tripToGpx(ride));
+  const draft = usePlannerStore.getState();
+  const route = hasUnsavedWork(draft) && draftAsRoute(draft.name || 'Draft');
+  if (route) addItem(add, 'unsaved', route, routeToGpx(route));
+}
+
 /** Shares a zip, and says whether the server could add its part. */
 export async function exportAllData(): Promise<'everything' | 'phone only'> {
   const synced = await requireServer().then(syncAccount, () => false);
@@ -60,6 +71,7 @@ export async function exportAllData(): Promise<'everything' | 'phone only'> {
       const trip = await loadTrip(id);
       if (trip) addItem(add, 'trips', trip, tripToGpx(trip));
     }
+    addUnsaved(add);
   });
   await phone().exchange.shareFile('dustline-data.zip', bytes, 'zip');
   return synced && held ? 'everything' : 'phone only';

@@ -31,12 +31,16 @@ function showProgress(fileName: string, fraction: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
-async function readFile(file: IncomingFile): Promise<GpxImport> {
+export async function bytesOf(file: IncomingFile): Promise<Uint8Array> {
   checkGpxLimit('bytes', file.size);
-  if (file.size > LONG_FILE_BYTES) await showProgress(file.name, 0);
-  const bytes = await file.readBytes().catch(() => {
+  return file.readBytes().catch(() => {
     throw new Refusal('unavailable', 'That file would not open. Save it to the phone first.');
   });
+}
+
+async function readFile(file: IncomingFile): Promise<GpxImport> {
+  if (file.size > LONG_FILE_BYTES) await showProgress(file.name, 0);
+  const bytes = await bytesOf(file);
   const steps = importGpx(bytes, file.name, currentRider().defaultColor);
   for (let sliceStart = Date.now(); ;) {
     const step = steps.next();

@@ -1,3 +1,4 @@
+import { digestFields, mergeEdits, type FieldDigests } from '@dustline/core/library/merge';
 import { kindOf } from '@dustline/core/library/outline';
 import { afterEdit, afterEnrichment, keptCopy } from '@dustline/core/library/versions';
 import type { ItemKind, LibraryItem } from '@dustline/core/schemas/library';
@@ -11,7 +12,7 @@ import { createErrand, type Errand } from '../errand.service';
 import { createLibrarySync } from './librarySync.service';
 import { setActiveRoute } from '../map.service';
 import type { Feature } from '../pulse.service';
-import { createShelf, type Shelf, type ShelfChange } from './shelf.service';
+import { createShelf, type ReadItem, type Shelf, type ShelfChange } from './shelf.service';
 
 let opened: { shelf: Shelf; sync: Errand } | undefined;
 
@@ -64,15 +65,20 @@ const change: Shelf['change'] = async (decide) => {
 const storedUpdatedAt = (id: string): string | undefined =>
   shelf().entries.get(id)?.outline?.updatedAt;
 
-function saving(item: LibraryItem): ShelfChange {
-  const earlier = shelf().entries.get(item.id)?.version;
-  const lineage =
-    earlier && storedUpdatedAt(item.id) === item.updatedAt
-      ? afterEnrichment(earlier)
-      : afterEdit(earlier, newId());
+async function saving(item: LibraryItem, read: ReadItem): Promise<ShelfChange> {
+  const { version: earlier, base: unsyncedBase } = shelf().entries.get(item.id) ?? {};
+  const isEdit = !earlier || storedUpdatedAt(item.id) !== item.updatedAt;
+  const lineage = isEdit ? afterEdit(earlier, newId()) : afterEnrichment(earlier);
   const version = { id: item.id, kind: kindOf(item), ...lineage, contentId: newId() };
-  return { version, item, synced: false };
+  const before = isEdit && !unsyncedBase ? await read(item.id) : undefined;
+  const base = before
+    ? { edit: earlier?.edits.at(-1), fields: digestFields(before) }
+    : unsyncedBase;
+  return { version, item, base, synced: false };
 }
+
+const savingAll = (items: LibraryItem[], read: ReadItem): Promise<ShelfChange[]> =>
+  Promise.all(items.map((item) => saving(item, read)));
 
 /** Puts what the server refused back in the outbox. */
 const retryingRefused = (exceptId?: string): ShelfChange[] =>
@@ -92,28 +98,34 @@ const deleteItem = (id: string): Promise<void> =>
   });
 
 /** Saves all of the routes or none. One with an unchanged `updatedAt` does not count as edited. */
-export const saveRoutes = (routes: Route[]): Promise<void> => change(() => routes.map(saving));
+export const saveRoutes = (routes: Route[]): Promise<void> =>
+  change((read) => savingAll(routes, read));
 
 /**
- * `editedFrom` is the `updatedAt` that the route had when editing began. If another phone's edit
- * has arrived since, that one is kept beside this.
+ * `editedFrom` is the route as it was when editing began. Another phone's edit that has arrived
+ * since is merged with this one, or kept beside it.
  */
-export const saveRoute = (route: Route, editedFrom?: string): Promise<void> =>
+export const saveRoute = (
+  route: Route,
+  editedFrom?: { updatedAt: string; fields?: FieldDigests },
+): Promise<void> =>
   change(async (read) => {
-    const overtaken = editedFrom !== undefined && editedFrom !== storedUpdatedAt(route.id);
+    const overtaken = editedFrom && editedFrom.updatedAt !== storedUpdatedAt(route.id);
     const rival = overtaken ? await read(route.id) : undefined;
-    return (rival ? [route, keptCopy(rival, newId(), 'edit')] : [route]).map(saving);
+    if (!rival) return savingAll([route], read);
+    const merged = mergeEdits(route, rival, editedFrom?.fields);
+    return savingAll(merged ? [merged] : [route, keptCopy(rival, newId(), 'edit')], read);
   });
 
 /** Saves filled-in heights or a guide, unless the route was edited or deleted meanwhile. */
 export const saveEnrichedRoute = (route: Route): Promise<void> =>
-  change(() => (storedUpdatedAt(route.id) === route.updatedAt ? [saving(route)] : []));
+  change((read) => savingAll(storedUpdatedAt(route.id) === route.updatedAt ? [route] : [], read));
 
 export const loadRoute = async (id: string): Promise<Route | undefined> =>
   (await shelf().read(id)) as Route | undefined;
 export const deleteRoute = (id: string): Promise<void> => deleteItem(id);
 
-export const saveTrip = (trip: Trip): Promise<void> => change(() => [saving(trip)]);
+export const saveTrip = (trip: Trip): Promise<void> => change((read) => savingAll([trip], read));
 export const loadTrip = async (id: string): Promise<Trip | undefined> =>
   (await shelf().read(id)) as Trip | undefined;
 export const deleteTrip = (id: string): Promise<void> => deleteItem(id);

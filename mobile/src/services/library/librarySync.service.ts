@@ -1,7 +1,15 @@
-import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
+import { isPassing, Refusal } from '@dustline/core/api/errors';
 import { libraryApi } from '@dustline/core/api/library';
 import { statusApi } from '@dustline/core/api/status';
-import { afterEdit, checksumOf, compareVersions, keptCopy } from '@dustline/core/library/versions';
+import { digestFields, mergeEdits } from '@dustline/core/library/merge';
+import {
+  afterEdit,
+  afterMerge,
+  checksumOf,
+  compareVersions,
+  forkOf,
+  keptCopy,
+} from '@dustline/core/library/versions';
 import {
   REMEMBERED_EDITS,
   type LibraryItem,
@@ -16,9 +24,6 @@ import { api } from '../api.service';
 import { createDownload, upload } from './libraryTransfer.service';
 import type { Shelf, ShelfChange, ShelfEntry } from './shelf.service';
 import { riderPath, storedDocument } from '../storage.service';
-
-/** These say nothing about the item, so they end the round rather than mark it. */
-const PASSING_TROUBLE: ErrorCode[] = ['unavailable', 'unauthorized', 'rate_limited'];
 
 /** Deletions make room, and a long trip should not keep a route waiting. */
 const sendingOrder = ({ version }: ShelfEntry): number =>
@@ -53,6 +58,25 @@ export function createLibrarySync(
     return [{ version, item: copy, synced: false }];
   }
 
+  /** One version out of two rival edits, unless both changed the line. */
+  function merge(
+    { version, base }: ShelfEntry,
+    ownItem: LibraryItem,
+    theirs: Version,
+    theirItem: LibraryItem,
+  ): ShelfChange | undefined {
+    const forkedAtBase = base?.edit === forkOf(version, theirs);
+    const item = mergeEdits(ownItem, theirItem, forkedAtBase ? base?.fields : undefined);
+    return (
+      item && {
+        version: { ...theirs, ...afterMerge(version, theirs, newId()), contentId: newId() },
+        item,
+        base: { edit: theirs.edits.at(-1), fields: digestFields(theirItem) },
+        synced: false,
+      }
+    );
+  }
+
   async function receive(sent: SentVersion, signal: AbortSignal): Promise<void> {
     const { pieceCount: _pieceCount, ...theirs } = sent;
     const known = shelf.entries.get(theirs.id)?.version;
@@ -79,7 +103,9 @@ export function createLibrarySync(
         const deletion = { ...mine.version, ...afterEdit(theirs, newId()) };
         return [{ version: deletion, synced: false }, ...keepAside(theirs, item, deletion)];
       }
-      return [adopted, ...keepAside(mine.version, await read(theirs.id), theirs)];
+      const ownItem = await read(theirs.id);
+      const merged = item && ownItem && merge(mine, ownItem, theirs, item);
+      return merged ? [merged] : [adopted, ...keepAside(mine.version, ownItem, theirs)];
     });
   }
 
@@ -90,16 +116,22 @@ export function createLibrarySync(
       const item = await shelf.read(version.id);
       if (isCurrent()) await receive(await upload(version, item, signal), signal);
     } catch (error) {
-      if (error instanceof Refusal && PASSING_TROUBLE.includes(error.code)) throw error;
+      if (isPassing(error)) throw error;
       await shelf.change(() => (isCurrent() ? [{ ...entry, refusal: explainError(error) }] : []));
     }
   }
 
-  async function sendOutbox(signal: AbortSignal): Promise<void> {
-    const outbox = [...shelf.entries.values()].filter(({ synced }) => !synced);
+  /** Resolves to the faults that single items met, which hold up no other item. */
+  async function sendOutbox(signal: AbortSignal): Promise<unknown[]> {
+    const outbox = [...shelf.entries.values()].filter(({ synced, refusal }) => !synced && !refusal);
+    const faults: unknown[] = [];
     for (const entry of outbox.sort((a, b) => sendingOrder(a) - sendingOrder(b))) {
-      if (!entry.refusal) await send(entry, signal);
+      await send(entry, signal).catch((error) => {
+        if (error instanceof Refusal && error.code !== 'internal') throw error;
+        faults.push(error);
+      });
     }
+    return faults;
   }
 
   async function takeChanges(from: number, signal: AbortSignal): Promise<Feed> {
@@ -141,6 +173,7 @@ export function createLibrarySync(
     const { checksum } = await takeChanges((await storedCursor.load()) ?? 0, signal);
     await findLost(checksum, signal);
     // What was lost is still to send, and so are the copies that conflicts leave.
-    await sendOutbox(signal);
+    const faults = await sendOutbox(signal);
+    if (faults.length > 0) throw faults[0];
   };
 }

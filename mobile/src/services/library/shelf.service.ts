@@ -1,3 +1,4 @@
+import type { FieldDigests } from '@dustline/core/library/merge';
 import { outlineOf, type RouteOutline, type TripOutline } from '@dustline/core/library/outline';
 import type { LibraryItem, Version } from '@dustline/core/schemas/library';
 import { phone } from '../../platform/phone';
@@ -11,6 +12,8 @@ export interface ShelfEntry extends SyncStatus {
   version: Version;
   /** Absent once deleted. The entry stays, so that a later save is known to follow the deletion. */
   outline?: RouteOutline | TripOutline;
+  /** The item as it was before this phone's unsynced edits, for merging them with another's. */
+  base?: { edit?: string; fields: FieldDigests };
 }
 
 export interface ShelfChange extends ShelfEntry {
@@ -18,7 +21,7 @@ export interface ShelfChange extends ShelfEntry {
   item?: LibraryItem;
 }
 
-type ReadItem = (id: string) => Promise<LibraryItem | undefined>;
+export type ReadItem = (id: string) => Promise<LibraryItem | undefined>;
 
 /** One rider's routes and trips on this phone. Its unsynced entries are the outbox. */
 export interface Shelf {

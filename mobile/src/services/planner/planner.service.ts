@@ -1,4 +1,5 @@
 import { Refusal } from '@dustline/core/api/errors';
+import { digestFields } from '@dustline/core/library/merge';
 import { courseOf, planOf } from '@dustline/core/planner/course';
 import { insertAlong, newStop, type NamedPoint } from '@dustline/core/planner/edits';
 import { legsOf, type Plan, type PlannedLeg, type Stop } from '@dustline/core/planner/plan';
@@ -61,7 +62,10 @@ export function startDraft(draft?: Partial<Draft>): void {
 /** Someone else's route, such as an event's, is edited as a copy. */
 export function editRoute(route: Route): void {
   const { id, createdAt, updatedAt, name, color, landmarks } = route;
-  const editing = route.ownerId === currentRider().id ? { id, createdAt, updatedAt } : undefined;
+  const editing =
+    route.ownerId === currentRider().id
+      ? { id, createdAt, updatedAt, fields: digestFields(route) }
+      : undefined;
   startDraft({ ...planOf(route), name, color, landmarks, editing });
 }
 
@@ -72,12 +76,11 @@ export const planThrough = (points: readonly NamedPoint[], name: string): void =
     changed: true,
   });
 
-export async function saveDraft(name: string): Promise<Route> {
-  await settleLegs();
+export function draftAsRoute(name: string): Route {
   const { plan, shapes, color, landmarks, editing } = usePlannerStore.getState();
   const rider = currentRider();
   const now = new Date().toISOString();
-  const route: Route = {
+  return {
     ...courseOf(plan, shapes),
     id: editing?.id ?? newId(),
     ownerId: rider.id,
@@ -87,10 +90,15 @@ export async function saveDraft(name: string): Promise<Route> {
     createdAt: editing?.createdAt ?? now,
     updatedAt: now,
   };
+}
+
+export async function saveDraft(name: string): Promise<Route> {
+  await settleLegs();
+  const route = draftAsRoute(name);
   if (route.geometry.length > MAX_LINE_POINTS || route.waypoints.length > MAX_WAYPOINTS) {
     throw new Refusal('too_large', 'This route is too long to save as one. Split it into days.');
   }
-  await saveRoute(route, editing?.updatedAt);
+  await saveRoute(route, usePlannerStore.getState().editing);
   startDraft();
   return route;
 }
