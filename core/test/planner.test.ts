@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { cumulativeM } from '../src/geo/line';
 import { toLinePoint } from '../src/geo/point';
-import { courseOf, planOf } from '../src/planner/course';
+import { outlineOf } from '../src/library/outline';
+import { courseOf, planOf, shortfallM } from '../src/planner/course';
 import {
   addBend,
   insertAlong,
@@ -89,6 +91,84 @@ test('a place beside an imported line is visited from where the line passes it',
 test('deleting a waypoint between exact legs keeps the line', () => {
   const stops = insertAlong(imported(), legs(imported()), at(0, 4000));
   expect(course(removeStop(stops, legs(stops), 1)).geometry).toEqual(zigzag);
+});
+
+describe('an edit of a matched, imported line', () => {
+  const guide: Guide = {
+    cues: [
+      { atM: 2000, turn: 'left', road: 'CG-3' },
+      { atM: 7000, turn: 'roundabout', exit: 3 },
+    ],
+    surfaces: [{ fromM: 0, toM: 10_000, surface: 'gravel', durationS: 1000 }],
+    cautions: [{ kind: 'gate', atM: 3000 }],
+  };
+  const line = Array.from({ length: 101 }, (_, i) => toLinePoint(at(0, i * 100)));
+  const whole = planOf({ ...routeAlong(line), guide }).plan.stops;
+  const stops = insertAlong(whole, legs(whole), at(0, 5000));
+  const signs = (edited: Stop[]) => {
+    const { cues, cautions } = course(edited).guide!;
+    return [
+      ...cues.map(({ atM, turn }) => `${Math.round(atM / 100) * 100} ${turn}`),
+      ...cautions.map(({ atM, kind }) => `${Math.round(atM / 100) * 100} ${kind}`),
+    ];
+  };
+
+  test.each([
+    [
+      'moving the start',
+      moveStop(stops, 0, at(0, -500)),
+      ['2500 left', '7500 roundabout', '3500 gate'],
+    ],
+    [
+      'moving the middle',
+      moveStop(stops, 1, at(1000, 5000)),
+      ['2000 left', expect.stringMatching(/^8[89]00 roundabout/), '3000 gate'],
+    ],
+    [
+      'moving the end',
+      moveStop(stops, 2, at(500, 9000)),
+      ['2000 left', '7000 roundabout', '3000 gate'],
+    ],
+    [
+      'deleting the middle',
+      removeStop(stops, legs(stops), 1),
+      ['2000 left', '7000 roundabout', '3000 gate'],
+    ],
+    ['reversing', reverseStops(stops), ['8000 right', '7000 gate']],
+  ])('keeps the cues that still hold after %s', (_, edited, expected) => {
+    expect(signs(edited)).toEqual(expected);
+  });
+
+  test('leaves it to be matched again, also after it is saved and reopened', () => {
+    const { plan, shapes } = planOf(course(moveStop(stops, 2, at(500, 9000))));
+    expect(outlineOf({ ...routeAlong(line), ...courseOf(plan, shapes) })).toMatchObject({
+      hasGuide: false,
+    });
+    expect(outlineOf({ ...routeAlong(line), ...course(stops) })).toMatchObject({ hasGuide: true });
+  });
+});
+
+test('fuel picked on the way home goes in on the way home', () => {
+  const fuel = { ...at(40, 1000), name: 'Fuel', atM: 9000 };
+  const planned = smartStops(0, 5000, 0);
+  const exact = planOf(routeAlong(planned.map(toLinePoint))).plan.stops;
+  for (const stops of [planned, exact]) {
+    const { waypoints, geometry } = course(insertAlong(stops, legs(stops), fuel));
+    const { index } = waypoints.find(({ name }) => name === 'Fuel')!;
+    expect(cumulativeM(geometry)[index]).toBeCloseTo(9000, -2);
+  }
+});
+
+test('a leg that starts where the last did not end is linked, and the link goes with its cause', () => {
+  const stops = smartStops(0, 2000, 4000);
+  const shapes = routed(stops);
+  shapes[legs(stops)[0].key]!.geometry = northward([0], [1200]);
+  const saved = course(stops, shapes);
+  expect(saved.waypoints.map(({ linked }) => linked)).toEqual([undefined, undefined, true]);
+  expect(shortfallM(saved.waypoints[1], saved.geometry)).toBeCloseTo(800, -1);
+  const reopened = planOf(saved);
+  const rest = removeStop(reopened.plan.stops, legs(reopened.plan.stops), 0);
+  expect(course(rest, reopened.shapes).distanceM).toBeCloseTo(2000, -1);
 });
 
 test('any run of edits gives a valid route that reopens as it was', () => {

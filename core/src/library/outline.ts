@@ -37,7 +37,7 @@ export function outlineOf(item: LibraryItem): RouteOutline | TripOutline {
   return {
     ...figures,
     thumbnail: thumbnailOf(geometry),
-    hasGuide: guide !== undefined,
+    hasGuide: guide !== undefined && !guide.partial,
     hasFailedLeg: waypoints.some(({ dashed }) => dashed === 'failed'),
   };
 }

@@ -1,4 +1,5 @@
-import { cumulativeM } from '../geo/line';
+import { cumulativeM, lengthM } from '../geo/line';
+import { distanceM, toLatLon } from '../geo/point';
 import { measureLine, type LineFigures } from '../route/grade';
 import { sliceGuide } from '../route/guide';
 import type { Route, Waypoint } from '../schemas/route';
@@ -7,6 +8,18 @@ import { legsOf, type LegShape, type LegShapes, type Plan } from './plan';
 
 /** The parts of a route that come from its plan. */
 export type Course = Pick<Route, 'profile' | 'waypoints' | 'geometry' | 'guide'> & LineFigures;
+
+/** A line that stops farther than this from a waypoint, or from the next leg, is linked to it. */
+export const LINK_M = 30;
+/** Anything shorter comes of two taps on one place. */
+const SHORTEST_ROUTE_M = 20;
+
+export const hasLength = (course: Pick<Course, 'distanceM'>): boolean =>
+  course.distanceM >= SHORTEST_ROUTE_M;
+
+/** How far from a waypoint its leg stops, for want of a way that reaches it. */
+export const shortfallM = (waypoint: Waypoint, geometry: Route['geometry']): number =>
+  distanceM(waypoint, toLatLon(geometry[waypoint.index]));
 
 export function courseOf(plan: Plan, shapes: LegShapes): Course {
   const legs = legsOf(plan, shapes);
@@ -19,6 +32,9 @@ export function courseOf(plan: Plan, shapes: LegShapes): Course {
       index: ends[i - 1] ?? 0,
       exact: exact && true,
       dashed: unrouted ? 'failed' : leg?.shape.dashed,
+      noWay: leg?.shape.noWay,
+      linked:
+        (i > 1 && lengthM([geometry[ends[i - 2]], leg.shape.geometry[0]]) > LINK_M) || undefined,
     };
   });
   const unmatched =
@@ -26,11 +42,13 @@ export function courseOf(plan: Plan, shapes: LegShapes): Course {
     legs.some(
       ({ mode, shape, settled }) => mode === 'smart' && settled && !shape.dashed && !shape.guide,
     );
+  const partial = unmatched || guide.partial;
+  const isBlank = guide.surfaces.length + guide.cues.length === 0;
   return {
     profile: plan.profile,
     waypoints,
     geometry,
-    guide: unmatched ? undefined : guide,
+    guide: partial && isBlank ? undefined : { ...guide, ...(partial && { partial }) },
     ...measureLine(geometry),
   };
 }
@@ -41,20 +59,23 @@ export function planOf({ profile, waypoints, geometry, guide }: Omit<Course, key
   shapes: LegShapes;
 } {
   const distances = cumulativeM(geometry);
-  const legShapes = waypoints.slice(1).map(({ index, dashed }, i): LegShape => {
-    const start = waypoints[i].index;
+  const legShapes = waypoints.slice(1).map(({ index, dashed, noWay, linked }, i): LegShape => {
+    const start = Math.min(waypoints[i].index + (linked ? 1 : 0), index);
     const endM = i === waypoints.length - 2 ? Infinity : distances[index];
     return {
       geometry: [geometry[start], ...geometry.slice(Math.min(start + 1, index), index + 1)],
       guide: guide && sliceGuide(guide, distances[start], endM),
       dashed,
+      noWay,
     };
   });
-  const stops = waypoints.map(({ index: _index, exact, dashed, ...stop }, i) => ({
-    ...stop,
-    exact: exact ? legShapes[i - 1] : undefined,
-    gap: dashed === 'gap' || undefined,
-  }));
+  const stops = waypoints.map(
+    ({ index: _index, noWay: _noWay, linked: _linked, exact, dashed, ...stop }, i) => ({
+      ...stop,
+      exact: exact ? legShapes[i - 1] : undefined,
+      gap: dashed === 'gap' || undefined,
+    }),
+  );
   const plan = { profile, stops };
   const shapes: LegShapes = {};
   legsOf(plan, {}).forEach(({ key, mode, settled }, i) => {

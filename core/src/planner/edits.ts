@@ -1,13 +1,23 @@
+import { cumulativeM } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
-import { toLatLon, toLinePoint, type LatLon } from '../geo/point';
+import { distanceM, toLatLon, toLinePoint, type LatLon } from '../geo/point';
 import type { LegMode, RidingProfile } from '../schemas/route';
-import { joinShapes, splitShape } from './legShape';
+import {
+  distancesAlong,
+  joinShapes,
+  reverseShape,
+  splitShape,
+  withEnd,
+  withStart,
+} from './legShape';
 import type { PlannedLeg, Stop } from './plan';
 
 // A place this near an exact line is on it.
 const ON_LINE_M = 15;
 
 export type NamedPoint = LatLon & { name?: string };
+/** `atM` says which pass is meant, where a line comes by a place more than once. */
+export type PassedPoint = NamedPoint & { atM?: number };
 
 const replaced = <Item>(items: readonly Item[], index: number, ...added: Item[]): Item[] => [
   ...items.slice(0, index),
@@ -26,16 +36,10 @@ export const newStop = ({ lat, lon, name }: NamedPoint, legMode: LegMode): Stop 
 export function moveStop(stops: readonly Stop[], index: number, to: LatLon): Stop[] {
   const point = toLinePoint(to);
   return stops.map((stop, i) => {
-    const line = stop.exact?.geometry;
+    const { exact } = stop;
     if (i === index)
-      return {
-        ...stop,
-        ...newStop(to, stop.legMode),
-        exact: line && { geometry: [...line.slice(0, -1), point] },
-      };
-    return i === index + 1 && line
-      ? { ...stop, exact: { geometry: [point, ...line.slice(1)] } }
-      : stop;
+      return { ...stop, ...newStop(to, stop.legMode), exact: exact && withEnd(exact, point) };
+    return i === index + 1 && exact ? { ...stop, exact: withStart(exact, point) } : stop;
   });
 }
 
@@ -49,20 +53,23 @@ export function removeStop(
   if (!next) return rest;
   if (index === 0) return replaced(rest, 0, newStop(next, next.legMode));
   if (removed.exact || next.exact) {
-    const { geometry } = joinShapes([legs[index - 1].shape, legs[index].shape]);
-    return replaced(rest, index, { ...newStop(next, 'manual'), exact: { geometry } });
+    const shapes = [legs[index - 1].shape, legs[index].shape];
+    const { geometry, guide } = joinShapes(shapes);
+    const isMatched = shapes.every((shape) => shape.guide);
+    const exact = { geometry, guide: isMatched ? guide : { ...guide, partial: true } };
+    return replaced(rest, index, { ...newStop(next, 'manual'), exact });
   }
   const bends =
     next.legMode === 'manual' ? [...(removed.bends ?? []), ...(next.bends ?? [])] : undefined;
   return replaced(rest, index, { ...next, bends });
 }
 
-/** Puts a waypoint into the leg that arrives at stop `index`. */
+/** Puts a waypoint into the leg that arrives at stop `index`. `atM` counts from that leg's start. */
 export function insertStop(
   stops: readonly Stop[],
   legs: readonly PlannedLeg[],
   index: number,
-  place: NamedPoint,
+  place: PassedPoint,
 ): Stop[] {
   const stop = stops[index];
   const { shape } = legs[index - 1];
@@ -76,11 +83,11 @@ export function insertStop(
       { ...stop, bends: stop.bends?.slice(bendsBefore) },
     );
   }
-  const { atM, offsetM } = new LineIndex(shape.geometry).nearest(place);
+  const atM = place.atM ?? new LineIndex(shape.geometry).nearest(place).atM;
   const [before, after] = splitShape(shape, atM);
   const fork = toLatLon(after.geometry[0]);
   const visit =
-    offsetM <= ON_LINE_M
+    distanceM(place, fork) <= ON_LINE_M
       ? [{ ...added, ...fork, exact: before }]
       : [
           { ...newStop(fork, 'manual'), exact: before },
@@ -90,14 +97,21 @@ export function insertStop(
   return replaced(stops, index, ...visit, { ...stop, exact: after });
 }
 
-/** Puts a waypoint into whichever leg passes nearest to it. */
+/** Puts a waypoint into the leg at its `atM` along the route, or else the one that passes nearest. */
 export function insertAlong(
   stops: readonly Stop[],
   legs: readonly PlannedLeg[],
-  place: NamedPoint,
+  { atM, ...place }: PassedPoint,
 ): Stop[] {
-  const offsets = legs.map(({ shape }) => new LineIndex(shape.geometry).nearest(place).offsetM);
-  return insertStop(stops, legs, offsets.indexOf(Math.min(...offsets)) + 1, place);
+  if (atM === undefined) {
+    const offsets = legs.map(({ shape }) => new LineIndex(shape.geometry).nearest(place).offsetM);
+    return insertStop(stops, legs, offsets.indexOf(Math.min(...offsets)) + 1, place);
+  }
+  const { geometry, ends } = joinShapes(legs.map(({ shape }) => shape));
+  const distances = cumulativeM(geometry);
+  const leg = ends.findIndex((end, i) => distances[end] >= atM || i === ends.length - 1);
+  const legStartM = distances[ends[leg]] - (distancesAlong(legs[leg].shape).at(-1) ?? 0);
+  return insertStop(stops, legs, leg + 1, { ...place, atM: Math.max(0, atM - legStartM) });
 }
 
 export const setLegMode = (stops: readonly Stop[], index: number, legMode: LegMode): Stop[] =>
@@ -155,7 +169,7 @@ export function reverseStops(stops: readonly Stop[]): Stop[] {
         ...leg,
         ...newStop(stop, leg.legMode),
         bends: leg.bends && [...leg.bends].reverse(),
-        exact: leg.exact && { geometry: [...leg.exact.geometry].reverse() },
+        exact: leg.exact && reverseShape(leg.exact),
       };
     })
     .reverse();

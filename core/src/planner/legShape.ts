@@ -1,7 +1,7 @@
 import { cumulativeM, lengthM, sliceLine } from '../geo/line';
 import { bearingDeg, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
 import { remembered } from '../remembered';
-import { EMPTY_GUIDE, joinGuides, shiftGuide, sliceGuide } from '../route/guide';
+import { EMPTY_GUIDE, joinGuides, reverseGuide, shiftGuide, sliceGuide } from '../route/guide';
 import type { Guide } from '../schemas/guide';
 import type { LegShape } from './plan';
 
@@ -58,3 +58,25 @@ export function splitShape({ geometry, guide }: LegShape, atM: number): LegShape
     guide: guide && sliceGuide(guide, fromM, toM),
   }));
 }
+
+/** Moves a line's first point. Only its first segment loses what the guide said of it. */
+export function withStart({ geometry, guide }: LegShape, point: LinePoint): LegShape {
+  const kept = guide && sliceGuide(guide, lengthM(geometry.slice(0, 2)), Infinity);
+  return {
+    geometry: [point, ...geometry.slice(1)],
+    guide: kept && { ...shiftGuide(kept, lengthM([point, geometry[1]])), partial: true },
+  };
+}
+
+export function withEnd({ geometry, guide }: LegShape, point: LinePoint): LegShape {
+  const kept = geometry.slice(0, -1);
+  return {
+    geometry: [...kept, point],
+    guide: guide && { ...sliceGuide(guide, 0, lengthM(kept)), partial: true },
+  };
+}
+
+export const reverseShape = ({ geometry, guide }: LegShape): LegShape => ({
+  geometry: [...geometry].reverse(),
+  guide: guide && reverseGuide(guide, lengthM(geometry)),
+});

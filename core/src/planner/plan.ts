@@ -8,6 +8,7 @@ export interface LegShape {
   dashed?: Waypoint['dashed'];
   /** Why a Smart leg is drawn straight. */
   failure?: string;
+  noWay?: Waypoint['noWay'];
 }
 
 /** A waypoint being planned, with what the rider asked of the leg that arrives at it. */

@@ -1,4 +1,4 @@
-import type { Caution, Guide } from '../schemas/guide';
+import type { Caution, Cue, Guide } from '../schemas/guide';
 
 // For stretches that follow no known way.
 export const UNKNOWN_GROUND_KMH = 25;
@@ -6,9 +6,12 @@ export const UNKNOWN_GROUND_KMH = 25;
 /** Like cautions this close together are one, as is a ford mapped as both a way and a node. */
 export const SAME_CAUTION_M = 15;
 
+export const WRONG_WAY_NOTE = 'One-way in the other direction';
+
 export const EMPTY_GUIDE: Guide = { cues: [], surfaces: [], cautions: [] };
 
-export const shiftGuide = ({ cues, surfaces, cautions }: Guide, byM: number): Guide => ({
+export const shiftGuide = ({ cues, surfaces, cautions, ...rest }: Guide, byM: number): Guide => ({
+  ...rest,
   cues: cues.map((cue) => ({ ...cue, atM: cue.atM + byM })),
   surfaces: surfaces.map((span) => ({ ...span, fromM: span.fromM + byM, toM: span.toM + byM })),
   cautions: cautions.map((caution) => ({ ...caution, atM: caution.atM + byM })),
@@ -29,8 +32,37 @@ export function sliceGuide(guide: Guide, fromM: number, toM: number): Guide {
     const lengthM = Math.min(caution.atM + caution.lengthM, toM) - atM;
     return lengthM >= Math.min(1, caution.lengthM / 2) ? { ...caution, atM, lengthM } : [];
   });
-  return shiftGuide({ cues: guide.cues.filter(inside), surfaces, cautions }, -fromM);
+  return shiftGuide({ ...guide, cues: guide.cues.filter(inside), surfaces, cautions }, -fromM);
 }
+
+const OPPOSITE_TURNS: Partial<Record<Cue['turn'], Cue['turn']>> = {
+  left: 'right',
+  right: 'left',
+  'sharp-left': 'sharp-right',
+  'sharp-right': 'sharp-left',
+  'u-turn': 'u-turn',
+};
+
+/** What still holds when a line is ridden the other way. Forks, exits and names need the map. */
+export const reverseGuide = ({ cues, surfaces, cautions }: Guide, lengthM: number): Guide => {
+  const mirror = (atM: number): number => Math.max(0, lengthM - atM);
+  return {
+    cues: cues
+      .flatMap((cue) => {
+        const turn = OPPOSITE_TURNS[cue.turn];
+        return turn ? { atM: mirror(cue.atM), turn } : [];
+      })
+      .reverse(),
+    surfaces: surfaces
+      .map((span) => ({ ...span, fromM: mirror(span.toM), toM: mirror(span.fromM) }))
+      .reverse(),
+    cautions: cautions
+      .filter(({ note }) => note !== WRONG_WAY_NOTE)
+      .map((caution) => ({ ...caution, atM: mirror(caution.atM + (caution.lengthM ?? 0)) }))
+      .sort((a, b) => a.atM - b.atM),
+    partial: true,
+  };
+};
 
 /** A toll road or a ban with a waypoint on it is still one caution. */
 function joinCautions(cautions: readonly Caution[]): Caution[] {
@@ -50,6 +82,7 @@ export const joinGuides = (guides: readonly Guide[]): Guide => ({
   cues: guides.flatMap(({ cues }) => cues),
   surfaces: guides.flatMap(({ surfaces }) => surfaces),
   cautions: joinCautions(guides.flatMap(({ cautions }) => cautions)),
+  ...(guides.some(({ partial }) => partial) && { partial: true }),
 });
 
 const REPORTED_SURFACES = [

@@ -1,4 +1,4 @@
-import { SAME_CAUTION_M } from '../route/guide';
+import { SAME_CAUTION_M, WRONG_WAY_NOTE } from '../route/guide';
 import type { Caution, Guide, SurfaceSpan } from '../schemas/guide';
 import { isWrongWay } from './arcs';
 import { cuesAlong } from './cues';
@@ -68,7 +68,7 @@ function cautionsAlong(graph: Graph, path: Path): Caution[] {
       addFlagged(flags, graph.nodeNote[node], atM, atM);
     }
     addFlagged(graph.edgeFlags[arc >> 1], graph.edgeNote[arc >> 1], atM, endM);
-    if (isWrongWay(graph, arc)) add('closed', 'One-way in the other direction', atM, endM);
+    if (isWrongWay(graph, arc)) add('closed', WRONG_WAY_NOTE, atM, endM);
     atM = endM;
   });
   return cautions;

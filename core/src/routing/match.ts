@@ -159,6 +159,7 @@ export function matchLine(graph: Graph, line: readonly LinePoint[]): LineMatch {
     }
   }
   const guide = joinGuides([...guides, offMapGuide(describedM, distances[line.length - 1])]);
-  if (Object.values(guide).some((items) => items.length > MAX_GUIDE_ITEMS)) throw tooLong();
+  if ([guide.cues, guide.surfaces, guide.cautions].some((items) => items.length > MAX_GUIDE_ITEMS))
+    throw tooLong();
   return { guide, heights };
 }

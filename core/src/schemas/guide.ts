@@ -21,6 +21,10 @@ const cueSchema = z.object({
   ]),
   /** The roundabout exit, counted from 1. */
   exit: z.int().min(1).max(50).optional(),
+  /** How far the line runs round a roundabout. */
+  aroundM: metresSchema.optional(),
+  /** Set when a leg ends on a roundabout: the exits that it has gone by. */
+  exitsPassed: z.int().min(0).max(50).optional(),
   /** The name or number of the way taken. */
   road: textSchema(1, 120).optional(),
 });
@@ -48,6 +52,8 @@ export const guideSchema = z.object({
   cues: z.array(cueSchema).max(MAX_GUIDE_ITEMS),
   surfaces: z.array(surfaceSpanSchema).max(MAX_GUIDE_ITEMS),
   cautions: z.array(cautionSchema).max(MAX_GUIDE_ITEMS),
+  /** Some of the line has yet to be matched to the map, as after an edit with no signal. */
+  partial: z.boolean().optional(),
 });
 
 export type Cue = z.infer<typeof cueSchema>;

@@ -32,6 +32,10 @@ export const waypointSchema = latLonSchema.extend({
   exact: z.boolean().optional(),
   /** A straight line that nobody chose, drawn dashed: a failed Smart leg or a gap in a file. */
   dashed: z.enum(['failed', 'gap']).optional(),
+  /** The leg failed because the map has no way for it, so asking again cannot help. */
+  noWay: z.boolean().optional(),
+  /** The leg's first segment is a straight link from where the last leg ended, drawn dashed. */
+  linked: z.boolean().optional(),
 });
 
 /** A marked place that came with a route, such as a camp or a hazard. */

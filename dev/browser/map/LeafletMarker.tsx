@@ -1,5 +1,13 @@
 import { divIcon, marker as createMarker, type Map as LeafletMap } from 'leaflet';
-import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { createPortal } from 'react-dom';
 import { MarkerView } from '@dustline/mobile/src/components/map/MarkerView';
 import { motion } from '@dustline/mobile/src/config/theme';
@@ -18,7 +26,11 @@ export const LeafletMarker = memo(function LeafletMarker({
   const draggable = !!marker.onDragEnd;
   const interactive = draggable || !!marker.onPress;
   const [host] = useState(() => document.createElement('div'));
-  const current = useEffectEvent(() => marker);
+  // React 19.2 never renews a `useEffectEvent` inside `memo`, so that would keep the first handlers.
+  const latest = useRef(marker);
+  useLayoutEffect(() => {
+    latest.current = marker;
+  });
 
   const pin = useMemo(() => {
     const icon = divIcon({ html: host, className: '', iconSize: [width, height] });
@@ -41,12 +53,12 @@ export const LeafletMarker = memo(function LeafletMarker({
     host.addEventListener('pointerdown', notePress);
     pin
       .on('click', ({ originalEvent }) => {
-        const { onPress, onLongPress = onPress } = current();
+        const { onPress, onLongPress = onPress } = latest.current;
         (originalEvent.timeStamp - pressedAt >= motion.longPressMs ? onLongPress : onPress)?.();
       })
       .on('dragend', () => {
         const { lat, lng } = pin.getLatLng().wrap();
-        current().onDragEnd?.({ lat, lon: lng });
+        latest.current.onDragEnd?.({ lat, lon: lng });
       })
       .addTo(map);
     return () => {

@@ -1,5 +1,6 @@
 import { sliceLine } from '@dustline/core/geo/line';
-import type { LinePoint } from '@dustline/core/geo/point';
+import { toLinePoint, type LinePoint } from '@dustline/core/geo/point';
+import { LINK_M, shortfallM } from '@dustline/core/planner/course';
 import type { Route } from '@dustline/core/schemas/route';
 import { colors, mapLines } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
@@ -54,22 +55,40 @@ function steepMarks(line: readonly LinePoint[], thresholdPct: number): Marks {
   return { marks: strokesOf(parts, colors.steep, mapLines.route.width) };
 }
 
-/** A route in its colour, with its dashed legs and its steep stretches. */
+/** A route in its colour, with its dashed legs and links and its steep stretches. */
 export function routeLines(
   { geometry, waypoints, color }: Pick<Route, 'geometry' | 'waypoints' | 'color'>,
   steepThresholdPct: number,
 ): MapLine[] {
-  const parts: LinePart[] = [];
-  let start = 0;
-  for (let i = 1; i < waypoints.length; i++) {
-    const dashed = waypoints[i].dashed !== undefined;
-    if (!dashed && i < waypoints.length - 1 && !waypoints[i + 1].dashed) continue;
-    parts.push({
-      id: `route-${parts.length}`,
-      points: geometry.slice(start, waypoints[i].index + 1),
-      dashed,
-    });
-    start = waypoints[i].index;
-  }
-  return [...outlinedLines(parts, color, 'route'), steepMarks(geometry, steepThresholdPct)];
+  const stretches: { from: number; to: number; dashed: boolean }[] = [];
+  const extend = (to: number, dashed: boolean): void => {
+    const last = stretches.at(-1);
+    if (last && !last.dashed && !dashed) last.to = to;
+    else stretches.push({ from: last?.to ?? 0, to, dashed });
+  };
+  waypoints.slice(1).forEach(({ index, dashed, linked }, i) => {
+    if (linked) extend(waypoints[i].index + 1, true);
+    extend(index, dashed !== undefined);
+  });
+  const parts = stretches.map(({ from, to, dashed }, i) => ({
+    id: `route-${i}`,
+    points: geometry.slice(from, to + 1),
+    dashed,
+  }));
+  const links = waypoints.flatMap((waypoint, i) => {
+    const next = waypoints[i + 1];
+    // A drawn leg sets out from the waypoint itself, so its own link is this one.
+    const isDrawn = next?.linked && (next.legMode !== 'smart' || next.dashed);
+    if (isDrawn || shortfallM(waypoint, geometry) <= LINK_M) return [];
+    return {
+      id: `link-${i}`,
+      points: [geometry[waypoint.index], toLinePoint(waypoint)],
+      dashed: true,
+    };
+  });
+  return [
+    ...outlinedLines(links, color, 'track'),
+    ...outlinedLines(parts, color, 'route'),
+    steepMarks(geometry, steepThresholdPct),
+  ];
 }

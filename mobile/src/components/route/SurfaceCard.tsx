@@ -94,6 +94,12 @@ export function SurfaceCard({
           Surfaces, cautions and turns appear once the server has matched this line to its map.
         </AppText>
       )}
+      {route.guide?.partial && (
+        <AppText variant="caption" color="quiet">
+          Some turns and surfaces are missing until the server has matched the saved line to its
+          map.
+        </AppText>
+      )}
       {cautions.slice(0, shownCount).map(({ kind, atM, lengthM, note }, position) => (
         <ListRow
           key={position}

@@ -12,7 +12,13 @@ const drawn = new WeakMap<LinePoint, { geometry: LinePoint[]; look: string; line
 function sectionLines(section: Section, steepThresholdPct: number): MapLine[] {
   const { geometry, waypoints, color } = section;
   const middle = geometry[geometry.length >> 1];
-  const legs = waypoints.slice(1).map(({ index, dashed }) => [index, dashed]);
+  const legs = waypoints.map(({ lat, lon, index, dashed, linked }) => [
+    lat,
+    lon,
+    index,
+    dashed,
+    linked,
+  ]);
   const look = [color, steepThresholdPct, legs].join();
   const known = drawn.get(middle);
   if (known?.look === look && geometry.every((point, i) => point === known.geometry[i]))
