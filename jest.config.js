@@ -1,9 +1,11 @@
 const { availableParallelism } = require('node:os');
 
+const long = !!process.env.LONG_TESTS;
+
 const nodeProject = (name) => ({
   displayName: name,
   testEnvironment: 'node',
-  testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
+  testMatch: [`<rootDir>/${name}/test/**/${long ? '*.long' : '!(*.long)'}.test.ts`],
   transform: {
     '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
   },

@@ -75,7 +75,7 @@ test.each([
 });
 
 test('a missing PostGIS and missing rights are each named, until it can migrate', async () => {
-  const database = await throwAwayDatabase();
+  const database = await throwAwayDatabase({ withPostgis: false });
   const url = new URL(database.url);
   const name = (url.username = url.password = url.pathname.slice(1));
   const migration = () => migrate(url.href, `${__dirname}/../migrations`);

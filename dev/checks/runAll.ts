@@ -1,15 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { andorraPack, practicePack } from '../region/packs';
 import { throwAwayDatabase } from '../server/databases';
+import { freePort } from '../server/serverProcess';
 import { has } from './requirements';
 
 const failed: string[] = [];
 
-async function run(script: string): Promise<void> {
-  const [exitCode] = await once(spawn('npm', ['run', script], { stdio: 'inherit' }), 'close');
+async function run(script: string, ...args: string[]): Promise<void> {
+  const child = spawn('npm', ['run', script, '--', ...args], { stdio: 'inherit' });
+  const [exitCode] = await once(child, 'close');
   if (exitCode !== 0) failed.push(script);
 }
 
@@ -30,19 +33,33 @@ async function runAside(scripts: string[]): Promise<string> {
   return report;
 }
 
-async function runAll(): Promise<void> {
+/** Resolves once the app is served. If its export fails, the browser tests try again and say why. */
+async function serveApp(): Promise<void> {
+  process.env.E2E_PORT = String(await freePort());
+  const script = join(__dirname, '../server/serveApp.ts');
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', script, process.env.E2E_PORT], {
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  process.once('exit', () => child.kill());
+  await Promise.race([once(child, 'message'), once(child, 'exit')]);
+}
+
+async function runAll(long: boolean): Promise<void> {
+  if (long) process.env.LONG_TESTS = '1';
   // Fails at once, in one line, when PostgreSQL is not there.
   await (await throwAwayDatabase()).drop();
+  const served = serveApp();
+  const report = runAside(long ? ['test:bundles'] : ['format:check', 'lint', 'types']);
   await Promise.all([practicePack(), has('shared data') && andorraPack()]);
-  const reports = [runAside(['format:check', 'lint', 'types']), runAside(['test:bundles'])];
   await run('test:unit');
-  await run('test:e2e');
-  console.log(...(await Promise.all(reports)));
+  await served;
+  await run('test:e2e', ...(long ? ['--pass-with-no-tests'] : []));
+  console.log(await report);
   if (failed.length > 0) throw new Error(`Failed: ${failed.join(', ')}`);
   console.log('All checks passed.');
 }
 
-runAll().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runAll(process.argv[2] === 'long').then(
+  () => process.stdout.write('', () => process.exit(0)),
+  (error: Error) => process.stdout.write(`${error.message}\n`, () => process.exit(1)),
+);

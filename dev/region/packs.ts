@@ -4,19 +4,20 @@ import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { DAY_MS } from '@dustline/core/time';
 import { CACHE_DIR, PROJECT_DIR, SHARED_DIR } from '../paths';
 
 export const ANDORRA_SOURCES = join(SHARED_DIR, 'regions/andorra');
 
 const BUILDER = join(PROJECT_DIR, 'region/src/cli.ts');
 const PRACTICE_GENERATOR = join(__dirname, 'practice/main.ts');
-/** More than one, since a server that is still running may be reading an older pack. */
-const VERSIONS_KEPT = 3;
+/** A server that is still running may be reading an older pack. */
+const KEPT = { versions: 3, forMs: DAY_MS };
 
 /** The text of a script and of all the project's files that it imports. */
 function codeOf(script: string): string[] {
   const paths = new Set([script]);
-  const texts = [readFileSync(join(PROJECT_DIR, 'package-lock.json'), 'utf8')];
+  const texts = [readFileSync(join(PROJECT_DIR, 'region/package.json'), 'utf8')];
   for (const path of paths) {
     const text = readFileSync(path, 'utf8');
     texts.push(text);
@@ -34,7 +35,8 @@ function pruneOldVersions(shelf: string): void {
     .filter((name) => !name.includes('.'))
     .map((name) => join(shelf, name))
     .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs)
-    .slice(VERSIONS_KEPT)
+    .slice(KEPT.versions)
+    .filter((dir) => Date.now() - statSync(dir).mtimeMs > KEPT.forMs)
     .forEach((dir) => rmSync(dir, { recursive: true, force: true }));
 }
 

@@ -14,7 +14,7 @@ async function serveApp(port: number): Promise<void> {
   const root = join(PROJECT_DIR, 'dev/dist');
   express()
     .use(express.static(root), (_request, response) => response.sendFile('index.html', { root }))
-    .listen(port, 'localhost');
+    .listen(port, 'localhost', () => process.send?.('serving'));
 }
 
 void serveApp(Number(process.argv[2]));
