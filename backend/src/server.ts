@@ -45,7 +45,7 @@ async function serve(): Promise<void> {
   await region.close();
 }
 
-serve().catch((error: Error) => {
-  console.error(error.message);
+serve().catch(({ message, cause }: Error) => {
+  console.error(cause instanceof Error ? `${message} (${cause.message})` : message);
   process.exit(1);
 });

@@ -9,6 +9,7 @@ export const createLogger = (level: string): Logger =>
 
 /** An error without its message, which may quote a rider's address, position or text. */
 export function loggable(error: unknown): Record<string, unknown> {
-  const { name, code, stack } = Object(error) as NodeJS.ErrnoException;
-  return { error: name, code, frames: stack?.match(/(?<=\n {4}at ).*/g) };
+  const { name, code, stack, cause } = Object(error) as NodeJS.ErrnoException;
+  const frames = stack?.match(/(?<=\n {4}at ).*/g);
+  return { error: name, code, frames, cause: cause && loggable(cause) };
 }

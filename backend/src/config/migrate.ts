@@ -1,4 +1,4 @@
-import { runner } from 'node-pg-migrate';
+import { PG_MIGRATE_LOCK_ID, runner } from 'node-pg-migrate';
 import { Client } from 'pg';
 
 const NOT_ALLOWED = '42501';
@@ -29,7 +29,7 @@ async function requireSetUp(client: Client): Promise<void> {
   }
 }
 
-export async function migrate(databaseUrl: string, migrationsDir: string): Promise<void> {
+async function applyMigrations(databaseUrl: string, migrationsDir: string): Promise<void> {
   const client = await connectOnce(databaseUrl);
   try {
     await requireSetUp(client);
@@ -38,8 +38,7 @@ export async function migrate(databaseUrl: string, migrationsDir: string): Promi
       dir: migrationsDir,
       direction: 'up',
       migrationsTable: 'migrations',
-      // Servers that start together take turns.
-      advisoryLockMode: 'wait',
+      noLock: true,
       log: () => {},
     }).catch((error: NodeJS.ErrnoException) => {
       if (error.code !== NOT_ALLOWED || !error.message.includes('postgis')) throw error;
@@ -49,5 +48,17 @@ export async function migrate(databaseUrl: string, migrationsDir: string): Promi
     });
   } finally {
     await client.end();
+  }
+}
+
+/** Servers that start together take turns. */
+export async function migrate(databaseUrl: string, migrationsDir: string): Promise<void> {
+  const lockHolder = await connectOnce(databaseUrl);
+  try {
+    // Behind a pooler, a session's lock would stay on a connection that is then lent to others.
+    await lockHolder.query(`BEGIN; SELECT pg_advisory_xact_lock(${PG_MIGRATE_LOCK_ID})`);
+    await applyMigrations(databaseUrl, migrationsDir);
+  } finally {
+    await lockHolder.end();
   }
 }

@@ -14,8 +14,11 @@ export async function connectRedis(url: string, logger: Logger): Promise<Redis> 
     socketTimeout: 5 * SECOND_MS,
     retryStrategy: () => SECOND_MS / 2,
   });
-  const warn = (): Logger => logger.warn('redis is unreachable');
-  redis.on('error', () => {}).once('reconnecting', warn);
+  let cause: string | undefined;
+  const warn = (): Logger => logger.warn('redis is unreachable', { cause });
+  redis
+    .on('error', (error: NodeJS.ErrnoException) => (cause = error.code ?? error.message))
+    .once('reconnecting', warn);
   redis.on('ready', () => redis.off('reconnecting', warn).once('reconnecting', warn));
   // The server works without Redis, so it also starts without it.
   await redis.connect().catch(() => {});
