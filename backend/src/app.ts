@@ -10,13 +10,17 @@ import { schedule } from 'node-cron';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { RegionOptions } from '@dustline/region/sources';
 import { startBulkReader } from './bulk/bulkReader';
+import { pacing } from './bulk/pacing';
 import { ChangeFeed } from './config/changeFeed';
 import type { ServerContext } from './config/context';
 import { connectDatabase } from './config/database';
+import { KnownTokens } from './config/knownTokens';
 import { loggable } from './config/logger';
 import { migrate } from './config/migrate';
+import { createQueues } from './config/queues';
 import { joinOtherServers } from './config/relay';
 import { startHub } from './live/hub';
+import { networkOf, oneAtATime, takeTurn, watchForUntrustedProxy } from './middleware/admission';
 import { answerErrors, refuseUnknownPath } from './middleware/errorHandler';
 import { apiRoutes } from './routes';
 import { tileRoutes } from './routes/tile.routes';
@@ -46,7 +50,7 @@ export interface ServerParts extends Pick<
   host: string;
   port: number;
   /** The proxies whose forwarded addresses are believed, as Express reads them. */
-  trustProxy?: string;
+  trustProxy?: string[] | number;
   threadOptions: RegionOptions;
 }
 
@@ -57,9 +61,13 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function createApp(context: ServerContext, trustProxy = 'loopback'): Express {
+function createApp(
+  context: ServerContext,
+  trustProxy: ServerParts['trustProxy'] = ['loopback'],
+): Express {
   const app = express();
   app.set('trust proxy', trustProxy).set('etag', false).disable('x-powered-by');
+  app.use(watchForUntrustedProxy(context), oneAtATime, takeTurn(context));
   // Tiles are public images and most of the traffic, so they pass by the API's middleware.
   for (const mount of tileRoutes) mount(app, context);
   // Any origin may call: the API has no cookies, so a page gains nothing without a token.
@@ -95,16 +103,21 @@ export async function startServer({
   const { relay, redis } = await joinOtherServers(redisUrl, logger);
   const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
-  const context: ServerContext = { ...handedIn, db, sosDb, relay, redis, changes, bulk };
+  const shares = { paced: pacing(), queues: createQueues(), knownTokens: new KnownTokens() };
+  const context = { ...handedIn, ...shares, db, sosDb, relay, redis, changes, bulk };
   const upkeep = { ...context, db: connectDatabase(databaseUrl, logger, POOLS.upkeep) };
   await loadRegionPlaces(upkeep);
 
-  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, createApp(context, trustProxy));
+  const app = createApp(context, trustProxy);
+  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, app);
   http.maxConnections = MAX_CONNECTIONS;
   http.keepAliveTimeout = IDLE_MS;
   // Also frees the answer that a client has stopped reading.
   http.timeout = IDLE_MS;
-  const hub = await startHub(context, http);
+  // A socket's request passes Express by, which alone knows the proxies to believe.
+  const hub = await startHub(context, http, (request) =>
+    networkOf(Object.setPrototypeOf(request, app.request)),
+  );
   await once(http.listen(port, host), 'listening').catch((error: Error) => {
     throw new Error(`Cannot serve at ${host}:${port} (${error.message}). Change PORT or HOST.`);
   });

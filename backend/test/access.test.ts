@@ -90,6 +90,7 @@ type Row = [
 
 const ENDPOINTS: Row[] = [
   [statusApi.health, 'YYYY YYY YY'],
+  [statusApi.alive, 'YYYY YYY YY'],
   [statusApi.region, SIGNED_IN],
   [authApi.requestCode, 'IIII III II'],
   [authApi.verifyCode, 'IIII III II'],

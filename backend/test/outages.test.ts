@@ -6,7 +6,7 @@ import { statusApi } from '@dustline/core/api/status';
 import { apiClient } from '@dustline/dev/server/apiClient';
 import { connectOnce } from '../src/config/migrate';
 import { builtServer, runSql } from './support/builtServer';
-import { connect, eventually, raiseSos, twoRiding } from './support/live';
+import { connect, eventually, raiseSos, signUpAll, twoRiding } from './support/live';
 
 const server = builtServer();
 const SPOT = { lat: 12.3456, lon: 65.4321 };
@@ -27,6 +27,9 @@ test('without PostgreSQL riders still see each other, and all recovers when it i
   await isUnavailable(raiseSos(ana, { id, ...SPOT }));
   await isUnavailable(ana.call(placeApi.nearby, { query: { kind: 'fuel', ...SPOT } }));
   await isUnavailable(connect(server, ben));
+  await isUnavailable(ana.call(statusApi.health));
+  expect(await ana.call(statusApi.alive)).toEqual({ status: 'alive' });
+  await eventually(() => expect(server.log()).toMatch(/"cause":".+cannot connect to PostgreSQL/));
   await isUnavailable(requestCode('newcomer@example.com'));
   expect(() => server.inbox.latestCode('newcomer@example.com')).toThrow('No code');
 
@@ -77,11 +80,15 @@ test('when PostgreSQL or SMTP goes silent, calls are refused and not left waitin
 
 test('an SOS passes requests that hold every ordinary database connection', async () => {
   const { ana, benLink } = await twoRiding(server);
+  const searchers = await signUpAll(server, ...Array(12).fill('Searcher'));
   const blocker = await connectOnce(server.settings.DATABASE_URL);
   await blocker.query('BEGIN; LOCK places');
   let answered = 0;
-  const searches = Array.from({ length: 15 }, () =>
-    ana.call(placeApi.search, { query: { q: 'Vall' } }).finally(() => answered++),
+  // One rider, or one network, could not hold them all.
+  const searches = searchers.map(({ token }, i) =>
+    fetch(`${server.url}${placeApi.search.path}?q=Vall`, {
+      headers: { authorization: `Bearer ${token}`, 'x-forwarded-for': `192.0.2.${i}` },
+    }).finally(() => answered++),
   );
   await eventually(async () => {
     const waiting = `SELECT FROM pg_locks WHERE relation = 'places'::regclass AND NOT granted`;

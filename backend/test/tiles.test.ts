@@ -1,6 +1,9 @@
+import { statusApi } from '@dustline/core/api/status';
 import { tileAt } from '@dustline/core/map/mercator';
+import { tileVersion } from '@dustline/core/map/tileStamp';
 import { mapLayerSchema } from '@dustline/core/schemas/region';
 import { spots } from '@dustline/dev/region/practiceSpots';
+import { styleVersion } from '@dustline/region/tiles/serve/styleVersion';
 import { testServer } from './support/server';
 
 const JPEG_OF_512_PX = /^ffd8.*?ffc000110802000200/;
@@ -36,7 +39,14 @@ describe('GET /tiles', () => {
     const caching = async (version) =>
       (await get(`street/0/0/0?v=${version}`)).headers.get('cache-control');
     expect(await caching(server.context.region.info.version)).toContain('immutable');
-    expect(await caching('older')).not.toContain('immutable');
+    expect(await caching('older')).toBe('no-store');
+  });
+
+  it('names the style in the version by which phones tell a stale tile', async () => {
+    const { version } = await (await server.signUp('Ana')).call(statusApi.region);
+    const tile = await (await get('street/0/0/0')).arrayBuffer();
+    expect(version).toContain(styleVersion());
+    expect(tileVersion(new Uint8Array(tile))).toBe(version);
   });
 
   it.each([

@@ -20,7 +20,8 @@ export async function openRegion(packDir: string, options: TileOptions = {}): Pr
   const roads = await openRoads(packDir, terrain.heightAt, options);
   const tiles = await openTiles(packDir, info, options);
   return {
-    info,
+    // Phones renew their tiles when this changes, so it covers the style as well as the pack.
+    info: { ...info, version: tiles.version },
     roads,
     tiles,
     readPlaces: () => readPlaces(packDir),

@@ -1,9 +1,12 @@
 import { Piscina } from 'piscina';
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
+import { MINUTE_MS } from '@dustline/core/time';
+import { FairQueue, type Caller } from './fairQueue';
 import type { RegionOptions } from './sources';
 
 // Only Linux has a priority for each thread. Elsewhere this would lower the whole process.
 const NICENESS = process.platform === 'linux' ? 5 : 0;
+const MAX_WAITING = 2000;
 
 type Tasks = Record<string, (...input: never[]) => unknown>;
 type Order = [name: string, input: unknown[]];
@@ -11,11 +14,16 @@ type Order = [name: string, input: unknown[]];
 /** An error loses its class between threads, so a refusal crosses as plain data. */
 type Reply = { result: unknown } | { code: ErrorCode; message: string };
 
-export interface Threads<T extends Tasks> {
+export interface TaskRunner<T extends Tasks> {
   run<Name extends keyof T & string>(
     name: Name,
     ...input: Parameters<T[Name]>
   ): Promise<ReturnType<T[Name]>>;
+}
+
+export interface Threads<T extends Tasks> {
+  /** Runs tasks in this caller's share. Those who give the same key wait for one task. */
+  for(caller?: Caller, key?: string): TaskRunner<T>;
   close(): Promise<void>;
 }
 
@@ -24,7 +32,8 @@ interface PoolPlan {
   filename: string;
   workerData?: unknown;
   maxThreads: number;
-  maxWaiting?: number;
+  /** A task that has run this long is refused, and its thread replaced. */
+  deadlineMs?: number;
 }
 
 export const serveTasks =
@@ -40,7 +49,7 @@ export const serveTasks =
 
 /** Worker threads that start when they are first needed. */
 export function startThreads<T extends Tasks>(
-  { maxWaiting = Infinity, ...plan }: PoolPlan,
+  { deadlineMs = MINUTE_MS, ...plan }: PoolPlan,
   { workerExecArgv, workersGiveWay }: RegionOptions,
 ): Threads<T> {
   function startPool(): Piscina<Order, Reply> {
@@ -62,18 +71,30 @@ export function startThreads<T extends Tasks>(
   }
   let pool = startPool();
 
+  const queue = new FairQueue({ slots: plan.maxThreads, maxWaiting: MAX_WAITING });
+
+  async function runInTime(order: Order): Promise<Reply> {
+    const overdue = new AbortController();
+    const deadline = setTimeout(() => overdue.abort(), deadlineMs);
+    try {
+      return await pool.run(order, { signal: overdue.signal });
+    } catch (error) {
+      if (!overdue.signal.aborted) throw error;
+      throw new Refusal('unavailable', 'This took the server too long. Try again, or in parts.');
+    } finally {
+      clearTimeout(deadline);
+    }
+  }
+
   return {
-    async run(name, ...input) {
-      if (pool.queueSize >= maxWaiting) {
-        throw new Refusal(
-          'unavailable',
-          'The server is busy with other routes. Try again shortly.',
-        );
-      }
-      const reply = await pool.run([name, input]);
-      if ('code' in reply) throw new Refusal(reply.code, reply.message);
-      return reply.result as ReturnType<T[typeof name]>;
-    },
+    for: (caller, key) => ({
+      async run(name, ...input) {
+        const work = (): Promise<Reply> => runInTime([name, input]);
+        const reply = await (key ? queue.runOnce(caller, key, work) : queue.run(caller, work));
+        if ('code' in reply) throw new Refusal(reply.code, reply.message);
+        return reply.result as ReturnType<T[typeof name]>;
+      },
+    }),
     close: () => pool.destroy(),
   };
 }

@@ -1,24 +1,30 @@
 import { PIECE_CHARS } from '@dustline/core/schemas/library';
+import type { Caller } from '@dustline/region/fairQueue';
 import type { RegionOptions } from '@dustline/region/sources';
-import { startThreads, type Threads } from '@dustline/region/threads';
+import { startThreads, type TaskRunner } from '@dustline/region/threads';
 import { bulkTasks } from './bulkTasks';
 
 /** Reading this much takes a millisecond or two. */
 const MAIN_THREAD_CHARS = PIECE_CHARS;
 
-export type BulkReader = Threads<typeof bulkTasks>;
+export interface BulkReader extends TaskRunner<typeof bulkTasks> {
+  for(caller: Caller): BulkReader;
+  close(): Promise<void>;
+}
 
 /** Reads long routes and trips on other threads, since on the main one they would delay an SOS. */
 export function startBulkReader(options: RegionOptions): BulkReader {
-  const threads: BulkReader = startThreads(
-    { filename: require.resolve('./bulk.worker'), maxThreads: 2, maxWaiting: 32 },
+  const threads = startThreads<typeof bulkTasks>(
+    { filename: require.resolve('./bulk.worker'), maxThreads: 2 },
     options,
   );
-  return {
-    ...threads,
+  const readerFor = (caller?: Caller): BulkReader => ({
+    for: readerFor,
+    close: threads.close,
     run: async (name, ...input) =>
       input[0].length <= MAIN_THREAD_CHARS
         ? Reflect.apply(bulkTasks[name], bulkTasks, input)
-        : threads.run(name, ...input),
-  };
+        : threads.for(caller).run(name, ...input),
+  });
+  return readerFor();
 }

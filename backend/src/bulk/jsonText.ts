@@ -3,10 +3,7 @@ export class JsonText {
   constructor(readonly text: string) {}
 }
 
-export function jsonObject(fields: Record<string, unknown>): JsonText {
-  const members = Object.entries(fields).map(
-    ([name, value]) =>
-      `${JSON.stringify(name)}:${value instanceof JsonText ? value.text : JSON.stringify(value)}`,
-  );
-  return new JsonText(`{${members.join()}}`);
+/** JSON that is too long to hold. Each part is made only when the one before has been read. */
+export class JsonParts {
+  constructor(readonly parts: AsyncIterable<string>) {}
 }

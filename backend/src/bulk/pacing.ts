@@ -1,21 +1,28 @@
+import { FairQueue, type Caller } from '@dustline/region/fairQueue';
+
 const SLICE_MS = 2;
 
-type Pace = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type Pace = <Result>(
+  work: () => Result | Promise<Result>,
+  caller?: Caller,
+) => Promise<Result>;
 
 /**
- * Starts pieces of work in the order given, and lets the event loop turn after each few
+ * Starts pieces of work in their callers' turns, and lets the event loop turn after each few
  * milliseconds of them. An SOS takes several turns, and so passes a backlog of any length.
  */
 export function pacing(): Pace {
-  const waiting: (() => void)[] = [];
-  function workSlice(): void {
-    const until = performance.now() + SLICE_MS;
-    do waiting.shift()?.();
-    while (waiting.length && performance.now() < until);
-    if (waiting.length) setImmediate(workSlice);
-  }
-  return (work) =>
-    new Promise((resolve) => {
-      if (waiting.push(() => resolve(work())) === 1) setImmediate(workSlice);
-    });
+  const mainThread = new FairQueue({ slots: 1, maxWaiting: 20_000, isBrief: true });
+  let sliceEndsAt: number | undefined;
+  return async (work, caller) => {
+    const release = await mainThread.enter(caller);
+    if (sliceEndsAt === undefined) setImmediate(() => (sliceEndsAt = undefined));
+    const until = (sliceEndsAt ??= performance.now() + SLICE_MS);
+    try {
+      return work();
+    } finally {
+      if (performance.now() < until) release();
+      else setImmediate(release);
+    }
+  };
 }

@@ -2,6 +2,7 @@ import { Pool, TypeOverrides, types, type PoolClient, type QueryResultRow } from
 import type { Logger } from 'winston';
 import { Refusal } from '@dustline/core/api/errors';
 import { SECOND_MS } from '@dustline/core/time';
+import { FairQueue, type Caller } from '@dustline/region/fairQueue';
 import { loggable } from './logger';
 
 /** What models run SQL on: the pool, or one transaction. Timestamps come back as ISO text. */
@@ -11,9 +12,14 @@ export interface Queryable {
 }
 
 export interface Database extends Queryable {
+  /** The same pool, in this caller's share. */
+  for(caller: Caller | undefined): Database;
+  /** The work must query only `tx`: its caller may have no second connection. */
   transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+const MAX_WAITING = 20_000;
 
 const parseTimestamp: (text: string) => Date = types.getTypeParser(types.builtins.TIMESTAMPTZ);
 const isoTimestamps = new TypeOverrides();
@@ -21,23 +27,24 @@ isoTimestamps.setTypeParser(types.builtins.TIMESTAMPTZ, (text) =>
   parseTimestamp(text).toISOString(),
 );
 
-function queryable(client: Pool | PoolClient): Queryable {
-  const rows = async <Row extends QueryResultRow>(
-    sql: string,
-    values?: unknown[],
-  ): Promise<Row[]> => (await client.query<Row>(sql, values).catch(explainOutage)).rows;
-  return {
-    rows,
-    row: async <Row extends QueryResultRow>(sql: string, values?: unknown[]) =>
-      (await rows<Row>(sql, values))[0],
-  };
-}
+const queryable = (rows: Queryable['rows']): Queryable => ({
+  rows,
+  row: async <Row extends QueryResultRow>(sql: string, values?: unknown[]) =>
+    (await rows<Row>(sql, values))[0],
+});
 
-function explainOutage(error: { severity?: string; code?: string }): never {
+const onConnection = (client: PoolClient): Queryable =>
+  queryable(async (sql, values) => (await client.query(sql, values).catch(explainOutage)).rows);
+
+function explainOutage(cause: { severity?: string; code?: string }): never {
   // PostgreSQL's lost connections, exhaustion and shutdowns, and races lost to another
   // transaction: a deadlock, or a row deleted just as it was referred to.
-  if (error.severity && !/^(08|53|57|40|23503)/.test(error.code ?? '')) throw error;
-  throw new Refusal('unavailable', 'The server is having trouble. Try again in a moment.');
+  if (cause.severity && !/^(08|53|57|40|23503)/.test(cause.code ?? '')) throw cause;
+  const refusal = new Refusal(
+    'unavailable',
+    'The server is having trouble. Try again in a moment.',
+  );
+  throw Object.assign(refusal, { cause });
 }
 
 /** Throws the refusal that a query would meet. */
@@ -55,11 +62,9 @@ export function connectDatabase(
     types: isoTimestamps,
     max: connections,
     connectionTimeoutMillis: 5 * SECOND_MS,
-    // The first gives up on a PostgreSQL that has gone silent, and the second stops its work.
+    // Gives up on a PostgreSQL that has gone silent.
     query_timeout: patienceMs,
-    statement_timeout: patienceMs,
-    // Frees the locks of a server that was cut off in the middle of a transaction.
-    idle_in_transaction_session_timeout: 3 * patienceMs,
+    pipeline: true,
     keepAlive: true,
   });
   // Without listeners a dropped connection, idle or in use, would end the process.
@@ -68,26 +73,69 @@ export function connectDatabase(
     client.on('error', (error) => logger.warn('database connection lost', loggable(error))),
   );
 
-  return {
-    ...queryable(pool),
-    async transaction(work) {
-      const client = await pool.connect().catch(explainOutage);
-      const tx = queryable(client);
-      let broken = false;
-      try {
-        await tx.rows('BEGIN');
-        const result = await work(tx);
-        await tx.rows('COMMIT');
-        return result;
-      } catch (error) {
-        // A silent connection would keep the caller waiting again. Closing it also rolls back.
-        broken = error instanceof Refusal && error.code === 'unavailable';
-        if (!broken) await tx.rows('ROLLBACK').catch(() => (broken = true));
-        throw error;
-      } finally {
-        client.release(broken);
-      }
-    },
-    close: () => pool.end(),
-  };
+  const queue = new FairQueue({
+    slots: connections,
+    maxWaiting: MAX_WAITING,
+    maxWaitMs: patienceMs,
+  });
+  // Set in each transaction, because a pooler such as PgBouncer keeps no setting for longer. The
+  // second frees the locks of a server that was cut off in the middle of one.
+  const begin = `BEGIN; SET LOCAL statement_timeout = ${patienceMs};
+    SET LOCAL idle_in_transaction_session_timeout = ${3 * patienceMs}`;
+  let loggedFault: string | undefined;
+
+  async function connect(): Promise<PoolClient> {
+    const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+      // No query has been sent, so this message cannot quote a rider.
+      const cause = error.message || error.code;
+      if (cause !== loggedFault) logger.error('cannot connect to PostgreSQL', { cause });
+      loggedFault = cause;
+      return explainOutage(error);
+    });
+    loggedFault = undefined;
+    return client;
+  }
+
+  async function borrow<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result> {
+    const client = await connect();
+    const tx = onConnection(client);
+    let broken = false;
+    try {
+      return await work(tx);
+    } catch (error) {
+      // A silent connection would keep the caller waiting again. Closing it also rolls back.
+      broken = error instanceof Refusal && error.code === 'unavailable';
+      if (!broken) await tx.rows('ROLLBACK').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  function databaseFor(caller?: Caller): Database {
+    const inTurn: typeof borrow = (work) => queue.run(caller, () => borrow(work));
+    return {
+      // Sent together, so that a lone query still takes one round trip.
+      ...queryable(<Row extends QueryResultRow>(sql: string, values?: unknown[]) =>
+        inTurn(async ({ rows }) => {
+          const [, found] = await Promise.all([
+            rows(begin),
+            rows<Row>(sql, values),
+            rows('COMMIT'),
+          ]);
+          return found;
+        }),
+      ),
+      transaction: (work) =>
+        inTurn(async (tx) => {
+          await tx.rows(begin);
+          const result = await work(tx);
+          await tx.rows('COMMIT');
+          return result;
+        }),
+      for: databaseFor,
+      close: () => pool.end(),
+    };
+  }
+  return databaseFor();
 }

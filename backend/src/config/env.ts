@@ -2,6 +2,23 @@ import { z } from 'zod';
 
 const required = (what: string): z.ZodString => z.string(`Set it to ${what}.`);
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+// Express reads a number as a count of proxies, but the same digits in text as an address.
+const trustProxySchema = z
+  .string()
+  .transform((text) => (/^\s*\d\s*$/.test(text) ? Number(text) : text.trim().split(/[\s,]+/)))
+  .refine(
+    (trusted) => !Array.isArray(trusted) || z.array(proxySchema).safeParse(trusted).success,
+    "Set it to your proxies' addresses or subnets, such as 10.0.0.0/24, or to how many a request passes.",
+  );
+
 const settingsSchema = z.object({
   DATABASE_URL: required(
     'a database with PostGIS, such as postgres://user:password@host/name',
@@ -15,7 +32,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   REDIS_URL: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: trustProxySchema.optional(),
   TILE_CACHE_DIR: z.string().optional(),
   TILE_CACHE_MB: z.coerce.number().int().min(1).optional(),
 });

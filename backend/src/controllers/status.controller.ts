@@ -7,5 +7,6 @@ export const statusController: Controllers<typeof statusApi> = {
     await requireDatabase(db);
     return { status: 'ready' as const };
   },
+  alive: () => ({ status: 'alive' as const }),
   region: ({ region }) => region.info,
 };

@@ -1,31 +1,39 @@
-import type { RequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { tilePathSchema } from '@dustline/core/api/tiles';
+import type { Caller } from '@dustline/region/fairQueue';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
+import { toRefusal } from '../middleware/errorHandler';
 
-const CACHE_VERSIONED = 'public, max-age=2592000, immutable';
-const CACHE_UNVERSIONED = 'public, max-age=3600';
+function cacheControl(askedVersion: unknown, version: string): string {
+  if (askedVersion === version) return 'public, max-age=2592000, immutable';
+  // While servers are being replaced, an old tile must not be kept under the new version.
+  return askedVersion ? 'no-store' : 'public, max-age=3600';
+}
 
 export const sendTile =
-  ({ region, logger }: ServerContext): RequestHandler =>
+  ({ region }: ServerContext): RequestHandler =>
   async (request, response) => {
     const tile = parseOrRefuse(tilePathSchema, request.params);
-    const isWanted = (): boolean => !request.socket.destroyed;
-    try {
-      const image = await region.tiles.image(tile, isWanted);
-      response.writeHead(200, {
-        'Content-Type': 'image/jpeg',
-        'Content-Length': image.length,
-        'Cache-Control':
-          request.query.v === region.info.version ? CACHE_VERSIONED : CACHE_UNVERSIONED,
-        'Access-Control-Allow-Origin': '*',
-        'X-Content-Type-Options': 'nosniff',
-      });
-      response.end(image);
-    } catch (error) {
-      if (isWanted()) logger.warn('tile dropped', loggable(error));
-      // iOS would store an error's body as the tile, and never ask again.
-      response.destroy();
-    }
+    const caller: Caller = response.locals.caller;
+    const image = await region.tiles.image(tile, caller);
+    response.writeHead(200, {
+      'Content-Type': 'image/jpeg',
+      'Content-Length': image.length,
+      'Cache-Control': cacheControl(request.query.v, region.info.version),
+      'Access-Control-Allow-Origin': '*',
+      'X-Content-Type-Options': 'nosniff',
+    });
+    response.end(image);
+  };
+
+/** iOS would store an error's body as the tile, and never ask again. */
+export const dropTile =
+  ({ logger }: ServerContext): ErrorRequestHandler =>
+  (error, _request, response, next) => {
+    const { code } = toRefusal(error);
+    if (code === 'invalid_input') return next(error);
+    if (code !== 'rate_limited' && !response.closed) logger.warn('tile dropped', loggable(error));
+    response.destroy();
   };

@@ -6,6 +6,8 @@ import type {
 } from '@dustline/core/api/socket';
 import { sightingOf } from '@dustline/core/live/heldPosition';
 import { isRiding } from '@dustline/core/live/standstill';
+import type { Caller } from '@dustline/region/fairQueue';
+import { contextFor, type ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
 import { findScopeIdsOf } from '../models/membership.model';
 import { sendQuickMessage } from '../services/quickMessage.service';
@@ -18,9 +20,14 @@ import { Turns } from './turns';
 
 type Request = Exclude<CheckedClientMessage, { type: 'auth' | 'position' | 'sos:received' }>;
 
-async function greet(live: LiveState, link: Link, token: string): Promise<OnlineRider> {
+async function greet(
+  live: LiveState,
+  link: Link,
+  token: string,
+  caller: Caller,
+): Promise<OnlineRider> {
   const { context, riders, rooms } = live;
-  const session = link.isOpen && (await resumeSession(context, token));
+  const session = link.isOpen && (await resumeSession(contextFor(context, caller), token));
   if (!session || !link.isOpen) throw new Refusal('unavailable', 'The connection was lost.');
   const { userId } = session;
   // Online first, then read: a change is thus either in what is read, or applied after it.
@@ -63,7 +70,7 @@ function takePosition(
 }
 
 async function answer(
-  { context }: LiveState,
+  context: ServerContext,
   userId: string,
   link: Link,
   request: Request,
@@ -82,13 +89,17 @@ async function answer(
 }
 
 /** Serves one socket. Who sent a message is always the rider whose token opened it. */
-export function converse(live: LiveState, link: Link): void {
+export function converse(live: LiveState, link: Link, network: string): void {
+  const { queues, knownTokens } = live.context;
+  const gone = new AbortController();
+  link.onClose(() => gone.abort());
   let greeting: Promise<OnlineRider> | undefined;
   const lanes = new Turns();
 
   link.onMessage(async (message) => {
     if (message.type === 'auth' && !greeting) {
-      greeting = live.admit(() => greet(live, link, message.token));
+      const caller = { network, riderId: knownTokens.riderOf(message.token), signal: gone.signal };
+      greeting = queues.newSockets.run(caller, () => greet(live, link, message.token, caller));
       // A phone that was not told everything must connect again.
       await greeting.catch((error) => link.dismiss(error));
       return;
@@ -97,9 +108,13 @@ export function converse(live: LiveState, link: Link): void {
     if (!rider) throw signedOutRefusal();
     if (message.type === 'auth') throw new Refusal('conflict', 'You are signed in already.');
     if (message.type === 'position') return takePosition(live, rider, link, message);
-    if (message.type === 'sos:received') return live.recordReceipt(message.id, rider.userId);
+    const caller = { network, riderId: rider.userId };
+    if (message.type === 'sos:received') {
+      return queues.receipts.run(caller, () => live.recordReceipt(message.id, rider.userId));
+    }
     // An alert waits for nothing else, and is raised before anything that was sent after it.
-    const respond = (): Promise<void> => answer(live, rider.userId, link, message);
+    const respond = (): Promise<void> =>
+      answer(contextFor(live.context, caller), rider.userId, link, message);
     if (message.type === 'sos') return lanes.take('alerts', respond);
     await lanes.take('alerts', () => {});
     return lanes.take('others', respond);

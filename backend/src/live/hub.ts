@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 import { SOCKET_PATH } from '@dustline/core/api/socket';
 import { SECOND_MS } from '@dustline/core/time';
+import type { ChangeFeed } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
 import { converse } from './conversation';
@@ -45,7 +46,11 @@ async function keepDoing(
 }
 
 /** Serves the live link on the API's own port. */
-export async function startHub(context: ServerContext, http: Server): Promise<Hub> {
+export async function startHub(
+  context: ServerContext & { changes: ChangeFeed },
+  http: Server,
+  networkOf: (request: IncomingMessage) => string,
+): Promise<Hub> {
   const live = createLiveState(context);
   const { rooms, strangers } = live;
   await context.changes.follow((change) => applyChange(live, change));
@@ -53,7 +58,7 @@ export async function startHub(context: ServerContext, http: Server): Promise<Hu
   const sockets = new WebSocketServer(SOCKET_OPTIONS);
   http.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, (socket) =>
-      converse(live, new Link(context, socket)),
+      converse(live, new Link(context, socket), networkOf(request)),
     ),
   );
 

@@ -1,11 +1,19 @@
-import type { RequestHandler } from 'express';
-import type { ServerContext } from '../config/context';
+import type { Request, RequestHandler, Response } from 'express';
+import { contextFor, type ServerContext } from '../config/context';
 import { resumeSession } from '../services/session.service';
+import { tokenOf } from './admission';
+
+export const contextOf = (
+  context: ServerContext,
+  { method }: Request,
+  { locals }: Response,
+): ServerContext => contextFor(context, locals.caller, { onlyReads: method === 'GET' });
 
 export const requireSession =
   (context: ServerContext): RequestHandler =>
   async (request, response, next) => {
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    Object.assign(response.locals, await resumeSession(context, token ?? ''));
+    const session = await resumeSession(contextOf(context, request, response), tokenOf(request));
+    const caller = { ...response.locals.caller, riderId: session.userId };
+    Object.assign(response.locals, session, { caller });
     next();
   };

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'winston';
 import { ERROR_STATUS, Refusal } from '@dustline/core/api/errors';
+import { CallerGone } from '@dustline/region/fairQueue';
 import { loggable } from '../config/logger';
 
 export const refuseUnknownPath: RequestHandler = () => {
@@ -20,7 +21,7 @@ export const answerErrors =
   (logger: Logger): ErrorRequestHandler =>
   (error, request, response, _next) => {
     const { code, message } = toRefusal(error);
-    if (ERROR_STATUS[code] >= 500) {
+    if (ERROR_STATUS[code] >= 500 && !(error instanceof CallerGone)) {
       logger.error('request failed', { route: request.route?.path, ...loggable(error) });
     }
     if (response.headersSent) response.destroy();

@@ -1,5 +1,5 @@
 import type { RequestHandler } from 'express';
-import { ipKeyGenerator, MemoryStore, rateLimit, type Store } from 'express-rate-limit';
+import { MemoryStore, rateLimit, type Store } from 'express-rate-limit';
 import type { Redis } from 'ioredis';
 import { RedisStore, type RedisReply } from 'rate-limit-redis';
 import { Refusal } from '@dustline/core/api/errors';
@@ -51,8 +51,8 @@ export const limitRate = <Call>(
     legacyHeaders: false,
     standardHeaders: true,
     validate: { singleCount: false },
-    keyGenerator: (request, response) =>
-      per === 'network' ? ipKeyGenerator(request.ip ?? '') : per(response.locals as Call),
+    keyGenerator: (_request, { locals }) =>
+      per === 'network' ? locals.caller.network : per(locals as Call),
     handler: (_request, _response, next) =>
       next(new Refusal('rate_limited', message ?? 'Too many requests. Try again in a minute.')),
   });

@@ -5,44 +5,66 @@ interface HashedCode {
   codeHash: Buffer;
 }
 
+/** An address, and the network from which someone wants to sign in to it. */
+export interface CodeKey {
+  email: string;
+  network: string;
+}
+
+const TRIES_FROM_HERE = 'CASE WHEN network = $2 THEN tries ELSE tries_elsewhere END';
+
+// The newest counts wherever it was asked for, since a phone may change networks meanwhile.
+const CODES_IN_REACH = `email = $1 AND expires_at > $3 AND network IN (
+  $2, (SELECT network FROM sign_in_codes WHERE email = $1 ORDER BY expires_at DESC LIMIT 1))`;
+
 export async function replaceCode(
   db: Queryable,
-  email: string,
+  { email, network }: CodeKey,
   { salt, codeHash }: HashedCode,
   expiresAt: Date,
 ): Promise<void> {
   await db.rows(
-    `INSERT INTO sign_in_codes (email, salt, code_hash, expires_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (email) DO UPDATE SET salt = $2, code_hash = $3, expires_at = $4, tries = 0`,
-    [email, salt, codeHash, expiresAt],
+    `INSERT INTO sign_in_codes (email, network, salt, code_hash, expires_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (email, network) DO UPDATE
+       SET salt = $3, code_hash = $4, expires_at = $5, tries = 0, tries_elsewhere = 0`,
+    [email, network, salt, codeHash, expiresAt],
   );
 }
 
-/** Spends one try, and returns the code unless it is dead. */
+/** Spends one try of each code that this network may still guess at, and returns those. */
 export const countTry = (
   db: Queryable,
-  email: string,
+  { email, network }: CodeKey,
   maxTries: number,
   now: Date,
-): Promise<HashedCode | undefined> =>
-  db.row<HashedCode>(
-    `UPDATE sign_in_codes SET tries = tries + 1
-     WHERE email = $1 AND tries < $2 AND expires_at > $3
-     RETURNING salt, code_hash AS "codeHash"`,
-    [email, maxTries, now],
+): Promise<(HashedCode & { triesLeft: number })[]> =>
+  db.rows(
+    `UPDATE sign_in_codes
+     SET tries = tries + (network = $2)::int, tries_elsewhere = tries_elsewhere + (network <> $2)::int
+     WHERE ${CODES_IN_REACH} AND ${TRIES_FROM_HERE} < $4
+     RETURNING salt, code_hash AS "codeHash", $4 - ${TRIES_FROM_HERE} AS "triesLeft"`,
+    [email, network, now, maxTries],
   );
 
-/** True for exactly one caller. */
+export const hasUnexpiredCode = async (
+  db: Queryable,
+  { email, network }: CodeKey,
+  now: Date,
+): Promise<boolean> =>
+  !!(await db.row(`SELECT FROM sign_in_codes WHERE ${CODES_IN_REACH}`, [email, network, now]));
+
+/** Ends all the address's codes. True for exactly one caller. */
 export async function consumeCode(
   db: Queryable,
   email: string,
   codeHash: Buffer,
 ): Promise<boolean> {
-  const consumed = await db.row(
-    'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2 RETURNING email',
+  const ended = await db.rows<{ isIt: boolean }>(
+    'DELETE FROM sign_in_codes WHERE email = $1 RETURNING code_hash = $2 AS "isIt"',
     [email, codeHash],
   );
-  return consumed !== undefined;
+  return ended.some(({ isIt }) => isIt);
 }
 
 export async function deleteCode(db: Queryable, email: string): Promise<void> {

@@ -1,14 +1,16 @@
 import { authApi } from '@dustline/core/api/auth';
 import { ERROR_STATUS } from '@dustline/core/api/errors';
 import { DAY_MS, MINUTE_MS } from '@dustline/core/time';
+import type { Caller } from '@dustline/region/fairQueue';
 import { authController } from '../controllers/auth.controller';
 import { route } from './route';
 
-const perAddress = ({ body }: { body: { email: string } }): string => body.email;
+type Asking = { body: { email: string }; caller: Caller };
 
-// Retrying through an outage must not leave a rider locked out when it is over.
 const mailedCodes = {
-  per: perAddress,
+  // Counted for each network, or a stranger could use up the allowance of the address's owner.
+  per: ({ body, caller }: Asking): string => `${body.email} ${caller.network}`,
+  // Retrying through an outage must not leave a rider locked out when it is over.
   freeStatuses: [ERROR_STATUS.unavailable],
 };
 
@@ -25,17 +27,22 @@ export const authRoutes = [
       },
       {
         ...mailedCodes,
-        limit: 30,
+        limit: 20,
+        windowMs: DAY_MS,
+        message: 'Too many codes were asked for from this network today. Try on another one.',
+      },
+      // Bounds the mail, and the guesses, that many networks together can cause.
+      {
+        ...mailedCodes,
+        per: ({ body }) => body.email,
+        limit: 80,
         windowMs: DAY_MS,
         message: 'Too many codes were sent to this address today. Try again tomorrow.',
       },
     ],
   }),
   route(authApi.verifyCode, authController.verifyCode, {
-    limits: [
-      { limit: 3000, windowMs: MINUTE_MS, per: 'network' },
-      { limit: 600, windowMs: MINUTE_MS, per: perAddress },
-    ],
+    limits: [{ limit: 3000, windowMs: MINUTE_MS, per: 'network' }],
   }),
   route(authApi.signOut, authController.signOut),
   route(authApi.me, authController.me),

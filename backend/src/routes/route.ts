@@ -1,12 +1,15 @@
-import type { RequestHandler, Router } from 'express';
+import { pipeline } from 'node:stream/promises';
+import type { RequestHandler, Response, Router } from 'express';
 import type { Endpoint } from '@dustline/core/api/endpoint';
 import { MINUTE_MS } from '@dustline/core/time';
-import { jsonObject } from '../bulk/jsonText';
+import type { Caller } from '@dustline/region/fairQueue';
+import { JsonParts, JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Call, Controller } from '../controllers/controller';
-import { requireSession } from '../middleware/auth';
+import { holdSlot } from '../middleware/admission';
+import { contextOf, requireSession } from '../middleware/auth';
 import { limitRate, type RateLimit } from '../middleware/rateLimiter';
-import { parseInput } from '../middleware/validation';
+import { mayBeLarge, parseInput } from '../middleware/validation';
 import type { Session } from '../models/session.model';
 
 export type RouteMount = (router: Router, context: ServerContext) => void;
@@ -15,13 +18,39 @@ interface RouteOptions<E extends Endpoint> {
   /** Calls a minute for each rider, counted before the body is read. */
   perMinute?: number;
   /** Further limits, which can count by the checked input. */
-  limits?: RateLimit<Call<E>>[];
+  limits?: RateLimit<Call<E> & { caller: Caller }>[];
+  /** Its answer may take megabytes, however small its body. */
+  largeAnswer?: boolean;
+  /** It does not wait for the rider's other calls, which bad signal may have stalled. */
+  urgent?: boolean;
+}
+
+const ENVELOPE = { start: '{"success":true,"data":', end: '}' };
+
+async function sendData(
+  { paced, caller }: ServerContext,
+  response: Response,
+  data: unknown,
+): Promise<void> {
+  // A phone's HTTP cache would keep the answer on disk, even after its account is deleted.
+  response.set('Cache-Control', 'no-store').type('json');
+  const send = (json: string): void => void response.send(ENVELOPE.start + json + ENVELOPE.end);
+  // One long answer may be ready for many riders at the same moment.
+  if (data instanceof JsonText) return paced(() => send(data.text), caller);
+  if (!(data instanceof JsonParts)) return send(JSON.stringify(data));
+  await pipeline(async function* () {
+    yield ENVELOPE.start;
+    yield* data.parts;
+    yield ENVELOPE.end;
+  }, response).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
 }
 
 export function route<E extends Endpoint>(
   endpoint: E,
   controller: Controller<E>,
-  { perMinute = 300, limits = [] }: RouteOptions<E> = {},
+  { perMinute = 300, limits = [], largeAnswer, urgent }: RouteOptions<E> = {},
 ): RouteMount {
   return (router, context) => {
     const limiter = <Counted>(limit: RateLimit<Counted>, label: string | number): RequestHandler =>
@@ -35,14 +64,17 @@ export function route<E extends Endpoint>(
             'rider',
           ),
         ];
-    const answer: RequestHandler = async (_request, response) => {
-      const data = await controller(context, response.locals as Call<E>);
-      // A phone's HTTP cache would keep the answer on disk, even after its account is deleted.
-      response.set('Cache-Control', 'no-store');
-      response.type('json').send(jsonObject({ success: true, data }).text);
+    const { calls, largeCalls } = context.queues;
+    const slot = holdSlot((request) =>
+      largeAnswer || (endpoint.largeBody && mayBeLarge(request)) ? largeCalls : calls,
+    );
+    const answer: RequestHandler = async (request, response) => {
+      const share = contextOf(context, request, response);
+      await sendData(share, response, await controller(share, response.locals as Call<E>));
     };
     router[endpoint.method](endpoint.path, [
       ...guards,
+      ...(urgent ? [] : [slot]),
       ...parseInput(endpoint),
       ...limits.map(limiter),
       answer,

@@ -8,6 +8,6 @@ export const routingRoutes = [
   route(routingApi.elevation, routingController.elevation, { perMinute: 1200 }),
   route(routingApi.tarmac, routingController.tarmac),
   route(routingApi.match, routingController.match, { perMinute: 120 }),
-  route(routingApi.graph, routingController.graph, { perMinute: 20 }),
+  route(routingApi.graph, routingController.graph, { perMinute: 20, largeAnswer: true }),
   route(routingApi.graphSize, routingController.graphSize, { perMinute: 60 }),
 ];

@@ -31,5 +31,5 @@ export const scopeRoutes = [
   route(scopesApi.setSharing, scopeController.setSharing),
   route(scopesApi.leave, scopeController.leave),
   route(scopesApi.removeMember, scopeController.removeMember),
-  route(scopesApi.route, scopeController.route, { perMinute: 60 }),
+  route(scopesApi.route, scopeController.route, { perMinute: 60, largeAnswer: true }),
 ];

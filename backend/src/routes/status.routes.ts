@@ -4,5 +4,6 @@ import { route } from './route';
 
 export const statusRoutes = [
   route(statusApi.health, statusController.health),
+  route(statusApi.alive, statusController.alive),
   route(statusApi.region, statusController.region),
 ];

@@ -1,4 +1,4 @@
-import { jsonObject, type JsonText } from '../bulk/jsonText';
+import { JsonParts, type JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import { listSessionsOf } from '../models/session.model';
 import { deleteCode } from '../models/signInCode.model';
@@ -9,15 +9,23 @@ import { readProfile } from './profile.service';
 export const accountExists = async ({ db }: ServerContext, userId: string): Promise<boolean> =>
   (await findUser(db, userId)) !== undefined;
 
-export const gatherAccountData = async (
+export async function gatherAccountData(
   context: ServerContext,
   userId: string,
-): Promise<JsonText> =>
-  jsonObject({
+): Promise<JsonParts> {
+  const { sharedRoutes, ...together } = await togetherDataOf(context, userId);
+  const data = {
     user: await readProfile(context, userId),
     sessions: await listSessionsOf(context.db, userId),
-    ...(await togetherDataOf(context, userId)),
-  });
+    ...together,
+  };
+  async function* withSharedRoutes(): AsyncIterable<string> {
+    yield `${JSON.stringify(data).slice(0, -1)},"sharedRoutes":`;
+    yield (sharedRoutes as JsonText).text;
+    yield '}';
+  }
+  return new JsonParts(withSharedRoutes());
+}
 
 /** Every other row of the rider, each session too, cascades from theirs in `users`. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {

@@ -72,36 +72,89 @@ async function requireRoom(
   }
 }
 
+type Receipt = ResponseData<typeof libraryApi.offer>;
+
+interface Offer {
+  ownerId: string;
+  offered: SentVersion;
+  piece: Piece | undefined;
+}
+
+async function requireReadable(
+  { bulk }: ServerContext,
+  db: Queryable,
+  { ownerId, offered, piece }: Offer,
+): Promise<void> {
+  const pieces = await listPieces(db, { ownerId, ...offered });
+  if (piece && pieces.length < offered.pieceCount) pieces.push(piece.text);
+  if (!(await bulk.run('isLibraryItem', pieces.join(''), offered))) {
+    throw new Refusal('invalid_input', `The server cannot read this ${offered.kind}.`);
+  }
+}
+
+/** If the offer would make its version whole, this only counts the pieces that are stored. */
+async function takeUnlessWhole(
+  { now }: ServerContext,
+  tx: Queryable,
+  { ownerId, offered, piece }: Offer,
+): Promise<Receipt | { stored: number }> {
+  // A rider's changes thus commit in the order of their numbers, and no cursor can pass one by.
+  if (!(await lockUser(tx, ownerId))) throw signedOutRefusal();
+  const held = await findVersion(tx, ownerId, offered.id);
+  if (held && compareVersions(offered, held) !== 'newer') return { held };
+
+  const key = { ownerId, ...offered };
+  const stored = await countPieces(tx, key);
+  if (stored === 0) await requireRoom(tx, ownerId, offered, held);
+  const isNext = piece?.index === stored;
+  const nextPiece = isNext ? stored + 1 : stored;
+  if (nextPiece >= offered.pieceCount) return { stored };
+  if (isNext) {
+    if (piece.text.length < PIECE_CHARS) {
+      throw new Refusal('invalid_input', 'Only the last piece may be short.');
+    }
+    await insertPiece(tx, key, piece, new Date(now() + UPLOAD_LIFETIME_MS));
+  }
+  return { nextPiece };
+}
+
+async function takeWhole(
+  { now }: ServerContext,
+  tx: Queryable,
+  { ownerId, offered, piece }: Offer,
+  stored: number,
+): Promise<Receipt> {
+  const key = { ownerId, ...offered };
+  if (piece && stored < offered.pieceCount) await insertPiece(tx, key, piece, new Date(now()));
+  await putVersion(tx, ownerId, offered, now());
+  await keepOnlyContent(tx, key);
+  return { held: offered };
+}
+
 /** Takes a version only if it follows the one that is held, so any call can safely be repeated. */
-export const takeOffer = (
-  { bulk, db, now }: ServerContext,
+export async function takeOffer(
+  context: ServerContext,
   ownerId: string,
   offered: SentVersion,
   piece: Piece | undefined,
-): Promise<ResponseData<typeof libraryApi.offer>> =>
-  db.transaction(async (tx) => {
-    // A rider's changes thus commit in the order of their numbers, and no cursor can pass one by.
-    if (!(await lockUser(tx, ownerId))) throw signedOutRefusal();
-    const held = await findVersion(tx, ownerId, offered.id);
-    if (held && compareVersions(offered, held) !== 'newer') return { held };
-
-    const key = { ownerId, ...offered };
-    let nextPiece = await countPieces(tx, key);
-    if (nextPiece === 0) await requireRoom(tx, ownerId, offered, held);
-    if (piece?.index === nextPiece && nextPiece < offered.pieceCount) {
-      nextPiece++;
-      if (nextPiece < offered.pieceCount && piece.text.length < PIECE_CHARS) {
-        throw new Refusal('invalid_input', 'Only the last piece may be short.');
-      }
-      await insertPiece(tx, key, piece, new Date(now() + UPLOAD_LIFETIME_MS));
-    }
-    if (nextPiece < offered.pieceCount) return { nextPiece };
-
-    const json = offered.contentId && (await listPieces(tx, key)).join('');
-    if (json !== null && !(await bulk.run('isLibraryItem', json, offered))) {
-      throw new Refusal('invalid_input', `The server cannot read this ${offered.kind}.`);
-    }
-    await putVersion(tx, ownerId, offered, now());
-    await keepOnlyContent(tx, key);
-    return { held: offered };
+): Promise<Receipt> {
+  const { caller, db, queues } = context;
+  const offer = { ownerId, offered, piece };
+  const receipt = await db.transaction(async (tx) => {
+    const taken = await takeUnlessWhole(context, tx, offer);
+    if (!('stored' in taken)) return taken;
+    if (Math.max(taken.stored, offered.pieceCount) > 1) return undefined;
+    if (offered.contentId) await requireReadable(context, tx, offer);
+    return takeWhole(context, tx, offer, taken.stored);
   });
+  if (receipt) return receipt;
+
+  // A long item is read with no connection or lock held, and once for all repeats of its last piece.
+  return queues.finishedUploads.runOnce(caller, JSON.stringify(offer), async () => {
+    await requireReadable(context, db, offer);
+    return db.transaction(async (tx) => {
+      const taken = await takeUnlessWhole(context, tx, offer);
+      return 'stored' in taken ? takeWhole(context, tx, offer, taken.stored) : taken;
+    });
+  });
+}

@@ -1,6 +1,11 @@
+import { subtle } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { LRUCache } from 'lru-cache';
 import { OutOfSteps } from '@dustline/core/routing/frontier';
+import { readGraph, type Graph } from '@dustline/core/routing/graph';
+import { HOUR_MS } from '@dustline/core/time';
+import type { Caller } from '../fairQueue';
 import { readRegionInfo } from '../manifest';
 import type { HeightAt, OsmData, RegionOptions } from '../sources';
 import { startThreads } from '../threads';
@@ -13,14 +18,14 @@ const GRAPH_FILE = 'roads.graph';
 const MAIN_THREAD_STEPS = 30_000;
 const MAIN_THREAD_CHARS = 30_000;
 const THREADS = 2;
-const MAX_WAITING_SEARCHES = 500;
-const MAX_WAITING_LINES = 32;
+const KEPT_CORRIDORS = { max: 1000, maxSize: 128e6, ttl: HOUR_MS, ttlAutopurge: true };
 
 /** Answers the questions of the routing API, or throws a Refusal that says why it cannot. */
 export interface Roads {
-  ask<Q extends Search>(question: Q, input: Input<Q>): Promise<Answer<Search>>;
+  graph: Graph;
+  ask<Q extends Search>(question: Q, input: Input<Q>, caller?: Caller): Promise<Answer<Search>>;
   /** Takes the request's unchecked body, and answers, in JSON. */
-  askAboutLine(question: LineQuestion, json: string): Promise<string>;
+  askAboutLine(question: LineQuestion, json: string, caller?: Caller): Promise<string>;
   close(): Promise<void>;
 }
 
@@ -43,26 +48,47 @@ export async function openRoads(
   const data = await readRoadData(packDir);
   const onMainThread = roadTasks(roadAnswers(data, heightAt, MAIN_THREAD_STEPS));
   const filename = require.resolve('./roads.worker');
-  // Apart, so that a rider who is planning never waits behind another's import.
-  const [searches, lines] = [MAX_WAITING_SEARCHES, MAX_WAITING_LINES].map((maxWaiting) =>
-    startThreads<RoadTasks>(
-      { filename, workerData: data, maxThreads: THREADS, maxWaiting },
-      options,
-    ),
-  );
+  const plan = { filename, workerData: data, maxThreads: THREADS };
+  // Apart, so that a rider who is planning never waits behind an import.
+  const searches = startThreads<RoadTasks>(plan, options);
+  const lines = startThreads<RoadTasks>(plan, options);
+  const corridors = new LRUCache<string, string>({
+    ...KEPT_CORRIDORS,
+    sizeCalculation: (json) => json.length,
+  });
+
+  // Every rider of an event asks for the same one.
+  async function askAboutCorridor(
+    question: LineQuestion,
+    json: string,
+    caller: Caller | undefined,
+  ): Promise<string> {
+    const digest = await subtle.digest('SHA-256', Buffer.from(json));
+    const key = question + Buffer.from(digest).toString('base64');
+    const answer =
+      corridors.get(key) ?? (await lines.for(caller, key).run('askAboutLine', question, json));
+    corridors.set(key, answer);
+    return answer;
+  }
+
   return {
-    async ask(question, input) {
+    graph: readGraph(data.graphBytes),
+    async ask(question, input, caller) {
       try {
         return onMainThread.search(question, input);
       } catch (error) {
-        if (error instanceof OutOfSteps) return searches.run('search', question, input);
+        if (error instanceof OutOfSteps) return searches.for(caller).run('search', question, input);
         throw error;
       }
     },
-    askAboutLine: async (question, json) =>
-      question === 'elevation' && json.length <= MAIN_THREAD_CHARS
+    async askAboutLine(question, json, caller) {
+      if (question === 'graph' || question === 'graphSize') {
+        return askAboutCorridor(question, json, caller);
+      }
+      return question === 'elevation' && json.length <= MAIN_THREAD_CHARS
         ? onMainThread.askAboutLine(question, json)
-        : lines.run('askAboutLine', question, json),
+        : lines.for(caller).run('askAboutLine', question, json);
+    },
     async close() {
       await Promise.all([searches.close(), lines.close()]);
     },

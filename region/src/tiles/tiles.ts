@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { stampTile } from '@dustline/core/map/tileStamp';
 import type { RegionInfo } from '@dustline/core/schemas/region';
+import { FairQueue, type Caller } from '../fairQueue';
 import { HEIGHTS, PIXELS } from '../raster/cellKinds';
 import { buildImagery } from '../raster/imagery';
 import { openRasterStore } from '../raster/rasterStore';
@@ -11,13 +12,11 @@ import { buildFeatures } from './build/buildFeatures';
 import type { TileRequest } from './draw/layers';
 import { loadFeatureTable } from './featureTable';
 import { LABEL_ZOOMS, labelsPath, SHAPE_ZOOMS, shapesPath, type MapData } from './packFiles';
+import { styleVersion } from './serve/styleVersion';
 import { openTileCache } from './serve/tileCache';
 import { startTilePainter, TILE_THREADS } from './serve/tilePainter';
-import { createWorkQueue, type IsWanted } from './serve/workQueue';
 
-/** Raise this when the same pack would be drawn differently, so that cached tiles are left behind. */
-const STYLE_REVISION = 2;
-const MAX_WAITING_TILES = 1000;
+const MAX_WAITING_TILES = 4000;
 const DEFAULT_CACHE_MB = 1024;
 
 export interface TileOptions extends RegionOptions {
@@ -26,8 +25,10 @@ export interface TileOptions extends RegionOptions {
 }
 
 export interface Tiles {
-  /** A tile as a JPEG. It is not drawn if, when its turn comes, nobody still wants it. */
-  image(request: TileRequest, isWanted?: IsWanted): Promise<Buffer>;
+  /** Of the pack and the style together. Each tile is stamped with it. */
+  version: string;
+  /** A tile as a JPEG. It is not drawn if all who asked for it go before its turn comes. */
+  image(request: TileRequest, caller?: Caller): Promise<Buffer>;
   close(): Promise<void>;
 }
 
@@ -41,7 +42,7 @@ export async function buildTiles(
 
 export async function openTiles(
   packDir: string,
-  { version, bounds }: Pick<RegionInfo, 'version' | 'bounds'>,
+  { version: packVersion, bounds }: Pick<RegionInfo, 'version' | 'bounds'>,
   options: TileOptions,
 ): Promise<Tiles> {
   const { tileCacheDir = join(tmpdir(), 'dustline-tiles'), tileCacheMb = DEFAULT_CACHE_MB } =
@@ -60,18 +61,24 @@ export async function openTiles(
   const cache = await openTileCache(tileCacheDir, tileCacheMb * 2 ** 20);
   const painter = startTilePainter(data, options);
   // Twice the threads, so that they draw on while other tiles are encoded and stored.
-  const enqueue = createWorkQueue<Buffer>(2 * TILE_THREADS, MAX_WAITING_TILES);
+  const queue = new FairQueue({
+    slots: 2 * TILE_THREADS,
+    maxWaiting: MAX_WAITING_TILES,
+    isBrief: true,
+  });
+  const version = `${packVersion}-${styleVersion()}`;
 
   return {
-    async image(request, isWanted = () => true) {
+    version,
+    async image(request, caller) {
       const { layer, z, x, y } = request;
-      const key = `${version}-${STYLE_REVISION}-${layer}-${z}-${x}-${y}`;
+      const key = `${version}-${layer}-${z}-${x}-${y}`;
       const paintAndKeep = async (): Promise<Buffer> => {
         const image = Buffer.from(stampTile(await painter.paint(request), version));
         await cache.write(key, image);
         return image;
       };
-      return (await cache.read(key)) ?? enqueue(key, paintAndKeep, isWanted);
+      return (await cache.read(key)) ?? queue.runOnce(caller, key, paintAndKeep);
     },
     async close() {
       await painter.close();

@@ -22,7 +22,7 @@ export function startTilePainter(data: MapData, options: RegionOptions): TilePai
   return {
     // Shaded relief makes a PNG several times larger. Whole chroma keeps thin coloured lines sharp.
     paint: async (request) =>
-      sharp(await threads.run('draw', request), {
+      sharp(await threads.for().run('draw', request), {
         raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 },
       })
         .removeAlpha()
