@@ -1,11 +1,13 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Piscina } from 'piscina';
 import { practicePack } from '@dustline/dev/region/packs';
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import { readRegionInfo, writeManifest } from '../src/manifest';
 import { buildRoads, openRoads, type Roads } from '../src/roads/roads';
+import { startThreads } from '../src/threads';
 
 const SIDE = 100;
 const corner = (id: number) => ({
@@ -66,14 +68,36 @@ test('a long search moves to a worker, and its refusal comes back with its reaso
   await expect(leg).rejects.toMatchObject({ code: 'no_path' });
 });
 
-test('lines wait for a worker, and past the length of its queue are refused', async () => {
-  const geometry = practiceLine('tunnel');
-  const matches = Array.from({ length: 40 }, () =>
-    roads.askAboutLine('match', JSON.stringify({ geometry })).then(
-      () => 'matched',
-      ({ code }) => code,
-    ),
-  );
-  expect(await leavesMainThreadFree(matches[0])).toBe(true);
-  expect(new Set(await Promise.all(matches))).toEqual(new Set(['matched', 'unavailable']));
+describe('lines', () => {
+  const line = JSON.stringify({ geometry: [0, 505].map((id) => Object.values(corner(id))) });
+  const tasks = jest.spyOn(Piscina.prototype, 'run');
+  beforeEach(() => tasks.mockClear());
+
+  test('of 36 abandoned matches, only the one that had begun is worked on', async () => {
+    const gone = new AbortController();
+    const caller = { network: 'hotel', riderId: 'ana', signal: gone.signal };
+    const matches = Array.from({ length: 36 }, () => roads.askAboutLine('match', line, caller));
+    expect(await leavesMainThreadFree(matches[0])).toBe(true);
+    gone.abort();
+    await Promise.allSettled(matches);
+    expect(tasks).toHaveBeenCalledTimes(1);
+  });
+
+  test('one corridor serves sixty riders, and one who comes later', async () => {
+    const ask = (rider: number, json = line) =>
+      roads.askAboutLine('graph', json, { network: 'hotel', riderId: `rider ${rider}` });
+    const graphs = await Promise.all(Array.from({ length: 60 }, (_, rider) => ask(rider)));
+    expect(new Set([...graphs, await ask(60)]).size).toBe(1);
+    expect(tasks).toHaveBeenCalledTimes(1);
+    expect(await ask(0, JSON.stringify({ geometry: practiceLine('tunnel') }))).not.toBe(graphs[0]);
+  });
+});
+
+test('a task that never ends is stopped at its deadline, and so is the one behind it', async () => {
+  const filename = join(packDir, 'endless.js');
+  await writeFile(filename, 'module.exports = () => new Promise(() => {})');
+  const threads = startThreads<{ spin(): void }>({ filename, maxThreads: 1, deadlineMs: 50 }, {});
+  const outcomes = await Promise.allSettled([1, 2].map(() => threads.for().run('spin')));
+  expect(outcomes).toMatchObject(Array(2).fill({ reason: { code: 'unavailable' } }));
+  await threads.close();
 });
