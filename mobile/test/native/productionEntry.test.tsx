@@ -69,6 +69,10 @@ test('with no screens, batches that are shuffled and overlap are recorded in ord
   await resumeRecording();
 });
 
+test('heights are recorded above the sea, which in Andorra lies 53 m over the ellipsoid', () => {
+  expect(recordedTrip()?.points[0].ele).toBeCloseTo(1147, -0.5);
+});
+
 test('the screens then open on the map, with the recording still running', async () => {
   jest.useFakeTimers();
   render(<App />);
