@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { accountApi } from '@dustline/core/api/account';
 import { authApi } from '@dustline/core/api/auth';
 import { communityApi } from '@dustline/core/api/community';
+import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
+import { scopesApi } from '@dustline/core/api/scopes';
 import { sosApi } from '@dustline/core/api/sos';
 import { afterEdit } from '@dustline/core/library/versions';
 import type { TestRider } from '@dustline/dev/server/testLogins';
@@ -13,9 +15,11 @@ import {
   connect,
   eventOf,
   groupOf,
+  memberOf,
   quickMessage,
   raiseSos,
   shortRoute,
+  signUpAll,
 } from './support/live';
 import { testServer } from './support/server';
 
@@ -89,4 +93,41 @@ test('after deletion no table holds a row of the rider, and every session has en
   expect(await tablesMentioning(friend)).toEqual(
     expect.arrayContaining(['library_pieces', 'memberships', 'sos_alerts']),
   );
+});
+
+test('groups and events go with the account of their only member', async () => {
+  const [loner, friend] = await signUpAll(server, 'Loner', 'Friend');
+  const [kept, left, deleted] = await Promise.all([groupOf(loner), groupOf(loner), groupOf(loner)]);
+  await loner.call(scopesApi.leave, byId(left));
+  await loner.call(groupsApi.delete, byId(deleted));
+  const events = [
+    await eventOf({ state: 'live' }, loner),
+    await eventOf({ state: 'ended' }, loner),
+  ];
+  const shared = [await groupOf(loner, friend), await eventOf({ state: 'live' }, loner, friend)];
+
+  await loner.call(accountApi.remove);
+
+  const ids = [kept, left, deleted, ...events, ...shared].map(({ id }) => id);
+  expect(
+    await server.context.db.rows('SELECT id FROM scopes WHERE id = ANY($1) ORDER BY type DESC', [
+      ids,
+    ]),
+  ).toEqual(shared.map(({ id }) => ({ id })));
+});
+
+test('a removed rider does not get back in by making their account again', async () => {
+  const [olga, pest] = await signUpAll(server, 'Olga', 'Removed Rider');
+  const group = await groupOf(olga, pest);
+  const event = await eventOf({ state: 'live' }, olga, pest);
+  for (const scope of [group, event])
+    await olga.call(scopesApi.removeMember, memberOf(scope, pest));
+  await pest.call(accountApi.remove);
+  expect(await tablesMentioning(pest)).toEqual([]);
+
+  const again = await server.signIn(pest.user.email);
+  const byCode = { body: { code: event.code! } };
+  await expect(again.call(groupsApi.join, { body: group })).rejects.toThrow('has removed you');
+  await expect(again.call(eventsApi.joinByCode, byCode)).rejects.toThrow('has removed you');
+  await expect(again.call(eventsApi.join, byId(event))).rejects.toThrow('has removed you');
 });

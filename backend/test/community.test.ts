@@ -1,5 +1,6 @@
 import { authApi } from '@dustline/core/api/auth';
 import { communityApi } from '@dustline/core/api/community';
+import { groupsApi } from '@dustline/core/api/groups';
 import { travel, type LatLon } from '@dustline/core/geo/point';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { TestRider } from '@dustline/dev/server/testLogins';
@@ -61,6 +62,25 @@ test('a block hides both riders from each other until it is lifted', async () =>
   expect(await namesNear(ben, town)).toEqual([]);
   await ana.call(communityApi.unblock, byId(ben.user));
   expect(await namesNear(ben, town)).toEqual(['Ana']);
+});
+
+test('the list of blocks never shows what a rider has changed out of sight', async () => {
+  const [ana, ben] = await Promise.all([optedIn('Ana'), optedIn('Ben')]);
+  await ana.call(groupsApi.delete, byId(await groupOf(ana, ben)));
+  await ana.call(communityApi.block, byId(ben.user));
+  const body = { communityVisible: false, displayName: 'New name', vehicle: 'New bike' };
+  await ben.call(authApi.updateMe, { body });
+  expect(await ana.call(communityApi.blocked)).toEqual([
+    { id: ben.user.id, displayName: 'Ben', vehicle: 'KLR' },
+  ]);
+
+  await ben.call(communityApi.block, byId(ana.user));
+  expect(await ben.call(communityApi.blocked)).toEqual([
+    { id: ana.user.id, displayName: 'Hidden rider', vehicle: null },
+  ]);
+
+  await ana.call(communityApi.unblock, byId(ben.user));
+  await expect(ana.call(communityApi.block, byId(ben.user))).rejects.toThrow('no longer');
 });
 
 describe('two riders who approach each other', () => {

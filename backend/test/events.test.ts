@@ -1,4 +1,5 @@
 import { accountApi } from '@dustline/core/api/account';
+import { authApi } from '@dustline/core/api/auth';
 import { EVENTS_PAGE_SIZE, eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { scopesApi } from '@dustline/core/api/scopes';
@@ -78,6 +79,54 @@ test("an event's code entered as a group's says where it belongs", async () => {
   await expect(rita.call(groupsApi.join, { body: { code: code! } })).rejects.toThrow(
     'under Events',
   );
+});
+
+test('a replaced code stops working, and lets no removed rider back', async () => {
+  const [olga, rita, pest, late] = await signUpAll(server, 'Olga', 'Rita', 'Pest', 'Late');
+  const event = await eventOf({ state: 'live', listed: false }, olga, rita, pest);
+  const ritaLink = await connect(server, rita);
+  await olga.call(scopesApi.removeMember, memberOf(event, pest));
+  const { code } = await olga.call(eventsApi.replaceCode, byId(event));
+  await ritaLink.take('event:state', { event: { code } });
+
+  const [old, fresh] = [event.code!, code!].map((one) => ({ body: { code: one } }));
+  await expect(late.call(eventsApi.joinByCode, old)).rejects.toThrow('No event has this code');
+  await expect(pest.call(eventsApi.joinByCode, fresh)).rejects.toThrow('has removed you');
+  expect(await late.call(eventsApi.joinByCode, fresh)).toMatchObject({ riderCount: 3 });
+});
+
+test('while entries are closed nobody joins, from the list or by code', async () => {
+  const [olga, rita, late] = await signUpAll(server, 'Olga', 'Rita', 'Late');
+  const event = await eventOf({ state: 'live' }, olga, rita);
+  const byCode = { body: { code: event.code! } };
+  const setEntries = (closed: boolean) =>
+    olga.call(eventsApi.setEntries, { ...byId(event), body: { closed } });
+  await setEntries(true);
+  await olga.call(eventsApi.edit, { ...byId(event), body: { name: 'Four passes' } });
+  expect(await late.call(eventsApi.read, byId(event))).toMatchObject({ entriesClosed: true });
+  await expect(late.call(eventsApi.join, byId(event))).rejects.toThrow('closed entries');
+  await expect(late.call(eventsApi.joinByCode, byCode)).rejects.toThrow('closed entries');
+  expect(await rita.call(eventsApi.joinByCode, byCode)).toMatchObject({ riderCount: 2 });
+  await setEntries(false);
+  expect(await late.call(eventsApi.join, byId(event))).toMatchObject({ riderCount: 3 });
+});
+
+test('a live event remembers who joined and left, whatever they do to their account', async () => {
+  const [olga, early, snoop] = await signUpAll(server, 'Olga', 'Early', 'Snoop');
+  const event = await eventOf({ state: 'scheduled' }, olga, early);
+  await moveEvent(olga, event, 'live');
+  const visitors = async () => (await olga.call(eventsApi.read, byId(event))).visitors;
+  await early.call(scopesApi.leave, byId(event));
+  for (let visit = 0; visit < 2; visit++) {
+    await snoop.call(eventsApi.join, byId(event));
+    expect(await visitors()).toEqual([]);
+    await snoop.call(scopesApi.leave, byId(event));
+  }
+  await snoop.call(authApi.updateMe, { body: { displayName: 'New name' } });
+  expect(await visitors()).toMatchObject([{ userId: snoop.user.id, displayName: 'Snoop' }]);
+  expect((await snoop.call(eventsApi.read, byId(event))).visitors).toEqual([]);
+  await snoop.call(accountApi.remove);
+  expect(await visitors()).toMatchObject([{ userId: null, displayName: null }]);
 });
 
 test.each([

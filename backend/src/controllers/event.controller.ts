@@ -4,6 +4,8 @@ import {
   createEvent,
   editEvent,
   listUpcomingEvents,
+  replaceEventCode,
+  setEventAdmission,
   setEventRole,
   setEventState,
 } from '../services/event.service';
@@ -33,6 +35,14 @@ export const eventController: Controllers<typeof eventsApi> = {
   },
   async setRole(context, call) {
     await setEventRole(context, callerOf(call), call.params.userId, call.body.role);
+    return readEvent(context.db, call.userId, call.params.id);
+  },
+  async replaceCode(context, call) {
+    await replaceEventCode(context, callerOf(call));
+    return readEvent(context.db, call.userId, call.params.id);
+  },
+  async setEntries(context, call) {
+    await setEventAdmission(context, callerOf(call), { entriesClosed: call.body.closed });
     return readEvent(context.db, call.userId, call.params.id);
   },
   async cancel(context, call) {

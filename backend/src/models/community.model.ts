@@ -1,5 +1,6 @@
 import type { RiderCard } from '@dustline/core/api/community';
 import type { Queryable } from '../config/database';
+import { NOT_DELETED } from './scope.model';
 
 export interface Presence {
   userId: string;
@@ -81,14 +82,20 @@ export async function findVisibleAmong(
 
 export const findBlocked = (db: Queryable, userId: string): Promise<RiderCard[]> =>
   db.rows(
-    `SELECT id, display_name AS "displayName", vehicle
-     FROM blocks JOIN users ON id = blocked_id WHERE blocker_id = $1 ORDER BY display_name, id`,
+    `SELECT blocked_id AS id, coalesce(blocked_name, 'Hidden rider') AS "displayName",
+       blocked_vehicle AS vehicle
+     FROM blocks WHERE blocker_id = $1 ORDER BY blocked_name, blocked_id`,
     [userId],
   );
 
+const RIDE_TOGETHER = `EXISTS (
+  SELECT FROM memberships AS mine JOIN memberships AS theirs USING (scope_id)
+    JOIN scopes ON scopes.id = scope_id
+  WHERE mine.user_id = $1 AND theirs.user_id = $2 AND ${NOT_DELETED})`;
+
 /**
- * The list of blocks shows names, so only a rider whose name the blocker could know can be
- * blocked. False for any other.
+ * Keeps the name and vehicle that the blocker can see now, which is none if the other blocked
+ * first. False for a rider who is neither in the community nor in a scope of the blocker's.
  */
 export async function insertBlock(
   db: Queryable,
@@ -96,10 +103,11 @@ export async function insertBlock(
   otherId: string,
 ): Promise<boolean> {
   return !!(await db.row(
-    `INSERT INTO blocks SELECT $1, id FROM users
-     WHERE id = $2 AND id <> $1 AND (community_visible OR EXISTS (
-       SELECT FROM memberships AS mine JOIN memberships AS theirs USING (scope_id)
-       WHERE mine.user_id = $1 AND theirs.user_id = $2))
+    `INSERT INTO blocks SELECT $1, id, seen.* FROM users LEFT JOIN (
+       SELECT display_name, vehicle FROM users
+       WHERE id = $2 AND (${NOT_BLOCKED} OR ${RIDE_TOGETHER})
+     ) AS seen ON true
+     WHERE id = $2 AND id <> $1 AND (community_visible OR ${RIDE_TOGETHER})
      ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET blocked_id = $2 RETURNING blocked_id`,
     [userId, otherId],
   ));

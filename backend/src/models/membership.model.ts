@@ -87,10 +87,11 @@ export async function deleteMember(db: Queryable, { scopeId, userId }: MemberKey
 }
 
 export async function insertBan(db: Queryable, { scopeId, userId }: MemberKey): Promise<void> {
-  await db.rows('INSERT INTO bans SELECT $1, id FROM users WHERE id = $2 ON CONFLICT DO NOTHING', [
-    scopeId,
-    userId,
-  ]);
+  await db.rows(
+    `INSERT INTO bans SELECT $1, address_digest($1, email) FROM users WHERE id = $2
+     ON CONFLICT DO NOTHING`,
+    [scopeId, userId],
+  );
 }
 
 export async function deleteBans(db: Queryable, scopeId: string): Promise<void> {
@@ -98,4 +99,8 @@ export async function deleteBans(db: Queryable, scopeId: string): Promise<void> 
 }
 
 export const isBanned = async (db: Queryable, { scopeId, userId }: MemberKey): Promise<boolean> =>
-  !!(await db.row('SELECT FROM bans WHERE scope_id = $1 AND user_id = $2', [scopeId, userId]));
+  !!(await db.row(
+    `SELECT FROM bans, users
+     WHERE scope_id = $1 AND id = $2 AND digest = address_digest($1, email)`,
+    [scopeId, userId],
+  ));

@@ -9,16 +9,17 @@ export interface ScopeRow extends Omit<EventPlan, 'route'> {
   code: string;
   ownerId: string | null;
   state: EventState;
+  entriesClosed: boolean;
   endReason: RideEvent['endReason'];
   createdAt: string;
 }
 
 const SCOPE_FIELDS = `id, type, name, code, owner_id AS "ownerId", state, listed,
   start_at AS "startAt", meet_lat AS "meetLat", meet_lon AS "meetLon",
-  end_reason AS "endReason", created_at AS "createdAt"`;
+  entries_closed AS "entriesClosed", end_reason AS "endReason", created_at AS "createdAt"`;
 
 // A deleted group's row stays for as long as an open SOS needs its members.
-const NOT_DELETED = `NOT (type = 'group' AND state = 'ended')`;
+export const NOT_DELETED = `NOT (type = 'group' AND state = 'ended')`;
 
 export async function insertScope(
   db: Queryable,
@@ -80,15 +81,26 @@ export async function findListedEventIds(
 export async function updateScope(
   db: Queryable,
   id: string,
-  { name, code, ownerId, listed, startAt, meetLat, meetLon }: Partial<ScopeRow>,
+  { name, code, ownerId, listed, startAt, meetLat, meetLon, entriesClosed }: Partial<ScopeRow>,
 ): Promise<void> {
   await db.rows(
     `UPDATE scopes SET name = coalesce($2, name), code = coalesce($3, code),
        owner_id = coalesce($4, owner_id), listed = coalesce($5, listed),
        start_at = coalesce($6, start_at),
-       meet_lat = coalesce($7, meet_lat), meet_lon = coalesce($8, meet_lon)
+       meet_lat = coalesce($7, meet_lat), meet_lon = coalesce($8, meet_lon),
+       entries_closed = coalesce($9, entries_closed)
      WHERE id = $1`,
-    [id, name, code, ownerId, listed, startAt && new Date(startAt), meetLat, meetLon],
+    [
+      id,
+      name,
+      code,
+      ownerId,
+      listed,
+      startAt && new Date(startAt),
+      meetLat,
+      meetLon,
+      entriesClosed,
+    ],
   );
 }
 
@@ -114,6 +126,17 @@ export async function markScopeEnded(
 
 export async function deleteScope(db: Queryable, id: string): Promise<void> {
   await db.rows('DELETE FROM scopes WHERE id = $1', [id]);
+}
+
+/** Those that the rider owns or is in, and that have nobody else. */
+export async function deleteScopesOnlyOf(db: Queryable, userId: string): Promise<void> {
+  await db.rows(
+    `DELETE FROM scopes WHERE id IN (
+       SELECT id FROM scopes WHERE owner_id = $1
+       UNION ALL SELECT scope_id FROM memberships WHERE user_id = $1
+     ) AND NOT EXISTS (SELECT FROM memberships WHERE scope_id = scopes.id AND user_id <> $1)`,
+    [userId],
+  );
 }
 
 export async function deleteScopesEndedBefore(db: Queryable, moment: Date): Promise<void> {

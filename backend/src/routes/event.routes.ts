@@ -12,5 +12,7 @@ export const eventRoutes = [
   route(eventsApi.edit, eventController.edit, { perMinute: 60 }),
   route(eventsApi.setState, eventController.setState),
   route(eventsApi.setRole, eventController.setRole),
+  route(eventsApi.replaceCode, eventController.replaceCode, { perMinute: 60 }),
+  route(eventsApi.setEntries, eventController.setEntries, { perMinute: 60 }),
   route(eventsApi.cancel, eventController.cancel),
 ];

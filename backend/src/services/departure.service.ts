@@ -2,10 +2,11 @@ import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
 import { deleteLogEntriesNaming } from '../models/change.model';
 import { findBlocked, findPresence } from '../models/community.model';
+import { anonymizeLiveEntries, findLiveEntriesOf } from '../models/liveEntry.model';
 import { findScopeIdsOf } from '../models/membership.model';
 import { findPositionsOf } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
-import { lockScope } from '../models/scope.model';
+import { deleteScopesOnlyOf, lockScope } from '../models/scope.model';
 import { findAccountStanding } from '../models/session.model';
 import { findRoutesSharedBy } from '../models/sharedRoute.model';
 import { findAlertsFor, findReceiversOfOpenAlerts } from '../models/sos.model';
@@ -42,6 +43,8 @@ export const withdrawRider = (
       }
       tx.announce({ kind: 'scope', scopeId });
     }
+    await deleteScopesOnlyOf(tx, userId);
+    await anonymizeLiveEntries(tx, userId);
     await erase(tx);
   });
 
@@ -53,6 +56,7 @@ export async function togetherDataOf(
   const scopeIds = await findScopeIdsOf(db, userId, 'all');
   const scopes = (await loadScopes(db, scopeIds)).map(({ members, ...scope }) => ({
     ...scope,
+    visitors: undefined,
     membership: members.find((member) => member.userId === userId),
   }));
   const alerts = await findAlertsFor(db, userId, 'all', new Date(now()));
@@ -60,6 +64,7 @@ export async function togetherDataOf(
   return {
     groups: scopes.filter(({ type }) => type === 'group'),
     events: scopes.filter(({ type }) => type === 'event'),
+    liveEventEntries: await findLiveEntriesOf(db, userId),
     sharedRoutes: await findRoutesSharedBy(db, userId),
     lastPositions: await findPositionsOf(db, userId),
     quickMessages: (await findQuickMessages(db, scopeIds, now())).filter(isOwn),

@@ -18,7 +18,7 @@ import {
   type ScopeRow,
 } from '../models/scope.model';
 import { foundScope } from './membership.service';
-import { endScope, lockAsOwner } from './scope.service';
+import { endScope, lockAsOwner, unusedCode } from './scope.service';
 import { loadScopes } from './scopeView.service';
 import { replaceEventRoute, sharerOf } from './sharedRoute.service';
 
@@ -67,6 +67,20 @@ export async function editEvent(
     tx.announce({ kind: 'scope', scopeId: caller.scopeId });
   });
 }
+
+export const setEventAdmission = (
+  { changes }: ServerContext,
+  caller: MemberKey,
+  admission: Partial<Pick<ScopeRow, 'code' | 'entriesClosed'>>,
+): Promise<void> =>
+  changes.commit(async (tx) => {
+    refuseIfEnded(await lockAsOwner(tx, caller, 'event'));
+    await updateScope(tx, caller.scopeId, admission);
+    tx.announce({ kind: 'scope', scopeId: caller.scopeId });
+  });
+
+export const replaceEventCode = async (context: ServerContext, caller: MemberKey): Promise<void> =>
+  setEventAdmission(context, caller, { code: await unusedCode(context.db) });
 
 export const setEventState = (
   { changes, now }: ServerContext,

@@ -3,6 +3,7 @@ import { MAX_SCOPES_PER_RIDER } from '@dustline/core/api/socket';
 import type { Membership, Role, Scope } from '@dustline/core/schemas/scope';
 import type { Announcer } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
+import { deleteLiveEntry, saveLiveEntry } from '../models/liveEntry.model';
 import {
   countMembers,
   deleteMember,
@@ -81,11 +82,15 @@ function join(
     if (await isBanned(tx, newcomer)) throw new Refusal('forbidden', AFTER_REMOVAL[scope.type]);
     if (scope.state === 'draft') throw new Refusal('conflict', 'This event is not open yet.');
     if (scope.state === 'ended') throw new Refusal('conflict', 'This event has ended.');
+    if (scope.entriesClosed) {
+      throw new Refusal('conflict', 'The organizer has closed entries to this event.');
+    }
     const places = MAX_MEMBERS[scope.type];
     if ((await countMembers(tx, scope.id)) >= places) {
       throw new Refusal('limit_reached', `This ${scope.type} is full, with ${places} riders.`);
     }
     await enrol(tx, newcomer, { role: 'member', sharing: scope.state === 'live' }, now());
+    if (scope.type === 'event' && scope.state === 'live') await saveLiveEntry(tx, newcomer);
   });
 }
 
@@ -163,5 +168,6 @@ export const removeMember = (
     const removed = { scopeId: scope.id, userId };
     // Also one who has just left, or stepping out for a moment would dodge the removal.
     await insertBan(tx, removed);
+    await deleteLiveEntry(tx, removed);
     if (await findMember(tx, removed)) await dropMember(tx, scope, userId, now());
   });

@@ -1,6 +1,7 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { Group, RideEvent, Scope } from '@dustline/core/schemas/scope';
 import type { Queryable } from '../config/database';
+import { findVisitors } from '../models/liveEntry.model';
 import { findMembers, findScopeIdsOf } from '../models/membership.model';
 import { findScopes } from '../models/scope.model';
 import { findRouteCopies } from '../models/sharedRoute.model';
@@ -17,6 +18,7 @@ export async function loadScopes(db: Queryable, ids: string[], joinedIds = ids):
   const rows = await findScopes(db, ids);
   const insideIds = ids.filter((id) => joinedIds.includes(id));
   const allMembers = await findMembers(db, insideIds);
+  const visitors = await findVisitors(db, insideIds);
   const copies = await findRouteCopies(db, ids);
   return rows.map(({ id, type, name, code, createdAt, ownerId, ownerName, ...plan }): Scope => {
     const members = allMembers.filter(({ scopeId }) => scopeId === id);
@@ -29,6 +31,7 @@ export async function loadScopes(db: Queryable, ids: string[], joinedIds = ids):
       ...plan,
       type,
       code: insideIds.includes(id) ? code : null,
+      visitors: visitors.filter(({ scopeId }) => scopeId === id),
       organizerId: ownerId,
       organizerName: ownerName,
       routeId: routes[0]?.id ?? null,

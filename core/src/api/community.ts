@@ -31,6 +31,7 @@ export const communityApi = {
     body: latLonSchema,
     response: z.array(nearbyRiderSchema),
   },
+  /** Each as the caller last saw them. */
   blocked: { method: 'get', path: '/community/blocks', response: z.array(riderCardSchema) },
   /** Hides two riders from each other in the community. Groups, events and SOS are untouched. */
   block: { method: 'put', path: '/community/blocks/:id', params: idParams, response: z.null() },

@@ -71,6 +71,20 @@ export const eventsApi = {
     body: z.object({ role: z.enum(['member', 'sweeper']) }),
     response: eventSchema,
   },
+  /** The old code stops working. Riders who were removed stay out. */
+  replaceCode: {
+    method: 'post',
+    path: '/events/:id/code',
+    params: idParams,
+    response: eventSchema,
+  },
+  setEntries: {
+    method: 'put',
+    path: '/events/:id/entries',
+    params: idParams,
+    body: z.object({ closed: z.boolean() }),
+    response: eventSchema,
+  },
   /** Deletes a draft, and ends any other event as cancelled. */
   cancel: { method: 'delete', path: '/events/:id', params: idParams, response: z.null() },
 } satisfies Record<string, Endpoint>;

@@ -1,4 +1,4 @@
-import type { Membership, RideEvent, Scope } from '../schemas/scope';
+import type { Membership, RideEvent, Scope, Visitor } from '../schemas/scope';
 
 /** A rider's groups and events, by id. */
 export type Scopes = Readonly<Record<string, Scope>>;
@@ -8,6 +8,10 @@ export const isActive = (scope: Scope): boolean => scope.type === 'group' || sco
 
 export const memberOf = (scope: Scope | undefined, userId: string): Membership | undefined =>
   scope?.members.find((member) => member.userId === userId);
+
+/** Whether this is a live event that the rider organizes or sweeps. */
+export const isOnDuty = (scope: Scope | undefined, riderId: string): boolean =>
+  !!scope && isActive(scope) && (memberOf(scope, riderId)?.role ?? 'member') !== 'member';
 
 export function withoutScope(scopes: Scopes, scopeId: string): Scopes {
   return Object.fromEntries(Object.entries(scopes).filter(([id]) => id !== scopeId));
@@ -68,9 +72,32 @@ function eventNews(before: RideEvent, after: RideEvent, riderId: string): string
   ].filter((news) => news !== false);
 }
 
+/** Whoever joins a live event sees every position, so its crew hear of each, even of one who has gone. */
+function joinNotices(before: RideEvent, after: RideEvent, riderId: string): string[] {
+  if (![before, after].some((event) => isOnDuty(event, riderId))) return [];
+  const knownIds = new Set(before.members.map(({ userId }) => userId));
+  const knownVisits = new Set(before.visitors?.map(({ joinedAt }) => joinedAt));
+  const notice = (riders: Visitor[], ending: string): string[] => {
+    const names = listNames(riders.map(({ displayName }) => displayName || 'Someone'));
+    return names ? [`${names} joined ${after.name}${ending}`] : [];
+  };
+  return [
+    ...notice(
+      after.members.filter(({ userId }) => !knownIds.has(userId)),
+      '.',
+    ),
+    ...notice(
+      after.visitors?.filter(({ joinedAt }) => !knownVisits.has(joinedAt)) ?? [],
+      ' and left again.',
+    ),
+  ];
+}
+
 /** What a rider should be told of a change, however long they were away while it happened. */
 export function scopeNews(before: Scope, after: Scope | undefined, riderId: string): string[] {
-  if (before.type === 'event' && after?.type === 'event') return eventNews(before, after, riderId);
+  if (before.type === 'event' && after?.type === 'event') {
+    return [...eventNews(before, after, riderId), ...joinNotices(before, after, riderId)];
+  }
   const mattered = before.type === 'group' || ['scheduled', 'live'].includes(before.state);
   return !after && mattered ? [`You are no longer in ${before.name}.`] : [];
 }

@@ -51,9 +51,16 @@ export const groupSchema = scopeFields.extend({
 /** In the order that an event passes through them. */
 export const eventStateSchema = z.enum(['draft', 'scheduled', 'live', 'ended']);
 
+/** A rider who joined an event while it was live, and so saw its positions, and has left. */
+const visitorSchema = membershipSchema.pick({ scopeId: true, joinedAt: true }).extend({
+  /** Both are null once they have deleted their account. */
+  userId: idSchema.nullable(),
+  displayName: z.string().nullable(),
+});
+
 export const eventSchema = scopeFields.extend({
   type: z.literal('event'),
-  /** Null, and `members` is empty, for a rider who has not joined. */
+  /** Null, and `members` and `visitors` are empty, for a rider who has not joined. */
   code: z.string().nullable(),
   /** These four are null once the organizer has deleted their account. */
   organizerId: idSchema.nullable(),
@@ -67,10 +74,15 @@ export const eventSchema = scopeFields.extend({
   endReason: z.enum(['finished', 'cancelled', 'organizer-left']).nullable(),
   /** An unlisted event is found only by its code. */
   listed: z.boolean(),
+  /** Nobody can join, even with the code. */
+  entriesClosed: z.boolean(),
   riderCount: z.int(),
+  /** The latest 100, latest first. An event that a phone stored may lack the list. */
+  visitors: z.array(visitorSchema).optional(),
 });
 
 export type Membership = z.infer<typeof membershipSchema>;
+export type Visitor = z.infer<typeof visitorSchema>;
 export type Role = Membership['role'];
 export type SharedRoute = z.infer<typeof sharedRouteSchema>;
 export type Group = z.infer<typeof groupSchema>;

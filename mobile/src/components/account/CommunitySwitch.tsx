@@ -11,7 +11,7 @@ export function CommunitySwitch(
   return (
     <SwitchRow
       title="Visible to nearby riders"
-      detail={`Riders within ${reach} see your name, vehicle and rough distance, never your position. While you ride, GPS stays on to warn of oncoming riders.`}
+      detail={`Riders within ${reach}, even those who stay hidden, see your name, vehicle and rough distance, never your position. While you ride, GPS stays on to warn of oncoming riders.`}
       {...props}
     />
   );

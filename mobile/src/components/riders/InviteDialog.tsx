@@ -16,10 +16,11 @@ import { QrCode } from './QrCode';
 
 interface InviteDialogProps extends Invitation {
   name: string;
+  entriesClosed: boolean;
   close: () => void;
 }
 
-function InviteDialog({ type, code, name, close }: InviteDialogProps): ReactElement {
+function InviteDialog({ type, code, name, entriesClosed, close }: InviteDialogProps): ReactElement {
   const [copied, setCopied] = useState(false);
   const link = createURL(invitationPath({ type, code }));
   const copy = (): Promise<void> => setStringAsync(code).then(setCopied, showFailure);
@@ -28,7 +29,14 @@ function InviteDialog({ type, code, name, close }: InviteDialogProps): ReactElem
       .exchange.shareText(`Join “${name}” on Dustline with the code ${code}, or open ${link}`)
       .catch(showFailure);
   return (
-    <Dialog title="Invite riders" message="Anyone with this code can join.">
+    <Dialog
+      title="Invite riders"
+      message={
+        entriesClosed
+          ? 'Entries are closed. This code works once they are open again.'
+          : 'Anyone with this code can join.'
+      }
+    >
       <Column gap="hair" style={styles.box}>
         <AppText variant="label" color="secondary" centred>
           Invite code
@@ -55,8 +63,11 @@ function InviteDialog({ type, code, name, close }: InviteDialogProps): ReactElem
   );
 }
 
-export function showInvite({ type, code, name }: Scope): void {
-  if (code) void showDialog((close) => <InviteDialog {...{ type, code, name, close }} />);
+export function showInvite(scope: Scope): void {
+  const { type, code, name } = scope;
+  const entriesClosed = type === 'event' && scope.entriesClosed;
+  if (!code) return;
+  void showDialog((close) => <InviteDialog {...{ type, code, name, entriesClosed, close }} />);
 }
 
 const styles = StyleSheet.create({

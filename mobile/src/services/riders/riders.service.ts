@@ -1,6 +1,7 @@
 import { scopesApi } from '@dustline/core/api/scopes';
 import type { ServerMessage } from '@dustline/core/api/socket';
 import {
+  isOnDuty,
   scopeNews,
   withMember,
   withoutScope,
@@ -76,8 +77,12 @@ export function forgetScope(scopeId: string): void {
 export function rememberMember(
   update: Omit<Extract<ServerMessage, { type: 'member:update' }>, 'type'>,
 ): void {
-  if (!update.member && update.userId === currentRider().id) forgetScope(update.scopeId);
-  else change((scopes) => withMember(scopes, update));
+  const { scopeId, userId, member } = update;
+  const riderId = currentRider().id;
+  if (!member && userId === riderId) return forgetScope(scopeId);
+  change((scopes) => withMember(scopes, update));
+  // Whoever has left may now be among the event's visitors.
+  if (!member && isOnDuty(useRidersStore.getState().scopes[scopeId], riderId)) void refreshScopes();
 }
 
 export const ridersFeature: Feature = {

@@ -38,14 +38,14 @@ export async function removeMember(id: string, userId: string): Promise<void> {
   rememberMember({ scopeId: id, userId, member: null });
 }
 
+export const replaceCode = ({ id, type }: Scope): Promise<Scope> =>
+  keep(api((type === 'group' ? groupsApi : eventsApi).replaceCode, { params: { id } }));
+
 export const createGroup = (name: string): Promise<Scope> =>
   enter(api(groupsApi.create, { body: { name } }));
 
 export const renameGroup = (id: string, name: string): Promise<Scope> =>
   keep(api(groupsApi.rename, { params: { id }, body: { name } }));
-
-export const replaceGroupCode = (id: string): Promise<Scope> =>
-  keep(api(groupsApi.replaceCode, { params: { id } }));
 
 export const shareRoute = (id: string, route: Route): Promise<Scope> =>
   keep(api(groupsApi.shareRoute, { params: { id }, body: { route } }, { gzip: true }));
@@ -69,6 +69,9 @@ export const editEvent = (id: string, body: Partial<EventPlan>): Promise<Scope> 
 
 export const moveEvent = (id: string, state: EventState): Promise<Scope> =>
   keep(api(eventsApi.setState, { params: { id }, body: { state } }));
+
+export const setEntriesClosed = (id: string, closed: boolean): Promise<Scope> =>
+  keep(api(eventsApi.setEntries, { params: { id }, body: { closed } }));
 
 export const setSweeper = (id: string, userId: string, sweeps: boolean): Promise<Scope> =>
   keep(

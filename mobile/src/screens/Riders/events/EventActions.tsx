@@ -4,7 +4,12 @@ import type { RideEvent, Role } from '@dustline/core/schemas/scope';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
-import { cancelEvent, leaveScope } from '../../../services/riders/scopeChanges.service';
+import {
+  cancelEvent,
+  leaveScope,
+  setEntriesClosed,
+} from '../../../services/riders/scopeChanges.service';
+import { ReplaceCodeRow } from '../shared/ReplaceCodeRow';
 import { askToEnd } from './EndEventDialog';
 
 const askToLeave = ({ id, name, state }: RideEvent): Promise<boolean> =>
@@ -25,6 +30,23 @@ const askToDelete = ({ id }: RideEvent): Promise<boolean> =>
     confirmLabel: 'Delete',
     danger: true,
     onConfirm: () => cancelEvent(id),
+  });
+
+const askToCloseEntries = ({ id }: RideEvent): Promise<boolean> =>
+  ask({
+    title: 'Close entries?',
+    message:
+      'Nobody else can join, even with the code, until you open them again. Its riders stay in.',
+    confirmLabel: 'Close entries',
+    onConfirm: () => setEntriesClosed(id, true),
+  });
+
+const askToOpenEntries = ({ id, listed }: RideEvent): Promise<boolean> =>
+  ask({
+    title: 'Open entries?',
+    message: `${listed ? 'Every rider on Dustline' : 'Anyone with the code'} can join, and see your riders’ positions while the event is live.`,
+    confirmLabel: 'Open entries',
+    onConfirm: () => setEntriesClosed(id, false),
   });
 
 export function EventActions({ event, role }: { event: RideEvent; role: Role }): ReactElement {
@@ -52,6 +74,22 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
   }
   return (
     <Card gap="sm">
+      {event.entriesClosed ? (
+        <ListRow
+          bare
+          icon="lock-open"
+          title="Open entries"
+          onPress={() => askToOpenEntries(event)}
+        />
+      ) : (
+        <ListRow
+          bare
+          icon="lock-closed"
+          title="Close entries"
+          onPress={() => askToCloseEntries(event)}
+        />
+      )}
+      <ReplaceCodeRow scope={event} />
       {event.state === 'live' && (
         <ListRow bare icon="flag" title="End event" onPress={() => askToEnd(event, 'finish')} />
       )}

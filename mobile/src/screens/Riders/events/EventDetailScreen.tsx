@@ -33,6 +33,7 @@ import { EventActions } from './EventActions';
 import { EventFooter } from './EventFooter';
 import { EventBadges } from './EventRow';
 import { meetingMarker } from './meetingMarker';
+import { Visitors } from './Visitors';
 
 function EventPage({ event }: { event: RideEvent }): ReactElement {
   const navigation = useNavigation();
@@ -135,6 +136,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
           <Section title="Riders">
             <MemberList scope={event} />
           </Section>
+          <Visitors event={event} role={role} />
           <Section title="Manage">
             <EventActions event={event} role={role} />
           </Section>

@@ -57,6 +57,7 @@ interface EventFooterProps {
 export function EventFooter({ event, role, route }: EventFooterProps): ReactElement {
   const navigation = useNavigation();
   const openCockpit = useCockpit();
+  if (!role && event.entriesClosed) return <Banner text="The organizer has closed entries." />;
   if (!role) return <JoinButton event={event} />;
   if (event.state === 'live') {
     return (

@@ -19,6 +19,9 @@ export function EventBadges({ event }: { event: RideEvent }): ReactElement {
       {role && <Badge {...role} />}
       <Badge icon="people" label={countRiders(event.riderCount)} />
       {!event.listed && <Badge icon="eye-off" label="Unlisted" />}
+      {event.entriesClosed && event.state !== 'ended' && (
+        <Badge icon="lock-closed" label="Entries closed" />
+      )}
     </Row>
   );
 }

@@ -4,14 +4,13 @@ import { scopeNameSchema, type Group } from '@dustline/core/schemas/scope';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
-import { showInvite } from '../../../components/riders/InviteDialog';
 import {
   deleteGroup,
   leaveScope,
   renameGroup,
-  replaceGroupCode,
 } from '../../../services/riders/scopeChanges.service';
 import { useRider } from '../../../stores/sessionStore';
+import { ReplaceCodeRow } from '../shared/ReplaceCodeRow';
 
 const askToRename = ({ id, name }: Group): Promise<boolean> =>
   ask({
@@ -19,14 +18,6 @@ const askToRename = ({ id, name }: Group): Promise<boolean> =>
     confirmLabel: 'Save',
     field: { label: 'Group name', schema: scopeNameSchema, initial: name },
     onConfirm: (typed) => renameGroup(id, typed),
-  });
-
-const askToReplaceCode = ({ id }: Group): Promise<boolean> =>
-  ask({
-    title: 'Replace the code?',
-    message: 'The old code and its links stop working. Members stay in the group.',
-    confirmLabel: 'Replace',
-    onConfirm: () => replaceGroupCode(id).then(showInvite),
   });
 
 function askToLeave({ id, name, members, ownerId }: Group, isOwner: boolean): Promise<boolean> {
@@ -63,12 +54,7 @@ export function GroupActions({ group }: { group: Group }): ReactElement {
       {isOwner && (
         <>
           <ListRow bare icon="create" title="Rename group" onPress={() => askToRename(group)} />
-          <ListRow
-            bare
-            icon="refresh"
-            title="Replace code"
-            onPress={() => askToReplaceCode(group)}
-          />
+          <ReplaceCodeRow scope={group} />
         </>
       )}
       <ListRow

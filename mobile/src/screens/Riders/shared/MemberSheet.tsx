@@ -17,8 +17,10 @@ import { useRider } from '../../../stores/sessionStore';
 import { useCockpit } from './useCockpit';
 
 const AFTER_REMOVAL = {
-  group: 'They stop seeing the group at once, and its code no longer lets them in.',
-  event: 'They stop seeing the event’s riders at once, and cannot join it again.',
+  group:
+    'They stop seeing the group at once, and its code no longer lets them in. If they might use another email address, replace the code and keep it from them.',
+  event:
+    'They stop seeing the event’s riders at once, and cannot join it again. If they might use another email address, close entries.',
 };
 
 const askToRemove = ({ scopeType, scopeId, userId, displayName }: Membership): Promise<boolean> =>

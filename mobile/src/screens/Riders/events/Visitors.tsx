@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { RideEvent, Role } from '@dustline/core/schemas/scope';
+import { ListRow } from '../../../components/kit/ListRow';
+import { ask } from '../../../components/kit/prompts';
+import { Section } from '../../../components/kit/Screen';
+import { formatStart } from '../../../components/riders/wording';
+import { removeMember } from '../../../services/riders/scopeChanges.service';
+import { FoldedList } from '../shared/FoldedList';
+
+const askToKeepOut = (eventId: string, userId: string, name: string): Promise<boolean> =>
+  ask({
+    title: `Keep ${name} out?`,
+    message:
+      'While they were in, they could see your riders’ positions. They will not be able to join again with the same email address.',
+    confirmLabel: 'Keep out',
+    danger: true,
+    onConfirm: () => removeMember(eventId, userId),
+  });
+
+/** Shows the crew who joined while the event was live, and has left. */
+export function Visitors({ event, role }: { event: RideEvent; role: Role }): ReactElement | null {
+  if (role === 'member' || !event.visitors?.length) return null;
+  const canKeepOut = role === 'organizer' && event.state === 'live';
+  return (
+    <Section title="Joined and left">
+      <FoldedList>
+        {event.visitors.map(({ userId, displayName, joinedAt }) => {
+          const name = userId ? displayName || 'Unnamed rider' : 'Deleted account';
+          return (
+            <ListRow
+              key={userId ?? joinedAt}
+              icon="eye"
+              title={name}
+              detail={`Joined ${formatStart(joinedAt)}`}
+              onPress={
+                canKeepOut && userId ? () => askToKeepOut(event.id, userId, name) : undefined
+              }
+            />
+          );
+        })}
+      </FoldedList>
+    </Section>
+  );
+}
