@@ -1,9 +1,17 @@
 import { authApi } from '@dustline/core/api/auth';
+import { eventsApi } from '@dustline/core/api/events';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { presenceOf } from '@dustline/core/live/presence';
 import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
 import { apiClient } from '@dustline/dev/server/apiClient';
-import { byId, connect, groupOf, signUpAll } from '../../backend/test/support/live';
+import {
+  byId,
+  connect,
+  eventOf,
+  groupOf,
+  memberOf,
+  signUpAll,
+} from '../../backend/test/support/live';
 import { testServer } from '../../backend/test/support/server';
 import { at, ORIGIN } from '../../core/test/support/lines';
 import { livePhones, movableClock, until, type LivePhone } from './support/livePhone';
@@ -137,6 +145,24 @@ test('a community rider coming the other way is announced without a name', async
     expect(phone.state('Alert').oncoming).toMatchObject({ detail: 'Keep to your side' }),
   );
   expect(phone.state('Live').positions).toEqual({});
+});
+
+test('only the crew are told of a join while live, also if they had no signal', async () => {
+  const [olga, sam, rita, snoop] = await signUpAll(server, 'Olga', 'Sam', 'Rita', 'Snoop');
+  const event = await eventOf({ state: 'live' }, olga, sam, rita);
+  await olga.call(eventsApi.setRole, { ...memberOf(event, sam), body: { role: 'sweeper' } });
+  const phones = await phonesOf(olga, sam, rita);
+  const [organizer, sweeper, member] = phones;
+  const told = (phone: LivePhone, text: string) =>
+    until(phones, () => expect(phone.notices).toContain(text));
+  sweeper.network.setConnected(false);
+  await snoop.call(eventsApi.join, byId(event));
+  await told(organizer, 'Snoop joined Three passes.');
+  await snoop.call(scopesApi.leave, byId(event));
+  await told(organizer, 'Snoop joined Three passes and left again.');
+  sweeper.network.setConnected(true);
+  await told(sweeper, 'Snoop joined Three passes and left again.');
+  expect(member.notices.join()).not.toContain('Snoop');
 });
 
 test('a quick message waits for signal, is spoken once, and expires', async () => {
