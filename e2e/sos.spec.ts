@@ -1,7 +1,9 @@
+import type { Locator } from '@playwright/test';
 import { sosApi } from '@dustline/core/api/sos';
 import { formatCoordinates } from '@dustline/core/text/whereabouts';
-import { spots } from '@dustline/dev/region/practiceSpots';
-import { groupOf, signUpAll } from '../backend/test/support/live';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
+import { eventOf, groupOf, moveEvent, raiseSos, signUpAll } from '../backend/test/support/live';
+import { routeAlong } from '../core/test/support/routes';
 import type { BrowserPhone } from './support/browserPhone';
 import { expect, test } from './support/fixtures';
 
@@ -105,4 +107,49 @@ test('acceptance 10: an SOS raised offline is delivered once the connection retu
   await b.tap('Navigate to');
   await expect(b.page.getByRole('region', { name: 'Next cue' })).toContainText(/km.*Anna/);
   await b.inspect('sos-bearing');
+});
+
+test('nothing that opens over the cockpit blocks SOS or the next turn, or takes a tap through the lock', async ({
+  riderPhone,
+  server,
+}) => {
+  const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
+  const line = practiceLine('toHairpins', 'hairpins');
+  const event = await eventOf({ state: 'scheduled', route: routeAlong(line) }, olga, biel);
+  const phone = await riderPhone(biel);
+  const { page } = phone;
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.openTab('Riders');
+  await phone.choose('Events');
+  for (const button of [/^Three passes/, 'Navigate']) await phone.tap(button);
+  await phone.ride(line, { speedKmh: 40 });
+  const expectClearOfCue = async (overlay: Locator) => {
+    const cue = (await page.getByLabel('Next cue').boundingBox())!;
+    expect((await overlay.boundingBox())!.y).toBeGreaterThanOrEqual(cue.y + cue.height);
+    await phone.button('SOS').click({ trial: true });
+  };
+
+  await phone.tap('Ride options');
+  await phone.inspect('over-cockpit-sheet');
+  await expectClearOfCue(page.getByRole('dialog'));
+  await phone.tap('Close');
+
+  await moveEvent(olga, event, 'live');
+  await expect(phone.text('Stop to share your position')).toBeVisible();
+  await expect(phone.button('Not now')).toBeHidden();
+  await phone.tap('Lock the screen');
+  await phone.ride(line, { speedKmh: 1 });
+  await raiseSos(olga);
+  await phone.tap('Acknowledge');
+  await expectClearOfCue(sosPage(phone));
+  await phone.inspect('over-cockpit-sos');
+  await expect(sosPage(phone)).toContainText('Nobody has acknowledged it yet');
+  await phone.hold('Put aside', 1500);
+  await expect(phone.button('Not now')).toBeHidden();
+
+  await phone.hold('Hold to unlock', 1500);
+  await expectClearOfCue(page.getByRole('dialog', { name: 'Three passes is live' }));
+  await phone.inspect('over-cockpit-dialog');
+  await phone.hold('SOS', 3200);
+  await expect(sosPage(phone)).toContainText('Your SOS');
 });

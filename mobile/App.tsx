@@ -25,6 +25,7 @@ import { useStage } from './src/navigation/useStage';
 import { boot, keepTicking } from './src/services/boot.service';
 import { noteScreensStarted } from './src/services/recording/recording.service';
 import { useDialogStore } from './src/stores/dialogStore';
+import { useOverlayStore } from './src/hooks/useOverlays';
 import { useSessionStore } from './src/stores/sessionStore';
 
 const FONTS = { Inter_500Medium, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
@@ -33,7 +34,8 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 export default function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const starting = useSessionStore((state) => state.status === 'starting');
-  const behindDialog = useDialogStore((state) => state.dialogs.length > 0);
+  const locked = useOverlayStore((state) => state.locked);
+  const behindDialog = useDialogStore((state) => state.dialogs.length > 0) && !locked;
   const riding = useStage() === 'riding';
   useEffect(() => {
     void noteScreensStarted();
@@ -66,7 +68,7 @@ export default function App(): ReactElement | null {
               )}
               <GpxOverlay />
               <RidersOverlay />
-              <DialogHost />
+              {!locked && <DialogHost />}
               <NoticeHost />
             </CrashBoundary>
           </View>

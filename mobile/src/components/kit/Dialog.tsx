@@ -1,8 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDialogStore } from '../../stores/dialogStore';
+import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { Card } from './Layout';
@@ -30,31 +38,65 @@ export function Dialog({ title, message, children }: DialogProps): ReactElement 
   );
 }
 
+/** Keeps to the roomiest side of the screen's SOS button, which stays where it is. */
+function useRoomBesideSos(): ViewStyle {
+  const { width, height } = useWindowDimensions();
+  const { top, sosFrame: sos } = useOverlayStore();
+  if (!sos) return {};
+  if (width > height) return { marginRight: width - sos.x };
+  const sosBottom = sos.y + sos.height;
+  return sos.y - top >= height - sosBottom
+    ? { maxHeight: sos.y - top }
+    : { marginTop: sosBottom - top };
+}
+
+/** Holds a dialog over the screen. It covers neither SOS nor the next turn. */
+export function DialogLayer({
+  hidden,
+  children,
+}: {
+  hidden?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  useOpenOverlay('dialogs');
+  const { top, left, sosFrame } = useOverlayStore();
+  const room = useRoomBesideSos();
+  const edges = {
+    paddingTop: top || left ? space.sm : sizes.control,
+    paddingBottom: sosFrame && !room.marginTop ? space.sm : sizes.control,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" aria-hidden={hidden} style={StyleSheet.absoluteFill}>
+      <View style={[styles.scrim, { marginTop: top, marginLeft: left }]}>
+        <ScrollView
+          style={room}
+          contentContainerStyle={[styles.centre, edges]}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Entrance style={styles.frame}>{children}</Entrance>
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
 export function DialogHost(): ReactElement[] {
   const dialogs = useDialogStore((state) => state.dialogs);
   useBackButton(dialogs.at(-1)?.dismiss);
   return dialogs.map(({ id, view }, position) => (
-    <KeyboardAvoidingView
-      key={id}
-      behavior="padding"
-      aria-hidden={position < dialogs.length - 1}
-      style={[StyleSheet.absoluteFill, styles.scrim]}
-    >
-      <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-        <Entrance style={styles.frame}>{view}</Entrance>
-      </ScrollView>
-    </KeyboardAvoidingView>
+    <DialogLayer key={id} hidden={position < dialogs.length - 1}>
+      {view}
+    </DialogLayer>
   ));
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: {
     flexGrow: 1,
     justifyContent: 'center',
     alignItems: 'center',
     paddingHorizontal: space.gutter,
-    paddingVertical: sizes.control,
   },
   frame: { width: '100%', maxWidth: sizes.dialog },
   card: { padding: space.gutter, borderRadius: radius.panel },

@@ -7,9 +7,12 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, opacity, radius, sizes, space } from '../../config/theme';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
+import { SOS_SIZE, SosHoldButton } from '../live/sos/SosHoldButton';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
@@ -24,14 +27,46 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={opacity.disabled}
-  />
-);
+const SOS_ROOM = SOS_SIZE + space.sm;
+
+/** How far down the screen a sheet's room begins. */
+function useTopInset(): number {
+  const { top, sosFrame } = useOverlayStore();
+  return Math.max(top, useSafeAreaInsets().top) + (sosFrame ? SOS_ROOM + space.xs : space.section);
+}
+
+/** It leaves the next turn undimmed, and carries a map's SOS button on the sheet's top edge. */
+function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
+  const { top, left, sosFrame, sheets, dialogs, sosPages } = useOverlayStore();
+  const { animatedPosition } = props;
+  const topInset = useTopInset();
+  const restingY = sosFrame?.y ?? 0;
+  const lift = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(restingY, topInset + animatedPosition.get() - SOS_ROOM) }],
+  }));
+  return (
+    <>
+      <BottomSheetBackdrop
+        {...props}
+        style={[style, { top, left }]}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={opacity.disabled}
+      />
+      {sheets > 0 && (
+        <View
+          style={[styles.corner, left ? { width: left, bottom: 0 } : { height: top, right: 0 }]}
+        />
+      )}
+      {sosFrame && (
+        <Animated.View style={[styles.corner, styles.sos, { left: sosFrame.x }, lift]}>
+          <SosHoldButton hidden={sheets === 0 || dialogs + sosPages > 0} />
+        </Animated.View>
+      )}
+    </>
+  );
+}
+
 const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
   <View style={[style, styles.background]} />
 );
@@ -43,10 +78,13 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
   const insets = useSafeAreaInsets();
   useEffect(() => sheet.current?.present(), []);
   useBackButton(onClose);
+  useOpenOverlay('sheets');
+  const left = useOverlayStore((state) => state.left);
+  const topInset = useTopInset();
   const edges = {
     paddingRight: insets.right + space.gutter,
     paddingBottom: insets.bottom + space.gutter,
-    paddingLeft: insets.left + space.gutter,
+    paddingLeft: (left ? 0 : insets.left) + space.gutter,
   };
   return (
     <BottomSheetModal
@@ -58,7 +96,8 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
       accessibilityLabel={null}
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
-      topInset={insets.top + space.section}
+      topInset={topInset}
+      style={{ marginLeft: left }}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
@@ -83,6 +122,8 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
 }
 
 const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, left: 0 },
+  sos: { pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.ink,
     borderTopLeftRadius: radius.sheet,

@@ -1,16 +1,22 @@
 import { useEffect } from 'react';
+import { isRiding } from '@dustline/core/live/standstill';
+import { useNow } from '../../hooks/useNow';
+import { ownSighting } from '../../services/live/ownPosition.service';
 import { setSharing, startSharing } from '../../services/live/sharing.service';
 import { showDialog } from '../../stores/dialogStore';
+import { useLocationStore } from '../../stores/locationStore';
 import { useUnansweredEvent } from '../../stores/sharingStore';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { Row } from '../kit/Layout';
 
-/** Asks when an event goes live, wherever the rider is in the app, and stops asking if it ends. */
+/** Asks when an event goes live, wherever the rider is in the app, but never while they ride. */
 export function LiveOverlay(): null {
   const { id, name } = useUnansweredEvent() ?? {};
+  const now = useNow();
+  const moving = useLocationStore(() => isRiding(ownSighting(), now));
   useEffect(() => {
-    if (!id) return;
+    if (!id || moving) return;
     let withdraw: (() => void) | undefined;
     void showDialog<'share' | 'withdrawn'>((close) => {
       withdraw = () => close('withdrawn');
@@ -30,6 +36,6 @@ export function LiveOverlay(): null {
       else if (!answer) setSharing([id], false);
     });
     return withdraw;
-  }, [id, name]);
+  }, [id, name, moving]);
   return null;
 }

@@ -9,6 +9,7 @@ export function SharingSwitch({ scope }: { scope: Scope }): ReactElement | null 
   const sharing = useIsSharing(scope.id);
   const unsent = useSharingStore((state) => scope.id in state.unsent);
   if (!isActive(scope)) return null;
+  const whenOn = `Everyone in this ${scope.type} sees where you are${unsent ? ', once the server is in reach' : ''}.`;
   const whenOff = unsent
     ? 'Your last position is removed once the server is in reach.'
     : 'They cannot see you. Your SOS still reaches them.';
@@ -16,7 +17,7 @@ export function SharingSwitch({ scope }: { scope: Scope }): ReactElement | null 
     <SwitchRow
       icon="radio"
       title="Share my position"
-      detail={sharing ? `Everyone in this ${scope.type} sees where you are.` : whenOff}
+      detail={sharing ? whenOn : whenOff}
       value={sharing}
       onChange={(on) => (on ? startSharing(scope.id) : setSharing([scope.id], false))}
     />

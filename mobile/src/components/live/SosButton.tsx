@@ -1,67 +1,40 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { colors, radius, sizes, space } from '../../config/theme';
-import { openCases, showCase, useSosPromptStore } from '../../stores/sosStore';
-import { AppText } from '../kit/AppText';
-import { HoldRing } from './sos/HoldRing';
-import { useSosAudience } from './sos/useSosAudience';
-import { useSosHold } from './sos/useSosHold';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useOverlayStore } from '../../hooks/useOverlays';
+import { Column } from '../kit/Layout';
+import { SosHoldButton } from './sos/SosHoldButton';
 
-interface SosButtonProps {
-  /** Ignores short presses, which under a touch lock may be rain. */
-  holdOnly?: boolean;
-}
-
-function openSosPage(): void {
-  const own = openCases().find(({ mine }) => mine);
-  if (own) showCase(own.id);
-  else useSosPromptStore.setState({ briefing: true });
-}
-
-export function SosButton({ holdOnly }: SosButtonProps): ReactElement {
-  const progress = useSosPromptStore((state) => state.holdProgress ?? 0);
-  const audience = useSosAudience();
+/** A map's SOS button. Whatever opens over the map shows it again on top. */
+export function SosButton({ holdOnly }: { holdOnly?: boolean }): ReactElement {
+  const place = useRef<View>(null);
+  const focused = useIsFocused();
+  const screen = useSafeAreaFrame();
+  const top = useOverlayStore((state) => state.top);
+  const overlays = useOverlayStore(({ dialogs, sheets, sosPages }) => dialogs + sheets + sosPages);
+  useEffect(() => {
+    let wanted = focused;
+    place.current?.measureInWindow((x, y, width, height) => {
+      if (wanted) useOverlayStore.setState({ sosFrame: { x, y, width, height } });
+    });
+    return () => void (wanted = false);
+  }, [focused, overlays, screen, top]);
+  useFocusEffect(useCallback(() => () => useOverlayStore.setState({ sosFrame: undefined }), []));
   return (
-    <Pressable
-      role="button"
-      aria-label="SOS"
-      accessibilityHint={
-        audience ? `Hold for 3 seconds to alert ${audience}` : 'Nobody would receive it'
-      }
-      pressRetentionOffset={sizes.control}
-      onPress={holdOnly ? undefined : openSosPage}
-      {...useSosHold()}
-      style={styles.button}
-    >
-      <HoldRing size={sizes.control + space.sm} progress={progress}>
-        <AppText variant="section" allowFontScaling={false} selectable={false}>
-          SOS
-        </AppText>
-      </HoldRing>
-      {!audience && (
-        <AppText
-          variant="tag"
-          allowFontScaling={false}
-          selectable={false}
-          centred
-          style={styles.alone}
-        >
-          No riders
-        </AppText>
-      )}
-    </Pressable>
+    <View ref={place} collapsable={false}>
+      <SosHoldButton holdOnly={holdOnly} hidden={overlays > 0} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { borderRadius: radius.round, backgroundColor: colors.sos },
-  alone: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: -space.hair,
-    borderRadius: radius.tag,
-    overflow: 'hidden',
-    backgroundColor: colors.ink,
-  },
-});
+/** The map's SOS button, in its own place but above the open dialogs. */
+export function SosAboveDialogs(): ReactElement | null {
+  const { sosFrame, dialogs, sosPages } = useOverlayStore();
+  if (!sosFrame) return null;
+  return (
+    <Column style={{ position: 'absolute', top: sosFrame.y, left: sosFrame.x }}>
+      <SosHoldButton hidden={dialogs === 0 || sosPages > 0} />
+    </Column>
+  );
+}

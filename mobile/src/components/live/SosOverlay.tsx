@@ -5,6 +5,7 @@ import { ReceivedSos } from './sos/ReceivedSos';
 import { SentSos } from './sos/SentSos';
 import { SosBriefing } from './sos/SosBriefing';
 import { SosStrip } from './sos/SosStrip';
+import { SosAboveDialogs } from './SosButton';
 
 /** Above everything else in the app. Of several alerts, the newest has the screen. */
 export function SosOverlay(): ReactElement {
@@ -13,6 +14,7 @@ export function SosOverlay(): ReactElement {
   const front = cases.filter(({ aside }) => !aside).at(-1);
   return (
     <>
+      <SosAboveDialogs />
       {!front && cases.length > 0 && <SosStrip cases={cases} />}
       {!front && briefing && <SosBriefing />}
       {front?.mine && <SentSos key={front.id} sos={front} />}

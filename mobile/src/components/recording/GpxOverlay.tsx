@@ -1,13 +1,11 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../config/theme';
 import { useStage } from '../../navigation/useStage';
 import { phone } from '../../platform/phone';
 import type { IncomingFile } from '../../platform/storage';
 import { holdFile, takeHeldFiles } from '../../services/library/openedFiles.service';
 import { useImportStore } from '../../stores/importStore';
 import { showFailure } from '../../utils/errors';
-import { Dialog } from '../kit/Dialog';
+import { Dialog, DialogLayer } from '../kit/Dialog';
 import { ProgressBar } from '../kit/ProgressBar';
 import { useGpxImport } from './useGpxImport';
 
@@ -26,14 +24,10 @@ export function GpxOverlay(): ReactElement | null {
   const progress = useImportStore((state) => state.progress);
   if (!progress) return null;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <DialogLayer>
       <Dialog title="Importing" message={progress.fileName}>
         <ProgressBar label="Importing" fraction={progress.fraction} />
       </Dialog>
-    </View>
+    </DialogLayer>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim, justifyContent: 'center', padding: space.gutter },
-});

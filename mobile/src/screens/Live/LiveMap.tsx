@@ -27,7 +27,7 @@ import { useLocationStore } from '../../stores/locationStore';
 import { useMapStore } from '../../stores/mapStore';
 import { useOnline } from '../../stores/networkStore';
 import { useRider } from '../../stores/sessionStore';
-import { useIsSharing, useSharedScopes } from '../../stores/sharingStore';
+import { useIsSharing, useSharedScopes, useSharingStore } from '../../stores/sharingStore';
 import { RiderFinder } from './RiderFinder';
 import { useRidersCamera } from './useRidersCamera';
 
@@ -45,6 +45,7 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   );
   const fix = useLocationStore((state) => state.fix);
   const sharing = useIsSharing(scope.id);
+  const unsent = useSharingStore((state) => scope.id in state.unsent);
   const sharesHereOnly = useSharedScopes().length === 1 && sharing;
   const isCrew = ROLE_TAGS[memberOf(scope, useRider().id)?.role ?? 'member'] !== undefined;
 
@@ -97,7 +98,7 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
             {!sharesHereOnly && <SharingIndicator />}
             {!sharing && (
               <Banner
-                text="They cannot see you."
+                text={unsent ? 'They may still see your last position.' : 'They cannot see you.'}
                 action={{ label: 'Share', onPress: () => startSharing(scope.id) }}
               />
             )}

@@ -12,6 +12,7 @@ import { useHeight } from '../../hooks/useHeight';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { phone } from '../../platform/phone';
 import { useIsNavigating } from '../../stores/guidanceStore';
+import { useScreenNeeds } from '../../hooks/useOverlays';
 import { CockpitMap } from './CockpitMap';
 import { CuePanel } from './CuePanel';
 import { MapControls } from './MapControls';
@@ -38,6 +39,8 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
   useBackButton(locked ? ignore : undefined);
 
   const isLandscape = !!screen && screen.width > screen.height;
+  const { x = 0, y = 0 } = opening ?? {};
+  useScreenNeeds({ locked, top: isLandscape ? 0 : y, left: isLandscape ? x : 0 });
   const edges = {
     paddingTop: insets.top + space.sm,
     paddingRight: insets.right + space.sm,

@@ -9,9 +9,12 @@ import {
   STANDSTILL_HOURS,
   trackStandstill,
 } from '@dustline/core/live/standstill';
+import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../../platform/phone';
+import { raiseAlert } from '../../stores/alertStore';
 import { useLiveStore } from '../../stores/liveStore';
 import { useLocationStore } from '../../stores/locationStore';
+import { useNetworkStore } from '../../stores/networkStore';
 import { showNotice } from '../../stores/noticeStore';
 import { activeScopes, useRidersStore } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
@@ -26,6 +29,8 @@ import { rememberMember } from '../riders/riders.service';
 import { keptStore } from './keptStore.service';
 import { tellNews } from './news.service';
 import { ownSighting } from './ownPosition.service';
+
+const BANNER_MS = 12 * SECOND_MS;
 
 const kept = keptStore(useSharingStore, 'sharing');
 let delivery: Errand | undefined;
@@ -66,9 +71,10 @@ function followAudience(): void {
   if (added.length === 0) return;
   markAnswered(sharedIds);
   useSharingStore.setState({ standstill: { since: Date.now() } });
-  showNotice(`${listNames(added.map(({ name }) => name))} can now see where you are.`, {
-    tone: 'success',
-  });
+  const names = listNames(added.map(({ name }) => name));
+  if (useNetworkStore.getState().online) {
+    showNotice(`${names} can now see where you are.`, { tone: 'success' });
+  } else showNotice(`${names} will see where you are once you have signal.`);
 }
 
 function markAnswered(scopeIds: readonly string[]): void {
@@ -102,7 +108,10 @@ export function stopAllSharing(): void {
     if (communityVisible) updateProfile({ communityVisible: on }).catch(phone().reportError);
   };
   switchAll(false);
-  showNotice('You have stopped sharing your position.', {
+  const text = useNetworkStore.getState().online
+    ? 'You have stopped sharing your position.'
+    : 'Sharing has stopped. Your last position shows until you have signal.';
+  showNotice(text, {
     action: { label: 'Undo', onPress: () => switchAll(true) },
   });
 }
@@ -157,7 +166,12 @@ function followScopes(before: Scopes): void {
   for (const { id, name } of unshared) {
     if (!before[id] || isActive(before[id])) continue;
     const body = 'Open Dustline to share your position with the ride.';
-    void phone().signals.notify({ id, title: `${name} is live`, body });
+    const title = `${name} is live`;
+    void phone().signals.notify({ id, title, body });
+    if (!isRiding(ownSighting(), Date.now())) continue;
+    const detail = 'Stop to share your position';
+    const expiresAt = Date.now() + BANNER_MS;
+    raiseAlert({ kind: 'message', title, detail, speech: `${title}. ${detail}.`, expiresAt });
   }
 }
 

@@ -16,6 +16,7 @@ import { Button } from '../../kit/Button';
 import { Card, Row } from '../../kit/Layout';
 import { CoordinatesCard } from './CoordinatesCard';
 import { SceneMap } from './SceneMap';
+import { SosHoldButton } from './SosHoldButton';
 import { SosPage } from './SosPage';
 import { TwoStepButton } from './TwoStepButton';
 
@@ -46,6 +47,7 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
       title={sosTitle(sos)}
       subtitle={`${reason ? SOS_REASONS[reason] : 'Needs help'} · ${formatAge(now - sos.heldAt)}`}
       leave={{ icon: 'chevron-down', label: 'Put aside', onPress: () => putSosAside(id) }}
+      corner={<SosHoldButton holdOnly />}
       footer={
         <Row gap="sm">
           {!acknowledged && (

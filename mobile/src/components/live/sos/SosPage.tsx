@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SOS_DISCLAIMER } from '@dustline/core/text/sos';
 import { colors, space } from '../../../config/theme';
 import { useBackButton } from '../../../hooks/useBackButton';
+import { useOpenOverlay, useOverlayStore } from '../../../hooks/useOverlays';
 import { AppText } from '../../kit/AppText';
 import type { IconName } from '../../kit/Icon';
 import { Column, Row } from '../../kit/Layout';
@@ -13,14 +14,32 @@ interface SosPageProps {
   title: string;
   subtitle: string;
   leave: { icon: IconName; label: string; onPress: () => void };
+  /** Stands beside the button that leaves. */
+  corner?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** The red, full-screen frame of everything that concerns an SOS. */
-export function SosPage({ title, subtitle, leave, footer, children }: SosPageProps): ReactElement {
+/** The red frame of everything that concerns an SOS. It fills the screen, but for the next turn. */
+export function SosPage({
+  title,
+  subtitle,
+  leave,
+  corner,
+  footer,
+  children,
+}: SosPageProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const edges = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  useOpenOverlay('sosPages');
+  const clear = useOverlayStore();
+  const edges = {
+    top: clear.top,
+    left: clear.left,
+    paddingTop: clear.top ? 0 : top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: clear.left ? 0 : left,
+  };
   useBackButton(leave.onPress);
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -30,19 +49,25 @@ export function SosPage({ title, subtitle, leave, footer, children }: SosPagePro
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.page, edges]}
     >
-      <Row style={styles.band}>
+      <Row gap="sm" style={styles.band}>
         <Column grow gap="hair">
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText role="heading" variant={corner ? 'heading' : 'title'} numberOfLines={3}>
             {title}
           </AppText>
           <AppText variant="section">{subtitle}</AppText>
         </Column>
+        {corner}
         <RoundButton {...leave} />
       </Row>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       <Column gap="sm" style={styles.band}>
+        {clear.locked && (
+          <AppText variant="row" centred>
+            Locked: hold a button to use it
+          </AppText>
+        )}
         {footer}
         <AppText variant="ride" centred>
           {SOS_DISCLAIMER}

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/kit/States';
 import { askForLocation, canLocate } from '../../../services/location.service';
 import { updateProfile } from '../../../services/account/profile.service';
 import { useLocationStore } from '../../../stores/locationStore';
-import { useRider } from '../../../stores/sessionStore';
+import { useRider, useSessionStore } from '../../../stores/sessionStore';
 import { showFailure } from '../../../utils/errors';
 import { NearbyRiders } from './NearbyRiders';
 
@@ -33,6 +33,9 @@ function Neighbourhood(): ReactElement {
 export function CommunityList(): ReactElement {
   const navigation = useNavigation();
   const { communityVisible } = useRider();
+  const stillListed = useSessionStore(
+    ({ unsyncedProfile }) => unsyncedProfile.communityVisible === false,
+  );
   const [looking, setLooking] = useState(false);
   const setVisible = (visible: boolean): void => {
     updateProfile({ communityVisible: visible }).catch(showFailure);
@@ -45,7 +48,13 @@ export function CommunityList(): ReactElement {
   return (
     <ScrollView contentContainerStyle={pageContent}>
       <CommunitySwitch value={communityVisible} onChange={setVisible} />
-      {communityVisible || looking ? (
+      {stillListed ? (
+        <EmptyState
+          icon="hourglass"
+          title="Not hidden yet"
+          detail="This phone sends nothing more. Nearby riders may see you listed until the server is in reach."
+        />
+      ) : communityVisible || looking ? (
         <Neighbourhood />
       ) : (
         <EmptyState
