@@ -14,7 +14,7 @@ const OPPOSED_DEG = 120;
 // On the scale of the tracker's own costs.
 const COST = { ridingOnUnseen: 1, againstHeading: 10, hopeless: 9 };
 
-const canReach = (from: Guess, to: Guess): boolean =>
+export const canReach = (from: Guess, to: Guess): boolean =>
   Math.abs(to.atM - from.atM) <=
   SLACK_M + (BRISK_MPS * Math.abs(to.seen.t - from.seen.t)) / SECOND_MS;
 

@@ -11,25 +11,38 @@ import {
   type Placement,
 } from '../navigation/placement';
 import { SECOND_MS } from '../time';
-import { placeRider } from './placeRider';
+import { canReach, placeRider } from './placeRider';
 
 /** Twice the navigator's limit, since a report does not say how good its fix was. */
 export const OFF_ROUTE_M = 2 * ON_LINE_M;
 const END_STRETCH_M = 2 * START_ZONE_M;
-const WELL_OUT_M = 5000;
 const OUT_AGAIN_M = 2000;
+const SHARE_TO_FINISH = 0.75;
+/** Whoever turns up farther on than this may as well have come the other way. */
+const LONGEST_UNSEEN_SHARE = 0.6;
 
 /** How far round an event's route one rider has come. Plain JSON, so that it can be stored. */
 export interface Progress {
   placement: Placement;
   /** When the last sighting was, and how far from the line. */
   last?: { t: number; offsetM: number };
-  /** Has been seen far from both ends, which tells a loop's finish from its start. */
-  beenOut: boolean;
+  /** The part of the route ridden forwards, less what was ridden back. */
+  forwardShare?: number;
+  /** Has reached the finish by riding the route. */
+  gotRound?: boolean;
+  /** Got round, and has not gone out on the route again. */
   finished: boolean;
 }
 
-export const NOT_STARTED: Progress = { placement: UNPLACED, beenOut: false, finished: false };
+export const NOT_STARTED: Progress = { placement: UNPLACED, finished: false };
+
+/** The part of the route that lies between two placements, if a rider can have ridden it. */
+function shareBetween({ lengthM }: PassFinder, before: Placement, after: Placement): number {
+  const [from, to] = [before.guesses.at(0), after.guesses.at(0)];
+  if (!from || !to || !canReach(from, to)) return 0;
+  const share = (to.atM - from.atM) / lengthM;
+  return share <= LONGEST_UNSEEN_SHARE ? share : 0;
+}
 
 export function trackProgress(finder: PassFinder, before: Progress, sighting: Sighting): Progress {
   // Each reconnection brings the last report again, timed a little differently.
@@ -46,20 +59,29 @@ export function trackProgress(finder: PassFinder, before: Progress, sighting: Si
   const toFinishM = distanceM(seen, finder.pointAt(finder.lengthM));
   const isMidRoute =
     fromEndsM > END_STRETCH_M && distanceM(seen, finder.pointAt(atM)) <= END_STRETCH_M;
-  if (toFinishM <= START_ZONE_M && !isMidRoute) {
-    const loops = isLoop(finder);
-    const finished = !loops || before.beenOut || before.finished;
-    return { placement: loops ? placedAt(0, seen) : placement, last, beenOut: false, finished };
+  const atFinish = toFinishM <= START_ZONE_M && !isMidRoute;
+  const reached = atFinish ? placedAt(finder.lengthM, seen) : placement;
+  const { forwardShare: shareBefore = 0, gotRound = before.finished } = before;
+  const forwardShare = Math.max(0, shareBefore + shareBetween(finder, before.placement, reached));
+  if (atFinish) {
+    const finished = gotRound || forwardShare >= SHARE_TO_FINISH;
+    const progress = { placement, last, forwardShare, gotRound: finished, finished };
+    return isLoop(finder)
+      ? { ...progress, placement: placedAt(0, seen), forwardShare: 0 }
+      : progress;
   }
-  const followsLine = offsetM <= OFF_ROUTE_M && placement.guesses[0]?.direction > 0;
-  return {
-    placement,
-    last,
-    beenOut: before.beenOut || fromEndsM >= Math.min(WELL_OUT_M, finder.lengthM / 4),
-    finished: before.finished && !(followsLine && toFinishM > OUT_AGAIN_M),
-  };
+  // A finisher who turns off near the finish is bound for a bed, and not for another lap.
+  const isOutAgain =
+    offsetM <= OFF_ROUTE_M
+      ? toFinishM > END_STRETCH_M
+      : placement.guesses.length > 0 &&
+        distanceM(finder.pointAt(atM), finder.pointAt(finder.lengthM)) > OUT_AGAIN_M;
+  return { placement, last, forwardShare, gotRound, finished: gotRound && !isOutAgain };
 }
 
-/** What is kept of a rider who stopped sharing: whether they got round, and no position. */
-export const withoutPosition = (progress: Progress): Progress =>
-  progress.last ? { ...progress, placement: UNPLACED, last: undefined } : progress;
+/** What is kept of a rider who stopped sharing: roughly how much they rode, and no position. */
+export function withoutPosition(progress: Progress): Progress {
+  if (!progress.last) return progress;
+  const forwardShare = Math.floor((progress.forwardShare ?? 0) * 10) / 10;
+  return { ...progress, placement: UNPLACED, last: undefined, forwardShare };
+}
