@@ -60,6 +60,18 @@ export async function insertRouteCopy(
   );
 }
 
+/** Whether a stored copy differs from this one in nothing but its id. */
+export const isSameRoute = async (
+  db: Queryable,
+  storedId: string,
+  { outline, json }: { outline: SharedRoute; json: string },
+): Promise<boolean> =>
+  !!(await db.row('SELECT FROM shared_routes WHERE id = $1 AND replace(route, id::text, $2) = $3', [
+    storedId,
+    outline.id,
+    json,
+  ]));
+
 export async function deleteRouteCopy(db: Queryable, id: string): Promise<void> {
   await db.rows('DELETE FROM shared_routes WHERE id = $1', [id]);
 }

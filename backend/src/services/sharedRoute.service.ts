@@ -10,6 +10,7 @@ import {
   findRouteCopies,
   findSharedRoute,
   insertRouteCopy,
+  isSameRoute,
 } from '../models/sharedRoute.model';
 import { lockAsMember } from './scope.service';
 import { readScope } from './scopeView.service';
@@ -54,6 +55,7 @@ export async function shareRoute(
     const earlier = copies.find(
       ({ sourceId, outline }) => sourceId === route.sourceId && outline.ownerId === caller.userId,
     );
+    if (earlier && (await isSameRoute(tx, earlier.outline.id, route))) return;
     if (earlier) await deleteRouteCopy(tx, earlier.outline.id);
     else if (copies.length >= MAX_GROUP_ROUTES) {
       throw new Refusal(

@@ -104,12 +104,12 @@ export async function saveDraft(name: string): Promise<Route> {
 }
 
 /** Saves a route, the rider's own or a shared one, as a new route of theirs. */
-export async function saveCopy(route: Route, suffix = ''): Promise<Route> {
+export async function saveCopy(route: Route, suffix = '', id = newId()): Promise<Route> {
   const now = new Date().toISOString();
   const name = shorten(route.name, MAX_NAME_LENGTH - suffix.length) + suffix;
   const copy = {
     ...route,
-    id: newId(),
+    id,
     ownerId: currentRider().id,
     name,
     createdAt: now,
