@@ -1,5 +1,5 @@
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
-import { crewBoard, isStillOut } from '../src/crew/board';
+import { crewBoard, isStillOut, needsAttention } from '../src/crew/board';
 import { NOT_STARTED, trackProgress, withoutPosition, type Progress } from '../src/crew/progress';
 import { bearingDeg, toLinePoint, travel, type LinePoint } from '../src/geo/point';
 import { holdPosition, type HeldPosition } from '../src/live/heldPosition';
@@ -23,6 +23,7 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
   const random = seededRandom(everyS);
   const positions: Record<string, HeldPosition> = {};
   const progress: Record<string, Progress> = {};
+  const messages: any[] = [];
   let now = 0;
 
   function see(userId: string, atM: number, { way = 1, asideM = 0 } = {}) {
@@ -59,12 +60,13 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
       meetLon: meeting.lon,
       route: { distanceM: finder.lengthM },
     };
-    return crewBoard(event, { positions, progress }, viewer, now);
+    return crewBoard(event, { positions, progress, messages }, viewer, now);
   }
   return {
     see,
     ride,
     board,
+    say: (senderId: string, kind: string) => messages.push({ senderId, kind }),
     lengthM: finder.lengthM,
     wait: (minutes: number) => (now += minutes * MINUTE_MS),
     of: (userId: string, viewer?: string) =>
@@ -231,4 +233,79 @@ test('a finisher stays finished at the hotel and after sharing stops, but not on
   ride('again', 0, 3000);
   expect(board().entries.filter(isStillOut)).toEqual([of('again')]);
   expect([of('hotel').standing, of('private').standing]).toEqual(['finished', 'finished']);
+});
+
+describe('finishing takes the route ridden forwards', () => {
+  const LONG_LOOP = through([0, 0], [0, 8750], [8750, 8750], [8750, 0], [0, 0]);
+
+  test('one who came to the meeting backwards, and then fell silent, is to be checked', () => {
+    const { ride, of, board } = eventOn(LONG_LOOP);
+    ride('rider', 5400, 0);
+    expect(of('rider').standing).toBe('waiting');
+    ride('rider', 0, 1500);
+    ride('sweeper', 0, 4200);
+    expect(of('rider')).toMatchObject({ standing: 'silent', behindM: near(2700) });
+    expect(board().entries.filter(isStillOut)).toContainEqual(of('rider'));
+  });
+
+  test('being at the finish when the event goes live is not finishing', () => {
+    const { see, wait, of, lengthM } = eventOn(ONE_WAY);
+    see('rider', lengthM - 5, { way: 0 });
+    wait(5);
+    expect(of('rider').standing).toBe('silent');
+  });
+
+  test('nor is a lap the wrong way, or turning back, seen or unseen', () => {
+    const { ride, see, wait, of, lengthM } = eventOn(LONG_LOOP);
+    ride('wrong way', lengthM, 0);
+    ride('turned back', 0, 15_000);
+    ride('turned back', 15_000, 0);
+    ride('unseen', 0, 9000);
+    wait(60);
+    see('unseen', 0, { way: 0 });
+    expect(['wrong way', 'turned back', 'unseen'].filter((name) => of(name).finished)).toEqual([]);
+  });
+
+  test('a dead zone of half the route does not cost the finish', () => {
+    const { ride, wait, of, lengthM } = eventOn(LONG_LOOP);
+    ride('rider', 0, 8000);
+    wait(40);
+    ride('rider', 26_000, lengthM);
+    expect(of('rider').finished).toBe(true);
+  });
+
+  test('a finisher who rides back to help is out until they return', () => {
+    const { ride, wait, of, lengthM } = eventOn(ONE_WAY);
+    ride('rider', 0, lengthM);
+    ride('rider', lengthM, lengthM - 1000);
+    wait(5);
+    expect(of('rider').standing).toBe('silent');
+    ride('rider', lengthM - 1000, lengthM);
+    expect(of('rider').finished).toBe(true);
+  });
+});
+
+test('riders who wait at the start or the meeting point need no checking', () => {
+  const { see, wait, board } = eventOn(LOOP, { meeting: at(-600, 40) });
+  see('at the meeting', 40);
+  for (const minutes of [0, 20]) {
+    wait(minutes);
+    see('sweeper', 10, { way: 0 });
+    see('at the meeting', 40, { way: 0, asideM: 600 });
+  }
+  expect(board().entries.map(({ standing }) => standing)).toEqual(['waiting', 'waiting']);
+  expect(board().entries.filter(needsAttention)).toEqual([]);
+});
+
+test('a puncture marks its rider, silent or not, until they say that all is well', () => {
+  const { see, say, wait, of } = eventOn(ONE_WAY);
+  see('rider', 4000, { way: 0 });
+  say('rider', 'puncture');
+  say('rider', 'track-blocked');
+  expect([of('rider').standing, needsAttention(of('rider'))]).toEqual(['needs-help', true]);
+  wait(3);
+  expect(of('rider')).toMatchObject({ standing: 'silent', trouble: { kind: 'puncture' } });
+  say('rider', 'all-ok');
+  see('rider', 4200);
+  expect(of('rider')).toMatchObject({ standing: 'riding', trouble: undefined });
 });

@@ -64,7 +64,7 @@ test('progress is followed with the board closed, over a restart, and without si
   sweeper.network.setConnected(true);
   const route = routeAlong([at(0, 6000), at(0, -3000)].map(toLinePoint));
   await olga.call(eventsApi.edit, { ...byId(event), body: { route } });
-  await until(phones, () => expect(standings().Fast).toEqual(['riding', -4]));
+  await until(phones, () => expect(standings().Fast).toEqual(['waiting', -4]));
 
   const whileLive = storedProgress().length;
   await moveEvent(olga, event, 'ended');

@@ -1,7 +1,7 @@
 import type { ServerMessage } from '@dustline/core/api/socket';
 import type { ServerContext } from '../config/context';
 import type { AlertChange } from '../models/change.model';
-import { findAlertWithAudience } from '../models/sos.model';
+import { alertSeenFrom, findAlertWithAudience } from '../models/sos.model';
 import { readOpenAlerts } from '../services/sos.service';
 import { frameOf } from './link';
 import type { OnlineRiders } from './onlineRiders';
@@ -39,7 +39,7 @@ export class AlertNews {
     });
   }
 
-  private async deliver({ kind, alertId }: AlertChange): Promise<void> {
+  private async deliver({ kind, alertId, closing }: AlertChange): Promise<void> {
     const { db, sosDb, now } = this.context;
     const found = await findAlertWithAudience(
       kind === 'sos' ? sosDb : db,
@@ -50,7 +50,8 @@ export class AlertNews {
     const { audience, ...alert } = found;
     const type = kind === 'sos:ack' ? kind : 'sos';
     for (const { userIds, ...viewpoint } of audience) {
-      const frame = frameOf({ type, alert: { ...alert, ...viewpoint } });
+      if (viewpoint.closed && !closing) continue;
+      const frame = frameOf({ type, alert: alertSeenFrom({ ...alert, ...viewpoint }) });
       for (const userId of userIds) {
         if (kind === 'sos:received' && userId !== alert.senderId) continue;
         void this.riderTurns.take(userId, () => this.riders.sendFrame(userId, frame));

@@ -59,6 +59,8 @@ export async function applyChange(
     case 'joined':
     case 'member':
       return scopeNews.memberChanged(change, change.kind === 'joined');
+    case 'positionRemoved':
+      return scopeNews.positionRemoved(change);
     case 'quick':
       return scopeNews.quickMessageSent(change.scopeId, change.messageId);
     case 'sos':

@@ -37,7 +37,10 @@ export class Room {
   setMember(userId: string, member: Membership | undefined): void {
     if (member) this.roster.set(userId, member.sharing);
     else this.roster.delete(userId);
-    if (member?.sharing) return;
+    if (!member?.sharing) this.removePosition(userId);
+  }
+
+  removePosition(userId: string): void {
     this.positions.delete(userId);
     this.movedIds.delete(userId);
     // The rest of a batch that is on its way out is encoded again, without them.

@@ -2,6 +2,7 @@ import type { ServerMessage } from '@dustline/core/api/socket';
 import type { Membership, Scope } from '@dustline/core/schemas/scope';
 import type { ServerContext } from '../config/context';
 import { findMember, type MemberKey } from '../models/membership.model';
+import { deletePosition } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
 import { loadScopes } from '../services/scopeView.service';
 import type { OnlineRiders } from './onlineRiders';
@@ -50,6 +51,17 @@ export class ScopeNews {
       if (!member) this.riders.send(userId, memberUpdate({ scopeId, userId }));
       else if (hasJoined && this.riders.has(userId)) await this.welcome(member);
       await room?.broadcast(memberUpdate({ scopeId, userId }, member));
+    });
+  }
+
+  positionRemoved({ scopeId, userId }: MemberKey): Promise<void> {
+    return this.rooms.turns.take(scopeId, async () => {
+      const room = this.rooms.get(scopeId);
+      if (!room?.positions.has(userId)) return;
+      room.removePosition(userId);
+      await room.broadcast(room.allPositions());
+      // This server may have saved it again before it heard.
+      await deletePosition(this.context.db, { scopeId, userId });
     });
   }
 

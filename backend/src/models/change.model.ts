@@ -3,6 +3,8 @@ import type { Queryable } from '../config/database';
 export interface AlertChange {
   kind: 'sos' | 'sos:ack' | 'sos:received';
   alertId: string;
+  /** It was closed in some scope, which is the last that the riders there hear of it. */
+  closing?: boolean;
 }
 
 /** Names what changed, never its content: whoever applies it reads the present state. */
@@ -10,7 +12,7 @@ export type Change =
   | { kind: 'signedOut'; sessionId: string }
   | { kind: 'visibility'; userId: string }
   | { kind: 'scope'; scopeId: string }
-  | { kind: 'joined' | 'member'; scopeId: string; userId: string }
+  | { kind: 'joined' | 'member' | 'positionRemoved'; scopeId: string; userId: string }
   | { kind: 'quick'; scopeId: string; messageId: string }
   | AlertChange
   | { kind: 'sos:open'; userId: string };

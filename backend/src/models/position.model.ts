@@ -1,5 +1,6 @@
 import type { HeldPosition } from '@dustline/core/live/heldPosition';
 import type { Queryable } from '../config/database';
+import type { MemberKey } from './membership.model';
 
 async function selectPositions(
   db: Queryable,
@@ -42,5 +43,25 @@ export async function deletePositionsBefore(db: Queryable, moment: Date): Promis
   await db.rows(
     `UPDATE memberships SET last_position = NULL WHERE (last_position->'ts')::numeric < $1`,
     [moment.getTime()],
+  );
+}
+
+/** Removes a rider's positions, except where a phone that is still signed in rode last. */
+export const deletePositionsOfSignedOut = (
+  db: Queryable,
+  userId: string,
+): Promise<{ scopeId: string }[]> =>
+  db.rows(
+    `UPDATE memberships SET last_position = NULL
+     WHERE user_id = $1 AND sharing AND NOT EXISTS (
+       SELECT FROM sessions WHERE user_id = $1 AND id::text = last_position->>'ridingSessionId')
+     RETURNING scope_id AS "scopeId"`,
+    [userId],
+  );
+
+export async function deletePosition(db: Queryable, { scopeId, userId }: MemberKey): Promise<void> {
+  await db.rows(
+    'UPDATE memberships SET last_position = NULL WHERE scope_id = $1 AND user_id = $2',
+    [scopeId, userId],
   );
 }

@@ -1,3 +1,4 @@
+import { isAboutTrack } from '@dustline/core/live/quickMessages';
 import {
   QUICK_MESSAGE_LIFETIME_MS,
   type QuickMessage,
@@ -5,7 +6,9 @@ import {
 } from '@dustline/core/schemas/quickMessage';
 import type { Queryable } from '../config/database';
 
-/** A rider's message takes the place of their last one of its kind. */
+const MAX_BLOCKED_TRACKS = 20;
+
+/** A rider's message takes the place of their last one of its kind, unless it is about the track. */
 export async function saveQuickMessage(
   db: Queryable,
   senderId: string,
@@ -15,9 +18,15 @@ export async function saveQuickMessage(
   await db.rows(
     `INSERT INTO quick_messages (scope_id, sender_id, kind, id, position, tapped_at)
      VALUES ($1, $2, $3, $4, $5, $6)
-     ON CONFLICT (scope_id, sender_id, kind) DO UPDATE SET id = $4, position = $5, tapped_at = $6
-     WHERE quick_messages.id <> $4`,
+     ON CONFLICT DO NOTHING`,
     [scopeId, senderId, kind, id, position, tappedAt],
+  );
+  await db.rows(
+    `DELETE FROM quick_messages WHERE (scope_id, sender_id, kind, id) IN (
+       SELECT scope_id, sender_id, kind, id FROM quick_messages
+       WHERE scope_id = $1 AND sender_id = $2 AND kind = $3
+       ORDER BY id = $4 DESC, tapped_at DESC OFFSET $5)`,
+    [scopeId, senderId, kind, id, isAboutTrack(kind) ? MAX_BLOCKED_TRACKS : 1],
   );
 }
 

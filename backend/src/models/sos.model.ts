@@ -3,7 +3,32 @@ import { SECOND_MS } from '@dustline/core/time';
 import type { Queryable } from '../config/database';
 
 /** What differs between the riders who see one alert. */
-type Viewpoint = Pick<SosAlert, 'scopeId' | 'canResolve'>;
+interface Viewpoint extends Pick<
+  SosAlert,
+  'scopeId' | 'canResolve' | 'closedFor' | 'predatesJoining'
+> {
+  closed: boolean;
+  closedByName: string | null;
+}
+
+/** Where it is closed it reads as resolved, and tells nothing more of its sender. */
+export function alertSeenFrom({ closed, closedByName, ...alert }: SosAlert & Viewpoint): SosAlert {
+  if (!closed) return alert;
+  return {
+    ...alert,
+    state: 'resolved',
+    resolvedByName: closedByName,
+    lat: null,
+    lon: null,
+    fixAgoS: null,
+  };
+}
+
+const VIEWPOINT_FIELDS = `
+  seen.scope_id AS "scopeId", can_resolve AS "canResolve", predates_joining AS "predatesJoining",
+  seen.closed, (SELECT display_name FROM users WHERE id = seen.closed_by) AS "closedByName",
+  ARRAY(SELECT name FROM sos_scopes JOIN scopes ON scopes.id = scope_id
+        WHERE is_sender AND alert_id = alert.id AND closed ORDER BY name) AS "closedFor"`;
 
 // $1 is the present moment.
 const ALERT_FIELDS = `
@@ -14,9 +39,10 @@ const ALERT_FIELDS = `
   extract(epoch FROM greatest($1, fix_at) - fix_at)::float8 AS "fixAgoS",
   CASE WHEN resolved THEN 'resolved' WHEN acks IS NULL THEN 'active' ELSE 'acknowledged' END AS state,
   coalesce(acks, '[]') AS acks, coalesce(names, '[]') AS "ackNames",
-  (SELECT count(*)::int FROM sos_receipts WHERE alert_id = alert.id) AS "receivedCount",
-  (SELECT count(DISTINCT user_id)::int FROM sos_scopes JOIN memberships USING (scope_id)
-   WHERE alert_id = alert.id AND user_id <> sender_id) AS "receiverCount"`;
+  (SELECT count(DISTINCT user_id)::int FROM sos_ways JOIN sos_receipts USING (alert_id, user_id)
+   WHERE alert_id = alert.id AND NOT closed) AS "receivedCount",
+  (SELECT count(DISTINCT user_id)::int FROM sos_ways
+   WHERE alert_id = alert.id AND NOT closed) AS "receiverCount"`;
 
 const ALERTS_WITH_ACKS = `
   sos_alerts AS alert CROSS JOIN LATERAL (
@@ -27,16 +53,23 @@ const ALERTS_WITH_ACKS = `
   ) AS acknowledged`;
 
 const SELECT_VISIBLE = `
-  SELECT ${ALERT_FIELDS}, scope_id AS "scopeId", can_resolve AS "canResolve"
-  FROM ${ALERTS_WITH_ACKS} JOIN sos_audience ON alert_id = alert.id AND user_id = $2`;
+  SELECT ${ALERT_FIELDS}, ${VIEWPOINT_FIELDS}
+  FROM ${ALERTS_WITH_ACKS} JOIN sos_audience AS seen ON alert_id = alert.id AND user_id = $2`;
 
-export const findAlertFor = (
+const selectVisible = async (
+  db: Queryable,
+  clauses: string,
+  values: unknown[],
+): Promise<SosAlert[]> =>
+  (await db.rows<SosAlert & Viewpoint>(`${SELECT_VISIBLE} ${clauses}`, values)).map(alertSeenFrom);
+
+export const findAlertFor = async (
   db: Queryable,
   userId: string,
   id: string,
   now: Date,
 ): Promise<SosAlert | undefined> =>
-  db.row(`${SELECT_VISIBLE} WHERE alert.id = $3`, [now, userId, id]);
+  (await selectVisible(db, 'WHERE alert.id = $3', [now, userId, id])).at(0);
 
 export const findAlertsFor = (
   db: Queryable,
@@ -44,7 +77,7 @@ export const findAlertsFor = (
   which: 'all' | 'open',
   now: Date,
 ): Promise<SosAlert[]> =>
-  db.rows(`${SELECT_VISIBLE} WHERE $3 = 'all' OR NOT resolved ORDER BY held_at`, [
+  selectVisible(db, `WHERE $3 = 'all' OR NOT (resolved OR closed) ORDER BY held_at`, [
     now,
     userId,
     which,
@@ -62,8 +95,9 @@ export const findAlertWithAudience = (
   db.row(
     `SELECT ${ALERT_FIELDS}, (
        SELECT json_agg(viewpoint) FROM (
-         SELECT scope_id AS "scopeId", can_resolve AS "canResolve", json_agg(user_id) AS "userIds"
-         FROM sos_audience WHERE alert_id = $2 GROUP BY scope_id, can_resolve
+         SELECT ${VIEWPOINT_FIELDS}, json_agg(user_id) AS "userIds"
+         FROM sos_audience AS seen WHERE alert_id = $2
+         GROUP BY is_sender, scope_id, can_resolve, predates_joining, closed, closed_by
        ) AS viewpoint
      ) AS audience
      FROM ${ALERTS_WITH_ACKS} WHERE alert.id = $2`,
@@ -156,14 +190,62 @@ export async function markResolved(tx: Queryable, id: string, userId: string): P
   ));
 }
 
+/** Makes other changes to the alert wait for the transaction. */
+export async function lockAlert(tx: Queryable, id: string): Promise<void> {
+  await tx.rows('SELECT FROM sos_alerts WHERE id = $1 FOR NO KEY UPDATE', [id]);
+}
+
+/** Closes it in the scopes that the rider owns or crews. False if it went to none of them. */
+export async function closeAlertWhereLeading(
+  tx: Queryable,
+  id: string,
+  userId: string,
+): Promise<boolean> {
+  return !!(await tx.row(
+    `UPDATE sos_scopes SET closed = true, closed_by = CASE WHEN closed THEN closed_by ELSE $2 END
+     WHERE alert_id = $1
+       AND scope_id IN (SELECT scope_id FROM sos_ways WHERE alert_id = $1 AND user_id = $2 AND leads)
+     RETURNING scope_id`,
+    [id, userId],
+  ));
+}
+
+export const isOpenForAnyReceiver = async (db: Queryable, id: string): Promise<boolean> =>
+  !!(await db.row('SELECT FROM sos_ways WHERE alert_id = $1 AND NOT closed LIMIT 1', [id]));
+
+/** Adds a live scope to its riders' open alerts that showed life since then. Returns those new to it. */
+export const extendAlertsTo = (
+  tx: Queryable,
+  scopeId: string,
+  since: Date,
+): Promise<{ alertId: string }[]> =>
+  tx.rows(
+    `INSERT INTO sos_scopes
+     SELECT alert.id, scope_id FROM sos_alerts AS alert
+     JOIN memberships ON user_id = sender_id JOIN scopes ON scopes.id = scope_id
+     WHERE scope_id = $1 AND state = 'live' AND NOT resolved AND greatest(held_at, fix_at) > $2
+     ORDER BY alert.id FOR NO KEY UPDATE OF alert
+     ON CONFLICT DO NOTHING RETURNING alert_id AS "alertId"`,
+    [scopeId, since],
+  );
+
+export const findAlertsOpenIn = (
+  db: Queryable,
+  scopeId: string,
+): Promise<{ alertId: string; senderId: string }[]> =>
+  db.rows(
+    `SELECT id AS "alertId", sender_id AS "senderId" FROM sos_scopes JOIN sos_alerts ON id = alert_id
+     WHERE scope_id = $1 AND NOT closed AND NOT resolved`,
+    [scopeId],
+  );
+
 export async function findReceiversOfOpenAlerts(
   db: Queryable,
   senderId: string,
 ): Promise<string[]> {
   const receivers = await db.rows<{ userId: string }>(
     `SELECT DISTINCT user_id AS "userId"
-     FROM sos_alerts JOIN sos_scopes ON alert_id = id JOIN memberships USING (scope_id)
-     WHERE sender_id = $1 AND NOT resolved AND user_id <> $1`,
+     FROM sos_alerts JOIN sos_ways ON alert_id = id WHERE sender_id = $1 AND NOT resolved`,
     [senderId],
   );
   return receivers.map(({ userId }) => userId);

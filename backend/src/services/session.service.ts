@@ -2,6 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 import { Refusal } from '@dustline/core/api/errors';
 import { DAY_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
+import { deletePresence } from '../models/community.model';
+import { deletePositionsOfSignedOut } from '../models/position.model';
 import {
   deleteSession,
   extendSession,
@@ -33,9 +35,16 @@ export async function resumeSession({ db, now }: ServerContext, token: string): 
   return { userId: found.userId, sessionId: found.sessionId };
 }
 
-export async function endSession(context: ServerContext, { sessionId }: Session): Promise<void> {
+export async function endSession(
+  context: ServerContext,
+  { userId, sessionId }: Session,
+): Promise<void> {
   await context.changes.commit(async (tx) => {
+    await deletePresence(tx, userId);
     await deleteSession(tx, sessionId);
     tx.announce({ kind: 'signedOut', sessionId });
+    for (const { scopeId } of await deletePositionsOfSignedOut(tx, userId)) {
+      tx.announce({ kind: 'positionRemoved', scopeId, userId });
+    }
   });
 }

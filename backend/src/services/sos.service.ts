@@ -1,15 +1,22 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { SosAlert, SosRequest } from '@dustline/core/schemas/sos';
+import { DAY_MS } from '@dustline/core/time';
 import type { Announcer } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
 import type { AlertChange } from '../models/change.model';
+import { findMembers, type MemberKey } from '../models/membership.model';
 import {
+  closeAlertWhereLeading,
+  extendAlertsTo,
   findAlertFor,
   findAlertsFor,
+  findAlertsOpenIn,
   findAlertWithAudience,
   insertAck,
   insertReceipts,
+  isOpenForAnyReceiver,
+  lockAlert,
   markResolved,
   raiseAlertVersion,
   saveAlert,
@@ -98,18 +105,46 @@ export async function acknowledgeSos(
   return readAlert(context, userId, alertId);
 }
 
+/** Anyone but its sender ends it for their own riders, and for good only if no others have it. */
 export async function resolveSos(
   context: ServerContext,
   userId: string,
   alertId: string,
 ): Promise<SosAlert> {
-  if (!(await readAlert(context, userId, alertId)).canResolve) {
-    throw new Refusal('forbidden', 'Only the sender, the organizer or a sweeper can resolve it.');
-  }
+  const closing = (await readAlert(context, userId, alertId)).senderId !== userId;
   await context.changes.commit(async (tx) => {
-    if (await markResolved(tx, alertId, userId)) {
-      await publish(tx, { kind: 'sos', alertId }, context.now());
+    await lockAlert(tx, alertId);
+    if (closing && !(await closeAlertWhereLeading(tx, alertId, userId))) {
+      throw new Refusal(
+        'forbidden',
+        "Only its sender, a group's owner or an event's crew can close it.",
+      );
+    }
+    const staysOpen = closing && (await isOpenForAnyReceiver(tx, alertId));
+    if (staysOpen || (await markResolved(tx, alertId, userId))) {
+      await publish(tx, { kind: 'sos', alertId, closing }, context.now());
     }
   });
   return readAlert(context, userId, alertId);
+}
+
+/** For a scope that has gained a rider or gone live: its riders' open alerts now reach all of it. */
+export async function passAlertsOn(tx: Announcer, scopeId: string, now: number): Promise<void> {
+  // Their senders are told how many riders they reach.
+  for (const { alertId } of await findAlertsOpenIn(tx, scopeId)) {
+    tx.announce({ kind: 'sos:received', alertId });
+  }
+  for (const { alertId } of await extendAlertsTo(tx, scopeId, new Date(now - DAY_MS))) {
+    await publish(tx, { kind: 'sos', alertId }, now);
+  }
+}
+
+/** For a scope that a rider has left: no alert passes between them any more. */
+export async function withdrawAlerts(tx: Announcer, { scopeId, userId }: MemberKey): Promise<void> {
+  const alerts = await findAlertsOpenIn(tx, scopeId);
+  for (const { alertId } of alerts) tx.announce({ kind: 'sos:received', alertId });
+  const wasCalling = alerts.some(({ senderId }) => senderId === userId);
+  for (const rider of [{ userId }, ...(wasCalling ? await findMembers(tx, [scopeId]) : [])]) {
+    tx.announce({ kind: 'sos:open', userId: rider.userId });
+  }
 }

@@ -10,5 +10,6 @@ export const sosApi = {
   /** A receiver's phone says that it has the alert. */
   received: { method: 'post', path: '/sos/:id/received', params: idParams, response: z.null() },
   ack: { method: 'post', path: '/sos/:id/ack', params: idParams, response: sosAlertSchema },
+  /** Its sender ends it for all. An owner or crew closes it for their own groups and events. */
   resolve: { method: 'post', path: '/sos/:id/resolve', params: idParams, response: sosAlertSchema },
 } satisfies Record<string, Endpoint>;

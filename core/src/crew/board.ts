@@ -1,6 +1,7 @@
 import type { LivePosition } from '../api/positionBatch';
 import { distanceM } from '../geo/point';
 import { presenceOf } from '../live/presence';
+import { asksForHelp, standingMessages, type HeldMessage } from '../live/quickMessages';
 import { placeOf, START_ZONE_M } from '../navigation/placement';
 import type { Membership, RideEvent } from '../schemas/scope';
 import { MINUTE_MS } from '../time';
@@ -8,14 +9,18 @@ import { OFF_ROUTE_M, type Progress } from './progress';
 
 export const BEHIND_M = 2000;
 export const LONG_STOP_MS = 5 * MINUTE_MS;
+/** The way to the meeting point may follow this much of the route. */
+const APPROACH_SHARE = 0.25;
 
 /** Most worrying first. A rider who is still out has the first that applies. */
 export const STANDINGS = [
   'silent',
+  'needs-help',
   'off-route',
   'behind',
   'stopped',
   'riding',
+  'waiting',
   'unseen',
   'finished',
 ] as const;
@@ -30,6 +35,10 @@ interface RiderPlace {
   atM?: number;
   /** Set only for a rider who is off route. */
   offRouteM?: number;
+  /** At the start or the meeting point, and yet to set off. */
+  waiting?: boolean;
+  /** Their latest word, if it asks for help. */
+  trouble?: HeldMessage;
 }
 
 export interface BoardEntry extends RiderPlace {
@@ -49,31 +58,40 @@ export interface CrewBoard {
 export interface Whereabouts {
   positions: Readonly<Record<string, LivePosition | undefined>>;
   progress: Readonly<Record<string, Progress | undefined>>;
+  /** The event's quick messages, oldest first. */
+  messages?: readonly HeldMessage[];
 }
 
 function placeMember(event: RideEvent, member: Membership, known: Whereabouts): RiderPlace {
   const position = known.positions[member.userId];
   const progress = known.progress[member.userId];
-  const place = { member, position, finished: progress?.finished ?? false };
+  const said = known.messages?.filter(({ senderId }) => senderId === member.userId) ?? [];
+  const trouble = standingMessages(said).find(({ kind }) => asksForHelp(kind));
+  const place = { member, position, trouble, finished: progress?.finished ?? false };
   if (place.finished) return { ...place, atM: event.route?.distanceM };
   if (!position || !progress?.last) return place;
   const atM = placeOf(progress.placement);
-  const toMeetingM = distanceM(position, { lat: event.meetLat, lon: event.meetLon });
-  if (!atM && toMeetingM <= START_ZONE_M) return { ...place, atM: 0 };
   const { offsetM } = progress.last;
-  return { ...place, atM, offRouteM: offsetM > OFF_ROUTE_M ? offsetM : undefined };
+  const atMeeting =
+    distanceM(position, { lat: event.meetLat, lon: event.meetLon }) <= START_ZONE_M &&
+    (progress.forwardShare ?? 0) < APPROACH_SHARE;
+  if (offsetM <= OFF_ROUTE_M)
+    return { ...place, atM, waiting: atMeeting || (atM ?? 0) <= START_ZONE_M };
+  return atMeeting ? { ...place, atM: 0, waiting: true } : { ...place, atM, offRouteM: offsetM };
 }
 
 function standingOf(
-  { position, finished, offRouteM }: RiderPlace,
+  { position, finished, offRouteM, waiting, trouble }: RiderPlace,
   now: number,
   behindM = 0,
 ): Standing {
   if (finished) return 'finished';
+  if (position && presenceOf(position.ts, now) !== 'live') return 'silent';
+  if (trouble) return 'needs-help';
   if (!position) return 'unseen';
-  if (presenceOf(position.ts, now) !== 'live') return 'silent';
   if (offRouteM) return 'off-route';
   if (behindM > BEHIND_M) return 'behind';
+  if (waiting) return 'waiting';
   return position.ts - position.stillSince >= LONG_STOP_MS ? 'stopped' : 'riding';
 }
 
@@ -90,7 +108,7 @@ function chooseSweeper(
     .sort(rearmostFirst);
   return (
     sweepers.find(({ member }) => member.userId === viewerId) ??
-    sweepers.find((place) => !['silent', 'off-route'].includes(standingOf(place, now))) ??
+    sweepers.find((place) => !place.offRouteM && standingOf(place, now) !== 'silent') ??
     sweepers[0]
   );
 }
@@ -119,4 +137,5 @@ export function crewBoard(
 export const needsAttention = ({ standing }: BoardEntry): boolean =>
   STANDINGS.indexOf(standing) < STANDINGS.indexOf('riding');
 
-export const isStillOut = ({ position, finished }: BoardEntry): boolean => !!position && !finished;
+export const isStillOut = ({ standing }: BoardEntry): boolean =>
+  standing !== 'finished' && standing !== 'unseen';

@@ -1,13 +1,15 @@
 import type { ClientMessage } from '../api/socket';
 import { distanceM, type LatLon } from '../geo/point';
 import type { SosAlert, SosReason } from '../schemas/sos';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { hasStoodTooLong } from './standstill';
 
 export const SOS_HOLD_MS = 3 * SECOND_MS;
 export const SOS_RETRY_MS = 10 * SECOND_MS;
 const MOVED_M = 25;
 const PLACE_REFRESH_MS = 1.5 * MINUTE_MS;
 const SAME_EMERGENCY_MS = 10 * MINUTE_MS;
+const CLOSED_KEPT_MS = HOUR_MS;
 
 export interface SosPlace extends LatLon {
   t: number;
@@ -37,12 +39,34 @@ export interface SosCase {
   /** The rider has touched it, so it rings no more. */
   noticed?: boolean;
   aside?: boolean;
+  /** A receiver has taken it off their strip and their maps. */
+  putAway?: boolean;
+  /** When this phone found it closed. */
+  closedAt?: number;
   /** The place that this phone's navigation was last given for it. */
   ridingTo?: LatLon;
 }
 
 export const isOpen = ({ alert, withdrawn }: SosCase): boolean =>
   !withdrawn && alert?.state !== 'resolved';
+
+const isClosedAnywhere = (alert: SosAlert | undefined): boolean =>
+  alert?.state === 'resolved' || !!alert?.closedFor?.length;
+
+/** A closed alert is kept only until no late copy can open it again. Unchanged cases stay the same objects. */
+export const withoutLongClosed = (cases: readonly SosCase[], now: number): SosCase[] =>
+  cases.flatMap((sos) => {
+    const closedAt = isOpen(sos) ? undefined : (sos.closedAt ?? now);
+    if (Math.abs(now - (closedAt ?? now)) >= CLOSED_KEPT_MS) return [];
+    return closedAt === sos.closedAt ? sos : { ...sos, closedAt };
+  });
+
+/** Sharing outlasts a standstill for a rescue, but not for an alert whose phone has long been dead. */
+export const keepsSharingOn = (
+  { heldHere, putAway, heldAt, place }: SosCase,
+  now: number,
+): boolean =>
+  !!heldHere || (!putAway && !hasStoodTooLong({ since: Math.max(heldAt, place?.t ?? 0) }, now));
 
 /** Copies arrive twice and out of order, by socket and by HTTP. An older one changes nothing. */
 export function withAlert(
@@ -56,12 +80,19 @@ export function withAlert(
   const { id, lat, lon, reason } = alert;
   if (known?.heldHere) {
     const placeUnsent = known.placeUnsent && (known.place?.lat !== lat || known.place.lon !== lon);
-    const heldAgain = known.heldAgain && alert.state === 'resolved';
+    const heldAgain = known.heldAgain && isClosedAnywhere(alert);
     return { ...known, alert, placeUnsent, heldAgain, withdrawn: false };
   }
   const t = now - (alert.fixAgoS ?? 0) * SECOND_MS;
+  // One that was closed for this rider, and reaches them through another group, is a new call.
+  const isNew = !known || (known.alert?.state === 'resolved' && alert.state !== 'resolved');
   return {
-    ...known,
+    ...(isNew
+      ? alert.predatesJoining && { noticed: true, aside: true }
+      : {
+          ...known,
+          resolving: known.resolving && (alert.canResolve || alert.state === 'resolved'),
+        }),
     id,
     mine: alert.senderId === riderId,
     heldAt: now - alert.heldAgoS * SECOND_MS,
@@ -83,11 +114,14 @@ export function withPlace(sos: SosCase, { lat, lon, t }: SosPlace): SosCase {
 /** Holding again soon after is the same call for help. Much later, it must ring for all anew. */
 export const coversNewHold = (sos: SosCase, now: number): boolean =>
   !!sos.heldHere &&
-  (!sos.alert || (sos.alert.receiverCount > 0 && now - sos.heldAt < SAME_EMERGENCY_MS));
+  (!sos.alert ||
+    (sos.alert.receiverCount > 0 &&
+      !isClosedAnywhere(sos.alert) &&
+      now - sos.heldAt < SAME_EMERGENCY_MS));
 
-/** Somebody else resolved it while the rider, who had not heard so, was holding again. */
+/** Somebody else closed it while the rider, who had not heard so, was holding again. */
 export const hasLostHold = (sos: SosCase): boolean =>
-  !!sos.heldAgain && !sos.resolving && !isOpen(sos);
+  !!sos.heldAgain && !sos.resolving && (!isOpen(sos) || isClosedAnywhere(sos.alert));
 
 /** The earlier alert may be all that still reaches the riders of an event that has ended. */
 export const supersedes = ({ heldHere, alert }: SosCase, earlier: SosCase): boolean =>
@@ -124,9 +158,10 @@ export function unsentMessage(sos: SosCase, riderId: string, now: number): SosMe
 /** An alert is `delivered` only once another rider's phone has it. */
 type SosDelivery = 'on-phone' | 'on-server' | 'nobody' | 'delivered' | 'acknowledged';
 
-export function deliveryOf({ alert }: SosCase): SosDelivery {
-  if (!alert) return 'on-phone';
+/** `isAlone` is what the phone knows without the server: the rider shares no scope with anyone. */
+export function deliveryOf({ alert }: SosCase, { isAlone = false } = {}): SosDelivery {
+  if (!alert) return isAlone ? 'nobody' : 'on-phone';
+  if (alert.receiverCount === 0) return 'nobody';
   if (alert.acks.length > 0) return 'acknowledged';
-  if (alert.receivedCount > 0) return 'delivered';
-  return alert.receiverCount > 0 ? 'on-server' : 'nobody';
+  return alert.receivedCount > 0 ? 'delivered' : 'on-server';
 }

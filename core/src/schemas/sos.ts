@@ -41,9 +41,13 @@ export const sosAlertSchema = z.object({
   /** How many other riders it is meant for, and how many of their phones have it. */
   receiverCount: z.int(),
   receivedCount: z.int(),
-  /** True for the sender, and for the organizer and sweepers of an event that it went to. */
+  /** True for the sender, and for a group's owner or an event's crew while it is open there. */
   canResolve: z.boolean(),
   resolvedByName: z.string().nullable(),
+  /** For the sender: the names of the groups and events whose owner or crew has closed it. */
+  closedFor: z.array(z.string()).optional(),
+  /** It had long gone quiet when this rider joined, so it does not ring for them. */
+  predatesJoining: z.boolean().optional(),
 });
 
 export type SosReason = z.infer<typeof sosReasonSchema>;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { QuickKind } from '@dustline/core/schemas/quickMessage';
 import { sendQuickMessage } from '../../services/live/quickMessage.service';
+import { currentScope } from '../../services/riders/company.service';
 import { QUICK_LABELS } from '../../stores/quickMessageStore';
 import { useActiveScopes } from '../../stores/ridersStore';
-import { useSharedScopes } from '../../stores/sharingStore';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { Column } from '../kit/Layout';
@@ -13,22 +13,25 @@ import { QUICK_ICONS } from './looks';
 
 /** Speaks to the group or event that is named, or else to the one that the rider is riding with. */
 export function QuickMessageButton({ scopeId }: { scopeId?: string }): ReactElement | null {
-  const [open, setOpen] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const scopes = useActiveScopes().filter(({ id }) => id === (scopeId ?? id));
-  const ridingWithId = useSharedScopes().at(0)?.id;
-  const scope = scopes.find(({ id }) => id === (chosenId ?? ridingWithId)) ?? scopes.at(0);
-  if (!scope) return null;
-  const next = scopes[(scopes.indexOf(scope) + 1) % scopes.length];
+  if (scopes.length === 0) return null;
+  const chosen = scopes.findIndex(({ id }) => id === chosenId);
+  const [scope, next] = [scopes[chosen], scopes[(chosen + 1) % scopes.length]];
+  const close = (): void => setChosenId(undefined);
   const send = (kind: QuickKind): void => {
-    setOpen(false);
+    close();
     sendQuickMessage(scope.id, kind);
   };
   return (
     <>
-      <RoundButton icon="chatbubble-ellipses" label="Quick message" onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={`Tell ${scope.name}`} onClose={() => setOpen(false)}>
+      <RoundButton
+        icon="chatbubble-ellipses"
+        label="Quick message"
+        onPress={() => setChosenId(currentScope(scopes)?.id)}
+      />
+      {scope && (
+        <Sheet title={`Tell ${scope.name}`} onClose={close}>
           <Column gap="sm">
             <AppText variant="ride" color="secondary">
               They hear it, and see where you sent it.

@@ -5,6 +5,7 @@ import { listNames } from '@dustline/core/live/scopes';
 import { colors, radius, sizes, space, surfaces } from '../../config/theme';
 import { stopAllSharing } from '../../services/live/sharing.service';
 import { canLocate } from '../../services/location.service';
+import { currentScope } from '../../services/riders/company.service';
 import { useLiveStore } from '../../stores/liveStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { useRider } from '../../stores/sessionStore';
@@ -58,14 +59,16 @@ export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorPr
     );
   }
 
-  const showRiders = (): void =>
-    scopes.length > 0
-      ? navigation.navigate('LiveMap', { scopeId: scopes[0].id })
-      : navigation.navigate(
-          'Tabs',
-          { screen: 'Riders', params: { section: 'community' } },
-          { pop: true },
-        );
+  const showRiders = (): void => {
+    const scope = currentScope(scopes);
+    if (scope) navigation.navigate('LiveMap', { scopeId: scope.id });
+    else
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Riders', params: { section: 'community' } },
+        { pop: true },
+      );
+  };
   return (
     <Row role="status" gap="hair" grow={look === 'title'} style={look === 'card' && styles.card}>
       <Touchable label={state + audience} onPress={showRiders} style={styles.audience}>

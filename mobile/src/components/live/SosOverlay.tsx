@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOpenCases, useSosPromptStore } from '../../stores/sosStore';
+import { useShownCases, useSosPromptStore } from '../../stores/sosStore';
 import { HoldCard } from './sos/HoldCard';
 import { ReceivedSos } from './sos/ReceivedSos';
 import { SentSos } from './sos/SentSos';
@@ -9,7 +9,7 @@ import { SosAboveDialogs } from './SosButton';
 
 /** Above everything else in the app. Of several alerts, the newest has the screen. */
 export function SosOverlay(): ReactElement {
-  const cases = useOpenCases();
+  const cases = useShownCases();
   const briefing = useSosPromptStore((state) => state.briefing);
   const front = cases.filter(({ aside }) => !aside).at(-1);
   return (

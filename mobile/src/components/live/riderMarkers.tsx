@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LatLon } from '@dustline/core/geo/point';
+import type { HeldMessage } from '@dustline/core/live/quickMessages';
 import type { SosCase, SosPlace } from '@dustline/core/live/sos';
 import type { Membership } from '@dustline/core/schemas/scope';
 import { sosTitle } from '@dustline/core/text/sos';
@@ -8,7 +9,7 @@ import { formatAge } from '@dustline/core/text/whereabouts';
 import { colors, markerLayers, radius, sizes, space, typography } from '../../config/theme';
 import type { SceneMarker } from '../../platform/mapScene';
 import { showNotice } from '../../stores/noticeStore';
-import { QUICK_LABELS, type HeldMessage } from '../../stores/quickMessageStore';
+import { QUICK_LABELS } from '../../stores/quickMessageStore';
 import { showCase } from '../../stores/sosStore';
 import { AppText } from '../kit/AppText';
 import { Avatar } from '../kit/Avatar';

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { presenceOf } from '@dustline/core/live/presence';
+import { standingMessages } from '@dustline/core/live/quickMessages';
 import { placedRiders } from '@dustline/core/live/roster';
 import { memberOf } from '@dustline/core/live/scopes';
 import { formatRiderState } from '@dustline/core/text/whereabouts';
@@ -9,10 +10,10 @@ import type { SceneMarker } from '../../platform/mapScene';
 import { useLiveStore } from '../../stores/liveStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { showNotice } from '../../stores/noticeStore';
-import { standingMessages, useQuickMessageStore } from '../../stores/quickMessageStore';
+import { useQuickMessageStore } from '../../stores/quickMessageStore';
 import { useActiveScopes } from '../../stores/ridersStore';
 import { currentRider, useRider } from '../../stores/sessionStore';
-import { useOpenCases } from '../../stores/sosStore';
+import { useShownCases } from '../../stores/sosStore';
 import { ROLE_TAGS } from './looks';
 import { messageMarker, ownBadgeMarker, riderMarker, sosMarker } from './riderMarkers';
 
@@ -33,7 +34,7 @@ export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarke
   );
   const positions = useLiveStore((state) => (focused ? state.positions : undefined));
   const messages = useQuickMessageStore((state) => state.messages);
-  const cases = useOpenCases();
+  const cases = useShownCases();
   const ownBadge = scopes
     .map((scope) => ROLE_TAGS[memberOf(scope, riderId)?.role ?? 'member'])
     .find(Boolean);

@@ -1,5 +1,6 @@
 import type { ServerMessage } from '@dustline/core/api/socket';
 import { presenceOf } from '@dustline/core/live/presence';
+import type { HeldMessage } from '@dustline/core/live/quickMessages';
 import { memberOf } from '@dustline/core/live/scopes';
 import {
   QUICK_MESSAGE_LIFETIME_MS,
@@ -11,11 +12,7 @@ import { SECOND_MS } from '@dustline/core/time';
 import { raiseAlert } from '../../stores/alertStore';
 import { useLiveStore } from '../../stores/liveStore';
 import { showNotice } from '../../stores/noticeStore';
-import {
-  QUICK_LABELS,
-  useQuickMessageStore,
-  type HeldMessage,
-} from '../../stores/quickMessageStore';
+import { QUICK_LABELS, useQuickMessageStore } from '../../stores/quickMessageStore';
 import { useRidersStore } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
 import { newId } from '../../utils/ids';
@@ -49,7 +46,9 @@ function replace(id: string, ...replacement: HeldMessage[]): void {
 function announce({ kind, senderName, position, tappedAt }: HeldMessage, now: number): void {
   const here = ownSighting();
   const age = presenceOf(tappedAt, now) !== 'live' && formatAge(now - tappedAt);
-  const way = here && position && formatWayTo(here, position, currentRider().units);
+  const way = position
+    ? here && formatWayTo(here, position, currentRider().units)
+    : 'position unknown';
   raiseAlert({
     kind: 'message',
     title: QUICK_LABELS[kind],
@@ -83,6 +82,12 @@ export function sendQuickMessage(scopeId: string, kind: QuickKind): void {
   const here = ownSighting();
   const position =
     here && presenceOf(here.t, now) === 'live' ? { lat: here.lat, lon: here.lon } : null;
+  if (!position && kind === 'regroup') {
+    showNotice(`“${QUICK_LABELS[kind]}” was not sent: there is no GPS fix to say where.`, {
+      tone: 'error',
+    });
+    return;
+  }
   const id = newId();
   replace(id, { id, scopeId, kind, position, senderId, senderName, tappedAt: now, unsent: true });
   const { linked } = useLiveStore.getState();
@@ -99,7 +104,9 @@ export function acceptQuickMessage({ tappedAgoS, ...fields }: QuickMessage): voi
   if (known && !known.unsent) return;
   const message = { ...fields, tappedAt: Date.now() - tappedAgoS * SECOND_MS };
   replace(message.id, message);
-  if (known) showNotice(`“${QUICK_LABELS[message.kind]}” was sent.`, { tone: 'success' });
+  const sent = `“${QUICK_LABELS[message.kind]}” was sent`;
+  if (known?.position) showNotice(`${sent}.`, { tone: 'success' });
+  else if (known) showNotice(`${sent} without your position: there was no GPS fix.`);
   if (message.senderId !== currentRider().id) unannounced.push(message);
 }
 

@@ -1,6 +1,7 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { isActive, listNames, type Scopes } from '@dustline/core/live/scopes';
+import { keepsSharingOn } from '@dustline/core/live/sos';
 import {
   hasStoodTooLong,
   isOutElsewhere,
@@ -144,7 +145,7 @@ const tellOfStop = (body: string): void =>
 function endAtStandstill(now: number): void {
   const { standstill } = useSharingStore.getState();
   if (sharedIds.length === 0 || !standstill || !hasStoodTooLong(standstill, now)) return;
-  if (isRiding(ownSighting(), now) || openCases().length > 0) return;
+  if (isRiding(ownSighting(), now) || openCases().some((sos) => keepsSharingOn(sos, now))) return;
   // The switches are the account's: a phone left at home must not turn off the one on the bike.
   const { positions } = useLiveStore.getState();
   const seen = sharedIds.flatMap((id) => positions[id]?.[currentRider().id] ?? []);

@@ -2,6 +2,7 @@ import {
   coversNewHold,
   hasLostHold,
   supersedes,
+  withoutLongClosed,
   withPlace,
   type SosCase,
 } from '@dustline/core/live/sos';
@@ -71,6 +72,8 @@ export async function resolveSos(id: string): Promise<void> {
 export const giveSosReason = (id: string, reason: SosReason): Promise<void> => act(id, { reason });
 export const acknowledgeSos = (id: string): Promise<void> => act(id, { acknowledging: true });
 export const putSosAside = (id: string): void => changeCase(id, { aside: true, noticed: true });
+export const putSosAway = (id: string): void =>
+  changeCase(id, { putAway: true, aside: true, noticed: true });
 
 /** The location task keeps the app awake, to retry and to follow the rider, with the screen off. */
 function followCases(cases: readonly SosCase[], before: readonly SosCase[]): void {
@@ -98,6 +101,12 @@ function tendOwnCases(): void {
   }
 }
 
+function forgetClosedCases(now: number): void {
+  const before = useSosStore.getState().cases;
+  const cases = withoutLongClosed(before, now);
+  if (before.some((sos, i) => sos !== cases[i])) useSosStore.setState({ cases });
+}
+
 export const sosFeature: Feature = {
   async open() {
     await kept.open();
@@ -113,12 +122,14 @@ export const sosFeature: Feature = {
     stopSosDelivery();
     announceSos([], []);
     useSosPromptStore.setState({}, true);
+    useSosStore.setState({ cases: openCases() });
     return kept.close();
   },
   async tick(now) {
     tendSiren(now);
     keepAges();
     tendOwnCases();
+    forgetClosedCases(now);
     await Promise.all([saveAndDeliver(now), followSosSender()]);
   },
 };

@@ -1,3 +1,4 @@
+import { listNames } from '@dustline/core/live/scopes';
 import { deliveryOf, hasLostHold, isOpen, type SosCase } from '@dustline/core/live/sos';
 import { SOS_DISCLAIMER, SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
 import { formatWayTo } from '@dustline/core/text/whereabouts';
@@ -21,6 +22,8 @@ let ringing = false;
 const isCalling = (sos: SosCase): boolean => isOpen(sos) && !sos.mine && !sos.noticed;
 
 const senderOf = ({ alert }: SosCase): string => alert?.senderId ?? currentRider().id;
+
+const closuresOf = ({ alert }: SosCase): string[] => alert?.closedFor ?? [];
 
 function say(title: string, speech: string): void {
   raiseAlert({ kind: 'sos', title, speech, expiresAt: Date.now() + BANNER_MS });
@@ -52,7 +55,7 @@ function announceArrival(sos: SosCase): void {
 
 function endingOf(sos: SosCase): string {
   const by = sos.alert?.resolvedByName;
-  if (!by) return `${sosTitle(sos)} is no longer open.`;
+  if (!by) return `${sosTitle(sos)} ${sos.mine ? 'is no longer open' : 'no longer reaches you'}.`;
   if (!sos.mine && by === sos.alert?.senderName) return `${by} has resolved their SOS.`;
   return `${sosTitle(sos)} was resolved by ${by}.`;
 }
@@ -60,14 +63,18 @@ function endingOf(sos: SosCase): string {
 function announceEnd(sos: SosCase): void {
   if (sos.resolving) {
     void phone().signals.dismissNotification(sos.id);
-    showNotice(`${sosTitle(sos)} is resolved.`, { tone: 'success' });
+    showNotice(`${sosTitle(sos)} is ${sos.mine ? 'resolved' : 'closed for your riders'}.`, {
+      tone: 'success',
+    });
     return;
   }
   const body = endingOf(sos);
-  tellNews({ id: sos.id, title: 'SOS over', body });
+  // One whose sender has left the group may well be open still.
+  const title = sos.withdrawn ? 'SOS withdrawn' : 'SOS over';
+  tellNews({ id: sos.id, title, body });
   raiseAlert({
     kind: 'message',
-    title: 'SOS over',
+    title,
     speech: body,
     expiresAt: Date.now() + BANNER_MS,
   });
@@ -84,11 +91,16 @@ function announceProgress(sos: SosCase): void {
 export function announceSos(cases: readonly SosCase[], before: readonly SosCase[]): void {
   for (const sos of cases) {
     const was = before.find(({ id }) => id === sos.id);
-    if (!was) {
+    if (!was || (was.alert?.state === 'resolved' && isOpen(sos))) {
       if (isCalling(sos)) announceArrival(sos);
     } else if (!isOpen(sos)) {
       const replaced = cases.some((other) => isOpen(other) && senderOf(other) === senderOf(sos));
       if (isOpen(was) && !replaced && !hasLostHold(sos)) announceEnd(sos);
+    } else if (closuresOf(sos).length > closuresOf(was).length) {
+      const body = `Your SOS was closed for ${listNames(closuresOf(sos))}. Your other riders still have it.`;
+      tellNews({ id: sos.id, title: 'SOS still open', body });
+    } else if (was.resolving && !sos.resolving) {
+      showNotice(`${sosTitle(sos)} stays open where you are not the owner or crew.`);
     } else if (sos.mine && !sos.resolving && deliveryOf(sos) !== deliveryOf(was)) {
       announceProgress(sos);
     }

@@ -21,7 +21,6 @@ import { sendOnLink } from './link.service';
 
 /** A socket can look open long after it died, so HTTP follows when it does not answer. */
 const SOCKET_PATIENCE_MS = 2 * SECOND_MS;
-const CLOSED_CASES_KEPT = 20;
 
 /** The latest try of each message, by alert and type. */
 const tries = new Map<string, { at: number; byHttp: boolean }>();
@@ -45,10 +44,7 @@ export function acceptAlert(alert: SosAlert): void {
   const known = cases.find(({ id }) => id === alert.id);
   const updated = withAlert(known, alert, currentRider().id, Date.now());
   const all = known ? cases.map((sos) => (sos === known ? updated : sos)) : [...cases, updated];
-  const forgotten = all
-    .filter((sos) => !isOpen(sos) && sos !== updated)
-    .slice(0, -CLOSED_CASES_KEPT);
-  useSosStore.setState({ cases: all.filter((sos) => !forgotten.includes(sos)) });
+  useSosStore.setState({ cases: all });
   // Either it is open again, or this copy was held up on its way.
   if (known?.withdrawn && isOpen(updated)) doubtList();
 }

@@ -10,6 +10,7 @@ import { PassFinder } from '@dustline/core/navigation/passes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
 import { useLiveStore } from '../../stores/liveStore';
+import { useQuickMessageStore } from '../../stores/quickMessageStore';
 import { activeScopes, useRidersStore } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
 import { createErrand, type Errand } from '../errand.service';
@@ -74,8 +75,12 @@ function follow(event: RideEvent): Whereabouts {
   return { positions, progress };
 }
 
-export const readCrewBoard = (event: RideEvent, now: number): CrewBoard =>
-  crewBoard(event, follow(event), currentRider().id, now);
+export function readCrewBoard(event: RideEvent, now: number): CrewBoard {
+  const messages = useQuickMessageStore
+    .getState()
+    .messages.filter(({ scopeId }) => scopeId === event.id);
+  return crewBoard(event, { ...follow(event), messages }, currentRider().id, now);
+}
 
 /**
  * Only a rider's past tells the start of a loop from its finish, so progress is followed while the

@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listNames } from '@dustline/core/live/scopes';
+import { isActive, listNames, memberOf } from '@dustline/core/live/scopes';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { SosAlert } from '@dustline/core/schemas/sos';
 import { SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
 import { formatAge, formatWayTo } from '@dustline/core/text/whereabouts';
 import { useNow } from '../../../hooks/useNow';
 import { rideToSos } from '../../../services/live/rescue.service';
-import { acknowledgeSos, putSosAside, resolveSos } from '../../../services/live/sos.service';
+import {
+  acknowledgeSos,
+  putSosAside,
+  putSosAway,
+  resolveSos,
+} from '../../../services/live/sos.service';
 import { useLocationStore } from '../../../stores/locationStore';
+import { useRidersStore } from '../../../stores/ridersStore';
 import { useRider } from '../../../stores/sessionStore';
 import { showFailure } from '../../../utils/errors';
 import { AppText } from '../../kit/AppText';
@@ -29,11 +35,27 @@ function answerTo({ acknowledging, resolving }: SosCase, alert: SosAlert, riderI
   return `Acknowledged by ${listNames(names, 6)}.`;
 }
 
+/** The sender's groups and events that this rider owns or crews. */
+function useLedScopes({ senderId, scopeId }: SosAlert, riderId: string): string {
+  return useRidersStore(({ scopes }) => {
+    const led = Object.values(scopes).filter(
+      (scope) =>
+        (isActive(scope) || scope.id === scopeId) &&
+        memberOf(scope, senderId) &&
+        (scope.type === 'group'
+          ? scope.ownerId === riderId
+          : memberOf(scope, riderId)?.role !== 'member'),
+    );
+    return listNames(led.map(({ name }) => name)) || 'your riders';
+  });
+}
+
 export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): ReactElement {
   const now = useNow();
   const navigation = useNavigation();
   const rider = useRider();
   const fix = useLocationStore((state) => state.fix);
+  const ledScopes = useLedScopes(alert, rider.id);
   const { id, place, reason } = sos;
   const acknowledged = sos.acknowledging || alert.acks.includes(rider.id);
 
@@ -74,11 +96,17 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
       </Card>
       {place && <SceneMap sos={sos} place={place} />}
       <CoordinatesCard name={alert.senderName} place={place} />
+      <TwoStepButton
+        icon="eye-off"
+        label="Put away on this phone"
+        confirmLabel="Yes, put it away"
+        onConfirm={() => putSosAway(id)}
+      />
       {alert.canResolve && !sos.resolving && (
         <TwoStepButton
           icon="checkmark"
-          label="Resolve for everyone"
-          confirmLabel="Yes, resolve"
+          label={`Close for ${ledScopes}`}
+          confirmLabel="Yes, close it"
           onConfirm={() => resolveSos(id)}
         />
       )}

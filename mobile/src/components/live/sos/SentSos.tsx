@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { listNames } from '@dustline/core/live/scopes';
 import type { SosCase } from '@dustline/core/live/sos';
 import { sosReasonSchema, type SosReason } from '@dustline/core/schemas/sos';
 import { SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
@@ -17,9 +18,10 @@ import { Touchable } from '../../kit/Touchable';
 import { LocationBanner } from '../../map/LocationBanner';
 import { CoordinatesCard } from './CoordinatesCard';
 import { SceneMap } from './SceneMap';
+import { SosHoldButton } from './SosHoldButton';
 import { SosPage } from './SosPage';
-import { sosStatus } from './sosStatus';
 import { TwoStepButton } from './TwoStepButton';
+import { useSosStatus } from './useSosStatus';
 
 const REASON_ICONS: Record<SosReason, IconName> = {
   crash: 'warning',
@@ -59,7 +61,8 @@ export function SentSos({ sos }: { sos: SosCase }): ReactElement {
   const navigation = useNavigation();
   const { displayName } = useRider();
   const expired = useSessionStore((state) => state.expired);
-  const { icon, color, title, detail } = sosStatus(sos);
+  const { icon, color, title, detail } = useSosStatus(sos);
+  const closedFor = listNames(sos.alert?.closedFor ?? []);
   const signInAgain = (): void => {
     putSosAside(sos.id);
     navigation.navigate('SignInAgain');
@@ -69,6 +72,7 @@ export function SentSos({ sos }: { sos: SosCase }): ReactElement {
       title={sosTitle(sos)}
       subtitle={`Raised ${formatAge(now - sos.heldAt)}`}
       leave={{ icon: 'chevron-down', label: 'Put aside', onPress: () => putSosAside(sos.id) }}
+      corner={closedFor !== '' && <SosHoldButton holdOnly />}
       footer={
         !sos.resolving && (
           <TwoStepButton
@@ -98,6 +102,12 @@ export function SentSos({ sos }: { sos: SosCase }): ReactElement {
           {detail}
         </AppText>
       </Card>
+      {closedFor !== '' && (
+        <Banner
+          tone="warning"
+          text={`It was closed for ${closedFor}. Hold SOS to call them again.`}
+        />
+      )}
       <CoordinatesCard name={displayName} place={sos.place} />
       <LocationBanner />
       {sos.heldHere && !sos.resolving && (

@@ -12,7 +12,7 @@ import { AppText } from '../../kit/AppText';
 import { Icon } from '../../kit/Icon';
 import { Column } from '../../kit/Layout';
 import { Touchable } from '../../kit/Touchable';
-import { sosStatus } from './sosStatus';
+import { useSosStatus } from './useSosStatus';
 
 /** Alerts that were put aside. It takes its own room under the app, so it covers no control. */
 export function SosStrip({ cases }: { cases: SosCase[] }): ReactElement {
@@ -21,7 +21,8 @@ export function SosStrip({ cases }: { cases: SosCase[] }): ReactElement {
   const fix = useLocationStore((state) => state.fix);
   const sos = cases[cases.length - 1];
   const way = fix && sos.place ? formatWayTo(fix, sos.place, units) : 'Still open';
-  const state = sos.mine || sos.resolving ? sosStatus(sos).title : way;
+  const status = useSosStatus(sos);
+  const state = sos.mine || sos.resolving ? status.title : way;
   const detail = cases.length > 1 ? `${state} · ${cases.length - 1} more open` : state;
   return (
     <View style={[styles.strip, { paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>

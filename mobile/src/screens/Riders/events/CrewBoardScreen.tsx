@@ -7,6 +7,7 @@ import {
   STANDINGS,
   type Standing,
 } from '@dustline/core/crew/board';
+import { memberOf } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
@@ -17,6 +18,7 @@ import { Button } from '../../../components/kit/Button';
 import { Figures } from '../../../components/kit/Figures';
 import { Card } from '../../../components/kit/Layout';
 import { Screen, Section } from '../../../components/kit/Screen';
+import { OpenAlerts } from '../../../components/live/OpenAlerts';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { useLiveStore } from '../../../stores/liveStore';
 import { useScope } from '../../../stores/ridersStore';
@@ -25,16 +27,18 @@ import { FoldedList } from '../shared/FoldedList';
 import { MemberSheet } from '../shared/MemberSheet';
 import { GoneScreen } from '../shared/states';
 import { useSharedRoute } from '../shared/useSharedRoute';
-import { EntryRow, OpenAlerts } from './boardRows';
+import { EntryRow } from './boardRows';
 import { askToEnd } from './EndEventDialog';
 import { useCrewBoard } from './useCrewBoard';
 
 const titlesIn = (units: Units): Record<Standing, string> => ({
   silent: 'Silent',
+  'needs-help': 'Asked for help',
   'off-route': 'Off route',
   behind: `More than ${formatDistance(BEHIND_M, units)} behind`,
   stopped: `Stopped for ${LONG_STOP_MS / MINUTE_MS} min or more`,
   riding: 'On the route',
+  waiting: 'Waiting to start',
   unseen: 'No position',
   finished: 'Finished',
 });
@@ -116,11 +120,9 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
 
 export function CrewBoardScreen({ route: { params } }: ScreenProps<'CrewBoard'>): ReactElement {
   const event = useScope(params.eventId);
-  if (event?.type === 'event' && event.state === 'live') return <CrewBoard event={event} />;
-  return (
-    <GoneScreen
-      title="Crew board"
-      why={event ? 'This event has ended' : 'You are no longer in this event'}
-    />
-  );
+  const role = memberOf(event, useRider().id)?.role;
+  const gone = (why: string): ReactElement => <GoneScreen title="Crew board" why={why} />;
+  if (event?.type !== 'event') return gone('You are no longer in this event');
+  if (event.state !== 'live') return gone('This event has ended');
+  return role === 'member' ? gone('You are no longer a sweeper') : <CrewBoard event={event} />;
 }

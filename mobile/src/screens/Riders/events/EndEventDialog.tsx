@@ -8,12 +8,13 @@ import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Dialog } from '../../../components/kit/Dialog';
 import { Column, Row } from '../../../components/kit/Layout';
+import { OpenAlerts } from '../../../components/live/OpenAlerts';
 import { countRiders } from '../../../components/riders/wording';
 import { useAction } from '../../../hooks/useAction';
 import { cancelEvent, moveEvent } from '../../../services/riders/scopeChanges.service';
 import { showDialog } from '../../../stores/dialogStore';
 import { FoldedList } from '../shared/FoldedList';
-import { EntryRow, OpenAlerts } from './boardRows';
+import { EntryRow } from './boardRows';
 import { useCrewBoard } from './useCrewBoard';
 
 const ENDINGS = {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { needsAttention, type BoardEntry } from '@dustline/core/crew/board';
-import type { SosCase } from '@dustline/core/live/sos';
 import { formatStanding } from '@dustline/core/text/standing';
-import { sosTitle } from '@dustline/core/text/sos';
 import { formatAge } from '@dustline/core/text/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
-import { Banner } from '../../../components/kit/Banner';
+import { Badge } from '../../../components/kit/Badge';
+import { QUICK_ICONS } from '../../../components/live/looks';
 import { MemberRow } from '../../../components/live/MemberRow';
+import { QUICK_LABELS } from '../../../stores/quickMessageStore';
 import { useRider } from '../../../stores/sessionStore';
-import { showCase } from '../../../stores/sosStore';
 
 interface EntryRowProps {
   entry: BoardEntry;
@@ -19,9 +18,17 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, sweeperId, now, onPress }: EntryRowProps): ReactElement {
   const { id, units } = useRider();
+  const { trouble } = entry;
   const standing = formatStanding(entry, sweeperId === id ? 'you' : 'the sweeper', units);
   return (
     <MemberRow bare member={entry.member} position={entry.position} now={now} onPress={onPress}>
+      {trouble && (
+        <Badge
+          icon={QUICK_ICONS[trouble.kind]}
+          color="warning"
+          label={`${QUICK_LABELS[trouble.kind]}, ${formatAge(now - trouble.tappedAt)}`}
+        />
+      )}
       {standing && (
         <AppText variant="ride" color={needsAttention(entry) ? 'warning' : 'secondary'}>
           {standing}
@@ -29,15 +36,4 @@ export function EntryRow({ entry, sweeperId, now, onPress }: EntryRowProps): Rea
       )}
     </MemberRow>
   );
-}
-
-export function OpenAlerts({ alerts, now }: { alerts: SosCase[]; now: number }): ReactElement[] {
-  return alerts.map((sos) => (
-    <Banner
-      key={sos.id}
-      tone="error"
-      text={`${sosTitle(sos)} is open, raised ${formatAge(now - sos.heldAt)}.`}
-      action={{ label: 'Show', onPress: () => showCase(sos.id) }}
-    />
-  ));
 }

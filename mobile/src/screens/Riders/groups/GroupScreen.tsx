@@ -8,6 +8,7 @@ import { Screen, Section } from '../../../components/kit/Screen';
 import { AvatarPile } from '../../../components/riders/AvatarPile';
 import { showInvite } from '../../../components/riders/InviteDialog';
 import { SharingSwitch } from '../../../components/live/SharingSwitch';
+import { PutAwayAlerts } from '../../../components/live/OpenAlerts';
 import { SosReachNotice } from '../../../components/live/SosReachNotice';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { useScope } from '../../../stores/ridersStore';
@@ -47,6 +48,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
         <AppText color="secondary">{summary}</AppText>
       </Row>
       <SharingSwitch scope={group} />
+      <PutAwayAlerts scope={group} />
       <SosReachNotice scope={group} />
       <Section title="Members">
         <MemberList scope={group} />

@@ -1,7 +1,9 @@
 import { listNames } from '@dustline/core/live/scopes';
 import { deliveryOf, type SosCase } from '@dustline/core/live/sos';
 import type { ColorName } from '../../../config/theme';
+import { useRidersStore } from '../../../stores/ridersStore';
 import type { IconName } from '../../kit/Icon';
+import { useSosAudience } from './useSosAudience';
 
 interface SosStatus {
   icon: IconName;
@@ -13,14 +15,16 @@ interface SosStatus {
 const WAITING = { icon: 'hourglass', color: 'warning' } as const;
 
 /** How far the rider's own alert has got. */
-export function sosStatus(sos: SosCase): SosStatus {
+export function useSosStatus(sos: SosCase): SosStatus {
+  const audience = useSosAudience();
+  const isAlone = useRidersStore(({ loaded }) => loaded && !audience);
   if (sos.resolving) {
     const detail = 'The others are told as soon as the server is in reach.';
     return { ...WAITING, title: 'Resolving', detail };
   }
   const { receivedCount, receiverCount, ackNames = [] } = sos.alert ?? {};
   const received = `Received by ${receivedCount} of ${receiverCount}.`;
-  switch (deliveryOf(sos)) {
+  switch (deliveryOf(sos, { isAlone })) {
     case 'on-phone':
       return {
         ...WAITING,
@@ -39,7 +43,8 @@ export function sosStatus(sos: SosCase): SosStatus {
         icon: 'close-circle',
         color: 'error',
         title: 'Nobody will receive this',
-        detail: 'You are in no group or live event with other riders. Call the emergency number.',
+        detail:
+          'You are in no group or live event with other riders. Call the emergency number. If you join one, it goes to them.',
       };
     case 'delivered':
       return {

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { SosCase } from '@dustline/core/live/sos';
+import type { Scope } from '@dustline/core/schemas/scope';
+import { sosTitle } from '@dustline/core/text/sos';
+import { formatAge } from '@dustline/core/text/whereabouts';
+import { useNow } from '../../hooks/useNow';
+import { showCase, useCasesIn } from '../../stores/sosStore';
+import { Banner } from '../kit/Banner';
+
+export function OpenAlerts({ alerts, now }: { alerts: SosCase[]; now: number }): ReactElement[] {
+  return alerts.map((sos) => (
+    <Banner
+      key={sos.id}
+      tone="error"
+      text={`${sosTitle(sos)} is open, raised ${formatAge(now - sos.heldAt)}.`}
+      action={{ label: 'Show', onPress: () => showCase(sos.id) }}
+    />
+  ));
+}
+
+/** The way back to an alert that the rider has put away. */
+export function PutAwayAlerts({ scope }: { scope: Scope }): ReactElement {
+  return <OpenAlerts alerts={useCasesIn(scope).filter(({ putAway }) => putAway)} now={useNow()} />;
+}
