@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatCoordinates, parseCoordinates } from '../src/text/coordinates';
+import { formatCoordinates, parseCoordinates, unwrapLink } from '../src/text/coordinates';
 
 const near = (lat, lon) => ({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });
 
@@ -24,6 +24,11 @@ it.each([
   '{"lng": 1.5332, "lat": 42.5562}',
   'geo:42.5562,1.5332?z=15',
   'geo:0,0?q=42.5562,1.5332(Ordino)',
+  'geo:0,0?q=42.5562, 1.5332 (Ordino)',
+  'geo:0,0?q=Ordino@42.5562,1.5332',
+  'geo:0,0?q=N42%2033.372%20E1%2031.992',
+  'GEO:42.5562,1.5332,1300;u=35',
+  'geo:42.5562,1.5332?q=Ordino',
   'https://www.google.com/maps/@42.5562,1.5332,15z',
   'https://www.google.com/maps/place/Ordino/@42.5,1.4,12z/data=!4m5!3d42.5562!4d1.5332',
   'Meet here: https://maps.apple.com/?ll=42.5562%2C1.5332',
@@ -48,7 +53,20 @@ it.each([
   'N42.5 S1.5',
   '4.2.5 1.5',
   'https://example.com/x',
+  'geo:0,0',
+  'geo:0.0,0.0?z=3&q=',
 ])('finds no position in "%s"', (text) => expect(parseCoordinates(text)).toBe('invalid'));
+
+it.each([
+  ['geo:0,0?q=Ordino', 'Ordino'],
+  ['geo:0.0,0.0?z=12&q=Sant+Juli%C3%A0%20de+L%C3%B2ria', 'Sant Julià de Lòria'],
+  ['geo:?q=100% Bar', '100% Bar'],
+  ['https://maps.apple.com/?ll=0,0&q=Ordino', 'Ordino'],
+  ['https://www.google.com/maps/search/?api=1&query=Ordino%2C+Andorra', 'Ordino, Andorra'],
+  ['https://www.google.com/maps/place/La+Massana/', 'La Massana'],
+])('searches for the name in %s', (link, name) => {
+  expect([parseCoordinates(link), unwrapLink(link)]).toEqual([undefined, name]);
+});
 
 it('reads back whatever it writes', () => {
   const degrees = (max) => fc.double({ min: -max, max, noNaN: true });

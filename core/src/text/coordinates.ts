@@ -1,21 +1,46 @@
 import type { LatLon } from '../geo/point';
 
 const DECIMAL = '(-?\\d+(?:\\.\\d+)?)';
+const COMMA = '(?:,|%2C)(?:[+ ]|%20)?';
 
 /** Where map links keep a position. A dropped pin comes before the middle of the view. */
 const LINK_POSITIONS = [
   `!3d${DECIMAL}!4d${DECIMAL}`,
   `[?&]m?lat=${DECIMAL}&m?(?:lon|lng)=${DECIMAL}`,
-  `[?&](?:q|query|ll|coordinate|destination|daddr|pin)=(?:loc:)?${DECIMAL}(?:,|%2C)(?:\\+|%20)?${DECIMAL}`,
-  `(?:geo:|/@?)${DECIMAL},\\+?${DECIMAL}`,
+  `[?&](?:q|query|ll|coordinate|destination|daddr|pin)=(?:loc:|[^&@]*@)?${DECIMAL}${COMMA}${DECIMAL}`,
+  `(?:geo: ?|/@?)${DECIMAL}${COMMA}${DECIMAL}`,
   `#map=[\\d.]+/${DECIMAL}/${DECIMAL}`,
 ].map((pattern) => new RegExp(pattern, 'i'));
 
+/** Where map links keep the name of a place. */
+const LINK_NAME =
+  /(?:[?&](?:q|query|address|destination|daddr)=|\/maps\/(?:place|search)\/)([^&#/?]+)/i;
+const LINK = /:\/\/|\bgeo:/i;
+
 const AXIS_LABEL = /\b(?:LAT(?:ITUDE)?|LON(?:G|GITUDE)?|LNG)\b/g;
+
+/** A link that only names a place gives 0,0 for its position. */
+const linkedPosition = (text: string): RegExpExecArray | null | undefined =>
+  LINK_POSITIONS.map((pattern) => pattern.exec(text)).find(
+    (match) => match && (Number(match[1]) !== 0 || Number(match[2]) !== 0),
+  );
+
+/** What a map link with no position asks for, as in `geo:0,0?q=Ordino`. Other text stays as it is. */
+export function unwrapLink(text: string): string {
+  const name = LINK.test(text) && !linkedPosition(text) && LINK_NAME.exec(text)?.[1];
+  if (!name) return text;
+  const spaced = name.replaceAll('+', ' ');
+  try {
+    return decodeURIComponent(spaced);
+  } catch {
+    // A name with a bare percent sign was never encoded.
+    return spaced;
+  }
+}
 
 /** The text cut down to its numbers and compass letters, or nothing if it holds other words. */
 function bareText(text: string): string | undefined {
-  const linked = LINK_POSITIONS.map((pattern) => pattern.exec(text)).find(Boolean);
+  const linked = linkedPosition(text);
   if (linked) return `${linked[1]} ${linked[2]}`;
   const hasDecimalCommas = !/\d\.\d/.test(text) && (text.match(/\d,(?=\d)/g) ?? []).length > 1;
   const bare = (hasDecimalCommas ? text.replace(/(\d+),(\d+)/g, '$1.$2') : text)
@@ -41,9 +66,10 @@ function toDegrees(parts: string[], letter = ''): number {
  * Reads a position in decimal degrees, degrees and minutes (and seconds), or a map link. Gives
  * nothing for text that is not meant as one, and 'invalid' where none can be read from it.
  */
-export function parseCoordinates(text: string): LatLon | 'invalid' | undefined {
+export function parseCoordinates(pasted: string): LatLon | 'invalid' | undefined {
+  const text = unwrapLink(pasted);
   const bare = bareText(text);
-  if (!bare) return text.includes('://') ? 'invalid' : undefined;
+  if (!bare) return LINK.test(text) ? 'invalid' : undefined;
   const letters: string[] = bare.match(/[NSEW]/g) ?? [];
   const numbers = numbersIn(bare);
   const half = numbers.length / 2;
