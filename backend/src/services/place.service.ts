@@ -1,37 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@dustline/core/api/errors';
-import { cumulativeM, sliceLine } from '@dustline/core/geo/line';
+import { lengthM } from '@dustline/core/geo/line';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { Place, Poi, PoiKind } from '@dustline/core/schemas/place';
-import { nameWords } from '@dustline/core/search/nameWords';
+import { searchIndex } from '@dustline/core/search/placeSearch';
+import { indexWords, type SearchEntry } from '@dustline/core/search/terms';
 import type { RegionPlace } from '@dustline/region/places/findPlaces';
+import { JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
-import {
-  findPlacesNamed,
-  findPoisAlong,
-  findPoisNear,
-  hasPlacesOf,
-  replacePlaces,
-  tryLockPlaces,
-  type SearchablePlace,
-} from '../models/place.model';
+import { findPoisAlong } from '../models/corridor.model';
+import { findPoisNear, hasPlacesOf, replacePlaces, tryLockPlaces } from '../models/place.model';
+import { findEntries } from '../models/placeSearch.model';
 
 const MAX_NEARBY_POIS = 2000;
 const MAX_CORRIDOR_POIS = 20_000;
-const MAX_SEARCH_RESULTS = 20;
-const PIECE_M = 5000;
-const MAX_PIECES = 1000;
 const MAX_CORRIDOR_KM = 50_000;
 const LOCK_RETRY_MS = 100;
 
-const searchable = ({ otherNames, ...place }: RegionPlace): SearchablePlace => ({
+const searchable = ({ otherNames, ...place }: RegionPlace): SearchEntry => ({
   ...place,
-  plainName: nameWords(place.name ?? '').join(' '),
-  words: [place.name ?? '', ...otherNames].flatMap((name) => [
-    ...nameWords(name),
-    // Riders type both "d'Ordino" and "dOrdino", "McDonald's" and "mcdonalds".
-    ...nameWords(name.replace(/\p{P}/gu, '')),
-  ]),
+  words: indexWords([place.name ?? '', ...otherNames]),
 });
 
 /** Copies the pack's places into the database, unless this version of them is there already. */
@@ -56,29 +44,23 @@ export async function listPoisAlong(
   kind: PoiKind,
   line: LinePoint[],
   radiusM: number,
-): Promise<Poi[]> {
-  const distances = cumulativeM(line);
-  const lengthM = distances[line.length - 1];
-  if (lengthM > MAX_CORRIDOR_KM * 1000) {
+): Promise<JsonText> {
+  if (lengthM(line) > MAX_CORRIDOR_KM * 1000) {
     throw new Refusal('too_large', 'This line is too long. Ask about it in parts.');
   }
-  const count = Math.min(MAX_PIECES, Math.floor(lengthM / PIECE_M) + 1);
-  const pieces = Array.from({ length: count }, (_, i) =>
-    sliceLine(line, distances, (i / count) * lengthM, ((i + 1) / count) * lengthM),
-  );
-  const pois = await findPoisAlong(db, kind, pieces, radiusM, MAX_CORRIDOR_POIS + 1);
+  const { count, json } = await findPoisAlong(db, kind, line, radiusM, MAX_CORRIDOR_POIS + 1);
   // A list cut short would read as a stretch with nothing on it.
-  if (pois.length > MAX_CORRIDOR_POIS) {
+  if (count > MAX_CORRIDOR_POIS) {
     throw new Refusal('too_large', 'Too many places lie along this line. Ask for a shorter one.');
   }
-  return pois;
+  return new JsonText(json);
 }
 
-export async function searchPlaces(
+export function searchPlaces(
   { db }: ServerContext,
   text: string,
-  near: Partial<LatLon>,
+  { lat, lon }: Partial<LatLon>,
 ): Promise<Place[]> {
-  const words = nameWords(text);
-  return words.length > 0 ? findPlacesNamed(db, words, near, MAX_SEARCH_RESULTS) : [];
+  const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
+  return searchIndex((terms, around) => findEntries(db, terms, around), text, near);
 }
