@@ -79,6 +79,11 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
     [placeApi.corridor, { query: { kind: 'food', polyline: encodeLine(geometry), radius: 900 } }],
     [placeApi.search, { query: { q: 'Vall', ...from } }],
     ...each([routingApi.leg, routingApi.tarmac], { body: { from, to, profile: 'hard' } }),
+    [routingApi.nearest, { body: { from, places: [to] } }],
+    [
+      routingApi.turnOffs,
+      { body: { polyline: encodeLine(geometry), stepM: 100, places: [{ ...to, passesM: [0] }] } },
+    ],
     [routingApi.elevation, { body: { geometry, densify: true } }],
     ...each([routingApi.match, routingApi.graph, routingApi.graphSize], { body: { geometry } }),
     [

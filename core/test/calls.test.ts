@@ -3,7 +3,7 @@ import { advance, beginFollowing, NEW_JOURNEY } from '../src/navigation/journey'
 import { outlookOf } from '../src/navigation/outlook';
 import { spokenCall, spokenDistance } from '../src/navigation/phrases';
 import { EMPTY_GUIDE } from '../src/route/guide';
-import { at, northward } from './support/lines';
+import { northward } from './support/lines';
 import { along, noisy, path, ride, SEEDS, timed } from './support/navigation';
 
 const flat = northward([0], [2000], [5000]);
@@ -17,6 +17,8 @@ function outlookAfter(course, spots) {
   const start = { ...NEW_JOURNEY, route: beginFollowing(course) };
   return outlookOf(timed(spots).reduce((journey, fix) => advance(journey, fix).journey, start));
 }
+
+const station = (atM, rest = {}) => ({ atM, access: 'road', thereM: 0, backM: 0, ...rest });
 
 describe('steep warnings', () => {
   const hill = northward([0, 0], [1000, 0], [1400, 60], [3000, 60], [3300, 0], [5000, 0]);
@@ -116,7 +118,7 @@ it('calls gates and fords, and both of two cautions that share a place', () => {
 
 it('speaks up only at the last station before a stretch beyond the tank’s range', () => {
   const course = buildCourse({ geometry: northward([0], [250_000]) });
-  const pois = [2000, 4000].map((atM) => ({ ...at(0, atM), atM, name: `Pump ${atM / 2000}` }));
+  const pois = [2000, 4000].map((atM) => station(atM, { name: `Pump ${atM / 2000}` }));
   const heard = (tankRangeKm, unknown = []) =>
     heardOn(withFuel(course, { lengthM: 250_000, pois, unknown }, tankRangeKm));
   expect(heard(200)).toEqual(['Last fuel in 1 kilometre. Pump 2. Then none for 246 kilometres']);
@@ -128,16 +130,30 @@ it('speaks up only at the last station before a stretch beyond the tank’s rang
 it('says when the last station lies out of sight of the route', () => {
   const fuel = {
     lengthM: 250_000,
-    pois: [{ ...at(800, 4000), atM: 4000, offsetM: 800 }],
+    pois: [station(4000, { thereM: 800, backM: 800 })],
     unknown: [],
   };
   const course = withFuel(buildCourse({ geometry: northward([0], [250_000]) }), fuel, 200);
   expect(heardOn(course)[0]).toContain('Off the route by 800 metres. Then none');
 });
 
+it('calls a station off the route if the tank will not last without it', () => {
+  const course = buildCourse({ geometry: northward([0], [250_000]) });
+  const pois = [station(4000, { thereM: 2000, backM: 2000 }), station(201_000)];
+  const heard = (tankRangeKm) =>
+    heardOn(withFuel(course, { lengthM: 250_000, pois, unknown: [] }, tankRangeKm));
+  expect([198, 200, 202].map(heard)).toEqual([
+    ['Last fuel in 1 kilometre. Off the route by 2 kilometres. Then none for 199 kilometres'],
+    [
+      'Fuel in 1 kilometre. Off the route by 2 kilometres. Then none on the route for 197 kilometres',
+    ],
+    [],
+  ]);
+});
+
 it('warns at the start, and a latecomer too, while the first station is out of range', () => {
   const line = northward([0], [300_000]);
-  const fuel = { lengthM: 300_000, pois: [{ ...at(0, 250_000), atM: 250_000 }], unknown: [] };
+  const fuel = { lengthM: 300_000, pois: [station(250_000)], unknown: [] };
   const course = withFuel(buildCourse({ geometry: line }), fuel, 200);
   const heardFrom = (fromM) => heardOn(course, along(line, { fromM, toM: fromM + 500 }));
   expect([0, 30_000, 60_000].map(heardFrom)).toEqual([

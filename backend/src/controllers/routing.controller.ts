@@ -22,6 +22,8 @@ const aboutLine =
 export const routingController: Controllers<typeof routingApi> = {
   leg: search('leg'),
   tarmac: search('tarmac'),
+  nearest: search('nearest'),
+  turnOffs: aboutLine('turnOffs'),
   elevation: aboutLine('elevation'),
   match: aboutLine('match'),
   graph: aboutLine('graph'),

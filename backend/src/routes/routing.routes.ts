@@ -7,6 +7,8 @@ export const routingRoutes = [
   route(routingApi.leg, routingController.leg, { perMinute: 3000 }),
   route(routingApi.elevation, routingController.elevation, { perMinute: 1200 }),
   route(routingApi.tarmac, routingController.tarmac),
+  route(routingApi.nearest, routingController.nearest),
+  route(routingApi.turnOffs, routingController.turnOffs),
   route(routingApi.match, routingController.match, { perMinute: 120 }),
   route(routingApi.graph, routingController.graph, { perMinute: 20, largeAnswer: true }),
   route(routingApi.graphSize, routingController.graphSize, { perMinute: 60 }),

@@ -20,7 +20,7 @@ const fromText = (schema: z.ZodNumber): z.ZodType<number, number | string> =>
     .transform((value) => Number(value))
     .pipe(schema);
 
-const polylineSchema = z
+export const polylineSchema = z
   .string()
   .max(16_000, { abort: true })
   .regex(/^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/, 'Not a polyline encoded at precision 5')

@@ -3,6 +3,9 @@ import { latLonSchema, lineSchema, metresSchema } from '../schemas/common';
 import { guideSchema } from '../schemas/guide';
 import { ridingProfileSchema } from '../schemas/route';
 import type { Endpoint } from './endpoint';
+import { polylineSchema } from './places';
+
+export const MAX_ROUTED_PLACES = 200;
 
 const legRequestSchema = z.object({
   from: latLonSchema,
@@ -13,7 +16,26 @@ const legRequestSchema = z.object({
 });
 
 const tarmacRequestSchema = legRequestSchema.pick({ from: true, profile: true });
+const nearestRequestSchema = tarmacRequestSchema.extend({
+  places: z.array(latLonSchema).min(1).max(MAX_ROUTED_PLACES),
+});
 const lineBodySchema = z.object({ geometry: lineSchema });
+
+const turnOffRequestSchema = z.object({
+  /** Points of a route that are `stepM` of riding apart. */
+  polyline: polylineSchema,
+  stepM: z.number().nonnegative().max(400),
+  /** Each with the distances along the route at which it comes near. */
+  places: z
+    .array(latLonSchema.extend({ passesM: z.array(metresSchema).min(1) }))
+    .refine(
+      (places) => places.flatMap(({ passesM }) => passesM).length <= MAX_ROUTED_PLACES,
+      `Ask about at most ${MAX_ROUTED_PLACES} passes`,
+    ),
+});
+
+/** Where to leave a route, the ride from there to a place, and the ride back to the route. */
+const turnOffSchema = z.object({ atM: metresSchema, thereM: metresSchema, backM: metresSchema });
 
 const legSchema = z.object({
   geometry: lineSchema,
@@ -24,12 +46,31 @@ const legSchema = z.object({
 
 export type LegRequest = z.output<typeof legRequestSchema>;
 export type TarmacRequest = z.output<typeof tarmacRequestSchema>;
+export type NearestRequest = z.output<typeof nearestRequestSchema>;
+export type TurnOffQuestion = z.input<typeof turnOffRequestSchema>;
+export type TurnOffRequest = z.output<typeof turnOffRequestSchema>;
+export type TurnOff = z.infer<typeof turnOffSchema>;
 export type Leg = z.infer<typeof legSchema>;
 
 export const routingApi = {
   leg: { method: 'post', path: '/route/leg', body: legRequestSchema, response: legSchema },
   /** The quickest way out to a paved road. It has no length for a rider who is on one. */
   tarmac: { method: 'post', path: '/route/tarmac', body: tarmacRequestSchema, response: legSchema },
+  /** The quickest way to whichever of some places is soonest reached. */
+  nearest: {
+    method: 'post',
+    path: '/route/nearest',
+    body: nearestRequestSchema,
+    response: legSchema,
+  },
+  /** For each place, its turn-off on each pass of the route. It has none if no road leads there. */
+  turnOffs: {
+    method: 'post',
+    path: '/route/turn-offs',
+    largeBody: true,
+    body: turnOffRequestSchema,
+    response: z.array(z.array(turnOffSchema)),
+  },
   /**
    * The line with its missing heights filled where the region has terrain. With `densify`, points
    * are added along long segments, so that a straight leg shows the ground that it crosses.

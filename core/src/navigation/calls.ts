@@ -80,7 +80,10 @@ export function dueCalls(
     called[kind] = first.atM;
     // A gate and the closed stretch behind it begin at the very same place.
     for (const sign of signs[kind].filter(({ atM }) => atM === first.atM)) {
-      const isWanted = sign.kind === 'fuel' ? sign.dryM : kind !== 'steep' || warnings.warnSteep;
+      const isWanted =
+        sign.kind === 'fuel'
+          ? (sign.dryM ?? sign.roadsideDryM)
+          : kind !== 'steep' || warnings.warnSteep;
       if (isWanted) calls.push(callOf(sign, progressM));
     }
   }

@@ -1,16 +1,14 @@
 import type { LinePoint } from '../geo/point';
 import type { RoutePois } from '../route/corridor';
-import { exceedsRange, fuelGaps } from '../route/fuelRange';
 import { steepStretches } from '../route/grade';
 import type { Caution, Cue, Guide, Surface, SurfaceSpan } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
 import type { Profile } from '../schemas/user';
+import { fuelSigns, type FuelDetails } from './fuelSigns';
 import { PassFinder } from './passes';
 import { buildTimetable, type Timetable } from './timetable';
 
 const STEEP_GAP_M = 300;
-// A rider who sets off from just past the last station can still turn back to it.
-const FORECOURT_M = 200;
 // A bridge deck or a paved ramp is not worth two announcements.
 const SHORTEST_SURFACE_M = 100;
 
@@ -32,15 +30,7 @@ interface SignDetails {
   steep: { gradePct: number; lengthM: number };
   surface: { surface: Exclude<Surface, 'unknown'> };
   caution: { caution: Caution['kind']; lengthM?: number; note?: string };
-  /** `dryM` is set ahead of a stretch that a tank will not cover: at a station, or at the start. */
-  fuel: {
-    name?: string;
-    offsetM: number;
-    lengthM: number;
-    dryM?: number;
-    uncertain: boolean;
-    atStart: boolean;
-  };
+  fuel: FuelDetails;
   waypoint: { number: number; name?: string };
 }
 
@@ -121,20 +111,7 @@ export function buildCourse(
 }
 
 export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | null): Course {
-  const stations = fuelGaps(fuel)
-    .filter((gap) => gap.from || exceedsRange(gap, tankRangeKm))
-    .map((gap): Sign<'fuel'> => ({
-      kind: 'fuel',
-      atM: gap.fromM,
-      // A latecomer is warned too, for as long as the first station is out of range.
-      lengthM: FORECOURT_M + (gap.from ? 0 : gap.toM - (tankRangeKm ?? 0) * 1000),
-      atStart: !gap.from,
-      name: gap.from?.name,
-      offsetM: gap.from?.offsetM ?? 0,
-      dryM: exceedsRange(gap, tankRangeKm) ? gap.toM - gap.fromM : undefined,
-      uncertain: gap.uncertain,
-    }));
-  return { ...course, signs: { ...course.signs, fuel: stations } };
+  return { ...course, signs: { ...course.signs, fuel: fuelSigns(fuel, tankRangeKm) } };
 }
 
 /** Every sign in riding order. */

@@ -1,3 +1,4 @@
+import { isRoadside } from '../route/fuelRange';
 import type { Cue } from '../schemas/guide';
 import type { Units } from '../schemas/user';
 import { formatDistance, METRES_PER_FOOT, METRES_PER_MILE } from '../text/units';
@@ -6,7 +7,6 @@ import type { Sign } from './course';
 
 // Closer than this, a distance is out of date before it has been said.
 export const HERE_M = 30;
-const IN_SIGHT_M = 150;
 
 const TURNS: Record<Cue['turn'], string> = {
   straight: 'Go straight on',
@@ -90,7 +90,9 @@ function factsOf(sign: Sign, distance: (metres: number) => string, percent: stri
     case 'fuel':
       return known(
         sign.name,
-        sign.offsetM > IN_SIGHT_M ? `Off the route by ${distance(sign.offsetM)}` : undefined,
+        isRoadside(sign) ? undefined : `Off the route by ${distance(sign.thereM)}`,
+        sign.roadsideDryM &&
+          `Then none${sign.uncertain ? ' known' : ''} on the route for ${distance(sign.roadsideDryM)}`,
         sign.dryM &&
           `${sign.atStart ? 'None' : 'Then none'}${sign.uncertain ? ' known' : ''} for ${distance(sign.dryM)}`,
       );

@@ -1,7 +1,9 @@
+import type { TurnOff } from '../api/routing';
 import { pointAt } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
+import { isSameStop } from '../routing/placeRides';
 import { CORRIDOR_M, type Poi } from '../schemas/place';
 
 const THINNING_M = 80;
@@ -13,9 +15,11 @@ const PROBE_STEP_M = 250;
 const MAX_PROBES = 4000;
 
 /** A POI where a route passes it. */
-export interface RoutePoi extends Poi {
-  atM: number;
+export interface RoutePoi extends Poi, TurnOff {
+  /** In a straight line. */
   offsetM: number;
+  /** Unless a road leads there, `atM` is where the route comes nearest, and the rides are 0. */
+  access: 'road' | 'none' | 'unknown';
 }
 
 export interface RoutePois {
@@ -36,17 +40,27 @@ export function corridorPieces(line: readonly LinePoint[]): LinePoint[][] {
   return pieces;
 }
 
-function passesOf(index: LineIndex, poi: Poi): RoutePoi[] {
-  const passes: RoutePoi[] = [];
-  let lastNearM = -Infinity;
-  for (const { atM, offsetM } of index.near(poi, CORRIDOR_M).sort((a, b) => a.atM - b.atM)) {
-    const pass = passes[passes.length - 1];
-    if (atM - lastNearM > 2 * CORRIDOR_M) passes.push({ ...poi, atM, offsetM });
-    else if (offsetM < pass.offsetM) Object.assign(pass, { atM, offsetM });
-    lastNearM = atM;
+/** Of the points from which a line could be left for one place, the best of each pass. */
+export function distinctStops<Stop extends { atM: number }>(
+  stops: Stop[],
+  awayM: (stop: Stop) => number,
+): Stop[] {
+  const kept: Stop[] = [];
+  for (const stop of stops.sort((a, b) => awayM(a) - awayM(b))) {
+    if (!kept.some(({ atM }) => isSameStop(stop.atM - atM, awayM(stop)))) kept.push(stop);
   }
-  return passes;
+  return kept;
 }
+
+const passesOf = (index: LineIndex, poi: Poi): RoutePoi[] =>
+  distinctStops(index.near(poi, CORRIDOR_M), ({ offsetM }) => offsetM).map(({ atM, offsetM }) => ({
+    ...poi,
+    atM,
+    offsetM,
+    thereM: 0,
+    backM: 0,
+    access: 'unknown',
+  }));
 
 function unknownStretches(
   { line, distances, lengthM }: LineIndex,
@@ -65,7 +79,7 @@ function unknownStretches(
   return stretches;
 }
 
-/** Keeps the candidates that lie within the corridor of the exact line, and places them on it. */
+/** Places the candidates in a line's corridor where it comes nearest, ready for `measureDetours`. */
 export function placeAlong(
   line: readonly LinePoint[],
   candidates: readonly Poi[],

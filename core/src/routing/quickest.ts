@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import type { RidingProfile } from '../schemas/route';
 import { edgeLengthM, forProfile } from './arcs';
 import type { Graph } from './graph';
@@ -13,7 +14,7 @@ export interface Costs {
  * For a rider in a hurry: ground that is too hard for the profile is still avoided, but dirt is
  * no longer sought, nor main roads and towns shunned.
  */
-export function quickestCosts(graph: Graph, profile: RidingProfile): Costs {
+function measureQuickest(graph: Graph, profile: RidingProfile): Costs {
   const roadCost = forProfile(graph.edgeCost, 'road');
   let boundShare = 1;
   const edgeCost = forProfile(graph.edgeCost, profile).map((usual, edge) => {
@@ -24,3 +25,8 @@ export function quickestCosts(graph: Graph, profile: RidingProfile): Costs {
   });
   return { edgeCost, boundShare };
 }
+
+const costsOf = remembered<Graph, Partial<Record<RidingProfile, Costs>>>(() => ({}));
+
+export const quickestCosts = (graph: Graph, profile: RidingProfile): Costs =>
+  (costsOf(graph)[profile] ??= measureQuickest(graph, profile));

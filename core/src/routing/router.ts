@@ -1,6 +1,13 @@
 import { Refusal } from '../api/errors';
-import type { Leg, LegRequest, TarmacRequest } from '../api/routing';
-import type { LatLon } from '../geo/point';
+import type {
+  Leg,
+  LegRequest,
+  NearestRequest,
+  TarmacRequest,
+  TurnOff,
+  TurnOffRequest,
+} from '../api/routing';
+import { toLatLon, type LatLon } from '../geo/point';
 import { MAX_LINE_POINTS } from '../schemas/common';
 import type { RidingProfile } from '../schemas/route';
 import { forProfile } from './arcs';
@@ -8,9 +15,11 @@ import { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { guideAlong } from './guide';
 import { pathLine, toTenths, type Path } from './path';
-import { quickestCosts, type Costs } from './quickest';
+import { eitherWay, entrancesOf, ridesToPlaces } from './placeRides';
+import { quickestCosts } from './quickest';
 import { cheapestPath, isCutOff, placeGoal, tarmacGoal } from './search';
 import { snapsAround, type Snap } from './snap';
+import { findTurnOffs } from './turnOffs';
 import { FLAG } from './ways';
 
 const MAX_SNAP_M = 1000;
@@ -29,7 +38,6 @@ interface RouterOptions {
 /** Finds legs on a graph: a whole region's on the server, or an extract of it on a phone. */
 export class Router {
   private readonly frontier: Frontier;
-  private readonly quickestByProfile: Partial<Record<RidingProfile, Costs>> = {};
 
   constructor(
     private readonly graph: Graph,
@@ -41,7 +49,7 @@ export class Router {
   leg({ from, to, profile, quickest }: LegRequest): Leg {
     const { graph, frontier } = this;
     const { edgeCost, boundShare } = quickest
-      ? this.quickestCosts(profile)
+      ? quickestCosts(graph, profile)
       : { edgeCost: forProfile(graph.edgeCost, profile), boundShare: 1 };
     const between = (start: Snap, end: Snap): Path | undefined =>
       isCutOff(graph, profile, start, end)
@@ -79,7 +87,7 @@ export class Router {
           : cheapestPath(
               graph,
               frontier,
-              this.quickestCosts(profile).edgeCost,
+              quickestCosts(graph, profile).edgeCost,
               start,
               tarmacGoal(graph),
             );
@@ -88,8 +96,25 @@ export class Router {
     throw new Refusal('no_path', 'No way that is open to motorcycles leads to tarmac from here.');
   }
 
-  private quickestCosts(profile: RidingProfile): Costs {
-    return (this.quickestByProfile[profile] ??= quickestCosts(this.graph, profile));
+  /** The quickest way to whichever of some places is soonest reached. */
+  nearest({ from, places, profile }: NearestRequest): Leg {
+    const { graph } = this;
+    const entrances = entrancesOf(graph, profile, places);
+    const nearest = this.nearestWay(from, profile);
+    for (const { edge, atM } of [nearest, ...this.nearestByNetwork(from, profile).values()]) {
+      const outsets = eitherWay(graph, { arc: 2 * edge, atM, lineM: 0 });
+      const search = { profile, outsets, entrances, maxSteps: this.options.maxSteps };
+      const [first] = ridesToPlaces(graph, search);
+      if (!first) continue;
+      const { edge: endEdge, atM: endM } = first.entrance;
+      const [to] = pathLine(graph, [{ arc: 2 * endEdge, fromM: endM, toM: endM }]);
+      return this.leg({ from, to: toLatLon(to), profile, quickest: true });
+    }
+    throw new Refusal('no_path', 'No way that is open to motorcycles leads to one from here.');
+  }
+
+  turnOffs(request: TurnOffRequest): TurnOff[][] {
+    return findTurnOffs(this.graph, request);
   }
 
   /** The places near a point where a leg can begin or end, nearest first. */

@@ -1,5 +1,10 @@
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
-import { routingApi, type Leg, type LegRequest } from '@dustline/core/api/routing';
+import {
+  routingApi,
+  type Leg,
+  type LegRequest,
+  type NearestRequest,
+} from '@dustline/core/api/routing';
 import type { LatLon } from '@dustline/core/geo/point';
 import type { Router } from '@dustline/core/routing/router';
 import type { RidingProfile } from '@dustline/core/schemas/route';
@@ -42,4 +47,12 @@ export const findTarmac = (from: LatLon, profile: RidingProfile): Promise<Leg> =
     [from],
     (options) => api(routingApi.tarmac, { body: { from, profile } }, options),
     (router) => router.tarmac({ from, profile }),
+  );
+
+/** The quickest way to whichever of some places is soonest reached. */
+export const findNearest = (body: NearestRequest): Promise<Leg> =>
+  fromServerOrPack(
+    [body.from],
+    (options) => api(routingApi.nearest, { body }, options),
+    (router) => router.nearest(body),
   );

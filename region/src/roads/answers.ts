@@ -30,6 +30,8 @@ export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: numbe
   return {
     leg: (request) => router.leg(request),
     tarmac: (request) => router.tarmac(request),
+    nearest: (request) => router.nearest(request),
+    turnOffs: (request) => router.turnOffs(request),
     elevation: ({ geometry, densify }) => ({ geometry: drapeLine(geometry, densify, heightAt) }),
     match({ geometry }) {
       const { guide, heights } = matchLine(graph, geometry);

@@ -57,7 +57,7 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
   const longest = longestGap(gaps);
   const tooLong = gaps.filter((gap) => exceedsRange(gap, tankRangeKm));
   const range = tankRangeKm && formatDistance(tankRangeKm * 1000, units);
-  const stretch = formatDistance(longest.toM - longest.fromM, units);
+  const stretch = formatDistance(longest.rideM, units);
   return (
     <Card>
       <ListRow
@@ -82,6 +82,9 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
             ? `Within your ${range} tank range, if you start full.`
             : 'Set your tank range in Profile to be warned when a stretch is too long.'}
         </AppText>
+      )}
+      {fuel.pois.some(({ access }) => access === 'unknown') && (
+        <Banner text="Some stations are not counted, as the roads to them could not be checked. That takes signal or a ride pack." />
       )}
       {missingM > 0 && (
         <Banner text={`No fuel data for ${formatDistance(missingM, units)} of this route.`} />

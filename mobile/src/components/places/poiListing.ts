@@ -1,12 +1,11 @@
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
-import { unknownM } from '@dustline/core/route/corridor';
+import { unknownM, type RoutePoi } from '@dustline/core/route/corridor';
 import type { Poi, PoiKind } from '@dustline/core/schemas/place';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
 import { poisAlong, poisNear } from '../../services/places/place.service';
 
-/** A forecourt lies about this far from the middle of its road. */
-const ROADSIDE_M = 40;
+const AT_START_M = 40;
 
 export interface PoiListing {
   rows: { poi: Poi; detail: string }[];
@@ -23,6 +22,13 @@ export async function listNearby(centre: LatLon, kind: PoiKind, units: Units): P
   return { rows, missingM: 0, ...provenance };
 }
 
+function describeDetour({ access, offsetM, thereM, backM }: RoutePoi, units: Units): string {
+  const straight = `${formatDistance(offsetM, units)} in a straight line`;
+  if (access === 'unknown') return `${straight}, detour not known`;
+  if (access === 'none') return `${straight}, no road to it from here`;
+  return thereM + backM > 0 ? `${formatDistance(thereM + backM, units)} detour` : 'on the route';
+}
+
 export async function listAlong(
   line: readonly LinePoint[],
   kind: PoiKind,
@@ -30,10 +36,8 @@ export async function listAlong(
 ): Promise<PoiListing> {
   const found = await poisAlong(line, kind);
   const rows = found.pois.map((poi) => {
-    const offset =
-      poi.offsetM < ROADSIDE_M ? 'on the route' : `${formatDistance(poi.offsetM, units)} off route`;
-    const place = poi.atM < ROADSIDE_M ? 'the start' : formatDistance(poi.atM, units);
-    return { poi, detail: `At ${place} · ${offset}` };
+    const place = poi.atM < AT_START_M ? 'the start' : formatDistance(poi.atM, units);
+    return { poi, detail: `At ${place} · ${describeDetour(poi, units)}` };
   });
   const missingM = unknownM(found);
   return { rows, missingM, covered: missingM < found.lengthM, fromCache: found.fromCache };

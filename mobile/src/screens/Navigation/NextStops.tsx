@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { signTitle } from '@dustline/core/navigation/phrases';
-import { unknownM } from '@dustline/core/route/corridor';
+import { isRoadside, mayHideFuel } from '@dustline/core/route/fuelRange';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
@@ -12,8 +12,12 @@ import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore
 import { useUnits } from '../../stores/sessionStore';
 
 function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): string {
-  if (outlook?.fuel) return formatDistance(outlook.fuel.inM, units);
-  return fuel && unknownM(fuel, journey?.route?.state.progressM) === 0 ? 'None' : 'No data';
+  const next = outlook?.fuel;
+  if (next) {
+    const distance = formatDistance(next.inM + next.thereM, units);
+    return isRoadside(next) ? distance : `${distance} by detour`;
+  }
+  return fuel && !mayHideFuel(fuel, journey?.route?.state.progressM) ? 'None' : 'No data';
 }
 
 /** How far it is to the next waypoint and the next fuel, or where a detour leads. */

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { Refusal } from '@dustline/core/api/errors';
-import { routingApi, type Leg } from '@dustline/core/api/routing';
+import { routingApi } from '@dustline/core/api/routing';
 import type { LatLon } from '@dustline/core/geo/point';
 import { packReaches } from '@dustline/core/offline/spine';
 import { readGraph } from '@dustline/core/routing/graph';
@@ -57,8 +57,11 @@ export const packsReaching = (points: LatLon[]): Pack[] =>
       (pack) => pack.regionVersion && points.every((at) => packReaches(packSpine(pack), at)),
     );
 
-/** The first leg that one of the packs can give. */
-export async function routeInPacks(packs: Pack[], find: (router: Router) => Leg): Promise<Leg> {
+/** The first answer that one of the packs can give. */
+export async function routeInPacks<Answer>(
+  packs: Pack[],
+  find: (router: Router) => Answer,
+): Promise<Answer> {
   for (const pack of packs) {
     if (opened?.pack !== pack) opened = { pack, roads: readRoads(pack) };
     const roads = await opened.roads;

@@ -25,6 +25,7 @@ import { api } from '../api.service';
 import { refreshRegion } from '../map.service';
 import { packedAreas } from '../offline/packPlaces.service';
 import { requireServer } from '../offline/reach.service';
+import { detourMeasure } from './turnOffs.service';
 import { poiCache, type PoiArea } from './poiCache.service';
 import type { Feature } from '../pulse.service';
 
@@ -46,6 +47,7 @@ interface NearbyPois {
 interface Gathered {
   areas: PoiArea[];
   coverage: Coverage;
+  version: string;
   failure?: unknown;
 }
 
@@ -74,10 +76,10 @@ async function gather(
       const pois = await ask(polyline);
       fresh.push({ polyline, radiusM, pois, fetchedAt: Date.now(), regionVersion: version });
     }
-    return { areas: [...fresh, ...reused], coverage };
+    return { areas: [...fresh, ...reused], coverage, version };
   } catch (failure) {
     const areas = [...fresh, ...saved, ...(await packedAreas(kind))];
-    return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, failure };
+    return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, version, failure };
   } finally {
     if (fresh.length > 0) await cache.add(fresh);
   }
@@ -99,14 +101,18 @@ function corridorTest(areas: PoiArea[]): (point: LatLon) => boolean {
   return (point) => reaches.some(({ index, slackM }) => index.near(point, slackM).length > 0);
 }
 
-/** The POIs within 1 km of a line. Fails only if the call does and nothing saved can stand in. */
+/**
+ * The POIs within 1 km of a line, with their detours. Fails only if the call does and nothing saved
+ * can stand in.
+ */
 export async function poisAlong(
   line: readonly LinePoint[],
   kind: PoiKind,
 ): Promise<RoutePois & Provenance> {
   const ask = (polyline: string): Promise<Poi[]> =>
     api(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
-  const { areas, coverage, failure } = await gather(
+  const measure = detourMeasure(kind, PATIENCE);
+  const { areas, coverage, version, failure } = await gather(
     kind,
     corridorPieces(line),
     PIECE_RADIUS_M,
@@ -115,7 +121,8 @@ export async function poisAlong(
   const wasAsked = failure ? corridorTest(areas) : () => true;
   const found = placeAlong(line, poisOf(areas), (at) => covers(coverage, at) && wasAsked(at));
   if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
-  return { ...found, fromCache: !!failure };
+  const { pois, fromCache } = await measure(line, found.pois, version);
+  return { ...found, pois, fromCache: fromCache || !!failure };
 }
 
 /** The POIs round a point. Fails only if the call does and nothing saved can stand in. */
