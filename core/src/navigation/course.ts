@@ -1,12 +1,13 @@
 import type { LinePoint } from '../geo/point';
 import type { RoutePois } from '../route/corridor';
 import { steepStretches } from '../route/grade';
-import type { Caution, Cue, Guide, Surface, SurfaceSpan } from '../schemas/guide';
+import type { Caution, Guide, Surface, SurfaceSpan } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
 import type { Profile } from '../schemas/user';
 import { fuelSigns, type FuelDetails } from './fuelSigns';
 import { PassFinder } from './passes';
 import { buildTimetable, type Timetable } from './timetable';
+import { turnSigns, type Turn } from './turnSigns';
 
 const STEEP_GAP_M = 300;
 // A bridge deck or a paved ramp is not worth two announcements.
@@ -25,7 +26,7 @@ export type Warnings = Pick<Profile, 'warnSteep' | 'warnOffRoute' | 'gradeThresh
 const USUAL_WARNINGS: Warnings = { warnSteep: true, warnOffRoute: true, gradeThresholdPct: 12 };
 
 interface SignDetails {
-  turn: Cue;
+  turn: Turn;
   /** A negative grade is a descent. */
   steep: { gradePct: number; lengthM: number };
   surface: { surface: Exclude<Surface, 'unknown'> };
@@ -100,7 +101,7 @@ export function buildCourse(
     warnings,
     timetable: buildTimetable(surfaces, finder.lengthM),
     signs: {
-      turn: cues.map((cue) => ({ ...cue, kind: 'turn' })),
+      turn: turnSigns(cues, finder),
       steep: steepSigns(finder, warnings.gradeThresholdPct),
       surface: surfaceSigns(surfaces),
       caution: cautions.map((caution) => ({ ...caution, kind: 'caution', caution: caution.kind })),

@@ -14,6 +14,7 @@ const FORK_DEG = 45;
 /** A way that is this much straighter than the others needs no call, even without the name. */
 const PLAINLY_DEG = 30;
 const MAX_EXIT = 50;
+const ON_RING_M = 2;
 /** Nodes closer than this are one junction to a rider, as at a staggered crossing. */
 const ONE_JUNCTION_M = 12;
 /** A turn onto a nameless slip road is called by the road that it joins within this distance. */
@@ -124,6 +125,20 @@ const passesExit = (graph: Graph, arc: number): boolean =>
       classOf(graph, exit) !== 'path',
   );
 
+/** A path that ends on a roundabout leaves its count of exits for the next leg to go on with. */
+function unfinishedRoundabout(
+  graph: Graph,
+  { arc, fromM, toM }: Path[number],
+  { atM, exit }: { atM: number; exit: number },
+  riddenM: number,
+): Cue[] {
+  const aroundM = toTenths(riddenM + toM - fromM - atM);
+  if (!hasFlag(graph, arc, FLAG.roundabout) || aroundM < ON_RING_M) return [];
+  const isAtExit = toM >= edgeLengthM(graph, arc >> 1) && passesExit(graph, arc);
+  const count = isAtExit ? { exit, exitsPassed: exit } : { exitsPassed: exit - 1 };
+  return [{ atM, turn: 'roundabout', aroundM, ...count }];
+}
+
 export function cuesAlong(graph: Graph, path: Path): Cue[] {
   const cues: Cue[] = [];
   let roundabout = { atM: 0, exit: 1 };
@@ -137,7 +152,8 @@ export function cuesAlong(graph: Graph, path: Path): Cue[] {
       if (!wasCircling) roundabout = { atM: toTenths(riddenM), exit: 1 };
       else if (passesExit(graph, from) && roundabout.exit < MAX_EXIT) roundabout.exit++;
     } else if (wasCircling) {
-      cues.push({ ...roundabout, turn: 'roundabout', ...roadLabel(graph, to) });
+      const aroundM = toTenths(Math.max(0, riddenM - roundabout.atM));
+      cues.push({ ...roundabout, turn: 'roundabout', aroundM, ...roadLabel(graph, to) });
     } else {
       const last = cues.at(-1);
       const sinceM = riddenM - (last?.atM ?? -Infinity);
@@ -148,5 +164,6 @@ export function cuesAlong(graph: Graph, path: Path): Cue[] {
       }
     }
   }
-  return cues;
+  const last = path[path.length - 1];
+  return [...cues, ...unfinishedRoundabout(graph, last, roundabout, riddenM)];
 }

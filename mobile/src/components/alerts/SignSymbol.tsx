@@ -38,7 +38,7 @@ interface SignSymbolProps {
 
 export function SignSymbol({ sign, ...look }: SignSymbolProps): ReactElement {
   return sign.kind === 'turn' ? (
-    <TurnArrow turn={sign.turn} exit={sign.exit} {...look} />
+    <TurnArrow {...sign} {...look} />
   ) : (
     <Icon name={iconOf(sign)} {...look} />
   );
