@@ -168,7 +168,7 @@ test('an unlisted event is joined by code, and its changed route rides with no s
   await sam.tap('Switch');
   await expect(sam.lines('route').first()).toHaveAttribute('stroke', route.color);
   await expect(sam.button('Switch')).toBeHidden();
-  await sam.tap('End navigation');
+  await sam.hold('End navigation', 1300);
   await sam.tap('Export GPX');
   const [download] = await Promise.all([sam.page.waitForEvent('download'), sam.tap(/^As a route/)]);
   expect(download.suggestedFilename()).toBe('Plan B.gpx');

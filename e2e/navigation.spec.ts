@@ -92,8 +92,11 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await phone.tap('North up');
   await expect(phone.map()).toHaveAttribute('data-heading', '0');
 
+  const railTop = async () => (await phone.button('End navigation').boundingBox())?.y;
+  const usualY = await railTop();
   for (const awayM of [10, 20, 30]) await phone.place(travel(spots.masPerdut, 0, awayM));
   await expect(cue(phone)).toContainText('Off route');
+  expect(await railTop()).toBe(usualY);
   await phone.inspect('cockpit-off-route');
   await phone.setConnected(false);
   await phone.tap('Way back to the route');
@@ -150,6 +153,9 @@ test('a route with no elevation says so, and waits for location', async ({ rider
   await phone.tap('Cue sheet');
   await expect(phone.text('+2.0 km')).toBeVisible();
   await phone.tap('Back');
+  await phone.page.reload();
   await phone.tap('End navigation');
+  await expect(phone.text('Hold the button to end navigation')).toBeVisible();
+  await phone.hold('End navigation', 1300);
   await expect(phone.button('Navigate')).toBeVisible();
 });

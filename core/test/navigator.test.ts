@@ -266,3 +266,27 @@ describe('motion', () => {
     expect(navigate(courseOf(loop), state, creeping).state.motion.headingDeg).toBeCloseTo(90, 0);
   });
 });
+
+describe('an arrow', () => {
+  const SCOTLAND = { lat: 56.8, lon: -5 };
+  const turnOf = (geometry, cue) =>
+    buildCourse({ geometry, guide: { cues: [cue], surfaces: [], cautions: [] } }).signs.turn[0];
+  const inBothCountries = (line, cue) =>
+    [
+      line,
+      line.map(([lat, lon]) => [lat - line[0][0] + SCOTLAND.lat, lon - line[0][1] + SCOTLAND.lon]),
+    ].map((geometry) => turnOf(geometry, cue).clockwise);
+
+  it('turns back across the traffic, unless the line shows a side', () => {
+    const cue = { atM: 500, turn: 'u-turn' };
+    expect(inBothCountries(path([0, 0], [0, 500], [0, 0]), cue)).toEqual([false, true]);
+    expect(inBothCountries(path([0, 0], [0, 500], [10, 500], [10, 0]), cue)).toEqual([true, true]);
+  });
+
+  it('goes round a roundabout with the traffic, and leaves it where the exit leads', () => {
+    const line = path([0, 0], [0, 500], [-500, 500]);
+    const cue = { atM: 490, turn: 'roundabout', exit: 3, aroundM: 20 };
+    expect(inBothCountries(line, cue)).toEqual([false, true]);
+    expect(turnOf(line, cue).exitDeg).toBeCloseTo(-90, 0);
+  });
+});

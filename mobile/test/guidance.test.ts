@@ -4,10 +4,12 @@ import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/poi
 import { EMPTY_GUIDE } from '@dustline/core/route/guide';
 import { rideFixes } from '@dustline/dev/phone/rideFixes';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
+import { groupOf, signUpAll } from '../../backend/test/support/live';
 import { testServer } from '../../backend/test/support/server';
 import { northward } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
 import { HeadlessPhone } from './support/headlessPhone';
+import { livePhones, movableClock, until } from './support/livePhone';
 
 const server = testServer();
 const valley = practiceLine('toTunnel', 'tunnel', 'fromTunnel');
@@ -17,7 +19,11 @@ class GuidedPhone extends HeadlessPhone {
   private t = Date.now();
 
   get guidance() {
-    return { ...this.app('guidance.service'), ...this.app('detours.service') };
+    return {
+      ...this.app('guidance.service'),
+      ...this.app('detours.service'),
+      ...this.app('steering.service'),
+    };
   }
   get state() {
     return this.app('guidanceStore').useGuidanceStore.getState();
@@ -122,6 +128,7 @@ it('knows that GPS is lost after ten seconds without a usable fix', async () => 
   expect(phone.state.signalLost).toBe(true);
   await phone.ride(valley, { fromM: 300, toM: 320 });
   expect(phone.state.signalLost).toBe(false);
+  expect(phone.spoken).toEqual(['No GPS signal', 'GPS signal is back']);
 });
 
 it('says nothing of a hill that a late batch of fixes has already passed', async () => {
@@ -210,6 +217,52 @@ describe('a detour', () => {
     expectHandedBack();
   });
 
+  it('leads to fuel after the finish, with the GPS running again', async () => {
+    await phone.ride(valley, { batch: 50 });
+    expect([phone.state.journey.arrived, phone.tracking]).toEqual([true, false]);
+    await phone.guidance.detourToFuel();
+    expect(phone.tracking).toBe(true);
+    await rideDetour();
+    await phone.standAt(phone.state.journey.detour.to);
+    expect([phone.state.journey.arrived, phone.tracking]).toEqual([true, false]);
+  });
+
+  it('goes on to the start after a stop for fuel and a restart', async () => {
+    await phone.standAt(spots.viewpoint);
+    await phone.guidance.detourToStart();
+    const { distanceM: toStartM } = await phone.learn('leg');
+    expect(phone.state.outlook.remainingM).toBeCloseTo(toStartM + route.distanceM, -2);
+    await phone.guidance.detourToFuel();
+    await phone.launch();
+    await rideDetour();
+    await phone.standAt(spots.fuelVallpols);
+    expect(phone.state.journey.detour.to.purpose).toBe('start');
+    await rideDetour();
+    expectHandedBack();
+    expect(phone.spoken.join()).not.toMatch(/wrong way/i);
+  });
+
+  it('to the start is taken up from storage format 1', async () => {
+    const { storedValue, riderPath } = phone.app('storage.service');
+    const stored = storedValue(riderPath('navigation'));
+    const { waiting: _waiting, ...progress } = await stored.load();
+    const to = { ...toLatLon(valley[0]), name: 'the start', purpose: 'start' };
+    await stored.save({ ...progress, detour: { to } });
+    await phone.launch();
+    expect(phone.state.journey.detour.to).toEqual({ ...to, atM: 0 });
+  });
+
+  it('takes its news down when the rider goes the wrong way', async () => {
+    await phone.ride(valley, { toM: 900, batch: 50 });
+    phone.app('announcer.service').announceProgress('You have reached tarmac');
+    const fromM = route.distanceM - 900;
+    await phone.ride([...valley].reverse(), { fromM, toM: fromM + 200 });
+    expect([phone.alerts['off-route'].title, phone.alerts.progress]).toEqual([
+      'Wrong way',
+      undefined,
+    ]);
+  });
+
   it('leads out to tarmac', async () => {
     await phone.standAt(spots.ford);
     await phone.guidance.detourToTarmac();
@@ -256,4 +309,64 @@ it('gives a bearing with no signal, a way when it returns, and a bearing beyond 
   expect(phone.state.outlook.instruction.kind).toBe('direct');
   await phone.ride([geometry.at(-1), toLinePoint(casualty)], { speedKmh: 20 });
   expect(phone.state.outlook.instruction.kind).toBe('arrived');
+});
+
+describe('guidance to a person', () => {
+  const advanceClock = movableClock();
+  const phonesOf = livePhones(server);
+  async function pair() {
+    const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+    const group = await groupOf(anna, biel);
+    const [sought, seeker] = await phonesOf(anna, biel);
+    const journey = () => seeker.state('Guidance').journey;
+    return { sought, seeker, both: [sought, seeker], group, journey };
+  }
+
+  it('follows a rider, owns up to an old position, and ends when they stop sharing', async () => {
+    const { sought, seeker, both, group, journey } = await pair();
+    sought.sharing.startSharing(group.id);
+    await sought.fixAt(spots.vallpols);
+    await until(both, () => expect(seeker.positionOf(sought.rider, group)).toBeDefined());
+    await seeker
+      .app('guidance.service')
+      .navigateTo(
+        { ...spots.vallpols, name: 'Anna' },
+        { purpose: 'rider', id: sought.rider.user.id },
+      );
+
+    advanceClock(5 * 60_000);
+    await seeker.tick(Date.now());
+    expect(journey().detour.to.lastKnown).toBe(true);
+    await sought.fixAt(spots.santGenis);
+    await until(both, () =>
+      expect(distanceM(journey().detour.to, spots.santGenis)).toBeLessThan(5),
+    );
+    await seeker.fixAt(spots.vallpols);
+    expect(journey().arrived).toBe(false);
+
+    sought.sharing.stopAllSharing();
+    await until(both, () => expect(journey()).toBeUndefined());
+  });
+
+  it('hands back to the route when the SOS is resolved, and says why', async () => {
+    const { sought, seeker, both, journey } = await pair();
+    await sought.fixAt(spots.viewpoint);
+    await sought.sos.raiseSos();
+    await until(both, () => expect(seeker.cases()).toHaveLength(1));
+    await seeker.app('guidance.service').startNavigation(routeAlong(valley));
+    await seeker.fixAt(toLatLon(valley[0]));
+    await seeker.app('rescue.service').rideToSos(seeker.cases()[0]);
+    expect(journey().detour.to.name).toBe('Anna');
+
+    await sought.sos.resolveSos(sought.cases()[0].id);
+    await until(both, () =>
+      expect(seeker.signalled('speak')).toContain(
+        'The SOS is resolved. Guidance to Anna has ended',
+      ),
+    );
+    expect(journey()).toMatchObject({
+      detour: undefined,
+      route: { state: { status: 'on-route' } },
+    });
+  });
 });

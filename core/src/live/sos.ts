@@ -43,8 +43,6 @@ export interface SosCase {
   putAway?: boolean;
   /** When this phone found it closed. */
   closedAt?: number;
-  /** The place that this phone's navigation was last given for it. */
-  ridingTo?: LatLon;
 }
 
 export const isOpen = ({ alert, withdrawn }: SosCase): boolean =>
@@ -135,10 +133,6 @@ export const afterUnlisting = (sos: SosCase, now: number): SosCase =>
   sos.heldHere && !sos.resolving && now - sos.heldAt < DAY_MS
     ? { ...sos, alert: undefined }
     : { ...sos, withdrawn: true };
-
-/** Whether a sender has moved far enough to matter to a helper who is at `here`. */
-export const hasOutrun = (place: LatLon, target: LatLon, here: LatLon = target): boolean =>
-  distanceM(place, target) > Math.max(MOVED_M, distanceM(here, target) / 10);
 
 export type SosMessage = Extract<ClientMessage, { type: `sos${string}` }>;
 

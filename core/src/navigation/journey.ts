@@ -1,35 +1,33 @@
 import type { Fix } from '../geo/fix';
 import { distanceM, type LatLon } from '../geo/point';
 import type { Course } from './course';
-import { AT_REST, trackMotion, type Motion } from './motion';
+import { hasOutrun, isWayBack, type Destination, type RoutePlace } from './destination';
+import { AT_REST, isMoving, trackMotion, type Motion } from './motion';
 import {
+  BACK_ON_LINE_M,
   isOnLine,
   isUsable,
+  LONG_SKIP_M,
   navigate,
   NAVIGATOR_START,
+  resumeAt,
+  suspended,
   withCallsForgotten,
+  type Following,
   type NavigatorEvent,
-  type NavigatorState,
 } from './navigator';
 import { ON_LINE_M } from './placement';
+import { joinPlace, lastJoinM, mergedAtM, wayBackAt } from './wayBack';
 
 export const REACHED_M = 30;
-const RIDDEN_OFF_M = 150;
-
-export interface Following {
-  course: Course;
-  state: NavigatorState;
-}
-
-export interface Destination extends LatLon {
-  name: string;
-  purpose: 'start' | 'way-back' | 'fuel' | 'tarmac' | 'place';
-}
+export const RIDDEN_OFF_M = 150;
 
 export interface Detour {
   to: Destination;
   /** Without one, the rider is given a bearing and a distance. */
   way?: Following;
+  /** Where the destination was when the way was found. */
+  routedTo?: LatLon;
   /** Once the way has been ridden to its end: how far beyond it the destination lies. */
   shortfallM?: number;
 }
@@ -38,19 +36,22 @@ export interface Detour {
 export interface Journey {
   route?: Following;
   detour?: Detour;
+  /** The detours that this one interrupted. The last is taken up next. */
+  waiting: Destination[];
   fix?: Fix;
   motion: Motion;
   arrived: boolean;
 }
 
-export type JourneyEvent = NavigatorEvent | { kind: 'detour-done'; to: Destination };
+export type JourneyEvent =
+  NavigatorEvent | { kind: 'detour-done'; to: Destination } | { kind: 'skipped'; lengthM: number };
 
 interface JourneyStep {
   journey: Journey;
   events: JourneyEvent[];
 }
 
-export const NEW_JOURNEY: Journey = { motion: AT_REST, arrived: false };
+export const NEW_JOURNEY: Journey = { waiting: [], motion: AT_REST, arrived: false };
 
 export const beginFollowing = (course: Course): Following => ({ course, state: NAVIGATOR_START });
 
@@ -68,12 +69,20 @@ export function carryOver(before: Following, course: Course): Following {
 export const leadingLine = ({ route, detour }: Journey): Following | undefined =>
   detour ? detour.way : route;
 
-/** Whether a detour should be routed afresh from where the rider is. */
-export function needsWay({ way, shortfallM }: Detour): boolean {
-  if (!way) return shortfallM === undefined;
-  const { status, origin, fix } = way.state;
-  if (status !== 'approaching') return status !== 'on-route';
-  return !!origin && !!fix && distanceM(origin, fix) > RIDDEN_OFF_M;
+/**
+ * Hands over to the detour that was interrupted, or else to the route: where the rider stands if
+ * that is on their own pass, and otherwise by a way back, if `leadsBack`.
+ */
+export function afterDetour(journey: Journey, leadsBack: boolean): Journey {
+  const { route, waiting, fix } = journey;
+  const next = waiting.at(-1);
+  if (next) return { ...journey, detour: { to: next }, waiting: waiting.slice(0, -1) };
+  const over = { ...journey, detour: undefined };
+  if (!route || !fix || route.state.status !== 'off-route') return over;
+  const { atM, offsetM } = joinPlace(route, fix, 'return');
+  if (offsetM <= BACK_ON_LINE_M)
+    return { ...over, route: { ...route, state: resumeAt(route.state, atM, fix) } };
+  return leadsBack ? { ...over, detour: { to: wayBackAt(route.course, atM, 'return') } } : over;
 }
 
 function step(line: Following | undefined, fix: Fix): [Following | undefined, NavigatorEvent[]] {
@@ -82,42 +91,102 @@ function step(line: Following | undefined, fix: Fix): [Following | undefined, Na
   return [{ ...line, state }, events];
 }
 
-/** During a detour the route keeps its place, but makes no calls and cannot finish. */
-function stepInSilence(route: Following | undefined, fix: Fix): Following | undefined {
-  const [moved] = step(route, fix);
-  if (!moved || moved.state.status === 'arrived') return route;
-  return { ...moved, state: withCallsForgotten(moved.state) };
+/** A detour may run along the route, which then moves on in silence. Nothing else moves it. */
+function keepPlace(route: Following, fix: Fix): Following {
+  const { course, state: before } = route;
+  if (before.status === 'approaching') return route;
+  const { state } = navigate(course, before, fix);
+  const stepM = state.progressM - before.progressM;
+  const isOnward =
+    (state.status === 'on-route' || state.status === 'off-route') &&
+    stepM >= (isOnLine(before) ? -ON_LINE_M : 0) &&
+    stepM < LONG_SKIP_M + (isOnLine(before) ? distanceM(before.fix ?? fix, fix) : 0);
+  return { course, state: isOnward ? withCallsForgotten(state) : { ...suspended(before), fix } };
 }
 
-function advanceDetour(journey: Journey, detour: Detour, fix: Fix): JourneyStep {
-  const { to } = detour;
-  const [way, events] = step(detour.way, fix);
-  const wayEnded = way?.state.status === 'arrived';
-  const awayM = distanceM(fix, to);
-  const isThere = awayM <= (wayEnded ? ON_LINE_M : REACHED_M);
-  // The way to a route's start often runs along the route itself, which is not yet being ridden.
-  const route =
-    to.purpose === 'start' && !isThere ? journey.route : stepInSilence(journey.route, fix);
-  const isDone = to.purpose === 'way-back' ? !!route && isOnLine(route.state) : isThere;
+/** The route, if a rider on a way back has now joined it: by that way, or by one of their own. */
+function rejoined(
+  route: Following,
+  to: RoutePlace,
+  way: Following | undefined,
+  fix: Fix,
+): Following {
+  const { course, state: before } = route;
+  if (way?.state.status === 'on-route') {
+    const atM = mergedAtM(course, way, to, fix);
+    return atM === undefined ? route : { course, state: resumeAt(before, atM, fix) };
+  }
+  const { state } = navigate(course, before, fix);
+  const isTooLate = before.status === 'approaching' && state.progressM > lastJoinM(course.finder);
+  return isTooLate || state.status === 'arrived'
+    ? route
+    : { course, state: withCallsForgotten(state) };
+}
 
-  if (isDone) {
-    return route
-      ? { journey: { ...journey, route, detour: undefined }, events: [{ kind: 'detour-done', to }] }
+function routeDuring(route: Following, { to, way }: Detour, fix: Fix, isThere: boolean): Following {
+  if (!('atM' in to)) return keepPlace(route, fix);
+  if (!isThere) return isWayBack(to) ? rejoined(route, to, way, fix) : route;
+  const before = to.purpose === 'start' ? NAVIGATOR_START : route.state;
+  return { ...route, state: resumeAt(before, Math.max(0, to.atM - distanceM(fix, to)), fix) };
+}
+
+/** Riding past on the hairpin below, or with a turn still to make, is not being there. */
+function hasReached({ to, way }: Detour, fix: Fix, motion: Motion): boolean {
+  if (way?.state.status === 'arrived') return distanceM(fix, to) <= ON_LINE_M;
+  if (distanceM(fix, to) > REACHED_M) return false;
+  if (way?.state.status !== 'on-route' || !isMoving(motion)) return true;
+  const { finder, signs } = way.course;
+  const { progressM } = way.state;
+  return finder.lengthM - progressM <= RIDDEN_OFF_M && (signs.turn.at(-1)?.atM ?? 0) <= progressM;
+}
+
+function advanceDetour(before: Journey, detour: Detour, fix: Fix): JourneyStep {
+  const { to, routedTo } = detour;
+  const [way, events] = step(detour.way, fix);
+  const isThere = hasReached({ to, way }, fix, before.motion);
+  // The way to a route's start often runs along the route itself, which is not yet being ridden.
+  const isHeld = before.waiting.some((next) => 'atM' in next);
+  const route =
+    before.route && !isHeld ? routeDuring(before.route, { to, way }, fix, isThere) : before.route;
+  const journey = { ...before, route };
+
+  if (isThere || (isWayBack(to) && route && isOnLine(route.state))) {
+    // Tarmac is an escape, so it does not lead straight back.
+    return route || journey.waiting.length > 0
+      ? {
+          journey: afterDetour(journey, to.purpose !== 'tarmac'),
+          events: [{ kind: 'detour-done', to }],
+        }
       : { journey: { ...journey, arrived: true }, events: [{ kind: 'arrived' }] };
   }
-  if (wayEnded)
-    return { journey: { ...journey, route, detour: { to, shortfallM: awayM } }, events: [] };
+  const awayM = distanceM(fix, to);
+  if (way?.state.status === 'arrived') {
+    const hasMoved = routedTo && hasOutrun(to, routedTo);
+    return {
+      journey: { ...journey, detour: hasMoved ? { to } : { to, routedTo, shortfallM: awayM } },
+      events: [],
+    };
+  }
   const hasRiddenOff = awayM > (detour.shortfallM ?? Infinity) + RIDDEN_OFF_M;
-  return {
-    journey: { ...journey, route, detour: hasRiddenOff ? { to } : { ...detour, way } },
-    events,
-  };
+  return { journey: { ...journey, detour: hasRiddenOff ? { to } : { ...detour, way } }, events };
 }
 
-export function advance(before: Journey, fix: Fix): JourneyStep {
-  if (before.arrived || !isUsable(fix)) return { journey: before, events: [] };
-  const journey = { ...before, fix, motion: trackMotion(before.motion, fix) };
-  if (journey.detour) return advanceDetour(journey, journey.detour, fix);
+function advanceRoute(journey: Journey, fix: Fix): JourneyStep {
   const [route, events] = step(journey.route, fix);
   return { journey: { ...journey, route, arrived: route?.state.status === 'arrived' }, events };
+}
+
+/** A journey and a fix give a new journey, and what the rider should be told. */
+export function advance(before: Journey, fix: Fix): JourneyStep {
+  if (before.arrived || !isUsable(fix)) return { journey: before, events: [] };
+  const moved = { ...before, fix, motion: trackMotion(before.motion, fix) };
+  const next = moved.detour ? advanceDetour(moved, moved.detour, fix) : advanceRoute(moved, fix);
+  const { route } = next.journey;
+  const skip = route?.state.skip;
+  if (!skip || skip.told) return next;
+  const state = { ...route.state, skip: { ...skip, told: true } };
+  return {
+    journey: { ...next.journey, route: { ...route, state } },
+    events: [...next.events, { kind: 'skipped', lengthM: skip.toM - skip.fromM }],
+  };
 }

@@ -1,15 +1,19 @@
 import type { Fix } from '../geo/fix';
 import { distanceM, projectOnSegment, toLinePoint, type LatLon } from '../geo/point';
+import { secondsBetween } from '../time';
 import { dueCalls, type Call, type Called } from './calls';
 import type { Course } from './course';
 import { canReach } from './guess';
 import { AT_REST, isMoving, trackMotion, type Motion } from './motion';
+import { isSameStretch, oppositePasses, ownPasses, type LeftAt } from './ownPass';
+import type { PassFinder } from './passes';
 import {
   isLoop,
   locate,
   ON_LINE_M,
   placedAt,
   placeOf,
+  RIVAL_REACH_M,
   START_ZONE_M,
   UNPLACED,
   type Placement,
@@ -17,14 +21,23 @@ import {
 import { PLANNED_PACE, trackPace, type Pace } from './timetable';
 
 // Leaving takes 50 m and coming back takes 30, each for several fixes, so that nothing flaps.
-const BACK_ON_LINE_M = 30;
+export const BACK_ON_LINE_M = 30;
 const CONVINCING_FIXES = 3;
 const PARKED_FIXES = 8;
 const WRONG_WAY_M = 120;
 const ARRIVAL_M = 30;
+const AT_TURN_M = 5;
 const STOPPED_MPS = 0.5;
 // Progress that outruns the rider's own movement by this much was a leap, and was not ridden.
 const LEAP_M = 150;
+/** A rider is told when guidance passes over this much of the line. */
+export const LONG_SKIP_M = 1000;
+// A wrong turn may lead onto another pass, so only riding this far along it shows intent.
+const OTHER_PASS_PROOF_M = 500;
+const TURNED_HOME_M = 1500;
+const SKIP_UNDOABLE_M = 5000;
+// After this long with no fix, the rider may have ridden any part of the line.
+const LONG_UNSEEN_S = 60;
 
 export type NavigatorEvent =
   Call | { kind: 'off-route' | 'back-on-route' | 'wrong-way' | 'arrived' };
@@ -46,10 +59,20 @@ export interface NavigatorState {
   rejoining?: { placement: Placement; fromM: number; fixes: number };
   /** Ground lately lost by riding against the line. */
   backwardM: number;
+  /** How far a rider who is losing ground had come. */
+  turnedBackAtM?: number;
   riddenM: number;
   joinedAtM: number;
   pace: Pace;
   origin?: LatLon;
+  /** The long part that was last passed over, for as long as the rider may want it back. */
+  skip?: { fromM: number; toM: number; told?: boolean };
+}
+
+/** A course, and a rider's place on it. */
+export interface Following {
+  course: Course;
+  state: NavigatorState;
 }
 
 export interface NavigatorStep {
@@ -82,17 +105,48 @@ export const withCallsForgotten = (state: NavigatorState): NavigatorState => ({
   called: {},
 });
 
-const resumeAt = (state: NavigatorState, atM: number, fix: Fix): NavigatorState => ({
+export const leftAtOf = ({ progressM, skip }: NavigatorState): LeftAt =>
+  skip ? [progressM, skip.fromM] : [progressM];
+
+/** A latecomer's first fixes may have been put on the wrong pass. */
+const hasOwnPass = ({ status, riddenM, joinedAtM }: NavigatorState): boolean =>
+  status !== 'approaching' && (riddenM >= LEAP_M || joinedAtM <= START_ZONE_M);
+
+const outrunsRider = (stepM: number, last: Fix, fix: Fix): boolean =>
+  Math.abs(stepM) > LEAP_M + (canReach(last, fix) ? 2 * distanceM(last, fix) : 0);
+
+function skipAt(state: NavigatorState, atM: number, wasRidden: boolean): NavigatorState['skip'] {
+  const { skip, progressM } = state;
+  if (!wasRidden && hasOwnPass(state) && atM - progressM >= LONG_SKIP_M) {
+    // What was ridden before turning back has not been missed.
+    const fromM = Math.max(progressM, Math.min(state.turnedBackAtM ?? 0, atM - LONG_SKIP_M));
+    return { fromM, toM: atM };
+  }
+  const isInForce = skip && atM > (skip.fromM + skip.toM) / 2 && atM < skip.toM + SKIP_UNDOABLE_M;
+  return isInForce ? skip : undefined;
+}
+
+/** Holds the rider's place while they are led elsewhere. */
+export const suspended = (state: NavigatorState): NavigatorState =>
+  state.status === 'approaching'
+    ? state
+    : { ...state, status: 'off-route', rejoining: undefined, called: {} };
+
+/** Takes the line up at a known place. */
+export const resumeAt = (state: NavigatorState, atM: number, fix: Fix): NavigatorState => ({
   ...state,
   status: 'on-route',
   placement: placedAt(atM, fix),
   progressM: atM,
+  fix,
   // What lies ahead is called afresh, but not the hill that the rider is still on.
   called: Object.fromEntries(Object.entries(state.called).filter(([, signM]) => signM <= atM)),
   joinedAtM: state.status === 'approaching' ? atM : state.joinedAtM,
+  skip: skipAt(state, atM, false),
   rejoining: undefined,
   strayFixes: 0,
   backwardM: 0,
+  turnedBackAtM: undefined,
 });
 
 function approach({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
@@ -103,38 +157,68 @@ function approach({ finder }: Course, state: NavigatorState, fix: Fix): Navigato
 }
 
 function rejoin({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
-  const placement = locate(finder, state.rejoining?.placement ?? state.placement, fix);
+  const own = hasOwnPass(state) ? ownPasses(finder, leftAtOf(state), fix) : undefined;
+  const isOtherPass = own?.length === 0;
+  const before = state.rejoining?.placement ?? state.placement;
+  const placement = locate(finder, before, fix, isOtherPass ? undefined : own);
   const atM = placeOf(placement);
   if (atM === undefined || (placement.offsetM ?? Infinity) > BACK_ON_LINE_M) {
     return { ...state, rejoining: undefined };
   }
-  const fromM = state.rejoining?.fromM ?? atM;
-  const fixes = (state.rejoining?.fixes ?? 0) + 1;
+  const isUnbroken = !outrunsRider(atM - (placeOf(before) ?? atM), state.fix ?? fix, fix);
+  const { fromM, fixes } = (isUnbroken && state.rejoining) || { fromM: atM, fixes: 0 };
   // A rider who only cuts across some other part of the route has not rejoined it.
   const isFollowing =
     Math.abs(atM - fromM) >= BACK_ON_LINE_M || Math.abs(atM - state.progressM) <= LEAP_M;
-  if (fixes < (isFollowing ? CONVINCING_FIXES : PARKED_FIXES)) {
-    return { ...state, rejoining: { placement, fromM, fixes } };
-  }
-  return { ...resumeAt(state, atM, fix), placement };
+  const isConvincing = isOtherPass
+    ? atM > state.progressM && atM - fromM >= OTHER_PASS_PROOF_M
+    : fixes + 1 >= (isFollowing ? CONVINCING_FIXES : PARKED_FIXES);
+  return isConvincing && placement.strays === 0
+    ? { ...resumeAt(state, atM, fix), placement }
+    : { ...state, rejoining: { placement, fromM, fixes: fixes + 1 } };
+}
+
+/**
+ * Where a rider who is going the wrong way means to be. Turning round after a skip takes it back
+ * at once. Turning for home takes longer to believe, the more that it leaves out.
+ */
+function intendedM(finder: PassFinder, state: NavigatorState, atM: number): number | undefined {
+  const { skip, turnedBackAtM = atM } = state;
+  const opposite = oppositePasses(finder, atM);
+  const earlier = skip && opposite.findLast((pass) => pass.atM < (skip.fromM + skip.toM) / 2);
+  if (earlier) return earlier.atM;
+  const later = opposite.find((pass) => pass.atM > turnedBackAtM);
+  if (!later) return undefined;
+  const lostM = turnedBackAtM - atM;
+  const missedM = later.atM - turnedBackAtM - lostM;
+  return lostM >= Math.min(TURNED_HOME_M, Math.max(2 * WRONG_WAY_M, missedM))
+    ? later.atM
+    : undefined;
 }
 
 function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix): NavigatorState {
-  const placement = locate(finder, state.placement, fix);
+  const last = state.fix ?? fix;
+  const wasUnseen = secondsBetween(last, fix) > LONG_UNSEEN_S && distanceM(last, fix) > LEAP_M;
+  // Another pass may fit a few fixes better, as round a roundabout, so it is not even considered.
+  const nearby = finder.near(fix, RIVAL_REACH_M);
+  const own = nearby.filter((pass) => isSameStretch(finder, state.progressM, pass));
+  const isFree = !hasOwnPass(state) || (wasUnseen && own.length === 0);
+  const placement = locate(finder, state.placement, fix, isFree ? nearby : own);
   const atM = placeOf(placement);
   if (atM === undefined || placement.offsetM === undefined) {
     const strayFixes = state.strayFixes + 1;
     const status = strayFixes < CONVINCING_FIXES ? state.status : 'off-route';
     return { ...state, strayFixes, status };
   }
-  const last = state.fix ?? fix;
   const stepM = atM - state.progressM;
-  const isLeap = Math.abs(stepM) > LEAP_M + (canReach(last, fix) ? 2 * distanceM(last, fix) : 0);
+  const isLeap = outrunsRider(stepM, last, fix);
   // No single fix, however wild, is enough to call the wrong way.
   const lostM = Math.min(-stepM, WRONG_WAY_M / CONVINCING_FIXES);
   const startsAfresh = isLeap || atM < BACK_ON_LINE_M;
   const backwardM = startsAfresh ? 0 : Math.min(WRONG_WAY_M, Math.max(0, state.backwardM + lostM));
   const isWrongWay = backwardM >= (state.status === 'wrong-way' ? WRONG_WAY_M / 2 : WRONG_WAY_M);
+  const turnedM = isWrongWay ? intendedM(finder, state, atM) : undefined;
+  if (turnedM !== undefined) return resumeAt(state, turnedM, fix);
   return {
     ...state,
     status: isWrongWay ? 'wrong-way' : 'on-route',
@@ -143,7 +227,8 @@ function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix):
     called: isWrongWay || (isLeap && stepM < 0) ? {} : state.called,
     strayFixes: 0,
     backwardM,
-    // A latecomer's first fix may have been put on the wrong pass.
+    turnedBackAtM: backwardM > 0 ? (state.turnedBackAtM ?? state.progressM) : undefined,
+    skip: skipAt(state, atM, !isLeap || wasUnseen),
     joinedAtM: isLeap && state.riddenM < LEAP_M ? atM : state.joinedAtM,
     riddenM: Math.max(0, state.riddenM + (isLeap ? 0 : stepM)),
     pace:
@@ -154,17 +239,23 @@ function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix):
 }
 
 /** A rider may also pull up a little short, come by another road, or ride past between fixes. */
-function isAtFinish({ finder }: Course, state: NavigatorState, fix: Fix): boolean {
+function isAtFinish({ finder, signs }: Course, state: NavigatorState, fix: Fix): boolean {
   const { status, strayFixes, placement, fix: last = fix } = state;
   const leftM = finder.lengthM - state.progressM;
   const hasStopped = placement.guesses[0]?.speedMps < STOPPED_MPS;
+  // A turn in the last few metres is still to be shown.
+  const rollingM = Math.min(ARRIVAL_M, finder.lengthM - (signs.turn.at(-1)?.atM ?? 0) + AT_TURN_M);
   if (strayFixes === 0)
-    return status === 'on-route' && leftM <= (hasStopped ? ON_LINE_M : ARRIVAL_M);
+    return status === 'on-route' && leftM <= (hasStopped ? ON_LINE_M : rollingM);
   const finish = finder.pointAt(finder.lengthM);
-  return (
+  const hasPassed =
     (status === 'off-route' || leftM <= LEAP_M + distanceM(last, fix)) &&
     canReach(last, fix) &&
-    projectOnSegment(finish, toLinePoint(last), toLinePoint(fix)).offsetM <= ARRIVAL_M
+    projectOnSegment(finish, toLinePoint(last), toLinePoint(fix)).offsetM <= ARRIVAL_M;
+  if (!hasPassed) return false;
+  // A route may come close to its finish in mid-ride, where a wrong turn must not end it.
+  return (
+    leftM < LONG_SKIP_M || distanceM(finder.pointAt(state.progressM), finish) > LONG_SKIP_M / 2
   );
 }
 
@@ -175,7 +266,9 @@ function settleFinish(course: Course, state: NavigatorState, fix: Fix): Navigato
   const { lengthM } = finder;
   const neededM = Math.max((lengthM - state.joinedAtM) / 3, Math.min(lengthM / 10, 5000));
   const cameFromElsewhere =
-    !isLoop(finder) && distanceM(state.origin ?? fix, finder.pointAt(lengthM)) > START_ZONE_M;
+    !isLoop(finder) &&
+    lengthM - state.joinedAtM > LEAP_M &&
+    distanceM(state.origin ?? fix, finder.pointAt(lengthM)) > START_ZONE_M;
   if (state.riddenM >= neededM || cameFromElsewhere) {
     return { ...state, status: 'arrived', progressM: lengthM };
   }

@@ -1,10 +1,11 @@
 import { bearingDeg, distanceM, type LatLon } from '../geo/point';
+import { UNKNOWN_GROUND_KMH } from '../route/guide';
 import { linkedTurn } from './calls';
 import { indexBeyond, type Sign, type SignKind } from './course';
-import { leadingLine, type Following, type Journey } from './journey';
+import { leadingLine, type Journey } from './journey';
+import { isOnLine, type Following } from './navigator';
 import { secondsLeft } from './timetable';
-
-const SLACK_M = 300;
+import { joinPlace } from './wayBack';
 
 type SignAhead<Kind extends SignKind> = Sign<Kind> & { inM: number };
 
@@ -25,22 +26,14 @@ export type Instruction =
 
 export interface Outlook {
   instruction: Instruction;
+  /** To the finish, with the ride to the route; or to the stop that a detour leads to. */
   remainingM?: number;
   remainingS?: number;
+  /** To the end of the detour. */
+  detourM?: number;
   /** Absent when the finish is next. */
   waypoint?: SignAhead<'waypoint'>;
   fuel?: SignAhead<'fuel'>;
-}
-
-/** The nearest place on a line, passing over what has been ridden unless that is much nearer. */
-export function rejoinPoint({ course: { finder }, state }: Following, from: LatLon): LatLon {
-  const nearest = finder.nearest(from);
-  if (nearest.atM >= state.progressM - SLACK_M) return finder.pointAt(nearest.atM);
-  const [onward = nearest] = finder
-    .near(from, nearest.offsetM + Math.min(nearest.offsetM / 2, SLACK_M))
-    .filter(({ atM }) => atM >= state.progressM)
-    .sort((a, b) => a.offsetM - b.offsetM);
-  return finder.pointAt(onward.atM);
 }
 
 const pointer = (kind: Pointer['kind'], from: LatLon, to: LatLon): Pointer => ({
@@ -50,15 +43,19 @@ const pointer = (kind: Pointer['kind'], from: LatLon, to: LatLon): Pointer => ({
   inM: distanceM(from, to),
 });
 
-function nextOf<S extends Sign>(signs: S[], progressM: number): (S & { inM: number }) | undefined {
+function nextOf<S extends Sign>(
+  signs: S[],
+  progressM: number,
+  awayM = 0,
+): (S & { inM: number }) | undefined {
   const sign = signs.at(indexBeyond(signs, progressM));
-  return sign && { ...sign, inM: sign.atM - progressM };
+  return sign && { ...sign, inM: awayM + sign.atM - progressM };
 }
 
-function instructionOn(line: Following, at: LatLon): Instruction {
+function instructionOn(line: Following, at: LatLon, joinM: number): Instruction {
   const { status, progressM } = line.state;
   if (status === 'approaching' || status === 'off-route') {
-    return pointer(status, at, rejoinPoint(line, at));
+    return pointer(status, at, line.course.finder.pointAt(joinM));
   }
   if (status !== 'on-route') return { kind: status };
   const { signs, finder } = line.course;
@@ -68,22 +65,50 @@ function instructionOn(line: Following, at: LatLon): Instruction {
     : { kind: 'follow', inM: finder.lengthM - progressM };
 }
 
+/** What is left of a line from a place on it, for a rider who is `awayM` from that place. */
+function remainder(
+  { course: { finder, timetable }, state: { pace } }: Following,
+  fromM: number,
+  awayM: number,
+): { remainingM: number; remainingS: number } {
+  // With no way to go by, the ride to a line is reckoned at the line's own mean speed.
+  const secondsPerM = secondsLeft(timetable, 0) / finder.lengthM || 3.6 / UNKNOWN_GROUND_KMH;
+  const plannedS = secondsLeft(timetable, fromM) + awayM * secondsPerM;
+  return {
+    remainingM: awayM + finder.lengthM - fromM,
+    remainingS: (plannedS * pace.riddenS) / pace.plannedS,
+  };
+}
+
+function outlookOn(line: Following, at?: LatLon): Outlook {
+  const { signs } = line.course;
+  const { atM, offsetM } =
+    at && !isOnLine(line.state) ? joinPlace(line, at) : { atM: line.state.progressM, offsetM: 0 };
+  return {
+    instruction: at ? instructionOn(line, at, atM) : { kind: 'waiting' },
+    ...remainder(line, atM, offsetM),
+    waypoint: nextOf(signs.waypoint, atM, offsetM),
+    fuel: nextOf(signs.fuel, atM, offsetM),
+  };
+}
+
 /** What lies ahead, for the cockpit to show. */
 export function outlookOf(journey: Journey): Outlook {
-  const { fix, detour, arrived } = journey;
+  const { fix, route, detour, arrived } = journey;
   if (arrived) return { instruction: { kind: 'arrived' }, remainingM: 0, remainingS: 0 };
   const line = leadingLine(journey);
-  if (!line) {
-    const direct = fix && detour && pointer('direct', fix, detour.to);
-    return { instruction: direct ?? { kind: 'waiting' }, remainingM: direct?.inM };
-  }
-  const { finder, signs, timetable } = line.course;
-  const { progressM, pace } = line.state;
+  const direct = fix && detour && pointer('direct', fix, detour.to);
+  const outlook: Outlook = line
+    ? outlookOn(line, fix)
+    : { instruction: direct ?? { kind: 'waiting' }, remainingM: direct?.inM };
+  const { remainingM: detourM, remainingS: detourS } = outlook;
+  if (!detour || detourM === undefined) return outlook;
+  if (!route || !('atM' in detour.to)) return { ...outlook, detourM };
+  const rest = remainder(route, detour.to.atM, line ? 0 : detourM);
   return {
-    instruction: fix ? instructionOn(line, fix) : { kind: 'waiting' },
-    remainingM: finder.lengthM - progressM,
-    remainingS: (secondsLeft(timetable, progressM) * pace.riddenS) / pace.plannedS,
-    waypoint: nextOf(signs.waypoint, progressM),
-    fuel: nextOf(signs.fuel, progressM),
+    ...outlook,
+    detourM,
+    remainingM: rest.remainingM + (line ? detourM : 0),
+    remainingS: rest.remainingS + (detourS ?? 0),
   };
 }

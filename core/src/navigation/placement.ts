@@ -16,7 +16,7 @@ export const ON_LINE_M = 50;
 export const START_ZONE_M = 150;
 
 // Among hairpins, a fix can fall on one pass and beyond `ON_LINE_M` of the true one.
-const RIVAL_REACH_M = 75;
+export const RIVAL_REACH_M = 75;
 // Beyond this, it is more likely the line that is out than the GPS.
 const MOST_SCATTER_M = 10;
 const MAX_GUESSES = 12;
@@ -133,9 +133,13 @@ function strayGuess({ guesses: [best], strays }: Placement, seen: Sighting): Gue
  * Takes in one more sighting, a second or an hour after the last. Nearness alone cannot tell the
  * passes of a line apart, so each is scored by the whole ride that would lead to it (Viterbi).
  */
-export function locate(finder: PassFinder, before: Placement, sighting: Sighting): Placement {
+export function locate(
+  finder: PassFinder,
+  before: Placement,
+  sighting: Sighting,
+  nearby = finder.near(sighting, RIVAL_REACH_M),
+): Placement {
   const seen = { lat: sighting.lat, lon: sighting.lon, t: sighting.t };
-  const nearby = finder.near(seen, RIVAL_REACH_M);
   const nearestM = Math.min(...nearby.map(({ offsetM }) => offsetM));
   if (nearestM > ON_LINE_M) return { ...before, offsetM: undefined };
 

@@ -1,16 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RidersScreen } from '../screens/Riders/RidersScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
+import { useGuidanceStore } from '../stores/guidanceStore';
 import type { TabParams } from './screenParams';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
+  const navigation = useNavigation();
+  // A restart in mid-ride goes straight back to the cockpit.
+  useEffect(() => {
+    if (useGuidanceStore.getState().journey?.arrived === false) navigation.navigate('Navigation');
+  }, [navigation]);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />

@@ -15,6 +15,8 @@ const LOOKS: Record<AlertKind, { ground: ColorName; icon?: IconName }> = {
   caution: { ground: 'warning' },
   grade: { ground: 'warning' },
   fuel: { ground: 'warning' },
+  guidance: { ground: 'ink', icon: 'navigate' },
+  gps: { ground: 'ink', icon: 'locate' },
   message: { ground: 'ink', icon: 'chatbubble-ellipses' },
   surface: { ground: 'ink' },
   progress: { ground: 'ink', icon: 'checkmark-circle' },

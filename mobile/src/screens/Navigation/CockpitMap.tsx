@@ -80,7 +80,7 @@ export function CockpitMap(props: CockpitMapProps): ReactElement {
   const track = useTrackLines();
   const riders = useRiderMarkers();
   const lines = useMemo(
-    () => [...route.lines, ...track, ...detour.lines],
+    () => [...track, ...route.lines, ...detour.lines],
     [route.lines, detour.lines, track],
   );
   const markers = useMemo(

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { LatLon } from '@dustline/core/geo/point';
 import type { Instruction } from '@dustline/core/navigation/outlook';
+import { keepsLeft } from '@dustline/core/navigation/trafficSide';
 import { TurnArrow } from '../../components/alerts/TurnArrow';
 import { AppText } from '../../components/kit/AppText';
-import { Button } from '../../components/kit/Button';
 import { Icon } from '../../components/kit/Icon';
 import { Panel, Row } from '../../components/kit/Layout';
 import { colors, sizes, space, type ColorName } from '../../config/theme';
-import { endNavigation } from '../../services/guidance/guidance.service';
-import { detourToRoute, detourToStart } from '../../services/guidance/detours.service';
 import { mostUrgent, useAlertStore } from '../../stores/alertStore';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useUnits } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
 import { cueWording } from './cueWording';
 import { NextStops } from './NextStops';
 
@@ -22,10 +20,11 @@ interface CueSymbolProps {
   instruction: Instruction;
   /** The compass direction of the top of the screen. */
   upDeg: number;
+  at?: LatLon;
   color: ColorName;
 }
 
-function CueSymbol({ instruction, upDeg, color }: CueSymbolProps): ReactElement {
+function CueSymbol({ instruction, upDeg, at, color }: CueSymbolProps): ReactElement {
   const look = { size: SYMBOL_SIZE, color };
   switch (instruction.kind) {
     case 'waiting':
@@ -33,32 +32,14 @@ function CueSymbol({ instruction, upDeg, color }: CueSymbolProps): ReactElement 
     case 'arrived':
       return <Icon name="flag" {...look} />;
     case 'wrong-way':
-      return <TurnArrow turn="u-turn" {...look} />;
+      return <TurnArrow turn="u-turn" clockwise={at && keepsLeft(at)} {...look} />;
     case 'follow':
       return <TurnArrow turn="straight" {...look} />;
     case 'turn':
-      return <TurnArrow turn={instruction.turn} exit={instruction.exit} {...look} />;
+      return <TurnArrow {...instruction} {...look} />;
     default:
       return <TurnArrow turn="straight" turnedDeg={instruction.bearingDeg - upDeg} {...look} />;
   }
-}
-
-/** What the rider can do about being away from the line, or else the stops ahead. */
-function CueFooter({ kind }: Pick<Instruction, 'kind'>): ReactElement {
-  const onDetour = useGuidanceStore(({ journey }) => !!journey?.detour);
-  const offer = (label: string, act: () => Promise<void>): ReactElement => (
-    <Button grow tone="secondary" label={label} onPress={() => act().catch(showFailure)} />
-  );
-  if (kind === 'arrived') return <Button label="Done" onPress={endNavigation} />;
-  if (kind === 'off-route' && !onDetour)
-    return <Row>{offer('Way back to the route', detourToRoute)}</Row>;
-  if (kind !== 'approaching' || onDetour) return <NextStops />;
-  return (
-    <Row gap="sm">
-      {offer('To the start', detourToStart)}
-      {offer('Nearest point', detourToRoute)}
-    </Row>
-  );
 }
 
 /** The one thing to do next, large enough for half a second's glance. */
@@ -82,6 +63,7 @@ export function CuePanel(): ReactElement | null {
       <Row role={isAlarm ? 'alert' : undefined} style={styles.cue}>
         <CueSymbol
           instruction={instruction}
+          at={journey.fix}
           upDeg={northUp ? 0 : (journey.motion.headingDeg ?? 0)}
           color={isAlarm ? 'ink' : 'highlight'}
         />
@@ -102,7 +84,7 @@ export function CuePanel(): ReactElement | null {
           )}
         </View>
       </Row>
-      <CueFooter kind={instruction.kind} />
+      <NextStops />
     </Panel>
   );
 }

@@ -10,8 +10,11 @@ import { RecordButton } from '../../components/recording/RecordButton';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SosButton } from '../../components/live/SosButton';
 import { sizes, space } from '../../config/theme';
-import { endNavigation } from '../../services/guidance/guidance.service';
+import { endNavigation } from '../../services/guidance/steering.service';
+import { showNotice } from '../../stores/noticeStore';
+import { holdToAct } from './holdToAct';
 import { RideNotices } from './RideNotices';
+import { RideOffers } from './RideOffers';
 import { RideOptionsSheet } from './RideOptionsSheet';
 import { UnlockButton } from './UnlockButton';
 
@@ -31,7 +34,7 @@ export function MapControls({
   height = Infinity,
 }: MapControlsProps): ReactElement {
   const [optionsOpen, setOptionsOpen] = useState(false);
-  const railButtons = Math.floor((height - space.xs) / (sizes.control + space.xs));
+  const railButtons = Math.floor((height + space.xs) / (sizes.control + space.sm));
   const cramped = railButtons < 4;
   return (
     <Row grow gap="sm" style={styles.frame}>
@@ -55,13 +58,19 @@ export function MapControls({
             </>
           )}
         </Column>
+        {!locked && <RideOffers />}
         <RideNotices />
         <OfflineIndicator />
       </Column>
       <Column gap="xs" style={styles.rail}>
         {!locked && (
-          <Column gap="xs" style={railButtons < 3 && styles.abreast}>
-            <RoundButton icon="close" label="End navigation" onPress={endNavigation} />
+          <Column gap="sm" style={railButtons < 3 && styles.abreast}>
+            <RoundButton
+              icon="close"
+              label="End navigation"
+              onPress={() => showNotice('Hold the button to end navigation')}
+              {...holdToAct(endNavigation)}
+            />
             <RoundButton
               icon="ellipsis-horizontal"
               label="Ride options"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isLastKnown } from '@dustline/core/navigation/destination';
 import { signTitle } from '@dustline/core/navigation/phrases';
 import { isRoadside, mayHideFuel } from '@dustline/core/route/fuelRange';
 import type { Units } from '@dustline/core/schemas/user';
@@ -25,13 +26,18 @@ export function NextStops(): ReactElement {
   const guidance = useGuidanceStore();
   const units = useUnits();
   const detour = guidance.journey?.detour;
-  const { waypoint, remainingM = 0 } = guidance.outlook ?? {};
+  const { waypoint, detourM, remainingM = 0 } = guidance.outlook ?? {};
   if (detour) {
+    const next = guidance.journey?.waiting.at(-1);
     return (
       <Row gap="xs" style={styles.strip}>
         <Icon name="flag" size={sizes.smallIcon} color="live" />
-        <AppText variant="row" numberOfLines={1} style={styles.name}>
-          To {detour.to.name}
+        {detourM !== undefined && <AppText variant="row">{formatDistance(detourM, units)}</AppText>}
+        <AppText variant="ride" numberOfLines={1} style={styles.name}>
+          {isLastKnown(detour.to)
+            ? `to where ${detour.to.name} was last seen`
+            : `to ${detour.to.name}`}
+          {next && `, then ${next.name}`}
         </AppText>
       </Row>
     );

@@ -7,7 +7,7 @@ import { startNavigation } from '../../services/guidance/guidance.service';
 import type { AlertKind } from '../../stores/alertStore';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 
-const IN_CUE_PANEL: AlertKind[] = ['off-route', 'turn'];
+const SHOWN_APART: AlertKind[] = ['off-route', 'turn', 'gps'];
 const SETTING_OFF_M = 500;
 
 export function RideNotices(): ReactElement {
@@ -20,9 +20,10 @@ export function RideNotices(): ReactElement {
   );
   return (
     <>
-      <AlertBanner except={arrived ? [...IN_CUE_PANEL, 'progress'] : IN_CUE_PANEL} />
       <LocationBanner />
       <NewRouteBanner routeId={routeId} onSwitch={startNavigation} />
+      {/* Below whatever has a button, which it would otherwise move. */}
+      <AlertBanner except={arrived ? [...SHOWN_APART, 'progress'] : SHOWN_APART} />
       {signalLost && <Banner icon="locate" text="No GPS signal" />}
       {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
     </>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { hasSequel } from '@dustline/core/navigation/detours';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import type { IconName } from '../../components/kit/Icon';
@@ -11,6 +12,8 @@ import { chooseNorthUp } from '../../services/guidance/guidance.service';
 import {
   cancelDetour,
   detourToFuel,
+  detourToSkipped,
+  detourToStart,
   detourToTarmac,
 } from '../../services/guidance/detours.service';
 import { updateProfile } from '../../services/account/profile.service';
@@ -29,7 +32,13 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
   const voice = VOICES[useRider().voice];
   const northUp = useGuidanceStore((state) => state.northUp);
   const wayProblem = useGuidanceStore((state) => state.wayProblem);
-  const canCancel = useGuidanceStore(({ journey }) => !!journey?.route && !!journey.detour);
+  const canCancel = useGuidanceStore(({ journey }) => !!journey && hasSequel(journey));
+  const canRestart = useGuidanceStore(
+    ({ journey }) => !!journey?.route && journey.detour?.to.purpose !== 'start',
+  );
+  const hasSkipped = useGuidanceStore(
+    ({ journey }) => !!journey?.route?.state.skip && !journey.arrived,
+  );
   const [chosen, setChosen] = useState<string>();
   const choose = useAction(async (label: string, act: () => unknown) => {
     setChosen(label);
@@ -51,9 +60,13 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
     <Sheet title="Ride options" onClose={onClose}>
       <Column gap="sm">
         {problem && <Banner tone="error" text={problem} />}
+        {hasSkipped && (
+          <Row>{option('Back to the skipped part', 'arrow-undo', detourToSkipped)}</Row>
+        )}
         {canCancel && <Row>{option('Cancel the detour', 'return-up-back', cancelDetour)}</Row>}
         <Row>{option('Nearest fuel', 'fuel', detourToFuel)}</Row>
         <Row>{option('Nearest tarmac', 'exit', detourToTarmac)}</Row>
+        {canRestart && <Row>{option('To the start', 'flag', detourToStart)}</Row>}
         <Row gap="sm">
           {option(northUp ? 'Heading up' : 'North up', 'compass', () => chooseNorthUp(!northUp))}
           <Button

@@ -3,23 +3,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/kit/AppText';
 import { Icon } from '../../components/kit/Icon';
 import { Touchable } from '../../components/kit/Touchable';
-import { colors, motion, radius, sizes, space } from '../../config/theme';
-import { phone } from '../../platform/phone';
+import { colors, radius, sizes, space } from '../../config/theme';
+import { holdToAct } from './holdToAct';
 
-/** Takes a hold, since rain makes taps of its own. */
 export function UnlockButton({ onUnlock }: { onUnlock: () => void }): ReactElement {
-  const unlock = (): void => {
-    phone().signals.haptic('success');
-    onUnlock();
-  };
   return (
     <Touchable
       label="Hold to unlock"
       onPress={() => {}}
-      onLongPress={unlock}
-      delayLongPress={2 * motion.longPressMs}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={unlock}
+      {...holdToAct(onUnlock)}
       style={styles.button}
     >
       <Icon name="lock-closed" color="ink" />

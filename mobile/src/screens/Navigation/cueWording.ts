@@ -1,3 +1,4 @@
+import { isLastKnown, isWayBack } from '@dustline/core/navigation/destination';
 import type { Detour } from '@dustline/core/navigation/journey';
 import type { Instruction } from '@dustline/core/navigation/outlook';
 import { compassPoint, HERE_M, signTitle } from '@dustline/core/navigation/phrases';
@@ -14,7 +15,7 @@ interface CueWording {
 function whyByBearing(detour?: Detour, wayProblem?: string): string {
   if (detour?.shortfallM === undefined)
     return wayProblem ? 'No routing: straight line' : 'Finding a way…';
-  return detour.to.purpose === 'way-back' ? 'to join the route' : 'No way goes nearer';
+  return isWayBack(detour.to) ? 'to join the route' : 'No way goes nearer';
 }
 
 export function cueWording(
@@ -30,7 +31,10 @@ export function cueWording(
     case 'waiting':
       return { title: 'Waiting for GPS', detail: goal };
     case 'arrived':
-      return { title: 'You have arrived', detail: goal };
+      return {
+        title: isLastKnown(detour?.to) ? 'Last seen here' : 'You have arrived',
+        detail: goal,
+      };
     case 'wrong-way':
       return { title: 'Wrong way', detail: 'Turn around when it is safe' };
     case 'approaching':

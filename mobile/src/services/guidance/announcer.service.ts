@@ -1,5 +1,6 @@
 import type { Call } from '@dustline/core/navigation/calls';
 import { endOf, type SignKind } from '@dustline/core/navigation/course';
+import { isLastKnown, isWayBack } from '@dustline/core/navigation/destination';
 import { leadingLine, type Journey, type JourneyEvent } from '@dustline/core/navigation/journey';
 import type { Instruction } from '@dustline/core/navigation/outlook';
 import {
@@ -16,7 +17,7 @@ import { phone } from '../../platform/phone';
 import { clearAlert, raiseAlert, type AlertKind, type RideAlert } from '../../stores/alertStore';
 import { currentRider } from '../../stores/sessionStore';
 
-const NEWS_MS = 8 * SECOND_MS;
+const NOTICE_MS = 8 * SECOND_MS;
 // A long hill's banner gives way after this much of it, so that lesser alerts can be seen.
 const LINGER_M = 200;
 // For this far after it is called, no other sign hides a hill's banner.
@@ -32,7 +33,7 @@ const ALERT_OF: Record<SignKind, AlertKind> = {
 };
 
 /** The calls whose signs the rider has yet to pass. */
-let standing: Call[] = [];
+let pending: Call[] = [];
 let isAstray = false;
 
 const calledAtM = ({ atM, inM }: Call): number => atM - inM;
@@ -53,26 +54,26 @@ function callAlert(call: Call, progressM: number, isNew: boolean): RideAlert {
   };
 }
 
-function stillStands(call: Call, progressM: number): boolean {
+function isPending(call: Call, progressM: number): boolean {
   const lastM = Math.min(endOf(call), Math.max(call.atM, calledAtM(call)) + LINGER_M);
   return progressM >= calledAtM(call) - LINGER_M && progressM <= lastM;
 }
 
 /** Counts each call down to its sign. One that a late batch of fixes has overtaken is never said. */
 function showCalls(fresh: Call[], progressM: number | undefined): void {
-  const before = standing;
-  standing = [...before, ...fresh].filter(
-    (call) => progressM !== undefined && stillStands(call, progressM),
+  const before = pending;
+  pending = [...before, ...fresh].filter(
+    (call) => progressM !== undefined && isPending(call, progressM),
   );
   for (const { kind } of before) {
-    if (!standing.some((call) => call.kind === kind)) clearAlert(ALERT_OF[kind]);
+    if (!pending.some((call) => call.kind === kind)) clearAlert(ALERT_OF[kind]);
   }
   // Of each kind, a new hill or else the nearest sign is raised last, and so is left showing.
   const rank = (call: Call): number => (cutsIn(call, progressM) ? -call.atM : call.atM);
-  for (const call of standing.sort((a, b) => rank(b) - rank(a))) {
+  for (const call of pending.sort((a, b) => rank(b) - rank(a))) {
     raiseAlert(callAlert(call, progressM ?? 0, fresh.includes(call)));
   }
-  if (fresh.some((call) => standing.includes(call))) phone().signals.haptic('warning');
+  if (fresh.some((call) => pending.includes(call))) phone().signals.haptic('warning');
 }
 
 function astrayAlert(instruction: Instruction): RideAlert | undefined {
@@ -99,21 +100,40 @@ function showAstray(instruction: Instruction, isNew: boolean): void {
   const alert = isAstray || isNew ? astrayAlert(instruction) : undefined;
   if (alert) raiseAlert(isNew ? alert : { ...alert, speech: undefined });
   else if (isAstray) clearAlert('off-route');
-  if (alert && isNew) phone().signals.haptic('warning');
+  if (alert && isNew) {
+    clearAlert('progress');
+    phone().signals.haptic('warning');
+  }
   isAstray = !!alert;
 }
 
-function newsOf(event: JourneyEvent): string | undefined {
-  if (event.kind === 'arrived') return 'You have arrived';
-  if (event.kind === 'back-on-route') return 'Back on the route';
-  if (event.kind !== 'detour-done') return undefined;
-  return event.to.purpose === 'way-back'
-    ? 'Back on the route'
-    : `You have reached ${event.to.name}`;
+function progressNotice(event: JourneyEvent, { detour }: Journey): string | undefined {
+  if (event.kind === 'back-on-route') return detour ? undefined : 'Back on the route';
+  if (event.kind !== 'arrived' && event.kind !== 'detour-done') return undefined;
+  const to = 'to' in event ? event.to : detour?.to;
+  if (isLastKnown(to)) return `${to.name} was last seen here`;
+  if (!to || event.kind === 'arrived') return 'You have arrived';
+  return isWayBack(to) ? 'Back on the route' : `You have reached ${to.name}`;
 }
 
-export const announceNews = (news: string): void =>
-  raiseAlert({ kind: 'progress', title: news, speech: news, expiresAt: Date.now() + NEWS_MS });
+export const announceProgress = (title: string): void =>
+  raiseAlert({ kind: 'progress', title, speech: title, expiresAt: Date.now() + NOTICE_MS });
+
+/** Tells of a change in where the rider is being led that they did not ask for. */
+export const announceChange = (title: string, detail?: string): void =>
+  raiseAlert({
+    kind: 'guidance',
+    title,
+    detail,
+    speech: detail ? `${title}. ${detail}` : title,
+    expiresAt: Date.now() + 2 * NOTICE_MS,
+  });
+
+export function announceSignal(isLost: boolean): void {
+  const title = isLost ? 'No GPS signal' : 'GPS signal is back';
+  const expiresAt = isLost ? undefined : Date.now() + NOTICE_MS;
+  raiseAlert({ kind: 'gps', title, speech: title, expiresAt });
+}
 
 /** Brings the alerts into line with the journey, after fixes that gave these events. */
 export function announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void {
@@ -127,8 +147,11 @@ export function announce(journey: Journey, instruction: Instruction, events: Jou
     instruction,
     events.some(({ kind }) => kind === 'off-route' || kind === 'wrong-way'),
   );
-  const news = events.flatMap((event) => newsOf(event) ?? []).at(-1);
-  if (news && !isAstray) announceNews(news);
+  const skip = events.find((event) => event.kind === 'skipped');
+  const notice = events.flatMap((event) => progressNotice(event, journey) ?? []).at(-1);
+  if (skip) {
+    announceChange(`Skipped ${spokenDistance(skip.lengthM, currentRider().units)} of the route`);
+  } else if (notice && !isAstray) announceProgress(notice);
 }
 
 /** Takes down what was said about a line that the rider is no longer following. */

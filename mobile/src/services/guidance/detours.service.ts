@@ -2,32 +2,30 @@ import { Refusal } from '@dustline/core/api/errors';
 import type { Leg } from '@dustline/core/api/routing';
 import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { buildCourse } from '@dustline/core/navigation/course';
-import {
-  beginFollowing,
-  needsWay,
-  NEW_JOURNEY,
-  REACHED_M,
-  type Destination,
-} from '@dustline/core/navigation/journey';
-import { rejoinPoint } from '@dustline/core/navigation/outlook';
+import { servesSameEnd, type Destination } from '@dustline/core/navigation/destination';
+import * as detours from '@dustline/core/navigation/detours';
+import { REACHED_M, type Journey } from '@dustline/core/navigation/journey';
 import { MAX_NEARBY_M } from '@dustline/core/schemas/place';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { useGuidanceStore } from '../../stores/guidanceStore';
+import { useMapStore } from '../../stores/mapStore';
 import { currentRider } from '../../stores/sessionStore';
 import { explainError } from '../../utils/errors';
 import { poisNear } from '../places/place.service';
 import { findLeg, findTarmac } from '../routing.service';
-import { announceNews } from './announcer.service';
+import { announceProgress } from './announcer.service';
 import { changeCourse, freshFix } from './steering.service';
 
 const REROUTE_MS = 15 * SECOND_MS;
 // The nearest station as the crow flies may be over a ridge, so a few are routed.
 const STATIONS_ROUTED = 4;
 
-let routedAt = 0;
+let lastAsked: { to: Destination; at: number } | undefined;
 
-const ridingProfile = (): RidingProfile => useGuidanceStore.getState().route?.profile ?? 'offroad';
+/** What the bike can ride is told by the route in hand, or after its finish by the one on the map. */
+const ridingProfile = (): RidingProfile =>
+  (useGuidanceStore.getState().route ?? useMapStore.getState().activeRoute)?.profile ?? 'offroad';
 
 const byDistanceFrom =
   (from: LatLon) =>
@@ -40,61 +38,63 @@ function position(): LatLon {
   return { lat: fix.lat, lon: fix.lon };
 }
 
-function takeDetour(to: Destination, leg?: Leg): Promise<void> {
-  const { journey } = useGuidanceStore.getState();
-  const detour = { to, way: leg && beginFollowing(buildCourse(leg, currentRider())) };
-  return journey && !journey.arrived
-    ? changeCourse({ ...journey, detour }, { leg })
-    : changeCourse({ ...NEW_JOURNEY, detour }, { route: undefined, leg });
-}
+const withWay = (journey: Journey, to: Destination, leg: Leg): Journey =>
+  detours.withWay(journey, to, buildCourse(leg, currentRider()));
 
-/** Routes a detour that has no way yet, or whose way the rider has left. */
+/** Routes a detour that has no way yet, whose way the rider has left, or whose end has moved. */
 export async function keepDetourRouted(now: number): Promise<void> {
-  const pending = (): Destination | undefined => {
-    const { detour, arrived } = useGuidanceStore.getState().journey ?? {};
-    return detour && !arrived && needsWay(detour) ? detour.to : undefined;
+  const { journey } = useGuidanceStore.getState();
+  if (!journey?.detour || !detours.needsWay(journey)) return;
+  const asked = journey.detour.to;
+  const isTooSoon =
+    lastAsked && servesSameEnd(lastAsked.to, asked) && Math.abs(now - lastAsked.at) < REROUTE_MS;
+  if (isTooSoon || !freshFix()) return;
+  lastAsked = { to: asked, at: now };
+  const stillAsking = (): Journey | undefined => {
+    const latest = useGuidanceStore.getState().journey;
+    const to = latest?.detour?.to;
+    const isSame = to === asked || (!!to && 'id' in to && servesSameEnd(to, asked));
+    return latest && isSame && detours.needsWay(latest) ? latest : undefined;
   };
-  const to = pending();
-  if (!to || !freshFix() || Math.abs(now - routedAt) < REROUTE_MS) return;
-  routedAt = now;
   try {
-    const leg = await findLeg({
-      from: position(),
-      to: { lat: to.lat, lon: to.lon },
-      profile: ridingProfile(),
-    });
-    if (pending() === to) await takeDetour(to, leg);
+    const from = position();
+    const { to, leg } = await detours.findWay(journey, asked, from, ({ lat, lon }) =>
+      findLeg({ from, to: { lat, lon }, profile: ridingProfile(), quickest: true }),
+    );
+    const latest = stillAsking();
+    if (latest) await changeCourse(withWay(latest, to, leg), { leg });
   } catch (error) {
-    if (pending() === to) useGuidanceStore.setState({ wayProblem: explainError(error) });
+    if (stillAsking()) useGuidanceStore.setState({ wayProblem: explainError(error) });
   }
 }
 
-/** Points at a place at once. The way there follows when routing answers. */
-export async function beginDetour(to: Destination): Promise<void> {
-  routedAt = 0;
-  await takeDetour(to);
+/** Points the rider at once. The way follows when routing answers. */
+async function redirect(journey: Journey): Promise<void> {
+  lastAsked = undefined;
+  await changeCourse(journey);
   void keepDetourRouted(Date.now());
 }
 
-export async function cancelDetour(): Promise<void> {
+async function changeJourney(change: (journey: Journey) => Journey): Promise<void> {
   const { journey } = useGuidanceStore.getState();
-  if (journey?.route) await changeCourse({ ...journey, detour: undefined });
+  if (journey) await redirect(change(journey));
 }
 
-export async function detourToStart(): Promise<void> {
-  const start = useGuidanceStore.getState().journey?.route?.course.finder.pointAt(0);
-  if (start) await beginDetour({ ...start, name: 'the start', purpose: 'start' });
-}
+export const detourTo = (to: Destination): Promise<void> =>
+  redirect(detours.beginDetour(useGuidanceStore.getState().journey, to));
 
-export async function detourToRoute(): Promise<void> {
-  const route = useGuidanceStore.getState().journey?.route;
-  if (!route) return;
-  await beginDetour({ ...rejoinPoint(route, position()), name: 'the route', purpose: 'way-back' });
-}
+export const cancelDetour = (): Promise<void> => changeJourney(detours.cancelDetour);
+export const detourToStart = (): Promise<void> => changeJourney(detours.headForStart);
+export const detourToSkipped = (): Promise<void> => changeJourney(detours.headForSkipped);
+export const detourToRoute = (): Promise<void> =>
+  changeJourney((journey) => detours.headForRoute(journey, position()));
 
 /** For a search that the rider may have given up on by ending navigation. */
 async function takeFoundDetour(to: Destination, leg?: Leg): Promise<void> {
-  if (useGuidanceStore.getState().journey) await (leg ? takeDetour(to, leg) : beginDetour(to));
+  const { journey } = useGuidanceStore.getState();
+  if (!journey) return;
+  const begun = detours.beginDetour(journey, to);
+  await (leg ? changeCourse(withWay(begun, to, leg), { leg }) : redirect(begun));
 }
 
 export async function detourToFuel(): Promise<void> {
@@ -109,13 +109,16 @@ export async function detourToFuel(): Promise<void> {
 
   const options = await Promise.all(
     stations.slice(0, STATIONS_ROUTED).map(async ({ lat, lon, name = 'the fuel station' }) => {
-      const leg = await findLeg({ from, to: { lat, lon }, profile: ridingProfile() }).catch(
-        () => undefined,
-      );
-      return { to: { lat, lon, name }, leg, awayM: leg?.distanceM ?? Number.MAX_VALUE };
+      const leg = await findLeg({
+        from,
+        to: { lat, lon },
+        profile: ridingProfile(),
+        quickest: true,
+      }).catch(() => undefined);
+      return { to: { lat, lon, name }, leg, awayS: leg?.durationS ?? Number.MAX_VALUE };
     }),
   );
-  const [{ to, leg }] = options.sort((a, b) => a.awayM - b.awayM);
+  const [{ to, leg }] = options.sort((a, b) => a.awayS - b.awayS);
   await takeFoundDetour({ ...to, purpose: 'fuel' }, leg);
 }
 
@@ -140,6 +143,6 @@ export async function detourToTarmac(): Promise<void> {
       return { leg: undefined, end: known };
     },
   );
-  if (distanceM(from, end) <= REACHED_M) return announceNews('You are already on tarmac');
+  if (distanceM(from, end) <= REACHED_M) return announceProgress('You are already on tarmac');
   await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);
 }

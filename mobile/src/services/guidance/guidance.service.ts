@@ -1,77 +1,56 @@
 import type { LatLon } from '@dustline/core/geo/point';
 import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
-import {
-  beginFollowing,
-  carryOver,
-  NEW_JOURNEY,
-  type Following,
-  type JourneyEvent,
-} from '@dustline/core/navigation/journey';
-import { isOnLine, isUsable } from '@dustline/core/navigation/navigator';
+import type { Person } from '@dustline/core/navigation/destination';
+import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigation/journey';
+import type { Following } from '@dustline/core/navigation/navigator';
 import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../../platform/phone';
-import { clearAlert, expireAlerts, useAlertStore } from '../../stores/alertStore';
+import { expireAlerts, useAlertStore } from '../../stores/alertStore';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useMapStore } from '../../stores/mapStore';
 import { currentRider, useSessionStore } from '../../stores/sessionStore';
-import { withdrawAnnouncements } from './announcer.service';
-import { beginDetour, detourToRoute, keepDetourRouted } from './detours.service';
+import { detourTo, keepDetourRouted } from './detours.service';
 import { forgetFuel, keepFuelKnown, markFuel } from './fuel.service';
 import { loadJourney, saveJourney } from './journeyRecord.service';
-import { changeCourse, freshFix, steer } from './steering.service';
-import { askForLocation, needTracking } from '../location.service';
+import { followRiders } from './people.service';
+import { changeCourse, forgetJourney, holdGps, steer, watchSignal } from './steering.service';
+import { askForLocation } from '../location.service';
 import { setActiveRoute } from '../map.service';
 import type { Feature } from '../pulse.service';
 import { storedValue } from '../storage.service';
 import { speakAlerts, speakNext } from './voice.service';
 
 const SAVE_EVERY_MS = 3 * SECOND_MS;
-const SIGNAL_LOST_MS = 10 * SECOND_MS;
 const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tankRangeKm'] as const;
 
 const storedNorthUp = storedValue<boolean>('north-up');
 
 let subscriptions: (() => void)[] = [];
 let savedT = 0;
-let heardAt = 0;
-
-async function startTracking(): Promise<void> {
-  heardAt = Date.now();
-  await needTracking('navigation', true);
-  await askForLocation();
-}
 
 /** Follows a route and puts it on the home map. One that is being followed keeps its place. */
 export async function startNavigation(route: Route): Promise<void> {
   const current = useGuidanceStore.getState();
   if (current.route?.id !== route.id || current.journey?.arrived) {
     forgetJourney();
+    forgetFuel();
     const following = beginFollowing(buildCourse(route, currentRider()));
     await changeCourse({ ...NEW_JOURNEY, route: following }, { route });
   }
-  await Promise.all([setActiveRoute(route), startTracking()]);
+  await Promise.all([setActiveRoute(route), askForLocation()]);
 }
 
-/** Leads to a place, by a routed way or else by bearing. A route being followed waits meanwhile. */
-export async function navigateTo({ lat, lon, name }: LatLon & { name: string }): Promise<void> {
-  await beginDetour({ lat, lon, name, purpose: 'place' });
-  await startTracking();
-}
-
-function forgetJourney(): void {
-  withdrawAnnouncements();
-  clearAlert('progress');
-  forgetFuel();
-  useGuidanceStore.setState(
-    ({ northUp }) => ({ ...useGuidanceStore.getInitialState(), northUp }),
-    true,
-  );
-}
-
-export async function endNavigation(): Promise<void> {
-  forgetJourney();
-  await Promise.all([saveJourney(), needTracking('navigation', false)]);
+/**
+ * Leads to a place, by a routed way or else by bearing, or to wherever the `person` who is there
+ * goes. A route being followed waits meanwhile.
+ */
+export async function navigateTo(
+  { lat, lon, name }: LatLon & { name: string },
+  person?: Pick<Person, 'purpose' | 'id'>,
+): Promise<void> {
+  await detourTo({ lat, lon, name, ...(person ?? { purpose: 'place' }) });
+  await askForLocation();
 }
 
 export async function chooseNorthUp(northUp: boolean): Promise<void> {
@@ -92,10 +71,6 @@ function rebuildCourses(route = useGuidanceStore.getState().route): void {
   void saveJourney();
 }
 
-/** Tarmac is an escape, so only a stop for fuel or at a place leads straight back to the route. */
-const endsErrand = (event: JourneyEvent): boolean =>
-  event.kind === 'detour-done' && (event.to.purpose === 'fuel' || event.to.purpose === 'place');
-
 export const guidanceFeature: Feature = {
   async open() {
     subscriptions = [
@@ -113,41 +88,37 @@ export const guidanceFeature: Feature = {
     useGuidanceStore.setState({ northUp: (await storedNorthUp.load()) ?? false });
     const { journey, ...lines } = await loadJourney();
     if (!journey) return;
-    heardAt = Date.now();
     steer(journey, [], lines);
-    await needTracking('navigation', true);
+    await holdGps();
   },
 
   close() {
     for (const unsubscribe of subscriptions) unsubscribe();
     forgetJourney();
+    forgetFuel();
     useAlertStore.setState({}, true);
   },
 
   async onFixes(fixes) {
     const before = useGuidanceStore.getState().journey;
     if (!before || before.arrived) return;
-    if (fixes.some(isUsable)) heardAt = Date.now();
     const events = steer(before, fixes);
-    const { route, arrived } = useGuidanceStore.getState().journey ?? before;
-    if (events.some(endsErrand) && route && !isOnLine(route.state) && freshFix())
-      await detourToRoute();
     const { t } = fixes[fixes.length - 1];
     if (events.length > 0 || Math.abs(t - savedT) >= SAVE_EVERY_MS) {
       savedT = t;
       await saveJourney();
     }
-    if (arrived) await needTracking('navigation', false);
+    await holdGps();
   },
 
   tick(now) {
     expireAlerts(now);
     speakNext(now);
-    const { journey, signalLost } = useGuidanceStore.getState();
-    const isSilent = !!journey?.fix && !journey.arrived && now - heardAt > SIGNAL_LOST_MS;
-    if (isSilent !== signalLost) useGuidanceStore.setState({ signalLost: isSilent });
+    watchSignal(now);
+    const followed = followRiders(now);
     // Fixes wait for a tick, and must not wait for the network.
     void keepDetourRouted(now);
     void keepFuelKnown(now);
+    return followed;
   },
 };

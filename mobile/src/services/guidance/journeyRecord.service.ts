@@ -1,9 +1,12 @@
 import type { Leg } from '@dustline/core/api/routing';
 import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
-import { NEW_JOURNEY, type Detour, type Following } from '@dustline/core/navigation/journey';
+import type { Destination } from '@dustline/core/navigation/destination';
+import { headForRoute, headForStart } from '@dustline/core/navigation/detours';
+import { NEW_JOURNEY, type Detour, type Journey } from '@dustline/core/navigation/journey';
 import {
   NAVIGATOR_START,
   withCallsForgotten,
+  type Following,
   type NavigatorState,
 } from '@dustline/core/navigation/navigator';
 import type { Route } from '@dustline/core/schemas/route';
@@ -25,13 +28,15 @@ interface Progress {
   routeId?: string;
   route?: Bookmark;
   detour?: Omit<Detour, 'way'> & { way?: Bookmark };
+  /** Absent in storage format 1. */
+  waiting?: Destination[];
 }
 
 const storedProgress = (): Stored<Progress> => storedValue(riderPath('navigation'));
 const storedRoute = (): Stored<Route> => storedDocument(riderPath('navigation/route'));
 const storedLeg = (): Stored<Leg> => storedDocument(riderPath('navigation/leg'));
 
-const inTurn = createSerialQueue();
+const enqueue = createSerialQueue();
 let written: Pick<GuidanceState, 'route' | 'leg'> = {};
 
 const write = <Value>(stored: Stored<Value>, value: Value | undefined): Promise<void> =>
@@ -60,15 +65,24 @@ export function saveJourney(): Promise<void> {
     routeId: route?.id,
     route: bookmarkOf(journey.route),
     detour: journey.detour && { ...journey.detour, way: bookmarkOf(journey.detour.way) },
+    waiting: journey.waiting,
   };
   const stored = { progress: storedProgress(), route: storedRoute(), leg: storedLeg() };
-  return inTurn(async () => {
+  return enqueue(async () => {
     await write(stored.progress, progress);
     const before = written;
     written = { route, leg };
     if (route !== before.route) await write(stored.route, route);
     if (leg !== before.leg) await write(stored.leg, leg);
   }).catch(phone().reportError);
+}
+
+/** Storage format 1 did not say where along the route a detour to it ends. */
+function withPlaceOnRoute(journey: Journey): Journey {
+  const to: Pick<Destination, 'purpose' | 'lat' | 'lon'> | undefined = journey.detour?.to;
+  if (!to || 'atM' in to) return journey;
+  if (to.purpose === 'start') return headForStart(journey);
+  return to.purpose === 'way-back' ? headForRoute(journey, to) : journey;
 }
 
 export async function loadJourney(): Promise<Pick<GuidanceState, 'journey' | 'route' | 'leg'>> {
@@ -86,6 +100,7 @@ export async function loadJourney(): Promise<Pick<GuidanceState, 'journey' | 'ro
     ...NEW_JOURNEY,
     route: reopen(route, progress.route),
     detour: progress.detour && { ...progress.detour, way: reopen(leg, progress.detour.way) },
+    waiting: progress.waiting ?? [],
   };
-  return journey.route || journey.detour ? { journey, route, leg } : {};
+  return journey.route || journey.detour ? { journey: withPlaceOnRoute(journey), route, leg } : {};
 }

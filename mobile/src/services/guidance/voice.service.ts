@@ -25,6 +25,8 @@ const MANNERS: Record<AlertKind, Manner> = {
   caution: { freshS: 12, stacks: true },
   grade: { freshS: 12 },
   fuel: { freshS: 30 },
+  guidance: { freshS: 30 },
+  gps: { freshS: 15 },
   message: { freshS: 60, stacks: true },
   surface: { freshS: 10, routine: true },
   progress: { freshS: 10, routine: true },

@@ -1,23 +1,22 @@
-import { distanceM } from '@dustline/core/geo/point';
-import { hasOutrun, type SosCase } from '@dustline/core/live/sos';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { changeCase, openCases } from '../../stores/sosStore';
+import { isOpen, type SosCase } from '@dustline/core/live/sos';
+import { mayHaveLeft } from '@dustline/core/navigation/destination';
+import { changeCase, useSosStore } from '../../stores/sosStore';
 import { navigateTo } from '../guidance/guidance.service';
-import { beginDetour } from '../guidance/detours.service';
-import { ownSighting } from './ownPosition.service';
+import { followPeople } from '../guidance/people.service';
 
 export async function rideToSos({ id, place, alert }: SosCase): Promise<void> {
   if (!place || !alert) return;
-  changeCase(id, { aside: true, noticed: true, ridingTo: place });
-  await navigateTo({ ...place, name: alert.senderName });
+  changeCase(id, { aside: true, noticed: true });
+  await navigateTo({ ...place, name: alert.senderName }, { purpose: 'sos', id });
 }
 
-/** Turns a rider who is on their way to an SOS towards wherever its sender has moved. */
-export async function followSosSender(): Promise<void> {
-  const { detour, arrived } = useGuidanceStore.getState().journey ?? {};
-  if (!detour || arrived) return;
-  const sos = openCases().find(({ ridingTo }) => ridingTo && distanceM(ridingTo, detour.to) === 0);
-  if (!sos?.place || !hasOutrun(sos.place, detour.to, ownSighting())) return;
-  changeCase(sos.id, { ridingTo: sos.place });
-  await beginDetour({ ...detour.to, lat: sos.place.lat, lon: sos.place.lon });
-}
+/** Leads a rider who is on their way to an SOS to wherever its sender is, while it is open. */
+export const followSosSender = (): Promise<void> =>
+  followPeople('sos', (sender) => {
+    const sos = useSosStore.getState().cases.find(({ id }) => id === sender.id);
+    if (sos?.alert?.state === 'resolved') return { endedBecause: 'The SOS is resolved' };
+    if (!sos || !isOpen(sos)) return { endedBecause: 'The SOS is no longer shown to you' };
+    return sos.place
+      ? { ...sos.place, lastKnown: mayHaveLeft(Date.now() - sos.place.t) }
+      : { ...sender, lastKnown: true };
+  });

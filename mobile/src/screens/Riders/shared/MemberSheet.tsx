@@ -104,7 +104,9 @@ export function MemberSheet({
             grow
             icon="navigate"
             label="Navigate to"
-            onPress={closingAnd(() => openCockpit(navigateTo({ ...position, name })))}
+            onPress={closingAnd(() =>
+              openCockpit(navigateTo({ ...position, name }, { purpose: 'rider', id: userId })),
+            )}
           />
         </Row>
       )}

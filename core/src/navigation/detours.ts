@@ -1,0 +1,120 @@
+import type { Leg } from '../api/routing';
+import { distanceM, type LatLon } from '../geo/point';
+import type { Course } from './course';
+import { hasOutrun, isWayBack, servesSameEnd, type Destination, type Person } from './destination';
+import { afterDetour, beginFollowing, NEW_JOURNEY, RIDDEN_OFF_M, type Journey } from './journey';
+import { suspended } from './navigator';
+import { forwardJoin, joinPlace, wayBackAt } from './wayBack';
+
+const MOST_JOINS_TRIED = 3;
+
+/** Every place that the rider is still to be led to, the present one last. */
+export const destinationsOf = ({ waiting, detour, arrived }: Journey): Destination[] =>
+  detour && !arrived ? [...waiting, detour.to] : [];
+
+/** The nearest tarmac and the way back depend on where the rider is, so they are not kept. */
+const canWait = (to: Destination): boolean => to.purpose !== 'tarmac' && !isWayBack(to);
+
+/** A stop interrupts the detour in hand. Making for the route gives up all others. */
+export function beginDetour(journey: Journey | undefined, to: Destination): Journey {
+  if (!journey || journey.arrived) return { ...NEW_JOURNEY, detour: { to } };
+  const { route } = journey;
+  if (route && 'atM' in to) {
+    const state = suspended(route.state);
+    return { ...journey, route: { ...route, state }, detour: { to }, waiting: [] };
+  }
+  const waiting = destinationsOf(journey).filter(
+    (earlier) => canWait(earlier) && !servesSameEnd(earlier, to),
+  );
+  return { ...journey, detour: { to }, waiting };
+}
+
+/** Whether there is anything to go on with after the present detour. */
+export const hasSequel = ({ route, waiting, detour, arrived }: Journey): boolean =>
+  !!detour && !arrived && (!!route || waiting.length > 0);
+
+export const cancelDetour = (journey: Journey): Journey =>
+  hasSequel(journey) ? afterDetour(journey, false) : journey;
+
+/** The route begins afresh once the rider is there. */
+export function headForStart(journey: Journey): Journey {
+  if (!journey.route) return journey;
+  const { course } = journey.route;
+  return beginDetour(
+    journey.arrived ? { ...NEW_JOURNEY, route: beginFollowing(course) } : journey,
+    { ...course.finder.pointAt(0), atM: 0, name: 'the start', purpose: 'start' },
+  );
+}
+
+export function headForRoute(journey: Journey, from: LatLon): Journey {
+  const { route, arrived } = journey;
+  if (!route || arrived) return journey;
+  return beginDetour(journey, wayBackAt(route.course, joinPlace(route, from).atM, 'way-back'));
+}
+
+/** Takes back the latest skip, and leads to where it began. */
+export function headForSkipped(journey: Journey): Journey {
+  const { route, arrived } = journey;
+  if (!route?.state.skip || arrived) return journey;
+  const atM = route.state.skip.fromM;
+  return beginDetour(
+    { ...journey, route: { ...route, state: { ...route.state, progressM: atM, skip: undefined } } },
+    { ...route.course.finder.pointAt(atM), atM, name: 'the skipped part', purpose: 'skipped' },
+  );
+}
+
+/** The old way is followed until a new one is found. */
+export function movePerson(journey: Journey, person: Person): Journey {
+  const moved = (to: Destination): Destination => (servesSameEnd(to, person) ? person : to);
+  const { detour, waiting } = journey;
+  return {
+    ...journey,
+    detour: detour && { ...detour, to: moved(detour.to) },
+    waiting: waiting.map(moved),
+  };
+}
+
+/** Gives nothing if the journey had no other end. */
+export function dropPerson(journey: Journey, person: Person): Journey | undefined {
+  if (journey.detour && servesSameEnd(journey.detour.to, person))
+    return hasSequel(journey) ? afterDetour(journey, true) : undefined;
+  return { ...journey, waiting: journey.waiting.filter((to) => !servesSameEnd(to, person)) };
+}
+
+/** Whether the detour should be routed afresh from where the rider is. */
+export function needsWay({ detour, arrived, fix }: Journey): boolean {
+  if (!detour || arrived) return false;
+  const { to, way, routedTo, shortfallM } = detour;
+  if (routedTo && hasOutrun(to, routedTo, fix)) return true;
+  if (!way) return shortfallM === undefined;
+  const { status, origin } = way.state;
+  if (status !== 'approaching') return status !== 'on-route';
+  return !!origin && !!fix && distanceM(origin, fix) > RIDDEN_OFF_M;
+}
+
+/** Routes a detour with `legTo`. A way back is aimed anew, to meet the route going its way. */
+export async function findWay(
+  { route }: Journey,
+  destination: Destination,
+  from: LatLon,
+  legTo: (to: LatLon) => Promise<Leg>,
+): Promise<{ to: Destination; leg: Leg }> {
+  if (!route || !isWayBack(destination)) return { to: destination, leg: await legTo(destination) };
+  const { purpose } = destination;
+  let to = wayBackAt(route.course, joinPlace(route, from, purpose).atM, purpose);
+  let leg = await legTo(to);
+  for (let tried = 1; tried < MOST_JOINS_TRIED; tried++) {
+    const onward = forwardJoin(route, to, leg.geometry);
+    const onwardLeg = onward && (await legTo(onward).catch(() => undefined));
+    if (!onward || !onwardLeg) break;
+    [to, leg] = [onward, onwardLeg];
+  }
+  return { to, leg };
+}
+
+/** Gives the detour its way, which was found to `to`. A person may have moved on since. */
+export function withWay(journey: Journey, to: Destination, way: Course): Journey {
+  const latest = journey.detour && 'id' in to ? journey.detour.to : to;
+  const routedTo = { lat: to.lat, lon: to.lon };
+  return { ...journey, detour: { to: latest, routedTo, way: beginFollowing(way) } };
+}
