@@ -14,7 +14,7 @@ export type ApiClient = <E extends Endpoint>(
 
 /** Calls the API from Node. It throws each refusal, and holds each answer to its schema. */
 export const apiClient =
-  (serverUrl: string, token?: string): ApiClient =>
+  (serverUrl: string, token?: string, headers?: Record<string, string>): ApiClient =>
   async <E extends Endpoint>(endpoint: E, ...[given]: CallArguments<E>) => {
     const input = (given ?? {}) as AnyRequestInput;
     const response = await fetch(serverUrl + requestPath(endpoint, input), {
@@ -22,6 +22,7 @@ export const apiClient =
       headers: {
         'content-type': 'application/json',
         ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
       },
       body: JSON.stringify(input.body),
     });

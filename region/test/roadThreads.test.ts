@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -75,6 +76,7 @@ describe('lines', () => {
 
   test('of 36 abandoned matches, only the one that had begun is worked on', async () => {
     const gone = new AbortController();
+    setMaxListeners(0, gone.signal);
     const caller = { network: 'hotel', riderId: 'ana', signal: gone.signal };
     const matches = Array.from({ length: 36 }, () => roads.askAboutLine('match', line, caller));
     expect(await leavesMainThreadFree(matches[0])).toBe(true);
