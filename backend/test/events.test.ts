@@ -3,7 +3,20 @@ import { authApi } from '@dustline/core/api/auth';
 import { EVENTS_PAGE_SIZE, eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { scopesApi } from '@dustline/core/api/scopes';
-import { byId, connect, eventOf, memberOf, moveEvent, shortRoute, signUpAll } from './support/live';
+import { DAY_MS } from '@dustline/core/time';
+import { findPositionsOf } from '../src/models/position.model';
+import { removeExpired } from '../src/services/housekeeping.service';
+import {
+  byId,
+  connect,
+  eventOf,
+  eventually,
+  memberOf,
+  moveEvent,
+  raiseSos,
+  shortRoute,
+  signUpAll,
+} from './support/live';
 import { testServer } from './support/server';
 
 const server = testServer();
@@ -166,4 +179,37 @@ test('the list pages through open events only, and shows a stranger no riders or
   expect(listed.filter((event) => event.startAt === startAt).map(({ id }) => id)).toEqual(
     open.map(({ id }) => id).sort(),
   );
+});
+
+test('an event that nobody ends is ended in time, unless riders are still out in it', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const startAt = new Date(server.context.now()).toISOString();
+  const events = {
+    draft: await eventOf({ state: 'draft', startAt }, ana),
+    future: await eventOf({ state: 'scheduled' }, ana),
+    unstarted: await eventOf({ state: 'scheduled', startAt }, ana),
+    deserted: await eventOf({ state: 'live' }, ana),
+    ridden: await eventOf({ state: 'live' }, ana),
+    alerted: await eventOf({ state: 'live' }, ana, ben),
+  };
+  await ana.call(scopesApi.setSharing, { ...byId(events.ridden), body: { sharing: true } });
+  async function endedAfter(days: number) {
+    server.advanceClock(days * DAY_MS);
+    await raiseSos(ben);
+    (await connect(server, ana)).report([events.ridden], { lat: days });
+    await eventually(async () =>
+      expect(await findPositionsOf(server.context.db, ana.user.id)).toMatchObject([{ lat: days }]),
+    );
+    await removeExpired(server.context);
+    const ended: Record<string, unknown> = {};
+    for (const [name, event] of Object.entries(events)) {
+      const { state, endReason } = await ana.call(eventsApi.read, byId(event));
+      if (state === 'ended') ended[name] = endReason;
+    }
+    return ended;
+  }
+  const forgotten = { unstarted: 'cancelled', deserted: 'finished' };
+  expect(await endedAfter(13)).toEqual({});
+  expect(await endedAfter(2)).toEqual(forgotten);
+  expect(await endedAfter(76)).toEqual({ ...forgotten, ridden: 'finished' });
 });

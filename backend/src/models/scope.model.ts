@@ -21,6 +21,10 @@ const SCOPE_FIELDS = `id, type, name, code, owner_id AS "ownerId", state, listed
 // A deleted group's row stays for as long as an open SOS needs its members.
 export const NOT_DELETED = `NOT (type = 'group' AND state = 'ended')`;
 
+const HAS_OPEN_ALERT = `EXISTS (
+  SELECT FROM sos_scopes JOIN sos_alerts ON sos_alerts.id = alert_id
+  WHERE scope_id = scopes.id AND NOT resolved)`;
+
 export async function insertScope(
   db: Queryable,
   scope: Pick<ScopeRow, 'type' | 'name' | 'code' | 'ownerId' | 'state'>,
@@ -104,12 +108,36 @@ export async function updateScope(
   );
 }
 
-export async function advanceScope(db: Queryable, id: string, state: EventState): Promise<void> {
-  await db.rows(`UPDATE scopes SET state = $2, went_live = ($2 = 'live') WHERE id = $1`, [
-    id,
-    state,
-  ]);
+export async function advanceScope(
+  db: Queryable,
+  id: string,
+  state: EventState,
+  now: Date,
+): Promise<void> {
+  await db.rows(
+    `UPDATE scopes SET state = $2, went_live = ($2 = 'live'), went_live_at = $3 WHERE id = $1`,
+    [id, state, state === 'live' ? now : null],
+  );
 }
+
+/**
+ * Events that were never started, live ones in which no position is left, and those that have been
+ * live for longest, whoever still shares. An open alert keeps its event going.
+ */
+export const lockForgottenEvents = (
+  tx: Queryable,
+  before: { deserted: Date; inUse: Date },
+): Promise<Pick<ScopeRow, 'id' | 'state'>[]> =>
+  tx.rows(
+    `SELECT id, state FROM scopes
+     WHERE type = 'event' AND NOT ${HAS_OPEN_ALERT} AND CASE state
+       WHEN 'scheduled' THEN greatest(start_at, created_at) < $1
+       WHEN 'live' THEN went_live_at < $2 OR went_live_at < $1 AND NOT EXISTS (
+         SELECT FROM memberships WHERE scope_id = scopes.id AND last_position IS NOT NULL)
+     END
+     FOR NO KEY UPDATE SKIP LOCKED`,
+    [before.deserted, before.inUse],
+  );
 
 export async function markScopeEnded(
   db: Queryable,
@@ -140,10 +168,5 @@ export async function deleteScopesOnlyOf(db: Queryable, userId: string): Promise
 }
 
 export async function deleteScopesEndedBefore(db: Queryable, moment: Date): Promise<void> {
-  await db.rows(
-    `DELETE FROM scopes WHERE ended_at < $1 AND NOT EXISTS (
-       SELECT FROM sos_scopes JOIN sos_alerts ON sos_alerts.id = alert_id
-       WHERE scope_id = scopes.id AND NOT resolved)`,
-    [moment],
-  );
+  await db.rows(`DELETE FROM scopes WHERE ended_at < $1 AND NOT ${HAS_OPEN_ALERT}`, [moment]);
 }

@@ -95,7 +95,7 @@ export const setEventState = (
     const next = states[states.indexOf(event.state) + 1];
     if (state !== next) throw new Refusal('conflict', `This event can only become ${next} next.`);
     if (state === 'ended') return endScope(tx, event.id, 'finished', now());
-    await advanceScope(tx, event.id, state);
+    await advanceScope(tx, event.id, state, new Date(now()));
     tx.announce({ kind: 'scope', scopeId: event.id });
   });
 

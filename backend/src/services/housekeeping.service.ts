@@ -7,15 +7,18 @@ import { deletePresencesBefore } from '../models/community.model';
 import { deleteAbandonedPieces } from '../models/library.model';
 import { deletePositionsBefore } from '../models/position.model';
 import { deleteQuickMessagesBefore } from '../models/quickMessage.model';
-import { deleteScopesEndedBefore } from '../models/scope.model';
+import { deleteScopesEndedBefore, lockForgottenEvents } from '../models/scope.model';
 import { deleteExpiredSessions } from '../models/session.model';
 import { deleteExpiredCodes } from '../models/signInCode.model';
 import { deleteAlertsUnchangedSince } from '../models/sos.model';
+import { endScope } from './scope.service';
 
 // Under 30 days, by which the event of an organizer who deleted their account must be gone.
 const HISTORY_MS = 28 * DAY_MS;
+const DESERTED_EVENT_MS = 14 * DAY_MS;
+const LONGEST_EVENT_MS = 90 * DAY_MS;
 
-export async function removeExpired({ db, now }: ServerContext): Promise<void> {
+export async function removeExpired({ changes, db, now }: ServerContext): Promise<void> {
   const moment = new Date(now());
   const ago = (ms: number): Date => new Date(now() - ms);
   await deleteExpiredCodes(db, moment);
@@ -25,6 +28,12 @@ export async function removeExpired({ db, now }: ServerContext): Promise<void> {
   await deletePresencesBefore(db, ago(POSITION_LIFETIME_MS));
   await deleteQuickMessagesBefore(db, ago(QUICK_MESSAGE_LIFETIME_MS));
   await deleteAlertsUnchangedSince(db, ago(HISTORY_MS));
+  await changes.commit(async (tx) => {
+    const before = { deserted: ago(DESERTED_EVENT_MS), inUse: ago(LONGEST_EVENT_MS) };
+    for (const { id, state } of await lockForgottenEvents(tx, before)) {
+      await endScope(tx, id, state === 'live' ? 'finished' : 'cancelled', now());
+    }
+  }, db);
   await deleteScopesEndedBefore(db, ago(HISTORY_MS));
   await deleteOldLogEntries(db);
 }
