@@ -29,16 +29,11 @@ export async function findSharedRoute(
   return found && new JsonText(found.route);
 }
 
-/** A list of `{scopeId, route}`. */
-export async function findRoutesSharedBy(db: Queryable, userId: string): Promise<JsonText> {
-  const [{ list }] = await db.rows<{ list: string }>(
-    `SELECT to_json(ARRAY(
-       SELECT json_build_object('scopeId', scope_id, 'route', route::json)
-       FROM shared_routes WHERE owner_id = $1))::text AS list`,
-    [userId],
-  );
-  return new JsonText(list);
-}
+export const listRoutesSharedBy = (
+  db: Queryable,
+  userId: string,
+): Promise<{ id: string; scopeId: string }[]> =>
+  db.rows('SELECT id, scope_id AS "scopeId" FROM shared_routes WHERE owner_id = $1', [userId]);
 
 export async function countBytesSharedBy(db: Queryable, userId: string): Promise<number> {
   const [{ bytes }] = await db.rows<{ bytes: number }>(

@@ -1,6 +1,7 @@
-import { JsonParts, type JsonText } from '../bulk/jsonText';
+import { JsonParts } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import { listSessionsOf } from '../models/session.model';
+import { findSharedRoute, listRoutesSharedBy } from '../models/sharedRoute.model';
 import { deleteCode } from '../models/signInCode.model';
 import { deleteUser, findUser } from '../models/user.model';
 import { togetherDataOf, withdrawRider } from './departure.service';
@@ -13,16 +14,24 @@ export async function gatherAccountData(
   context: ServerContext,
   userId: string,
 ): Promise<JsonParts> {
-  const { sharedRoutes, ...together } = await togetherDataOf(context, userId);
+  const { db } = context;
   const data = {
     user: await readProfile(context, userId),
-    sessions: await listSessionsOf(context.db, userId),
-    ...together,
+    sessions: await listSessionsOf(db, userId),
+    ...(await togetherDataOf(context, userId)),
   };
+  const shared = await listRoutesSharedBy(db, userId);
+  // Shared routes may take 100 MB, so only one is in memory at a time.
   async function* withSharedRoutes(): AsyncIterable<string> {
-    yield `${JSON.stringify(data).slice(0, -1)},"sharedRoutes":`;
-    yield (sharedRoutes as JsonText).text;
-    yield '}';
+    yield `${JSON.stringify(data).slice(0, -1)},"sharedRoutes":[`;
+    let separator = '';
+    for (const { id, scopeId } of shared) {
+      const route = await findSharedRoute(db, scopeId, id);
+      if (!route) continue;
+      yield `${separator}{"scopeId":"${scopeId}","route":${route.text}}`;
+      separator = ',';
+    }
+    yield ']}';
   }
   return new JsonParts(withSharedRoutes());
 }

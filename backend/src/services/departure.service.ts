@@ -8,7 +8,6 @@ import { findPositionsOf } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
 import { deleteScopesOnlyOf, lockScope } from '../models/scope.model';
 import { findAccountStanding } from '../models/session.model';
-import { findRoutesSharedBy } from '../models/sharedRoute.model';
 import { findAlertsFor, findReceiversOfOpenAlerts } from '../models/sos.model';
 import { lockUser } from '../models/user.model';
 import { callOffEvent } from './event.service';
@@ -65,7 +64,6 @@ export async function togetherDataOf(
     groups: scopes.filter(({ type }) => type === 'group'),
     events: scopes.filter(({ type }) => type === 'event'),
     liveEventEntries: await findLiveEntriesOf(db, userId),
-    sharedRoutes: await findRoutesSharedBy(db, userId),
     lastPositions: await findPositionsOf(db, userId),
     quickMessages: (await findQuickMessages(db, scopeIds, now())).filter(isOwn),
     sosAlerts: alerts.filter(isOwn),
