@@ -109,7 +109,7 @@ test('the token is stored so that a locked phone can read it', async () => {
 test('reachability is judged by our own server', () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({
-      reachabilityUrl: 'https://dustline.test/health',
+      reachabilityUrl: 'https://dustline.test/health/alive',
       useNativeReachability: false,
     }),
   );

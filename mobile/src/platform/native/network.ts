@@ -7,7 +7,7 @@ const { serverUrl } = buildSettings;
 
 // By default iOS probes a Google host, and Android believes a network that leads nowhere.
 NetInfo.configure({
-  reachabilityUrl: `${serverUrl}/health`,
+  reachabilityUrl: `${serverUrl}/health/alive`,
   reachabilityMethod: 'HEAD',
   reachabilityTest: async ({ status }) => status === 200,
   useNativeReachability: false,

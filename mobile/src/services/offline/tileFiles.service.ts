@@ -2,6 +2,7 @@ import { tileVersion } from '@dustline/core/map/tileStamp';
 import type { TileKey } from '@dustline/core/offline/packTiles';
 import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../../platform/phone';
+import { useSessionStore } from '../../stores/sessionStore';
 import { inSlices } from '../../utils/inSlices';
 import { http, Unreachable } from '../api.service';
 import { writeWhole } from './disk.service';
@@ -57,8 +58,11 @@ export async function fetchTile(
   version: string,
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
+  const { token } = useSessionStore.getState();
   const response = await http
     .get<ArrayBuffer>(tileUrl(key, version), {
+      // Tiles are public, but a token gets the rider a share of their own on a crowded network.
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
       responseType: 'arraybuffer',
       timeout: TILE_TIMEOUT_MS,
       signal,
