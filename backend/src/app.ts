@@ -29,6 +29,8 @@ import { loadRegionPlaces } from './services/place.service';
 
 const DRAIN_MS = 10_000;
 const MAX_CONNECTIONS = 50_000;
+/** Past it, one client's burst of connections would cost another's a second's wait to try again. */
+const BACKLOG = 4096;
 // Longer than proxies keep an idle connection, so that none sends a request into one that is closing.
 const IDLE_MS = 125_000;
 /** Room for the longest polyline, percent-encoded. */
@@ -67,7 +69,7 @@ function createApp(
 ): Express {
   const app = express();
   app.set('trust proxy', trustProxy).set('etag', false).disable('x-powered-by');
-  app.use(watchForUntrustedProxy(context), oneAtATime, takeTurn(context));
+  app.use(watchForUntrustedProxy(context), takeTurn(context));
   // Tiles are public images and most of the traffic, so they pass by the API's middleware.
   for (const mount of tileRoutes) mount(app, context);
   // Any origin may call: the API has no cookies, so a page gains nothing without a token.
@@ -109,7 +111,7 @@ export async function startServer({
   await loadRegionPlaces(upkeep);
 
   const app = createApp(context, trustProxy);
-  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, app);
+  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, oneAtATime(app));
   http.maxConnections = MAX_CONNECTIONS;
   http.keepAliveTimeout = IDLE_MS;
   // Also frees the answer that a client has stopped reading.
@@ -118,7 +120,7 @@ export async function startServer({
   const hub = await startHub(context, http, (request) =>
     networkOf(Object.setPrototypeOf(request, app.request)),
   );
-  await once(http.listen(port, host), 'listening').catch((error: Error) => {
+  await once(http.listen({ port, host, backlog: BACKLOG }), 'listening').catch((error: Error) => {
     throw new Error(`Cannot serve at ${host}:${port} (${error.message}). Change PORT or HOST.`);
   });
   const housekeeping = schedule('*/10 * * * *', () =>

@@ -42,6 +42,53 @@ test('parallel guesses get five tries between them, and then the right code is d
   await expect(verify(email, code)).rejects.toMatchObject(wrongCode);
 });
 
+test('a refusal tells a wrong code from one that is used up, and from none', async () => {
+  const email = 'told@example.com';
+  await expect(verify(email, '123456')).rejects.toThrow('expired or was used');
+  const code = await askForCode(email);
+  for (let i = 0; i < 4; i++)
+    await expect(verify(email, otherThan(code))).rejects.toThrow('is wrong');
+  for (const typed of [otherThan(code), code]) {
+    await expect(verify(email, typed)).rejects.toThrow('Five wrong tries');
+  }
+});
+
+describe('from two networks', () => {
+  const from = (network: string, email: string) => {
+    const call = apiClient(server.url, undefined, { 'x-forwarded-for': network });
+    return {
+      ask: () =>
+        call(authApi.requestCode, { body: { email } }).then(() => server.inbox.latestCode(email)),
+      verify: (code: string) => call(authApi.verifyCode, { body: { email, code } }),
+    };
+  };
+
+  test("a stranger who asks and mistypes, before and after, does not spoil the owner's code", async () => {
+    const [owner, stranger] = ['192.0.2.1', '192.0.2.2'].map((at) => from(at, 'owner@example.com'));
+    async function pester(codeCount: number) {
+      for (let asked = 0; asked < codeCount; asked++) {
+        const wrong = otherThan(await stranger.ask());
+        await Promise.allSettled(Array.from({ length: 6 }, () => stranger.verify(wrong)));
+      }
+    }
+    await pester(4);
+    const code = await owner.ask();
+    await Promise.allSettled(Array.from({ length: 6 }, () => stranger.verify(otherThan(code))));
+    await expect(stranger.verify(code)).rejects.toMatchObject(wrongCode);
+    await pester(1);
+    await expect(stranger.ask()).rejects.toMatchObject({ code: 'rate_limited' });
+    const { user } = await owner.verify(code);
+    expect(await owner.verify(await owner.ask())).toMatchObject({ user });
+  });
+
+  test('a code asked for on Wi-Fi works on mobile data, and ends the one before it', async () => {
+    const [wifi, data] = ['192.0.2.1', '192.0.2.2'].map((at) => from(at, 'moving@example.com'));
+    const earlier = await data.ask();
+    expect((await data.verify(await wifi.ask())).user.email).toBe('moving@example.com');
+    await expect(data.verify(earlier)).rejects.toMatchObject(wrongCode);
+  });
+});
+
 test('the right code still works after four wrong ones', async () => {
   const email = 'clumsy@example.com';
   const code = await askForCode(email);
@@ -121,4 +168,19 @@ test.each([
 test('a missing setting is named', () => {
   const settings = { DATABASE_URL: 'postgres://db', REGION_DIR: 'pack', MAIL_FROM: 'a@b.c' };
   expect(() => readSettings(settings)).toThrow(/^SMTP_URL is missing/);
+});
+
+test('TRUST_PROXY is a count of proxies or their addresses, and nothing else', () => {
+  const required = {
+    DATABASE_URL: 'postgres://db',
+    REGION_DIR: 'pack',
+    SMTP_URL: 'smtps://mail',
+    MAIL_FROM: 'a@b.c',
+  };
+  const trusted = (TRUST_PROXY: string) => readSettings({ ...required, TRUST_PROXY }).TRUST_PROXY;
+  expect(trusted('1')).toBe(1);
+  expect(trusted('loopback, 10.0.0.0/24,::1')).toEqual(['loopback', '10.0.0.0/24', '::1']);
+  for (const wrong of ['true', '10', '10.1', 'proxy.example.com']) {
+    expect(() => trusted(wrong)).toThrow(/^TRUST_PROXY is missing or wrong/);
+  }
 });

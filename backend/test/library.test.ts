@@ -7,6 +7,7 @@ import { DAY_MS } from '@dustline/core/time';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import type { TestRider } from '@dustline/dev/server/testLogins';
 import { removeExpired } from '../src/services/housekeeping.service';
+import { eventually } from './support/live';
 import { testServer } from './support/server';
 
 const server = testServer();
@@ -119,4 +120,29 @@ test('a full account refuses new items, but can still edit and make room', async
   expect(await offer(rider, edit)).toEqual({ held: edit.version });
   await offer(rider, deletionOf(edit.version));
   expect(await offer(rider, extra)).toEqual({ held: extra.version });
+});
+
+test('a long item is read with no lock held, and once for sixty repeats of its last piece', async () => {
+  const rider = await server.signUp('Marta');
+  const { version, pieces } = offerOf(sampleRoute('Long', 5000));
+  const last = pieces.pop()!;
+  for (const piece of pieces) await offer(rider, { version, piece });
+  await expect(offer(rider, { version, piece: { ...last, text: '}' } })).rejects.toThrow(
+    'cannot read',
+  );
+
+  const { bulk, queues } = server.context;
+  let finishReading = (_isReadable: boolean) => {};
+  const run = jest.fn((): any => new Promise((resolve) => (finishReading = resolve)));
+  jest.spyOn(bulk, 'for').mockReturnValue({ ...bulk, run });
+  const arrivals = jest.spyOn(queues.finishedUploads, 'runOnce');
+  const repeats = Array.from({ length: 60 }, () => offer(rider, { version, piece: last }));
+  // Each has had the rider's lock on its way there. The others wait for their turn.
+  await eventually(() =>
+    expect([arrivals.mock.calls.length, run.mock.calls.length]).toEqual([16, 1]),
+  );
+  finishReading(true);
+  expect(await Promise.all(repeats)).toEqual(Array(60).fill({ held: version }));
+  expect(run).toHaveBeenCalledTimes(1);
+  jest.restoreAllMocks();
 });

@@ -7,7 +7,9 @@ export function deafCall(
   headers: Record<string, string | number> = {},
 ): Socket {
   const { host, hostname, port } = new URL(serverUrl);
-  const lines = Object.entries({ host, ...headers }).map(([name, value]) => `${name}: ${value}\r\n`);
+  const lines = Object.entries({ host, ...headers }).map(
+    ([name, value]) => `${name}: ${value}\r\n`,
+  );
   const socket = connect(Number(port), hostname).on('error', () => {});
   socket.write(requests.map((request) => `${request} HTTP/1.1\r\n${lines.join('')}\r\n`).join(''));
   return socket;

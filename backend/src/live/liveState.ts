@@ -6,10 +6,9 @@ import { OnlineRiders } from './onlineRiders';
 import { Rooms } from './rooms';
 import { ScopeNews } from './scopeNews';
 import { Strangers } from './strangers';
-import { gathering, Turns } from './turns';
+import { gathering } from './turns';
 
 const RECEIPTS_GATHER_MS = 50;
-const ADMITTED_AT_ONCE = 12;
 
 /** What one server keeps in memory for its sockets. Nothing confirmed is lost with it. */
 export interface LiveState {
@@ -19,8 +18,6 @@ export interface LiveState {
   strangers: Strangers;
   scopeNews: ScopeNews;
   alertNews: AlertNews;
-  /** After a restart all phones come back at once. They queue here, not ahead of an SOS's queries. */
-  admit<Result>(greet: () => Promise<Result>): Promise<Result>;
   /** Every receiver's phone answers at the same moment, so receipts are written together. */
   recordReceipt(alertId: string, userId: string): Promise<void>;
 }
@@ -28,8 +25,6 @@ export interface LiveState {
 export function createLiveState(context: ServerContext): LiveState {
   const riders = new OnlineRiders(context);
   const rooms = new Rooms(context, riders);
-  const doors = new Turns();
-  let arrivals = 0;
   return {
     context,
     riders,
@@ -37,7 +32,6 @@ export function createLiveState(context: ServerContext): LiveState {
     strangers: new Strangers(context, riders, rooms),
     scopeNews: new ScopeNews(context, riders, rooms),
     alertNews: new AlertNews(context, riders),
-    admit: (greet) => doors.take(String(arrivals++ % ADMITTED_AT_ONCE), greet),
     recordReceipt: gathering(
       (alertId, userIds) => recordReceipts(context, alertId, userIds),
       RECEIPTS_GATHER_MS,

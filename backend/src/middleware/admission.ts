@@ -1,12 +1,13 @@
+import type { RequestListener, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
-import type { Request, RequestHandler, Response } from 'express';
+import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Caller, FairQueue } from '@dustline/region/fairQueue';
 import type { ServerContext } from '../config/context';
 
 const MAX_PIPELINED = 100;
 
-const pipelined = new WeakMap<Socket, Set<Response>>();
+const pipelined = new WeakMap<Socket, Set<ServerResponse>>();
 
 export const networkOf = ({ ip }: Request): string => ipKeyGenerator(ip ?? '');
 
@@ -14,16 +15,19 @@ export const tokenOf = ({ headers }: Request): string =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
 /** Node would start every request on a connection, and keep all the answers that are not read. */
-export const oneAtATime: RequestHandler = ({ socket }, response, next) => {
-  if (response.socket) return next();
-  const waiting = pipelined.get(socket) ?? new Set();
-  pipelined.set(socket, waiting.add(response));
-  if (waiting.size > MAX_PIPELINED) socket.destroy();
-  response.once('socket', () => {
-    waiting.delete(response);
-    if (!socket.destroyed) next();
-  });
-};
+export const oneAtATime =
+  (serve: RequestListener): RequestListener =>
+  (request, response) => {
+    if (response.socket) return serve(request, response);
+    const { socket } = request;
+    const waiting = pipelined.get(socket) ?? new Set();
+    pipelined.set(socket, waiting.add(response));
+    if (waiting.size > MAX_PIPELINED) socket.destroy();
+    response.once('socket', () => {
+      waiting.delete(response);
+      if (!socket.destroyed) serve(request, response);
+    });
+  };
 
 /** Tells whose request it is, as far as can be told with no look-up, and starts it in their turn. */
 export const takeTurn =

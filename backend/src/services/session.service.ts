@@ -1,7 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { Refusal } from '@dustline/core/api/errors';
 import { DAY_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
+import { hashToken } from '../config/knownTokens';
 import { deletePresence } from '../models/community.model';
 import { deletePositionsOfSignedOut } from '../models/position.model';
 import {
@@ -15,18 +16,24 @@ import {
 // Long enough that a bike laid up for the winter does not cost its rider the session.
 const IDLE_LIFETIME_MS = 365 * DAY_MS;
 
-const hashToken = (token: string): Buffer => createHash('sha256').update(token).digest();
-
 export const signedOutRefusal = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
 
-export async function beginSession({ db, now }: ServerContext, userId: string): Promise<string> {
+export async function beginSession(
+  { db, knownTokens, now }: ServerContext,
+  userId: string,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await insertSession(db, userId, hashToken(token), new Date(now() + IDLE_LIFETIME_MS));
+  knownTokens.note(token, userId);
   return token;
 }
 
-export async function resumeSession({ db, now }: ServerContext, token: string): Promise<Session> {
-  const found = token && (await findSession(db, hashToken(token), new Date(now())));
+export async function resumeSession(
+  { db, knownTokens, now }: ServerContext,
+  token: string,
+): Promise<Session> {
+  const found = token ? await findSession(db, hashToken(token), new Date(now())) : undefined;
+  knownTokens.note(token, found?.userId);
   if (!found) throw signedOutRefusal();
   const renewedUntil = now() + IDLE_LIFETIME_MS;
   if (renewedUntil - Date.parse(found.expiresAt) > DAY_MS) {

@@ -1,0 +1,182 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+import { authApi } from '@dustline/core/api/auth';
+import { groupsApi } from '@dustline/core/api/groups';
+import { placeApi } from '@dustline/core/api/places';
+import { routingApi } from '@dustline/core/api/routing';
+import { scopesApi } from '@dustline/core/api/scopes';
+import { sosApi } from '@dustline/core/api/sos';
+import { encodeLine } from '@dustline/core/geo/polyline';
+import { sampleRoute } from '@dustline/dev/phone/sampleItems';
+import { practiceLine } from '@dustline/dev/region/practiceSpots';
+import { apiClient } from '@dustline/dev/server/apiClient';
+import { deafCall } from '@dustline/dev/server/deafCall';
+import type { TestRider } from '@dustline/dev/server/testLogins';
+import { FairQueue } from '@dustline/region/fairQueue';
+import type { Database } from '../src/config/database';
+import { ensureUser } from '../src/models/user.model';
+import { beginSession } from '../src/services/session.service';
+import { byId, connect, eventually, groupOf, raiseSos, signUpAll, twoRiding } from './support/live';
+import { testServer } from './support/server';
+
+// Every rider here is on one network, as in a hotel.
+const server = testServer();
+
+const WAITING = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'`;
+
+const undoings: (() => unknown)[] = [];
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await Promise.all(undoings.splice(0).map((undo) => undo()));
+});
+
+const times = <T>(count: number, make: (index: number) => T) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+function stall({ token }: TestRider, requests: string[], headers = {}): Socket {
+  const socket = deafCall(server.url, requests, { authorization: `Bearer ${token}`, ...headers });
+  undoings.push(() => socket.destroy());
+  return socket;
+}
+
+/** Counts those who have come to a queue, and those whom it has let in or dropped. */
+function watch(queue: FairQueue) {
+  const counts = { came: 0, entered: 0, dropped: 0 };
+  jest.spyOn(queue, 'enter').mockImplementation((caller) => {
+    const entering = FairQueue.prototype.enter.call(queue, caller);
+    counts.came++;
+    entering.then(
+      () => counts.entered++,
+      () => counts.dropped++,
+    );
+    return entering;
+  });
+  return (expected: Partial<typeof counts>) =>
+    eventually(() => expect(counts).toMatchObject(expected));
+}
+
+/** Keeps a transaction open until the test ends. */
+const hold = (db: Database, sql = 'SELECT') =>
+  new Promise<void>((held) =>
+    db.transaction(async (tx) => {
+      await tx.rows(sql);
+      await new Promise<void>((end) => undoings.push(end) && held());
+    }),
+  );
+
+const share = async (rider: TestRider, group: { id: string }, points: number) =>
+  rider.call(groupsApi.shareRoute, {
+    ...byId(group),
+    body: { route: sampleRoute('Ridge', points) },
+  });
+
+test("one rider's stuck queries keep out no acknowledgement or new socket, nor their own SOS", async () => {
+  const { ana, ben } = await twoRiding(server);
+  await hold(server.context.db, 'LOCK places');
+  times(30, (i) => stall(ana, [`GET /search?q=Vall${i}`]));
+  await eventually(async () =>
+    expect((await server.context.db.rows(WAITING)).length).toBeGreaterThan(1),
+  );
+
+  const alert = await raiseSos(ana);
+  expect((await ben.call(sosApi.ack, byId(alert))).acks).toEqual([ben.user.id]);
+  await (await connect(server, ben)).take('sos:open', { alerts: [{ id: alert.id }] });
+});
+
+test('an SOS does not queue with the look-ups of made-up tokens', async () => {
+  const { ana, benLink } = await twoRiding(server);
+  const strangers = server.context.sosDb.for({ network: '127.0.0.1' });
+  await Promise.all([hold(strangers), hold(strangers)]);
+  let answered = 0;
+  const madeUp = times(20, () =>
+    raiseSos({ ...ana, call: apiClient(server.url, randomUUID()) }).catch(() => answered++),
+  );
+  const { id } = await raiseSos(ana);
+  await benLink.take('sos', { alert: { id } });
+  expect(answered).toBe(0);
+  undoings.push(() => Promise.all(madeUp));
+});
+
+test("a token that has been signed out loses its rider's share", async () => {
+  const { call, token, user } = await server.signUp('Ana');
+  expect(server.context.knownTokens.riderOf(token)).toBe(user.id);
+  await call(authApi.signOut);
+  await expect(call(authApi.me)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(server.context.knownTokens.riderOf(token)).toBeUndefined();
+});
+
+test('slow uploads from eight accounts leave room for a route, and are dropped as they go', async () => {
+  const [ana, ...slow] = await signUpAll(server, ...Array(9).fill('Rider'));
+  const largeCalls = watch(server.context.queues.largeCalls);
+  const uploads = times(48, (i) => stall(slow[i % 8], ['POST /events'], { 'content-length': 1e7 }));
+  await largeCalls({ came: 48 });
+  expect((await share(ana, await groupOf(ana), 6000)).routes).toHaveLength(1);
+
+  const waiting = share(slow[0], await groupOf(slow[0]), 6000);
+  for (const upload of uploads) upload.destroy();
+  expect((await waiting).routes).toHaveLength(1);
+});
+
+test('of twenty unread exports four are begun, and the rest go with their callers', async () => {
+  const ana = await server.signUp('Ana');
+  await share(ana, await groupOf(ana), 5);
+  await server.context.db.rows(
+    `UPDATE shared_routes SET route = repeat('1', 16e6::int) WHERE owner_id = $1`,
+    [ana.user.id],
+  );
+  const largeCalls = watch(server.context.queues.largeCalls);
+  times(4, () => stall(ana, ['GET /me/export']));
+  await largeCalls({ entered: 4 });
+  const rest = times(16, () => stall(ana, ['GET /me/export']));
+  await largeCalls({ came: 20 });
+  for (const call of rest) call.destroy();
+  await largeCalls({ entered: 4, dropped: 16 });
+});
+
+test('pipelined requests are answered one by one, and too many end the connection', async () => {
+  const ana = await server.signUp('Ana');
+  const polite = stall(ana, Array(5).fill('GET /health'));
+  let answers = '';
+  polite.on('data', (text) => (answers += text));
+  await eventually(() => expect(answers.match(/200 OK/g)).toHaveLength(5));
+
+  const image = jest.spyOn(server.context.region.tiles, 'image');
+  image.mockReturnValue(new Promise(() => {}));
+  await once(stall(ana, Array(150).fill('GET /tiles/street/0/0/0')).resume(), 'close');
+  expect(image.mock.calls.length).toBeLessThanOrEqual(1);
+});
+
+test("sixty riders all get one route's pack at once", async () => {
+  const { context } = server;
+  const riders = await Promise.all(
+    times(60, async (i) => {
+      const user = await ensureUser(context.db, `guest${i}@example.com`);
+      const token = await beginSession(context, user.id);
+      return { user, token, call: apiClient(server.url, token) };
+    }),
+  );
+  const group = await groupOf(riders[0], ...riders.slice(1));
+  const [{ id: routeId }] = (await share(riders[0], group, 5)).routes;
+  const geometry = practiceLine('climb');
+  const answers = await Promise.allSettled(
+    riders.flatMap(({ call }) => [
+      call(scopesApi.route, { params: { id: group.id, routeId } }),
+      call(routingApi.graphSize, { body: { geometry } }),
+      call(routingApi.graph, { body: { geometry } }),
+      call(placeApi.corridor, { query: { kind: 'fuel', polyline: encodeLine(geometry) } }),
+      fetch(`${server.url}/tiles/topo/0/0/0`).then((tile) => tile.blob()),
+    ]),
+  );
+  expect(answers.filter(({ status }) => status === 'rejected')).toEqual([]);
+});
+
+test('a query has its time limit from its own transaction, which is all that a pooler keeps', async () => {
+  const { db } = server.context;
+  const limit = `SELECT setting, reset_val AS "atStart" FROM pg_settings WHERE name = 'statement_timeout'`;
+  const expected = { setting: '10000', atStart: '0' };
+  expect([await db.row(limit), await db.transaction((tx) => tx.row(limit))]).toEqual([
+    expected,
+    expected,
+  ]);
+});
