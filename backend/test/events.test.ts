@@ -203,13 +203,15 @@ test('an event that nobody ends is ended in time, unless riders are still out in
     await removeExpired(server.context);
     const ended: Record<string, unknown> = {};
     for (const [name, event] of Object.entries(events)) {
-      const { state, endReason } = await ana.call(eventsApi.read, byId(event));
-      if (state === 'ended') ended[name] = endReason;
+      ended[name] = await ana.call(eventsApi.read, byId(event)).then(
+        ({ endReason }) => endReason ?? undefined,
+        ({ code }) => code,
+      );
     }
     return ended;
   }
-  const forgotten = { unstarted: 'cancelled', deserted: 'finished' };
   expect(await endedAfter(13)).toEqual({});
-  expect(await endedAfter(2)).toEqual(forgotten);
-  expect(await endedAfter(76)).toEqual({ ...forgotten, ridden: 'finished' });
+  expect(await endedAfter(2)).toEqual({ unstarted: 'cancelled', deserted: 'finished' });
+  const deleted = { unstarted: 'not_found', deserted: 'not_found' };
+  expect(await endedAfter(76)).toEqual({ ...deleted, ridden: 'finished' });
 });
