@@ -22,17 +22,32 @@ test('a new rider signs in by mailed code, sets up, and accepts the safety note 
   await phone.field('Email').fill(` ${email.toUpperCase()} `);
   await phone.tap('Send code');
   await phone.field('6-digit code').waitFor();
-  const code = server.inbox.latestCode(email);
-  await phone.field('6-digit code').fill(code === '000000' ? '000001' : '000000');
-  await expect(phone.text('That code is wrong or has expired')).toBeVisible();
+  const code = Number(server.inbox.latestCode(email));
+  for (let tries = 1; tries <= 5; tries++) {
+    await phone.field('6-digit code').fill('1');
+    await expect(phone.text('That code')).toBeHidden();
+    await phone.field('6-digit code').fill(String((code + tries) % 1e6).padStart(6, '0'));
+    await expect(phone.text(tries < 5 ? 'That code is wrong' : 'Five wrong tries')).toBeVisible();
+  }
+  await phone.inspect('sign-in-code-used-up');
+  await phone.tap('Send again');
+  await expect(phone.field('6-digit code')).toBeEmpty();
+  await expect(phone.text('That code')).toBeHidden();
   await phone.inspect('sign-in-code');
-  await phone.field('6-digit code').fill(code);
+  await phone.field('6-digit code').fill(server.inbox.latestCode(email));
 
   await phone.tap('Continue');
   await expect(phone.text('Use at least 2 characters')).toBeVisible();
   await phone.field('Display name').fill('Marta');
   await phone.inspect('profile-setup');
-  await phone.tap('Continue');
+  // With the clock stopped, the second tap is part of a double tap however slow the machine is.
+  const { x, y } = (await phone.button('Continue').boundingBox())!;
+  await phone.page.clock.install();
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  await phone.page.mouse.click(x + 40, y + 20);
+  await phone.button('I understand').waitFor({ state: 'attached' });
+  await phone.page.mouse.click(x + 44, y + 24);
+  await phone.page.clock.resume();
   await expect(phone.text('does not replace your judgement')).toBeVisible();
   await phone.inspect('safety-note');
   await phone.tap('I understand');

@@ -14,6 +14,7 @@ import { EarlierAccountOverlay } from './src/components/account/EarlierAccountOv
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { TightText } from './src/components/kit/AppText';
 import { DialogHost } from './src/components/kit/Dialog';
+import { DoubleTapGuard } from './src/components/kit/DoubleTapGuard';
 import { NoticeHost } from './src/components/kit/NoticeHost';
 import { GpxOverlay } from './src/components/recording/GpxOverlay';
 import { RidersOverlay } from './src/components/riders/RidersOverlay';
@@ -74,6 +75,7 @@ export default function App(): ReactElement | null {
           </View>
           <TightText>{riding && <SosOverlay />}</TightText>
         </NavigationContainer>
+        <DoubleTapGuard />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -51,6 +51,7 @@ export class BrowserPhone {
 
   async tapMap(at: LatLon) {
     const { x, y } = await this.pixelOf(at);
+    await this.page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
     await this.page.mouse.click(x, y);
   }
 

@@ -1,4 +1,5 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { CODE_TRIES } from '@dustline/core/api/auth';
 import { Refusal } from '@dustline/core/api/errors';
 import type { User } from '@dustline/core/schemas/user';
 import { MINUTE_MS } from '@dustline/core/time';
@@ -16,7 +17,6 @@ import { ensureUser } from '../models/user.model';
 import { beginSession } from './session.service';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const MAX_TRIES = 5;
 
 const CODE_FAULTS = {
   wrong: 'That code is wrong. Check it, or ask for a new one.',
@@ -82,7 +82,7 @@ async function faultOf(
 ): Promise<keyof typeof CODE_FAULTS | undefined> {
   const now = new Date(context.now());
   // The try is counted before the comparison, so parallel guesses cannot outrun the limit.
-  const tried = await countTry(context.db, key, MAX_TRIES, now);
+  const tried = await countTry(context.db, key, CODE_TRIES, now);
   for (const { codeHash, salt } of tried) {
     if (!timingSafeEqual(codeHash, await hashCode(context, code, salt))) continue;
     return (await consumeCode(context.db, key.email, codeHash)) ? undefined : 'gone';

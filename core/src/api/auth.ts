@@ -20,6 +20,9 @@ export const signInCodeSchema = z
   .overwrite((text) => stripBlanks(text).replace(/[-–.]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code');
 
+/** Wrong tries that use up a code. */
+export const CODE_TRIES = 5;
+
 export const authApi = {
   requestCode: {
     method: 'post',

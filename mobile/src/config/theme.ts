@@ -138,6 +138,7 @@ export const motion = {
   pulseMs: 900,
   cameraMs: 500,
   longPressMs: 500,
+  doubleTapMs: 500,
   noticeMs: 4000,
   undoMs: 7000,
 } as const;

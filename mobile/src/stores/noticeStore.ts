@@ -12,3 +12,6 @@ export const useNoticeStore = create<{ latest?: Notice }>(() => ({}));
 export function showNotice(text: string, options?: Omit<Notice, 'text'>): void {
   useNoticeStore.setState({ latest: { text, ...options } });
 }
+
+/** Takes the toast away, as when its action no longer applies. */
+export const hideNotice = (): void => useNoticeStore.setState({ latest: undefined });

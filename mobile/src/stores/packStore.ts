@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
+import type { Remedy } from '../utils/errors';
 
 export interface Pack {
   id: string;
@@ -24,6 +25,7 @@ export interface PackProgress {
   fraction?: number;
   /** Why the last try stopped. Another follows by itself. */
   failure?: string;
+  remedy?: Remedy;
 }
 
 interface PackState {

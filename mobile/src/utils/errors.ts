@@ -1,4 +1,4 @@
-import { Refusal } from '@dustline/core/api/errors';
+import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
 import { phone } from '../platform/phone';
 import { showNotice } from '../stores/noticeStore';
 
@@ -8,6 +8,20 @@ export function explainError(error: unknown): string {
   phone().reportError(error);
   return 'That did not work. Check that the phone has free storage, and try again.';
 }
+
+/** What the rider can do about a failure. */
+export type Remedy = 'retry' | 'signIn' | 'none';
+
+const REMEDIES: Partial<Record<ErrorCode, Remedy>> = {
+  unauthorized: 'signIn',
+  rate_limited: 'retry',
+  internal: 'retry',
+  unavailable: 'retry',
+};
+
+/** Any other refusal is an answer, which asking again would only repeat. */
+export const remedyFor = (error: unknown): Remedy =>
+  error instanceof Refusal ? (REMEDIES[error.code] ?? 'none') : 'retry';
 
 /** For work that has no place on the screen to show its failure. */
 export const showFailure = (error: unknown): void =>

@@ -68,8 +68,8 @@ export class LivePhone extends LibraryPhone {
 
   async launch({ connected = true } = {}) {
     await super.launch({ connected: false });
-    this.app('noticeStore').useNoticeStore.subscribe(({ latest }: any) =>
-      this.notices.push(latest.text),
+    this.app('noticeStore').useNoticeStore.subscribe(
+      ({ latest }: any) => latest && this.notices.push(latest.text),
     );
     this.spoilLink((request) => this.httpFault(request));
     const { openSocket } = this.network;

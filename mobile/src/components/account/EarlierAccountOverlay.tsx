@@ -24,6 +24,7 @@ function EarlierAccountDialog({
   );
   return (
     <Dialog
+      busy={settle.busy}
       title="Keep your earlier rides?"
       message="This phone still holds the routes and trips of an account with your address, which the server no longer has."
     >
@@ -33,15 +34,9 @@ function EarlierAccountDialog({
           grow
           tone="danger"
           label="Remove"
-          disabled={settle.busy}
           onPress={() => settle.run(removeEarlierAccount)}
         />
-        <Button
-          grow
-          label="Keep"
-          disabled={settle.busy}
-          onPress={() => settle.run(adoptEarlierAccount)}
-        />
+        <Button grow label="Keep" onPress={() => settle.run(adoptEarlierAccount)} />
       </Row>
     </Dialog>
   );

@@ -4,11 +4,11 @@ import { colors } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
 import { exportAllData } from '../../services/account/account.service';
 import { showNotice } from '../../stores/noticeStore';
-import { Banner } from '../kit/Banner';
+import { FailureBanner } from '../kit/States';
 import { ListRow } from '../kit/ListRow';
 
 export function ExportDataRow({ bare }: { bare?: boolean }): ReactElement {
-  const { run, busy, error } = useAction(async () => {
+  const { run, busy, error, remedy } = useAction(async () => {
     if ((await exportAllData()) === 'phone only') {
       showNotice('The server could not add its part, so this holds only what is on this phone.');
     }
@@ -23,7 +23,7 @@ export function ExportDataRow({ bare }: { bare?: boolean }): ReactElement {
         trailing={busy ? <ActivityIndicator aria-hidden color={colors.highlight} /> : undefined}
         onPress={run}
       />
-      {error && <Banner tone="error" text={error} action={{ label: 'Retry', onPress: run }} />}
+      {error && <FailureBanner tone="error" error={error} remedy={remedy} onRetry={run} />}
     </>
   );
 }

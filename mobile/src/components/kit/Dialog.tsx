@@ -14,15 +14,19 @@ import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { Card } from './Layout';
+import { ButtonsOff } from './Touchable';
 
 interface DialogProps {
   title: string;
   message?: string;
+  /** A deed is under way that cannot be called back, so neither Cancel nor Back may pretend to. */
+  busy?: boolean;
   children: ReactNode;
 }
 
 /** The frame of whatever is passed to `showDialog`. */
-export function Dialog({ title, message, children }: DialogProps): ReactElement {
+export function Dialog({ title, message, busy = false, children }: DialogProps): ReactElement {
+  useBackButton(busy ? () => {} : undefined);
   return (
     <Card role="dialog" aria-modal aria-label={title} gap="lg" style={styles.card}>
       <AppText role="heading" variant="heading">
@@ -33,7 +37,7 @@ export function Dialog({ title, message, children }: DialogProps): ReactElement 
           {message}
         </AppText>
       ) : null}
-      {children}
+      <ButtonsOff value={busy}>{children}</ButtonsOff>
     </Card>
   );
 }

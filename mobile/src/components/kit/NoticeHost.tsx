@@ -3,51 +3,80 @@ import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { motion, radius, space, surfaces } from '../../config/theme';
 import { useNoticeStore, type Notice } from '../../stores/noticeStore';
+import { useUndoStore, withdrawUndo, type UndoOffer } from '../../stores/undoStore';
 import { TightText } from './AppText';
 import { Banner } from './Banner';
 import { Column } from './Layout';
 import { useNoticePlaceStore } from './useNoticePlace';
 
-function NoticeCard({ text, tone, action }: Notice): ReactElement {
+/** Earlier offers wait their turn, so that a run of deletions does not cover the list. */
+const UNDOS_AT_ONCE = 3;
+
+function NoticeCard(notice: Notice): ReactElement {
   const { left = space.gutter, right = space.gutter, minHeight } = useNoticePlaceStore();
-  const onPress = (): void => {
-    Toast.hide();
-    action?.onPress();
-  };
   return (
     <View style={[styles.notice, { marginLeft: left, marginRight: right }]}>
       <TightText>
-        <Banner
-          minHeight={minHeight}
-          text={text}
-          tone={tone}
-          action={action && { label: action.label, onPress }}
-        />
+        <Banner minHeight={minHeight} {...notice} />
       </TightText>
     </View>
   );
 }
 
+function UndoCard({ id, text, undo }: UndoOffer): ReactElement {
+  useEffect(() => {
+    const timer = setTimeout(() => withdrawUndo(id), motion.undoMs);
+    return () => clearTimeout(timer);
+  }, [id]);
+  const onPress = (): void => {
+    withdrawUndo(id);
+    undo();
+  };
+  return <NoticeCard text={text} action={{ label: 'Undo', onPress }} />;
+}
+
+function ToastCard({ action, ...notice }: Notice): ReactElement {
+  const onPress = (): void => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return <NoticeCard {...notice} action={action && { ...action, onPress }} />;
+}
+
 const CONFIG: ToastConfig = {
-  notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} />,
+  notice: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
 };
 
 export function NoticeHost(): ReactElement {
   const bottom = useNoticePlaceStore((place) => place.bottom);
+  const offers = useUndoStore((state) => state.offers);
   useEffect(
     () =>
       useNoticeStore.subscribe(({ latest }) =>
-        Toast.show({
-          props: latest,
-          visibilityTime: latest?.action ? motion.undoMs : motion.noticeMs,
-        }),
+        latest
+          ? Toast.show({
+              props: latest,
+              visibilityTime: latest.action ? motion.undoMs : motion.noticeMs,
+            })
+          : Toast.hide(),
       ),
     [],
   );
   // The library fixes its offset as a toast appears, and a notice may outlast its screen.
   return (
-    <Column style={[StyleSheet.absoluteFill, { bottom }]}>
-      <Toast type="notice" config={CONFIG} position="bottom" bottomOffset={0} keyboardOffset={0} />
+    <Column gap="sm" style={[StyleSheet.absoluteFill, { bottom }]}>
+      <Column grow>
+        <Toast
+          type="notice"
+          config={CONFIG}
+          position="bottom"
+          bottomOffset={0}
+          keyboardOffset={0}
+        />
+      </Column>
+      {offers.slice(-UNDOS_AT_ONCE).map((offer) => (
+        <UndoCard key={offer.id} {...offer} />
+      ))}
     </Column>
   );
 }

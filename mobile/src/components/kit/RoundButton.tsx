@@ -11,6 +11,7 @@ interface RoundButtonProps {
   onPress: () => void;
   active?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
   /** For headers and panels. The full size is for gloves, over the map. */
   small?: boolean;
   /** Widens the circle to a pill that shows the label. */

@@ -5,7 +5,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,6 +79,9 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
   const insets = useSafeAreaInsets();
   useEffect(() => sheet.current?.present(), []);
   useBackButton(onClose);
+  // It lies above every screen, so it would hide the one that a button inside it opens.
+  const screen = use(NavigationContext);
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
   useOpenOverlay('sheets');
   const left = useOverlayStore((state) => state.left);
   const topInset = useTopInset();

@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { MotiView } from 'moti';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, motion, opacity, radius, sizes, space, surfaces } from '../../config/theme';
 import { useOnline } from '../../stores/networkStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import type { Remedy } from '../../utils/errors';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -39,21 +43,49 @@ export function EmptyState({ icon, title, detail, children }: EmptyStateProps): 
   );
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-}: {
+interface FailureProps {
   error: string;
+  remedy?: Remedy;
   onRetry: () => void;
-}): ReactElement {
+}
+
+/** Offers only what can help. Once the rider has signed in again, that is a retry. */
+function useRemedy({
+  remedy = 'retry',
+  onRetry,
+}: FailureProps): { label: string; icon: IconName; onPress: () => void } | undefined {
+  const navigation = useNavigation();
+  const expired = useSessionStore((session) => session.expired);
+  if (remedy === 'none') return undefined;
+  return remedy === 'signIn' && expired
+    ? { label: 'Sign in', icon: 'log-in', onPress: () => navigation.navigate('SignInAgain') }
+    : { label: 'Retry', icon: 'refresh', onPress: onRetry };
+}
+
+export function FailureBanner({
+  tone,
+  ...failure
+}: FailureProps & Pick<ComponentProps<typeof Banner>, 'tone'>): ReactElement {
+  const action = useRemedy(failure);
+  return (
+    <Banner
+      tone={tone}
+      text={failure.error}
+      action={action && { label: action.label, onPress: action.onPress }}
+    />
+  );
+}
+
+export function ErrorState(failure: FailureProps): ReactElement {
   const online = useOnline();
+  const action = useRemedy(failure);
   return (
     <EmptyState
       icon={online ? 'alert-circle' : 'cloud-offline'}
       title={online ? 'That did not load' : 'You are offline'}
-      detail={error}
+      detail={failure.error}
     >
-      <Button tone="secondary" icon="refresh" label="Retry" onPress={onRetry} />
+      {action && <Button tone="secondary" {...action} />}
     </EmptyState>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -10,6 +11,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { motion, opacity } from '../../config/theme';
 import { phone } from '../../platform/phone';
 import { useOverlayStore } from '../../hooks/useOverlays';
+import { guardAgainstSecondTap } from './DoubleTapGuard';
+
+/** Turns off every button inside it. */
+export const ButtonsOff = createContext(false);
 
 const SpringingPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -19,16 +24,26 @@ interface TouchableProps extends Omit<
 > {
   label: string;
   onPress: () => void;
+  /** Meant to be tapped several times running, like Undo. Others count a double tap as one. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Under the touch lock it takes a hold, since rain makes taps of its own. */
-export function Touchable({ label, onPress, style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  onPress,
+  repeats,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   const scale = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const locked = useOverlayStore((state) => state.locked);
-  const press = (): void => {
+  const disabled = use(ButtonsOff) || props.disabled;
+  const press = (event: GestureResponderEvent): void => {
+    if (!repeats) guardAgainstSecondTap(event);
     phone().signals.haptic('tap');
     onPress();
   };
@@ -41,8 +56,9 @@ export function Touchable({ label, onPress, style, ...props }: TouchableProps): 
       {...(locked
         ? { onLongPress: press, delayLongPress: 2 * motion.longPressMs }
         : { onPress: press })}
-      style={[style, props.disabled && styles.disabled, pressed]}
+      style={[style, disabled && styles.disabled, pressed]}
       {...props}
+      disabled={disabled}
     />
   );
 }

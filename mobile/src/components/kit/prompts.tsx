@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import type { z } from 'zod';
 import { parseOrRefuse } from '@dustline/core/api/errors';
@@ -9,6 +9,8 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Field } from './Field';
 import { Row } from './Layout';
+
+type Deed = (text: string) => unknown;
 
 interface Question {
   title: string;
@@ -25,8 +27,15 @@ interface Question {
     code?: boolean;
     keyboardType?: KeyboardTypeOptions;
   };
-  /** Runs with the dialog open, so that a failure shows there and nothing typed is lost. */
-  onConfirm?: (text: string) => Promise<unknown>;
+  /** A wait before the deed, which Cancel may still cut short. */
+  waitFor?: () => Promise<unknown>;
+  /**
+   * Runs with the dialog open, so that a failure shows there and nothing typed is lost. It cannot
+   * be called back, so Cancel is off until it ends.
+   */
+  onConfirm?: Deed;
+  /** A second way to say yes. */
+  alternative?: { label: string; danger?: boolean; onConfirm: Deed };
 }
 
 function QuestionDialog({
@@ -43,16 +52,35 @@ function QuestionDialog({
     cancelLabel = 'Cancel',
     danger,
     field,
+    waitFor,
     onConfirm,
+    alternative,
   } = question;
   const [text, setText] = useState(field?.initial ?? '');
-  const confirm = useAction(async () => {
+  const [chosen, setChosen] = useState<{ deed?: Deed; begun?: boolean }>({});
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+  const confirm = useAction(async (deed?: Deed) => {
+    setChosen({ deed });
     const answer = field ? parseOrRefuse(field.schema, text) : '';
-    await onConfirm?.(answer);
+    if (waitFor) await waitFor();
+    if (!isOpen.current) return;
+    setChosen({ deed, begun: true });
+    await deed?.(answer);
     close(true);
   });
+  const answering = (deed?: Deed) => ({
+    busy: confirm.busy && chosen.deed === deed,
+    disabled: confirm.busy,
+    onPress: () => confirm.run(deed),
+  });
   return (
-    <Dialog title={title} message={message}>
+    <Dialog title={title} message={message} busy={confirm.busy && chosen.begun}>
       {field ? (
         <Field
           label={field.label}
@@ -64,8 +92,11 @@ function QuestionDialog({
           autoFocus
           selectTextOnFocus
           value={text}
-          onChangeText={setText}
-          onSubmitEditing={confirm.run}
+          onChangeText={(typed) => {
+            setText(typed);
+            confirm.clearError();
+          }}
+          onSubmitEditing={() => confirm.run(onConfirm)}
           error={confirm.error}
         />
       ) : (
@@ -77,10 +108,16 @@ function QuestionDialog({
           grow
           tone={danger ? 'danger' : 'primary'}
           label={confirmLabel}
-          busy={confirm.busy}
-          onPress={confirm.run}
+          {...answering(onConfirm)}
         />
       </Row>
+      {alternative && (
+        <Button
+          tone={alternative.danger ? 'plainDanger' : 'secondary'}
+          label={alternative.label}
+          {...answering(alternative.onConfirm)}
+        />
+      )}
     </Dialog>
   );
 }

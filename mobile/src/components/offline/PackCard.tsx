@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { removePack, resumePacks } from '../../services/offline/offline.service';
 import type { Pack } from '../../stores/packStore';
-import { Banner } from '../kit/Banner';
+import { FailureBanner } from '../kit/States';
 import { Card } from '../kit/Layout';
 import { ListRow, type ListRowProps } from '../kit/ListRow';
 import { ProgressBar } from '../kit/ProgressBar';
@@ -41,7 +41,7 @@ function RemoveButton({ pack }: { pack: Pack }): ReactElement {
 }
 
 export function PackCard({ pack, heading, children }: PackCardProps): ReactElement {
-  const { fraction = 0, failure } = usePackStanding(pack);
+  const { fraction = 0, failure, remedy } = usePackStanding(pack);
   return (
     <Card>
       <ListRow
@@ -51,7 +51,7 @@ export function PackCard({ pack, heading, children }: PackCardProps): ReactEleme
         trailing={<RemoveButton pack={pack} />}
       />
       {!pack.complete && <ProgressBar label="Ride pack" fraction={fraction} />}
-      {failure && <Banner text={failure} action={{ label: 'Retry', onPress: resumePacks }} />}
+      {failure && <FailureBanner error={failure} remedy={remedy} onRetry={resumePacks} />}
       {children}
     </Card>
   );

@@ -12,6 +12,7 @@ import { useMapStore } from '../../stores/mapStore';
 import { useUnits } from '../../stores/sessionStore';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
+import { FailureBanner } from '../kit/States';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Layout';
 import { SwitchRow } from '../kit/SwitchRow';
@@ -63,10 +64,11 @@ export function PackForm({ route, heldLayers, onStarted }: PackFormProps): React
         <Banner tone="warning" text="Part of this route lies beyond Dustline’s detailed map." />
       )}
       {estimate.error && (
-        <Banner
+        <FailureBanner
           tone="error"
-          text={estimate.error}
-          action={{ label: 'Retry', onPress: estimate.retry }}
+          error={estimate.error}
+          remedy={estimate.remedy}
+          onRetry={estimate.retry}
         />
       )}
       {start.error && <Banner tone="error" text={start.error} />}

@@ -15,7 +15,7 @@ export const describeContents = ({ layers, bytes, complete }: Pack): string =>
   `${layers.map((layer) => LAYERS[layer].name).join(', ')} · ${complete ? '' : 'about '}${formatBytes(bytes)}`;
 
 export function usePackStanding(pack: Pack): PackStanding {
-  const { fraction, failure } = usePackStore(({ progress }) => progress[pack.id]) ?? {};
+  const { fraction, failure, remedy } = usePackStore(({ progress }) => progress[pack.id]) ?? {};
   const online = useOnline();
   if (pack.complete) {
     return pack.routeChanged
@@ -31,6 +31,7 @@ export function usePackStanding(pack: Pack): PackStanding {
       color: 'warning',
       fraction,
       failure: why,
+      remedy,
     };
   }
   const label = fraction === 1 ? 'Checking the pack' : `Downloading${share}`;

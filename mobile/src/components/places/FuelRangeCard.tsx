@@ -13,7 +13,7 @@ import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Card } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
-import { Skeleton } from '../kit/States';
+import { FailureBanner, Skeleton } from '../kit/States';
 import { titleOf } from './placeKinds';
 
 /** Where on the route a stretch lies. */
@@ -100,11 +100,13 @@ export function FuelRangeCard({ route }: { route: Route }): ReactElement {
     value: fuel,
     loading,
     error,
+    remedy,
     retry,
   } = useLoaded(key, () => poisAlong(route.geometry, 'fuel'));
   if (error) {
-    const action = { label: 'Retry', onPress: retry };
-    return <Banner text={`Fuel stops did not load. ${error}`} action={action} />;
+    return (
+      <FailureBanner error={`Fuel stops did not load. ${error}`} remedy={remedy} onRetry={retry} />
+    );
   }
   return fuel && !loading ? <FuelReport fuel={fuel} /> : <Skeleton rows={1} />;
 }

@@ -25,7 +25,7 @@ function ShareRouteDialog({ route, close }: { route: Route; close: () => void })
       ? 'Its members get a copy to navigate and save.'
       : 'Create or join a group first, in the Riders tab.';
   return (
-    <Dialog title="Share with a group" message={message}>
+    <Dialog title="Share with a group" message={message} busy={share.busy}>
       {share.busy ? (
         <Skeleton rows={1} />
       ) : (

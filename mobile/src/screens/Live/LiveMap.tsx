@@ -6,6 +6,7 @@ import { memberOf } from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
+import { FailureBanner } from '../../components/kit/States';
 import { Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { LayerButton } from '../../components/map/LayerButton';
@@ -104,10 +105,11 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
             )}
             <OfflineIndicator />
             {loaded.error && (
-              <Banner
+              <FailureBanner
                 tone="error"
-                text="The route did not load."
-                action={{ label: 'Retry', onPress: loaded.retry }}
+                error="The route did not load."
+                remedy={loaded.remedy}
+                onRetry={loaded.retry}
               />
             )}
           </>

@@ -62,6 +62,7 @@ function GradeStepper({ value, onChange }: Setting<number>): ReactElement {
         small
         icon="remove"
         label="Lower the threshold"
+        repeats
         disabled={value <= GRADE_THRESHOLD_PCT.min}
         onPress={() => onChange(value - 1)}
       />
@@ -72,6 +73,7 @@ function GradeStepper({ value, onChange }: Setting<number>): ReactElement {
         small
         icon="add"
         label="Raise the threshold"
+        repeats
         disabled={value >= GRADE_THRESHOLD_PCT.max}
         onPress={() => onChange(value + 1)}
       />

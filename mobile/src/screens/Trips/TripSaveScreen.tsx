@@ -44,10 +44,17 @@ export function TripSaveScreen({ navigation }: ScreenProps<'TripSave'>): ReactEl
   return (
     <Screen
       title="Save trip"
-      actions={<Button tone="plainDanger" label="Discard" onPress={discard} />}
+      actions={<Button tone="plainDanger" label="Discard" disabled={save.busy} onPress={discard} />}
       footer={
         <Row gap="sm">
-          <Button grow tone="secondary" icon="play" label="Resume" onPress={resume} />
+          <Button
+            grow
+            tone="secondary"
+            icon="play"
+            label="Resume"
+            disabled={save.busy}
+            onPress={resume}
+          />
           {hasTrack && (
             <Button
               grow

@@ -1,6 +1,8 @@
 import { authApi } from '@dustline/core/api/auth';
 import { phone } from '../../platform/phone';
+import { hideNotice } from '../../stores/noticeStore';
 import { currentRider, useSessionStore } from '../../stores/sessionStore';
+import { withdrawEveryUndo } from '../../stores/undoStore';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { api } from '../api.service';
 import {
@@ -39,6 +41,9 @@ async function enter(): Promise<void> {
 }
 
 async function leave(): Promise<void> {
+  // What was offered to this rider must not be done as the next one, or as nobody.
+  withdrawEveryUndo();
+  hideNotice();
   await dropCredentials();
   await closeFeatures();
   useSessionStore.setState({ status: 'signedOut', token: undefined, expired: false });

@@ -17,6 +17,7 @@ import { useLiveStore } from '../../stores/liveStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { showNotice } from '../../stores/noticeStore';
+import { offerUndo } from '../../stores/undoStore';
 import { activeScopes, useRidersStore } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
 import { sharedScopes, useSharingStore } from '../../stores/sharingStore';
@@ -112,9 +113,7 @@ export function stopAllSharing(): void {
   const text = useNetworkStore.getState().online
     ? 'You have stopped sharing your position.'
     : 'Sharing has stopped. Your last position shows until you have signal.';
-  showNotice(text, {
-    action: { label: 'Undo', onPress: () => switchAll(true) },
-  });
+  offerUndo(text, () => switchAll(true));
 }
 
 function followStandstill(now: number): void {

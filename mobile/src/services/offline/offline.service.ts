@@ -5,7 +5,7 @@ import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import { phone } from '../../platform/phone';
 import { reportProgress, usePackStore, type Pack } from '../../stores/packStore';
-import { explainError } from '../../utils/errors';
+import { explainError, remedyFor } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { createErrand, type Errand } from '../errand.service';
 import { requireRoom } from './disk.service';
@@ -57,7 +57,10 @@ async function tryDownload(pack: Pack): Promise<string | undefined> {
     .then(() => removeReplacedPacks(pack.id))
     .then(
       () => undefined,
-      (error) => (attempt.signal.aborted ? undefined : explainError(error)),
+      (error) =>
+        attempt.signal.aborted
+          ? undefined
+          : { failure: explainError(error), remedy: remedyFor(error) },
     );
   downloading = {
     packId: pack.id,
@@ -66,9 +69,9 @@ async function tryDownload(pack: Pack): Promise<string | undefined> {
       return outcome;
     },
   };
-  const failure = await outcome;
+  const { failure, remedy } = (await outcome) ?? {};
   downloading = undefined;
-  reportProgress(pack.id, { failure });
+  reportProgress(pack.id, { failure, remedy });
   return failure;
 }
 

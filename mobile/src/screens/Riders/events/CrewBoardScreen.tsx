@@ -14,6 +14,7 @@ import { formatDistance } from '@dustline/core/text/units';
 import { MINUTE_MS } from '@dustline/core/time';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
+import { FailureBanner } from '../../../components/kit/States';
 import { Button } from '../../../components/kit/Button';
 import { Figures } from '../../../components/kit/Figures';
 import { Card } from '../../../components/kit/Layout';
@@ -65,10 +66,11 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
         />
       )}
       {route.error && (
-        <Banner
+        <FailureBanner
           tone="error"
-          text="The route did not load, so nobody can be placed on it."
-          action={{ label: 'Retry', onPress: route.retry }}
+          error="The route did not load, so nobody can be placed on it."
+          remedy={route.remedy}
+          onRetry={route.retry}
         />
       )}
       <Figures

@@ -69,6 +69,7 @@ function EndEventDialog({ event, ending, close }: EndEventDialogProps): ReactEle
   });
   return (
     <Dialog
+      busy={confirm.busy}
       title={`${verb} ${event.name}?`}
       message={`${isLive ? 'Its riders stop seeing each other at once' : 'Its riders are told'}. This cannot be undone.`}
     >

@@ -6,8 +6,12 @@ import type { Loaded } from '../../../hooks/useLoaded';
 import { useOnline } from '../../../stores/networkStore';
 
 /** Stands in for a value that is on its way, or that failed to come. */
-export function Awaited({ error, retry }: Pick<Loaded<unknown>, 'error' | 'retry'>): ReactElement {
-  return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />;
+export function Awaited({
+  error,
+  remedy,
+  retry,
+}: Pick<Loaded<unknown>, 'error' | 'remedy' | 'retry'>): ReactElement {
+  return error ? <ErrorState error={error} remedy={remedy} onRetry={retry} /> : <Skeleton />;
 }
 
 export function LastSeenBanner(): ReactElement | null {
