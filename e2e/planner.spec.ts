@@ -46,6 +46,17 @@ test('acceptance 2: three Straight points saved as "Ridge" are listed in their c
   await row.click();
   await phone.tap('Duplicate');
   await expect(phone.page.getByRole('heading', { name: 'Ridge (copy)' })).toBeVisible();
+
+  // An edit that was left does not come back as a new route.
+  await phone.tap('Edit');
+  await phone.tap('Save');
+  await expect(phone.button('Save as new')).toBeVisible();
+  await phone.inspect('planner-save-edit');
+  await phone.tap('Cancel');
+  await phone.tap('Back');
+  await phone.tap('Delete route');
+  await phone.tap('Plan a route');
+  await expect(phone.text('Tap the map to set the start')).toBeVisible();
 });
 
 test('acceptance 3: a Smart leg with no router is dashed and straight, and can be retried', async ({
@@ -83,17 +94,28 @@ test('waypoints are dragged, bent, deleted and undone, and the draft survives a 
   const planned = await distance.innerText();
   await phone.inspect('planner');
 
-  // The one leg that the drag touches is answered only after the undo.
+  // The one leg that the drag touches is answered only after a cancelled save and an undo.
   const held: (() => Promise<void>)[] = [];
   await phone.page.route('**/route/leg', (request) => held.push(() => request.continue()));
   await drag(phone, await phone.pixelOf(spots.pass), await phone.pixelOf(spots.lakeside));
   await expect.poll(() => held.length).toBe(1);
+  await phone.tap('Save');
+  await phone.field('Route name').fill('Cancelled');
+  await phone.tap('Save');
+  await phone.tap('Cancel');
   await phone.tap('Undo');
   await Promise.all([phone.page.waitForResponse('**/route/leg'), held[0]()]);
   await phone.page.unrouteAll();
   await expect(distance).toHaveText(planned, { useInnerText: true });
   await phone.tap('Redo');
   await expect(distance).not.toHaveText(planned, { useInnerText: true });
+
+  // The + has moved with its leg, and inserts where it is now.
+  const plus = await phone.button('Insert a waypoint before 3').boundingBox();
+  await phone.tap('Insert a waypoint before 3');
+  await phone.tap('Done');
+  expect(await phone.button('Waypoint 3').boundingBox()).toEqual(plus);
+  await phone.tap('Undo');
 
   await phone.hold('Waypoint 3', 700);
   await expect(phone.button('Waypoint 3')).toBeHidden();

@@ -1,6 +1,8 @@
+import { Refusal } from '@dustline/core/api/errors';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { moveStop } from '@dustline/core/planner/edits';
 import { EMPTY_GUIDE } from '@dustline/core/route/guide';
+import type { Route } from '@dustline/core/schemas/route';
 import { testServer } from '../../backend/test/support/server';
 import { at } from '../../core/test/support/lines';
 import type * as Planner from '../src/services/planner/planner.service';
@@ -22,7 +24,14 @@ async function plannerWithFakeRouter() {
   planner.appendStop(START);
   planner.appendStop(END);
   await phone.app('legShapes.service').settleLegs();
-  return { planner, router };
+  const draft = () => phone.app('plannerStore').usePlannerStore.getState();
+  const routeNames = () =>
+    phone
+      .app('libraryStore')
+      .useLibraryStore.getState()
+      .routes.map(({ name }: Route) => name)
+      .sort();
+  return { phone, planner, router, draft, routeNames };
 }
 
 test('a Smart leg is saved with the line that the router gave', async () => {
@@ -38,4 +47,61 @@ test('undoing a move brings the earlier leg back, whatever the router would say 
   planner.editStops((stops) => moveStop(stops, 1, BEND));
   planner.undoEdit();
   expect((await planner.saveDraft('Dog-leg')).geometry).toEqual(FIXED_LINE);
+});
+
+test('Undo after a colour change takes back the colour and no waypoint', async () => {
+  const { planner, draft } = await plannerWithFakeRouter();
+  const color = '#FF9900';
+  planner.changeDraft({ color });
+  planner.undoEdit();
+  expect([draft().color, draft().plan.stops.length]).toEqual([undefined, 2]);
+  planner.redoEdit();
+  expect(draft().color).toBe(color);
+});
+
+test('Save as new keeps the route that was edited, and one of no length is not saved', async () => {
+  const { planner, routeNames } = await plannerWithFakeRouter();
+  const route = await planner.saveDraft('Dog-leg');
+  for (const name of ['Another', 'Dog-leg']) {
+    planner.editRoute(route);
+    await planner.saveDraftAsNew(name);
+  }
+  planner.startDraft({ mode: 'straight' });
+  planner.appendStop(START);
+  planner.appendStop(START);
+  await expect(planner.saveDraft('Nowhere')).rejects.toThrow('no length');
+  expect(routeNames()).toEqual(['Another', 'Dog-leg', 'Dog-leg (copy)']);
+});
+
+test('a place goes in on the way, and can be made the finish until the next edit', async () => {
+  const { phone, planner, draft } = await plannerWithFakeRouter();
+  const notice = () => phone.app('noticeStore').useNoticeStore.getState().latest;
+  const names = () => draft().plan.stops.map(({ name }: { name?: string }) => name);
+  planner.visitPlace({ ...BEND, name: 'Pass' });
+  expect(names()).toEqual([undefined, 'Pass', undefined]);
+  notice().action.onPress();
+  expect(names()).toEqual([undefined, undefined, 'Pass']);
+  planner.visitPlace({ ...at(0, 400), name: 'Fuel' });
+  planner.undoEdit();
+  expect(notice()).toBeUndefined();
+});
+
+test.each([
+  ['no_path', true],
+  ['unavailable', undefined],
+] as const)('a leg refused as %s is saved with noWay %s', async (code, noWay) => {
+  const { planner, router } = await plannerWithFakeRouter();
+  router.mockRejectedValue(new Refusal(code, 'No.'));
+  planner.appendStop(BEND);
+  const { waypoints } = await planner.saveDraft('Dead end');
+  expect([waypoints[2].dashed, waypoints[2].noWay]).toEqual(['failed', noWay]);
+});
+
+test('every Undo ends at sign-out', async () => {
+  const [phone] = await phonesOfOneRider(server, 1);
+  const { offerUndo, useUndoStore } = phone.app('undoStore');
+  for (const text of ['First', 'Second']) offerUndo(text, () => {});
+  expect(useUndoStore.getState().offers).toHaveLength(2);
+  await phone.app('session.service').signOut();
+  expect(useUndoStore.getState().offers).toEqual([]);
 });

@@ -19,9 +19,12 @@ export interface Draft {
   changed: boolean;
 }
 
+/** All that Undo takes back. */
+export type DraftStep = Pick<Draft, 'plan' | 'color'>;
+
 interface PlannerState extends Draft {
-  undoable: Plan[];
-  redoable: Plan[];
+  undoable: DraftStep[];
+  redoable: DraftStep[];
 }
 
 export const usePlannerStore = create<PlannerState>(() => ({

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import type { LatLon } from '@dustline/core/geo/point';
+import type { PassedPoint } from '@dustline/core/planner/edits';
 import { useLocationStore } from '../../stores/locationStore';
 import { useMapStore } from '../../stores/mapStore';
 import { markPlace, type FoundPlace } from '../../stores/placeStore';
 import { titleOf } from './placeKinds';
 
-type Stop = LatLon & { name?: string };
-
 /** What a screen does with a place that the rider picks. */
 export interface PlaceActions {
-  onShow: (place: Stop) => void;
-  onAddWaypoint?: (place: Stop) => void;
+  onShow: (place: PassedPoint) => void;
+  onAddWaypoint?: (place: PassedPoint) => void;
 }
 
 export interface PlaceSheetProps {
@@ -35,9 +34,12 @@ export function usePlaceSheet({ onShow, onAddWaypoint }: PlaceActions): {
 } {
   const [opened, setOpened] = useState<Pick<PlaceSheetProps, 'origin'>>();
   const close = (): void => setOpened(undefined);
-  const hand = (place: FoundPlace, action: (stop: Stop) => void): void => {
+  const hand = (
+    place: FoundPlace & { atM?: number },
+    action: (stop: PassedPoint) => void,
+  ): void => {
     close();
-    action({ lat: place.lat, lon: place.lon, name: titleOf(place) });
+    action({ lat: place.lat, lon: place.lon, name: titleOf(place), atM: place.atM });
   };
   return {
     open: () => setOpened({ origin: currentOrigin() }),

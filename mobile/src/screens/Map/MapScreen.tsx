@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LatLon } from '@dustline/core/geo/point';
-import type { NamedPoint } from '@dustline/core/planner/edits';
+import type { PassedPoint } from '@dustline/core/planner/edits';
 import { SessionBanner } from '../../components/account/SessionBanner';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Column, Row } from '../../components/kit/Layout';
@@ -25,7 +25,7 @@ import { RecordingBar } from '../../components/recording/RecordingBar';
 import { useTrackLines } from '../../components/recording/useTrackLines';
 import { GroupButton } from '../../components/riders/GroupButton';
 import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
-import { openForEditing } from '../../components/route/draftQuestions';
+import { openForEditing, openForPlanning } from '../../components/route/draftQuestions';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { SosButton } from '../../components/live/SosButton';
@@ -37,6 +37,7 @@ import { setActiveRoute } from '../../services/map.service';
 import { visitPlace } from '../../services/planner/planner.service';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useMapStore } from '../../stores/mapStore';
+import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
 import { useRecordingStore } from '../../stores/recordingStore';
 import { ActiveRoutePanel } from './ActiveRoutePanel';
 
@@ -64,9 +65,10 @@ export function MapScreen(): ReactElement {
   );
   const placeActions = {
     onShow: (place: LatLon) => look(closeUp(place)),
-    async onAddWaypoint(place: NamedPoint) {
-      if (route && !(await openForEditing(route))) return;
-      visitPlace(place);
+    async onAddWaypoint({ atM, ...place }: PassedPoint) {
+      if (!(await (route ? openForEditing(route) : openForPlanning()))) return;
+      // Distances along the saved route do not hold for a draft that has changed since.
+      visitPlace(hasUnsavedWork(usePlannerStore.getState()) ? place : { ...place, atM });
       navigation.navigate('Planner');
     },
   };
@@ -129,7 +131,7 @@ export function MapScreen(): ReactElement {
               captioned
               icon="create"
               label="Plan"
-              onPress={() => navigation.navigate('Planner')}
+              onPress={async () => (await openForPlanning()) && navigation.navigate('Planner')}
             />
             {isCrowded && <ActiveRoutePanel folded route={route} />}
           </Row>

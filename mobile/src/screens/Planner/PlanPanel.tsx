@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Course } from '@dustline/core/planner/course';
+import { hasLength, type Course } from '@dustline/core/planner/course';
 import { surfaceReport } from '@dustline/core/route/guide';
-import { formatDuration } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
@@ -13,7 +12,8 @@ import { SurfaceBar } from '../../components/route/SurfaceCard';
 import { redoEdit, undoEdit } from '../../services/planner/planner.service';
 import { usePlannerStore } from '../../stores/plannerStore';
 import { useUnits } from '../../stores/sessionStore';
-import { LEG_MODES, PROFILES } from './choices';
+import { LEG_MODES } from './choices';
+import { planSummary, planWarning } from './planSummary';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 
 interface PlanPanelProps {
@@ -28,12 +28,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
   const [showsOptions, setShowsOptions] = useState(false);
   const stopCount = course.waypoints.length;
   const { shares, durationS } = surfaceReport(course.guide, course.distanceM);
-  const cautionCount = course.guide?.cautions.length;
-  const summary = [
-    PROFILES.find(({ value }) => value === course.profile)?.label,
-    `about ${formatDuration(durationS)}`,
-    cautionCount && `${cautionCount} ${cautionCount === 1 ? 'caution' : 'cautions'}`,
-  ];
+  const warning = stopCount > 1 && !settling && planWarning(course, units);
   return (
     <Panel gap="sm">
       {stopCount < 2 ? (
@@ -45,8 +40,13 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           <Figures look="bar" figures={routeFigures(course, units)} />
           <SurfaceBar shares={shares} />
           <AppText variant="caption" color={settling ? 'highlight' : 'secondary'} centred>
-            {settling ? 'Finding the way…' : summary.filter(Boolean).join(' · ')}
+            {settling ? 'Finding the way…' : planSummary(course, durationS)}
           </AppText>
+          {warning && (
+            <AppText variant="caption" color="warning" centred>
+              {warning}
+            </AppText>
+          )}
         </Column>
       )}
       <Chips
@@ -60,6 +60,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           small
           icon="arrow-undo"
           label="Undo"
+          repeats
           disabled={undoable.length === 0}
           onPress={undoEdit}
         />
@@ -67,6 +68,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           small
           icon="arrow-redo"
           label="Redo"
+          repeats
           disabled={redoable.length === 0}
           onPress={redoEdit}
         />
@@ -76,7 +78,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           label="Profile, colour and more"
           onPress={() => setShowsOptions(true)}
         />
-        <Button grow label="Save" disabled={stopCount < 2} onPress={onSave} />
+        <Button grow label="Save" disabled={!hasLength(course)} onPress={onSave} />
       </Row>
       {showsOptions && <RouteOptionsSheet course={course} onClose={() => setShowsOptions(false)} />}
     </Panel>

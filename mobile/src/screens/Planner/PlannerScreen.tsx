@@ -1,11 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { toLinePoint, type LatLon } from '@dustline/core/geo/point';
 import { courseOf } from '@dustline/core/planner/course';
-import { addBend, insertStop, type NamedPoint } from '@dustline/core/planner/edits';
+import { addBend, insertStop, type PassedPoint } from '@dustline/core/planner/edits';
 import { legsOf } from '@dustline/core/planner/plan';
-import { routeNameSchema } from '@dustline/core/schemas/route';
-import { Banner } from '../../components/kit/Banner';
-import { ask } from '../../components/kit/prompts';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { closeUp, CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { CoverageNotice } from '../../components/map/CoverageNotice';
@@ -16,17 +13,14 @@ import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { PoiButton } from '../../components/places/PoiButton';
 import { SearchButton } from '../../components/places/SearchButton';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
+import { askToSave } from '../../components/route/draftQuestions';
+import { FailedLegsBanner } from '../../components/route/FailedLegsBanner';
 import { SosButton } from '../../components/live/SosButton';
 import { sizes } from '../../config/theme';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { SceneCamera } from '../../platform/mapScene';
 import { retryFailedLegs } from '../../services/planner/legShapes.service';
-import {
-  appendStop,
-  editStops,
-  saveDraft,
-  visitPlace,
-} from '../../services/planner/planner.service';
+import { appendStop, editStops, visitPlace } from '../../services/planner/planner.service';
 import { useMapStore } from '../../stores/mapStore';
 import { usePlannerStore } from '../../stores/plannerStore';
 import { useRider } from '../../stores/sessionStore';
@@ -62,7 +56,6 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
     () => [...places, ...plannerMarkers(plan.stops, legs, selection, select)],
     [places, plan, legs, selection],
   );
-  const failed = legs.filter(({ shape }) => shape.dashed === 'failed');
 
   const onMapPress = (at: LatLon): void => {
     if (!selection) return appendStop(at);
@@ -72,19 +65,16 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
     if (awaiting === 'insert') editStops((stops) => insertStop(stops, legs, index, at));
     select(awaiting && { index, bend });
   };
-  const placeActions = (add: (place: NamedPoint) => void) => ({
+  const placeActions = {
     onShow: (place: LatLon) => setCamera(closeUp(place)),
-    onAddWaypoint(place: NamedPoint) {
-      add(place);
+    onAddWaypoint(place: PassedPoint) {
+      visitPlace(place);
       select(undefined);
       setCamera(cameraOnDraft());
     },
-  });
+  };
   const save = async (): Promise<void> => {
-    const field = { label: 'Route name', schema: routeNameSchema, initial: name };
-    if (await ask({ title: 'Save route', field, confirmLabel: 'Save', onConfirm: saveDraft })) {
-      navigation.popTo('Tabs', { screen: 'Routes' });
-    }
+    if (await askToSave()) navigation.popTo('Tabs', { screen: 'Routes' });
   };
 
   return (
@@ -96,7 +86,7 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
             <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
             <TitleCapsule>
               <MapTitle>{name || 'Plan a route'}</MapTitle>
-              <SearchButton small {...placeActions(appendStop)} />
+              <SearchButton small {...placeActions} />
             </TitleCapsule>
           </>
         }
@@ -109,21 +99,12 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
         controls={
           <>
             <LayerButton />
-            <PoiButton
-              line={legs.length > 0 ? course.geometry : undefined}
-              {...placeActions(visitPlace)}
-            />
+            <PoiButton line={legs.length > 0 ? course.geometry : undefined} {...placeActions} />
             <SosButton />
           </>
         }
       >
-        {failed.length > 0 && (
-          <Banner
-            tone="warning"
-            text={`${failed.length === 1 ? 'A Smart leg is' : `${failed.length} Smart legs are`} drawn straight. ${failed.at(-1)?.shape.failure ?? ''}`}
-            action={{ label: 'Retry', onPress: retryFailedLegs }}
-          />
-        )}
+        <FailedLegsBanner legs={legs.map(({ shape }) => shape)} onRetry={retryFailedLegs} />
         {selection ? (
           <SelectionPanel plan={plan} selection={selection} select={select} />
         ) : (

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { distanceM } from '@dustline/core/geo/point';
 import type { Course } from '@dustline/core/planner/course';
 import { reverseStops } from '@dustline/core/planner/edits';
 import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
 import { Row } from '../../components/kit/Layout';
@@ -11,6 +13,7 @@ import { mayReplaceDraft } from '../../components/route/draftQuestions';
 import { SurfaceCard } from '../../components/route/SurfaceCard';
 import {
   appendStop,
+  changeDraft,
   changePlan,
   editStops,
   startDraft,
@@ -28,6 +31,10 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
   const { defaultColor } = useRider();
   const color = usePlannerStore((state) => state.color ?? defaultColor);
   const hasLine = course.waypoints.length > 1;
+  const [start, ...rest] = course.waypoints;
+  const ownCount = rest.filter(
+    ({ legMode, profile = course.profile }) => legMode === 'smart' && profile !== course.profile,
+  ).length;
   const closeAnd = (act: () => unknown) => (): void => {
     onClose();
     act();
@@ -41,17 +48,31 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
         label="Riding profile"
         options={PROFILES}
         value={course.profile}
-        onChange={(profile) => changePlan({ profile })}
+        onChange={(profile) => profile !== course.profile && changePlan({ profile })}
       />
       <AppText color="secondary">
         {PROFILES.find(({ value }) => value === course.profile)?.detail}
       </AppText>
+      {ownCount > 0 && (
+        <Banner
+          text={
+            ownCount === 1
+              ? 'One leg has a profile of its own.'
+              : `${ownCount} legs have profiles of their own.`
+          }
+          action={{
+            label: 'Reset',
+            onPress: () =>
+              editStops((stops) => stops.map((stop) => ({ ...stop, profile: undefined }))),
+          }}
+        />
+      )}
       <AppText variant="label" color="quiet">
         Colour
       </AppText>
       <SwatchPicker
         value={color}
-        onChange={(next) => usePlannerStore.setState({ color: next, changed: true })}
+        onChange={(next) => next !== color && changeDraft({ color: next })}
       />
       {hasLine && (
         <>
@@ -68,7 +89,8 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
               tone="secondary"
               icon="repeat"
               label="Close loop"
-              onPress={closeAnd(() => appendStop(course.waypoints[0]))}
+              disabled={distanceM(start, rest[rest.length - 1]) === 0}
+              onPress={closeAnd(() => appendStop(start))}
             />
           </Row>
           <SurfaceCard route={course} />

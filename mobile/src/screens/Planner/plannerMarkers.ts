@@ -6,6 +6,7 @@ import {
   insertStop,
   moveStop,
   removeStop,
+  type PassedPoint,
 } from '@dustline/core/planner/edits';
 import { distancesAlong } from '@dustline/core/planner/legShape';
 import type { PlannedLeg, Stop } from '@dustline/core/planner/plan';
@@ -41,9 +42,10 @@ function handle(id: string, label: string, at: LatLon, add: (at: LatLon) => void
   );
 }
 
-function middleOf({ shape }: PlannedLeg): LatLon {
+function middleOf({ shape }: PlannedLeg): PassedPoint {
   const distances = distancesAlong(shape);
-  return toLatLon(pointAt(shape.geometry, distances, distances[distances.length - 1] / 2));
+  const atM = distances[distances.length - 1] / 2;
+  return { ...toLatLon(pointAt(shape.geometry, distances, atM)), atM };
 }
 
 export function plannerMarkers(
@@ -81,7 +83,7 @@ export function plannerMarkers(
 
   function handles(stop: Stop, index: number): SceneMarker[] {
     if (!takesBends(stop)) {
-      const insert = (at: LatLon): void => {
+      const insert = (at: PassedPoint): void => {
         editStops((all, allLegs) => insertStop(all, allLegs, index, at));
         select({ index });
       };

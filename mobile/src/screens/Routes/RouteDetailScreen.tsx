@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
 import { SyncBadge } from '../../components/account/SyncBadge';
-import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Card, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
@@ -13,6 +12,7 @@ import { FuelRangeCard } from '../../components/places/FuelRangeCard';
 import { ExportRouteRow } from '../../components/recording/ExportRouteRow';
 import { ShareRouteRow } from '../../components/riders/ShareRouteRow';
 import { openForEditing } from '../../components/route/draftQuestions';
+import { FailedLegsBanner } from '../../components/route/FailedLegsBanner';
 import { RouteOverview } from '../../components/route/RouteOverview';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -77,13 +77,10 @@ function RouteDetail({
         </Row>
       }
     >
-      {route.waypoints.some(({ dashed }) => dashed === 'failed') && (
-        <Banner
-          tone="warning"
-          text="A dashed leg could not be routed, and is drawn straight."
-          action={{ label: 'Retry', onPress: async () => (await edit()) && retryFailedLegs() }}
-        />
-      )}
+      <FailedLegsBanner
+        legs={route.waypoints}
+        onRetry={async () => (await edit()) && retryFailedLegs()}
+      />
       <RouteOverview route={route} />
       <RidePackCard route={route} />
       <FuelRangeCard route={route} />
@@ -114,12 +111,12 @@ export function RouteDetailScreen({
   route: { params },
   navigation,
 }: ScreenProps<'RouteDetail'>): ReactElement {
-  const { value: route, loading, error, retry } = useSavedRoute(params.routeId);
+  const { value: route, loading, error, remedy, retry } = useSavedRoute(params.routeId);
   if (route) return <RouteDetail route={route} navigation={navigation} />;
   return (
     <Screen title="Route">
       {loading && <Skeleton />}
-      {error && <ErrorState error={error} onRetry={retry} />}
+      {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
       {!loading && !error && <EmptyState icon="trash" title="This route was deleted" />}
     </Screen>
   );

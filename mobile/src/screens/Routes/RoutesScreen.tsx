@@ -7,6 +7,7 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { pageContent, Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/States';
 import { ImportButton } from '../../components/recording/ImportButton';
+import { openForPlanning } from '../../components/route/draftQuestions';
 import { useLibraryStore } from '../../stores/libraryStore';
 import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
 import { RouteRow } from './RouteRow';
@@ -18,7 +19,8 @@ export function RoutesScreen(): ReactElement {
   const navigation = useNavigation();
   const routes = useLibraryStore((state) => state.routes);
   const hasDraft = usePlannerStore(hasUnsavedWork);
-  const plan = (): void => navigation.navigate('Planner');
+  const resume = (): void => navigation.navigate('Planner');
+  const plan = async (): Promise<unknown> => (await openForPlanning()) && resume();
   return (
     <Screen
       kind="tab"
@@ -42,7 +44,7 @@ export function RoutesScreen(): ReactElement {
           hasDraft ? (
             <Banner
               text="You have an unsaved route."
-              action={{ label: 'Continue', onPress: plan }}
+              action={{ label: 'Continue', onPress: resume }}
             />
           ) : null
         }

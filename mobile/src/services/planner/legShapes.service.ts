@@ -1,8 +1,10 @@
 import { routingApi } from '@dustline/core/api/routing';
 import { legsOf, type LegShape, type PlannedLeg } from '@dustline/core/planner/plan';
 import { SECOND_MS } from '@dustline/core/time';
+import { useNetworkStore } from '../../stores/networkStore';
 import { usePlannerStore } from '../../stores/plannerStore';
-import { explainError } from '../../utils/errors';
+import { useSessionStore } from '../../stores/sessionStore';
+import { explainError, remedyFor } from '../../utils/errors';
 import { api } from '../api.service';
 import { findLeg } from '../routing.service';
 
@@ -10,6 +12,9 @@ const LEGS_AT_ONCE = 4;
 const HEIGHTS_TIMEOUT_MS = 5 * SECOND_MS;
 
 const underWay = new Map<string, Promise<void>>();
+
+const hasServer = (): boolean =>
+  useNetworkStore.getState().online && !useSessionStore.getState().expired;
 
 /** A leg that cannot be found stays straight, and one whose heights cannot be had goes without. */
 export async function findShape({ mode, from, to, profile, shape }: PlannedLeg): Promise<LegShape> {
@@ -21,7 +26,13 @@ export async function findShape({ mode, from, to, profile, shape }: PlannedLeg):
   }
   return findLeg({ from, to, profile }).then(
     ({ geometry, guide }) => ({ geometry, guide }),
-    (error) => ({ geometry: shape.geometry, dashed: 'failed', failure: explainError(error) }),
+    (error) => ({
+      geometry: shape.geometry,
+      dashed: 'failed',
+      failure: explainError(error),
+      // With no signal only a ride pack was searched, and the server may know more.
+      noWay: (remedyFor(error) === 'none' && hasServer()) || undefined,
+    }),
   );
 }
 

@@ -1,13 +1,24 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { digestFields } from '@dustline/core/library/merge';
-import { courseOf, planOf } from '@dustline/core/planner/course';
-import { insertAlong, newStop, type NamedPoint } from '@dustline/core/planner/edits';
+import { courseOf, hasLength, planOf } from '@dustline/core/planner/course';
+import {
+  insertAlong,
+  newStop,
+  type NamedPoint,
+  type PassedPoint,
+} from '@dustline/core/planner/edits';
 import { legsOf, type Plan, type PlannedLeg, type Stop } from '@dustline/core/planner/plan';
 import { MAX_LINE_POINTS } from '@dustline/core/schemas/common';
 import { MAX_NAME_LENGTH, MAX_WAYPOINTS, type Route } from '@dustline/core/schemas/route';
 import { shorten } from '@dustline/core/text/shorten';
 import { phone } from '../../platform/phone';
-import { hasUnsavedWork, usePlannerStore, type Draft } from '../../stores/plannerStore';
+import { hideNotice, showNotice, useNoticeStore } from '../../stores/noticeStore';
+import {
+  hasUnsavedWork,
+  usePlannerStore,
+  type Draft,
+  type DraftStep,
+} from '../../stores/plannerStore';
 import { currentRider } from '../../stores/sessionStore';
 import { newId } from '../../utils/ids';
 import { createSerialQueue } from '../../utils/serialQueue';
@@ -19,15 +30,20 @@ import type { Stored } from '../storage.service';
 
 const UNDO_STEPS = 100;
 
-export function changePlan(changes: Partial<Plan>): void {
-  usePlannerStore.setState(({ plan, undoable }) => ({
-    plan: { ...plan, ...changes },
-    undoable: [plan, ...undoable].slice(0, UNDO_STEPS),
+export const NO_LENGTH_MESSAGE = 'This route has no length yet. Add a point farther away.';
+
+export function changeDraft(changes: Partial<DraftStep>): void {
+  usePlannerStore.setState(({ plan, color, undoable }) => ({
+    ...changes,
+    undoable: [{ plan, color }, ...undoable].slice(0, UNDO_STEPS),
     redoable: [],
     changed: true,
   }));
   void settleLegs();
 }
+
+export const changePlan = (changes: Partial<Plan>): void =>
+  changeDraft({ plan: { ...usePlannerStore.getState().plan, ...changes } });
 
 export function editStops(edit: (stops: Stop[], legs: PlannedLeg[]) => Stop[]): void {
   const { plan, shapes } = usePlannerStore.getState();
@@ -37,16 +53,35 @@ export function editStops(edit: (stops: Stop[], legs: PlannedLeg[]) => Stop[]): 
 export const appendStop = (place: NamedPoint): void =>
   editStops((stops) => [...stops, newStop(place, usePlannerStore.getState().mode)]);
 
+/** The offer takes back the last edit, so it ends with the next one. */
+function offerAsFinish(place: NamedPoint): void {
+  const action = {
+    label: 'Make finish',
+    onPress(): void {
+      undoEdit();
+      appendStop(place);
+    },
+  };
+  showNotice('Added on the way.', { action });
+  const stopWatching = usePlannerStore.subscribe(({ undoable }, before) => {
+    if (undoable === before.undoable) return;
+    stopWatching();
+    if (useNoticeStore.getState().latest?.action === action) hideNotice();
+  });
+}
+
 /** Adds a place where the route passes it. */
-export function visitPlace(place: NamedPoint): void {
-  if (usePlannerStore.getState().plan.stops.length < 2) appendStop(place);
-  else editStops((stops, legs) => insertAlong(stops, legs, place));
+export function visitPlace(place: PassedPoint): void {
+  if (usePlannerStore.getState().plan.stops.length < 2) return appendStop(place);
+  editStops((stops, legs) => insertAlong(stops, legs, place));
+  if (place.atM === undefined) offerAsFinish(place);
 }
 
 function travel(from: 'undoable' | 'redoable', to: 'undoable' | 'redoable'): void {
-  const state = usePlannerStore.getState();
-  const [plan, ...rest] = state[from];
-  if (plan) usePlannerStore.setState({ plan, [from]: rest, [to]: [state.plan, ...state[to]] });
+  const { plan, color, ...state } = usePlannerStore.getState();
+  const [step, ...rest] = state[from];
+  if (step)
+    usePlannerStore.setState({ ...step, [from]: rest, [to]: [{ plan, color }, ...state[to]] });
   void settleLegs();
 }
 
@@ -92,13 +127,27 @@ export function draftAsRoute(name: string): Route {
   };
 }
 
-export async function saveDraft(name: string): Promise<Route> {
+async function finishedRoute(name: string): Promise<Route> {
   await settleLegs();
   const route = draftAsRoute(name);
+  if (!hasLength(route)) throw new Refusal('invalid_input', NO_LENGTH_MESSAGE);
   if (route.geometry.length > MAX_LINE_POINTS || route.waypoints.length > MAX_WAYPOINTS) {
     throw new Refusal('too_large', 'This route is too long to save as one. Split it into days.');
   }
+  return route;
+}
+
+/** Saves the draft, in place of the route that it edits if there is one. */
+export async function saveDraft(name: string): Promise<Route> {
+  const route = await finishedRoute(name);
   await saveRoute(route, usePlannerStore.getState().editing);
+  startDraft();
+  return route;
+}
+
+export async function saveDraftAsNew(name: string): Promise<Route> {
+  const suffix = name === usePlannerStore.getState().name ? ' (copy)' : '';
+  const route = await saveCopy(await finishedRoute(name), suffix);
   startDraft();
   return route;
 }
