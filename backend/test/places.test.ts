@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Client } from 'pg';
 import { placeApi } from '@dustline/core/api/places';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { travel } from '@dustline/core/geo/point';
@@ -87,6 +88,18 @@ describe('corridor', () => {
     await fc.assert(matches, { numRuns: 30 });
   });
 
+  it('is worked out once, however many ask for it at a time', async () => {
+    const query = jest.spyOn(Client.prototype, 'query');
+    const line = practiceLine('vallpols', 'toClimb');
+    const answers = await Promise.all(Array.from({ length: 60 }, () => corridor(line)));
+    const lookUps = query.mock.calls.filter((call) => JSON.stringify(call).includes('LINESTRING'));
+    query.mockRestore();
+    expect(lookUps).toHaveLength(1);
+    expect(answers.map(names)).toEqual(
+      Array(60).fill(['Benzinera del Pont', 'Benzinera Vallpols']),
+    );
+  });
+
   it('copes with poles, antipodes and the antimeridian', async () => {
     const line = Array.from({ length: 4 }, (_, i) => [[90, -90, 0][i % 3], i % 2 ? 180 : -179]);
     expect(await corridor(line)).toEqual([]);
@@ -115,6 +128,11 @@ describe('search', () => {
     ["pic de l'aliga", 'Pic de l’Àliga', 'peak'],
     ['laliga', 'Pic de l’Àliga', 'peak'],
     ['cafe placa', 'Cafè de la Plaça', 'food'],
+    ['Vent pass', 'Coll del Vent', 'pass'],
+    ['Col de Vent', 'Coll del Vent', 'pass'],
+    ['St Genis', 'Sant Genís', 'town'],
+    ['Valpols', 'Vallpols', 'town'],
+    ['fuel near St Genis', 'Estació Sant Genís', 'fuel'],
   ])('finds "%s"', async (text, name, kind) => {
     expect((await search(text))[0]).toMatchObject({ name, kind });
   });
@@ -144,6 +162,29 @@ describe('loading a region', () => {
     await Promise.all([1, 2, 3].map(() => load('next', readPlaces)));
     expect(readPlaces).toHaveBeenCalledTimes(1);
     expect(await nearby(spots.vallpols)).toEqual([pump]);
+  });
+
+  it('searches a crowded region for the nearest and the greatest, and spans the antimeridian', async () => {
+    const place = (id, kind, name, lat, lon) => ({ id, kind, name, lat, lon, otherNames: [] });
+    const pumps = Array.from({ length: 1500 }, (_, i) =>
+      place(`n${i}`, 'fuel', `Campsa ${i}`, 40, i / 500),
+    );
+    const far = [
+      place('c', 'city', 'Campobasso', 41, 14),
+      place('f', 'fuel', 'Taveuni', -16.8, -179.995),
+    ];
+    await load('crowded', async () => [...pumps, ...far]);
+    const near = { lat: 40, lon: 3 };
+    expect(names(await search('fuel', near)).slice(0, 2)).toEqual(['Campsa 1499', 'Campsa 1498']);
+    expect(names(await search('camp', near)).slice(0, 2)).toEqual(['Campobasso', 'Campsa 1499']);
+    expect(
+      names(
+        await corridor([
+          [-16.8, 179.9],
+          [-16.8, 179.999],
+        ]),
+      ),
+    ).toEqual(['Taveuni']);
   });
 
   it('keeps the old places when the new ones cannot be stored', async () => {

@@ -9,6 +9,7 @@ const PLANS = {
   /** Fewer than the database's connections: after a restart all phones come back at once. */
   newSockets: { slots: 8, maxWaiting: 50_000 },
   receipts: { slots: 50_000, maxWaiting: 50_000, maxSlotsPerRider: 4 },
+  corridors: { slots: 4, maxWaiting: 4000 },
   finishedUploads: { slots: 3, maxWaiting: 1000 },
   /** Two of the four threads that Node also needs for files and compression. */
   codeHashes: { slots: 2, maxWaiting: 4000, isBrief: true },

@@ -1,5 +1,6 @@
 import type { placeApi } from '@dustline/core/api/places';
-import { listPoisAlong, listPoisNear, searchPlaces } from '../services/place.service';
+import { listPoisAlong } from '../services/corridor.service';
+import { listPoisNear, searchPlaces } from '../services/place.service';
 import type { Controllers } from './controller';
 
 export const placeController: Controllers<typeof placeApi> = {

@@ -1,20 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal } from '@dustline/core/api/errors';
-import { lengthM } from '@dustline/core/geo/line';
-import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import type { LatLon } from '@dustline/core/geo/point';
 import type { Place, Poi, PoiKind } from '@dustline/core/schemas/place';
 import { searchIndex } from '@dustline/core/search/placeSearch';
 import { indexWords, type SearchEntry } from '@dustline/core/search/terms';
 import type { RegionPlace } from '@dustline/region/places/findPlaces';
-import { JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
-import { findPoisAlong } from '../models/corridor.model';
 import { findPoisNear, hasPlacesOf, replacePlaces, tryLockPlaces } from '../models/place.model';
 import { findEntries } from '../models/placeSearch.model';
 
 const MAX_NEARBY_POIS = 2000;
-const MAX_CORRIDOR_POIS = 20_000;
-const MAX_CORRIDOR_KM = 50_000;
 const LOCK_RETRY_MS = 100;
 
 const searchable = ({ otherNames, ...place }: RegionPlace): SearchEntry => ({
@@ -38,23 +32,6 @@ export const listPoisNear = (
   centre: LatLon,
   radiusM: number,
 ): Promise<Poi[]> => findPoisNear(db, kind, centre, radiusM, MAX_NEARBY_POIS);
-
-export async function listPoisAlong(
-  { db }: ServerContext,
-  kind: PoiKind,
-  line: LinePoint[],
-  radiusM: number,
-): Promise<JsonText> {
-  if (lengthM(line) > MAX_CORRIDOR_KM * 1000) {
-    throw new Refusal('too_large', 'This line is too long. Ask about it in parts.');
-  }
-  const { count, json } = await findPoisAlong(db, kind, line, radiusM, MAX_CORRIDOR_POIS + 1);
-  // A list cut short would read as a stretch with nothing on it.
-  if (count > MAX_CORRIDOR_POIS) {
-    throw new Refusal('too_large', 'Too many places lie along this line. Ask for a shorter one.');
-  }
-  return new JsonText(json);
-}
 
 export function searchPlaces(
   { db }: ServerContext,
