@@ -1,6 +1,7 @@
 import { cumulativeM, lengthM, pointAt } from '@dustline/core/geo/line';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { unknownM } from '@dustline/core/route/corridor';
+import { fuelGaps } from '@dustline/core/route/fuelRange';
 import { DAY_MS } from '@dustline/core/time';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { testServer } from '../../backend/test/support/server';
@@ -71,6 +72,17 @@ it('answers from the cache for 7 days, through a restart, when the call fails', 
 
   clock.mockReturnValue(start + 7.1 * DAY_MS);
   await expect(places().poisAlong(valley, 'fuel')).rejects.toThrow('Cannot reach the server');
+});
+
+it('keeps the detours too, and counts on no station whose detour it could not learn', async () => {
+  const { pois } = await places().poisAlong(valley, 'fuel');
+  expect(pois.map(({ access }) => access)).toEqual(['road', 'road', 'road']);
+  await phone.launch({ connected: false });
+  expect((await places().poisAlong(valley, 'fuel')).pois).toEqual(pois);
+
+  const back = await places().poisAlong([...valley].reverse(), 'fuel');
+  expect(back).toMatchObject({ pois: { length: 3 }, fromCache: true });
+  expect(fuelGaps(back)).toMatchObject([{ rideM: back.lengthM, uncertain: true }]);
 });
 
 it('does not take the part of a route that was never fetched for a part without fuel', async () => {

@@ -189,6 +189,21 @@ describe('with no signal', () => {
     await expect(phone.service('place').searchPlaces('Vall')).rejects.toThrow('Cannot reach');
   });
 
+  it('the detours to fuel, and the nearest station, are the same as the server’s', async () => {
+    const ask = async () => ({
+      ...(await phone.service('place').poisAlong(valley.geometry, 'fuel')),
+      ...(await phone.service('nearestFuel').findNearestFuel(spots.viewpoint, 'offroad')),
+    });
+    const offline = await ask();
+    expect(offline).toMatchObject({
+      fromCache: true,
+      leg: {},
+      pois: [{ access: 'road' }, { access: 'road' }],
+    });
+    await phone.launch({ connected: true });
+    expect(await ask()).toEqual({ ...offline, fromCache: false });
+  });
+
   it('fuel and food outlast the seven days of the cache', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY_MS);
     const { poisAlong, poisNear } = phone.service('place');

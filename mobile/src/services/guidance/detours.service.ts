@@ -5,21 +5,18 @@ import { buildCourse } from '@dustline/core/navigation/course';
 import { servesSameEnd, type Destination } from '@dustline/core/navigation/destination';
 import * as detours from '@dustline/core/navigation/detours';
 import { REACHED_M, type Journey } from '@dustline/core/navigation/journey';
-import { MAX_NEARBY_M } from '@dustline/core/schemas/place';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { useGuidanceStore } from '../../stores/guidanceStore';
 import { useMapStore } from '../../stores/mapStore';
 import { currentRider } from '../../stores/sessionStore';
 import { explainError } from '../../utils/errors';
-import { poisNear } from '../places/place.service';
+import { findNearestFuel } from '../places/nearestFuel.service';
 import { findLeg, findTarmac } from '../routing.service';
 import { announceProgress } from './announcer.service';
 import { changeCourse, freshFix } from './steering.service';
 
 const REROUTE_MS = 15 * SECOND_MS;
-// The nearest station as the crow flies may be over a ridge, so a few are routed.
-const STATIONS_ROUTED = 4;
 
 let lastAsked: { to: Destination; at: number } | undefined;
 
@@ -98,28 +95,14 @@ async function takeFoundDetour(to: Destination, leg?: Leg): Promise<void> {
 }
 
 export async function detourToFuel(): Promise<void> {
-  const from = position();
-  const onRoute = useGuidanceStore.getState().fuel?.pois ?? [];
-  const around = await poisNear(from, 'fuel', MAX_NEARBY_M).catch((error: unknown) => {
-    if (onRoute.length === 0) throw error;
-    return { pois: onRoute };
-  });
-  const stations = [...around.pois].sort(byDistanceFrom(from));
-  if (stations.length === 0) throw new Refusal('not_found', 'No fuel is known around here.');
-
-  const options = await Promise.all(
-    stations.slice(0, STATIONS_ROUTED).map(async ({ lat, lon, name = 'the fuel station' }) => {
-      const leg = await findLeg({
-        from,
-        to: { lat, lon },
-        profile: ridingProfile(),
-        quickest: true,
-      }).catch(() => undefined);
-      return { to: { lat, lon, name }, leg, awayS: leg?.durationS ?? Number.MAX_VALUE };
-    }),
+  const onRoute = useGuidanceStore.getState().fuel?.pois;
+  const { station, leg } = await findNearestFuel(position(), ridingProfile(), onRoute);
+  // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
+  const { lat, lon } = leg ? toLatLon(leg.geometry[leg.geometry.length - 1]) : station;
+  await takeFoundDetour(
+    { lat, lon, name: station.name ?? 'the fuel station', purpose: 'fuel' },
+    leg,
   );
-  const [{ to, leg }] = options.sort((a, b) => a.awayS - b.awayS);
-  await takeFoundDetour({ ...to, purpose: 'fuel' }, leg);
 }
 
 /** The nearest tarmac that the route itself is known to have, for when nothing can be routed. */
