@@ -22,7 +22,7 @@ test('acceptance 12: fuel along the route lists only stations within 1 km of it'
   ]);
   await phone.choose('Along route (1 km corridor)');
   await expect(rowsOf(phone)).toHaveText([
-    /Benzinera del Pont.*840 m off route/,
+    /Benzinera del Pont.*At the start · 2.4 km detour/,
     /Benzinera Vallpols.*At 3\d0 m · on the route/,
     /Estació Sant Genís.*At 8.1 km/,
   ]);
@@ -80,6 +80,9 @@ test('search finds names and coordinates, and no data is not taken for no fuel',
   await phone.tap('Fuel and food');
   await expect(phone.text('No data for this area')).toBeVisible();
   await phone.inspect('poi-no-data');
+  await phone.choose('Around the map');
+  await phone.choose('Food');
+  await expect(phone.text('By distance from the middle of the map')).toBeVisible();
 });
 
 test('Route Detail warns of a stretch longer than the tank range', async ({ riderPhone }) => {

@@ -52,15 +52,15 @@ export function distinctStops<Stop extends { atM: number }>(
   return kept;
 }
 
+export const unmeasured = (
+  poi: Poi,
+  { atM, offsetM }: Pick<RoutePoi, 'atM' | 'offsetM'>,
+): RoutePoi => ({ ...poi, atM, offsetM, thereM: 0, backM: 0, access: 'unknown' });
+
 const passesOf = (index: LineIndex, poi: Poi): RoutePoi[] =>
-  distinctStops(index.near(poi, CORRIDOR_M), ({ offsetM }) => offsetM).map(({ atM, offsetM }) => ({
-    ...poi,
-    atM,
-    offsetM,
-    thereM: 0,
-    backM: 0,
-    access: 'unknown',
-  }));
+  distinctStops(index.near(poi, CORRIDOR_M), ({ offsetM }) => offsetM).map((at) =>
+    unmeasured(poi, at),
+  );
 
 function unknownStretches(
   { line, distances, lengthM }: LineIndex,

@@ -37,8 +37,10 @@ function GapBar({
   );
 }
 
-const describeEnds = ({ from, to }: FuelGap): string =>
-  `From ${from ? titleOf(from) : 'the start'} to ${to ? titleOf(to) : 'the finish'}`;
+function describeEnds({ from, to }: FuelGap): string {
+  const ends = `From ${from ? titleOf(from) : 'the start'} to ${to ? titleOf(to) : 'the finish'}`;
+  return from?.backM || to?.thereM ? `${ends}, with the detour` : ends;
+}
 
 function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
   const { units, tankRangeKm } = useRider();

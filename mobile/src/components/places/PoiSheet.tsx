@@ -14,6 +14,7 @@ import { ClearMarksButton } from './ClearMarksButton';
 import { PLACE_KINDS } from './placeKinds';
 import { PoiList } from './PoiList';
 import { listAlong, listNearby } from './poiListing';
+import { useOriginChoice } from './useOriginChoice';
 import type { PlaceSheetProps } from './usePlaceSheet';
 
 const KINDS = poiKindSchema.options.map((value) => ({ value, ...PLACE_KINDS[value] }));
@@ -22,16 +23,17 @@ const REACH = { km: { nearby: '5 km', route: '1 km' }, mi: { nearby: '3 mi', rou
 
 export function PoiSheet({
   line,
-  origin,
+  origin: given,
   close,
   ...actions
 }: PlaceSheetProps & { line?: readonly LinePoint[] }): ReactElement {
   const units = useUnits();
+  const { origin, chips } = useOriginChoice(given);
   const [kind, setKind] = useState<PoiKind>('fuel');
   const [scope, setScope] = useState<'nearby' | 'route'>(line ? 'route' : 'nearby');
   // The length is in the key because a Smart leg may arrive while the sheet is open.
   const { value, loading, error, retry } = useLoaded(
-    `${kind} ${scope} ${line?.length}`,
+    `${kind} ${scope} ${origin?.isRider} ${line?.length}`,
     async () => {
       if (scope === 'route' && line) return listAlong(line, kind, units);
       if (origin) return listNearby(origin, kind, units);
@@ -62,6 +64,7 @@ export function PoiSheet({
         value={scope}
         onChange={setScope}
       />
+      {scope === 'nearby' && chips}
       {loading && <Skeleton />}
       {error ? <ErrorState error={error} onRetry={retry} /> : null}
       {listing?.fromCache && (
@@ -90,7 +93,9 @@ export function PoiSheet({
       {listing && listing.rows.length > 0 && (
         <>
           <AppText variant="caption" color="quiet">
-            {scope === 'route' ? 'By distance along the route' : `By distance from ${centre}`}
+            {scope === 'route'
+              ? 'By distance along the route, with detours there and back'
+              : `By distance from ${centre}`}
           </AppText>
           <PoiList rows={listing.rows} {...actions} />
         </>

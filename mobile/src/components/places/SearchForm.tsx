@@ -4,13 +4,14 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SEARCH_LENGTH } from '@dustline/core/api/places';
 import { tidyText } from '@dustline/core/schemas/common';
-import { formatCoordinates, parseCoordinates } from '@dustline/core/text/coordinates';
+import { formatCoordinates, parseCoordinates, unwrapLink } from '@dustline/core/text/coordinates';
 import { useLoaded } from '../../hooks/useLoaded';
 import { searchPlaces } from '../../services/places/place.service';
 import { Field } from '../kit/Field';
 import { EmptyState, ErrorState, Skeleton } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';
 import { SearchResult } from './SearchResult';
+import { useOriginChoice } from './useOriginChoice';
 import type { PlaceSheetProps } from './usePlaceSheet';
 
 const TYPING_PAUSE_MS = 200;
@@ -34,7 +35,11 @@ function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): Re
     const pause = setTimeout(() => setAsked(name), TYPING_PAUSE_MS);
     return () => clearTimeout(pause);
   }, [name]);
-  const { value: places, error, retry } = useLoaded(asked, () => searchPlaces(asked, sheet.origin));
+  const {
+    value: places,
+    error,
+    retry,
+  } = useLoaded(`${sheet.origin?.isRider} ${asked}`, () => searchPlaces(asked, sheet.origin));
 
   if (error) return <ErrorState error={`${error} Coordinates still work.`} onRetry={retry} />;
   if (!places) return <Skeleton />;
@@ -57,8 +62,9 @@ function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): Re
 }
 
 function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactElement {
+  const { origin, chips } = useOriginChoice(sheet.origin);
   const position = parseCoordinates(text);
-  const name = tidyText(text.trim().slice(0, SEARCH_LENGTH.max));
+  const name = tidyText(unwrapLink(text).trim().slice(0, SEARCH_LENGTH.max));
   if (position === 'invalid') {
     return (
       <EmptyState
@@ -72,7 +78,14 @@ function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactE
     const id = formatCoordinates(position);
     return <SearchResult place={{ id, name: id, kind: 'position', ...position }} {...sheet} />;
   }
-  if (name.length >= SEARCH_LENGTH.min) return <NameMatches name={name} {...sheet} />;
+  if (name.length >= SEARCH_LENGTH.min) {
+    return (
+      <>
+        {chips}
+        <NameMatches name={name} {...sheet} origin={origin} />
+      </>
+    );
+  }
   return (
     <EmptyState
       icon="search"

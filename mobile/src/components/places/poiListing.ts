@@ -3,9 +3,10 @@ import { unknownM, type RoutePoi } from '@dustline/core/route/corridor';
 import type { Poi, PoiKind } from '@dustline/core/schemas/place';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
-import { poisAlong, poisNear } from '../../services/places/place.service';
+import { poisAlong, poisNear, ridesFrom } from '../../services/places/place.service';
 
 const AT_START_M = 40;
+const WORTH_SAYING_M = 100;
 
 export interface PoiListing {
   rows: { poi: Poi; detail: string }[];
@@ -16,9 +17,19 @@ export interface PoiListing {
   fromCache: boolean;
 }
 
-export async function listNearby(centre: LatLon, kind: PoiKind, units: Units): Promise<PoiListing> {
+export async function listNearby(
+  centre: LatLon & { isRider: boolean },
+  kind: PoiKind,
+  units: Units,
+): Promise<PoiListing> {
   const { pois, ...provenance } = await poisNear(centre, kind);
-  const rows = pois.map((poi) => ({ poi, detail: `${formatDistance(poi.awayM, units)} away` }));
+  const rides = centre.isRider ? await ridesFrom(centre, kind, pois) : undefined;
+  const rows = pois.map((poi) => {
+    const rideM = rides?.get(poi.id) ?? 0;
+    const byRoad =
+      rideM > poi.awayM + WORTH_SAYING_M ? ` · ${formatDistance(rideM, units)} by road` : '';
+    return { poi, detail: `${formatDistance(poi.awayM, units)} away${byRoad}` };
+  });
   return { rows, missingM: 0, ...provenance };
 }
 

@@ -1,4 +1,5 @@
 import { placeApi } from '@dustline/core/api/places';
+import { MAX_ROUTED_PLACES } from '@dustline/core/api/routing';
 import { covers } from '@dustline/core/geo/coverage';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { distanceM, toLinePoint, type LatLon, type LinePoint } from '@dustline/core/geo/point';
@@ -8,6 +9,7 @@ import {
   PIECE_RADIUS_M,
   placeAlong,
   unknownM,
+  unmeasured,
   type RoutePois,
 } from '@dustline/core/route/corridor';
 import {
@@ -47,7 +49,6 @@ interface NearbyPois {
 interface Gathered {
   areas: PoiArea[];
   coverage: Coverage;
-  version: string;
   failure?: unknown;
 }
 
@@ -76,10 +77,10 @@ async function gather(
       const pois = await ask(polyline);
       fresh.push({ polyline, radiusM, pois, fetchedAt: Date.now(), regionVersion: version });
     }
-    return { areas: [...fresh, ...reused], coverage, version };
+    return { areas: [...fresh, ...reused], coverage };
   } catch (failure) {
     const areas = [...fresh, ...saved, ...(await packedAreas(kind))];
-    return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, version, failure };
+    return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, failure };
   } finally {
     if (fresh.length > 0) await cache.add(fresh);
   }
@@ -112,7 +113,7 @@ export async function poisAlong(
   const ask = (polyline: string): Promise<Poi[]> =>
     api(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
   const measure = detourMeasure(kind, PATIENCE);
-  const { areas, coverage, version, failure } = await gather(
+  const { areas, coverage, failure } = await gather(
     kind,
     corridorPieces(line),
     PIECE_RADIUS_M,
@@ -121,7 +122,7 @@ export async function poisAlong(
   const wasAsked = failure ? corridorTest(areas) : () => true;
   const found = placeAlong(line, poisOf(areas), (at) => covers(coverage, at) && wasAsked(at));
   if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
-  const { pois, fromCache } = await measure(line, found.pois, version);
+  const { pois, fromCache } = await measure(line, found.pois);
   return { ...found, pois, fromCache: fromCache || !!failure };
 }
 
@@ -141,6 +142,20 @@ export async function poisNear(
     .sort((a, b) => a.awayM - b.awayM);
   if (failure && pois.length === 0) throw failure;
   return { pois, covered: covers(coverage, centre), fromCache: !!failure };
+}
+
+/** How far the first of some POIs are by road, by their ids, as far as that can be found out. */
+export async function ridesFrom(
+  from: LatLon,
+  kind: PoiKind,
+  pois: Poi[],
+): Promise<Map<string, number>> {
+  const passes = pois
+    .slice(0, MAX_ROUTED_PLACES)
+    .map((poi) => unmeasured(poi, { atM: 0, offsetM: distanceM(from, poi) }));
+  const here = toLinePoint(from);
+  const found = await detourMeasure(kind, PATIENCE)([here, here], passes);
+  return new Map(found.pois.map(({ id, thereM }) => [id, thereM]));
 }
 
 export const searchPlaces = (q: string, near?: LatLon): Promise<Place[]> =>

@@ -5,6 +5,7 @@ import { packReaches } from '@dustline/core/offline/spine';
 import type { RoutePoi } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
 import type { PoiKind } from '@dustline/core/schemas/place';
+import { useMapStore } from '../../stores/mapStore';
 import { usePackStore } from '../../stores/packStore';
 import { api } from '../api.service';
 import { packSpine } from '../offline/packList.service';
@@ -15,7 +16,6 @@ import { turnOffCache, type TurnOffAnswer } from './poiCache.service';
 type DetourMeasure = (
   line: readonly LinePoint[],
   passes: RoutePoi[],
-  regionVersion: string,
 ) => Promise<{ pois: RoutePoi[]; fromCache: boolean }>;
 
 /** Each place's turn-offs, from the pack that reaches most of the places, or else the next. */
@@ -39,7 +39,8 @@ async function turnOffsInPacks(question: TurnOffQuestion): Promise<(TurnOff[] | 
 /** Measures detours for the rider who is signed in now: by the server, the cache or a ride pack. */
 export function detourMeasure(kind: PoiKind, patience: { timeoutMs: number }): DetourMeasure {
   const cache = turnOffCache(kind);
-  return async (line, passes, regionVersion) => {
+  return async (line, passes) => {
+    const regionVersion = useMapStore.getState().region?.version;
     const saved = await cache.load();
     const fresh: TurnOffAnswer[] = [];
     let hasFailed = false;
@@ -47,16 +48,15 @@ export function detourMeasure(kind: PoiKind, patience: { timeoutMs: number }): D
     const pois = await measureDetours(line, passes, async (body) => {
       const asked = { question: JSON.stringify(body), fetchedAt: Date.now() };
       const known = saved.find(({ question }) => question === asked.question);
-      if (known?.regionVersion === regionVersion) return known.turnOffs;
-      if (!hasFailed) {
-        try {
-          await requireServer();
-          const turnOffs = await api(routingApi.turnOffs, { body }, patience);
-          fresh.push({ ...asked, turnOffs, regionVersion });
-          return turnOffs;
-        } catch {
-          hasFailed = true;
-        }
+      if (regionVersion && known?.regionVersion === regionVersion) return known.turnOffs;
+      // Each section tries anew. With no signal, that also frees the screen between a pack's searches.
+      try {
+        await requireServer();
+        const turnOffs = await api(routingApi.turnOffs, { body }, patience);
+        fresh.push({ ...asked, turnOffs, regionVersion });
+        return turnOffs;
+      } catch {
+        hasFailed = true;
       }
       if (known) return known.turnOffs;
       const turnOffs = await turnOffsInPacks(body);
