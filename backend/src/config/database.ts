@@ -62,8 +62,8 @@ export function connectDatabase(
     types: isoTimestamps,
     max: connections,
     connectionTimeoutMillis: 5 * SECOND_MS,
-    // Gives up on a PostgreSQL that has gone silent.
-    query_timeout: patienceMs,
+    // Gives up on a PostgreSQL that has gone silent. One that is only slow says so first.
+    query_timeout: patienceMs + SECOND_MS / 2,
     pipeline: true,
     keepAlive: true,
   });
