@@ -1,6 +1,8 @@
+import { authApi } from '@dustline/core/api/auth';
 import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
+import { findPositionsOf } from '../../backend/src/models/position.model';
 import {
   byId,
   eventOf,
@@ -95,6 +97,77 @@ test('a rider who was away hears of a new route, and then has it with no signal'
   expect(phone.state('Riders').scopes[event.id]).toMatchObject({ routeId });
   const { loadSharedRoute } = phone.app('sharedRoutes.service');
   expect(await loadSharedRoute(event.id, routeId)).toMatchObject({ name: 'Plan B' });
+});
+
+test('a shared route is announced and kept, and its copy goes only once a new one is there', async () => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const group = await groupOf(anna, biel);
+  const [phone] = await phonesOf(biel);
+  const route = shortRoute('Ridge');
+  const share = async (changes = {}) =>
+    (
+      await anna.call(groupsApi.shareRoute, {
+        ...byId(group),
+        body: { route: { ...route, ...changes } },
+      })
+    ).routes[0].id;
+  const { readKeptRoute, readEarlierCopy, keepSharedRoutes } = phone.app('sharedRoutes.service');
+  const firstId = await share();
+  await until([phone], async () => expect(await readKeptRoute(firstId)).toBeDefined());
+  expect(await share()).toBe(firstId);
+
+  phone.httpFault = ({ url }) => (url.includes('/routes/') ? 'request lost' : 'none');
+  await share({ name: 'Ridge, short' });
+  const lastId = await share({ name: 'Ridge, long' });
+  await until([phone], () =>
+    expect(phone.notices.at(-1)).toBe('Anna changed the route “Ridge, long” in Sunday crew.'),
+  );
+  expect(phone.notices).toContain('Anna shared the route “Ridge” in Sunday crew.');
+  await expect(keepSharedRoutes(new AbortController().signal)).rejects.toBeDefined();
+  expect(await readEarlierCopy(lastId)).toMatchObject({ name: 'Ridge' });
+
+  phone.httpFault = () => 'none';
+  await until([phone], () => keepSharedRoutes(new AbortController().signal));
+  expect([await readKeptRoute(firstId), (await readKeptRoute(lastId)).name]).toEqual([
+    undefined,
+    'Ridge, long',
+  ]);
+});
+
+test('a message goes to the group that rides nearby, and says when it has no position', async () => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  await groupOf(anna);
+  const today = await groupOf(biel, anna);
+  await groupOf(anna);
+  const both = await phonesOf(anna, biel);
+  const [phone, mate] = both;
+  phone.quick.sendQuickMessage(today.id, 'regroup');
+  expect([phone.notices.at(-1), phone.messages()]).toEqual([
+    expect.stringContaining('not sent'),
+    [],
+  ]);
+  phone.quick.sendQuickMessage(today.id, 'puncture');
+  await until(both, () => expect(phone.notices.at(-1)).toContain('sent without your position'));
+
+  await Promise.all([phone.fixAt(ORIGIN), mate.fixAt(at(0, 800))]);
+  await until(both, () => expect(phone.app('company.service').currentScope().id).toBe(today.id));
+});
+
+test('signing out removes the last position, unless another phone is on the bike', async () => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const group = await groupOf(anna, biel);
+  const [phone, mate] = await phonesOf(anna, biel);
+  const stored = () => findPositionsOf(server.context.db, anna.user.id);
+  await phone.fixAt(ORIGIN, { speedKmh: 50 });
+  await until([phone, mate], async () =>
+    expect(mate.positionOf(anna, group) && (await stored())).toHaveLength(1),
+  );
+  await anna.call(authApi.signOut);
+  expect(await stored()).toHaveLength(1);
+  await phone.session.signOut();
+  await until([mate], async () =>
+    expect([mate.positionOf(anna, group), await stored()]).toEqual([undefined, []]),
+  );
 });
 
 test('the community keeps the GPS on from moving off until an hour after, and never at home', async () => {

@@ -63,7 +63,8 @@ export async function shareRoute(
         `A group holds ${MAX_GROUP_ROUTES} routes. Remove one first.`,
       );
     }
-    await keepCopy(tx, caller.scopeId, route);
+    const firstId = earlier?.outline.firstId ?? earlier?.outline.id;
+    await keepCopy(tx, caller.scopeId, { ...route, outline: { ...route.outline, firstId } });
     tx.announce({ kind: 'scope', scopeId: caller.scopeId });
   });
 }

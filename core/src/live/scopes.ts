@@ -1,4 +1,4 @@
-import type { Membership, RideEvent, Scope, Visitor } from '../schemas/scope';
+import type { Group, Membership, RideEvent, Scope, Visitor } from '../schemas/scope';
 
 /** A rider's groups and events, by id. */
 export type Scopes = Readonly<Record<string, Scope>>;
@@ -29,23 +29,6 @@ export function withMember(
     : scope.members.concat(member ?? []);
   const count = scope.type === 'event' && { riderCount: members.length };
   return { ...scopes, [scopeId]: { ...scope, members, ...count } };
-}
-
-/** Adds the routes that events have just replaced, and drops those of events that are gone. */
-export function withReplacedRoutes(
-  before: Scopes,
-  after: Scopes,
-  known: Record<string, string> = {},
-): Record<string, string> {
-  const earlier = Object.values(before).flatMap((scope) =>
-    scope.type === 'event' && scope.routeId ? [[scope.routeId, scope.id]] : [],
-  );
-  return Object.fromEntries(
-    [...Object.entries(known), ...earlier].filter(([routeId, eventId]) => {
-      const event = after[eventId];
-      return event?.type === 'event' && event.routeId !== routeId;
-    }),
-  );
 }
 
 const ENDINGS = {
@@ -93,11 +76,24 @@ function joinNotices(before: RideEvent, after: RideEvent, riderId: string): stri
   ];
 }
 
+const routeNotices = (before: Group, after: Group, riderId: string): string[] =>
+  after.routes
+    .filter(
+      ({ id, ownerId }) => ownerId !== riderId && !before.routes.some((known) => known.id === id),
+    )
+    .map(({ name, ownerId, firstId }) => {
+      const isUpdate = before.routes.some((known) => (known.firstId ?? known.id) === firstId);
+      const sharer = memberOf(after, ownerId)?.displayName ?? 'A past member';
+      return `${sharer} ${isUpdate ? 'changed' : 'shared'} the route “${name}” in ${after.name}.`;
+    });
+
 /** What a rider should be told of a change, however long they were away while it happened. */
 export function scopeNews(before: Scope, after: Scope | undefined, riderId: string): string[] {
   if (before.type === 'event' && after?.type === 'event') {
     return [...eventNews(before, after, riderId), ...joinNotices(before, after, riderId)];
   }
+  if (before.type === 'group' && after?.type === 'group')
+    return routeNotices(before, after, riderId);
   const mattered = before.type === 'group' || ['scheduled', 'live'].includes(before.state);
   return !after && mattered ? [`You are no longer in ${before.name}.`] : [];
 }

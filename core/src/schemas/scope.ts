@@ -30,7 +30,12 @@ export const membershipSchema = z.object({
 /** A scope's own copy of a route, without its line. A changed route is a new copy with a new id. */
 export const sharedRouteSchema = routeFields
   .pick({ id: true, ownerId: true, name: true, color: true, distanceM: true, ascentM: true })
-  .extend({ thumbnail: z.string(), sharedAt: instantSchema });
+  .extend({
+    thumbnail: z.string(),
+    sharedAt: instantSchema,
+    /** Of a group's route that was shared again: the id of its first copy. */
+    firstId: idSchema.optional(),
+  });
 
 const scopeFields = z.object({
   id: idSchema,

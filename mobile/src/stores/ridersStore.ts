@@ -1,14 +1,14 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isActive, type Scopes } from '@dustline/core/live/scopes';
+import type { ReplacedRoutes } from '@dustline/core/live/sharedRoutes';
 import type { Scope } from '@dustline/core/schemas/scope';
 
 interface RidersState {
   scopes: Scopes;
   /** False until the server has answered once on this phone. */
   loaded: boolean;
-  /** The id of the event that each replaced route belonged to, by the route's id. */
-  replacedRoutes?: Record<string, string>;
+  replacedRoutes?: ReplacedRoutes;
 }
 
 export const useRidersStore = create<RidersState>(() => ({ scopes: {}, loaded: false }));

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { successorOf } from '@dustline/core/live/sharedRoutes';
 import type { Route } from '@dustline/core/schemas/route';
 import { loadSharedRoute } from '../../services/live/sharedRoutes.service';
 import { useRidersStore } from '../../stores/ridersStore';
@@ -10,19 +12,20 @@ interface NewRouteBannerProps {
   onSwitch: (route: Route) => Promise<void>;
 }
 
-/** Offers an event's present route in place of one that its organizer has replaced. */
+/** Offers a group's or an event's present route in place of one that was replaced. */
 export function NewRouteBanner({ routeId, onSwitch }: NewRouteBannerProps): ReactElement | null {
-  const event = useRidersStore(({ scopes, replacedRoutes }) =>
-    routeId && replacedRoutes ? scopes[replacedRoutes[routeId]] : undefined,
-  );
-  const newId = event?.type === 'event' && event.state !== 'ended' && event.routeId;
-  if (!newId) return null;
+  const next = useRidersStore(useShallow((state) => successorOf(routeId ?? '', state)));
+  if (!next || (next.scope.type === 'event' && next.scope.state === 'ended')) return null;
   const onPress = (): Promise<void> =>
-    loadSharedRoute(event.id, newId).then(onSwitch).catch(showFailure);
+    loadSharedRoute(next.scope.id, next.route.id).then(onSwitch).catch(showFailure);
   return (
     <Banner
       tone="warning"
-      text="This event has a new route."
+      text={
+        next.scope.type === 'event'
+          ? 'This event has a new route.'
+          : 'This shared route has changed.'
+      }
       action={{ label: 'Switch', onPress }}
     />
   );

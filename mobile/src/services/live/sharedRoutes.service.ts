@@ -1,6 +1,6 @@
 import { scopesApi } from '@dustline/core/api/scopes';
+import { routeCopies, successorOf } from '@dustline/core/live/sharedRoutes';
 import type { Route } from '@dustline/core/schemas/route';
-import type { Scope } from '@dustline/core/schemas/scope';
 import { phone } from '../../platform/phone';
 import { useRidersStore } from '../../stores/ridersStore';
 import { api } from '../api.service';
@@ -41,21 +41,42 @@ export async function loadSharedRoute(
   return route;
 }
 
-const routeIdsOf = (scope: Scope): (string | null)[] =>
-  scope.type === 'event' ? [scope.routeId] : scope.routes.map(({ id }) => id);
+export const readKeptRoute = (routeId: string): Promise<Route | undefined> =>
+  readOnce(riderPath(`${FOLDER}/${routeId}`));
 
-/** Fetches each event's route while there is signal, and removes the routes no longer shared. */
-export async function keepSharedRoutes(signal: AbortSignal): Promise<void> {
-  const { files } = phone();
-  const folder = riderPath(FOLDER);
-  const held = (await files.list(folder)).map(({ name }) => name);
+const keptIds = async (folder: string): Promise<string[]> =>
+  (await phone().files.list(folder)).map(({ name }) => name);
+
+/** What the phone still has of a route whose new copy has yet to arrive. */
+export async function readEarlierCopy(routeId: string): Promise<Route | undefined> {
+  const earlierId = (await keptIds(riderPath(FOLDER))).find(
+    (id) => successorOf(id, useRidersStore.getState())?.route.id === routeId,
+  );
+  return earlierId ? readKeptRoute(earlierId) : undefined;
+}
+
+/** A copy that was replaced stays until the new one is on the phone. */
+async function removeUnshared(folder: string, signal: AbortSignal): Promise<void> {
+  const kept = await keptIds(folder);
   if (signal.aborted) return;
-  const scopes = Object.values(useRidersStore.getState().scopes);
-  const shared = scopes.flatMap(routeIdsOf);
-  for (const id of held) if (!shared.includes(id)) await files.remove(`${folder}/${id}`);
-  for (const scope of scopes) {
-    if (scope.type !== 'event' || scope.state === 'ended' || !scope.routeId) continue;
-    if (signal.aborted || held.includes(scope.routeId)) continue;
-    await loadSharedRoute(scope.id, scope.routeId, signal);
+  const riders = useRidersStore.getState();
+  const shared = routeCopies(riders.scopes).map(({ route }) => route.id);
+  for (const id of kept.filter((one) => !shared.includes(one))) {
+    const next = successorOf(id, riders);
+    if (!next || kept.includes(next.route.id)) await phone().files.remove(`${folder}/${id}`);
   }
+}
+
+/** Fetches the routes of groups and events while there is signal. One failure holds up no other. */
+export async function keepSharedRoutes(signal: AbortSignal): Promise<void> {
+  const folder = riderPath(FOLDER);
+  const kept = await keptIds(folder);
+  const failures: unknown[] = [];
+  for (const { scope, route } of routeCopies(useRidersStore.getState().scopes)) {
+    const isOver = scope.type === 'event' && scope.state === 'ended';
+    if (signal.aborted || isOver || kept.includes(route.id)) continue;
+    await loadSharedRoute(scope.id, route.id, signal).catch((error) => failures.push(error));
+  }
+  await removeUnshared(folder, signal);
+  if (failures.length > 0) throw failures[0];
 }

@@ -1,9 +1,11 @@
+import { successorOf } from '@dustline/core/live/sharedRoutes';
 import { hasSpine } from '@dustline/core/offline/spine';
 import type { Route } from '@dustline/core/schemas/route';
 import { useLibraryStore } from '../../stores/libraryStore';
 import { usePackStore, type Pack } from '../../stores/packStore';
 import { useRidersStore } from '../../stores/ridersStore';
 import { loadRoute } from '../library/library.service';
+import { readKeptRoute } from '../live/sharedRoutes.service';
 import { changePack, packSpine } from './packList.service';
 
 export const labelOf = ({ id, name, color, updatedAt }: Route): Pack['route'] => ({
@@ -24,10 +26,16 @@ function eventNews({ route, eventId }: Pack): Partial<Pack> | undefined {
   return undefined;
 }
 
-async function libraryNews(pack: Pack): Promise<Partial<Pack> | undefined> {
-  const listed = useLibraryStore.getState().routes.find(({ id }) => id === pack.route.id);
-  if (!listed || listed.updatedAt === pack.route.updatedAt) return undefined;
-  const route = await loadRoute(listed.id);
+/** The rider's own route after an edit, or a group's once its new copy is on the phone. */
+async function laterRoute({ id, updatedAt }: Pack['route']): Promise<Route | undefined> {
+  const next = successorOf(id, useRidersStore.getState());
+  if (next) return readKeptRoute(next.route.id);
+  const listed = useLibraryStore.getState().routes.find((route) => route.id === id);
+  return listed && listed.updatedAt !== updatedAt ? loadRoute(id) : undefined;
+}
+
+async function routeNews(pack: Pack): Promise<Partial<Pack> | undefined> {
+  const route = await laterRoute(pack.route);
   if (!route) return undefined;
   const routeChanged = !hasSpine(route.geometry, packSpine(pack));
   return { route: labelOf(route), routeChanged };
@@ -36,7 +44,7 @@ async function libraryNews(pack: Pack): Promise<Partial<Pack> | undefined> {
 /** Keeps each pack's name in step with its route, and notes when the line has left the pack's. */
 export async function followRoutes(): Promise<void> {
   for (const pack of usePackStore.getState().packs) {
-    const news = eventNews(pack) ?? (await libraryNews(pack));
+    const news = eventNews(pack) ?? (await routeNews(pack));
     if (news) await changePack(pack.id, news);
   }
 }

@@ -5,9 +5,9 @@ import {
   scopeNews,
   withMember,
   withoutScope,
-  withReplacedRoutes,
   type Scopes,
 } from '@dustline/core/live/scopes';
+import { withReplacedRoutes } from '@dustline/core/live/sharedRoutes';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { phone } from '../../platform/phone';
 import { useLiveStore } from '../../stores/liveStore';

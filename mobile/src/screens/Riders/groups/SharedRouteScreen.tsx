@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
@@ -7,8 +8,10 @@ import { Screen } from '../../../components/kit/Screen';
 import { RidePackCard } from '../../../components/offline/RidePackCard';
 import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
 import { RouteOverview } from '../../../components/route/RouteOverview';
+import { useLoaded } from '../../../hooks/useLoaded';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { startNavigation } from '../../../services/guidance/guidance.service';
+import { readEarlierCopy } from '../../../services/live/sharedRoutes.service';
 import { unshareRoute } from '../../../services/riders/scopeChanges.service';
 import { useScope } from '../../../stores/ridersStore';
 import { useRider } from '../../../stores/sessionStore';
@@ -25,7 +28,9 @@ export function SharedRouteScreen({
   const openCockpit = useCockpit();
   const riderId = useRider().id;
   const group = useScope(groupId);
-  const { value: route, ...load } = useSharedRoute(groupId, routeId);
+  const { value: latest, ...load } = useSharedRoute(groupId, routeId);
+  const earlier = useLoaded(routeId, () => readEarlierCopy(routeId)).value;
+  const route = latest ?? (load.error ? earlier : undefined);
   const shared = group?.type === 'group' && group.routes.find(({ id }) => id === routeId);
   if (!shared) return <GoneScreen title="Route" why="This route was replaced or removed" />;
 
@@ -52,6 +57,13 @@ export function SharedRouteScreen({
     >
       {route ? (
         <>
+          {!latest && (
+            <Banner
+              tone="warning"
+              text="This route has changed, and the new one did not load. This is your earlier copy."
+              action={{ label: 'Retry', onPress: load.retry }}
+            />
+          )}
           <RouteOverview route={route} />
           <FuelRangeCard route={route} />
           <RidePackCard route={route} />

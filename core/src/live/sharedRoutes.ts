@@ -1,0 +1,45 @@
+import type { Scope, SharedRoute } from '../schemas/scope';
+import type { Scopes } from './scopes';
+
+/** By the id of a copy that was replaced: its event's id, or in a group that of the route's first copy. */
+export type ReplacedRoutes = Record<string, string>;
+
+export interface RouteCopy {
+  scope: Scope;
+  route: SharedRoute;
+}
+
+/** The routes that these groups and events have now. */
+export const routeCopies = (scopes: Scopes): RouteCopy[] =>
+  Object.values(scopes).flatMap((scope) =>
+    (scope.type === 'group' ? scope.routes : [scope.route ?? []].flat()).map((route) => ({
+      scope,
+      route,
+    })),
+  );
+
+const originOf = ({ scope, route }: RouteCopy): string =>
+  scope.type === 'event' ? scope.id : (route.firstId ?? route.id);
+
+/** Adds the routes that have just been replaced, and drops those that no longer have a successor. */
+export function withReplacedRoutes(
+  before: Scopes,
+  after: Scopes,
+  known: ReplacedRoutes = {},
+): ReplacedRoutes {
+  const earlier = routeCopies(before).map((copy) => [copy.route.id, originOf(copy)]);
+  const latest = new Map(routeCopies(after).map((copy) => [originOf(copy), copy.route.id]));
+  return Object.fromEntries(
+    [...Object.entries(known), ...earlier].filter(
+      ([id, origin]) => (latest.get(origin) ?? id) !== id,
+    ),
+  );
+}
+
+export function successorOf(
+  routeId: string,
+  { scopes, replacedRoutes }: { scopes: Scopes; replacedRoutes?: ReplacedRoutes },
+): RouteCopy | undefined {
+  const origin = replacedRoutes?.[routeId];
+  return origin ? routeCopies(scopes).find((copy) => originOf(copy) === origin) : undefined;
+}
