@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { accountApi } from '@dustline/core/api/account';
 import { authApi } from '@dustline/core/api/auth';
+import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { MAX_SCOPES_PER_RIDER } from '@dustline/core/api/socket';
@@ -7,6 +9,7 @@ import { MINUTE_MS } from '@dustline/core/time';
 import {
   byId,
   connect,
+  eventPlan,
   groupOf,
   memberOf,
   quickMessage,
@@ -169,4 +172,37 @@ test("a rider's export holds their own doings and nobody else's position", async
     });
     expect(JSON.stringify(data)).not.toContain('"lat":12.345');
   }, 500);
+});
+
+test('creating a group or an event again makes no second one, and takes over nobody’s', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const group = { id: randomUUID(), name: 'Dust' };
+  const event = eventPlan({ id: randomUUID() });
+  await Promise.all(
+    [1, 2].flatMap(() => [
+      ana.call(groupsApi.create, { body: group }),
+      ana.call(eventsApi.create, { body: event }),
+    ]),
+  );
+  await expect(
+    ben.call(groupsApi.create, { body: { ...group, name: 'Mine' } }),
+  ).rejects.toMatchObject({ code: 'conflict' });
+  expect(await ana.call(scopesApi.mine)).toMatchObject({
+    groups: [group],
+    events: [{ name: event.name, riderCount: 1 }],
+  });
+});
+
+test('every blocked track waits for a rider who is away, and of other kinds the latest', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const group = await groupOf(ana, ben);
+  const link = await connect(server, ana);
+  const sent = ['regroup', 'track-blocked', 'track-blocked', 'regroup'].map((kind, i) =>
+    quickMessage(group, { kind, tappedAgoS: 900 - 200 * i }),
+  );
+  for (const message of [...sent, sent[1]]) link.send(message);
+  await link.settle();
+  expect((await connect(server, ben)).all('quick').map(({ message }) => message.id)).toEqual(
+    sent.slice(1).map(({ id }) => id),
+  );
 });

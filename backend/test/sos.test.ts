@@ -120,7 +120,7 @@ test('an open alert follows membership, survives its group, and goes with its se
   const [ana, ben, rescuer] = await signUpAll(server, 'Ana', 'Ben', 'Rescuer');
   const { id } = await raiseSos(ana);
   const group = await groupOf(ben, ana);
-  expect(await raiseSos(ana, { id })).toMatchObject({ receiverCount: 1 });
+  expect(await ana.call(sosApi.open)).toMatchObject([{ receiverCount: 1 }]);
 
   const [benLink, rescuerLink] = await Promise.all([
     connect(server, ben),
@@ -150,4 +150,36 @@ test('a rider who connects just as an alert is raised ends up holding it', async
     expect(held).toContain(id);
     link.socket.close();
   }
+});
+
+test('an owner or crew closes it for their own riders only, who then learn no more of it', async () => {
+  const [ana, olga, rita, ben] = await signUpAll(server, 'Ana', 'Olga', 'Rita', 'Ben');
+  await eventOf({ state: 'live' }, olga, ana, rita);
+  await groupOf(ben, ana);
+  const ritaLink = await connect(server, rita);
+  const { id } = await raiseSos(ana);
+  const closed = { state: 'resolved', resolvedByName: 'Olga', lat: null };
+  expect(await olga.call(sosApi.resolve, byId({ id }))).toMatchObject(closed);
+  await ritaLink.take('sos', { alert: closed });
+
+  expect(await raiseSos(ana, { id, lat: 7 })).toMatchObject({
+    state: 'active',
+    receiverCount: 1,
+    closedFor: ['Three passes'],
+  });
+  expect(await ben.call(sosApi.open)).toMatchObject([{ lat: 7, canResolve: true, closedFor: [] }]);
+  expect(await rita.call(sosApi.open)).toEqual([]);
+  expect(await olga.call(sosApi.resolve, byId({ id }))).toMatchObject(closed);
+  expect((await ritaLink.settle()).all('sos').map(({ alert }) => alert.lat)).not.toContain(7);
+
+  await ben.call(sosApi.resolve, byId({ id }));
+  expect(await ana.call(sosApi.open)).toEqual([]);
+});
+
+test('an open alert reaches an event as it goes live', async () => {
+  const [ana, olga] = await signUpAll(server, 'Ana', 'Olga');
+  const event = await eventOf({ state: 'scheduled' }, olga, ana);
+  const { id } = await raiseSos(ana);
+  await moveEvent(olga, event, 'live');
+  expect(await olga.call(sosApi.open)).toMatchObject([{ id }]);
 });

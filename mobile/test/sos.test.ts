@@ -1,4 +1,5 @@
 import { authApi } from '@dustline/core/api/auth';
+import { groupsApi } from '@dustline/core/api/groups';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { sosApi } from '@dustline/core/api/sos';
 import { deliveryOf } from '@dustline/core/live/sos';
@@ -113,7 +114,9 @@ test('one that found the disk full is written as soon as there is room', async (
 test('a hold is not lost in an alert that was resolved without the rider hearing', async () => {
   const { sender, mate, both } = await pair();
   await sender.sos.raiseSos();
-  await until(both, () => expect(sender.cases().map(deliveryOf)).toEqual(['delivered']));
+  await until(both, () =>
+    expect(sender.cases().map((sos) => deliveryOf(sos))).toEqual(['delivered']),
+  );
   sender.goOffline();
   await sender.rider.call(sosApi.resolve, byId(sender.cases()[0]));
   await until([mate], () => expect(mate.cases()).toEqual([]));
@@ -162,7 +165,9 @@ test('a rider on the way keeps a bearing with no signal, and follows a sender wh
 test('holding again is the same alert, unless it is much later', async () => {
   const { sender, mate, both } = await pair();
   await Promise.all([sender.sos.raiseSos(), sender.sos.raiseSos()]);
-  await until(both, () => expect(sender.cases().map(deliveryOf)).toEqual(['delivered']));
+  await until(both, () =>
+    expect(sender.cases().map((sos) => deliveryOf(sos))).toEqual(['delivered']),
+  );
   advanceClock(30 * MINUTE_MS);
   await sender.sos.raiseSos();
   await until(both, () => {
@@ -202,11 +207,15 @@ test('holding again after the event has ended leaves its riders their alert', as
   const event = await eventOf({ state: 'live' }, olga, biel);
   const [sender] = await phonesOf(biel);
   await sender.sos.raiseSos();
-  await until([sender], () => expect(sender.cases().map(deliveryOf)).toEqual(['on-server']));
+  await until([sender], () =>
+    expect(sender.cases().map((sos) => deliveryOf(sos))).toEqual(['on-server']),
+  );
   await moveEvent(olga, event, 'ended');
   advanceClock(30 * MINUTE_MS);
   await sender.sos.raiseSos();
-  await until([sender], () => expect(sender.cases().map(deliveryOf)).toContain('nobody'));
+  await until([sender], () =>
+    expect(sender.cases().map((sos) => deliveryOf(sos))).toContain('nobody'),
+  );
   expect(await olga.call(sosApi.open)).toHaveLength(1);
   await sender.sos.resolveSos(sender.cases()[1].id);
   await until([sender], async () => expect(await biel.call(sosApi.open)).toEqual([]));
@@ -248,4 +257,63 @@ test('the next rider on the phone finds nothing of the last', async () => {
   await mate.signIn(server, (await server.signUp('Carla')).user.email);
   await until(both, () => expect(mate.state('Live')).toEqual({ linked: true, positions: {} }));
   expect([mate.cases(), mate.state('Riders').scopes, mate.tracking]).toEqual([[], {}, false]);
+});
+
+test('one raised alone says so, goes to a group that is joined later, and leaves it with its rider', async () => {
+  const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+  const both = await phonesOf(anna, biel);
+  const [sender, mate] = both;
+  sender.goOffline();
+  await sender.sos.raiseSos();
+  expect(deliveryOf(sender.cases()[0], { isAlone: true })).toBe('nobody');
+  sender.network.setConnected(true);
+  await until(both, () => expect(sender.cases()[0].alert).toBeDefined());
+  const group = await groupOf(biel, anna);
+  await until(both, () => expect(deliveryOf(sender.cases()[0])).toBe('delivered'));
+
+  await anna.call(scopesApi.leave, byId(group));
+  advanceClock(MINUTE_MS);
+  await sender.fixAt(at(0, 700));
+  await until(both, () => {
+    expect(sender.cases()[0].alert).toMatchObject({ ...at(0, 700), receiverCount: 0 });
+    expect(mate.notices).toContain('SOS from Anna no longer reaches you.');
+  });
+  const kept = () => mate.app('sosStore').useSosStore.getState().cases;
+  await mate.tick();
+  expect(kept()).toMatchObject([{ place: undefined }]);
+  advanceClock(HOUR_MS);
+  await mate.tick();
+  expect(kept()).toEqual([]);
+});
+
+test('one whose phone is destroyed spares newcomers the siren, and lets sharing stop', async () => {
+  const [anna, biel, carla] = await signUpAll(server, 'Anna', 'Biel', 'Carla');
+  const { code } = await groupOf(biel, anna);
+  const both = await phonesOf(biel, carla);
+  const [owner, newcomer] = both;
+  const { id } = await raiseSos(anna);
+  await until(both, () => expect(owner.cases()).toHaveLength(1));
+  advanceClock(7 * HOUR_MS);
+  await carla.call(groupsApi.join, { body: { code } });
+  await until(both, () => expect(newcomer.cases()).toMatchObject([{ aside: true }]));
+  expect([newcomer.signalled('startAlarm'), owner.sharedNames()]).toEqual([[], []]);
+
+  newcomer.sos.putSosAway(id);
+  await owner.sos.acknowledgeSos(id);
+  await until(both, () =>
+    expect(newcomer.cases()).toMatchObject([{ putAway: true, alert: { state: 'acknowledged' } }]),
+  );
+  await owner.sos.resolveSos(id);
+  await until(both, () => expect(both.flatMap((phone) => phone.cases())).toEqual([]));
+});
+
+test('holding again calls back a crew that closed it', async () => {
+  const [anna, olga, biel] = await signUpAll(server, 'Anna', 'Olga', 'Biel');
+  await Promise.all([eventOf({ state: 'live' }, olga, anna), groupOf(biel, anna)]);
+  const [sender] = await phonesOf(anna);
+  await sender.sos.raiseSos();
+  await until([sender], () => olga.call(sosApi.resolve, byId(sender.cases()[0])));
+  await until([sender], () => expect(sender.notices.join()).toContain('closed for Three passes'));
+  await sender.sos.raiseSos();
+  await until([sender], async () => expect(await olga.call(sosApi.open)).toHaveLength(1));
 });

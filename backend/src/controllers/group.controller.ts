@@ -8,7 +8,7 @@ import { callerOf } from './scope.controller';
 
 export const groupController: Controllers<typeof groupsApi> = {
   create: async (context, { userId, body }) =>
-    readGroup(context.db, userId, await createGroup(context, userId, body.name)),
+    readGroup(context.db, userId, await createGroup(context, userId, body)),
   join: async (context, { userId, body }) =>
     readGroup(context.db, userId, await joinByCode(context, userId, 'group', body.code)),
   async rename(context, call) {

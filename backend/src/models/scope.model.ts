@@ -25,17 +25,17 @@ const HAS_OPEN_ALERT = `EXISTS (
   SELECT FROM sos_scopes JOIN sos_alerts ON sos_alerts.id = alert_id
   WHERE scope_id = scopes.id AND NOT resolved)`;
 
+/** False if there is one with this id already. */
 export async function insertScope(
   db: Queryable,
-  scope: Pick<ScopeRow, 'type' | 'name' | 'code' | 'ownerId' | 'state'>,
+  scope: Pick<ScopeRow, 'id' | 'type' | 'name' | 'code' | 'ownerId' | 'state'>,
   now: Date,
-): Promise<string> {
-  const [{ id }] = await db.rows<{ id: string }>(
-    `INSERT INTO scopes (type, name, code, owner_id, state, went_live, created_at)
-     VALUES ($1, $2, $3, $4, $5, $5 = 'live', $6) RETURNING id`,
-    [scope.type, scope.name, scope.code, scope.ownerId, scope.state, now],
-  );
-  return id;
+): Promise<boolean> {
+  return !!(await db.row(
+    `INSERT INTO scopes (id, type, name, code, owner_id, state, went_live, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $6 = 'live', $7) ON CONFLICT (id) DO NOTHING RETURNING id`,
+    [scope.id, scope.type, scope.name, scope.code, scope.ownerId, scope.state, now],
+  ));
 }
 
 /** Makes other changes to this scope wait for the transaction. An SOS to it does not wait. */

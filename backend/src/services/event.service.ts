@@ -21,6 +21,7 @@ import { foundScope } from './membership.service';
 import { endScope, lockAsOwner, unusedCode } from './scope.service';
 import { loadScopes } from './scopeView.service';
 import { replaceEventRoute, sharerOf } from './sharedRoute.service';
+import { passAlertsOn } from './sos.service';
 
 function refuseIfEnded({ state }: ScopeRow): void {
   if (state === 'ended') throw new Refusal('conflict', 'This event has ended.');
@@ -46,7 +47,7 @@ export async function createEvent(
   const { bulk, changes, now } = context;
   const { route, ...plan } = await bulk.run('eventPlan', json, sharerOf(context, userId));
   return changes.commit(async (tx) => {
-    const scopeId = await foundScope(tx, userId, { type: 'event', name: plan.name }, now());
+    const scopeId = await foundScope(tx, userId, { ...plan, type: 'event' }, now());
     await updateScope(tx, scopeId, plan);
     await replaceEventRoute(tx, scopeId, route);
     return scopeId;
@@ -96,6 +97,7 @@ export const setEventState = (
     if (state !== next) throw new Refusal('conflict', `This event can only become ${next} next.`);
     if (state === 'ended') return endScope(tx, event.id, 'finished', now());
     await advanceScope(tx, event.id, state, new Date(now()));
+    await passAlertsOn(tx, event.id, now());
     tx.announce({ kind: 'scope', scopeId: event.id });
   });
 

@@ -8,9 +8,9 @@ import { endScope, lockAsOwner, unusedCode } from './scope.service';
 export const createGroup = (
   { changes, now }: ServerContext,
   userId: string,
-  name: string,
+  group: { id?: string; name: string },
 ): Promise<string> =>
-  changes.commit((tx) => foundScope(tx, userId, { type: 'group', name }, now()));
+  changes.commit((tx) => foundScope(tx, userId, { ...group, type: 'group' }, now()));
 
 export const editGroup = (
   { changes }: ServerContext,

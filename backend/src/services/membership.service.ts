@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dustline/core/api/errors';
 import { MAX_SCOPES_PER_RIDER } from '@dustline/core/api/socket';
 import type { Membership, Role, Scope } from '@dustline/core/schemas/scope';
@@ -26,6 +27,7 @@ import {
 import { lockUser } from '../models/user.model';
 import { endScope, lockAsMember, lockAsOwner, unusedCode } from './scope.service';
 import { isOpenToAll, unknownScopeRefusal } from './scopeView.service';
+import { passAlertsOn, withdrawAlerts } from './sos.service';
 
 const MAX_MEMBERS = { group: 250, event: 2000 };
 const AFTER_REMOVAL = {
@@ -48,25 +50,32 @@ async function enrol(
   await insertMember(tx, { ...newcomer, role, sharing }, new Date(now));
   tx.announce({ kind: 'joined', ...newcomer });
   tx.announce({ kind: 'sos:open', userId: newcomer.userId });
+  await passAlertsOn(tx, newcomer.scopeId, now);
 }
 
-/** Creates a group, or the draft of an event, with its founder in it. */
+/** Creates a group, or the draft of an event, with its founder in it. A repeat finds the first. */
 export async function foundScope(
   tx: Announcer,
   userId: string,
-  { type, name }: Pick<Scope, 'type' | 'name'>,
+  { id = randomUUID(), type, name }: Pick<Scope, 'type' | 'name'> & { id?: string },
   now: number,
 ): Promise<string> {
   await lockUser(tx, userId);
   const isGroup = type === 'group';
-  const scopeId = await insertScope(
-    tx,
-    { type, name, code: await unusedCode(tx), ownerId: userId, state: isGroup ? 'live' : 'draft' },
-    new Date(now),
-  );
-  const role = isGroup ? 'member' : 'organizer';
-  await enrol(tx, { scopeId, userId }, { role, sharing: isGroup }, now);
-  return scopeId;
+  const state = isGroup ? 'live' : 'draft';
+  const code = await unusedCode(tx);
+  if (await insertScope(tx, { id, type, name, code, ownerId: userId, state }, new Date(now))) {
+    const role = isGroup ? 'member' : 'organizer';
+    await enrol(tx, { scopeId: id, userId }, { role, sharing: isGroup }, now);
+    return id;
+  }
+  const first = await lockScope(tx, id);
+  if (first?.ownerId !== userId || first.type !== type || first.state !== state) {
+    throw new Refusal('conflict', `This ${type} has been created already.`);
+  }
+  await updateScope(tx, id, { name });
+  tx.announce({ kind: 'scope', scopeId: id });
+  return id;
 }
 
 function join(
@@ -140,7 +149,7 @@ export async function dropMember(
 ): Promise<void> {
   await deleteMember(tx, { scopeId, userId });
   tx.announce({ kind: 'member', scopeId, userId });
-  tx.announce({ kind: 'sos:open', userId });
+  await withdrawAlerts(tx, { scopeId, userId });
   if (type !== 'group' || ownerId !== userId) return;
   const [heir] = await findMembers(tx, [scopeId]);
   if (!heir) return endScope(tx, scopeId, null, now);

@@ -10,6 +10,8 @@ export const EVENTS_PAGE_SIZE = 50;
 const startSchema = instantSchema.regex(/^2\d{3}/, 'Check the year');
 
 const eventPlanSchema = z.object({
+  /** Chosen by the phone, so that a repeat makes no second draft. */
+  id: idSchema.optional(),
   name: scopeNameSchema,
   /** The event keeps its own copy. */
   route: routeSchema,
@@ -53,7 +55,7 @@ export const eventsApi = {
     path: '/events/:id',
     largeBody: true,
     params: idParams,
-    body: eventPlanSchema.partial(),
+    body: eventPlanSchema.omit({ id: true }).partial(),
     response: eventSchema,
   },
   /** One step forward. Repeating the present state succeeds. */

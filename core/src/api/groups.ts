@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams } from '../schemas/common';
+import { idParams, idSchema } from '../schemas/common';
 import { routeSchema } from '../schemas/route';
 import { groupSchema, scopeNameSchema } from '../schemas/scope';
 import type { Endpoint } from './endpoint';
@@ -8,8 +8,13 @@ import { joinBody, sharedRouteParams } from './scopes';
 const named = z.object({ name: scopeNameSchema });
 
 export const groupsApi = {
-  /** Creating and joining switch the rider's sharing on. Joining again changes nothing. */
-  create: { method: 'post', path: '/groups', body: named, response: groupSchema },
+  /** Creating and joining switch the rider's sharing on. Joining again, or creating again with one `id`, is safe. */
+  create: {
+    method: 'post',
+    path: '/groups',
+    body: named.extend({ id: idSchema.optional() }),
+    response: groupSchema,
+  },
   join: {
     method: 'post',
     path: '/groups/join',

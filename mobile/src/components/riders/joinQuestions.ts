@@ -1,6 +1,7 @@
 import { scopeNameSchema, type Scope } from '@dustline/core/schemas/scope';
 import { pastedCodeSchema, type Invitation } from '@dustline/core/text/invitation';
 import { createGroup, joinByCode } from '../../services/riders/scopeChanges.service';
+import { newId } from '../../utils/ids';
 import { ask } from '../kit/prompts';
 import type { OpenScope } from './useOpenScope';
 
@@ -10,14 +11,16 @@ const WHAT_IS_SHARED = {
     'If the event is live, its riders will see where you are. If not, you are asked when it starts.',
 };
 
-export const askToCreateGroup = (open: OpenScope): Promise<boolean> =>
-  ask({
+export function askToCreateGroup(open: OpenScope): Promise<boolean> {
+  const id = newId();
+  return ask({
     title: 'Create group',
     message: WHAT_IS_SHARED.group,
     confirmLabel: 'Create',
     field: { label: 'Group name', schema: scopeNameSchema },
-    onConfirm: (name) => createGroup(name).then(open),
+    onConfirm: (name) => createGroup(id, name).then(open),
   });
+}
 
 export const askForCode = (type: Scope['type'], open: OpenScope): Promise<boolean> =>
   ask({

@@ -41,8 +41,9 @@ export async function removeMember(id: string, userId: string): Promise<void> {
 export const replaceCode = ({ id, type }: Scope): Promise<Scope> =>
   keep(api((type === 'group' ? groupsApi : eventsApi).replaceCode, { params: { id } }));
 
-export const createGroup = (name: string): Promise<Scope> =>
-  enter(api(groupsApi.create, { body: { name } }));
+/** Each try from one form gives the same id, so that a lost answer makes no second group. */
+export const createGroup = (id: string, name: string): Promise<Scope> =>
+  enter(api(groupsApi.create, { body: { id, name } }));
 
 export const renameGroup = (id: string, name: string): Promise<Scope> =>
   keep(api(groupsApi.rename, { params: { id }, body: { name } }));
@@ -61,7 +62,7 @@ export async function deleteGroup(id: string): Promise<void> {
 export const joinEvent = (id: string): Promise<Scope> =>
   enter(api(eventsApi.join, { params: { id } }));
 
-export const createEvent = (body: EventPlan): Promise<Scope> =>
+export const createEvent = (body: Required<EventPlan>): Promise<Scope> =>
   keep(api(eventsApi.create, { body }, { gzip: true }));
 
 export const editEvent = (id: string, body: Partial<EventPlan>): Promise<Scope> =>

@@ -16,6 +16,7 @@ import { showInvite } from '../../../components/riders/InviteDialog';
 import { formatStart } from '../../../components/riders/wording';
 import { RouteOverview } from '../../../components/route/RouteOverview';
 import { SharingSwitch } from '../../../components/live/SharingSwitch';
+import { PutAwayAlerts } from '../../../components/live/OpenAlerts';
 import { SosReachNotice } from '../../../components/live/SosReachNotice';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { api } from '../../../services/api.service';
@@ -78,6 +79,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
         <Banner text="This event ended when its organizer left Dustline." />
       )}
       {role && <SharingSwitch scope={event} />}
+      {role && <PutAwayAlerts scope={event} />}
       {role && <SosReachNotice scope={event} />}
       {role && role !== 'member' && state === 'live' && <CrewBoardRow event={event} />}
       {role && route && !isOver && <RidePackCard route={route} />}

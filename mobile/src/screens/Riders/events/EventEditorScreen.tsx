@@ -23,6 +23,7 @@ import { loadRoute } from '../../../services/library/library.service';
 import { createEvent } from '../../../services/riders/scopeChanges.service';
 import { useScope } from '../../../stores/ridersStore';
 import { useUnits } from '../../../stores/sessionStore';
+import { newId } from '../../../utils/ids';
 import { RoutePicker } from '../shared/RoutePicker';
 import { GoneScreen } from '../shared/states';
 import { useSharedRoute } from '../shared/useSharedRoute';
@@ -68,6 +69,7 @@ export function EventEditorScreen({
   const event = scope?.type === 'event' ? scope : undefined;
   const eventRoute = useSharedRoute(eventId, event?.routeId ?? null).value;
   const [edits, setEdits] = useState<Partial<EventForm>>({});
+  const [draftId] = useState(newId);
   const [submitted, setSubmitted] = useState(false);
   const [picking, setPicking] = useState<'route' | 'meeting'>();
   const picked = useOutline(edits.route);
@@ -95,6 +97,7 @@ export function EventEditorScreen({
     } else if (route && meeting) {
       const where = { meetLat: meeting.lat, meetLon: meeting.lon };
       const { id } = await createEvent({
+        id: draftId,
         name,
         route,
         listed,

@@ -22,14 +22,14 @@ const askToRename = ({ id, name }: Group): Promise<boolean> =>
 
 function askToLeave({ id, name, members, ownerId }: Group, isOwner: boolean): Promise<boolean> {
   const heir = members.find(({ userId }) => userId !== ownerId);
+  const parting =
+    'You stop seeing each other, and your SOS no longer reaches them, even one that is open.';
   const handover = heir
-    ? `${heir.displayName} becomes its owner.`
+    ? `${parting} ${heir.displayName} becomes its owner.`
     : 'You are its last member, so it is deleted.';
   return ask({
     title: `Leave ${name}?`,
-    message: isOwner
-      ? handover
-      : 'You stop seeing each other, and your SOS no longer reaches them.',
+    message: isOwner ? handover : parting,
     confirmLabel: 'Leave',
     danger: true,
     onConfirm: () => leaveScope(id),
@@ -39,7 +39,8 @@ function askToLeave({ id, name, members, ownerId }: Group, isOwner: boolean): Pr
 const askToDelete = ({ id, name }: Group): Promise<boolean> =>
   ask({
     title: `Delete ${name}?`,
-    message: 'Its members stop seeing each other at once, and lose its shared routes.',
+    message:
+      'Its members stop seeing each other at once, and lose its shared routes. An open SOS stays with them until it is closed.',
     confirmLabel: 'Delete',
     danger: true,
     onConfirm: () => deleteGroup(id),
