@@ -184,6 +184,23 @@ describe('leaving the line', () => {
     expect(worst(states.map(({ progressM }) => progressM))).toBeCloseTo(2200, -1);
   });
 
+  it('moves to a homeward street nearby only after a long ride down it, and notes the skip', () => {
+    const course = courseOf(path([0, 0], [0, 9000], [200, 9000], [200, 0]));
+    const after = (northM) =>
+      ride(course, along(path([0, 0], [0, 3000], [200, 3000], [200, northM]))).state;
+    expect(after(2200)).toMatchObject({ status: 'off-route', progressM: expect.closeTo(3000, -2) });
+    expect(after(1200)).toMatchObject({
+      status: 'on-route',
+      skip: { fromM: expect.closeTo(3000, -2) },
+    });
+  });
+
+  it('does not arrive by a wrong turn past the finish in mid-ride', () => {
+    const line = path([0, 0], [0, 5000], [2000, 5000], [2000, 2000], [200, 2000]);
+    const spots = along(path([0, 0], [0, 2000], [200, 2000], [200, 1800]));
+    expect(ride(courseOf(line), spots).kinds).toEqual(['off-route']);
+  });
+
   it('picks up after a tunnel', () => {
     for (const seed of SEEDS) {
       const [mouth, ...beyond] = along(outAndBack, { fromM: 4500, toM: 5200 });

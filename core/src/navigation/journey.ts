@@ -7,7 +7,6 @@ import {
   BACK_ON_LINE_M,
   isOnLine,
   isUsable,
-  LONG_SKIP_M,
   navigate,
   NAVIGATOR_START,
   resumeAt,
@@ -17,6 +16,7 @@ import {
   type NavigatorEvent,
 } from './navigator';
 import { ON_LINE_M } from './placement';
+import { LONG_SKIP_M } from './skips';
 import { joinPlace, lastJoinM, mergedAtM, wayBackAt } from './wayBack';
 
 export const REACHED_M = 30;

@@ -5,8 +5,7 @@ import { dueCalls, type Call, type Called } from './calls';
 import type { Course } from './course';
 import { canReach } from './guess';
 import { AT_REST, isMoving, trackMotion, type Motion } from './motion';
-import { isSameStretch, oppositePasses, ownPasses, type LeftAt } from './ownPass';
-import type { PassFinder } from './passes';
+import { isSameStretch, ownPasses } from './ownPass';
 import {
   isLoop,
   locate,
@@ -18,6 +17,15 @@ import {
   UNPLACED,
   type Placement,
 } from './placement';
+import {
+  intendedM,
+  leftAtOf,
+  LONG_SKIP_M,
+  otherPassProofM,
+  skipInForce,
+  skipTo,
+  type Progress,
+} from './skips';
 import { PLANNED_PACE, trackPace, type Pace } from './timetable';
 
 // Leaving takes 50 m and coming back takes 30, each for several fixes, so that nothing flaps.
@@ -30,12 +38,6 @@ const AT_TURN_M = 5;
 const STOPPED_MPS = 0.5;
 // Progress that outruns the rider's own movement by this much was a leap, and was not ridden.
 const LEAP_M = 150;
-/** A rider is told when guidance passes over this much of the line. */
-export const LONG_SKIP_M = 1000;
-// A wrong turn may lead onto another pass, so only riding this far along it shows intent.
-const OTHER_PASS_PROOF_M = 500;
-const TURNED_HOME_M = 1500;
-const SKIP_UNDOABLE_M = 5000;
 // After this long with no fix, the rider may have ridden any part of the line.
 const LONG_UNSEEN_S = 60;
 
@@ -43,11 +45,9 @@ export type NavigatorEvent =
   Call | { kind: 'off-route' | 'back-on-route' | 'wrong-way' | 'arrived' };
 
 /** Plain JSON, so that it can be stored and a ride taken up again on the right pass. */
-export interface NavigatorState {
+export interface NavigatorState extends Progress {
   /** `approaching` lasts until the rider first reaches the line. */
   status: 'approaching' | 'on-route' | 'wrong-way' | 'off-route' | 'arrived';
-  /** How far along the line the rider is, or was before leaving it. */
-  progressM: number;
   /** The last fix that was good enough to use. */
   fix?: Fix;
   motion: Motion;
@@ -59,14 +59,10 @@ export interface NavigatorState {
   rejoining?: { placement: Placement; fromM: number; fixes: number };
   /** Ground lately lost by riding against the line. */
   backwardM: number;
-  /** How far a rider who is losing ground had come. */
-  turnedBackAtM?: number;
   riddenM: number;
   joinedAtM: number;
   pace: Pace;
   origin?: LatLon;
-  /** The long part that was last passed over, for as long as the rider may want it back. */
-  skip?: { fromM: number; toM: number; told?: boolean };
 }
 
 /** A course, and a rider's place on it. */
@@ -105,26 +101,12 @@ export const withCallsForgotten = (state: NavigatorState): NavigatorState => ({
   called: {},
 });
 
-export const leftAtOf = ({ progressM, skip }: NavigatorState): LeftAt =>
-  skip ? [progressM, skip.fromM] : [progressM];
-
 /** A latecomer's first fixes may have been put on the wrong pass. */
 const hasOwnPass = ({ status, riddenM, joinedAtM }: NavigatorState): boolean =>
   status !== 'approaching' && (riddenM >= LEAP_M || joinedAtM <= START_ZONE_M);
 
 const outrunsRider = (stepM: number, last: Fix, fix: Fix): boolean =>
   Math.abs(stepM) > LEAP_M + (canReach(last, fix) ? 2 * distanceM(last, fix) : 0);
-
-function skipAt(state: NavigatorState, atM: number, wasRidden: boolean): NavigatorState['skip'] {
-  const { skip, progressM } = state;
-  if (!wasRidden && hasOwnPass(state) && atM - progressM >= LONG_SKIP_M) {
-    // What was ridden before turning back has not been missed.
-    const fromM = Math.max(progressM, Math.min(state.turnedBackAtM ?? 0, atM - LONG_SKIP_M));
-    return { fromM, toM: atM };
-  }
-  const isInForce = skip && atM > (skip.fromM + skip.toM) / 2 && atM < skip.toM + SKIP_UNDOABLE_M;
-  return isInForce ? skip : undefined;
-}
 
 /** Holds the rider's place while they are led elsewhere. */
 export const suspended = (state: NavigatorState): NavigatorState =>
@@ -142,7 +124,7 @@ export const resumeAt = (state: NavigatorState, atM: number, fix: Fix): Navigato
   // What lies ahead is called afresh, but not the hill that the rider is still on.
   called: Object.fromEntries(Object.entries(state.called).filter(([, signM]) => signM <= atM)),
   joinedAtM: state.status === 'approaching' ? atM : state.joinedAtM,
-  skip: skipAt(state, atM, false),
+  skip: (hasOwnPass(state) && skipTo(state, atM)) || skipInForce(state, atM),
   rejoining: undefined,
   strayFixes: 0,
   backwardM: 0,
@@ -171,29 +153,11 @@ function rejoin({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorS
   const isFollowing =
     Math.abs(atM - fromM) >= BACK_ON_LINE_M || Math.abs(atM - state.progressM) <= LEAP_M;
   const isConvincing = isOtherPass
-    ? atM > state.progressM && atM - fromM >= OTHER_PASS_PROOF_M
+    ? atM > state.progressM && atM - fromM >= otherPassProofM(finder, state, fix)
     : fixes + 1 >= (isFollowing ? CONVINCING_FIXES : PARKED_FIXES);
   return isConvincing && placement.strays === 0
     ? { ...resumeAt(state, atM, fix), placement }
     : { ...state, rejoining: { placement, fromM, fixes: fixes + 1 } };
-}
-
-/**
- * Where a rider who is going the wrong way means to be. Turning round after a skip takes it back
- * at once. Turning for home takes longer to believe, the more that it leaves out.
- */
-function intendedM(finder: PassFinder, state: NavigatorState, atM: number): number | undefined {
-  const { skip, turnedBackAtM = atM } = state;
-  const opposite = oppositePasses(finder, atM);
-  const earlier = skip && opposite.findLast((pass) => pass.atM < (skip.fromM + skip.toM) / 2);
-  if (earlier) return earlier.atM;
-  const later = opposite.find((pass) => pass.atM > turnedBackAtM);
-  if (!later) return undefined;
-  const lostM = turnedBackAtM - atM;
-  const missedM = later.atM - turnedBackAtM - lostM;
-  return lostM >= Math.min(TURNED_HOME_M, Math.max(2 * WRONG_WAY_M, missedM))
-    ? later.atM
-    : undefined;
 }
 
 function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix): NavigatorState {
@@ -228,7 +192,7 @@ function follow({ finder, timetable }: Course, state: NavigatorState, fix: Fix):
     strayFixes: 0,
     backwardM,
     turnedBackAtM: backwardM > 0 ? (state.turnedBackAtM ?? state.progressM) : undefined,
-    skip: skipAt(state, atM, !isLeap || wasUnseen),
+    skip: skipInForce(state, atM),
     joinedAtM: isLeap && state.riddenM < LEAP_M ? atM : state.joinedAtM,
     riddenM: Math.max(0, state.riddenM + (isLeap ? 0 : stepM)),
     pace:

@@ -7,7 +7,7 @@ const WINDING = 2;
 const WINDING_SLACK_M = 500;
 /** Passes this close together are on one road. */
 export const SAME_ROAD_M = 20;
-const SAME_PLACE_M = 150;
+export const SAME_PLACE_M = 150;
 const RIDDEN_SLACK_M = 300;
 /** A rider who is this much nearer to another part of the line has gone there on purpose. */
 const USUAL_LOYALTY_M = 3000;

@@ -1,9 +1,10 @@
 import { distanceM, type LatLon, type LinePoint } from '../geo/point';
 import { indexBeyond, type Course } from './course';
 import type { RoutePlace } from './destination';
-import { BACK_ON_LINE_M, leftAtOf, type Following } from './navigator';
+import { BACK_ON_LINE_M, type Following } from './navigator';
 import { ownPass, SAME_ROAD_M } from './ownPass';
 import { PassFinder, type Pass } from './passes';
+import { leftAtOf } from './skips';
 
 // A way back runs on along the route for this far, so that it holds the turn onto it.
 const LEAD_IN_M = 150;

@@ -12,9 +12,9 @@ export const ALERT_PRIORITY = [
   'fuel',
   'guidance',
   'message',
-  'gps',
   'surface',
   'progress',
+  'gps',
   'recording',
 ] as const;
 

@@ -120,12 +120,11 @@ export const announceProgress = (title: string): void =>
   raiseAlert({ kind: 'progress', title, speech: title, expiresAt: Date.now() + NOTICE_MS });
 
 /** Tells of a change in where the rider is being led that they did not ask for. */
-export const announceChange = (title: string, detail?: string): void =>
+export const announceChange = (words: Pick<RideAlert, 'title' | 'detail' | 'speech'>): void =>
   raiseAlert({
     kind: 'guidance',
-    title,
-    detail,
-    speech: detail ? `${title}. ${detail}` : title,
+    speech: `${words.title}. ${words.detail}`,
+    ...words,
     expiresAt: Date.now() + 2 * NOTICE_MS,
   });
 
@@ -150,7 +149,11 @@ export function announce(journey: Journey, instruction: Instruction, events: Jou
   const skip = events.find((event) => event.kind === 'skipped');
   const notice = events.flatMap((event) => progressNotice(event, journey) ?? []).at(-1);
   if (skip) {
-    announceChange(`Skipped ${spokenDistance(skip.lengthM, currentRider().units)} of the route`);
+    const { units } = currentRider();
+    announceChange({
+      title: `Skipped ${formatDistance(skip.lengthM, units)}`,
+      speech: `Skipped ${spokenDistance(skip.lengthM, units)} of the route`,
+    });
   } else if (notice && !isAstray) announceProgress(notice);
 }
 

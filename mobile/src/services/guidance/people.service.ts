@@ -16,7 +16,7 @@ async function follow(person: Person, found: Whereabouts): Promise<void> {
   if ('endedBecause' in found) {
     const rest = dropPerson(journey, person);
     const changed = rest ? changeCourse(rest) : endNavigation();
-    announceChange(found.endedBecause, `Guidance to ${person.name} has ended`);
+    announceChange({ title: found.endedBecause, detail: `Guidance to ${person.name} has ended` });
     return changed;
   }
   const { lat, lon, lastKnown } = found;
