@@ -54,22 +54,24 @@ export function forProfile<Column extends Float32Array | Uint8Array>(
   return column.subarray(start, start + size) as Column;
 }
 
-/** Groups the edges that `isMember` accepts by whether they join up, ignoring one-ways and turns. */
-export function joinedEdges(links: Links, isMember: (edge: number) => boolean): number[][] {
-  const unvisited = new Uint8Array(links.arcHead.length / 2).map((_, edge) => +isMember(edge));
-  const groups: number[][] = [];
-  for (let seed = unvisited.indexOf(1); seed >= 0; seed = unvisited.indexOf(1, seed)) {
-    const group = [seed];
-    unvisited[seed] = 0;
-    for (const edge of group) {
-      for (const end of [2 * edge, 2 * edge + 1]) {
-        for (const arc of exitsOf(links, links.arcHead[end])) {
-          if (unvisited[arc >> 1]) group.push(arc >> 1);
-          unvisited[arc >> 1] = 0;
-        }
-      }
-    }
-    groups.push(group);
+/** Labels alike the nodes that the edges which `isMember` accepts join, with the lowest of them. */
+export function joinedNodes(links: Links, isMember: (edge: number) => boolean): Uint32Array {
+  const { arcHead, nodeFirstExit } = links;
+  const labels = new Uint32Array(nodeFirstExit.length - 1).map((_, node) => node);
+  const rootOf = (start: number): number => {
+    let node = start;
+    while (labels[node] !== node) node = labels[node] = labels[labels[node]];
+    return node;
+  };
+  for (let arc = 0; arc < arcHead.length; arc += 2) {
+    if (!isMember(arc >> 1)) continue;
+    const [head, tail] = [rootOf(arcHead[arc]), rootOf(arcHead[arc + 1])];
+    labels[Math.max(head, tail)] = Math.min(head, tail);
   }
-  return groups;
+  for (let node = 0; node < labels.length; node++) labels[node] = labels[labels[node]];
+  return labels;
 }
+
+/** Labels alike the nodes that open ways join, ignoring one-ways, barriers and turns. */
+export const islandsOf = (graph: Links & Pick<Columns, 'edgeFlags'>): Uint32Array =>
+  joinedNodes(graph, (edge) => !(graph.edgeFlags[edge] & FLAG.closed));

@@ -1,9 +1,9 @@
 import { Refusal } from '../api/errors';
 import { cumulativeM, pointAt } from '../geo/line';
 import { toLatLon, type LinePoint } from '../geo/point';
-import { classOf, exitsOf, hasFlag, linkNodes } from './arcs';
+import { classOf, exitsOf, forProfile, hasFlag, linkNodes } from './arcs';
 import { writeGraph, type Columns, type Graph } from './graph';
-import { measureLandmarks } from './landmarks';
+import { chooseLandmarks, measureLandmarks } from './landmarks';
 import { PROFILE_ORDER } from './profiles';
 import { chunksAround, indexEdges } from './snap';
 import { readText, TextTable } from './texts';
@@ -67,11 +67,18 @@ function renumbering(kept: number[]): (id: number) => number {
   return (id) => places.get(id) ?? -1;
 }
 
+/** Closes the gaps between labels, so that an extract's bytes do not change with roads far away. */
+function relabel(labels: Uint8Array | Uint32Array): void {
+  labels.set(labels.map(renumbering([...new Set(labels).add(0)].sort((a, b) => a - b))));
+}
+
 /** The part of a graph around a line, with the costs and turns that it has in the whole. */
 export function extractCorridor(graph: Graph, line: readonly LinePoint[]): ArrayBuffer {
   const edges = corridorEdges(graph, line);
-  const points = pickRuns(graph.edgeFirstPoint, edges);
-  if (points.items.length > MAX_POINTS) throw tooLarge();
+  const { edgeFirstPoint } = graph;
+  const pointsOf = (edge: number): number => edgeFirstPoint[edge + 1] - edgeFirstPoint[edge];
+  if (edges.reduce((sum, edge) => sum + pointsOf(edge), 0) > MAX_POINTS) throw tooLarge();
+  const points = pickRuns(edgeFirstPoint, edges);
 
   const arcs = edges.flatMap((edge) => [2 * edge, 2 * edge + 1]);
   const newArc = renumbering(arcs);
@@ -117,10 +124,12 @@ export function extractCorridor(graph: Graph, line: readonly LinePoint[]): Array
     turnState: pick(graph.turnState, turns.items).map(newState),
     turnCost: pick(graph.turnCost, turns.items),
   };
+  relabel(part.nodePocket);
+  for (const profile of PROFILE_ORDER) relabel(forProfile(part.edgeNetwork, profile));
   return writeGraph({
     ...part,
     ...indexEdges(part),
     ...texts.toColumns(),
-    landmarkCost: measureLandmarks(part, LANDMARKS),
+    landmarkCost: measureLandmarks(part, chooseLandmarks(part, LANDMARKS)),
   });
 }

@@ -1,10 +1,12 @@
 import Flatbush from 'flatbush';
+import { PROFILE_ORDER } from './profiles';
 
 const MAGIC = 0x44_4c_52_47;
 const FORMAT_VERSION = 1;
 
 /** Coordinates are stored as whole millionths of a degree. */
 export const UNITS_PER_DEGREE = 1e6;
+export const REGION_LANDMARKS = 16;
 
 /**
  * An edge runs between two nodes. Its arcs are its two directions: `2 * edge` forward, and
@@ -44,7 +46,7 @@ const COLUMNS = {
   stateFirstTurn: Uint32Array,
   turnState: Uint32Array,
   turnCost: Uint32Array,
-  /** For each profile, each node's cost to each landmark. */
+  /** For each profile, each row's cost to each landmark. In an extract, each node has a row. */
   landmarkCost: Float32Array,
   /** Names, numbers and notes. Text 0 is empty. */
   textFirstChar: Uint32Array,
@@ -58,9 +60,29 @@ const COLUMNS = {
 type ColumnName = keyof typeof COLUMNS;
 export type Columns = { [Name in ColumnName]: (typeof COLUMNS)[Name]['prototype'] };
 
-export interface Graph extends Columns {
-  chunks: Flatbush;
+/** A whole region's graph has more, to save memory and searching. An extract does without. */
+export interface RegionColumns extends Columns {
+  /** No open way leads from one island to another. */
+  nodeIsland: Uint32Array;
+  /** The nodes of a pocket share the row of its mouth. */
+  nodeLandmarkRow: Uint32Array;
+  /** For each profile, each node's cost from the mouth of its pocket. */
+  nodeDepthCost: Float32Array;
+  /** The same as plain riding times, for the quickest way. */
+  landmarkTimeS: Float32Array;
+  nodeDepthS: Float32Array;
 }
+
+export interface Graph extends RegionColumns {
+  chunks: Flatbush;
+  landmarkCount: number;
+}
+
+export const graphOf = (columns: RegionColumns): Graph => ({
+  ...columns,
+  chunks: Flatbush.from(columns.chunkTree.buffer, columns.chunkTree.byteOffset),
+  landmarkCount: REGION_LANDMARKS,
+});
 
 const COLUMN_NAMES = Object.keys(COLUMNS) as ColumnName[];
 const HEADER_WORDS = 2 + COLUMN_NAMES.length;
@@ -75,6 +97,7 @@ function columnOffsets(lengths: number[]): number[] {
   return offsets;
 }
 
+/** An extract as a phone stores it. */
 export function writeGraph(columns: Columns): ArrayBuffer {
   const lengths = COLUMN_NAMES.map((name) => columns[name].length);
   const offsets = columnOffsets(lengths);
@@ -86,7 +109,7 @@ export function writeGraph(columns: Columns): ArrayBuffer {
   return buffer;
 }
 
-/** Views a graph in place, without copying it. */
+/** Views an extract in place, without copying it. */
 export function readGraph(buffer: ArrayBufferLike): Graph {
   const header = new Uint32Array(buffer, 0, Math.min(HEADER_WORDS, buffer.byteLength >>> 2));
   const [magic, version, ...lengths] = Array.from(header);
@@ -103,5 +126,15 @@ export function readGraph(buffer: ArrayBufferLike): Graph {
       new COLUMNS[name](buffer as ArrayBuffer, offsets[i], lengths[i]),
     ]),
   ) as unknown as Columns;
-  return { ...columns, chunks: Flatbush.from(buffer, columns.chunkTree.byteOffset) };
+  const nodeCount = columns.nodeFlags.length;
+  const nodeDepthCost = new Float32Array(PROFILE_ORDER.length * nodeCount);
+  const graph = graphOf({
+    ...columns,
+    nodeIsland: new Uint32Array(nodeCount),
+    nodeLandmarkRow: new Uint32Array(nodeCount).map((_, node) => node),
+    nodeDepthCost,
+    landmarkTimeS: new Float32Array(),
+    nodeDepthS: new Float32Array(),
+  });
+  return { ...graph, landmarkCount: columns.landmarkCost.length / nodeDepthCost.length };
 }

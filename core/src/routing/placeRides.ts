@@ -120,7 +120,7 @@ export function* ridesToPlaces(graph: Graph, search: RideSearch): Generator<Arri
     const lengthM = edgeLengthM(graph, edge);
     const rate = hasFlag(graph, arc, FLAG.destination) ? DESTINATION_RATE : 1;
     const queueAt = (metres: number, entrance?: Entrance): void => {
-      const cost = start.cost + (metres > 0 ? (rate * edgeCost[edge] * metres) / lengthM : 0);
+      const cost = start.cost + (metres > 0 ? (rate * edgeCost(edge) * metres) / lengthM : 0);
       const rideM = start.rideM + metres + (entrance?.offsetM ?? 0);
       if (cost < Infinity) queue.push({ lineM: start.lineM, rideM, cost, arc, entrance }, cost);
     };

@@ -1,32 +1,42 @@
 import { remembered } from '../remembered';
 import type { RidingProfile } from '../schemas/route';
-import { edgeLengthM, forProfile } from './arcs';
+import { forProfile } from './arcs';
+import { edgeTimeS, profileCosts, type Costs, type EdgeCost } from './costs';
 import type { Graph } from './graph';
-import { ridingTimeS } from './guide';
+import { lowerBoundTo } from './landmarks';
 
-export interface Costs {
-  edgeCost: Float32Array;
-  /** No edge costs less than this share of its profile's cost, so that much of a bound holds. */
-  boundShare: number;
+const sharesOf = remembered<Graph, Partial<Record<RidingProfile, number>>>(() => ({}));
+
+/** An extract has no landmarks in riding time, so as much of the profile's bound is used as holds. */
+function scaledBound(
+  graph: Graph,
+  profile: RidingProfile,
+  edgeCost: EdgeCost,
+): Costs['lowerBoundTo'] {
+  return (end) => {
+    const share = (sharesOf(graph)[profile] ??= forProfile(graph.edgeCost, profile).reduce(
+      (least, usual, edge) => (edgeCost(edge) / usual < least ? edgeCost(edge) / usual : least),
+      1,
+    ));
+    const usualBound = profileCosts(graph, profile).lowerBoundTo(end);
+    return (node) => share * usualBound(node);
+  };
 }
 
 /**
  * For a rider in a hurry: ground that is too hard for the profile is still avoided, but dirt is
  * no longer sought, nor main roads and towns shunned.
  */
-function measureQuickest(graph: Graph, profile: RidingProfile): Costs {
-  const roadCost = forProfile(graph.edgeCost, 'road');
-  let boundShare = 1;
-  const edgeCost = forProfile(graph.edgeCost, profile).map((usual, edge) => {
-    const timeS = ridingTimeS(edgeLengthM(graph, edge), graph.edgeSpeedKmh[edge]);
-    const cost = Math.max(timeS, Math.min(usual, roadCost[edge]));
-    if (cost / usual < boundShare) boundShare = cost / usual;
-    return cost;
-  });
-  return { edgeCost, boundShare };
+export function quickestCosts(graph: Graph, profile: RidingProfile): Costs {
+  const [usual, road] = [forProfile(graph.edgeCost, profile), forProfile(graph.edgeCost, 'road')];
+  const timeS: EdgeCost = (edge) => edgeTimeS(graph, edge);
+  const edgeCost: EdgeCost = (edge) => Math.max(timeS(edge), Math.min(usual[edge], road[edge]));
+  const times = { edgeCost: timeS, table: graph.landmarkTimeS, nodeDepth: graph.nodeDepthS };
+  return {
+    edgeCost,
+    lowerBoundTo:
+      times.table.length > 0
+        ? (end) => lowerBoundTo(graph, times, end)
+        : scaledBound(graph, profile, edgeCost),
+  };
 }
-
-const costsOf = remembered<Graph, Partial<Record<RidingProfile, Costs>>>(() => ({}));
-
-export const quickestCosts = (graph: Graph, profile: RidingProfile): Costs =>
-  (costsOf(graph)[profile] ??= measureQuickest(graph, profile));

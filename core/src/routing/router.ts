@@ -11,6 +11,7 @@ import { toLatLon, type LatLon } from '../geo/point';
 import { MAX_LINE_POINTS } from '../schemas/common';
 import type { RidingProfile } from '../schemas/route';
 import { forProfile } from './arcs';
+import { profileCosts } from './costs';
 import { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { guideAlong } from './guide';
@@ -48,19 +49,11 @@ export class Router {
 
   leg({ from, to, profile, quickest }: LegRequest): Leg {
     const { graph, frontier } = this;
-    const { edgeCost, boundShare } = quickest
-      ? quickestCosts(graph, profile)
-      : { edgeCost: forProfile(graph.edgeCost, profile), boundShare: 1 };
+    const costs = (quickest ? quickestCosts : profileCosts)(graph, profile);
     const between = (start: Snap, end: Snap): Path | undefined =>
       isCutOff(graph, profile, start, end)
         ? undefined
-        : cheapestPath(
-            graph,
-            frontier,
-            edgeCost,
-            start,
-            placeGoal(graph, profile, end, boundShare),
-          );
+        : cheapestPath(graph, frontier, costs.edgeCost, start, placeGoal(graph, costs, end));
 
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
     const direct = between(this.nearestWay(from, profile), this.nearestWay(to, profile));

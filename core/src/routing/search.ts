@@ -1,8 +1,8 @@
 import type { RidingProfile } from '../schemas/route';
 import { edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
+import type { Costs, EdgeCost } from './costs';
 import type { Frontier } from './frontier';
 import type { Graph } from './graph';
-import { lowerBoundTo } from './landmarks';
 import { pathAlong, type Path } from './path';
 import { DESTINATION_COST, POCKET_COST } from './profiles';
 import { alongArcM, junctionOf, type Snap } from './snap';
@@ -10,6 +10,7 @@ import { FLAG } from './ways';
 
 // Landmark costs are rounded, so the search looks this far past its best find before it trusts it.
 const ROUNDING_COST = 0.5;
+const MAX_CUT_OFF_NODES = 5000;
 
 interface Goal {
   /** How far along an arc the goal lies, or -1 if it is not on it. */
@@ -18,12 +19,12 @@ interface Goal {
   leastCostAfter(arc: number): number;
 }
 
-export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap, boundShare = 1): Goal {
+export function placeGoal(graph: Graph, costs: Costs, end: Snap): Goal {
   const { arcHead, edgeFlags, nodePocket } = graph;
   const { destination } = FLAG;
   const junction = junctionOf(graph, end);
   const edge = junction < 0 ? end.edge : -1;
-  const lowerBound = lowerBoundTo(graph, profile, end);
+  const lowerBound = costs.lowerBoundTo(end);
   const entryCost = edge >= 0 && edgeFlags[edge] & destination ? DESTINATION_COST : 0;
   const endNodes = junction < 0 ? [arcHead[2 * edge], arcHead[2 * edge + 1]] : [junction];
   const pocket = Math.max(...endNodes.map((node) => nodePocket[node]));
@@ -35,7 +36,7 @@ export function placeGoal(graph: Graph, profile: RidingProfile, end: Snap, bound
       return arcHead[arc] === junction ? edgeLengthM(graph, arc >> 1) : -1;
     },
     leastCostAfter: (arc) =>
-      boundShare * lowerBound(arcHead[arc]) +
+      lowerBound(arcHead[arc]) +
       (edgeFlags[arc >> 1] & destination ? 0 : entryCost) +
       (nodePocket[arcHead[arc]] === pocket ? 0 : pocketCost),
   };
@@ -47,16 +48,20 @@ export const tarmacGoal = (graph: Graph): Goal => ({
 });
 
 /**
- * Whether walking back from `end` meets neither `start` nor the main network. That is soon told on
+ * Whether walking back from `end` meets neither `start` nor its network. That is soon told on
  * a scrap or an island, where a search would first ride every road of the region.
  */
 export function isCutOff(graph: Graph, profile: RidingProfile, start: Snap, end: Snap): boolean {
   const edgeCost = forProfile(graph.edgeCost, profile);
   const networks = forProfile(graph.edgeNetwork, profile);
-  const isReached = (edge: number): boolean => edge === start.edge || networks[edge] === 1;
+  const islandOf = ({ edge }: Snap): number => graph.nodeIsland[graph.arcHead[2 * edge]];
+  if (islandOf(start) !== islandOf(end)) return true;
+  const network = networks[start.edge] || 1;
+  const isReached = (edge: number): boolean => edge === start.edge || networks[edge] === network;
   if (isReached(end.edge)) return false;
   const nodes = new Set([graph.arcHead[2 * end.edge], graph.arcHead[2 * end.edge + 1]]);
   for (const node of nodes) {
+    if (nodes.size > MAX_CUT_OFF_NODES) return false;
     if (graph.nodeFlags[node] & FLAG.closed) continue;
     for (const arc of exitsOf(graph, node)) {
       if (isReached(arc >> 1)) return false;
@@ -73,8 +78,8 @@ interface Departure {
 }
 
 /** The ways to set out: along the edge in either direction, or from a junction by any exit. */
-function departuresFrom(graph: Graph, edgeCost: Float32Array, start: Snap): Departure[] {
-  const isRidden = (arc: number): boolean => isLawful(graph, arc) && edgeCost[arc >> 1] < Infinity;
+function departuresFrom(graph: Graph, edgeCost: EdgeCost, start: Snap): Departure[] {
+  const isRidden = (arc: number): boolean => isLawful(graph, arc) && edgeCost(arc >> 1) < Infinity;
   const isThrough = (arc: number): boolean => !hasFlag(graph, arc, FLAG.destination);
   const junction = junctionOf(graph, start);
   const exits = junction < 0 ? [] : exitsOf(graph, junction).filter(isRidden);
@@ -91,13 +96,13 @@ function departuresFrom(graph: Graph, edgeCost: Float32Array, start: Snap): Depa
 export function cheapestPath(
   graph: Graph,
   frontier: Frontier,
-  edgeCost: Float32Array,
+  edgeCost: EdgeCost,
   start: Snap,
   goal: Goal,
 ): Path | undefined {
   const { stateArc, stateFirstTurn, turnState, turnCost } = graph;
   const costOf = (arc: number, metres: number): number =>
-    (edgeCost[arc >> 1] * metres) / edgeLengthM(graph, arc >> 1);
+    (edgeCost(arc >> 1) * metres) / edgeLengthM(graph, arc >> 1);
   const departures = departuresFrom(graph, edgeCost, start);
   let best = { cost: Infinity, before: -1, arc: -1, atM: 0 };
 
@@ -116,12 +121,12 @@ export function cheapestPath(
       for (let state = fork, turn = choice; ; turn = stateFirstTurn[state]) {
         const next = turnState[turn];
         const arc = stateArc[next];
-        const atStart = frontier.costs[state] + turnCost[turn];
-        const atEnd = atStart + edgeCost[arc >> 1];
+        const atStart = frontier.costOf(state) + turnCost[turn];
+        const atEnd = atStart + edgeCost(arc >> 1);
         const goalM = goal.placeOn(arc);
         const atGoal = goalM < 0 ? Infinity : atStart + costOf(arc, goalM);
         if (atGoal < best.cost) best = { cost: atGoal, before: state, arc, atM: goalM };
-        if (!frontier.improves(next, atEnd)) break;
+        if (atEnd >= frontier.costOf(next)) break;
         if (stateFirstTurn[next + 1] - stateFirstTurn[next] !== 1) {
           frontier.enqueue(next, state, atEnd, atEnd + goal.leastCostAfter(arc));
           break;

@@ -24,33 +24,41 @@ export function indexEdges({
   Columns,
   'chunkEdge' | 'chunkPoint' | 'chunkTree'
 > {
-  const edges: number[] = [];
-  const points: number[] = [];
-  for (let edge = 0; edge < edgeFirstPoint.length - 1; edge++) {
-    for (let i = edgeFirstPoint[edge]; i < edgeFirstPoint[edge + 1] - 1; i += CHUNK_SEGMENTS) {
-      edges.push(edge);
-      points.push(i);
+  const edgeCount = edgeFirstPoint.length - 1;
+  let count = 0;
+  for (let edge = 0; edge < edgeCount; edge++)
+    count += Math.ceil((edgeFirstPoint[edge + 1] - edgeFirstPoint[edge] - 1) / CHUNK_SEGMENTS);
+  const [chunkEdge, chunkPoint] = [new Uint32Array(count), new Uint32Array(count)];
+  const tree = new Flatbush(Math.max(1, count), 16, Int32Array);
+  const { min, max } = Math;
+  for (let edge = 0; edge < edgeCount; edge++) {
+    const last = edgeFirstPoint[edge + 1] - 1;
+    for (let first = edgeFirstPoint[edge]; first < last; first += CHUNK_SEGMENTS) {
+      let [west, south] = [pointLon[first], pointLat[first]];
+      let [east, north] = [west, south];
+      for (let i = min(first + CHUNK_SEGMENTS, last); i > first; i--) {
+        west = min(west, pointLon[i]);
+        east = max(east, pointLon[i]);
+        south = min(south, pointLat[i]);
+        north = max(north, pointLat[i]);
+      }
+      const chunk = tree.add(west, south, east, north);
+      chunkEdge[chunk] = edge;
+      chunkPoint[chunk] = first;
     }
   }
-  const tree = new Flatbush(Math.max(1, edges.length), 16, Int32Array);
-  points.forEach((first, chunk) => {
-    const end = Math.min(first + CHUNK_SEGMENTS + 1, edgeFirstPoint[edges[chunk] + 1]);
-    const lats = pointLat.slice(first, end).sort();
-    const lons = pointLon.slice(first, end).sort();
-    tree.add(lons[0], lats[0], lons[lons.length - 1], lats[lats.length - 1]);
-  });
   // A Flatbush cannot be empty, so a graph without ways holds one box beyond the pole.
-  if (edges.length === 0) tree.add(0, 1000 * UNITS_PER_DEGREE);
+  if (count === 0) tree.add(0, 1000 * UNITS_PER_DEGREE);
   tree.finish();
-  return {
-    chunkEdge: new Uint32Array(edges),
-    chunkPoint: new Uint32Array(points),
-    chunkTree: new Uint8Array(tree.data),
-  };
+  return { chunkEdge, chunkPoint, chunkTree: new Uint8Array(tree.data) };
 }
 
 /** The chunks that reach into the square of `radiusM` around a point. */
-export function chunksAround(graph: Graph, point: LatLon, radiusM: number): number[] {
+export function chunksAround(
+  graph: Pick<Graph, 'chunks'>,
+  point: LatLon,
+  radiusM: number,
+): number[] {
   const { west, south, east, north } = boundsAround(point, radiusM);
   const units = UNITS_PER_DEGREE;
   return graph.chunks.search(west * units, south * units, east * units, north * units);

@@ -13,19 +13,17 @@ export function readText({ textFirstChar, chars }: TextColumns, id: number): str
 /** Numbers the texts of a graph, so that equal texts have equal ids. */
 export class TextTable {
   private readonly ids = new Map([['', 0]]);
-  private readonly firstChars = [0, 0];
-  private readonly chars: number[] = [];
 
   idOf(text: string): number {
-    const known = this.ids.get(text);
-    if (known !== undefined) return known;
-    for (let i = 0; i < text.length; i++) this.chars.push(text.charCodeAt(i));
-    this.firstChars.push(this.chars.length);
-    this.ids.set(text, this.ids.size);
-    return this.ids.size - 1;
+    return this.ids.get(text) ?? this.ids.set(text, this.ids.size).size - 1;
   }
 
   toColumns(): TextColumns {
-    return { textFirstChar: new Uint32Array(this.firstChars), chars: new Uint16Array(this.chars) };
+    const textFirstChar = new Uint32Array(this.ids.size + 1);
+    for (const [text, id] of this.ids) textFirstChar[id + 1] = textFirstChar[id] + text.length;
+    const chars = new Uint16Array(textFirstChar[this.ids.size]);
+    for (const [text, id] of this.ids)
+      for (let i = 0; i < text.length; i++) chars[textFirstChar[id] + i] = text.charCodeAt(i);
+    return { textFirstChar, chars };
   }
 }

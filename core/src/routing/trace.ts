@@ -85,14 +85,14 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
       offer(place, cost + movedM * rateOf(graph, arc), origin);
     }
     const atEnd = cost + (edgeLengthM(graph, arc >> 1) - atM) * rateOf(graph, arc);
-    if (!frontier.improves(arc, atEnd)) continue;
+    if (atEnd >= frontier.costOf(arc)) continue;
     frontier.enqueue(arc, -1, atEnd);
     originByArc.set(arc, origin);
   }
 
   for (let arc; (arc = frontier.next(cheapest(places).cost + BEAM_COST)) >= 0;) {
     for (const exit of exitsOf(graph, graph.arcHead[arc])) {
-      const atStart = frontier.costs[arc] + turnCost(graph, arc, exit);
+      const atStart = frontier.costOf(arc) + turnCost(graph, arc, exit);
       for (const place of places) {
         if (place.arc !== exit) continue;
         const [first, ...entered] = frontier.trailTo(arc);
@@ -100,7 +100,7 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
         offer(place, cost, originByArc.get(first) as Guess, [...entered, exit]);
       }
       const atEnd = atStart + edgeLengthM(graph, exit >> 1) * rateOf(graph, exit);
-      if (frontier.improves(exit, atEnd)) frontier.enqueue(exit, arc, atEnd);
+      if (atEnd < frontier.costOf(exit)) frontier.enqueue(exit, arc, atEnd);
     }
   }
 }
