@@ -10,6 +10,10 @@ export interface OsmDraft {
   box?: Bounds;
   /** What a reader must understand, beyond the usual. */
   features?: string[];
+  /** Of every element. */
+  version?: number;
+  /** When the extract was cut, in Unix seconds. */
+  cutAt?: number;
 }
 
 const deltas = (values: number[]): number[] =>
@@ -36,7 +40,8 @@ function fileBlock(type: string, content: Uint8Array): Buffer {
 }
 
 /** The bytes of a small .osm.pbf file. Field numbers are those of osmformat.proto. */
-export function encodeOsm({ nodes, ways, relations, box, features = [] }: OsmDraft): Buffer {
+export function encodeOsm(draft: OsmDraft): Buffer {
+  const { nodes, ways, relations, box, features = [], version, cutAt } = draft;
   const strings = new Map([['', 0]]);
   const stringId = (text = ''): number => {
     const id = strings.get(text) ?? strings.size;
@@ -48,6 +53,11 @@ export function encodeOsm({ nodes, ways, relations, box, features = [] }: OsmDra
       pbf.writeVarintField(1, id);
       pbf.writePackedVarint(2, Object.keys(tags).map(stringId));
       pbf.writePackedVarint(3, Object.values(tags).map(stringId));
+      if (version)
+        pbf.writeBytesField(
+          4,
+          message((info) => info.writeVarintField(1, version)),
+        );
       writeRest(pbf);
     });
 
@@ -57,6 +67,12 @@ export function encodeOsm({ nodes, ways, relations, box, features = [] }: OsmDra
     pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => Math.round(lat * 1e7))));
     pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => Math.round(lon * 1e7))));
     pbf.writePackedVarint(10, pairs.map(stringId));
+    const versions = version ? nodes.map(() => version) : [];
+    if (version)
+      pbf.writeBytesField(
+        5,
+        message((info) => info.writePackedVarint(1, versions)),
+      );
   });
   const encodedWays = ways.map(({ id, tags, nodeIds }) =>
     element(id, tags, (pbf) => pbf.writePackedSVarint(8, deltas(nodeIds))),
@@ -80,6 +96,7 @@ export function encodeOsm({ nodes, ways, relations, box, features = [] }: OsmDra
     if (box) pbf.writeBytesField(1, message(writeSides));
     for (const feature of ['OsmSchema-V0.6', 'DenseNodes', ...features])
       pbf.writeStringField(4, feature);
+    if (cutAt) pbf.writeVarintField(32, cutAt);
   });
   const stringTable = Array.from(strings.keys(), (text) => Buffer.from(text));
   const data = message((pbf) => {

@@ -1,43 +1,59 @@
 import { resolve, sep } from 'node:path';
 import type { RegionInfo } from '@dustline/core/schemas/region';
+import { withBuilder, type BuildOptions } from './building/builder';
+import type { Builder } from './building/task';
 import { writeManifest } from './manifest';
 import { coverageOf } from './osm/coverage';
-import { buildPlaces } from './places/places';
-import { readSources } from './readSources';
+import { readExtracts } from './osm/readExtracts';
+import { wholeTheme } from './osm/sortedMap';
+import { writePlaces } from './places/places';
+import { buildImagery } from './raster/imagery';
+import { bytesOf, readSources } from './readSources';
 import { replacePack } from './replacePack';
-import { buildRoads } from './roads/roads';
-import { buildTerrain, openTerrain } from './terrain/terrain';
-import { buildTiles } from './tiles/tiles';
+import { buildRoads } from './roads/buildRoads';
+import type { RegionSources } from './sources';
+import { buildTerrain } from './terrain/terrain';
+import { buildFeatures } from './tiles/build/buildFeatures';
+
+async function writePack(
+  builder: Builder,
+  { name, credits, mapFiles, elevationFiles, imageryFiles }: RegionSources,
+  packDir: string,
+): Promise<RegionInfo> {
+  const terrain = builder.run('terrain', buildTerrain, [{ paths: elevationFiles, packDir }]);
+  const imagery = builder.run('imagery', buildImagery, [{ paths: imageryFiles, packDir }]);
+  const fromMap = readExtracts(builder, mapFiles).then(async (map) => {
+    const [coverage] = await Promise.all([
+      coverageOf(builder, map),
+      terrain.then(() => buildRoads(builder, map, packDir)),
+      buildFeatures(builder, map, packDir),
+      builder.run('places', writePlaces, [{ part: wholeTheme(map, 'places'), packDir }]),
+    ]);
+    return { bounds: map.bounds, coverage };
+  });
+  const [extent] = await Promise.all([fromMap, terrain, imagery]);
+  return writeManifest(packDir, {
+    name,
+    credits,
+    hasElevation: elevationFiles.length > 0,
+    hasImagery: imageryFiles.length > 0,
+    ...extent,
+  });
+}
 
 /** Turns a sources folder into a pack. If it fails, the pack that was there stays as it was. */
 export async function buildPack(
   sourcesDir: string,
   packDir: string,
-  onStep: (step: string) => void = () => {},
+  options: BuildOptions = {},
 ): Promise<RegionInfo> {
   if ((resolve(sourcesDir) + sep).startsWith(resolve(packDir) + sep)) {
     throw new Error(`Keep the sources outside ${packDir}: a build replaces that whole folder.`);
   }
-  return replacePack(packDir, async (dir) => {
-    onStep('Reading the map');
+  return replacePack(packDir, async (dir, workDir) => {
     const sources = await readSources(sourcesDir);
-    onStep('Shaping the terrain');
-    await buildTerrain(sources, dir);
-    const terrain = await openTerrain(dir);
-    onStep('Joining roads and tracks');
-    await buildRoads(sources.osm, terrain.heightAt, dir).finally(terrain.close);
-    onStep('Preparing the map layers');
-    await buildTiles(sources, dir);
-    onStep('Listing towns, peaks, fuel and food');
-    await buildPlaces(sources.osm, dir);
-    onStep('Sealing the pack');
-    return writeManifest(dir, {
-      name: sources.name,
-      credits: sources.credits,
-      hasElevation: sources.elevationFiles.length > 0,
-      hasImagery: sources.imageryFiles.length > 0,
-      bounds: sources.osm.bounds,
-      coverage: coverageOf(sources.osm),
-    });
+    return withBuilder(workDir, bytesOf(sources), options, (builder) =>
+      writePack(builder, sources, dir),
+    );
   });
 }

@@ -1,18 +1,21 @@
-import { resolve } from 'node:path';
 import { buildPack } from './build';
+import { describeProgress, type Progress } from './building/progress';
+import { runCommand } from './command';
 
-const report = (step: string): void =>
-  console.log(`${process.uptime().toFixed(1).padStart(6)} s  ${step}`);
+const REPORT_EVERY_S = 10;
 
-async function main(paths: string[]): Promise<void> {
-  if (paths.length !== 2) throw new Error('Usage: npm run region:build -- SOURCES PACK');
-  // npm runs a script in the project's root, and keeps the folder it was called from in INIT_CWD.
-  const [sourcesDir, packDir] = paths.map((path) => resolve(process.env.INIT_CWD ?? '', path));
-  const { name, version } = await buildPack(sourcesDir, packDir, report);
-  report(`Built ${name}, version ${version}, in ${packDir}`);
+const report = (text: string): void =>
+  console.log(`${process.uptime().toFixed(0).padStart(5)} s  ${text}`);
+
+let reported = { step: '', atS: 0 };
+
+function onProgress(progress: Progress): void {
+  if (progress.step === reported.step && process.uptime() < reported.atS + REPORT_EVERY_S) return;
+  reported = { step: progress.step, atS: process.uptime() };
+  report(describeProgress(progress));
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
+runCommand('npm run region:build -- SOURCES PACK', async (sourcesDir, packDir) => {
+  const { name, version } = await buildPack(sourcesDir, packDir, { onProgress });
+  report(`Built ${name}, version ${version}, in ${packDir}`);
 });

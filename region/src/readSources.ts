@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { textSchema } from '@dustline/core/schemas/common';
 import { regionInfoSchema } from '@dustline/core/schemas/region';
-import { readOsm } from './osm/readOsm';
+import type { SourceBytes } from './building/progress';
 import type { RegionSources } from './sources';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';
@@ -60,16 +60,20 @@ async function rastersIn(dir: string, folder: keyof typeof RASTER_NAMES): Promis
 }
 
 export async function readSources(dir: string): Promise<RegionSources> {
-  const extracts = (await filesIn(dir, false)).filter((path) => /\.pbf$/i.test(path));
-  if (extracts.length !== 1) {
-    throw new Error(`${dir} must be a folder with one .osm.pbf file; found ${extracts.length}.`);
-  }
+  const mapFiles = (await filesIn(dir, false)).filter((path) => /\.pbf$/i.test(path));
+  if (mapFiles.length === 0) throw new Error(`${dir} must hold at least one .osm.pbf file.`);
   const { name, credits } = await readNamed(join(dir, 'region.json'), readDescription);
   return {
     name: name ?? basename(resolve(dir)),
     credits: { map: OSM_CREDIT, ...credits },
     elevationFiles: await rastersIn(dir, 'elevation'),
     imageryFiles: await rastersIn(dir, 'imagery'),
-    osm: await readNamed(extracts[0], readOsm),
+    mapFiles,
   };
+}
+
+export function bytesOf({ mapFiles, elevationFiles, imageryFiles }: RegionSources): SourceBytes {
+  const sum = (paths: string[]): number =>
+    paths.reduce((all, path) => all + (statSync(path, { throwIfNoEntry: false })?.size ?? 0), 0);
+  return { map: sum(mapFiles), elevation: sum(elevationFiles), imagery: sum(imageryFiles) };
 }

@@ -22,7 +22,7 @@ const tryRename = (from: string, to: string, expected: string[]): Promise<boolea
 /** Has `write` fill a folder beside the pack, and swaps that in only once it is whole. */
 export async function replacePack<T>(
   packDir: string,
-  write: (dir: string) => Promise<T>,
+  write: (dir: string, workDir: string) => Promise<T>,
 ): Promise<T> {
   const target = await realpath(packDir).catch(() => resolve(packDir));
   await refuseUnlessReplaceable(target);
@@ -31,7 +31,7 @@ export async function replacePack<T>(
   try {
     const fresh = join(workDir, 'new');
     await mkdir(fresh);
-    const result = await write(fresh);
+    const result = await write(fresh, workDir);
     // Another build may take the place between the two renames, so this repeats until it wins.
     for (let turn = 0; !(await tryRename(fresh, target, ['ENOTEMPTY', 'EEXIST'])); turn++) {
       await tryRename(target, join(workDir, `old-${turn}`), ['ENOENT']);

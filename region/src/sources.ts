@@ -1,4 +1,3 @@
-import type { Bounds } from '@dustline/core/geo/bounds';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 
 export type Tags = Record<string, string | undefined>;
@@ -25,19 +24,34 @@ export interface OsmRelation {
   members: { type: 'node' | 'way' | 'relation'; ref: number; role: string }[];
 }
 
-export interface OsmData {
+export interface OsmElements {
   /** Only the nodes that have tags. */
   nodes: OsmNode[];
   ways: OsmWay[];
   relations: OsmRelation[];
-  bounds: Bounds;
-  /** The box in the file's header. One that was cut along a border does not fill it. */
-  declaredBox?: Bounds;
 }
 
-/** A sources folder, with its map read and its rasters listed. */
+/** What the whole map says of a node, one bit each. */
+export const NODE_MARK = {
+  onRoad: 1 << 0,
+  /** A junction, a barrier or a ford. */
+  endsEdge: 1 << 1,
+  /** On a road or track where an obstacle is worth drawing. */
+  ridden: 1 << 2,
+} as const;
+
+/** The ways among a relation's members, as far as the extracts hold them. */
+export type MemberWays = (members: OsmRelation['members']) => OsmWay[];
+
+/** A part of the map that fits in memory, and what may be asked about the rest. */
+export interface OsmData extends OsmElements {
+  memberWays: MemberWays;
+  marksOf(nodeId: number): number;
+}
+
+/** The files of a sources folder. */
 export interface RegionSources extends Pick<RegionInfo, 'name' | 'credits'> {
-  osm: OsmData;
+  mapFiles: string[];
   elevationFiles: string[];
   imageryFiles: string[];
 }

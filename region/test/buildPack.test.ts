@@ -13,10 +13,13 @@ import { covers } from '@dustline/core/geo/coverage';
 import { distanceM } from '@dustline/core/geo/point';
 import { encodeOsm } from '@dustline/dev/region/encodeOsm';
 import { ANDORRA_SOURCES, practicePack } from '@dustline/dev/region/packs';
+import { sourceRoads } from '@dustline/dev/region/sourceRoads';
 import { describeWith } from '../../core/test/support/needs';
 import { buildPack } from '../src/build';
 import { readRegionInfo } from '../src/manifest';
 import { coverageOf } from '../src/osm/coverage';
+import { readCells, wholeTheme } from '../src/osm/sortedMap';
+import { withMap } from '../src/osm/withMap';
 import { findPlaces } from '../src/places/findPlaces';
 import { readSources } from '../src/readSources';
 import { openRegion } from '../src/region';
@@ -36,9 +39,11 @@ function write(path, content) {
   mkdirSync(dirname(join(root, path)), { recursive: true });
   writeFileSync(join(root, path), content);
 }
-async function read(elements) {
+const ask = async (dir, question) => withMap(await readSources(dir), question);
+const placesOf = ({ scratch }, map) => findPlaces(readCells(scratch, wholeTheme(map, 'places')));
+function read(elements, question): Promise<any> {
   write('valley/map.osm.pbf', extract(elements));
-  return (await readSources(sources)).osm;
+  return ask(sources, question);
 }
 
 beforeEach(() => {
@@ -51,10 +56,12 @@ afterEach(() => rmSync(root, { recursive: true }));
 describe('reading sources', () => {
   it('splits a way where the border clipped it, whatever the order and size of ids', async () => {
     const big = 12_345_678_901;
-    const { ways } = await read({
+    const clipped = extract({
       nodes: [node(big, -1, -2), node(-5, 3, 4), node(7, 5, 6), node(7, 5, 6), node(8, 7, 8)],
       ways: [way(2, [90, big, -5, 91, 1, 92, 7, 8, 93])],
     });
+    write('valley/map.osm.pbf', clipped);
+    const ways = await sourceRoads(sources);
     expect(
       ways.slice(1).map((part) => [part.id, [...part.nodeIds], [...part.coordinates]]),
     ).toEqual([
@@ -101,7 +108,7 @@ describe('coverage', () => {
   }
   async function coverageWith(lines, { relations = [], box }: any = {}) {
     const [nodes, ways] = [lines.flatMap((part) => part.nodes), lines.map((part) => part.way)];
-    const coverage = coverageOf(await read({ nodes, ways, relations, box }));
+    const coverage = await read({ nodes, ways, relations, box }, coverageOf);
     return (lat, lon) => covers(coverage, { lat, lon });
   }
   const road = (...numbers) => line({ highway: 'track' }, numbers);
@@ -136,7 +143,7 @@ describe('coverage', () => {
     const ring = Array.from({ length: 360 }, (_, i) =>
       node(10 + i, 10 + Math.sin(i / 57), 21 + Math.cos(i / 57)),
     );
-    const osm = await read({
+    const osm = {
       nodes: [...ring, node(999, 10, 5)],
       ways: [
         way(
@@ -145,18 +152,18 @@ describe('coverage', () => {
         ),
         way(3, [1, 999], { route: 'ferry' }),
       ],
-    });
-    const coverage = coverageOf(osm);
+    };
+    const coverage = await read(osm, coverageOf);
     expect([...ring, { lat: 10, lon: 21 }].filter((point) => !covers(coverage, point))).toEqual([]);
     expect(covers(coverage, { lat: 10.9, lon: 21.9 })).toBe(false);
     expect(covers(coverage, { lat: 10, lon: 5 })).toBe(false);
-    expect(osm.bounds.west).toBe(20);
+    expect(await read(osm, (_, { bounds }) => bounds.west)).toBe(20);
   });
 });
 
 describe('places', () => {
   it('gives one record for each real place, from nodes, ways and multipolygons', async () => {
-    const osm = await read({
+    const osm = {
       nodes: [
         node(3, 10.0005, 20.0002, { amenity: 'fuel' }),
         node(4, 10.0006, 20.0002, { amenity: 'fuel', brand: 'Olís' }),
@@ -172,11 +179,9 @@ describe('places', () => {
           members: [{ type: 'way', ref: 1, role: 'outer' }],
         },
       ],
-    });
+    };
     expect(
-      findPlaces(osm)
-        .map(({ id, kind, name }) => `${id} ${kind} ${name}`)
-        .sort(),
+      (await read(osm, placesOf)).map(({ id, kind, name }) => `${id} ${kind} ${name}`).sort(),
     ).toEqual(['n5 fuel Rival', 'n6 food Olís', 'r1 food Inn', 'w2 fuel OLIS Höfn']);
   });
 
@@ -200,7 +205,7 @@ describe('places', () => {
   ])('takes a station with "%s" for fuel: %s', async (tags, counts) => {
     const pairs = `amenity=fuel ${tags}`.trim().split(' ');
     const station = node(3, 10, 20, Object.fromEntries(pairs.map((pair) => pair.split('='))));
-    expect(findPlaces(await read({ nodes: [station] }))).toHaveLength(+counts);
+    expect(await read({ nodes: [station] }, placesOf)).toHaveLength(+counts);
   });
 });
 
@@ -265,10 +270,12 @@ describe('building', () => {
 
 describeWith('shared data')('Andorra', () => {
   it('has its towns and stations once each, and does not claim Spain or France', async () => {
-    const { osm } = await readSources(ANDORRA_SOURCES);
-    const places = findPlaces(osm);
-    const coverage = coverageOf(osm);
-    const tracks = osm.ways.filter(({ tags }) => tags.highway === 'track');
+    const [places, coverage] = await ask(ANDORRA_SOURCES, (builder, map) =>
+      Promise.all([placesOf(builder, map), coverageOf(builder, map)]),
+    );
+    const tracks = (await sourceRoads(ANDORRA_SOURCES)).filter(
+      ({ tags }) => tags.highway === 'track',
+    );
     expect(tracks).toHaveLength(744);
     expect(places.filter(({ name, kind }) => name === 'Ordino' && kind === 'town')).toHaveLength(1);
 

@@ -5,25 +5,26 @@ import { cumulativeM, pointAt } from '@dustline/core/geo/line';
 import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
 import { simplifyLine } from '@dustline/core/geo/simplify';
 import { steepStretches } from '@dustline/core/route/grade';
-import { edgeLengthM, forProfile, isLawful } from '@dustline/core/routing/arcs';
+import { edgeLengthM, isLawful } from '@dustline/core/routing/arcs';
+import { profileCosts } from '@dustline/core/routing/costs';
 import { extractCorridor } from '@dustline/core/routing/extract';
 import { Frontier } from '@dustline/core/routing/frontier';
-import { readGraph, type Graph } from '@dustline/core/routing/graph';
+import { graphOf, readGraph, type Graph } from '@dustline/core/routing/graph';
 import { matchLine } from '@dustline/core/routing/match';
+import { quickestCosts } from '@dustline/core/routing/quickest';
 import { Router } from '@dustline/core/routing/router';
 import { cheapestPath, placeGoal } from '@dustline/core/routing/search';
 import { ridingProfileSchema, type RidingProfile } from '@dustline/core/schemas/route';
 import { importGpxFile } from '@dustline/dev/commands/gpxFiles';
 import { SHARED_DIR } from '@dustline/dev/paths';
-import { andorraPack } from '@dustline/dev/region/packs';
+import { cachedPack } from '@dustline/dev/region/packs';
 import { sharedLegs } from '@dustline/dev/region/sharedLegs';
+import { sourceRoads } from '@dustline/dev/region/sourceRoads';
 import { describeWith } from '../../core/test/support/needs';
 import { seededRandom } from '../../core/test/support/random';
-import { readSources } from '../src/readSources';
-import { buildGraph } from '../src/roads/buildGraph';
-import { readRoadData } from '../src/roads/roads';
-import type { OsmData, Tags } from '../src/sources';
-import { pointKey, stretchFinder } from './support/sourceWays';
+import { readGraphFile } from '../src/roads/graphFile';
+import type { OsmWay, Tags } from '../src/sources';
+import { nodeKeys, pointKey, stretchFinder } from './support/sourceWays';
 
 const PROFILES = ridingProfileSchema.options;
 const routerOn = (graph: Graph) => new Router(graph, { covers: () => true });
@@ -64,29 +65,29 @@ function dijkstra(
 }
 
 /** Loads a region for the tests around it, and adds the tests that every region must pass. */
-function testRegion(name: string, graphOf: (osm: OsmData) => Promise<ArrayBufferLike>) {
-  const region = {} as { osm: OsmData; graph: Graph; legs: Record<RidingProfile, Leg[]> };
+function testRegion(name: string) {
+  const sourcesDir = join(SHARED_DIR, 'regions', name);
+  const region = {} as { ways: OsmWay[]; graph: Graph; legs: Record<RidingProfile, Leg[]> };
   beforeAll(async () => {
-    const { osm } = await readSources(join(SHARED_DIR, 'regions', name));
-    const graph = readGraph(await graphOf(osm));
+    const ways = await sourceRoads(sourcesDir);
+    const graph = graphOf(await readGraphFile(await cachedPack(sourcesDir)));
     const router = routerOn(graph);
     const legs = PROFILES.map((profile) => [
       profile,
       sharedLegs(name).map((pair) => router.leg({ ...pair, profile })),
     ]);
-    Object.assign(region, { osm, graph, legs: Object.fromEntries(legs) });
+    Object.assign(region, { ways, graph, legs: Object.fromEntries(legs) });
   }, 300_000);
 
-  test('no leg uses a way or passes a barrier that the source tags close', () => {
+  test('no leg uses a way or passes a barrier that the source tags close', async () => {
     const closedStretches = stretchFinder(
-      region.osm,
+      region.ways,
       (tags, forward) =>
         tags.area !== 'yes' && (isClosed(tags) || tags.oneway === (forward ? '-1' : 'yes')),
     );
-    const barriers = new Set(
-      region.osm.nodes
-        .filter(({ tags }) => tags.barrier && isClosed(tags))
-        .map(({ lat, lon }) => pointKey(lat, lon)),
+    const barriers = await nodeKeys(
+      join(sourcesDir, `${name}.osm.pbf`),
+      (tags) => tags.barrier && isClosed(tags),
     );
     expect(barriers.size).toBeGreaterThan(5);
     for (const { geometry } of Object.values(region.legs).flat()) {
@@ -97,28 +98,33 @@ function testRegion(name: string, graphOf: (osm: OsmData) => Promise<ArrayBuffer
     }
   });
 
-  test.each(PROFILES)('the search finds the cost that plain Dijkstra does on %s', (profile) => {
-    const { graph } = region;
-    const costs = forProfile(graph.edgeCost, profile);
-    const edges = [...costs.keys()].filter(
-      (edge) => costs[edge] < Infinity && edgeLengthM(graph, edge) > 2,
-    );
-    const random = seededRandom(PROFILES.indexOf(profile));
-    const frontier = new Frontier(graph.stateArc.length);
-    const middleOf = (edge: number) => ({ edge, atM: edgeLengthM(graph, edge) / 2, offsetM: 0 });
-    for (let pair = 0; pair < 25; pair++) {
-      const [from, to] = [0, 1].map(() => edges[Math.floor(random() * edges.length)]);
-      const path = cheapestPath(
-        graph,
-        frontier,
-        costs,
-        middleOf(from),
-        placeGoal(graph, profile, middleOf(to)),
+  const costings = PROFILES.map((profile) => [profile, profileCosts]);
+  test.each([...costings, ['offroad', quickestCosts]])(
+    'the search finds the cost that plain Dijkstra does on %s (%#)',
+    (profile, costsOf) => {
+      const { graph } = region;
+      const bounded = costsOf(graph, profile);
+      const costs = Float32Array.from(graph.edgeClass, (_, edge) => bounded.edgeCost(edge));
+      const edges = [...costs.keys()].filter(
+        (edge) => costs[edge] < Infinity && edgeLengthM(graph, edge) > 2,
       );
-      const alongPath = dijkstra(graph, costs, from, to, new Set(path?.map(({ arc }) => arc)));
-      expect(alongPath).toBeCloseTo(dijkstra(graph, costs, from, to), 6);
-    }
-  });
+      const random = seededRandom(PROFILES.indexOf(profile));
+      const frontier = new Frontier(graph.stateArc.length);
+      const middleOf = (edge: number) => ({ edge, atM: edgeLengthM(graph, edge) / 2, offsetM: 0 });
+      for (let pair = 0; pair < 25; pair++) {
+        const [from, to] = [0, 1].map(() => edges[Math.floor(random() * edges.length)]);
+        const path = cheapestPath(
+          graph,
+          frontier,
+          (edge) => costs[edge],
+          middleOf(from),
+          placeGoal(graph, bounded, middleOf(to)),
+        );
+        const alongPath = dijkstra(graph, costs, from, to, new Set(path?.map(({ arc }) => arc)));
+        expect(alongPath).toBeCloseTo(dijkstra(graph, costs, from, to), 6);
+      }
+    },
+  );
 
   test('a leg inside an extract is the same as on the whole graph', () => {
     PROFILES.forEach((profile, i) => {
@@ -137,10 +143,7 @@ function testRegion(name: string, graphOf: (osm: OsmData) => Promise<ArrayBuffer
 }
 
 describeWith('shared data')('Andorra', () => {
-  const andorra = testRegion(
-    'andorra',
-    async () => (await readRoadData(await andorraPack())).graphBytes,
-  );
+  const andorra = testRegion('andorra');
 
   test("at least 90% of road legs are within 15% of Valhalla's distance", () => {
     const { road } = andorra.legs;
@@ -152,7 +155,7 @@ describeWith('shared data')('Andorra', () => {
 
   test('under 1% of the distance on primary and trunk roads reads 12% or more', () => {
     const mainStretches = stretchFinder(
-      andorra.osm,
+      andorra.ways,
       ({ highway }) => highway === 'primary' || highway === 'trunk',
     );
     let mainM = 0;
@@ -220,10 +223,10 @@ describeWith('shared data')('Andorra', () => {
 });
 
 describeWith('shared data')('Iceland', () => {
-  const iceland = testRegion('iceland', async (osm) => buildGraph(osm, () => undefined));
+  const iceland = testRegion('iceland');
 
   test('hard puts 30% of its distance on tracks, offroad 15% and road under 1%', () => {
-    const tracks = stretchFinder(iceland.osm, ({ highway }) => highway === 'track');
+    const tracks = stretchFinder(iceland.ways, ({ highway }) => highway === 'track');
     const share = (legs: Leg[]) =>
       totalM(legs.flatMap(({ geometry }) => tracks(geometry))) /
       totalM(legs.flatMap(({ guide }) => guide.surfaces));

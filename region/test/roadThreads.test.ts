@@ -6,9 +6,12 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Piscina } from 'piscina';
 import { practicePack } from '@dustline/dev/region/packs';
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
+import { writeColumns } from '../src/columnFile';
 import { readRegionInfo, writeManifest } from '../src/manifest';
-import { buildRoads, openRoads, type Roads } from '../src/roads/roads';
+import { graphPath } from '../src/roads/graphFile';
+import { openRoads, type Roads } from '../src/roads/roads';
 import { startThreads } from '../src/threads';
+import { graphOfWays } from './support/graphOfWays';
 
 const SIDE = 100;
 const corner = (id: number) => ({
@@ -42,10 +45,9 @@ beforeAll(async () => {
       { ...street([UP_ONE_WAY, EDGE_OF_CITY]), tags: { highway: 'motorway' } },
     ],
     relations: [],
-    bounds: { south: 42, west: 1, north: 43, east: 2 },
   };
   const info = await readRegionInfo(packDir);
-  await buildRoads(osm, () => undefined, packDir);
+  await writeColumns(graphPath(packDir), graphOfWays(osm));
   await writeManifest(packDir, info);
   roads = await openRoads(packDir, () => undefined, { workerExecArgv: ['--require', 'tsx/cjs'] });
 }, 300_000);

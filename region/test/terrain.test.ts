@@ -12,7 +12,7 @@ afterAll(() => opened.forEach((terrain) => terrain.close()));
 
 async function heightsOf(...elevationFiles: string[]) {
   const packDir = newDir();
-  await buildTerrain({ elevationFiles }, packDir);
+  await buildTerrain({ onProgress() {} }, { paths: elevationFiles, packDir });
   opened.push(await openTerrain(packDir));
   return opened.at(-1).heightAt;
 }

@@ -1,30 +1,32 @@
-import { join } from 'node:path';
+import { cpSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { fromFile } from 'geotiff';
 import proj4 from 'proj4';
 import sharp from 'sharp';
 import { mercatorLon, mercatorX, mercatorY, tileAt } from '@dustline/core/map/mercator';
 import { SHARED_DIR } from '@dustline/dev/paths';
+import { encodeOsm } from '@dustline/dev/region/encodeOsm';
 import { describeWith } from '../../core/test/support/needs';
+import { buildPack } from '../src/build';
+import { readRegionInfo } from '../src/manifest';
 import { PIXELS } from '../src/raster/cellKinds';
 import { buildImagery } from '../src/raster/imagery';
 import { openRasterStore, readRasters } from '../src/raster/rasterStore';
-import { buildTerrain } from '../src/terrain/terrain';
 import { drawImagery } from '../src/tiles/draw/photo';
 import { createSheet } from '../src/tiles/draw/sheet';
 import { COVER_TONES, WATER } from '../src/tiles/style/shapeStyles';
-import { buildTiles, openTiles, type Tiles } from '../src/tiles/tiles';
+import { openTiles, type Tiles } from '../src/tiles/tiles';
 import { geoTiff, scratchFolder } from './support/rasters';
 
 const { newDir, write } = scratchFolder();
 
-const nodeIds = new Map();
-const nodeId = (point) => nodeIds.get(`${point}`) ?? nodeIds.set(`${point}`, nodeIds.size).size - 1;
-const way = (id, tags, points) => ({
-  id,
-  tags,
-  nodeIds: Float64Array.from(points.map(nodeId)),
-  coordinates: Float64Array.from(points.flat()),
-});
+const nodes = new Map();
+const nodeId = ([lat, lon]) => {
+  const key = `${lat} ${lon}`;
+  if (!nodes.has(key)) nodes.set(key, { id: nodes.size, lat, lon, tags: {} });
+  return nodes.get(key).id;
+};
+const way = (id, tags, points) => ({ id, tags, nodeIds: points.map(nodeId) });
 const square = (lat, lon, reach) =>
   [0, 1, 2, 3, 0].map((corner) => [
     lat + (corner < 2 ? reach : -reach),
@@ -34,9 +36,9 @@ const square = (lat, lon, reach) =>
 // An invented stretch of Portugal, whose own coast has a deep bay and a cape that the real one lacks.
 const TILE_EDGE_LON = mercatorLon(7802 / 2 ** 14);
 const FOREST = square(40.3, -8.5, 0.02);
-const bounds = { south: 40, west: -9.3, north: 41, east: -8.3 };
+const LAKE = way(7, { natural: 'water' }, square(40.2, -8.4, 0.01));
+const CLIPPED_AWAY = 404;
 const osm = {
-  bounds,
   nodes: [{ id: 9000, lat: 40.1, lon: TILE_EDGE_LON, tags: { place: 'town', name: 'HHHHHHHH' } }],
   ways: [
     way(1, { natural: 'coastline' }, [
@@ -54,8 +56,15 @@ const osm = {
     way(4, {}, FOREST.slice(0, 3)),
     way(5, {}, FOREST.slice(2).reverse()),
     way(6, {}, square(40.3, -8.5, 0.005)),
-    way(7, { natural: 'water' }, square(40.2, -8.4, 0.01).slice(0, 2)),
-    way(7, { natural: 'water' }, square(40.2, -8.4, 0.01).slice(2)),
+    { ...LAKE, nodeIds: LAKE.nodeIds.toSpliced(2, 0, CLIPPED_AWAY) },
+    way(8, { highway: 'path' }, [
+      [40, -9.3],
+      [40.001, -9.3],
+    ]),
+    way(9, { highway: 'path' }, [
+      [41, -8.3],
+      [40.999, -8.3],
+    ]),
   ],
   relations: [
     {
@@ -69,6 +78,8 @@ const osm = {
     },
   ],
 };
+
+const storeImagery = (paths, dir) => buildImagery({ onProgress() {} }, { paths, packDir: dir });
 
 let tiles: Tiles;
 const packDir = newDir();
@@ -90,13 +101,15 @@ beforeAll(async () => {
     'hill.tif',
     geoTiff({ left: -8.38, top: 40.98, step: 0.001, side: 60, valueAt: hill }),
   );
-  await buildTerrain({ elevationFiles: [hillFile] }, packDir);
-  await buildTiles({ osm, imageryFiles }, packDir);
-  tiles = await openTiles(
-    packDir,
-    { version: 'test', bounds },
-    { workerExecArgv: ['--require', 'tsx/cjs'], tileCacheDir: newDir() },
-  );
+  const sourcesDir = newDir();
+  const map = encodeOsm({ ...osm, nodes: [...nodes.values(), ...osm.nodes] });
+  writeFileSync(join(sourcesDir, 'map.osm.pbf'), map);
+  cpSync(hillFile, join(sourcesDir, 'elevation/hill.tif'));
+  for (const file of imageryFiles) cpSync(file, join(sourcesDir, 'imagery', basename(file)));
+  tiles = await openTiles(packDir, await buildPack(sourcesDir, packDir), {
+    workerExecArgv: ['--require', 'tsx/cjs'],
+    tileCacheDir: newDir(),
+  });
 }, 300_000);
 afterAll(() => tiles.close());
 
@@ -188,7 +201,7 @@ describe('the satellite layer', () => {
   ])('keeps the colour and the no-data of a file with %s', async (_, blank, keys) => {
     const valueAt = (x) => (x < 1 ? [1, 2, 3, 255].slice(0, blank.length) : blank);
     const dir = newDir();
-    await buildImagery(
+    await storeImagery(
       [write('odd.tif', geoTiff({ left: 0, top: 2, step: 1, side: 2, valueAt, keys }))],
       dir,
     );
@@ -203,11 +216,10 @@ describe('the satellite layer', () => {
 
 it('fails the tiles, not the process, when a thread cannot start', async () => {
   const workerExecArgv = ['--require', write('crash.js', 'throw new Error("crash")')];
-  const broken = await openTiles(
-    packDir,
-    { version: 'test', bounds },
-    { workerExecArgv, tileCacheDir: newDir() },
-  );
+  const broken = await openTiles(packDir, await readRegionInfo(packDir), {
+    workerExecArgv,
+    tileCacheDir: newDir(),
+  });
   for (const x of [0, 1])
     await expect(broken.image({ layer: 'street', z: 1, x, y: 0 })).rejects.toThrow();
   await broken.close();
@@ -217,7 +229,7 @@ describeWith('shared data')('a real Sentinel-2 scene', () => {
   it('is drawn where it has data, and not in its black collar', async () => {
     const path = join(SHARED_DIR, 'regions/formats/sentinel2-10m-utm31n.tif');
     const sceneDir = newDir();
-    await buildImagery([path], sceneDir);
+    await storeImagery([path], sceneDir);
     const rasters = readRasters(openRasterStore(sceneDir, PIXELS), PIXELS);
     const tiff = await fromFile(path);
     const image = await tiff.getImage();

@@ -5,12 +5,12 @@ import { placeAlong } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
 import { fuelGaps, fuelStops, longestGap } from '@dustline/core/route/fuelRange';
 import { extractCorridor } from '@dustline/core/routing/extract';
-import { readGraph } from '@dustline/core/routing/graph';
+import { graphOf, readGraph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import { andorraPack } from '@dustline/dev/region/packs';
 import { describeWith } from '../../core/test/support/needs';
 import { readPlaces } from '../src/places/places';
-import { readRoadData } from '../src/roads/roads';
+import { readGraphFile } from '../src/roads/graphFile';
 import { sketch } from './support/sketch';
 
 async function fuelAlong(router: Router, line, stations) {
@@ -111,7 +111,7 @@ describeWith('shared data')('fuel in Andorra', () => {
   /** As the server measures it, which a ride pack must agree with. */
   async function fuelThrough(...waypoints) {
     const pack = await andorraPack();
-    const graph = readGraph((await readRoadData(pack)).graphBytes);
+    const graph = graphOf(await readGraphFile(pack));
     const stations = (await readPlaces(pack)).filter(({ kind }) => kind === 'fuel');
     const router = new Router(graph, { covers: () => true });
     const line = waypoints

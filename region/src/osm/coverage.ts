@@ -1,17 +1,21 @@
-import { boundsOf, centreOf, contains, type Bounds } from '@dustline/core/geo/bounds';
-import type { LinePoint } from '@dustline/core/geo/point';
+import { centreOf, contains, type Bounds } from '@dustline/core/geo/bounds';
 import type { Coverage } from '@dustline/core/schemas/region';
-import type { OsmData, OsmWay } from '../sources';
-import { eachLocalPoint } from './mappedArea';
-import { memberWayFinder } from './members';
+import { readValue } from '../building/scratch';
+import type { Builder, Workplace } from '../building/task';
+import type { MemberWays, OsmRelation, OsmWay } from '../sources';
+import type { Copy } from './indexBlocks';
+import { boundsOfAll, eachSpot, SPOT_DEG } from './mappedArea';
+import { memberWayFinder, type MemberTable } from './members';
+import type { Extract, SortedMap } from './sortedMap';
+import { themesOf } from './themes';
 
-const MIN_CELL_DEG = 0.005;
+/** Across the largest extract. */
 const MAX_CELLS_ACROSS = 512;
+/** The empty rows between extracts that lie far apart are sent to every phone. */
+const MAX_ROWS = 4096;
 /** Empty country up to twice this wide, between mapped things, belongs to the region. */
 const REACH_CELLS = 12;
 const PADDING_CELLS = REACH_CELLS + 1;
-/** Extracts are cut along the borders of countries, states and counties. */
-const MAX_ADMIN_LEVEL = 6;
 /** An extract is cut a little outside its border, and its roads run on to their ends. */
 const MIN_SHARE_INSIDE_BORDER = 0.8;
 /** A larger extract without a border of its own is several countries, and does not fill its box. */
@@ -25,14 +29,16 @@ interface Grid extends Omit<Coverage, 'rows'> {
 
 type Area = (cell: number) => boolean;
 
-function gridOver({ south, west, north, east }: Bounds): Grid {
-  const cellDeg = Math.max(MIN_CELL_DEG, Math.max(north - south, east - west) / MAX_CELLS_ACROSS);
+/** All grids with one size of cell line up, so that the extracts' can be laid over each other. */
+function gridOver({ south, west, north, east }: Bounds, cellDeg: number): Grid {
+  const rowOf = (lat: number): number => Math.floor((lat + 90) / cellDeg);
+  const columnOf = (lon: number): number => Math.floor((lon + 180) / cellDeg);
   return {
     cellDeg,
-    south: south - (PADDING_CELLS + 0.5) * cellDeg,
-    west: west - (PADDING_CELLS + 0.5) * cellDeg,
-    width: Math.round((east - west) / cellDeg) + 2 * PADDING_CELLS + 1,
-    height: Math.round((north - south) / cellDeg) + 2 * PADDING_CELLS + 1,
+    south: (rowOf(south) - PADDING_CELLS) * cellDeg - 90,
+    west: (columnOf(west) - PADDING_CELLS) * cellDeg - 180,
+    width: columnOf(east) - columnOf(west) + 2 * PADDING_CELLS + 1,
+    height: rowOf(north) - rowOf(south) + 2 * PADDING_CELLS + 1,
   };
 }
 
@@ -82,11 +88,11 @@ function formRings(ways: OsmWay[]): boolean {
 function insideRings({ south, west, cellDeg, width, height }: Grid, ways: OsmWay[]): Area {
   const crossings = Array.from({ length: height }, (): number[] => []);
   for (const { coordinates } of ways) {
-    const points = coordinates.map((value, i) => (value - (i % 2 ? west : south)) / cellDeg - 0.5);
-    for (let i = 2; i < points.length; i += 2) {
-      const [fromY, fromX, toY, toX] = points.subarray(i - 2, i + 2);
-      for (let row = Math.ceil(Math.min(fromY, toY)); row < Math.max(fromY, toY); row++)
-        crossings[row]?.push(fromX + ((toX - fromX) * (row - fromY)) / (toY - fromY));
+    const y = (i: number): number => (coordinates[i] - south) / cellDeg - 0.5;
+    const x = (i: number): number => (coordinates[i + 1] - west) / cellDeg - 0.5;
+    for (let from = 0, to = 2; to < coordinates.length; from = to, to += 2) {
+      for (let row = Math.ceil(Math.min(y(from), y(to))); row < Math.max(y(from), y(to)); row++)
+        crossings[row]?.push(x(from) + ((x(to) - x(from)) * (row - y(from))) / (y(to) - y(from)));
     }
   }
   return (cell) =>
@@ -94,21 +100,25 @@ function insideRings({ south, west, cellDeg, width, height }: Grid, ways: OsmWay
 }
 
 /** The country or state that the extract was cut along, which holds nearly all that is mapped. */
-function ownTerritory(osm: OsmData, grid: Grid, mapped: number[]): Area | undefined {
-  const memberWays = memberWayFinder(osm);
-  return osm.relations
-    .filter(({ tags }) => tags.boundary === 'administrative')
-    .filter(({ tags }) => Number(tags.admin_level) <= MAX_ADMIN_LEVEL)
-    .map(({ members }) => memberWays(members))
-    .filter(formRings)
-    .map((ways) => insideRings(grid, ways))
-    .map((area) => ({ area, share: mapped.filter(area).length / mapped.length }))
-    .sort((a, b) => b.share - a.share)
-    .find(({ share }) => share >= MIN_SHARE_INSIDE_BORDER)?.area;
+function ownTerritory(
+  borders: OsmRelation[],
+  memberWays: MemberWays,
+  grid: Grid,
+  mapped: number[],
+): Area | undefined {
+  let best: { area: Area; share: number } | undefined;
+  for (const { members } of borders) {
+    const ways = memberWays(members);
+    if (!formRings(ways)) continue;
+    const area = insideRings(grid, ways);
+    const share = mapped.filter(area).length / mapped.length;
+    if (share >= MIN_SHARE_INSIDE_BORDER && share > (best?.share ?? 0)) best = { area, share };
+  }
+  return best?.area;
 }
 
 /** The box that a small extract was cut to. */
-function cutBox({ declaredBox, bounds }: OsmData): Bounds | undefined {
+function cutBox({ declaredBox, bounds }: Extract): Bounds | undefined {
   return [declaredBox, bounds].find(
     (box) =>
       box &&
@@ -125,33 +135,74 @@ const insideBox =
       lon: west + ((cell % width) + 0.5) * cellDeg,
     });
 
-const cornersOf = ({ south, west, north, east }: Bounds): LinePoint[] => [
-  [south, west],
-  [north, east],
-];
+const extentOf = (extract: Extract): { bounds: Bounds } => ({
+  bounds: boundsOfAll([extract, { bounds: cutBox(extract) ?? extract.bounds }]),
+});
 
-/** Where the extract would hold a road or a filling station, if there were one. */
-export function coverageOf(osm: OsmData): Coverage {
-  const box = cutBox(osm);
-  const grid = gridOver(boundsOf([osm.bounds, box ?? osm.bounds].flatMap(cornersOf)));
-  const { south, west, cellDeg, width, height } = grid;
+interface ExtractToCover {
+  extract: Extract;
+  members: MemberTable;
+  grid: Grid;
+}
+
+/** The cells where an extract would hold a road or a filling station, if there were one. */
+export function coverageOfExtract(
+  { scratch }: Workplace,
+  { extract, members, grid }: ExtractToCover,
+): number[] {
+  const { south, west, cellDeg, width } = grid;
   const cells = new Set<number>();
-  eachLocalPoint(osm, (lat, lon) =>
+  eachSpot(scratch, extract.spots, (lat, lon) =>
     cells.add(Math.floor((lat - south) / cellDeg) * width + Math.floor((lon - west) / cellDeg)),
   );
   const mapped = [...cells];
+  const borders = extract.relations.flatMap((span) =>
+    readValue<Copy<OsmRelation>[]>(scratch, span)
+      .map(([relation]) => relation)
+      .filter(({ tags }) => themesOf('relation', tags).includes('borders')),
+  );
+  const box = cutBox(extract);
   const isVerge = flood(grid, mapped, 1);
   const isInside =
-    ownTerritory(osm, grid, mapped) ?? (box ? insideBox(grid, box) : outlineOf(grid, mapped));
-  const isCovered: Area = (cell) => isVerge(cell) || isInside(cell);
+    ownTerritory(borders, memberWayFinder(scratch, members), grid, mapped) ??
+    (box ? insideBox(grid, box) : outlineOf(grid, mapped));
+  return cellsIn(grid, (cell) => isVerge(cell) || isInside(cell));
+}
 
-  const rows = Array.from({ length: height }, (_, row) => {
-    const edges: number[] = [];
-    for (let column = 0; column <= width; column++) {
-      const wasCovered = edges.length % 2 === 1;
-      if (wasCovered !== (column < width && isCovered(row * width + column))) edges.push(column);
-    }
-    return edges;
+/** The columns at which runs of some columns begin and end in turn. */
+const edgesOf = (columns: Set<number>): number[] =>
+  [...columns]
+    .flatMap((column) => [
+      ...(columns.has(column - 1) ? [] : [column]),
+      ...(columns.has(column + 1) ? [] : [column + 1]),
+    ])
+    .sort((a, b) => a - b);
+
+/** All that any extract covers, and nothing of the land between them. */
+export async function coverageOf(builder: Builder, map: SortedMap): Promise<Coverage> {
+  const extents = map.extracts.map(extentOf);
+  const all = boundsOfAll(extents);
+  const leastDeg = Math.max(
+    (all.north - all.south) / MAX_ROWS,
+    ...extents.flatMap(({ bounds: { south, west, north, east } }) =>
+      [north - south, east - west].map((span) => span / MAX_CELLS_ACROSS),
+    ),
+  );
+  const cellDeg = SPOT_DEG * Math.max(1, Math.ceil(leastDeg / SPOT_DEG));
+  const grids = extents.map(({ bounds }) => gridOver(bounds, cellDeg));
+  const covered = await builder.run(
+    'coverage',
+    coverageOfExtract,
+    map.extracts.map((extract, i) => ({ extract, members: map.index.members, grid: grids[i] })),
+  );
+
+  const { south, west, height } = gridOver(all, cellDeg);
+  const rows = Array.from({ length: height }, () => new Set<number>());
+  grids.forEach((grid, i) => {
+    const firstRow = Math.round((grid.south - south) / cellDeg);
+    const firstColumn = Math.round((grid.west - west) / cellDeg);
+    for (const cell of covered[i])
+      rows[firstRow + Math.floor(cell / grid.width)].add(firstColumn + (cell % grid.width));
   });
-  return { south, west, cellDeg, rows };
+  return { south, west, cellDeg, rows: rows.map(edgesOf) };
 }

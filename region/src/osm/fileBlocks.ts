@@ -2,14 +2,36 @@ import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { inflateSync } from 'node:zlib';
 import { PbfReader } from 'pbf';
 import type { Bounds } from '@dustline/core/geo/bounds';
+import { readNamed } from '../readSources';
 
 // Field numbers and limits are those of fileformat.proto and osmformat.proto.
 const HEADER = { type: 1, dataSize: 3 };
-const HEADER_BLOCK = { box: 1, requiredFeature: 4 };
+const HEADER_BLOCK = { box: 1, requiredFeature: 4, cutAt: 32 };
 const READ_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 const BLOB = { raw: 1, zlib: 3 };
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOB_BYTES = 32 * 1024 * 1024;
+
+interface Block {
+  at: number;
+  bytes: number;
+  /** Its place among the blocks of all the extracts. */
+  number: number;
+}
+
+/** Some of the data blocks of one file. */
+export interface BlockBatch {
+  path: string;
+  blocks: Block[];
+}
+
+interface FileHeader {
+  declaredBox?: Bounds;
+  /** When the extract was cut, in Unix seconds, or 0 if it does not say. */
+  cutAt: number;
+}
+
+export type ExtractFile = BlockBatch & FileHeader;
 
 function readHeader(bytes: Uint8Array): { type: string; dataSize: number } {
   const header = { type: '', dataSize: 0 };
@@ -41,38 +63,66 @@ function refuseUnlessRead(feature: string): void {
   }
 }
 
-/** Refuses a file that would be misread, and gives the box that it says it was cut to. */
-export function readFileHeader(headerBlock: Uint8Array): Bounds | undefined {
+/** Refuses a file that would be misread. */
+function readFileHeader(headerBlock: Uint8Array): FileHeader {
   const pbf = new PbfReader(headerBlock);
-  let box: Bounds | undefined;
+  const header: FileHeader = { cutAt: 0 };
   for (let field; (field = pbf.nextField());) {
     if (field === HEADER_BLOCK.requiredFeature) refuseUnlessRead(pbf.readString());
+    if (field === HEADER_BLOCK.cutAt) header.cutAt = pbf.readVarint(true);
     if (field !== HEADER_BLOCK.box) continue;
     const sides: number[] = [];
     pbf.readMessage((side) => (sides[side - 1] = pbf.readSVarint() / 1e9), undefined);
     const [west, east, north, south] = sides;
-    box = { south, west, north, east };
+    header.declaredBox = { south, west, north, east };
   }
-  return box;
+  return header;
 }
 
-/** The unpacked blocks of an .osm.pbf file, one in memory at a time. */
-export function* fileBlocks(path: string): Generator<[type: string, content: Uint8Array]> {
+function withFile<T>(path: string, read: (file: number) => T): T {
   const file = openSync(path, 'r');
   try {
-    let bytesLeft = fstatSync(file).size;
-    const take = (length: number, limit: number): Buffer => {
-      if (length > limit) throw new Error('it is not in the OpenStreetMap PBF format');
-      if (length > bytesLeft) throw new Error('it is cut off, as after an unfinished download');
-      const bytes = Buffer.alloc(length);
-      bytesLeft -= readSync(file, bytes);
-      return bytes;
-    };
-    while (bytesLeft > 0) {
-      const { type, dataSize } = readHeader(take(take(4, 4).readUInt32BE(), MAX_HEADER_BYTES));
-      yield [type, unpack(take(dataSize, MAX_BLOB_BYTES))];
-    }
+    return read(file);
   } finally {
     closeSync(file);
   }
 }
+
+function readAt(file: number, at: number, length: number): Buffer {
+  const bytes = Buffer.alloc(length);
+  readSync(file, bytes, 0, length, at);
+  return bytes;
+}
+
+/** Reads the header of an .osm.pbf file, and finds its data blocks without reading them. */
+export const listBlocks = (path: string): ExtractFile =>
+  withFile(path, (file) => {
+    const extract: ExtractFile = { path, blocks: [], cutAt: 0 };
+    const { size } = fstatSync(file);
+    let end = 0;
+    const skip = (length: number, limit: number): number => {
+      if (length > limit) throw new Error('it is not in the OpenStreetMap PBF format');
+      if (end + length > size) throw new Error('it is cut off, as after an unfinished download');
+      return (end += length) - length;
+    };
+    while (end < size) {
+      const headerSize = readAt(file, skip(4, 4), 4).readUInt32BE();
+      const header = readHeader(readAt(file, skip(headerSize, MAX_HEADER_BYTES), headerSize));
+      const [at, bytes] = [skip(header.dataSize, MAX_BLOB_BYTES), header.dataSize];
+      if (header.type === 'OSMData') extract.blocks.push({ at, bytes, number: 0 });
+      if (header.type === 'OSMHeader')
+        Object.assign(extract, readFileHeader(unpack(readAt(file, at, bytes))));
+    }
+    return extract;
+  });
+
+/** Unpacks some blocks in turn. Any failure names their file. */
+export const eachBlock = (
+  { path, blocks }: BlockBatch,
+  read: (content: Uint8Array, block: Block) => void,
+): Promise<void> =>
+  readNamed(path, () =>
+    withFile(path, (file) => {
+      for (const block of blocks) read(unpack(readAt(file, block.at, block.bytes)), block);
+    }),
+  );

@@ -4,7 +4,6 @@ import { distanceM, type LatLon, type LinePoint } from '@dustline/core/geo/point
 import { tidyText } from '@dustline/core/schemas/common';
 import type { Place, PlaceKind } from '@dustline/core/schemas/place';
 import { nameWords } from '@dustline/core/search/nameWords';
-import { memberWayFinder } from '../osm/members';
 import type { OsmData, OsmWay, Tags } from '../sources';
 import { fuelsMotorcycles } from './petrol';
 
@@ -53,6 +52,8 @@ function kindOf(tags: Tags): PlaceKind | undefined {
   return SETTLEMENTS.find((kind) => kind === tags.place);
 }
 
+export const isPlace = (tags: Tags): boolean => kindOf(tags) !== undefined;
+
 function middleOf(ways: OsmWay[]): LatLon | undefined {
   const points = ways.flatMap(({ nodeIds, coordinates }) =>
     Array.from(nodeIds, (_, i): LinePoint => [coordinates[2 * i], coordinates[2 * i + 1]]),
@@ -79,11 +80,10 @@ function mappedPlaces(osm: OsmData): RegionPlace[] {
     });
   };
 
-  const memberWays = memberWayFinder(osm);
   for (const node of osm.nodes) add(`n${node.id}`, node.tags, node);
-  for (const way of osm.ways) if (kindOf(way.tags)) add(`w${way.id}`, way.tags, middleOf([way]));
+  for (const way of osm.ways) add(`w${way.id}`, way.tags, middleOf([way]));
   for (const { id, tags, members } of osm.relations)
-    if (tags.amenity) add(`r${id}`, tags, middleOf(memberWays(members)));
+    if (tags.amenity) add(`r${id}`, tags, middleOf(osm.memberWays(members)));
   return [...places.values()];
 }
 
@@ -97,25 +97,25 @@ function compareNames(a: Place, b: Place): 'same' | 'compatible' | 'different' {
 }
 
 /** One record for each real place, though a station is often mapped as pumps, roof and forecourt. */
-export function findPlaces(osm: OsmData): RegionPlace[] {
-  const places = mappedPlaces(osm).sort((a, b) => (b.name?.length ?? 0) - (a.name?.length ?? 0));
+export function findPlaces(cells: Iterable<OsmData>): RegionPlace[] {
+  const places = Array.from(cells, mappedPlaces).flat();
+  places.sort((a, b) => (b.name?.length ?? 0) - (a.name?.length ?? 0));
   if (places.length === 0) return [];
   const index = new Flatbush(places.length);
   for (const { lat, lon } of places) index.add(lon, lat);
   index.finish();
 
-  const kept = new Set<RegionPlace>();
-  for (const place of places) {
+  const isKept = new Uint8Array(places.length);
+  for (const [number, place] of places.entries()) {
     const { kind } = place;
     const twinM = kind === 'fuel' || kind === 'food' ? TWIN_M[kind] : TWIN_M.other;
     const { west, south, east, north } = boundsAround(place, twinM.same);
     const twin = index
-      .search(west, south, east, north)
+      .search(west, south, east, north, (i) => isKept[i] === 1 && places[i].kind === kind)
       .map((i) => places[i])
-      .filter((other) => kept.has(other) && other.kind === kind)
       .find((other) => distanceM(place, other) <= twinM[compareNames(place, other)]);
     if (twin) twin.otherNames.push(...place.otherNames);
-    else kept.add(place);
+    else isKept[number] = 1;
   }
-  return [...kept];
+  return places.filter((_, number) => isKept[number]);
 }

@@ -1,4 +1,5 @@
 import type { GeoTIFFImage, TypedArrayWithDimensions } from 'geotiff';
+import type { Workplace } from '../building/task';
 import { PIXELS } from './cellKinds';
 import { hasAlpha, openGeoTiff } from './geoTiff';
 import { openRasterFiles } from './raster';
@@ -34,7 +35,10 @@ async function readPixels(image: GeoTIFFImage, window: number[]): Promise<Uint32
   return pixels;
 }
 
-export async function buildImagery(paths: string[], packDir: string): Promise<void> {
+export async function buildImagery(
+  { onProgress }: Pick<Workplace, 'onProgress'>,
+  { paths, packDir }: { paths: string[]; packDir: string },
+): Promise<void> {
   const files = await openRasterFiles(paths, (path) => openGeoTiff(path, readPixels, 0));
-  await writeRasterStore(packDir, PIXELS, files);
+  await writeRasterStore(packDir, PIXELS, files, onProgress);
 }

@@ -1,8 +1,10 @@
 import proj4 from 'proj4';
-import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import { boundsOf, type Bounds } from '@dustline/core/geo/bounds';
+import { distanceM, toLinePoint, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { readNamed } from '../readSources';
 
 export const DEGREES_EPSG = 4326;
+const OUTLINE_STEPS = 16;
 
 /** Heights with NaN for no data, or RGBA pixels with zero for no data. */
 export type Cells = Float32Array | Uint32Array;
@@ -42,6 +44,17 @@ export function cellProjection({ epsg, origin, step }: Placement): CellProjectio
       return { lat, lon };
     },
   };
+}
+
+export function boundsOfPlacement(placement: Placement): Bounds {
+  const { toLatLon } = cellProjection(placement);
+  const [stepX, stepY] = [placement.width / OUTLINE_STEPS, placement.height / OUTLINE_STEPS];
+  const points: LinePoint[] = [];
+  for (let i = 0; i <= OUTLINE_STEPS; i++) {
+    for (let j = 0; j <= OUTLINE_STEPS; j++)
+      points.push(toLinePoint(toLatLon(i * stepX, j * stepY)));
+  }
+  return boundsOf(points);
 }
 
 /** The north–south size of a cell on the ground. */

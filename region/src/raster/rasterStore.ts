@@ -27,6 +27,8 @@ export interface StoredLevel {
 interface StoredRaster {
   placement: Placement;
   bounds: Bounds;
+  /** Of its cells and where they lie. */
+  digest: string;
   /** The cells, then overviews of half the size each. */
   levels: StoredLevel[];
 }

@@ -1,7 +1,6 @@
+import { createHash } from 'node:crypto';
 import { open, writeFile } from 'node:fs/promises';
-import { boundsOf, type Bounds } from '@dustline/core/geo/bounds';
-import { toLinePoint, type LinePoint } from '@dustline/core/geo/point';
-import { cellProjection, type Cells, type Placement, type RasterFile } from './raster';
+import { boundsOfPlacement, type Cells, type RasterFile } from './raster';
 import {
   BLOCK_BYTES,
   BLOCK_SIDE,
@@ -17,18 +16,6 @@ import {
 
 /** As tall as the tiles of a cloud-optimised GeoTIFF, so that each is decoded once. */
 const BAND_ROWS = 1024;
-const OUTLINE_STEPS = 16;
-
-function boundsOfPlacement(placement: Placement): Bounds {
-  const { toLatLon } = cellProjection(placement);
-  const [stepX, stepY] = [placement.width / OUTLINE_STEPS, placement.height / OUTLINE_STEPS];
-  const points: LinePoint[] = [];
-  for (let i = 0; i <= OUTLINE_STEPS; i++) {
-    for (let j = 0; j <= OUTLINE_STEPS; j++)
-      points.push(toLinePoint(toLatLon(i * stepX, j * stepY)));
-  }
-  return boundsOf(points);
-}
 
 function intoBlocks(rows: Cells, width: number, kind: RasterKind<Cells>): Uint8Array {
   const height = rows.length / width;
@@ -51,6 +38,7 @@ export async function writeRasterStore<C extends Cells>(
   packDir: string,
   kind: RasterKind<C>,
   files: RasterFile<C>[],
+  onProgress: (fraction: number) => void,
   mend: (file: RasterFile<C>, coarser: RasterStore) => RasterFile<C> = (file) => file,
 ): Promise<void> {
   const paths = storePaths(packDir, kind);
@@ -89,13 +77,20 @@ export async function writeRasterStore<C extends Cells>(
   try {
     for (const file of files) {
       const { placement, readRows } = mend(file, store);
-      let level = await writeLevel(placement.width, placement.height, readRows);
+      const hash = createHash('sha1').update(JSON.stringify(placement));
+      let level = await writeLevel(placement.width, placement.height, async (top, bottom) => {
+        const rows = await readRows(top, bottom);
+        hash.update(rows);
+        return rows;
+      });
       const levels = [level];
       while (Math.max(level.width, level.height) > BLOCK_SIDE) {
         level = await writeOverview(level);
         levels.push(level);
       }
-      store.rasters.unshift({ placement, bounds: boundsOfPlacement(placement), levels });
+      const bounds = boundsOfPlacement(placement);
+      store.rasters.unshift({ placement, bounds, levels, digest: hash.digest('hex') });
+      onProgress(store.rasters.length / files.length);
     }
     await writeFile(paths.index, JSON.stringify(store.rasters));
   } finally {

@@ -2,7 +2,7 @@ import type { ResponseData } from '@dustline/core/api/endpoint';
 import type { routingApi } from '@dustline/core/api/routing';
 import { covers } from '@dustline/core/geo/coverage';
 import { extractCorridor } from '@dustline/core/routing/extract';
-import { readGraph } from '@dustline/core/routing/graph';
+import { graphOf, type RegionColumns } from '@dustline/core/routing/graph';
 import { matchLine } from '@dustline/core/routing/match';
 import { toTenths } from '@dustline/core/routing/path';
 import { Router } from '@dustline/core/routing/router';
@@ -19,13 +19,13 @@ type Answers = { [Q in Question]: (input: Input<Q>) => Answer<Q> };
 /** What each thread needs; the graph's memory is shared between them. */
 export interface RoadData {
   packDir: string;
-  graphBytes: SharedArrayBuffer;
+  columns: RegionColumns;
   coverage: Coverage;
 }
 
 /** Answers each question of the routing API on the calling thread. */
 export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: number): Answers {
-  const graph = readGraph(data.graphBytes);
+  const graph = graphOf(data.columns);
   const router = new Router(graph, { covers: (point) => covers(data.coverage, point), maxSteps });
   return {
     leg: (request) => router.leg(request),

@@ -1,86 +1,70 @@
-import { edgeLengthM, forProfile, linkNodes } from '@dustline/core/routing/arcs';
-import { writeGraph } from '@dustline/core/routing/graph';
-import { measureLandmarks } from '@dustline/core/routing/landmarks';
-import { ridingTimeS } from '@dustline/core/routing/guide';
+import { forProfile, islandsOf } from '@dustline/core/routing/arcs';
+import { edgeTimeS } from '@dustline/core/routing/costs';
+import type { Columns, RegionColumns } from '@dustline/core/routing/graph';
 import { PROFILE_ORDER, PROFILES } from '@dustline/core/routing/profiles';
 import { indexEdges } from '@dustline/core/routing/snap';
-import { TextTable } from '@dustline/core/routing/texts';
 import { FLAG, WAY_CLASSES, WAY_SURFACES } from '@dustline/core/routing/ways';
-import { tidyText } from '@dustline/core/schemas/common';
 import type { RidingProfile } from '@dustline/core/schemas/route';
-import type { HeightAt, OsmData } from '../sources';
-import { splitWays, type Edge } from './edges';
+import type { OsmRelation } from '../sources';
 import { wayHeights } from './heights';
-import { edgeNetworks, tarmacEdges } from './networks';
+import { regionLandmarks } from './landmarks';
+import { edgeNetworks, flagTarmac } from './networks';
+import type { RoadNetwork } from './pieces';
 import { pitchCost, type HeightShapes } from './pitches';
 import { findPockets } from './pockets';
 import { readRestrictions } from './restrictions';
-import { shapeEdges, type Shapes } from './shapes';
+import type { Shapes } from './shapes';
 import { lawfulTurns } from './turns';
 
-const LANDMARKS = 16;
-const MAX_TEXT_LENGTH = 120;
+type Ways = Shapes & HeightShapes & Pick<Columns, 'edgeFlags' | 'edgeSurface' | 'edgeClass'>;
 
-function edgeCosts(edges: Edge[], shapes: Shapes & HeightShapes, profile: RidingProfile): number[] {
+/** No two ways round a block cost quite the same, so the server and a phone choose alike. */
+function tieBreak({ edgeFirstPoint, pointLat, pointLon }: Shapes, edge: number): number {
+  const i = edgeFirstPoint[edge];
+  const place = pointLat[i] + 3 * pointLon[i] + 7 * pointLat[i + 1] + 17 * pointLon[i + 1];
+  return 1 + 1e-4 * Math.sin((place % 9973) ** 2);
+}
+
+function edgeCosts(ways: Ways, profile: RidingProfile): Float32Array {
   const { surfaces, classes, easyGradePct } = PROFILES[profile];
-  return edges.map(({ traits }, edge) => {
-    if (traits.flags & FLAG.closed) return Infinity;
-    const weight = surfaces[traits.surface] * (classes[traits.wayClass] ?? 1);
-    // No two ways round a block cost quite the same, so the server and a phone choose alike.
-    const tieBreak = 1 + 1e-4 * Math.sin(edge * edge);
-    const timeS = ridingTimeS(edgeLengthM(shapes, edge), shapes.edgeSpeedKmh[edge]);
-    const pitchesS = traits.surface === 'paved' ? 0 : pitchCost(shapes, edge, easyGradePct);
-    return (timeS * weight + pitchesS) * tieBreak;
+  return new Float32Array(ways.edgeFlags.length).map((_, edge) => {
+    if (ways.edgeFlags[edge] & FLAG.closed) return Infinity;
+    const surface = WAY_SURFACES[ways.edgeSurface[edge]];
+    const weight = surfaces[surface] * (classes[WAY_CLASSES[ways.edgeClass[edge]]] ?? 1);
+    const pitchesS = surface === 'paved' ? 0 : pitchCost(ways, edge, easyGradePct);
+    return (edgeTimeS(ways, edge) * weight + pitchesS) * tieBreak(ways, edge);
   });
 }
 
 /** The road graph of a map, for every riding profile. */
-export function buildGraph(osm: OsmData, heightAt: HeightAt): ArrayBuffer {
-  const split = splitWays(osm);
-  const { edges, passages } = split;
-  const traits = edges.map((edge) => edge.traits);
-  const texts = new TextTable();
-  const textIds = new Map<string, number>();
-  const textId = (text = ''): number => {
-    if (!textIds.has(text)) textIds.set(text, texts.idOf(tidyText(text.slice(0, MAX_TEXT_LENGTH))));
-    return textIds.get(text) ?? 0;
-  };
-  const arcHead = new Uint32Array(2 * edges.length).map((_, arc) =>
-    arc & 1 ? edges[arc >> 1].tail : edges[arc >> 1].head,
-  );
-  const network = {
-    ...shapeEdges(edges, heightAt),
-    ...linkNodes(arcHead, passages.length),
-    edgeClass: new Uint8Array(traits.map(({ wayClass }) => WAY_CLASSES.indexOf(wayClass))),
-    edgeSurface: new Uint8Array(traits.map(({ surface }) => WAY_SURFACES.indexOf(surface))),
-    edgeFlags: new Uint16Array(traits.map(({ flags }) => flags)),
-    edgeName: new Uint32Array(traits.map(({ name }) => textId(name))),
-    edgeRef: new Uint32Array(traits.map(({ ref }) => textId(ref))),
-    edgeNote: new Uint32Array(traits.map(({ note }) => textId(note))),
-    nodeFlags: new Uint16Array(passages.map((passage) => passage?.flags ?? 0)),
-    nodeNote: new Uint32Array(passages.map((passage) => textId(passage?.note))),
-  };
-  for (const edge of tarmacEdges(network)) network.edgeFlags[edge] |= FLAG.tarmac;
-
+export function buildGraph(
+  { edgeWayId, arcHeadOsmId, pointTerrainM, ...network }: RoadNetwork,
+  relations: OsmRelation[],
+  onProgress: (fraction: number) => void = () => {},
+): RegionColumns {
+  flagTarmac(network);
   const nodePocket = findPockets(network);
+  const restrictions = readRestrictions(relations, { ...network, edgeWayId, arcHeadOsmId });
+  onProgress(0.2);
   const graph = {
     ...network,
     nodePocket,
-    pointHeightDm: wayHeights(network, heightAt),
-    ...lawfulTurns({ ...network, nodePocket }, readRestrictions(osm.relations, split, network)),
-    edgeCost: new Float32Array(PROFILE_ORDER.length * edges.length),
-    edgeNetwork: new Uint8Array(PROFILE_ORDER.length * edges.length),
+    pointHeightDm: wayHeights(network, pointTerrainM),
+    ...lawfulTurns({ ...network, nodePocket }, restrictions),
+    edgeCost: new Float32Array(PROFILE_ORDER.length * edgeWayId.length),
+    edgeNetwork: new Uint8Array(PROFILE_ORDER.length * edgeWayId.length),
   };
+  onProgress(0.4);
   for (const profile of PROFILE_ORDER) {
     const edgeCost = forProfile(graph.edgeCost, profile);
-    edgeCost.set(edgeCosts(edges, graph, profile));
+    edgeCost.set(edgeCosts(graph, profile));
     forProfile(graph.edgeNetwork, profile).set(edgeNetworks(graph, edgeCost));
   }
-
-  return writeGraph({
+  onProgress(0.6);
+  return {
     ...graph,
     ...indexEdges(graph),
-    ...texts.toColumns(),
-    landmarkCost: measureLandmarks(graph, LANDMARKS),
-  });
+    ...regionLandmarks(graph),
+    nodeIsland: islandsOf(graph),
+  };
 }

@@ -1,7 +1,6 @@
 import type { Links } from '@dustline/core/routing/arcs';
-import { UNITS_PER_DEGREE, type Columns } from '@dustline/core/routing/graph';
+import type { Columns } from '@dustline/core/routing/graph';
 import { FLAG, WAY_CLASSES, type WayClass } from '@dustline/core/routing/ways';
-import type { HeightAt } from '../sources';
 import type { Shapes } from './shapes';
 
 /*
@@ -26,9 +25,8 @@ const SMOOTHING_M: Record<WayClass, number> = {
   path: 12,
 };
 const MIN_SEGMENT_M = 1;
-const SETTLED_M = 0.002;
-const MAX_SWEEPS = 2000;
-/** Overshooting each correction settles the junctions in far fewer sweeps. */
+const SETTLED_M = 0.0002;
+/** Overshooting each correction settles the junctions in far fewer steps. */
 const OVERSHOOT = 1.7;
 
 type Network = Shapes & Links & Pick<Columns, 'edgeClass' | 'edgeFlags'>;
@@ -104,32 +102,40 @@ function settleNodes(network: Network, web: FoldedWeb, terrain: Float32Array): F
     const arc = exitArc[nodeFirstExit[node]];
     return terrain[arc & 1 ? edgeFirstPoint[(arc >> 1) + 1] - 1 : edgeFirstPoint[arc >> 1]] || 0;
   });
-  for (let sweep = 0, movedM = Infinity; movedM > SETTLED_M && sweep < MAX_SWEEPS; sweep++) {
-    movedM = 0;
-    for (let node = 0; node < heights.length; node++) {
-      let spring = web.nodeSpring[node];
-      let pull = web.nodePull[node];
-      for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
-        spring += web.edgeSpring[exitArc[exit] >> 1];
-        pull += web.edgeSpring[exitArc[exit] >> 1] * heights[arcHead[exitArc[exit]]];
-      }
-      const stepM = pull / spring - heights[node];
-      heights[node] += OVERSHOOT * stepM;
-      movedM = Math.max(movedM, Math.abs(stepM));
+  // Only the neighbours of a node that moved are tried again, or one long tunnel would hold up all.
+  const queue = new Uint32Array(heights.length).map((_, node) => node);
+  const isQueued = new Uint8Array(heights.length).fill(1);
+  let queued = queue.length;
+  const enqueue = (node: number): void => {
+    if (!isQueued[node]) queue[queued++ % queue.length] = node;
+    isQueued[node] = 1;
+  };
+  for (let tried = 0; tried < queued; tried++) {
+    const node = queue[tried % queue.length];
+    const [firstExit, endExit] = [nodeFirstExit[node], nodeFirstExit[node + 1]];
+    isQueued[node] = 0;
+    let spring = web.nodeSpring[node];
+    let pull = web.nodePull[node];
+    for (let exit = firstExit; exit < endExit; exit++) {
+      spring += web.edgeSpring[exitArc[exit] >> 1];
+      pull += web.edgeSpring[exitArc[exit] >> 1] * heights[arcHead[exitArc[exit]]];
     }
+    const stepM = pull / spring - heights[node];
+    if (!(Math.abs(stepM) > SETTLED_M)) continue;
+    heights[node] += OVERSHOOT * stepM;
+    for (let exit = firstExit; exit < endExit; exit++) enqueue(arcHead[exitArc[exit]]);
+    enqueue(node);
   }
   return heights;
 }
 
-/** The height of the way itself at each point of a network. */
-export function wayHeights(network: Network, heightAt: HeightAt): Columns['pointHeightDm'] {
-  const { edgeFirstPoint, pointLat, pointLon, arcHead } = network;
-  const terrain = new Float32Array(pointLat.length).map(
-    (_, i) => heightAt(pointLat[i] / UNITS_PER_DEGREE, pointLon[i] / UNITS_PER_DEGREE) ?? NaN,
-  );
+/** The height of the way itself at each point of a network, given that of the terrain there. */
+export function wayHeights(network: Network, terrain: Float32Array): Columns['pointHeightDm'] {
+  const { edgeFirstPoint, arcHead } = network;
   const web = foldEdges(network, terrain);
   const nodeHeights = settleNodes(network, web, terrain);
-  const heights = new Float32Array(terrain.length);
+  // Each height takes the place of the last number that it needs.
+  const heights = web.rest;
   for (let edge = 0; edge < edgeFirstPoint.length - 1; edge++) {
     const last = edgeFirstPoint[edge + 1] - 1;
     const tailHeight = nodeHeights[arcHead[2 * edge + 1]];
@@ -138,5 +144,7 @@ export function wayHeights(network: Network, heightAt: HeightAt): Columns['point
       heights[i] = web.rest[i] + web.byTail[i] * tailHeight + web.byNext[i] * heights[i + 1];
     }
   }
-  return heights.map((height, i) => (Number.isNaN(terrain[i]) ? NaN : Math.round(height * 10)));
+  for (let i = 0; i < heights.length; i++)
+    heights[i] = Number.isNaN(terrain[i]) ? NaN : Math.round(heights[i] * 10);
+  return heights;
 }

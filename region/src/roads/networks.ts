@@ -1,4 +1,4 @@
-import { edgeLengthM, joinedEdges, type Links } from '@dustline/core/routing/arcs';
+import { edgeLengthM, joinedNodes, type Links } from '@dustline/core/routing/arcs';
 import type { Columns } from '@dustline/core/routing/graph';
 import { FLAG, WAY_SURFACES } from '@dustline/core/routing/ways';
 import type { Shapes } from './shapes';
@@ -76,15 +76,19 @@ export function edgeNetworks(graph: Turns & Shapes, edgeCost: Float32Array): Uin
   return networks;
 }
 
-/** The edges of every paved stretch that is long enough to be worth heading for. */
-export function tarmacEdges(
+/** Flags every paved stretch that is long enough to be worth heading for. */
+export function flagTarmac(
   graph: Links & Shapes & Pick<Columns, 'edgeSurface' | 'edgeFlags'>,
-): number[] {
+): void {
+  const { arcHead, edgeSurface, edgeFlags } = graph;
   const isPaved = (edge: number): boolean =>
-    WAY_SURFACES[graph.edgeSurface[edge]] === 'paved' && !(graph.edgeFlags[edge] & FLAG.closed);
-  return joinedEdges(graph, isPaved)
-    .filter(
-      (edges) => edges.reduce((sum, edge) => sum + edgeLengthM(graph, edge), 0) >= MIN_TARMAC_M,
-    )
-    .flat();
+    WAY_SURFACES[edgeSurface[edge]] === 'paved' && !(edgeFlags[edge] & FLAG.closed);
+  const stretches = joinedNodes(graph, isPaved);
+  const lengthsM = new Float64Array(stretches.length);
+  for (let edge = 0; edge < edgeFlags.length; edge++)
+    if (isPaved(edge)) lengthsM[stretches[arcHead[2 * edge]]] += edgeLengthM(graph, edge);
+  for (let edge = 0; edge < edgeFlags.length; edge++) {
+    if (isPaved(edge) && lengthsM[stretches[arcHead[2 * edge]]] >= MIN_TARMAC_M)
+      edgeFlags[edge] |= FLAG.tarmac;
+  }
 }

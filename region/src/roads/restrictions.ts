@@ -1,7 +1,7 @@
-import { exitsOf, type Links } from '@dustline/core/routing/arcs';
+import { exitsOf } from '@dustline/core/routing/arcs';
 import type { OsmRelation } from '../sources';
 import { listOf, VEHICLE_KEYS } from './access';
-import type { SplitWays } from './edges';
+import type { RoadNetwork } from './pieces';
 
 // A leg has no time of day, so a restriction that holds only at some hours is always obeyed.
 const RESTRICTION_KEYS = [
@@ -32,28 +32,27 @@ const membersOf = ({ members }: OsmRelation, role: string, type: string): number
 /** The restrictions that bind motorcycles. One whose members do not join up is left out. */
 export function readRestrictions(
   relations: OsmRelation[],
-  { edges, nodeByOsmId }: SplitWays,
-  links: Links,
+  network: Omit<RoadNetwork, 'pointTerrainM'>,
 ): Restriction[] {
-  const wayOf = (arc: number): number => edges[arc >> 1].wayId;
+  const { edgeWayId, arcHeadOsmId } = network;
+  const wayOf = (arc: number): number => edgeWayId[arc >> 1];
   const fromWays = relations.flatMap((relation) => membersOf(relation, 'from', 'way'));
   const arcsByWay = new Map(fromWays.map((way): [number, number[]] => [way, []]));
-  edges.forEach(({ wayId }, edge) => arcsByWay.get(wayId)?.push(2 * edge, 2 * edge + 1));
+  edgeWayId.forEach((wayId, edge) => arcsByWay.get(wayId)?.push(2 * edge, 2 * edge + 1));
 
   return relations.flatMap((relation) => {
     const rule = ruleFor(relation);
     if (!rule) return [];
     const toWays = membersOf(relation, 'to', 'way');
     const viaWays = membersOf(relation, 'via', 'way');
-    const viaNode = nodeByOsmId.get(membersOf(relation, 'via', 'node')[0]);
+    const [viaNode] = membersOf(relation, 'via', 'node');
 
     const completions = (run: number[]): number[][] => {
       const last = run[run.length - 1];
-      const node = links.arcHead[last];
       const isPastVia = viaWays.length
         ? viaWays.every((way) => run.some((arc) => wayOf(arc) === way))
-        : node === viaNode;
-      return exitsOf(links, node).flatMap((exit) => {
+        : arcHeadOsmId[last] === viaNode;
+      return exitsOf(network, network.arcHead[last]).flatMap((exit) => {
         if (isPastVia && toWays.includes(wayOf(exit))) {
           // From a way onto itself means turning back or going on; only the rule's name tells which.
           const isMeant =

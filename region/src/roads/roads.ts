@@ -1,19 +1,16 @@
 import { subtle } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
 import { OutOfSteps } from '@dustline/core/routing/frontier';
-import { readGraph, type Graph } from '@dustline/core/routing/graph';
+import { graphOf, type Graph } from '@dustline/core/routing/graph';
 import { HOUR_MS } from '@dustline/core/time';
 import type { Caller } from '../fairQueue';
 import { readRegionInfo } from '../manifest';
-import type { HeightAt, OsmData, RegionOptions } from '../sources';
+import type { HeightAt, RegionOptions } from '../sources';
 import { startThreads } from '../threads';
 import { roadAnswers, type Answer, type Input, type RoadData } from './answers';
-import { buildGraph } from './buildGraph';
+import { readGraphFile } from './graphFile';
 import { roadTasks, type LineQuestion, type RoadTasks, type Search } from './roadTasks';
 
-const GRAPH_FILE = 'roads.graph';
 // The main thread also carries every SOS, so it takes only what it can finish in milliseconds.
 const MAIN_THREAD_STEPS = 30_000;
 const MAIN_THREAD_CHARS = 30_000;
@@ -29,23 +26,13 @@ export interface Roads {
   close(): Promise<void>;
 }
 
-export async function buildRoads(osm: OsmData, heightAt: HeightAt, packDir: string): Promise<void> {
-  await writeFile(join(packDir, GRAPH_FILE), new Uint8Array(buildGraph(osm, heightAt)));
-}
-
-export async function readRoadData(packDir: string): Promise<RoadData> {
-  const file = await readFile(join(packDir, GRAPH_FILE));
-  const graphBytes = new SharedArrayBuffer(file.length);
-  file.copy(new Uint8Array(graphBytes));
-  return { packDir, graphBytes, coverage: (await readRegionInfo(packDir)).coverage };
-}
-
 export async function openRoads(
   packDir: string,
   heightAt: HeightAt,
   options: RegionOptions,
 ): Promise<Roads> {
-  const data = await readRoadData(packDir);
+  const { coverage } = await readRegionInfo(packDir);
+  const data: RoadData = { packDir, columns: await readGraphFile(packDir), coverage };
   const onMainThread = roadTasks(roadAnswers(data, heightAt, MAIN_THREAD_STEPS));
   const filename = require.resolve('./roads.worker');
   const plan = { filename, workerData: data, maxThreads: THREADS };
@@ -72,7 +59,7 @@ export async function openRoads(
   }
 
   return {
-    graph: readGraph(data.graphBytes),
+    graph: graphOf(data.columns),
     async ask(question, input, caller) {
       try {
         return onMainThread.search(question, input);
@@ -82,7 +69,7 @@ export async function openRoads(
       }
     },
     async askAboutLine(question, json, caller) {
-      if (question === 'graph' || question === 'graphSize') {
+      if (question === 'graph' || question === 'graphSize' || question === 'turnOffs') {
         return askAboutCorridor(question, json, caller);
       }
       return question === 'elevation' && json.length <= MAIN_THREAD_CHARS

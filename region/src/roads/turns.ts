@@ -74,8 +74,18 @@ export function lawfulTurns(network: Network, restrictions: Restriction[]): Turn
   const stateByRun = new Map(longRuns.map((key, i) => [key, arcCount + i]));
   const stateArc = new Uint32Array(arcCount + longRuns.length);
   const stateFirstTurn = new Uint32Array(stateArc.length + 1);
-  const turnState: number[] = [];
-  const turnCost: number[] = [];
+  const runOf = (state: number): number[] =>
+    state < arcCount ? [state] : longRuns[state - arcCount].split(',').map(Number);
+  let mostTurns = 0;
+  for (let state = 0; state < stateArc.length; state++) {
+    const run = runOf(state);
+    stateArc[state] = run[run.length - 1];
+    const node = network.arcHead[stateArc[state]];
+    mostTurns += network.nodeFirstExit[node + 1] - network.nodeFirstExit[node];
+  }
+  const turnState = new Uint32Array(mostTurns);
+  const turnCost = new Uint32Array(mostTurns);
+  let turnCount = 0;
   const isRoad = (arc: number): boolean => classOf(network, arc) !== 'path';
 
   const addTurnsAfter = (run: number[], arc: number): void => {
@@ -97,22 +107,20 @@ export function lawfulTurns(network: Network, restrictions: Restriction[]): Turn
     const isJunction = exits.filter(isRoad).length > 2 && !hasFlag(network, arc, FLAG.roundabout);
     for (const exit of allowed) {
       if (exit === (arc ^ 1) && !isDeadEnd) continue;
-      turnState.push(endings.map((key) => stateByRun.get(`${key},${exit}`)).find(Boolean) ?? exit);
-      turnCost.push(costOfTurn(network, arc, exit, isJunction));
+      turnState[turnCount] =
+        endings.map((key) => stateByRun.get(`${key},${exit}`)).find(Boolean) ?? exit;
+      turnCost[turnCount++] = costOfTurn(network, arc, exit, isJunction);
     }
   };
 
   for (let state = 0; state < stateArc.length; state++) {
-    const run = state < arcCount ? [state] : longRuns[state - arcCount].split(',').map(Number);
-    const arc = run[run.length - 1];
-    if (isLawful(network, arc)) addTurnsAfter(run, arc);
-    stateArc[state] = arc;
-    stateFirstTurn[state + 1] = turnState.length;
+    if (isLawful(network, stateArc[state])) addTurnsAfter(runOf(state), stateArc[state]);
+    stateFirstTurn[state + 1] = turnCount;
   }
   return {
     stateArc,
     stateFirstTurn,
-    turnState: new Uint32Array(turnState),
-    turnCost: new Uint32Array(turnCost),
+    turnState: turnState.subarray(0, turnCount),
+    turnCost: turnCost.subarray(0, turnCount),
   };
 }

@@ -1,10 +1,11 @@
 import { closeSync } from 'node:fs';
 import { contains } from '@dustline/core/geo/bounds';
+import type { Workplace } from '../building/task';
 import { between, HEIGHTS } from '../raster/cellKinds';
 import { openRasterFiles } from '../raster/raster';
 import { openRasterStore, readRasters, type CellAt, type RasterStore } from '../raster/rasterStore';
 import { writeRasterStore } from '../raster/writeRasterStore';
-import type { HeightAt, RegionSources } from '../sources';
+import type { HeightAt } from '../sources';
 import { openHeightFile } from './heightFiles';
 import { withVoidsFilled } from './voids';
 
@@ -39,11 +40,11 @@ function heightReader(store: RasterStore): HeightAt {
 }
 
 export async function buildTerrain(
-  { elevationFiles }: Pick<RegionSources, 'elevationFiles'>,
-  packDir: string,
+  { onProgress }: Pick<Workplace, 'onProgress'>,
+  { paths, packDir }: { paths: string[]; packDir: string },
 ): Promise<void> {
-  const files = await openRasterFiles(elevationFiles, openHeightFile);
-  await writeRasterStore(packDir, HEIGHTS, files, (file, coarser) =>
+  const files = await openRasterFiles(paths, openHeightFile);
+  await writeRasterStore(packDir, HEIGHTS, files, onProgress, (file, coarser) =>
     withVoidsFilled(file, heightReader(coarser)),
   );
 }

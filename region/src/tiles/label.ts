@@ -23,10 +23,10 @@ export interface Label {
 }
 
 export function toPoints(part: ArrayLike<number>, scale: number, left = 0, top = 0): Point[] {
-  return Array.from({ length: part.length / 2 }, (_, i) => [
-    (part[i * 2] - left) / scale,
-    (part[i * 2 + 1] - top) / scale,
-  ]);
+  const points: Point[] = [];
+  for (let i = 0; i < part.length; i += 2)
+    points.push([(part[i] - left) / scale, (part[i + 1] - top) / scale]);
+  return points;
 }
 
 export const overlaps = (a: Box, b: Box): boolean =>

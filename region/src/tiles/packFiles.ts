@@ -1,24 +1,44 @@
+import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
 import type { Bounds } from '@dustline/core/geo/bounds';
-import type { RasterStore } from '../raster/rasterStore';
+import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
+import { readColumns } from '../columnFile';
+import { HEIGHTS, PIXELS } from '../raster/cellKinds';
+import { openRasterStore, type RasterStore } from '../raster/rasterStore';
 
 /** Shapes are generalised once for each run of zooms. These are the runs' closest zooms. */
 export const SHAPE_ZOOMS = [4, 7, 9, 11, 12, 13, MAX_TILE_ZOOM];
-/** Labels are placed afresh for every zoom. */
-export const LABEL_ZOOMS = Array.from({ length: MAX_TILE_ZOOM + 1 }, (_, zoom) => zoom);
 
-export const shapesPath = (packDir: string, zoom: number): string =>
-  join(packDir, `shapes-${zoom}.bin`);
+/** Labels are placed afresh for every zoom. The world beyond the region is the same at all. */
+export type TableName = `${'shapes' | 'labels'}-${number}` | 'world';
 
-export const labelsPath = (packDir: string, zoom: number): string =>
-  join(packDir, `labels-${zoom}.bin`);
+/** For each table that holds anything, a Flatbush of its chunks, and where each begins and ends. */
+export type ChunkIndex = Record<`${string}.tree`, Uint8Array> &
+  Record<`${string}.spans`, Float64Array>;
 
-/** All that tiles are drawn from, in a form that passes to a thread without being copied. */
+export const featurePaths = (packDir: string): { chunks: string; index: string } => ({
+  chunks: join(packDir, 'features.bin'),
+  index: join(packDir, 'features.index'),
+});
+
+/** All that tiles are drawn from. Any thread can read it, even after the pack is replaced. */
 export interface MapData {
   bounds: Bounds;
-  shapes: SharedArrayBuffer[];
-  labels: SharedArrayBuffer[];
+  features: { file: number; index: ChunkIndex };
   terrain: RasterStore;
   imagery: RasterStore;
+}
+
+export async function openMapData(packDir: string, bounds: Bounds): Promise<MapData> {
+  const paths = featurePaths(packDir);
+  return {
+    bounds,
+    features: { index: await readColumns(paths.index), file: openSync(paths.chunks, 'r') },
+    terrain: openRasterStore(packDir, HEIGHTS),
+    imagery: openRasterStore(packDir, PIXELS),
+  };
+}
+
+export function closeMapData({ features, terrain, imagery }: MapData): void {
+  for (const { file } of [features, terrain, imagery]) closeSync(file);
 }

@@ -1,17 +1,11 @@
-import { closeSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { stampTile } from '@dustline/core/map/tileStamp';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { FairQueue, type Caller } from '../fairQueue';
-import { HEIGHTS, PIXELS } from '../raster/cellKinds';
-import { buildImagery } from '../raster/imagery';
-import { openRasterStore } from '../raster/rasterStore';
-import type { RegionOptions, RegionSources } from '../sources';
-import { buildFeatures } from './build/buildFeatures';
+import type { RegionOptions } from '../sources';
 import type { TileRequest } from './draw/layers';
-import { loadFeatureTable } from './featureTable';
-import { LABEL_ZOOMS, labelsPath, SHAPE_ZOOMS, shapesPath, type MapData } from './packFiles';
+import { closeMapData, openMapData } from './packFiles';
 import { styleVersion } from './serve/styleVersion';
 import { openTileCache } from './serve/tileCache';
 import { startTilePainter, TILE_THREADS } from './serve/tilePainter';
@@ -32,14 +26,6 @@ export interface Tiles {
   close(): Promise<void>;
 }
 
-export async function buildTiles(
-  { osm, imageryFiles }: Pick<RegionSources, 'osm' | 'imageryFiles'>,
-  packDir: string,
-): Promise<void> {
-  await buildImagery(imageryFiles, packDir);
-  await buildFeatures(osm, packDir);
-}
-
 export async function openTiles(
   packDir: string,
   { version: packVersion, bounds }: Pick<RegionInfo, 'version' | 'bounds'>,
@@ -47,17 +33,7 @@ export async function openTiles(
 ): Promise<Tiles> {
   const { tileCacheDir = join(tmpdir(), 'dustline-tiles'), tileCacheMb = DEFAULT_CACHE_MB } =
     options;
-  const data: MapData = {
-    bounds,
-    shapes: await Promise.all(
-      SHAPE_ZOOMS.map((zoom) => loadFeatureTable(shapesPath(packDir, zoom))),
-    ),
-    labels: await Promise.all(
-      LABEL_ZOOMS.map((zoom) => loadFeatureTable(labelsPath(packDir, zoom))),
-    ),
-    terrain: openRasterStore(packDir, HEIGHTS),
-    imagery: openRasterStore(packDir, PIXELS),
-  };
+  const data = await openMapData(packDir, bounds);
   const cache = await openTileCache(tileCacheDir, tileCacheMb * 2 ** 20);
   const painter = startTilePainter(data, options);
   // Twice the threads, so that they draw on while other tiles are encoded and stored.
@@ -82,8 +58,7 @@ export async function openTiles(
     },
     async close() {
       await painter.close();
-      closeSync(data.terrain.file);
-      closeSync(data.imagery.file);
+      closeMapData(data);
     },
   };
 }

@@ -1,10 +1,10 @@
 import { distanceM, toLatLon, toLinePoint, type LinePoint } from '@dustline/core/geo/point';
-import { readGraph } from '@dustline/core/routing/graph';
+import { graphOf, writeGraph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { at } from '../../../core/test/support/lines';
-import { buildGraph } from '../../src/roads/buildGraph';
 import type { HeightAt, OsmRelation, Tags } from '../../src/sources';
+import { graphOfWays } from './graphOfWays';
 
 interface Extras {
   nodes?: Record<string, Tags>;
@@ -36,7 +36,7 @@ export function sketch(drawing: string, ways: Record<string, Tags>, extras: Extr
   });
   const line = (names: string): LinePoint[] => [...names].map((name) => toLinePoint(places[name]));
 
-  const bytes = buildGraph(
+  const columns = graphOfWays(
     {
       nodes: Object.entries(nodes).map(([name, tags]) => ({
         id: name.charCodeAt(0),
@@ -57,11 +57,10 @@ export function sketch(drawing: string, ways: Record<string, Tags>, extras: Extr
         tags: { type: 'restriction', ...tags },
         members: members.split(' ').map(member),
       })),
-      bounds: { south: 42, west: 1, north: 43, east: 2 },
     },
     heightAt,
   );
-  const graph = readGraph(bytes);
+  const graph = graphOf(columns);
   const router = new Router(graph, { covers: ({ lat }) => lat > 42 && lat < 43 });
   const leg = (from: string, to: string, profile: RidingProfile = 'road') =>
     router.leg({ from: places[from], to: places[to], profile });
@@ -73,7 +72,7 @@ export function sketch(drawing: string, ways: Record<string, Tags>, extras: Extr
       .join('');
 
   return {
-    bytes,
+    bytes: writeGraph(columns),
     graph,
     router,
     places,

@@ -1,17 +1,28 @@
 import { cumulativeM } from '@dustline/core/geo/line';
 import { haversineM, type LinePoint } from '@dustline/core/geo/point';
-import type { OsmData, Tags } from '../../src/sources';
+import { eachBlock, listBlocks } from '../../src/osm/fileBlocks';
+import { readPrimitives } from '../../src/osm/primitives';
+import type { OsmWay, Tags } from '../../src/sources';
 
 export const pointKey = (lat: number, lon: number) =>
   (Math.round(lat * 1e6) % 2 ** 24) * 2 ** 27 + Math.round(lon * 1e6);
+
+/** The keys of the points of the nodes that have certain tags, straight from an extract. */
+export async function nodeKeys(path: string, select: (tags: Tags) => unknown) {
+  const keys = new Set<number>();
+  const node = (_id, _version, lat, lon, tags) =>
+    tags && select(tags) && keys.add(pointKey(lat / 1e7, lon / 1e7));
+  await eachBlock(listBlocks(path), (content) => readPrimitives(content, { node }));
+  return keys;
+}
 
 /**
  * Finds where a line runs along the map's own ways that have certain tags, without asking the
  * graph. `forward` tells `select` whether the line runs the way that the way was drawn.
  */
-export function stretchFinder(osm: OsmData, select: (tags: Tags, forward: boolean) => boolean) {
+export function stretchFinder(ways: OsmWay[], select: (tags: Tags, forward: boolean) => boolean) {
   const onward = new Map<number, number[]>();
-  for (const { tags, coordinates } of osm.ways) {
+  for (const { tags, coordinates } of ways) {
     const [forward, back] = [true, false].map(
       (direction) => tags.highway && select(tags, direction),
     );

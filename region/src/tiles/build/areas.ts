@@ -1,6 +1,5 @@
 import { lengthM } from '@dustline/core/geo/line';
 import { distanceM, toLatLon, type LinePoint } from '@dustline/core/geo/point';
-import type { MemberWays } from '../../osm/members';
 import type { OsmData, OsmWay, Tags } from '../../sources';
 import { appendTo, joinWays, ringAreaM2 } from './chains';
 
@@ -23,9 +22,11 @@ export const wound = (ring: LinePoint[], outer: boolean): LinePoint[] =>
   ringAreaM2(ring) > 0 === outer ? ring : ring.reverse();
 
 const ringsOf = (ways: OsmWay[], outer: boolean): LinePoint[][] =>
-  [...joinWays(ways)]
-    .filter((chain) => closesWithin(chain, MAX_GAP_SHARE))
-    .map((ring) => wound(ring, outer));
+  ways.length === 0
+    ? []
+    : [...joinWays(ways)]
+        .filter((chain) => closesWithin(chain, MAX_GAP_SHARE))
+        .map((ring) => wound(ring, outer));
 
 function* assemble(tags: Tags, outerWays: OsmWay[], innerWays: OsmWay[]): Generator<Area> {
   const rings = [...ringsOf(outerWays, true), ...ringsOf(innerWays, false)];
@@ -34,11 +35,7 @@ function* assemble(tags: Tags, outerWays: OsmWay[], innerWays: OsmWay[]): Genera
 }
 
 /** The closed ways and multipolygons that have wanted tags. */
-export function* areasOf(
-  osm: OsmData,
-  memberWays: MemberWays,
-  isWanted: (tags: Tags) => boolean,
-): Generator<Area> {
+export function* areasOf(osm: OsmData, isWanted: (tags: Tags) => boolean): Generator<Area> {
   const piecesOfWays = new Map<number, OsmWay[]>();
   for (const way of osm.ways) if (isWanted(way.tags)) appendTo(piecesOfWays, way.id, way);
   for (const pieces of piecesOfWays.values()) yield* assemble(pieces[0].tags, pieces, []);
@@ -46,8 +43,8 @@ export function* areasOf(
     if (tags.type !== 'multipolygon' || !isWanted(tags)) continue;
     yield* assemble(
       tags,
-      memberWays(members.filter(({ role }) => role !== 'inner')),
-      memberWays(members.filter(({ role }) => role === 'inner')),
+      osm.memberWays(members.filter(({ role }) => role !== 'inner')),
+      osm.memberWays(members.filter(({ role }) => role === 'inner')),
     );
   }
 }

@@ -7,45 +7,55 @@ export function appendTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
   else groups.set(key, [value]);
 }
 
-function pointsOf({ coordinates }: OsmWay): LinePoint[] {
-  const points: LinePoint[] = [];
-  for (let i = 0; i < coordinates.length; i += 2) points.push([coordinates[i], coordinates[i + 1]]);
-  return points;
+type Link<Piece> = [piece: Piece, isForward: boolean];
+
+/** Links pieces end to end. Each chain runs in the direction of the first of its pieces in the list. */
+export function* chainsOf<Piece, End>(
+  pieces: Piece[],
+  endsOf: (piece: Piece) => End[],
+): Generator<Link<Piece>[]> {
+  if (pieces.length === 1) return yield [[pieces[0], true]];
+  const ends = pieces.map(endsOf);
+  const isUsed = pieces.map(() => false);
+  const endingAt = new Map<End, number[]>();
+  ends.forEach((pair, i) => pair.forEach((end) => appendTo(endingAt, end, i)));
+
+  /** Takes pieces until none is left or the chain closes, and gives the end that it stops at. */
+  function walk(from: End, otherEnd: End, isOnward: boolean): [Link<Piece>[], End] {
+    const links: Link<Piece>[] = [];
+    let end = from;
+    while (end !== otherEnd) {
+      const next = endingAt.get(end)?.find((i) => !isUsed[i]);
+      if (next === undefined) break;
+      isUsed[next] = true;
+      const leadsAway = ends[next][0] === end;
+      links.push([pieces[next], leadsAway === isOnward]);
+      end = ends[next][leadsAway ? 1 : 0];
+    }
+    return [links, end];
+  }
+
+  for (const [i, piece] of pieces.entries()) {
+    if (isUsed[i]) continue;
+    isUsed[i] = true;
+    const [after, last] = walk(ends[i][1], ends[i][0], true);
+    const [before] = walk(ends[i][0], last, false);
+    yield [...before.reverse(), [piece, true], ...after];
+  }
 }
 
-const firstNode = ({ nodeIds }: OsmWay): number => nodeIds[0];
-const lastNode = ({ nodeIds }: OsmWay): number => nodeIds[nodeIds.length - 1];
+const endNodes = ({ nodeIds }: OsmWay): number[] => [nodeIds[0], nodeIds[nodeIds.length - 1]];
 
-/** Joins ways end to end. Each chain runs in the direction of the first of its ways in the list. */
 export function* joinWays(ways: OsmWay[]): Generator<LinePoint[]> {
-  const unused = new Set(ways);
-  const endingAt = new Map<number, OsmWay[]>();
-  for (const way of ways) {
-    appendTo(endingAt, firstNode(way), way);
-    appendTo(endingAt, lastNode(way), way);
-  }
-
-  /** Adds ways until none is left or the chain closes, and returns the node that it ends on. */
-  function extend(chain: LinePoint[], from: number, otherEnd: number): number {
-    let node = from;
-    while (node !== otherEnd) {
-      const next = endingAt.get(node)?.find((way) => unused.has(way));
-      if (!next) break;
-      unused.delete(next);
-      const forward = firstNode(next) === node;
-      const points = forward ? pointsOf(next) : pointsOf(next).reverse();
-      for (let i = 1; i < points.length; i++) chain.push(points[i]);
-      node = forward ? lastNode(next) : firstNode(next);
+  for (const chain of chainsOf(ways, endNodes)) {
+    const line: LinePoint[] = [];
+    for (const [{ coordinates }, isForward] of chain) {
+      for (let step = line.length > 0 ? 2 : 0; step < coordinates.length; step += 2) {
+        const i = isForward ? step : coordinates.length - 2 - step;
+        line.push([coordinates[i], coordinates[i + 1]]);
+      }
     }
-    return node;
-  }
-
-  for (const way of unused) {
-    unused.delete(way);
-    const chain = pointsOf(way);
-    const end = extend(chain, lastNode(way), firstNode(way));
-    extend(chain.reverse(), firstNode(way), end);
-    yield chain.reverse();
+    yield line;
   }
 }
 

@@ -128,5 +128,11 @@ export function lineClassOf(tags: Tags): LineClass | undefined {
   return kind && from(OTHER_LINE_ZOOMS[kind], kind);
 }
 
+const NOT_RIDDEN: unknown[] = ['path', 'pedestrian', 'closed', undefined];
+
+/** Whether a gate, a ford or a pass on this way is worth drawing. */
+export const isRiddenWay = (tags: Tags): boolean =>
+  !!tags.highway && tags.highway !== 'service' && !NOT_RIDDEN.includes(lineClassOf(tags)?.kind);
+
 export const levelOf = (tags: Tags): number =>
   Number(isSet(tags.bridge)) - Number(isSet(tags.tunnel));

@@ -1,4 +1,4 @@
-import { FeatureWriter, unitsPerPoint, type Box } from '../featureTable';
+import { unitsPerPoint, type Box } from '../featureTable';
 import {
   baselineAt,
   curvedWidth,
@@ -12,13 +12,15 @@ import {
   type Label,
   type Point,
 } from '../label';
-import { LABEL_ZOOMS, labelsPath } from '../packFiles';
 import { LABEL_STYLES, textWidth, type LabelKind } from '../style/labelStyles';
 import { SYMBOLS } from '../style/symbols';
 import { appendTo } from './chains';
 import type { Subject } from './subjects';
 
 const CELL_POINTS = 128;
+/** Cells very far apart share a key, which keeps keys small and so quick to look up. */
+const CELL_BITS = 15;
+const CELL_MASK = 2 ** CELL_BITS - 1;
 const WRAP_POINTS = 88;
 const GAP_POINTS = 2;
 /** A line is tried this often along its length, and its label repeats no closer than this. */
@@ -38,6 +40,9 @@ const BREATHING_ROOM: Partial<Record<LabelKind, [family: string, points: number]
   barrier: ['barrier', 20],
 };
 
+const familiesOf = (kind: LabelKind): [string, number][] =>
+  [BREATHING_ROOM[kind]].filter((family) => family !== undefined);
+
 const KEPT_CLEAR: LabelKind[] = ['distantCity', 'distantTown', 'pass'];
 
 /** The room taken so far at one zoom. */
@@ -48,7 +53,7 @@ class Room {
     const keys: number[] = [];
     for (let x = Math.floor(box[0] / CELL_POINTS); x <= box[2] / CELL_POINTS; x++) {
       for (let y = Math.floor(box[1] / CELL_POINTS); y <= box[3] / CELL_POINTS; y++)
-        keys.push(x * 2 ** 20 + y);
+        keys.push(((x & CELL_MASK) << CELL_BITS) | (y & CELL_MASK));
     }
     return keys;
   }
@@ -96,11 +101,30 @@ function pointChoices({ kind, name, detail }: Subject, place: Point): Label[] {
   return offsets.map(([x, y]) => ({ kind, text, points: [place, [place[0] + x, place[1] + y]] }));
 }
 
+export const isInside = ([x, y]: Point, box: Box): boolean =>
+  x >= box[0] && x < box[2] && y >= box[1] && y < box[3];
+
+export const placeOf = ({ kind, points }: Label): Point =>
+  points[LABEL_STYLES[kind].form === 'curved' ? points.length >> 1 : 0];
+
+interface Surroundings {
+  /** A point outside this is given its room, but its label is left for another to place. */
+  box: Box;
+  /** Labels nearby that cannot move any more. */
+  placed: Label[];
+}
+
+const EVERYWHERE: Surroundings = { box: [-Infinity, -Infinity, Infinity, Infinity], placed: [] };
+
 /**
- * Lays out one zoom's labels across the whole region. Tiles only draw the result, so that
- * neighbours always agree on a label that crosses their edge.
+ * Lays out one zoom's labels. Tiles only draw the result, so that neighbours always agree on a
+ * label that crosses their edge.
  */
-export function* placeLabels(subjects: Subject[], zoom: number): Generator<Label> {
+export function* placeLabels(
+  subjects: Subject[],
+  zoom: number,
+  { box: ownBox, placed } = EVERYWHERE,
+): Generator<Label> {
   const room = new Room();
   const familyRooms = new Map<string, Room>();
   const roomOf = (family: string): Room => {
@@ -109,14 +133,18 @@ export function* placeLabels(subjects: Subject[], zoom: number): Generator<Label
     return found;
   };
 
+  function take(boxes: Box[], place: Point, families: [string, number][]): void {
+    for (const [left, top, right, bottom] of boxes)
+      room.take([left - GAP_POINTS, top - GAP_POINTS, right + GAP_POINTS, bottom + GAP_POINTS]);
+    for (const [family] of families) roomOf(family).take(boxAround(place, 1));
+  }
+
   function claim(label: Label, place: Point, families: [string, number][]): boolean {
     if (families.some(([family, apart]) => !roomOf(family).isFree(boxAround(place, 2 * apart))))
       return false;
     const boxes = labelBoxes(label);
     if (!boxes.every((box) => room.isFree(box))) return false;
-    for (const [left, top, right, bottom] of boxes)
-      room.take([left - GAP_POINTS, top - GAP_POINTS, right + GAP_POINTS, bottom + GAP_POINTS]);
-    for (const [family] of families) roomOf(family).take(boxAround(place, 1));
+    take(boxes, place, families);
     return true;
   }
 
@@ -134,11 +162,17 @@ export function* placeLabels(subjects: Subject[], zoom: number): Generator<Label
     let along = width / 2 + Math.min(slack * 0.3, REPEAT_POINTS / 3);
     for (; slack > 0 && along <= path.length - width / 2; along += TRY_EVERY_POINTS) {
       const place = path.at(along);
+      if (!isInside(place, ownBox)) continue;
       const points = form === 'curved' ? baselineAt(path, along, width, lift) : [place, place];
       if (!points || !claim({ kind, text, points }, place, families)) continue;
       yield { kind, text, points };
       along += REPEAT_POINTS * 1.5;
     }
+  }
+
+  for (const label of placed) {
+    const repeats: [string, number] = [label.kind + label.text, REPEAT_POINTS];
+    take(labelBoxes(label), placeOf(label), [...familiesOf(label.kind), repeats]);
   }
 
   const shown = subjects.filter(
@@ -154,25 +188,13 @@ export function* placeLabels(subjects: Subject[], zoom: number): Generator<Label
 
   for (const subject of shown.sort((a, b) => a.rank - b.rank)) {
     const points = toPoints(subject.part, unitsPerPoint(zoom));
-    const families = [BREATHING_ROOM[subject.kind]].filter((family) => family !== undefined);
+    const families = familiesOf(subject.kind);
     if (points.length > 1) yield* alongLine(subject, points, families);
     else {
       const label = pointChoices(subject, points[0])
         .sort((a, b) => intrusion(a) - intrusion(b))
         .find((choice) => claim(choice, points[0], families));
-      if (label) yield label;
+      if (label && isInside(points[0], ownBox)) yield label;
     }
-  }
-}
-
-export async function writeLabels(subjects: Subject[], packDir: string): Promise<void> {
-  for (const zoom of LABEL_ZOOMS) {
-    const table = new FeatureWriter<LabelKind>();
-    const scale = unitsPerPoint(zoom);
-    for (const { kind, text, points } of placeLabels(subjects, zoom)) {
-      const part = Int32Array.from(points.flat(), (value) => value * scale);
-      table.add({ kind, text, minZoom: zoom, level: 0, parts: [part] });
-    }
-    await table.save(labelsPath(packDir, zoom));
   }
 }

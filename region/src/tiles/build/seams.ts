@@ -46,11 +46,11 @@ function surroundings({ south, west, north, east }: Bounds): Bounds {
  * The world's coasts with the region's own in their place. An island replaces its rough outline.
  * A mainland coast, which stops at the extract's edges, replaces that stretch of its continent.
  */
-export function mergeCoasts(
+export function* mergeCoasts(
   world: LinePoint[][],
-  own: LinePoint[][],
+  own: Iterable<LinePoint[]>,
   bounds: Bounds,
-): LinePoint[][] {
+): Generator<LinePoint[]> {
   const area = surroundings(bounds);
   const nearestOfWorld = vertexFinder(world, area);
   const replacements = new Map<LinePoint, LinePoint[]>();
@@ -72,22 +72,22 @@ export function mergeCoasts(
     return stretch.length > 1;
   }
 
-  const islands = own
-    .toSorted((a, b) => b.length - a.length)
-    .filter((coast) => closesWithin(coast, ISLAND_GAP_SHARE) || !splice(coast));
-  const nearestOfOwn = vertexFinder(
-    own.map((coast) => simplifyLine(coast, COARSE_M)),
-    area,
-  );
+  const outlines: LinePoint[][] = [];
+  const unclosed: LinePoint[][] = [];
+  for (const coast of own) {
+    outlines.push(simplifyLine(coast, COARSE_M));
+    if (closesWithin(coast, ISLAND_GAP_SHARE)) yield coast;
+    else unclosed.push(coast);
+  }
+  for (const coast of unclosed.sort((a, b) => b.length - a.length)) if (!splice(coast)) yield coast;
+
+  const nearestOfOwn = vertexFinder(outlines, area);
   const isSuperseded = (ring: LinePoint[]): boolean =>
     ring.filter(nearestOfOwn).length >= 0.9 * ring.length;
-  return world
-    .flatMap((ring) => {
-      if (continents.has(ring))
-        return [ring.flatMap((point) => replacements.get(point) ?? [point])];
-      return isSuperseded(ring) ? [] : [ring];
-    })
-    .concat(islands);
+  for (const ring of world) {
+    if (continents.has(ring)) yield ring.flatMap((point) => replacements.get(point) ?? [point]);
+    else if (!isSuperseded(ring)) yield ring;
+  }
 }
 
 /** The world's borders, cut where the region has its own and tied to those. */

@@ -3,10 +3,10 @@ import type { TileAddress } from '@dustline/core/map/mercator';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import { readRasters } from '../../raster/rasterStore';
 import { HEIGHTS, PIXELS } from '../../raster/cellKinds';
-import { featureSearch, type Box, type Feature } from '../featureTable';
+import type { Box, Feature } from '../featureTable';
+import { findLabels, findShapes } from '../findFeatures';
 import { LABEL_REACH, labelBoxes, toPoints, type Label, type Point } from '../label';
-import { SHAPE_ZOOMS, type MapData } from '../packFiles';
-import type { LabelKind } from '../style/labelStyles';
+import type { MapData } from '../packFiles';
 import {
   atZoom,
   BORDER_STYLES,
@@ -15,7 +15,6 @@ import {
   WATER,
   WATERWAY_STYLES,
   WAY_STYLES,
-  type ShapeKind,
   type Tones,
 } from '../style/shapeStyles';
 import { contourLabels, drawContours, traceContours, type Contour } from './contours';
@@ -112,18 +111,11 @@ const wayBoxes = (sheet: Sheet, shapes: Shape[]): Box[] =>
 
 /** Returns a function that draws any tile of any layer, as RGBA pixels. */
 export function tileDrawer(data: MapData): (request: TileRequest) => Uint8Array {
-  const shapeSearches = data.shapes.map(featureSearch<ShapeKind>);
-  const labelSearches = data.labels.map(featureSearch<LabelKind>);
   const terrain = readRasters(data.terrain, HEIGHTS);
   const imagery = readRasters(data.imagery, PIXELS);
 
-  function findShapes(sheet: Sheet): Shape[] {
-    const search = shapeSearches[SHAPE_ZOOMS.findIndex((closest) => closest >= sheet.zoom)];
-    return search(searchBox(sheet, SHAPE_MARGIN)).filter(({ minZoom }) => minZoom <= sheet.zoom);
-  }
-
-  const findLabels = (sheet: Sheet, layer: MapLayer): Label[] =>
-    labelSearches[sheet.zoom](searchBox(sheet, LABEL_REACH))
+  const labelsOn = (sheet: Sheet, layer: MapLayer): Label[] =>
+    findLabels(data, sheet.zoom, searchBox(sheet, LABEL_REACH))
       .filter(({ kind }) => kind !== 'peak' || layer === 'topo' || sheet.zoom >= FIRST_PEAK_ZOOM)
       .map((label) => ({ ...label, points: pointsOf(sheet, label) }));
 
@@ -147,8 +139,8 @@ export function tileDrawer(data: MapData): (request: TileRequest) => Uint8Array 
     const sheet = createSheet(address);
     const isPhoto = layer === 'satellite';
     const tone = isPhoto ? 'dark' : 'bright';
-    const shapes = findShapes(sheet);
-    const labels = findLabels(sheet, layer);
+    const shapes = findShapes(data, sheet.zoom, searchBox(sheet, SHAPE_MARGIN));
+    const labels = labelsOn(sheet, layer);
     drawGround(sheet, shapes, tone);
     drawGridOutside(sheet, data.bounds);
     if (isPhoto) drawImagery(sheet, imagery);

@@ -70,14 +70,13 @@ export function drawHillshade(
   paintLattice(sheet, relief, rgba);
 }
 
-/** Rubs a sheet out between the region's bounds and the terrain's, which would show as a box. */
-export function fadeBeyondRegion(
-  { pen, address, size }: Sheet,
+/** Where each fade that reaches a tile starts and ends, in the tile's points. */
+export function fadesOver(
+  { address, size }: Pick<Sheet, 'address' | 'size'>,
   region: Bounds,
-  terrain: Raster[],
-): void {
-  pen.globalCompositeOperation = 'destination-out';
-  for (const edge of ['west', 'east', 'south', 'north'] as const) {
+  terrain: { bounds: Bounds }[],
+): [x0: number, y0: number, x1: number, y1: number][] {
+  return (['west', 'east', 'south', 'north'] as const).flatMap((edge) => {
     const sideways = edge === 'west' || edge === 'east';
     const outward = edge === 'east' || edge === 'south' ? 1 : -1;
     const pointsOut = (bounds: Bounds): number =>
@@ -88,10 +87,18 @@ export function fadeBeyondRegion(
         : mercatorY(bounds[edge]) * 2 ** address.z - address.y);
     const end = Math.max(...terrain.map(({ bounds }) => pointsOut(bounds)));
     const start = Math.min(pointsOut(region), end - LEAST_FADE_POINTS);
-    if (start >= size) continue;
     const place = (out: number): [number, number] =>
       sideways ? [out * outward, 0] : [0, out * outward];
-    const fade = pen.createLinearGradient(...place(start), ...place(end));
+    return start < size ? [[...place(start), ...place(end)]] : [];
+  });
+}
+
+/** Rubs a sheet out between the region's bounds and the terrain's, which would show as a box. */
+export function fadeBeyondRegion(sheet: Sheet, region: Bounds, terrain: Raster[]): void {
+  const { pen, size } = sheet;
+  pen.globalCompositeOperation = 'destination-out';
+  for (const line of fadesOver(sheet, region, terrain)) {
+    const fade = pen.createLinearGradient(...line);
     fade.addColorStop(0, 'transparent');
     fade.addColorStop(1, 'black');
     pen.fillStyle = fade;

@@ -66,17 +66,20 @@ export const LABEL_STYLES: Record<LabelKind, LabelStyle> = styles;
 export const fontOf = ({ font, size }: LabelStyle): string => `${size}px ${font}`;
 
 const ruler = createCanvas(1, 1).getContext('2d');
-const letterWidths = new Map<string, number>();
+const letterWidths = new Map<LabelKind, Map<number, number>>(
+  Object.keys(styles).map((kind) => [kind as LabelKind, new Map()]),
+);
 
 /** Adds up letters, which is quick, and errs wide by the little that kerning takes off. */
 export function textWidth(kind: LabelKind, text: string): number {
+  const widths = letterWidths.get(kind);
   let total = 0;
-  for (const letter of text) {
-    let width = letterWidths.get(kind + letter);
+  for (let i = 0; i < text.length; i++) {
+    let width = widths?.get(text.charCodeAt(i));
     if (width === undefined) {
       ruler.font = fontOf(LABEL_STYLES[kind]);
-      width = ruler.measureText(letter).width;
-      letterWidths.set(kind + letter, width);
+      width = ruler.measureText(text[i]).width;
+      widths?.set(text.charCodeAt(i), width);
     }
     total += width;
   }
