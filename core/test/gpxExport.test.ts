@@ -6,6 +6,8 @@ import { SHARED_DIR } from '@dustline/dev/paths';
 import type { LinePoint } from '../src/geo/point';
 import { gpxFileName, routeToGpx, tripToGpx } from '../src/gpx/export';
 import { thinRoute, thinTrip } from '../src/gpx/thin';
+import { measureLine } from '../src/route/grade';
+import { asImported } from '../src/route/ownHeights';
 import { SWATCHES } from '../src/route/swatches';
 import { tidyText } from '../src/schemas/common';
 import { legModeSchema, ridingProfileSchema, type Route } from '../src/schemas/route';
@@ -14,7 +16,7 @@ import { fixesNorth } from './support/jitter';
 import { describeWith } from './support/needs';
 import { routeAlong } from './support/routes';
 
-const reread = (gpx: string) => importGpxBytes(Buffer.from(gpx), 'file.gpx').routes[0];
+const reread = (gpx: string) => asImported(importGpxBytes(Buffer.from(gpx), 'file.gpx').routes[0]);
 
 const maybe = <T>(value: fc.Arbitrary<T>) => fc.option(value, { nil: undefined, freq: 2 });
 const degrees = (limit: number) =>
@@ -40,6 +42,8 @@ const leg = fc.record({
     legMode: fc.constantFrom(...legModeSchema.options),
     profile: maybe(profile),
     bends: maybe(fc.array(fc.record(place), { minLength: 1, maxLength: 3 })),
+    noWay: maybe(fc.constant(true)),
+    linked: maybe(fc.constant(true)),
     exact: maybe(fc.constant(true)),
     dashed: maybe(fc.constantFrom('failed' as const, 'gap' as const)),
   }),
@@ -86,7 +90,8 @@ const tripOf = (seconds: number) =>
 test('a route comes back from its rte as it was', () => {
   fc.assert(
     fc.property(anyRoute, (route) => {
-      expect({ ...route, ...reread(routeToGpx(route)) }).toEqual(route);
+      const back = reread(routeToGpx(route));
+      expect({ ...route, ...back, ...measureLine(back.geometry) }).toEqual(route);
     }),
   );
 });

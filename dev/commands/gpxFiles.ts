@@ -12,9 +12,11 @@ function finish<Result>(steps: Generator<number, Result>): Result {
   }
 }
 
+/** npm runs a script in the project's root, wherever it was called from. */
+export const fromCaller = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
+
 function bytesOf(file: string): Uint8Array {
-  // npm runs a script in the project's root, wherever it was called from.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
+  const path = fromCaller(file);
   checkGpxLimit('bytes', statSync(path).size);
   return readFileSync(path);
 }

@@ -1,15 +1,43 @@
-import { importGpxFile } from './gpxFiles';
+import { Refusal } from '@dustline/core/api/errors';
+import type { UnsavedRoute } from '@dustline/core/gpx/import';
+import { steepStretches } from '@dustline/core/route/grade';
+import { correctHeights } from '@dustline/core/route/heights';
+import { roadAnswers } from '@dustline/region/roads/answers';
+import { readRoadData } from '@dustline/region/roads/roads';
+import { openTerrain } from '@dustline/region/terrain/terrain';
+import { fromCaller, importGpxFile } from './gpxFiles';
 
-function inspect(file: string): object {
+const STEEP_PCT = 12;
+
+type Match = ReturnType<typeof roadAnswers>['match'];
+
+async function openMatcher(packDir: string): Promise<Match> {
+  const [data, terrain] = await Promise.all([readRoadData(packDir), openTerrain(packDir)]);
+  return roadAnswers(data, terrain.heightAt).match;
+}
+
+/** As in the app, a line that the server refuses to match keeps its own heights. */
+function matched(route: UnsavedRoute, match: Match): UnsavedRoute {
+  try {
+    return correctHeights(route, match(route));
+  } catch (error) {
+    if (error instanceof Refusal) return route;
+    throw error;
+  }
+}
+
+function inspect(file: string, match?: Match): object {
   try {
     const { routes, landmarks } = importGpxFile(file);
     return {
       file,
-      routes: routes.map(({ name, distanceM, geometry }) => ({
-        name,
-        distanceM,
-        pointCount: geometry.length,
-      })),
+      routes: routes.map((imported) => {
+        const route = match ? matched(imported, match) : imported;
+        const { name, distanceM, geometry, ascentM, maxGradePct, hasElevation } = route;
+        const steepCount = steepStretches(geometry, STEEP_PCT).length;
+        const pointCount = imported.geometry.length;
+        return { name, distanceM, pointCount, ascentM, maxGradePct, hasElevation, steepCount };
+      }),
       waypointCount: landmarks.length,
     };
   } catch (error) {
@@ -18,9 +46,13 @@ function inspect(file: string): object {
   }
 }
 
-const files = process.argv.slice(2);
-if (files.length === 0) {
-  console.error('Usage: npm run -s gpx:inspect -- FILE...');
-  process.exitCode = 1;
+async function inspectAll(files: string[], packDir?: string): Promise<void> {
+  if (files.length === 0) throw new Error('Usage: npm run -s gpx:inspect -- FILE...');
+  const match = packDir ? await openMatcher(fromCaller(packDir)) : undefined;
+  for (const file of files) console.log(JSON.stringify(inspect(file, match)));
 }
-for (const file of files) console.log(JSON.stringify(inspect(file)));
+
+inspectAll(process.argv.slice(2), process.env.REGION_DIR).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -32,6 +32,7 @@ export function sampleRoute(name: string, pointCount = 5): Route {
     geometry,
     landmarks: [],
     guide: { cues: [], surfaces: [], cautions: [] },
+    ownHeights: { places: '', heights: [], matched: true },
     ...measureLine(geometry),
     createdAt: STARTED_AT,
     updatedAt: STARTED_AT,

@@ -1,4 +1,9 @@
+import { groupsApi } from '@dustline/core/api/groups';
+import { asImported } from '@dustline/core/route/ownHeights';
 import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
+import { eventually } from '../../backend/test/support/live';
+import { northward } from '../../core/test/support/lines';
+import { routeAlong } from '../../core/test/support/routes';
 import { testServer } from '../../backend/test/support/server';
 import { edited, phonesOfOneRider, type LibraryPhone } from './support/libraryPhone';
 
@@ -105,4 +110,44 @@ test('a long log is folded away, along with content that a kill left unlisted', 
   expect((await phone.library.loadRoute(route.id))?.name).toBe('v120');
   expect(contentFiles(phone)).toHaveLength(1);
   expect([...phone.disk.keys()].filter((path) => path.endsWith('library/log'))).toEqual([]);
+});
+
+describe('a route that was saved with its file’s heights', () => {
+  const line = northward(
+    ...Array.from({ length: 100 }, (_, i): [number, number] => [i * 30, i === 50 ? 47 : 1800 + i]),
+  );
+  const earlier = routeAlong(line, { guide: { cues: [], surfaces: [], cautions: [] } });
+  const figures = { ascentM: 99, maxGradePct: expect.closeTo(3.3, 1) };
+
+  test('gets true figures with no signal, and is matched again once there is some', async () => {
+    const phone = await offlinePhone();
+    await phone.library.saveRoute(earlier);
+    const listedOnce = async (heightsDue: string) => {
+      await eventually(async () => {
+        await phone.app('enrichment.service').enrichmentFeature.tick(Date.now());
+        expect(phone.state('Library').routes[0].heightsDue).toBe(heightsDue);
+      });
+      return phone.state('Library').routes[0];
+    };
+    expect(await listedOnce('map')).toMatchObject({ ...figures, hasGuide: true });
+    await phone.launch();
+    expect(await listedOnce('nothing')).toMatchObject({ updatedAt: earlier.updatedAt });
+    expect(asImported((await phone.library.loadRoute(earlier.id))!).geometry).toEqual(line);
+  });
+
+  test('gets them too where it was shared', async () => {
+    const [phone] = await phonesOfOneRider(server, 1);
+    const { api } = phone.app('api.service');
+    const { id } = await api(groupsApi.create, { body: { name: 'Sunday' } });
+    const { routes } = await api(groupsApi.shareRoute, {
+      params: { id },
+      body: { route: earlier },
+    });
+    const load = () => phone.app('sharedRoutes.service').loadSharedRoute(id, routes[0].id);
+    const shared = await load();
+    expect(shared.maxGradePct).toBeLessThan(20);
+    expect(shared.ownHeights.matched).toBe(true);
+    phone.goOffline();
+    expect(await load()).toEqual(shared);
+  });
 });

@@ -1,9 +1,14 @@
 import { cumulativeM, lengthM, pointAt } from '@dustline/core/geo/line';
-import type { LinePoint } from '@dustline/core/geo/point';
+import { distanceM, type LinePoint } from '@dustline/core/geo/point';
+import { digestFields } from '@dustline/core/library/merge';
+import { steepStretches } from '@dustline/core/route/grade';
+import { correctHeights } from '@dustline/core/route/heights';
+import { asImported } from '@dustline/core/route/ownHeights';
 import { matchLine } from '@dustline/core/routing/match';
 import { guideSchema } from '@dustline/core/schemas/guide';
 import fc from 'fast-check';
-import { at } from '../../core/test/support/lines';
+import { at, ORIGIN } from '../../core/test/support/lines';
+import { routeAlong } from '../../core/test/support/routes';
 import { sketch } from './support/sketch';
 
 const map = sketch(
@@ -84,4 +89,27 @@ test('any line gets a valid guide whose spans run from its start to its end', ()
       expect(surfaces.at(-1)?.toM ?? 0).toBeCloseTo(lengthM(line), 0);
     }),
   );
+});
+
+test.each([15, 120, 1000])('with a point every %i m, a line warns as its road does', (stepM) => {
+  const heightAt = (_lat: number, lon: number) =>
+    1000 + 0.16 * Math.min(300, Math.max(0, distanceM(ORIGIN, { ...ORIGIN, lon }) - 1300));
+  const road = sketch(`A${' '.repeat(29)}B`, { AB: {} }, { heightAt });
+  const planned = road.leg('A', 'B').geometry;
+  const line = Array.from({ length: 3000 / stepM + 1 }, (_, i): LinePoint => {
+    const [lat, lon] = pointAt(planned, cumulativeM(planned), i * stepM);
+    return [lat, lon, 500 + 40 * Math.sin((i * stepM) / 200)];
+  });
+  const imported = correctHeights(routeAlong(line));
+  const match = matchLine(road.graph, line);
+  const route = correctHeights(imported, { ...match, heights: match.heights as number[] });
+
+  const [{ fromM, toM, gradePct }] = steepStretches(planned, 12);
+  expect(steepStretches(route.geometry, 12)).toEqual([
+    { fromM: about(fromM), toM: about(toM), gradePct: expect.closeTo(gradePct, 0) },
+  ]);
+  expect(route.distanceM).toBeCloseTo(imported.distanceM);
+  expect(route.waypoints[1].index).toBe(route.geometry.length - 1);
+  expect(asImported(route)).toMatchObject({ geometry: line, waypoints: imported.waypoints });
+  expect(digestFields(route)).toEqual(digestFields(imported));
 });

@@ -88,7 +88,12 @@ export const routingApi = {
     path: '/route/match',
     largeBody: true,
     body: lineBodySchema,
-    response: z.object({ guide: guideSchema, heights: z.array(z.number().nullable()) }),
+    response: z.object({
+      guide: guideSchema,
+      heights: z.array(z.number().nullable()),
+      /** A distance and a height, where the points lie too far apart to show the way's grades. */
+      between: z.array(z.tuple([metresSchema, z.number()])),
+    }),
   },
   /** The ways within 5 km of a line, in base64, for `readGraph` and `Router` on the phone. */
   graph: {

@@ -1,5 +1,6 @@
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { trackSegments } from '../recording/track';
+import { asImported } from '../route/ownHeights';
 import { tidyText } from '../schemas/common';
 import type { Landmark, Route, Waypoint } from '../schemas/route';
 import type { TrackPoint, Trip } from '../schemas/trip';
@@ -67,9 +68,9 @@ const heading = ({ name, color, profile }: Route, garminTag: string): string[] =
 ];
 
 function legEnd(waypoint: Waypoint): string {
-  const { name, legMode, profile, exact, dashed, bends = [] } = waypoint;
+  const { name, legMode, profile, exact, dashed, noWay, linked, bends = [] } = waypoint;
   const shape = bends.map((bend) => element('dustline:bend', '', position(bend))).join('');
-  const attributes = { ...position(waypoint), legMode, profile, exact, dashed };
+  const attributes = { ...position(waypoint), legMode, profile, exact, dashed, noWay, linked };
   return element('dustline:legEnd', text('dustline:name', name) + shape, attributes);
 }
 
@@ -99,8 +100,10 @@ function asTrk(route: Route): string[] {
 }
 
 /** An rte imports again with its waypoints and leg modes; a trk is what a GPS unit follows as is. */
-export const routeToGpx = (route: Route, form: 'rte' | 'trk' = 'rte'): string =>
-  gpxFile(route.name, [...route.landmarks.map(wpt), ...(form === 'rte' ? asRte : asTrk)(route)]);
+export function routeToGpx(route: Route, form: 'rte' | 'trk' = 'rte'): string {
+  const line = (form === 'rte' ? asRte : asTrk)(asImported(route));
+  return gpxFile(route.name, [...route.landmarks.map(wpt), ...line]);
+}
 
 export function tripToGpx({ name, points }: Trip): string {
   const timed = ({ lat, lon, ele, t }: TrackPoint): string =>

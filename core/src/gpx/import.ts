@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import { Refusal } from '../api/errors';
 import type { LinePoint } from '../geo/point';
-import { measureLine } from '../route/grade';
+import { correctHeights } from '../route/heights';
 import type { Swatch } from '../route/swatches';
 import type { Landmark, Route } from '../schemas/route';
 import { readGpx, shortened, type GpxLine, type GpxPoint } from './read';
@@ -25,16 +25,14 @@ export const hasLength = (points: readonly GpxPoint[]): boolean =>
   points.some(({ lat, lon }) => lat !== points[0].lat || lon !== points[0].lon);
 
 export function routeOf(line: GpxLine, fallback: Pick<Route, 'name' | 'color'>): UnsavedRoute {
-  const geometry = lineOf(line.points);
-  return {
+  return correctHeights({
     name: line.name ?? fallback.name,
     color: line.color ?? fallback.color,
     profile: line.profile ?? 'offroad',
     waypoints: waypointsOf(line),
-    geometry,
+    geometry: lineOf(line.points),
     landmarks: [],
-    ...measureLine(geometry),
-  };
+  });
 }
 
 /** Each line gets all the landmarks, except in a large collection, where the nearest gets each. */
@@ -58,7 +56,9 @@ export function* importGpx(
 ): Generator<number, GpxImport> {
   const file = yield* readGpx(bytes);
   const { landmarks, color = defaultColor } = file;
-  const lines = file.lines.filter(({ points }) => hasLength(points));
+  const drawn = file.lines.filter(({ points }) => hasLength(points));
+  const hasTrack = drawn.some(({ routePoints }) => routePoints.length === 0);
+  const lines = drawn.filter(({ pointsIntoTrack }) => !(hasTrack && pointsIntoTrack));
   if (lines.length === 0 && landmarks.length === 0) {
     const hasPoints = file.lines.some(({ points }) => points.length > 0);
     const lack = hasPoints ? 'too few points to make a route' : 'no points';

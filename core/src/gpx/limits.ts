@@ -20,5 +20,6 @@ export function checkGpxLimit(limit: keyof typeof GPX_LIMITS, count: number): vo
     throw new Refusal('too_large', `This file ${EXCESS[limit]}. Split it and import the parts.`);
 }
 
+/** The cause goes on a second line. */
 export const notGpx = (cause?: string): Refusal =>
-  new Refusal('invalid_input', `Not a valid GPX file${cause ? `: ${cause}` : ''}`);
+  new Refusal('invalid_input', `Not a valid GPX file${cause ? `\n${cause}` : ''}`);

@@ -30,6 +30,8 @@ export interface GpxLine {
   routePoints: { index: number; name?: string }[];
   /** The waypoints of a route that Dustline exported. */
   ownWaypoints: Waypoint[];
+  /** An rte in which OsmAnd notes the points that a track was planned through. */
+  pointsIntoTrack?: boolean;
 }
 
 export interface GpxFile {
@@ -51,7 +53,7 @@ function degreesOf(text: string | undefined, label: string, limit: number): numb
   const degrees = numberOf(text);
   if (Math.abs(degrees) <= limit) return degrees;
   const shown = shortened(text ?? '', 20);
-  throw notGpx(shown ? `“${shown}” is not a ${label}` : `a point has no ${label}`);
+  throw notGpx(shown ? `“${shown}” is not a ${label}.` : `A point has no ${label}.`);
 }
 
 const positionOf = (node: XmlNode): LatLon => ({
@@ -81,12 +83,15 @@ const colorOf = (extensions: XmlNode[]): Swatch | undefined =>
 function ownWaypointOf(node: XmlNode, index: number): Waypoint | [] {
   const content = node.legEnd ?? [];
   const bends = descendants(content, 'bend').map(positionOf);
+  const flag = (name: string): true | undefined => node[':@']?.[name] === 'true' || undefined;
   const waypoint = waypointSchema.safeParse({
     ...node[':@'],
     ...positionOf(node),
     index,
     name: shortened(textOf(content, 'name'), 120),
-    exact: node[':@']?.exact === 'true' || undefined,
+    exact: flag('exact'),
+    noWay: flag('noWay'),
+    linked: flag('linked'),
     bends: bends.length > 0 ? bends : undefined,
   });
   return waypoint.data ?? [];
@@ -98,6 +103,7 @@ function addRoutePoint(line: GpxLine, node: XmlNode, content: XmlNode[]): void {
   line.routePoints.push({ index, name: name ? shortened(name, 120) : undefined });
   const extensions = childOf(content, 'extensions');
   if (extensions.length === 0) return;
+  line.pointsIntoTrack ||= textOf(extensions, 'trkpt_idx') !== '';
   for (const own of descendants(extensions, 'legEnd').flatMap((end) => ownWaypointOf(end, index)))
     line.ownWaypoints.push(own);
   for (const shape of descendants(extensions, 'rpt')) line.points.push(positionOf(shape));

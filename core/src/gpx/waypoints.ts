@@ -1,15 +1,29 @@
 import { distanceM } from '../geo/point';
 import { MAX_WAYPOINTS, type Waypoint } from '../schemas/route';
-import type { GpxLine } from './read';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import type { GpxLine, GpxPoint } from './read';
 
 // Each waypoint is a marker on the map, so a line gets a bounded number of them.
 const MAX_DASHED_GAPS = 250;
 const MAX_NAMED_POINTS = 125;
 const MAX_UNNAMED_POINTS = 25;
+const LOSS = { degrees: 0.004, ms: 3 * MINUTE_MS };
+const LOGGING_MS = 20 * SECOND_MS;
+
+/** Whether a device that was logging steadily lost its fix before a point, and did not say so. */
+function followsLoss(points: GpxPoint[], index: number): boolean {
+  const [from, to] = [points[index - 1], points[index]];
+  if (Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon) < LOSS.degrees) return false;
+  const stepMs = (end: number): number =>
+    Date.parse(points[end]?.time ?? '') - Date.parse(points[end - 1]?.time ?? '');
+  return stepMs(index) > LOSS.ms && [-2, -1, 1, 2].every((by) => stepMs(index + by) < LOGGING_MS);
+}
 
 /** The index of the point after each gap. Past the limit, the narrowest gaps are drawn solid. */
 function gapEnds({ points, segmentStarts }: GpxLine): number[] {
-  return [...segmentStarts]
+  const starts = new Set(segmentStarts);
+  for (let i = 1; i < points.length; i++) if (followsLoss(points, i)) starts.add(i);
+  return [...starts]
     .filter((index) => index > 0 && index < points.length)
     .map((index) => ({ index, widthM: distanceM(points[index - 1], points[index]) }))
     .filter(({ widthM }) => widthM > 0)

@@ -1,6 +1,6 @@
 /// <reference path="./html-encoding-sniffer.d.ts" />
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { XMLParser, XMLValidator, type ValidationError } from 'fast-xml-parser';
 import sniffEncoding from 'html-encoding-sniffer';
 import { notGpx } from './limits';
 
@@ -19,6 +19,7 @@ interface GpxPiece {
 }
 
 const PIECE_LENGTH = 64_000;
+const WEB_PAGE = /^<(!doctype )?html\b/i;
 const ANCESTORS: Record<string, string[]> = {
   trkpt: ['gpx', 'trk', 'trkseg'],
   rtept: ['gpx', 'rte'],
@@ -64,6 +65,19 @@ export const descendants = (content: readonly XmlNode[], tag: string): XmlNode[]
 
 const isWellFormed = (xml: string): boolean => XMLValidator.validate(xml) === true;
 
+/** Why a file is not well-formed XML, where a rider can do something about it. */
+function causeOfDamage(xml: string): string | undefined {
+  if (xml === '') return 'The file is empty. Download it again.';
+  if (xml.startsWith('%PDF')) return 'This is a PDF. Look for a .gpx download.';
+  if (WEB_PAGE.test(xml)) return 'This is a web page. Download the file that it links to.';
+  if (!/<(\w{1,40}:)?gpx\b/.test(xml)) return undefined;
+  if (!/<\/(\w{1,40}:)?gpx\s*>/.test(xml)) return 'The file is cut off. Download it again.';
+  const { err } = XMLValidator.validate(xml) as ValidationError;
+  return err?.msg.includes("'&'")
+    ? `Line ${err.line} has an “&” that must be written “&amp;”.`
+    : err && `Its XML is damaged at line ${err.line}.`;
+}
+
 function contentOf(xml: string): XmlNode[] {
   try {
     const root = (parser.parse(xml) as XmlNode[]).find((node) => node.gpx);
@@ -107,6 +121,6 @@ export function* parseInPieces(bytes: Uint8Array): Generator<GpxPiece, void> {
     yield { content: contentOf(piece), continues: start.at > 0, fractionRead: cut.at / xml.length };
   }
   const rest = start.open + xml.slice(start.at);
-  if (!isWellFormed(rest)) throw notGpx();
+  if (!isWellFormed(rest) || WEB_PAGE.test(xml)) throw notGpx(causeOfDamage(xml));
   yield { content: contentOf(rest), continues: start.at > 0, fractionRead: 1 };
 }

@@ -1,4 +1,5 @@
 import hash from '@emotion/hash';
+import { withoutAddedPoints } from '../route/ownHeights';
 import type { LibraryItem } from '../schemas/library';
 import type { Route } from '../schemas/route';
 
@@ -25,7 +26,8 @@ const chosenLine = ({ profile, waypoints, geometry }: Route): unknown => [
 ];
 
 export function digestFields(item: LibraryItem): FieldDigests {
-  const line = 'points' in item ? item.points.map(({ t }) => t) : chosenLine(item);
+  const line =
+    'points' in item ? item.points.map(({ t }) => t) : chosenLine(withoutAddedPoints(item));
   const fields = LOOSE_FIELDS.map((field) => [field, (item as LooseFields)[field]]);
   return Object.fromEntries(
     [['line', line], ...fields].map(([field, value]) => [field, hash(JSON.stringify([value]))]),

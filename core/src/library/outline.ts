@@ -1,6 +1,7 @@
 import { evenlySpaced } from '../geo/line';
 import { toLinePoint, type LinePoint } from '../geo/point';
 import { encodeLine } from '../geo/polyline';
+import { heightsDue } from '../route/ownHeights';
 import type { ItemKind, LibraryItem } from '../schemas/library';
 import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
@@ -9,11 +10,13 @@ const THUMBNAIL_POINTS = 48;
 
 export interface RouteOutline extends Omit<
   Route,
-  'geometry' | 'waypoints' | 'landmarks' | 'guide'
+  'geometry' | 'ownHeights' | 'waypoints' | 'landmarks' | 'guide'
 > {
   thumbnail: string;
   hasGuide: boolean;
   hasFailedLeg: boolean;
+  /** Absent from an outline that was stored before heights were corrected. */
+  heightsDue?: ReturnType<typeof heightsDue>;
 }
 
 export interface TripOutline extends Omit<Trip, 'points'> {
@@ -33,11 +36,12 @@ export function outlineOf(item: LibraryItem): RouteOutline | TripOutline {
     const { points, ...figures } = item;
     return { ...figures, thumbnail: thumbnailOf(points.map(toLinePoint)) };
   }
-  const { geometry, waypoints, landmarks: _landmarks, guide, ...figures } = item;
+  const { geometry, waypoints, landmarks: _landmarks, ownHeights: _own, guide, ...figures } = item;
   return {
     ...figures,
     thumbnail: thumbnailOf(geometry),
     hasGuide: guide !== undefined && !guide.partial,
     hasFailedLeg: waypoints.some(({ dashed }) => dashed === 'failed'),
+    heightsDue: heightsDue(item),
   };
 }

@@ -2,6 +2,7 @@ import { cumulativeM, lengthM } from '../geo/line';
 import { distanceM, toLatLon } from '../geo/point';
 import { measureLine, type LineFigures } from '../route/grade';
 import { sliceGuide } from '../route/guide';
+import { levelOwnLegs } from '../route/heights';
 import type { Route, Waypoint } from '../schemas/route';
 import { joinShapes } from './legShape';
 import { legsOf, type LegShape, type LegShapes, type Plan } from './plan';
@@ -44,12 +45,13 @@ export function courseOf(plan: Plan, shapes: LegShapes): Course {
     );
   const partial = unmatched || guide.partial;
   const isBlank = guide.surfaces.length + guide.cues.length === 0;
+  const level = levelOwnLegs(geometry, waypoints);
   return {
     profile: plan.profile,
     waypoints,
-    geometry,
+    geometry: level,
     guide: partial && isBlank ? undefined : { ...guide, ...(partial && { partial }) },
-    ...measureLine(geometry),
+    ...measureLine(level),
   };
 }
 

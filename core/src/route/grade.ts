@@ -5,6 +5,8 @@ const WINDOW_M = 100;
 const STEP_M = 10;
 // A rise smaller than this is height noise rather than a climb.
 const ASCENT_NOISE_M = 4;
+/** As a fraction. No rider's warning threshold is this low. */
+export const GENTLE_GRADE = 0.07;
 
 export interface SteepStretch {
   fromM: number;

@@ -1,5 +1,5 @@
 import { Refusal } from '../api/errors';
-import { cumulativeM, pointAt, segmentAt } from '../geo/line';
+import { cumulativeM, segmentAt } from '../geo/line';
 import { distanceM, interpolate, toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { EMPTY_GUIDE, joinGuides, UNKNOWN_GROUND_KMH } from '../route/guide';
 import { MAX_GUIDE_ITEMS, type Guide } from '../schemas/guide';
@@ -9,6 +9,7 @@ import type { Graph } from './graph';
 import { guideAlong, ridingTimeS } from './guide';
 import { pathLine, toTenths, type Path } from './path';
 import { MAX_STEP_M, noiseOf, OFF_MAP, tracePoints, type Guess } from './trace';
+import { wayProfile, type Station } from './wayProfile';
 
 /** Points closer together than this add more noise than shape; a precise line may have closer. */
 const MIN_STEP_M = 30;
@@ -22,6 +23,8 @@ interface LineMatch {
   guide: Guide;
   /** The height of the way under each point of the line, where there is one. */
   heights: (number | undefined)[];
+  /** The way's heights between points that lie too far apart to show its grades. */
+  between: Station[];
 }
 
 interface Sample extends LatLon {
@@ -141,25 +144,26 @@ export function matchLine(graph: Graph, line: readonly LinePoint[]): LineMatch {
   const noiseM = noiseOf(graph, sparse);
   const samples = noiseM > PRECISE_NOISE_M ? sparse : sampleLine(line, distances, PRECISE_STEP_M);
   const heights: LineMatch['heights'] = line.map(() => undefined);
+  const between: Station[][] = [];
   const guides: Guide[] = [];
   let describedM = 0;
   let point = 0;
   for (const run of findRuns(graph, samples, noiseM)) {
     guides.push(offMapGuide(describedM, run.lineM[0]), guideOfRun(graph, run, noiseM));
     describedM = run.lineM[run.lineM.length - 1];
-    const way = pathLine(graph, run.path);
-    const wayDistances = cumulativeM(way);
-    for (; distances[point] <= describedM; point++) {
-      if (distances[point] < run.lineM[0]) continue;
-      heights[point] = pointAt(
-        way,
-        wayDistances,
-        convert(distances[point], run.lineM, run.pathM),
-      )[2];
-    }
+    while (distances[point] < run.lineM[0]) point++;
+    const first = point;
+    while (distances[point] <= describedM) point++;
+    const profile = wayProfile(pathLine(graph, run.path), distances.subarray(first, point), (atM) =>
+      convert(atM, run.lineM, run.pathM),
+    );
+    between.push(profile.between);
+    profile.heights.forEach((heightM, i) => {
+      heights[first + i] = Number.isNaN(heightM) ? undefined : heightM;
+    });
   }
   const guide = joinGuides([...guides, offMapGuide(describedM, distances[line.length - 1])]);
   if ([guide.cues, guide.surfaces, guide.cautions].some((items) => items.length > MAX_GUIDE_ITEMS))
     throw tooLong();
-  return { guide, heights };
+  return { guide, heights, between: between.flat().slice(0, MAX_GUIDE_ITEMS) };
 }

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { swatchSchema } from '../route/swatches';
 import {
+  eleSchema,
   idSchema,
   instantSchema,
   latLonSchema,
+  latSchema,
   lineSchema,
+  lonSchema,
+  MAX_LINE_POINTS,
   metresSchema,
   textSchema,
 } from './common';
@@ -45,6 +49,20 @@ const landmarkSchema = latLonSchema.extend({
   note: textSchema(1, 500).optional(),
 });
 
+/** The heights that a line was imported or recorded with. They go by place, so edits keep them. */
+const ownHeightsSchema = z.object({
+  /** An encoded polyline, with a place for each height. */
+  places: z.string().max(12 * MAX_LINE_POINTS),
+  heights: z.array(eleSchema.nullable()).max(MAX_LINE_POINTS),
+  /** The points that were put along the line to carry a road's heights. */
+  added: z
+    .array(z.tuple([latSchema, lonSchema]))
+    .max(MAX_LINE_POINTS)
+    .optional(),
+  /** The map has had its say in the route's heights. */
+  matched: z.boolean(),
+});
+
 export const routeFields = z.object({
   id: idSchema,
   ownerId: idSchema,
@@ -52,7 +70,9 @@ export const routeFields = z.object({
   color: swatchSchema,
   profile: ridingProfileSchema,
   waypoints: z.array(waypointSchema).min(2).max(MAX_WAYPOINTS),
+  /** Its heights are the corrected ones, from which every figure and warning comes. */
   geometry: lineSchema,
+  ownHeights: ownHeightsSchema.optional(),
   landmarks: z.array(landmarkSchema).max(MAX_LANDMARKS),
   /** Absent until the line has been routed or matched to the map. */
   guide: guideSchema.optional(),
@@ -76,4 +96,5 @@ export type LegMode = z.infer<typeof legModeSchema>;
 export type RidingProfile = z.infer<typeof ridingProfileSchema>;
 export type Waypoint = z.infer<typeof waypointSchema>;
 export type Landmark = z.infer<typeof landmarkSchema>;
+export type OwnHeights = z.infer<typeof ownHeightsSchema>;
 export type Route = z.infer<typeof routeSchema>;

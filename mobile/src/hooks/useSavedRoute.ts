@@ -7,7 +7,14 @@ import { useLoaded, type Loaded } from './useLoaded';
 export function useSavedRoute(id: string): Loaded<Route | undefined> {
   const summary = useLibraryStore(({ routes }) => routes.find((route) => route.id === id));
   return useLoaded(
-    [id, summary?.updatedAt, summary?.hasGuide, summary?.hasElevation, summary?.ascentM].join(),
+    [
+      id,
+      summary?.updatedAt,
+      summary?.hasGuide,
+      summary?.hasElevation,
+      summary?.heightsDue,
+      summary?.ascentM,
+    ].join(),
     () => loadRoute(id),
   );
 }

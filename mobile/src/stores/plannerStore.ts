@@ -13,6 +13,7 @@ export interface Draft {
   color?: Swatch;
   name: string;
   landmarks: Landmark[];
+  ownHeights?: Route['ownHeights'];
   /** The saved route that this draft will replace. */
   editing?: Pick<Route, 'id' | 'createdAt' | 'updatedAt'> & { fields?: FieldDigests };
   /** Holds work that is saved nowhere else. */

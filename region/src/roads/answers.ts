@@ -1,6 +1,8 @@
 import type { ResponseData } from '@dustline/core/api/endpoint';
 import type { routingApi } from '@dustline/core/api/routing';
 import { covers } from '@dustline/core/geo/coverage';
+import { cumulativeM } from '@dustline/core/geo/line';
+import { fillHeights } from '@dustline/core/route/heights';
 import { extractCorridor } from '@dustline/core/routing/extract';
 import { graphOf, type RegionColumns } from '@dustline/core/routing/graph';
 import { matchLine } from '@dustline/core/routing/match';
@@ -34,13 +36,14 @@ export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: numbe
     turnOffs: (request) => router.turnOffs(request),
     elevation: ({ geometry, densify }) => ({ geometry: drapeLine(geometry, densify, heightAt) }),
     match({ geometry }) {
-      const { guide, heights } = matchLine(graph, geometry);
+      const { guide, heights, between } = matchLine(graph, geometry);
+      const onWays = Float64Array.from(heights, (height) => height ?? NaN);
+      const ground = Float64Array.from(geometry, ([lat, lon]) => heightAt(lat, lon) ?? NaN);
+      const filled = fillHeights(cumulativeM(geometry), onWays, ground);
       return {
         guide,
-        heights: geometry.map(([lat, lon], i) => {
-          const height = heights[i] ?? heightAt(lat, lon);
-          return height === undefined ? null : toTenths(height);
-        }),
+        heights: Array.from(filled, (height) => (Number.isNaN(height) ? null : toTenths(height))),
+        between,
       };
     },
     graph: ({ geometry }) => ({

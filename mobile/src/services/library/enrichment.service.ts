@@ -3,8 +3,8 @@ import { routingApi } from '@dustline/core/api/routing';
 import { courseOf, planOf } from '@dustline/core/planner/course';
 import { legsOf } from '@dustline/core/planner/plan';
 import { remembered } from '@dustline/core/remembered';
-import { measureLine } from '@dustline/core/route/grade';
-import { fillHeights } from '@dustline/core/route/heights';
+import { correctHeights } from '@dustline/core/route/heights';
+import { heightsDue, withoutAddedPoints } from '@dustline/core/route/ownHeights';
 import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
 import { useLibraryStore, type RouteSummary } from '../../stores/libraryStore';
@@ -30,35 +30,44 @@ export async function fillDrawnLegs(route: Route): Promise<void> {
   if (found) await saveEnrichedRoute({ ...route, ...courseOf(plan, shapes) });
 }
 
-async function matchToMap(id: string): Promise<void> {
-  const route = await loadRoute(id);
-  if (!route) return;
-  const { guide, heights } = await api(routingApi.match, { body: { geometry: route.geometry } });
-  const geometry = fillHeights(route.geometry, heights);
-  await saveEnrichedRoute({ ...route, guide, geometry, ...measureLine(geometry) });
+export async function matchedToMap(
+  route: Route,
+  options?: Parameters<typeof api>[2],
+): Promise<Route> {
+  const body = { geometry: withoutAddedPoints(route).geometry };
+  return correctHeights(route, await api(routingApi.match, { body }, options));
 }
 
-const unmatched = remembered((routes: RouteSummary[]) =>
-  routes.filter(({ hasGuide }) => !hasGuide),
-);
+/** A route that was saved before heights were cleaned gets that first, as it needs no signal. */
+export const withCleanHeights = (route: Route): Route =>
+  heightsDue(route) === 'cleaning' ? correctHeights(route) : route;
+
+const waiting = remembered((routes: RouteSummary[]) => ({
+  uncleaned: routes.filter((route) => (route.heightsDue ?? 'cleaning') === 'cleaning'),
+  unmatched: routes.filter((route) => !route.hasGuide || route.heightsDue === 'map'),
+}));
 const retryAt = new Map<string, number>();
+const versionOf = (route: RouteSummary): string => route.id + route.updatedAt + route.heightsDue;
 let matching = false;
 
-/** Gives imported and recorded lines their turns, surfaces and missing heights, one at a time. */
+/** Gives imported and recorded lines their turns, surfaces and true heights, one at a time. */
 export const enrichmentFeature: Feature = {
   close: () => retryAt.clear(),
   async tick(now) {
-    if (matching || !useNetworkStore.getState().online || useSessionStore.getState().expired)
-      return;
-    const due = unmatched(useLibraryStore.getState().routes).find(
-      ({ id, updatedAt }) => (retryAt.get(id + updatedAt) ?? 0) <= now,
-    );
+    if (matching) return;
+    const { uncleaned, unmatched } = waiting(useLibraryStore.getState().routes);
+    const isDue = (route: RouteSummary): boolean => (retryAt.get(versionOf(route)) ?? 0) <= now;
+    const canAsk = useNetworkStore.getState().online && !useSessionStore.getState().expired;
+    const toClean = uncleaned.find(isDue);
+    const due = toClean ?? (canAsk ? unmatched.find(isDue) : undefined);
     if (!due) return;
-    const version = due.id + due.updatedAt;
+    const version = versionOf(due);
     matching = true;
     retryAt.set(version, now + HOUR_MS);
     try {
-      await matchToMap(due.id);
+      const route = await loadRoute(due.id);
+      if (route)
+        await saveEnrichedRoute(toClean ? withCleanHeights(route) : await matchedToMap(route));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       if (error.code === 'unavailable' || error.code === 'rate_limited')

@@ -1,13 +1,18 @@
 import { scopesApi } from '@dustline/core/api/scopes';
 import { routeCopies, successorOf } from '@dustline/core/live/sharedRoutes';
+import { heightsDue } from '@dustline/core/route/ownHeights';
 import type { Route } from '@dustline/core/schemas/route';
+import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../../platform/phone';
+import { useNetworkStore } from '../../stores/networkStore';
 import { useRidersStore } from '../../stores/ridersStore';
 import { api } from '../api.service';
+import { matchedToMap, withCleanHeights } from '../library/enrichment.service';
 import { requireServer } from '../offline/reach.service';
 import { riderPath, storedDocument } from '../storage.service';
 
 const FOLDER = 'shared-routes';
+const MATCH_TIMEOUT_MS = 5 * SECOND_MS;
 
 const reads = new Map<string, Promise<Route | undefined>>();
 
@@ -17,28 +22,44 @@ function readOnce(path: string): Promise<Route | undefined> {
     reads.get(path) ??
     storedDocument<Route>(path)
       .load()
+      .then((route) => route && withCleanHeights(route))
       .finally(() => reads.delete(path));
   reads.set(path, read);
   return read;
 }
 
-/** A shared route never changes, so it is fetched once and then opens with no signal. */
-export async function loadSharedRoute(
-  scopeId: string,
-  routeId: string,
+async function fetchCopy(
+  path: string,
+  params: { id: string; routeId: string },
   signal?: AbortSignal,
 ): Promise<Route> {
-  const path = riderPath(`${FOLDER}/${routeId}`);
-  const known = await readOnce(path);
-  if (known) return known;
   await requireServer();
-  const route = await api(scopesApi.route, { params: { id: scopeId, routeId } }, { signal });
+  const route = withCleanHeights(await api(scopesApi.route, { params }, { signal }));
   const stored = storedDocument<Route>(path);
   await stored.save(route).catch(async (error) => {
     phone().reportError(error);
     await stored.remove();
   });
   return route;
+}
+
+/**
+ * A shared route never changes, so it is fetched once and then opens with no signal. One that was
+ * shared before its heights were corrected has them corrected here.
+ */
+export async function loadSharedRoute(
+  scopeId: string,
+  routeId: string,
+  signal?: AbortSignal,
+): Promise<Route> {
+  const path = riderPath(`${FOLDER}/${routeId}`);
+  const route = (await readOnce(path)) ?? (await fetchCopy(path, { id: scopeId, routeId }, signal));
+  if (heightsDue(route) === 'nothing' || !useNetworkStore.getState().online) return route;
+  const matched = await matchedToMap(route, { signal, timeoutMs: MATCH_TIMEOUT_MS }).catch(
+    () => route,
+  );
+  if (matched !== route) await storedDocument<Route>(path).save(matched).catch(phone().reportError);
+  return matched;
 }
 
 export const readKeptRoute = (routeId: string): Promise<Route | undefined> =>

@@ -96,12 +96,12 @@ export function startDraft(draft?: Partial<Draft>): void {
 
 /** Someone else's route, such as an event's, is edited as a copy. */
 export function editRoute(route: Route): void {
-  const { id, createdAt, updatedAt, name, color, landmarks } = route;
+  const { id, createdAt, updatedAt, name, color, landmarks, ownHeights } = route;
   const editing =
     route.ownerId === currentRider().id
       ? { id, createdAt, updatedAt, fields: digestFields(route) }
       : undefined;
-  startDraft({ ...planOf(route), name, color, landmarks, editing });
+  startDraft({ ...planOf(route), name, color, landmarks, ownHeights, editing });
 }
 
 export const planThrough = (points: readonly NamedPoint[], name: string): void =>
@@ -112,7 +112,7 @@ export const planThrough = (points: readonly NamedPoint[], name: string): void =
   });
 
 export function draftAsRoute(name: string): Route {
-  const { plan, shapes, color, landmarks, editing } = usePlannerStore.getState();
+  const { plan, shapes, color, landmarks, ownHeights, editing } = usePlannerStore.getState();
   const rider = currentRider();
   const now = new Date().toISOString();
   return {
@@ -122,6 +122,7 @@ export function draftAsRoute(name: string): Route {
     name,
     color: color ?? rider.defaultColor,
     landmarks,
+    ownHeights,
     createdAt: editing?.createdAt ?? now,
     updatedAt: now,
   };
