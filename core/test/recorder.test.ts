@@ -5,7 +5,7 @@ import { distanceM, travel } from '../src/geo/point';
 import { journalHeader, recordEvent, replayJournal } from '../src/recording/journal';
 import { watchPause, type PauseWatch } from '../src/recording/pauseWatch';
 import { Recorder, type RecorderEvent } from '../src/recording/recorder';
-import { trackAscentM, trackProfile, trackSegments, tripAsRoute } from '../src/recording/track';
+import { trackHeights, trackSegments, tripAsRoute } from '../src/recording/track';
 import type { Trip } from '../src/schemas/trip';
 import { fixesNorth, jittered, START_T, withoutSpeed } from './support/jitter';
 import { along, noisy, path, timed } from './support/navigation';
@@ -165,12 +165,25 @@ describe('a break in the fixes', () => {
   test('is a gap after that, which adds no distance, time or ascent', () => {
     const { distanceM: metres, movingTimeS, points } = lostFor(601).track;
     expect([Math.round(metres), movingTimeS]).toEqual([3990, 399]);
-    expect(trackAscentM(points)).toBeCloseTo(399);
-    expect(lengthM(trackProfile(points))).toBeCloseTo(metres);
+    expect(trackHeights(points).ascentM).toBeCloseTo(399);
+    expect(lengthM(trackHeights(points).profile)).toBeCloseTo(metres);
   });
 
-  test('becomes a dashed leg of a route', () => {
-    const route = tripAsRoute(lostFor(601).toTrip() as Trip, '#06B6D4');
+  test('breaks the drawn track after a minute, though it counts in the distance', () => {
+    expect(trackSegments(lostFor(480).track.points)).toHaveLength(2);
+    expect(lostFor(480).track.distanceM).toBeCloseTo(10_000, 0);
+    const underBridge = record([...ride.slice(0, 100), ...ride.slice(120)]);
+    expect(trackSegments(underBridge.track.points)).toHaveLength(1);
+  });
+
+  test('adds no ascent when the first height after it is wild', () => {
+    const fixes = [...ride.slice(0, 100), { ...ride[120], ele: 4000 }, ...ride.slice(121)];
+    const { ascentM } = trackHeights(record(ride).track.points);
+    expect(trackHeights(record(fixes).track.points).ascentM).toBeCloseTo(ascentM, -1);
+  });
+
+  test.each([480, 601])('of %i s becomes a dashed leg of a route', (seconds) => {
+    const route = tripAsRoute(lostFor(seconds).toTrip() as Trip, '#06B6D4');
     expect(route.waypoints.map(({ dashed }) => dashed)).toEqual([
       undefined,
       undefined,

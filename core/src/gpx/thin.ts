@@ -1,7 +1,9 @@
 import type { LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
+import { LOSS } from '../recording/loss';
 import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
+import { secondsBetween } from '../time';
 import { lineOf } from './import';
 import { GPX_LIMITS } from './limits';
 
@@ -37,9 +39,12 @@ export function thinRoute(route: Route): Route {
 export function thinTrip(trip: Trip): Trip {
   const { points } = trip;
   if (points.length <= GPX_LIMITS.points) return trip;
-  const gaps = points.flatMap(({ afterGap }, index) =>
-    afterGap && index ? [index - 1, index] : [],
-  );
-  const kept = keptIndices(lineOf(points), [0, ...gaps, points.length - 1]);
+  const corners = [0];
+  points.forEach((point, index) => {
+    // A long straight keeps enough points not to read as a loss of GPS.
+    const isDue = secondsBetween(points[corners[corners.length - 1]], point) > LOSS.seconds;
+    if (index > 0 && (point.afterGap || isDue)) corners.push(index - 1, index);
+  });
+  const kept = keptIndices(lineOf(points), [...corners, points.length - 1]);
   return { ...trip, points: kept.map((index) => points[index]) };
 }

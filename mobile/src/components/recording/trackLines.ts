@@ -1,4 +1,5 @@
 import { lineOf } from '@dustline/core/gpx/import';
+import { followsLoss } from '@dustline/core/recording/loss';
 import { trackSegments } from '@dustline/core/recording/track';
 import { remembered } from '@dustline/core/remembered';
 import type { TrackPoint } from '@dustline/core/schemas/trip';
@@ -15,12 +16,17 @@ interface Chunk {
 
 const frozenChunks = remembered<readonly TrackPoint[], Chunk[]>(() => []);
 
-/** A track with its gaps left open. */
+/** A track with its gaps left open, and dashed where it only bridges a loss of GPS. */
 export function trackLines(points: readonly TrackPoint[], id = 'track'): SceneLine[] {
   const parts = trackSegments(points)
     .filter((segment) => segment.length > 1)
     .map((segment, i) => ({ id: `${id}-${i}`, points: lineOf(segment) }));
-  return outlinedLines(parts, colors.text, 'track');
+  const bridges = points.flatMap((point, i) =>
+    followsLoss(points, i)
+      ? { id: `${id}-bridge-${i}`, points: lineOf([points[i - 1], point]), dashed: true }
+      : [],
+  );
+  return outlinedLines([...parts, ...bridges], colors.text, 'track');
 }
 
 function chunkOf(points: readonly TrackPoint[], index: number): Chunk {

@@ -1,9 +1,12 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo, type ReactElement } from 'react';
-import { trackAscentM, trackProfile } from '@dustline/core/recording/track';
+import { followsLoss } from '@dustline/core/recording/loss';
+import { trackHeights } from '@dustline/core/recording/track';
 import { lineOf } from '@dustline/core/gpx/import';
 import type { Trip } from '@dustline/core/schemas/trip';
-import { distanceMeasure, heightMeasure, speedMeasure } from '@dustline/core/text/units';
+import { distanceMeasure, speedMeasure } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Figures } from '../../components/kit/Figures';
 import { discMarker } from '../../components/map/discMarker';
@@ -11,13 +14,21 @@ import { MapPreview } from '../../components/map/MapPreview';
 import { timeMeasure } from '../../components/recording/timeMeasure';
 import { trackLines } from '../../components/recording/trackLines';
 import { ElevationChart } from '../../components/route/ElevationChart';
+import { ascentFigure } from '../../components/route/routeFigures';
 import { markerLayers } from '../../config/theme';
 import { useUnits } from '../../stores/sessionStore';
+
+function timeSpan(start: string, end: string | number): string {
+  const until = format(end, isSameDay(start, end) ? 'HH:mm' : 'EEEE d MMMM, HH:mm');
+  return `${format(start, 'EEEE d MMMM yyyy, HH:mm')} to ${until}`;
+}
 
 export function TripOverview({ trip }: { trip: Trip }): ReactElement {
   const units = useUnits();
   const { points, distanceM, movingTimeS, maxSpeedKmh, startedAt } = trip;
-  const { profile, ascentM, ...scene } = useMemo(
+  const endedAt = trip.endedAt ?? points.at(-1)?.t ?? startedAt;
+  const totalS = Math.max(movingTimeS, differenceInSeconds(endedAt, startedAt));
+  const { heights, lostGps, ...scene } = useMemo(
     () => ({
       fit: lineOf(points),
       lines: trackLines(points),
@@ -29,8 +40,8 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
             { icon: 'flag' },
           ),
         ),
-      profile: trackProfile(points),
-      ascentM: trackAscentM(points),
+      heights: trackHeights(points),
+      lostGps: points.some((_, i) => followsLoss(points, i)),
     }),
     [points],
   );
@@ -38,21 +49,27 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
   return (
     <>
       {points.length > 0 && <MapPreview title="Your track" {...scene} />}
-      <AppText color="secondary">{format(startedAt, "EEEE d MMMM yyyy 'at' HH:mm")}</AppText>
+      {lostGps && (
+        <AppText variant="caption" color="quiet">
+          Dashed where there was no GPS. That part counts as a straight line.
+        </AppText>
+      )}
+      <AppText color="secondary">{timeSpan(startedAt, endedAt)}</AppText>
       <Figures
         figures={[
           { label: 'Distance', ...distanceMeasure(distanceM, units) },
           { label: 'Moving', ...timeMeasure(movingTimeS) },
-          { label: 'Top speed', ...speedMeasure(maxSpeedKmh, units) },
+          { label: 'Total time', ...timeMeasure(totalS) },
         ]}
       />
       <Figures
         figures={[
           { label: 'Average', ...speedMeasure(averageKmh, units) },
-          { label: 'Ascent', ...heightMeasure(ascentM, units) },
+          { label: 'Top speed', ...speedMeasure(maxSpeedKmh, units) },
+          ascentFigure(heights, units),
         ]}
       />
-      <ElevationChart line={profile} />
+      <ElevationChart line={heights.hasElevation ? heights.profile : []} />
     </>
   );
 }
