@@ -17,12 +17,12 @@ import {
 } from '@dustline/core/navigation/journey';
 import { outlookOf } from '@dustline/core/navigation/outlook';
 import { joinShapes } from '@dustline/core/planner/legShape';
-import { readGraph } from '@dustline/core/routing/graph';
+import { graphOf } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import { andorraPack } from '@dustline/dev/region/packs';
 import { along, noisy, parked, timed, type Spot } from '../../../core/test/support/navigation';
 import { seededRandom } from '../../../core/test/support/random';
-import { readRoadData } from '../../src/roads/roads';
+import { readGraphFile } from '../../src/roads/graphFile';
 
 const places = (...pairs: number[][]) => pairs.map(([lat, lon]) => ({ lat, lon }));
 
@@ -40,8 +40,8 @@ export const ANDORRA_RIDES = {
 };
 
 export async function andorraRouter() {
-  const { graphBytes } = await readRoadData(await andorraPack());
-  return new Router(readGraph(graphBytes), { covers: () => true });
+  const columns = await readGraphFile(await andorraPack());
+  return new Router(graphOf(columns), { covers: () => true });
 }
 
 export function plannedCourse(router: Router, stops: LatLon[]): Course {
