@@ -2,8 +2,9 @@ import { Refusal } from '@dustline/core/api/errors';
 import type { UnsavedRoute } from '@dustline/core/gpx/import';
 import { steepStretches } from '@dustline/core/route/grade';
 import { correctHeights } from '@dustline/core/route/heights';
+import { readRegionInfo } from '@dustline/region/manifest';
 import { roadAnswers } from '@dustline/region/roads/answers';
-import { readRoadData } from '@dustline/region/roads/roads';
+import { readGraphFile } from '@dustline/region/roads/graphFile';
 import { openTerrain } from '@dustline/region/terrain/terrain';
 import { fromCaller, importGpxFile } from './gpxFiles';
 
@@ -12,8 +13,9 @@ const STEEP_PCT = 12;
 type Match = ReturnType<typeof roadAnswers>['match'];
 
 async function openMatcher(packDir: string): Promise<Match> {
-  const [data, terrain] = await Promise.all([readRoadData(packDir), openTerrain(packDir)]);
-  return roadAnswers(data, terrain.heightAt).match;
+  const { coverage } = await readRegionInfo(packDir);
+  const [columns, terrain] = await Promise.all([readGraphFile(packDir), openTerrain(packDir)]);
+  return roadAnswers({ packDir, columns, coverage }, terrain.heightAt).match;
 }
 
 /** As in the app, a line that the server refuses to match keeps its own heights. */
