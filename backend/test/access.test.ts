@@ -9,6 +9,7 @@ import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
 import { placeApi } from '@dustline/core/api/places';
+import { roadMapApi } from '@dustline/core/api/roadMap';
 import { routingApi } from '@dustline/core/api/routing';
 import { scopesApi } from '@dustline/core/api/scopes';
 import {
@@ -101,7 +102,7 @@ const ENDPOINTS: Row[] = [
   [accountApi.exists, 'YYYY YYY YY', () => byId(cast.member.user)],
   [accountApi.remove, SIGNED_IN, none, recast],
   [libraryApi.changes, SIGNED_IN],
-  ...[libraryApi.offer, libraryApi.piece, ...Object.values({ ...routingApi, ...placeApi })].map(
+  ...[libraryApi.offer, libraryApi.piece, ...Object.values({ ...routingApi, ...roadMapApi, ...placeApi })].map(
     (endpoint): Row => [endpoint, 'IIII III UU'],
   ),
 

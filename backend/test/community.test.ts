@@ -3,7 +3,9 @@ import { communityApi } from '@dustline/core/api/community';
 import { groupsApi } from '@dustline/core/api/groups';
 import { travel, type LatLon } from '@dustline/core/geo/point';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dustline/core/time';
+import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import type { TestRider } from '@dustline/dev/server/testLogins';
+import { convoyFixes } from '../../core/test/support/convoy';
 import { findPresence } from '../src/models/community.model';
 import { byId, connect, eventually, groupOf, type TestLink } from './support/live';
 import { testServer } from './support/server';
@@ -129,6 +131,31 @@ describe('two riders who approach each other', () => {
     expect(await meet(await twoOptedIn(), { otherKmh })).toEqual([[], []]);
   });
 
+  /** Sends both riders' reports, five seconds apart, as `[metres north, km/h]` of each. */
+  async function warningsAfter(steps: number[][][]) {
+    const start = { lat: 40 + roads++, lon: 5 };
+    const links = await Promise.all((await twoOptedIn()).map((rider) => connect(server, rider)));
+    for (const step of [...steps, []]) {
+      server.advanceClock(5 * SECOND_MS);
+      step.forEach(([northM, speedKmh], i) =>
+        links[i].report([], { ...travel(start, 0, northM), headingDeg: 180 * i, speedKmh, community: true }),
+      );
+      await Promise.all(links.map((link) => link.settle()));
+    }
+    return links.flatMap((link) => link.all('oncoming')).length;
+  }
+  const twelveSteps = (step: (i: number) => number[][]) => Array.from({ length: 12 }, (_, i) => step(i));
+
+  test('get none if one has got off and walks', async () => {
+    const rideThenWalk = (i: number) => (i < 3 ? [75 * i, 54] : [150 + 7 * i, 5]);
+    expect(await warningsAfter(twelveSteps((i) => [rideThenWalk(i), [1200 - 75 * i, 54]]))).toBe(0);
+  });
+
+  test('get none if one only pretends, leaping along the road', async () => {
+    expect(await warningsAfter(twelveSteps((i) => [[75 * i, 54], [4000 - 350 * i, 54]]))).toBe(0);
+    expect(await warningsAfter(twelveSteps((i) => [[75 * i, 54], [1200 - 75 * i, 54]]))).toBe(2);
+  });
+
   test('get none if one has blocked the other', async () => {
     const [ana, ben] = await twoOptedIn();
     await ana.call(communityApi.block, byId(ben.user));
@@ -139,4 +166,23 @@ describe('two riders who approach each other', () => {
     const [ana, ben] = await twoOptedIn();
     expect(await meet([ana, ben], { scopes: [await groupOf(ana, ben)] })).toEqual([[], []]);
   });
+});
+
+test.each([
+  ['both climb', 1, 0],
+  ['one comes down', -1, 1],
+])('on hairpins the server goes by the road, when %s', async (_, direction, warnings) => {
+  const riders = await Promise.all([optedIn('Ana'), optedIn('Ben')]);
+  const links = await Promise.all(riders.map((rider) => connect(server, rider)));
+  const plan = [{ startM: 600 }, { startM: 1300, direction }];
+  server.advanceClock(MINUTE_MS);
+  for (const fixes of convoyFixes(practiceLine('hairpins'), plan, { seconds: 55 })) {
+    server.advanceClock(SECOND_MS);
+    for (const [i, { sighting, isSent }] of fixes.entries()) {
+      if (!isSent) continue;
+      links[i].report([], { ...sighting, community: true });
+      await links[i].settle();
+    }
+  }
+  expect(links.map((link) => link.all('oncoming').length)).toEqual([warnings, warnings]);
 });

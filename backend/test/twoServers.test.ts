@@ -65,11 +65,14 @@ describeWith('redis-server')('two servers that started and migrated at once', ()
   /** Only Redis carries the positions of strangers, so this shows that it is in use. */
   async function strangersAreWarned() {
     const { anaLink, benLink } = await ridersApart({ communityVisible: true });
+    const start = Date.now();
     await eventually(() => {
-      anaLink.report([], { community: true });
-      benLink.report([], { community: true, ...at(0, 300), headingDeg: 180 });
+      const riding = { community: true, speedKmh: 36 };
+      const riddenM = (Date.now() - start) / 100;
+      anaLink.report([], { ...riding, ...at(0, riddenM) });
+      benLink.report([], { ...riding, ...at(0, 490 - riddenM), headingDeg: 180 });
       expect([anaLink, benLink].map((link) => link.all('oncoming').length)).toEqual([1, 1]);
-    });
+    }, 200);
   }
 
   test('pass on positions, messages, an SOS and its ack, a removal and a sign-out', async () => {

@@ -1,8 +1,12 @@
 import { authApi } from '@dustline/core/api/auth';
 import { eventsApi } from '@dustline/core/api/events';
 import { scopesApi } from '@dustline/core/api/scopes';
+import { travel } from '@dustline/core/geo/point';
+import { oncomingDistanceM } from '@dustline/core/live/oncoming';
 import { presenceOf } from '@dustline/core/live/presence';
+import type { Sighting } from '@dustline/core/live/trail';
 import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
+import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import { apiClient } from '@dustline/dev/server/apiClient';
 import {
   byId,
@@ -13,6 +17,7 @@ import {
   signUpAll,
 } from '../../backend/test/support/live';
 import { testServer } from '../../backend/test/support/server';
+import { convoyFixes } from '../../core/test/support/convoy';
 import { at, ORIGIN } from '../../core/test/support/lines';
 import { livePhones, movableClock, until, type LivePhone } from './support/livePhone';
 
@@ -127,11 +132,51 @@ test.each([true, false])(
     const link = await connect(server, biel);
     await phone.fixAt(ORIGIN, NORTHWARD);
     link.report([group], { ...at(0, 400), headingDeg: 180 });
-    await until([phone], () => expect(phone.positionOf(biel, group)).toBeDefined());
-    expect(phone.state('Alert').oncoming?.detail).toBe(warnOncoming ? 'Biel, 400 m' : undefined);
+    await until([phone], () => {
+      expect(phone.positionOf(biel, group)).toBeDefined();
+      expect(phone.state('Alert').oncoming?.detail).toBe(warnOncoming ? 'Biel, 400 m' : undefined);
+    });
     expect(phone.signalled('speak')).toEqual(warnOncoming ? ['Caution, oncoming rider'] : []);
   },
 );
+
+describe('a mate on hairpins, with no route and no trail', () => {
+  const ride = (direction: number) =>
+    [...convoyFixes(practiceLine('hairpins'), [{ startM: 600 }, { startM: 1300, direction }], { seconds: 60, noise: 0 })].map((fixes) => fixes.map(({ sighting }) => sighting));
+  const byCompass = ([a, b]: Sighting[]) => oncomingDistanceM([a], [b], a.t) !== null;
+
+  async function firstSight([mine, theirs]: Sighting[], httpFault?: LivePhone['httpFault']) {
+    const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
+    const group = await groupOf(anna, biel);
+    const [phone] = await phonesOf(anna);
+    if (httpFault) phone.httpFault = httpFault;
+    const link = await connect(server, biel);
+    const show = async (sighting: Sighting) => {
+      await phone.fixAt(mine, { headingDeg: mine.headingDeg, speedKmh: mine.speedKmh });
+      link.report([group], sighting);
+      await until([phone], () =>
+        expect(phone.positionOf(biel, group).headingDeg).toBe(Math.round(sighting.headingDeg!)),
+      );
+    };
+    await show(theirs);
+    return { phone, show };
+  }
+
+  test('is no warning one leg up, and is one when coming down', async () => {
+    const [mine, legUp] = ride(1).find(byCompass)!;
+    const { phone, show } = await firstSight([mine, legUp]);
+    advanceClock(1000);
+    const headingDeg = (mine.headingDeg + 180) % 360;
+    await show({ ...mine, ...travel(mine, mine.headingDeg, 50), headingDeg });
+    await until([phone], () => expect(phone.state('Alert').oncoming.detail).toBe('Biel, 50 m'));
+  });
+
+  test('is judged by the compass if the roads cannot be fetched', async () => {
+    const { phone } = await firstSight(ride(-1).find(byCompass)!, () => new Promise(() => {}));
+    advanceClock(2000);
+    await until([phone], () => expect(phone.state('Alert').oncoming.title).toBe('Oncoming rider'));
+  });
+});
 
 test('a community rider coming the other way is announced without a name', async () => {
   const [anna, stranger] = await Promise.all(
@@ -139,8 +184,12 @@ test('a community rider coming the other way is announced without a name', async
   );
   const [phone] = await phonesOf(anna);
   const link = await connect(server, stranger);
-  await phone.fixAt(ORIGIN, NORTHWARD);
-  link.report([], { ...at(0, 300), headingDeg: 180, community: true });
+  for (const riddenM of [0, 70, 140, 210]) {
+    advanceClock(5000);
+    await phone.fixAt(at(0, riddenM), NORTHWARD);
+    link.report([], { ...at(0, 800 - riddenM), headingDeg: 180, community: true });
+    await link.settle();
+  }
   await until([phone], () =>
     expect(phone.state('Alert').oncoming).toMatchObject({ detail: 'Keep to your side' }),
   );

@@ -51,7 +51,7 @@ async function greet(
 }
 
 function takePosition(
-  { context, rooms, strangers }: LiveState,
+  { context, rooms, community }: LiveState,
   rider: OnlineRider,
   link: Link,
   report: PositionReport,
@@ -66,7 +66,7 @@ function takePosition(
   if ((rider.ridingSessionId ?? sessionId) !== sessionId) return;
 
   const shownIn = rooms.report(rider, sighting, report.scopeIds);
-  if (report.community && rider.communityVisible) strangers.report(rider, sighting, shownIn);
+  if (report.community && rider.communityVisible) community.report(rider, sighting, shownIn);
 }
 
 async function answer(

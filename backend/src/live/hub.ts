@@ -52,7 +52,7 @@ export async function startHub(
   networkOf: (request: IncomingMessage) => string,
 ): Promise<Hub> {
   const live = createLiveState(context);
-  const { rooms, strangers } = live;
+  const { rooms, community } = live;
   await context.changes.follow((change) => applyChange(live, change));
 
   const sockets = new WebSocketServer(SOCKET_OPTIONS);
@@ -68,8 +68,8 @@ export async function startHub(
     () => rooms.save(),
     () => rooms.fetchMissed(),
     () => rooms.closeDeserted(),
-    () => strangers.save(),
-    () => strangers.forgetSilent(),
+    () => community.save(),
+    () => community.forgetSilent(),
   ].map((chore) => keepDoing(chore, closing.signal, context));
 
   return {

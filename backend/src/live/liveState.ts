@@ -2,10 +2,10 @@ import type { ServerContext } from '../config/context';
 import type { Change } from '../models/change.model';
 import { recordReceipts } from '../services/sos.service';
 import { AlertNews } from './alertNews';
+import { Community } from './community';
 import { OnlineRiders } from './onlineRiders';
 import { Rooms } from './rooms';
 import { ScopeNews } from './scopeNews';
-import { Strangers } from './strangers';
 import { gathering } from './turns';
 
 const RECEIPTS_GATHER_MS = 50;
@@ -15,7 +15,7 @@ export interface LiveState {
   context: ServerContext;
   riders: OnlineRiders;
   rooms: Rooms;
-  strangers: Strangers;
+  community: Community;
   scopeNews: ScopeNews;
   alertNews: AlertNews;
   /** Every receiver's phone answers at the same moment, so receipts are written together. */
@@ -29,7 +29,7 @@ export function createLiveState(context: ServerContext): LiveState {
     context,
     riders,
     rooms,
-    strangers: new Strangers(context, riders, rooms),
+    community: new Community(context, riders, rooms),
     scopeNews: new ScopeNews(context, riders, rooms),
     alertNews: new AlertNews(context, riders),
     recordReceipt: gathering(

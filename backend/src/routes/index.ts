@@ -5,6 +5,7 @@ import { eventRoutes } from './event.routes';
 import { groupRoutes } from './group.routes';
 import { libraryRoutes } from './library.routes';
 import { placeRoutes } from './place.routes';
+import { roadMapRoutes } from './roadMap.routes';
 import { routingRoutes } from './routing.routes';
 import { scopeRoutes } from './scope.routes';
 import { sosRoutes } from './sos.routes';
@@ -12,6 +13,7 @@ import { statusRoutes } from './status.routes';
 
 export const apiRoutes = [
   ...routingRoutes,
+  ...roadMapRoutes,
   ...statusRoutes,
   ...authRoutes,
   ...accountRoutes,

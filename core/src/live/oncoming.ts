@@ -1,24 +1,32 @@
 import type { LineIndex } from '../geo/lineIndex';
 import { bearingDeg, distanceM, RADIANS, wrapDegrees } from '../geo/point';
 import { MINUTE_MS, SECOND_MS } from '../time';
+import { willMeetOnHairpins } from './hairpins';
 import {
-  courseOn,
-  courseOnOwnTrail,
+  motionOn,
+  motionOnOwnTrail,
   placeAlong,
   roadOfRoute,
   roadOfTrail,
-  type Course,
-} from './course';
-import { willMeetOnHairpins } from './hairpins';
+  type RiderMotion,
+} from './riderMotion';
+import { mayBeOnOneWay, roadsBetween } from './roadBetween';
+import type { RoadMap } from './roadMap';
 import { MOVING_KMH, type Sighting, type Trail } from './trail';
 
 export const ONCOMING_RANGE_M = 500;
 export const ONCOMING_REPEAT_MS = 60 * SECOND_MS;
-const FRESH_MS = 10 * SECOND_MS;
+export const FRESH_MS = 10 * SECOND_MS;
 const OPPOSED_DEG = 135;
 const CLOSING_KMH = 10;
 /** Riders this close may be on the two legs of one bend. */
 const BEND_M = 120;
+/** By road: how near riders who do not face each other are warned, and those who do. */
+const ROUND_BEND_M = 300;
+const FACING_BY_ROAD_M = 700;
+/** Riders who point this nearly at each other are on one road, or on its two carriageways. */
+const DEAD_AHEAD_DEG = 1;
+const DIVIDED_ROAD_DEG = 25;
 const LONGEST_GAP_MS = 5 * MINUTE_MS;
 /** Riders who come into range this soon after one another are one pack. */
 const PACK_GAP_MS = 20 * SECOND_MS;
@@ -34,7 +42,7 @@ function headOn(a: Sighting, b: Sighting): boolean {
 }
 
 /** Unknown unless both are on the road. They meet if they ride it towards each other. */
-const willMeet = (a: Course | undefined, b: Course | undefined): boolean | undefined =>
+const willMeet = (a: RiderMotion | undefined, b: RiderMotion | undefined): boolean | undefined =>
   a && b && a.direction !== b.direction && (b.place - a.place) * a.direction >= 0;
 
 /** The follower lately rode into the stretch on which the leader had no signal. */
@@ -49,44 +57,58 @@ function followsThroughGap(follower: Trail, leader: Trail): boolean {
 }
 
 function willMeetOnTrail(leader: Trail, follower: Trail): boolean | undefined {
-  const ahead = courseOnOwnTrail(leader);
-  const verdict = willMeet(ahead, courseOn(roadOfTrail(leader), follower));
+  const ahead = motionOnOwnTrail(leader);
+  const verdict = willMeet(ahead, motionOn(roadOfTrail(leader), follower));
   if (verdict === false || ahead.direction === -1) return verdict;
   const isBehind =
-    followsThroughGap(follower, leader) && courseOnOwnTrail(follower).direction === 1;
+    followsThroughGap(follower, leader) && motionOnOwnTrail(follower).direction === 1;
   return isBehind ? false : verdict;
+}
+
+const asideDeg = (from: Sighting, to: Sighting): number =>
+  Math.abs(wrapDegrees((from.headingDeg ?? NaN) - bearingDeg(from, to)));
+
+/** While a rider could be on either leg of a hairpin it says no, and the next position decides. */
+function willMeetOnMap(roads: RoadMap, a: Sighting, b: Sighting): boolean | undefined {
+  const isDivided = mayBeOnOneWay(roads, a) && mayBeOnOneWay(roads, b);
+  const offDeg = Math.max(asideDeg(a, b), asideDeg(b, a));
+  if (offDeg <= (isDivided ? DIVIDED_ROAD_DEG : DEAD_AHEAD_DEG)) return undefined;
+  const between = roadsBetween(roads, a, b);
+  if (between.length === 0) return undefined;
+  const facing = headOn(a, b);
+  return between.every(
+    ({ isClosing, lengthM, turnsOff }) =>
+      isClosing && (facing ? lengthM <= FACING_BY_ROAD_M : !turnsOff && lengthM <= ROUND_BEND_M),
+  );
 }
 
 /**
  * How far away the other rider is, if they are oncoming. Hairpins fool the compass both ways: a
  * mate one leg up faces the rider and closes in, while two who will meet in the bend ride towards
- * it side by side. So the route and both trails are asked, then the riders' latest bends, and
- * headings decide where none of them knows.
+ * it side by side. So for two who are not on the route the map decides. Otherwise the route and both
+ * trails are asked, then the riders' latest bends, and headings decide where none of them knows.
  */
 export function oncomingDistanceM(
   mine: Trail,
   theirs: Trail,
   now: number,
-  route?: LineIndex,
+  { route, roads }: { route?: LineIndex; roads?: RoadMap } = {},
 ): number | null {
   const me = mine.at(-1);
   const them = theirs.at(-1);
   if (!me || !them || now - Math.min(me.t, them.t) >= FRESH_MS) return null;
   const apartM = distanceM(me, them);
   if (apartM > ONCOMING_RANGE_M || Math.min(me.speedKmh, them.speedKmh) < MOVING_KMH) return null;
+  if (me.speedKmh + them.speedKmh <= CLOSING_KMH) return null;
   const facing = headOn(me, them);
-  if (!facing && (apartM > BEND_M || me.speedKmh + them.speedKmh <= CLOSING_KMH)) return null;
+  if (!facing && apartM > ROUND_BEND_M) return null;
+  const mapped = roads && willMeetOnMap(roads, me, them);
+  if (!facing && !mapped && apartM > BEND_M) return null;
   const road = route && roadOfRoute(route);
-  const witnesses = [
-    () => road && willMeet(courseOn(road, mine), courseOn(road, theirs)),
-    () => willMeetOnTrail(theirs, mine),
-    () => willMeetOnTrail(mine, theirs),
-  ];
-  let meeting: boolean | undefined;
-  for (const ask of witnesses) {
-    meeting = ask() ?? meeting;
-    if (meeting === false) return null;
-  }
+  let meeting = road && willMeet(motionOn(road, mine), motionOn(road, theirs));
+  if (meeting === undefined && mapped !== undefined) return mapped ? apartM : null;
+  if (meeting !== false) meeting = willMeetOnTrail(theirs, mine) ?? meeting;
+  if (meeting !== false) meeting = willMeetOnTrail(mine, theirs) ?? meeting;
   return (meeting ?? willMeetOnHairpins(mine, theirs) ?? facing) ? apartM : null;
 }
 

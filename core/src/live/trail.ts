@@ -5,7 +5,8 @@ import { SECOND_MS } from '../time';
 export const MOVING_KMH = 3;
 /** Below this a rider can turn round. */
 export const CRAWL_KMH = 10;
-const GAP_MS = 12 * SECOND_MS;
+/** A moving rider who is silent for longer has missed a report. */
+export const GAP_MS = 12 * SECOND_MS;
 export const SPACING_M = 15;
 // At least 6 km, so that the head of a long convoy still has its tail on its trail.
 const MAX_SIGHTINGS = 400;

@@ -1,3 +1,4 @@
+import { CommunityTracker } from '../../src/community/communityTracker';
 import { cumulativeM, pointAt } from '../../src/geo/line';
 import type { LineIndex } from '../../src/geo/lineIndex';
 import {
@@ -9,6 +10,7 @@ import {
   type LinePoint,
 } from '../../src/geo/point';
 import { logOncoming, oncomingDistanceM, type OncomingLog } from '../../src/live/oncoming';
+import type { RoadMap } from '../../src/live/roadMap';
 import { extendTrail, type Trail } from '../../src/live/trail';
 import { at } from './lines';
 import { seededRandom } from './random';
@@ -35,15 +37,26 @@ interface ConvoyRider {
   heard?: (second: number) => boolean;
 }
 
+interface Ride {
+  seconds: number;
+  seed?: number;
+  route?: LineIndex;
+  roads?: RoadMap;
+  /** Multiplies every GPS error. */
+  noise?: number;
+}
+
+interface Alert {
+  second: number;
+  about: number[];
+  aheadM: number;
+}
+
 /**
- * Rides everyone along a line, slowing for bends. Each knows their own position every second and
- * the others' every five, with a GPS error that drifts by 4 m and jitters by 2 m on each axis.
+ * Rides everyone along a line, slowing for bends, and gives each second's fixes, with a GPS error
+ * that drifts by 4 m and jitters by 2 m on each axis. Every fifth is sent to the others.
  */
-export function rideConvoy(
-  line: LinePoint[],
-  plan: ConvoyRider[],
-  { seconds, seed = 1, route }: { seconds: number; seed?: number; route?: LineIndex },
-) {
+export function* convoyFixes(line: LinePoint[], plan: ConvoyRider[], { seconds, seed = 1, noise = 1 }: Ride) {
   const random = seededRandom(seed);
   const normal = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
   const distances = cumulativeM(line);
@@ -54,44 +67,77 @@ export function rideConvoy(
     ...rider,
     atM: rider.startM,
     drift: [4 * normal(), 4 * normal()],
-    own: [] as Trail,
-    sent: [] as Trail,
-    log: {} as OncomingLog,
-    alerts: [] as { second: number; about: number[]; aheadM: number }[],
   }));
 
   for (let second = 0; second < seconds; second++) {
-    const t = second * 1000;
-    riders.forEach((rider, index) => {
+    yield riders.map((rider, index) => {
       if (second === rider.turnsBackAtS) rider.direction *= -1;
       const bend = Math.abs(wrapDegrees(headingAt(rider.atM + 20) - headingAt(rider.atM - 20)));
       const turning = Math.abs(second - (rider.turnsBackAtS ?? Infinity)) < 4;
       const speedKmh = turning ? 5 : (bend > 45 ? 20 : 42) + 2 * normal();
       rider.atM += (rider.direction * speedKmh) / 3.6;
       rider.drift = rider.drift.map((metres) => 0.98 * metres + 0.8 * normal());
-      const [eastM, northM] = rider.drift.map((metres) => metres + 2 * normal());
-      const headingDeg = headingAt(rider.atM) + (rider.direction < 0 ? 180 : 0) + 4 * normal();
+      const [eastM, northM] = rider.drift.map((metres) => noise * (metres + 2 * normal()));
+      const courseDeg = headingAt(rider.atM) + (rider.direction < 0 ? 180 : 0);
+      const headingDeg = (courseDeg + 4 * noise * normal() + 360) % 360;
       const { lat, lon } = travel(travel(placeAt(rider.atM), 90, eastM), 0, northM);
-      const sighting = { lat, lon, t, headingDeg, speedKmh };
-      rider.own = extendTrail(rider.own, sighting);
-      if ((second + index) % 5 === 0 && (rider.heard?.(second) ?? true)) {
-        rider.sent = extendTrail(rider.sent, sighting);
-      }
+      return {
+        sighting: { lat, lon, t: second * 1000, headingDeg, speedKmh },
+        atM: rider.atM,
+        isSent: (second + index) % 5 === 0 && (rider.heard?.(second) ?? true),
+        alertAbout: (about: number[]): Alert => ({
+          second,
+          about,
+          aheadM: (riders[about[0]].atM - rider.atM) * rider.direction,
+        }),
+      };
     });
-    for (const rider of riders) {
-      const about = riders.flatMap((other, index) =>
-        other !== rider &&
-        other.sent.at(-1)?.t === t &&
-        oncomingDistanceM(rider.own, other.sent, t, route) !== null
+  }
+}
+
+/** Each rider's alerts, as the phones of a group raise them. */
+export function rideConvoy(line: LinePoint[], plan: ConvoyRider[], ride: Ride) {
+  const phones = plan.map(() => ({
+    own: [] as Trail,
+    sent: [] as Trail,
+    log: {} as OncomingLog,
+    alerts: [] as Alert[],
+  }));
+  for (const fixes of convoyFixes(line, plan, ride)) {
+    const { t } = fixes[0].sighting;
+    phones.forEach((phone, i) => {
+      phone.own = extendTrail(phone.own, fixes[i].sighting);
+      if (fixes[i].isSent) phone.sent = extendTrail(phone.sent, fixes[i].sighting);
+    });
+    phones.forEach((phone, i) => {
+      const about = phones.flatMap((other, index) =>
+        other !== phone &&
+        fixes[index].isSent &&
+        oncomingDistanceM(phone.own, other.sent, t, ride) !== null
           ? index
           : [],
       );
-      const { log, warn } = logOncoming(rider.log, about.map(String), t);
-      rider.log = log;
-      if (!warn) continue;
-      const aheadM = (riders[about[0]].atM - rider.atM) * rider.direction;
-      rider.alerts.push({ second, about, aheadM });
-    }
+      const { log, warn } = logOncoming(phone.log, about.map(String), t);
+      phone.log = log;
+      if (warn) phone.alerts.push(fixes[i].alertAbout(about));
+    });
   }
-  return riders.map((rider) => rider.alerts);
+  return phones.map(({ alerts }) => alerts);
+}
+
+/** Each rider's alerts, as the server gives them to strangers in the community. */
+export function rideStrangers(line: LinePoint[], plan: ConvoyRider[], ride: Ride) {
+  const tracker = new CommunityTracker(ride.roads!, () => true);
+  const alerts = plan.map((): Alert[] => []);
+  for (const fixes of convoyFixes(line, plan, ride)) {
+    fixes.forEach(({ sighting, isSent }, i) => {
+      if (!isSent) return;
+      for (const encounter of tracker.report(String(i), sighting, sighting.t) ?? []) {
+        const warned = Number(encounter.userId);
+        if (!tracker.admit(encounter, sighting.t)) continue;
+        alerts[warned].push(fixes[warned].alertAbout(encounter.strangerIds.map(Number)));
+      }
+    });
+  }
+  return alerts;
 }

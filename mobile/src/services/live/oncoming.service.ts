@@ -1,9 +1,10 @@
 import type { LivePosition } from '@dustline/core/api/positionBatch';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
-import { logOncoming, oncomingDistanceM, type OncomingLog } from '@dustline/core/live/oncoming';
+import { distanceM } from '@dustline/core/geo/point';
+import { logOncoming, ONCOMING_RANGE_M, oncomingDistanceM, type OncomingLog } from '@dustline/core/live/oncoming';
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
-import { extendTrail, type Trail } from '@dustline/core/live/trail';
+import { extendTrail, MOVING_KMH, type Trail } from '@dustline/core/live/trail';
 import { remembered } from '@dustline/core/remembered';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
@@ -14,13 +15,21 @@ import { activeScopes, useRidersStore } from '../../stores/ridersStore';
 import { currentRider } from '../../stores/sessionStore';
 import { createErrand, type Errand } from '../errand.service';
 import type { Feature } from '../pulse.service';
-import { ownTrail } from './ownPosition.service';
+import { createNearbyRoads, type NearbyRoads } from './nearbyRoads.service';
+import { ownSighting, ownTrail } from './ownPosition.service';
 import { loadSharedRoute } from './sharedRoutes.service';
 
 const SHOWN_MS = 10 * SECOND_MS;
+/** The roads are sent for while another rider is still this far off. */
+const NEAR_M = 2 * ONCOMING_RANGE_M;
+/** After this, a warning that may be false is better than a late one. */
+const ROADS_PATIENCE_MS = 2 * SECOND_MS;
 
 const trails = new Map<string, Trail>();
 const indexOfRoute = remembered((route: Route) => new LineIndex(route.geometry));
+const unjudged = new Map<string, LivePosition>();
+let nearbyRoads: NearbyRoads | undefined;
+let lacksRoadsSince: number | undefined;
 let log: OncomingLog = {};
 let eventRoute: { routeId: string; route: Route } | undefined;
 let routeLoading: Errand | undefined;
@@ -58,43 +67,63 @@ function warn(riderIds: string[], detail: string): void {
 /** The server says no more than that someone is coming, and keeps the pause for each stranger. */
 export const warnOfStranger = (): void => warn([`stranger ${Date.now()}`], 'Keep to your side');
 
-export function watchForOncoming(arrived: readonly LivePosition[]): void {
-  const { id: riderId, units } = currentRider();
-  const oncoming: { position: LivePosition; awayM: number }[] = [];
-  for (const position of arrived) {
-    const { userId, lat, lon, headingDeg, speedKmh, ts } = position;
-    const before = trails.get(userId) ?? [];
-    // A mate who is in two of the rider's scopes arrives once in each.
-    if (userId === riderId || Math.abs(ts - (before.at(-1)?.t ?? 0)) < SECOND_MS / 2) continue;
-    const trail = extendTrail(before, { lat, lon, t: ts, headingDeg, speedKmh });
-    trails.set(userId, trail);
-    const awayM = oncomingDistanceM(ownTrail(), trail, Date.now(), riddenRoute());
-    if (awayM !== null) oncoming.push({ position, awayM });
-  }
+function judgePositions(): void {
+  const me = ownSighting();
+  if (!me || unjudged.size === 0) return;
+  const now = Date.now();
+  const roads = nearbyRoads?.at(me, now);
+  lacksRoadsSince = roads ? undefined : (lacksRoadsSince ?? now);
+  if (lacksRoadsSince && Math.abs(now - lacksRoadsSince) < ROADS_PATIENCE_MS) return;
+  const known = { route: riddenRoute(), roads };
+  const oncoming = [...unjudged.values()].flatMap((position) => {
+    const awayM = oncomingDistanceM(ownTrail(), trails.get(position.userId) ?? [], now, known);
+    return awayM === null ? [] : { position, awayM };
+  });
+  unjudged.clear();
   const [nearest] = oncoming.sort((a, b) => a.awayM - b.awayM);
   if (!nearest) return;
   const { scopeId, userId } = nearest.position;
   const name = memberOf(useRidersStore.getState().scopes[scopeId], userId)?.displayName;
   warn(
     oncoming.map(({ position }) => position.userId),
-    `${name ?? 'A rider'}, ${formatDistance(nearest.awayM, units)}`,
+    `${name ?? 'A rider'}, ${formatDistance(nearest.awayM, currentRider().units)}`,
   );
+}
+
+export function watchForOncoming(arrived: readonly LivePosition[]): void {
+  const { id: riderId, warnOncoming } = currentRider();
+  const me = ownSighting();
+  for (const position of arrived) {
+    const { userId, lat, lon, headingDeg, speedKmh, ts } = position;
+    const before = trails.get(userId) ?? [];
+    // A mate who is in two of the rider's scopes arrives once in each.
+    if (userId === riderId || Math.abs(ts - (before.at(-1)?.t ?? 0)) < SECOND_MS / 2) continue;
+    trails.set(userId, extendTrail(before, { lat, lon, t: ts, headingDeg, speedKmh }));
+    const isNear = me && speedKmh >= MOVING_KMH && distanceM(me, position) <= NEAR_M;
+    if (warnOncoming && isNear) unjudged.set(userId, position);
+  }
+  judgePositions();
 }
 
 export const oncomingFeature: Feature = {
   open() {
     routeLoading = createErrand(loadEventRoute);
+    nearbyRoads = createNearbyRoads(judgePositions);
     stopWatching = useRidersStore.subscribe(() => void routeLoading?.run());
   },
   close() {
     stopWatching?.();
     routeLoading?.stop();
+    nearbyRoads?.stop();
     trails.clear();
+    unjudged.clear();
+    lacksRoadsSince = undefined;
     log = {};
     eventRoute = undefined;
   },
   tick(now) {
     routeLoading?.tick(now);
+    judgePositions();
     for (const [userId, trail] of trails) {
       if (presenceOf(trail[trail.length - 1].t, now) === 'hidden') trails.delete(userId);
     }

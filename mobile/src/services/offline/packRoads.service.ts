@@ -3,7 +3,7 @@ import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
 import type { LatLon } from '@dustline/core/geo/point';
 import { packReaches } from '@dustline/core/offline/spine';
-import { readGraph } from '@dustline/core/routing/graph';
+import { readGraph, type Graph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import { phone } from '../../platform/phone';
 import { usePackStore, type Pack } from '../../stores/packStore';
@@ -12,6 +12,7 @@ import { writeWhole } from './disk.service';
 import { changePack, packFolder, packSpine } from './packList.service';
 
 interface Roads {
+  graph: Graph;
   router: Router;
   size: number;
 }
@@ -35,8 +36,8 @@ export async function downloadRoads(pack: Pack, signal: AbortSignal): Promise<vo
 export async function readRoads(pack: Pack): Promise<Roads | undefined> {
   const bytes = new Uint8Array((await phone().files.readBytes(graphPath(pack))) ?? []);
   try {
-    const router = new Router(readGraph(bytes.buffer), { covers: () => true });
-    return { router, size: bytes.length };
+    const graph = readGraph(bytes.buffer);
+    return { graph, router: new Router(graph, { covers: () => true }), size: bytes.length };
   } catch {
     return undefined;
   }
@@ -57,15 +58,20 @@ export const packsReaching = (points: LatLon[]): Pack[] =>
       (pack) => pack.regionVersion && points.every((at) => packReaches(packSpine(pack), at)),
     );
 
+export async function openRoads(pack: Pack): Promise<Roads | undefined> {
+  if (opened?.pack !== pack) opened = { pack, roads: readRoads(pack) };
+  const roads = await opened.roads;
+  if (!roads) closeRoads();
+  return roads;
+}
+
 /** The first answer that one of the packs can give. */
 export async function routeInPacks<Answer>(
   packs: Pack[],
   find: (router: Router) => Answer,
 ): Promise<Answer> {
   for (const pack of packs) {
-    if (opened?.pack !== pack) opened = { pack, roads: readRoads(pack) };
-    const roads = await opened.roads;
-    if (!roads) closeRoads();
+    const roads = await openRoads(pack);
     try {
       if (roads) return find(roads.router);
     } catch (error) {

@@ -28,7 +28,7 @@ interface Passage {
 export type Road = (point: LatLon) => Passage[];
 
 /** Where a rider is on a road, and which way they are riding it. */
-export interface Course {
+export interface RiderMotion {
   place: number;
   direction: 1 | -1;
 }
@@ -70,7 +70,7 @@ function latestStretch(trail: Trail): Trail {
   return trail.slice(first);
 }
 
-function fit(road: Road, stretch: Trail, direction: 1 | -1): Course & { offsetM: number } {
+function fit(road: Road, stretch: Trail, direction: 1 | -1): RiderMotion & { offsetM: number } {
   let place = NaN;
   let sumM = 0;
   for (const sighting of stretch) {
@@ -87,7 +87,7 @@ function fit(road: Road, stretch: Trail, direction: 1 | -1): Course & { offsetM:
 }
 
 /** Fits the end of a trail to a road. One point could belong to the next leg of a hairpin. */
-export function courseOn(road: Road, trail: Trail): Course | undefined {
+export function motionOn(road: Road, trail: Trail): RiderMotion | undefined {
   const stretch = latestStretch(trail);
   const [best, other] = [fit(road, stretch, 1), fit(road, stretch, -1)].sort(
     (a, b) => a.offsetM - b.offsetM,
@@ -104,7 +104,7 @@ export function placeAlong(road: Road, trail: Trail): number | undefined {
 }
 
 /** Riders are at the end of their own trail, unless they have turned back along it. */
-export function courseOnOwnTrail(trail: Trail): Course {
+export function motionOnOwnTrail(trail: Trail): RiderMotion {
   const back = fit(roadOfTrail(trail), latestStretch(trail), -1);
   return back.offsetM <= SAME_ROAD_M ? back : { place: trail.length, direction: 1 };
 }
