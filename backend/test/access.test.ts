@@ -102,9 +102,11 @@ const ENDPOINTS: Row[] = [
   [accountApi.exists, 'YYYY YYY YY', () => byId(cast.member.user)],
   [accountApi.remove, SIGNED_IN, none, recast],
   [libraryApi.changes, SIGNED_IN],
-  ...[libraryApi.offer, libraryApi.piece, ...Object.values({ ...routingApi, ...roadMapApi, ...placeApi })].map(
-    (endpoint): Row => [endpoint, 'IIII III UU'],
-  ),
+  ...[
+    libraryApi.offer,
+    libraryApi.piece,
+    ...Object.values({ ...routingApi, ...roadMapApi, ...placeApi }),
+  ].map((endpoint): Row => [endpoint, 'IIII III UU']),
 
   [scopesApi.mine, SIGNED_IN],
   ...(['group', 'event'] as const).flatMap((type): Row[] => [

@@ -138,13 +138,19 @@ describe('two riders who approach each other', () => {
     for (const step of [...steps, []]) {
       server.advanceClock(5 * SECOND_MS);
       step.forEach(([northM, speedKmh], i) =>
-        links[i].report([], { ...travel(start, 0, northM), headingDeg: 180 * i, speedKmh, community: true }),
+        links[i].report([], {
+          ...travel(start, 0, northM),
+          headingDeg: 180 * i,
+          speedKmh,
+          community: true,
+        }),
       );
       await Promise.all(links.map((link) => link.settle()));
     }
     return links.flatMap((link) => link.all('oncoming')).length;
   }
-  const twelveSteps = (step: (i: number) => number[][]) => Array.from({ length: 12 }, (_, i) => step(i));
+  const twelveSteps = (step: (i: number) => number[][]) =>
+    Array.from({ length: 12 }, (_, i) => step(i));
 
   test('get none if one has got off and walks', async () => {
     const rideThenWalk = (i: number) => (i < 3 ? [75 * i, 54] : [150 + 7 * i, 5]);
@@ -152,8 +158,22 @@ describe('two riders who approach each other', () => {
   });
 
   test('get none if one only pretends, leaping along the road', async () => {
-    expect(await warningsAfter(twelveSteps((i) => [[75 * i, 54], [4000 - 350 * i, 54]]))).toBe(0);
-    expect(await warningsAfter(twelveSteps((i) => [[75 * i, 54], [1200 - 75 * i, 54]]))).toBe(2);
+    expect(
+      await warningsAfter(
+        twelveSteps((i) => [
+          [75 * i, 54],
+          [4000 - 350 * i, 54],
+        ]),
+      ),
+    ).toBe(0);
+    expect(
+      await warningsAfter(
+        twelveSteps((i) => [
+          [75 * i, 54],
+          [1200 - 75 * i, 54],
+        ]),
+      ),
+    ).toBe(2);
   });
 
   test('get none if one has blocked the other', async () => {

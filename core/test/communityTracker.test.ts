@@ -10,7 +10,10 @@ const seen = (second: number, northM: number, speedKmh = 54, headingDeg = 0) => 
   headingDeg,
 });
 const follow = (...sightings: ReturnType<typeof seen>[]) =>
-  sightings.reduce<TrackedRider | undefined>((rider, next) => trackRider(rider, next, next.t), undefined);
+  sightings.reduce<TrackedRider | undefined>(
+    (rider, next) => trackRider(rider, next, next.t),
+    undefined,
+  );
 
 test.each([
   ['riding on', true, [seen(5, 75)]],

@@ -142,7 +142,12 @@ test.each([true, false])(
 
 describe('a mate on hairpins, with no route and no trail', () => {
   const ride = (direction: number) =>
-    [...convoyFixes(practiceLine('hairpins'), [{ startM: 600 }, { startM: 1300, direction }], { seconds: 60, noise: 0 })].map((fixes) => fixes.map(({ sighting }) => sighting));
+    [
+      ...convoyFixes(practiceLine('hairpins'), [{ startM: 600 }, { startM: 1300, direction }], {
+        seconds: 60,
+        noise: 0,
+      }),
+    ].map((fixes) => fixes.map(({ sighting }) => sighting));
   const byCompass = ([a, b]: Sighting[]) => oncomingDistanceM([a], [b], a.t) !== null;
 
   async function firstSight([mine, theirs]: Sighting[], httpFault?: LivePhone['httpFault']) {

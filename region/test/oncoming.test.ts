@@ -13,7 +13,12 @@ import { sketch } from './support/sketch';
 /** Each rider is a place and the place that they head for. The server and a phone must agree. */
 function warns({ places, graph }: ReturnType<typeof sketch>, ...riders: string[]) {
   const [a, b] = riders.map(([place, towards]) => [
-    { ...places[place], headingDeg: bearingDeg(places[place], places[towards]), speedKmh: 40, t: 0 },
+    {
+      ...places[place],
+      headingDeg: bearingDeg(places[place], places[towards]),
+      speedKmh: 40,
+      t: 0,
+    },
   ]);
   const answers = [graph, roadMapOf(waysNear(graph, a[0]))].flatMap((roads) => [
     oncomingDistanceM(a, b, 0, { roads }) !== null,

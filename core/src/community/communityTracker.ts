@@ -59,8 +59,8 @@ export class CommunityTracker {
   }
 
   has(userId: string): boolean {
- return this.riders.has(userId);
-}
+    return this.riders.has(userId);
+  }
 
   forgetOld(now: number): void {
     for (const [userId, { heardAt }] of this.riders) {

@@ -54,7 +54,8 @@ export function trackRider(
   sighting: Sighting,
   now: number,
 ): TrackedRider | undefined {
-  if (!isRiding(sighting, now)) return before?.isUnderWay ? { ...before, isUnderWay: false } : before;
+  if (!isRiding(sighting, now))
+    return before?.isUnderWay ? { ...before, isUnderWay: false } : before;
   if (now - sighting.t >= FRESH_MS) return before;
   if (!before) return { sighting, heardAt: now, isUnderWay: false, distrustedUntil: 0 };
   const stepMs = sighting.t - before.sighting.t;

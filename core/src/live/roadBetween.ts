@@ -58,7 +58,7 @@ function search(roads: RoadMap, from: RoadPlace, to: RoadPlace): RoadBetween | u
   const settled = new Set<number>();
   let best: RoadBetween | undefined;
   let bestCost = MAX_COST;
-  for (let step; (step = queue.pop()) && step.cost < bestCost && settled.size < MAX_STEPS; ) {
+  for (let step; (step = queue.pop()) && step.cost < bestCost && settled.size < MAX_STEPS;) {
     const { arc, cost, lengthM, isAhead, turnsOff } = step;
     if (settled.has(arc)) continue;
     settled.add(arc);
@@ -96,4 +96,6 @@ export function roadsBetween(roads: RoadMap, a: Sighting, b: Sighting): RoadBetw
 }
 
 export const mayBeOnOneWay = (roads: RoadMap, sighting: Sighting): boolean =>
-  placesOn(roads)(sighting).some(({ arc }) => hasFlag(roads, arc, FLAG.noForward | FLAG.noBackward));
+  placesOn(roads)(sighting).some(({ arc }) =>
+    hasFlag(roads, arc, FLAG.noForward | FLAG.noBackward),
+  );

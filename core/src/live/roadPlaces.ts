@@ -1,10 +1,4 @@
-import {
-  bearingDeg,
-  projectOnSegment,
-  toLatLon,
-  wrapDegrees,
-  type LinePoint,
-} from '../geo/point';
+import { bearingDeg, projectOnSegment, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
 import { edgeLengthM, isLawful } from '../routing/arcs';
 import { UNITS_PER_DEGREE } from '../routing/graph';
 import { chunksAround } from '../routing/snap';

@@ -56,7 +56,11 @@ interface Alert {
  * Rides everyone along a line, slowing for bends, and gives each second's fixes, with a GPS error
  * that drifts by 4 m and jitters by 2 m on each axis. Every fifth is sent to the others.
  */
-export function* convoyFixes(line: LinePoint[], plan: ConvoyRider[], { seconds, seed = 1, noise = 1 }: Ride) {
+export function* convoyFixes(
+  line: LinePoint[],
+  plan: ConvoyRider[],
+  { seconds, seed = 1, noise = 1 }: Ride,
+) {
   const random = seededRandom(seed);
   const normal = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
   const distances = cumulativeM(line);

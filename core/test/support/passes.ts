@@ -17,7 +17,8 @@ export function andorranPasses(graph: Graph) {
   const router = new Router(graph, { covers: () => true });
   return Object.entries(FOOT_AND_TOP).map(([name, [lat, lon, toLat, toLon]]) => ({
     name,
-    line: router.leg({ from: { lat, lon }, to: { lat: toLat, lon: toLon }, profile: 'road' }).geometry,
+    line: router.leg({ from: { lat, lon }, to: { lat: toLat, lon: toLon }, profile: 'road' })
+      .geometry,
   }));
 }
 

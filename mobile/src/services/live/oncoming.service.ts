@@ -1,7 +1,12 @@
 import type { LivePosition } from '@dustline/core/api/positionBatch';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { distanceM } from '@dustline/core/geo/point';
-import { logOncoming, ONCOMING_RANGE_M, oncomingDistanceM, type OncomingLog } from '@dustline/core/live/oncoming';
+import {
+  logOncoming,
+  ONCOMING_RANGE_M,
+  oncomingDistanceM,
+  type OncomingLog,
+} from '@dustline/core/live/oncoming';
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { extendTrail, MOVING_KMH, type Trail } from '@dustline/core/live/trail';
