@@ -2,12 +2,12 @@ import { bearingDeg } from '@dustline/core/geo/point';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { oncomingDistanceM } from '@dustline/core/live/oncoming';
 import { roadMapOf, waysNear } from '@dustline/core/live/roadMap';
-import { readGraph, type Graph } from '@dustline/core/routing/graph';
+import { graphOf, type Graph } from '@dustline/core/routing/graph';
 import { andorraPack } from '@dustline/dev/region/packs';
 import { rideConvoy, rideStrangers } from '../../core/test/support/convoy';
 import { describeWith } from '../../core/test/support/needs';
 import { andorranPasses, ridePairs } from '../../core/test/support/passes';
-import { readRoadData } from '../src/roads/roads';
+import { readGraphFile } from '../src/roads/graphFile';
 import { sketch } from './support/sketch';
 
 /** Each rider is a place and the place that they head for. The server and a phone must agree. */
@@ -69,7 +69,7 @@ describeWith('shared data').each([
 ])('on Andorra’s passes, %s with no route and no trail', (_, ride) => {
   let roads: Graph;
   beforeAll(async () => {
-    roads = readGraph((await readRoadData(await andorraPack())).graphBytes);
+    roads = graphOf(await readGraphFile(await andorraPack()));
   }, 300_000);
 
   test('are not warned as they climb the Coll d’Ordino two legs apart', () => {
