@@ -4,7 +4,7 @@ import { connectOnce, migrate } from '../src/config/migrate';
 
 const dir = `${__dirname}/../migrations`;
 
-test('bans and blocks from release 1.0 still hold, and a group of nobody goes', async () => {
+test('bans, blocks and alerts from release 1.0 still hold, and a group of nobody goes', async () => {
   const { url, drop } = await throwAwayDatabase();
   const dbClient = await connectOnce(url);
   const rows = async (sql: string) => (await dbClient.query(sql)).rows;
@@ -23,7 +23,11 @@ test('bans and blocks from release 1.0 still hold, and a group of nobody goes', 
         ('group', 'Owned', 'AAAAAA', (SELECT id FROM users WHERE display_name = 'Ana'), 'live', true, now()),
         ('group', 'Orphan', 'CCCCCC', NULL, 'ended', true, now());
       INSERT INTO bans SELECT scopes.id, users.id FROM scopes, users WHERE display_name = 'Ben';
-      INSERT INTO blocks SELECT a.id, b.id FROM users a, users b WHERE a.email < b.email`);
+      INSERT INTO blocks SELECT a.id, b.id FROM users a, users b WHERE a.email < b.email;
+      INSERT INTO memberships (scope_id, user_id, role, joined_at, sharing)
+        SELECT id, owner_id, 'member', now(), true FROM scopes WHERE name = 'Owned';
+      INSERT INTO sos_alerts (id, sender_id, held_at, changed_at) SELECT id, id, now(), now() FROM users;
+      INSERT INTO sos_scopes SELECT id, scope_id FROM sos_alerts, memberships`);
 
     await migrate(url, dir);
 
@@ -32,6 +36,11 @@ test('bans and blocks from release 1.0 still hold, and a group of nobody goes', 
     ).toEqual([{ email: 'b@example.com' }]);
     expect(await rows('SELECT blocked_name FROM blocks')).toEqual([{ blocked_name: 'Ben' }]);
     expect(await rows('SELECT name FROM scopes')).toEqual([{ name: 'Owned' }]);
+    // Ben had left the group with his alert open.
+    expect(await rows('SELECT email FROM sos_scopes JOIN users ON id = sender_id')).toEqual([
+      { email: 'a@example.com' },
+    ]);
+    expect(await rows('SELECT FROM sos_audience WHERE is_sender')).toHaveLength(2);
   } finally {
     await dbClient.end();
     await drop();

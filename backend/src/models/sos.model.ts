@@ -25,7 +25,8 @@ export function alertSeenFrom({ closed, closedByName, ...alert }: SosAlert & Vie
 }
 
 const VIEWPOINT_FIELDS = `
-  seen.scope_id AS "scopeId", can_resolve AS "canResolve", predates_joining AS "predatesJoining",
+  seen.scope_id AS "scopeId", can_resolve AS "canResolve",
+  joined_at > greatest(held_at, fix_at) + interval '1 hour' AS "predatesJoining",
   seen.closed, (SELECT display_name FROM users WHERE id = seen.closed_by) AS "closedByName",
   ARRAY(SELECT name FROM sos_scopes JOIN scopes ON scopes.id = scope_id
         WHERE is_sender AND alert_id = alert.id AND closed ORDER BY name) AS "closedFor"`;
@@ -39,8 +40,10 @@ const ALERT_FIELDS = `
   extract(epoch FROM greatest($1, fix_at) - fix_at)::float8 AS "fixAgoS",
   CASE WHEN resolved THEN 'resolved' WHEN acks IS NULL THEN 'active' ELSE 'acknowledged' END AS state,
   coalesce(acks, '[]') AS acks, coalesce(names, '[]') AS "ackNames",
-  (SELECT count(DISTINCT user_id)::int FROM sos_ways JOIN sos_receipts USING (alert_id, user_id)
-   WHERE alert_id = alert.id AND NOT closed) AS "receivedCount",
+  (SELECT count(*)::int FROM (
+     SELECT user_id FROM sos_receipts WHERE alert_id = alert.id
+     INTERSECT SELECT user_id FROM sos_ways WHERE alert_id = alert.id AND NOT closed
+   ) AS received) AS "receivedCount",
   (SELECT count(DISTINCT user_id)::int FROM sos_ways
    WHERE alert_id = alert.id AND NOT closed) AS "receiverCount"`;
 
@@ -97,7 +100,7 @@ export const findAlertWithAudience = (
        SELECT json_agg(viewpoint) FROM (
          SELECT ${VIEWPOINT_FIELDS}, json_agg(user_id) AS "userIds"
          FROM sos_audience AS seen WHERE alert_id = $2
-         GROUP BY is_sender, scope_id, can_resolve, predates_joining, closed, closed_by
+         GROUP BY is_sender, scope_id, can_resolve, "predatesJoining", closed, closed_by
        ) AS viewpoint
      ) AS audience
      FROM ${ALERTS_WITH_ACKS} WHERE alert.id = $2`,
@@ -123,10 +126,13 @@ export function saveAlert(
   const fixAt = typeof lat === 'number' ? ago(fixAgoS) : null;
   return db.row(
     `WITH new_scopes AS (
-       INSERT INTO sos_scopes SELECT $1, scope_id FROM memberships JOIN scopes ON id = scope_id
+       INSERT INTO sos_scopes (alert_id, scope_id, sender_id)
+       SELECT $1, scope_id, user_id FROM memberships JOIN scopes ON id = scope_id
        WHERE user_id = $2 AND went_live AND (ended_at IS NULL OR ended_at >= $7) AND NOT EXISTS (
          SELECT FROM sos_alerts
          WHERE id = $1 AND (resolved OR sender_id <> $2 OR held_at > ended_at))
+         AND scope_id NOT IN (SELECT scope_id FROM sos_scopes WHERE alert_id = $1)
+       FOR KEY SHARE OF memberships
        ON CONFLICT DO NOTHING RETURNING scope_id
      )
      INSERT INTO sos_alerts AS alert (id, sender_id, lat, lon, fix_at, reason, held_at, changed_at)
@@ -220,8 +226,8 @@ export const extendAlertsTo = (
   since: Date,
 ): Promise<{ alertId: string }[]> =>
   tx.rows(
-    `INSERT INTO sos_scopes
-     SELECT alert.id, scope_id FROM sos_alerts AS alert
+    `INSERT INTO sos_scopes (alert_id, scope_id, sender_id)
+     SELECT alert.id, scope_id, user_id FROM sos_alerts AS alert
      JOIN memberships ON user_id = sender_id JOIN scopes ON scopes.id = scope_id
      WHERE scope_id = $1 AND state = 'live' AND NOT resolved AND greatest(held_at, fix_at) > $2
      ORDER BY alert.id FOR NO KEY UPDATE OF alert
@@ -234,7 +240,8 @@ export const findAlertsOpenIn = (
   scopeId: string,
 ): Promise<{ alertId: string; senderId: string }[]> =>
   db.rows(
-    `SELECT id AS "alertId", sender_id AS "senderId" FROM sos_scopes JOIN sos_alerts ON id = alert_id
+    `SELECT id AS "alertId", sos_scopes.sender_id AS "senderId"
+     FROM sos_scopes JOIN sos_alerts ON id = alert_id
      WHERE scope_id = $1 AND NOT closed AND NOT resolved`,
     [scopeId],
   );

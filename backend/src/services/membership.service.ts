@@ -147,9 +147,9 @@ export async function dropMember(
   userId: string,
   now: number,
 ): Promise<void> {
+  await withdrawAlerts(tx, { scopeId, userId });
   await deleteMember(tx, { scopeId, userId });
   tx.announce({ kind: 'member', scopeId, userId });
-  await withdrawAlerts(tx, { scopeId, userId });
   if (type !== 'group' || ownerId !== userId) return;
   const [heir] = await findMembers(tx, [scopeId]);
   if (!heir) return endScope(tx, scopeId, null, now);

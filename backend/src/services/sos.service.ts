@@ -139,12 +139,12 @@ export async function passAlertsOn(tx: Announcer, scopeId: string, now: number):
   }
 }
 
-/** For a scope that a rider has left: no alert passes between them any more. */
+/** For a scope that a rider is about to leave: no alert passes between them any more. */
 export async function withdrawAlerts(tx: Announcer, { scopeId, userId }: MemberKey): Promise<void> {
   const alerts = await findAlertsOpenIn(tx, scopeId);
   for (const { alertId } of alerts) tx.announce({ kind: 'sos:received', alertId });
   const wasCalling = alerts.some(({ senderId }) => senderId === userId);
-  for (const rider of [{ userId }, ...(wasCalling ? await findMembers(tx, [scopeId]) : [])]) {
+  for (const rider of wasCalling ? await findMembers(tx, [scopeId]) : [{ userId }]) {
     tx.announce({ kind: 'sos:open', userId: rider.userId });
   }
 }
