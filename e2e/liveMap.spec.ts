@@ -75,7 +75,7 @@ test('a 40-rider event goes live, and its crew and an SOS stand out on the map',
   await expect(phone.button('Crew board')).toBeVisible();
 
   await raiseSos(riders[24], { ...placeOf(24), reason: 'breakdown' });
-  await expect(phone.button('Resolve for everyone')).toBeAttached();
+  await expect(phone.button('Close for Vallpols Spring Rally')).toBeAttached();
   await phone.tap('Put aside');
   await expect(phone.map().getByLabel('SOS from Ines Rossi')).toBeInViewport();
   await expect(phone.text('You are now a sweeper')).toBeHidden();
