@@ -1,4 +1,5 @@
 import type { LegShape } from '@dustline/core/planner/plan';
+import type { OwnHeights } from '@dustline/core/schemas/route';
 import { phone } from '../../platform/phone';
 import type { Draft } from '../../stores/plannerStore';
 import { newId } from '../../utils/ids';
@@ -7,6 +8,7 @@ import { riderPath, storedDocument, storedFile, type Stored } from '../storage.s
 const LONG_LEG_POINTS = 200;
 
 type KeptShape = LegShape & { file?: string };
+type Part = LegShape | OwnHeights;
 
 async function withEachShape(
   draft: Draft,
@@ -20,41 +22,50 @@ async function withEachShape(
   return replaced;
 }
 
-/** The rider's draft. Each long leg has a file of its own, so an edit writes only what it changed. */
+/** The rider's draft. Each long part has a file of its own, so an edit writes only what it changed. */
 export function storedDraft(): Stored<Draft> {
   const folder = riderPath('draft-legs');
-  const outline = storedDocument<Draft>(riderPath('draft'));
-  const leg = (file: string): Stored<LegShape> => storedFile(`${folder}/${file}`);
-  let written = new Map<LegShape, string>();
+  const outline = storedDocument<Draft & { heightsFile?: string }>(riderPath('draft'));
+  const stored = <Kept extends Part>(file: string): Stored<Kept> => storedFile(`${folder}/${file}`);
+  let written = new Map<Part, string>();
 
-  async function keepOnly(wanted: Map<LegShape, string>): Promise<void> {
+  async function keepOnly(wanted: Map<Part, string>): Promise<void> {
     written = wanted;
     const files = new Set(wanted.values());
     for (const { name } of await phone().files.list(folder)) {
-      if (!files.has(name)) await leg(name).remove();
+      if (!files.has(name)) await stored(name).remove();
     }
   }
 
-  async function readLeg(kept: KeptShape): Promise<LegShape | undefined> {
-    if (!kept.file) return kept;
-    const shape = await leg(kept.file).load();
-    if (shape) written.set(shape, kept.file);
-    return shape;
+  async function read<Kept extends Part>(file: string): Promise<Kept | undefined> {
+    const part = await stored<Kept>(file).load();
+    if (part) written.set(part, file);
+    return part;
   }
 
   return {
-    load: () => outline.load().then((draft) => draft && withEachShape(draft, readLeg)),
-    async save(draft) {
-      const wanted = new Map<LegShape, string>();
-      const slim = await withEachShape(draft, async (shape) => {
-        if (shape.geometry.length < LONG_LEG_POINTS) return shape;
-        const known = written.get(shape) ?? wanted.get(shape);
+    async load() {
+      const slim = await outline.load();
+      if (!slim) return undefined;
+      const { heightsFile, ...draft } = slim;
+      if (heightsFile) draft.ownHeights = await read<OwnHeights>(heightsFile);
+      return withEachShape(draft, async (kept) => (kept.file ? read<LegShape>(kept.file) : kept));
+    },
+    async save({ ownHeights, ...draft }) {
+      const wanted = new Map<Part, string>();
+      async function write(part: Part): Promise<string> {
+        const known = written.get(part) ?? wanted.get(part);
         const file = known ?? newId();
-        if (!known) await leg(file).save(shape);
-        wanted.set(shape, file);
-        return { geometry: [], file };
-      });
-      await outline.save(slim);
+        if (!known) await stored(file).save(part);
+        wanted.set(part, file);
+        return file;
+      }
+      const slim = await withEachShape(draft, async (shape) =>
+        shape.geometry.length < LONG_LEG_POINTS
+          ? shape
+          : { geometry: [], file: await write(shape) },
+      );
+      await outline.save({ ...slim, heightsFile: ownHeights && (await write(ownHeights)) });
       await keepOnly(wanted);
     },
     remove: () => outline.remove().then(() => keepOnly(new Map())),
