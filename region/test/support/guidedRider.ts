@@ -153,7 +153,8 @@ export async function rideWithMishaps(router: Router, course: Course, seed: numb
     for (;;) {
       try {
         const leg = rider.legTo(travel(rider.here, between(0, 360), between(100, 600)));
-        if (leg.distanceM < 1500) return leg;
+        // Any further, and it may be a turn for home.
+        if (leg.distanceM < 1400) return leg;
       } catch {
         // No road lies that way.
       }
@@ -176,6 +177,8 @@ export async function rideWithMishaps(router: Router, course: Course, seed: numb
       return legM;
     },
     'U-turn'(atM: number) {
+      // Close to where the route itself turns round, this cannot be told from following it.
+      if (course.signs.waypoint.some((sign) => Math.abs(sign.atM - atM) < 400)) return 0;
       const backM = Math.max(400, atM - between(100, 3000));
       rider.rideRoute(atM, backM);
       rider.rideRoute(backM, atM);

@@ -35,6 +35,7 @@ const ALERT_OF: Record<SignKind, AlertKind> = {
 /** The calls whose signs the rider has yet to pass. */
 let pending: Call[] = [];
 let isAstray = false;
+let showsSkip = false;
 
 const calledAtM = ({ atM, inM }: Call): number => atM - inM;
 
@@ -148,6 +149,8 @@ export function announce(journey: Journey, instruction: Instruction, events: Jou
   );
   const skip = events.find((event) => event.kind === 'skipped');
   const notice = events.flatMap((event) => progressNotice(event, journey) ?? []).at(-1);
+  if (showsSkip && !journey.route?.state.skip) clearAlert('guidance');
+  showsSkip = !!journey.route?.state.skip;
   if (skip) {
     const { units } = currentRider();
     announceChange({
