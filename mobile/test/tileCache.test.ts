@@ -20,9 +20,10 @@ afterEach(() => {
 
 /** Leaves tiles as the map would, each seen later than the one before. Gives their paths. */
 function view(count: number, size = 1000): string[] {
-  const jpeg = new Uint8Array(size - 20);
+  const { version } = server.context.region.info;
+  const jpeg = new Uint8Array(size - version.length - 8);
   jpeg.set([0xff, 0xd9], jpeg.length - 2);
-  const bytes = stampTile(jpeg, server.context.region.info.version);
+  const bytes = stampTile(jpeg, version);
   return Array.from({ length: count }, (_, i) => {
     const path = `tiles/street/12/${i % 9}/${i}`;
     phone.disk.set(path, { bytes, modifiedAt: Date.now() - HOUR_MS + i });
