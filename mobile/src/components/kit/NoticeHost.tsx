@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { motion, radius, space, surfaces } from '../../config/theme';
+import { useDialogStore } from '../../stores/dialogStore';
 import { useNoticeStore, type Notice } from '../../stores/noticeStore';
 import { useUndoStore, withdrawUndo, type UndoOffer } from '../../stores/undoStore';
 import { TightText } from './AppText';
@@ -50,6 +51,8 @@ const CONFIG: ToastConfig = {
 export function NoticeHost(): ReactElement {
   const bottom = useNoticePlaceStore((place) => place.bottom);
   const offers = useUndoStore((state) => state.offers);
+  // They wait for a dialog too, whose buttons they would cover.
+  const underDialog = useDialogStore(({ dialogs }) => dialogs.length > 0);
   useEffect(
     () =>
       useNoticeStore.subscribe(({ latest }) =>
@@ -74,9 +77,8 @@ export function NoticeHost(): ReactElement {
           keyboardOffset={0}
         />
       </Column>
-      {offers.slice(-UNDOS_AT_ONCE).map((offer) => (
-        <UndoCard key={offer.id} {...offer} />
-      ))}
+      {!underDialog &&
+        offers.slice(-UNDOS_AT_ONCE).map((offer) => <UndoCard key={offer.id} {...offer} />)}
     </Column>
   );
 }

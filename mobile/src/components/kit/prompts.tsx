@@ -34,7 +34,7 @@ interface Question {
    * be called back, so Cancel is off until it ends.
    */
   onConfirm?: Deed;
-  /** A second way to say yes. */
+  /** A second way to say yes. One that destroys something stands apart from the others. */
   alternative?: { label: string; danger?: boolean; onConfirm: Deed };
 }
 
@@ -104,6 +104,14 @@ function QuestionDialog({
       )}
       <Row gap="sm">
         <Button grow tone="secondary" label={cancelLabel} onPress={() => close(false)} />
+        {alternative && !alternative.danger && (
+          <Button
+            grow
+            tone="secondary"
+            label={alternative.label}
+            {...answering(alternative.onConfirm)}
+          />
+        )}
         <Button
           grow
           tone={danger ? 'danger' : 'primary'}
@@ -111,9 +119,9 @@ function QuestionDialog({
           {...answering(onConfirm)}
         />
       </Row>
-      {alternative && (
+      {alternative?.danger && (
         <Button
-          tone={alternative.danger ? 'plainDanger' : 'secondary'}
+          tone="plainDanger"
           label={alternative.label}
           {...answering(alternative.onConfirm)}
         />

@@ -9,7 +9,7 @@ import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Chips } from '../kit/Chips';
 import { Sheet } from '../kit/Sheet';
-import { EmptyState, ErrorState, Skeleton } from '../kit/States';
+import { EmptyState, ErrorState, FailureBanner, Skeleton } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';
 import { PLACE_KINDS } from './placeKinds';
 import { PoiList } from './PoiList';
@@ -32,7 +32,7 @@ export function PoiSheet({
   const [kind, setKind] = useState<PoiKind>('fuel');
   const [scope, setScope] = useState<'nearby' | 'route'>(line ? 'route' : 'nearby');
   // The length is in the key because a Smart leg may arrive while the sheet is open.
-  const { value, loading, error, retry } = useLoaded(
+  const { value, loading, error, remedy, retry } = useLoaded(
     `${kind} ${scope} ${origin?.isRider} ${line?.length}`,
     async () => {
       if (scope === 'route' && line) return listAlong(line, kind, units);
@@ -66,11 +66,12 @@ export function PoiSheet({
       />
       {scope === 'nearby' && chips}
       {loading && <Skeleton />}
-      {error ? <ErrorState error={error} onRetry={retry} /> : null}
+      {error ? <ErrorState error={error} remedy={remedy} onRetry={retry} /> : null}
       {listing?.fromCache && (
-        <Banner
-          text="Showing saved places. There may be more."
-          action={{ label: 'Retry', onPress: retry }}
+        <FailureBanner
+          error="Showing saved places. There may be more."
+          remedy="signIn"
+          onRetry={retry}
         />
       )}
       {listing?.covered && listing.missingM > 0 && (

@@ -38,10 +38,14 @@ function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): Re
   const {
     value: places,
     error,
+    remedy,
     retry,
   } = useLoaded(`${sheet.origin?.isRider} ${asked}`, () => searchPlaces(asked, sheet.origin));
 
-  if (error) return <ErrorState error={`${error} Coordinates still work.`} onRetry={retry} />;
+  if (error)
+    return (
+      <ErrorState error={`${error} Coordinates still work.`} remedy={remedy} onRetry={retry} />
+    );
   if (!places) return <Skeleton />;
   if (places.length === 0) {
     return (

@@ -6,6 +6,7 @@ import {
   saveDraftAsNew,
   startDraft,
 } from '../../services/planner/planner.service';
+import { useLibraryStore } from '../../stores/libraryStore';
 import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
 import { ask } from '../kit/prompts';
 
@@ -45,13 +46,14 @@ export async function openForEditing(route: Route): Promise<boolean> {
 
 export function askToSave(): Promise<boolean> {
   const { name, editing } = usePlannerStore.getState();
+  const original = useLibraryStore.getState().routes.find(({ id }) => id === editing?.id);
   return ask({
     title: 'Save route',
-    message: editing && `Save replaces “${name}”. Save as new keeps both.`,
+    message: original && `Save replaces “${original.name}”. Save as new keeps both.`,
     field: { label: 'Route name', schema: routeNameSchema, initial: name },
     waitFor: settleLegs,
     confirmLabel: 'Save',
     onConfirm: saveDraft,
-    alternative: editing && { label: 'Save as new', onConfirm: saveDraftAsNew },
+    alternative: original && { label: 'Save as new', onConfirm: saveDraftAsNew },
   });
 }
