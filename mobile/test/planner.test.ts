@@ -1,10 +1,12 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { toLinePoint } from '@dustline/core/geo/point';
-import { moveStop } from '@dustline/core/planner/edits';
+import { moveStop, setLegProfile } from '@dustline/core/planner/edits';
 import { EMPTY_GUIDE } from '@dustline/core/route/guide';
 import type { Route } from '@dustline/core/schemas/route';
 import { testServer } from '../../backend/test/support/server';
 import { at } from '../../core/test/support/lines';
+import { routeLines } from '../src/components/map/sceneLines';
+import { planSummary, planWarning } from '../src/screens/Planner/planSummary';
 import type * as Planner from '../src/services/planner/planner.service';
 import { phonesOfOneRider } from './support/libraryPhone';
 
@@ -95,6 +97,18 @@ test.each([
   planner.appendStop(BEND);
   const { waypoints } = await planner.saveDraft('Dead end');
   expect([waypoints[2].dashed, waypoints[2].noWay]).toEqual(['failed', noWay]);
+});
+
+test('a leg that stops short is linked by dashes, and the panel names its own profile', async () => {
+  const { planner } = await plannerWithFakeRouter();
+  const beyond = at(0, 1600);
+  planner.editStops((stops) => setLegProfile(moveStop(stops, 1, beyond), 1, 'hard'));
+  const route = await planner.saveDraft('Short');
+  expect(routeLines(route, 12)).toContainEqual(
+    expect.objectContaining({ points: [END, beyond].map(toLinePoint), dash: expect.any(Array) }),
+  );
+  expect(planWarning(route, 'km')).toBe('The way stops 800 m short of waypoint 2');
+  expect(planSummary(route, 600)).toBe('Hard · about 10 min');
 });
 
 test('every Undo ends at sign-out', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ask } from '../components/kit/prompts';
+import { showNotice } from '../stores/noticeStore';
 
 const askToDiscard = (): Promise<boolean> =>
   ask({
@@ -10,14 +11,26 @@ const askToDiscard = (): Promise<boolean> =>
     danger: true,
   });
 
-/** Asks before a changed form is left. Call what it returns once the form is saved. */
-export function useDiscardGuard(changed: boolean): () => void {
+/** Asks before a changed form is left. Pass the form's save through what it returns. */
+export function useDiscardGuard(
+  changed: boolean,
+): <Result>(save: Promise<Result>) => Promise<Result> {
   const navigation = useNavigation();
-  const saved = useRef(false);
+  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
   usePreventRemove(changed, async ({ data }) => {
-    if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    // A save under way cannot be called back, so Discard would be untrue.
+    if (stage.current === 'saving') showNotice('Still saving. One moment.');
+    else if (stage.current === 'saved' || (await askToDiscard())) navigation.dispatch(data.action);
   });
-  return () => {
-    saved.current = true;
+  return async (save) => {
+    stage.current = 'saving';
+    try {
+      const result = await save;
+      stage.current = 'saved';
+      return result;
+    } catch (error) {
+      stage.current = 'editing';
+      throw error;
+    }
   };
 }

@@ -11,12 +11,11 @@ import { updateProfile } from '../../services/account/profile.service';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const form = useIdentityForm();
-  const markSaved = useDiscardGuard(form.changed);
+  const whileSaving = useDiscardGuard(form.changed);
   const save = useAction(async () => {
     const identity = form.submit();
     if (!identity) return;
-    await updateProfile(identity);
-    markSaved();
+    await whileSaving(updateProfile(identity));
     navigation.goBack();
   });
   return (

@@ -73,7 +73,7 @@ export function EventEditorScreen({
   const [submitted, setSubmitted] = useState(false);
   const [picking, setPicking] = useState<'route' | 'meeting'>();
   const picked = useOutline(edits.route);
-  const markSaved = useDiscardGuard(Object.keys(edits).length > 0);
+  const whileSaving = useDiscardGuard(Object.keys(edits).length > 0);
 
   const edit = (changes: Partial<EventForm>): void =>
     setEdits((before) => ({ ...before, ...changes }));
@@ -91,20 +91,20 @@ export function EventEditorScreen({
     // A route that was just imported may have gained its heights and turns since it was picked.
     const route = form.route && ((await loadRoute(form.route.id)) ?? form.route);
     if (event) {
-      await saveEdits(event, { ...edits, route });
-      markSaved();
+      await whileSaving(saveEdits(event, { ...edits, route }));
       navigation.goBack();
     } else if (route && meeting) {
       const where = { meetLat: meeting.lat, meetLon: meeting.lon };
-      const { id } = await createEvent({
-        id: draftId,
-        name,
-        route,
-        listed,
-        startAt: startAt.toISOString(),
-        ...where,
-      });
-      markSaved();
+      const { id } = await whileSaving(
+        createEvent({
+          id: draftId,
+          name,
+          route,
+          listed,
+          startAt: startAt.toISOString(),
+          ...where,
+        }),
+      );
       navigation.replace('EventDetail', { eventId: id });
     }
   });
