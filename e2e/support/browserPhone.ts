@@ -7,7 +7,7 @@ import type { RideOptions } from '@dustline/dev/phone/rideFixes';
 import type { Stack } from '@dustline/dev/server/stack';
 
 // Screens under the one in front stay in the page, hidden from assistive technology.
-const IN_FRONT = ':not([aria-hidden=true] *)';
+const IN_FRONT = ':not([aria-hidden=true], [aria-hidden=true] *)';
 
 /** One browser, driven the way that a rider uses a phone. */
 export class BrowserPhone {
