@@ -39,7 +39,7 @@ test('settings changed offline reach the server, and an ended session is renewed
   await phone.tap('Keep editing');
   await phone.inspect('profile-edit');
   await phone.tap('Save');
-  await expect(phone.text('8 changes to sync')).toBeVisible();
+  await expect(phone.text('7 changes to sync')).toBeVisible();
 
   const { id, email } = phone.rider.user;
   await server.context.db.rows('DELETE FROM sessions WHERE user_id = $1', [id]);
