@@ -25,7 +25,7 @@ import { answerErrors, refuseUnknownPath } from './middleware/errorHandler';
 import { apiRoutes } from './routes';
 import { tileRoutes } from './routes/tile.routes';
 import { removeExpired } from './services/housekeeping.service';
-import { loadRegionPlaces } from './services/place.service';
+import { startPlaceLoader } from './services/placeLoader.service';
 
 const DRAIN_MS = 10_000;
 const MAX_CONNECTIONS = 50_000;
@@ -106,9 +106,10 @@ export async function startServer({
   const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
   const shares = { paced: pacing(), queues: createQueues(), knownTokens: new KnownTokens() };
-  const context = { ...handedIn, ...shares, db, sosDb, relay, redis, changes, bulk };
-  const upkeep = { ...context, db: connectDatabase(databaseUrl, logger, POOLS.upkeep) };
-  await loadRegionPlaces(upkeep);
+  const upkeepDb = connectDatabase(databaseUrl, logger, POOLS.upkeep);
+  const places = await startPlaceLoader({ ...handedIn, db: upkeepDb });
+  const context = { ...handedIn, ...shares, db, sosDb, relay, redis, changes, bulk, places };
+  const upkeep = { ...context, db: upkeepDb };
 
   const app = createApp(context, trustProxy);
   const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, oneAtATime(app));
@@ -132,7 +133,7 @@ export async function startServer({
     context,
     async close() {
       await housekeeping.destroy();
-      await Promise.all([drain(http), hub.close()]);
+      await Promise.all([drain(http), hub.close(), places.close()]);
       relay.close();
       await Promise.all([db, sosDb, upkeep.db, bulk].map((part) => part.close()));
     },

@@ -6,7 +6,8 @@ import { travel } from '@dustline/core/geo/point';
 import { encodeLine } from '@dustline/core/geo/polyline';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import type { TestRider } from '@dustline/dev/server/testLogins';
-import { loadRegionPlaces } from '../src/services/place.service';
+import { loadRegionPlaces, startPlaceLoader } from '../src/services/placeLoader.service';
+import { eventually } from './support/live';
 import { testServer } from './support/server';
 
 const server = testServer();
@@ -149,11 +150,15 @@ describe('search', () => {
 });
 
 describe('loading a region', () => {
-  const load = (version, readPlaces) => {
+  const withRegion = (version, placesOf) => {
     const { region } = server.context;
     const info = { ...region.info, version };
-    return loadRegionPlaces({ ...server.context, region: { ...region, info, readPlaces } });
+    async function* readPlaces() {
+      yield await placesOf();
+    }
+    return { ...server.context, region: { ...region, info, readPlaces, placeBytes: 1e9 } };
   };
+  const load = (version, placesOf) => loadRegionPlaces(withRegion(version, placesOf));
   afterEach(() => loadRegionPlaces(server.context));
 
   it('replaces the places once for each version, though servers start together', async () => {
@@ -162,6 +167,21 @@ describe('loading a region', () => {
     await Promise.all([1, 2, 3].map(() => load('next', readPlaces)));
     expect(readPlaces).toHaveBeenCalledTimes(1);
     expect(await nearby(spots.vallpols)).toEqual([pump]);
+  });
+
+  it('serves while a large region loads, and says so instead of answering from the old places', async () => {
+    const pump = { id: 'n1', kind: 'fuel', ...spots.vallpols };
+    let finishReading;
+    const read = new Promise((resolve) => (finishReading = resolve));
+    const loader = await startPlaceLoader(withRegion('large', () => read));
+    const check = jest
+      .spyOn(server.context.places, 'refuseUnlessLoaded')
+      .mockImplementation(loader.refuseUnlessLoaded);
+    await expect(nearby(spots.vallpols)).rejects.toThrow('loading its places');
+    finishReading([{ ...pump, otherNames: [] }]);
+    await eventually(async () => expect(await nearby(spots.vallpols)).toEqual([pump]));
+    await loader.close();
+    check.mockRestore();
   });
 
   it('searches a crowded region for the nearest and the greatest, and spans the antimeridian', async () => {

@@ -1,7 +1,7 @@
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { readRegionInfo } from './manifest';
 import type { RegionPlace } from './places/findPlaces';
-import { readPlaces } from './places/places';
+import { placeBytesOf, readPlaces } from './places/places';
 import { openRoads, type Roads } from './roads/roads';
 import { openTerrain } from './terrain/terrain';
 import { openTiles, type TileOptions, type Tiles } from './tiles/tiles';
@@ -10,7 +10,8 @@ export interface Region {
   info: RegionInfo;
   roads: Roads;
   tiles: Tiles;
-  readPlaces(): Promise<RegionPlace[]>;
+  placeBytes: number;
+  readPlaces(): AsyncIterable<RegionPlace[]>;
   close(): Promise<void>;
 }
 
@@ -24,6 +25,7 @@ export async function openRegion(packDir: string, options: TileOptions = {}): Pr
     info: { ...info, version: tiles.version },
     roads,
     tiles,
+    placeBytes: placeBytesOf(packDir),
     readPlaces: () => readPlaces(packDir),
     async close() {
       await Promise.all([roads.close(), tiles.close()]);

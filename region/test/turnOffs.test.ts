@@ -112,7 +112,9 @@ describeWith('shared data')('fuel in Andorra', () => {
   async function fuelThrough(...waypoints) {
     const pack = await andorraPack();
     const graph = graphOf(await readGraphFile(pack));
-    const stations = (await readPlaces(pack)).filter(({ kind }) => kind === 'fuel');
+    const stations = [];
+    for await (const places of readPlaces(pack))
+      stations.push(...places.filter(({ kind }) => kind === 'fuel'));
     const router = new Router(graph, { covers: () => true });
     const line = waypoints
       .slice(1)

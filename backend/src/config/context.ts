@@ -23,6 +23,7 @@ export interface ServerContext {
   relay: Relay;
   redis?: Redis;
   region: Region;
+  places: { refuseUnlessLoaded(): void };
   bulk: BulkReader;
   paced: Pace;
   queues: Queues;

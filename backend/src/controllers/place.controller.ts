@@ -1,12 +1,18 @@
 import type { placeApi } from '@dustline/core/api/places';
+import type { ServerContext } from '../config/context';
 import { listPoisAlong } from '../services/corridor.service';
 import { listPoisNear, searchPlaces } from '../services/place.service';
 import type { Controllers } from './controller';
 
+function withPlaces(context: ServerContext): ServerContext {
+  context.places.refuseUnlessLoaded();
+  return context;
+}
+
 export const placeController: Controllers<typeof placeApi> = {
   nearby: (context, { query: { kind, radius, ...centre } }) =>
-    listPoisNear(context, kind, centre, radius),
+    listPoisNear(withPlaces(context), kind, centre, radius),
   corridor: (context, { query: { kind, polyline, radius } }) =>
-    listPoisAlong(context, kind, polyline, radius),
-  search: (context, { query: { q, ...near } }) => searchPlaces(context, q, near),
+    listPoisAlong(withPlaces(context), kind, polyline, radius),
+  search: (context, { query: { q, ...near } }) => searchPlaces(withPlaces(context), q, near),
 };

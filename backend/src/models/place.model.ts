@@ -4,8 +4,6 @@ import type { SearchEntry } from '@dustline/core/search/terms';
 import type { Queryable } from '../config/database';
 import { storedWords } from './placeSearch.model';
 
-const INSERT_BATCH = 5000;
-
 // Built as JSON so that a missing name is left out, as the API has it, and not sent as null.
 export const POI = `json_strip_nulls(
   json_build_object('id', id, 'kind', kind, 'name', name, 'lat', lat, 'lon', lon))`;
@@ -20,13 +18,12 @@ export const hasPlacesOf = async (db: Queryable, regionVersion: string): Promise
 export async function replacePlaces(
   tx: Queryable,
   regionVersion: string,
-  places: SearchEntry[],
+  batches: AsyncIterable<SearchEntry[]>,
 ): Promise<void> {
   // Not TRUNCATE, which would stall the servers that go on reading the old places meanwhile.
   await tx.rows('DELETE FROM places');
   await tx.rows('DELETE FROM places_source');
-  for (let first = 0; first < places.length; first += INSERT_BATCH) {
-    const batch = places.slice(first, first + INSERT_BATCH);
+  for await (const batch of batches) {
     await tx.rows(
       `INSERT INTO places (id, kind, name, lat, lon, ele, words)
        SELECT id, kind, name, lat, lon, ele, array_to_tsvector(words)

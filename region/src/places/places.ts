@@ -1,14 +1,13 @@
-import { createReadStream } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { open, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import type { Workplace } from '../building/task';
 import { readCells, type MapPart } from '../osm/sortedMap';
 import { findPlaces, type RegionPlace } from './findPlaces';
 
 /** Each line is a list of places. */
 const PLACES_FILE = 'places.jsonl';
-const PLACES_IN_LINE = 2000;
+const PLACES_IN_LINE = 400;
 
 function* linesOf(places: RegionPlace[]): Generator<string> {
   for (let first = 0; first < places.length; first += PLACES_IN_LINE)
@@ -21,9 +20,14 @@ export const writePlaces = (
 ): Promise<void> =>
   writeFile(join(packDir, PLACES_FILE), linesOf(findPlaces(readCells(scratch, part))));
 
-export async function readPlaces(packDir: string): Promise<RegionPlace[]> {
-  const input = createReadStream(join(packDir, PLACES_FILE));
-  const lines: RegionPlace[][] = [];
-  for await (const line of createInterface({ input })) lines.push(JSON.parse(line));
-  return lines.flat();
+export const placeBytesOf = (packDir: string): number => statSync(join(packDir, PLACES_FILE)).size;
+
+/** A pack's places, so few at a time that the server's own thread can take them in passing. */
+export async function* readPlaces(packDir: string): AsyncGenerator<RegionPlace[]> {
+  const file = await open(join(packDir, PLACES_FILE));
+  try {
+    for await (const line of file.readLines()) yield JSON.parse(line);
+  } finally {
+    await file.close();
+  }
 }
