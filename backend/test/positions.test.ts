@@ -134,3 +134,11 @@ test('the last position of a rider who went silent is kept for 48 hours', async 
     expect(await stored(ana)).toHaveLength(count);
   }
 });
+
+test('a battery level travels with a position, and a faulty one is left out', async () => {
+  const { ana, group, anaLink, benLink } = await twoRiding(server);
+  anaLink.report([group], { batteryPct: 0 });
+  await benLink.sees(ana, { batteryPct: 0 });
+  anaLink.report([group], { lat: 7, batteryPct: -100 });
+  await benLink.sees(ana, { lat: 7, batteryPct: undefined });
+});

@@ -12,6 +12,8 @@ export interface LivePosition extends LatLon {
   ts: number;
   /** Since when the rider has been at this spot. It keeps up with `ts` while they ride. */
   stillSince: number;
+  /** The phone's charge, if it told it. */
+  batteryPct?: number;
 }
 
 const rowSchema = z.tuple([
@@ -33,6 +35,8 @@ export const positionBatchSchema = z.object({
   /** These are all the scope's positions, and replace any that the phone holds. */
   complete: z.literal(true).optional(),
   riders: z.array(rowSchema),
+  /** One for each row. Not in the rows, since released phones refuse a longer one. */
+  batteries: z.array(z.number().nullable()).optional(),
 });
 
 export type PositionBatch = z.infer<typeof positionBatchSchema>;
@@ -56,15 +60,19 @@ export const encodePositions = (
     rounded(Math.max(0, now - ts) / SECOND_MS, 10),
     Math.round((ts - stillSince) / SECOND_MS),
   ]),
+  ...(positions.some(({ batteryPct }) => batteryPct !== undefined) && {
+    batteries: positions.map(({ batteryPct }) => batteryPct ?? null),
+  }),
 });
 
 /** Rows hold only ages, so the times come out on the clock by which the batch left at `sentAt`. */
 export const decodePositions = (
-  { scopeId, riders }: PositionBatch,
+  { scopeId, riders, batteries }: PositionBatch,
   sentAt: number,
 ): LivePosition[] =>
-  riders.map(([userId, lat, lon, headingDeg, speedKmh, fixAgoS, stillForS]) => {
+  riders.map(([userId, lat, lon, headingDeg, speedKmh, fixAgoS, stillForS], row) => {
     const ts = sentAt - fixAgoS * SECOND_MS;
     const stillSince = ts - stillForS * SECOND_MS;
-    return { userId, scopeId, lat, lon, headingDeg, speedKmh, ts, stillSince };
+    const batteryPct = batteries?.[row] ?? undefined;
+    return { userId, scopeId, lat, lon, headingDeg, speedKmh, ts, stillSince, batteryPct };
   });

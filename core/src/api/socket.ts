@@ -18,6 +18,8 @@ const positionReportSchema = latLonSchema.extend({
   headingDeg: z.number().min(0).max(360).nullable(),
   speedKmh: z.number().min(0).max(2000),
   fixAgoS: ageSchema,
+  /** A faulty reading must not cost the rider their position. */
+  batteryPct: z.int().min(0).max(100).optional().catch(undefined),
   /**
    * The last heartbeat's `now`, plus the time since it came. With it, a report that was held up
    * in a stalled connection arrives as old as it is.

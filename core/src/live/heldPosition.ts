@@ -22,9 +22,10 @@ export interface HeldPosition extends LivePosition {
 
 /** A phone's report, timed by the clock of the server that it reached at `now`. */
 export function sightingOf(report: PositionReport, now: number): Sighting {
-  const { lat, lon, headingDeg, speedKmh, fixAgoS, sentAt = now } = report;
+  const { lat, lon, headingDeg, speedKmh, batteryPct, fixAgoS, sentAt = now } = report;
   const delayMs = now - sentAt > LONGEST_DELAY_MS ? 0 : Math.max(0, now - sentAt);
-  return { lat, lon, headingDeg, speedKmh, t: Math.round(now - delayMs - fixAgoS * SECOND_MS) };
+  const t = Math.round(now - delayMs - fixAgoS * SECOND_MS);
+  return { lat, lon, headingDeg, speedKmh, batteryPct, t };
 }
 
 export function holdPosition(
@@ -32,10 +33,10 @@ export function holdPosition(
   sighting: Sighting,
   previous: HeldPosition | undefined,
 ): HeldPosition {
-  const { lat, lon, headingDeg, speedKmh, t: ts } = sighting;
+  const { lat, lon, headingDeg, speedKmh, batteryPct, t: ts } = sighting;
   const { spot, stillSince } =
     previous && distanceM(previous.spot, sighting) <= SPOT_RADIUS_M
       ? previous
       : { spot: { lat, lon }, stillSince: ts };
-  return { userId, scopeId, lat, lon, headingDeg, speedKmh, ts, stillSince, spot };
+  return { userId, scopeId, lat, lon, headingDeg, speedKmh, ts, stillSince, spot, batteryPct };
 }

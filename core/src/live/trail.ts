@@ -19,6 +19,7 @@ export interface Sighting extends LatLon {
   speedKmh: number;
   /** The rider rode unseen since the sighting before, so the way between is unknown. */
   afterGap?: boolean;
+  batteryPct?: number;
 }
 
 /** The way a rider came, oldest first. It ends with their latest sighting. */
