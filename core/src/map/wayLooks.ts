@@ -2,27 +2,39 @@
 export interface Stroke {
   color: string;
   scale?: number;
-  dash?: readonly number[];
+  dash?: readonly [on: number, off: number];
 }
 
-/** How the tiles draw unpaved ways, bottom stroke first. The app's legend draws the same. */
+/**
+ * How the tiles draw unpaved ways, bottom stroke first. The app's legend draws the same. Orange and
+ * rust mean dirt that may be ridden, and nothing else on the map has them.
+ */
 export const WAY_LOOKS = {
   unpavedRoad: [
-    { color: '#8A5A14', scale: 1.45, dash: [1.5, 0.7] },
-    { color: '#F3D9A0', scale: 0.85 },
+    { color: '#6B2400', scale: 1.45 },
+    { color: '#FF8A24', scale: 0.9 },
   ],
-  gravel: [{ color: '#A66A12' }],
-  rough: [{ color: '#B5421C', dash: [3.2, 1.3] }],
-  trail: [{ color: '#1B7A47', dash: [1.5, 1] }],
-  unknown: [{ color: '#6F5F4D', scale: 0.9, dash: [4, 1, 1, 1] }],
+  gravel: [{ color: '#D44700', scale: 1.1 }],
+  rough: [
+    { color: '#FFC08A', scale: 1.1 },
+    { color: '#9C2400', scale: 1.1, dash: [2.4, 1.3] },
+  ],
+  trail: [
+    { color: '#FFC08A', scale: 0.9 },
+    { color: '#9C2400', scale: 0.9, dash: [0.9, 0.9] },
+  ],
+  unknown: [
+    { color: '#C23F00', scale: 1.35 },
+    { color: '#FFE3C7', scale: 0.5 },
+  ],
   closed: [
-    { color: '#A8A29A', scale: 0.6 },
-    { color: '#C7595B', scale: 2.2, dash: [0.55, 3.6] },
+    { color: '#9A9CA3', scale: 0.55 },
+    { color: '#C92A52', scale: 1.9, dash: [0.5, 3.2] },
   ],
-  path: [{ color: '#857D73', scale: 0.5, dash: [0.9, 1] }],
+  path: [{ color: '#666A70', scale: 0.42, dash: [0.9, 0.9] }],
 } as const satisfies Record<string, readonly Stroke[]>;
 
 /** A pale verge under each of them, which lifts it off forest and shade. */
-export const WAY_VERGE: Stroke = { color: '#FFFDF6', scale: 1.9 };
+export const WAY_VERGE: Stroke = { color: '#FFFDF6', scale: 2 };
 
 export type WayLook = keyof typeof WAY_LOOKS;

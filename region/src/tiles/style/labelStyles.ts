@@ -27,9 +27,8 @@ export interface LabelStyle {
 }
 
 const INK = '#22262E';
-const SLATE = '#4B505A';
-const UMBER = '#654A2E';
-const BLUE = '#2A6A96';
+const SLATE = '#3B414B';
+const BLUE = '#1B5885';
 
 const styles = {
   country: { font: 'MapSemiBold', size: 12, color: '#6E5A82' },
@@ -40,10 +39,10 @@ const styles = {
   distantTown: { font: 'MapSemiBold', size: 11.5, color: INK, symbol: 'dot' },
   distantVillage: { font: 'MapMedium', size: 10.5, color: INK, symbol: 'dot' },
   hamlet: { font: 'MapMedium', size: 11, color: SLATE },
-  locality: { font: 'MapItalic', size: 10, color: '#6B675E' },
-  peak: { font: 'MapMedium', size: 10, color: UMBER, symbol: 'peak' },
-  saddle: { font: 'MapMedium', size: 10, color: UMBER, symbol: 'pass' },
-  pass: { font: 'MapBold', size: 10.5, color: UMBER, symbol: 'pass' },
+  locality: { font: 'MapItalic', size: 10, color: '#50555C' },
+  peak: { font: 'MapMedium', size: 10, color: SLATE, symbol: 'peak' },
+  saddle: { font: 'MapMedium', size: 10, color: SLATE, symbol: 'pass' },
+  pass: { font: 'MapBold', size: 10.5, color: INK, symbol: 'pass' },
   lake: { font: 'MapItalic', size: 10.5, color: BLUE },
   fuel: { font: 'MapSemiBold', size: 10, color: '#22618F', symbol: 'fuel' },
   camp: { font: 'MapMedium', size: 10, color: '#33693A', symbol: 'camp' },
@@ -51,12 +50,12 @@ const styles = {
   gate: { font: 'MapMedium', size: 10, color: SLATE, symbol: 'gate' },
   barrier: { font: 'MapMedium', size: 10, color: SLATE, symbol: 'barrier' },
   ford: { font: 'MapMedium', size: 10, color: BLUE, symbol: 'ford' },
-  mainNumber: { font: 'MapBold', size: 9.5, color: '#6B4410', form: 'shield' },
+  mainNumber: { font: 'MapBold', size: 9.5, color: INK, form: 'shield' },
   minorNumber: { font: 'MapSemiBold', size: 9.5, color: SLATE, form: 'shield' },
-  roadName: { font: 'MapMedium', size: 10.5, color: '#3B3F47', form: 'curved' },
-  trackName: { font: 'MapMedium', size: 10, color: UMBER, form: 'curved', lift: 9 },
+  roadName: { font: 'MapMedium', size: 10.5, color: INK, form: 'curved' },
+  trackName: { font: 'MapMedium', size: 10, color: '#7A2800', form: 'curved', lift: 9 },
   riverName: { font: 'MapItalic', size: 10, color: BLUE, form: 'curved' },
-  contour: { font: 'MapMedium', size: 8.5, color: '#8F6335', form: 'curved' },
+  contour: { font: 'MapMedium', size: 8.5, color: '#4A574F', form: 'curved' },
 } satisfies Record<string, LabelStyle>;
 
 export type LabelKind = keyof typeof styles;

@@ -23,13 +23,13 @@ const symbols = {
   dot: { radius: 3, marks: [{ path: circle(1.7), fill: WHITE, stroke: '#30343C', width: 2.2 }] },
   peak: {
     radius: 4,
-    marks: [{ path: 'M0-3.8L4 3H-4Z', fill: '#6B4E30', stroke: WHITE, width: 1.4 }],
+    marks: [{ path: 'M0-3.8L4 3H-4Z', fill: '#3B414B', stroke: WHITE, width: 1.4 }],
   },
   pass: {
     radius: 4.5,
     marks: [
       { path: SADDLE, stroke: WHITE, width: 3 },
-      { path: SADDLE, stroke: '#4F3820', width: 1.5 },
+      { path: SADDLE, stroke: '#22262E', width: 1.5 },
     ],
   },
   gate: {
