@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { cumulativeM, pointAt } from '../src/geo/line';
 import { toLatLon, toLinePoint, travel, type LatLon, type LinePoint } from '../src/geo/point';
 import { tileAt } from '../src/map/mercator';
-import { stampTile, tileVersion } from '../src/map/tileStamp';
+import { readStamp, stampTile, tileVersion } from '../src/map/tileStamp';
 import { packTiles, PARENT_ZOOMS } from '../src/offline/packTiles';
 import { hasSpine, packReaches, spineOf } from '../src/offline/spine';
 import { MAX_TILE_ZOOM } from '../src/schemas/region';
@@ -62,8 +62,10 @@ test('a route of no length has a pack, and one of over 3,000 km is refused', () 
 
 test('only a whole, stamped image has a version', () => {
   const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0xdb, 1, 2, 3, 0xff, 0xd9);
-  const tile = stampTile(jpeg, 'a1b2');
+  const tile = stampTile(jpeg, 'a1b2', 'f00d');
   expect(tileVersion(tile)).toBe('a1b2');
+  expect(readStamp(stampTile(tile, 'c3'))).toEqual({ version: 'c3', digest: 'f00d' });
+  expect(stampTile(tile, 'c3')).toEqual(stampTile(jpeg, 'c3', 'f00d'));
   const errorPage = new TextEncoder().encode('<h1>502 Bad Gateway</h1>');
   for (const junk of [jpeg, tile.slice(0, -1), errorPage, new Uint8Array()]) {
     expect(tileVersion(junk)).toBeUndefined();

@@ -16,6 +16,7 @@ import { readSources } from '../src/readSources';
 import { readGraphFile } from '../src/roads/graphFile';
 import { missingTerrain } from '../src/terrain/missingTerrain';
 import { unitsPerPoint, WORLD_UNITS } from '../src/tiles/featureTable';
+import { contentReader } from '../src/tiles/draw/content';
 import { findLabels } from '../src/tiles/findFeatures';
 import { labelBoxes, overlaps, toPoints } from '../src/tiles/label';
 import { closeMapData, openMapData } from '../src/tiles/packFiles';
@@ -43,7 +44,7 @@ async function packOf(files, threads = 2) {
 }
 
 async function onMap(pack, ask) {
-  const data = await openMapData(pack, (await readRegionInfo(pack)).bounds);
+  const data = await openMapData(pack, (await readRegionInfo(pack)).coverage);
   try {
     return ask(data);
   } finally {
@@ -194,7 +195,8 @@ it('lays out labels across the edge of a square as if it were not there', async 
 describe('a refresh that adds a country and one peak', () => {
   it('changes the digests of the tiles that show them, and of no others', async () => {
     const changed = async (place, z) => {
-      const digest = (data) => tileDigest(data, { layer: 'topo', ...tileAt(place, z) });
+      const digest = (data) =>
+        tileDigest(contentReader(data)({ layer: 'topo', ...tileAt(place, z) }));
       return (await onMap(merged, digest)) !== (await onMap(grown, digest));
     };
     expect([await changed(NEW_PEAK, 16), await changed(FAR_AWAY.nodes[0], 12)]).toEqual([

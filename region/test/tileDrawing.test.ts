@@ -1,5 +1,7 @@
 import { cpSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { createCanvas } from '@napi-rs/canvas';
+import fc from 'fast-check';
 import { fromFile } from 'geotiff';
 import proj4 from 'proj4';
 import sharp from 'sharp';
@@ -12,8 +14,10 @@ import { readRegionInfo } from '../src/manifest';
 import { PIXELS } from '../src/raster/cellKinds';
 import { buildImagery } from '../src/raster/imagery';
 import { openRasterStore, readRasters } from '../src/raster/rasterStore';
+import { fillRings } from '../src/tiles/draw/fill';
 import { drawImagery } from '../src/tiles/draw/photo';
-import { createSheet } from '../src/tiles/draw/sheet';
+import { frameOf, inkOf } from '../src/tiles/draw/sheet';
+import { strokeLines } from '../src/tiles/draw/stroke';
 import { COVER_TONES, WATER } from '../src/tiles/style/shapeStyles';
 import { openTiles, type Tiles } from '../src/tiles/tiles';
 import { geoTiff, scratchFolder } from './support/rasters';
@@ -141,6 +145,47 @@ const colorName = (pixel) =>
     Buffer.from(COLORS[name].slice(1), 'hex').every((level, i) => Math.abs(level - pixel[i]) < 6),
   ) ?? pixel;
 
+const blankSheet = (address) => ({ ...frameOf(address), pixels: new Int32Array(512 * 512) });
+
+describe('a shape that runs on and off a tile', () => {
+  const place = fc.integer({ min: -300, max: 800 });
+  const points = (count) =>
+    fc.uniqueArray(fc.tuple(place, place), {
+      minLength: count,
+      maxLength: count,
+      selector: String,
+    });
+
+  /** How many pixels differ plainly from those of a canvas. */
+  function strayPixels(corners, draw, drawOnCanvas) {
+    const sheet = blankSheet({ z: 14, x: 0, y: 0 });
+    draw(
+      sheet,
+      [Int32Array.from<number>(corners.flat(), (px) => (px * sheet.span) / 512)],
+      inkOf('#FFFFFF'),
+    );
+    const pen = createCanvas(512, 512).getContext('2d');
+    for (const [x, y] of corners) pen.lineTo(x, y);
+    drawOnCanvas(pen);
+    const rgba = pen.canvas.data();
+    return sheet.pixels.filter((pixel, at) => ((pixel & 255) - rgba[4 * at + 3]) ** 2 > 128 ** 2)
+      .length;
+  }
+
+  it('is filled as a canvas would fill it', () => {
+    const isAlike = (corners) => strayPixels(corners, fillRings, (pen) => pen.fill()) < 5;
+    fc.assert(fc.property(points(3), isAlike), { numRuns: 20 });
+  });
+
+  it('is stroked as a canvas would stroke it', () => {
+    const style = { lineWidth: 10, lineCap: 'round', lineJoin: 'round' };
+    const stroke = (sheet, lines, ink) => strokeLines(sheet, lines, ink, { width: 5 });
+    const isAlike = (corners) =>
+      strayPixels(corners, stroke, (pen) => Object.assign(pen, style).stroke()) < 5;
+    fc.assert(fc.property(points(4), isAlike), { numRuns: 20 });
+  });
+});
+
 describe('the street layer', () => {
   it.each([
     ['the region’s own bay', 40.8, -8.55, 'water'],
@@ -177,8 +222,9 @@ describe('the topo layer', () => {
 
   it('draws a contour for every 10 m of a slope', async () => {
     const { row } = await rowThrough('topo', 40.95, -8.365, 16);
-    const isBrown = ([red, , blue]) => red - blue > 28;
-    const crossings = row.filter((pixel, x) => x > 0 && isBrown(pixel) && !isBrown(row[x - 1]));
+    const isLine = (x) =>
+      row[x]?.[1] < Math.max(...row.slice(x, x + 6).map(([, green]) => green)) - 14;
+    const crossings = row.filter((_, x) => isLine(x) && !isLine(x - 1));
     const riseM = (30_000 * 360) / 2 ** 16;
     expect(Math.abs(crossings.length - riseM / 10)).toBeLessThan(2);
   });
@@ -245,9 +291,10 @@ describeWith('shared data')('a real Sentinel-2 scene', () => {
     ];
     const drawn = spots.map(([column, row]) => {
       const [lon, lat] = proj4('EPSG:32631').inverse([left + column * 10, top - row * 10]);
-      const sheet = createSheet(tileAt({ lat, lon }, 16));
+      const sheet = blankSheet(tileAt({ lat, lon }, 16));
       drawImagery(sheet, rasters);
-      return sheet.pen.getImageData(...pixelOf(lat, lon, 16), 1, 1).data[3] > 0;
+      const [x, y] = pixelOf(lat, lon, 16);
+      return sheet.pixels[y * 512 + x] > 0;
     });
     expect(drawn).toEqual(spots.map(([column, row]) => green[row * image.getWidth() + column] > 0));
     expect(new Set(drawn).size).toBe(2);

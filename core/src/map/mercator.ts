@@ -1,3 +1,4 @@
+import type { Bounds } from '../geo/bounds';
 import { METRES_PER_DEGREE, RADIANS, type LatLon } from '../geo/point';
 
 const MAX_LATITUDE = 85.0511;
@@ -28,6 +29,13 @@ export function tileAt({ lat, lon }: LatLon, z: number): TileAddress {
   const x = mercatorX(lon);
   return { z, x: Math.floor((x - Math.floor(x)) * 2 ** z), y: Math.floor(mercatorY(lat) * 2 ** z) };
 }
+
+export const tileBounds = ({ z, x, y }: TileAddress): Bounds => ({
+  south: mercatorLat((y + 1) / 2 ** z),
+  west: mercatorLon(x / 2 ** z),
+  north: mercatorLat(y / 2 ** z),
+  east: mercatorLon((x + 1) / 2 ** z),
+});
 
 export const metresPerPoint = (zoom: number, lat: number): number =>
   (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS)) / (TILE_POINTS * 2 ** zoom);

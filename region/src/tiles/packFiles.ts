@@ -1,7 +1,6 @@
 import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Bounds } from '@dustline/core/geo/bounds';
-import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
+import { MAX_TILE_ZOOM, type Coverage } from '@dustline/core/schemas/region';
 import { readColumns } from '../columnFile';
 import { HEIGHTS, PIXELS } from '../raster/cellKinds';
 import { openRasterStore, type RasterStore } from '../raster/rasterStore';
@@ -23,16 +22,16 @@ export const featurePaths = (packDir: string): { chunks: string; index: string }
 
 /** All that tiles are drawn from. Any thread can read it, even after the pack is replaced. */
 export interface MapData {
-  bounds: Bounds;
+  coverage: Coverage;
   features: { file: number; index: ChunkIndex };
   terrain: RasterStore;
   imagery: RasterStore;
 }
 
-export async function openMapData(packDir: string, bounds: Bounds): Promise<MapData> {
+export async function openMapData(packDir: string, coverage: Coverage): Promise<MapData> {
   const paths = featurePaths(packDir);
   return {
-    bounds,
+    coverage,
     features: { index: await readColumns(paths.index), file: openSync(paths.chunks, 'r') },
     terrain: openRasterStore(packDir, HEIGHTS),
     imagery: openRasterStore(packDir, PIXELS),

@@ -1,14 +1,9 @@
 import { createHash } from 'node:crypto';
-import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
-import type { RasterStore } from '../raster/rasterStore';
-import type { TileRequest } from './draw/layers';
-import { fadesOver } from './draw/relief';
-import { touchesTile } from './draw/resample';
-import { SHAPE_MARGIN } from './draw/shapes';
-import { unitsPerPoint, WORLD_UNITS, type Box, type Feature } from './featureTable';
-import { findLabels, findShapes } from './findFeatures';
-import { LABEL_REACH } from './label';
-import type { MapData } from './packFiles';
+import type { TileContent } from './draw/content';
+import type { Feature } from './featureTable';
+import { styleVersion } from './serve/styleVersion';
+
+const STYLE = styleVersion();
 
 /** A sum, so that the order in which a pack happens to hold the features makes no difference. */
 function sumOfHashes(features: Feature<string>[]): number {
@@ -28,27 +23,17 @@ function sumOfHashes(features: Feature<string>[]): number {
 }
 
 /**
- * A digest of all that a pack gives to one tile, at a small part of the cost of drawing it. Two
- * packs with the same digest draw the same tile in one style, whatever else differs between them.
+ * Tells how a tile would look, at a small part of the cost of drawing it. Two packs with the same
+ * digest at an address draw the same tile there, whatever else differs between them.
  */
-export function tileDigest(data: MapData, { layer, ...address }: TileRequest): string {
-  const zoom = Math.min(address.z, MAX_TILE_ZOOM);
-  const span = WORLD_UNITS / 2 ** address.z;
-  const boxWithin = (points: number): Box => {
-    const [left, top, margin] = [address.x * span, address.y * span, points * unitsPerPoint(zoom)];
-    return [left - margin, top - margin, left + span + margin, top + span + margin];
-  };
-  const digestsOf = ({ rasters }: RasterStore): string[] =>
-    rasters.filter(({ bounds }) => touchesTile(bounds, address)).map(({ digest }) => digest);
-  const terrain = digestsOf(data.terrain);
-  const size = span / unitsPerPoint(zoom);
+export function tileDigest({ shapes, labels, terrain, imagery, needsGrid }: TileContent): string {
   const content = [
-    sumOfHashes(findShapes(data, zoom, boxWithin(SHAPE_MARGIN))),
-    sumOfHashes(findLabels(data, zoom, boxWithin(LABEL_REACH))),
-    touchesTile(data.bounds, address),
-    terrain,
-    terrain.length > 0 && fadesOver({ address, size }, data.bounds, data.terrain.rasters),
-    layer === 'satellite' && digestsOf(data.imagery),
+    STYLE,
+    sumOfHashes(shapes),
+    sumOfHashes(labels),
+    terrain.map(({ digest, openEdges }) => [digest, openEdges]),
+    imagery.map(({ digest }) => digest),
+    needsGrid,
   ];
   return createHash('sha1').update(JSON.stringify(content)).digest('hex').slice(0, 12);
 }

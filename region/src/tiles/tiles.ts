@@ -1,10 +1,10 @@
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { stampTile } from '@dustline/core/map/tileStamp';
+import { readStamp, stampTile } from '@dustline/core/map/tileStamp';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { FairQueue, type Caller } from '../fairQueue';
 import type { RegionOptions } from '../sources';
-import type { TileRequest } from './draw/layers';
+import type { TileRequest } from './draw/content';
 import { closeMapData, openMapData } from './packFiles';
 import { styleVersion } from './serve/styleVersion';
 import { openTileCache } from './serve/tileCache';
@@ -23,17 +23,19 @@ export interface Tiles {
   version: string;
   /** A tile as a JPEG. It is not drawn if all who asked for it go before its turn comes. */
   image(request: TileRequest, caller?: Caller): Promise<Buffer>;
+  /** The digest that the tile is stamped with, which needs no drawing. */
+  digest(request: TileRequest, caller?: Caller): Promise<string>;
   close(): Promise<void>;
 }
 
 export async function openTiles(
   packDir: string,
-  { version: packVersion, bounds }: Pick<RegionInfo, 'version' | 'bounds'>,
+  { version: packVersion, coverage }: Pick<RegionInfo, 'version' | 'coverage'>,
   options: TileOptions,
 ): Promise<Tiles> {
   const { tileCacheDir = join(tmpdir(), 'dustline-tiles'), tileCacheMb = DEFAULT_CACHE_MB } =
     options;
-  const data = await openMapData(packDir, bounds);
+  const data = await openMapData(packDir, coverage);
   const cache = await openTileCache(tileCacheDir, tileCacheMb * 2 ** 20);
   const painter = startTilePainter(data, options);
   // Twice the threads, so that they draw on while other tiles are encoded and stored.
@@ -43,18 +45,25 @@ export async function openTiles(
     isBrief: true,
   });
   const version = `${packVersion}-${styleVersion()}`;
+  const keyOf = ({ layer, z, x, y }: TileRequest): string => `${version}-${layer}-${z}-${x}-${y}`;
 
   return {
     version,
     async image(request, caller) {
-      const { layer, z, x, y } = request;
-      const key = `${version}-${layer}-${z}-${x}-${y}`;
+      const key = keyOf(request);
       const paintAndKeep = async (): Promise<Buffer> => {
-        const image = Buffer.from(stampTile(await painter.paint(request), version));
+        const { jpeg, digest } = await painter.paint(request);
+        const image = Buffer.from(stampTile(jpeg, version, digest));
         await cache.write(key, image);
         return image;
       };
       return (await cache.read(key)) ?? queue.runOnce(caller, key, paintAndKeep);
+    },
+    async digest(request, caller) {
+      const cached = await cache.read(keyOf(request));
+      return (
+        (cached && readStamp(cached)?.digest) ?? queue.run(caller, () => painter.digest(request))
+      );
     },
     async close() {
       await painter.close();

@@ -1,8 +1,12 @@
-import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
+import type { Box } from '../featureTable';
 import {
   curvedWidth,
   direction,
+  labelBoxes,
   measurePath,
+  overlaps,
   textBlockSize,
   type Label,
   type Point,
@@ -10,13 +14,16 @@ import {
 import { fontOf, LABEL_STYLES, LINE_HEIGHT } from '../style/labelStyles';
 import { SYMBOLS, type SymbolName } from '../style/symbols';
 import type { Tones } from '../style/shapeStyles';
+import { mix, type Sheet } from './sheet';
 
 const HALO: Tones = { bright: '#FCFBF6E6', dark: '#10141AD9' };
 const HALO_WIDTH = 2.8;
 const TEXT_ON_DARK = '#FFFFFF';
-const SHIELD_FILLS = { main: '#FFE6B3', minor: '#FFFFFF' };
+const SHIELD_FILLS = { main: '#FFE066', minor: '#FFFFFF' };
 /** How far the baseline lies below the middle of the letters, for their size. */
 const BASELINE_DROP = 0.35;
+/** Halos and leaning letters reach this far out of a label's boxes. */
+const OVERHANG_POINTS = 8;
 
 /** A piece of text, centred on a point. */
 interface Run {
@@ -72,7 +79,7 @@ function drawShield(pen: SKRSContext2D, { kind, text, points: [, [x, y]] }: Labe
   pen.stroke();
 }
 
-export function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
+function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
   const style = LABEL_STYLES[label.kind];
   const runs = runsOf(label);
   const write = (method: 'strokeText' | 'fillText'): void => {
@@ -95,4 +102,33 @@ export function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): 
   }
   pen.fillStyle = tone === 'dark' && style.form !== 'shield' ? TEXT_ON_DARK : style.color;
   write('fillText');
+}
+
+/** The canvas's colours are premultiplied, so they add to what their alpha leaves of the map. */
+function layOver(pixels: Int32Array, overlay: Int32Array, blend: typeof mix): void {
+  for (let at = 0; at < overlay.length; at++) {
+    if (overlay[at] === 0) continue;
+    pixels[at] = blend(pixels[at], 0, (overlay[at] >>> 24) + 1) + (overlay[at] & 0xffffff);
+  }
+}
+
+export function drawLabels({ pixels, size }: Sheet, labels: Label[], tone: keyof Tones): void {
+  const inked = labels.map((label) => ({
+    label,
+    boxes: labelBoxes(label)
+      .map((box) => box.map((edge, i) => edge + (i < 2 ? -1 : 1) * OVERHANG_POINTS) as Box)
+      .filter((box) => overlaps(box, [0, 0, size, size])),
+  }));
+  const boxes = inked.flatMap((each) => each.boxes);
+  if (boxes.length === 0) return;
+  const scale = TILE_SIZE_PX / size;
+  const top = Math.floor(scale * Math.max(0, Math.min(...boxes.map((box) => box[1]))));
+  const bottom = Math.ceil(scale * Math.min(size, Math.max(...boxes.map((box) => box[3]))));
+  const canvas = createCanvas(TILE_SIZE_PX, bottom - top);
+  const pen = canvas.getContext('2d');
+  pen.setTransform(scale, 0, 0, scale, 0, -top);
+  pen.lineJoin = 'round';
+  for (const each of inked) if (each.boxes.length > 0) drawLabel(pen, each.label, tone);
+  const { buffer, byteOffset, length } = canvas.data();
+  layOver(pixels.subarray(top * TILE_SIZE_PX), new Int32Array(buffer, byteOffset, length / 4), mix);
 }

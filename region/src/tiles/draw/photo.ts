@@ -1,49 +1,54 @@
 import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import type { Raster } from '../../raster/rasterStore';
-import { cellsPerTile, resample, touchesTile } from './resample';
-import { latticeOf, paintLattice, type Sheet } from './sheet';
+import { latticeOf, rowReader } from './lattice';
+import { cellsPerTile, cubicFilter, resample } from './resample';
+import { mix, type Sheet } from './sheet';
 
-const POINTS_PER_CELL = 2;
+const SIDE = TILE_SIZE_PX;
+const POINTS_PER_CELL = 1.5;
 const MIN_STEPS = 128;
+const SHARP = cubicFilter(0.2);
 /** True colour from orbit is too dark to read in sunlight, so its shadows are lifted. */
 const LIFTED = Uint8Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** 0.74);
 
+const lifted = (level: number): number => LIFTED[Math.max(0, Math.min(255, level + 0.5)) | 0];
+
+function paintRow(
+  pixels: Int32Array,
+  [red, green, blue, alpha]: Float32Array[],
+  blend: typeof mix,
+): void {
+  for (let x = 0; x < SIDE; x++) {
+    if (!(alpha[x] >= 1)) continue;
+    const gain = 255 / alpha[x];
+    const rgb =
+      lifted(red[x] * gain) | (lifted(green[x] * gain) << 8) | (lifted(blue[x] * gain) << 16);
+    pixels[x] = alpha[x] > 254 ? rgb : blend(pixels[x], rgb, alpha[x] | 0);
+  }
+}
+
 /** Paints imagery, given finest first, so that each shows through the no-data of those before it. */
-export function drawImagery(sheet: Sheet, imagery: Raster[]): void {
-  const { address } = sheet;
-  const rasters = imagery.filter(({ bounds }) => touchesTile(bounds, address));
-  if (rasters.length === 0) return;
-  const enough = Math.ceil(cellsPerTile(rasters[0], address.z) * POINTS_PER_CELL);
-  const lattice = latticeOf(Math.max(MIN_STEPS, Math.min(TILE_SIZE_PX, enough)));
-  const rgba = new Uint8ClampedArray(lattice.side ** 2 * 4);
-  for (const raster of rasters) {
-    resample(raster, address, lattice, {
-      smoothing: 0.2,
-      wants: (point) => rgba[point * 4 + 3] < 255,
-      take(point, pixels, weights) {
-        let red = 0,
-          green = 0,
-          blue = 0,
-          alpha = 0;
-        for (let tap = 0; tap < weights.length; tap++) {
-          const pixel = pixels[tap] | 0;
-          const weight = weights[tap];
-          red += (pixel & 255) * weight;
-          green += ((pixel >>> 8) & 255) * weight;
-          blue += ((pixel >>> 16) & 255) * weight;
-          alpha += (pixel >>> 24) * weight;
-        }
-        if (alpha < 1) return;
-        const at = point * 4;
-        const covered = rgba[at + 3] / 255;
-        const total = covered + (alpha / 255) * (1 - covered);
-        rgba[at] = (rgba[at] * covered + red * (1 - covered)) / total;
-        rgba[at + 1] = (rgba[at + 1] * covered + green * (1 - covered)) / total;
-        rgba[at + 2] = (rgba[at + 2] * covered + blue * (1 - covered)) / total;
-        rgba[at + 3] = total * 255;
-      },
+export function drawImagery({ address, pixels }: Sheet, imagery: Raster[]): void {
+  if (imagery.length === 0) return;
+  const lattice = latticeOf(cellsPerTile(imagery[0], address.z) * POINTS_PER_CELL, MIN_STEPS, SIDE);
+  const channels = Array.from({ length: 4 }, () => new Float32Array(lattice.side ** 2));
+  const alpha = channels[3];
+  for (const raster of imagery) {
+    if (alpha.every((level) => level > 254)) break;
+    const sample = resample(raster, address, lattice, SHARP);
+    channels.forEach((sums, channel) => {
+      const levels = sample((pixel) => (pixel >>> (8 * channel)) & 255);
+      for (let point = 0; point < sums.length; point++) {
+        sums[point] += (levels[point] || 0) * (1 - alpha[point] / 255);
+      }
     });
   }
-  for (let i = 0; i < rgba.length; i++) rgba[i] = LIFTED[rgba[i]];
-  paintLattice(sheet, lattice, rgba);
+  const readers = channels.map((levels) => rowReader(lattice, levels));
+  for (let row = 0; row < SIDE; row++) {
+    paintRow(
+      pixels.subarray(row * SIDE),
+      readers.map((read) => read(row)),
+      mix,
+    );
+  }
 }

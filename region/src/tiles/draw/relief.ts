@@ -1,4 +1,4 @@
-import type { Bounds } from '@dustline/core/geo/bounds';
+import { centreOf, contains, type Bounds } from '@dustline/core/geo/bounds';
 import {
   mercatorLat,
   mercatorX,
@@ -6,42 +6,101 @@ import {
   metresPerPoint,
   TILE_POINTS,
 } from '@dustline/core/map/mercator';
+import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import type { Raster } from '../../raster/rasterStore';
-import { atZoom } from '../style/shapeStyles';
-import { cellsPerTile, resample, touchesTile } from './resample';
-import { LATTICE_MARGIN, latticeOf, paintLattice, type Lattice, type Sheet } from './sheet';
+import { atZoom, RELIEF } from '../style/shapeStyles';
+import { LATTICE_MARGIN, latticeOf, rowReader, type Lattice } from './lattice';
+import { cellsPerTile, cubicFilter, resample } from './resample';
+import { inkOf, mix, type Frame, type Sheet } from './sheet';
 
-const SHADOW = [34, 56, 88];
-const SUNLIGHT = [255, 253, 236];
+const SIDE = TILE_SIZE_PX;
+const SHADOW = inkOf(RELIEF.shadow).rgb;
+const SUNLIGHT = inkOf(RELIEF.sunlight).rgb;
 /** From the north-west, as on printed maps, and 45° up. */
 const SUN = { east: -0.5, south: -0.5, up: Math.SQRT1_2 };
-/** Slopes flatten as heights are averaged, so far views are made steeper. */
-const EXAGGERATION = { 5: 6, 9: 1.9, 12: 1.15, 14: 1 };
+const SMOOTH = cubicFilter(1);
+const FADE_POINTS = 24;
+/** Files that abut may leave a sliver between them. */
+const SLIVER_DEG = 0.002;
 
-const LEAST_FADE_POINTS = 24;
+export interface TerrainFile extends Raster {
+  /** The edges beyond which no other file goes on. */
+  openEdges: (keyof Bounds)[];
+}
 
 export interface Relief extends Lattice {
   /** NaN where there is no terrain. */
   heights: Float32Array;
+  /** Falls from 1 to 0 towards the end of the terrain, which would otherwise show as a box. */
+  presence: Float32Array;
 }
 
-export function sampleRelief({ address }: Sheet, terrain: Raster[]): Relief | undefined {
-  const rasters = terrain.filter(({ bounds }) => touchesTile(bounds, address));
-  if (rasters.length === 0) return undefined;
-  const lattice = latticeOf(cellsPerTile(terrain[0], address.z) > 80 ? 256 : 128);
-  const heights = new Float32Array(lattice.side ** 2).fill(NaN);
-  for (const raster of rasters) {
-    resample(raster, address, lattice, {
-      smoothing: 1,
-      wants: (point) => Number.isNaN(heights[point]),
-      take(point, cells, weights) {
-        let sum = 0;
-        for (let tap = 0; tap < weights.length; tap++) sum += cells[tap] * weights[tap];
-        heights[point] = sum;
-      },
-    });
+export const withOpenEdges = (terrain: Raster[]): TerrainFile[] =>
+  terrain.map((raster) => {
+    const { bounds } = raster;
+    const { lat, lon } = centreOf(bounds);
+    const beyond = {
+      west: { lat, lon: bounds.west - SLIVER_DEG },
+      east: { lat, lon: bounds.east + SLIVER_DEG },
+      south: { lat: bounds.south - SLIVER_DEG, lon },
+      north: { lat: bounds.north + SLIVER_DEG, lon },
+    };
+    const openEdges = (Object.keys(beyond) as (keyof Bounds)[]).filter(
+      (edge) => !terrain.some((other) => contains(other.bounds, beyond[edge])),
+    );
+    return { ...raster, openEdges };
+  });
+
+/** A file's presence at each column of a lattice, and at each row. */
+function fadesOf(
+  { address, size }: Frame,
+  { steps, side }: Lattice,
+  { bounds, openEdges }: TerrainFile,
+): Float32Array[] {
+  const axes = [
+    [address.x, mercatorX, 'west', 'east'],
+    [address.y, mercatorY, 'north', 'south'],
+  ] as const;
+  return axes.map(([tile, project, first, last]) => {
+    const stepOf = (edge: keyof Bounds): number =>
+      (project(bounds[edge]) * 2 ** address.z - tile) * steps + LATTICE_MARGIN;
+    const from = openEdges.includes(first) ? stepOf(first) : -Infinity;
+    const to = openEdges.includes(last) ? stepOf(last) : Infinity;
+    const fadeSteps = (FADE_POINTS * steps) / size;
+    return new Float32Array(side).map((_, i) =>
+      Math.min(1, Math.min(i - from, to - i) / fadeSteps),
+    );
+  });
+}
+
+/** Takes the files that touch the tile, finest first. Contours need finer steps than shade. */
+export function sampleRelief(frame: Frame, terrain: TerrainFile[], isFine: boolean): Relief {
+  const cells = cellsPerTile(terrain[0], frame.address.z);
+  const lattice = isFine
+    ? latticeOf(2 * cells, 64, cells > 160 ? 256 : 128)
+    : latticeOf(cells, 32, 128);
+  const { side } = lattice;
+  const heights = new Float32Array(side ** 2).fill(NaN);
+  const presence = new Float32Array(side ** 2);
+  for (const file of terrain) {
+    const sampled = resample(file, frame.address, lattice, SMOOTH)(Number);
+    const [across, down] = fadesOf(frame, lattice, file);
+    for (let row = 0, point = 0; row < side; row++) {
+      for (let column = 0; column < side; column++, point++) {
+        if (Number.isNaN(sampled[point])) continue;
+        if (Number.isNaN(heights[point])) heights[point] = sampled[point];
+        presence[point] = Math.max(presence[point], across[column] * down[row]);
+      }
+    }
   }
-  return { ...lattice, heights };
+  return { ...lattice, heights, presence };
+}
+
+function shadeRow(pixels: Int32Array, start: number, tints: Float32Array, blend: typeof mix): void {
+  for (let x = 0, at = start; x < SIDE; x++, at++) {
+    const tint = tints[x] | 0;
+    pixels[at] = tint < 0 ? blend(pixels[at], SHADOW, -tint) : blend(pixels[at], SUNLIGHT, tint);
+  }
 }
 
 export function drawHillshade(
@@ -50,10 +109,10 @@ export function drawHillshade(
   strength: number,
   sunShare: number,
 ): void {
-  const { steps, side, heights } = relief;
+  const { steps, side, heights, presence } = relief;
   const { z, y } = sheet.address;
-  const rgba = new Uint8ClampedArray(side * side * 4);
-  const exaggeration = atZoom(EXAGGERATION, z);
+  const tints = new Float32Array(side * side);
+  const exaggeration = atZoom(RELIEF.exaggeration, z);
   for (let row = 1; row < side - 1; row++) {
     const lat = mercatorLat((y + (row - LATTICE_MARGIN) / steps) / 2 ** z);
     const perMetre = exaggeration / ((2 * metresPerPoint(z, lat) * TILE_POINTS) / steps);
@@ -62,46 +121,9 @@ export function drawHillshade(
       const southward = (heights[point + side] - heights[point - side]) * perMetre;
       const facing = SUN.up - eastward * SUN.east - southward * SUN.south;
       const light = facing / Math.sqrt(1 + eastward * eastward + southward * southward) - SUN.up;
-      const tint = light < 0 ? SHADOW : SUNLIGHT;
-      for (let channel = 0; channel < 3; channel++) rgba[point * 4 + channel] = tint[channel];
-      rgba[point * 4 + 3] = 255 * strength * (light < 0 ? -light : sunShare * light);
+      tints[point] = 256 * strength * presence[point] * (light < 0 ? light : sunShare * light) || 0;
     }
   }
-  paintLattice(sheet, relief, rgba);
-}
-
-/** Where each fade that reaches a tile starts and ends, in the tile's points. */
-export function fadesOver(
-  { address, size }: Pick<Sheet, 'address' | 'size'>,
-  region: Bounds,
-  terrain: { bounds: Bounds }[],
-): [x0: number, y0: number, x1: number, y1: number][] {
-  return (['west', 'east', 'south', 'north'] as const).flatMap((edge) => {
-    const sideways = edge === 'west' || edge === 'east';
-    const outward = edge === 'east' || edge === 'south' ? 1 : -1;
-    const pointsOut = (bounds: Bounds): number =>
-      outward *
-      size *
-      (sideways
-        ? mercatorX(bounds[edge]) * 2 ** address.z - address.x
-        : mercatorY(bounds[edge]) * 2 ** address.z - address.y);
-    const end = Math.max(...terrain.map(({ bounds }) => pointsOut(bounds)));
-    const start = Math.min(pointsOut(region), end - LEAST_FADE_POINTS);
-    const place = (out: number): [number, number] =>
-      sideways ? [out * outward, 0] : [0, out * outward];
-    return start < size ? [[...place(start), ...place(end)]] : [];
-  });
-}
-
-/** Rubs a sheet out between the region's bounds and the terrain's, which would show as a box. */
-export function fadeBeyondRegion(sheet: Sheet, region: Bounds, terrain: Raster[]): void {
-  const { pen, size } = sheet;
-  pen.globalCompositeOperation = 'destination-out';
-  for (const line of fadesOver(sheet, region, terrain)) {
-    const fade = pen.createLinearGradient(...line);
-    fade.addColorStop(0, 'transparent');
-    fade.addColorStop(1, 'black');
-    pen.fillStyle = fade;
-    pen.fillRect(0, 0, size, size);
-  }
+  const tintsOn = rowReader(relief, tints);
+  for (let row = 0; row < SIDE; row++) shadeRow(sheet.pixels, row * SIDE, tintsOn(row), mix);
 }

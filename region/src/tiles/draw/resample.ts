@@ -1,25 +1,23 @@
 import type { Bounds } from '@dustline/core/geo/bounds';
 import { mercatorLat, mercatorLon, mercatorY, type TileAddress } from '@dustline/core/map/mercator';
 import type { Raster } from '../../raster/rasterStore';
-import { LATTICE_MARGIN, type Lattice } from './sheet';
+import { LATTICE_MARGIN, type Lattice } from './lattice';
 
 /** Projecting is slow, so it is done this many points apart, and interpolated between. */
 const PROJECT_EVERY = 16;
-const TAPS = 16;
+
+/** A filter's weights are tabled for this many places between one cell and the next. */
+const PHASES = 4096;
 
 /** A cubic filter, by Mitchell and Netravali's B. At 1 it smooths; at 0 it keeps every edge. */
-function cubicFilter(b: number): (fraction: number, weights: Float64Array) => void {
+export function cubicFilter(b: number): Float64Array {
   const c = (1 - b) / 2;
-  const near = (d: number): number =>
-    (((12 - 9 * b - 6 * c) * d + (12 * b + 6 * c - 18)) * d * d + 6 - 2 * b) / 6;
-  const far = (d: number): number =>
-    ((((-b - 6 * c) * d + 6 * b + 30 * c) * d - 12 * b - 48 * c) * d + 8 * b + 24 * c) / 6;
-  return (fraction, weights) => {
-    weights[0] = far(1 + fraction);
-    weights[1] = near(fraction);
-    weights[2] = near(1 - fraction);
-    weights[3] = far(2 - fraction);
-  };
+  return new Float64Array(4 * PHASES).map((_, i) => {
+    const d = Math.abs(((i >> 2) + 0.5) / PHASES + 1 - (i & 3));
+    return d < 1
+      ? (((12 - 9 * b - 6 * c) * d + (12 * b + 6 * c - 18)) * d * d + 6 - 2 * b) / 6
+      : ((((-b - 6 * c) * d + 6 * b + 30 * c) * d - 12 * b - 48 * c) * d + 8 * b + 24 * c) / 6;
+  });
 }
 
 export function touchesTile(bounds: Bounds, { z, x, y }: TileAddress): boolean {
@@ -69,51 +67,69 @@ function projectLattice(
   return { columns: spread(0), rows: spread(1) };
 }
 
-interface Resampling {
-  smoothing: number;
-  wants(point: number): boolean;
-  /** Takes the cells around a lattice point, with the share that each has in it. */
-  take(point: number, cells: Float64Array, weights: Float64Array): void;
+/** The first of the cells that the filter reads along one axis of a level, and how many. */
+function cellsRead(
+  places: Float64Array,
+  cells: number,
+  shrink: number,
+): [first: number, count: number] {
+  let least = cells;
+  let most = 0;
+  for (let point = 0; point < places.length; point++) {
+    if (places[point] < least) least = places[point];
+    if (places[point] > most) most = places[point];
+  }
+  const first = Math.floor(Math.max(0, least) * shrink - 0.5) - 1;
+  return [first, Math.max(0, Math.floor(Math.min(cells, most) * shrink - 0.5) + 3 - first)];
 }
 
-/** Reprojects a raster onto the points of a tile's lattice that it covers. */
+/**
+ * Reprojects a raster onto a tile's lattice. The function that it returns gives one value of the
+ * cells at each point, or NaN where the raster does not reach.
+ */
 export function resample(
   raster: Raster,
   address: TileAddress,
   lattice: Lattice,
-  { smoothing, wants, take }: Resampling,
-): void {
+  filter: Float64Array,
+): (valueOf: (cell: number) => number) => Float32Array {
   const wanted = Math.floor(Math.log2(cellsPerTile(raster, address.z) / lattice.steps));
   const level = Math.max(0, Math.min(raster.levels.length - 1, wanted));
   const cellAt = raster.levels[level];
   const shrink = 2 ** -level;
-
-  const { columns, rows } = projectLattice(raster, address, lattice);
-
-  const weigh = cubicFilter(smoothing);
-  const [across, down] = [new Float64Array(4), new Float64Array(4)];
-  const [cells, weights] = [new Float64Array(TAPS), new Float64Array(TAPS)];
-  let [readLeft, readTop] = [NaN, NaN];
   const { width, height } = raster.placement;
-  for (let point = 0; point < columns.length; point++) {
-    const isInside =
-      columns[point] >= 0 && rows[point] >= 0 && columns[point] <= width && rows[point] <= height;
-    if (!isInside || !wants(point)) continue;
-    const column = columns[point] * shrink - 0.5;
-    const row = rows[point] * shrink - 0.5;
-    const left = Math.floor(column);
-    const top = Math.floor(row);
-    // Neighbouring points share most of their cells, so only the new columns are read.
-    const moved = top === readTop && left >= readLeft ? Math.min(4, left - readLeft) : 4;
-    const kept = TAPS - 4 * moved;
-    if (moved > 0) for (let tap = 0; tap < kept; tap++) cells[tap] = cells[tap + 4 * moved];
-    for (let tap = kept; tap < TAPS; tap++)
-      cells[tap] = cellAt(left - 1 + (tap >> 2), top - 1 + (tap & 3));
-    readLeft = left;
-    readTop = top;
-    weigh(column - left, across);
-    weigh(row - top, down);
-    for (let tap = 0; tap < TAPS; tap++) weights[tap] = across[tap >> 2] * down[tap & 3];
-    take(point, cells, weights);
-  }
+  const { columns, rows } = projectLattice(raster, address, lattice);
+  const [left, across] = cellsRead(columns, width, shrink);
+  const [top, down] = cellsRead(rows, height, shrink);
+
+  return (valueOf) => {
+    const cells = new Float32Array(across * down);
+    for (let row = 0, at = 0; row < down; row++) {
+      for (let column = 0; column < across; column++)
+        cells[at++] = valueOf(cellAt(left + column, top + row));
+    }
+    const values = new Float32Array(columns.length).fill(NaN);
+    const stride = across | 0;
+    for (let point = 0; point < values.length; point++) {
+      const isInside =
+        columns[point] >= 0 && rows[point] >= 0 && columns[point] <= width && rows[point] <= height;
+      if (!isInside) continue;
+      const x = columns[point] * shrink - 1.5 - left;
+      const y = rows[point] * shrink - 1.5 - top;
+      const phaseX = ((x * PHASES) & (PHASES - 1)) << 2;
+      const phaseY = ((y * PHASES) & (PHASES - 1)) << 2;
+      const a = filter[phaseX];
+      const b = filter[phaseX + 1];
+      const c = filter[phaseX + 2];
+      const d = filter[phaseX + 3];
+      let sum = 0;
+      for (let tap = 0, at = (y | 0) * stride + (x | 0); tap < 4; tap++, at += stride) {
+        sum +=
+          filter[phaseY + tap] *
+          (a * cells[at] + b * cells[at + 1] + c * cells[at + 2] + d * cells[at + 3]);
+      }
+      values[point] = sum;
+    }
+    return values;
+  };
 }

@@ -1,11 +1,9 @@
-import { createCanvas, ImageData, type SKRSContext2D } from '@napi-rs/canvas';
 import type { TileAddress } from '@dustline/core/map/mercator';
-import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@dustline/core/schemas/region';
+import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
 import { unitsPerPoint, WORLD_UNITS, type Box } from '../featureTable';
 
-/** A tile being drawn. Its pen works in points, from the tile's top left corner. */
-export interface Sheet {
-  pen: SKRSContext2D;
+/** Where a tile lies, and at what scale it is drawn. */
+export interface Frame {
   address: TileAddress;
   /** The zoom to style for. Closer tiles are parts of that zoom's, enlarged. */
   zoom: number;
@@ -18,56 +16,45 @@ export interface Sheet {
   unitsPerPoint: number;
 }
 
-export function createSheet(address: TileAddress): Sheet {
+/** A tile being drawn. */
+export interface Sheet extends Frame {
+  /** Rows of RGB, with red in the lowest byte and the highest unused. */
+  pixels: Int32Array;
+}
+
+export function frameOf(address: TileAddress): Frame {
   const zoom = Math.min(address.z, MAX_TILE_ZOOM);
   const span = WORLD_UNITS / 2 ** address.z;
   const size = span / unitsPerPoint(zoom);
-  const pen = createCanvas(TILE_SIZE_PX, TILE_SIZE_PX).getContext('2d');
-  pen.scale(TILE_SIZE_PX / size, TILE_SIZE_PX / size);
-  pen.lineJoin = 'round';
   const [left, top] = [address.x * span, address.y * span];
-  return { pen, address, zoom, size, left, top, span, unitsPerPoint: unitsPerPoint(zoom) };
-}
-
-/** Draws on a clear sheet and lays that over the tile as a whole. */
-export function drawOverlay(sheet: Sheet, opacity: number, draw: (overlay: Sheet) => void): void {
-  const overlay = createSheet(sheet.address);
-  draw(overlay);
-  sheet.pen.globalAlpha = opacity;
-  sheet.pen.drawImage(overlay.pen.canvas, 0, 0, sheet.size, sheet.size);
-  sheet.pen.globalAlpha = 1;
+  return { address, zoom, size, left, top, span, unitsPerPoint: unitsPerPoint(zoom) };
 }
 
 /** The tile and a margin around it, in world units. */
-export function searchBox({ left, top, span, unitsPerPoint }: Sheet, marginPoints: number): Box {
+export function searchBox({ left, top, span, unitsPerPoint }: Frame, marginPoints: number): Box {
   const margin = marginPoints * unitsPerPoint;
   return [left - margin, top - margin, left + span + margin, top + span + margin];
 }
 
-/** Points at which a raster is sampled. They lie on the tile's edges, so neighbours share them. */
-export interface Lattice {
-  /** Steps across the tile. */
-  steps: number;
-  /** Points in a row, with the margin. */
-  side: number;
+export interface Ink {
+  rgb: number;
+  /** From 0 to 256. */
+  share: number;
 }
 
-export const LATTICE_MARGIN = 2;
-
-export const latticeOf = (steps: number): Lattice => ({
-  steps,
-  side: steps + 1 + 2 * LATTICE_MARGIN,
-});
-
-/** Stretches one RGBA pixel for each point of a lattice over the tile. */
-export function paintLattice(
-  { pen, size }: Sheet,
-  { steps, side }: Lattice,
-  rgba: Uint8ClampedArray,
-): void {
-  const image = createCanvas(side, side);
-  image.getContext('2d').putImageData(new ImageData(rgba, side, side), 0, 0);
-  const step = size / steps;
-  const corner = -(LATTICE_MARGIN + 0.5) * step;
-  pen.drawImage(image, corner, corner, side * step, side * step);
+/** Reads `#RRGGBB` or `#RRGGBBAA`. */
+export function inkOf(color: string, opacity = 1): Ink {
+  const bytes = Buffer.from(color.slice(1), 'hex');
+  return {
+    rgb: bytes.readUIntLE(0, 3),
+    share: Math.round((256 * opacity * (bytes[3] ?? 255)) / 255),
+  };
 }
+
+/** Lays a share of one colour over another. Red and blue are worked out in one sum. */
+export const mix = (under: number, over: number, share: number): number =>
+  (((Math.imul(over & 0xff00ff, share) + Math.imul(under & 0xff00ff, 256 - share) + 0x800080) >>>
+    8) &
+    0xff00ff) |
+  (((Math.imul(over & 0xff00, share) + Math.imul(under & 0xff00, 256 - share) + 0x8000) >>> 8) &
+    0xff00);

@@ -1,5 +1,19 @@
 import { workerData } from 'piscina';
 import { serveTasks } from '../../threads';
-import { tileDrawer } from '../draw/layers';
+import { contentReader, type TileRequest } from '../draw/content';
+import { drawTile } from '../draw/layers';
+import { tileDigest } from '../tileDigest';
 
-export default serveTasks({ draw: tileDrawer(workerData) });
+const contentOf = contentReader(workerData);
+
+const tasks = {
+  digest: (request: TileRequest): string => tileDigest(contentOf(request)),
+  draw(request: TileRequest): { pixels: Uint8Array; digest: string } {
+    const content = contentOf(request);
+    return { pixels: drawTile(content), digest: tileDigest(content) };
+  },
+};
+
+export type TileTasks = typeof tasks;
+
+export default serveTasks(tasks);
