@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { sosApi } from '@dustline/core/api/sos';
-import { formatCoordinates } from '@dustline/core/text/whereabouts';
+import { formatHemispheres } from '@dustline/core/live/whereabouts';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { eventOf, groupOf, moveEvent, raiseSos, signUpAll } from '../backend/test/support/live';
 import { routeAlong } from '../core/test/support/routes';
@@ -35,7 +35,7 @@ test('acceptance 9: B and C get A’s SOS with its position, and B acknowledges 
     for (const text of [
       'SOS from Anna',
       'Crash',
-      ...formatCoordinates(spots.hairpinsTop),
+      ...formatHemispheres(spots.hairpinsTop),
       DISCLAIMER,
     ]) {
       await expect(sosPage(receiver)).toContainText(text);
@@ -99,7 +99,7 @@ test('acceptance 10: an SOS raised offline is delivered once the connection retu
   await a.inspect('sos-aside');
 
   await a.setConnected(true);
-  await expect(sosPage(b)).toContainText(formatCoordinates(spots.ford)[0]);
+  await expect(sosPage(b)).toContainText(formatHemispheres(spots.ford)[0]);
   await expect(a.button('Your SOS, Delivered')).toBeVisible();
 
   await b.setConnected(false);

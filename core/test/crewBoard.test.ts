@@ -1,10 +1,15 @@
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import { crewBoard, isStillOut, needsAttention } from '../src/crew/board';
-import { NOT_STARTED, trackProgress, withoutPosition, type Progress } from '../src/crew/progress';
+import {
+  NOT_STARTED,
+  trackProgress,
+  withoutPosition,
+  type RiderProgress,
+} from '../src/crew/progress';
 import { bearingDeg, toLinePoint, travel, type LinePoint } from '../src/geo/point';
 import { holdPosition, type HeldPosition } from '../src/live/heldPosition';
 import { PassFinder } from '../src/navigation/passes';
-import { formatStanding } from '../src/text/standing';
+import { formatProgress } from '../src/crew/wording';
 import { MINUTE_MS } from '../src/time';
 import { at } from './support/lines';
 import { seededRandom } from './support/random';
@@ -22,7 +27,7 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
   const finder = new PassFinder(line);
   const random = seededRandom(everyS);
   const positions: Record<string, HeldPosition> = {};
-  const progress: Record<string, Progress> = {};
+  const progress: Record<string, RiderProgress> = {};
   const messages: any[] = [];
   let now = 0;
 
@@ -90,16 +95,16 @@ test('behind means more than 2 km along the route, and the rearmost is listed fi
     ahead: 15_000,
   }))
     see(name, atM);
-  const behind = board().entries.filter(({ standing }) => standing === 'behind');
+  const behind = board().entries.filter(({ status }) => status === 'behind');
   expect(behind.map(({ member }) => member.userId)).toEqual(['last', 'late']);
-  expect(formatStanding(of('last'), 'you', 'km')).toBe('8.0 km behind you');
-  expect(formatStanding(of('ahead'), 'the sweeper', 'mi')).toBe('3.7 mi ahead of the sweeper');
+  expect(formatProgress(of('last'), 'you', 'km')).toBe('8.0 km behind you');
+  expect(formatProgress(of('ahead'), 'the sweeper', 'mi')).toBe('3.7 mi ahead of the sweeper');
 });
 
 test('a sweeper measures from themselves, and the organizer from the last one who is heard', () => {
   const { see, wait, board, of } = eventOn(ONE_WAY);
   see('rider', 5000);
-  expect(of('rider')).toMatchObject({ standing: 'riding', behindM: undefined });
+  expect(of('rider')).toMatchObject({ status: 'riding', behindM: undefined });
   see('sweeper lost', 500);
   wait(3);
   for (const [name, atM] of Object.entries({
@@ -109,8 +114,8 @@ test('a sweeper measures from themselves, and the organizer from the last one wh
   }))
     see(name, atM);
   expect(board().sweeper?.userId).toBe('sweeper rear');
-  expect(of('rider').standing).toBe('riding');
-  expect(of('rider', 'sweeper mid')).toMatchObject({ standing: 'behind', behindM: near(7000) });
+  expect(of('rider').status).toBe('riding');
+  expect(of('rider', 'sweeper mid')).toMatchObject({ status: 'behind', behindM: near(7000) });
 });
 
 test('it lists who is off route, stopped for long or silent, however long the silence', () => {
@@ -125,21 +130,21 @@ test('it lists who is off route, stopped for long or silent, however long the si
   see('strayed', 3500, { asideM: 400 });
   see('parked', 5000, { way: 0, asideM: 80 });
   see('pausing', 6000, { way: 0 });
-  expect(of('crashed')).toMatchObject({ standing: 'silent', atM: near(4000) });
+  expect(of('crashed')).toMatchObject({ status: 'silent', atM: near(4000) });
   expect(of('strayed')).toMatchObject({
-    standing: 'off-route',
+    status: 'off-route',
     atM: near(3000),
     offRouteM: near(400),
   });
-  expect(of('parked')).toMatchObject({ standing: 'stopped', atM: near(5000) });
-  expect(of('pausing').standing).toBe('riding');
+  expect(of('parked')).toMatchObject({ status: 'stopped', atM: near(5000) });
+  expect(of('pausing').status).toBe('riding');
 });
 
 test('a rider left at a meeting point beside the route is behind, and not off route', () => {
   const { see, of } = eventOn(ONE_WAY, { meeting: at(-600, 0) });
   see('left', 0, { way: 0, asideM: 600 });
   see('sweeper', 2500);
-  expect(of('left').standing).toBe('behind');
+  expect(of('left').status).toBe('behind');
 });
 
 describe.each([5, 20])('followed every %i s', (everyS) => {
@@ -157,7 +162,7 @@ describe.each([5, 20])('followed every %i s', (everyS) => {
       ride('sweeper', 0, 8000);
       for (const name of ['round', 'never left', 'came by the last stretch', 'forgot gloves']) {
         see(name, 0, { way: 0 });
-        expect([name, of(name).standing]).toEqual([name, name === 'round' ? 'finished' : 'behind']);
+        expect([name, of(name).status]).toEqual([name, name === 'round' ? 'finished' : 'behind']);
       }
     },
   );
@@ -167,7 +172,7 @@ describe.each([5, 20])('followed every %i s', (everyS) => {
     ride('sweeper', 0, 12_000);
     ride('slow', 0, 8000);
     see('sweeper', 12_000, { way: 0 });
-    expect(of('slow')).toMatchObject({ standing: 'behind', behindM: near(4000) });
+    expect(of('slow')).toMatchObject({ status: 'behind', behindM: near(4000) });
   });
 
   test('turning back early on an out-and-back is falling behind', () => {
@@ -175,7 +180,7 @@ describe.each([5, 20])('followed every %i s', (everyS) => {
     ride('rider', 0, 5000);
     ride('rider', 5000, 2000);
     see('sweeper', 5000);
-    expect(of('rider')).toMatchObject({ standing: 'behind', atM: near(2000) });
+    expect(of('rider')).toMatchObject({ status: 'behind', atM: near(2000) });
   });
 
   test('crossing the start halfway round a figure of eight is not finishing', () => {
@@ -232,7 +237,7 @@ test('a finisher stays finished at the hotel and after sharing stops, but not on
   wait(30);
   ride('again', 0, 3000);
   expect(board().entries.filter(isStillOut)).toEqual([of('again')]);
-  expect([of('hotel').standing, of('private').standing]).toEqual(['finished', 'finished']);
+  expect([of('hotel').status, of('private').status]).toEqual(['finished', 'finished']);
 });
 
 describe('finishing takes the route ridden forwards', () => {
@@ -241,10 +246,10 @@ describe('finishing takes the route ridden forwards', () => {
   test('one who came to the meeting backwards, and then fell silent, is to be checked', () => {
     const { ride, of, board } = eventOn(LONG_LOOP);
     ride('rider', 5400, 0);
-    expect(of('rider').standing).toBe('waiting');
+    expect(of('rider').status).toBe('waiting');
     ride('rider', 0, 1500);
     ride('sweeper', 0, 4200);
-    expect(of('rider')).toMatchObject({ standing: 'silent', behindM: near(2700) });
+    expect(of('rider')).toMatchObject({ status: 'silent', behindM: near(2700) });
     expect(board().entries.filter(isStillOut)).toContainEqual(of('rider'));
   });
 
@@ -252,7 +257,7 @@ describe('finishing takes the route ridden forwards', () => {
     const { see, wait, of, lengthM } = eventOn(ONE_WAY);
     see('rider', lengthM - 5, { way: 0 });
     wait(5);
-    expect(of('rider').standing).toBe('silent');
+    expect(of('rider').status).toBe('silent');
   });
 
   test('nor is a lap the wrong way, or turning back, seen or unseen', () => {
@@ -279,7 +284,7 @@ describe('finishing takes the route ridden forwards', () => {
     ride('rider', 0, lengthM);
     ride('rider', lengthM, lengthM - 1000);
     wait(5);
-    expect(of('rider').standing).toBe('silent');
+    expect(of('rider').status).toBe('silent');
     ride('rider', lengthM - 1000, lengthM);
     expect(of('rider').finished).toBe(true);
   });
@@ -293,7 +298,7 @@ test('riders who wait at the start or the meeting point need no checking', () =>
     see('sweeper', 10, { way: 0 });
     see('at the meeting', 40, { way: 0, asideM: 600 });
   }
-  expect(board().entries.map(({ standing }) => standing)).toEqual(['waiting', 'waiting']);
+  expect(board().entries.map(({ status }) => status)).toEqual(['waiting', 'waiting']);
   expect(board().entries.filter(needsAttention)).toEqual([]);
 });
 
@@ -302,10 +307,10 @@ test('a puncture marks its rider, silent or not, until they say that all is well
   see('rider', 4000, { way: 0 });
   say('rider', 'puncture');
   say('rider', 'track-blocked');
-  expect([of('rider').standing, needsAttention(of('rider'))]).toEqual(['needs-help', true]);
+  expect([of('rider').status, needsAttention(of('rider'))]).toEqual(['needs-help', true]);
   wait(3);
-  expect(of('rider')).toMatchObject({ standing: 'silent', trouble: { kind: 'puncture' } });
+  expect(of('rider')).toMatchObject({ status: 'silent', trouble: { kind: 'puncture' } });
   say('rider', 'all-ok');
   see('rider', 4200);
-  expect(of('rider')).toMatchObject({ standing: 'riding', trouble: undefined });
+  expect(of('rider')).toMatchObject({ status: 'riding', trouble: undefined });
 });

@@ -4,7 +4,7 @@ import { encodeLine } from '../src/geo/polyline';
 import { corridorPieces, PIECE_RADIUS_M, placeAlong, unknownM } from '../src/route/corridor';
 import { measureDetours } from '../src/route/detourLengths';
 import { exceedsRange, fuelGaps, longestGap } from '../src/route/fuelRange';
-import { CORRIDOR_M, type Poi } from '../src/schemas/place';
+import { POI_CORRIDOR_M, type Poi } from '../src/schemas/place';
 
 const KM = 1000 / METRES_PER_DEGREE;
 const at = (eastKm, northKm = 0): LinePoint => [northKm * KM, eastKm * KM];
@@ -43,7 +43,7 @@ describe('the corridor', () => {
     const strayM = line
       .filter((_, i) => i % 11 === 0)
       .map((point) => thinned.nearest(toLatLon(point)).offsetM);
-    expect(Math.max(...strayM)).toBeLessThan(PIECE_RADIUS_M - CORRIDOR_M);
+    expect(Math.max(...strayM)).toBeLessThan(PIECE_RADIUS_M - POI_CORRIDOR_M);
     for (const [i, piece] of pieces.entries()) {
       expect(encodeURIComponent(encodeLine(piece)).length).toBeLessThan(7500);
       expect(piece.at(-1)).toEqual(pieces[i + 1]?.[0] ?? line.at(-1));

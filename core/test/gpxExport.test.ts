@@ -8,7 +8,7 @@ import { gpxFileName, routeToGpx, tripToGpx } from '../src/gpx/export';
 import { thinRoute, thinTrip } from '../src/gpx/thin';
 import { measureLine } from '../src/route/grade';
 import { asImported } from '../src/route/ownHeights';
-import { SWATCHES } from '../src/route/swatches';
+import { SWATCHES } from '../src/schemas/swatch';
 import { tidyText } from '../src/schemas/common';
 import { legModeSchema, ridingProfileSchema, type Route } from '../src/schemas/route';
 import type { Trip } from '../src/schemas/trip';

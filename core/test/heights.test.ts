@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { LinePoint } from '../src/geo/point';
 import { routeToGpx } from '../src/gpx/export';
 import { routeOf } from '../src/gpx/import';
-import { courseOf, planOf } from '../src/planner/course';
+import { plannedLineOf, planOf } from '../src/planner/plannedLine';
 import { newStop, reverseStops } from '../src/planner/edits';
 import { legsOf } from '../src/planner/plan';
 import { steepStretches } from '../src/route/grade';
@@ -145,7 +145,7 @@ describe('with the map', () => {
     const route = matched(written, 'paved');
     expect(exported(route)).toEqual(heightsOf(lineOf(written)));
     const { plan, shapes } = planOf(route);
-    const reversed = courseOf({ ...plan, stops: reverseStops(plan.stops) }, shapes);
+    const reversed = plannedLineOf({ ...plan, stops: reverseStops(plan.stops) }, shapes);
     expect(exported({ ...route, ...reversed })).toEqual(heightsOf(lineOf(written)).reverse());
   });
 });
@@ -154,7 +154,7 @@ test('a planned leg joins an imported line without a step, and keeps its own cli
   const { plan } = planOf(cleaned(() => 1050));
   plan.stops.push(newStop(at(0, 3300), 'straight'));
   const geometry = northward([3000, 1000], [3030, 1000], [3270, 1000], [3300, 970]);
-  const course = courseOf(plan, { [legsOf(plan, {})[1].key]: { geometry } });
+  const course = plannedLineOf(plan, { [legsOf(plan, {})[1].key]: { geometry } });
   expect(new Set(heightsOf(course.geometry))).toEqual(new Set([1000, 970]));
   expect(correctHeights(course).geometry).toEqual(course.geometry);
 });

@@ -11,7 +11,7 @@ import {
   type SosCase,
 } from '../src/live/sos';
 import type { SosAlert } from '../src/schemas/sos';
-import { formatCoordinates, formatRiderState } from '../src/text/whereabouts';
+import { formatHemispheres, formatRiderState } from '../src/live/whereabouts';
 import { MINUTE_MS } from '../src/time';
 import { at, ORIGIN } from './support/lines';
 
@@ -75,7 +75,7 @@ test('riders and places are put into words', () => {
   expect(formatRiderState(position, ORIGIN, 'mi', 95 * MINUTE_MS)).toBe(
     'Last seen 1 h 23 min ago · 1.1 mi north-east',
   );
-  expect(formatCoordinates({ lat: -33.4, lon: -70.666666 })).toEqual([
+  expect(formatHemispheres({ lat: -33.4, lon: -70.666666 })).toEqual([
     '33.40000° S',
     '70.66667° W',
   ]);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { cumulativeM } from '../src/geo/line';
 import { toLinePoint } from '../src/geo/point';
-import { outlineOf } from '../src/library/outline';
-import { courseOf, planOf, shortfallM } from '../src/planner/course';
+import { routeSummary } from '../src/library/summary';
+import { plannedLineOf, planOf, shortfallM } from '../src/planner/plannedLine';
 import {
   addBend,
   insertAlong,
@@ -22,7 +22,7 @@ import { routeAlong } from './support/routes';
 
 const planWith = (stops: Stop[]) => ({ profile: 'offroad' as const, stops });
 const legs = (stops: Stop[], shapes: LegShapes = {}) => legsOf(planWith(stops), shapes);
-const course = (stops: Stop[], shapes: LegShapes = {}) => courseOf(planWith(stops), shapes);
+const course = (stops: Stop[], shapes: LegShapes = {}) => plannedLineOf(planWith(stops), shapes);
 const smartStops = (...northM: number[]) => northM.map((north) => newStop(at(0, north), 'smart'));
 
 /** Settles each leg with a left turn 100 m into it. */
@@ -47,7 +47,7 @@ test('cues are measured from the start, a turn back is cued once, and editing ke
   const stops = smartStops(0, 1000, 2000, 500);
   const planned = course(stops, routed(stops));
   const { plan, shapes } = planOf(planned);
-  for (const { guide } of [planned, courseOf(plan, shapes)]) {
+  for (const { guide } of [planned, plannedLineOf(plan, shapes)]) {
     expect(guide?.cues.map(({ atM, turn }) => `${Math.round(atM)} ${turn}`)).toEqual([
       '100 left',
       '1100 left',
@@ -140,10 +140,12 @@ describe('an edit of a matched, imported line', () => {
 
   test('leaves it to be matched again, also after it is saved and reopened', () => {
     const { plan, shapes } = planOf(course(moveStop(stops, 2, at(500, 9000))));
-    expect(outlineOf({ ...routeAlong(line), ...courseOf(plan, shapes) })).toMatchObject({
+    expect(routeSummary({ ...routeAlong(line), ...plannedLineOf(plan, shapes) })).toMatchObject({
       hasGuide: false,
     });
-    expect(outlineOf({ ...routeAlong(line), ...course(stops) })).toMatchObject({ hasGuide: true });
+    expect(routeSummary({ ...routeAlong(line), ...course(stops) })).toMatchObject({
+      hasGuide: true,
+    });
   });
 });
 
@@ -189,7 +191,7 @@ test('any run of edits gives a valid route that reopens as it was', () => {
       }
       const route = routeSchema.parse({ ...routeAlong(zigzag), ...course(stops) });
       const { plan, shapes } = planOf(route);
-      expect(courseOf(plan, shapes).distanceM).toBeCloseTo(route.distanceM);
+      expect(plannedLineOf(plan, shapes).distanceM).toBeCloseTo(route.distanceM);
     }),
   );
 });

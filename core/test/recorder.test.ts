@@ -5,7 +5,8 @@ import { distanceM, travel } from '../src/geo/point';
 import { journalHeader, recordEvent, replayJournal } from '../src/recording/journal';
 import { watchPause, type PauseWatch } from '../src/recording/pauseWatch';
 import { Recorder, type RecorderEvent } from '../src/recording/recorder';
-import { trackHeights, trackSegments, tripAsRoute } from '../src/recording/track';
+import { tripAsRoute } from '../src/gpx/tripRoute';
+import { trackHeights, trackSegments } from '../src/recording/track';
 import type { Trip } from '../src/schemas/trip';
 import { fixesNorth, jittered, START_T, withoutSpeed } from './support/jitter';
 import { along, noisy, path, timed } from './support/navigation';
@@ -137,7 +138,7 @@ test('each rejected fix has a reason', () => {
   Object.assign(ride[30], { t: ride[28].t });
   Object.assign(ride[40], travel(ride[40], 90, 5000));
   Object.assign(ride[50], travel(ride[50], 90, 60));
-  expect(record(ride).screen.rejections).toEqual({
+  expect(record(ride).outliers.rejections).toEqual({
     'no-position': 1,
     inaccurate: 1,
     'out-of-order': 1,

@@ -4,7 +4,7 @@ import { toLatLon, toLinePoint, travel, type LatLon, type LinePoint } from '../s
 import { tileAt } from '../src/map/mercator';
 import { readStamp, stampTile, tileVersion } from '../src/map/tileStamp';
 import { packTiles, PARENT_ZOOMS } from '../src/offline/packTiles';
-import { hasSpine, packReaches, spineOf } from '../src/offline/spine';
+import { hasCentreline, packReaches, centrelineOf } from '../src/offline/centreline';
 import { MAX_TILE_ZOOM } from '../src/schemas/region';
 import { formatBytes } from '../src/text/bytes';
 
@@ -26,8 +26,8 @@ test('wherever a pack can route, it has a tile or a near parent at every zoom', 
   fc.assert(
     fc.property(start, headings, fc.nat(16_000), heading, (from, turns, atM, aside) => {
       const line = lineFrom(from, turns);
-      const spine = spineOf(line);
-      const held = new Set(packTiles(spine, ['topo']));
+      const centreline = centrelineOf(line);
+      const held = new Set(packTiles(centreline, ['topo']));
       const point = travel(toLatLon(pointAt(line, cumulativeM(line), atM)), aside, 4850);
       const zooms = Array.from({ length: MAX_TILE_ZOOM - 1 }, (_, i) => i + 2);
       const heldZooms = zooms.filter((z) => {
@@ -35,29 +35,29 @@ test('wherever a pack can route, it has a tile or a near parent at every zoom', 
         return held.has(`topo/${z}/${x}/${y}`);
       });
       const isBlank = (z: number) => !heldZooms.some((up) => up <= z && z - up <= PARENT_ZOOMS);
-      expect(packReaches(spine, point)).toBe(true);
+      expect(packReaches(centreline, point)).toBe(true);
       expect(zooms.filter(isBlank)).toEqual([]);
     }),
   );
 });
 
-test('a spine knows its line through heights and added points, and no other line', () => {
+test('a centreline knows its line through heights and added points, and no other line', () => {
   const line = lineFrom(START, [0, 90]);
-  const spine = spineOf(line);
+  const centreline = centrelineOf(line);
   const distances = cumulativeM(line);
   const draped = Array.from({ length: 161 }, (_, i): LinePoint => {
     const [lat, lon] = pointAt(line, distances, i * 50);
     return [lat, lon, 900 + i];
   });
-  expect(hasSpine(draped, spine)).toBe(true);
+  expect(hasCentreline(draped, centreline)).toBe(true);
   for (const turns of [[0], [0, 90, 90], [0, 92], [90, 0]]) {
-    expect(hasSpine(lineFrom(START, turns), spine)).toBe(false);
+    expect(hasCentreline(lineFrom(START, turns), centreline)).toBe(false);
   }
 });
 
 test('a route of no length has a pack, and one of over 3,000 km is refused', () => {
-  expect(packTiles(spineOf(lineFrom(START, [0], 0)), ['street'])).toContain('street/2/2/1');
-  expect(() => spineOf(lineFrom(START, [180], 3_001_000))).toThrow('Split it into parts');
+  expect(packTiles(centrelineOf(lineFrom(START, [0], 0)), ['street'])).toContain('street/2/2/1');
+  expect(() => centrelineOf(lineFrom(START, [180], 3_001_000))).toThrow('Split it into parts');
 });
 
 test('only a whole, stamped image has a version', () => {

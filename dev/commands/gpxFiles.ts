@@ -3,7 +3,7 @@ import { basename, resolve } from 'node:path';
 import { importGpx, type GpxImport } from '@dustline/core/gpx/import';
 import { checkGpxLimit } from '@dustline/core/gpx/limits';
 import { readGpx, type GpxFile } from '@dustline/core/gpx/read';
-import { SWATCHES } from '@dustline/core/route/swatches';
+import { SWATCHES } from '@dustline/core/schemas/swatch';
 
 function finish<Result>(steps: Generator<number, Result>): Result {
   for (;;) {

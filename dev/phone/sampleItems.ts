@@ -17,6 +17,7 @@ const windingLine = (pointCount: number): LinePoint[] =>
 export function sampleRoute(name: string, pointCount = 5): Route {
   const geometry = windingLine(pointCount);
   return {
+    kind: 'route',
     id: randomUUID(),
     ownerId: randomUUID(),
     name,
@@ -44,6 +45,7 @@ export function sampleTrip(name: string, pointCount = 5): Trip {
   const line = windingLine(pointCount);
   const timeAt = (second: number): number => Date.parse(STARTED_AT) + second * 1000;
   return {
+    kind: 'trip',
     id: randomUUID(),
     ownerId: randomUUID(),
     name,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { eventsApi } from '@dustline/core/api/events';
 import { routingApi } from '@dustline/core/api/routing';
 import { toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
-import { packReaches, spineOf } from '@dustline/core/offline/spine';
+import { packReaches, centrelineOf } from '@dustline/core/offline/centreline';
 import { ridingProfileSchema } from '@dustline/core/schemas/route';
 import { DAY_MS } from '@dustline/core/time';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
@@ -159,7 +159,7 @@ describe('with no signal', () => {
   });
 
   it('a leg that lies inside the pack is the same as the server’s', async () => {
-    const spine = spineOf(valley.geometry);
+    const centreline = centrelineOf(valley.geometry);
     const ways = (
       ['climb', 'trail', 'grade3', 'fromForest', 'toSouthRidge', 'toFord', 'vallpols'] as const
     ).flatMap((name) => practiceLine(name));
@@ -171,7 +171,7 @@ describe('with no signal', () => {
     await fc.assert(
       fc.asyncProperty(fc.record({ from: place, to: place, profile }), async (body) => {
         const leg = await phone.rider.call(routingApi.leg, { body }).catch(() => undefined);
-        fc.pre(!!leg?.geometry.every((point) => packReaches(spine, toLatLon(point))));
+        fc.pre(!!leg?.geometry.every((point) => packReaches(centreline, toLatLon(point))));
         expect(await findLeg(body)).toEqual(leg);
         const wayOut = await phone.rider.call(routingApi.tarmac, { body });
         expect((await findTarmac(body.from, body.profile)).geometry).toEqual(wayOut.geometry);

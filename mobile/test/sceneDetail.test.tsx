@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { distanceM, toLatLon } from '@dustline/core/geo/point';
-import { courseOf, planOf } from '@dustline/core/planner/course';
+import { plannedLineOf, planOf } from '@dustline/core/planner/plannedLine';
 import { moveStop, newStop } from '@dustline/core/planner/edits';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { fitLine } from '../src/components/map/cameras';
@@ -40,7 +40,7 @@ test('a preview draws few points, and still shows red all along a route that is 
 test('an edit draws a long leg again only if it touches it', () => {
   const { plan } = planOf(route);
   const linesThrough = (stops: typeof plan.stops) =>
-    draftLines({ ...courseOf({ ...plan, stops }, {}), color: route.color }, 12) as SceneLine[];
+    draftLines({ ...plannedLineOf({ ...plan, stops }, {}), color: route.color }, 12) as SceneLine[];
   const before = linesThrough(plan.stops);
   const longer = [...plan.stops, newStop({ lat: 45, lon: 1 }, 'smart')];
   const added = linesThrough(longer).filter((line) => !before.includes(line));

@@ -1,6 +1,6 @@
 import { toLatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
-import { spineOf } from '@dustline/core/offline/spine';
+import { centrelineOf } from '@dustline/core/offline/centreline';
 import { placeAlong } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
 import { fuelGaps, fuelStops, longestGap } from '@dustline/core/route/fuelRange';
@@ -122,7 +122,7 @@ describeWith('shared data')('fuel in Andorra', () => {
         (to, i) =>
           router.leg({ from: toLatLon(waypoints[i]), to: toLatLon(to), profile: 'road' }).geometry,
       );
-    const packed = new Router(readGraph(extractCorridor(graph, spineOf(line))), {
+    const packed = new Router(readGraph(extractCorridor(graph, centrelineOf(line))), {
       covers: () => true,
     });
     const fuel = await fuelAlong(router, line, stations);

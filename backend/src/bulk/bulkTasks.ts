@@ -3,28 +3,30 @@ import { z } from 'zod';
 import { eventsApi, type EventPlan } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { parseJson, readJson } from '@dustline/core/api/json';
-import { outlineOf } from '@dustline/core/library/outline';
-import type { Version } from '@dustline/core/schemas/library';
-import { routeSchema, type Route } from '@dustline/core/schemas/route';
+import { rulesOf } from '@dustline/core/library/kinds';
+import { routeSummary } from '@dustline/core/library/summary';
+import { ITEM_KINDS, type Version } from '@dustline/core/schemas/library';
+import type { Route } from '@dustline/core/schemas/route';
 import { sharedRouteSchema, type SharedRoute } from '@dustline/core/schemas/scope';
-import { tripSchema } from '@dustline/core/schemas/trip';
 
 /** A scope's own copy of a rider's route, ready to be stored. */
 export interface PackedRoute {
   sourceId: string;
-  outline: SharedRoute;
+  summary: SharedRoute;
   json: string;
 }
 
 export type PackedPlan = Omit<EventPlan, 'route'> & { route: PackedRoute };
 export type Sharer = Pick<SharedRoute, 'ownerId' | 'sharedAt'>;
 
-const ITEM_SCHEMAS = { route: z.compile(routeSchema), trip: z.compile(tripSchema) };
+const ITEM_SCHEMAS = Object.fromEntries(
+  ITEM_KINDS.map((kind) => [kind, z.compile(rulesOf(kind).schema)]),
+);
 
 function pack(source: Route, { ownerId, sharedAt }: Sharer): PackedRoute {
   const copy = { ...source, id: randomUUID(), ownerId };
-  const outline = sharedRouteSchema.parse({ ...outlineOf(copy), sharedAt });
-  return { sourceId: source.id, outline, json: JSON.stringify(copy) };
+  const summary = sharedRouteSchema.parse({ ...routeSummary(copy), sharedAt });
+  return { sourceId: source.id, summary, json: JSON.stringify(copy) };
 }
 
 /** Each reads JSON that may be long, and returns only what is cheap to pass between threads. */

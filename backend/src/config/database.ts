@@ -113,11 +113,11 @@ export function connectDatabase(
   }
 
   function databaseFor(caller?: Caller): Database {
-    const inTurn: typeof borrow = (work) => queue.run(caller, () => borrow(work));
+    const enqueue: typeof borrow = (work) => queue.run(caller, () => borrow(work));
     return {
       // Sent together, so that a lone query still takes one round trip.
       ...queryable(<Row extends QueryResultRow>(sql: string, values?: unknown[]) =>
-        inTurn(async ({ rows }) => {
+        enqueue(async ({ rows }) => {
           const [, found] = await Promise.all([
             rows(begin),
             rows<Row>(sql, values),
@@ -127,7 +127,7 @@ export function connectDatabase(
         }),
       ),
       transaction: (work) =>
-        inTurn(async (tx) => {
+        enqueue(async (tx) => {
           await tx.rows(begin);
           const result = await work(tx);
           await tx.rows('COMMIT');

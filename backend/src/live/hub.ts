@@ -7,7 +7,7 @@ import { SECOND_MS } from '@dustline/core/time';
 import type { ChangeFeed } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
-import { converse } from './conversation';
+import { runSocketSession } from './socketSession';
 import { Link } from './link';
 import { applyChange, createLiveState } from './liveState';
 
@@ -58,7 +58,7 @@ export async function startHub(
   const sockets = new WebSocketServer(SOCKET_OPTIONS);
   http.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, (socket) =>
-      converse(live, new Link(context, socket), networkOf(request)),
+      runSocketSession(live, new Link(context, socket), networkOf(request)),
     ),
   );
 

@@ -1,12 +1,12 @@
 import type { ServerContext } from '../config/context';
 import type { Change } from '../models/change.model';
 import { recordReceipts } from '../services/sos.service';
-import { AlertNews } from './alertNews';
+import { AlertBroadcaster } from './alertBroadcaster';
 import { Community } from './community';
 import { OnlineRiders } from './onlineRiders';
 import { Rooms } from './rooms';
-import { ScopeNews } from './scopeNews';
-import { gathering } from './turns';
+import { ScopeBroadcaster } from './scopeBroadcaster';
+import { batching } from './batching';
 
 const RECEIPTS_GATHER_MS = 50;
 
@@ -16,8 +16,8 @@ export interface LiveState {
   riders: OnlineRiders;
   rooms: Rooms;
   community: Community;
-  scopeNews: ScopeNews;
-  alertNews: AlertNews;
+  scopeBroadcaster: ScopeBroadcaster;
+  alertBroadcaster: AlertBroadcaster;
   /** Every receiver's phone answers at the same moment, so receipts are written together. */
   recordReceipt(alertId: string, userId: string): Promise<void>;
 }
@@ -30,9 +30,9 @@ export function createLiveState(context: ServerContext): LiveState {
     riders,
     rooms,
     community: new Community(context, riders, rooms),
-    scopeNews: new ScopeNews(context, riders, rooms),
-    alertNews: new AlertNews(context, riders),
-    recordReceipt: gathering(
+    scopeBroadcaster: new ScopeBroadcaster(context, riders, rooms),
+    alertBroadcaster: new AlertBroadcaster(context, riders),
+    recordReceipt: batching(
       (alertId, userIds) => recordReceipts(context, alertId, userIds),
       RECEIPTS_GATHER_MS,
     ),
@@ -40,7 +40,7 @@ export function createLiveState(context: ServerContext): LiveState {
 }
 
 export async function applyChange(
-  { riders, scopeNews, alertNews }: LiveState,
+  { riders, scopeBroadcaster, alertBroadcaster }: LiveState,
   change: Change,
 ): Promise<void> {
   switch (change.kind) {
@@ -49,19 +49,21 @@ export async function applyChange(
     case 'visibility':
       return riders.refresh(change.userId);
     case 'scope':
-      return scopeNews.scopeChanged(change.scopeId);
+      return scopeBroadcaster.scopeChanged(change.scopeId);
     case 'joined':
     case 'member':
-      return scopeNews.memberChanged(change, change.kind === 'joined');
+      return scopeBroadcaster.memberChanged(change, change.kind === 'joined');
     case 'positionRemoved':
-      return scopeNews.positionRemoved(change);
+      return scopeBroadcaster.positionRemoved(change);
     case 'quick':
-      return scopeNews.quickMessageSent(change.scopeId, change.messageId);
+      return scopeBroadcaster.quickMessageSent(change.scopeId, change.messageId);
     case 'sos':
     case 'sos:ack':
     case 'sos:received':
-      return alertNews.alertChanged(change);
+      return alertBroadcaster.alertChanged(change);
     case 'sos:open':
-      return alertNews.sendOpenAlerts(change.userId, (list) => riders.send(change.userId, list));
+      return alertBroadcaster.sendOpenAlerts(change.userId, (list) =>
+        riders.send(change.userId, list),
+      );
   }
 }

@@ -1,10 +1,10 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { ServerMessage } from '@dustline/core/api/socket';
+import { KeyedQueue } from '@dustline/core/queue';
 import type { ServerContext } from '../config/context';
-import { findAccountStanding, type Session } from '../models/session.model';
+import { findAccountState, type Session } from '../models/session.model';
 import { signedOutRefusal } from '../services/session.service';
 import { frameOf, type Link } from './link';
-import { Turns } from './turns';
 
 const MAX_LINKS_PER_RIDER = 8;
 
@@ -24,7 +24,7 @@ export interface OnlineRider {
 /** The riders who have a socket open to this server. */
 export class OnlineRiders {
   private readonly riders = new Map<string, OnlineRider>();
-  private readonly turns = new Turns();
+  private readonly queue = new KeyedQueue();
 
   constructor(private readonly context: ServerContext) {}
 
@@ -72,11 +72,11 @@ export class OnlineRiders {
 
   /** Reads the rider's visibility, and catches a session that ended as its socket signed in. */
   refresh(userId: string): Promise<void> {
-    return this.turns.take(userId, async () => {
+    return this.queue.enqueue(userId, async () => {
       const rider = this.riders.get(userId);
       if (!rider) return;
       const links = [...rider.links];
-      const { communityVisible, sessionIds } = await findAccountStanding(this.context.db, userId);
+      const { communityVisible, sessionIds } = await findAccountState(this.context.db, userId);
       rider.sessionIds = new Set(sessionIds);
       rider.communityVisible = communityVisible;
       rider.listedAt = undefined;

@@ -1,12 +1,12 @@
 import { holdPosition, type HeldPosition } from '@dustline/core/live/heldPosition';
 import type { Sighting } from '@dustline/core/live/trail';
 import { SECOND_MS } from '@dustline/core/time';
+import { KeyedQueue } from '@dustline/core/queue';
 import type { ServerContext } from '../config/context';
 import { findMembers } from '../models/membership.model';
 import { findPositionsIn, savePositions } from '../models/position.model';
 import type { OnlineRider, OnlineRiders } from './onlineRiders';
 import { Room } from './room';
-import { Turns } from './turns';
 
 /** For this long a new room may lack positions that a server had heard but not yet saved. */
 const NEW_ROOM_MS = 3 * SECOND_MS;
@@ -14,7 +14,7 @@ const NEW_ROOM_MS = 3 * SECOND_MS;
 /** The scopes of the riders who are online here, and the positions that pass through them. */
 export class Rooms {
   /** Whatever reads a scope from the database takes its turn, so no older reading wins. */
-  readonly turns = new Turns();
+  readonly queue = new KeyedQueue();
   private readonly rooms = new Map<string, Room>();
   private readonly unsaved = new Map<string, HeldPosition>();
   private relayWasDown = false;
@@ -95,7 +95,7 @@ export class Rooms {
   closeDeserted(): void {
     const unsavedIds = new Set([...this.unsaved.values()].map(({ scopeId }) => scopeId));
     for (const [scopeId, room] of this.rooms) {
-      if (unsavedIds.has(scopeId) || this.turns.isTaken(scopeId) || !room.isDeserted) continue;
+      if (unsavedIds.has(scopeId) || this.queue.isBusy(scopeId) || !room.isDeserted) continue;
       this.context.relay.unsubscribe(scopeId);
       this.rooms.delete(scopeId);
       room.setMembers([]);

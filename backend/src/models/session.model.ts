@@ -44,17 +44,17 @@ export async function deleteExpiredSessions(db: Queryable, now: Date): Promise<v
   await db.rows('DELETE FROM sessions WHERE expires_at <= $1', [now]);
 }
 
-interface AccountStanding {
+interface AccountState {
   sessionIds: string[];
   communityVisible: boolean;
 }
 
 /** What a rider's open sockets depend on. A deleted account has no sessions. */
-export async function findAccountStanding(db: Queryable, userId: string): Promise<AccountStanding> {
-  const [standing] = await db.rows<AccountStanding>(
+export async function findAccountState(db: Queryable, userId: string): Promise<AccountState> {
+  const [state] = await db.rows<AccountState>(
     `SELECT ARRAY(SELECT id FROM sessions WHERE user_id = $1) AS "sessionIds",
        EXISTS (SELECT FROM users WHERE id = $1 AND community_visible) AS "communityVisible"`,
     [userId],
   );
-  return standing;
+  return state;
 }

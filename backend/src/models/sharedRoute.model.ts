@@ -6,13 +6,13 @@ interface RouteCopy {
   scopeId: string;
   /** The id of the rider's own route, from which it was copied. */
   sourceId: string;
-  outline: SharedRoute;
+  summary: SharedRoute;
 }
 
 /** Newest first. */
 export const findRouteCopies = (db: Queryable, scopeIds: string[]): Promise<RouteCopy[]> =>
   db.rows(
-    `SELECT scope_id AS "scopeId", source_id AS "sourceId", outline FROM shared_routes
+    `SELECT scope_id AS "scopeId", source_id AS "sourceId", summary FROM shared_routes
      WHERE scope_id = ANY($1) ORDER BY shared_at DESC`,
     [scopeIds],
   );
@@ -46,12 +46,12 @@ export async function countBytesSharedBy(db: Queryable, userId: string): Promise
 
 export async function insertRouteCopy(
   db: Queryable,
-  { scopeId, sourceId, outline, json }: RouteCopy & { json: string },
+  { scopeId, sourceId, summary, json }: RouteCopy & { json: string },
 ): Promise<void> {
   await db.rows(
-    `INSERT INTO shared_routes (id, scope_id, owner_id, source_id, outline, route, shared_at)
+    `INSERT INTO shared_routes (id, scope_id, owner_id, source_id, summary, route, shared_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [outline.id, scopeId, outline.ownerId, sourceId, outline, json, outline.sharedAt],
+    [summary.id, scopeId, summary.ownerId, sourceId, summary, json, summary.sharedAt],
   );
 }
 
@@ -59,11 +59,11 @@ export async function insertRouteCopy(
 export const isSameRoute = async (
   db: Queryable,
   storedId: string,
-  { outline, json }: { outline: SharedRoute; json: string },
+  { summary, json }: { summary: SharedRoute; json: string },
 ): Promise<boolean> =>
   !!(await db.row('SELECT FROM shared_routes WHERE id = $1 AND replace(route, id::text, $2) = $3', [
     storedId,
-    outline.id,
+    summary.id,
     json,
   ]));
 

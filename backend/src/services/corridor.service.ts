@@ -3,7 +3,7 @@ import { Refusal } from '@dustline/core/api/errors';
 import { lengthM } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { encodeLine } from '@dustline/core/geo/polyline';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import type { PoiKind } from '@dustline/core/schemas/place';
 import { HOUR_MS } from '@dustline/core/time';
 import { JsonText } from '../bulk/jsonText';
@@ -14,7 +14,7 @@ const MAX_POIS = 20_000;
 const MAX_LINE_KM = 50_000;
 
 /** The recent answers about a region, as JSON. */
-const answersOf = remembered(
+const answersOf = memoize(
   () =>
     new LRUCache<string, string>({
       max: 5000,

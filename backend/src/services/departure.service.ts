@@ -7,7 +7,7 @@ import { findScopeIdsOf } from '../models/membership.model';
 import { findPositionsOf } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
 import { deleteScopesOnlyOf, lockScope } from '../models/scope.model';
-import { findAccountStanding } from '../models/session.model';
+import { findAccountState } from '../models/session.model';
 import { findAlertsFor, findReceiversOfOpenAlerts } from '../models/sos.model';
 import { lockUser } from '../models/user.model';
 import { callOffEvent } from './event.service';
@@ -26,7 +26,7 @@ export const withdrawRider = (
     // Not even the change log may name them, so it is told only of sessions and whole scopes.
     await deleteLogEntriesNaming(tx, userId);
     const unannounced = { ...tx, announce() {} };
-    for (const sessionId of (await findAccountStanding(tx, userId)).sessionIds) {
+    for (const sessionId of (await findAccountState(tx, userId)).sessionIds) {
       tx.announce({ kind: 'signedOut', sessionId });
     }
     for (const receiverId of await findReceiversOfOpenAlerts(tx, userId)) {

@@ -22,7 +22,7 @@ export async function loadScopes(db: Queryable, ids: string[], joinedIds = ids):
   const copies = await findRouteCopies(db, ids);
   return rows.map(({ id, type, name, code, createdAt, ownerId, ownerName, ...plan }): Scope => {
     const members = allMembers.filter(({ scopeId }) => scopeId === id);
-    const routes = copies.filter(({ scopeId }) => scopeId === id).map(({ outline }) => outline);
+    const routes = copies.filter(({ scopeId }) => scopeId === id).map(({ summary }) => summary);
     const common = { id, name, code, createdAt, members };
     // A group is handed on before its owner's account goes.
     if (type === 'group') return { ...common, type, ownerId: ownerId!, routes };

@@ -24,7 +24,7 @@ export const sharerOf = ({ now }: ServerContext, userId: string): Sharer => ({
 });
 
 async function keepCopy(tx: Queryable, scopeId: string, route: PackedRoute): Promise<void> {
-  if ((await countBytesSharedBy(tx, route.outline.ownerId)) >= MAX_SHARED_MB * 1e6) {
+  if ((await countBytesSharedBy(tx, route.summary.ownerId)) >= MAX_SHARED_MB * 1e6) {
     throw new Refusal(
       'limit_reached',
       `Your routes in groups and events take ${MAX_SHARED_MB} MB. Remove some first.`,
@@ -39,7 +39,7 @@ export async function replaceEventRoute(
   route: PackedRoute,
 ): Promise<void> {
   const [earlier] = await findRouteCopies(tx, [scopeId]);
-  if (earlier) await deleteRouteCopy(tx, earlier.outline.id);
+  if (earlier) await deleteRouteCopy(tx, earlier.summary.id);
   await keepCopy(tx, scopeId, route);
 }
 
@@ -53,18 +53,18 @@ export async function shareRoute(
     await lockAsMember(tx, caller, 'group');
     const copies = await findRouteCopies(tx, [caller.scopeId]);
     const earlier = copies.find(
-      ({ sourceId, outline }) => sourceId === route.sourceId && outline.ownerId === caller.userId,
+      ({ sourceId, summary }) => sourceId === route.sourceId && summary.ownerId === caller.userId,
     );
-    if (earlier && (await isSameRoute(tx, earlier.outline.id, route))) return;
-    if (earlier) await deleteRouteCopy(tx, earlier.outline.id);
+    if (earlier && (await isSameRoute(tx, earlier.summary.id, route))) return;
+    if (earlier) await deleteRouteCopy(tx, earlier.summary.id);
     else if (copies.length >= MAX_GROUP_ROUTES) {
       throw new Refusal(
         'limit_reached',
         `A group holds ${MAX_GROUP_ROUTES} routes. Remove one first.`,
       );
     }
-    const firstId = earlier?.outline.firstId ?? earlier?.outline.id;
-    await keepCopy(tx, caller.scopeId, { ...route, outline: { ...route.outline, firstId } });
+    const firstId = earlier?.summary.firstId ?? earlier?.summary.id;
+    await keepCopy(tx, caller.scopeId, { ...route, summary: { ...route.summary, firstId } });
     tx.announce({ kind: 'scope', scopeId: caller.scopeId });
   });
 }
@@ -77,9 +77,9 @@ export const unshareRoute = (
   changes.commit(async (tx) => {
     const { scope } = await lockAsMember(tx, caller, 'group');
     const copies = await findRouteCopies(tx, [scope.id]);
-    const copy = copies.find(({ outline }) => outline.id === routeId);
+    const copy = copies.find(({ summary }) => summary.id === routeId);
     if (!copy) return;
-    if (![scope.ownerId, copy.outline.ownerId].includes(caller.userId)) {
+    if (![scope.ownerId, copy.summary.ownerId].includes(caller.userId)) {
       throw new Refusal('forbidden', 'Only the owner or the rider who shared it can remove it.');
     }
     await deleteRouteCopy(tx, routeId);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decodeLine } from '../geo/polyline';
 import { latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
 import {
-  CORRIDOR_M,
+  POI_CORRIDOR_M,
   MAX_NEARBY_M,
   NEARBY_M,
   placeSchema,
@@ -47,7 +47,7 @@ export const placeApi = {
     query: z.object({
       kind: poiKindSchema,
       polyline: polylineSchema,
-      radius: fromText(z.number().positive().max(NEARBY_M)).default(CORRIDOR_M),
+      radius: fromText(z.number().positive().max(NEARBY_M)).default(POI_CORRIDOR_M),
     }),
     response: z.array(poiSchema),
   },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ageSchema } from '../schemas/age';
-import { idSchema, latLonSchema } from '../schemas/common';
+import { idSchema, knownEntries, latLonSchema } from '../schemas/common';
 import { quickMessageSchema, quickRequestSchema } from '../schemas/quickMessage';
 import { eventSchema, groupSchema, membershipSchema } from '../schemas/scope';
 import { sosAlertSchema, sosRequestSchema } from '../schemas/sos';
@@ -56,7 +56,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   /** At most one a second for each scope. It includes the rider's own position. */
   positionBatchSchema,
   /** All the rider's open alerts. Any other that the server had confirmed is over for them. */
-  z.object({ type: z.literal('sos:open'), alerts: z.array(sosAlertSchema) }),
+  z.object({ type: z.literal('sos:open'), alerts: knownEntries(sosAlertSchema) }),
   /** An alert is new, changed or resolved. Only its sender is told of each receipt. */
   z.object({ type: z.literal('sos'), alert: sosAlertSchema }),
   /** Past the first 50 riders to acknowledge, only the sender is told. */

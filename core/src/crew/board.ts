@@ -1,11 +1,11 @@
 import type { LivePosition } from '../api/positionBatch';
 import { distanceM } from '../geo/point';
 import { presenceOf } from '../live/presence';
-import { asksForHelp, standingMessages, type HeldMessage } from '../live/quickMessages';
+import { asksForHelp, currentMessages, type HeldMessage } from '../live/quickMessages';
 import { placeOf, START_ZONE_M } from '../navigation/placement';
 import type { Membership, RideEvent } from '../schemas/scope';
 import { MINUTE_MS } from '../time';
-import { OFF_ROUTE_M, type Progress } from './progress';
+import { OFF_ROUTE_M, type RiderProgress } from './progress';
 
 export const BEHIND_M = 2000;
 export const LONG_STOP_MS = 5 * MINUTE_MS;
@@ -13,7 +13,7 @@ export const LONG_STOP_MS = 5 * MINUTE_MS;
 const APPROACH_SHARE = 0.25;
 
 /** Most worrying first. A rider who is still out has the first that applies. */
-export const STANDINGS = [
+export const CREW_STATUSES = [
   'silent',
   'needs-help',
   'off-route',
@@ -25,7 +25,7 @@ export const STANDINGS = [
   'finished',
 ] as const;
 
-export type Standing = (typeof STANDINGS)[number];
+export type CrewStatus = (typeof CREW_STATUSES)[number];
 
 interface RiderPlace {
   member: Membership;
@@ -42,7 +42,7 @@ interface RiderPlace {
 }
 
 export interface BoardEntry extends RiderPlace {
-  standing: Standing;
+  status: CrewStatus;
   /** Along the route. Negative for a rider who is ahead of the sweeper. */
   behindM?: number;
 }
@@ -50,14 +50,14 @@ export interface BoardEntry extends RiderPlace {
 export interface CrewBoard {
   /** The sweeper from whom `behindM` is measured. */
   sweeper?: Membership;
-  /** By standing, and then from the back of the ride to the front. */
+  /** By status, and then from the back of the ride to the front. */
   entries: BoardEntry[];
 }
 
 /** What a phone knows of an event's riders, by their ids. */
 export interface Whereabouts {
   positions: Readonly<Record<string, LivePosition | undefined>>;
-  progress: Readonly<Record<string, Progress | undefined>>;
+  progress: Readonly<Record<string, RiderProgress | undefined>>;
   /** The event's quick messages, oldest first. */
   messages?: readonly HeldMessage[];
 }
@@ -66,7 +66,7 @@ function placeMember(event: RideEvent, member: Membership, known: Whereabouts): 
   const position = known.positions[member.userId];
   const progress = known.progress[member.userId];
   const said = known.messages?.filter(({ senderId }) => senderId === member.userId) ?? [];
-  const trouble = standingMessages(said).find(({ kind }) => asksForHelp(kind));
+  const trouble = currentMessages(said).find(({ kind }) => asksForHelp(kind));
   const place = { member, position, trouble, finished: progress?.finished ?? false };
   if (place.finished) return { ...place, atM: event.route?.distanceM };
   if (!position || !progress?.last) return place;
@@ -80,11 +80,11 @@ function placeMember(event: RideEvent, member: Membership, known: Whereabouts): 
   return atMeeting ? { ...place, atM: 0, waiting: true } : { ...place, atM, offRouteM: offsetM };
 }
 
-function standingOf(
+function statusOf(
   { position, finished, offRouteM, waiting, trouble }: RiderPlace,
   now: number,
   behindM = 0,
-): Standing {
+): CrewStatus {
   if (finished) return 'finished';
   if (position && presenceOf(position.ts, now) !== 'live') return 'silent';
   if (trouble) return 'needs-help';
@@ -108,7 +108,7 @@ function chooseSweeper(
     .sort(rearmostFirst);
   return (
     sweepers.find(({ member }) => member.userId === viewerId) ??
-    sweepers.find((place) => !place.offRouteM && standingOf(place, now) !== 'silent') ??
+    sweepers.find((place) => !place.offRouteM && statusOf(place, now) !== 'silent') ??
     sweepers[0]
   );
 }
@@ -126,16 +126,17 @@ export function crewBoard(
       sweeper?.atM === undefined || place.atM === undefined || place === sweeper
         ? undefined
         : sweeper.atM - place.atM;
-    return { ...place, behindM, standing: standingOf(place, now, behindM) };
+    return { ...place, behindM, status: statusOf(place, now, behindM) };
   });
   entries.sort(
-    (a, b) => STANDINGS.indexOf(a.standing) - STANDINGS.indexOf(b.standing) || rearmostFirst(a, b),
+    (a, b) =>
+      CREW_STATUSES.indexOf(a.status) - CREW_STATUSES.indexOf(b.status) || rearmostFirst(a, b),
   );
   return { sweeper: sweeper?.member, entries };
 }
 
-export const needsAttention = ({ standing }: BoardEntry): boolean =>
-  STANDINGS.indexOf(standing) < STANDINGS.indexOf('riding');
+export const needsAttention = ({ status }: BoardEntry): boolean =>
+  CREW_STATUSES.indexOf(status) < CREW_STATUSES.indexOf('riding');
 
-export const isStillOut = ({ standing }: BoardEntry): boolean =>
-  standing !== 'finished' && standing !== 'unseen';
+export const isStillOut = ({ status }: BoardEntry): boolean =>
+  status !== 'finished' && status !== 'unseen';

@@ -14,7 +14,7 @@ const OPPOSED_DEG = 120;
 // On the scale of the tracker's own costs.
 const COST = { ridingOnUnseen: 1, againstHeading: 10, hopeless: 9 };
 
-export const canReach = (from: Guess, to: Guess): boolean =>
+export const canRideBetween = (from: Guess, to: Guess): boolean =>
   Math.abs(to.atM - from.atM) <=
   SLACK_M + (BRISK_MPS * Math.abs(to.seen.t - from.seen.t)) / SECOND_MS;
 
@@ -37,7 +37,9 @@ export function placeRider(finder: PassFinder, before: Placement, seen: Sighting
   const placement = locate(finder, before, seen);
   if (placement.offsetM === undefined) return placement;
   const fresh = placement.guesses.filter((guess) => guess.seen.t === seen.t);
-  const reachable = fresh.filter((guess) => before.guesses.some((from) => canReach(from, guess)));
+  const reachable = fresh.filter((guess) =>
+    before.guesses.some((from) => canRideBetween(from, guess)),
+  );
   const guesses = (reachable.length > 0 ? reachable : fresh)
     .map((guess) => ({
       ...guess,

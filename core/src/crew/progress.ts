@@ -11,7 +11,7 @@ import {
   type Placement,
 } from '../navigation/placement';
 import { SECOND_MS } from '../time';
-import { canReach, placeRider } from './placeRider';
+import { canRideBetween, placeRider } from './placeRider';
 
 /** Twice the navigator's limit, since a report does not say how good its fix was. */
 export const OFF_ROUTE_M = 2 * ON_LINE_M;
@@ -22,7 +22,7 @@ const SHARE_TO_FINISH = 0.75;
 const LONGEST_UNSEEN_SHARE = 0.6;
 
 /** How far round an event's route one rider has come. Plain JSON, so that it can be stored. */
-export interface Progress {
+export interface RiderProgress {
   placement: Placement;
   /** When the last sighting was, and how far from the line. */
   last?: { t: number; offsetM: number };
@@ -34,17 +34,21 @@ export interface Progress {
   finished: boolean;
 }
 
-export const NOT_STARTED: Progress = { placement: UNPLACED, finished: false };
+export const NOT_STARTED: RiderProgress = { placement: UNPLACED, finished: false };
 
 /** The part of the route that lies between two placements, if a rider can have ridden it. */
 function shareBetween({ lengthM }: PassFinder, before: Placement, after: Placement): number {
   const [from, to] = [before.guesses.at(0), after.guesses.at(0)];
-  if (!from || !to || !canReach(from, to)) return 0;
+  if (!from || !to || !canRideBetween(from, to)) return 0;
   const share = (to.atM - from.atM) / lengthM;
   return share <= LONGEST_UNSEEN_SHARE ? share : 0;
 }
 
-export function trackProgress(finder: PassFinder, before: Progress, sighting: Sighting): Progress {
+export function trackProgress(
+  finder: PassFinder,
+  before: RiderProgress,
+  sighting: Sighting,
+): RiderProgress {
   // Each reconnection brings the last report again, timed a little differently.
   if (before.last && Math.abs(sighting.t - before.last.t) < SECOND_MS / 2) return before;
 
@@ -80,7 +84,7 @@ export function trackProgress(finder: PassFinder, before: Progress, sighting: Si
 }
 
 /** What is kept of a rider who stopped sharing: roughly how much they rode, and no position. */
-export function withoutPosition(progress: Progress): Progress {
+export function withoutPosition(progress: RiderProgress): RiderProgress {
   if (!progress.last) return progress;
   const forwardShare = Math.floor((progress.forwardShare ?? 0) * 10) / 10;
   return { ...progress, placement: UNPLACED, last: undefined, forwardShare };

@@ -13,6 +13,9 @@ export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 export const toLatLon = (point: LinePoint): LatLon => ({ lat: point[0], lon: point[1] });
 export const toLinePoint = ({ lat, lon }: LatLon): LinePoint => [lat, lon];
 
+export const lineOf = (points: readonly (LatLon & { ele?: number })[]): LinePoint[] =>
+  points.map(({ lat, lon, ele }) => (ele === undefined ? [lat, lon] : [lat, lon, ele]));
+
 /** Brings a longitude, or a difference of angles, into -180…180. */
 export const wrapDegrees = (degrees: number): number => degrees - 360 * Math.round(degrees / 360);
 

@@ -1,4 +1,4 @@
-import { SWATCHES, type Swatch } from '../route/swatches';
+import { SWATCHES, type Swatch } from '../schemas/swatch';
 
 const GARMIN_COLORS = new Map(
   Object.entries({

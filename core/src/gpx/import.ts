@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
 import { Refusal } from '../api/errors';
-import type { LinePoint } from '../geo/point';
+import { lineOf } from '../geo/point';
 import { correctHeights } from '../route/heights';
-import type { Swatch } from '../route/swatches';
+import type { Swatch } from '../schemas/swatch';
 import type { Landmark, Route } from '../schemas/route';
 import { readGpx, shortened, type GpxLine, type GpxPoint } from './read';
 import { waypointsOf } from './waypoints';
@@ -18,14 +18,12 @@ export interface GpxImport {
 
 const MAX_LANDMARK_COPIES = 10_000;
 
-export const lineOf = (points: readonly GpxPoint[]): LinePoint[] =>
-  points.map(({ lat, lon, ele }) => (ele === undefined ? [lat, lon] : [lat, lon, ele]));
-
-export const hasLength = (points: readonly GpxPoint[]): boolean =>
+export const leavesFirstPoint = (points: readonly GpxPoint[]): boolean =>
   points.some(({ lat, lon }) => lat !== points[0].lat || lon !== points[0].lon);
 
 export function routeOf(line: GpxLine, fallback: Pick<Route, 'name' | 'color'>): UnsavedRoute {
   return correctHeights({
+    kind: 'route' as const,
     name: line.name ?? fallback.name,
     color: line.color ?? fallback.color,
     profile: line.profile ?? 'offroad',
@@ -56,7 +54,7 @@ export function* importGpx(
 ): Generator<number, GpxImport> {
   const file = yield* readGpx(bytes);
   const { landmarks, color = defaultColor } = file;
-  const drawn = file.lines.filter(({ points }) => hasLength(points));
+  const drawn = file.lines.filter(({ points }) => leavesFirstPoint(points));
   const hasTrack = drawn.some(({ routePoints }) => routePoints.length === 0);
   const lines = drawn.filter(({ pointsIntoTrack }) => !(hasTrack && pointsIntoTrack));
   if (lines.length === 0 && landmarks.length === 0) {

@@ -1,9 +1,10 @@
 import { Refusal } from '../api/errors';
+import { MAX_FILE_POINTS } from '../schemas/common';
 import { MAX_LANDMARKS } from '../schemas/route';
 
 export const GPX_LIMITS = {
   bytes: 10 * 1024 * 1024,
-  points: 50_000,
+  points: MAX_FILE_POINTS,
   waypoints: MAX_LANDMARKS,
   routes: 1000,
 };

@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo/point';
-import type { Swatch } from '../route/swatches';
+import type { Swatch } from '../schemas/swatch';
 import { eleSchema, tidyText } from '../schemas/common';
 import {
   ridingProfileSchema,

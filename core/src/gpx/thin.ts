@@ -1,10 +1,9 @@
-import type { LinePoint } from '../geo/point';
+import { lineOf, type LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
 import { LOSS } from '../recording/loss';
 import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
 import { secondsBetween } from '../time';
-import { lineOf } from './import';
 import { GPX_LIMITS } from './limits';
 
 const FINEST_TOLERANCE_M = 0.25;

@@ -1,4 +1,4 @@
-import { PIECE_CHARS, type LibraryItem } from '../schemas/library';
+import { PIECE_CHARS, type ItemKind, type LibraryItem } from '../schemas/library';
 import { asciiJson } from '../text/asciiJson';
 
 export function toPieces(item: LibraryItem): string[] {
@@ -8,5 +8,8 @@ export function toPieces(item: LibraryItem): string[] {
   );
 }
 
-export const fromPieces = (pieces: string[]): LibraryItem =>
-  JSON.parse(pieces.join('')) as LibraryItem;
+/** An item that release 1.0 sent does not say its kind, but its version does. */
+export const fromPieces = (pieces: string[], kind: ItemKind): LibraryItem => ({
+  ...JSON.parse(pieces.join('')),
+  kind,
+});

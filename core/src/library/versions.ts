@@ -1,4 +1,4 @@
-import { REMEMBERED_EDITS, type LibraryItem, type Version } from '../schemas/library';
+import { MAX_EDIT_MARKS, type LibraryItem, type Version } from '../schemas/library';
 import { shorten } from '../text/shorten';
 
 const MAX_NAME_LENGTH = 60;
@@ -26,7 +26,7 @@ export const checksumOf = (versions: readonly Lineage[]): number =>
   );
 
 export const afterEdit = (earlier: Lineage | undefined, randomId: string): Lineage => ({
-  edits: [...(earlier?.edits ?? []), randomId.slice(0, 8)].slice(-REMEMBERED_EDITS),
+  edits: [...(earlier?.edits ?? []), randomId.slice(0, 8)].slice(-MAX_EDIT_MARKS),
   enrichments: 0,
 });
 
@@ -44,7 +44,7 @@ export const afterMerge = (mine: Lineage, theirs: Lineage, randomId: string): Li
 export const forkOf = (mine: Lineage, theirs: Lineage): string | undefined =>
   theirs.edits.findLast((edit) => mine.edits.includes(edit));
 
-export const afterEnrichment = ({ edits, enrichments }: Lineage): Lineage => ({
+export const afterMatching = ({ edits, enrichments }: Lineage): Lineage => ({
   edits,
   enrichments: enrichments + 1,
 });

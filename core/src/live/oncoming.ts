@@ -5,7 +5,7 @@ import { willMeetOnHairpins } from './hairpins';
 import {
   motionOn,
   motionOnOwnTrail,
-  placeAlong,
+  placeOnRoad,
   roadOfRoute,
   roadOfTrail,
   type RiderMotion,
@@ -49,7 +49,7 @@ const willMeet = (a: RiderMotion | undefined, b: RiderMotion | undefined): boole
 function followsThroughGap(follower: Trail, leader: Trail): boolean {
   return leader.some(({ afterGap, t }, i) => {
     if (!afterGap || i === 0) return false;
-    const entry = placeAlong(roadOfTrail(follower), leader.slice(0, i));
+    const entry = placeOnRoad(roadOfTrail(follower), leader.slice(0, i));
     if (entry === undefined) return false;
     const sinceMs = follower[follower.length - 1].t - follower[Math.floor(entry)].t;
     return sinceMs < Math.min(2 * (t - leader[i - 1].t), LONGEST_GAP_MS);

@@ -14,7 +14,7 @@ export const asksForHelp = (kind: QuickKind): boolean =>
   kind === 'puncture' || kind === 'need-fuel';
 
 /** Of messages that come oldest first, those that no later word of their sender has replaced. */
-export const standingMessages = (messages: readonly HeldMessage[]): HeldMessage[] =>
+export const currentMessages = (messages: readonly HeldMessage[]): HeldMessage[] =>
   messages.filter(
     ({ kind, senderId, scopeId }, i) =>
       isAboutTrack(kind) ||

@@ -98,7 +98,7 @@ export function motionOn(road: Road, trail: Trail): RiderMotion | undefined {
 }
 
 /** Where the end of a trail lies on a road, if it runs the road's own way. */
-export function placeAlong(road: Road, trail: Trail): number | undefined {
+export function placeOnRoad(road: Road, trail: Trail): number | undefined {
   const { place, offsetM } = fit(road, latestStretch(trail), 1);
   return offsetM <= ON_ROAD_M ? place : undefined;
 }

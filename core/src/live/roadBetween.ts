@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 import { edgeLengthM, exitsOf, hasFlag, turnDeg } from '../routing/arcs';
 import { FLAG } from '../routing/ways';
 import { isFootpath, type RoadMap } from './roadMap';
@@ -85,8 +85,8 @@ function search(roads: RoadMap, from: RoadPlace, to: RoadPlace): RoadBetween | u
 }
 
 // A rider in a crowd is set against each of the others.
-const placesOn = remembered((roads: RoadMap) =>
-  remembered((sighting: Sighting) => roadPlacesOf(roads, sighting)),
+const placesOn = memoize((roads: RoadMap) =>
+  memoize((sighting: Sighting) => roadPlacesOf(roads, sighting)),
 );
 
 /** The road between two riders, for each pair of places where they may be. Off the map, none. */

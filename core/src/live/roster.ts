@@ -1,6 +1,7 @@
 import type { LivePosition } from '../api/positionBatch';
 import type { Membership, Scope } from '../schemas/scope';
 import { presenceOf } from './presence';
+import { isCrew } from './scopes';
 
 /** By scope, then by rider. */
 export type Positions = Record<string, Record<string, LivePosition>>;
@@ -18,7 +19,7 @@ export function placedRiders(scopes: readonly Scope[], positions: Positions): Pl
     if (!position || !member.sharing) continue;
     const known = riders.get(member.userId);
     riders.set(member.userId, {
-      member: known && known.member.role !== 'member' ? known.member : member,
+      member: known && isCrew(known.member.role) ? known.member : member,
       position: known && known.position.ts >= position.ts ? known.position : position,
     });
   }

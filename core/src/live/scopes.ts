@@ -1,4 +1,4 @@
-import type { Group, Membership, RideEvent, Scope, Visitor } from '../schemas/scope';
+import type { Group, Membership, RideEvent, Role, Scope, Visitor } from '../schemas/scope';
 
 /** A rider's groups and events, by id. */
 export type Scopes = Readonly<Record<string, Scope>>;
@@ -9,9 +9,12 @@ export const isActive = (scope: Scope): boolean => scope.type === 'group' || sco
 export const memberOf = (scope: Scope | undefined, userId: string): Membership | undefined =>
   scope?.members.find((member) => member.userId === userId);
 
+export const isCrew = (role: Role | undefined): boolean =>
+  role === 'organizer' || role === 'sweeper';
+
 /** Whether this is a live event that the rider organizes or sweeps. */
 export const isOnDuty = (scope: Scope | undefined, riderId: string): boolean =>
-  !!scope && isActive(scope) && (memberOf(scope, riderId)?.role ?? 'member') !== 'member';
+  !!scope && isActive(scope) && isCrew(memberOf(scope, riderId)?.role);
 
 export function withoutScope(scopes: Scopes, scopeId: string): Scopes {
   return Object.fromEntries(Object.entries(scopes).filter(([id]) => id !== scopeId));
@@ -37,7 +40,7 @@ const ENDINGS = {
   'organizer-left': 'has ended, as its organizer left Dustline',
 };
 
-function eventNews(before: RideEvent, after: RideEvent, riderId: string): string[] {
+function eventNotices(before: RideEvent, after: RideEvent, riderId: string): string[] {
   const { name } = after;
   if (after.organizerId === riderId || before.state === 'ended') return [];
   const [was, is] = [memberOf(before, riderId), memberOf(after, riderId)];
@@ -52,7 +55,7 @@ function eventNews(before: RideEvent, after: RideEvent, riderId: string): string
     moved && `${name} has a new meeting point.`,
     was?.role !== is?.role &&
       `You are ${is?.role === 'sweeper' ? 'now' : 'no longer'} a sweeper of ${name}.`,
-  ].filter((news) => news !== false);
+  ].filter((notice) => notice !== false);
 }
 
 /** Whoever joins a live event sees every position, so its crew hear of each, even of one who has gone. */
@@ -88,9 +91,9 @@ const routeNotices = (before: Group, after: Group, riderId: string): string[] =>
     });
 
 /** What a rider should be told of a change, however long they were away while it happened. */
-export function scopeNews(before: Scope, after: Scope | undefined, riderId: string): string[] {
+export function scopeNotices(before: Scope, after: Scope | undefined, riderId: string): string[] {
   if (before.type === 'event' && after?.type === 'event') {
-    return [...eventNews(before, after, riderId), ...joinNotices(before, after, riderId)];
+    return [...eventNotices(before, after, riderId), ...joinNotices(before, after, riderId)];
   }
   if (before.type === 'group' && after?.type === 'group')
     return routeNotices(before, after, riderId);

@@ -23,7 +23,7 @@ export const COST = {
   perMetreWrongWay: 1 / 70,
 };
 
-export interface Sighting extends LatLon {
+export interface TimedPoint extends LatLon {
   /** Epoch milliseconds. */
   t: number;
 }
@@ -34,7 +34,7 @@ export interface Candidate {
   /** 1 along the line, -1 against it. */
   direction: number;
   cost: number;
-  seen: Sighting;
+  seen: TimedPoint;
 }
 
 /** A candidate, with the likeliest ride that leads to it. */
@@ -56,7 +56,7 @@ type Move = Pick<Guess, 'atM' | 'speedMps' | 'cost'>;
 
 const reachM = (seconds: number): number => CATCH_UP_M + TOP_SPEED_MPS * seconds;
 
-export const canReach = (a: Sighting, b: Sighting): boolean =>
+export const canReach = (a: TimedPoint, b: TimedPoint): boolean =>
   distanceM(a, b) <= reachM(secondsBetween(a, b));
 
 /** The rider kept about their speed, so jitter can be smoothed out (an alpha-beta filter). */

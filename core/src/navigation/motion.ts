@@ -1,7 +1,7 @@
 import type { Fix } from '../geo/fix';
 import { bearingDeg, distanceM } from '../geo/point';
 import { SECOND_MS } from '../time';
-import type { Sighting } from './guess';
+import type { TimedPoint } from './guess';
 
 const TRAIL_FIXES = 6;
 const TRAIL_MS = 30 * SECOND_MS;
@@ -14,7 +14,7 @@ export interface Motion {
   speedKmh: number;
   /** The last direction of real travel, held through a standstill so that the map does not spin. */
   headingDeg?: number;
-  trail: Sighting[];
+  trail: TimedPoint[];
 }
 
 export const AT_REST: Motion = { speedKmh: 0, trail: [] };
@@ -23,7 +23,7 @@ export const isMoving = ({ speedKmh }: Pick<Motion, 'speedKmh'>): boolean =>
   speedKmh >= UNDER_WAY_KMH;
 
 /** Jitter covers ground too, but gets nowhere: only a trail that leads away has a speed. */
-function trailSpeedKmh(trail: Sighting[], wasMoving: boolean): number {
+function trailSpeedKmh(trail: TimedPoint[], wasMoving: boolean): number {
   const [first] = trail;
   const last = trail[trail.length - 1];
   const directM = distanceM(first, last);
@@ -36,7 +36,7 @@ function trailSpeedKmh(trail: Sighting[], wasMoving: boolean): number {
   return leadsAway ? (pathM / ((last.t - first.t) / SECOND_MS)) * 3.6 : 0;
 }
 
-function trailHeadingDeg(trail: Sighting[], fix: Fix): number | undefined {
+function trailHeadingDeg(trail: TimedPoint[], fix: Fix): number | undefined {
   const behind = trail.filter((seen) => distanceM(seen, fix) >= SHORTEST_BASELINE_M).at(-1);
   return behind && bearingDeg(behind, fix);
 }

@@ -7,7 +7,7 @@ import {
   type Candidate,
   type Guess,
   type Noise,
-  type Sighting,
+  type TimedPoint,
 } from './guess';
 import type { Pass, PassFinder } from './passes';
 
@@ -32,7 +32,7 @@ export interface Placement extends Noise {
   /** The mean of the latest positions. Travel leaves it behind, and GPS jitter does not. */
   wake?: LatLon;
   /** Where and when the wake was last seen to move. */
-  stirred?: Sighting;
+  stirred?: TimedPoint;
   /** Sightings in a row that were put down as wild. */
   strays: number;
   /** How far from the line the last sighting was; absent beyond `ON_LINE_M`. */
@@ -42,7 +42,7 @@ export interface Placement extends Noise {
 export const UNPLACED: Placement = { guesses: [], scatterM: 3, jitterM: 0, strays: 0 };
 
 /** A rider who is known to be at this place. */
-export const placedAt = (atM: number, seen: Sighting): Placement => ({
+export const placedAt = (atM: number, seen: TimedPoint): Placement => ({
   ...UNPLACED,
   guesses: [{ atM, direction: 1, cost: 0, seen, speedMps: 0, lostM: 0 }],
 });
@@ -76,7 +76,7 @@ function withoutFinish(finder: PassFinder, passes: Pass[], lastM: number, seen: 
 /** Each pass in each direction, costed by its nearness alone. */
 function candidatesOf(
   passes: Pass[],
-  seen: Sighting,
+  seen: TimedPoint,
   scatterM: number,
   weight: number,
 ): Candidate[] {
@@ -87,7 +87,7 @@ function candidatesOf(
   });
 }
 
-function firstGuesses(passes: Pass[], seen: Sighting): Guess[] {
+function firstGuesses(passes: Pass[], seen: TimedPoint): Guess[] {
   return candidatesOf(passes, seen, UNPLACED.scatterM, 1).map((guess) => ({
     ...guess,
     lostM: 0,
@@ -99,7 +99,7 @@ function firstGuesses(passes: Pass[], seen: Sighting): Guess[] {
   }));
 }
 
-function nextGuesses(before: Placement, passes: Pass[], seen: Sighting): Guess[] {
+function nextGuesses(before: Placement, passes: Pass[], seen: TimedPoint): Guess[] {
   const { guesses, wake = seen, stirred = seen, scatterM, jitterM } = before;
   const travelling = clamp(distanceM(wake, seen) / (5 + 4 * scatterM) - 1, 1);
   // Nearness counts by the metre, and for less if the GPS is steadily out to one side.
@@ -115,7 +115,7 @@ function nextGuesses(before: Placement, passes: Pass[], seen: Sighting): Guess[]
 }
 
 /** Likeliest first, except that a rival needs a clear lead, so that progress does not flicker. */
-function ranked(guesses: Guess[], last: Guess, seen: Sighting): Guess[] {
+function ranked(guesses: Guess[], last: Guess, seen: TimedPoint): Guess[] {
   const dueM = last.atM + last.direction * last.speedMps * secondsBetween(last.seen, seen);
   const score = (guess: Guess): number =>
     guess.cost +
@@ -124,7 +124,7 @@ function ranked(guesses: Guess[], last: Guess, seen: Sighting): Guess[] {
 }
 
 /** The sighting may be a stray one, with the rider still about where they were. */
-function strayGuess({ guesses: [best], strays }: Placement, seen: Sighting): Guess {
+function strayGuess({ guesses: [best], strays }: Placement, seen: TimedPoint): Guess {
   const doubt = canReach(best.seen, seen) ? secondsBetween(best.seen, seen) / 2 : 0;
   return { ...best, cost: COST.straySighting * (1 + strays) + doubt };
 }
@@ -136,7 +136,7 @@ function strayGuess({ guesses: [best], strays }: Placement, seen: Sighting): Gue
 export function locate(
   finder: PassFinder,
   before: Placement,
-  sighting: Sighting,
+  sighting: TimedPoint,
   nearby = finder.near(sighting, RIVAL_REACH_M),
 ): Placement {
   const seen = { lat: sighting.lat, lon: sighting.lon, t: sighting.t };

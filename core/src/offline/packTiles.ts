@@ -1,7 +1,7 @@
 import { boundsOf, centreOf } from '../geo/bounds';
 import { METRES_PER_DEGREE, RADIANS, toLatLon, type LinePoint } from '../geo/point';
 import { tileAt, type TileAddress } from '../map/mercator';
-import { CORRIDOR_M } from '../routing/extract';
+import { PACK_CORRIDOR_M } from '../routing/extract';
 import { MAX_TILE_ZOOM, type MapLayer } from '../schemas/region';
 
 /** Offline, a phone's map fills in for a missing tile from this many zooms above it. */
@@ -39,14 +39,17 @@ function tilesAround({ z, x, y }: TileAddress, reach: number): TileAddress[] {
 }
 
 /** A pack's tiles, far zooms first, so that a download that is cut short covers the whole route. */
-export function packTiles(spine: readonly LinePoint[], layers: readonly MapLayer[]): TileKey[] {
-  const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(spine)).lat * RADIANS);
+export function packTiles(
+  centreline: readonly LinePoint[],
+  layers: readonly MapLayer[],
+): TileKey[] {
+  const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(centreline)).lat * RADIANS);
   const closestZoom =
     worldM / 2 ** CLOSEST_ZOOM < SMALLEST_TILE_M ? CLOSEST_ZOOM - 1 : CLOSEST_ZOOM;
   const names = new Set<string>();
-  let crossed = distinct(spine.map((point) => tileAt(toLatLon(point), closestZoom)));
+  let crossed = distinct(centreline.map((point) => tileAt(toLatLon(point), closestZoom)));
   for (let z = closestZoom; z >= FARTHEST_ZOOM; z--) {
-    const corridorTiles = Math.max(1, (CORRIDOR_M * 2 ** z) / worldM);
+    const corridorTiles = Math.max(1, (PACK_CORRIDOR_M * 2 ** z) / worldM);
     const reach = z > CORRIDOR_ZOOM ? 1 + closestZoom - z : corridorTiles;
     for (const tile of crossed)
       for (const near of tilesAround(tile, reach)) names.add(nameOf(near));

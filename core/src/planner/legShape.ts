@@ -1,6 +1,6 @@
 import { cumulativeM, lengthM, sliceLine } from '../geo/line';
 import { bearingDeg, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 import { EMPTY_GUIDE, joinGuides, reverseGuide, shiftGuide, sliceGuide } from '../route/guide';
 import type { Guide } from '../schemas/guide';
 import type { LegShape } from './plan';
@@ -15,7 +15,7 @@ export interface JoinedShapes {
 }
 
 /** Most legs outlast an edit, so each is measured once. */
-export const distancesAlong = remembered(({ geometry }: LegShape) => cumulativeM(geometry));
+export const distancesAlong = memoize(({ geometry }: LegShape) => cumulativeM(geometry));
 
 function doublesBack(arriving: readonly LinePoint[], leaving: readonly LinePoint[]): boolean {
   const [before, end, start, after] = [...arriving.slice(-2), ...leaving.slice(0, 2)].map(toLatLon);

@@ -30,9 +30,9 @@ const FILTERS: [Rejection, (fix: Fix, before?: Fix) => boolean][] = [
 export const rejectionOf = (fix: Fix, before?: Fix): Rejection | undefined =>
   FILTERS.find(([, rejects]) => rejects(fix, before))?.[0];
 
-export type Place = Pick<Fix, 'lat' | 'lon' | 'ele'>;
+export type Spot = Pick<Fix, 'lat' | 'lon' | 'ele'>;
 
-export function partWay(a: Place, b: Place, fraction: number): Place {
+export function partWay(a: Spot, b: Spot, fraction: number): Spot {
   const [lat, lon, ele] = interpolate([a.lat, a.lon, a.ele], [b.lat, b.lon, b.ele], fraction);
   return { lat, lon, ele: ele ?? b.ele ?? a.ele };
 }

@@ -3,11 +3,11 @@ import { distanceM } from '../geo/point';
 import type { TrackPoint } from '../schemas/trip';
 import { secondsBetween } from '../time';
 import { speedKmhBetween } from './filters';
-import type { FixSink } from './screen';
+import type { FixSink } from './outliers';
 
 const KEEP_AFTER_M = 10;
 const KEEP_AFTER_S = 5;
-export const MOVING_KMH = 3;
+export const MOVING_TIME_KMH = 3;
 const SPEED_BASELINE_S = 5;
 // A top speed must be the median of this long. One mistimed fix taints a whole baseline.
 const HELD_FOR_S = { reported: 2, derived: 2 * SPEED_BASELINE_S };
@@ -65,7 +65,8 @@ export class TrackLog implements FixSink {
   private keep(last: TrackPoint, fix: Fix): void {
     this.points.push(fix);
     this.distanceM += distanceM(last, fix);
-    if (speedKmhBetween(last, fix) >= MOVING_KMH) this.movingTimeS += secondsBetween(last, fix);
+    if (speedKmhBetween(last, fix) >= MOVING_TIME_KMH)
+      this.movingTimeS += secondsBetween(last, fix);
   }
 
   private gaugeSpeed(fix: Fix): void {

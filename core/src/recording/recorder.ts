@@ -2,7 +2,7 @@ import type { Fix } from '../geo/fix';
 import type { Trip } from '../schemas/trip';
 import { SECOND_MS, secondsBetween } from '../time';
 import { TrackLog } from './log';
-import { FixScreen } from './screen';
+import { OutlierFilter } from './outliers';
 import { FixSmoother } from './smooth';
 import { StopFinder } from './stops';
 
@@ -17,7 +17,7 @@ const STALE_PACE_S = 5;
 /** A recording as the sum of its events: the same events always give the same trip. */
 export class Recorder {
   readonly track = new TrackLog();
-  readonly screen = new FixScreen(new FixSmoother(new StopFinder(this.track)));
+  readonly outliers = new OutlierFilter(new FixSmoother(new StopFinder(this.track)));
   state: RecorderState = 'recording';
   /** The latest fix since the start or the last resume. */
   lastFix?: Fix;
@@ -59,6 +59,7 @@ export class Recorder {
   toTrip(): Omit<Trip, 'ownerId' | 'name' | 'updatedAt'> {
     const { points, distanceM, movingTimeS, maxSpeedKmh } = this.track;
     return {
+      kind: 'trip',
       id: this.id,
       state: this.state,
       startedAt: new Date(this.startedAt).toISOString(),
@@ -76,7 +77,7 @@ export class Recorder {
 
   private change(state: RecorderState, at: number): void {
     const stintMs = this.stintMs(at);
-    this.screen.endStretch();
+    this.outliers.endStretch();
     this.earlierMs += stintMs;
     // A trip that is stopped the morning after its pause ended at the pause.
     this.changedAt = state === 'recording' ? at : this.changedAt + stintMs;
@@ -93,6 +94,6 @@ export class Recorder {
     if (isStale) return;
     this.fixSpanMs += Math.max(0, fix.t - (this.lastFix ?? fix).t);
     this.lastFix = fix;
-    this.screen.add(fix);
+    this.outliers.add(fix);
   }
 }

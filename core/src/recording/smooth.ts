@@ -1,8 +1,8 @@
 import type { Fix } from '../geo/fix';
 import { bearingDeg, distanceM, RADIANS, wrapDegrees } from '../geo/point';
 import { secondsBetween } from '../time';
-import { partWay, type Place } from './filters';
-import type { FixSink } from './screen';
+import { partWay, type Spot } from './filters';
+import type { FixSink } from './outliers';
 
 const MAX_NEIGHBOURS = 20;
 const MAX_REACH_S = 20;
@@ -13,7 +13,7 @@ const WANDER = { fromJitterM: 0.3, metres: 12, mps: 1.4 };
 const LEAST_JITTER_M = 0.05;
 
 /** Where a fix would lie had the rider gone straight and evenly between its neighbours. */
-const expectedPlace = (before: Fix, { t }: Fix, after: Fix): Place =>
+const expectedPlace = (before: Fix, { t }: Fix, after: Fix): Spot =>
   partWay(before, after, (t - before.t) / (after.t - before.t));
 
 /** Jitter throws two fixes in a row to opposite sides. A bend or braking throws both the same way. */

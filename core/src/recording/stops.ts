@@ -1,9 +1,9 @@
 import type { Fix } from '../geo/fix';
 import { distanceM } from '../geo/point';
 import { secondsBetween } from '../time';
-import { partWay, type Place } from './filters';
-import { MOVING_KMH } from './log';
-import type { FixSink } from './screen';
+import { partWay, type Spot } from './filters';
+import { MOVING_TIME_KMH } from './log';
+import type { FixSink } from './outliers';
 
 // A stop begins with so little ground covered in so long: about 2 km/h.
 const STILL_M = 8;
@@ -17,12 +17,12 @@ interface Stop {
   /** Where the track stands. */
   spot: Fix;
   /** The mean of the stop's fixes, which is where the rider really is. */
-  centre: Place;
+  centre: Spot;
   count: number;
 }
 
 const reportTravel = (fixes: Fix[]): boolean =>
-  fixes.slice(-REPORTS_TO_TRUST).every(({ speedKmh = 0 }) => speedKmh >= MOVING_KMH);
+  fixes.slice(-REPORTS_TO_TRUST).every(({ speedKmh = 0 }) => speedKmh >= MOVING_TIME_KMH);
 
 /** Pins the fixes of a stop to one spot, so that a wandering GPS adds no distance. */
 export class StopFinder implements FixSink {
@@ -60,7 +60,8 @@ export class StopFinder implements FixSink {
 
   private watchForDeparture(stop: Stop, fix: Fix): void {
     const { speedKmh = Infinity, accuracyM } = fix;
-    const wanderM = accuracyM + (speedKmh < MOVING_KMH ? WANDER_M.reportedStill : WANDER_M.usual);
+    const wanderM =
+      accuracyM + (speedKmh < MOVING_TIME_KMH ? WANDER_M.reportedStill : WANDER_M.usual);
     if (distanceM(stop.centre, fix) > (reportTravel(this.held) ? STILL_M : wanderM))
       return this.depart(stop, fix);
     // The latest fixes may be the rider setting off, so they wait.

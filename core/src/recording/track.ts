@@ -1,16 +1,12 @@
-import { Refusal } from '../api/errors';
 import { cumulativeM } from '../geo/line';
-import { METRES_PER_DEGREE, wrapDegrees, type LinePoint } from '../geo/point';
-import { hasLength, lineOf, routeOf, type UnsavedRoute } from '../gpx/import';
-import { thinTrip } from '../gpx/thin';
+import { lineOf, METRES_PER_DEGREE, wrapDegrees, type LinePoint } from '../geo/point';
 import { cleanHeights, heightsOf } from '../route/cleanHeights';
 import { measureLine, type LineFigures } from '../route/grade';
 import { atHeight } from '../route/ownHeights';
-import type { Swatch } from '../route/swatches';
-import type { TrackPoint, Trip } from '../schemas/trip';
+import type { TrackPoint } from '../schemas/trip';
 import { followsLoss } from './loss';
 
-const segmentStarts = (points: readonly TrackPoint[]): number[] =>
+export const segmentStarts = (points: readonly TrackPoint[]): number[] =>
   points.flatMap(({ afterGap }, index) =>
     afterGap || index === 0 || followsLoss(points, index) ? index : [],
   );
@@ -44,16 +40,4 @@ export function trackHeights(points: readonly TrackPoint[]): TrackHeights {
     ascentM: figures.reduce((sum, { ascentM }) => sum + ascentM, 0),
     hasElevation: figures.some(({ hasElevation }) => hasElevation),
   };
-}
-
-/** A route along a trip's track, without the repeated points of its stops. */
-export function tripAsRoute(trip: Trip, color: Swatch): UnsavedRoute {
-  const points = thinTrip(trip).points.filter(
-    (point, i, all) => i === 0 || hasLength([all[i - 1], point]),
-  );
-  if (points.length < 2) throw new Refusal('invalid_input', 'This trip is too short for a route');
-  return routeOf(
-    { points, segmentStarts: new Set(segmentStarts(points)), routePoints: [], ownWaypoints: [] },
-    { name: trip.name, color },
-  );
 }

@@ -3,16 +3,20 @@ import { pointAt } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
-import { isSameStop } from '../routing/placeRides';
-import { CORRIDOR_M, type Poi } from '../schemas/place';
+import { POI_CORRIDOR_M, type Poi } from '../schemas/place';
 
 const THINNING_M = 80;
 /** A corridor this wide round the thinned pieces holds the whole corridor of the exact line. */
-export const PIECE_RADIUS_M = CORRIDOR_M + THINNING_M + 20;
+export const PIECE_RADIUS_M = POI_CORRIDOR_M + THINNING_M + 20;
 // Even at their longest, this many encoded points fit the 8 kB that proxies allow an address.
 const PIECE_POINTS = 200;
 const PROBE_STEP_M = 250;
 const MAX_PROBES = 4000;
+const SAME_JUNCTION_M = 300;
+
+/** Two ways to a place are one chance to stop, unless riding on is longer than going there and back. */
+export const isSameStop = (apartM: number, longerRideM: number): boolean =>
+  Math.abs(apartM) <= 2 * longerRideM + SAME_JUNCTION_M;
 
 /** A POI where a route passes it. */
 export interface RoutePoi extends Poi, TurnOff {
@@ -58,7 +62,7 @@ export const unmeasured = (
 ): RoutePoi => ({ ...poi, atM, offsetM, thereM: 0, backM: 0, access: 'unknown' });
 
 const passesOf = (index: LineIndex, poi: Poi): RoutePoi[] =>
-  distinctStops(index.near(poi, CORRIDOR_M), ({ offsetM }) => offsetM).map((at) =>
+  distinctStops(index.near(poi, POI_CORRIDOR_M), ({ offsetM }) => offsetM).map((at) =>
     unmeasured(poi, at),
   );
 

@@ -2,7 +2,7 @@ import { MAX_ROUTED_PLACES, type TurnOff, type TurnOffQuestion } from '../api/ro
 import { cumulativeM, evenlySpaced, sliceLine } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { encodeLine } from '../geo/polyline';
-import { CORRIDOR_M, MAX_DETOUR_M } from '../schemas/place';
+import { POI_CORRIDOR_M, MAX_DETOUR_M } from '../schemas/place';
 import { distinctStops, type RoutePoi } from './corridor';
 
 /** Close enough to tell which road a line is on, and few enough for a phone to work through. */
@@ -34,7 +34,7 @@ function withoutRepeats(stops: RoutePoi[]): RoutePoi[] {
   const isReached = stops.some(({ access }) => access === 'road');
   return distinctStops(
     stops.filter(({ access }) => !isReached || access !== 'none'),
-    ({ access, thereM, offsetM }) => (access === 'road' ? thereM : 2 * CORRIDOR_M + offsetM),
+    ({ access, thereM, offsetM }) => (access === 'road' ? thereM : 2 * POI_CORRIDOR_M + offsetM),
   );
 }
 

@@ -1,7 +1,6 @@
 import { cumulativeM, lengthM, segmentAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
-import { GPX_LIMITS } from '../gpx/limits';
-import type { Station } from '../routing/wayProfile';
+import { MAX_FILE_POINTS } from '../schemas/common';
 import type { Guide, SurfaceSpan } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
 import { cleanHeights, heightsOf, READING_M, type Heights } from './cleanHeights';
@@ -13,6 +12,7 @@ import {
   noteOwnHeights,
   ownRanges,
   type RouteLine,
+  type Station,
 } from './ownHeights';
 
 /** A line that is on a road for less than this may only be crossing it, or passing close by. */
@@ -166,7 +166,7 @@ export function correctHeights<Line extends RouteLine>(
     const isOwn = ranges.some(({ start, end }) => to > start && to < end) && !gapEnds.includes(to);
     return isOwn && !!road && !Number.isNaN(road[to - 1] + road[to]);
   };
-  const room = Math.max(0, GPX_LIMITS.points - line.length);
+  const room = Math.max(0, MAX_FILE_POINTS - line.length);
   const detailed = withPointsAdded(
     { ...imported, ...(match && { guide: match.guide }), geometry: corrected, ownHeights },
     match?.between.filter(isOnOwnRoad).slice(0, room) ?? [],

@@ -1,8 +1,9 @@
 import { cumulativeM, pointAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { decodeLine, encodeLine } from '../geo/polyline';
-import type { Station } from '../routing/wayProfile';
 import type { OwnHeights, Route, Waypoint } from '../schemas/route';
+
+export type Station = [atM: number, heightM: number];
 
 export type RouteLine = Pick<Route, 'geometry' | 'waypoints' | 'ownHeights'>;
 

@@ -21,7 +21,7 @@ const ONE_JUNCTION_M = 12;
 const NAME_AHEAD_M = 150;
 
 /** How much like the main way each class looks from the saddle. */
-const STANDING: Record<WayClass, number> = {
+const ROAD_RANK: Record<WayClass, number> = {
   motorway: 6,
   trunk: 5,
   primary: 5,
@@ -34,10 +34,10 @@ const STANDING: Record<WayClass, number> = {
   path: 0,
 };
 
-const STANDING_BY_CLASS = WAY_CLASSES.map((wayClass) => STANDING[wayClass]);
+const RANK_BY_CLASS = WAY_CLASSES.map((wayClass) => ROAD_RANK[wayClass]);
 
-const standingOf = (graph: Graph, arc: number): number =>
-  STANDING_BY_CLASS[graph.edgeClass[arc >> 1]] - (hasFlag(graph, arc, FLAG.slipRoad) ? 0.5 : 0);
+const rankOf = (graph: Graph, arc: number): number =>
+  RANK_BY_CLASS[graph.edgeClass[arc >> 1]] - (hasFlag(graph, arc, FLAG.slipRoad) ? 0.5 : 0);
 
 const shareText = (texts: Uint32Array, a: number, b: number): boolean =>
   texts[a >> 1] > 0 && texts[a >> 1] === texts[b >> 1];
@@ -61,7 +61,7 @@ function turnByAngle(angle: number): Cue['turn'] {
 
 /** The other ways on that could be taken for the right one. A closed way looks no different. */
 function rivalsOf(graph: Graph, from: number, to: number): number[] {
-  const standing = Math.min(standingOf(graph, from), standingOf(graph, to));
+  const rank = Math.min(rankOf(graph, from), rankOf(graph, to));
   const node = graph.arcHead[from];
   const rivals: number[] = [];
   for (let exit = graph.nodeFirstExit[node]; exit < graph.nodeFirstExit[node + 1]; exit++) {
@@ -71,8 +71,7 @@ function rivalsOf(graph: Graph, from: number, to: number): number[] {
       isSameRoad(graph, from, arc) &&
       !isSameRoad(graph, from, to) &&
       classOf(graph, arc) !== 'path';
-    if ((takesName || standingOf(graph, arc) >= standing) && !isWrongWay(graph, arc))
-      rivals.push(arc);
+    if ((takesName || rankOf(graph, arc) >= rank) && !isWrongWay(graph, arc)) rivals.push(arc);
   }
   return rivals;
 }
@@ -96,14 +95,14 @@ function junctionTurn(graph: Graph, path: Path, i: number): Cue['turn'] | undefi
   const angle = turnDeg(graph, approach, departure);
   if (departure !== to && Math.abs(angle) > U_TURN_DEG) return 'u-turn';
 
-  const standing = standingOf(graph, to);
+  const rank = rankOf(graph, to);
   const keepsName = isSameRoad(graph, from, to);
   const rivalAngles = rivals.map((arc) => turnDeg(graph, approach, arc));
   const straighterByDeg = Math.min(...rivalAngles.map(Math.abs)) - Math.abs(angle);
   const rivalKeepsName = rivals.some((arc) => isSameRoad(graph, from, arc));
   const leavesRoad =
     (rivalKeepsName && !keepsName) ||
-    (standing < standingOf(graph, from) && rivals.some((arc) => standingOf(graph, arc) > standing));
+    (rank < rankOf(graph, from) && rivals.some((arc) => rankOf(graph, arc) > rank));
   if (Math.abs(angle) >= SLIGHT_DEG) {
     return !leavesRoad && keepsName && straighterByDeg > FORK_DEG ? undefined : turnByAngle(angle);
   }

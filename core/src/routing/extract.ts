@@ -10,7 +10,7 @@ import { readText, TextTable } from './texts';
 import { FLAG } from './ways';
 
 /** An extract holds every open way within this distance of its line, and some beyond. */
-export const CORRIDOR_M = 5000;
+export const PACK_CORRIDOR_M = 5000;
 const STEP_M = 1000;
 const MAX_LINE_M = 10_000_000;
 const MAX_POINTS = 2_000_000;
@@ -27,7 +27,7 @@ function corridorEdges(graph: Graph, line: readonly LinePoint[]): number[] {
   const edges = new Set<number>();
   for (let atM = 0; atM < lengthM + STEP_M; atM += STEP_M) {
     const centre = toLatLon(pointAt(line, distances, atM));
-    for (const chunk of chunksAround(graph, centre, CORRIDOR_M + STEP_M / 2)) {
+    for (const chunk of chunksAround(graph, centre, PACK_CORRIDOR_M + STEP_M / 2)) {
       edges.add(graph.chunkEdge[chunk]);
     }
   }

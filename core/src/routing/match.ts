@@ -2,14 +2,15 @@ import { Refusal } from '../api/errors';
 import { cumulativeM, segmentAt } from '../geo/line';
 import { distanceM, interpolate, toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { EMPTY_GUIDE, joinGuides, UNKNOWN_GROUND_KMH } from '../route/guide';
+import type { Station } from '../route/ownHeights';
 import { MAX_GUIDE_ITEMS, type Guide } from '../schemas/guide';
 import { edgeLengthM } from './arcs';
 import { OutOfSteps } from './frontier';
 import type { Graph } from './graph';
 import { guideAlong, ridingTimeS } from './guide';
 import { pathLine, toTenths, type Path } from './path';
-import { MAX_STEP_M, noiseOf, OFF_MAP, tracePoints, type Guess } from './trace';
-import { wayProfile, type Station } from './wayProfile';
+import { MAX_STEP_M, noiseOf, OFF_MAP, tracePoints, type TraceStep } from './trace';
+import { wayProfile } from './wayProfile';
 
 /** Points closer together than this add more noise than shape; a precise line may have closer. */
 const MIN_STEP_M = 30;
@@ -57,7 +58,7 @@ function sampleLine(line: readonly LinePoint[], distances: Float64Array, stepM: 
   return samples;
 }
 
-function runsOf(graph: Graph, trace: Guess[], samples: Sample[]): Run[] {
+function runsOf(graph: Graph, trace: TraceStep[], samples: Sample[]): Run[] {
   const runs: Run[] = [];
   let riddenM = 0;
   for (const { point, arc, atM, before, entered } of trace) {

@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { Refusal } from '../api/errors';
 import type { LatLon } from '../geo/point';
+import { isSameStop } from '../route/corridor';
 import type { RidingProfile } from '../schemas/route';
 import { edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
 import { OutOfSteps } from './frontier';
@@ -15,7 +16,6 @@ const ENTRANCE_RADII_M = [60, 250];
 const EITHER_SIDE_M = 10;
 /** A forecourt is often for customers only, so such ways are ridden, but not as short cuts. */
 const DESTINATION_RATE = 5;
-const SAME_JUNCTION_M = 300;
 const MAX_STEPS = 1_000_000;
 
 /** Where a ride to one of the places ends. */
@@ -49,10 +49,6 @@ export interface RideSearch {
   back?: boolean;
   isWanted?(ride: Ride): boolean;
 }
-
-/** Two ways to a place are one chance to stop, unless riding on is longer than going there and back. */
-export const isSameStop = (apartM: number, longerRideM: number): boolean =>
-  Math.abs(apartM) <= 2 * longerRideM + SAME_JUNCTION_M;
 
 /** The ways that a bike can be ridden onto near a point: no tunnel below it or bridge above. */
 export function groundWays(

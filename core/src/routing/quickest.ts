@@ -1,11 +1,11 @@
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 import type { RidingProfile } from '../schemas/route';
 import { forProfile } from './arcs';
 import { edgeTimeS, profileCosts, type Costs, type EdgeCost } from './costs';
 import type { Graph } from './graph';
 import { lowerBoundTo } from './landmarks';
 
-const sharesOf = remembered<Graph, Partial<Record<RidingProfile, number>>>(() => ({}));
+const sharesOf = memoize<Graph, Partial<Record<RidingProfile, number>>>(() => ({}));
 
 /** An extract has no landmarks in riding time, so as much of the profile's bound is used as holds. */
 function scaledBound(

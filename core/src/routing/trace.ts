@@ -29,18 +29,19 @@ const NOISE_SAMPLES = 200;
 export const OFF_MAP = -1;
 
 /** One place that a point may stand for, with the cheapest account of how the rider got there. */
-export interface Guess {
+export interface TraceStep {
   point: number;
   arc: number;
   atM: number;
   cost: number;
-  before?: Guess;
+  before?: TraceStep;
   /** The arcs entered since the guess before. */
   entered: number[];
 }
 
 const rateOf = (graph: Graph, arc: number): number => (isLawful(graph, arc) ? 1 : UNLAWFUL_RATE);
-const cheapest = (guesses: Guess[]): Guess => guesses.reduce((a, b) => (b.cost < a.cost ? b : a));
+const cheapest = (guesses: TraceStep[]): TraceStep =>
+  guesses.reduce((a, b) => (b.cost < a.cost ? b : a));
 
 /** A precise line tells two close ways apart, yet one stray point of it costs no fortune. */
 const offsetCost = (offsetM: number, noiseM: number): number =>
@@ -68,13 +69,18 @@ export function noiseOf(graph: Graph, points: LatLon[]): number {
   return Math.max(0.5, offsetsM[Math.floor(offsetsM.length * 0.75)] ?? 0);
 }
 
-function offer(guess: Guess, cost: number, before: Guess, entered: number[] = []): void {
+function offer(guess: TraceStep, cost: number, before: TraceStep, entered: number[] = []): void {
   if (cost < guess.cost) Object.assign(guess, { cost, before, entered });
 }
 
 /** Offers each of `places` its cheapest ride from any of `origins`, all in one search. */
-function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places: Guess[]): void {
-  const originByArc = new Map<number, Guess>();
+function rideBetween(
+  graph: Graph,
+  frontier: Frontier,
+  origins: TraceStep[],
+  places: TraceStep[],
+): void {
+  const originByArc = new Map<number, TraceStep>();
   frontier.restart();
   for (const origin of origins) {
     const { arc, atM, cost } = origin;
@@ -97,7 +103,7 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
         if (place.arc !== exit) continue;
         const [first, ...entered] = frontier.trailTo(arc);
         const cost = atStart + place.atM * rateOf(graph, exit);
-        offer(place, cost, originByArc.get(first) as Guess, [...entered, exit]);
+        offer(place, cost, originByArc.get(first) as TraceStep, [...entered, exit]);
       }
       const atEnd = atStart + edgeLengthM(graph, exit >> 1) * rateOf(graph, exit);
       if (atEnd < frontier.costOf(exit)) frontier.enqueue(exit, arc, atEnd);
@@ -106,11 +112,11 @@ function rideBetween(graph: Graph, frontier: Frontier, origins: Guess[], places:
 }
 
 /** The likeliest place on the graph, or off it, of each point in turn (Viterbi's algorithm). */
-export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): Guess[] {
+export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): TraceStep[] {
   const frontier = new Frontier(graph.arcHead.length);
   frontier.stepsLeft = MAX_SEARCH_STEPS;
-  let offMap: Guess = { point: -1, arc: OFF_MAP, atM: 0, cost: 0, entered: [] };
-  let onMap: Guess[] = [];
+  let offMap: TraceStep = { point: -1, arc: OFF_MAP, atM: 0, cost: 0, entered: [] };
+  let onMap: TraceStep[] = [];
 
   points.forEach((position, point) => {
     const stepM = distanceM(points[point - 1] ?? position, position);
@@ -128,7 +134,7 @@ export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): Gue
     );
     const cost = crossedCost + (point === 0 ? 0 : MAP_EDGE_COST);
     const places = snaps.flatMap((snap) =>
-      [2 * snap.edge, 2 * snap.edge + 1].map((arc): Guess => ({
+      [2 * snap.edge, 2 * snap.edge + 1].map((arc): TraceStep => ({
         point,
         arc,
         atM: alongArcM(graph, snap, arc),
@@ -148,7 +154,7 @@ export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): Gue
     onMap = places;
   });
 
-  const trace: Guess[] = [];
+  const trace: TraceStep[] = [];
   for (let guess = cheapest([offMap, ...onMap]); guess.before; guess = guess.before)
     trace.push(guess);
   return trace.reverse();

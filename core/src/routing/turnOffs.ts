@@ -1,5 +1,6 @@
 import type { TurnOff, TurnOffRequest } from '../api/routing';
 import { toLatLon, type LatLon } from '../geo/point';
+import { isSameStop } from '../route/corridor';
 import { MAX_DETOUR_M } from '../schemas/place';
 import { edgeLengthM } from './arcs';
 import type { Graph } from './graph';
@@ -8,14 +9,13 @@ import {
   eitherWay,
   entrancesOf,
   groundWays,
-  isSameStop,
   ridesToPlaces,
   type Arrival,
   type Outset,
   type RideSearch,
 } from './placeRides';
 import { alongArcM, snapsAround } from './snap';
-import { noiseOf, OFF_MAP, tracePoints, type Guess } from './trace';
+import { noiseOf, OFF_MAP, tracePoints, type TraceStep } from './trace';
 import { FLAG } from './ways';
 
 /** A loaded big bike's, so that a detour suits whoever rides the route. */
@@ -30,7 +30,7 @@ const TUNNEL = { shortestM: 300, mouthM: 100 };
 function outsetsBetween(
   graph: Graph,
   entrances: RideSearch['entrances'],
-  [from, to]: Guess[],
+  [from, to]: TraceStep[],
   stepM: number,
 ): Outset[] {
   const path = pathAlong(graph, [from.arc, ...to.entered], from.atM, to.atM);

@@ -1,6 +1,7 @@
 import { cumulativeM, pointAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { GENTLE_GRADE } from '../route/grade';
+import type { Station } from '../route/ownHeights';
 import { toTenths } from './path';
 
 const STEP_M = 30;
@@ -9,8 +10,6 @@ const SHORTEST_GRADE_M = 10;
 const CATCH_UP_GRADE = 0.01;
 /** How far the way may lie from an even slope between two points before that matters. */
 const SAG_M = { steep: 0.15, gentle: 4 };
-
-export type Station = [atM: number, heightM: number];
 
 interface WayProfile {
   /** NaN where the way has none. */

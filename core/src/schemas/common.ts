@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 export const MAX_LINE_POINTS = 100_000;
+/** As many as a GPX file may bring in or take out. */
+export const MAX_FILE_POINTS = 50_000;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParams = z.object({ id: idSchema });
@@ -30,3 +32,7 @@ export const textSchema = (min: number, max: number): z.ZodString =>
     .overwrite(tidyText)
     .min(min, min === 1 ? 'This cannot be empty' : `Use at least ${min} characters`)
     .max(max, `Use at most ${max} characters`);
+
+/** A list from a server that may be newer. An entry that cannot be read is passed over. */
+export const knownEntries = <Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry[], unknown[]> =>
+  z.array(z.unknown()).transform((all) => all.flatMap((one) => entry.safeParse(one).data ?? []));

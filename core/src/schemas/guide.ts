@@ -61,3 +61,13 @@ export type Surface = z.infer<typeof surfaceSchema>;
 export type SurfaceSpan = z.infer<typeof surfaceSpanSchema>;
 export type Caution = z.infer<typeof cautionSchema>;
 export type Guide = z.infer<typeof guideSchema>;
+
+/** A guide without the kinds of cue, caution and surface that a later release has added. */
+export const knownGuide = (guide: Guide): Guide => ({
+  ...guide,
+  cues: guide.cues.filter(({ turn }) => cueSchema.shape.turn.options.includes(turn)),
+  cautions: guide.cautions.filter(({ kind }) => cautionSchema.shape.kind.options.includes(kind)),
+  surfaces: guide.surfaces.map((span) =>
+    surfaceSchema.options.includes(span.surface) ? span : { ...span, surface: 'unknown' },
+  ),
+});

@@ -6,11 +6,13 @@ import type { Trip } from './trip';
 /** About 25 kB once compressed, which a weak link carries between two dropouts. */
 export const PIECE_CHARS = 100_000;
 const MAX_PIECES = 400;
-export const REMEMBERED_EDITS = 200;
+export const MAX_EDIT_MARKS = 200;
 
-const itemKindSchema = z.enum(['route', 'trip']);
+/** In the order that they are sent: a long trip should not keep a route waiting. */
+export const ITEM_KINDS = ['route', 'trip'] as const;
+const itemKindSchema = z.enum(ITEM_KINDS);
 
-/** One state of a route or trip, apart from its content. */
+/** One state of an item, apart from its content. */
 const versionSchema = z.object({
   id: idSchema,
   kind: itemKindSchema,
@@ -18,7 +20,7 @@ const versionSchema = z.object({
   edits: z
     .array(z.string().regex(/^[0-9a-f]{8}$/))
     .min(1)
-    .max(REMEMBERED_EDITS),
+    .max(MAX_EDIT_MARKS),
   /** How often heights or a guide were filled in since the last edit. */
   enrichments: z.int32().nonnegative(),
   /** Names the content, which never changes under that name. A deleted item has none. */
@@ -39,3 +41,4 @@ export type SentVersion = z.infer<typeof sentVersionSchema>;
 export type ItemKind = z.infer<typeof itemKindSchema>;
 export type Version = z.infer<typeof versionSchema>;
 export type LibraryItem = Route | Trip;
+export type ItemOf<Kind extends ItemKind> = Extract<LibraryItem, { kind: Kind }>;

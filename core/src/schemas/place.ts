@@ -3,7 +3,7 @@ import { latLonSchema } from './common';
 
 export const NEARBY_M = 5000;
 export const MAX_NEARBY_M = 100_000;
-export const CORRIDOR_M = 1000;
+export const POI_CORRIDOR_M = 1000;
 /** A place in the corridor that is a longer ride than this from the route counts as out of reach. */
 export const MAX_DETOUR_M = 15_000;
 

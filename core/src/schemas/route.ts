@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { swatchSchema } from '../route/swatches';
+import { swatchSchema } from './swatch';
 import {
   eleSchema,
   idSchema,
@@ -64,6 +64,7 @@ const ownHeightsSchema = z.object({
 });
 
 export const routeFields = z.object({
+  kind: z.literal('route').default('route'),
   id: idSchema,
   ownerId: idSchema,
   name: routeNameSchema,

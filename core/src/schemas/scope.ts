@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, latSchema, lonSchema, textSchema } from './common';
+import { idSchema, instantSchema, knownEntries, latSchema, lonSchema, textSchema } from './common';
 import { routeFields } from './route';
 
 export const JOIN_CODE_LENGTH = 6;
@@ -18,8 +18,8 @@ export const membershipSchema = z.object({
   userId: idSchema,
   scopeType: z.enum(['group', 'event']),
   scopeId: idSchema,
-  /** In a group everyone is a member, the owner too. */
-  role: z.enum(['member', 'organizer', 'sweeper']),
+  /** In a group everyone is a member, the owner too. An unknown role has no rights. */
+  role: z.enum(['member', 'organizer', 'sweeper']).catch('member'),
   joinedAt: instantSchema,
   displayName: z.string(),
   vehicle: z.string().nullable(),
@@ -43,14 +43,14 @@ const scopeFields = z.object({
   code: z.string(),
   createdAt: instantSchema,
   /** Longest-standing first. */
-  members: z.array(membershipSchema),
+  members: knownEntries(membershipSchema),
 });
 
 export const groupSchema = scopeFields.extend({
   type: z.literal('group'),
   ownerId: idSchema,
   /** Newest first. */
-  routes: z.array(sharedRouteSchema),
+  routes: knownEntries(sharedRouteSchema),
 });
 
 /** In the order that an event passes through them. */
@@ -76,14 +76,14 @@ export const eventSchema = scopeFields.extend({
   meetLat: latSchema,
   meetLon: lonSchema,
   state: eventStateSchema,
-  endReason: z.enum(['finished', 'cancelled', 'organizer-left']).nullable(),
+  endReason: z.enum(['finished', 'cancelled', 'organizer-left']).nullable().catch(null),
   /** An unlisted event is found only by its code. */
   listed: z.boolean(),
   /** Nobody can join, even with the code. */
   entriesClosed: z.boolean(),
   riderCount: z.int(),
   /** The latest 100, latest first. An event that a phone stored may lack the list. */
-  visitors: z.array(visitorSchema).optional(),
+  visitors: knownEntries(visitorSchema).optional(),
 });
 
 export type Membership = z.infer<typeof membershipSchema>;

@@ -30,8 +30,9 @@ export const sosAlertSchema = z.object({
   lat: latSchema.nullable(),
   lon: lonSchema.nullable(),
   fixAgoS: z.number().nullable(),
-  reason: sosReasonSchema.nullable(),
-  state: z.enum(['active', 'acknowledged', 'resolved']),
+  /** A reason or state from a later release must not cost the alert. */
+  reason: sosReasonSchema.nullable().catch(null),
+  state: z.enum(['active', 'acknowledged', 'resolved']).catch('active'),
   /** When the button was held, by the server's clock. */
   createdAt: instantSchema,
   heldAgoS: z.number(),

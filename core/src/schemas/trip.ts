@@ -16,6 +16,7 @@ const trackPointSchema = latLonSchema.extend({
 });
 
 export const tripSchema = z.object({
+  kind: z.literal('trip').default('trip'),
   id: idSchema,
   ownerId: idSchema,
   name: routeNameSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { swatchSchema } from '../route/swatches';
+import { swatchSchema } from './swatch';
 import { idSchema, instantSchema, textSchema } from './common';
 
 export const GRADE_THRESHOLD_PCT = { min: 8, max: 25 };

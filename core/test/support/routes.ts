@@ -5,6 +5,7 @@ import type { Route } from '../../src/schemas/route';
 
 /** A route of one exact leg. */
 export const routeAlong = (geometry: LinePoint[], changes: Partial<Route> = {}): Route => ({
+  kind: 'route',
   id: randomUUID(),
   ownerId: randomUUID(),
   name: 'Test route',

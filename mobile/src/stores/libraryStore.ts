@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { RouteOutline, TripOutline } from '@dustline/core/library/outline';
+import type { RouteSummary, TripSummary } from '@dustline/core/library/summary';
 
 export interface SyncStatus {
   /** The server holds this version. */
@@ -8,14 +8,14 @@ export interface SyncStatus {
   refusal?: string;
 }
 
-export type RouteSummary = RouteOutline & SyncStatus;
-export type TripSummary = TripOutline & SyncStatus;
+export type ListedRoute = RouteSummary & SyncStatus;
+export type ListedTrip = TripSummary & SyncStatus;
 
 interface LibraryState {
   /** Last edited first. */
-  routes: RouteSummary[];
+  routes: ListedRoute[];
   /** Last ridden first. */
-  trips: TripSummary[];
+  trips: ListedTrip[];
   /** The saves and deletions that the server does not have yet. */
   unsyncedCount: number;
   /** Why the last round of sync did not get through. */

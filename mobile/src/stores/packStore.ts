@@ -9,7 +9,7 @@ export interface Pack {
   route: Pick<Route, 'id' | 'name' | 'color' | 'updatedAt'>;
   /** An event's route gets a new id when it is changed, so its pack follows the event. */
   eventId?: string;
-  /** The spine that the pack was made round, as an encoded polyline. */
+  /** The centreline that the pack was made round, as an encoded polyline. */
   polyline: string;
   layers: MapLayer[];
   /** An estimate until the pack is complete. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { FieldDigests } from '@dustline/core/library/merge';
 import type { LegShapes, Plan } from '@dustline/core/planner/plan';
-import type { Swatch } from '@dustline/core/route/swatches';
+import type { Swatch } from '@dustline/core/schemas/swatch';
 import type { Landmark, LegMode, Route } from '@dustline/core/schemas/route';
 
 export interface Draft {

@@ -70,7 +70,7 @@ function flood(
 }
 
 /** The outline of some cells, with the gaps and the wilderness between them filled in. */
-function outlineOf(grid: Grid, cells: number[]): Area {
+function summaryOf(grid: Grid, cells: number[]): Area {
   const isNear = flood(grid, cells, REACH_CELLS);
   const isFarOutside = flood(grid, [0], Infinity, (cell) => !isNear(cell));
   const isOutside = flood(grid, cellsIn(grid, isFarOutside), REACH_CELLS);
@@ -165,7 +165,7 @@ export function coverageOfExtract(
   const isVerge = flood(grid, mapped, 1);
   const isInside =
     ownTerritory(borders, memberWayFinder(scratch, members), grid, mapped) ??
-    (box ? insideBox(grid, box) : outlineOf(grid, mapped));
+    (box ? insideBox(grid, box) : summaryOf(grid, mapped));
   return cellsIn(grid, (cell) => isVerge(cell) || isInside(cell));
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SWATCH_NAMES, SWATCHES, type Swatch } from '@dustline/core/route/swatches';
+import { SWATCH_NAMES, SWATCHES, type Swatch } from '@dustline/core/schemas/swatch';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { LivePosition } from '@dustline/core/api/positionBatch';
 import { presenceOf } from '@dustline/core/live/presence';
 import type { Membership } from '@dustline/core/schemas/scope';
-import { formatRiderState } from '@dustline/core/text/whereabouts';
+import { formatRiderState } from '@dustline/core/live/whereabouts';
 import { sizes } from '../../config/theme';
 import { useLocationStore } from '../../stores/locationStore';
 import { useRider } from '../../stores/sessionStore';

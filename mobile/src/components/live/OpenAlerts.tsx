@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { Scope } from '@dustline/core/schemas/scope';
-import { sosTitle } from '@dustline/core/text/sos';
-import { formatAge } from '@dustline/core/text/whereabouts';
+import { sosTitle } from '@dustline/core/live/sosWording';
+import { formatAge } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../hooks/useNow';
 import { showCase, useCasesIn } from '../../stores/sosStore';
 import { Banner } from '../kit/Banner';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { presenceOf } from '@dustline/core/live/presence';
-import { standingMessages } from '@dustline/core/live/quickMessages';
+import { currentMessages } from '@dustline/core/live/quickMessages';
 import { placedRiders } from '@dustline/core/live/roster';
 import { memberOf } from '@dustline/core/live/scopes';
-import { formatRiderState } from '@dustline/core/text/whereabouts';
+import { formatRiderState } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../hooks/useNow';
 import type { SceneMarker } from '../../platform/mapScene';
 import { useLiveStore } from '../../stores/liveStore';
@@ -58,7 +58,7 @@ export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarke
           },
         }),
       ),
-      ...standingMessages(messages).flatMap((message) =>
+      ...currentMessages(messages).flatMap((message) =>
         message.position && scopes.some(({ id }) => id === message.scopeId)
           ? messageMarker(message, message.position)
           : [],

@@ -2,7 +2,7 @@ import { centreOf } from '@dustline/core/geo/bounds';
 import { distanceM, toLatLon, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { simplifyLine } from '@dustline/core/geo/simplify';
 import { tileAt, TILE_POINTS } from '@dustline/core/map/mercator';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import { markerLayers, sizes } from '../../config/theme';
 import {
   CLOSEST_FIT_ZOOM,
@@ -51,8 +51,8 @@ export function limitMarks(marks: SceneLine[], view: MapViewport): SceneLine[] {
 
 /** Simplifies each line once, and a stroke together with its outline. */
 export function lineSimplifier(toleranceM: number): (line: SceneLine) => SceneLine {
-  const simplify = remembered((points: readonly LinePoint[]) => simplifyLine(points, toleranceM));
-  return remembered((line: SceneLine) => ({ ...line, points: simplify(line.points) }));
+  const simplify = memoize((points: readonly LinePoint[]) => simplifyLine(points, toleranceM));
+  return memoize((line: SceneLine) => ({ ...line, points: simplify(line.points) }));
 }
 
 /** About what a camera will show, before its map has said. */

@@ -1,6 +1,6 @@
 import { sliceLine } from '@dustline/core/geo/line';
 import { toLinePoint, type LinePoint } from '@dustline/core/geo/point';
-import { LINK_M, shortfallM } from '@dustline/core/planner/course';
+import { LINK_M, shortfallM } from '@dustline/core/planner/plannedLine';
 import type { Route } from '@dustline/core/schemas/route';
 import { colors, mapLines } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';

@@ -1,5 +1,5 @@
 import { toLatLon } from '@dustline/core/geo/point';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import type { Landmark, Route } from '@dustline/core/schemas/route';
 import { markerLayers, sizes } from '../../config/theme';
 import type { SceneMarker } from '../../platform/mapScene';
@@ -46,7 +46,7 @@ interface RouteScene {
 const NO_SCENE: RouteScene = { lines: [], markers: [] };
 
 // A route passes from its page to the home map and the cockpit, which share one scene.
-const scenesByThreshold = remembered<Route, Record<number, RouteScene | undefined>>(() => ({}));
+const scenesByThreshold = memoize<Route, Record<number, RouteScene | undefined>>(() => ({}));
 
 const sceneOf = (route: Route, steepThresholdPct: number): RouteScene =>
   (scenesByThreshold(route)[steepThresholdPct] ??= {

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { distanceM } from '@dustline/core/geo/point';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import { TILE_POINTS } from '@dustline/core/map/mercator';
 import {
   metresPerPointIn,
@@ -54,7 +54,7 @@ export function useSceneDetail(
     [toleranceM],
   );
   const inView = useMemo(
-    () => remembered(({ marks }: Marks) => limitMarks(marks, wideView)),
+    () => memoize(({ marks }: Marks) => limitMarks(marks, wideView)),
     [wideView],
   );
   return {

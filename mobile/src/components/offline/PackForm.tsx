@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { CORRIDOR_M } from '@dustline/core/routing/extract';
+import { PACK_CORRIDOR_M } from '@dustline/core/routing/extract';
 import { mapLayerSchema, type MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatBytes } from '@dustline/core/text/bytes';
@@ -25,7 +25,7 @@ interface PackFormProps {
 }
 
 export function PackForm({ route, heldLayers, onStarted }: PackFormProps): ReactElement {
-  const reach = formatDistance(CORRIDOR_M, useUnits());
+  const reach = formatDistance(PACK_CORRIDOR_M, useUnits());
   const [layers, setLayers] = useState(heldLayers ?? [useMapStore.getState().layer]);
   const estimate = useLoaded(route.id + route.updatedAt, () => estimatePack(route.geometry));
   const sizes = estimate.value?.bytes;

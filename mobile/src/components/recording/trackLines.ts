@@ -1,7 +1,7 @@
-import { lineOf } from '@dustline/core/gpx/import';
+import { lineOf } from '@dustline/core/geo/point';
 import { followsLoss } from '@dustline/core/recording/loss';
 import { trackSegments } from '@dustline/core/recording/track';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import type { TrackPoint } from '@dustline/core/schemas/trip';
 import { colors } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
@@ -14,7 +14,7 @@ interface Chunk {
   strokes: SceneLine[];
 }
 
-const frozenChunks = remembered<readonly TrackPoint[], Chunk[]>(() => []);
+const frozenChunks = memoize<readonly TrackPoint[], Chunk[]>(() => []);
 
 /** A track with its gaps left open, and dashed where it only bridges a loss of GPS. */
 export function trackLines(points: readonly TrackPoint[], id = 'track'): SceneLine[] {

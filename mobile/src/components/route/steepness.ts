@@ -1,6 +1,6 @@
 import { cumulativeM } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import { steepStretches, type SteepStretch } from '@dustline/core/route/grade';
 
 interface Steepness {
@@ -9,7 +9,7 @@ interface Steepness {
 }
 
 /** A line is measured once for its chart and its maps. */
-export const steepnessOf = remembered((line: readonly LinePoint[]): Steepness => {
+export const steepnessOf = memoize((line: readonly LinePoint[]): Steepness => {
   const distances = cumulativeM(line);
   const found: Record<number, SteepStretch[] | undefined> = {};
   return {

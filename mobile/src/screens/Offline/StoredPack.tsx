@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { thumbnailOf } from '@dustline/core/library/outline';
+import { thumbnailOf } from '@dustline/core/library/summary';
 import { Badge } from '../../components/kit/Badge';
 import { PackBadge } from '../../components/offline/PackBadge';
 import { PackCard } from '../../components/offline/PackCard';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
-import { packSpine } from '../../services/offline/packList.service';
+import { packCentreline } from '../../services/offline/packList.service';
 import { useLibraryStore } from '../../stores/libraryStore';
 import type { Pack } from '../../stores/packStore';
 import { useRidersStore } from '../../stores/ridersStore';
@@ -22,7 +22,7 @@ function useHasRoute(routeId: string): boolean {
 
 export function StoredPack({ pack }: { pack: Pack }): ReactElement {
   const { id, name, color } = pack.route;
-  const thumbnail = useMemo(() => thumbnailOf(packSpine(pack)), [pack]);
+  const thumbnail = useMemo(() => thumbnailOf(packCentreline(pack)), [pack]);
   const hasRoute = useHasRoute(id);
   const badges = (
     <>

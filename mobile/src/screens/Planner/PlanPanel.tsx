@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { hasLength, type Course } from '@dustline/core/planner/course';
+import { hasLength, type PlannedLine } from '@dustline/core/planner/plannedLine';
 import { surfaceReport } from '@dustline/core/route/guide';
 import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
@@ -17,7 +17,7 @@ import { planSummary, planWarning } from './planSummary';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 
 interface PlanPanelProps {
-  course: Course;
+  course: PlannedLine;
   settling: boolean;
   onSave: () => void;
 }

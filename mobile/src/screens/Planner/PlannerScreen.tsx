@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { toLinePoint, type LatLon } from '@dustline/core/geo/point';
-import { courseOf } from '@dustline/core/planner/course';
+import { plannedLineOf } from '@dustline/core/planner/plannedLine';
 import { addBend, insertStop, type PassedPoint } from '@dustline/core/planner/edits';
 import { legsOf } from '@dustline/core/planner/plan';
 import { RoundButton } from '../../components/kit/RoundButton';
@@ -46,7 +46,7 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
   const [selection, select] = useState<Selection>();
 
   const legs = useMemo(() => legsOf(plan, shapes), [plan, shapes]);
-  const course = useMemo(() => courseOf(plan, shapes), [plan, shapes]);
+  const course = useMemo(() => plannedLineOf(plan, shapes), [plan, shapes]);
   const lines = useMemo(
     () => draftLines({ ...course, color }, gradeThresholdPct),
     [course, color, gradeThresholdPct],

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { distanceM } from '@dustline/core/geo/point';
-import type { Course } from '@dustline/core/planner/course';
+import type { PlannedLine } from '@dustline/core/planner/plannedLine';
 import { reverseStops } from '@dustline/core/planner/edits';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
@@ -23,7 +23,7 @@ import { useRider } from '../../stores/sessionStore';
 import { PROFILES } from './choices';
 
 interface RouteOptionsSheetProps {
-  course: Course;
+  course: PlannedLine;
   onClose: () => void;
 }
 

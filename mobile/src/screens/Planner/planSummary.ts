@@ -1,4 +1,4 @@
-import { hasLength, shortfallM, type Course } from '@dustline/core/planner/course';
+import { hasLength, shortfallM, type PlannedLine } from '@dustline/core/planner/plannedLine';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance, formatDuration } from '@dustline/core/text/units';
 import { NO_LENGTH_MESSAGE } from '../../services/planner/planner.service';
@@ -8,7 +8,7 @@ import { LEG_MODES, PROFILES } from './choices';
 const NEAR_ENOUGH_M = 200;
 
 /** How the legs really run, such as "Road + Hard", since each may differ from the route. */
-function legKinds({ waypoints, profile: routeProfile }: Course): string {
+function legKinds({ waypoints, profile: routeProfile }: PlannedLine): string {
   const labels = waypoints.slice(1).map(({ exact, legMode, profile = routeProfile }) => {
     const kind = legMode === 'smart' ? profile : legMode;
     return exact
@@ -18,7 +18,7 @@ function legKinds({ waypoints, profile: routeProfile }: Course): string {
   return [...new Set(labels)].join(' + ');
 }
 
-export function planSummary(course: Course, durationS: number): string {
+export function planSummary(course: PlannedLine, durationS: number): string {
   const cautions = course.guide?.cautions ?? [];
   const otherCount = cautions.filter(({ kind }) => kind !== 'toll').length;
   return [
@@ -31,7 +31,7 @@ export function planSummary(course: Course, durationS: number): string {
     .join(' · ');
 }
 
-export function planWarning(course: Course, units: Units): string | undefined {
+export function planWarning(course: PlannedLine, units: Units): string | undefined {
   if (!hasLength(course)) return NO_LENGTH_MESSAGE;
   const shortfalls = course.waypoints.map((waypoint) => shortfallM(waypoint, course.geometry));
   const worstM = Math.max(...shortfalls);

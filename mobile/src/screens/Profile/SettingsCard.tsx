@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { parseOrRefuse } from '@dustline/core/api/errors';
-import { SWATCH_NAMES } from '@dustline/core/route/swatches';
+import { SWATCH_NAMES } from '@dustline/core/schemas/swatch';
 import { GRADE_THRESHOLD_PCT, type Profile } from '@dustline/core/schemas/user';
 import { tankRangeTextSchema } from '@dustline/core/text/tankRange';
 import { distanceMeasure, formatDistance } from '@dustline/core/text/units';

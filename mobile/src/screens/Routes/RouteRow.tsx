@@ -10,7 +10,7 @@ import { ListRow } from '../../components/kit/ListRow';
 import { RoutePackBadge } from '../../components/offline/PackBadge';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors, radius, sizes, space } from '../../config/theme';
-import type { RouteSummary } from '../../stores/libraryStore';
+import type { ListedRoute } from '../../stores/libraryStore';
 import { useUnits } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';
 import { deleteWithUndo } from './routeActions';
@@ -21,7 +21,7 @@ const renderDelete = (): ReactElement => (
   </View>
 );
 
-export const RouteRow = memo(function RouteRow({ route }: { route: RouteSummary }): ReactElement {
+export const RouteRow = memo(function RouteRow({ route }: { route: ListedRoute }): ReactElement {
   const navigation = useNavigation();
   const units = useUnits();
   const swiping = useRef(false);

@@ -15,12 +15,12 @@ import { timeMeasure } from '../../components/recording/timeMeasure';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors } from '../../config/theme';
 import { startRecording } from '../../services/recording/recording.service';
-import { useLibraryStore, type TripSummary } from '../../stores/libraryStore';
+import { useLibraryStore, type ListedTrip } from '../../stores/libraryStore';
 import { useRecordingStore } from '../../stores/recordingStore';
 import { useUnits } from '../../stores/sessionStore';
 import { showFailure } from '../../utils/errors';
 
-function TripRow({ trip }: { trip: TripSummary }): ReactElement {
+function TripRow({ trip }: { trip: ListedTrip }): ReactElement {
   const navigation = useNavigation();
   const distance = formatDistance(trip.distanceM, useUnits());
   return (
@@ -35,7 +35,7 @@ function TripRow({ trip }: { trip: TripSummary }): ReactElement {
   );
 }
 
-function Totals({ trips }: { trips: TripSummary[] }): ReactElement {
+function Totals({ trips }: { trips: ListedTrip[] }): ReactElement {
   const units = useUnits();
   const total = (figure: 'distanceM' | 'movingTimeS'): number =>
     trips.reduce((sum, trip) => sum + trip[figure], 0);

@@ -1,13 +1,13 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
-import { courseOf, planOf } from '@dustline/core/planner/course';
+import { plannedLineOf, planOf } from '@dustline/core/planner/plannedLine';
 import { legsOf } from '@dustline/core/planner/plan';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import { correctHeights } from '@dustline/core/route/heights';
 import { heightsDue, withoutAddedPoints } from '@dustline/core/route/ownHeights';
 import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
-import { useLibraryStore, type RouteSummary } from '../../stores/libraryStore';
+import { useLibraryStore, type ListedRoute } from '../../stores/libraryStore';
 import { useNetworkStore } from '../../stores/networkStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { api } from '../api.service';
@@ -27,7 +27,7 @@ export async function fillDrawnLegs(route: Route): Promise<void> {
     shapes[leg.key] = shape;
     found ||= shape.geometry.length > 2 && shape.geometry[1][2] !== undefined;
   }
-  if (found) await saveEnrichedRoute({ ...route, ...courseOf(plan, shapes) });
+  if (found) await saveEnrichedRoute({ ...route, ...plannedLineOf(plan, shapes) });
 }
 
 export async function matchedToMap(
@@ -42,12 +42,12 @@ export async function matchedToMap(
 export const withCleanHeights = (route: Route): Route =>
   heightsDue(route) === 'cleaning' ? correctHeights(route) : route;
 
-const waiting = remembered((routes: RouteSummary[]) => ({
+const waiting = memoize((routes: ListedRoute[]) => ({
   uncleaned: routes.filter((route) => (route.heightsDue ?? 'cleaning') === 'cleaning'),
   unmatched: routes.filter((route) => !route.hasGuide || route.heightsDue === 'map'),
 }));
 const retryAt = new Map<string, number>();
-const versionOf = (route: RouteSummary): string => route.id + route.updatedAt + route.heightsDue;
+const versionOf = (route: ListedRoute): string => route.id + route.updatedAt + route.heightsDue;
 let matching = false;
 
 /** Gives imported and recorded lines their turns, surfaces and true heights, one at a time. */
@@ -56,7 +56,7 @@ export const enrichmentFeature: Feature = {
   async tick(now) {
     if (matching) return;
     const { uncleaned, unmatched } = waiting(useLibraryStore.getState().routes);
-    const isDue = (route: RouteSummary): boolean => (retryAt.get(versionOf(route)) ?? 0) <= now;
+    const isDue = (route: ListedRoute): boolean => (retryAt.get(versionOf(route)) ?? 0) <= now;
     const canAsk = useNetworkStore.getState().online && !useSessionStore.getState().expired;
     const toClean = uncleaned.find(isDue);
     const due = toClean ?? (canAsk ? unmatched.find(isDue) : undefined);

@@ -3,7 +3,7 @@ import { gpxFileName, routeToGpx, tripToGpx } from '@dustline/core/gpx/export';
 import { importGpx, type GpxImport, type UnsavedRoute } from '@dustline/core/gpx/import';
 import { checkGpxLimit } from '@dustline/core/gpx/limits';
 import { thinRoute, thinTrip } from '@dustline/core/gpx/thin';
-import { tripAsRoute } from '@dustline/core/recording/track';
+import { tripAsRoute } from '@dustline/core/gpx/tripRoute';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Trip } from '@dustline/core/schemas/trip';
 import { phone } from '../../platform/phone';

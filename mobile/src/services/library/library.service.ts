@@ -1,10 +1,10 @@
 import { digestFields, mergeEdits, type FieldDigests } from '@dustline/core/library/merge';
-import { kindOf } from '@dustline/core/library/outline';
-import { afterEdit, afterEnrichment, keptCopy } from '@dustline/core/library/versions';
+
+import { afterEdit, afterMatching, keptCopy } from '@dustline/core/library/versions';
 import type { ItemKind, LibraryItem } from '@dustline/core/schemas/library';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Trip } from '@dustline/core/schemas/trip';
-import { useLibraryStore, type RouteSummary, type TripSummary } from '../../stores/libraryStore';
+import { useLibraryStore, type ListedRoute, type ListedTrip } from '../../stores/libraryStore';
 import { useMapStore } from '../../stores/mapStore';
 import { currentRider } from '../../stores/sessionStore';
 import { newId } from '../../utils/ids';
@@ -22,7 +22,7 @@ function shelf(): Shelf {
 }
 
 /** Untouched summaries stay the same objects, so that their rows are not drawn again. */
-function relist<Summary extends RouteSummary | TripSummary>(
+function relist<Summary extends ListedRoute | ListedTrip>(
   kind: ItemKind,
   listed: Summary[],
   allChanges: ShelfChange[],
@@ -68,8 +68,8 @@ const storedUpdatedAt = (id: string): string | undefined =>
 async function saving(item: LibraryItem, read: ReadItem): Promise<ShelfChange> {
   const { version: earlier, base: unsyncedBase } = shelf().entries.get(item.id) ?? {};
   const isEdit = !earlier || storedUpdatedAt(item.id) !== item.updatedAt;
-  const lineage = isEdit ? afterEdit(earlier, newId()) : afterEnrichment(earlier);
-  const version = { id: item.id, kind: kindOf(item), ...lineage, contentId: newId() };
+  const lineage = isEdit ? afterEdit(earlier, newId()) : afterMatching(earlier);
+  const version = { id: item.id, kind: item.kind, ...lineage, contentId: newId() };
   const before = isEdit && !unsyncedBase ? await read(item.id) : undefined;
   const base = before
     ? { edit: earlier?.edits.at(-1), fields: digestFields(before) }

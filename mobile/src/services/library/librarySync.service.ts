@@ -11,7 +11,7 @@ import {
   keptCopy,
 } from '@dustline/core/library/versions';
 import {
-  REMEMBERED_EDITS,
+  MAX_EDIT_MARKS,
   type LibraryItem,
   type SentVersion,
   type Version,
@@ -97,7 +97,7 @@ export function createLibrarySync(
       if (standing === 'same' && mine.version.contentId === theirs.contentId) {
         return mine.synced ? [] : [{ version: theirs, outline: mine.outline, synced: true }];
       }
-      const mayHaveForgotten = mine.synced && theirs.edits.length === REMEMBERED_EDITS;
+      const mayHaveForgotten = mine.synced && theirs.edits.length === MAX_EDIT_MARKS;
       if (standing !== 'rival' || mayHaveForgotten) return [adopted];
       if (item && !mine.version.contentId) {
         const deletion = { ...mine.version, ...afterEdit(theirs, newId()) };

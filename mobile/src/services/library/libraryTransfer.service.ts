@@ -34,7 +34,7 @@ type Download = (version: SentVersion, signal: AbortSignal) => Promise<LibraryIt
 /** A download that was cut off carries on from the pieces that it had. */
 export function createDownload(): Download {
   const unfinished = new Map<string, string[]>();
-  return async ({ id, contentId, pieceCount }, signal) => {
+  return async ({ id, kind, contentId, pieceCount }, signal) => {
     if (!contentId) return undefined;
     const pieces = unfinished.get(contentId) ?? [];
     unfinished.delete(contentId);
@@ -49,6 +49,6 @@ export function createDownload(): Download {
       unfinished.set(contentId, pieces);
       throw error;
     }
-    return fromPieces(pieces);
+    return fromPieces(pieces, kind);
   };
 }

@@ -1,5 +1,6 @@
 import type { FieldDigests } from '@dustline/core/library/merge';
-import { outlineOf, type RouteOutline, type TripOutline } from '@dustline/core/library/outline';
+import { summaryOf } from '@dustline/core/library/kinds';
+import type { RouteSummary, TripSummary } from '@dustline/core/library/summary';
 import type { LibraryItem, Version } from '@dustline/core/schemas/library';
 import { phone } from '../../platform/phone';
 import type { SyncStatus } from '../../stores/libraryStore';
@@ -11,7 +12,7 @@ const LOG_LINES_BEFORE_TIDYING = 100;
 export interface ShelfEntry extends SyncStatus {
   version: Version;
   /** Absent once deleted. The entry stays, so that a later save is known to follow the deletion. */
-  outline?: RouteOutline | TripOutline;
+  outline?: RouteSummary | TripSummary;
   /** The item as it was before this phone's unsynced edits, for merging them with another's. */
   base?: { edit?: string; fields: FieldDigests };
 }
@@ -72,14 +73,15 @@ export function createShelf(
     });
 
   const read: ReadItem = async (id) => {
-    const contentId = entries.get(id)?.version.contentId;
-    return contentId ? content(contentId).load() : undefined;
+    const { contentId, kind } = entries.get(id)?.version ?? {};
+    const item = contentId ? await content(contentId).load() : undefined;
+    return item && ({ ...item, kind } as LibraryItem);
   };
 
   async function keep(changes: ShelfChange[]): Promise<void> {
     const replaced = changes.flatMap(({ version }) => entries.get(version.id) ?? []);
     const added = changes.map(({ item, ...entry }) =>
-      item ? { ...entry, outline: outlineOf(item) } : entry,
+      item ? { ...entry, outline: summaryOf(item) } : entry,
     );
     try {
       for (const { item, version } of changes) {

@@ -10,7 +10,7 @@ import {
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { extendTrail, MOVING_KMH, type Trail } from '@dustline/core/live/trail';
-import { remembered } from '@dustline/core/remembered';
+import { memoize } from '@dustline/core/memoize';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
 import { SECOND_MS } from '@dustline/core/time';
@@ -31,7 +31,7 @@ const NEAR_M = 2 * ONCOMING_RANGE_M;
 const ROADS_PATIENCE_MS = 2 * SECOND_MS;
 
 const trails = new Map<string, Trail>();
-const indexOfRoute = remembered((route: Route) => new LineIndex(route.geometry));
+const indexOfRoute = memoize((route: Route) => new LineIndex(route.geometry));
 const unjudged = new Map<string, LivePosition>();
 let nearbyRoads: NearbyRoads | undefined;
 let lacksRoadsSince: number | undefined;

@@ -7,7 +7,7 @@ import {
   type QuickKind,
   type QuickMessage,
 } from '@dustline/core/schemas/quickMessage';
-import { formatAge, formatWayTo } from '@dustline/core/text/whereabouts';
+import { formatAge, formatWayTo } from '@dustline/core/live/whereabouts';
 import { SECOND_MS } from '@dustline/core/time';
 import { raiseAlert } from '../../stores/alertStore';
 import { useLiveStore } from '../../stores/liveStore';

@@ -1,7 +1,7 @@
 import { listNames } from '@dustline/core/live/scopes';
 import { deliveryOf, hasLostHold, isOpen, type SosCase } from '@dustline/core/live/sos';
-import { SOS_DISCLAIMER, SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
-import { formatWayTo } from '@dustline/core/text/whereabouts';
+import { SOS_DISCLAIMER, SOS_REASONS, sosTitle } from '@dustline/core/live/sosWording';
+import { formatWayTo } from '@dustline/core/live/whereabouts';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import { phone } from '../../platform/phone';
 import { clearAlert, raiseAlert } from '../../stores/alertStore';

@@ -1,6 +1,6 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { encodeLine } from '@dustline/core/geo/polyline';
-import { spineOf } from '@dustline/core/offline/spine';
+import { centrelineOf } from '@dustline/core/offline/centreline';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import { phone } from '../../platform/phone';
@@ -96,7 +96,7 @@ export async function startPack(route: Route, layers: MapLayer[], bytes: number)
   const pack: Pack = {
     id: newId(),
     route: labelOf(route),
-    polyline: encodeLine(spineOf(route.geometry)),
+    polyline: encodeLine(centrelineOf(route.geometry)),
     layers,
     bytes,
     complete: false,

@@ -3,7 +3,7 @@ import { routingApi } from '@dustline/core/api/routing';
 import { covers } from '@dustline/core/geo/coverage';
 import { toLatLon, type LinePoint } from '@dustline/core/geo/point';
 import { packTiles, type TileKey } from '@dustline/core/offline/packTiles';
-import { spineOf } from '@dustline/core/offline/spine';
+import { centrelineOf } from '@dustline/core/offline/centreline';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import { api } from '../api.service';
 import { refreshRegion } from '../map.service';
@@ -30,10 +30,10 @@ async function estimateTiles(keys: TileKey[], version: string): Promise<number> 
 }
 
 export async function estimatePack(line: readonly LinePoint[]): Promise<PackEstimate> {
-  const spine = spineOf(line);
+  const centreline = centrelineOf(line);
   await requireServer();
   const { version, coverage } = await refreshRegion();
-  const mapped = spine.filter((point) => covers(coverage, toLatLon(point)));
+  const mapped = centreline.filter((point) => covers(coverage, toLatLon(point)));
   if (mapped.length === 0) {
     throw new Refusal(
       'outside_region',
@@ -41,15 +41,15 @@ export async function estimatePack(line: readonly LinePoint[]): Promise<PackEsti
     );
   }
   const weigh = (layer: MapLayer): Promise<number> =>
-    estimateTiles(packTiles(spine, [layer]), version);
+    estimateTiles(packTiles(centreline, [layer]), version);
   const [graph, street, topo, satellite] = await Promise.all([
-    api(routingApi.graphSize, { body: { geometry: spine } }),
+    api(routingApi.graphSize, { body: { geometry: centreline } }),
     weigh('street'),
     weigh('topo'),
     weigh('satellite'),
   ]);
   return {
     bytes: { roads: graph.bytes, street, topo, satellite },
-    leavesMap: mapped.length < spine.length,
+    leavesMap: mapped.length < centreline.length,
   };
 }

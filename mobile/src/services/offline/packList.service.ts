@@ -10,17 +10,17 @@ const storedPacks = (riderId?: string): Stored<Pack[]> =>
   storedDocument(riderPath('packs/list', riderId));
 
 const inTurn = createSerialQueue();
-const spines = new WeakMap<Pack, LinePoint[]>();
+const centrelines = new WeakMap<Pack, LinePoint[]>();
 
 export const packFolder = ({ id }: Pack): string => riderPath(`packs/${id}`);
 
-export function packSpine(pack: Pack): LinePoint[] {
-  const spine = spines.get(pack) ?? decodeLine(pack.polyline);
-  spines.set(pack, spine);
-  return spine;
+export function packCentreline(pack: Pack): LinePoint[] {
+  const centreline = centrelines.get(pack) ?? decodeLine(pack.polyline);
+  centrelines.set(pack, centreline);
+  return centreline;
 }
 
-export const tilesOf = (pack: Pack): TileKey[] => packTiles(packSpine(pack), pack.layers);
+export const tilesOf = (pack: Pack): TileKey[] => packTiles(packCentreline(pack), pack.layers);
 
 export const openPackList = (): Promise<void> =>
   inTurn(async () => usePackStore.setState({ packs: (await storedPacks().load()) ?? [] }));

@@ -7,7 +7,7 @@ import { usePackStore, type Pack } from '../../stores/packStore';
 import { api } from '../api.service';
 import type { PoiArea } from '../places/poiCache.service';
 import { storedDocument, type Stored } from '../storage.service';
-import { packFolder, packSpine } from './packList.service';
+import { packFolder, packCentreline } from './packList.service';
 
 const storedAreas = (pack: Pack, kind: PoiKind): Stored<PoiArea[]> =>
   storedDocument(`${packFolder(pack)}/${kind}`);
@@ -17,7 +17,7 @@ export async function downloadPlaces(
   regionVersion: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const polylines = corridorPieces(packSpine(pack)).map(encodeLine);
+  const polylines = corridorPieces(packCentreline(pack)).map(encodeLine);
   for (const kind of poiKindSchema.options) {
     const areas: PoiArea[] = [];
     for (const polyline of polylines) {

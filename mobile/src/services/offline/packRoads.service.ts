@@ -2,14 +2,14 @@ import { strToU8 } from 'fflate';
 import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
 import type { LatLon } from '@dustline/core/geo/point';
-import { packReaches } from '@dustline/core/offline/spine';
+import { packReaches } from '@dustline/core/offline/centreline';
 import { readGraph, type Graph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import { phone } from '../../platform/phone';
 import { usePackStore, type Pack } from '../../stores/packStore';
 import { api } from '../api.service';
 import { writeWhole } from './disk.service';
-import { changePack, packFolder, packSpine } from './packList.service';
+import { changePack, packFolder, packCentreline } from './packList.service';
 
 interface Roads {
   graph: Graph;
@@ -27,7 +27,7 @@ export function closeRoads(): void {
 }
 
 export async function downloadRoads(pack: Pack, signal: AbortSignal): Promise<void> {
-  const body = { geometry: packSpine(pack) };
+  const body = { geometry: packCentreline(pack) };
   const { graph } = await api(routingApi.graph, { body }, { signal });
   await writeWhole(graphPath(pack), strToU8(atob(graph), true));
 }
@@ -55,7 +55,7 @@ export const packsReaching = (points: LatLon[]): Pack[] =>
   usePackStore
     .getState()
     .packs.filter(
-      (pack) => pack.regionVersion && points.every((at) => packReaches(packSpine(pack), at)),
+      (pack) => pack.regionVersion && points.every((at) => packReaches(packCentreline(pack), at)),
     );
 
 export async function openRoads(pack: Pack): Promise<Roads | undefined> {

@@ -1,12 +1,12 @@
 import { successorOf } from '@dustline/core/live/sharedRoutes';
-import { hasSpine } from '@dustline/core/offline/spine';
+import { hasCentreline } from '@dustline/core/offline/centreline';
 import type { Route } from '@dustline/core/schemas/route';
 import { useLibraryStore } from '../../stores/libraryStore';
 import { usePackStore, type Pack } from '../../stores/packStore';
 import { useRidersStore } from '../../stores/ridersStore';
 import { loadRoute } from '../library/library.service';
 import { readKeptRoute } from '../live/sharedRoutes.service';
-import { changePack, packSpine } from './packList.service';
+import { changePack, packCentreline } from './packList.service';
 
 export const labelOf = ({ id, name, color, updatedAt }: Route): Pack['route'] => ({
   id,
@@ -37,7 +37,7 @@ async function laterRoute({ id, updatedAt }: Pack['route']): Promise<Route | und
 async function routeNews(pack: Pack): Promise<Partial<Pack> | undefined> {
   const route = await laterRoute(pack.route);
   if (!route) return undefined;
-  const routeChanged = !hasSpine(route.geometry, packSpine(pack));
+  const routeChanged = !hasCentreline(route.geometry, packCentreline(pack));
   return { route: labelOf(route), routeChanged };
 }
 

@@ -13,7 +13,7 @@ import {
   type RoutePois,
 } from '@dustline/core/route/corridor';
 import {
-  CORRIDOR_M,
+  POI_CORRIDOR_M,
   NEARBY_M,
   type Place,
   type Poi,
@@ -97,7 +97,7 @@ function corridorTest(areas: PoiArea[]): (point: LatLon) => boolean {
   const reaches = areas.map(({ polyline, radiusM }) => {
     const line = decodeLine(polyline);
     // An index needs a segment, and the area round a point has none.
-    return { index: new LineIndex([line[0], ...line]), slackM: radiusM - CORRIDOR_M };
+    return { index: new LineIndex([line[0], ...line]), slackM: radiusM - POI_CORRIDOR_M };
   });
   return (point) => reaches.some(({ index, slackM }) => index.near(point, slackM).length > 0);
 }

@@ -1,14 +1,14 @@
 import { routingApi, type TurnOff, type TurnOffQuestion } from '@dustline/core/api/routing';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
-import { packReaches } from '@dustline/core/offline/spine';
+import { packReaches } from '@dustline/core/offline/centreline';
 import type { RoutePoi } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
 import type { PoiKind } from '@dustline/core/schemas/place';
 import { useMapStore } from '../../stores/mapStore';
 import { usePackStore } from '../../stores/packStore';
 import { api } from '../api.service';
-import { packSpine } from '../offline/packList.service';
+import { packCentreline } from '../offline/packList.service';
 import { routeInPacks } from '../offline/packRoads.service';
 import { requireServer } from '../offline/reach.service';
 import { turnOffCache, type TurnOffAnswer } from './poiCache.service';
@@ -23,7 +23,7 @@ async function turnOffsInPacks(question: TurnOffQuestion): Promise<(TurnOff[] | 
   const polyline = decodeLine(question.polyline);
   const reaches = usePackStore.getState().packs.map((pack) => ({
     pack,
-    reached: question.places.filter((place) => packReaches(packSpine(pack), place)),
+    reached: question.places.filter((place) => packReaches(packCentreline(pack), place)),
   }));
   const found = new Map<object, TurnOff[]>();
   for (const { pack, reached } of reaches.sort((a, b) => b.reached.length - a.reached.length)) {

@@ -1,6 +1,6 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { digestFields } from '@dustline/core/library/merge';
-import { courseOf, hasLength, planOf } from '@dustline/core/planner/course';
+import { plannedLineOf, hasLength, planOf } from '@dustline/core/planner/plannedLine';
 import {
   insertAlong,
   newStop,
@@ -116,7 +116,8 @@ export function draftAsRoute(name: string): Route {
   const rider = currentRider();
   const now = new Date().toISOString();
   return {
-    ...courseOf(plan, shapes),
+    ...plannedLineOf(plan, shapes),
+    kind: 'route',
     id: editing?.id ?? newId(),
     ownerId: rider.id,
     name,

@@ -14,7 +14,7 @@ import {
   type RecorderEvent,
   type RecorderState,
 } from '@dustline/core/recording/recorder';
-import { LONGEST_BRIDGE_MS } from '@dustline/core/recording/screen';
+import { LONGEST_BRIDGE_MS } from '@dustline/core/recording/outliers';
 import { MAX_TRIP_POINTS, type Trip } from '@dustline/core/schemas/trip';
 import { SECOND_MS } from '@dustline/core/time';
 import { phone } from '../../platform/phone';

@@ -3,7 +3,7 @@ import {
   NOT_STARTED,
   trackProgress,
   withoutPosition,
-  type Progress,
+  type RiderProgress,
 } from '@dustline/core/crew/progress';
 import { holdPosition, type HeldPosition } from '@dustline/core/live/heldPosition';
 import { PassFinder } from '@dustline/core/navigation/passes';
@@ -63,7 +63,7 @@ function follow(event: RideEvent): Whereabouts {
   const known = progressByRoute[routeId] ?? {};
   const finder = finders.get(routeId);
   if (!finder) return { positions, progress: known };
-  const progress: Record<string, Progress> = {};
+  const progress: Record<string, RiderProgress> = {};
   for (const { userId } of event.members) {
     const before = known[userId] ?? NOT_STARTED;
     const position = positions[userId];

@@ -2,7 +2,7 @@ import { scopesApi } from '@dustline/core/api/scopes';
 import type { ServerMessage } from '@dustline/core/api/socket';
 import {
   isOnDuty,
-  scopeNews,
+  scopeNotices,
   withMember,
   withoutScope,
   type Scopes,
@@ -39,7 +39,7 @@ function change(apply: Change): void {
     replacedRoutes: withReplacedRoutes(before, scopes, replacedRoutes),
   });
   for (const scope of Object.values(before)) {
-    const news = scopeNews(scope, scopes[scope.id], currentRider().id);
+    const news = scopeNotices(scope, scopes[scope.id], currentRider().id);
     if (news.length > 0) tellNews({ id: scope.id, title: scope.name, body: news.join(' ') });
   }
   // From their first group or event on, an SOS may have to reach the rider in a pocket.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SosPlace } from '@dustline/core/live/sos';
-import { formatAge, formatCoordinates } from '@dustline/core/text/whereabouts';
+import { formatAge, formatHemispheres } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../../hooks/useNow';
 import { phone } from '../../../platform/phone';
 import { AppText } from '../../kit/AppText';
@@ -26,7 +26,7 @@ export function CoordinatesCard({ name, place }: CoordinatesCardProps): ReactEle
       </Card>
     );
   }
-  const [lat, lon] = formatCoordinates(place);
+  const [lat, lon] = formatHemispheres(place);
   const age = `Position taken ${formatAge(now - place.t)}`;
   const share = (): void => {
     const link = `geo:${place.lat.toFixed(5)},${place.lon.toFixed(5)}`;

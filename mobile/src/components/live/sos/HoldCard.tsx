@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SOS_HOLD_MS } from '@dustline/core/live/sos';
-import { SOS_DISCLAIMER } from '@dustline/core/text/sos';
+import { SOS_DISCLAIMER } from '@dustline/core/live/sosWording';
 import { SECOND_MS } from '@dustline/core/time';
 import { colors, sizes, space, surfaces } from '../../../config/theme';
 import { useSosPromptStore } from '../../../stores/sosStore';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { isActive, listNames, memberOf } from '@dustline/core/live/scopes';
+import { isCrew, isActive, listNames, memberOf } from '@dustline/core/live/scopes';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { SosAlert } from '@dustline/core/schemas/sos';
-import { SOS_REASONS, sosTitle } from '@dustline/core/text/sos';
-import { formatAge, formatWayTo } from '@dustline/core/text/whereabouts';
+import { SOS_REASONS, sosTitle } from '@dustline/core/live/sosWording';
+import { formatAge, formatWayTo } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../../hooks/useNow';
 import { rideToSos } from '../../../services/live/rescue.service';
 import {
@@ -44,7 +44,7 @@ function useLedScopes({ senderId, scopeId }: SosAlert, riderId: string): string 
         memberOf(scope, senderId) &&
         (scope.type === 'group'
           ? scope.ownerId === riderId
-          : memberOf(scope, riderId)?.role !== 'member'),
+          : isCrew(memberOf(scope, riderId)?.role)),
     );
     return listNames(led.map(({ name }) => name)) || 'your riders';
   });

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SOS_DISCLAIMER } from '@dustline/core/text/sos';
+import { SOS_DISCLAIMER } from '@dustline/core/live/sosWording';
 import { colors, space } from '../../../config/theme';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useOpenOverlay, useOverlayStore } from '../../../hooks/useOverlays';

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { communityApi, type NearbyRider } from '@dustline/core/api/community';
 import { distanceMeasure } from '@dustline/core/text/units';
-import { formatAge } from '@dustline/core/text/whereabouts';
+import { formatAge } from '@dustline/core/live/whereabouts';
 import { SECOND_MS } from '@dustline/core/time';
 import { Avatar } from '../../../components/kit/Avatar';
 import { Badge } from '../../../components/kit/Badge';

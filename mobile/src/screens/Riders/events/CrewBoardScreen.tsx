@@ -4,10 +4,10 @@ import {
   isStillOut,
   LONG_STOP_MS,
   needsAttention,
-  STANDINGS,
-  type Standing,
+  CREW_STATUSES,
+  type CrewStatus,
 } from '@dustline/core/crew/board';
-import { memberOf } from '@dustline/core/live/scopes';
+import { isCrew, memberOf } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
@@ -32,7 +32,7 @@ import { EntryRow } from './boardRows';
 import { askToEnd } from './EndEventDialog';
 import { useCrewBoard } from './useCrewBoard';
 
-const titlesIn = (units: Units): Record<Standing, string> => ({
+const titlesIn = (units: Units): Record<CrewStatus, string> => ({
   silent: 'Silent',
   'needs-help': 'Asked for help',
   'off-route': 'Off route',
@@ -84,12 +84,12 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
           ? `Gaps are measured along the route from ${sweeper.userId === riderId ? 'you' : sweeper.displayName}.`
           : 'No sweeper is on the route, so nobody counts as behind.'}
       </AppText>
-      {STANDINGS.map((standing) => {
-        const listed = entries.filter((entry) => entry.standing === standing);
-        const title = titlesIn(units)[standing];
+      {CREW_STATUSES.map((status) => {
+        const listed = entries.filter((entry) => entry.status === status);
+        const title = titlesIn(units)[status];
         return (
           listed.length > 0 && (
-            <Section key={standing} title={`${title} · ${listed.length}`}>
+            <Section key={status} title={`${title} · ${listed.length}`}>
               <Card role="group" aria-label={title}>
                 <FoldedList>
                   {listed.map((entry) => (
@@ -126,5 +126,5 @@ export function CrewBoardScreen({ route: { params } }: ScreenProps<'CrewBoard'>)
   const gone = (why: string): ReactElement => <GoneScreen title="Crew board" why={why} />;
   if (event?.type !== 'event') return gone('You are no longer in this event');
   if (event.state !== 'live') return gone('This event has ended');
-  return role === 'member' ? gone('You are no longer a sweeper') : <CrewBoard event={event} />;
+  return isCrew(role) ? <CrewBoard event={event} /> : gone('You are no longer a sweeper');
 }

@@ -26,8 +26,8 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
   const { entries, alerts, now } = useCrewBoard(event);
   const others = entries.filter(({ member }) => member.role !== 'organizer');
   const out = others.filter(isStillOut);
-  const unseen = others.flatMap(({ standing, member }) =>
-    standing === 'unseen' ? member.displayName : [],
+  const unseen = others.flatMap(({ status, member }) =>
+    status === 'unseen' ? member.displayName : [],
   );
   // However many are out, the dialog's buttons stay in view.
   const maxHeight = useWindowDimensions().height * 0.4;

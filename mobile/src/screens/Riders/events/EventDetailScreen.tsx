@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { Refusal } from '@dustline/core/api/errors';
 import { eventsApi } from '@dustline/core/api/events';
-import { memberOf } from '@dustline/core/live/scopes';
+import { isCrew, memberOf } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
-import { formatCoordinates } from '@dustline/core/text/whereabouts';
+import { formatHemispheres } from '@dustline/core/live/whereabouts';
 import { Banner } from '../../../components/kit/Banner';
 import { Card, Column, Row } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
@@ -81,7 +81,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
       {role && <SharingSwitch scope={event} />}
       {role && <PutAwayAlerts scope={event} />}
       {role && <SosReachNotice scope={event} />}
-      {role && role !== 'member' && state === 'live' && <CrewBoardRow event={event} />}
+      {isCrew(role) && state === 'live' && <CrewBoardRow event={event} />}
       {role && route && !isOver && <RidePackCard route={route} />}
       <Card gap="sm">
         <ListRow
@@ -97,7 +97,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
           bare
           icon="location"
           title="Meeting point"
-          detail={formatCoordinates(meeting).join(', ')}
+          detail={formatHemispheres(meeting).join(', ')}
           trailing={
             <RoundButton
               small

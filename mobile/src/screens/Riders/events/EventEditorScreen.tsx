@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { toLatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
-import { outlineOf } from '@dustline/core/library/outline';
+import { routeSummary } from '@dustline/core/library/summary';
 import type { Route } from '@dustline/core/schemas/route';
 import type { SharedRoute } from '@dustline/core/schemas/scope';
 import { formatDistance } from '@dustline/core/text/units';
-import { formatCoordinates } from '@dustline/core/text/whereabouts';
+import { formatHemispheres } from '@dustline/core/live/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
@@ -56,7 +56,7 @@ function Labelled({
 }
 
 const useOutline = (route?: Route): (Route & Pick<SharedRoute, 'thumbnail'>) | undefined =>
-  useMemo(() => route && { ...route, thumbnail: outlineOf(route).thumbnail }, [route]);
+  useMemo(() => route && { ...route, thumbnail: routeSummary(route).thumbnail }, [route]);
 
 export function EventEditorScreen({
   route: { params },
@@ -159,7 +159,7 @@ export function EventEditorScreen({
           <ListRow
             icon="location"
             title={describeMeeting(meeting, start, units)}
-            detail={meeting && formatCoordinates(meeting).join(', ')}
+            detail={meeting && formatHemispheres(meeting).join(', ')}
             onPress={() => setPicking('meeting')}
           />
         </Labelled>

@@ -3,7 +3,7 @@ import { distanceM, type LatLon } from '@dustline/core/geo/point';
 import { ON_LINE_M } from '@dustline/core/navigation/placement';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Units } from '@dustline/core/schemas/user';
-import { formatWayTo } from '@dustline/core/text/whereabouts';
+import { formatWayTo } from '@dustline/core/live/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
 import { Button } from '../../../components/kit/Button';
 import { Column, Panel, Row } from '../../../components/kit/Layout';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isCrew } from '@dustline/core/live/scopes';
 import type { RideEvent, Role } from '@dustline/core/schemas/scope';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
@@ -19,7 +20,7 @@ const askToKeepOut = (eventId: string, userId: string, name: string): Promise<bo
 
 /** Shows the crew who joined while the event was live, and has left. */
 export function Visitors({ event, role }: { event: RideEvent; role: Role }): ReactElement | null {
-  if (role === 'member' || !event.visitors?.length) return null;
+  if (!isCrew(role) || !event.visitors?.length) return null;
   const canKeepOut = role === 'organizer' && event.state === 'live';
   return (
     <Section title="Joined and left">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { needsAttention, type BoardEntry } from '@dustline/core/crew/board';
-import { formatStanding } from '@dustline/core/text/standing';
-import { formatAge } from '@dustline/core/text/whereabouts';
+import { formatProgress } from '@dustline/core/crew/wording';
+import { formatAge } from '@dustline/core/live/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
 import { Badge } from '../../../components/kit/Badge';
 import { QUICK_ICONS } from '../../../components/live/looks';
@@ -19,7 +19,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, sweeperId, now, onPress }: EntryRowProps): ReactElement {
   const { id, units } = useRider();
   const { trouble } = entry;
-  const standing = formatStanding(entry, sweeperId === id ? 'you' : 'the sweeper', units);
+  const status = formatProgress(entry, sweeperId === id ? 'you' : 'the sweeper', units);
   return (
     <MemberRow bare member={entry.member} position={entry.position} now={now} onPress={onPress}>
       {trouble && (
@@ -29,9 +29,9 @@ export function EntryRow({ entry, sweeperId, now, onPress }: EntryRowProps): Rea
           label={`${QUICK_LABELS[trouble.kind]}, ${formatAge(now - trouble.tappedAt)}`}
         />
       )}
-      {standing && (
+      {status && (
         <AppText variant="ride" color={needsAttention(entry) ? 'warning' : 'secondary'}>
-          {standing}
+          {status}
         </AppText>
       )}
     </MemberRow>

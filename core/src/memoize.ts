@@ -1,5 +1,5 @@
 /** Works a result out once for each object, which must not change, and keeps it no longer. */
-export function remembered<Input extends object, Result>(
+export function memoize<Input extends object, Result>(
   work: (input: Input) => Result,
 ): (input: Input) => Result {
   const results = new WeakMap<Input, Result>();

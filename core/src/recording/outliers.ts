@@ -15,7 +15,7 @@ const FIXES_TO_TRUST_A_JUMP = 10;
 const LEADS_ON_M = 50;
 
 /** Drops wild fixes, and breaks the track where GPS was lost for long. It holds the latest back. */
-export class FixScreen implements FixSink {
+export class OutlierFilter implements FixSink {
   readonly rejections: Partial<Record<Rejection, number>> = {};
   private passed: Fix[] = [];
   private held: Fix[] = [];

@@ -8,21 +8,21 @@ import { joinShapes } from './legShape';
 import { legsOf, type LegShape, type LegShapes, type Plan } from './plan';
 
 /** The parts of a route that come from its plan. */
-export type Course = Pick<Route, 'profile' | 'waypoints' | 'geometry' | 'guide'> & LineFigures;
+export type PlannedLine = Pick<Route, 'profile' | 'waypoints' | 'geometry' | 'guide'> & LineFigures;
 
 /** A line that stops farther than this from a waypoint, or from the next leg, is linked to it. */
 export const LINK_M = 30;
 /** Anything shorter comes of two taps on one place. */
 const SHORTEST_ROUTE_M = 20;
 
-export const hasLength = (course: Pick<Course, 'distanceM'>): boolean =>
-  course.distanceM >= SHORTEST_ROUTE_M;
+export const hasLength = (line: Pick<PlannedLine, 'distanceM'>): boolean =>
+  line.distanceM >= SHORTEST_ROUTE_M;
 
 /** How far from a waypoint its leg stops, for want of a way that reaches it. */
 export const shortfallM = (waypoint: Waypoint, geometry: Route['geometry']): number =>
   distanceM(waypoint, toLatLon(geometry[waypoint.index]));
 
-export function courseOf(plan: Plan, shapes: LegShapes): Course {
+export function plannedLineOf(plan: Plan, shapes: LegShapes): PlannedLine {
   const legs = legsOf(plan, shapes);
   const { geometry, guide, ends } = joinShapes(legs.map(({ shape }) => shape));
   const waypoints = plan.stops.map(({ exact, gap: _gap, ...stop }, i): Waypoint => {
@@ -56,7 +56,12 @@ export function courseOf(plan: Plan, shapes: LegShapes): Course {
 }
 
 /** Takes a route apart for editing. Only hand-drawn legs that lack heights are left to be found. */
-export function planOf({ profile, waypoints, geometry, guide }: Omit<Course, keyof LineFigures>): {
+export function planOf({
+  profile,
+  waypoints,
+  geometry,
+  guide,
+}: Omit<PlannedLine, keyof LineFigures>): {
   plan: Plan;
   shapes: LegShapes;
 } {

@@ -1,4 +1,4 @@
-import type { SosCase } from '../live/sos';
+import type { SosCase } from './sos';
 import type { SosReason } from '../schemas/sos';
 
 export const SOS_DISCLAIMER = 'This does not contact emergency services';

@@ -20,7 +20,7 @@ const memberUpdate = (key: MemberKey, member: Membership | null = null): ServerM
 });
 
 /** Brings a room up to date with a change to its scope, and tells its riders. */
-export class ScopeNews {
+export class ScopeBroadcaster {
   constructor(
     private readonly context: ServerContext,
     private readonly riders: OnlineRiders,
@@ -28,7 +28,7 @@ export class ScopeNews {
   ) {}
 
   scopeChanged(scopeId: string): Promise<void> {
-    return this.rooms.turns.take(scopeId, async () => {
+    return this.rooms.queue.enqueue(scopeId, async () => {
       const room = this.rooms.get(scopeId);
       if (!room) return;
       const [scope] = await loadScopes(this.context.db, [scopeId]);
@@ -43,7 +43,7 @@ export class ScopeNews {
   }
 
   memberChanged({ scopeId, userId }: MemberKey, hasJoined: boolean): Promise<void> {
-    return this.rooms.turns.take(scopeId, async () => {
+    return this.rooms.queue.enqueue(scopeId, async () => {
       const room = this.rooms.get(scopeId);
       if (!room && !this.riders.has(userId)) return;
       const member = await findMember(this.context.db, { scopeId, userId });
@@ -55,7 +55,7 @@ export class ScopeNews {
   }
 
   positionRemoved({ scopeId, userId }: MemberKey): Promise<void> {
-    return this.rooms.turns.take(scopeId, async () => {
+    return this.rooms.queue.enqueue(scopeId, async () => {
       const room = this.rooms.get(scopeId);
       if (!room?.positions.has(userId)) return;
       room.removePosition(userId);
@@ -66,7 +66,7 @@ export class ScopeNews {
   }
 
   quickMessageSent(scopeId: string, messageId: string): Promise<void> {
-    return this.rooms.turns.take(scopeId, async () => {
+    return this.rooms.queue.enqueue(scopeId, async () => {
       const room = this.rooms.get(scopeId);
       if (!room) return;
       const messages = await findQuickMessages(this.context.db, [scopeId], this.context.now());

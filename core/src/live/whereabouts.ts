@@ -1,11 +1,11 @@
 import type { LivePosition } from '../api/positionBatch';
 import { bearingDeg, distanceM, type LatLon } from '../geo/point';
-import { presenceOf } from '../live/presence';
-import { MOVING_KMH } from '../live/trail';
+import { presenceOf } from './presence';
+import { MOVING_KMH } from './trail';
 import { compassPoint } from '../navigation/phrases';
 import type { Units } from '../schemas/user';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { formatDistance, formatDuration, formatSpeed } from './units';
+import { formatDistance, formatDuration, formatSpeed } from '../text/units';
 
 const ON_THE_SPOT_M = 15;
 
@@ -22,7 +22,7 @@ export function formatAge(ageMs: number): string {
 }
 
 /** With hemispheres for signs, since a minus is easily lost when read out over a bad line. */
-export const formatCoordinates = ({ lat, lon }: LatLon): [lat: string, lon: string] => [
+export const formatHemispheres = ({ lat, lon }: LatLon): [lat: string, lon: string] => [
   `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`,
   `${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`,
 ];

@@ -1,21 +1,22 @@
 import type { ServerMessage } from '@dustline/core/api/socket';
+import { KeyedQueue } from '@dustline/core/queue';
 import type { ServerContext } from '../config/context';
 import type { AlertChange } from '../models/change.model';
 import { alertSeenFrom, findAlertWithAudience } from '../models/sos.model';
 import { readOpenAlerts } from '../services/sos.service';
 import { frameOf } from './link';
 import type { OnlineRiders } from './onlineRiders';
-import { gathering, Turns } from './turns';
+import { batching } from './batching';
 
 const ANSWERS_GATHER_MS = 150;
 
 /** Brings alerts, and the answers to them, to the riders who may see them. */
-export class AlertNews {
+export class AlertBroadcaster {
   /** A rider's list must not follow an alert that is newer than it, which it would seem to end. */
-  private readonly riderTurns = new Turns();
+  private readonly riderQueue = new KeyedQueue();
 
   /** Many riders answer one alert, and are told of each other in rounds. */
-  private readonly deliverAnswers = gathering<AlertChange['kind']>(
+  private readonly deliverAnswers = batching<AlertChange['kind']>(
     (alertId, kinds) =>
       this.deliver({ alertId, kind: kinds.includes('sos:ack') ? 'sos:ack' : 'sos:received' }),
     ANSWERS_GATHER_MS,
@@ -33,7 +34,7 @@ export class AlertNews {
   }
 
   sendOpenAlerts(userId: string, send: (message: ServerMessage) => void): Promise<void> {
-    return this.riderTurns.take(userId, async () => {
+    return this.riderQueue.enqueue(userId, async () => {
       if (!this.riders.has(userId)) return;
       send({ type: 'sos:open', alerts: await readOpenAlerts(this.context, userId) });
     });
@@ -54,7 +55,7 @@ export class AlertNews {
       const frame = frameOf({ type, alert: alertSeenFrom({ ...alert, ...viewpoint }) });
       for (const userId of userIds) {
         if (kind === 'sos:received' && userId !== alert.senderId) continue;
-        void this.riderTurns.take(userId, () => this.riders.sendFrame(userId, frame));
+        void this.riderQueue.enqueue(userId, () => this.riders.sendFrame(userId, frame));
       }
     }
   }

@@ -7,6 +7,7 @@ import type {
 import { sightingOf } from '@dustline/core/live/heldPosition';
 import { isRiding } from '@dustline/core/live/standstill';
 import type { Caller } from '@dustline/region/fairQueue';
+import { KeyedQueue } from '@dustline/core/queue';
 import { contextFor, type ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
 import { findScopeIdsOf } from '../models/membership.model';
@@ -16,11 +17,10 @@ import { acknowledgeSos, raiseSos, resolveSos } from '../services/sos.service';
 import type { Link } from './link';
 import type { LiveState } from './liveState';
 import type { OnlineRider } from './onlineRiders';
-import { Turns } from './turns';
 
 type Request = Exclude<CheckedClientMessage, { type: 'auth' | 'position' | 'sos:received' }>;
 
-async function greet(
+async function authenticate(
   live: LiveState,
   link: Link,
   token: string,
@@ -36,14 +36,14 @@ async function greet(
   const scopeIds = await findScopeIdsOf(context.db, userId, 'unended');
   // An open room's turn is not waited for: as a large event goes live, its queue is long.
   for (const scopeId of scopeIds) {
-    if (!rooms.get(scopeId)) await rooms.turns.take(scopeId, () => rooms.open(scopeId));
+    if (!rooms.get(scopeId)) await rooms.queue.enqueue(scopeId, () => rooms.open(scopeId));
   }
 
   const send = (message: ServerMessage): void => link.send(message);
   link.isReady = true;
   send({ type: 'ready', now: context.now() });
-  await live.alertNews.sendOpenAlerts(userId, send);
-  await live.scopeNews.brief(scopeIds, userId, send);
+  await live.alertBroadcaster.sendOpenAlerts(userId, send);
+  await live.scopeBroadcaster.brief(scopeIds, userId, send);
   context.push
     ?.register(session)
     .catch((error) => context.logger.warn('push registration failed', loggable(error)));
@@ -89,22 +89,24 @@ async function answer(
 }
 
 /** Serves one socket. Who sent a message is always the rider whose token opened it. */
-export function converse(live: LiveState, link: Link, network: string): void {
+export function runSocketSession(live: LiveState, link: Link, network: string): void {
   const { queues, knownTokens } = live.context;
   const gone = new AbortController();
   link.onClose(() => gone.abort());
-  let greeting: Promise<OnlineRider> | undefined;
-  const lanes = new Turns();
+  let authenticated: Promise<OnlineRider> | undefined;
+  const lanes = new KeyedQueue();
 
   link.onMessage(async (message) => {
-    if (message.type === 'auth' && !greeting) {
+    if (message.type === 'auth' && !authenticated) {
       const caller = { network, riderId: knownTokens.riderOf(message.token), signal: gone.signal };
-      greeting = queues.newSockets.run(caller, () => greet(live, link, message.token, caller));
+      authenticated = queues.newSockets.run(caller, () =>
+        authenticate(live, link, message.token, caller),
+      );
       // A phone that was not told everything must connect again.
-      await greeting.catch((error) => link.dismiss(error));
+      await authenticated.catch((error) => link.dismiss(error));
       return;
     }
-    const rider = await greeting;
+    const rider = await authenticated;
     if (!rider) throw signedOutRefusal();
     if (message.type === 'auth') throw new Refusal('conflict', 'You are signed in already.');
     if (message.type === 'position') return takePosition(live, rider, link, message);
@@ -115,8 +117,8 @@ export function converse(live: LiveState, link: Link, network: string): void {
     // An alert waits for nothing else, and is raised before anything that was sent after it.
     const respond = (): Promise<void> =>
       answer(contextFor(live.context, caller), rider.userId, link, message);
-    if (message.type === 'sos') return lanes.take('alerts', respond);
-    await lanes.take('alerts', () => {});
-    return lanes.take('others', respond);
+    if (message.type === 'sos') return lanes.enqueue('alerts', respond);
+    await lanes.enqueue('alerts', () => {});
+    return lanes.enqueue('others', respond);
   });
 }

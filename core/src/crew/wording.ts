@@ -1,11 +1,11 @@
-import type { BoardEntry } from '../crew/board';
+import type { BoardEntry } from './board';
 import type { Units } from '../schemas/user';
-import { formatDistance } from './units';
+import { formatDistance } from '../text/units';
 
 const ALONGSIDE_M = 100;
 
 /** Where a rider is on an event's route, such as "2.4 km behind the sweeper". */
-export function formatStanding(
+export function formatProgress(
   { finished, offRouteM, atM, behindM }: BoardEntry,
   sweeper: string,
   units: Units,

@@ -1,0 +1,30 @@
+import { Refusal } from '../api/errors';
+import { evenlySpaced, lengthM } from '../geo/line';
+import { haversineM, type LatLon, type LinePoint } from '../geo/point';
+import { PACK_CORRIDOR_M } from '../routing/extract';
+
+const STEP_M = 200;
+const SAME_PLACE_M = 30;
+const MAX_LENGTH_M = 3_000_000;
+
+/** All that a ride pack knows of its route: a point about every 200 m, with no heights. */
+export function centrelineOf(line: readonly LinePoint[]): LinePoint[] {
+  const totalM = lengthM(line);
+  if (totalM > MAX_LENGTH_M) {
+    throw new Refusal('too_large', 'This route is too long for one pack. Split it into parts.');
+  }
+  return evenlySpaced(line, Math.floor(totalM / STEP_M) + 2);
+}
+
+/** Whether a line still runs where it did when the centreline was taken from it. */
+export const hasCentreline = (
+  line: readonly LinePoint[],
+  centreline: readonly LinePoint[],
+): boolean =>
+  evenlySpaced(line, centreline.length).every(
+    ([lat, lon], i) => haversineM(lat, lon, centreline[i][0], centreline[i][1]) <= SAME_PLACE_M,
+  );
+
+/** Whether the pack round a centreline holds the ways at a point. */
+export const packReaches = (centreline: readonly LinePoint[], { lat, lon }: LatLon): boolean =>
+  centreline.some((point) => haversineM(lat, lon, point[0], point[1]) <= PACK_CORRIDOR_M);
