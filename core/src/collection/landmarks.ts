@@ -1,0 +1,44 @@
+import { boundsAround, boundsOf, contains } from '../geo/bounds';
+import { evenlySpaced, lengthM } from '../geo/line';
+import { LineIndex } from '../geo/lineIndex';
+import type { LatLon, LinePoint } from '../geo/point';
+import type { Landmark, Route } from '../schemas/route';
+
+/** A trail's authors mark fuel and beds that are worth a ride of this far. */
+const LANDMARK_REACH_M = 10_000;
+const COARSE_STEP_M = 1000;
+
+/** The places within reach of a line, give or take half a kilometre. */
+export function placesNear<Place extends LatLon>(
+  line: readonly LinePoint[],
+  places: readonly Place[],
+): Place[] {
+  if (places.length === 0) return [];
+  const { south, west, north, east } = boundsOf(line);
+  const poleward = Math.max(-south, north);
+  const box = {
+    south: boundsAround({ lat: south, lon: 0 }, LANDMARK_REACH_M).south,
+    north: boundsAround({ lat: north, lon: 0 }, LANDMARK_REACH_M).north,
+    west: boundsAround({ lat: poleward, lon: west }, LANDMARK_REACH_M).west,
+    east: boundsAround({ lat: poleward, lon: east }, LANDMARK_REACH_M).east,
+  };
+  const coarse = new LineIndex(evenlySpaced(line, Math.ceil(lengthM(line) / COARSE_STEP_M) + 2));
+  return places.filter(
+    (place) => contains(box, place) && coarse.near(place, LANDMARK_REACH_M).length > 0,
+  );
+}
+
+export const distinctLandmarks = (landmarks: readonly Landmark[]): Landmark[] => [
+  ...new Map(
+    landmarks.map((one) => [[one.lat, one.lon, one.name, one.symbol, one.note].join(), one]),
+  ).values(),
+];
+
+/** A route's own landmarks, and those of some others that lie along it. */
+export function landmarksAlong(
+  { geometry, landmarks }: Pick<Route, 'geometry' | 'landmarks'>,
+  others: readonly Landmark[],
+): Landmark[] {
+  const near = placesNear(geometry, others);
+  return near.length === 0 ? landmarks : distinctLandmarks([...landmarks, ...near]);
+}

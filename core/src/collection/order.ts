@@ -1,0 +1,62 @@
+import { distanceM, type LatLon } from '../geo/point';
+
+/** Sections of one trail meet within this, as on two sides of a town or a river. */
+const MEETING_M = 5000;
+
+export interface Ends {
+  start: LatLon;
+  end: LatLon;
+  distanceM: number;
+}
+
+/**
+ * The longest ride through routes that follow one another in the order given. That leaves out a
+ * trail's links and alternatives.
+ */
+export function mainLine<Route extends Ends>(routes: readonly Route[]): Route[] {
+  const rides: { routes: Route[]; worthM: number }[] = [];
+  const longest = (some: typeof rides): (typeof rides)[number] =>
+    some.reduce((a, b) => (b.worthM > a.worthM ? b : a), { routes: [], worthM: 0 });
+  for (const route of routes) {
+    const before = longest(
+      rides.flatMap((ride, i) => {
+        const gapM = distanceM(routes[i].end, route.start);
+        const meetingM = Math.min(MEETING_M, Math.min(routes[i].distanceM, route.distanceM) / 4);
+        return gapM <= meetingM ? { ...ride, worthM: ride.worthM - gapM } : [];
+      }),
+    );
+    rides.push({ routes: [...before.routes, route], worthM: before.worthM + route.distanceM });
+  }
+  return longest(rides).routes;
+}
+
+export type Directed<Route> = Route & { reversed: boolean };
+
+export const turnedRound = <Route extends Ends>(route: Directed<Route>): Directed<Route> => ({
+  ...route,
+  start: route.end,
+  end: route.start,
+  reversed: !route.reversed,
+});
+
+/** Orders routes so that their gaps are short. One is reversed only if that halves its gap. */
+export function endToEnd<Route extends Ends>(routes: readonly Route[]): Directed<Route>[] {
+  const waiting = routes.map((route) => ({ ...route, reversed: false }));
+  const chain = waiting.splice(0, 1);
+  while (waiting.length > 0) {
+    const ways = waiting.flatMap((forward, index) =>
+      [forward, turnedRound(forward)].flatMap((route) =>
+        [true, false].map((isLast) => {
+          const gapM = isLast
+            ? distanceM(chain[chain.length - 1].end, route.start)
+            : distanceM(route.end, chain[0].start);
+          return { index, route, isLast, cost: route.reversed ? 2 * gapM + 100 : gapM };
+        }),
+      ),
+    );
+    const { index, route, isLast } = ways.reduce((a, b) => (b.cost < a.cost ? b : a));
+    waiting.splice(index, 1);
+    chain.splice(isLast ? chain.length : 0, 0, route);
+  }
+  return chain;
+}
