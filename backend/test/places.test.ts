@@ -24,6 +24,13 @@ const corridor = (line, kind: any = 'fuel') =>
     query: { kind, polyline: encodeLine(line) },
   });
 
+it('lists the towns and villages along a line, and no pumps', async () => {
+  const polyline = encodeLine([spots.vallpols, spots.pass].map(({ lat, lon }) => [lat, lon]));
+  const found = await rider.call(placeApi.overnights, { query: { polyline } });
+  expect(found).toContainEqual({ kind: 'town', name: 'Vallpols', ...spots.vallpols });
+  expect(names(found)).not.toContain('Benzinera Vallpols');
+});
+
 describe('nearby', () => {
   it('lists plain records of one kind within the radius, nearest first', async () => {
     const found = await nearby({ ...spots.vallpols, radius: 5000 });

@@ -1,6 +1,5 @@
 import { boundsAround, boundsOf, centreOf } from '@dustline/core/geo/bounds';
 import { interpolate, toLatLon, wrapDegrees, type LinePoint } from '@dustline/core/geo/point';
-import type { PoiKind } from '@dustline/core/schemas/place';
 import type { Queryable } from '../config/database';
 import { POI } from './place.model';
 
@@ -66,7 +65,7 @@ function runsAlong(line: LinePoint[], radiusM: number): [band: number, ...Run][]
  */
 export async function findPoisAlong(
   db: Queryable,
-  kind: PoiKind,
+  kinds: readonly string[],
   line: LinePoint[],
   radiusM: number,
   limit: number,
@@ -77,16 +76,16 @@ export async function findPoisAlong(
      FROM (
        SELECT near.*, ST_LineLocatePoint(
          ST_Scale($3::text::geometry, cosd($6), 1), ST_Point(lon * cosd($6), lat)) AS along
-       FROM jsonb_array_elements($2) AS run, LATERAL (
+       FROM jsonb_array_elements($2) AS run, unnest($1::text[]) AS wanted, LATERAL (
          SELECT id, kind, name, lat, lon, position FROM places
-         WHERE kind = $1 AND floor(lat * ${BANDS_PER_DEGREE}) = run[0]::float8
+         WHERE kind = wanted AND floor(lat * ${BANDS_PER_DEGREE}) = run[0]::float8
            AND lon BETWEEN run[1]::float8 AND run[2]::float8
          OFFSET 0 -- keeps the planner from using the box round the whole line instead
        ) AS near
        WHERE ST_DWithin($3::text::geography, position, $4, false) LIMIT $5
      ) AS found`,
     [
-      kind,
+      kinds,
       JSON.stringify(runsAlong(points, radiusM)),
       `LINESTRING(${points.map(([lat, lon]) => `${lon} ${lat}`).join()})`,
       radiusM,

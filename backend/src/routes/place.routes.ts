@@ -6,5 +6,6 @@ export const placeRoutes = [
   route(placeApi.nearby, placeController.nearby),
   // A long route is asked about in many pieces.
   route(placeApi.corridor, placeController.corridor, { perMinute: 1200 }),
+  route(placeApi.overnights, placeController.overnights),
   route(placeApi.search, placeController.search),
 ];

@@ -4,7 +4,6 @@ import { lengthM } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { encodeLine } from '@dustline/core/geo/polyline';
 import { memoize } from '@dustline/core/memoize';
-import type { PoiKind } from '@dustline/core/schemas/place';
 import { HOUR_MS } from '@dustline/core/time';
 import { JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
@@ -28,7 +27,7 @@ const answersOf = memoize(
 /** Every rider of an event asks about the same line, so each answer is worked out once. */
 export async function listPoisAlong(
   { db, region, queues, caller }: ServerContext,
-  kind: PoiKind,
+  kinds: readonly string[],
   line: LinePoint[],
   radiusM: number,
 ): Promise<JsonText> {
@@ -36,11 +35,11 @@ export async function listPoisAlong(
     throw new Refusal('too_large', 'This line is too long. Ask about it in parts.');
   }
   const answers = answersOf(region.info);
-  const key = `${kind} ${radiusM} ${encodeLine(line)}`;
+  const key = `${kinds} ${radiusM} ${encodeLine(line)}`;
   async function lookUp(): Promise<string> {
     // Others may be waiting for it, so it goes on if this caller hangs up.
     const shared = db.for(caller && { ...caller, signal: undefined });
-    const { count, json } = await findPoisAlong(shared, kind, line, radiusM, MAX_POIS + 1);
+    const { count, json } = await findPoisAlong(shared, kinds, line, radiusM, MAX_POIS + 1);
     // A list cut short would read as a stretch with nothing on it.
     if (count > MAX_POIS) {
       throw new Refusal('too_large', 'Too many places lie along this line. Ask for a shorter one.');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { decodeLine } from '../geo/polyline';
 import { latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
+import { overnightSchema } from '../schemas/overnight';
 import {
   POI_CORRIDOR_M,
   MAX_NEARBY_M,
@@ -50,6 +51,13 @@ export const placeApi = {
       radius: fromText(z.number().positive().max(NEARBY_M)).default(POI_CORRIDOR_M),
     }),
     response: z.array(poiSchema),
+  },
+  /** The camps, lodging, towns and villages within 5 km of a line, in its order. */
+  overnights: {
+    method: 'get',
+    path: '/overnights',
+    query: z.object({ polyline: polylineSchema }),
+    response: z.array(overnightSchema),
   },
   /** Best match first. Of equal matches, the nearest to `lat` and `lon` leads. */
   search: {
