@@ -14,7 +14,7 @@ import { reverseSection } from '../src/collection/reverse';
 import { measured } from '../src/collection/section';
 import { cutPlace, partOf, tappedCuts, trailOf } from '../src/collection/trail';
 import { toLinePoint } from '../src/geo/point';
-import { courseOf, planOf } from '../src/planner/course';
+import { plannedLineOf, planOf } from '../src/planner/plannedLine';
 import { EMPTY_GUIDE } from '../src/route/guide';
 import { correctHeights } from '../src/route/heights';
 import { asImported, heightsDue } from '../src/route/ownHeights';
@@ -80,14 +80,14 @@ describe('cutting and joining', () => {
       ...stop,
       legMode: 'manual' as const,
     }));
-    const trail = trailOf([courseOf({ profile: 'trail', stops }, {})]);
+    const trail = trailOf([plannedLineOf({ profile: 'trail', stops }, {})]);
     const [atM] = tappedCuts(trail, at(1040, 500));
     const parts = [partOf(trail, 0, atM), partOf(trail, atM, Infinity)].map(asRoute);
     expect(parts.map(({ waypoints }) => waypoints[1].bends)).toEqual([[bends[0]], [bends[1]]]);
     expect(parts.map(({ waypoints }) => waypoints[1].name)).toEqual([undefined, 'Hut']);
     for (const part of parts) {
       const { plan, shapes } = planOf(part);
-      expect(courseOf(plan, shapes).geometry).toEqual(part.geometry);
+      expect(plannedLineOf(plan, shapes).geometry).toEqual(part.geometry);
       expect(km(part.distanceM)).toBe(1.5);
     }
   });

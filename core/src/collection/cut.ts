@@ -2,7 +2,7 @@ import { pointAt, segmentAt } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LinePoint } from '../geo/point';
 import { distancesAlong } from '../planner/legShape';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 import { sliceGuide } from '../route/guide';
 import { asImported, noteOwnHeights, ownRanges, type RouteLine } from '../route/ownHeights';
 import type { OwnHeights, Waypoint } from '../schemas/route';
@@ -12,7 +12,7 @@ import { startAt, type Section } from './section';
 const SAME_PLACE_M = 0.5;
 const SNAP = { leastM: 15, mostM: 500, share: 1 / 200 };
 
-const importedLine = remembered((section: Section) => asImported(section));
+const importedLine = memoize((section: Section) => asImported(section));
 
 function nearestPoint(distances: Float64Array, atM: number): number {
   const i = segmentAt(distances, atM);

@@ -1,7 +1,7 @@
 import { lengthM } from '../geo/line';
 import { toLatLon, type LinePoint } from '../geo/point';
 import { decodeLine, encodeLine } from '../geo/polyline';
-import { LINK_M } from '../planner/course';
+import { LINK_M } from '../planner/plannedLine';
 import { joinShapes } from '../planner/legShape';
 import type { LegShape } from '../planner/plan';
 import { GENTLE_GRADE } from '../route/grade';
