@@ -9,6 +9,10 @@ export interface Ends {
   distanceM: number;
 }
 
+export const meets = (before: Ends, after: Ends): boolean =>
+  distanceM(before.end, after.start) <=
+  Math.min(MEETING_M, before.distanceM / 4, after.distanceM / 4);
+
 /**
  * The longest ride through routes that follow one another in the order given. That leaves out a
  * trail's links and alternatives.
@@ -19,11 +23,11 @@ export function mainLine<Route extends Ends>(routes: readonly Route[]): Route[] 
     some.reduce((a, b) => (b.worthM > a.worthM ? b : a), { routes: [], worthM: 0 });
   for (const route of routes) {
     const before = longest(
-      rides.flatMap((ride, i) => {
-        const gapM = distanceM(routes[i].end, route.start);
-        const meetingM = Math.min(MEETING_M, Math.min(routes[i].distanceM, route.distanceM) / 4);
-        return gapM <= meetingM ? { ...ride, worthM: ride.worthM - gapM } : [];
-      }),
+      rides.flatMap((ride, i) =>
+        meets(routes[i], route)
+          ? { ...ride, worthM: ride.worthM - distanceM(routes[i].end, route.start) }
+          : [],
+      ),
     );
     rides.push({ routes: [...before.routes, route], worthM: before.worthM + route.distanceM });
   }

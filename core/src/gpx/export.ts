@@ -1,6 +1,7 @@
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { trackSegments } from '../recording/track';
 import { asImported } from '../route/ownHeights';
+import type { Collection } from '../schemas/collection';
 import { tidyText } from '../schemas/common';
 import type { Landmark, Route, Waypoint } from '../schemas/route';
 import type { TrackPoint, Trip } from '../schemas/trip';
@@ -87,22 +88,40 @@ function asRte(route: Route): string[] {
   return [block('rte', [...heading(route, 'gpxx:RouteExtension'), ...points])];
 }
 
-function asTrk(route: Route): string[] {
+function trk(route: Route): string {
   const { geometry, waypoints } = route;
   const gaps = waypoints.slice(1).filter(({ dashed }) => dashed === 'gap');
   const starts = [0, ...gaps.map(({ index }) => index)];
   const points = geometry.map((at) => point('trkpt', at));
   const segments = starts.map((start, i) => block('trkseg', points.slice(start, starts[i + 1])));
-  return [
-    ...waypoints.filter(({ name }) => name).map(wpt),
-    block('trk', [...heading(route, 'gpxx:TrackExtension'), ...segments]),
-  ];
+  return block('trk', [...heading(route, 'gpxx:TrackExtension'), ...segments]);
 }
+
+const namedWaypoints = ({ waypoints }: Route): string[] =>
+  waypoints.filter(({ name }) => name).map(wpt);
+
+const asTrk = (route: Route): string[] => [...namedWaypoints(route), trk(route)];
 
 /** An rte imports again with its waypoints and leg modes; a trk is what a GPS unit follows as is. */
 export function routeToGpx(route: Route, form: 'rte' | 'trk' = 'rte'): string {
   const line = (form === 'rte' ? asRte : asTrk)(asImported(route));
   return gpxFile(route.name, [...route.landmarks.map(wpt), ...line]);
+}
+
+/** A route as one of a file's several tracks. */
+export interface GpxTrack {
+  wpts: string[];
+  trk: string;
+}
+
+export const gpxTrackOf = (route: Route): GpxTrack => ({
+  wpts: [...route.landmarks.map(wpt), ...namedWaypoints(route)],
+  trk: trk(asImported(route)),
+});
+
+export function collectionToGpx({ name, landmarks }: Collection, tracks: GpxTrack[] = []): string {
+  const wpts = new Set([...landmarks.map(wpt), ...tracks.flatMap((track) => track.wpts)]);
+  return gpxFile(name, [...wpts, ...tracks.map((track) => track.trk)]);
 }
 
 export function tripToGpx({ name, points }: Trip): string {

@@ -1,6 +1,7 @@
 import { evenlySpaced } from '../geo/line';
 import { toLinePoint, type LinePoint } from '../geo/point';
 import { encodeLine } from '../geo/polyline';
+import { offMapOf, type OffMap } from '../route/offMap';
 import { heightsDue } from '../route/ownHeights';
 import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
@@ -16,6 +17,7 @@ export interface RouteSummary extends Omit<
   hasFailedLeg: boolean;
   /** Absent from a summary that was stored before heights were corrected. */
   heightsDue?: ReturnType<typeof heightsDue>;
+  offMap?: OffMap;
 }
 
 export interface TripSummary extends Omit<Trip, 'points'> {
@@ -35,6 +37,7 @@ export function routeSummary(route: Route): RouteSummary {
     hasGuide: guide !== undefined && !guide.partial,
     hasFailedLeg: waypoints.some(({ dashed }) => dashed === 'failed'),
     heightsDue: heightsDue(route),
+    offMap: offMapOf(route),
   };
 }
 

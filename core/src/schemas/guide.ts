@@ -54,6 +54,8 @@ export const guideSchema = z.object({
   cautions: z.array(cautionSchema).max(MAX_GUIDE_ITEMS),
   /** Some of the line has yet to be matched to the map, as after an edit with no signal. */
   partial: z.boolean().optional(),
+  /** The version of the region that the server matched the line to. */
+  mapVersion: z.string().max(100).optional(),
 });
 
 export type Cue = z.infer<typeof cueSchema>;
