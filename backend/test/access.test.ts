@@ -9,6 +9,7 @@ import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
 import { placeApi } from '@dustline/core/api/places';
+import { rallyApi } from '@dustline/core/api/rally';
 import { roadMapApi } from '@dustline/core/api/roadMap';
 import { routingApi } from '@dustline/core/api/routing';
 import { scopesApi } from '@dustline/core/api/scopes';
@@ -27,8 +28,10 @@ import {
   eventPlan,
   eventually,
   memberOf,
+  onDay,
   quickMessage,
   raiseSos,
+  RIDER_CARD,
   shortRoute,
   TestLink,
 } from './support/live';
@@ -62,6 +65,7 @@ const LETTERS: Record<string, string> = {
 };
 const SIGNED_IN = 'YYYY YYY UU';
 const MEMBERS = 'YYYY NNN UU';
+const CREW = 'YYFF NNN UU';
 const ORGANIZER = 'YFFF NNN UU';
 
 /** The least entitled go first, so that they try before another's success has changed things. */
@@ -151,6 +155,33 @@ const ENDPOINTS: Row[] = [
   [eventsApi.setState, ORGANIZER, event({ state: 'ended' }), restage],
   [eventsApi.cancel, ORGANIZER, event(), recast],
 
+  [
+    rallyApi.chooseOption,
+    MEMBERS,
+    () => ({ ...onDay(ride.event), body: { optionId: ride.event.id } }),
+  ],
+  [
+    rallyApi.setStatus,
+    'YYYF NNN UU',
+    () => ({ ...onDay(ride.event, 0, cast.author), body: { status: 'retired' } }),
+  ],
+  ...(
+    [
+      [rallyApi.results, MEMBERS],
+      [rallyApi.announce, CREW, { id: randomUUID(), text: 'Lunch' }],
+      [rallyApi.confirmReceipt, MEMBERS, { serial: 1 }],
+      [rallyApi.receipts, CREW],
+      [rallyApi.giveCard, MEMBERS, RIDER_CARD],
+      [rallyApi.card, MEMBERS],
+      [rallyApi.cards, CREW],
+      [rallyApi.withdrawCard, MEMBERS],
+    ] as [Endpoint, string, object?][]
+  ).flatMap(([endpoint, outcome, body]): Row[] => [
+    [endpoint, outcome, event(body)],
+    [endpoint, 'NNNN NNN UU', group(body)],
+  ]),
+  [rallyApi.endDay, ORGANIZER, () => ({ ...onDay(ride.event), body: {} }), recast],
+
   [sosApi.raise, SIGNED_IN, () => ({ body: { id: randomUUID() } })],
   [sosApi.raise, 'CCYC CCC UU', () => ({ body: { id: ride.alert.id } })],
   [sosApi.open, SIGNED_IN],
@@ -236,6 +267,8 @@ const ABOUT_THE_RIDE = [
   'event:state',
   'group:update',
   'member:update',
+  'announcement',
+  'cards:changed',
 ] as const;
 const ABOUT_NO_RIDE = ['ready', 'heartbeat', 'refused', 'oncoming'];
 
@@ -255,6 +288,11 @@ test('only members hear of a ride, and they hear of nobody else', async () => {
   await organizer.call(eventsApi.edit, { ...byId(ride.event), body: { listed: true } });
   await organizer.call(groupsApi.replaceCode, byId(ride.group));
   await organizer.call(scopesApi.setSharing, { ...byId(ride.event), body: { sharing: true } });
+  await organizer.call(rallyApi.announce, {
+    ...byId(ride.event),
+    body: { id: randomUUID(), text: 'Lunch' },
+  });
+  await member.call(rallyApi.giveCard, { ...byId(ride.event), body: RIDER_CARD });
   await links.get(member)!.sees(organizer);
   await Promise.all([...links.values()].map(hearOut));
 
@@ -265,7 +303,7 @@ test('only members hear of a ride, and they hear of nobody else', async () => {
       if (heard.includes(ride.group.id) || heard.includes(ride.event.id)) return;
       throw link.all('refused')[0] ?? { code: 'not_found' };
     });
-    expect([type, outcome]).toEqual([type, MEMBERS]);
+    expect([type, outcome]).toEqual([type, type === 'cards:changed' ? 'YYNN NNN UU' : MEMBERS]);
   }
   // The one who left is named among the event's visitors, and nowhere else.
   const heard = JSON.stringify(links.get(organizer)!.messages, (key, value) =>

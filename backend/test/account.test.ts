@@ -5,6 +5,7 @@ import { communityApi } from '@dustline/core/api/community';
 import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
+import { rallyApi } from '@dustline/core/api/rally';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { sosApi } from '@dustline/core/api/sos';
 import { afterEdit } from '@dustline/core/library/versions';
@@ -16,8 +17,10 @@ import {
   eventOf,
   groupOf,
   memberOf,
+  onDay,
   quickMessage,
   raiseSos,
+  RIDER_CARD,
   shortRoute,
   signUpAll,
 } from './support/live';
@@ -64,6 +67,22 @@ test('after deletion no table holds a row of the rider, and every session has en
     await eventOf({ state, route: routeOf(leaver) }, leaver, friend);
     await eventOf({ state }, friend, leaver);
   }
+  const rally = await eventOf({ state: 'live' }, friend, leaver);
+  await friend.call(eventsApi.setRole, { ...memberOf(rally, leaver), body: { role: 'sweeper' } });
+  await friend.call(rallyApi.giveCard, {
+    ...byId(rally),
+    body: { ...RIDER_CARD, medicalNote: 'Asthma' },
+  });
+  await leaver.call(rallyApi.giveCard, { ...byId(rally), body: RIDER_CARD });
+  await leaver.call(rallyApi.setStatus, {
+    ...onDay(rally, 0, leaver),
+    body: { status: 'started' },
+  });
+  const said = await leaver.call(rallyApi.announce, {
+    ...byId(rally),
+    body: { id: randomUUID(), text: 'Lunch' },
+  });
+  await leaver.call(rallyApi.confirmReceipt, { ...byId(rally), body: said });
   const links = await Promise.all([connect(server, leaver), connect(server, secondPhone)]);
   links[0].report([group]);
   links[0].send(quickMessage(group));
@@ -80,7 +99,12 @@ test('after deletion no table holds a row of the rider, and every session has en
     user: leaver.user,
     groups: [{ id: group.id }],
     sosAlerts: [{}],
+    eventDays: [{ entry: { status: 'started' } }],
+    riderCards: [{ card: RIDER_CARD }],
+    announcements: [said],
+    announcementsReceived: [{ serial: said.serial }],
   });
+  expect(JSON.stringify(exported)).not.toContain('Asthma');
   expect(JSON.stringify(exported)).not.toContain(friend.user.email);
   expect((await tablesMentioning(leaver)).length).toBeGreaterThanOrEqual(12);
 

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { accountApi } from '@dustline/core/api/account';
 import { authApi } from '@dustline/core/api/auth';
 import { EVENTS_PAGE_SIZE, eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
+import { rallyApi } from '@dustline/core/api/rally';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { DAY_MS } from '@dustline/core/time';
+import type { TestRider } from '@dustline/dev/server/testLogins';
 import { findPositionsOf } from '../src/models/position.model';
 import { removeExpired } from '../src/services/housekeeping.service';
 import {
@@ -13,7 +16,9 @@ import {
   eventually,
   memberOf,
   moveEvent,
+  onDay,
   raiseSos,
+  RIDER_CARD,
   shortRoute,
   signUpAll,
 } from './support/live';
@@ -76,6 +81,7 @@ test('riders are told of a new route, and an edit without one keeps the copy', a
   expect(await olga.call(eventsApi.edit, { ...byId(event), body: { startAt } })).toEqual({
     ...event,
     startAt: '2999-06-02T08:00:00.000Z',
+    days: [{ ...event.days[0], startAt: '2999-06-02T08:00:00.000Z' }],
   });
 
   await olga.call(eventsApi.edit, { ...byId(event), body: { route: shortRoute('Low road') } });
@@ -179,6 +185,178 @@ test('the list pages through open events only, and shows a stranger no riders or
   expect(listed.filter((event) => event.startAt === startAt).map(({ id }) => id)).toEqual(
     open.map(({ id }) => id).sort(),
   );
+});
+
+describe('a rally', () => {
+  const dayPlan = (date: number, ...names: string[]) => ({
+    id: randomUUID(),
+    startAt: `2999-06-0${date}T08:00:00.000Z`,
+    meetName: `Camp ${date}`,
+    meetLat: date,
+    meetLon: 1,
+    options: names.map((name) => ({ id: randomUUID(), name, route: shortRoute(name) })),
+  });
+  const withoutRoutes = (day: ReturnType<typeof dayPlan>) => ({
+    ...day,
+    options: day.options.map(({ id, name }) => ({ id, name })),
+  });
+
+  async function liveRally() {
+    const [olga, rita, pau] = await signUpAll(server, 'Olga', 'Rita', 'Pau');
+    const days = [dayPlan(1, 'Easy', 'Hard'), dayPlan(2, 'Home')];
+    const event = await eventOf({ state: 'live', days, route: undefined }, olga, rita, pau);
+    const edit = (body: object) => olga.call(eventsApi.edit, { ...byId(event), body });
+    const endDay = (index: number, body = {}) =>
+      olga.call(rallyApi.endDay, { ...onDay(event, index), body });
+    const mark = (by: TestRider, rider: TestRider, status: any, { day = 0, tappedAgoS = 0 } = {}) =>
+      by.call(rallyApi.setStatus, { ...onDay(event, day, rider), body: { status, tappedAgoS } });
+    return { olga, rita, pau, days, event, edit, endDay, mark };
+  }
+
+  it('stops sharing for the night, still passes an SOS, and ends with its last day', async () => {
+    const { olga, rita, event, endDay } = await liveRally();
+    (await connect(server, rita)).report([event]);
+    await eventually(async () =>
+      expect(await findPositionsOf(server.context.db, rita.user.id)).toHaveLength(1),
+    );
+    await expect(endDay(1)).rejects.toThrow('has not begun');
+
+    expect(await endDay(0)).toMatchObject({
+      state: 'scheduled',
+      dayIndex: 1,
+      code: event.code,
+      startAt: '2999-06-02T08:00:00.000Z',
+      meetLat: 2,
+      route: { name: 'Home' },
+      members: Array(3).fill({ sharing: false }),
+    });
+    expect(await findPositionsOf(server.context.db, rita.user.id)).toEqual([]);
+    await expect(
+      rita.call(scopesApi.setSharing, { ...byId(event), body: { sharing: true } }),
+    ).rejects.toMatchObject(conflict);
+    expect(await raiseSos(rita)).toMatchObject({ receiverCount: 2 });
+
+    await moveEvent(olga, event, 'live');
+    expect(await endDay(0)).toMatchObject({ state: 'live', dayIndex: 1 });
+    expect(await endDay(1)).toMatchObject({ state: 'ended', endReason: 'finished' });
+  });
+
+  it('copies only the routes that changed, and keeps the days that were ridden', async () => {
+    const { rita, days, event, edit, endDay } = await liveRally();
+    const [first, second] = days.map(withoutRoutes);
+    await expect(edit({ days: [second] })).rejects.toThrow('Day 1 is being ridden');
+    await expect(edit({ days: [first, first] })).rejects.toThrow('an id of its own');
+    await expect(edit({ days: [first, dayPlan(3, 'Late'), second] })).rejects.toThrow(
+      'Day 3 must start after day 2',
+    );
+    await expect(edit({ days: [first, withoutRoutes(dayPlan(2, 'None'))] })).rejects.toThrow(
+      'Choose a route',
+    );
+    expect((await edit({ days: [first, second] })).days).toEqual(event.days);
+
+    await endDay(0);
+    await expect(edit({ days: [first] })).rejects.toThrow('or end the event');
+    expect((await edit({ days: [dayPlan(3, 'Dry')] })).days).toMatchObject([
+      event.days[0],
+      { options: [{ route: { name: 'Dry' } }] },
+    ]);
+    const params = { id: event.id, routeId: event.days[1].options[0].route!.id };
+    await expect(rita.call(scopesApi.route, { params })).rejects.toThrow('changed or removed');
+  });
+
+  it('holds no more riders than its cap, also when they join at once', async () => {
+    const { event, edit } = await liveRally();
+    await expect(edit({ maxRiders: 2 })).rejects.toThrow('3 riders have joined');
+    await edit({ maxRiders: 4, description: 'Bring \u0000 water.\r\n\r\n\r\nAnd tools.' });
+    const late = await signUpAll(server, 'Ana', 'Ben', 'Cai');
+    const joins = await Promise.allSettled(
+      late.map((rider) => rider.call(eventsApi.join, byId(event))),
+    );
+    expect(joins.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+    expect(await edit({ name: 'Full' })).toMatchObject({
+      maxRiders: 4,
+      description: 'Bring water.\n\nAnd tools.',
+    });
+    expect(await edit({ maxRiders: null })).toMatchObject({ maxRiders: null });
+  });
+
+  it('has results in which the latest word holds, and from which no starter vanishes', async () => {
+    const { olga, rita, pau, days, event, endDay, mark } = await liveRally();
+    const olgaLink = await connect(server, olga);
+    const optionId = days[0].options[1].id;
+    await rita.call(rallyApi.chooseOption, { ...onDay(event), body: { optionId } });
+    await mark(rita, rita, 'started');
+    await olgaLink.take('member:update', {
+      member: { entries: [{ optionId, status: 'started' }] },
+    });
+    await mark(olga, pau, 'retired');
+    await mark(pau, pau, 'started', { tappedAgoS: 3600 });
+    await expect(mark(pau, pau, 'started', { day: 1 })).rejects.toThrow('has not begun');
+
+    const everyone = [olga, rita, pau].map(({ user }) => user.id);
+    const { members } = await endDay(0, { startedIds: everyone, finishedIds: everyone.slice(1) });
+    expect(members.map(({ entries }) => entries)).toEqual([null, null, null]);
+    await mark(olga, olga, 'finished', { tappedAgoS: 600 });
+    await pau.call(scopesApi.leave, byId(event));
+    await pau.call(authApi.updateMe, { body: { displayName: 'New name' } });
+
+    const results = await rita.call(rallyApi.results, byId(event));
+    expect(
+      Object.fromEntries(results.map(({ displayName, entries }) => [displayName, entries])),
+    ).toMatchObject({
+      Olga: [{ status: 'finished', byCrew: false }],
+      Rita: [{ status: 'finished', optionId }],
+      Pau: [{ status: 'retired', byCrew: true }],
+    });
+  });
+
+  it('keeps an announcement for a rider who was away, and from strangers', async () => {
+    const { olga, rita, pau, event } = await liveRally();
+    const ritaLink = await connect(server, rita);
+    const input = { ...byId(event), body: { id: randomUUID(), text: 'The ford is closed' } };
+    const announcement = await olga.call(rallyApi.announce, input);
+    expect(await olga.call(rallyApi.announce, input)).toEqual(announcement);
+    await ritaLink.take('announcement', { announcement });
+    expect((await pau.call(scopesApi.mine)).events[0].announcements).toEqual([announcement]);
+    const stranger = await server.signUp('Stranger');
+    expect((await stranger.call(eventsApi.read, byId(event))).announcements).toEqual([]);
+
+    const { serial } = announcement;
+    await rita.call(rallyApi.confirmReceipt, { ...byId(event), body: { serial } });
+    await pau.call(rallyApi.confirmReceipt, { ...byId(event), body: { serial: serial + 1 } });
+    expect(await olga.call(rallyApi.receipts, byId(event))).toEqual([
+      { userId: rita.user.id, serial },
+    ]);
+  });
+
+  it('shows a card to its crew of the moment alone, and deletes it at the end', async () => {
+    const { olga, rita, pau, event, endDay } = await liveRally();
+    const links = await Promise.all([olga, pau].map((rider) => connect(server, rider)));
+    const setRole = (role: 'member' | 'sweeper') =>
+      olga.call(eventsApi.setRole, { ...memberOf(event, pau), body: { role } });
+    const give = (phone: string) =>
+      rita.call(rallyApi.giveCard, { ...byId(event), body: { ...RIDER_CARD, phone } });
+    await expect(give('call me')).rejects.toThrow('phone: Enter a phone number');
+    await give('+376 123 456');
+    await setRole('sweeper');
+    await endDay(0);
+    expect(await pau.call(rallyApi.cards, byId(event))).toEqual({ [rita.user.id]: RIDER_CARD });
+    await setRole('member');
+    await expect(pau.call(rallyApi.cards, byId(event))).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+
+    const others = [scopesApi.mine, accountApi.exportData, rallyApi.results, rallyApi.card];
+    const answers = await Promise.all(others.map((call) => olga.call(call, byId(event) as never)));
+    await Promise.all(links.map((link) => link.settle()));
+    expect(JSON.stringify([answers, links.map(({ messages }) => messages)])).not.toMatch(
+      /penicillin|\+376/,
+    );
+
+    await moveEvent(olga, event, 'ended');
+    expect(await olga.call(rallyApi.cards, byId(event))).toEqual({});
+    await expect(give('')).rejects.toThrow('has ended');
+  });
 });
 
 test('an event that nobody ends is ended in time, unless riders are still out in it', async () => {

@@ -9,6 +9,7 @@ import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
 import { placeApi } from '@dustline/core/api/places';
+import { rallyApi } from '@dustline/core/api/rally';
 import { routingApi } from '@dustline/core/api/routing';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { clientMessageSchema } from '@dustline/core/api/socket';
@@ -27,8 +28,10 @@ import {
   eventPlan,
   groupOf,
   memberOf,
+  onDay,
   quickMessage,
   raiseSos,
+  RIDER_CARD,
 } from './support/live';
 import { oddPlace, spoilt } from './support/oddities';
 
@@ -66,6 +69,7 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
   const [from, to] = [spots.vallpols, spots.santGenis];
   const content = { id: route.id, contentId: randomUUID() };
   const version = { ...content, kind: 'route', edits: ['0123abcd'], enrichments: 0, pieceCount: 1 };
+  const days = [{ ...event.days[0], options: [{ id: event.id, name: 'Hard', route }] }];
   const each = (endpoints: Endpoint[], input: object) =>
     endpoints.map((endpoint) => [endpoint, input] as const);
   return new Map<Endpoint, object>([
@@ -98,15 +102,33 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
     [groupsApi.rename, { ...byId(group), body: { name: 'Crew' } }],
     [groupsApi.shareRoute, { ...byId(group), body: { route } }],
     [eventsApi.create, { body: eventPlan({ route }) }],
-    [eventsApi.edit, { ...byId(event), body: eventPlan({ route }) }],
+    [
+      eventsApi.edit,
+      { ...byId(event), body: eventPlan({ route, days, description: 'Dust', maxRiders: 9 }) },
+    ],
+    [rallyApi.chooseOption, { ...onDay(event), body: { optionId: event.id } }],
+    [rallyApi.setStatus, { ...onDay(event, 0, ben), body: { status: 'retired', tappedAgoS: 1 } }],
+    [
+      rallyApi.announce,
+      { ...byId(event), body: { id: randomUUID(), text: 'Lunch', tappedAgoS: 1 } },
+    ],
+    [rallyApi.confirmReceipt, { ...byId(event), body: { serial: 1 } }],
+    [rallyApi.giveCard, { ...byId(event), body: RIDER_CARD }],
+    ...each(
+      [rallyApi.results, rallyApi.receipts, rallyApi.card, rallyApi.cards, rallyApi.withdrawCard],
+      byId(event),
+    ),
     [eventsApi.upcoming, { query: { afterStartAt: event.startAt, afterId: event.id } }],
     [eventsApi.setRole, { ...memberOf(event, ben), body: { role: 'sweeper' } }],
+    [eventsApi.setEntries, { ...byId(event), body: { closed: false } }],
+    [eventsApi.replaceCode, byId(event)],
     [eventsApi.setState, { ...byId(event), body: { state: 'live' } }],
     [scopesApi.setSharing, { ...byId(event), body: { sharing: true } }],
     ...each([scopesApi.route, groupsApi.unshareRoute], {
       params: { id: group.id, routeId: event.routeId },
     }),
     [scopesApi.removeMember, memberOf(group, ben)],
+    [rallyApi.endDay, { ...onDay(event), body: { startedIds: [ben.user.id], finishedIds: [] } }],
     ...each([eventsApi.read, eventsApi.join, eventsApi.cancel], byId(event)),
     ...each([groupsApi.replaceCode, groupsApi.delete, scopesApi.leave], byId(group)),
   ]);
@@ -123,6 +145,7 @@ test('no endpoint fails on a spoilt input, or stores what spoils a later answer'
     groupsApi,
     libraryApi,
     placeApi,
+    rallyApi,
     routingApi,
     scopesApi,
     sosApi,

@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { runner } from 'node-pg-migrate';
 import { throwAwayDatabase } from '@dustline/dev/server/databases';
 import { connectOnce, migrate } from '../src/config/migrate';
 
 const dir = `${__dirname}/../migrations`;
 
-test('bans, blocks and alerts from release 1.0 still hold, and a group of nobody goes', async () => {
+test('bans, blocks, alerts and events from release 1.0 still hold, and a group of nobody goes', async () => {
   const { url, drop } = await throwAwayDatabase();
   const dbClient = await connectOnce(url);
   const rows = async (sql: string) => (await dbClient.query(sql)).rows;
+  const [eventId, routeId] = [randomUUID(), randomUUID()];
   try {
     await runner({
       dbClient,
@@ -27,7 +29,12 @@ test('bans, blocks and alerts from release 1.0 still hold, and a group of nobody
       INSERT INTO memberships (scope_id, user_id, role, joined_at, sharing)
         SELECT id, owner_id, 'member', now(), true FROM scopes WHERE name = 'Owned';
       INSERT INTO sos_alerts (id, sender_id, held_at, changed_at) SELECT id, id, now(), now() FROM users;
-      INSERT INTO sos_scopes SELECT id, scope_id FROM sos_alerts, memberships`);
+      INSERT INTO sos_scopes SELECT id, scope_id FROM sos_alerts, memberships;
+      INSERT INTO scopes (id, type, name, code, owner_id, state, went_live, created_at, start_at, meet_lat, meet_lon)
+        SELECT '${eventId}', 'event', 'Rally', 'DDDDDD', owner_id, 'live', true, now(), '2027-06-01 10:00+02', 42, 1
+        FROM scopes WHERE name = 'Owned';
+      INSERT INTO shared_routes SELECT '${routeId}', id, owner_id, id, 1, '{"name": "Ridge"}', '{}', now()
+        FROM scopes WHERE name = 'Rally'`);
 
     await migrate(url, dir);
 
@@ -35,7 +42,12 @@ test('bans, blocks and alerts from release 1.0 still hold, and a group of nobody
       await rows('SELECT email FROM bans JOIN users ON digest = address_digest(scope_id, email)'),
     ).toEqual([{ email: 'b@example.com' }]);
     expect(await rows('SELECT blocked_name FROM blocks')).toEqual([{ blocked_name: 'Ben' }]);
-    expect(await rows('SELECT name FROM scopes')).toEqual([{ name: 'Owned' }]);
+    const start = { startAt: '2027-06-01T08:00:00.000Z', meetName: '', meetLat: 42, meetLon: 1 };
+    const options = [{ id: eventId, name: 'Ridge', routeId }];
+    expect(await rows('SELECT name, days FROM scopes ORDER BY name')).toEqual([
+      { name: 'Owned', days: [] },
+      { name: 'Rally', days: [{ id: eventId, ...start, options }] },
+    ]);
     // Ben had left the group with his alert open.
     expect(await rows('SELECT email FROM sos_scopes JOIN users ON id = sender_id')).toEqual([
       { email: 'a@example.com' },

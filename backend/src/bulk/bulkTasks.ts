@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { eventsApi, type EventPlan } from '@dustline/core/api/events';
+import { eventsApi, type DayPlan, type RallyPlan } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { parseJson, readJson } from '@dustline/core/api/json';
 import { rulesOf } from '@dustline/core/library/kinds';
@@ -16,7 +16,14 @@ export interface PackedRoute {
   json: string;
 }
 
-export type PackedPlan = Omit<EventPlan, 'route'> & { route: PackedRoute };
+export interface PackedDay extends Omit<DayPlan, 'options'> {
+  options: { id: string; name: string; route?: PackedRoute }[];
+}
+
+export type Packed<Plan> = Omit<Plan, 'route' | 'days'> & {
+  route?: PackedRoute;
+  days?: PackedDay[];
+};
 export type Sharer = Pick<SharedRoute, 'ownerId' | 'sharedAt'>;
 
 const ITEM_SCHEMAS = Object.fromEntries(
@@ -29,18 +36,23 @@ function pack(source: Route, { ownerId, sharedAt }: Sharer): PackedRoute {
   return { sourceId: source.id, summary, json: JSON.stringify(copy) };
 }
 
+function packPlan<Plan extends Partial<RallyPlan>>(plan: Plan, sharer: Sharer): Packed<Plan> {
+  const packed = (route?: Route): PackedRoute | undefined => route && pack(route, sharer);
+  const days = plan.days?.map((day) => ({
+    ...day,
+    options: day.options.map((option) => ({ ...option, route: packed(option.route) })),
+  }));
+  return { ...plan, route: packed(plan.route), days };
+}
+
 /** Each reads JSON that may be long, and returns only what is cheap to pass between threads. */
 export const bulkTasks = {
   sharedRoute: (json: string, sharer: Sharer): PackedRoute =>
     pack(readJson(groupsApi.shareRoute.body, json).route, sharer),
-  eventPlan(json: string, sharer: Sharer): PackedPlan {
-    const plan = readJson(eventsApi.create.body, json);
-    return { ...plan, route: pack(plan.route, sharer) };
-  },
-  eventEdits(json: string, sharer: Sharer): Partial<PackedPlan> {
-    const edits = readJson(eventsApi.edit.body, json);
-    return { ...edits, route: edits.route && pack(edits.route, sharer) };
-  },
+  eventPlan: (json: string, sharer: Sharer): Packed<RallyPlan> =>
+    packPlan(readJson(eventsApi.create.body, json), sharer),
+  eventEdits: (json: string, sharer: Sharer): Packed<Partial<RallyPlan>> =>
+    packPlan(readJson(eventsApi.edit.body, json), sharer),
   isLibraryItem(json: string, { id, kind }: Version): boolean {
     try {
       const item = parseJson(json);

@@ -57,6 +57,10 @@ export async function applyChange(
       return scopeBroadcaster.positionRemoved(change);
     case 'quick':
       return scopeBroadcaster.quickMessageSent(change.scopeId, change.messageId);
+    case 'announcement':
+      return scopeBroadcaster.announcementMade(change.scopeId, change.announcementId);
+    case 'cards':
+      return scopeBroadcaster.cardsChanged(change.scopeId);
     case 'sos':
     case 'sos:ack':
     case 'sos:received':

@@ -1,7 +1,8 @@
 import type { ServerMessage } from '@dustline/core/api/socket';
 import type { Membership, Scope } from '@dustline/core/schemas/scope';
 import type { ServerContext } from '../config/context';
-import { findMember, type MemberKey } from '../models/membership.model';
+import { findAnnouncements } from '../models/announcement.model';
+import { findCrew, findMember, type MemberKey } from '../models/membership.model';
 import { deletePosition } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
 import { loadScopes } from '../services/scopeView.service';
@@ -73,6 +74,23 @@ export class ScopeBroadcaster {
       const message = messages.find(({ id }) => id === messageId);
       if (message) await room.broadcast({ type: 'quick', message });
     });
+  }
+
+  announcementMade(scopeId: string, announcementId: string): Promise<void> {
+    return this.rooms.queue.enqueue(scopeId, async () => {
+      const room = this.rooms.get(scopeId);
+      if (!room) return;
+      const announcements = await findAnnouncements(this.context.db, [scopeId]);
+      const announcement = announcements.find(({ id }) => id === announcementId);
+      if (announcement) await room.broadcast({ type: 'announcement', announcement });
+    });
+  }
+
+  async cardsChanged(scopeId: string): Promise<void> {
+    if (!this.rooms.get(scopeId)) return;
+    for (const { userId } of await findCrew(this.context.db, scopeId)) {
+      this.riders.send(userId, { type: 'cards:changed', scopeId });
+    }
   }
 
   /** Sends what is going on in these open rooms: everyone's position, and the quick messages. */

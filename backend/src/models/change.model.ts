@@ -11,9 +11,10 @@ export interface AlertChange {
 export type Change =
   | { kind: 'signedOut'; sessionId: string }
   | { kind: 'visibility'; userId: string }
-  | { kind: 'scope'; scopeId: string }
+  | { kind: 'scope' | 'cards'; scopeId: string }
   | { kind: 'joined' | 'member' | 'positionRemoved'; scopeId: string; userId: string }
   | { kind: 'quick'; scopeId: string; messageId: string }
+  | { kind: 'announcement'; scopeId: string; announcementId: string }
   | AlertChange
   | { kind: 'sos:open'; userId: string };
 

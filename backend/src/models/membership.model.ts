@@ -1,11 +1,14 @@
 import type { Membership, Role } from '@dustline/core/schemas/scope';
 import type { Queryable } from '../config/database';
+import { ENTRY_JSON } from './dayEntry.model';
 
 export type MemberKey = Pick<Membership, 'scopeId' | 'userId'>;
 
 const SELECT_MEMBERS = `
   SELECT user_id AS "userId", type AS "scopeType", scope_id AS "scopeId", role,
-    joined_at AS "joinedAt", display_name AS "displayName", vehicle, sharing
+    joined_at AS "joinedAt", display_name AS "displayName", vehicle, sharing,
+    (SELECT json_agg(${ENTRY_JSON}) FROM day_entries AS entry
+     WHERE entry.scope_id = scopes.id AND entry.user_id = users.id AND NOT is_past) AS entries
   FROM memberships JOIN users ON users.id = user_id JOIN scopes ON scopes.id = scope_id`;
 
 export const findMember = (
@@ -17,6 +20,9 @@ export const findMember = (
 /** Longest-standing first. */
 export const findMembers = (db: Queryable, scopeIds: string[]): Promise<Membership[]> =>
   db.rows(`${SELECT_MEMBERS} WHERE scope_id = ANY($1) ORDER BY join_order`, [scopeIds]);
+
+export const findCrew = (db: Queryable, scopeId: string): Promise<Membership[]> =>
+  db.rows(`${SELECT_MEMBERS} WHERE scope_id = $1 AND role IN ('organizer', 'sweeper')`, [scopeId]);
 
 export async function findScopeIdsOf(
   db: Queryable,

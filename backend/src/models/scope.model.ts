@@ -1,20 +1,28 @@
-import type { EventPlan } from '@dustline/core/api/events';
-import type { EventState, RideEvent, Scope } from '@dustline/core/schemas/scope';
+import type { EventDay, EventState, RideEvent, Scope } from '@dustline/core/schemas/scope';
 import type { Queryable } from '../config/database';
 
+export interface StoredDay extends Omit<EventDay, 'options'> {
+  options: { id: string; name: string; routeId: string | null }[];
+}
+
+type PlanField =
+  'name' | 'listed' | 'description' | 'maxRiders' | 'dayIndex' | 'startAt' | 'meetLat' | 'meetLon';
+
 /** A group or an event. A group has no use for the fields of an event's plan. */
-export interface ScopeRow extends Omit<EventPlan, 'route'> {
+export interface ScopeRow extends Pick<RideEvent, PlanField> {
   id: string;
   type: Scope['type'];
   code: string;
   ownerId: string | null;
   state: EventState;
+  days: StoredDay[];
   entriesClosed: boolean;
   endReason: RideEvent['endReason'];
   createdAt: string;
 }
 
 const SCOPE_FIELDS = `id, type, name, code, owner_id AS "ownerId", state, listed,
+  description, max_riders AS "maxRiders", days, day_index AS "dayIndex",
   start_at AS "startAt", meet_lat AS "meetLat", meet_lon AS "meetLon",
   entries_closed AS "entriesClosed", end_reason AS "endReason", created_at AS "createdAt"`;
 
@@ -85,14 +93,21 @@ export async function findListedEventIds(
 export async function updateScope(
   db: Queryable,
   id: string,
-  { name, code, ownerId, listed, startAt, meetLat, meetLon, entriesClosed }: Partial<ScopeRow>,
+  {
+    name,
+    code,
+    ownerId,
+    listed,
+    description,
+    entriesClosed,
+    maxRiders,
+  }: Partial<Omit<ScopeRow, 'days'>>,
 ): Promise<void> {
   await db.rows(
     `UPDATE scopes SET name = coalesce($2, name), code = coalesce($3, code),
        owner_id = coalesce($4, owner_id), listed = coalesce($5, listed),
-       start_at = coalesce($6, start_at),
-       meet_lat = coalesce($7, meet_lat), meet_lon = coalesce($8, meet_lon),
-       entries_closed = coalesce($9, entries_closed)
+       description = coalesce($6, description), entries_closed = coalesce($7, entries_closed),
+       max_riders = CASE WHEN $9 THEN max_riders ELSE $8 END
      WHERE id = $1`,
     [
       id,
@@ -100,11 +115,26 @@ export async function updateScope(
       code,
       ownerId,
       listed,
-      startAt && new Date(startAt),
-      meetLat,
-      meetLon,
+      description,
       entriesClosed,
+      maxRiders,
+      maxRiders === undefined,
     ],
+  );
+}
+
+/** The present day's start is repeated in columns, by which events are listed. */
+export async function updateDays(
+  db: Queryable,
+  id: string,
+  days: StoredDay[],
+  dayIndex: number,
+): Promise<void> {
+  const { startAt, meetLat, meetLon } = days[dayIndex];
+  await db.rows(
+    `UPDATE scopes SET days = $2, day_index = $3, start_at = $4, meet_lat = $5, meet_lon = $6
+     WHERE id = $1`,
+    [id, JSON.stringify(days), dayIndex, startAt, meetLat, meetLon],
   );
 }
 
@@ -115,7 +145,8 @@ export async function advanceScope(
   now: Date,
 ): Promise<void> {
   await db.rows(
-    `UPDATE scopes SET state = $2, went_live = ($2 = 'live'), went_live_at = $3 WHERE id = $1`,
+    `UPDATE scopes SET state = $2, went_live = went_live OR $2 = 'live', went_live_at = $3
+     WHERE id = $1`,
     [id, state, state === 'live' ? now : null],
   );
 }
@@ -127,9 +158,9 @@ export async function advanceScope(
 export const lockForgottenEvents = (
   tx: Queryable,
   before: { deserted: Date; inUse: Date },
-): Promise<Pick<ScopeRow, 'id' | 'state'>[]> =>
+): Promise<{ id: string; wentLive: boolean }[]> =>
   tx.rows(
-    `SELECT id, state FROM scopes
+    `SELECT id, went_live AS "wentLive" FROM scopes
      WHERE type = 'event' AND NOT ${HAS_OPEN_ALERT} AND CASE state
        WHEN 'scheduled' THEN greatest(start_at, created_at) < $1
        WHEN 'live' THEN went_live_at < $2 OR went_live_at < $1 AND NOT EXISTS (

@@ -5,6 +5,7 @@ import { eventRoutes } from './event.routes';
 import { groupRoutes } from './group.routes';
 import { libraryRoutes } from './library.routes';
 import { placeRoutes } from './place.routes';
+import { rallyRoutes } from './rally.routes';
 import { roadMapRoutes } from './roadMap.routes';
 import { routingRoutes } from './routing.routes';
 import { scopeRoutes } from './scope.routes';
@@ -22,6 +23,7 @@ export const apiRoutes = [
   ...scopeRoutes,
   ...groupRoutes,
   ...eventRoutes,
+  ...rallyRoutes,
   ...sosRoutes,
   ...communityRoutes,
 ];

@@ -1,11 +1,14 @@
 import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
+import { findAnnouncementsBy, findReceiptsOf } from '../models/announcement.model';
 import { deleteLogEntriesNaming } from '../models/change.model';
 import { findBlocked, findPresence } from '../models/community.model';
+import { findDayEntriesOf } from '../models/dayEntry.model';
 import { anonymizeLiveEntries, findLiveEntriesOf } from '../models/liveEntry.model';
 import { findScopeIdsOf } from '../models/membership.model';
 import { findPositionsOf } from '../models/position.model';
 import { findQuickMessages } from '../models/quickMessage.model';
+import { findCardsOf } from '../models/riderCard.model';
 import { deleteScopesOnlyOf, lockScope } from '../models/scope.model';
 import { findAccountState } from '../models/session.model';
 import { findAlertsFor, findReceiversOfOpenAlerts } from '../models/sos.model';
@@ -56,6 +59,7 @@ export async function togetherDataOf(
   const scopes = (await loadScopes(db, scopeIds)).map(({ members, ...scope }) => ({
     ...scope,
     visitors: undefined,
+    announcements: undefined,
     membership: members.find((member) => member.userId === userId),
   }));
   const alerts = await findAlertsFor(db, userId, 'all', new Date(now()));
@@ -64,6 +68,10 @@ export async function togetherDataOf(
     groups: scopes.filter(({ type }) => type === 'group'),
     events: scopes.filter(({ type }) => type === 'event'),
     liveEventEntries: await findLiveEntriesOf(db, userId),
+    eventDays: await findDayEntriesOf(db, userId),
+    riderCards: await findCardsOf(db, userId),
+    announcements: await findAnnouncementsBy(db, userId),
+    announcementsReceived: await findReceiptsOf(db, userId),
     lastPositions: await findPositionsOf(db, userId),
     quickMessages: (await findQuickMessages(db, scopeIds, now())).filter(isOwn),
     sosAlerts: alerts.filter(isOwn),

@@ -1,5 +1,6 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { EVENTS_PAGE_SIZE } from '@dustline/core/api/events';
+import { isBetweenDays } from '@dustline/core/rally/days';
 import {
   eventStateSchema,
   type EventState,
@@ -17,15 +18,12 @@ import {
   updateScope,
   type ScopeRow,
 } from '../models/scope.model';
+import { applyPlan } from './eventPlan.service';
 import { foundScope } from './membership.service';
-import { endScope, lockAsOwner, unusedCode } from './scope.service';
+import { endScope, lockAsOwner, refuseIfEnded, unusedCode } from './scope.service';
 import { loadScopes } from './scopeView.service';
-import { replaceEventRoute, sharerOf } from './sharedRoute.service';
+import { sharerOf } from './sharedRoute.service';
 import { passAlertsOn } from './sos.service';
-
-function refuseIfEnded({ state }: ScopeRow): void {
-  if (state === 'ended') throw new Refusal('conflict', 'This event has ended.');
-}
 
 export async function listUpcomingEvents(
   { db, now }: ServerContext,
@@ -45,11 +43,10 @@ export async function createEvent(
   json: string,
 ): Promise<string> {
   const { bulk, changes, now } = context;
-  const { route, ...plan } = await bulk.run('eventPlan', json, sharerOf(context, userId));
+  const plan = await bulk.run('eventPlan', json, sharerOf(context, userId));
   return changes.commit(async (tx) => {
     const scopeId = await foundScope(tx, userId, { ...plan, type: 'event' }, now());
-    await updateScope(tx, scopeId, plan);
-    await replaceEventRoute(tx, scopeId, route);
+    await applyPlan(tx, await lockAsOwner(tx, { scopeId, userId }), plan);
     return scopeId;
   });
 }
@@ -60,11 +57,11 @@ export async function editEvent(
   json: string,
 ): Promise<void> {
   const { bulk, changes } = context;
-  const { route, ...plan } = await bulk.run('eventEdits', json, sharerOf(context, caller.userId));
+  const plan = await bulk.run('eventEdits', json, sharerOf(context, caller.userId));
   await changes.commit(async (tx) => {
-    refuseIfEnded(await lockAsOwner(tx, caller, 'event'));
-    await updateScope(tx, caller.scopeId, plan);
-    if (route) await replaceEventRoute(tx, caller.scopeId, route);
+    const event = await lockAsOwner(tx, caller, 'event');
+    refuseIfEnded(event);
+    await applyPlan(tx, event, plan);
     tx.announce({ kind: 'scope', scopeId: caller.scopeId });
   });
 }
@@ -94,7 +91,9 @@ export const setEventState = (
     refuseIfEnded(event);
     const states = eventStateSchema.options;
     const next = states[states.indexOf(event.state) + 1];
-    if (state !== next) throw new Refusal('conflict', `This event can only become ${next} next.`);
+    if (state !== next && !(state === 'ended' && isBetweenDays(event))) {
+      throw new Refusal('conflict', `This event can only become ${next} next.`);
+    }
     if (state === 'ended') return endScope(tx, event.id, 'finished', now());
     await advanceScope(tx, event.id, state, new Date(now()));
     await passAlertsOn(tx, event.id, now());

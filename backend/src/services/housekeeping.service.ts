@@ -30,8 +30,8 @@ export async function removeExpired({ changes, db, now }: ServerContext): Promis
   await deleteAlertsUnchangedSince(db, ago(HISTORY_MS));
   await changes.commit(async (tx) => {
     const before = { deserted: ago(DESERTED_EVENT_MS), inUse: ago(LONGEST_EVENT_MS) };
-    for (const { id, state } of await lockForgottenEvents(tx, before)) {
-      await endScope(tx, id, state === 'live' ? 'finished' : 'cancelled', now());
+    for (const { id, wentLive } of await lockForgottenEvents(tx, before)) {
+      await endScope(tx, id, wentLive ? 'finished' : 'cancelled', now());
     }
   }, db);
   await deleteScopesEndedBefore(db, ago(HISTORY_MS));

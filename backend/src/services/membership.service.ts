@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dustline/core/api/errors';
 import { MAX_SCOPES_PER_RIDER } from '@dustline/core/api/socket';
-import type { Membership, Role, Scope } from '@dustline/core/schemas/scope';
+import {
+  MAX_EVENT_RIDERS,
+  type Membership,
+  type Role,
+  type Scope,
+} from '@dustline/core/schemas/scope';
 import type { Announcer } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
+import { deleteDayEntries } from '../models/dayEntry.model';
 import { deleteLiveEntry, saveLiveEntry } from '../models/liveEntry.model';
 import {
   countMembers,
@@ -29,7 +35,7 @@ import { endScope, lockAsMember, lockAsOwner, unusedCode } from './scope.service
 import { isOpenToAll, unknownScopeRefusal } from './scopeView.service';
 import { passAlertsOn, withdrawAlerts } from './sos.service';
 
-const MAX_MEMBERS = { group: 250, event: 2000 };
+const MAX_MEMBERS = { group: 250, event: MAX_EVENT_RIDERS };
 const AFTER_REMOVAL = {
   group: 'The owner has removed you from this group. To come back, you need a new code.',
   event: 'The organizer has removed you from this event.',
@@ -94,7 +100,7 @@ function join(
     if (scope.entriesClosed) {
       throw new Refusal('conflict', 'The organizer has closed entries to this event.');
     }
-    const places = MAX_MEMBERS[scope.type];
+    const places = scope.maxRiders ?? MAX_MEMBERS[scope.type];
     if ((await countMembers(tx, scope.id)) >= places) {
       throw new Refusal('limit_reached', `This ${scope.type} is full, with ${places} riders.`);
     }
@@ -178,5 +184,6 @@ export const removeMember = (
     // Also one who has just left, or stepping out for a moment would dodge the removal.
     await insertBan(tx, removed);
     await deleteLiveEntry(tx, removed);
+    await deleteDayEntries(tx, removed);
     if (await findMember(tx, removed)) await dropMember(tx, scope, userId, now());
   });

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@dustline/core/api/errors';
+import { isCrew } from '@dustline/core/live/scopes';
 import {
   JOIN_CODE_LENGTH,
   type Membership,
@@ -9,6 +10,7 @@ import {
 import type { Announcer } from '../config/changeFeed';
 import type { Queryable } from '../config/database';
 import { findMember, stopAllSharing, type MemberKey } from '../models/membership.model';
+import { deleteCardsIn } from '../models/riderCard.model';
 import { findScopeByCode, lockScope, markScopeEnded, type ScopeRow } from '../models/scope.model';
 import { unknownScopeRefusal } from './scopeView.service';
 
@@ -47,7 +49,21 @@ export async function lockAsOwner(
   throw new Refusal('forbidden', `Only ${owner} can do this.`);
 }
 
-/** Ends an event or deletes a group, and with it all sharing. Open alerts still reach its riders. */
+export function refuseIfEnded({ state }: ScopeRow): void {
+  if (state === 'ended') throw new Refusal('conflict', 'This event has ended.');
+}
+
+export function requireCrew({ role }: Membership): void {
+  if (!isCrew(role)) throw new Refusal('forbidden', "Only the event's crew can do this.");
+}
+
+export async function readEventMember(db: Queryable, caller: MemberKey): Promise<Membership> {
+  const member = await findMember(db, caller);
+  if (member?.scopeType !== 'event') throw unknownScopeRefusal();
+  return member;
+}
+
+/** Ends an event or deletes a group, with its sharing and cards. Open alerts still reach its riders. */
 export async function endScope(
   tx: Announcer,
   scopeId: string,
@@ -56,5 +72,6 @@ export async function endScope(
 ): Promise<void> {
   await markScopeEnded(tx, scopeId, reason, new Date(now));
   await stopAllSharing(tx, scopeId);
+  await deleteCardsIn(tx, scopeId);
   tx.announce({ kind: 'scope', scopeId });
 }

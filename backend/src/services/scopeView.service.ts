@@ -1,6 +1,7 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { Group, RideEvent, Scope } from '@dustline/core/schemas/scope';
 import type { Queryable } from '../config/database';
+import { findAnnouncements } from '../models/announcement.model';
 import { findVisitors } from '../models/liveEntry.model';
 import { findMembers, findScopeIdsOf } from '../models/membership.model';
 import { findScopes } from '../models/scope.model';
@@ -19,6 +20,7 @@ export async function loadScopes(db: Queryable, ids: string[], joinedIds = ids):
   const insideIds = ids.filter((id) => joinedIds.includes(id));
   const allMembers = await findMembers(db, insideIds);
   const visitors = await findVisitors(db, insideIds);
+  const announcements = await findAnnouncements(db, insideIds);
   const copies = await findRouteCopies(db, ids);
   return rows.map(({ id, type, name, code, createdAt, ownerId, ownerName, ...plan }): Scope => {
     const members = allMembers.filter(({ scopeId }) => scopeId === id);
@@ -26,16 +28,26 @@ export async function loadScopes(db: Queryable, ids: string[], joinedIds = ids):
     const common = { id, name, code, createdAt, members };
     // A group is handed on before its owner's account goes.
     if (type === 'group') return { ...common, type, ownerId: ownerId!, routes };
+    const days = plan.days.map((day) => ({
+      ...day,
+      options: day.options.map(({ routeId, ...option }) => ({
+        ...option,
+        route: routes.find((route) => route.id === routeId) ?? null,
+      })),
+    }));
+    const route = days.at(plan.dayIndex)?.options[0].route ?? null;
     return {
       ...common,
       ...plan,
+      days,
+      announcements: announcements.filter(({ scopeId }) => scopeId === id),
       type,
       code: insideIds.includes(id) ? code : null,
       visitors: visitors.filter(({ scopeId }) => scopeId === id),
       organizerId: ownerId,
       organizerName: ownerName,
-      routeId: routes[0]?.id ?? null,
-      route: routes[0] ?? null,
+      routeId: route?.id ?? null,
+      route,
     };
   });
 }

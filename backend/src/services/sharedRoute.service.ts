@@ -23,7 +23,7 @@ export const sharerOf = ({ now }: ServerContext, userId: string): Sharer => ({
   sharedAt: new Date(now()).toISOString(),
 });
 
-async function keepCopy(tx: Queryable, scopeId: string, route: PackedRoute): Promise<void> {
+export async function keepCopy(tx: Queryable, scopeId: string, route: PackedRoute): Promise<void> {
   if ((await countBytesSharedBy(tx, route.summary.ownerId)) >= MAX_SHARED_MB * 1e6) {
     throw new Refusal(
       'limit_reached',
@@ -31,16 +31,6 @@ async function keepCopy(tx: Queryable, scopeId: string, route: PackedRoute): Pro
     );
   }
   await insertRouteCopy(tx, { scopeId, ...route });
-}
-
-export async function replaceEventRoute(
-  tx: Queryable,
-  scopeId: string,
-  route: PackedRoute,
-): Promise<void> {
-  const [earlier] = await findRouteCopies(tx, [scopeId]);
-  if (earlier) await deleteRouteCopy(tx, earlier.summary.id);
-  await keepCopy(tx, scopeId, route);
 }
 
 export async function shareRoute(

@@ -5,7 +5,7 @@ import { groupsApi } from '@dustline/core/api/groups';
 import { decodePositions } from '@dustline/core/api/positionBatch';
 import type { ServerMessage } from '@dustline/core/api/socket';
 import { sosApi } from '@dustline/core/api/sos';
-import { eventStateSchema, type EventState } from '@dustline/core/schemas/scope';
+import { eventStateSchema, type EventState, type RideEvent } from '@dustline/core/schemas/scope';
 import { LiveClient } from '@dustline/dev/riders/liveClient';
 import type { TestLogins, TestRider } from '@dustline/dev/server/testLogins';
 import { northward, ORIGIN } from '../../../core/test/support/lines';
@@ -95,6 +95,17 @@ export const byId = ({ id }: { id: string }) => ({ params: { id } });
 export const memberOf = ({ id }: { id: string }, { user }: TestRider) => ({
   params: { id, userId: user.id },
 });
+
+export const onDay = ({ id, days }: RideEvent, index = 0, rider?: TestRider) => ({
+  params: { id, dayId: days[index].id, userId: rider?.user.id ?? id },
+});
+
+export const RIDER_CARD = {
+  phone: '+376123456',
+  contactName: 'Mum',
+  contactPhone: '',
+  medicalNote: 'Allergic to penicillin',
+};
 
 export const shortRoute = (name = 'Ridge') => routeAlong(northward([0, 900], [800, 950]), { name });
 

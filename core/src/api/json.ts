@@ -35,7 +35,9 @@ function refuseFirstBadItem(schema: z.core.$ZodType, value: unknown, path: strin
   } else if (schema instanceof z.ZodArray && Array.isArray(value)) {
     const itemSchema = compiled(schema.element);
     const index = value.findIndex((item) => !z.validate(itemSchema, item));
-    if (index >= 0) parseOrRefuse(itemSchema, value[index], [...path, index]);
+    if (index < 0) return;
+    refuseFirstBadItem(schema.element, value[index], [...path, String(index)]);
+    parseOrRefuse(itemSchema, value[index], [...path, index]);
   }
 }
 

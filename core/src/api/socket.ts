@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ageSchema } from '../schemas/age';
 import { idSchema, knownEntries, latLonSchema } from '../schemas/common';
 import { quickMessageSchema, quickRequestSchema } from '../schemas/quickMessage';
-import { eventSchema, groupSchema, membershipSchema } from '../schemas/scope';
+import { announcementSchema, eventSchema, groupSchema, membershipSchema } from '../schemas/scope';
 import { sosAlertSchema, sosRequestSchema } from '../schemas/sos';
 import { SECOND_MS } from '../time';
 import { failureSchema } from './errors';
@@ -76,6 +76,10 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     member: membershipSchema.nullable(),
   }),
   z.object({ type: z.literal('quick'), message: quickMessageSchema }),
+  /** One that a phone misses is in the event, which it fetches on each connection. */
+  z.object({ type: z.literal('announcement'), announcement: announcementSchema }),
+  /** To an event's crew, who then fetch `rallyApi.cards`. */
+  z.object({ type: z.literal('cards:changed'), scopeId: idSchema }),
   /** A community rider whom this one cannot see is coming the other way. It says no more. */
   z.object({ type: z.literal('oncoming') }),
   /** A message was refused; `id` is its own. After `unauthorized` the session is over. */
