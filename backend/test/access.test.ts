@@ -127,6 +127,7 @@ const ENDPOINTS: Row[] = [
   [groupsApi.shareRoute, MEMBERS, group({ route: shortRoute() })],
   [groupsApi.shareRoute, 'NNNN NNN UU', event({ route: shortRoute() })],
   // Once the author has removed it, removing it again does nothing.
+  [groupsApi.unshareCollection, 'YYYF NNN UU', () => ({ params: ride.group }), restage],
   [groupsApi.unshareRoute, 'YYYF NNN UU', () => ({ params: ride.group })],
   [groupsApi.delete, 'NNNN NNN UU', event()],
   [groupsApi.delete, ORGANIZER, group(), restage],

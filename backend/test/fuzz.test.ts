@@ -80,6 +80,7 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
     [libraryApi.changes, { query: { after: 0 } }],
     [libraryApi.piece, { params: { ...content, index: 0 } }],
     [placeApi.nearby, { query: { kind: 'fuel', ...from, radius: 5000 } }],
+    [placeApi.overnights, { query: { polyline: encodeLine(geometry) } }],
     [placeApi.corridor, { query: { kind: 'food', polyline: encodeLine(geometry), radius: 900 } }],
     [placeApi.search, { query: { q: 'Vall', ...from } }],
     ...each([routingApi.leg, routingApi.tarmac], { body: { from, to, profile: 'hard' } }),
@@ -124,7 +125,7 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
     [eventsApi.replaceCode, byId(event)],
     [eventsApi.setState, { ...byId(event), body: { state: 'live' } }],
     [scopesApi.setSharing, { ...byId(event), body: { sharing: true } }],
-    ...each([scopesApi.route, groupsApi.unshareRoute], {
+    ...each([scopesApi.route, groupsApi.unshareRoute, groupsApi.unshareCollection], {
       params: { id: group.id, routeId: event.routeId },
     }),
     [scopesApi.removeMember, memberOf(group, ben)],

@@ -4,6 +4,7 @@ import { authApi } from '@dustline/core/api/auth';
 import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { scopesApi } from '@dustline/core/api/scopes';
+import { byCollection } from '@dustline/core/collection/shared';
 import { MAX_SCOPES_PER_RIDER } from '@dustline/core/api/socket';
 import { MINUTE_MS } from '@dustline/core/time';
 import {
@@ -205,4 +206,37 @@ test('every blocked track waits for a rider who is away, and of other kinds the 
   expect((await connect(server, ben)).all('quick').map(({ message }) => message.id)).toEqual(
     sent.slice(1).map(({ id }) => id),
   );
+});
+
+test('a collection is shared as one, follows its owner’s changes, and is removed as one', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const { id } = await groupOf(ana, ben);
+  const routes = Array.from({ length: 22 }, (_, i) => ({ ...shortRoute(), name: `Day ${i + 1}` }));
+  const collection = { id: randomUUID(), name: 'Tour', routeIds: routes.map((route) => route.id) };
+  const share = (rider, route, changes = {}) =>
+    rider.call(groupsApi.shareRoute, {
+      params: { id },
+      body: { route, collection: { ...collection, ...changes } },
+    });
+  const listed = (group) =>
+    byCollection(group.routes).map((all) => [
+      all[0].collection!.name,
+      ...all.map(({ name }) => name),
+    ]);
+  for (const route of routes) await share(ana, route);
+
+  await share(ben, routes[0], { name: 'Ben’s', routeIds: [routes[0].id] });
+  const group = await share(ana, routes[2], {
+    name: 'Short',
+    routeIds: [routes[2].id, routes[1].id],
+  });
+  expect(listed(group).sort()).toEqual([
+    ['Ben’s', 'Day 1'],
+    ['Short', 'Day 3', 'Day 2'],
+  ]);
+  await expect(share(ana, shortRoute())).rejects.toMatchObject({ code: 'invalid_input' });
+
+  const routeId = group.routes.find(({ name }) => name === 'Day 2').id;
+  const left = await ana.call(groupsApi.unshareCollection, { params: { id, routeId } });
+  expect(listed(left)).toEqual([['Ben’s', 'Day 1']]);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { eventsApi, type DayPlan, type RallyPlan } from '@dustline/core/api/events';
-import { groupsApi } from '@dustline/core/api/groups';
+import { groupsApi, type CollectionShare } from '@dustline/core/api/groups';
 import { parseJson, readJson } from '@dustline/core/api/json';
 import { rulesOf } from '@dustline/core/library/kinds';
 import { routeSummary } from '@dustline/core/library/summary';
@@ -47,8 +47,10 @@ function packPlan<Plan extends Partial<RallyPlan>>(plan: Plan, sharer: Sharer): 
 
 /** Each reads JSON that may be long, and returns only what is cheap to pass between threads. */
 export const bulkTasks = {
-  sharedRoute: (json: string, sharer: Sharer): PackedRoute =>
-    pack(readJson(groupsApi.shareRoute.body, json).route, sharer),
+  sharedRoute(json: string, sharer: Sharer): { route: PackedRoute; collection?: CollectionShare } {
+    const { route, collection } = readJson(groupsApi.shareRoute.body, json);
+    return { route: pack(route, sharer), collection };
+  },
   eventPlan: (json: string, sharer: Sharer): Packed<RallyPlan> =>
     packPlan(readJson(eventsApi.create.body, json), sharer),
   eventEdits: (json: string, sharer: Sharer): Packed<Partial<RallyPlan>> =>

@@ -28,7 +28,11 @@ export const groupController: Controllers<typeof groupsApi> = {
     return readGroup(context.db, call.userId, call.params.id);
   },
   async unshareRoute(context, call) {
-    await unshareRoute(context, callerOf(call), call.params.routeId);
+    await unshareRoute(context, callerOf(call), call.params.routeId, 'route');
+    return readGroup(context.db, call.userId, call.params.id);
+  },
+  async unshareCollection(context, call) {
+    await unshareRoute(context, callerOf(call), call.params.routeId, 'collection');
     return readGroup(context.db, call.userId, call.params.id);
   },
 };

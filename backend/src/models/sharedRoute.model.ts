@@ -67,6 +67,10 @@ export const isSameRoute = async (
     json,
   ]));
 
+export async function updateRouteSummary(db: Queryable, summary: SharedRoute): Promise<void> {
+  await db.rows('UPDATE shared_routes SET summary = $2 WHERE id = $1', [summary.id, summary]);
+}
+
 export async function deleteRouteCopy(db: Queryable, id: string): Promise<void> {
   await db.rows('DELETE FROM shared_routes WHERE id = $1', [id]);
 }

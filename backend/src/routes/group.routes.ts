@@ -9,6 +9,7 @@ export const groupRoutes = [
   route(groupsApi.rename, groupController.rename),
   route(groupsApi.replaceCode, groupController.replaceCode),
   route(groupsApi.delete, groupController.delete),
-  route(groupsApi.shareRoute, groupController.shareRoute, { perMinute: 60 }),
+  route(groupsApi.shareRoute, groupController.shareRoute),
   route(groupsApi.unshareRoute, groupController.unshareRoute),
+  route(groupsApi.unshareCollection, groupController.unshareCollection),
 ];

@@ -1,4 +1,8 @@
 import { Refusal } from '@dustline/core/api/errors';
+import type { CollectionShare } from '@dustline/core/api/groups';
+import { byCollection } from '@dustline/core/collection/shared';
+import { MAX_SHARED_COLLECTION_ROUTES } from '@dustline/core/schemas/collection';
+import type { SharedRoute } from '@dustline/core/schemas/scope';
 import type { PackedRoute, Sharer } from '../bulk/bulkTasks';
 import type { JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
@@ -11,6 +15,7 @@ import {
   findSharedRoute,
   insertRouteCopy,
   isSameRoute,
+  updateRouteSummary,
 } from '../models/sharedRoute.model';
 import { lockAsMember } from './scope.service';
 import { readScope } from './scopeView.service';
@@ -33,29 +38,78 @@ export async function keepCopy(tx: Queryable, scopeId: string, route: PackedRout
   await insertRouteCopy(tx, { scopeId, ...route });
 }
 
+function requireRoom(routes: SharedRoute[]): void {
+  if (byCollection(routes).length > MAX_GROUP_ROUTES) {
+    throw new Refusal(
+      'limit_reached',
+      `A group holds ${MAX_GROUP_ROUTES} routes and collections. Remove one first.`,
+    );
+  }
+  if (routes.filter(({ collection }) => collection).length > MAX_SHARED_COLLECTION_ROUTES) {
+    throw new Refusal(
+      'limit_reached',
+      `A group’s collections hold ${MAX_SHARED_COLLECTION_ROUTES} routes in all. Remove one first.`,
+    );
+  }
+}
+
+const placeIn = (
+  { routeIds, ...collection }: CollectionShare,
+  sourceId: string,
+): SharedRoute['collection'] => ({ ...collection, position: routeIds.indexOf(sourceId) });
+
+/** Gives a rider's copies the name, order and routes that their collection has now. */
+async function arrangeCopies(
+  tx: Queryable,
+  { scopeId, userId }: MemberKey,
+  share: CollectionShare,
+): Promise<{ changed: boolean }> {
+  let changed = false;
+  for (const { sourceId, summary } of await findRouteCopies(tx, [scopeId])) {
+    if (summary.ownerId !== userId) continue;
+    const collection = share.routeIds.includes(sourceId) ? placeIn(share, sourceId) : undefined;
+    const stays = collection
+      ? JSON.stringify(collection) === JSON.stringify(summary.collection)
+      : summary.collection?.id !== share.id;
+    if (stays) continue;
+    changed = true;
+    if (collection) await updateRouteSummary(tx, { ...summary, collection });
+    else await deleteRouteCopy(tx, summary.id);
+  }
+  return { changed };
+}
+
 export async function shareRoute(
   context: ServerContext,
   caller: MemberKey,
   json: string,
 ): Promise<void> {
-  const route = await context.bulk.run('sharedRoute', json, sharerOf(context, caller.userId));
+  const { scopeId, userId } = caller;
+  const { route, collection } = await context.bulk.run(
+    'sharedRoute',
+    json,
+    sharerOf(context, userId),
+  );
   await context.changes.commit(async (tx) => {
     await lockAsMember(tx, caller, 'group');
-    const copies = await findRouteCopies(tx, [caller.scopeId]);
+    const arranged = collection && (await arrangeCopies(tx, caller, collection));
+    const copies = await findRouteCopies(tx, [scopeId]);
     const earlier = copies.find(
-      ({ sourceId, summary }) => sourceId === route.sourceId && summary.ownerId === caller.userId,
-    );
-    if (earlier && (await isSameRoute(tx, earlier.summary.id, route))) return;
-    if (earlier) await deleteRouteCopy(tx, earlier.summary.id);
-    else if (copies.length >= MAX_GROUP_ROUTES) {
-      throw new Refusal(
-        'limit_reached',
-        `A group holds ${MAX_GROUP_ROUTES} routes. Remove one first.`,
-      );
+      ({ sourceId, summary }) => sourceId === route.sourceId && summary.ownerId === userId,
+    )?.summary;
+    const isSame = earlier && (await isSameRoute(tx, earlier.id, route));
+    if (isSame && !arranged?.changed) return;
+    const summary = {
+      ...route.summary,
+      firstId: earlier?.firstId ?? earlier?.id,
+      collection: collection ? placeIn(collection, route.sourceId) : earlier?.collection,
+    };
+    requireRoom([summary, ...copies.map((copy) => copy.summary).filter((one) => one !== earlier)]);
+    if (!isSame) {
+      if (earlier) await deleteRouteCopy(tx, earlier.id);
+      await keepCopy(tx, scopeId, { ...route, summary });
     }
-    const firstId = earlier?.summary.firstId ?? earlier?.summary.id;
-    await keepCopy(tx, caller.scopeId, { ...route, summary: { ...route.summary, firstId } });
-    tx.announce({ kind: 'scope', scopeId: caller.scopeId });
+    tx.announce({ kind: 'scope', scopeId });
   });
 }
 
@@ -63,16 +117,19 @@ export const unshareRoute = (
   { changes }: ServerContext,
   caller: MemberKey,
   routeId: string,
+  extent: 'route' | 'collection',
 ): Promise<void> =>
   changes.commit(async (tx) => {
     const { scope } = await lockAsMember(tx, caller, 'group');
-    const copies = await findRouteCopies(tx, [scope.id]);
-    const copy = copies.find(({ summary }) => summary.id === routeId);
-    if (!copy) return;
-    if (![scope.ownerId, copy.summary.ownerId].includes(caller.userId)) {
+    const routes = (await findRouteCopies(tx, [scope.id])).map(({ summary }) => summary);
+    const route = routes.find(({ id }) => id === routeId);
+    if (!route) return;
+    if (![scope.ownerId, route.ownerId].includes(caller.userId)) {
       throw new Refusal('forbidden', 'Only the owner or the rider who shared it can remove it.');
     }
-    await deleteRouteCopy(tx, routeId);
+    const whole =
+      extent === 'collection' && byCollection(routes).find((all) => all.includes(route));
+    for (const { id } of whole || [route]) await deleteRouteCopy(tx, id);
     tx.announce({ kind: 'scope', scopeId: scope.id });
   });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_SHARED_COLLECTION_ROUTES, sharedCollectionSchema } from '../schemas/collection';
 import { idParams, idSchema } from '../schemas/common';
 import { routeSchema } from '../schemas/route';
 import { groupSchema, scopeNameSchema } from '../schemas/scope';
@@ -6,6 +7,13 @@ import type { Endpoint } from './endpoint';
 import { joinBody, sharedRouteParams } from './scopes';
 
 const named = z.object({ name: scopeNameSchema });
+
+/** With all of its routes in order. The group's copies of those that have left it are removed. */
+const collectionShareSchema = sharedCollectionSchema
+  .omit({ position: true })
+  .extend({ routeIds: z.array(idSchema).max(MAX_SHARED_COLLECTION_ROUTES) });
+
+export type CollectionShare = z.infer<typeof collectionShareSchema>;
 
 export const groupsApi = {
   /** Creating and joining switch the rider's sharing on. Joining again, or creating again with one `id`, is safe. */
@@ -42,13 +50,25 @@ export const groupsApi = {
     path: '/groups/:id/routes',
     largeBody: true,
     params: idParams,
-    body: z.object({ route: routeSchema }),
+    body: z
+      .object({ route: routeSchema, collection: collectionShareSchema.optional() })
+      .refine(({ route, collection }) => collection?.routeIds.includes(route.id) ?? true, {
+        path: ['collection'],
+        error: 'The route is not in this collection',
+      }),
     response: groupSchema,
   },
   /** For the rider who shared it, and the owner. */
   unshareRoute: {
     method: 'delete',
     path: '/groups/:id/routes/:routeId',
+    params: sharedRouteParams,
+    response: groupSchema,
+  },
+  /** The same, for the whole collection that a route came in. */
+  unshareCollection: {
+    method: 'delete',
+    path: '/groups/:id/routes/:routeId/collection',
     params: sharedRouteParams,
     response: groupSchema,
   },

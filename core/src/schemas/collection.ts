@@ -3,6 +3,8 @@ import { idSchema } from './common';
 import { routeFields, routeNameSchema } from './route';
 
 export const MAX_COLLECTION_ROUTES = 2000;
+/** In all of a group's collections together. */
+export const MAX_SHARED_COLLECTION_ROUTES = 200;
 
 /** A track of the file, and the route that was made of it. */
 const fileTrackSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sharedCollectionSchema } from './collection';
 import { idSchema, instantSchema, knownEntries, latSchema, lonSchema, textSchema } from './common';
 import { routeFields } from './route';
 
@@ -53,6 +54,7 @@ export const sharedRouteSchema = routeFields
     sharedAt: instantSchema,
     /** Of a group's route that was shared again: the id of its first copy. */
     firstId: idSchema.optional(),
+    collection: sharedCollectionSchema.optional(),
   });
 
 const scopeFields = z.object({
