@@ -46,6 +46,8 @@ export const waypointSchema = latLonSchema.extend({
 const landmarkSchema = latLonSchema.extend({
   name: textSchema(1, 120).optional(),
   symbol: textSchema(1, 60).optional(),
+  /** The file's own class for it, which some apps give in place of a symbol. */
+  type: textSchema(1, 60).optional(),
   note: textSchema(1, 500).optional(),
 });
 
