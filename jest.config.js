@@ -21,9 +21,11 @@ const esmOnlyPackages = [
   'flatbush',
   'flatqueue',
   'html-encoding-sniffer',
+  'kdbush',
   'node-pg-migrate',
   'pbf',
   'quick-lru',
+  'supercluster',
   'uuid',
 ];
 
