@@ -20,8 +20,8 @@ async function writePack(
   { name, credits, mapFiles, elevationFiles, imageryFiles }: RegionSources,
   packDir: string,
 ): Promise<RegionInfo> {
-  const terrain = builder.run('terrain', buildTerrain, [{ paths: elevationFiles, packDir }]);
-  const imagery = builder.run('imagery', buildImagery, [{ paths: imageryFiles, packDir }]);
+  const terrain = buildTerrain(builder, { paths: elevationFiles, packDir });
+  const imagery = buildImagery(builder, { paths: imageryFiles, packDir });
   const fromMap = readExtracts(builder, mapFiles).then(async (map) => {
     const [coverage] = await Promise.all([
       coverageOf(builder, map),

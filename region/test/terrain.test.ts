@@ -4,7 +4,7 @@ import proj4 from 'proj4';
 import { SHARED_DIR } from '@dustline/dev/paths';
 import { describeWith } from '../../core/test/support/needs';
 import { buildTerrain, openTerrain, type Terrain } from '../src/terrain/terrain';
-import { geoTiff, retagged, scratchFolder, TAG } from './support/rasters';
+import { geoTiff, retagged, onThisThread, scratchFolder, TAG } from './support/rasters';
 
 const { newDir, write } = scratchFolder();
 const opened: Terrain[] = [];
@@ -12,7 +12,7 @@ afterAll(() => opened.forEach((terrain) => terrain.close()));
 
 async function heightsOf(...elevationFiles: string[]) {
   const packDir = newDir();
-  await buildTerrain({ onProgress() {} }, { paths: elevationFiles, packDir });
+  await buildTerrain(onThisThread, { paths: elevationFiles, packDir });
   opened.push(await openTerrain(packDir));
   return opened.at(-1).heightAt;
 }

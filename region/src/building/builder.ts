@@ -55,7 +55,10 @@ export async function withBuilder<T>(
     const order = { task: TASKS.indexOf(task), scratch, done, worth: stepWorth / inputs.length };
     const outputs: unknown[] = [];
     // Each step queues only a task for each thread, so one that starts later need not wait for it.
-    const waiting = inputs.entries();
+    // Being a generator, it ends for every lane when one of them fails.
+    const waiting = (function* () {
+      yield* inputs.entries();
+    })();
     const stepLanes = Array.from({ length: threads }, async () => {
       for (const [i, input] of waiting) {
         if (hasEnded) throw new Error('Another step of the build has failed.');
@@ -64,6 +67,8 @@ export async function withBuilder<T>(
     });
     lanes.push(...stepLanes);
     running.add(step);
+    // The caller may close a file that the tasks write to, so none may outlast a failure.
+    await Promise.allSettled(stepLanes);
     await Promise.all(stepLanes);
     running.delete(step);
     return outputs as never[];

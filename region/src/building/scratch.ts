@@ -17,10 +17,14 @@ export const openScratch = (path: string): Scratch => ({
 
 export const bytesIn = (spans: Span[]): number => spans.reduce((sum, [, bytes]) => sum + bytes, 0);
 
-export function spill({ file, end }: Scratch, content: Uint8Array): Span {
-  const at = Number(Atomics.add(end, 0, BigInt(content.length)));
+export function writeAt(file: number, content: Uint8Array, at: number): void {
   for (let done = 0; done < content.length;)
     done += writeSync(file, content, done, content.length - done, at + done);
+}
+
+export function spill({ file, end }: Scratch, content: Uint8Array): Span {
+  const at = Number(Atomics.add(end, 0, BigInt(content.length)));
+  writeAt(file, content, at);
   return [at, content.length];
 }
 

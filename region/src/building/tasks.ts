@@ -3,9 +3,9 @@ import { mergeRuns } from '../osm/idTable';
 import { indexBlocks } from '../osm/indexBlocks';
 import { sortRelations, sortWays } from '../osm/sortElements';
 import { writePlaces } from '../places/places';
-import { buildImagery } from '../raster/imagery';
+import { copyImagery } from '../raster/imagery';
 import { shapeRoads, writeGraphFile } from '../roads/buildRoads';
-import { buildTerrain } from '../terrain/terrain';
+import { copyTerrain } from '../terrain/terrain';
 import { shapeCells } from '../tiles/build/buildFeatures';
 import { labelSquare } from '../tiles/build/labelSquares';
 import { shapeCountries, shapeWorld } from '../tiles/build/world';
@@ -19,8 +19,8 @@ export const TASKS: Task<never, unknown>[] = [
   sortWays,
   sortRelations,
   coverageOfExtract,
-  buildTerrain,
-  buildImagery,
+  copyTerrain,
+  copyImagery,
   shapeRoads,
   writeGraphFile,
   shapeCells,

@@ -1,9 +1,10 @@
 import type { GeoTIFFImage, TypedArrayWithDimensions } from 'geotiff';
-import type { Workplace } from '../building/task';
+import type { Builder, Task } from '../building/task';
+import { readNamed } from '../readSources';
 import { PIXELS } from './cellKinds';
 import { hasAlpha, openGeoTiff } from './geoTiff';
-import { openRasterFiles } from './raster';
-import { writeRasterStore } from './writeRasterStore';
+import type { RasterFile } from './raster';
+import { copyRaster, writeRasterStore, type RasterCopy } from './writeRasterStore';
 
 const OPAQUE = 0xff000000;
 /** Tools that stack three bands often mark the result as grey (1) instead of RGB (2). */
@@ -35,10 +36,14 @@ async function readPixels(image: GeoTIFFImage, window: number[]): Promise<Uint32
   return pixels;
 }
 
-export async function buildImagery(
-  { onProgress }: Pick<Workplace, 'onProgress'>,
-  { paths, packDir }: { paths: string[]; packDir: string },
-): Promise<void> {
-  const files = await openRasterFiles(paths, (path) => openGeoTiff(path, readPixels, 0));
-  await writeRasterStore(packDir, PIXELS, files, onProgress);
-}
+const openPhoto = (path: string): Promise<RasterFile<Uint32Array>> =>
+  openGeoTiff(path, readPixels, 0);
+
+export const copyImagery: Task<RasterCopy, string> = (_, copy) =>
+  readNamed(copy.path, async (path) => copyRaster(PIXELS, await openPhoto(path), copy));
+
+export const buildImagery = (
+  { run }: Pick<Builder, 'run'>,
+  files: { paths: string[]; packDir: string },
+): Promise<void> =>
+  writeRasterStore(files, PIXELS, openPhoto, (...batch) => run('imagery', copyImagery, ...batch));

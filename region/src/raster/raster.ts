@@ -64,18 +64,12 @@ function cellSizeM(placement: Placement): number {
   return distanceM(toLatLon(column, row), toLatLon(column, row + 1));
 }
 
-/** Opens files, coarsest first, so that any failure to read one names it. */
-export async function openRasterFiles<C extends Cells>(
+/** Where each of some files lies, coarsest first. */
+export async function placeRasterFiles(
   paths: string[],
-  open: (path: string) => Promise<RasterFile<C>>,
-): Promise<RasterFile<C>[]> {
-  const files: RasterFile<C>[] = [];
-  for (const path of paths) {
-    const { placement, readRows } = await readNamed(path, open);
-    files.push({
-      placement,
-      readRows: (top, bottom) => readNamed(path, () => readRows(top, bottom)),
-    });
-  }
+  open: (path: string) => Promise<RasterFile<Cells>>,
+): Promise<{ path: string; placement: Placement }[]> {
+  const files = [];
+  for (const path of paths) files.push({ path, placement: (await readNamed(path, open)).placement });
   return files.sort((a, b) => cellSizeM(b.placement) - cellSizeM(a.placement));
 }

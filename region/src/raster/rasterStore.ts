@@ -24,7 +24,7 @@ export interface StoredLevel {
   firstBlock: number;
 }
 
-interface StoredRaster {
+export interface StoredRaster {
   placement: Placement;
   bounds: Bounds;
   /** Of its cells and where they lie. */

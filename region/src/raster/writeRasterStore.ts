@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { open, writeFile } from 'node:fs/promises';
-import { boundsOfPlacement, type Cells, type RasterFile } from './raster';
+import { writeAt } from '../building/scratch';
+import { boundsOfPlacement, placeRasterFiles, type Cells, type RasterFile } from './raster';
 import {
   BLOCK_BYTES,
   BLOCK_SIDE,
@@ -12,10 +13,20 @@ import {
   type RasterKind,
   type RasterStore,
   type StoredLevel,
+  type StoredRaster,
 } from './rasterStore';
 
 /** As tall as the tiles of a cloud-optimised GeoTIFF, so that each is decoded once. */
 const BAND_ROWS = 1024;
+/** Tiles of one set share no more than their edges. */
+const SHARED_EDGE_CELLS = 2;
+
+/** One file to copy into its place in a store, which holds the coarser ones beneath it already. */
+export interface RasterCopy {
+  path: string;
+  levels: StoredLevel[];
+  store: RasterStore;
+}
 
 function intoBlocks(rows: Cells, width: number, kind: RasterKind<Cells>): Uint8Array {
   const height = rows.length / width;
@@ -30,41 +41,33 @@ function intoBlocks(rows: Cells, width: number, kind: RasterKind<Cells>): Uint8A
   return new Uint8Array(blocks.buffer);
 }
 
-/**
- * Copies files, given coarsest first, into the pack with their overviews. Each keeps its own grid,
- * so nothing is resampled twice. `mend` can repair a file from the coarser ones already written.
- */
-export async function writeRasterStore<C extends Cells>(
-  packDir: string,
+/** Writes a file's cells and its overviews, and gives its digest. */
+export async function copyRaster<C extends Cells>(
   kind: RasterKind<C>,
-  files: RasterFile<C>[],
-  onProgress: (fraction: number) => void,
-  mend: (file: RasterFile<C>, coarser: RasterStore) => RasterFile<C> = (file) => file,
-): Promise<void> {
-  const paths = storePaths(packDir, kind);
-  const output = await open(paths.cells, 'w+');
-  const store: RasterStore = { file: output.fd, rasters: [] };
-  let blockCount = 0;
-
+  { placement, readRows }: RasterFile<C>,
+  { levels, store }: RasterCopy,
+): Promise<string> {
   async function writeLevel(
-    width: number,
-    height: number,
-    readRows: (top: number, bottom: number) => C | Promise<C>,
-  ): Promise<StoredLevel> {
-    const firstBlock = blockCount;
-    for (let top = 0; top < height; top += BAND_ROWS) {
-      const rows = await readRows(top, Math.min(height, top + BAND_ROWS));
-      const blocks = intoBlocks(rows, width, kind);
-      await output.appendFile(blocks);
-      blockCount += blocks.length / BLOCK_BYTES;
+    { width, height, firstBlock }: StoredLevel,
+    rowsOf: (top: number, bottom: number) => C | Promise<C>,
+  ): Promise<void> {
+    for (let top = 0, at = firstBlock * BLOCK_BYTES; top < height; top += BAND_ROWS) {
+      const blocks = intoBlocks(await rowsOf(top, Math.min(height, top + BAND_ROWS)), width, kind);
+      writeAt(store.file, blocks, at);
+      at += blocks.length;
     }
-    return { width, height, firstBlock };
   }
 
-  function writeOverview(finer: StoredLevel): Promise<StoredLevel> {
-    const at = levelReader(store.file, kind)(finer);
-    const width = Math.ceil(finer.width / 2);
-    return writeLevel(width, Math.ceil(finer.height / 2), (top, bottom) => {
+  const hash = createHash('sha1').update(JSON.stringify(placement));
+  await writeLevel(levels[0], async (top, bottom) => {
+    const rows = await readRows(top, bottom);
+    hash.update(rows);
+    return rows;
+  });
+  for (let level = 1; level < levels.length; level++) {
+    const at = levelReader(store.file, kind)(levels[level - 1]);
+    const { width } = levels[level];
+    await writeLevel(levels[level], (top, bottom) => {
       const rows = kind.createCells(width * (bottom - top));
       for (let y = top * 2, i = 0; y < bottom * 2; y += 2) {
         for (let x = 0; x < width * 2; x += 2)
@@ -73,26 +76,53 @@ export async function writeRasterStore<C extends Cells>(
       return rows;
     });
   }
+  return hash.digest('hex');
+}
 
-  try {
-    for (const file of files) {
-      const { placement, readRows } = mend(file, store);
-      const hash = createHash('sha1').update(JSON.stringify(placement));
-      let level = await writeLevel(placement.width, placement.height, async (top, bottom) => {
-        const rows = await readRows(top, bottom);
-        hash.update(rows);
-        return rows;
-      });
-      const levels = [level];
-      while (Math.max(level.width, level.height) > BLOCK_SIDE) {
-        level = await writeOverview(level);
-        levels.push(level);
-      }
-      const bounds = boundsOfPlacement(placement);
-      store.rasters.unshift({ placement, bounds, levels, digest: hash.digest('hex') });
-      onProgress(store.rasters.length / files.length);
+function overlap({ bounds: a, placement }: StoredRaster, { bounds: b }: StoredRaster): boolean {
+  const across = (Math.min(a.east, b.east) - Math.max(a.west, b.west)) / (a.east - a.west);
+  const down = (Math.min(a.north, b.north) - Math.max(a.south, b.south)) / (a.north - a.south);
+  return Math.min(across * placement.width, down * placement.height) > SHARED_EDGE_CELLS;
+}
+
+/**
+ * Lays files out in a store, and has `copyAll` fill it in. Each keeps its own grid, so nothing is
+ * resampled twice. Files are copied side by side, but only after the coarser ones beneath them.
+ */
+export async function writeRasterStore<C extends Cells>(
+  { paths, packDir }: { paths: string[]; packDir: string },
+  kind: RasterKind<C>,
+  openFile: (path: string) => Promise<RasterFile<C>>,
+  copyAll: (copies: RasterCopy[], shareOfAll: number) => Promise<string[]>,
+): Promise<void> {
+  let blockCount = 0;
+  const files = (await placeRasterFiles(paths, openFile)).map(({ path, placement }) => {
+    const levels: StoredLevel[] = [];
+    for (let shrink = 1, side = Infinity; side > BLOCK_SIDE; shrink *= 2) {
+      const [width, height] = [placement.width, placement.height].map((n) => Math.ceil(n / shrink));
+      levels.push({ width, height, firstBlock: blockCount });
+      blockCount += blocksAlong(width) * blocksAlong(height);
+      side = Math.max(width, height);
     }
-    await writeFile(paths.index, JSON.stringify(store.rasters));
+    return { path, raster: { placement, bounds: boundsOfPlacement(placement), levels, digest: '' } };
+  });
+  const copied = (): StoredRaster[] =>
+    files.flatMap(({ raster }) => (raster.digest ? raster : [])).reverse();
+
+  const storeFiles = storePaths(packDir, kind);
+  const output = await open(storeFiles.cells, 'w+');
+  try {
+    for (let waiting = files; waiting.length > 0;) {
+      const ready = waiting.filter(({ raster }, i, all) =>
+        all.slice(0, i).every((coarser) => !overlap(coarser.raster, raster)),
+      );
+      const store = { file: output.fd, rasters: copied() };
+      const copies = ready.map(({ path, raster }) => ({ path, levels: raster.levels, store }));
+      const digests = await copyAll(copies, ready.length / files.length);
+      ready.forEach(({ raster }, i) => (raster.digest = digests[i]));
+      waiting = waiting.filter(({ raster }) => !raster.digest);
+    }
+    await writeFile(storeFiles.index, JSON.stringify(copied()));
   } finally {
     await output.close();
   }

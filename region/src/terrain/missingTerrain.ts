@@ -2,7 +2,7 @@ import { parse } from 'node:path';
 import { contains, type Bounds } from '@dustline/core/geo/bounds';
 import { eachSpot } from '../osm/mappedArea';
 import { withMap } from '../osm/withMap';
-import { boundsOfPlacement, openRasterFiles } from '../raster/raster';
+import { boundsOfPlacement, placeRasterFiles } from '../raster/raster';
 import { readSources } from '../readSources';
 import { openHeightFile } from './heightFiles';
 
@@ -17,7 +17,7 @@ function tileName(south: number, west: number): string {
 }
 
 const boundsOfFiles = async (paths: string[]): Promise<Bounds[]> =>
-  (await openRasterFiles(paths, openHeightFile)).map((file) => boundsOfPlacement(file.placement));
+  (await placeRasterFiles(paths, openHeightFile)).map((file) => boundsOfPlacement(file.placement));
 
 /** The addresses of the terrain under every road, building and place that has none in the folder. */
 export async function missingTerrain(dir: string): Promise<string[]> {

@@ -1,10 +1,10 @@
 import { closeSync } from 'node:fs';
 import { contains } from '@dustline/core/geo/bounds';
-import type { Workplace } from '../building/task';
+import type { Builder, Task } from '../building/task';
 import { between, HEIGHTS } from '../raster/cellKinds';
-import { openRasterFiles } from '../raster/raster';
 import { openRasterStore, readRasters, type CellAt, type RasterStore } from '../raster/rasterStore';
-import { writeRasterStore } from '../raster/writeRasterStore';
+import { copyRaster, writeRasterStore, type RasterCopy } from '../raster/writeRasterStore';
+import { readNamed } from '../readSources';
 import type { HeightAt } from '../sources';
 import { openHeightFile } from './heightFiles';
 import { withVoidsFilled } from './voids';
@@ -39,15 +39,16 @@ function heightReader(store: RasterStore): HeightAt {
   };
 }
 
-export async function buildTerrain(
-  { onProgress }: Pick<Workplace, 'onProgress'>,
-  { paths, packDir }: { paths: string[]; packDir: string },
-): Promise<void> {
-  const files = await openRasterFiles(paths, openHeightFile);
-  await writeRasterStore(packDir, HEIGHTS, files, onProgress, (file, coarser) =>
-    withVoidsFilled(file, heightReader(coarser)),
+export const copyTerrain: Task<RasterCopy, string> = (_, copy) =>
+  readNamed(copy.path, async (path) =>
+    copyRaster(HEIGHTS, withVoidsFilled(await openHeightFile(path), heightReader(copy.store)), copy),
   );
-}
+
+export const buildTerrain = (
+  { run }: Pick<Builder, 'run'>,
+  files: { paths: string[]; packDir: string },
+): Promise<void> =>
+  writeRasterStore(files, HEIGHTS, openHeightFile, (...batch) => run('terrain', copyTerrain, ...batch));
 
 export async function openTerrain(packDir: string): Promise<Terrain> {
   const store = openRasterStore(packDir, HEIGHTS);

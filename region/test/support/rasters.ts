@@ -16,6 +16,11 @@ export function scratchFolder() {
   };
 }
 
+/** Runs the tasks that copy rasters, in place of a builder's threads. */
+export const onThisThread: any = {
+  run: (_step, task, inputs) => Promise.all(inputs.map((input) => task({}, input))),
+};
+
 /** A square GeoTIFF. `valueAt` gives a height, or a colour, for the centre of each cell. */
 export function geoTiff({ epsg = 4326, left, top, step, side, valueAt, keys = {} }: any) {
   const cells = Array.from({ length: side * side }, (_, i) =>
