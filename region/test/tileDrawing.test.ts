@@ -20,7 +20,7 @@ import { frameOf, inkOf } from '../src/tiles/draw/sheet';
 import { strokeLines } from '../src/tiles/draw/stroke';
 import { COVER_TONES, WATER } from '../src/tiles/style/shapeStyles';
 import { openTiles, type Tiles } from '../src/tiles/tiles';
-import { geoTiff, scratchFolder } from './support/rasters';
+import { geoTiff, onThisThread, scratchFolder } from './support/rasters';
 
 const { newDir, write } = scratchFolder();
 
@@ -83,7 +83,7 @@ const osm = {
   ],
 };
 
-const storeImagery = (paths, dir) => buildImagery({ onProgress() {} }, { paths, packDir: dir });
+const storeImagery = (paths, dir) => buildImagery(onThisThread, { paths, packDir: dir });
 
 let tiles: Tiles;
 const packDir = newDir();

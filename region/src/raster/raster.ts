@@ -70,6 +70,7 @@ export async function placeRasterFiles(
   open: (path: string) => Promise<RasterFile<Cells>>,
 ): Promise<{ path: string; placement: Placement }[]> {
   const files = [];
-  for (const path of paths) files.push({ path, placement: (await readNamed(path, open)).placement });
+  for (const path of paths)
+    files.push({ path, placement: (await readNamed(path, open)).placement });
   return files.sort((a, b) => cellSizeM(b.placement) - cellSizeM(a.placement));
 }

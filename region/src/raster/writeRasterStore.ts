@@ -104,7 +104,10 @@ export async function writeRasterStore<C extends Cells>(
       blockCount += blocksAlong(width) * blocksAlong(height);
       side = Math.max(width, height);
     }
-    return { path, raster: { placement, bounds: boundsOfPlacement(placement), levels, digest: '' } };
+    return {
+      path,
+      raster: { placement, bounds: boundsOfPlacement(placement), levels, digest: '' },
+    };
   });
   const copied = (): StoredRaster[] =>
     files.flatMap(({ raster }) => (raster.digest ? raster : [])).reverse();

@@ -41,14 +41,20 @@ function heightReader(store: RasterStore): HeightAt {
 
 export const copyTerrain: Task<RasterCopy, string> = (_, copy) =>
   readNamed(copy.path, async (path) =>
-    copyRaster(HEIGHTS, withVoidsFilled(await openHeightFile(path), heightReader(copy.store)), copy),
+    copyRaster(
+      HEIGHTS,
+      withVoidsFilled(await openHeightFile(path), heightReader(copy.store)),
+      copy,
+    ),
   );
 
 export const buildTerrain = (
   { run }: Pick<Builder, 'run'>,
   files: { paths: string[]; packDir: string },
 ): Promise<void> =>
-  writeRasterStore(files, HEIGHTS, openHeightFile, (...batch) => run('terrain', copyTerrain, ...batch));
+  writeRasterStore(files, HEIGHTS, openHeightFile, (...batch) =>
+    run('terrain', copyTerrain, ...batch),
+  );
 
 export async function openTerrain(packDir: string): Promise<Terrain> {
   const store = openRasterStore(packDir, HEIGHTS);
