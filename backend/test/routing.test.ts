@@ -163,3 +163,19 @@ test.each(['match', 'graph', 'graphSize'] as const)(
     });
   },
 );
+
+it.each([100, 5000])(
+  'compresses %i points once, and only for a client that asks',
+  async (count) => {
+    const geometry = zigzag([1, 2, 3], [4.000001, 5.000001, 6], count);
+    for (const encoding of ['gzip', 'identity']) {
+      const response = await fetch(`${server.url}/route/elevation`, {
+        method: 'POST',
+        headers: { authorization: `Bearer ${rider.token}`, 'accept-encoding': encoding },
+        body: JSON.stringify({ geometry, densify: false }),
+      });
+      expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding);
+      expect((await response.json()).data).toEqual({ geometry });
+    }
+  },
+);

@@ -14,6 +14,8 @@ export interface Queryable {
 export interface Database extends Queryable {
   /** The same pool, in this caller's share. */
   for(caller: Caller | undefined): Database;
+  /** For one row by its key, which cannot run long, and so is spared the cost of a time limit. */
+  lookUp: Queryable['row'];
   /** The work must query only `tx`: its caller may have no second connection. */
   transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -126,6 +128,7 @@ export function connectDatabase(
           return found;
         }),
       ),
+      lookUp: (sql, values) => enqueue(({ row }) => row(sql, values)),
       transaction: (work) =>
         enqueue(async (tx) => {
           await tx.rows(begin);

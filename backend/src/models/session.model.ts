@@ -1,4 +1,4 @@
-import type { Queryable } from '../config/database';
+import type { Database, Queryable } from '../config/database';
 
 export interface Session {
   userId: string;
@@ -19,11 +19,11 @@ export async function insertSession(
 }
 
 export const findSession = (
-  db: Queryable,
+  db: Database,
   tokenHash: Buffer,
   now: Date,
 ): Promise<(Session & { expiresAt: string }) | undefined> =>
-  db.row(
+  db.lookUp(
     `SELECT id AS "sessionId", user_id AS "userId", expires_at AS "expiresAt"
      FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
     [tokenHash, now],

@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { gzipSync } from 'node:zlib';
 import type { RequestHandler, Response, Router } from 'express';
 import type { Endpoint } from '@dustline/core/api/endpoint';
 import { MINUTE_MS } from '@dustline/core/time';
@@ -26,6 +27,18 @@ interface RouteOptions<E extends Endpoint> {
 }
 
 const ENVELOPE = { start: '{"success":true,"data":', end: '}' };
+/** Shorter answers are not worth compressing, and longer ones would hold up the main thread. */
+const COMPRESSED_AT_ONCE_CHARS = { min: 1024, max: 32_768 };
+
+/** For a short answer, handing it to another thread and back takes longer than compressing it. */
+function sendText(response: Response, text: string): void {
+  const { min, max } = COMPRESSED_AT_ONCE_CHARS;
+  if (text.length < min || text.length > max || !response.req.acceptsEncodings('gzip')) {
+    response.send(text);
+    return;
+  }
+  response.vary('Accept-Encoding').set('Content-Encoding', 'gzip').send(gzipSync(text));
+}
 
 async function sendData(
   { paced, caller }: ServerContext,
@@ -34,7 +47,7 @@ async function sendData(
 ): Promise<void> {
   // A phone's HTTP cache would keep the answer on disk, even after its account is deleted.
   response.set('Cache-Control', 'no-store').type('json');
-  const send = (json: string): void => void response.send(ENVELOPE.start + json + ENVELOPE.end);
+  const send = (json: string): void => sendText(response, ENVELOPE.start + json + ENVELOPE.end);
   // One long answer may be ready for many riders at the same moment.
   if (data instanceof JsonText) return paced(() => send(data.text), caller);
   if (!(data instanceof JsonParts)) return send(JSON.stringify(data));
