@@ -3,6 +3,7 @@ import { buildSync } from 'esbuild';
 import core from '../core/package.json';
 import region from '../region/package.json';
 import backend from './package.json';
+import { bundlePageFiles } from './src/pages/bundle';
 
 const libraries = [core, region, backend]
   .flatMap((workspace) => Object.keys(workspace.dependencies))
@@ -19,6 +20,8 @@ const workers = ['src', '../region/src']
   )
   .filter((path) => path.endsWith('.worker.ts'));
 
+const pageFiles = bundlePageFiles();
+
 const { outputFiles } = buildSync({
   entryPoints: ['src/server.ts', ...workers],
   entryNames: '[name]',
@@ -28,12 +31,14 @@ const { outputFiles } = buildSync({
   target: 'node20',
   sourcemap: true,
   external: [...libraries, '*.worker'],
+  define: { PAGE_FILE_NAMES: JSON.stringify([...pageFiles.keys()]) },
   write: false,
 });
 
 // A running server may start a worker at any moment, and must not find half a file.
 mkdirSync('dist', { recursive: true });
-for (const { path, contents } of outputFiles) {
+const pages = [...pageFiles].map(([name, contents]) => ({ path: `dist/${name}`, contents }));
+for (const { path, contents } of [...pages, ...outputFiles]) {
   writeFileSync(`${path}.${process.pid}`, contents);
   renameSync(`${path}.${process.pid}`, path);
 }

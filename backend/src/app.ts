@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { schedule } from 'node-cron';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
@@ -12,6 +12,7 @@ import type { RegionOptions } from '@dustline/region/sources';
 import { startBulkReader } from './bulk/bulkReader';
 import { pacing } from './bulk/pacing';
 import { ChangeFeed } from './config/changeFeed';
+import { startChores } from './config/chores';
 import type { ServerContext } from './config/context';
 import { connectDatabase } from './config/database';
 import { KnownTokens } from './config/knownTokens';
@@ -19,13 +20,17 @@ import { loggable } from './config/logger';
 import { migrate } from './config/migrate';
 import { createQueues } from './config/queues';
 import { joinOtherServers } from './config/relay';
+import { createSite, type PageFiles } from './config/site';
 import { startHub } from './live/hub';
 import { networkOf, oneAtATime, takeTurn, watchForUntrustedProxy } from './middleware/admission';
 import { answerErrors, refuseUnknownPath } from './middleware/errorHandler';
 import { apiRoutes } from './routes';
+import { pageRoutes } from './routes/page.routes';
 import { tileRoutes } from './routes/tile.routes';
 import { removeExpired } from './services/housekeeping.service';
+import { sendingMail } from './services/outbox.service';
 import { startPlaceLoader } from './services/placeLoader.service';
+import { raisingAlarms } from './services/safety.service';
 
 const DRAIN_MS = 10_000;
 const MAX_CONNECTIONS = 50_000;
@@ -54,6 +59,9 @@ export interface ServerParts extends Pick<
   /** The proxies whose forwarded addresses are believed, as Express reads them. */
   trustProxy?: string[] | number;
   threadOptions: RegionOptions;
+  /** Where mailed links lead. */
+  publicUrl?: string;
+  pageFiles(): PageFiles;
 }
 
 export interface RunningServer {
@@ -62,6 +70,11 @@ export interface RunningServer {
   /** Finishes the requests under way, then lets go of everything but the region. */
   close(): Promise<void>;
 }
+
+const forbidIndexing: RequestHandler = (_request, response, next) => {
+  response.set('X-Robots-Tag', 'noindex, nofollow');
+  next();
+};
 
 function createApp(
   context: ServerContext,
@@ -74,7 +87,8 @@ function createApp(
   for (const mount of tileRoutes) mount(app, context);
   // Any origin may call: the API has no cookies, so a page gains nothing without a token.
   app.use(helmet(), cors({ maxAge: 7200 }), compression());
-  for (const mount of apiRoutes) mount(app, context);
+  app.use(forbidIndexing);
+  for (const mount of [...apiRoutes, ...pageRoutes]) mount(app, context);
   app.use(refuseUnknownPath, answerErrors(context.logger));
   return app;
 }
@@ -96,6 +110,8 @@ export async function startServer({
   port,
   trustProxy,
   threadOptions,
+  publicUrl,
+  pageFiles,
   ...handedIn
 }: ServerParts): Promise<RunningServer> {
   const { logger } = handedIn;
@@ -108,7 +124,9 @@ export async function startServer({
   const shares = { paced: pacing(), queues: createQueues(), knownTokens: new KnownTokens() };
   const upkeepDb = connectDatabase(databaseUrl, logger, POOLS.upkeep);
   const places = await startPlaceLoader({ ...handedIn, db: upkeepDb });
-  const context = { ...handedIn, ...shares, db, sosDb, relay, redis, changes, bulk, places };
+  let boundPort = port;
+  const site = createSite({ publicUrl, host, pageFiles }, () => boundPort);
+  const context = { ...handedIn, ...shares, db, sosDb, relay, redis, changes, bulk, places, site };
   const upkeep = { ...context, db: upkeepDb };
 
   const app = createApp(context, trustProxy);
@@ -124,16 +142,18 @@ export async function startServer({
   await once(http.listen({ port, host, backlog: BACKLOG }), 'listening').catch((error: Error) => {
     throw new Error(`Cannot serve at ${host}:${port} (${error.message}). Change PORT or HOST.`);
   });
+  boundPort = (http.address() as AddressInfo).port;
+  const alerting = startChores('alerting', logger, [raisingAlarms(context), sendingMail(context)]);
   const housekeeping = schedule('*/10 * * * *', () =>
     removeExpired(upkeep).catch((error) => logger.warn('housekeeping failed', loggable(error))),
   );
 
   return {
-    port: (http.address() as AddressInfo).port,
+    port: boundPort,
     context,
     async close() {
       await housekeeping.destroy();
-      await Promise.all([drain(http), hub.close(), places.close()]);
+      await Promise.all([drain(http), hub.close(), alerting.finish(), places.close()]);
       relay.close();
       await Promise.all([db, sosDb, upkeep.db, bulk].map((part) => part.close()));
     },

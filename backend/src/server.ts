@@ -1,17 +1,27 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { config as loadDotEnv } from 'dotenv';
 import { openRegion } from '@dustline/region/region';
 import { startServer } from './app';
 import { readSettings } from './config/env';
 import { createLogger, loggable } from './config/logger';
 import { createMailer } from './config/mailer';
+import type { PageFiles } from './config/site';
 
 /** Longer than a drain, after which only a database that has gone silent can be in the way. */
 const EXIT_DEADLINE_MS = 25_000;
+
+/** Filled in by the build, which puts these files beside the server. */
+declare const PAGE_FILE_NAMES: string[];
+
+const readPageFiles = (): PageFiles =>
+  new Map(PAGE_FILE_NAMES.map((name) => [name, readFileSync(join(__dirname, name))]));
 
 async function serve(): Promise<void> {
   loadDotEnv({ quiet: true });
   const settings = readSettings(process.env);
   const logger = createLogger('info');
+  const pageFiles = readPageFiles();
   const threadOptions = { workersGiveWay: true };
   const region = await openRegion(settings.REGION_DIR, {
     ...threadOptions,
@@ -24,6 +34,8 @@ async function serve(): Promise<void> {
     host: settings.HOST,
     port: settings.PORT,
     trustProxy: settings.TRUST_PROXY,
+    publicUrl: settings.PUBLIC_URL,
+    pageFiles: () => pageFiles,
     mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
     threadOptions,
     region,
@@ -38,6 +50,9 @@ async function serve(): Promise<void> {
   // Still listening afterwards: a signal often comes twice, from the terminal and from npm.
   const stopping = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info('listening', { host: settings.HOST, port: server.port, region: region.info.name });
+  if (!settings.PUBLIC_URL) {
+    logger.info('PUBLIC_URL is not set, so riders elsewhere cannot have emergency contacts mailed');
+  }
 
   await stopping;
   setTimeout(() => process.exit(1), EXIT_DEADLINE_MS).unref();

@@ -12,6 +12,7 @@ import { placeApi } from '@dustline/core/api/places';
 import { rallyApi } from '@dustline/core/api/rally';
 import { roadMapApi } from '@dustline/core/api/roadMap';
 import { routingApi } from '@dustline/core/api/routing';
+import { safetyApi } from '@dustline/core/api/safety';
 import { scopesApi } from '@dustline/core/api/scopes';
 import {
   clientMessageSchema,
@@ -20,9 +21,11 @@ import {
 } from '@dustline/core/api/socket';
 import { sosApi } from '@dustline/core/api/sos';
 import { statusApi } from '@dustline/core/api/status';
+import { watchApi } from '@dustline/core/api/watch';
 import type { TestRider } from '@dustline/dev/server/testLogins';
 import { ORIGIN } from '../../core/test/support/lines';
 import { apiRoutes } from '../src/routes';
+import { pageRoutes } from '../src/routes/page.routes';
 import {
   byId,
   eventPlan,
@@ -190,6 +193,20 @@ const ENDPOINTS: Row[] = [
   [sosApi.ack, 'YYFY NNN UU', alert],
   [sosApi.resolve, 'YYYF NNN UU', alert, recast],
 
+  [safetyApi.status, SIGNED_IN],
+  // Each rider has ids of their own, so one id leads to nobody else's contact or time.
+  [safetyApi.saveContact, SIGNED_IN, group({ name: 'Marta', phone: '600123456' })],
+  [safetyApi.askContactAgain, 'NNNN NNN UU', group()],
+  [safetyApi.removeContact, SIGNED_IN, group()],
+  [safetyApi.setBackBy, SIGNED_IN, group({ dueInS: 3600 })],
+  [safetyApi.checkIn, SIGNED_IN, group()],
+  ...[group, event].flatMap((scope): Row[] => [
+    [watchApi.open, MEMBERS, scope({})],
+    [watchApi.revoke, MEMBERS, scope()],
+  ]),
+  // Only a link's token opens it, whoever asks.
+  [watchApi.state, 'NNNN NNN NN', () => ({ params: { token: ride.group.id } })],
+
   [communityApi.nearby, SIGNED_IN, () => ({ body: ORIGIN })],
   [communityApi.blocked, SIGNED_IN],
   [communityApi.block, 'YYNY NNN UU', () => byId(cast.author.user)],
@@ -206,6 +223,21 @@ test.each(ENDPOINTS.map((row) => [nameOf(row[0]), row[1], row] as const))(
     expect(found).toBe(outcome);
   },
 );
+
+const PAGES = [
+  'get /watch/:token',
+  'get /contact/:token',
+  'post /contact/:token',
+  'get /page/:name',
+];
+
+test.each(PAGES)('%s needs its own key, and a session is none', async (page) => {
+  const [method, path] = page.replace(/:\w+/, '0'.repeat(40)).split(' ');
+  const headers = { authorization: `Bearer ${cast.organizer.token}` };
+  expect((await fetch(`${server.url}${path}?answer=confirm`, { method, headers })).status).toBe(
+    404,
+  );
+});
 
 /** Signs in without waiting for the answer. An anonymous rider does not even try. */
 async function openLink({ token }: TestRider) {
@@ -271,7 +303,7 @@ const ABOUT_THE_RIDE = [
   'announcement',
   'cards:changed',
 ] as const;
-const ABOUT_NO_RIDE = ['ready', 'heartbeat', 'refused', 'oncoming'];
+const ABOUT_NO_RIDE = ['safety', 'ready', 'heartbeat', 'refused', 'oncoming'];
 
 test('only members hear of a ride, and they hear of nobody else', async () => {
   await recast();
@@ -320,8 +352,8 @@ test('only members hear of a ride, and they hear of nobody else', async () => {
 
 test('these tables hold every endpoint and every socket message', () => {
   const router = Router();
-  for (const mount of apiRoutes) mount(router, server.context);
-  expect(new Set(ENDPOINTS.map(([endpoint]) => nameOf(endpoint)))).toEqual(
+  for (const mount of [...apiRoutes, ...pageRoutes]) mount(router, server.context);
+  expect(new Set([...ENDPOINTS.map(([endpoint]) => nameOf(endpoint)), ...PAGES])).toEqual(
     new Set(router.stack.map(({ route }) => `${route!.stack[0].method} ${route!.path}`)),
   );
   const typesOf = ({ options }: typeof clientMessageSchema | typeof serverMessageSchema) =>

@@ -6,15 +6,19 @@ import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
 import { rallyApi } from '@dustline/core/api/rally';
+import { safetyApi } from '@dustline/core/api/safety';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { sosApi } from '@dustline/core/api/sos';
+import { watchApi } from '@dustline/core/api/watch';
 import { afterEdit } from '@dustline/core/library/versions';
 import type { TestRider } from '@dustline/dev/server/testLogins';
 import { ORIGIN } from '../../core/test/support/lines';
+import { confirmedContact, nthMail } from './support/contacts';
 import {
   byId,
   connect,
   eventOf,
+  eventually,
   groupOf,
   memberOf,
   onDay,
@@ -93,12 +97,19 @@ test('after deletion no table holds a row of the rider, and every session has en
   await leaver.call(communityApi.block, byId(friend.user));
   await friend.call(communityApi.block, byId(leaver.user));
   await leaver.call(authApi.requestCode, { body: { email: leaver.user.email } });
+  await nthMail(server.inbox, await confirmedContact(server.inbox, leaver), 2);
+  const link = await leaver.call(watchApi.open, { ...byId(group), body: {} });
+  await leaver.call(safetyApi.setBackBy, { params: { id: randomUUID() }, body: { dueInS: 900 } });
 
   const exported = await leaver.call(accountApi.exportData);
   expect(exported).toMatchObject({
     user: leaver.user,
     groups: [{ id: group.id }],
     sosAlerts: [{}],
+    emergencyContacts: [{ name: 'Marta' }],
+    alertsToContacts: [{ kind: 'sos' }],
+    watchLinks: [{ scopeId: group.id }],
+    backByTimes: [{ state: 'waiting' }],
     eventDays: [{ entry: { status: 'started' } }],
     riderCards: [{ card: RIDER_CARD }],
     announcements: [said],
@@ -106,11 +117,13 @@ test('after deletion no table holds a row of the rider, and every session has en
   });
   expect(JSON.stringify(exported)).not.toContain('Asthma');
   expect(JSON.stringify(exported)).not.toContain(friend.user.email);
+  expect(JSON.stringify(exported)).not.toContain(link.token);
   expect((await tablesMentioning(leaver)).length).toBeGreaterThanOrEqual(12);
 
   await leaver.call(accountApi.remove);
 
-  expect(await tablesMentioning(leaver)).toEqual([]);
+  // Once the mail has gone that tells their contact of it.
+  await eventually(async () => expect(await tablesMentioning(leaver)).toEqual([]), 200);
   await Promise.all(links.map(({ closed }) => closed));
   await expect(secondPhone.call(authApi.me)).rejects.toMatchObject({ code: 'unauthorized' });
   expect(await leaver.call(accountApi.exists, byId(leaver.user))).toBe(false);

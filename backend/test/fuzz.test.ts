@@ -11,10 +11,12 @@ import { libraryApi } from '@dustline/core/api/library';
 import { placeApi } from '@dustline/core/api/places';
 import { rallyApi } from '@dustline/core/api/rally';
 import { routingApi } from '@dustline/core/api/routing';
+import { safetyApi } from '@dustline/core/api/safety';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { clientMessageSchema } from '@dustline/core/api/socket';
 import { sosApi } from '@dustline/core/api/sos';
 import { statusApi } from '@dustline/core/api/status';
+import { watchApi } from '@dustline/core/api/watch';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { encodeLine } from '@dustline/core/geo/polyline';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
@@ -70,6 +72,12 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
   const content = { id: route.id, contentId: randomUUID() };
   const version = { ...content, kind: 'route', edits: ['0123abcd'], enrichments: 0, pieceCount: 1 };
   const days = [{ ...event.days[0], options: [{ id: event.id, name: 'Hard', route }] }];
+  const planned = {
+    name: 'Ridge',
+    color: route.color,
+    distanceM: 900,
+    polyline: encodeLine(geometry),
+  };
   const each = (endpoints: Endpoint[], input: object) =>
     endpoints.map((endpoint) => [endpoint, input] as const);
   return new Map<Endpoint, object>([
@@ -96,6 +104,21 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
       { body: { id: randomUUID(), ...from, reason: 'lost', heldAgoS: 1, fixAgoS: 1 } },
     ],
     ...each([sosApi.received, sosApi.ack, sosApi.resolve], byId(alert)),
+    [
+      safetyApi.saveContact,
+      {
+        ...byId(alert),
+        body: { name: 'Marta', phone: '600123456', email: 'm@example.com', utcOffsetMin: 60 },
+      },
+    ],
+    [
+      safetyApi.setBackBy,
+      { ...byId(alert), body: { revision: 1, dueInS: 900, scopeId: group.id, route: planned } },
+    ],
+    ...each([safetyApi.askContactAgain, safetyApi.removeContact, safetyApi.checkIn], byId(alert)),
+    [watchApi.open, { ...byId(group), body: { hours: 24, route: planned } }],
+    [watchApi.state, { params: { token: '0'.repeat(40) }, query: { knownRouteId: 'a' } }],
+    [watchApi.revoke, byId(group)],
     [communityApi.nearby, { body: from }],
     ...each([accountApi.exists, communityApi.block, communityApi.unblock], byId(ben.user)),
     [groupsApi.create, { body: { name: 'Crew' } }],
@@ -151,6 +174,8 @@ test('no endpoint fails on a spoilt input, or stores what spoils a later answer'
     scopesApi,
     sosApi,
     statusApi,
+    safetyApi,
+    watchApi,
   ];
   const others = apis.flatMap<Endpoint>(Object.values).filter((endpoint) => !calls.has(endpoint));
   expect(others.filter(({ params, query, body }) => params ?? query ?? body)).toEqual([]);

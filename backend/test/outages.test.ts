@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { accountApi } from '@dustline/core/api/account';
 import { authApi } from '@dustline/core/api/auth';
 import { placeApi } from '@dustline/core/api/places';
+import { safetyApi } from '@dustline/core/api/safety';
+import { sosApi } from '@dustline/core/api/sos';
 import { statusApi } from '@dustline/core/api/status';
 import { apiClient } from '@dustline/dev/server/apiClient';
 import { connectOnce } from '../src/config/migrate';
 import { builtServer, runSql } from './support/builtServer';
-import { connect, eventually, raiseSos, signUpAll, twoRiding } from './support/live';
+import { confirmedContact, linkIn, mailsTo, nthMail } from './support/contacts';
+import { byId, connect, eventually, raiseSos, signUpAll, twoRiding } from './support/live';
 
 const server = builtServer();
 const SPOT = { lat: 12.3456, lon: 65.4321 };
@@ -101,6 +104,31 @@ test('an SOS passes requests that hold every ordinary database connection', asyn
   await Promise.all([blocker.end(), ...searches]);
 });
 
+test('an alert and its end wait out a mail outage and a restart, and come in order', async () => {
+  const ana = await server.signUp('Ana');
+  const email = await confirmedContact(server.inbox, ana);
+  const contactIs = (fields: object) =>
+    eventually(
+      async () => expect((await ana.call(safetyApi.status)).contacts).toMatchObject([fields]),
+      200,
+    );
+  server.cables.mail.pull();
+  const sos = await raiseSos(ana, SPOT);
+  await contactIs({ toldOf: ['sos'], mail: 'failing' });
+  await ana.call(sosApi.resolve, byId(sos));
+  await server.stop('SIGTERM');
+  await server.restart();
+  server.cables.mail.plugIn();
+
+  await contactIs({ toldOf: [], mail: 'sent' });
+  const subjects = mailsTo(server.inbox, email).map(({ subject }) => subject);
+  expect(subjects.slice(1)).toEqual(['SOS from Ana', 'The SOS from Ana has ended']);
+  const link = linkIn(await nthMail(server.inbox, email, 2), 'watch');
+  const files = (await (await fetch(link)).text()).match(/\.\.\/page\/[^"]+/g)!;
+  const answers = await Promise.all(files.map((file) => fetch(new URL(file, link))));
+  expect(answers.map(({ status }) => status)).toEqual([200, 200]);
+});
+
 test('the log tells of faults, but holds no position, code, token or address', async () => {
   const { ana, group, anaLink } = await twoRiding(server);
   await runSql(
@@ -114,7 +142,11 @@ test('the log tells of faults, but holds no position, code, token or address', a
   await eventually(() => expect(server.log()).toContain('message failed'));
 
   expect(server.log()).toContain('"route":"/auth/verify"');
-  const mailed = server.inbox.mails.flatMap(({ to, subject }) => [to, subject.slice(0, 6)]);
+  const mailed = server.inbox.mails.flatMap(({ to, subject, text }) => [
+    to,
+    subject.slice(0, 6),
+    ...(text.match(/\w{40}/g) ?? []),
+  ]);
   for (const secret of [...mailed, ana.token, group.code, ...Object.values(SPOT)]) {
     expect(server.log()).not.toContain(String(secret));
   }

@@ -2,6 +2,7 @@ import { startServer, type ServerParts } from '@dustline/backend/app';
 import type { ServerContext } from '@dustline/backend/config/context';
 import { createLogger } from '@dustline/backend/config/logger';
 import { createMailer } from '@dustline/backend/config/mailer';
+import { bundlePageFiles } from '@dustline/backend/pages/bundle';
 import { openRegion } from '@dustline/region/region';
 import { throwAwayDatabase } from './databases';
 import { fakePush, type FakePush } from './fakePush';
@@ -32,6 +33,7 @@ export async function startStack(packDir: string, parts: StackParts): Promise<St
     threadOptions,
     region,
     push,
+    pageFiles: bundlePageFiles,
     mailer: createMailer(inbox.smtpUrl, 'Dustline <codes@dustline.example>'),
     logger: createLogger('error'),
     now: () => Date.now() + clockAheadMs,

@@ -11,6 +11,7 @@ import type { Mailer } from './mailer';
 import type { PushService } from './push';
 import type { Queues } from './queues';
 import type { Relay } from './relay';
+import type { Site } from './site';
 
 /** Everything that a service may reach. */
 export interface ServerContext {
@@ -29,6 +30,7 @@ export interface ServerContext {
   queues: Queues;
   knownTokens: KnownTokens;
   mailer: Mailer;
+  site: Site;
   push?: PushService;
   logger: Logger;
   /** Epoch milliseconds. Rules read this, not SQL's now(), so that tests can move time. */

@@ -28,7 +28,13 @@ const settingsSchema = z.object({
     protocol: /^smtps?$/,
     error: 'Set it to a mail server, such as smtps://user:password@mail.example.com.',
   }),
-  MAIL_FROM: required('the address that sign-in codes come from'),
+  MAIL_FROM: required('the address that sign-in codes and alerts come from'),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'Set it to the address at which phones reach it, such as https://ride.example.com.',
+    })
+    .optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   REDIS_URL: z.string().optional(),

@@ -1,7 +1,17 @@
 import { createTransport } from 'nodemailer';
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  /** The same for each try, so that an inbox can drop a mail that came twice. */
+  id?: string;
+  /** Where a mail app's own Unsubscribe button posts to. */
+  optOutUrl?: string;
+}
+
 export interface Mailer {
-  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+  send(mail: Mail): Promise<void>;
 }
 
 const SMTP_TIMEOUT_MS = 8000;
@@ -17,9 +27,14 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+  const domain = /@([\w.-]+)/.exec(from)?.[1] ?? 'localhost';
   return {
-    async send(mail) {
-      await transport.sendMail({ ...mail, from });
+    async send({ id, optOutUrl, ...mail }) {
+      const optOut = optOutUrl && {
+        list: { unsubscribe: optOutUrl },
+        headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+      };
+      await transport.sendMail({ ...mail, ...optOut, from, messageId: id && `<${id}@${domain}>` });
     },
   };
 }

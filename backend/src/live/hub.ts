@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import type { IncomingMessage, Server } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 import { SOCKET_PATH } from '@dustline/core/api/socket';
 import { SECOND_MS } from '@dustline/core/time';
 import type { ChangeFeed } from '../config/changeFeed';
+import { startChores } from '../config/chores';
 import type { ServerContext } from '../config/context';
-import { loggable } from '../config/logger';
 import { runSocketSession } from './socketSession';
 import { Link } from './link';
 import { applyChange, createLiveState } from './liveState';
@@ -23,26 +22,6 @@ const SOCKET_OPTIONS = {
 export interface Hub {
   /** Sends every phone away to reconnect, and saves what it has heard. */
   close(): Promise<void>;
-}
-
-/** Does a chore each second, and a last time when the signal comes. An outage is logged once. */
-async function keepDoing(
-  chore: () => unknown,
-  signal: AbortSignal,
-  { logger }: ServerContext,
-): Promise<void> {
-  let isFailing = false;
-  let isLastRound = false;
-  while (!isLastRound) {
-    isLastRound = await sleep(SECOND_MS, false, { signal }).catch(() => true);
-    try {
-      await chore();
-      isFailing = false;
-    } catch (error) {
-      if (!isFailing) logger.warn('live upkeep failed', loggable(error));
-      isFailing = true;
-    }
-  }
 }
 
 /** Serves the live link on the API's own port. */
@@ -62,23 +41,21 @@ export async function startHub(
     ),
   );
 
-  const closing = new AbortController();
-  const chores = [
+  const chores = startChores('live upkeep', context.logger, [
     () => context.changes.catchUp(),
     () => rooms.save(),
     () => rooms.fetchMissed(),
     () => rooms.closeDeserted(),
     () => community.save(),
     () => community.forgetSilent(),
-  ].map((chore) => keepDoing(chore, closing.signal, context));
+  ]);
 
   return {
     async close() {
       sockets.close();
       for (const socket of sockets.clients) socket.close(GOING_AWAY);
       await once(sockets, 'close');
-      closing.abort();
-      await Promise.all(chores);
+      await chores.finish();
     },
   };
 }

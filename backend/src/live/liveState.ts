@@ -1,5 +1,6 @@
 import type { ServerContext } from '../config/context';
 import type { Change } from '../models/change.model';
+import { findMembers } from '../models/membership.model';
 import { recordReceipts } from '../services/sos.service';
 import { AlertBroadcaster } from './alertBroadcaster';
 import { Community } from './community';
@@ -40,7 +41,7 @@ export function createLiveState(context: ServerContext): LiveState {
 }
 
 export async function applyChange(
-  { riders, scopeBroadcaster, alertBroadcaster }: LiveState,
+  { context, riders, scopeBroadcaster, alertBroadcaster }: LiveState,
   change: Change,
 ): Promise<void> {
   switch (change.kind) {
@@ -61,6 +62,14 @@ export async function applyChange(
       return scopeBroadcaster.announcementMade(change.scopeId, change.announcementId);
     case 'cards':
       return scopeBroadcaster.cardsChanged(change.scopeId);
+    case 'safety':
+      return riders.send(change.userId, { type: 'safety' });
+    case 'overdue':
+      // Not through its room, which an event that has ended may not have.
+      for (const { userId } of await findMembers(context.db, [change.scopeId])) {
+        riders.send(userId, { type: 'safety' });
+      }
+      return;
     case 'sos':
     case 'sos:ack':
     case 'sos:received':

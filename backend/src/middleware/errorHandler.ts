@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
 import type { Logger } from 'winston';
 import { ERROR_STATUS, Refusal } from '@dustline/core/api/errors';
 import { CallerGone } from '@dustline/region/fairQueue';
@@ -17,13 +17,18 @@ export function toRefusal(error: unknown): Refusal {
   return new Refusal('internal', 'Something went wrong on the server. Try again.');
 }
 
+/** By its route, never by its address, which may hold a position or a link's token. */
+export function logFailure(logger: Logger, error: unknown, request: Request): void {
+  if (ERROR_STATUS[toRefusal(error).code] >= 500 && !(error instanceof CallerGone)) {
+    logger.error('request failed', { route: request.route?.path, ...loggable(error) });
+  }
+}
+
 export const answerErrors =
   (logger: Logger): ErrorRequestHandler =>
   (error, request, response, _next) => {
     const { code, message } = toRefusal(error);
-    if (ERROR_STATUS[code] >= 500 && !(error instanceof CallerGone)) {
-      logger.error('request failed', { route: request.route?.path, ...loggable(error) });
-    }
+    logFailure(logger, error, request);
     if (response.headersSent) response.destroy();
     else response.status(ERROR_STATUS[code]).json({ success: false, error: message, code });
   };

@@ -15,6 +15,8 @@ export type Change =
   | { kind: 'joined' | 'member' | 'positionRemoved'; scopeId: string; userId: string }
   | { kind: 'quick'; scopeId: string; messageId: string }
   | { kind: 'announcement'; scopeId: string; announcementId: string }
+  | { kind: 'safety'; userId: string }
+  | { kind: 'overdue'; scopeId: string }
   | AlertChange
   | { kind: 'sos:open'; userId: string };
 

@@ -21,6 +21,19 @@ export const findPositionsIn = (db: Queryable, scopeIds: string[]): Promise<Held
 export const findPositionsOf = (db: Queryable, userId: string): Promise<HeldPosition[]> =>
   selectPositions(db, 'user_id', [userId]);
 
+/** Of the places where the rider is sharing, or of one of them, that with the latest position. */
+export const findLatestSharing = (
+  db: Queryable,
+  userId: string,
+  scopeId?: string,
+): Promise<{ position: HeldPosition | null } | undefined> =>
+  db.row(
+    `SELECT last_position AS position FROM memberships
+     WHERE user_id = $1 AND sharing AND scope_id = coalesce($2, scope_id)
+     ORDER BY last_position->'ts' DESC NULLS LAST LIMIT 1`,
+    [userId, scopeId],
+  );
+
 /** Passes over a membership that is being changed, so that a batch can be in no deadlock. */
 export async function savePositions(db: Queryable, positions: HeldPosition[]): Promise<void> {
   await db.rows(
@@ -39,9 +52,11 @@ export async function savePositions(db: Queryable, positions: HeldPosition[]): P
   );
 }
 
+/** That of a rider who has yet to check in is kept, since a search would start from it. */
 export async function deletePositionsBefore(db: Queryable, moment: Date): Promise<void> {
   await db.rows(
-    `UPDATE memberships SET last_position = NULL WHERE (last_position->'ts')::numeric < $1`,
+    `UPDATE memberships SET last_position = NULL WHERE (last_position->'ts')::numeric < $1
+       AND user_id NOT IN (SELECT user_id FROM deadlines WHERE state <> 'closed')`,
     [moment.getTime()],
   );
 }

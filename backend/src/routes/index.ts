@@ -8,9 +8,11 @@ import { placeRoutes } from './place.routes';
 import { rallyRoutes } from './rally.routes';
 import { roadMapRoutes } from './roadMap.routes';
 import { routingRoutes } from './routing.routes';
+import { safetyRoutes } from './safety.routes';
 import { scopeRoutes } from './scope.routes';
 import { sosRoutes } from './sos.routes';
 import { statusRoutes } from './status.routes';
+import { watchRoutes } from './watch.routes';
 
 export const apiRoutes = [
   ...routingRoutes,
@@ -25,5 +27,7 @@ export const apiRoutes = [
   ...eventRoutes,
   ...rallyRoutes,
   ...sosRoutes,
+  ...safetyRoutes,
+  ...watchRoutes,
   ...communityRoutes,
 ];

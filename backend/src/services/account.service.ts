@@ -4,8 +4,10 @@ import { listSessionsOf } from '../models/session.model';
 import { findSharedRoute, listRoutesSharedBy } from '../models/sharedRoute.model';
 import { deleteCode } from '../models/signInCode.model';
 import { deleteUser, findUser } from '../models/user.model';
+import { tellOfDeletion } from './contactAlert.service';
 import { togetherDataOf, withdrawRider } from './departure.service';
 import { readProfile } from './profile.service';
+import { safetyDataOf } from './safety.service';
 
 export const accountExists = async ({ db }: ServerContext, userId: string): Promise<boolean> =>
   (await findUser(db, userId)) !== undefined;
@@ -19,6 +21,7 @@ export async function gatherAccountData(
     user: await readProfile(context, userId),
     sessions: await listSessionsOf(db, userId),
     ...(await togetherDataOf(context, userId)),
+    ...(await safetyDataOf(context, userId)),
   };
   const shared = await listRoutesSharedBy(db, userId);
   // Shared routes may take 100 MB, so only one is in memory at a time.
@@ -40,6 +43,7 @@ export async function gatherAccountData(
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   const { email } = await readProfile(context, userId);
   await withdrawRider(context, userId, async (tx) => {
+    await tellOfDeletion(context, tx, userId);
     await deleteCode(tx, email);
     await deleteUser(tx, userId);
   });

@@ -4,13 +4,19 @@ import { DAY_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import { deleteOldLogEntries } from '../models/change.model';
 import { deletePresencesBefore } from '../models/community.model';
+import { deleteUnusedConsents } from '../models/consent.model';
+import { deleteContactAlertsBefore } from '../models/contactAlert.model';
+import { deleteDeadlinesUnchangedSince } from '../models/deadline.model';
 import { deleteAbandonedPieces } from '../models/library.model';
+import { deleteMailsBefore } from '../models/outbox.model';
 import { deletePositionsBefore } from '../models/position.model';
 import { deleteQuickMessagesBefore } from '../models/quickMessage.model';
 import { deleteScopesEndedBefore, lockForgottenEvents } from '../models/scope.model';
 import { deleteExpiredSessions } from '../models/session.model';
 import { deleteExpiredCodes } from '../models/signInCode.model';
 import { deleteAlertsUnchangedSince } from '../models/sos.model';
+import { deleteExpiredWatchLinks } from '../models/watchLink.model';
+import { CONTACT_ALERT_LIFETIME_MS } from './contactAlert.service';
 import { endScope } from './scope.service';
 
 // Under 30 days, by which the event of an organizer who deleted their account must be gone.
@@ -28,6 +34,11 @@ export async function removeExpired({ changes, db, now }: ServerContext): Promis
   await deletePresencesBefore(db, ago(POSITION_LIFETIME_MS));
   await deleteQuickMessagesBefore(db, ago(QUICK_MESSAGE_LIFETIME_MS));
   await deleteAlertsUnchangedSince(db, ago(HISTORY_MS));
+  await deleteExpiredWatchLinks(db, moment);
+  await deleteDeadlinesUnchangedSince(db, ago(HISTORY_MS));
+  await deleteContactAlertsBefore(db, ago(CONTACT_ALERT_LIFETIME_MS));
+  await deleteMailsBefore(db, ago(CONTACT_ALERT_LIFETIME_MS));
+  await deleteUnusedConsents(db, ago(HISTORY_MS));
   await changes.commit(async (tx) => {
     const before = { deserted: ago(DESERTED_EVENT_MS), inUse: ago(LONGEST_EVENT_MS) };
     for (const { id, wentLive } of await lockForgottenEvents(tx, before)) {

@@ -80,6 +80,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('announcement'), announcement: announcementSchema }),
   /** To an event's crew, who then fetch `rallyApi.cards`. */
   z.object({ type: z.literal('cards:changed'), scopeId: idSchema }),
+  /** What `safetyApi.status` answers has changed. */
+  z.object({ type: z.literal('safety') }),
   /** A community rider whom this one cannot see is coming the other way. It says no more. */
   z.object({ type: z.literal('oncoming') }),
   /** A message was refused; `id` is its own. After `unauthorized` the session is over. */
