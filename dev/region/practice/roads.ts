@@ -39,6 +39,8 @@ export const JUNCTIONS = {
   masPerdutEast: [-2900, -5080, 1155],
   southRidge: [-500, -5100, 1330],
   ford: [1500, -2950, 1162],
+  portella: [-9500, -600, 1180],
+  northShore: [100, 5750, 1535],
 } satisfies Record<string, Xyz>;
 
 type Junction = keyof typeof JUNCTIONS;
@@ -67,12 +69,12 @@ export const bends = (text: string): Xy[] =>
 
 function road(
   tags: Tags,
-  from: Junction,
+  from: Junction | Xyz,
   via: string | Xy[],
-  to: Junction,
+  to: Junction | Xyz,
   pitch = NO_PITCH,
 ): Road {
-  const [start, end] = [JUNCTIONS[from], JUNCTIONS[to]];
+  const [start, end] = [from, to].map((at) => (typeof at === 'string' ? JUNCTIONS[at] : at));
   const wanderM = tags.surface === 'asphalt' ? 18 : 70;
   const line = curveThrough([start, ...(typeof via === 'string' ? bends(via) : via), end], wanderM);
   let lengthM = 0;
@@ -139,7 +141,7 @@ const TRAIL = {
 const HAIRPINS = hairpins(JUNCTIONS.hairpinsFoot, JUNCTIONS.hairpinsTop, 12);
 
 // prettier-ignore
-export const ROADS = {
+const DIRECT_ROADS = {
   valleyWest: road(VALLEY, 'westEnd', '-8600,-3700 -7400,-3800 -6200,-3200', 'roundaboutWest'),
   vallpols: road(VALLEY, 'roundaboutEast', '-4600,-2950', 'vallpolsEast'),
   toClimb: road(VALLEY, 'vallpolsEast', '-3600,-3150', 'climbTurn'),
@@ -183,3 +185,40 @@ export const ROADS = {
   cairnPath: road({ highway: 'path' }, 'pass', '6400,1700 6900,2400', 'passCairn'),
   refugePath: road({ highway: 'path' }, 'bordanovaWest', '-6500,3900 -7200,5100', 'refuge'),
 };
+
+const on = (name: keyof typeof DIRECT_ROADS, atM: number): Xyz =>
+  DIRECT_ROADS[name].points[indexAt(DIRECT_ROADS[name], atM)];
+
+const MOTORWAY = {
+  ...paved('motorway', 'Autopista de la Portella', 'A-1'),
+  oneway: 'no',
+  toll: 'yes',
+};
+const OLD_ROAD = paved('tertiary', 'Revolts de la Portella');
+const ROCK_ROAD = paved('unclassified', 'Revolts de la Roca');
+const SUMMER_TRACK = {
+  ...track('Pista d’Estiu', 2, 'gravel'),
+  motor_vehicle: 'no',
+  'motor_vehicle:conditional': 'yes @ (Jun 01-Oct 31)',
+};
+const SNOW_TRACK = {
+  ...track('Pista de les Neus', 2, 'gravel'),
+  'access:conditional': 'no @ (Nov 01-May 15)',
+};
+const FERRY = { route: 'ferry', name: 'Barca del Nord', motor_vehicle: 'yes' };
+
+/** Loops, ways round, and things to avoid. None is the best way between two places on the roads above. */
+// prettier-ignore
+const BYWAYS = {
+  motorway: road(MOTORWAY, 'westEnd', '-10050,-3300 -9950,-1600', 'portella'),
+  oldRoad: road(OLD_ROAD, on('valleyWest', 900), hairpins([-9350, -3400], [-8950, -900], 10), 'portella'),
+  roundTunnel: road(ROCK_ROAD, on('toTunnel', 1450), '-1600,-2500 -1300,-2350 -1400,-2050 -900,-1850 -600,-2050 -200,-1950 -150,-2300 150,-2400', on('fromTunnel', 400)),
+  summerTrack: road(SUMMER_TRACK, 'portella', '-8800,-100 -7900,-400 -7000,0', on('fromForest', 500)),
+  snowTrack: road(SNOW_TRACK, on('toForest', 1100), '-7000,2300 -7700,1500 -7300,900 -6700,1200', on('toForest', 1700)),
+  eastRing: road(track('Volta de les Comes', 2, 'gravel'), on('fromPass', 1300), '6500,3200 7400,4100 7900,5200 7000,5900 6100,5300 6000,4400', on('fromPass', 2400)),
+  eastShore: road(track('Volta de la Riba', 2, 'gravel'), on('toLake', 2300), '1600,5300 1900,6100 1000,6400', 'northShore'),
+  westShore: road(track('Volta de la Riba', 3, 'gravel'), 'northShore', '-700,6500 -1900,6300 -1700,5400 -1300,4900', on('fromLake', 1000)),
+  ferry: road(FERRY, on('toLake', 3350), '', 'northShore'),
+};
+
+export const ROADS = { ...DIRECT_ROADS, ...BYWAYS };
