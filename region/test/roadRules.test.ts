@@ -256,7 +256,7 @@ describe('cautions', () => {
     [
       { 'motor_vehicle:conditional': 'no @ (Nov-May)' },
       {},
-      { kind: 'seasonal', atM: 200, lengthM: 400, note: 'Closed Nov-May' },
+      { kind: 'seasonal', atM: 200, lengthM: 400, note: 'Closed Nov to May' },
     ],
   ])('a way with %j and a node with %j are passed with %j', (way, node, caution) => {
     const { cautions } = shortcut(way, node).leg('A', 'D').guide;

@@ -8,10 +8,7 @@ import type { Controllers } from './controller';
 // Short answers are worked out on the main thread, and a planner may ask for hundreds at once.
 const search =
   <Q extends Search>(question: Q) =>
-  (
-    { region, paced, caller }: ServerContext,
-    { body }: { body: Input<Q> },
-  ): Promise<Answer<Search>> =>
+  ({ region, paced, caller }: ServerContext, { body }: { body: Input<Q> }): Promise<Answer<Q>> =>
     paced(() => region.roads.ask(question, body, caller), caller);
 
 const aboutLine =
@@ -21,6 +18,7 @@ const aboutLine =
 
 export const routingController: Controllers<typeof routingApi> = {
   leg: search('leg'),
+  loops: search('loops'),
   tarmac: search('tarmac'),
   nearest: search('nearest'),
   turnOffs: aboutLine('turnOffs'),

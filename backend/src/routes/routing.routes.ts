@@ -6,6 +6,7 @@ export const routingRoutes = [
   // Reversing a long route, or changing its profile, asks for all its legs at once.
   route(routingApi.leg, routingController.leg, { perMinute: 3000 }),
   route(routingApi.elevation, routingController.elevation, { perMinute: 1200 }),
+  route(routingApi.loops, routingController.loops, { largeAnswer: true }),
   route(routingApi.tarmac, routingController.tarmac),
   route(routingApi.nearest, routingController.nearest),
   route(routingApi.turnOffs, routingController.turnOffs),

@@ -2,20 +2,45 @@ import { z } from 'zod';
 import { latLonSchema, lineSchema, metresSchema } from '../schemas/common';
 import { guideSchema } from '../schemas/guide';
 import { ridingProfileSchema } from '../schemas/route';
+import { routeOptionsSchema } from '../schemas/routeOptions';
 import type { Endpoint } from './endpoint';
 import { polylineSchema } from './places';
 
 export const MAX_ROUTED_PLACES = 200;
+export const MAX_BLOCKED_SPOTS = 60;
+export const MAX_LOOP = { distanceM: 1_000_000, durationS: 16 * 3600 };
 
-const legRequestSchema = z.object({
+const legRequestSchema = routeOptionsSchema.extend({
   from: latLonSchema,
   to: latLonSchema,
   profile: ridingProfileSchema.nullish().transform((profile) => profile ?? 'offroad'),
   /** The quickest way that the profile's bike can ride, in place of the one it would enjoy. */
   quickest: z.boolean().optional(),
+  /** Spots that cannot be passed. Each cuts the nearest way, which can still be ridden up to it. */
+  blocked: z.array(latLonSchema).max(MAX_BLOCKED_SPOTS).optional(),
 });
 
-const tarmacRequestSchema = legRequestSchema.pick({ from: true, profile: true });
+const loopRequestSchema = legRequestSchema
+  .omit({ to: true, quickest: true, blocked: true })
+  .extend({
+    distanceM: z.number().min(1000).max(MAX_LOOP.distanceM).optional(),
+    durationS: z.number().min(120).max(MAX_LOOP.durationS).optional(),
+    /** The compass bearing on which the loops should lie from the start. */
+    headingDeg: z.number().min(-360).max(360).optional(),
+    /** Another seed gives other loops, where there are any. */
+    seed: z.int().optional(),
+  })
+  .refine(
+    ({ distanceM, durationS }) => (distanceM === undefined) !== (durationS === undefined),
+    'Give either distanceM or durationS',
+  );
+
+const tarmacRequestSchema = legRequestSchema.pick({
+  from: true,
+  profile: true,
+  date: true,
+  blocked: true,
+});
 const nearestRequestSchema = tarmacRequestSchema.extend({
   places: z.array(latLonSchema).min(1).max(MAX_ROUTED_PLACES),
 });
@@ -44,6 +69,14 @@ const legSchema = z.object({
   guide: guideSchema,
 });
 
+const loopSchema = legSchema.extend({
+  /** How much of the distance is on road that the loop has already ridden, in either direction. */
+  repeatedM: metresSchema,
+  bendCount: z.int(),
+});
+
+export type LoopRequest = z.output<typeof loopRequestSchema>;
+export type Loop = z.infer<typeof loopSchema>;
 export type LegRequest = z.output<typeof legRequestSchema>;
 export type TarmacRequest = z.output<typeof tarmacRequestSchema>;
 export type NearestRequest = z.output<typeof nearestRequestSchema>;
@@ -54,6 +87,13 @@ export type Leg = z.infer<typeof legSchema>;
 
 export const routingApi = {
   leg: { method: 'post', path: '/route/leg', body: legRequestSchema, response: legSchema },
+  /** Up to three different round trips, best first. There are none where no roads form a ring. */
+  loops: {
+    method: 'post',
+    path: '/route/loops',
+    body: loopRequestSchema,
+    response: z.object({ loops: z.array(loopSchema) }),
+  },
   /** The quickest way out to a paved road. It has no length for a rider who is on one. */
   tarmac: { method: 'post', path: '/route/tarmac', body: tarmacRequestSchema, response: legSchema },
   /** The quickest way to whichever of some places is soonest reached. */

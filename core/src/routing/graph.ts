@@ -1,8 +1,9 @@
 import Flatbush from 'flatbush';
 import { PROFILE_ORDER } from './profiles';
+import { FLAG } from './ways';
 
 const MAGIC = 0x44_4c_52_47;
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** Coordinates are stored as whole millionths of a degree. */
 export const UNITS_PER_DEGREE = 1e6;
@@ -55,6 +56,11 @@ const COLUMNS = {
   chunkEdge: Uint32Array,
   chunkPoint: Uint32Array,
   chunkTree: Uint8Array,
+  /** The text of the days on which a `seasonal` way or gate is open. Format 1 ends before it. */
+  edgeCalendar: Uint32Array,
+  nodeCalendar: Uint32Array,
+  /** How many bends a country road has. Those of streets and motorways are not counted. */
+  edgeBends: Uint8Array,
 };
 
 type ColumnName = keyof typeof COLUMNS;
@@ -85,25 +91,39 @@ export const graphOf = (columns: RegionColumns): Graph => ({
 });
 
 const COLUMN_NAMES = Object.keys(COLUMNS) as ColumnName[];
-const HEADER_WORDS = 2 + COLUMN_NAMES.length;
+const COLUMN_COUNTS: Record<number, number | undefined> = {
+  1: COLUMN_NAMES.indexOf('edgeCalendar'),
+  [FORMAT_VERSION]: COLUMN_NAMES.length,
+};
 
 /** Where each column starts, on a multiple of 8 bytes, and last where the buffer ends. */
 function columnOffsets(lengths: number[]): number[] {
   const padded = (bytes: number): number => Math.ceil(bytes / 8) * 8;
-  const offsets = [padded(HEADER_WORDS * 4)];
-  COLUMN_NAMES.forEach((name, i) => {
-    offsets.push(offsets[i] + padded(lengths[i] * COLUMNS[name].BYTES_PER_ELEMENT));
+  const offsets = [padded((2 + lengths.length) * 4)];
+  lengths.forEach((length, i) => {
+    offsets.push(offsets[i] + padded(length * COLUMNS[COLUMN_NAMES[i]].BYTES_PER_ELEMENT));
   });
   return offsets;
 }
 
+/** Format 1 has no calendars, so whatever needs its season stays shut in it. */
+function outOfSeason({ arcHead, edgeCost, edgeFlags, nodeFlags }: Columns): Columns['edgeCost'] {
+  return edgeCost.map((cost, i) => {
+    const edge = i % edgeFlags.length;
+    const flags = edgeFlags[edge] | nodeFlags[arcHead[2 * edge]] | nodeFlags[arcHead[2 * edge + 1]];
+    return flags & FLAG.seasonOnly ? Infinity : cost;
+  });
+}
+
 /** An extract as a phone stores it. */
-export function writeGraph(columns: Columns): ArrayBuffer {
-  const lengths = COLUMN_NAMES.map((name) => columns[name].length);
+export function writeGraph(extract: Columns, format: 1 | 2 = FORMAT_VERSION): ArrayBuffer {
+  const columns = format === 1 ? { ...extract, edgeCost: outOfSeason(extract) } : extract;
+  const names = COLUMN_NAMES.slice(0, COLUMN_COUNTS[format]);
+  const lengths = names.map((name) => columns[name].length);
   const offsets = columnOffsets(lengths);
   const buffer = new ArrayBuffer(offsets[lengths.length]);
-  new Uint32Array(buffer).set([MAGIC, FORMAT_VERSION, ...lengths]);
-  COLUMN_NAMES.forEach((name, i) => {
+  new Uint32Array(buffer).set([MAGIC, format, ...lengths]);
+  names.forEach((name, i) => {
     new COLUMNS[name](buffer, offsets[i], lengths[i]).set(columns[name]);
   });
   return buffer;
@@ -111,22 +131,27 @@ export function writeGraph(columns: Columns): ArrayBuffer {
 
 /** Views an extract in place, without copying it. */
 export function readGraph(buffer: ArrayBufferLike): Graph {
-  const header = new Uint32Array(buffer, 0, Math.min(HEADER_WORDS, buffer.byteLength >>> 2));
-  const [magic, version, ...lengths] = Array.from(header);
-  if (magic === MAGIC && version !== FORMAT_VERSION) {
+  const words = new Uint32Array(buffer, 0, buffer.byteLength >>> 2);
+  const [magic, version] = words;
+  const count = COLUMN_COUNTS[version] ?? 0;
+  if (magic === MAGIC && !count) {
     throw new Error('This road graph was made by another version of Dustline.');
   }
+  const lengths = Array.from(words.subarray(2, 2 + count));
   const offsets = columnOffsets(lengths);
-  if (magic !== MAGIC || offsets[COLUMN_NAMES.length] !== buffer.byteLength) {
+  if (magic !== MAGIC || offsets[count] !== buffer.byteLength) {
     throw new Error('This road graph is damaged or cut off.');
   }
   const columns = Object.fromEntries(
-    COLUMN_NAMES.map((name, i) => [
+    COLUMN_NAMES.slice(0, count).map((name, i) => [
       name,
       new COLUMNS[name](buffer as ArrayBuffer, offsets[i], lengths[i]),
     ]),
   ) as unknown as Columns;
   const nodeCount = columns.nodeFlags.length;
+  columns.edgeCalendar ??= new Uint32Array(columns.edgeFlags.length);
+  columns.nodeCalendar ??= new Uint32Array(nodeCount);
+  columns.edgeBends ??= new Uint8Array(columns.edgeFlags.length);
   const nodeDepthCost = new Float32Array(PROFILE_ORDER.length * nodeCount);
   const graph = graphOf({
     ...columns,

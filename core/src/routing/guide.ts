@@ -1,6 +1,7 @@
 import { SAME_CAUTION_M, WRONG_WAY_NOTE } from '../route/guide';
 import type { Caution, Guide, SurfaceSpan } from '../schemas/guide';
 import { isWrongWay } from './arcs';
+import { DAY, dayReader } from './calendar';
 import { cuesAlong } from './cues';
 import type { Graph } from './graph';
 import { toTenths, type Path } from './path';
@@ -33,7 +34,10 @@ function surfacesAlong(graph: Graph, path: Path): SurfaceSpan[] {
   }));
 }
 
-function cautionsAlong(graph: Graph, path: Path): Caution[] {
+function cautionsAlong(graph: Graph, path: Path, date: string | undefined): Caution[] {
+  const stateOf = dayReader(graph, date);
+  const onTheDay = (flags: number, calendar: number): number =>
+    calendar && stateOf(flags, calendar) === DAY.open ? flags & ~FLAG.seasonal : flags;
   const cautions: Caution[] = [];
   const latest: Partial<Record<Caution['kind'], Caution>> = {};
 
@@ -65,17 +69,19 @@ function cautionsAlong(graph: Graph, path: Path): Caution[] {
     if (fromM === 0 && !turnedBack) {
       // Setting out from a closed barrier is not passing it.
       const flags = graph.nodeFlags[node] & (i === 0 ? ~FLAG.closed : ~0);
-      addFlagged(flags, graph.nodeNote[node], atM, atM);
+      addFlagged(onTheDay(flags, graph.nodeCalendar[node]), graph.nodeNote[node], atM, atM);
     }
-    addFlagged(graph.edgeFlags[arc >> 1], graph.edgeNote[arc >> 1], atM, endM);
+    const edge = arc >> 1;
+    const flags = onTheDay(graph.edgeFlags[edge], graph.edgeCalendar[edge]);
+    addFlagged(flags, graph.edgeNote[edge], atM, endM);
     if (isWrongWay(graph, arc)) add('closed', WRONG_WAY_NOTE, atM, endM);
     atM = endM;
   });
   return cautions;
 }
 
-export const guideAlong = (graph: Graph, path: Path): Guide => ({
+export const guideAlong = (graph: Graph, path: Path, date?: string): Guide => ({
   cues: cuesAlong(graph, path),
   surfaces: surfacesAlong(graph, path),
-  cautions: cautionsAlong(graph, path),
+  cautions: cautionsAlong(graph, path, date),
 });

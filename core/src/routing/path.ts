@@ -35,7 +35,7 @@ function storedPoint(graph: Graph, point: number): LinePoint {
   return Number.isNaN(heightDm) ? [lat, lon] : [lat, lon, heightDm / 10];
 }
 
-function pointOnArc(graph: Graph, arc: number, alongM: number): LinePoint {
+export function pointOnArc(graph: Graph, arc: number, alongM: number): LinePoint {
   const first = graph.edgeFirstPoint[arc >> 1];
   const distances = graph.pointAtM.subarray(first, graph.edgeFirstPoint[(arc >> 1) + 1]);
   const atM = arc & 1 ? distances[distances.length - 1] - alongM : alongM;

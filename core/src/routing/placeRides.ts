@@ -6,7 +6,7 @@ import type { RidingProfile } from '../schemas/route';
 import { edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
 import { OutOfSteps } from './frontier';
 import type { Graph } from './graph';
-import { quickestCosts } from './quickest';
+import type { RequestCosts } from './requestCosts';
 import { alongArcM, snapsAround, type Snap } from './snap';
 import { FLAG } from './ways';
 
@@ -39,7 +39,7 @@ export type Arrival = Ride & { entrance: Entrance };
 type Step = Ride & { cost: number; arc: number; entrance?: Entrance };
 
 export interface RideSearch {
-  profile: RidingProfile;
+  costs: RequestCosts;
   outsets: Outset[];
   /** By edge. */
   entrances: Map<number, Entrance[]>;
@@ -103,7 +103,7 @@ function mayTurn(graph: Graph, from: number, to: number): boolean {
  */
 export function* ridesToPlaces(graph: Graph, search: RideSearch): Generator<Arrival, void> {
   const { outsets, entrances, back, maxSteps = Infinity, isWanted = () => true } = search;
-  const { edgeCost } = quickestCosts(graph, search.profile);
+  const { edgeCost, obstacleCost } = search.costs;
   const queue = new FlatQueue<Step>();
   const ridden = new Map<number, Ride[]>();
   // The way back is searched from the line outwards too, against the direction of riding.
@@ -116,7 +116,8 @@ export function* ridesToPlaces(graph: Graph, search: RideSearch): Generator<Arri
     const lengthM = edgeLengthM(graph, edge);
     const rate = hasFlag(graph, arc, FLAG.destination) ? DESTINATION_RATE : 1;
     const queueAt = (metres: number, entrance?: Entrance): void => {
-      const cost = start.cost + (metres > 0 ? (rate * edgeCost(edge) * metres) / lengthM : 0);
+      const ridingCost = metres > 0 ? (rate * edgeCost(edge) * metres) / lengthM : 0;
+      const cost = start.cost + ridingCost + obstacleCost(arc, fromM, fromM + metres);
       const rideM = start.rideM + metres + (entrance?.offsetM ?? 0);
       if (cost < Infinity) queue.push({ lineM: start.lineM, rideM, cost, arc, entrance }, cost);
     };

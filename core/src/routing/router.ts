@@ -2,24 +2,30 @@ import { Refusal } from '../api/errors';
 import type {
   Leg,
   LegRequest,
+  Loop,
+  LoopRequest,
   NearestRequest,
   TarmacRequest,
   TurnOff,
   TurnOffRequest,
 } from '../api/routing';
-import { toLatLon, type LatLon } from '../geo/point';
+import { distanceM, toLatLon, type LatLon } from '../geo/point';
 import { MAX_LINE_POINTS } from '../schemas/common';
 import type { RidingProfile } from '../schemas/route';
 import { forProfile } from './arcs';
-import { profileCosts } from './costs';
+import { profileCosts, type Costs } from './costs';
 import { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { guideAlong } from './guide';
+import { isThroughRoad } from './loops/area';
+import { findLoops } from './loops/findLoops';
 import { pathLine, toTenths, type Path } from './path';
 import { eitherWay, entrancesOf, ridesToPlaces } from './placeRides';
 import { quickestCosts } from './quickest';
+import { requestCosts } from './requestCosts';
 import { cheapestPath, isCutOff, placeGoal, tarmacGoal } from './search';
 import { snapsAround, type Snap } from './snap';
+import { readText } from './texts';
 import { findTurnOffs } from './turnOffs';
 import { FLAG } from './ways';
 
@@ -36,6 +42,12 @@ interface RouterOptions {
   maxSteps?: number;
 }
 
+function noPath({ date, blocked = [] }: TarmacRequest, doing: string): Refusal {
+  const way = blocked.length > 0 ? 'other way' : 'way';
+  const when = date ? ' on the day of the ride' : '';
+  return new Refusal('no_path', `No ${way} that is open to motorcycles${when} ${doing}.`);
+}
+
 /** Finds legs on a graph: a whole region's on the server, or an extract of it on a phone. */
 export class Router {
   private readonly frontier: Frontier;
@@ -47,63 +59,93 @@ export class Router {
     this.frontier = new Frontier(graph.stateArc.length);
   }
 
-  leg({ from, to, profile, quickest }: LegRequest): Leg {
+  leg(request: LegRequest): Leg {
     const { graph, frontier } = this;
-    const costs = (quickest ? quickestCosts : profileCosts)(graph, profile);
+    const { from, to, profile, quickest, date } = request;
+    const usual = (quickest ? quickestCosts : profileCosts)(graph, profile);
+    const costs = requestCosts(graph, usual, request);
+    const { edgeCost, obstacleCost } = costs;
     const between = (start: Snap, end: Snap): Path | undefined =>
-      isCutOff(graph, profile, start, end)
+      isCutOff(graph, profile, costs, start, end)
         ? undefined
-        : cheapestPath(graph, frontier, costs.edgeCost, start, placeGoal(graph, costs, end));
+        : cheapestPath(
+            graph,
+            frontier,
+            edgeCost,
+            start,
+            placeGoal(graph, costs, end),
+            obstacleCost,
+          );
 
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
-    const direct = between(this.nearestWay(from, profile), this.nearestWay(to, profile));
-    if (direct) return this.toLeg(direct);
+    const [first, last] = [this.nearestWay(from, costs), this.nearestWay(to, costs)];
+    const direct = between(first, last);
+    if (direct) return this.toLeg(direct, date);
 
-    const ends = this.nearestByNetwork(to, profile);
-    for (const [network, start] of this.nearestByNetwork(from, profile)) {
+    const ends = this.nearestByNetwork(to, profile, costs);
+    for (const [network, start] of this.otherStarts(request, costs)) {
       const end = ends.get(network);
-      const path = end && between(start, end);
-      if (path && path[0].toM > path[0].fromM) return this.toLeg(path);
+      if (!end || (start.edge === first.edge && end.edge === last.edge)) continue;
+      const path = between(start, end);
+      if (path && path[0].toM > path[0].fromM) return this.toLeg(path, date);
     }
-    throw new Refusal('no_path', 'No way that is open to motorcycles joins these two points.');
+    throw noPath(request, 'joins these two points');
+  }
+
+  /** Up to three different round trips, best first. */
+  loops(request: LoopRequest): Loop[] {
+    const { graph } = this;
+    const { from, profile, date } = request;
+    const costs = requestCosts(graph, profileCosts(graph, profile), { ...request, strict: true });
+    const nearest = this.nearestWay(from, costs);
+    // The nearest way may be a yard or a scrap, which no loop can both leave and come back to.
+    const networks = forProfile(graph.edgeNetwork, profile);
+    const joined = this.waysAround(from, costs, MAX_SNAP_M).filter(({ edge }) => networks[edge]);
+    const through = joined.find(({ edge }) => isThroughRoad(graph, edge));
+    const tried = new Set<number>();
+    for (const start of [nearest, joined[0], through]) {
+      if (!start || tried.has(start.edge)) continue;
+      tried.add(start.edge);
+      const loops = findLoops(graph, costs, start, request);
+      if (loops.length > 0)
+        return loops.map(({ path, ...figures }) => ({ ...this.toLeg(path, date), ...figures }));
+    }
+    return [];
   }
 
   /** The quickest way out to a paved road. It has no length for a rider who is on one. */
-  tarmac({ from, profile }: TarmacRequest): Leg {
+  tarmac(request: TarmacRequest): Leg {
     const { graph, frontier } = this;
+    const costs = requestCosts(graph, quickestCosts(graph, request.profile), request);
+    const { edgeCost, obstacleCost } = costs;
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
-    const nearest = this.nearestWay(from, profile);
-    for (const start of [nearest, ...this.nearestByNetwork(from, profile).values()]) {
+    const nearest = this.nearestWay(request.from, costs);
+    for (const start of [nearest, ...this.otherStarts(request, costs).values()]) {
       const path =
         graph.edgeFlags[start.edge] & FLAG.tarmac
           ? [{ arc: 2 * start.edge, fromM: start.atM, toM: start.atM }]
-          : cheapestPath(
-              graph,
-              frontier,
-              quickestCosts(graph, profile).edgeCost,
-              start,
-              tarmacGoal(graph),
-            );
-      if (path) return this.toLeg(path);
+          : cheapestPath(graph, frontier, edgeCost, start, tarmacGoal(graph), obstacleCost);
+      if (path) return this.toLeg(path, request.date);
     }
-    throw new Refusal('no_path', 'No way that is open to motorcycles leads to tarmac from here.');
+    throw noPath(request, 'leads to tarmac from here');
   }
 
   /** The quickest way to whichever of some places is soonest reached. */
-  nearest({ from, places, profile }: NearestRequest): Leg {
+  nearest({ places, ...request }: NearestRequest): Leg {
     const { graph } = this;
-    const entrances = entrancesOf(graph, profile, places);
-    const nearest = this.nearestWay(from, profile);
-    for (const { edge, atM } of [nearest, ...this.nearestByNetwork(from, profile).values()]) {
+    const costs = requestCosts(graph, quickestCosts(graph, request.profile), request);
+    const entrances = entrancesOf(graph, request.profile, places);
+    const nearest = this.nearestWay(request.from, costs);
+    for (const { edge, atM } of [nearest, ...this.otherStarts(request, costs).values()]) {
       const outsets = eitherWay(graph, { arc: 2 * edge, atM, lineM: 0 });
-      const search = { profile, outsets, entrances, maxSteps: this.options.maxSteps };
+      const search = { costs, outsets, entrances, maxSteps: this.options.maxSteps };
       const [first] = ridesToPlaces(graph, search);
       if (!first) continue;
       const { edge: endEdge, atM: endM } = first.entrance;
       const [to] = pathLine(graph, [{ arc: 2 * endEdge, fromM: endM, toM: endM }]);
-      return this.leg({ from, to: toLatLon(to), profile, quickest: true });
+      return this.leg({ ...request, to: toLatLon(to), quickest: true });
     }
-    throw new Refusal('no_path', 'No way that is open to motorcycles leads to one from here.');
+    throw noPath(request, 'leads to one from here');
   }
 
   turnOffs(request: TurnOffRequest): TurnOff[][] {
@@ -111,29 +153,36 @@ export class Router {
   }
 
   /** The places near a point where a leg can begin or end, nearest first. */
-  private waysAround(point: LatLon, profile: RidingProfile, radiusM: number): Snap[] {
+  private waysAround(point: LatLon, { edgeCost }: Costs, radiusM: number): Snap[] {
     const { graph } = this;
-    const edgeCost = forProfile(graph.edgeCost, profile);
     return snapsAround(graph, point, radiusM).filter(
-      ({ edge }) => edgeCost[edge] < Infinity && !(graph.edgeFlags[edge] & FLAG.ferry),
+      ({ edge }) => edgeCost(edge) < Infinity && !(graph.edgeFlags[edge] & FLAG.ferry),
     );
   }
 
-  private nearestWay(point: LatLon, profile: RidingProfile): Snap {
+  private nearestWay(point: LatLon, costs: Costs): Snap {
     for (const radiusM of SNAP_RADII_M) {
-      const [nearest] = this.waysAround(point, profile, radiusM);
+      const [nearest] = this.waysAround(point, costs, radiusM);
       if (nearest) return nearest;
     }
-    throw this.options.covers(point)
-      ? new Refusal('no_way_nearby', 'No road or track that you may ride is near this point.')
-      : new Refusal('outside_region', 'This point is outside the area that the map covers.');
+    if (!this.options.covers(point))
+      throw new Refusal('outside_region', 'This point is outside the area that the map covers.');
+    const { graph } = this;
+    const closed = snapsAround(graph, point, MAX_SNAP_M).find(
+      ({ edge }) => graph.edgeCalendar[edge],
+    );
+    const why = closed ? ` The map says: ${readText(graph, graph.edgeNote[closed.edge])}.` : '';
+    throw new Refusal(
+      'no_way_nearby',
+      `No road or track that you may ride is near this point.${why}`,
+    );
   }
 
   /** The nearest place on each connected network within reach, nearest first. */
-  private nearestByNetwork(point: LatLon, profile: RidingProfile): Map<number, Snap> {
+  private nearestByNetwork(point: LatLon, profile: RidingProfile, costs: Costs): Map<number, Snap> {
     const networks = forProfile(this.graph.edgeNetwork, profile);
     const nearest = new Map<number, Snap>();
-    const snaps = this.waysAround(point, profile, MAX_SNAP_M).filter(({ edge }) => networks[edge]);
+    const snaps = this.waysAround(point, costs, MAX_SNAP_M).filter(({ edge }) => networks[edge]);
     for (const snap of snaps) {
       if (snap.offsetM > snaps[0].offsetM + MAX_HOP_M) break;
       if (!nearest.has(networks[snap.edge])) nearest.set(networks[snap.edge], snap);
@@ -141,12 +190,22 @@ export class Router {
     return nearest;
   }
 
-  private toLeg(path: Path): Leg {
+  /** Where else a ride may begin. None is so far off that it could lie beyond a blocked spot. */
+  private otherStarts(
+    { from, profile, blocked = [] }: TarmacRequest,
+    costs: Costs,
+  ): Map<number, Snap> {
+    const reachM = Math.min(...blocked.map((spot) => distanceM(from, spot)));
+    const starts = [...this.nearestByNetwork(from, profile, costs)];
+    return new Map(starts.filter(([, { offsetM }]) => offsetM < reachM));
+  }
+
+  private toLeg(path: Path, date: string | undefined): Leg {
     const geometry = pathLine(this.graph, path);
     if (geometry.length > MAX_LINE_POINTS) {
       throw new Refusal('too_large', 'This leg is too long for one route. Plan it in parts.');
     }
-    const guide = guideAlong(this.graph, path);
+    const guide = guideAlong(this.graph, path, date);
     return {
       geometry,
       distanceM: guide.surfaces[guide.surfaces.length - 1].toM,

@@ -5,6 +5,7 @@ import type { Frontier } from './frontier';
 import type { Graph } from './graph';
 import { pathAlong, type Path } from './path';
 import { DESTINATION_COST, POCKET_COST } from './profiles';
+import type { ObstacleCost, RequestCosts } from './requestCosts';
 import { alongArcM, junctionOf, type Snap } from './snap';
 import { FLAG } from './ways';
 
@@ -51,8 +52,13 @@ export const tarmacGoal = (graph: Graph): Goal => ({
  * Whether walking back from `end` meets neither `start` nor its network. That is soon told on
  * a scrap or an island, where a search would first ride every road of the region.
  */
-export function isCutOff(graph: Graph, profile: RidingProfile, start: Snap, end: Snap): boolean {
-  const edgeCost = forProfile(graph.edgeCost, profile);
+export function isCutOff(
+  graph: Graph,
+  profile: RidingProfile,
+  { edgeCost, obstacleCost }: RequestCosts,
+  start: Snap,
+  end: Snap,
+): boolean {
   const networks = forProfile(graph.edgeNetwork, profile);
   const islandOf = ({ edge }: Snap): number => graph.nodeIsland[graph.arcHead[2 * edge]];
   if (islandOf(start) !== islandOf(end)) return true;
@@ -65,7 +71,8 @@ export function isCutOff(graph: Graph, profile: RidingProfile, start: Snap, end:
     if (graph.nodeFlags[node] & FLAG.closed) continue;
     for (const arc of exitsOf(graph, node)) {
       if (isReached(arc >> 1)) return false;
-      if (isLawful(graph, arc ^ 1) && edgeCost[arc >> 1] < Infinity) nodes.add(graph.arcHead[arc]);
+      const cost = edgeCost(arc >> 1) + obstacleCost(arc, 0, Infinity);
+      if (isLawful(graph, arc ^ 1) && cost < Infinity) nodes.add(graph.arcHead[arc]);
     }
   }
   return true;
@@ -99,20 +106,22 @@ export function cheapestPath(
   edgeCost: EdgeCost,
   start: Snap,
   goal: Goal,
+  obstacleCost: ObstacleCost = () => 0,
 ): Path | undefined {
   const { stateArc, stateFirstTurn, turnState, turnCost } = graph;
-  const costOf = (arc: number, metres: number): number =>
-    (edgeCost(arc >> 1) * metres) / edgeLengthM(graph, arc >> 1);
+  const costOf = (arc: number, fromM: number, toM: number): number =>
+    (edgeCost(arc >> 1) * (toM - fromM)) / edgeLengthM(graph, arc >> 1) +
+    obstacleCost(arc, fromM, toM);
   const departures = departuresFrom(graph, edgeCost, start);
   let best = { cost: Infinity, before: -1, arc: -1, atM: 0 };
 
   frontier.restart();
   for (const { arc, atM, cost } of departures) {
     const goalM = goal.placeOn(arc);
-    const direct = goalM >= atM ? cost + costOf(arc, goalM - atM) : Infinity;
+    const direct = goalM >= atM ? cost + costOf(arc, atM, goalM) : Infinity;
     if (direct < best.cost) best = { cost: direct, before: -1, arc, atM: goalM };
-    const atEnd = cost + costOf(arc, edgeLengthM(graph, arc >> 1) - atM);
-    frontier.enqueue(arc, -1, atEnd, atEnd + goal.leastCostAfter(arc));
+    const atEnd = cost + costOf(arc, atM, edgeLengthM(graph, arc >> 1));
+    if (atEnd < Infinity) frontier.enqueue(arc, -1, atEnd, atEnd + goal.leastCostAfter(arc));
   }
 
   for (let fork; (fork = frontier.next(best.cost + ROUNDING_COST)) >= 0;) {
@@ -122,9 +131,9 @@ export function cheapestPath(
         const next = turnState[turn];
         const arc = stateArc[next];
         const atStart = frontier.costOf(state) + turnCost[turn];
-        const atEnd = atStart + edgeCost(arc >> 1);
+        const atEnd = atStart + edgeCost(arc >> 1) + obstacleCost(arc, 0, Infinity);
         const goalM = goal.placeOn(arc);
-        const atGoal = goalM < 0 ? Infinity : atStart + costOf(arc, goalM);
+        const atGoal = goalM < 0 ? Infinity : atStart + costOf(arc, 0, goalM);
         if (atGoal < best.cost) best = { cost: atGoal, before: state, arc, atM: goalM };
         if (atEnd >= frontier.costOf(next)) break;
         if (stateFirstTurn[next + 1] - stateFirstTurn[next] !== 1) {

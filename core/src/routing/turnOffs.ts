@@ -14,6 +14,8 @@ import {
   type Outset,
   type RideSearch,
 } from './placeRides';
+import { quickestCosts } from './quickest';
+import { requestCosts } from './requestCosts';
 import { alongArcM, snapsAround } from './snap';
 import { noiseOf, OFF_MAP, tracePoints, type TraceStep } from './trace';
 import { FLAG } from './ways';
@@ -129,7 +131,8 @@ export function findTurnOffs(
 ): TurnOff[][] {
   const entrances = entrancesOf(graph, PROFILE, places);
   const outsets = outsetsAlong(graph, entrances, polyline.map(toLatLon), stepM);
-  const search = { profile: PROFILE, outsets, entrances } as const;
+  const costs = requestCosts(graph, quickestCosts(graph, PROFILE), {});
+  const search = { costs, outsets, entrances };
   const there = ridesServing(
     graph,
     search,

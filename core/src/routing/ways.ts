@@ -43,4 +43,6 @@ export const FLAG = {
   ferry: 1 << 12,
   /** A way that motorcycles pay for, or a booth at which they pay. */
   toll: 1 << 13,
+  /** Closed, but for the days on which its calendar opens it. */
+  seasonOnly: 1 << 14,
 } as const;

@@ -3,7 +3,7 @@ import type { Tags } from '../sources';
 
 /** The keys that speak of motorcycles, from the most specific to the most general. */
 export const VEHICLE_KEYS = ['motorcycle', 'motor_vehicle', 'vehicle'];
-const ACCESS_KEYS = [...VEHICLE_KEYS, 'access'];
+export const ACCESS_KEYS = [...VEHICLE_KEYS, 'access'];
 const MOTOR_KEYS = ['motorcycle', 'motor_vehicle'];
 const FERRY_KEYS = [...MOTOR_KEYS, 'motorcar', 'vehicle'];
 
@@ -39,13 +39,16 @@ export const CLOSED: Passage = { flags: FLAG.closed, note: '' };
 export const listOf = (value: string = ''): string[] => value.split(';').map((item) => item.trim());
 export const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
 
+export function accessOf(value: string | undefined): number {
+  const given = listOf(value);
+  const admitted = ACCESS_VALUES.find(([, values]) => given.some((item) => values.includes(item)));
+  return admitted?.[0] ?? FLAG.closed;
+}
+
 /** The flags that the most specific of some keys gives, or undefined if none of them speaks. */
 function accessBy(tags: Tags, keys: string[]): number | undefined {
   const key = keys.find((name) => tags[name] && tags[name] !== 'unknown');
-  if (!key) return undefined;
-  const given = listOf(tags[key]);
-  const admitted = ACCESS_VALUES.find(([, values]) => given.some((item) => values.includes(item)));
-  return admitted?.[0] ?? FLAG.closed;
+  return key ? accessOf(tags[key]) : undefined;
 }
 
 const directedKeys = (direction: string): string[] =>
@@ -53,8 +56,6 @@ const directedKeys = (direction: string): string[] =>
 const FORWARD_KEYS = directedKeys('forward');
 const BACKWARD_KEYS = directedKeys('backward');
 const CONDITIONAL_KEYS = ACCESS_KEYS.map((key) => `${key}:conditional`);
-/** A condition such as "no @ (weight > 3.5)", which no motorcycle meets. */
-const SIZE_LIMIT = /^[^@]*@[\s(]*\w*(weight|length|width|height|axleload)\w*\s*>[^@]*$/;
 const PASSAGE_KEYS = new Set(['barrier', 'ford', 'highway', ...ACCESS_KEYS, ...CONDITIONAL_KEYS]);
 const TOLL_KEYS = [...VEHICLE_KEYS.map((key) => `toll:${key}`), 'toll'];
 const ONEWAY_KEYS = [...VEHICLE_KEYS.map((key) => `oneway:${key}`), 'oneway'];
@@ -72,21 +73,20 @@ function takesToll(tags: Tags): boolean {
   return said ? isSet(said) : tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry';
 }
 
+/** What they say is slow to work out, and is left to `datedPassage`. */
+export const hasConditions = (tags: Tags): boolean => CONDITIONAL_KEYS.some((key) => tags[key]);
+
 function withCautions(tags: Tags, flags: number): Passage {
-  const condition = CONDITIONAL_KEYS.map((key) => tags[key]).find(
-    (rule) => rule && !SIZE_LIMIT.test(rule),
-  );
   const season = isSet(tags.seasonal) && tags.seasonal !== 'yes' ? `Open in ${tags.seasonal}` : '';
   const isFord = isSet(tags.ford) || tags.highway === 'ford';
-  const seasonal = condition || isSet(tags.seasonal) || tags.winter_service === 'no';
+  const seasonal = hasConditions(tags) || isSet(tags.seasonal) || tags.winter_service === 'no';
   return {
     flags:
       flags |
       (seasonal ? FLAG.seasonal : 0) |
       (isFord ? FLAG.ford : 0) |
       (takesToll(tags) ? FLAG.toll : 0),
-    note:
-      condition?.replace(/^no\s*@\s*\(?([^()@]*)\)?$/, 'Closed $1') ?? season.replace(/_/g, ' '),
+    note: season.replace(/_/g, ' '),
   };
 }
 

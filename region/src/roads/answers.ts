@@ -31,6 +31,7 @@ export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: numbe
   const router = new Router(graph, { covers: (point) => covers(data.coverage, point), maxSteps });
   return {
     leg: (request) => router.leg(request),
+    loops: (request) => ({ loops: router.loops(request) }),
     tarmac: (request) => router.tarmac(request),
     nearest: (request) => router.nearest(request),
     turnOffs: (request) => router.turnOffs(request),

@@ -1,5 +1,6 @@
 import { zOrder } from '../osm/zOrder';
 import { NODE_MARK, type OsmData } from '../sources';
+import { datedPassage, type Dated } from './closures';
 import { wayTraits, type WayTraits } from './wayTraits';
 
 /** Sorting by place puts neighbours on the ground together in memory, where a search reads them. */
@@ -8,7 +9,7 @@ const Z_ORDER_BITS = 18;
 /** The part of a way between two nodes of the graph. */
 export interface Edge {
   wayId: number;
-  traits: WayTraits;
+  traits: Dated<WayTraits>;
   tailId: number;
   headId: number;
   /** Latitude and longitude of each point in turn. */
@@ -18,8 +19,9 @@ export interface Edge {
 /** Cuts the roads, tracks and paths of a map at each junction, barrier and ford. */
 export function splitWays(osm: Pick<OsmData, 'ways' | 'marksOf'>): Edge[] {
   const ways = osm.ways.flatMap((way) => {
-    const traits = wayTraits(way.tags);
-    const order = zOrder(way.coordinates[0], way.coordinates[1], Z_ORDER_BITS);
+    const [lat, lon] = way.coordinates;
+    const traits = datedPassage(way.tags, { lat, lon }, wayTraits);
+    const order = zOrder(lat, lon, Z_ORDER_BITS);
     return traits ? { way, traits, order } : [];
   });
   ways.sort((a, b) => a.order - b.order);

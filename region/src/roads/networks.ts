@@ -9,9 +9,11 @@ const MIN_NETWORK_M = 10_000;
 const MAX_NETWORKS = 255;
 const MIN_TARMAC_M = 2000;
 
+type Network = Turns & Pick<Columns, 'arcHead' | 'edgeFlags' | 'nodeFlags'>;
+
 /** Labels alike the states that can all be reached from each other (Tarjan's algorithm). */
-function stronglyConnected(turns: Turns, edgeCost: Float32Array): Int32Array {
-  const { stateArc, stateFirstTurn, turnState } = turns;
+function stronglyConnected(network: Network, edgeCost: Float32Array): Int32Array {
+  const { stateArc, stateFirstTurn, turnState, arcHead, edgeFlags, nodeFlags } = network;
   const labels = new Int32Array(stateArc.length).fill(-1);
   const order = new Uint32Array(stateArc.length);
   const lowest = new Uint32Array(stateArc.length);
@@ -19,7 +21,12 @@ function stronglyConnected(turns: Turns, edgeCost: Float32Array): Int32Array {
   const unlabelled: number[] = [];
   const walk: number[] = [];
   let visited = 0;
-  const isRidden = (state: number): boolean => edgeCost[stateArc[state] >> 1] < Infinity;
+  // A network holds together on any day, so a way that needs its season joins nothing.
+  const isRidden = (state: number): boolean => {
+    const arc = stateArc[state];
+    const flags = edgeFlags[arc >> 1] | nodeFlags[arcHead[arc]];
+    return edgeCost[arc >> 1] < Infinity && !(flags & FLAG.seasonOnly);
+  };
   const visit = (state: number): void => {
     order[state] = lowest[state] = ++visited;
     unlabelled.push(state);
@@ -50,7 +57,7 @@ function stronglyConnected(turns: Turns, edgeCost: Float32Array): Int32Array {
 }
 
 /** The network of each edge, numbered from the longest down; 0 for a scrap or an unridden edge. */
-export function edgeNetworks(graph: Turns & Shapes, edgeCost: Float32Array): Uint8Array {
+export function edgeNetworks(graph: Network & Shapes, edgeCost: Float32Array): Uint8Array {
   const labels = stronglyConnected(graph, edgeCost);
   const lengthsM = new Map<number, number>();
   labels.forEach((label, state) => {

@@ -1,23 +1,29 @@
 import { linkNodes, type Links } from '@dustline/core/routing/arcs';
 import { UNITS_PER_DEGREE, type Columns } from '@dustline/core/routing/graph';
 import { readText, TextTable } from '@dustline/core/routing/texts';
-import { WAY_CLASSES, WAY_SURFACES } from '@dustline/core/routing/ways';
+import { FLAG, WAY_CLASSES, WAY_SURFACES } from '@dustline/core/routing/ways';
 import { tidyText } from '@dustline/core/schemas/common';
 import type { Column } from '../columnFile';
 import { placeOf, sortedIds } from '../osm/sortedIds';
 import type { HeightAt, OsmData } from '../sources';
 import { nodePassage, type Passage } from './access';
+import { countBends } from './bends';
+import { datedPassage, type Dated } from './closures';
 import { splitWays } from './edges';
 import { shapeEdges, type Shapes } from './shapes';
 
 const MAX_TEXT_LENGTH = 120;
-const TEXT_COLUMNS = ['edgeName', 'edgeRef', 'edgeNote'] as const;
+const MAX_BENDS = 255;
+const TEXT_COLUMNS = ['edgeName', 'edgeRef', 'edgeNote', 'edgeCalendar'] as const;
 
 /** The columns that a way decides by itself. Those of all the pieces are laid end to end. */
 interface WayColumns
   extends
     Shapes,
-    Pick<Columns, 'edgeClass' | 'edgeSurface' | 'edgeFlags' | (typeof TEXT_COLUMNS)[number]> {
+    Pick<
+      Columns,
+      'edgeClass' | 'edgeSurface' | 'edgeFlags' | 'edgeBends' | (typeof TEXT_COLUMNS)[number]
+    > {
   edgeWayId: Float64Array;
   arcHeadOsmId: Float64Array;
   /** NaN where there is no terrain. */
@@ -28,7 +34,7 @@ interface WayColumns
 export interface RoadPiece {
   columns: WayColumns;
   texts: Pick<Columns, 'textFirstChar' | 'chars'>;
-  passages: (Passage & { id: number })[];
+  passages: (Dated<Passage> & { id: number })[];
 }
 
 export type PieceSize = Record<keyof WayColumns, number>;
@@ -41,7 +47,7 @@ export interface StoredPiece {
 
 export type RoadNetwork = WayColumns &
   Links &
-  Pick<Columns, 'nodeFlags' | 'nodeNote' | 'textFirstChar' | 'chars'>;
+  Pick<Columns, 'nodeFlags' | 'nodeNote' | 'nodeCalendar' | 'textFirstChar' | 'chars'>;
 
 const textId = (texts: TextTable, text: string): number =>
   text ? texts.idOf(tidyText(text.slice(0, MAX_TEXT_LENGTH))) : 0;
@@ -60,6 +66,12 @@ export function roadPiece(cells: Omit<OsmData, 'memberWays'>[], heightAt: Height
     edgeName: new Uint32Array(traits.map(({ name }) => textId(texts, name))),
     edgeRef: new Uint32Array(traits.map(({ ref }) => textId(texts, ref))),
     edgeNote: new Uint32Array(traits.map(({ note }) => textId(texts, note))),
+    edgeCalendar: new Uint32Array(traits.map(({ calendar = '' }) => texts.idOf(calendar))),
+    edgeBends: new Uint8Array(edges.length).map((_, edge) =>
+      traits[edge].isCountryRoad && !(traits[edge].flags & FLAG.closed)
+        ? Math.min(MAX_BENDS, countBends(edges[edge].coordinates))
+        : 0,
+    ),
     edgeWayId: new Float64Array(edges.map(({ wayId }) => wayId)),
     arcHeadOsmId: new Float64Array(2 * edges.length).map((_, arc) =>
       arc & 1 ? edges[arc >> 1].tailId : edges[arc >> 1].headId,
@@ -69,7 +81,10 @@ export function roadPiece(cells: Omit<OsmData, 'memberWays'>[], heightAt: Height
     ),
   };
   const passages = cells.flatMap(({ nodes }) =>
-    nodes.map(({ id, tags }) => ({ id, ...nodePassage(tags) })),
+    nodes.flatMap((node) => {
+      const passage = datedPassage(node.tags, node, nodePassage);
+      return passage ? { id: node.id, ...passage } : [];
+    }),
   );
   return { columns, texts: texts.toColumns(), passages };
 }
@@ -123,11 +138,13 @@ export function joinPieces(pieces: StoredPiece[]): RoadNetwork {
   const { nodeOf, ...links } = numberNodes(columns.arcHeadOsmId);
   const nodeFlags = new Uint16Array(links.nodeFirstExit.length - 1);
   const nodeNote = new Uint32Array(nodeFlags.length);
-  for (const { id, flags, note } of passages) {
+  const nodeCalendar = new Uint32Array(nodeFlags.length);
+  for (const { id, flags, note, calendar = '' } of passages) {
     const node = nodeOf(id);
     if (node < 0) continue;
     nodeFlags[node] = flags;
     nodeNote[node] = textId(texts, note);
+    nodeCalendar[node] = texts.idOf(calendar);
   }
-  return { ...columns, ...links, nodeFlags, nodeNote, ...texts.toColumns() };
+  return { ...columns, ...links, nodeFlags, nodeNote, nodeCalendar, ...texts.toColumns() };
 }

@@ -2,7 +2,7 @@ import { readJson } from '@dustline/core/api/json';
 import { routingApi } from '@dustline/core/api/routing';
 import type { Answer, Input, Question, roadAnswers } from './answers';
 
-export type Search = 'leg' | 'tarmac' | 'nearest';
+export type Search = 'leg' | 'loops' | 'tarmac' | 'nearest';
 export type LineQuestion = Exclude<Question, Search>;
 
 export type RoadTasks = {

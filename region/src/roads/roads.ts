@@ -20,7 +20,7 @@ const KEPT_CORRIDORS = { max: 1000, maxSize: 128e6, ttl: HOUR_MS, ttlAutopurge: 
 /** Answers the questions of the routing API, or throws a Refusal that says why it cannot. */
 export interface Roads {
   graph: Graph;
-  ask<Q extends Search>(question: Q, input: Input<Q>, caller?: Caller): Promise<Answer<Search>>;
+  ask<Q extends Search>(question: Q, input: Input<Q>, caller?: Caller): Promise<Answer<Q>>;
   /** Takes the request's unchecked body, and answers, in JSON. */
   askAboutLine(question: LineQuestion, json: string, caller?: Caller): Promise<string>;
   close(): Promise<void>;
@@ -60,13 +60,13 @@ export async function openRoads(
 
   return {
     graph: graphOf(data.columns),
-    async ask(question, input, caller) {
+    async ask<Q extends Search>(question: Q, input: Input<Q>, caller?: Caller) {
       try {
-        return onMainThread.search(question, input);
+        if (question !== 'loops') return onMainThread.search(question, input) as Answer<Q>;
       } catch (error) {
-        if (error instanceof OutOfSteps) return searches.for(caller).run('search', question, input);
-        throw error;
+        if (!(error instanceof OutOfSteps)) throw error;
       }
+      return (await searches.for(caller).run('search', question, input)) as Answer<Q>;
     },
     async askAboutLine(question, json, caller) {
       if (question === 'graph' || question === 'graphSize' || question === 'turnOffs') {

@@ -17,6 +17,8 @@ export interface WayTraits extends Passage {
   wayClass: WayClass;
   surface: WaySurface;
   speedKmh: number;
+  /** Its bends are worth riding, unlike those of a street or a slip road. */
+  isCountryRoad: boolean;
   name: string;
   ref: string;
 }
@@ -76,6 +78,24 @@ function speedLimitKmh({ maxspeed = '' }: Tags): number {
   return limit >= 5 ? limit : Infinity;
 }
 
+const COUNTRY_CLASSES: WayClass[] = [
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+  'lane',
+  'track',
+  'path',
+];
+const SIDEWALKS = ['both', 'left', 'right', 'yes', 'separate'];
+const TOWN_KMH = 50;
+
+/** A low limit alone says little, since mountain roads have them too. */
+const isInTown = (tags: Tags): boolean =>
+  SIDEWALKS.includes(tags.sidewalk ?? '') ||
+  (isSet(tags.lit) && speedLimitKmh(tags) <= TOWN_KMH) ||
+  !!(tags['maxspeed:type'] ?? tags['source:maxspeed'] ?? tags.maxspeed)?.endsWith(':urban');
+
 /** A crossing counts as a service road, which is as slow and which no profile seeks. */
 function ferryTraits(tags: Tags): WayTraits {
   const { flags, note } = wayPassage(tags, false);
@@ -83,6 +103,7 @@ function ferryTraits(tags: Tags): WayTraits {
     wayClass: 'service',
     surface: 'unknown',
     speedKmh: CLASS_SPEED_KMH.service,
+    isCountryRoad: false,
     flags: flags | FLAG.ferry | FLAG.offGround,
     name: tags.name ?? '',
     ref: '',
@@ -104,14 +125,17 @@ export function wayTraits(tags: Tags): WayTraits | undefined {
       ? wayPassage(tags, isRoundabout || wayClass === 'motorway')
       : CLOSED;
   const surface = surfaceOf(tags, wayClass, flags === FLAG.closed);
+  const isSlipRoad = !!tags.highway?.endsWith('_link');
   return {
     wayClass,
     surface,
     speedKmh: Math.min(CLASS_SPEED_KMH[wayClass], SURFACE_SPEED_KMH[surface], speedLimitKmh(tags)),
+    isCountryRoad:
+      COUNTRY_CLASSES.includes(wayClass) && !isRoundabout && !isSlipRoad && !isInTown(tags),
     flags:
       flags |
       (isRoundabout ? FLAG.roundabout : 0) |
-      (tags.highway?.endsWith('_link') ? FLAG.slipRoad : 0) |
+      (isSlipRoad ? FLAG.slipRoad : 0) |
       (isSet(tags.tunnel) || isSet(tags.bridge) ? FLAG.offGround : 0),
     name: tags.name ?? '',
     ref: listOf(tags.ref)[0],

@@ -62,8 +62,8 @@ export function sketch(drawing: string, ways: Record<string, Tags>, extras: Extr
   );
   const graph = graphOf(columns);
   const router = new Router(graph, { covers: ({ lat }) => lat > 42 && lat < 43 });
-  const leg = (from: string, to: string, profile: RidingProfile = 'road') =>
-    router.leg({ from: places[from], to: places[to], profile });
+  const leg = (from: string, to: string, profile: RidingProfile = 'road', options = {}) =>
+    router.leg({ from: places[from], to: places[to], profile, ...options });
   const spell = (geometry: LinePoint[]) =>
     geometry
       .map((point) =>

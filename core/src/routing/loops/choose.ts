@@ -1,0 +1,66 @@
+import { SUM } from './network';
+import { lengthError, MOST_SHARED, TOLERANCE, type Wanted } from './score';
+import type { Candidate, LoopSearch } from './search';
+
+const MOST_LOOPS = 3;
+/** For each loop on offer. A large network has good loops everywhere, so needs few sketches. */
+const SKETCHES = { most: 12, work: 30_000, workWhileNoneFits: 100_000 };
+const STEPS = { eachSketch: 2, bestSketch: 12 };
+/** Beyond these it is a ride round the block, or there and back, and no loop. */
+const WORST = { error: 0.85, repeatedShare: 0.42 };
+/** A loop that misses its length by more is offered only for want of any other. */
+const FAR_OFF = 0.4;
+
+const bestOf = (loops: Candidate[]): Candidate | undefined =>
+  loops.reduce((best, loop) => (loop.score < best.score ? loop : best), loops[0]);
+
+const shareOf = ({ sums }: Candidate, sum: number): number => sums[sum] / sums[SUM.lengthM];
+
+/** Up to three loops that differ from each other, best first. */
+export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
+  const isWorthOffering = (loop: Candidate): boolean =>
+    !loop.hasSpur &&
+    lengthError(loop.sums, wanted) <= WORST.error &&
+    shareOf(loop, SUM.repeatedM) <= WORST.repeatedShare &&
+    shareOf(loop, SUM.sharedM) <= MOST_SHARED;
+  const fits = (loop: Candidate): boolean =>
+    isWorthOffering(loop) &&
+    Math.max(lengthError(loop.sums, wanted), shareOf(loop, SUM.repeatedM)) <= TOLERANCE;
+
+  let pool: Candidate[] = [];
+  function polish(first: Candidate | undefined, steps: number): void {
+    for (let loop = first, step = 0; loop && step < steps; step++) {
+      const better = search.improve(loop);
+      if (better) pool.push((loop = better));
+    }
+  }
+
+  const chosen: Candidate[] = [];
+  for (let round = 0; round < MOST_LOOPS; round++) {
+    search.work = 0;
+    for (let i = 0; i < SKETCHES.most; i++) {
+      if (search.work > (pool.some(fits) ? SKETCHES.work : SKETCHES.workWhileNoneFits)) break;
+      const sketch = search.sketch();
+      if (sketch) pool.push(sketch);
+      polish(sketch, STEPS.eachSketch);
+    }
+    polish(bestOf(pool), STEPS.bestSketch);
+    pool = pool.filter(isWorthOffering);
+    const best = bestOf(pool);
+    if (!best) continue;
+    chosen.push(best);
+    search.keepAwayFrom(best.links);
+    pool = pool.map(({ links }) => search.candidateOf(links));
+  }
+
+  // A later round may have found a better loop than the first did.
+  const ownScore = ({ sums }: Candidate): number =>
+    search.scoreOf(sums.slice().fill(0, SUM.sharedM));
+  chosen.sort((a, b) => ownScore(a) - ownScore(b));
+  // Beside a loop that fits, one that does not needs better roads to earn its place.
+  const fitting = chosen.filter(fits);
+  const others = fitting.length > 0 ? chosen.slice(0, chosen.indexOf(fitting[0])) : chosen;
+  return [...fitting, ...others].filter(
+    ({ sums }, i) => i === 0 || lengthError(sums, wanted) <= FAR_OFF,
+  );
+}
