@@ -91,7 +91,12 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
     [placeApi.overnights, { query: { polyline: encodeLine(geometry) } }],
     [placeApi.corridor, { query: { kind: 'food', polyline: encodeLine(geometry), radius: 900 } }],
     [placeApi.search, { query: { q: 'Vall', ...from } }],
-    ...each([routingApi.leg, routingApi.tarmac], { body: { from, to, profile: 'hard' } }),
+    ...each([routingApi.leg, routingApi.tarmac], {
+      body: { from, to, profile: 'hard', avoid: ['toll'], date: '2027-02-01', blocked: [to] },
+    }),
+    ...each([routingApi.loops], {
+      body: { from, distanceM: 20_000, headingDeg: 90, seed: 1, bends: true },
+    }),
     [routingApi.nearest, { body: { from, places: [to] } }],
     [
       routingApi.turnOffs,
