@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { centreOf } from '@dustline/core/geo/bounds';
-import { covers } from '@dustline/core/geo/coverage';
+import { covers, nearestCovered } from '@dustline/core/geo/coverage';
 import { tileAt, type TileAddress } from '@dustline/core/map/mercator';
 import { mapLayerSchema, type MapLayer, type RegionInfo } from '@dustline/core/schemas/region';
 import { colors, radius, sizes, space } from '../../config/theme';
@@ -31,7 +31,10 @@ function previewTile(): TileAddress {
   const { region, viewport } = useMapStore.getState();
   if (!region) return WHOLE_WORLD;
   const isOverRegion = viewport && covers(region.coverage, viewport.centre);
-  return tileAt(isOverRegion ? viewport.centre : centreOf(region.bounds), PREVIEW_ZOOM);
+  const place = isOverRegion
+    ? viewport.centre
+    : nearestCovered(region.coverage, centreOf(region.bounds));
+  return tileAt(place, PREVIEW_ZOOM);
 }
 
 function shortcomingOf(layer: MapLayer, region: RegionInfo | undefined): string | undefined {
