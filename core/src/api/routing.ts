@@ -72,6 +72,8 @@ const legSchema = z.object({
 const loopSchema = legSchema.extend({
   /** How much of the distance is on road that the loop has already ridden, in either direction. */
   repeatedM: metresSchema,
+  /** Unpaved ways, and tracks whose surface is not mapped. */
+  dirtM: metresSchema,
   bendCount: z.int(),
 });
 

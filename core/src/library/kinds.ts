@@ -27,8 +27,8 @@ interface KindRules<Item, Summary> {
 }
 
 /** Leaves out what filling in heights changes: the heights, and the points along a drawn leg. */
-const chosenLine = ({ profile, waypoints, geometry }: Route): unknown => [
-  profile,
+const chosenLine = ({ profile, options, waypoints, geometry }: Route): unknown => [
+  options ? [profile, options] : profile,
   waypoints.map(({ lat, lon, name, legMode, bends, exact, index }, i) => [
     [lat, lon, name, legMode, bends],
     (exact || legMode === 'smart') &&

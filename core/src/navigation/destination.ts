@@ -15,6 +15,14 @@ export interface RoutePlace extends Named {
   atM: number;
 }
 
+/** A place further along the route, made for in order to leave out a block or a waypoint. */
+export interface Bypass extends Named {
+  purpose: 'way-round' | 'past-waypoint';
+  atM: number;
+  /** Up to here, being on the route is not having rejoined it. */
+  beyondM: number;
+}
+
 /** Somebody who may move, or cease to need the rider. */
 export interface Person extends Named {
   purpose: 'rider' | 'sos';
@@ -24,11 +32,14 @@ export interface Person extends Named {
   lastKnown?: boolean;
 }
 
-export type Destination = RoutePlace | Person | (Named & { purpose: 'fuel' | 'tarmac' | 'place' });
+export type Destination =
+  RoutePlace | Bypass | Person | (Named & { purpose: 'fuel' | 'tarmac' | 'place' });
 
 /** Whether it is the route that is sought, and not one place on it. */
 export const isWayBack = (to: Destination): to is RoutePlace & { purpose: 'way-back' | 'return' } =>
   to.purpose === 'way-back' || to.purpose === 'return';
+
+export const isBypass = (to: Destination): to is Bypass => 'beyondM' in to;
 
 /** Whether going to one does the job of the other. */
 export const servesSameEnd = (a: Destination, b: Destination): boolean =>

@@ -1,12 +1,25 @@
+import { isPassing } from '../api/errors';
 import type { Leg } from '../api/routing';
 import { distanceM, type LatLon } from '../geo/point';
+import { ROLL_ON_M } from './blocks';
 import type { Course } from './course';
-import { hasOutrun, isWayBack, servesSameEnd, type Destination, type Person } from './destination';
+import {
+  hasOutrun,
+  isBypass,
+  isWayBack,
+  servesSameEnd,
+  type Bypass,
+  type Destination,
+  type Person,
+  type RoutePlace,
+} from './destination';
 import { afterDetour, beginFollowing, NEW_JOURNEY, RIDDEN_OFF_M, type Journey } from './journey';
 import { suspended } from './navigator';
-import { forwardJoin, joinPlace, wayBackAt } from './wayBack';
+import { oppositePasses } from './ownPass';
+import { bypassTo, forwardJoin, joinPlace, wayBackAt } from './wayBack';
 
 const MOST_JOINS_TRIED = 3;
+const FURTHER_TRIES_M = [5000, 15_000];
 
 /** Every place that the rider is still to be led to, the present one last. */
 export const destinationsOf = ({ waiting, detour, arrived }: Journey): Destination[] =>
@@ -33,8 +46,13 @@ export function beginDetour(journey: Journey | undefined, to: Destination): Jour
 export const hasSequel = ({ route, waiting, detour, arrived }: Journey): boolean =>
   !!detour && !arrived && (!!route || waiting.length > 0);
 
-export const cancelDetour = (journey: Journey): Journey =>
-  hasSequel(journey) ? afterDetour(journey, false) : journey;
+/** To give up a way round while still at the block is to say that it is none. */
+export function cancelDetour(journey: Journey): Journey {
+  if (!hasSequel(journey)) return journey;
+  const isWayRound = journey.detour?.to.purpose === 'way-round';
+  const blocks = journey.blocks.filter(({ isAtHand }) => !(isAtHand && isWayRound));
+  return afterDetour({ ...journey, blocks }, false);
+}
 
 /** The route begins afresh once the rider is there. */
 export function headForStart(journey: Journey): Journey {
@@ -92,6 +110,30 @@ export function needsWay({ detour, arrived, fix }: Journey): boolean {
   return !!origin && !!fix && distanceM(origin, fix) > RIDDEN_OFF_M;
 }
 
+/** Where a bypass may end, in order: one place can be cut off, or lie up a dead end. */
+function bypassEnds(course: Course, to: Bypass): Bypass[] {
+  const { finder } = course;
+  const waysHomeM = oppositePasses(finder, to.beyondM - 2 * ROLL_ON_M).map(({ atM }) => atM);
+  const furtherM = [...FURTHER_TRIES_M.map((byM) => to.atM + byM), ...waysHomeM]
+    .filter((atM) => atM > to.beyondM - ROLL_ON_M && atM < finder.lengthM)
+    .sort((a, b) => a - b);
+  return [...new Set([to.atM, ...furtherM, finder.lengthM])].map((atM) =>
+    bypassTo(course, to, atM),
+  );
+}
+
+async function firstReached<End extends LatLon>(
+  [to, ...others]: End[],
+  legTo: (to: LatLon) => Promise<Leg>,
+): Promise<{ to: End; leg: Leg }> {
+  try {
+    return { to, leg: await legTo(to) };
+  } catch (error) {
+    if (others.length === 0 || isPassing(error)) throw error;
+    return firstReached(others, legTo);
+  }
+}
+
 /** Routes a detour with `legTo`. A way back is aimed anew, to meet the route going its way. */
 export async function findWay(
   { route }: Journey,
@@ -99,10 +141,13 @@ export async function findWay(
   from: LatLon,
   legTo: (to: LatLon) => Promise<Leg>,
 ): Promise<{ to: Destination; leg: Leg }> {
-  if (!route || !isWayBack(destination)) return { to: destination, leg: await legTo(destination) };
-  const { purpose } = destination;
-  let to = wayBackAt(route.course, joinPlace(route, from, purpose).atM, purpose);
-  let leg = await legTo(to);
+  if (!route || !(isWayBack(destination) || isBypass(destination)))
+    return { to: destination, leg: await legTo(destination) };
+  const { course } = route;
+  const ends = isBypass(destination)
+    ? bypassEnds(course, destination)
+    : [wayBackAt(course, joinPlace(route, from, destination.purpose).atM, destination.purpose)];
+  let { to, leg } = await firstReached<RoutePlace | Bypass>(ends, legTo);
   for (let tried = 1; tried < MOST_JOINS_TRIED; tried++) {
     const onward = forwardJoin(route, to, leg.geometry);
     const onwardLeg = onward && (await legTo(onward).catch(() => undefined));

@@ -1,7 +1,15 @@
 import type { Fix } from '../geo/fix';
 import { distanceM, type LatLon } from '../geo/point';
+import { trackBlocks, type Block } from './blocks';
 import type { Course } from './course';
-import { hasOutrun, isWayBack, type Destination, type RoutePlace } from './destination';
+import {
+  hasOutrun,
+  isBypass,
+  isWayBack,
+  type Bypass,
+  type Destination,
+  type RoutePlace,
+} from './destination';
 import { AT_REST, isMoving, trackMotion, type Motion } from './motion';
 import {
   BACK_ON_LINE_M,
@@ -38,6 +46,7 @@ export interface Journey {
   detour?: Detour;
   /** The detours that this one interrupted. The last is taken up next. */
   waiting: Destination[];
+  blocks: Block[];
   fix?: Fix;
   motion: Motion;
   arrived: boolean;
@@ -51,7 +60,7 @@ interface JourneyStep {
   events: JourneyEvent[];
 }
 
-export const NEW_JOURNEY: Journey = { waiting: [], motion: AT_REST, arrived: false };
+export const NEW_JOURNEY: Journey = { waiting: [], blocks: [], motion: AT_REST, arrived: false };
 
 export const beginFollowing = (course: Course): Following => ({ course, state: NAVIGATOR_START });
 
@@ -107,7 +116,7 @@ function keepPlace(route: Following, fix: Fix): Following {
 /** The route, if a rider on a way back has now joined it: by that way, or by one of their own. */
 function rejoined(
   route: Following,
-  to: RoutePlace,
+  to: RoutePlace | Bypass,
   way: Following | undefined,
   fix: Fix,
 ): Following {
@@ -123,8 +132,27 @@ function rejoined(
     : { course, state: withCallsForgotten(state) };
 }
 
+/** What a bypass leaves out was given up on purpose, so it is no skip, and counts as ridden. */
+function bypassed(
+  route: Following,
+  { to, way }: Detour & { to: Bypass },
+  fix: Fix,
+  isThere: boolean,
+): Following {
+  const { course, state: before } = route;
+  const { state } = isThere
+    ? { state: resumeAt(before, to.atM - distanceM(fix, to), fix) }
+    : rejoined(route, to, way, fix);
+  if (!isOnLine(state)) return { course, state };
+  if (state.progressM <= to.beyondM && !isThere)
+    return { course, state: { ...suspended(before), fix } };
+  const riddenM = before.riddenM + state.progressM - before.progressM;
+  return { course, state: { ...state, riddenM, skip: undefined } };
+}
+
 function routeDuring(route: Following, { to, way }: Detour, fix: Fix, isThere: boolean): Following {
   if (!('atM' in to)) return keepPlace(route, fix);
+  if (isBypass(to)) return bypassed(route, { to, way }, fix, isThere);
   if (!isThere) return isWayBack(to) ? rejoined(route, to, way, fix) : route;
   const before = to.purpose === 'start' ? NAVIGATOR_START : route.state;
   return { ...route, state: resumeAt(before, Math.max(0, to.atM - distanceM(fix, to)), fix) };
@@ -150,7 +178,7 @@ function advanceDetour(before: Journey, detour: Detour, fix: Fix): JourneyStep {
     before.route && !isHeld ? routeDuring(before.route, { to, way }, fix, isThere) : before.route;
   const journey = { ...before, route };
 
-  if (isThere || (isWayBack(to) && route && isOnLine(route.state))) {
+  if (isThere || ((isWayBack(to) || isBypass(to)) && route && isOnLine(route.state))) {
     // Tarmac is an escape, so it does not lead straight back.
     return route || journey.waiting.length > 0
       ? {
@@ -179,7 +207,8 @@ function advanceRoute(journey: Journey, fix: Fix): JourneyStep {
 /** A journey and a fix give a new journey, and what the rider should be told. */
 export function advance(before: Journey, fix: Fix): JourneyStep {
   if (before.arrived || !isUsable(fix)) return { journey: before, events: [] };
-  const moved = { ...before, fix, motion: trackMotion(before.motion, fix) };
+  const motion = trackMotion(before.motion, fix);
+  const moved = { ...before, fix, motion, blocks: trackBlocks(before.blocks, fix) };
   const next = moved.detour ? advanceDetour(moved, moved.detour, fix) : advanceRoute(moved, fix);
   const { route } = next.journey;
   const skip = route?.state.skip;

@@ -1,6 +1,6 @@
 import { distanceM, type LatLon, type LinePoint } from '../geo/point';
 import { indexBeyond, type Course } from './course';
-import type { RoutePlace } from './destination';
+import type { Bypass, RoutePlace } from './destination';
 import { BACK_ON_LINE_M, type Following } from './navigator';
 import { ownPass, SAME_ROAD_M } from './ownPass';
 import { PassFinder, type Pass } from './passes';
@@ -60,12 +60,21 @@ export function wayBackAt(
   return { ...course.finder.pointAt(atM), atM, name: 'the route', purpose };
 }
 
+export function bypassTo(
+  { finder }: Course,
+  { purpose, beyondM }: Pick<Bypass, 'purpose' | 'beyondM'>,
+  aimM: number,
+): Bypass {
+  const atM = Math.min(aimM, finder.lengthM);
+  return { ...finder.pointAt(atM), atM, name: 'the route', purpose, beyondM };
+}
+
 /** If a way ends by riding against the route, the place where it met the route serves better. */
 export function forwardJoin(
   { course, state }: Following,
-  to: RoutePlace,
+  to: RoutePlace | Bypass,
   geometry: readonly LinePoint[],
-): RoutePlace | undefined {
+): RoutePlace | Bypass | undefined {
   const { finder } = course;
   const way = new PassFinder(geometry);
   const sharedM = (direction: number): number => {
@@ -79,16 +88,18 @@ export function forwardJoin(
   };
   const againstM = sharedM(-1);
   const limitM = state.status === 'approaching' ? lastJoinM(finder) : finder.lengthM;
-  return againstM > sharedM(1) && to.atM + againstM < limitM
-    ? wayBackAt(course, to.atM + againstM, to.purpose)
-    : undefined;
+  // The only way round may come in by a loop's own finish, and then there is no more to ride.
+  if (againstM <= sharedM(1) || (to.atM + againstM >= limitM && !('beyondM' in to)))
+    return undefined;
+  const atM = Math.min(finder.lengthM, ledInM(course, to.atM + againstM));
+  return { ...to, ...finder.pointAt(atM), atM };
 }
 
 /** The rider's place on the route, once the way has made its last turn and runs along it. */
 export function mergedAtM(
   route: Course,
   { course, state }: Following,
-  to: RoutePlace,
+  to: RoutePlace | Bypass,
   at: LatLon,
 ): number | undefined {
   const { turn: turns } = course.signs;

@@ -1,6 +1,7 @@
 import { toLinePoint, type LatLon, type LinePoint } from '../geo/point';
 import type { Guide } from '../schemas/guide';
 import type { LegMode, RidingProfile, Waypoint } from '../schemas/route';
+import type { RouteOptions } from '../schemas/routeOptions';
 
 export interface LegShape {
   geometry: LinePoint[];
@@ -23,6 +24,7 @@ export interface Stop extends Pick<
 
 export interface Plan {
   profile: RidingProfile;
+  options?: RouteOptions;
   stops: Stop[];
 }
 
@@ -36,6 +38,7 @@ export interface PlannedLeg {
   key: string;
   mode: LegMode;
   profile: RidingProfile;
+  options?: RouteOptions;
   from: LatLon;
   to: LatLon;
   /** Straight from point to point until the leg is `settled`. */
@@ -43,18 +46,21 @@ export interface PlannedLeg {
   settled: boolean;
 }
 
-export function legsOf({ stops, profile: routeProfile }: Plan, shapes: LegShapes): PlannedLeg[] {
+export function legsOf(plan: Plan, shapes: LegShapes): PlannedLeg[] {
+  const { stops, profile: routeProfile, options } = plan;
+  const optionsKey = options ? JSON.stringify(options) : '';
   return stops.slice(1).map((stop, index) => {
     const { legMode: mode, profile = routeProfile, bends = [] } = stop;
     const [from, to] = [stops[index], stop].map(({ lat, lon }) => ({ lat, lon }));
     const geometry = [from, ...bends, to].map(toLinePoint);
-    const key = [mode === 'smart' ? profile : 'drawn', ...geometry].join(' ');
+    const key = [mode === 'smart' ? profile + optionsKey : 'drawn', ...geometry].join(' ');
     const gap: LegShape | undefined = stop.gap ? { geometry, dashed: 'gap' } : undefined;
     const shape = stop.exact ?? gap ?? shapes[key];
     return {
       key,
       mode,
       profile,
+      options,
       from,
       to,
       shape: shape ?? { geometry },

@@ -8,7 +8,8 @@ import { joinShapes } from './legShape';
 import { legsOf, type LegShape, type LegShapes, type Plan } from './plan';
 
 /** The parts of a route that come from its plan. */
-export type PlannedLine = Pick<Route, 'profile' | 'waypoints' | 'geometry' | 'guide'> & LineFigures;
+export type PlannedLine = Pick<Route, 'profile' | 'options' | 'waypoints' | 'geometry' | 'guide'> &
+  LineFigures;
 
 /** A line that stops farther than this from a waypoint, or from the next leg, is linked to it. */
 export const LINK_M = 30;
@@ -48,6 +49,7 @@ export function plannedLineOf(plan: Plan, shapes: LegShapes): PlannedLine {
   const level = levelOwnLegs(geometry, waypoints);
   return {
     profile: plan.profile,
+    options: plan.options,
     waypoints,
     geometry: level,
     guide: partial && isBlank ? undefined : { ...guide, ...(partial && { partial }) },
@@ -58,6 +60,7 @@ export function plannedLineOf(plan: Plan, shapes: LegShapes): PlannedLine {
 /** Takes a route apart for editing. Only hand-drawn legs that lack heights are left to be found. */
 export function planOf({
   profile,
+  options,
   waypoints,
   geometry,
   guide,
@@ -83,7 +86,7 @@ export function planOf({
       gap: dashed === 'gap' || undefined,
     }),
   );
-  const plan = { profile, stops };
+  const plan = { profile, options, stops };
   const shapes: LegShapes = {};
   legsOf(plan, {}).forEach(({ key, mode, settled }, i) => {
     const shape = legShapes[i];

@@ -13,6 +13,7 @@ import {
   textSchema,
 } from './common';
 import { guideSchema } from './guide';
+import { routeOptionsSchema } from './routeOptions';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_WAYPOINTS = 5000;
@@ -72,6 +73,8 @@ export const routeFields = z.object({
   name: routeNameSchema,
   color: swatchSchema,
   profile: ridingProfileSchema,
+  /** For all of its Smart legs. */
+  options: routeOptionsSchema.optional(),
   waypoints: z.array(waypointSchema).min(2).max(MAX_WAYPOINTS),
   /** Its heights are the corrected ones, from which every figure and warning comes. */
   geometry: lineSchema,

@@ -13,3 +13,14 @@ export const routeOptionsSchema = z.object({
 
 export type Avoidable = z.infer<typeof avoidableSchema>;
 export type RouteOptions = z.infer<typeof routeOptionsSchema>;
+
+/** The one form of a set of options, which is none at all if nothing is asked. */
+export function tidyOptions({ bends, avoid = [], date }: RouteOptions): RouteOptions | undefined {
+  const avoided = avoidableSchema.options.filter((kind) => avoid.includes(kind));
+  const tidy = {
+    ...(bends && { bends }),
+    ...(avoided.length > 0 && { avoid: avoided }),
+    ...(date && { date }),
+  };
+  return Object.keys(tidy).length > 0 ? tidy : undefined;
+}

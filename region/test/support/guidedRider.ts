@@ -1,4 +1,5 @@
 import { distanceM, travel, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import { blockedSpots, takeDueWayRound } from '@dustline/core/navigation/bypasses';
 import { buildCourse, type Course } from '@dustline/core/navigation/course';
 import {
   beginDetour,
@@ -54,6 +55,7 @@ export function plannedCourse(router: Router, stops: LatLon[]): Course {
 export class GuidedRider {
   journey: Journey;
   events: JourneyEvent[] = [];
+  track: LatLon[] = [];
   here!: LatLon;
   private t = 0;
 
@@ -79,7 +81,8 @@ export class GuidedRider {
     const fixes = timed(noisy(spots, this.gps.seed, this.gps.noiseM), this.t);
     for (let i = 0; i < fixes.length && !until(); i++) {
       const { journey, events } = advance(this.journey, fixes[i]);
-      [this.journey, this.here, this.t] = [journey, spots[i], fixes[i].t];
+      [this.journey, this.here, this.t] = [takeDueWayRound(journey), spots[i], fixes[i].t];
+      this.track.push(spots[i]);
       this.events.push(...events);
     }
   }
@@ -93,8 +96,9 @@ export class GuidedRider {
   rideRoute(fromM: number, toM = Infinity) {
     this.ride(this.course.finder.line, { fromM, toM });
   }
-  legTo(to: LatLon) {
-    return this.router.leg({ from: this.here, to, profile: 'road', quickest: true });
+  legTo(to: LatLon, from = this.here) {
+    const blocked = blockedSpots(this.journey);
+    return this.router.leg({ from, to, profile: 'road', quickest: true, blocked });
   }
   chooseFuel(at: LatLon) {
     this.journey = beginDetour(this.journey, { ...at, name: 'fuel', purpose: 'fuel' });

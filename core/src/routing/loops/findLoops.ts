@@ -6,7 +6,7 @@ import type { Graph } from '../graph';
 import { pathAlong, type Path } from '../path';
 import type { RequestCosts } from '../requestCosts';
 import { alongArcM, type Snap } from '../snap';
-import { FLAG, type WayClass } from '../ways';
+import { FLAG, WAY_SURFACES, type WayClass } from '../ways';
 import { edgesInReach } from './area';
 import { chooseLoops } from './choose';
 import { loopNetwork, SUM, type LoopCosts } from './network';
@@ -34,12 +34,19 @@ function loopCosts(graph: Graph, costs: RequestCosts, { distanceM }: LoopRequest
   };
 }
 
+const dirtAlongM = (graph: Graph, path: Path): number =>
+  path.reduce((sum, { arc, fromM, toM }) => {
+    const surface = WAY_SURFACES[graph.edgeSurface[arc >> 1]];
+    const isDirt = surface === 'unknown' ? classOf(graph, arc) === 'track' : surface !== 'paved';
+    return isDirt ? sum + toM - fromM : sum;
+  }, 0);
+
 export function findLoops(
   graph: Graph,
   asked: RequestCosts,
   start: Snap,
   request: LoopRequest,
-): (Pick<Loop, 'repeatedM' | 'bendCount'> & { path: Path })[] {
+): (Pick<Loop, 'repeatedM' | 'dirtM' | 'bendCount'> & { path: Path })[] {
   const { distanceM, durationS = 0, headingDeg, seed = 0 } = request;
   const wanted = { measure: distanceM ?? durationS, headingDeg };
   const random = seededRandom(Math.imul(seed + 1, 0x9e3779b1));
@@ -55,8 +62,10 @@ export function findLoops(
     const [fromM, toM] = [arcs[0], arcs[arcs.length - 1]].map((arc) =>
       alongArcM(graph, start, arc),
     );
+    const path = pathAlong(graph, arcs, fromM, toM);
     return {
-      path: pathAlong(graph, arcs, fromM, toM),
+      path,
+      dirtM: Math.round(dirtAlongM(graph, path)),
       repeatedM: Math.round(sums[SUM.repeatedM]),
       bendCount: arcs.slice(1).reduce((count, arc) => count + graph.edgeBends[arc >> 1], 0),
     };
