@@ -4,7 +4,10 @@ import { boxAround, curvedWidth, labelBoxes, overlaps, type Label, type Point } 
 import { CONTOURS } from '../style/shapeStyles';
 import { LATTICE_MARGIN, valueAt } from './lattice';
 import type { Relief } from './relief';
-import { inkOf, mix, type Sheet } from './sheet';
+import * as inks from './ink';
+import type { Sheet } from './sheet';
+
+const { inkOf, mix } = inks;
 
 const SIDE = TILE_SIZE_PX;
 const { indexEvery, plain, index } = CONTOURS;
@@ -25,7 +28,6 @@ function inkContours(
   { steps, side, heights, presence }: Relief,
   intervalM: number,
   pxPerPoint: number,
-  blend: typeof mix,
 ): void {
   const perStep = (SIDE / steps) | 0;
   const perPixel = steps / SIDE;
@@ -63,7 +65,7 @@ function inkContours(
             Math.abs(nearest) % indexEvery === 0
               ? indexInk * Math.min(1, indexReach - gap)
               : plainInk * Math.min(1, plainReach - gap);
-          if (share > 0) pixels[at] = blend(pixels[at], COLOR, share | 0);
+          if (share > 0) pixels[at] = mix(pixels[at], COLOR, share | 0);
         }
       }
     }
@@ -72,7 +74,7 @@ function inkContours(
 
 export function drawContours({ pixels, zoom, size }: Sheet, relief: Relief): void {
   const intervalM = CONTOURS.intervalsM[zoom];
-  if (intervalM) inkContours(pixels, relief, intervalM, SIDE / size, mix);
+  if (intervalM) inkContours(pixels, relief, intervalM, SIDE / size);
 }
 
 /** A height on the index contour that is nearest to a point, if that runs straight enough there. */

@@ -1,5 +1,8 @@
 import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
-import { mix, type Ink, type Sheet } from './sheet';
+import * as inks from './ink';
+import type { Sheet } from './sheet';
+
+const { mix } = inks;
 
 /*
  * Areas and lines are rasterised here and in `stroke.ts`, because a canvas takes five times as long
@@ -9,7 +12,7 @@ import { mix, type Ink, type Sheet } from './sheet';
 
 const SIDE = TILE_SIZE_PX;
 /** A row is 32 runs of pixels, so that one number can tell which of them an edge crosses. */
-const RUN = SIDE / 32;
+const RUN_BITS = Math.log2(SIDE / 32) | 0;
 
 const changes = new Float32Array(SIDE * SIDE);
 const crossedRuns = new Int32Array(SIDE);
@@ -17,17 +20,17 @@ const crossedRuns = new Int32Array(SIDE);
 function addChange(row: number, column: number, change: number): void {
   if (column >= SIDE) return;
   changes[row * SIDE + column] += change;
-  crossedRuns[row] |= 1 << (column / RUN);
+  crossedRuns[row] |= 1 << (column >> RUN_BITS);
 }
 
 /** The part of an edge that lies in one row, where it spans `west` to `east` and falls by `drop`. */
 function addCrossing(row: number, west: number, east: number, drop: number): void {
   if (east <= 0) return addChange(row, 0, drop);
   if (west < 0) addChange(row, 0, (drop * west) / (west - east));
-  for (let column = Math.max(0, west) | 0; column <= east && column < SIDE; column++) {
-    const from = Math.max(west, column);
-    const to = Math.min(east, column + 1);
-    const part = east > west ? (drop * (to - from)) / (east - west) : drop;
+  for (let column = west > 0 ? west | 0 : 0; column <= east && column < SIDE; column++) {
+    const from = west > column ? west : column;
+    const to = east < column + 1 ? east : column + 1;
+    const part = to - from < east - west ? (drop * (to - from)) / (east - west) : drop;
     const spill = part * ((from + to) / 2 - column);
     addChange(row, column, part - spill);
     addChange(row, column + 1, spill);
@@ -35,47 +38,52 @@ function addCrossing(row: number, west: number, east: number, drop: number): voi
 }
 
 function addEdge(x0: number, y0: number, x1: number, y1: number): void {
-  const top = Math.max(0, Math.min(y0, y1));
-  const bottom = Math.min(SIDE, Math.max(y0, y1));
+  const top = Math.max(0, y0 < y1 ? y0 : y1);
+  const bottom = Math.min(SIDE, y0 < y1 ? y1 : y0);
   if (top >= bottom || (x0 >= SIDE && x1 >= SIDE)) return;
   const slope = (x1 - x0) / (y1 - y0);
-  for (let row = top | 0; row < bottom; row++) {
-    const from = Math.max(top, row);
-    const to = Math.min(bottom, row + 1);
+  for (let row = top | 0, from = top; row < bottom; from = ++row) {
+    const to = bottom < row + 1 ? bottom : row + 1;
     const a = x0 + (from - y0) * slope;
     const b = x0 + (to - y0) * slope;
     if (a >= SIDE && b >= SIDE) continue;
-    addCrossing(row, Math.min(a, b), Math.max(a, b), y1 > y0 ? to - from : from - to);
+    addCrossing(row, a < b ? a : b, a < b ? b : a, y1 > y0 ? to - from : from - to);
   }
 }
 
-function paintCover(pixels: Int32Array, { rgb, share }: Ink, blend: typeof mix): void {
+function paintSpan(pixels: Int32Array, from: number, to: number, rgb: number, share: number): void {
+  if (share === 256 && to - from > 32) pixels.fill(rgb, from, to);
+  else if (share === 256) for (let at = from; at < to; at++) pixels[at] = rgb;
+  else for (let at = from; at < to; at++) pixels[at] = mix(pixels[at], rgb, share);
+}
+
+function paintCover(pixels: Int32Array, { rgb, share }: inks.Ink): void {
   for (let row = 0; row < SIDE; row++) {
-    const crossed = crossedRuns[row];
-    if (crossed === 0) continue;
     let cover = 0;
     let part = 0;
-    for (let run = 0, start = row * SIDE; run < 32; run++, start += RUN) {
-      const end = start + RUN;
-      if (crossed & (1 << run)) {
-        for (let at = start; at < end; at++) {
-          if (changes[at] !== 0) {
-            cover += changes[at];
-            changes[at] = 0;
-            part = (Math.min(1, Math.abs(cover)) * share + 0.5) | 0;
-          }
-          if (part > 0) pixels[at] = part === 256 ? rgb : blend(pixels[at], rgb, part);
-        }
-      } else if (part === 256) for (let at = start; at < end; at++) pixels[at] = rgb;
-      else if (part > 0)
-        for (let at = start; at < end; at++) pixels[at] = blend(pixels[at], rgb, part);
+    let from = 0;
+    for (let runs = crossedRuns[row]; runs !== 0; runs &= runs - 1) {
+      const start = row * SIDE + ((31 - Math.clz32(runs & -runs)) << RUN_BITS);
+      for (let at = start; at < start + (1 << RUN_BITS); at++) {
+        if (changes[at] === 0) continue;
+        if (part > 0) paintSpan(pixels, from, at, rgb, part);
+        cover += changes[at];
+        changes[at] = 0;
+        part = Math.abs(cover) < 1 ? (Math.abs(cover) * share + 0.5) | 0 : share;
+        from = at;
+      }
     }
+    if (part > 0) paintSpan(pixels, from, (row + 1) * SIDE, rgb, part);
   }
   crossedRuns.fill(0);
 }
 
 /** Fills rings in world units as one shape, so that pieces which abut show no seam. */
-export function fillRings({ pixels, left, top, span }: Sheet, rings: Int32Array[], ink: Ink): void {
+export function fillRings(
+  { pixels, left, top, span }: Sheet,
+  rings: Int32Array[],
+  ink: inks.Ink,
+): void {
   const scale = SIDE / span;
   for (const ring of rings) {
     let x = (ring[ring.length - 2] - left) * scale;
@@ -84,5 +92,5 @@ export function fillRings({ pixels, left, top, span }: Sheet, rings: Int32Array[
       addEdge(x, y, (x = (ring[i] - left) * scale), (y = (ring[i + 1] - top) * scale));
     }
   }
-  paintCover(pixels, ink, mix);
+  paintCover(pixels, ink);
 }

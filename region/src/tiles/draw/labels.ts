@@ -14,7 +14,10 @@ import {
 import { fontOf, LABEL_STYLES, LINE_HEIGHT } from '../style/labelStyles';
 import { SYMBOLS, type SymbolName } from '../style/symbols';
 import type { Tones } from '../style/shapeStyles';
-import { mix, type Sheet } from './sheet';
+import * as inks from './ink';
+import type { Sheet } from './sheet';
+
+const { mix } = inks;
 
 const HALO: Tones = { bright: '#FCFBF6E6', dark: '#10141AD9' };
 const HALO_WIDTH = 2.8;
@@ -105,10 +108,10 @@ function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
 }
 
 /** The canvas's colours are premultiplied, so they add to what their alpha leaves of the map. */
-function layOver(pixels: Int32Array, overlay: Int32Array, blend: typeof mix): void {
+function layOver(pixels: Int32Array, overlay: Int32Array): void {
   for (let at = 0; at < overlay.length; at++) {
     if (overlay[at] === 0) continue;
-    pixels[at] = blend(pixels[at], 0, (overlay[at] >>> 24) + 1) + (overlay[at] & 0xffffff);
+    pixels[at] = mix(pixels[at], 0, (overlay[at] >>> 24) + 1) + (overlay[at] & 0xffffff);
   }
 }
 
@@ -130,5 +133,5 @@ export function drawLabels({ pixels, size }: Sheet, labels: Label[], tone: keyof
   pen.lineJoin = 'round';
   for (const each of inked) if (each.boxes.length > 0) drawLabel(pen, each.label, tone);
   const { buffer, byteOffset, length } = canvas.data();
-  layOver(pixels.subarray(top * TILE_SIZE_PX), new Int32Array(buffer, byteOffset, length / 4), mix);
+  layOver(pixels.subarray(top * TILE_SIZE_PX), new Int32Array(buffer, byteOffset, length / 4));
 }

@@ -1,7 +1,3 @@
-import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
-
-const SIDE = TILE_SIZE_PX;
-
 /** Points at which a raster is sampled. They lie on the tile's edges, so neighbours share them. */
 export interface Lattice {
   /** Steps across the tile: a power of two. */
@@ -17,20 +13,21 @@ export function latticeOf(wantedSteps: number, least: number, most: number): Lat
   return { steps, side: steps + 1 + 2 * LATTICE_MARGIN };
 }
 
-/** Gives the values of a lattice at each pixel of a row. It writes over the row that it gave before. */
+/** Gives the values of a lattice along a row of a finer square. It writes over the row before. */
 export function rowReader(
   { steps, side }: Lattice,
   values: Float32Array,
+  width: number,
 ): (row: number) => Float32Array {
-  const pixels = new Float32Array(SIDE);
-  const perStep = (SIDE / steps) | 0;
-  const perPixel = steps / SIDE;
+  const pixels = new Float32Array(width);
+  const perStep = (width / steps) | 0;
+  const perPixel = steps / width;
   return (row) => {
     const y = (row + 0.5) * perPixel;
     const down = y - Math.floor(y);
     let point = ((y | 0) + LATTICE_MARGIN) * side + LATTICE_MARGIN;
     let from = values[point] + (values[point + side] - values[point]) * down;
-    for (let x = 0; x < SIDE;) {
+    for (let x = 0; x < width;) {
       point++;
       const to = values[point] + (values[point + side] - values[point]) * down;
       const rise = (to - from) * perPixel;

@@ -20,7 +20,8 @@ import { drawImagery } from './photo';
 import { drawHillshade, sampleRelief, type Relief } from './relief';
 import { cellsPerTile } from './resample';
 import { drawLines, partsOf, type Shape } from './shapes';
-import { inkOf, mix, type Sheet } from './sheet';
+import { inkOf, mix } from './ink';
+import type { Sheet } from './sheet';
 import { strokeLines } from './stroke';
 
 const SIDE = TILE_SIZE_PX;

@@ -2,7 +2,10 @@ import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import type { Raster } from '../../raster/rasterStore';
 import { latticeOf, rowReader } from './lattice';
 import { cellsPerTile, cubicFilter, resample } from './resample';
-import { mix, type Sheet } from './sheet';
+import * as inks from './ink';
+import type { Sheet } from './sheet';
+
+const { mix } = inks;
 
 const SIDE = TILE_SIZE_PX;
 const POINTS_PER_CELL = 1.5;
@@ -13,17 +16,13 @@ const LIFTED = Uint8Array.from({ length: 256 }, (_, level) => 255 * (level / 255
 
 const lifted = (level: number): number => LIFTED[Math.max(0, Math.min(255, level + 0.5)) | 0];
 
-function paintRow(
-  pixels: Int32Array,
-  [red, green, blue, alpha]: Float32Array[],
-  blend: typeof mix,
-): void {
+function paintRow(pixels: Int32Array, [red, green, blue, alpha]: Float32Array[]): void {
   for (let x = 0; x < SIDE; x++) {
     if (!(alpha[x] >= 1)) continue;
     const gain = 255 / alpha[x];
     const rgb =
       lifted(red[x] * gain) | (lifted(green[x] * gain) << 8) | (lifted(blue[x] * gain) << 16);
-    pixels[x] = alpha[x] > 254 ? rgb : blend(pixels[x], rgb, alpha[x] | 0);
+    pixels[x] = alpha[x] > 254 ? rgb : mix(pixels[x], rgb, alpha[x] | 0);
   }
 }
 
@@ -43,12 +42,11 @@ export function drawImagery({ address, pixels }: Sheet, imagery: Raster[]): void
       }
     });
   }
-  const readers = channels.map((levels) => rowReader(lattice, levels));
+  const readers = channels.map((levels) => rowReader(lattice, levels, SIDE));
   for (let row = 0; row < SIDE; row++) {
     paintRow(
       pixels.subarray(row * SIDE),
       readers.map((read) => read(row)),
-      mix,
     );
   }
 }

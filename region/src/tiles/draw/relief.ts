@@ -11,7 +11,10 @@ import type { Raster } from '../../raster/rasterStore';
 import { atZoom, RELIEF } from '../style/shapeStyles';
 import { LATTICE_MARGIN, latticeOf, rowReader, type Lattice } from './lattice';
 import { cellsPerTile, cubicFilter, resample } from './resample';
-import { inkOf, mix, type Frame, type Sheet } from './sheet';
+import * as inks from './ink';
+import type { Frame, Sheet } from './sheet';
+
+const { inkOf, mix } = inks;
 
 const SIDE = TILE_SIZE_PX;
 const SHADOW = inkOf(RELIEF.shadow).rgb;
@@ -96,10 +99,22 @@ export function sampleRelief(frame: Frame, terrain: TerrainFile[], isFine: boole
   return { ...lattice, heights, presence };
 }
 
-function shadeRow(pixels: Int32Array, start: number, tints: Float32Array, blend: typeof mix): void {
-  for (let x = 0, at = start; x < SIDE; x++, at++) {
+/** Shade changes slowly, so a square of four pixels takes one tint, and mostly has one colour. */
+function shadeTwoRows(pixels: Int32Array, start: number, tints: Float32Array): void {
+  for (let x = 0, at = start; x < SIDE / 2; x++, at += 2) {
     const tint = tints[x] | 0;
-    pixels[at] = tint < 0 ? blend(pixels[at], SHADOW, -tint) : blend(pixels[at], SUNLIGHT, tint);
+    const color = tint < 0 ? SHADOW : SUNLIGHT;
+    const share = Math.abs(tint);
+    const ground = pixels[at];
+    const shaded = (pixels[at] = mix(ground, color, share));
+    const below = at + SIDE;
+    if (pixels[at + 1] === ground && pixels[below] === ground && pixels[below + 1] === ground) {
+      pixels[at + 1] = pixels[below] = pixels[below + 1] = shaded;
+    } else {
+      pixels[at + 1] = mix(pixels[at + 1], color, share);
+      pixels[below] = mix(pixels[below], color, share);
+      pixels[below + 1] = mix(pixels[below + 1], color, share);
+    }
   }
 }
 
@@ -124,6 +139,6 @@ export function drawHillshade(
       tints[point] = 256 * strength * presence[point] * (light < 0 ? light : sunShare * light) || 0;
     }
   }
-  const tintsOn = rowReader(relief, tints);
-  for (let row = 0; row < SIDE; row++) shadeRow(sheet.pixels, row * SIDE, tintsOn(row), mix);
+  const tintsOn = rowReader(relief, tints, SIDE / 2);
+  for (let row = 0; row < SIDE / 2; row++) shadeTwoRows(sheet.pixels, 2 * row * SIDE, tintsOn(row));
 }

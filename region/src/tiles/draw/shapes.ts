@@ -1,7 +1,8 @@
 import type { Stroke } from '@dustline/core/map/wayLooks';
 import type { Feature } from '../featureTable';
 import { atZoom, CASING_WIDTH, type LineStyle, type ShapeKind } from '../style/shapeStyles';
-import { inkOf, type Sheet } from './sheet';
+import { inkOf } from './ink';
+import type { Sheet } from './sheet';
 import { strokeLines } from './stroke';
 
 export type Shape = Feature<ShapeKind>;

@@ -35,26 +35,3 @@ export function searchBox({ left, top, span, unitsPerPoint }: Frame, marginPoint
   const margin = marginPoints * unitsPerPoint;
   return [left - margin, top - margin, left + span + margin, top + span + margin];
 }
-
-export interface Ink {
-  rgb: number;
-  /** From 0 to 256. */
-  share: number;
-}
-
-/** Reads `#RRGGBB` or `#RRGGBBAA`. */
-export function inkOf(color: string, opacity = 1): Ink {
-  const bytes = Buffer.from(color.slice(1), 'hex');
-  return {
-    rgb: bytes.readUIntLE(0, 3),
-    share: Math.round((256 * opacity * (bytes[3] ?? 255)) / 255),
-  };
-}
-
-/** Lays a share of one colour over another. Red and blue are worked out in one sum. */
-export const mix = (under: number, over: number, share: number): number =>
-  (((Math.imul(over & 0xff00ff, share) + Math.imul(under & 0xff00ff, 256 - share) + 0x800080) >>>
-    8) &
-    0xff00ff) |
-  (((Math.imul(over & 0xff00, share) + Math.imul(under & 0xff00, 256 - share) + 0x8000) >>> 8) &
-    0xff00);

@@ -1,5 +1,8 @@
 import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
-import { mix, type Ink, type Sheet } from './sheet';
+import * as inks from './ink';
+import type { Sheet } from './sheet';
+
+const { mix } = inks;
 
 const SIDE = TILE_SIZE_PX;
 /** A point that lies this close to the line past it adds nothing that the eye could see. */
@@ -46,8 +49,17 @@ function coverSegment(
   let count = coveredCount;
   for (let row = Math.ceil(north) | 0; row <= south; row++) {
     const middle = x0 + (row - y0) * lean;
-    const last = Math.floor(Math.min(east, middle + halfRow)) | 0;
-    let column = Math.ceil(Math.max(west, middle - halfRow)) | 0;
+    let from = middle - halfRow > west ? middle - halfRow : west;
+    let to = middle + halfRow < east ? middle + halfRow : east;
+    if (start > reach) {
+      // The segment before has covered all that lies behind this one.
+      const behind = x0 - ((row - y0) * dy) / dx;
+      if (dx > 0 && behind > from) from = behind;
+      if (dx < 0 && behind < to) to = behind;
+    }
+    if (from > to) continue;
+    const last = to | 0;
+    let column = Math.ceil(from) | 0;
     let along = (column - x0) * dx + (row - y0) * dy;
     let across = (column - x0) * dy - (row - y0) * dx;
     for (; column <= last; column++, along += dx, across += dy) {
@@ -104,10 +116,10 @@ function coverLine({ left, top, span }: Sheet, line: Int32Array): void {
   }
 }
 
-function paintCover(pixels: Int32Array, { rgb, share }: Ink, blend: typeof mix): void {
+function paintCover(pixels: Int32Array, { rgb, share }: inks.Ink): void {
   for (let i = 0; i < coveredCount; i++) {
     const at = covered[i];
-    pixels[at] = blend(pixels[at], rgb, (cover[at] * share) >> 8);
+    pixels[at] = mix(pixels[at], rgb, (cover[at] * share) >> 8);
     cover[at] = 0;
   }
   coveredCount = 0;
@@ -117,7 +129,7 @@ function paintCover(pixels: Int32Array, { rgb, share }: Ink, blend: typeof mix):
 export function strokeLines(
   sheet: Sheet,
   lines: Int32Array[],
-  ink: Ink,
+  ink: inks.Ink,
   { width, dash, isCut }: Nib,
 ): void {
   const pxPerPoint = SIDE / sheet.size;
@@ -131,5 +143,5 @@ export function strokeLines(
     }
     coverLine(sheet, line);
   }
-  paintCover(sheet.pixels, ink, mix);
+  paintCover(sheet.pixels, ink);
 }

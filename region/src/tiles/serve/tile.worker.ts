@@ -8,9 +8,10 @@ const contentOf = contentReader(workerData);
 
 const tasks = {
   digest: (request: TileRequest): string => tileDigest(contentOf(request)),
-  draw(request: TileRequest): { pixels: Uint8Array; digest: string } {
+  draw(request: TileRequest): { pixels: Uint8Array; digest: string; isPlain: boolean } {
     const content = contentOf(request);
-    return { pixels: drawTile(content), digest: tileDigest(content) };
+    const isPlain = content.terrain.length + content.imagery.length === 0;
+    return { pixels: drawTile(content), digest: tileDigest(content), isPlain };
   },
 };
 

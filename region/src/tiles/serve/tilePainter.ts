@@ -27,9 +27,11 @@ export function startTilePainter(data: MapData, options: RegionOptions): TilePai
   );
   return {
     async paint(request) {
-      const { pixels, digest } = await threads.for().run('draw', request);
+      const { pixels, digest, isPlain } = await threads.for().run('draw', request);
+      // A second pass halves a plain tile. On a shaded one it saves little, and doubles the time.
+      const coding = { ...JPEG, optimiseCoding: isPlain };
       return {
-        jpeg: await sharp(pixels, { raw: RAW }).removeAlpha().jpeg(JPEG).toBuffer(),
+        jpeg: await sharp(pixels, { raw: RAW }).removeAlpha().jpeg(coding).toBuffer(),
         digest,
       };
     },
