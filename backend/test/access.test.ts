@@ -8,6 +8,7 @@ import type { Endpoint } from '@dustline/core/api/endpoint';
 import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
+import { packApi } from '@dustline/core/api/packs';
 import { placeApi } from '@dustline/core/api/places';
 import { rallyApi } from '@dustline/core/api/rally';
 import { roadMapApi } from '@dustline/core/api/roadMap';
@@ -112,7 +113,7 @@ const ENDPOINTS: Row[] = [
   ...[
     libraryApi.offer,
     libraryApi.piece,
-    ...Object.values({ ...routingApi, ...roadMapApi, ...placeApi }),
+    ...Object.values({ ...routingApi, ...roadMapApi, ...placeApi, ...packApi }),
   ].map((endpoint): Row => [endpoint, 'IIII III UU']),
 
   [scopesApi.mine, SIGNED_IN],

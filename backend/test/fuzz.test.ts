@@ -8,6 +8,7 @@ import { ERROR_STATUS, Refusal } from '@dustline/core/api/errors';
 import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
 import { libraryApi } from '@dustline/core/api/library';
+import { packApi } from '@dustline/core/api/packs';
 import { placeApi } from '@dustline/core/api/places';
 import { rallyApi } from '@dustline/core/api/rally';
 import { routingApi } from '@dustline/core/api/routing';
@@ -19,6 +20,7 @@ import { statusApi } from '@dustline/core/api/status';
 import { watchApi } from '@dustline/core/api/watch';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { encodeLine } from '@dustline/core/geo/polyline';
+import { cellAt } from '@dustline/core/map/cells';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { spots } from '@dustline/dev/region/practiceSpots';
 import type { TestRider } from '@dustline/dev/server/testLogins';
@@ -102,6 +104,10 @@ function soundCalls({ ben, group, event, alert }: Awaited<ReturnType<typeof stag
       routingApi.turnOffs,
       { body: { polyline: encodeLine(geometry), stepM: 100, places: [{ ...to, passesM: [0] }] } },
     ],
+    [packApi.tiles, { body: { version: 'v', tiles: [{ key: 'street/0/0/0', digest: 'd' }] } }],
+    ...each([packApi.roads, packApi.places, packApi.size], {
+      body: { cells: [cellAt(from)], held: ['d'], tiles: ['street/0/0/0'] },
+    }),
     [routingApi.elevation, { body: { geometry, densify: true } }],
     ...each([routingApi.match, routingApi.graph, routingApi.graphSize], { body: { geometry } }),
     [

@@ -1,8 +1,15 @@
+import { packApi } from '@dustline/core/api/packs';
+import { routingApi } from '@dustline/core/api/routing';
 import { statusApi } from '@dustline/core/api/status';
+import { cellAt } from '@dustline/core/map/cells';
 import { tileAt } from '@dustline/core/map/mercator';
-import { tileVersion } from '@dustline/core/map/tileStamp';
+import { readStamp, tileVersion } from '@dustline/core/map/tileStamp';
+import { readHeights } from '@dustline/core/offline/cellHeights';
+import { readGraph } from '@dustline/core/routing/graph';
 import { mapLayerSchema } from '@dustline/core/schemas/region';
 import { spots } from '@dustline/dev/region/practiceSpots';
+import { apiClient } from '@dustline/dev/server/apiClient';
+import type { TestRider } from '@dustline/dev/server/testLogins';
 import { styleVersion } from '@dustline/region/tiles/serve/styleVersion';
 import { testServer } from './support/server';
 
@@ -65,5 +72,72 @@ describe('GET /tiles', () => {
     jest.spyOn(server.context.region.tiles, 'image').mockRejectedValueOnce(new Error('broken'));
     await expect(get('street/0/0/0')).rejects.toThrow('fetch failed');
     expect((await get('street/0/0/0')).status).toBe(200);
+  });
+});
+
+describe('what a pack is made from', () => {
+  let rider: TestRider;
+  beforeAll(async () => {
+    rider = await server.signUp('Marta');
+  });
+  const keys = [`topo/${over(spots.vallpols, 14)}`, 'street/0/0/0'];
+  const town = cellAt(spots.vallpols);
+  const bundleOf = (tiles, version = server.context.region.info.version) =>
+    rider.call(packApi.tiles, { body: { version, tiles } });
+
+  test('a bundle has the tiles that are served one by one, less those that the phone holds', async () => {
+    const singles = await Promise.all(
+      keys.map(async (key) => new Uint8Array(await (await get(key)).arrayBuffer())),
+    );
+    expect(await bundleOf(keys.map((key) => ({ key })))).toEqual(singles);
+    const held = [
+      { key: keys[0], digest: readStamp(singles[0])!.digest },
+      { key: keys[1], digest: 'older' },
+    ];
+    expect(await bundleOf(held)).toEqual([new Uint8Array(), singles[1]]);
+    await expect(bundleOf(held, 'older')).rejects.toMatchObject({ code: 'unavailable' });
+  });
+
+  test('roads and heights come compressed, at about the size promised, and only once', async () => {
+    const body = { cells: [town] };
+    const [digest, roads, heights] = await rider.call(packApi.roads, { body });
+    expect(readGraph(roads.slice().buffer).edgeClass.length).toBeGreaterThan(10);
+    const { lat, lon } = spots.vallpols;
+    const { geometry } = await rider.call(routingApi.elevation, {
+      body: {
+        geometry: [
+          [lat, lon],
+          [lat, lon],
+        ],
+      },
+    });
+    expect(readHeights([heights.slice().buffer])(lat, lon)).toBeCloseTo(geometry[0][2]!, 0);
+
+    const { cellBytes } = await rider.call(packApi.size, { body: { ...body, tiles: [] } });
+    expect(cellBytes / (roads.length + heights.length)).toBeCloseTo(1, 0);
+    const held = [Buffer.from(digest).toString()];
+    expect(await rider.call(packApi.roads, { body: { ...body, held } })).toEqual([digest]);
+    const plain = apiClient(server.url, rider.token, { 'accept-encoding': 'identity' });
+    expect(await plain(packApi.roads, { body })).toEqual([digest, roads, heights]);
+  });
+
+  test('places are those of the cells alone, with their words for search', async () => {
+    const places = await rider.call(packApi.places, { body: { cells: [town] } });
+    expect(new Set(places.map(cellAt))).toEqual(new Set([town]));
+    expect(places.find(({ name }) => name === 'Vallpols')?.words).toEqual([
+      'vallpols',
+      'vallpols.',
+    ]);
+    expect(await rider.call(packApi.places, { body: { cells: [0] } })).toEqual([]);
+  });
+
+  test('too many tiles, a tile that cannot be, and cells of two blocks are refused', async () => {
+    for (const ask of [
+      () => bundleOf(Array(65).fill({ key: keys[1] })),
+      () => bundleOf([{ key: 'street/2/4/0' }]),
+      () => rider.call(packApi.roads, { body: { cells: [town, 0] } }),
+    ]) {
+      await expect(ask()).rejects.toMatchObject({ code: 'invalid_input' });
+    }
   });
 });

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
+import { readBundle, writeBundle } from '../src/api/bundle';
+import { boundsAround, boundsOf } from '../src/geo/bounds';
 import { cumulativeM, pointAt } from '../src/geo/line';
 import { toLatLon, toLinePoint, travel, type LatLon, type LinePoint } from '../src/geo/point';
+import { cellAt, cellBounds, CELLS_ACROSS, outlinesOf } from '../src/map/cells';
 import { tileAt } from '../src/map/mercator';
 import { readStamp, stampTile, tileVersion } from '../src/map/tileStamp';
+import { roadsToLoad } from '../src/offline/nearBlocks';
+import { cellsOf, tileKeysOf } from '../src/offline/packShape';
 import { packTiles, PARENT_ZOOMS } from '../src/offline/packTiles';
 import { hasCentreline, packReaches, centrelineOf } from '../src/offline/centreline';
 import { MAX_TILE_ZOOM } from '../src/schemas/region';
@@ -58,6 +63,52 @@ test('a centreline knows its line through heights and added points, and no other
 test('a route of no length has a pack, and one of over 3,000 km is refused', () => {
   expect(packTiles(centrelineOf(lineFrom(START, [0], 0)), ['street'])).toContain('street/2/2/1');
   expect(() => centrelineOf(lineFrom(START, [180], 3_001_000))).toThrow('Split it into parts');
+});
+
+test.each([START, { lat: -17, lon: 179.99 }])(
+  'a box round %j covers its corners, and little more',
+  (centre) => {
+    const box = boundsAround(centre, 10_000);
+    const cells = cellsOf({ box, closeUp: false });
+    const covers = (metres) =>
+      [45, 135, 225, 315].map((heading) => cells.has(cellAt(travel(centre, heading, metres))));
+    expect([covers(14_000), covers(18_000)]).toEqual([Array(4).fill(true), Array(4).fill(false)]);
+    const zoomsOf = (closeUp) =>
+      new Set(tileKeysOf({ box, closeUp }, ['topo']).map((key) => key.split('/')[1]));
+    expect([zoomsOf(false).size, zoomsOf(true).size]).toEqual([13, 14]);
+    expect(() => cellsOf({ box: boundsAround(centre, 400_000), closeUp: false })).toThrow(
+      'too much',
+    );
+  },
+);
+
+test('an outline runs round cells, and another round the hole among them', () => {
+  const middle = cellAt(START);
+  const ring = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => middle + x * CELLS_ACROSS + y));
+  const [outer, hole] = outlinesOf(new Set(ring.filter((cell) => cell !== middle)));
+  expect([outer.length, hole.length]).toEqual([5, 5]);
+  expect(boundsOf(hole)).toEqual(cellBounds(middle));
+});
+
+test('only roads that are near, add something and fit in memory are loaded', () => {
+  const roadsAt = (km, bytes = 1e6) => ({ cells: [cellAt(travel(START, 90, km * 1000))], bytes });
+  const [near, here, again, huge, far] = [
+    roadsAt(8),
+    roadsAt(0),
+    roadsAt(0),
+    roadsAt(16, 1e9),
+    roadsAt(90),
+  ];
+  expect(roadsToLoad([near, here, again, huge, far], [toLinePoint(START)], 20_000)).toEqual([
+    near,
+    here,
+  ]);
+});
+
+test('a bundle that is cut short gives only its whole files', () => {
+  const files = [Uint8Array.of(1, 2), new Uint8Array(), Uint8Array.of(3, 4, 5)];
+  expect(readBundle(writeBundle(files))).toEqual(files);
+  expect(readBundle(writeBundle(files).subarray(0, -1))).toEqual(files.slice(0, 2));
 });
 
 test('only a whole, stamped image has a version', () => {

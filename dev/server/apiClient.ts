@@ -1,3 +1,4 @@
+import { readBundle } from '@dustline/core/api/bundle';
 import {
   requestPath,
   type AnyRequestInput,
@@ -26,6 +27,8 @@ export const apiClient =
       },
       body: JSON.stringify(input.body),
     });
+    if (response.ok && endpoint.bundled)
+      return readBundle(new Uint8Array(await response.arrayBuffer())) as ResponseData<E>;
     const envelope = (await response.json()) as { data?: unknown };
     if (response.ok) return endpoint.response.parse(envelope.data) as ResponseData<E>;
     const { code, error } = failureSchema.parse(envelope);

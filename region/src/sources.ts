@@ -56,8 +56,7 @@ export interface RegionSources extends Pick<RegionInfo, 'name' | 'credits'> {
   imageryFiles: string[];
 }
 
-/** The height of the ground in metres, or undefined where the region has no terrain. */
-export type HeightAt = (lat: number, lon: number) => number | undefined;
+export type { HeightAt } from '@dustline/core/routing/lineHeights';
 
 export interface RegionOptions {
   /** Node flags for worker threads; running from source needs a TypeScript loader. */

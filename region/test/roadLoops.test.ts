@@ -1,5 +1,3 @@
-import { extractCorridor } from '@dustline/core/routing/extract';
-import { readGraph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import { repeatedShare, surfaceShare } from './support/loopFigures';
 import { sketch } from './support/sketch';
@@ -65,7 +63,7 @@ test('a heading puts the loop on that side', () => {
 
 test('the same request gives the same loops, in a pack too, and other seeds give others', () => {
   const map = country();
-  const pack = readGraph(extractCorridor(map.graph, map.line('ko')));
+  const pack = map.packed('ko');
   expect(spelt({ ...map, router: new Router(pack, { covers: () => true }) })).toEqual(spelt(map));
   expect(loopsOf(map)).toEqual(loopsOf(map));
   expect(new Set([1, 2, 3, 4].flatMap((seed) => spelt(map, { seed }))).size).toBeGreaterThan(3);

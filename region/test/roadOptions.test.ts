@@ -1,6 +1,5 @@
 import { toLatLon } from '@dustline/core/geo/point';
 import { dayNumberOf } from '@dustline/core/routing/calendar';
-import { extractCorridor } from '@dustline/core/routing/extract';
 import { readGraph, writeGraph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import { daysOfCondition, HOLDS, localityOf } from '../src/roads/conditions';
@@ -106,7 +105,7 @@ describe('a ride date', () => {
 
   test('a pack knows the seasons, and one of format 1 still routes without them', () => {
     const map = shortcut(SUMMER_ONLY);
-    const pack = readGraph(extractCorridor(map.graph, map.line('AD')));
+    const pack = map.packed('AD');
     const request = { from: map.places.A, to: map.places.D, profile: 'road', bends: true } as const;
     const ride = (graph, date) =>
       map.spell(new Router(graph, { covers: () => true }).leg({ ...request, date }).geometry);

@@ -4,12 +4,14 @@ import type { Leg } from '@dustline/core/api/routing';
 import { cumulativeM, pointAt } from '@dustline/core/geo/line';
 import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
 import { simplifyLine } from '@dustline/core/geo/simplify';
+import { cellsOf, shapeAlong } from '@dustline/core/offline/packShape';
 import { steepStretches } from '@dustline/core/route/grade';
 import { edgeLengthM, isLawful } from '@dustline/core/routing/arcs';
 import { profileCosts } from '@dustline/core/routing/costs';
-import { extractCorridor } from '@dustline/core/routing/extract';
+import { extractCells, extractCorridor } from '@dustline/core/routing/extract';
 import { Frontier } from '@dustline/core/routing/frontier';
 import { graphOf, readGraph, type Graph } from '@dustline/core/routing/graph';
+import { joinGraphs } from '@dustline/core/routing/join';
 import { matchLine } from '@dustline/core/routing/match';
 import { quickestCosts } from '@dustline/core/routing/quickest';
 import { Router } from '@dustline/core/routing/router';
@@ -137,6 +139,26 @@ function testRegion(name: string) {
         const request = { from: anywhere(), to: anywhere(), profile };
         expect(phone.leg(request)).toEqual(server.leg(request));
       }
+    });
+  });
+
+  test('a leg across extracts that abut or overlap is the same as on the whole graph', () => {
+    PROFILES.forEach((profile, i) => {
+      const { geometry } = region.legs[profile][i + 5];
+      const cells = [...cellsOf(shapeAlong([geometry], false))];
+      // As on a chessboard, so that the leg crosses from one to another all the way.
+      const colours = [0, 1, 2].map((colour) => cells.filter((cell) => cell % 3 === colour));
+      const parts = [...colours, cells.slice(0, cells.length / 2)].map((some) =>
+        readGraph(extractCells(region.graph, some)),
+      );
+      const joined = joinGraphs(i % 2 ? parts : parts.reverse());
+      const random = seededRandom(i);
+      const anywhere = () => toLatLon(geometry[Math.floor(random() * geometry.length)]);
+      for (let pair = 0; pair < 10; pair++) {
+        const request = { from: anywhere(), to: anywhere(), profile };
+        expect(routerOn(joined).leg(request)).toEqual(routerOn(region.graph).leg(request));
+      }
+      expect(matchLine(joined, geometry).guide).toEqual(matchLine(region.graph, geometry).guide);
     });
   });
   return region;

@@ -1,4 +1,5 @@
 import type { Endpoint, ParsedRequest, ResponseData } from '@dustline/core/api/endpoint';
+import type { GzippedBundle } from '../bulk/gzippedBundle';
 import type { JsonParts, JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Session } from '../models/session.model';
@@ -15,7 +16,7 @@ export type Call<E extends Endpoint> = Input<E> & (E extends { public: true } ? 
 export type Controller<E extends Endpoint> = (
   context: ServerContext,
   call: Call<E>,
-) => ResponseData<E> | Promise<ResponseData<E> | JsonText | JsonParts>;
+) => ResponseData<E> | Promise<ResponseData<E> | JsonText | JsonParts | GzippedBundle>;
 
 export type Controllers<Api extends Record<string, Endpoint>> = {
   [Name in keyof Api]: Controller<Api[Name]>;

@@ -4,6 +4,7 @@ import { communityRoutes } from './community.routes';
 import { eventRoutes } from './event.routes';
 import { groupRoutes } from './group.routes';
 import { libraryRoutes } from './library.routes';
+import { packRoutes } from './pack.routes';
 import { placeRoutes } from './place.routes';
 import { rallyRoutes } from './rally.routes';
 import { roadMapRoutes } from './roadMap.routes';
@@ -22,6 +23,7 @@ export const apiRoutes = [
   ...accountRoutes,
   ...libraryRoutes,
   ...placeRoutes,
+  ...packRoutes,
   ...scopeRoutes,
   ...groupRoutes,
   ...eventRoutes,

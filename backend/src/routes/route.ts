@@ -12,6 +12,7 @@ import { contextOf, requireSession } from '../middleware/auth';
 import { limitRate, type RateLimit } from '../middleware/rateLimiter';
 import { mayBeLarge, parseInput } from '../middleware/validation';
 import type { Session } from '../models/session.model';
+import { sendBundle, type Bundle } from './sendBundle';
 
 export type RouteMount = (router: Router, context: ServerContext) => void;
 
@@ -83,7 +84,10 @@ export function route<E extends Endpoint>(
     );
     const answer: RequestHandler = async (request, response) => {
       const share = contextOf(context, request, response);
-      await sendData(share, response, await controller(share, response.locals as Call<E>));
+      const data = await controller(share, response.locals as Call<E>);
+      await (endpoint.bundled
+        ? sendBundle(response, data as Bundle)
+        : sendData(share, response, data));
     };
     router[endpoint.method](endpoint.path, [
       ...guards,

@@ -8,6 +8,8 @@ export interface Endpoint {
   public?: true;
   /** Takes a body large enough for a whole route. */
   largeBody?: true;
+  /** Answers with a bundle of files in place of an envelope. */
+  bundled?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

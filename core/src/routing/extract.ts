@@ -1,8 +1,10 @@
 import { Refusal } from '../api/errors';
+import { contains, type Bounds } from '../geo/bounds';
 import { cumulativeM, pointAt } from '../geo/line';
 import { toLatLon, type LinePoint } from '../geo/point';
+import { cellBounds, type Cell } from '../map/cells';
 import { classOf, exitsOf, forProfile, hasFlag, linkNodes } from './arcs';
-import { writeGraph, type Columns, type Graph } from './graph';
+import { UNITS_PER_DEGREE, writeGraph, type Columns, type Graph } from './graph';
 import { chooseLandmarks, measureLandmarks } from './landmarks';
 import { PROFILE_ORDER } from './profiles';
 import { chunksAround, indexEdges } from './snap';
@@ -16,11 +18,12 @@ const MAX_LINE_M = 10_000_000;
 const MAX_POINTS = 2_000_000;
 /** A corridor is long and thin, so landmarks at its few ends bound nearly as well as many. */
 const LANDMARKS = 4;
+const ROUGH_BYTES = { edge: 150, point: 18 };
 
 const tooLarge = (): Refusal =>
   new Refusal('too_large', 'This route is too long for one offline pack. Split it into parts.');
 
-function corridorEdges(graph: Graph, line: readonly LinePoint[]): number[] {
+function corridorEdges(graph: Graph, line: readonly LinePoint[]): Set<number> {
   const distances = cumulativeM(line);
   const lengthM = distances[line.length - 1];
   if (lengthM > MAX_LINE_M) throw tooLarge();
@@ -31,6 +34,29 @@ function corridorEdges(graph: Graph, line: readonly LinePoint[]): number[] {
       edges.add(graph.chunkEdge[chunk]);
     }
   }
+  return edges;
+}
+
+function chunksIn({ chunks }: Graph, { west, south, east, north }: Bounds): number[] {
+  const units = UNITS_PER_DEGREE;
+  return chunks.search(west * units, south * units, east * units, north * units);
+}
+
+/** Adds the rest of each turn restriction that runs over several ways, so that none is cut in two. */
+function completeRestrictions(graph: Graph, edges: Set<number>): void {
+  const { arcHead, stateArc, stateFirstTurn, turnState } = graph;
+  for (let before = -1; before < edges.size;) {
+    before = edges.size;
+    for (let state = arcHead.length; state < stateArc.length; state++) {
+      if (!edges.has(stateArc[state] >> 1)) continue;
+      for (let turn = stateFirstTurn[state]; turn < stateFirstTurn[state + 1]; turn++) {
+        edges.add(stateArc[turnState[turn]] >> 1);
+      }
+    }
+  }
+}
+
+function neededEdges(graph: Graph, edges: Set<number>): number[] {
   const isPath = (arc: number): boolean => classOf(graph, arc) === 'path';
   const isTrail = (arc: number): boolean => isPath(arc) && !hasFlag(graph, arc, FLAG.closed);
   // Footpaths matter to a leg only where they fork off a trail, which makes a cue.
@@ -72,13 +98,9 @@ function relabel(labels: Uint8Array | Uint32Array): void {
   labels.set(labels.map(renumbering([...new Set(labels).add(0)].sort((a, b) => a - b))));
 }
 
-/** The part of a graph around a line, with the costs and turns that it has in the whole. */
-export function extractCorridor(graph: Graph, line: readonly LinePoint[]): ArrayBuffer {
-  const edges = corridorEdges(graph, line);
-  const { edgeFirstPoint } = graph;
-  const pointsOf = (edge: number): number => edgeFirstPoint[edge + 1] - edgeFirstPoint[edge];
-  if (edges.reduce((sum, edge) => sum + pointsOf(edge), 0) > MAX_POINTS) throw tooLarge();
-  const points = pickRuns(edgeFirstPoint, edges);
+/** Some edges of a graph, with the costs and turns that they have in the whole. */
+function extract(graph: Graph, edges: number[]): Omit<Columns, 'landmarkCost'> {
+  const points = pickRuns(graph.edgeFirstPoint, edges);
 
   const arcs = edges.flatMap((edge) => [2 * edge, 2 * edge + 1]);
   const newArc = renumbering(arcs);
@@ -129,10 +151,48 @@ export function extractCorridor(graph: Graph, line: readonly LinePoint[]): Array
   };
   relabel(part.nodePocket);
   for (const profile of PROFILE_ORDER) relabel(forProfile(part.edgeNetwork, profile));
+  return { ...part, ...indexEdges(part), ...texts.toColumns() };
+}
+
+const pointCount = ({ edgeFirstPoint }: Graph, edges: number[]): number =>
+  edges.reduce((sum, edge) => sum + edgeFirstPoint[edge + 1] - edgeFirstPoint[edge], 0);
+
+/** The ways around a line, in the format of the first release, whose app still asks for them. */
+export function extractCorridor(graph: Graph, line: readonly LinePoint[]): ArrayBuffer {
+  const edges = neededEdges(graph, corridorEdges(graph, line));
+  if (pointCount(graph, edges) > MAX_POINTS) throw tooLarge();
+  const part = extract(graph, edges);
+  return writeGraph(
+    { ...part, landmarkCost: measureLandmarks(part, chooseLandmarks(part, LANDMARKS)) },
+    1,
+  );
+}
+
+/** The ways that reach into some cells. Landmarks would not hold once it is joined to its neighbours. */
+export function extractCells(graph: Graph, cells: Cell[]): ArrayBuffer {
+  const edges = new Set<number>();
+  for (const cell of cells) {
+    for (const chunk of chunksIn(graph, cellBounds(cell))) edges.add(graph.chunkEdge[chunk]);
+  }
+  completeRestrictions(graph, edges);
   return writeGraph({
-    ...part,
-    ...indexEdges(part),
-    ...texts.toColumns(),
-    landmarkCost: measureLandmarks(part, chooseLandmarks(part, LANDMARKS)),
+    ...extract(graph, neededEdges(graph, edges)),
+    landmarkCost: new Float32Array(),
   });
+}
+
+/** About what the ways that start inside some bounds add to an extract. */
+export function roughBytesIn(graph: Graph, bounds: Bounds): number {
+  const { chunkEdge, edgeFirstPoint, pointLat, pointLon } = graph;
+  const starting = chunksIn(graph, bounds)
+    .map((chunk) => chunkEdge[chunk])
+    .filter((edge) => {
+      const first = edgeFirstPoint[edge];
+      return contains(bounds, {
+        lat: pointLat[first] / UNITS_PER_DEGREE,
+        lon: pointLon[first] / UNITS_PER_DEGREE,
+      });
+    });
+  const edges = neededEdges(graph, new Set(starting));
+  return ROUGH_BYTES.edge * edges.length + ROUGH_BYTES.point * pointCount(graph, edges);
 }

@@ -1,5 +1,6 @@
 import { subtle } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import type { Cell } from '@dustline/core/map/cells';
 import { OutOfSteps } from '@dustline/core/routing/frontier';
 import { graphOf, type Graph } from '@dustline/core/routing/graph';
 import { HOUR_MS } from '@dustline/core/time';
@@ -8,6 +9,7 @@ import { readRegionInfo } from '../manifest';
 import type { HeightAt, RegionOptions } from '../sources';
 import { startThreads } from '../threads';
 import { roadAnswers, type Answer, type Input, type RoadData } from './answers';
+import type { Block, BlockTasks } from './blocks';
 import { readGraphFile } from './graphFile';
 import { roadTasks, type LineQuestion, type RoadTasks, type Search } from './roadTasks';
 
@@ -23,6 +25,9 @@ export interface Roads {
   ask<Q extends Search>(question: Q, input: Input<Q>, caller?: Caller): Promise<Answer<Q>>;
   /** Takes the request's unchecked body, and answers, in JSON. */
   askAboutLine(question: LineQuestion, json: string, caller?: Caller): Promise<string>;
+  /** The roads and heights of some cells, for a phone to keep. */
+  block(cells: Cell[], caller?: Caller): Promise<Block>;
+  blockBytes(cells: Cell[], caller?: Caller): Promise<number>;
   close(): Promise<void>;
 }
 
@@ -38,10 +43,14 @@ export async function openRoads(
   const plan = { filename, workerData: data, maxThreads: THREADS };
   // Apart, so that a rider who is planning never waits behind an import.
   const searches = startThreads<RoadTasks>(plan, options);
-  const lines = startThreads<RoadTasks>(plan, options);
+  const lines = startThreads<RoadTasks & BlockTasks>(plan, options);
   const corridors = new LRUCache<string, string>({
     ...KEPT_CORRIDORS,
     sizeCalculation: (json) => json.length,
+  });
+  const blocks = new LRUCache<string, Block>({
+    ...KEPT_CORRIDORS,
+    sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length,
   });
 
   // Every rider of an event asks for the same one.
@@ -76,6 +85,14 @@ export async function openRoads(
         ? onMainThread.askAboutLine(question, json)
         : lines.for(caller).run('askAboutLine', question, json);
     },
+    async block(cells, caller) {
+      const sorted = [...new Set(cells)].sort((a, b) => a - b);
+      const key = sorted.join();
+      const block = blocks.get(key) ?? (await lines.for(caller, key).run('block', sorted));
+      blocks.set(key, block);
+      return block;
+    },
+    blockBytes: (cells, caller) => lines.for(caller).run('blockBytes', [...new Set(cells)]),
     async close() {
       await Promise.all([searches.close(), lines.close()]);
     },

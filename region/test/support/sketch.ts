@@ -1,5 +1,7 @@
 import { distanceM, toLatLon, toLinePoint, type LinePoint } from '@dustline/core/geo/point';
-import { graphOf, writeGraph } from '@dustline/core/routing/graph';
+import { cellsOf, shapeAlong } from '@dustline/core/offline/packShape';
+import { extractCells } from '@dustline/core/routing/extract';
+import { graphOf, readGraph, writeGraph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { at } from '../../../core/test/support/lines';
@@ -75,6 +77,9 @@ export function sketch(drawing: string, ways: Record<string, Tags>, extras: Extr
     bytes: writeGraph(columns),
     graph,
     router,
+    /** The roads that a pack along some places would hold. */
+    packed: (names: string) =>
+      readGraph(extractCells(graph, [...cellsOf(shapeAlong([line(names)], false))])),
     places,
     line,
     leg,

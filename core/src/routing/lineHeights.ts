@@ -1,8 +1,17 @@
-import { cumulativeM } from '@dustline/core/geo/line';
-import { interpolate, type LinePoint } from '@dustline/core/geo/point';
-import { toTenths } from '@dustline/core/routing/path';
-import { MAX_LINE_POINTS } from '@dustline/core/schemas/common';
-import type { HeightAt } from '../sources';
+import type { ResponseData } from '../api/endpoint';
+import type { routingApi } from '../api/routing';
+import { cumulativeM } from '../geo/line';
+import { interpolate, type LinePoint } from '../geo/point';
+import { fillHeights } from '../route/heights';
+import { MAX_LINE_POINTS } from '../schemas/common';
+import type { Graph } from './graph';
+import { matchLine } from './match';
+import { toTenths } from './path';
+
+/** The ground's height in metres, where the terrain is known. */
+export type HeightAt = (lat: number, lon: number) => number | undefined;
+
+export type Match = ResponseData<typeof routingApi.match>;
 
 /** About the size of a terrain cell. */
 const STEP_M = 30;
@@ -31,4 +40,17 @@ export function drapeLine(line: LinePoint[], densify: boolean, heightAt: HeightA
     dense.push(draped(line[i]));
   }
   return dense;
+}
+
+/** A line's guide, with the heights of the ways that it follows, or else of the ground. */
+export function matchWithHeights(graph: Graph, line: LinePoint[], heightAt: HeightAt): Match {
+  const { guide, heights, between } = matchLine(graph, line);
+  const onWays = Float64Array.from(heights, (height) => height ?? NaN);
+  const ground = Float64Array.from(line, ([lat, lon]) => heightAt(lat, lon) ?? NaN);
+  const filled = fillHeights(cumulativeM(line), onWays, ground);
+  return {
+    guide,
+    heights: Array.from(filled, (height) => (Number.isNaN(height) ? null : toTenths(height))),
+    between,
+  };
 }

@@ -1,0 +1,119 @@
+import { Refusal } from '../api/errors';
+import { boundsOf, centreOf, type Bounds } from '../geo/bounds';
+import { METRES_PER_DEGREE, RADIANS, toLatLon, type LinePoint } from '../geo/point';
+import { decodeLine, encodeLine } from '../geo/polyline';
+import { CELL_ZOOM, type Cell } from '../map/cells';
+import { tileAt } from '../map/mercator';
+import { memoize } from '../memoize';
+import { PACK_CORRIDOR_M } from '../routing/extract';
+import type { MapLayer } from '../schemas/region';
+import { centrelineOf } from './centreline';
+import type { TileKey } from './packTiles';
+
+const CLOSEST_LINE_ZOOM = 16;
+const FARTHEST_ZOOM = 2;
+/** From here out, a box takes the tiles around it too, so that the screen is filled. */
+const BOX_MARGIN_ZOOM = 11;
+/** Tiles shrink towards the poles, and the riding map shows none much smaller than this. */
+const SMALLEST_TILE_M = 300;
+/** About 400 km square in Spain, or the whole of a country's trail. */
+const MAX_CELLS = 50_000;
+
+/** What a pack covers: the land along some centrelines, or a box. */
+export type PackShape = ({ polylines: string[] } | { box: Bounds }) & {
+  /** It has the closest zooms too, where the map would otherwise be enlarged. */
+  closeUp: boolean;
+};
+
+/** The tiles of one zoom, numbered as cells are. */
+type Tiles = Set<number>;
+
+export const shapeAlong = (lines: (readonly LinePoint[])[], closeUp: boolean): PackShape => ({
+  polylines: lines.map((line) => encodeLine(centrelineOf(line))),
+  closeUp,
+});
+
+/** Adds the tiles that come within `reach` tile widths of some others. */
+function addAround(tiles: Tiles, centres: Tiles, z: number, reach: number): void {
+  const across = 2 ** z;
+  const steps = Math.ceil(reach);
+  const gap = (apart: number): number => Math.max(0, Math.abs(apart) - 1);
+  for (let east = -steps; east <= steps; east++) {
+    for (let south = -steps; south <= steps; south++) {
+      if (Math.hypot(gap(east), gap(south)) >= reach) continue;
+      centres.forEach((centre) => {
+        const x = (Math.floor(centre / across) + east + across) % across;
+        const y = (centre % across) + south;
+        if (y >= 0 && y < across) tiles.add(x * across + y);
+      });
+    }
+  }
+}
+
+const centrelinesOf = memoize((polylines: string[]) => polylines.map(decodeLine));
+
+function tilesAlong(polylines: string[], z: number): Tiles {
+  const tiles: Tiles = new Set();
+  for (const line of centrelinesOf(polylines)) {
+    const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(line)).lat * RADIANS);
+    const closestZoom =
+      CLOSEST_LINE_ZOOM - Number(worldM / 2 ** CLOSEST_LINE_ZOOM < SMALLEST_TILE_M);
+    const reach =
+      z > CELL_ZOOM ? 1 + closestZoom - z : Math.max(1, (PACK_CORRIDOR_M * 2 ** z) / worldM);
+    const crossed = line
+      .map((point) => tileAt(toLatLon(point), z))
+      .map(({ x, y }) => x * 2 ** z + y);
+    addAround(tiles, new Set(crossed), z, reach);
+  }
+  return tiles;
+}
+
+function spanOf(
+  { south, west, north, east }: Bounds,
+  z: number,
+): Record<'x' | 'y' | 'columns' | 'rows', number> {
+  const { x, y } = tileAt({ lat: north, lon: west }, z);
+  const last = tileAt({ lat: south, lon: east }, z);
+  return { x, y, columns: ((last.x - x + 2 ** z) % 2 ** z) + 1, rows: last.y - y + 1 };
+}
+
+function tilesOver(box: Bounds, z: number): Tiles {
+  const { x, y, columns, rows } = spanOf(box, z);
+  const tiles: Tiles = new Set();
+  for (let column = x; column < x + columns; column++) {
+    for (let row = y; row < y + rows; row++) tiles.add((column % 2 ** z) * 2 ** z + row);
+  }
+  if (z <= BOX_MARGIN_ZOOM) addAround(tiles, new Set(tiles), z, 1);
+  return tiles;
+}
+
+const tilesAt = (shape: PackShape, z: number): Tiles =>
+  'box' in shape ? tilesOver(shape.box, z) : tilesAlong(shape.polylines, z);
+
+export function isTooLarge(box: Bounds): boolean {
+  const { columns, rows } = spanOf(box, CELL_ZOOM);
+  return box.east - box.west > 180 || columns * rows > MAX_CELLS;
+}
+
+export const cellsOf = memoize((shape: PackShape): ReadonlySet<Cell> => {
+  const cells = 'box' in shape && isTooLarge(shape.box) ? undefined : tilesAt(shape, CELL_ZOOM);
+  if (cells && cells.size <= MAX_CELLS) return cells;
+  throw new Refusal('too_large', 'This is too much for one pack. Download it in parts.');
+});
+
+/** A pack's tiles, far zooms first, so that a download that is cut short covers all of it. */
+export function tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): TileKey[] {
+  const closestZoom = !shape.closeUp
+    ? CELL_ZOOM
+    : 'box' in shape
+      ? CELL_ZOOM + 1
+      : CLOSEST_LINE_ZOOM;
+  const cells = cellsOf(shape);
+  const keys: TileKey[] = [];
+  for (let z = FARTHEST_ZOOM; z <= closestZoom; z++) {
+    for (const tile of Uint32Array.from(z === CELL_ZOOM ? cells : tilesAt(shape, z)).sort()) {
+      for (const layer of layers) keys.push(`${layer}/${z}/${tile >>> z}/${tile % 2 ** z}`);
+    }
+  }
+  return keys;
+}
