@@ -87,11 +87,12 @@ function ownHeightsOf(part: RouteLine, imported: RouteLine, whole: OwnHeights): 
 
 /** The part between two places, with its points, legs, guide and own heights as they were. */
 export function cutSection(section: Section, fromM: number, toM: number): Section {
-  const { profile, guide, ownHeights } = section;
+  const { profile, options, guide, ownHeights } = section;
   const part = cutLine(section, fromM, toM);
   return {
     ...part,
     profile,
+    options,
     guide: guide && sliceGuide(guide, fromM, toM),
     ownHeights:
       ownHeights && ownRanges(part.waypoints).length > 0

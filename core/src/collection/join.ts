@@ -74,7 +74,7 @@ const isStep = ({ from, to, lengthM }: Gap): boolean =>
 /** Puts sections end to end. What gaps remain between them are drawn dashed. */
 export function joinSections(sections: readonly Section[]): Section {
   if (sections.length === 1) return sections[0];
-  const [{ profile }] = sections;
+  const [{ profile, options }] = sections;
   const { geometry, guide, ends } = joinShapes(sections);
   const waypoints: Waypoint[] = [];
   let hasStep = false;
@@ -100,6 +100,7 @@ export function joinSections(sections: readonly Section[]): Section {
   const guided = sections.filter((section) => section.guide).length;
   const joined: Section = {
     profile,
+    options,
     waypoints,
     geometry: levelOwnLegs(geometry, waypoints),
     guide: guided === sections.length ? guide : guided ? { ...guide, partial: true } : undefined,

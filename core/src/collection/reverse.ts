@@ -5,7 +5,7 @@ import { startAt, type Section } from './section';
 
 /** The same points from last to first. Its guide is partial until the line is matched again. */
 export function reverseSection(section: Section): Section {
-  const { profile, waypoints, ownHeights } = section;
+  const { profile, options, waypoints, ownHeights } = section;
   const { geometry, guide } = reverseShape(section);
   const reversed = waypoints.map((waypoint, i): Waypoint => {
     const leg = waypoints[i + 1];
@@ -16,6 +16,7 @@ export function reverseSection(section: Section): Section {
   });
   return {
     profile,
+    options,
     geometry,
     guide,
     waypoints: reversed.reverse(),

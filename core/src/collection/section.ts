@@ -5,7 +5,10 @@ import { MAX_GUIDE_ITEMS } from '../schemas/guide';
 import { MAX_WAYPOINTS, type Route, type Waypoint } from '../schemas/route';
 
 /** The part of a route that is cut, joined and reversed. */
-export type Section = Pick<Route, 'profile' | 'waypoints' | 'geometry' | 'ownHeights' | 'guide'>;
+export type Section = Pick<
+  Route,
+  'profile' | 'options' | 'waypoints' | 'geometry' | 'ownHeights' | 'guide'
+>;
 
 /** A waypoint that no leg arrives at. */
 export const startAt = ({ lat, lon, name, legMode }: Waypoint): Waypoint => ({
@@ -18,7 +21,7 @@ export const startAt = ({ lat, lon, name, legMode }: Waypoint): Waypoint => ({
 
 /** A section with its figures, ready to be a route. Refuses one that is too long for that. */
 export function measured(section: Section): Section & LineFigures {
-  const { profile, waypoints, geometry, ownHeights, guide } = section;
+  const { profile, options, waypoints, geometry, ownHeights, guide } = section;
   const fits =
     geometry.length <= MAX_LINE_POINTS &&
     waypoints.length <= MAX_WAYPOINTS &&
@@ -27,5 +30,5 @@ export function measured(section: Section): Section & LineFigures {
       (items = []) => items.length <= MAX_GUIDE_ITEMS,
     );
   if (!fits) throw new Refusal('too_large', 'That is too long for one route. Choose less of it.');
-  return { profile, waypoints, geometry, ownHeights, guide, ...measureLine(geometry) };
+  return { profile, options, waypoints, geometry, ownHeights, guide, ...measureLine(geometry) };
 }
