@@ -13,7 +13,7 @@ import type { TestRider } from '@dustline/dev/server/testLogins';
 import { styleVersion } from '@dustline/region/tiles/serve/styleVersion';
 import { testServer } from './support/server';
 
-const JPEG_OF_512_PX = /^ffd8.*?ffc000110802000200/;
+const JPEG_OF_512_PX = /^ffd8.*?ffc[02]00110802000200/;
 
 const server = testServer();
 const get = (path) => fetch(`${server.url}/tiles/${path}`);

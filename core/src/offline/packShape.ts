@@ -1,9 +1,9 @@
 import { Refusal } from '../api/errors';
 import { boundsOf, centreOf, type Bounds } from '../geo/bounds';
-import { METRES_PER_DEGREE, RADIANS, toLatLon, type LinePoint } from '../geo/point';
+import { METRES_PER_DEGREE, RADIANS, type LinePoint } from '../geo/point';
 import { decodeLine, encodeLine } from '../geo/polyline';
 import { CELL_ZOOM, type Cell } from '../map/cells';
-import { tileAt } from '../map/mercator';
+import { mercatorX, mercatorY, tileAt } from '../map/mercator';
 import { memoize } from '../memoize';
 import { PACK_CORRIDOR_M } from '../routing/extract';
 import type { MapLayer } from '../schemas/region';
@@ -14,6 +14,8 @@ const CLOSEST_LINE_ZOOM = 16;
 const FARTHEST_ZOOM = 2;
 /** From here out, a box takes the tiles around it too, so that the screen is filled. */
 const BOX_MARGIN_ZOOM = 11;
+/** How far a phone's screen reaches to either side of the rider. */
+const HALF_SCREEN_TILES = 0.8;
 /** Tiles shrink towards the poles, and the riding map shows none much smaller than this. */
 const SMALLEST_TILE_M = 300;
 /** About 400 km square in Spain, or the whole of a country's trail. */
@@ -33,19 +35,21 @@ export const shapeAlong = (lines: (readonly LinePoint[])[], closeUp: boolean): P
   closeUp,
 });
 
-/** Adds the tiles that come within `reach` tile widths of some others. */
-function addAround(tiles: Tiles, centres: Tiles, z: number, reach: number): void {
+/** Adds the tiles that come within `reach` tile widths of a line's points. */
+function addAround(tiles: Tiles, line: LinePoint[], z: number, reach: number): void {
   const across = 2 ** z;
-  const steps = Math.ceil(reach);
-  const gap = (apart: number): number => Math.max(0, Math.abs(apart) - 1);
-  for (let east = -steps; east <= steps; east++) {
-    for (let south = -steps; south <= steps; south++) {
-      if (Math.hypot(gap(east), gap(south)) >= reach) continue;
-      centres.forEach((centre) => {
-        const x = (Math.floor(centre / across) + east + across) % across;
-        const y = (centre % across) + south;
-        if (y >= 0 && y < across) tiles.add(x * across + y);
-      });
+  // One point mostly reaches the same rows of a column as the point before.
+  const lastRows = new Map<number, number>();
+  for (const [lat, lon] of line) {
+    const [x, y] = [mercatorX(lon) * across, mercatorY(lat) * across];
+    for (let column = Math.floor(x - reach); column < x + reach; column++) {
+      const half = Math.sqrt(reach ** 2 - Math.max(0, column - x, x - column - 1) ** 2);
+      const first = Math.max(0, Math.floor(y - half));
+      const last = Math.min(across - 1, Math.floor(y + half));
+      if (lastRows.get(column) === first * across + last) continue;
+      lastRows.set(column, first * across + last);
+      for (let row = first; row <= last; row++)
+        tiles.add(((column + across) % across) * across + row);
     }
   }
 }
@@ -56,14 +60,14 @@ function tilesAlong(polylines: string[], z: number): Tiles {
   const tiles: Tiles = new Set();
   for (const line of centrelinesOf(polylines)) {
     const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(line)).lat * RADIANS);
-    const closestZoom =
-      CLOSEST_LINE_ZOOM - Number(worldM / 2 ** CLOSEST_LINE_ZOOM < SMALLEST_TILE_M);
-    const reach =
-      z > CELL_ZOOM ? 1 + closestZoom - z : Math.max(1, (PACK_CORRIDOR_M * 2 ** z) / worldM);
-    const crossed = line
-      .map((point) => tileAt(toLatLon(point), z))
-      .map(({ x, y }) => x * 2 ** z + y);
-    addAround(tiles, new Set(crossed), z, reach);
+    const tileM = worldM / 2 ** z;
+    if (z === CLOSEST_LINE_ZOOM && tileM < SMALLEST_TILE_M) continue;
+    addAround(
+      tiles,
+      line,
+      z,
+      Math.max(HALF_SCREEN_TILES, z > CELL_ZOOM ? 0 : PACK_CORRIDOR_M / tileM),
+    );
   }
   return tiles;
 }
@@ -80,10 +84,12 @@ function spanOf(
 function tilesOver(box: Bounds, z: number): Tiles {
   const { x, y, columns, rows } = spanOf(box, z);
   const tiles: Tiles = new Set();
-  for (let column = x; column < x + columns; column++) {
-    for (let row = y; row < y + rows; row++) tiles.add((column % 2 ** z) * 2 ** z + row);
+  const [across, margin] = [2 ** z, Number(z <= BOX_MARGIN_ZOOM)];
+  for (let column = x - margin; column < x + columns + margin; column++) {
+    for (let row = Math.max(0, y - margin); row < Math.min(across, y + rows + margin); row++) {
+      tiles.add(((column + across) % across) * across + row);
+    }
   }
-  if (z <= BOX_MARGIN_ZOOM) addAround(tiles, new Set(tiles), z, 1);
   return tiles;
 }
 

@@ -28,8 +28,8 @@ export function startTilePainter(data: MapData, options: RegionOptions): TilePai
   return {
     async paint(request) {
       const { pixels, digest, isPlain } = await threads.for().run('draw', request);
-      // A second pass halves a plain tile. On a shaded one it saves little, and doubles the time.
-      const coding = { ...JPEG, optimiseCoding: isPlain };
+      // A plain tile is soon drawn, which leaves time to make it much smaller. A shaded one gains little.
+      const coding = { ...JPEG, mozjpeg: isPlain, optimiseCoding: isPlain };
       return {
         jpeg: await sharp(pixels, { raw: RAW }).removeAlpha().jpeg(coding).toBuffer(),
         digest,
