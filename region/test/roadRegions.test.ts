@@ -25,21 +25,13 @@ import { sourceRoads } from '@dustline/dev/region/sourceRoads';
 import { describeWith } from '../../core/test/support/needs';
 import { seededRandom } from '../../core/test/support/random';
 import { readGraphFile } from '../src/roads/graphFile';
-import type { OsmWay, Tags } from '../src/sources';
-import { nodeKeys, pointKey, stretchFinder } from './support/sourceWays';
+import type { OsmWay } from '../src/sources';
+import { isBarred, isClosed, nodeKeys, pointKey, stretchFinder } from './support/sourceWays';
 
 const PROFILES = ridingProfileSchema.options;
 const routerOn = (graph: Graph) => new Router(graph, { covers: () => true });
 const totalM = (spans: { fromM: number; toM: number }[]) =>
   spans.reduce((sum, { fromM, toM }) => sum + Math.max(0, toM - fromM), 0);
-
-function isClosed(tags: Tags) {
-  const access = tags.motorcycle ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access ?? '';
-  const isFootpath =
-    /^(path|footway|cycleway|bridleway|pedestrian|steps)$/.test(tags.highway ?? '') &&
-    !(tags.motorcycle ?? tags.motor_vehicle);
-  return isFootpath || /^(no|private|agricultural|forestry)$/.test(access);
-}
 
 /** Plain Dijkstra from the middle of one edge to the middle of another, by the arcs allowed. */
 function dijkstra(
@@ -82,11 +74,7 @@ function testRegion(name: string) {
   }, 300_000);
 
   test('no leg uses a way or passes a barrier that the source tags close', async () => {
-    const closedStretches = stretchFinder(
-      region.ways,
-      (tags, forward) =>
-        tags.area !== 'yes' && (isClosed(tags) || tags.oneway === (forward ? '-1' : 'yes')),
-    );
+    const closedStretches = stretchFinder(region.ways, isBarred);
     const barriers = await nodeKeys(
       join(sourcesDir, `${name}.osm.pbf`),
       (tags) => tags.barrier && isClosed(tags),

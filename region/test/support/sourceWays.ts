@@ -7,6 +7,17 @@ import type { OsmWay, Tags } from '../../src/sources';
 export const pointKey = (lat: number, lon: number) =>
   (Math.round(lat * 1e6) % 2 ** 24) * 2 ** 27 + Math.round(lon * 1e6);
 
+export function isClosed(tags: Tags) {
+  const access = tags.motorcycle ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access ?? '';
+  const isFootpath =
+    /^(path|footway|cycleway|bridleway|pedestrian|steps)$/.test(tags.highway ?? '') &&
+    !(tags.motorcycle ?? tags.motor_vehicle);
+  return isFootpath || /^(no|private|agricultural|forestry)$/.test(access);
+}
+
+export const isBarred = (tags: Tags, forward: boolean) =>
+  tags.area !== 'yes' && (isClosed(tags) || tags.oneway === (forward ? '-1' : 'yes'));
+
 /** The keys of the points of the nodes that have certain tags, straight from an extract. */
 export async function nodeKeys(path: string, select: (tags: Tags) => unknown) {
   const keys = new Set<number>();

@@ -4,15 +4,15 @@ import type { Candidate, LoopSearch } from './search';
 
 const MOST_LOOPS = 3;
 /** For each loop on offer. A large network has good loops everywhere, so needs few sketches. */
-const SKETCHES = { most: 12, work: 30_000, workWhileNoneFits: 100_000 };
+const SKETCHES = { most: 20, work: 30_000, workWhileNoneFits: 100_000 };
 const STEPS = { eachSketch: 2, bestSketch: 12 };
 /** Beyond these it is a ride round the block, or there and back, and no loop. */
 const WORST = { error: 0.85, repeatedShare: 0.42 };
 /** A loop that misses its length by more is offered only for want of any other. */
 const FAR_OFF = 0.4;
 
-const bestOf = (loops: Candidate[]): Candidate | undefined =>
-  loops.reduce((best, loop) => (loop.score < best.score ? loop : best), loops[0]);
+/** The first two on offer are as asked even at this much worse a score. The third need not be. */
+const FIT_BONUS = 0.8;
 
 const shareOf = ({ sums }: Candidate, sum: number): number => sums[sum] / sums[SUM.lengthM];
 
@@ -36,6 +36,12 @@ export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
   }
 
   const chosen: Candidate[] = [];
+  function bestOfPool(): Candidate | undefined {
+    const bonus = chosen.length < MOST_LOOPS - 1 ? FIT_BONUS : 0;
+    const rank = (loop: Candidate): number => loop.score - (fits(loop) ? bonus : 0);
+    return pool.reduce((best, loop) => (rank(loop) < rank(best) ? loop : best), pool[0]);
+  }
+
   for (let round = 0; round < MOST_LOOPS; round++) {
     search.work = 0;
     for (let i = 0; i < SKETCHES.most; i++) {
@@ -44,9 +50,9 @@ export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
       if (sketch) pool.push(sketch);
       polish(sketch, STEPS.eachSketch);
     }
-    polish(bestOf(pool), STEPS.bestSketch);
+    polish(bestOfPool(), STEPS.bestSketch);
     pool = pool.filter(isWorthOffering);
-    const best = bestOf(pool);
+    const best = bestOfPool();
     if (!best) continue;
     chosen.push(best);
     search.keepAwayFrom(best.links);

@@ -2,7 +2,7 @@ import { RADIANS } from '../../geo/point';
 import { SUM, SUM_COUNT, type LoopNetwork } from './network';
 
 /** A loop is as asked if it is this near to the length, and repeats less than this share. */
-export const TOLERANCE = 0.047;
+export const TOLERANCE = 0.049;
 
 /** Another loop is worth offering if no more of it than this is on offer already. */
 export const MOST_SHARED = 0.78;
