@@ -90,6 +90,29 @@ describe('a leg', () => {
   });
 });
 
+describe('loops', () => {
+  const loops = (body: object) =>
+    rider.call(routingApi.loops, { body: { from: spots.vallpols, ...body } });
+
+  test('come back to the door by dirt in the hour asked for, the same each time', async () => {
+    const answer = await loops({ durationS: 3600 });
+    expect(answer.loops).toHaveLength(3);
+    for (const { geometry, durationS, dirtM } of answer.loops) {
+      expect(distanceM(toLatLon(geometry.at(-1)), spots.vallpols)).toBeLessThan(1);
+      expect(durationS / 3600).toBeCloseTo(1, 1);
+      expect(dirtM).toBeGreaterThan(5000);
+    }
+    expect(await loops({ durationS: 3600 })).toEqual(answer);
+  });
+
+  test.each([
+    [{}, 'Give either distanceM or durationS'],
+    [{ distanceM: 40_000, durationS: 3600 }, 'Give either distanceM or durationS'],
+    [{ distanceM: 40_000, date: '2027-02-30' }, 'date: Give a real date'],
+    [{ distanceM: 40_000, from: spots.outside }, 'outside the area'],
+  ])('%j is refused', (body, message) => expect(loops(body)).rejects.toThrow(message));
+});
+
 test('the way to tarmac from the ford ends on the valley road', async () => {
   const { geometry } = await rider.call(routingApi.tarmac, { body: { from: spots.ford } });
   expect(distanceM(toLatLon(geometry[geometry.length - 1]), spots.gravelTurn)).toBeLessThan(1);

@@ -9,6 +9,7 @@ import { FLAG, WAY_CLASSES } from './ways';
 
 /** With "more bends", a straight road or a street counts this much more than a winding road. */
 const STRAIGHT_RATE = 3;
+const FAR = { cost: 2400, rate: 2 };
 const WINDING_BENDS_PER_M = 4 / 1000;
 /** Hours of detour are made to avoid a way, yet a place that has no other can still be reached. */
 const AVOIDED = { cost: 20_000, rate: 30 };
@@ -35,7 +36,21 @@ const seekingBends =
     return edgeCost(edge) * (1 + STRAIGHT_RATE * (1 - Math.min(1, winding)) ** 2);
   };
 
-/** Raises a profile's costs by what one request asks for, which leaves their lower bound true. */
+/**
+ * No road winds for hours on end, so the far part of a leg is expected to cost more than its bound.
+ * That spares the search most of a country, and at worst misses a slightly more winding way.
+ */
+const expectingStraights =
+  ({ lowerBoundTo }: Costs): Costs['lowerBoundTo'] =>
+  (end) => {
+    const boundAt = lowerBoundTo(end);
+    return (node) => {
+      const bound = boundAt(node);
+      return bound + FAR.rate * Math.max(0, bound - FAR.cost);
+    };
+  };
+
+/** Raises a profile's costs by what one request asks for. */
 export function requestCosts(graph: Graph, costs: Costs, asked: Asked): RequestCosts {
   const { arcHead, edgeCalendar, edgeClass, edgeFlags, nodeCalendar, nodeFlags } = graph;
   const { avoid = [], blocked = [], date } = asked;
@@ -80,5 +95,9 @@ export function requestCosts(graph: Graph, costs: Costs, asked: Asked): RequestC
     return nodeCost(arc, fromM, toM);
   };
 
-  return { ...costs, edgeCost, obstacleCost: spots.size > 0 ? withSpots : nodeCost };
+  return {
+    lowerBoundTo: asked.bends ? expectingStraights(costs) : costs.lowerBoundTo,
+    edgeCost,
+    obstacleCost: spots.size > 0 ? withSpots : nodeCost,
+  };
 }
