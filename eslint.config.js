@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const { readdirSync, readFileSync } = require('node:fs');
 const { builtinModules } = require('node:module');
+const { join, sep } = require('node:path');
 
 const workspaces = ['core', 'region', 'backend', 'mobile', 'dev', 'e2e', 'bench'];
 const nodeModules = ['node:*', ...builtinModules.map((name) => `/${name}`)];
@@ -28,6 +30,53 @@ const importsOnly = (files, allowed, alsoBanned = []) => ({
     ],
   },
 });
+
+/** Each line may import only from the lines below it. */
+const serviceLayers = [
+  ['session'],
+  ['sos', 'crew'],
+  ['guidance', 'planner', 'sharing'],
+  ['offline', 'recording', 'groups'],
+  ['library', 'places', 'routing'],
+  ['position', 'alerts'],
+  ['net', 'storage'],
+  ['runtime'],
+];
+
+const banFolders = (folder, banned, message) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {
+        patterns: banned.map((name) => ({ regex: `^(\\.\\./)+${name}/(?!screenParams)`, message })),
+      },
+    ],
+  },
+});
+
+const banSyntax = (messages) => ({
+  'no-restricted-syntax': [
+    'error',
+    ...Object.entries(messages).map(([selector, message]) => ({ selector, message })),
+  ],
+});
+
+/** Keeps each folder of `root` from importing those that import it. */
+function oneWayFolders(root) {
+  const importers = {};
+  for (const file of readdirSync(join(__dirname, root), { recursive: true })) {
+    const text = /\.tsx?$/.test(file) ? readFileSync(join(__dirname, root, file), 'utf8') : '';
+    for (const [, path] of text.matchAll(/from '(\.\..*)'/g)) {
+      const [from, to] = [file, join(file, '..', path)].map((one) => one.split(sep)[0]);
+      // A screen names the types of its parameters, which the navigator declares.
+      if (from !== to && !path.endsWith('screenParams')) (importers[to] ??= new Set()).add(from);
+    }
+  }
+  return Object.entries(importers).map(([folder, banned]) =>
+    banFolders(`${root}/${folder}`, [...banned], 'No two folders import each other.'),
+  );
+}
 
 // What the compiler's libraries promise and a phone lacks. It refuses anything newer than ES2023.
 const notOnHermes = {
@@ -81,6 +130,39 @@ module.exports = defineConfig([
   importsOnly(['region/src/**'], ['core']),
   importsOnly(['backend/src/**'], ['core', 'region']),
   importsOnly(['mobile/src/**', 'mobile/{index.ts,App.tsx}'], ['core'], nodeModules),
+  ...['core/src', 'mobile/src'].flatMap(oneWayFolders),
+  ...serviceLayers.flatMap((layer, depth) =>
+    layer.map((folder) =>
+      banFolders(
+        `mobile/src/services/${folder}`,
+        [...serviceLayers.slice(0, depth + 1).flat(), 'screens', 'components', 'hooks'].filter(
+          (name) => name !== folder,
+        ),
+        'A service imports only from the layers below its own.',
+      ),
+    ),
+  ),
+  {
+    files: ['mobile/src/services/*/**'],
+    ignores: serviceLayers.flat().map((folder) => `mobile/src/services/${folder}/**`),
+    rules: banSyntax({ Program: 'Every service lies in one of the layers.' }),
+  },
+  {
+    files: [`mobile/src/services/{${serviceLayers.flat()}}/**`, 'mobile/src/stores/**'],
+    rules: banSyntax({
+      ':matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind!="const"]':
+        'State belongs to a session: declare it inside the feature.',
+      'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0], CallExpression[callee.name=/^set(Timeout|Interval)$/]':
+        'Use the clock that is handed in.',
+    }),
+  },
+  {
+    files: ['mobile/src/{screens,components,hooks,navigation}/**'],
+    rules: banSyntax({
+      'Identifier[name=/^(api|http|axios|[a-z]\\w*Api)$/], CallExpression[callee.name="fetch"]':
+        'Screens make no API calls: give the call to a service.',
+    }),
+  },
   {
     files: ['core/src/**', 'mobile/src/**'],
     rules: {

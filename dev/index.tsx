@@ -1,18 +1,23 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import App from '@dustline/mobile/App';
-import { installPhone } from '@dustline/mobile/src/platform/phone';
+import Dustline from '@dustline/mobile/App';
+import { AppProvider } from '@dustline/mobile/src/components/AppProvider';
+import { createApp } from '@dustline/mobile/src/services/session/app.service';
 import { browserPhone } from './browser/browserPhone';
 import { exposeControls } from './browser/controls';
+import { startGps } from './browser/gps';
 import { Workbench } from './browser/panel/Workbench';
 
-installPhone(browserPhone);
+const app = createApp(browserPhone);
+startGps(app);
 exposeControls();
 
 registerRootComponent(function DevApp(): ReactElement {
   return (
-    <Workbench>
-      <App />
-    </Workbench>
+    <AppProvider app={app}>
+      <Workbench>
+        <Dustline app={app} />
+      </Workbench>
+    </AppProvider>
   );
 });

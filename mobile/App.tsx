@@ -6,69 +6,79 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppProvider } from './src/components/AppProvider';
 import { EarlierAccountOverlay } from './src/components/account/EarlierAccountOverlay';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { TightText } from './src/components/kit/AppText';
 import { DialogHost } from './src/components/kit/Dialog';
 import { DoubleTapGuard } from './src/components/kit/DoubleTapGuard';
 import { NoticeHost } from './src/components/kit/NoticeHost';
-import { GpxOverlay } from './src/components/recording/GpxOverlay';
-import { RidersOverlay } from './src/components/riders/RidersOverlay';
+import { GpxHolder, GpxOverlay } from './src/components/recording/GpxOverlay';
+import { RidersOverlay, useJoinLinks } from './src/components/riders/RidersOverlay';
 import { LiveOverlay } from './src/components/live/LiveOverlay';
 import { SosOverlay } from './src/components/live/SosOverlay';
 import { colors } from './src/config/theme';
+import { useApp } from './src/hooks/useApp';
+import { SessionContext } from './src/hooks/useSession';
 import { RootStack } from './src/navigation/RootStack';
-import { useStage } from './src/navigation/useStage';
-import { boot, keepTicking } from './src/services/boot.service';
-import { noteScreensStarted } from './src/services/recording/recording.service';
-import { useDialogStore } from './src/stores/dialogStore';
+import { useStage } from './src/hooks/useStage';
 import { useOverlayStore } from './src/hooks/useOverlays';
-import { useSessionStore } from './src/stores/sessionStore';
+import type { App } from './src/services/session/app.service';
 
 const FONTS = { Inter_500Medium, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ink } };
 
-export default function App(): ReactElement | null {
+export default function Dustline({ app }: { app: App }): ReactElement {
+  return (
+    <AppProvider app={app}>
+      <Screens />
+    </AppProvider>
+  );
+}
+
+function Screens(): ReactElement | null {
+  const app = useApp();
+  const riderId = use(SessionContext)?.rider().id;
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const starting = useSessionStore((state) => state.status === 'starting');
+  const { hasStarted } = useStore(app.current);
   const locked = useOverlayStore((state) => state.locked);
-  const behindDialog = useDialogStore((state) => state.dialogs.length > 0) && !locked;
+  const behindDialog = useStore(app.dialogs.store).dialogs.length > 0 && !locked;
   const riding = useStage() === 'riding';
-  useEffect(() => {
-    void noteScreensStarted();
-    void boot();
-    return keepTicking();
-  }, []);
+  useEffect(() => app.showScreens(), [app]);
+  useJoinLinks();
 
   // The splash screen stays until something is drawn.
-  if (starting || !(fontsLoaded || fontError)) return null;
+  if (!hasStarted || !(fontsLoaded || fontError)) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
         <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
           <View style={styles.root}>
-            <CrashBoundary>
+            <CrashBoundary onError={app.phone.reportError}>
               <View style={styles.root} aria-hidden={behindDialog}>
                 {/* Measured apart, because the SOS strip can come between it and the home bar. */}
                 <SafeAreaProvider>
-                  <BottomSheetModalProvider>
+                  <BottomSheetModalProvider key={riderId}>
                     <RootStack />
                   </BottomSheetModalProvider>
                 </SafeAreaProvider>
               </View>
-              {riding && (
+              {riding ? (
                 <>
                   <EarlierAccountOverlay />
                   <LiveOverlay />
+                  <GpxOverlay />
+                  <RidersOverlay />
                 </>
+              ) : (
+                <GpxHolder />
               )}
-              <GpxOverlay />
-              <RidersOverlay />
               {!locked && <DialogHost />}
               <NoticeHost />
             </CrashBoundary>

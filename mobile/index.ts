@@ -1,8 +1,10 @@
 import { registerRootComponent } from 'expo';
-import App from './App';
+import { createElement } from 'react';
+import Dustline from './App';
 import { nativePhone } from './src/platform/native/nativePhone';
-import { installPhone } from './src/platform/phone';
-import './src/tasks/location.task';
+import { createApp } from './src/services/session/app.service';
+import { defineLocationTask } from './src/tasks/location.task';
 
-installPhone(nativePhone);
-registerRootComponent(App);
+const app = createApp(nativePhone);
+defineLocationTask(app);
+registerRootComponent(() => createElement(Dustline, { app }));

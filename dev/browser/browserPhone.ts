@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { TextInput } from 'react-native';
+import { systemClock } from '@dustline/mobile/src/platform/clock';
 import { openWebSocket } from '@dustline/mobile/src/platform/network';
 import type { Phone } from '@dustline/mobile/src/platform/phone';
 import { switchableNetwork } from '../phone/switchableNetwork';
@@ -28,6 +29,7 @@ function logWhile(kind: string): () => void {
 }
 
 export const browserPhone: Phone = {
+  clock: systemClock,
   files: browserFiles,
   keyValues: AsyncStorage,
   token: {

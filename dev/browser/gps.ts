@@ -1,9 +1,12 @@
 import type { Fix } from '@dustline/core/geo/fix';
 import type { LatLon } from '@dustline/core/geo/point';
 import { SECOND_MS } from '@dustline/core/time';
-import type { LocationAccess, LocationSource } from '@dustline/mobile/src/platform/location';
-import { receiveTrackedFixes } from '@dustline/mobile/src/services/boot.service';
-import { canLocate, reconcileLocation } from '@dustline/mobile/src/services/location.service';
+import {
+  canLocate,
+  type LocationAccess,
+  type LocationSource,
+} from '@dustline/mobile/src/platform/location';
+import type { App } from '@dustline/mobile/src/services/session/app.service';
 import type { UntimedFix } from '../phone/rideFixes';
 import { useDeviceStore } from './deviceStore';
 
@@ -11,6 +14,7 @@ const APPROXIMATE_ACCURACY_M = 2000;
 const FAST_FORWARD_BATCH = 5;
 
 const watchers = new Set<(fix: Fix) => void>();
+let app: App | undefined;
 let journey: Iterator<UntimedFix> | undefined;
 let fixesPerSecond = 1;
 let fastForwarding = false;
@@ -26,7 +30,7 @@ async function emit(readings: UntimedFix[]): Promise<void> {
   const latest = fixes[fixes.length - 1];
   useDeviceStore.setState({ position: readings.at(-1), gpsTime: latest.t });
   if (!canLocate(access)) return;
-  if (tracking) await receiveTrackedFixes(fixes);
+  if (tracking) await app?.receiveFixes(fixes);
   for (const watcher of watchers) watcher(latest);
 }
 
@@ -37,12 +41,16 @@ function nextReading(): UntimedFix | [] {
   return position ? { ...position, speedKmh: 0, headingDeg: undefined } : [];
 }
 
-setInterval(() => {
-  const readings = fastForwarding
-    ? []
-    : Array.from({ length: fixesPerSecond }).flatMap(nextReading);
-  if (readings.length > 0) void emit(readings);
-}, SECOND_MS);
+/** Stands in for the location task too. */
+export function startGps(receiver: App): void {
+  app = receiver;
+  setInterval(() => {
+    const readings = fastForwarding
+      ? []
+      : Array.from({ length: fixesPerSecond }).flatMap(nextReading);
+    if (readings.length > 0) void emit(readings);
+  }, SECOND_MS);
+}
 
 /** Moves the rider through these readings, or stops them where they are. */
 export function follow(readings?: Iterator<UntimedFix>, timesRealSpeed = 1): void {
@@ -68,7 +76,7 @@ export async function fastForward(readings: UntimedFix[]): Promise<void> {
 
 export function setLocationAccess(access: LocationAccess): void {
   useDeviceStore.setState({ access });
-  void reconcileLocation();
+  void app?.current.getState().session?.position.reconcileGps();
 }
 
 export const simulatedLocation: LocationSource = {

@@ -36,8 +36,8 @@ export async function startStack(packDir: string, parts: StackParts): Promise<St
     pageFiles: bundlePageFiles,
     mailer: createMailer(inbox.smtpUrl, 'Dustline <codes@dustline.example>'),
     logger: createLogger('error'),
-    now: () => Date.now() + clockAheadMs,
     ...parts,
+    now: () => (parts.now ?? Date.now)() + clockAheadMs,
   });
   const url = `http://127.0.0.1:${server.port}`;
   return {

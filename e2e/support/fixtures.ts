@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 import type { Profile } from '@dustline/core/schemas/user';
+import { sessionValues } from '@dustline/dev/phone/seededSession';
 import { andorraPack, practicePack } from '@dustline/dev/region/packs';
 import { startThrowAwayStack, type Stack } from '@dustline/dev/server/stack';
 import type { TestRider } from '@dustline/dev/server/testLogins';
@@ -9,7 +10,7 @@ export type RiderPhone = BrowserPhone & { rider: TestRider };
 
 interface TestFixtures {
   /** A phone of its own, on the sign-in screen. */
-  newPhone: () => Promise<BrowserPhone>;
+  newPhone: (values?: [string, string][]) => Promise<BrowserPhone>;
   /** A phone of its own on the map, signed in as this rider or as a new one of this name. */
   riderPhone: (who: string | TestRider, profile?: Partial<Profile>) => Promise<RiderPhone>;
 }
@@ -26,13 +27,19 @@ export const test = base.extend<TestFixtures, { region: 'practice' | 'andorra'; 
     },
     { scope: 'worker', timeout: 300_000 },
   ],
-  async newPhone({ browser, server }, use) {
+  async newPhone({ browser, server, baseURL }, use) {
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
-    await use(async () => {
-      const context = await browser.newContext();
+    await use(async (values = []) => {
+      const localStorage = [['dev-server-url', server.url], ...values].map(([name, value]) => ({
+        name,
+        value,
+      }));
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: baseURL!, localStorage }] },
+      });
       contexts.push(context);
-      await context.addInitScript((url) => localStorage.setItem('dev-server-url', url), server.url);
+
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
       page.on('console', (message) => {
@@ -47,8 +54,9 @@ export const test = base.extend<TestFixtures, { region: 'practice' | 'andorra'; 
   async riderPhone({ newPhone, server }, use) {
     await use(async (who, profile) => {
       const rider = typeof who === 'string' ? await server.signUp(who, profile) : who;
-      const phone = await newPhone();
-      await phone.signIn(rider.user.email);
+      // A session of its own, so that signing out here leaves the rider's others alone.
+      const { user, token } = await server.signIn(rider.user.email);
+      const phone = await newPhone([...sessionValues(user), ['dev-token', token]]);
       await expect(phone.page.getByRole('tab', { name: 'Map' })).toBeVisible();
       return Object.assign(phone, { rider });
     });

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
-import { testServer } from '../../backend/test/support/server';
+import { phoneServer } from './support/headlessPhone';
 import { phonesOfOneRider, redrawn, type LinkFault } from './support/libraryPhone';
 
-const server = testServer();
+const server = phoneServer();
 
 const fault = fc.constantFrom<LinkFault>('none', 'none', 'request lost', 'answer lost');
 const step = fc.record({
@@ -27,9 +27,9 @@ test('two phones converge under any order of edits and failures, losing and doub
     fc.array(step, { minLength: 8, maxLength: 24 }),
     async (steps) => {
       const seeds = [sampleRoute('first'), sampleRoute('second')];
-      for (const { id } of phones[0].state('Library').routes)
-        await phones[0].library.deleteRoute(id);
-      await phones[0].library.saveRoutes(seeds);
+      for (const { id } of phones[0].state('library').routes)
+        await phones[0].library.deleteItem(id);
+      await phones[0].library.saveItems(seeds);
       await settle();
 
       // Each edit has a name of its own, and is owed until a rider who sees it replaces or deletes it.
@@ -37,18 +37,17 @@ test('two phones converge under any order of edits and failures, losing and doub
       for (const [turn, { on, slot, action, faults }] of steps.entries()) {
         const phone = phones[on];
         const { library } = phone;
-        const seen = await library.loadRoute(seeds[slot].id);
+        const seen = await library.loadItem('route', seeds[slot].id);
         if (action === (seen ? 'edit' : 'undo')) {
-          await library.saveRoute(redrawn(seeds[slot], `edit${turn}`));
+          await library.saveItem(redrawn(seeds[slot], `edit${turn}`));
           owed.add(`edit${turn}`).delete(seen?.name ?? '');
         } else if (action === 'delete' && seen) {
-          await library.deleteRoute(seen.id);
+          await library.deleteItem(seen.id);
           owed.delete(seen.name);
         } else if (action === 'enrich' && seen) {
-          await library.saveEnrichedRoute({ ...seen, ascentM: turn });
+          await library.saveMatched({ ...seen, ascentM: turn });
         } else if (action === 'restart') {
-          await library.libraryFeature.close!();
-          await library.libraryFeature.open!();
+          await phone.launch({ connected: false });
         } else if (action === 'sync') {
           const ahead = [...faults];
           const mend = phone.spoilLink(() => ahead.shift() ?? 'none');
@@ -60,8 +59,8 @@ test('two phones converge under any order of edits and failures, losing and doub
       }
       await settle();
 
-      expect(phones[1].state('Library')).toEqual(phones[0].state('Library'));
-      expect(phones[0].state('Library').unsyncedCount).toBe(0);
+      expect(phones[1].state('library')).toEqual(phones[0].state('library'));
+      expect(phones[0].state('library').unsyncedCount).toBe(0);
       // An edit that met a deletion is recovered even if its own phone has since replaced it.
       const names = phones[0].routeNames().flatMap((listed) => {
         const [name, note] = listed.split(' ');

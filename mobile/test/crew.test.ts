@@ -2,14 +2,14 @@ import { eventsApi } from '@dustline/core/api/events';
 import { toLinePoint, type LatLon } from '@dustline/core/geo/point';
 import { MINUTE_MS } from '@dustline/core/time';
 import { byId, eventOf, memberOf, moveEvent, signUpAll } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
 import { at } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
-import { LivePhone, movableClock, until } from './support/livePhone';
+import { advanceClock, clock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
+import { LivePhone } from './support/livePhone';
 
-const CREW = 'crew.service';
-const server = testServer();
-const pass = movableClock();
+const server = phoneServer();
+
 const loop = [at(0, 0), at(0, 5000), at(5000, 5000), at(5000, 0), at(0, 0)];
 
 test('progress is followed with the board closed, over a restart, and without signal', async () => {
@@ -25,25 +25,26 @@ test('progress is followed with the board closed, over a restart, and without si
     phones.push(await phone.signIn(server, user.email));
   }
   const [sweeper] = phones;
-  const standings = () => {
-    const { entries } = sweeper
-      .app(CREW)
-      .readCrewBoard(sweeper.state('Riders').scopes[event.id], Date.now());
+  const statuses = () => {
+    const { entries } = sweeper.session.crew.readCrewBoard(
+      sweeper.state('scopes').scopes[event.id],
+      clock.now(),
+    );
     return Object.fromEntries(
-      entries.map(({ member, standing, behindM }: any) => [
+      entries.map(({ member, status, behindM }: any) => [
         member.displayName,
-        [standing, Math.round(behindM / 1000)],
+        [status, Math.round(behindM / 1000)],
       ]),
     );
   };
   const reach = async (...places: LatLon[]) => {
-    pass(10 * MINUTE_MS);
+    advanceClock(10 * MINUTE_MS);
     await Promise.all(phones.map((phone, i) => phone.fixAt(places[i])));
     await until(phones, () => {
       for (const rider of riders)
-        expect(Date.now() - sweeper.positionOf(rider, event).ts).toBeLessThan(MINUTE_MS);
+        expect(clock.now() - sweeper.positionOf(rider, event).ts).toBeLessThan(MINUTE_MS);
     });
-    pass(MINUTE_MS / 2);
+    advanceClock(MINUTE_MS / 2);
     await sweeper.tick();
   };
   const storedProgress = () =>
@@ -58,18 +59,18 @@ test('progress is followed with the board closed, over a restart, and without si
   await sweeper.launch({ connected: false });
   await sweeper.fixAt(at(0, 4000));
   await until(phones, () =>
-    expect(standings()).toMatchObject({ Fast: ['finished', -16], Asleep: ['behind', 4] }),
+    expect(statuses()).toMatchObject({ Fast: ['finished', -16], Asleep: ['behind', 4] }),
   );
 
   sweeper.network.setConnected(true);
   const route = routeAlong([at(0, 6000), at(0, -3000)].map(toLinePoint));
   await olga.call(eventsApi.edit, { ...byId(event), body: { route } });
-  await until(phones, () => expect(standings().Fast).toEqual(['waiting', -4]));
+  await until(phones, () => expect(statuses().Fast).toEqual(['waiting', -4]));
 
   const whileLive = storedProgress().length;
   await moveEvent(olga, event, 'ended');
   await until(phones, () => expect(sweeper.notices.join()).toContain('has ended'));
-  pass(MINUTE_MS);
+  advanceClock(MINUTE_MS);
   await until(phones, () => expect(storedProgress().length).toBeLessThan(whileLive / 3));
   for (const phone of phones) phone.kill();
   expect(phones.flatMap(({ reportedErrors }) => reportedErrors)).toEqual([]);

@@ -3,53 +3,51 @@ import { lengthM } from '@dustline/core/geo/line';
 import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
 import { EMPTY_GUIDE } from '@dustline/core/route/guide';
 import { rideFixes } from '@dustline/dev/phone/rideFixes';
+import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { groupOf, signUpAll } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
 import { northward } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
-import { HeadlessPhone } from './support/headlessPhone';
-import { livePhones, movableClock, until } from './support/livePhone';
+import { mostUrgent } from '../src/stores/alertStore';
+import { advanceClock, clock } from './support/clock';
+import { HeadlessPhone, phoneServer, until } from './support/headlessPhone';
+import { redrawn } from './support/libraryPhone';
+import { livePhones } from './support/livePhone';
 
-const server = testServer();
+const server = phoneServer();
 const valley = practiceLine('toTunnel', 'tunnel', 'fromTunnel');
 const climb = practiceLine('climb');
 
-class GuidedPhone extends HeadlessPhone {
-  private t = Date.now();
+function aSecondLater(reading) {
+  advanceClock(1000);
+  return { ...reading, t: clock.now() };
+}
 
+class GuidedPhone extends HeadlessPhone {
   get guidance() {
-    return {
-      ...this.app('guidance.service'),
-      ...this.app('detours.service'),
-      ...this.app('steering.service'),
-    };
+    return this.session.guidance;
   }
-  get state() {
-    return this.app('guidanceStore').useGuidanceStore.getState();
+  get guided() {
+    return this.state('guidance');
   }
   get alerts() {
-    return this.app('alertStore').useAlertStore.getState();
+    return this.state('alerts');
   }
   get spoken() {
     return this.signals.filter(([name]) => name === 'speak').map(([, phrase]) => phrase);
   }
 
   async ride(line, { batch = 1, ...options } = {} as any) {
-    const fixes = [...rideFixes(line, { speedKmh: 60, ...options })].map((fix) => ({
-      ...fix,
-      t: (this.t += 1000),
-    }));
-    while (fixes.length > 0) await this.receive(fixes.splice(0, batch));
+    const fixes = [...rideFixes(line, { speedKmh: 60, ...options })];
+    while (fixes.length > 0) await this.receive(fixes.splice(0, batch).map(aSecondLater));
   }
   async standAt(place) {
-    for (let i = 0; i < 3; i++)
-      await this.receive([{ ...place, accuracyM: 5, t: (this.t += 1000) }]);
+    for (let i = 0; i < 3; i++) await this.receive([aSecondLater({ ...place, accuracyM: 5 })]);
   }
   /** Waits for a part of the state that comes from the server. */
   async learn(name) {
-    while (!this.state[name]) await new Promise((resolve) => setTimeout(resolve, 5));
-    return this.state[name];
+    while (!this.guided[name]) await new Promise((resolve) => setTimeout(resolve, 5));
+    return this.guided[name];
   }
 }
 
@@ -86,15 +84,15 @@ it('talks a rider along a routed leg with no screen, and lets go of the GPS on a
   expect(transcript).not.toMatch(/^\d/m);
   expect(phone.spoken.at(-1)).toBe('You have arrived');
   expect(phone.tracking).toBe(false);
-  expect((await phone.launch()).state.journey).toBeUndefined();
+  expect((await phone.launch()).guided.journey).toBeUndefined();
 });
 
 it('counts a warning down, and takes up a new threshold mid-ride', async () => {
   await phone.guidance.startNavigation(routeAlong(climb));
-  await phone.app('profile.service').updateProfile({ gradeThresholdPct: 20 });
+  await phone.session.profile.updateProfile({ gradeThresholdPct: 20 });
   await phone.ride(climb, { toM: 450 });
   expect(phone.alerts.grade).toBeUndefined();
-  await phone.app('profile.service').updateProfile({ gradeThresholdPct: 12 });
+  await phone.session.profile.updateProfile({ gradeThresholdPct: 12 });
   await phone.ride(climb, { fromM: 450, toM: 580 });
   expect(phone.alerts.grade.title).toMatch(/^Steep climb in (9|1[0-2])0 m/);
   await phone.ride(climb, { fromM: 580, toM: 1000 });
@@ -112,7 +110,7 @@ it('shows each hill first, though a turn, a gate and another hill are counting d
   await phone.guidance.startNavigation(routeAlong(line, { guide }));
   const shownAfter = async (fromM, toM) => {
     await phone.ride(line, { fromM, toM });
-    return phone.app('alertStore').mostUrgent(phone.alerts).title;
+    return mostUrgent(phone.alerts).title;
   };
   expect(await shownAfter(0, 740)).toMatch(/^Steep climb/);
   expect(await shownAfter(740, 860)).toMatch(/^Steep descent/);
@@ -122,12 +120,12 @@ it('shows each hill first, though a turn, a gate and another hill are counting d
 it('knows that GPS is lost after ten seconds without a usable fix', async () => {
   await phone.guidance.startNavigation(routeAlong(valley));
   await phone.ride(valley, { toM: 100 });
-  await phone.tick(Date.now() + 5000);
-  expect(phone.state.signalLost).toBe(false);
-  await phone.tick(Date.now() + 11_000);
-  expect(phone.state.signalLost).toBe(true);
+  await phone.tick(5000);
+  expect(phone.guided.signalLost).toBe(false);
+  await phone.tick(11_000);
+  expect(phone.guided.signalLost).toBe(true);
   await phone.ride(valley, { fromM: 300, toM: 320 });
-  expect(phone.state.signalLost).toBe(false);
+  expect(phone.guided.signalLost).toBe(false);
   expect(phone.spoken).toEqual(['No GPS signal', 'GPS signal is back']);
 });
 
@@ -144,30 +142,91 @@ it('is on the way back of an out-and-back after a restart with no signal', async
   await phone.ride(line, { toM: lunchM, batch: 20 });
   await phone.launch({ connected: false });
   await phone.ride(line, { fromM: lunchM, toM: lunchM });
-  expect(phone.state.outlook.remainingM).toBeCloseTo(lengthM(line) * 0.3, -1);
+  expect(phone.guided.outlook.remainingM).toBeCloseTo(lengthM(line) * 0.3, -1);
 
   await phone.guidance.endNavigation();
   expect(phone.tracking).toBe(false);
-  expect((await phone.launch()).state.journey).toBeUndefined();
+  expect((await phone.launch()).guided.journey).toBeUndefined();
 });
 
 it('keeps its place when the route gains its cues, and starts over when it is reversed', async () => {
   const route = routeAlong(valley);
-  const { setActiveRoute } = phone.app('map.service');
+  const { putCopy } = phone.session.routes;
   await phone.guidance.startNavigation(route);
   await phone.ride(valley, { toM: 500 });
-  await setActiveRoute({
+  await putCopy({
     ...route,
     guide: { cues: [{ atM: 2000, turn: 'left' }], surfaces: [], cautions: [] },
   });
-  expect(phone.state.outlook.instruction).toMatchObject({
+  expect(phone.guided.outlook.instruction).toMatchObject({
     turn: 'left',
     inM: expect.closeTo(1500, -1),
   });
 
-  await setActiveRoute({ ...route, geometry: [...valley].reverse() });
+  await putCopy({ ...route, geometry: [...valley].reverse() });
   await phone.ride(valley, { fromM: 500, toM: 500 });
-  expect(phone.state.outlook.remainingM).toBeCloseTo(500, -1);
+  expect(phone.guided.outlook.remainingM).toBeCloseTo(500, -1);
+});
+
+describe('the route in hand', () => {
+  const copies = () =>
+    [...phone.disk.values()].filter(({ bytes }) => Buffer.from(bytes).includes('"waypoints"'));
+
+  it('is stored once, takes an edit with the map showing another, and outlives its deletion', async () => {
+    const route = sampleRoute('Ridge', 50);
+    const { library, activeRoute } = phone.session;
+    await library.saveItem(route);
+    await phone.guidance.startNavigation(route);
+    expect(copies()).toHaveLength(1);
+
+    await activeRoute.setActiveRoute(routeAlong(climb));
+    await library.saveItem(redrawn(route, 'Crest'));
+    const { name, distanceM } = phone.guidance.followedRoute()!;
+    expect([name, phone.guided.journey.route.course.finder.lengthM]).toEqual([
+      'Crest',
+      expect.closeTo(distanceM, -1),
+    ]);
+
+    await library.deleteItem(route.id);
+    await phone.tick();
+    await phone.launch({ connected: false });
+    expect(phone.guidance.followedRoute()?.name).toBe('Crest');
+  });
+
+  it('may be unsaved, survives a restart, and goes when nothing holds it', async () => {
+    const route = routeAlong(valley);
+    await phone.guidance.startNavigation(route);
+    await phone.launch({ connected: false });
+    expect([phone.guidance.followedRoute(), phone.state('library').routes]).toEqual([route, []]);
+
+    await phone.guidance.endNavigation();
+    expect(copies()).toHaveLength(1);
+    await phone.session.activeRoute.setActiveRoute(undefined);
+    expect(copies()).toEqual([]);
+  });
+
+  it('is followed by the cues that this release knows', async () => {
+    const guide = {
+      cues: [
+        { atM: 200, turn: 'hairpin' },
+        { atM: 600, turn: 'left' },
+      ],
+      cautions: [{ atM: 250, kind: 'avalanche' }],
+      surfaces: [{ fromM: 150, toM: 900, surface: 'lava', durationS: 60 }],
+    };
+    await phone.guidance.startNavigation(routeAlong(valley, { guide }));
+    await phone.ride(valley, { toM: 560 });
+    expect(phone.spoken.join()).toMatch(/Turn left/);
+    expect(phone.spoken.join()).not.toMatch(/undefined|hairpin|avalanche|lava/i);
+  });
+});
+
+it('finds the nearest fuel with the phone’s clock 40 s ahead of the GPS', async () => {
+  await phone.guidance.startNavigation(routeAlong(valley));
+  for (const reading of rideFixes(valley, { speedKmh: 60, toM: 50 }))
+    await phone.receive([{ ...aSecondLater(reading), t: clock.now() - 40_000 }]);
+  await phone.guidance.detourToFuel();
+  expect(phone.guided.journey.detour.to.purpose).toBe('fuel');
 });
 
 describe('a detour', () => {
@@ -177,18 +236,18 @@ describe('a detour', () => {
   beforeEach(() => phone.guidance.startNavigation(route));
 
   function expectHandedBack() {
-    expect(phone.state.journey).toMatchObject({ detour: undefined, arrived: false });
-    expect(phone.state.outlook.instruction.kind).toBe('follow');
-    expect(phone.app('mapStore').useMapStore.getState().activeRoute).toEqual(route);
+    expect(phone.guided.journey).toMatchObject({ detour: undefined, arrived: false });
+    expect(phone.guided.outlook.instruction.kind).toBe('follow');
+    expect(phone.session.activeRoute.getActiveRoute()).toEqual(route);
   }
 
   it('leads a rider from far away to the start', async () => {
     await phone.standAt(spots.vallpols);
-    expect(phone.state.outlook.instruction.kind).toBe('approaching');
+    expect(phone.guided.outlook.instruction.kind).toBe('approaching');
     await phone.guidance.detourToStart();
     await rideDetour();
     expectHandedBack();
-    expect(phone.state.outlook.remainingM).toBeCloseTo(route.distanceM, -2);
+    expect(phone.guided.outlook.remainingM).toBeCloseTo(route.distanceM, -2);
   });
 
   it('leads back to the route', async () => {
@@ -207,7 +266,7 @@ describe('a detour', () => {
   it('leads to the nearest fuel, through a restart, and then back by itself', async () => {
     await phone.ride(valley, { toM: 300 });
     await phone.guidance.detourToFuel();
-    expect(distanceM(phone.state.journey.detour.to, spots.fuelVallpols)).toBeLessThan(40);
+    expect(distanceM(phone.guided.journey.detour.to, spots.fuelVallpols)).toBeLessThan(40);
     await phone.launch();
     await rideDetour();
     await phone.standAt(spots.fuelVallpols);
@@ -219,42 +278,41 @@ describe('a detour', () => {
 
   it('leads to fuel after the finish, with the GPS running again', async () => {
     await phone.ride(valley, { batch: 50 });
-    expect([phone.state.journey.arrived, phone.tracking]).toEqual([true, false]);
+    expect([phone.guided.journey.arrived, phone.tracking]).toEqual([true, false]);
     await phone.guidance.detourToFuel();
     expect(phone.tracking).toBe(true);
     await rideDetour();
-    await phone.standAt(phone.state.journey.detour.to);
-    expect([phone.state.journey.arrived, phone.tracking]).toEqual([true, false]);
+    await phone.standAt(phone.guided.journey.detour.to);
+    expect([phone.guided.journey.arrived, phone.tracking]).toEqual([true, false]);
   });
 
   it('goes on to the start after a stop for fuel and a restart', async () => {
     await phone.standAt(spots.viewpoint);
     await phone.guidance.detourToStart();
     const { distanceM: toStartM } = await phone.learn('leg');
-    expect(phone.state.outlook.remainingM).toBeCloseTo(toStartM + route.distanceM, -2);
+    expect(phone.guided.outlook.remainingM).toBeCloseTo(toStartM + route.distanceM, -2);
     await phone.guidance.detourToFuel();
     await phone.launch();
     await rideDetour();
     await phone.standAt(spots.fuelVallpols);
-    expect(phone.state.journey.detour.to.purpose).toBe('start');
+    expect(phone.guided.journey.detour.to.purpose).toBe('start');
     await rideDetour();
     expectHandedBack();
     expect(phone.spoken.join()).not.toMatch(/wrong way/i);
   });
 
   it('to the start is taken up from storage format 1', async () => {
-    const { storedValue, riderPath } = phone.app('storage.service');
-    const stored = storedValue(riderPath('navigation'));
-    const { waiting: _waiting, ...progress } = await stored.load();
+    const key = phone.session.storage.pathOf('navigation');
+    const { waiting: _waiting, ...progress } = JSON.parse(phone.values.get(key)!).value;
     const to = { ...toLatLon(valley[0]), name: 'the start', purpose: 'start' };
-    await stored.save({ ...progress, detour: { to } });
+    phone.values.set(key, JSON.stringify({ format: 1, value: { ...progress, detour: { to } } }));
     await phone.launch();
-    expect(phone.state.journey.detour.to).toEqual({ ...to, atM: 0 });
+    expect(phone.guided.journey.detour.to).toEqual({ ...to, atM: 0 });
   });
 
-  it('takes its news down when the rider goes the wrong way', async () => {
+  it('takes its notice down when the rider goes the wrong way', async () => {
     await phone.ride(valley, { toM: 900, batch: 50 });
-    phone.app('announcer.service').announceProgress('You have reached tarmac');
+    phone.session.alerts.raise({ kind: 'progress', title: 'You have reached tarmac' });
     const fromM = route.distanceM - 900;
     await phone.ride([...valley].reverse(), { fromM, toM: fromM + 200 });
     expect([phone.alerts['off-route'].title, phone.alerts.progress]).toEqual([
@@ -266,7 +324,7 @@ describe('a detour', () => {
   it('leads out to tarmac', async () => {
     await phone.standAt(spots.ford);
     await phone.guidance.detourToTarmac();
-    expect(distanceM(phone.state.journey.detour.to, spots.gravelTurn)).toBeLessThan(30);
+    expect(distanceM(phone.guided.journey.detour.to, spots.gravelTurn)).toBeLessThan(30);
     await phone.standAt(spots.vallpols);
     await phone.guidance.detourToTarmac();
     expect(phone.alerts.progress.title).toBe('You are already on tarmac');
@@ -276,7 +334,7 @@ describe('a detour', () => {
     phone.network.setConnected(false);
     await phone.standAt(spots.wilderness);
     await phone.guidance.detourToTarmac();
-    expect(phone.state.outlook.instruction).toMatchObject({ kind: 'direct', to: spots.climbTurn });
+    expect(phone.guided.outlook.instruction).toMatchObject({ kind: 'direct', to: spots.climbTurn });
   });
 
   it('is routed afresh when the rider leaves it', async () => {
@@ -284,10 +342,10 @@ describe('a detour', () => {
     await phone.guidance.navigateTo({ ...spots.santGenis, name: 'Ben' });
     await phone.learn('leg');
     await phone.standAt(spots.viewpoint);
-    const { leg } = phone.state;
-    await phone.tick(Date.now() + 16_000);
-    while (phone.state.leg === leg) await new Promise((resolve) => setTimeout(resolve, 5));
-    expect(distanceM(toLatLon(phone.state.leg.geometry[0]), spots.viewpoint)).toBeLessThan(30);
+    const { leg } = phone.guided;
+    await phone.tick(16_000);
+    while (phone.guided.leg === leg) await new Promise((resolve) => setTimeout(resolve, 5));
+    expect(distanceM(toLatLon(phone.guided.leg.geometry[0]), spots.viewpoint)).toBeLessThan(30);
   });
 });
 
@@ -297,28 +355,27 @@ it('gives a bearing with no signal, a way when it returns, and a bearing beyond 
   await phone.standAt(spots.climbTurn);
   await phone.guidance.navigateTo({ ...casualty, name: 'Ben' });
   expect(await phone.learn('wayProblem')).toBeTruthy();
-  expect(phone.state.outlook.instruction).toMatchObject({
+  expect(phone.guided.outlook.instruction).toMatchObject({
     kind: 'direct',
     inM: distanceM(spots.climbTurn, casualty),
   });
 
   phone.network.setConnected(true);
-  await phone.tick(Date.now() + 16_000);
+  await phone.tick(16_000);
   const { geometry } = await phone.learn('leg');
   await phone.ride(geometry);
-  expect(phone.state.outlook.instruction.kind).toBe('direct');
+  expect(phone.guided.outlook.instruction.kind).toBe('direct');
   await phone.ride([geometry.at(-1), toLinePoint(casualty)], { speedKmh: 20 });
-  expect(phone.state.outlook.instruction.kind).toBe('arrived');
+  expect(phone.guided.outlook.instruction.kind).toBe('arrived');
 });
 
 describe('guidance to a person', () => {
-  const advanceClock = movableClock();
   const phonesOf = livePhones(server);
   async function pair() {
     const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
     const group = await groupOf(anna, biel);
     const [sought, seeker] = await phonesOf(anna, biel);
-    const journey = () => seeker.state('Guidance').journey;
+    const journey = () => seeker.state('guidance').journey;
     return { sought, seeker, both: [sought, seeker], group, journey };
   }
 
@@ -327,15 +384,13 @@ describe('guidance to a person', () => {
     sought.sharing.startSharing(group.id);
     await sought.fixAt(spots.vallpols);
     await until(both, () => expect(seeker.positionOf(sought.rider, group)).toBeDefined());
-    await seeker
-      .app('guidance.service')
-      .navigateTo(
-        { ...spots.vallpols, name: 'Anna' },
-        { purpose: 'rider', id: sought.rider.user.id },
-      );
+    await seeker.session.guidance.navigateTo(
+      { ...spots.vallpols, name: 'Anna' },
+      { purpose: 'rider', id: sought.rider.user.id },
+    );
 
     advanceClock(5 * 60_000);
-    await seeker.tick(Date.now());
+    await seeker.tick();
     expect(journey().detour.to.lastKnown).toBe(true);
     await sought.fixAt(spots.santGenis);
     await until(both, () =>
@@ -353,9 +408,9 @@ describe('guidance to a person', () => {
     await sought.fixAt(spots.viewpoint);
     await sought.sos.raiseSos();
     await until(both, () => expect(seeker.cases()).toHaveLength(1));
-    await seeker.app('guidance.service').startNavigation(routeAlong(valley));
+    await seeker.session.guidance.startNavigation(routeAlong(valley));
     await seeker.fixAt(toLatLon(valley[0]));
-    await seeker.app('rescue.service').rideToSos(seeker.cases()[0]);
+    await seeker.session.rescue.rideToSos(seeker.cases()[0]);
     expect(journey().detour.to.name).toBe('Anna');
 
     await sought.sos.resolveSos(sought.cases()[0].id);

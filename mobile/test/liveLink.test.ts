@@ -16,13 +16,13 @@ import {
   memberOf,
   signUpAll,
 } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
 import { convoyFixes } from '../../core/test/support/convoy';
 import { at, ORIGIN } from '../../core/test/support/lines';
-import { livePhones, movableClock, until, type LivePhone } from './support/livePhone';
+import { advanceClock, clock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
+import { livePhones, type LivePhone } from './support/livePhone';
 
-const server = testServer();
-const advanceClock = movableClock();
+const server = phoneServer();
 const phonesOf = livePhones(server);
 const NORTHWARD = { speedKmh: 50, headingDeg: 0 };
 
@@ -35,7 +35,7 @@ async function pair() {
 }
 
 const relinked = (phone: LivePhone) =>
-  until([phone], () => expect(phone.state('Live').linked).toBe(true));
+  until([phone], () => expect(phone.state('net').linked).toBe(true));
 
 test('fixes alone drive a position every 5 s while moving', async () => {
   const { phone, mate, seen } = await pair();
@@ -54,7 +54,7 @@ test.each([3, -3])('phones whose clocks are %i hours out see each other live', a
   try {
     const { phone, both, seen } = await pair();
     await phone.fixAt(ORIGIN, { t: server.context.now() });
-    await until(both, () => expect(Math.abs(Date.now() - seen().ts)).toBeLessThan(MINUTE_MS));
+    await until(both, () => expect(Math.abs(clock.now() - seen().ts)).toBeLessThan(MINUTE_MS));
   } finally {
     server.advanceClock(-hours * HOUR_MS);
   }
@@ -62,13 +62,13 @@ test.each([3, -3])('phones whose clocks are %i hours out see each other live', a
 
 test('a fix that the system held back arrives as old as it is, and outlives a restart', async () => {
   const { phone, mate, both, seen } = await pair();
-  await phone.fixAt(ORIGIN, { t: Date.now() - 3 * MINUTE_MS });
-  await until(both, () => expect(presenceOf(seen().ts, Date.now())).toBe('silent'));
+  await phone.fixAt(ORIGIN, { t: clock.now() - 3 * MINUTE_MS });
+  await until(both, () => expect(presenceOf(seen().ts, clock.now())).toBe('silent'));
   advanceClock(10 * MINUTE_MS);
   await mate.tick();
   await mate.launch({ connected: false });
   expect(seen()).toMatchObject(ORIGIN);
-  expect(presenceOf(seen().ts, Date.now())).toBe('hidden');
+  expect(presenceOf(seen().ts, clock.now())).toBe('hidden');
 });
 
 test('setting the clock back does not make an old position live, on either phone', async () => {
@@ -79,7 +79,7 @@ test('setting the clock back does not make an old position live, on either phone
   for (const stepMs of [5 * MINUTE_MS, -5 * MINUTE_MS]) {
     advanceClock(stepMs);
     await Promise.all([phone.tick(), mate.tick()]);
-    expect(presenceOf(seen().ts, Date.now())).toBe('silent');
+    expect(presenceOf(seen().ts, clock.now())).toBe('silent');
   }
   phone.network.setConnected(true);
   await until([phone], () => expect(phone.reports().at(-1).fixAgoS).toBeGreaterThan(290));
@@ -108,14 +108,14 @@ test('a socket that goes quiet is replaced, and tries never stop or get 10 s apa
   phone.goOffline();
   await phone.tick();
   phone.network.setConnected(true);
-  await until([], () => expect(phone.state('Live').linked).toBe(true));
+  await until([], () => expect(phone.state('net').linked).toBe(true));
 });
 
 test('a session that the server ends asks to sign in again, and then links again', async () => {
   const [phone] = await phonesOf(await server.signUp('Anna'));
   await apiClient(server.url, phone.token!)(authApi.signOut);
-  await until([phone], () => expect(phone.state('Session').expired).toBe(true));
-  expect(phone.state('Live').linked).toBe(false);
+  await until([phone], () => expect(phone.state('net').expired).toBe(true));
+  expect(phone.state('net').linked).toBe(false);
   await phone.signIn(server, phone.rider.user.email);
   await relinked(phone);
 });
@@ -134,7 +134,7 @@ test.each([true, false])(
     link.report([group], { ...at(0, 400), headingDeg: 180 });
     await until([phone], () => {
       expect(phone.positionOf(biel, group)).toBeDefined();
-      expect(phone.state('Alert').oncoming?.detail).toBe(warnOncoming ? 'Biel, 400 m' : undefined);
+      expect(phone.state('alerts').oncoming?.detail).toBe(warnOncoming ? 'Biel, 400 m' : undefined);
     });
     expect(phone.signalled('speak')).toEqual(warnOncoming ? ['Caution, oncoming rider'] : []);
   },
@@ -173,13 +173,13 @@ describe('a mate on hairpins, with no route and no trail', () => {
     advanceClock(1000);
     const headingDeg = (mine.headingDeg + 180) % 360;
     await show({ ...mine, ...travel(mine, mine.headingDeg, 50), headingDeg });
-    await until([phone], () => expect(phone.state('Alert').oncoming.detail).toBe('Biel, 50 m'));
+    await until([phone], () => expect(phone.state('alerts').oncoming.detail).toBe('Biel, 50 m'));
   });
 
   test('is judged by the compass if the roads cannot be fetched', async () => {
     const { phone } = await firstSight(ride(-1).find(byCompass)!, () => new Promise(() => {}));
     advanceClock(2000);
-    await until([phone], () => expect(phone.state('Alert').oncoming.title).toBe('Oncoming rider'));
+    await until([phone], () => expect(phone.state('alerts').oncoming.title).toBe('Oncoming rider'));
   });
 });
 
@@ -196,9 +196,9 @@ test('a community rider coming the other way is announced without a name', async
     await link.settle();
   }
   await until([phone], () =>
-    expect(phone.state('Alert').oncoming).toMatchObject({ detail: 'Keep to your side' }),
+    expect(phone.state('alerts').oncoming).toMatchObject({ detail: 'Keep to your side' }),
   );
-  expect(phone.state('Live').positions).toEqual({});
+  expect(phone.state('live').positions).toEqual({});
 });
 
 test('only the crew are told of a join while live, also if they had no signal', async () => {

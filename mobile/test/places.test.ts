@@ -4,10 +4,10 @@ import { unknownM } from '@dustline/core/route/corridor';
 import { fuelGaps } from '@dustline/core/route/fuelRange';
 import { DAY_MS } from '@dustline/core/time';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
-import { testServer } from '../../backend/test/support/server';
-import { HeadlessPhone } from './support/headlessPhone';
+import { advanceClock } from './support/clock';
+import { HeadlessPhone, phoneServer } from './support/headlessPhone';
 
-const server = testServer();
+const server = phoneServer();
 const valley = practiceLine(
   'vallpols',
   'toClimb',
@@ -20,13 +20,13 @@ const VALLEY_FUEL = ['Benzinera del Pont', 'Benzinera Vallpols', 'Estació Sant 
 const names = ({ pois }) => pois.map(({ name }) => name);
 
 let phone: HeadlessPhone;
-const places = () => phone.app('place.service');
+const places = () => phone.session.places;
 
 beforeEach(async () => {
   const { user } = await server.signUp('Ana');
   phone = await new HeadlessPhone(server.url).launch();
   await phone.signIn(server, user.email);
-  await phone.tick(Date.now() + DAY_MS);
+  await phone.session.map.refreshRegion();
 });
 afterEach(() => {
   phone.kill();
@@ -62,15 +62,14 @@ it('does not answer a wide search from a narrower one', async () => {
 it('answers from the cache for 7 days, through a restart, when the call fails', async () => {
   await places().poisAlong(valley, 'fuel');
   await phone.launch({ connected: false });
-  const start = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(start + 6.9 * DAY_MS);
+  advanceClock(6.9 * DAY_MS);
 
   expect(names(await places().poisAlong(valley, 'fuel'))).toEqual(VALLEY_FUEL);
   const nearby = await places().poisNear(spots.santGenis, 'fuel');
   expect(nearby).toMatchObject({ pois: [{ name: 'Estació Sant Genís' }], fromCache: true });
   await expect(places().poisAlong(valley, 'food')).rejects.toThrow('Cannot reach the server');
 
-  clock.mockReturnValue(start + 7.1 * DAY_MS);
+  advanceClock(0.2 * DAY_MS);
   await expect(places().poisAlong(valley, 'fuel')).rejects.toThrow('Cannot reach the server');
 });
 

@@ -3,14 +3,13 @@ import { toLinePoint } from '@dustline/core/geo/point';
 import { moveStop, setLegProfile } from '@dustline/core/planner/edits';
 import { EMPTY_GUIDE } from '@dustline/core/route/guide';
 import type { Route } from '@dustline/core/schemas/route';
-import { testServer } from '../../backend/test/support/server';
 import { at } from '../../core/test/support/lines';
 import { routeLines } from '../src/components/map/sceneLines';
 import { planSummary, planWarning } from '../src/screens/Planner/planSummary';
-import type * as Planner from '../src/services/planner/planner.service';
+import { phoneServer } from './support/headlessPhone';
 import { phonesOfOneRider } from './support/libraryPhone';
 
-const server = testServer();
+const server = phoneServer();
 
 const [START, BEND, END] = [at(0, 0), at(300, 400), at(0, 800)];
 const FIXED_LINE = [START, BEND, END].map(toLinePoint);
@@ -22,15 +21,14 @@ async function plannerWithFakeRouter() {
     .spyOn(server.context.region.roads, 'ask')
     .mockReset()
     .mockResolvedValue(FIXED_LEG);
-  const planner = phone.app<typeof Planner>('planner.service');
+  const { planner } = phone.session;
   planner.appendStop(START);
   planner.appendStop(END);
-  await phone.app('legShapes.service').settleLegs();
-  const draft = () => phone.app('plannerStore').usePlannerStore.getState();
+  await planner.settleLegs();
+  const draft = () => phone.state('planner');
   const routeNames = () =>
     phone
-      .app('libraryStore')
-      .useLibraryStore.getState()
+      .state('library')
       .routes.map(({ name }: Route) => name)
       .sort();
   return { phone, planner, router, draft, routeNames };
@@ -77,7 +75,7 @@ test('Save as new keeps the route that was edited, and one of no length is not s
 
 test('a place goes in on the way, and can be made the finish until the next edit', async () => {
   const { phone, planner, draft } = await plannerWithFakeRouter();
-  const notice = () => phone.app('noticeStore').useNoticeStore.getState().latest;
+  const notice = () => phone.app.notices.store.getState().latest;
   const names = () => draft().plan.stops.map(({ name }: { name?: string }) => name);
   planner.visitPlace({ ...BEND, name: 'Pass' });
   expect(names()).toEqual([undefined, 'Pass', undefined]);
@@ -113,9 +111,9 @@ test('a leg that stops short is linked by dashes, and the panel names its own pr
 
 test('every Undo ends at sign-out', async () => {
   const [phone] = await phonesOfOneRider(server, 1);
-  const { offerUndo, useUndoStore } = phone.app('undoStore');
+  const { offerUndo, store } = phone.app.notices;
   for (const text of ['First', 'Second']) offerUndo(text, () => {});
-  expect(useUndoStore.getState().offers).toHaveLength(2);
-  await phone.app('session.service').signOut();
-  expect(useUndoStore.getState().offers).toEqual([]);
+  expect(store.getState().offers).toHaveLength(2);
+  await phone.app.signOut();
+  expect(store.getState().offers).toEqual([]);
 });

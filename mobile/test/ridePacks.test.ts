@@ -6,13 +6,14 @@ import { packReaches, centrelineOf } from '@dustline/core/offline/centreline';
 import { ridingProfileSchema } from '@dustline/core/schemas/route';
 import { DAY_MS } from '@dustline/core/time';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
-import { eventOf, eventually } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
+import { eventOf } from '../../backend/test/support/live';
 import { routeAlong } from '../../core/test/support/routes';
+import { advanceClock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
 import { edited } from './support/libraryPhone';
 import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
 
-const server = testServer();
+const server = phoneServer();
 const climb = routeAlong(practiceLine('climb'));
 const valley = routeAlong(practiceLine('vallpols', 'toClimb', 'toTunnel'));
 
@@ -25,14 +26,11 @@ afterEach(() => {
 });
 
 const expectPacks = (...packs: object[]) =>
-  eventually(async () => {
-    await phone.tick();
-    expect(phone.packs()).toMatchObject(packs);
-  });
+  until([phone], () => expect(phone.packs()).toMatchObject(packs));
 
 describe('a download', () => {
   it('comes to about the size that was shown first', async () => {
-    const { estimatePack } = phone.app('packEstimate.service');
+    const { estimatePack } = phone.session.packs;
     const { bytes } = await estimatePack(climb.geometry);
     await phone.download(climb);
     expect(Math.abs(phone.packs()[0].bytes / (bytes.street + bytes.roads) - 1)).toBeLessThan(0.3);
@@ -61,7 +59,7 @@ describe('a download', () => {
       if (tile) tile.bytes = tile.bytes.slice(0, 100);
     });
     const failures: string[] = [];
-    phone.app('packStore').usePackStore.subscribe(() => failures.push(phone.progress()?.failure));
+    phone.session.packs.store.subscribe(() => failures.push(phone.progress()?.failure));
     await phone.download(climb);
     await expectPacks({ complete: true });
     expect(failures).toContain('Part of the pack did not arrive whole.');
@@ -81,7 +79,7 @@ describe('a download', () => {
   it('leaves nothing behind when it is cancelled', async () => {
     let cancelled;
     phone.watchTiles((count) => {
-      if (count === 30) cancelled = phone.service('offline').removePack(phone.packs()[0]);
+      if (count === 30) cancelled = phone.session.packs.removePack(phone.packs()[0]);
     });
     await phone.download(climb);
     await cancelled;
@@ -107,14 +105,14 @@ describe('a download', () => {
 describe('a pack', () => {
   it('is out of date only when its line moves, and serves until the next is whole', async () => {
     const flat = routeAlong(climb.geometry.map(([lat, lon]) => [lat, lon]));
-    await phone.library.saveRoute(flat);
+    await phone.library.saveItem(flat);
     await phone.download(flat);
     const renamed = edited({ ...climb, id: flat.id }, { name: 'Viewpoint' });
-    await phone.library.saveRoute(renamed);
+    await phone.library.saveItem(renamed);
     await expectPacks({ route: { name: 'Viewpoint' }, routeChanged: false });
 
     const moved = edited(valley, { id: flat.id });
-    await phone.library.saveRoute(moved);
+    await phone.library.saveItem(moved);
     await expectPacks({ routeChanged: true });
     phone.goOffline();
     await phone.download(moved);
@@ -126,13 +124,13 @@ describe('a pack', () => {
   it('follows an event whose route is replaced', async () => {
     const organizer = await server.signUp('Olga');
     const event = await eventOf({ state: 'scheduled', route: climb }, organizer, phone.rider);
-    await phone.service('riders').refreshScopes();
+    await phone.session.scopes.refreshScopes();
     await phone.download({ ...climb, id: event.routeId! });
     await expectPacks({ eventId: event.id, complete: true, routeChanged: false });
 
     const change = { params: { id: event.id }, body: { route: valley } };
     const { routeId } = await organizer.call(eventsApi.edit, change);
-    await phone.service('riders').refreshScopes();
+    await phone.session.scopes.refreshScopes();
     await expectPacks({ route: { id: routeId }, routeChanged: true });
   });
 
@@ -167,7 +165,7 @@ describe('with no signal', () => {
       .tuple(fc.nat(ways.length - 1), fc.nat(359), fc.nat(80))
       .map(([index, heading, awayM]) => travel(toLatLon(ways[index]), heading, awayM));
     const profile = fc.constantFrom(...ridingProfileSchema.options);
-    const { findLeg, findTarmac } = phone.service('routing');
+    const { findLeg, findTarmac } = phone.session.routing;
     await fc.assert(
       fc.asyncProperty(fc.record({ from: place, to: place, profile }), async (body) => {
         const leg = await phone.rider.call(routingApi.leg, { body }).catch(() => undefined);
@@ -183,16 +181,18 @@ describe('with no signal', () => {
   it('nothing waits on a link that swallows requests', async () => {
     phone.spoilLink(() => new Promise(() => {}));
     const legTo = (to: object) =>
-      phone.service('routing').findLeg({ from: spots.vallpols, to, profile: 'road' });
-    expect((await legTo(spots.viewpoint)).distanceM).toBeGreaterThan(2000);
+      phone.session.routing.findLeg({ from: spots.vallpols, to, profile: 'road' });
+    const first = legTo(spots.viewpoint);
+    advanceClock(300);
+    expect((await first).distanceM).toBeGreaterThan(2000);
     await expect(legTo(spots.aiguaclara)).rejects.toThrow('Cannot reach the server');
-    await expect(phone.service('place').searchPlaces('Vall')).rejects.toThrow('Cannot reach');
+    await expect(phone.session.places.searchPlaces('Vall')).rejects.toThrow('Cannot reach');
   });
 
   it('the detours to fuel, and the nearest station, are the same as the server’s', async () => {
     const ask = async () => ({
-      ...(await phone.service('place').poisAlong(valley.geometry, 'fuel')),
-      ...(await phone.service('nearestFuel').findNearestFuel(spots.viewpoint, 'offroad')),
+      ...(await phone.session.places.poisAlong(valley.geometry, 'fuel')),
+      ...(await phone.session.guidance.findNearestFuel(spots.viewpoint, 'offroad')),
     });
     const offline = await ask();
     expect(offline).toMatchObject({
@@ -205,8 +205,8 @@ describe('with no signal', () => {
   });
 
   it('fuel and food outlast the seven days of the cache', async () => {
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY_MS);
-    const { poisAlong, poisNear } = phone.service('place');
+    advanceClock(30 * DAY_MS);
+    const { poisAlong, poisNear } = phone.session.places;
     expect(await poisAlong(valley.geometry, 'fuel')).toMatchObject({
       pois: [{ name: 'Benzinera del Pont' }, { name: 'Benzinera Vallpols' }],
       unknown: [],

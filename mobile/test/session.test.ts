@@ -3,14 +3,15 @@ import { authApi } from '@dustline/core/api/auth';
 import { libraryApi } from '@dustline/core/api/library';
 import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
 import { apiClient } from '@dustline/dev/server/apiClient';
-import { testServer } from '../../backend/test/support/server';
+import { clock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
 import { phonesOfOneRider, type LibraryPhone } from './support/libraryPhone';
 
-const server = testServer();
+const server = phoneServer();
 
-const riderOn = (phone: LibraryPhone) => phone.state('Session').rider;
+const riderOn = (phone: LibraryPhone) => phone.state('profile').rider;
 const updateProfile = (phone: LibraryPhone, changes: object) =>
-  phone.app('profile.service').updateProfile(changes);
+  phone.session.profile.updateProfile(changes);
 const traces = (phone: LibraryPhone, riderId: string) =>
   [...phone.disk.keys(), ...phone.values].flat().filter((text) => text.includes(riderId));
 
@@ -41,30 +42,29 @@ test('a slow answer does not turn community visibility back on', async () => {
   await updateProfile(phone, { communityVisible: true });
   await phone.sync();
   expect(riderOn(phone).communityVisible).toBe(false);
-  expect(phone.state('Session').unsyncedProfile).toEqual({ communityVisible: false });
+  expect(phone.state('profile').unsyncedProfile).toEqual({ communityVisible: false });
 });
 
 test('signing out needs no signal; work waits for its rider, unseen by the next one', async () => {
   const [phone, second] = await phonesOfOneRider(server, 2);
-  const { rider, token } = phone.state('Session');
+  const [rider, { token }] = [riderOn(phone), phone.state('net')];
   phone.spoilLink(() => new Promise(() => {}));
-  await phone.library.saveRoute(sampleRoute('Unsent'));
+  await phone.library.saveItem(sampleRoute('Unsent'));
   await updateProfile(phone, { vehicle: 'DR650' });
-  await phone.session.signOut();
+  await phone.app.signOut();
   await phone.launch({ connected: false });
-  expect(phone.state('Session').status).toBe('signedOut');
+  expect(phone.session).toBeUndefined();
 
   phone.network.setConnected(true);
-  await phone.app('credentials.service').revocation.run();
+  await until([phone], () => expect(phone.token).toBeNull());
   await expect(apiClient(server.url, token)(authApi.me)).rejects.toThrow('Sign in');
-  expect(phone.token).toBeNull();
 
   const guest = await server.signUp('Guest');
   await phone.signIn(server, guest.user.email);
   await phone.sync();
   expect([phone.routeNames(), riderOn(phone).vehicle]).toEqual([[], null]);
 
-  await phone.session.signOut();
+  await phone.app.signOut();
   await phone.signIn(server, rider.email);
   await phone.sync();
   await second.sync();
@@ -77,11 +77,11 @@ test('an upload under way at sign-out never continues into the next account', as
   const mend = phone.spoilLink(async ({ url }) => {
     if (!url.endsWith(libraryApi.offer.path)) return 'none';
     mend();
-    await phone.session.signOut();
+    await phone.app.signOut();
     await phone.signIn(server, guest.user.email);
     return 'none';
   });
-  await phone.library.saveRoutes([sampleRoute('Long', 4000), sampleRoute('Short')]);
+  await phone.library.saveItems([sampleRoute('Long', 4000), sampleRoute('Short')]);
   await phone.sync();
   expect(riderOn(phone).id).toBe(guest.user.id);
   expect((await guest.call(libraryApi.changes, { query: {} })).versions).toEqual([]);
@@ -90,17 +90,17 @@ test('an upload under way at sign-out never continues into the next account', as
 
 test('an expired session locks nothing, and signing in again sends what waited', async () => {
   const [phone, second] = await phonesOfOneRider(server, 2);
-  await apiClient(server.url, phone.state('Session').token)(authApi.signOut);
-  await phone.library.saveRoute(sampleRoute('Meanwhile'));
+  await apiClient(server.url, phone.state('net').token)(authApi.signOut);
+  await phone.library.saveItem(sampleRoute('Meanwhile'));
   await phone.launch();
   expect(await phone.sync()).toBe(false);
-  expect(phone.state('Session')).toMatchObject({ status: 'signedIn', expired: true });
+  expect(phone.state('net')).toMatchObject({ expired: true });
   expect(phone.routeNames()).toEqual(['Meanwhile']);
 
   await phone.signIn(server, riderOn(phone).email);
   await phone.sync();
   await second.sync();
-  expect([phone.state('Session').expired, second.routeNames()]).toEqual([false, ['Meanwhile']]);
+  expect([phone.state('net').expired, second.routeNames()]).toEqual([false, ['Meanwhile']]);
 });
 
 test('a token that a locked phone hid at start-up is read later', async () => {
@@ -110,7 +110,7 @@ test('a token that a locked phone hid at start-up is read later', async () => {
   await phone.launch();
   await phone.receive([]);
   expect(await phone.sync()).toBe(false);
-  expect(phone.state('Session')).toMatchObject({ status: 'signedIn', expired: false });
+  expect(phone.state('net')).toMatchObject({ expired: false });
 
   Object.defineProperty(phone, 'token', { value: token, writable: true });
   await phone.receive([]);
@@ -121,10 +121,10 @@ test('an unreadable profile leads to sign-in, and costs no route', async () => {
   const [phone] = await phonesOfOneRider(server, 1);
   const { id, email } = riderOn(phone);
   phone.goOffline();
-  await phone.library.saveRoute(sampleRoute('Safe'));
+  await phone.library.saveItem(sampleRoute('Safe'));
   phone.values.set(`riders/${id}/profile`, '{"form');
   await phone.launch();
-  expect(phone.state('Session').status).toBe('signedOut');
+  expect(phone.session).toBeUndefined();
   await phone.signIn(server, email);
   await phone.sync();
   expect(phone.routeNames()).toEqual(['Safe']);
@@ -145,46 +145,46 @@ test('a sign-in that is cut short never leaves an earlier rider with its token',
   const guest = await server.signUp('Guest');
   await expect(phone.signIn(server, guest.user.email)).rejects.toThrow('Cut short');
   await phone.launch();
-  expect(phone.state('Session').status).toBe('signedOut');
+  expect(phone.session).toBeUndefined();
 });
 
 test('deleting the account clears the phone, even if the first answer is lost', async () => {
   const [phone, second] = await phonesOfOneRider(server, 2);
   const { id, email } = riderOn(phone);
-  const { deleteAccount } = phone.app('account.service');
-  await phone.library.saveTrip(sampleTrip('Private'));
+  const { deleteAccount } = phone.app;
+  await phone.library.saveItem(sampleTrip('Private'));
   await phone.sync();
   await second.sync();
 
   const mend = phone.spoilLink(() => 'answer lost');
   await expect(deleteAccount()).rejects.toThrow('Cannot reach the server');
-  expect(phone.state('Library').trips).toHaveLength(1);
+  expect(phone.state('library').trips).toHaveLength(1);
   mend();
   await deleteAccount();
-  expect([phone.state('Session').status, traces(phone, id)]).toEqual(['signedOut', []]);
+  expect([phone.session, traces(phone, id)]).toEqual([undefined, []]);
 
   await second.sync();
-  expect(second.state('Session').expired).toBe(true);
+  expect(second.state('net').expired).toBe(true);
   await second.signIn(server, email);
-  const { findEarlierAccount, removeEarlierAccount } = second.app('earlierAccount.service');
-  await removeEarlierAccount(await findEarlierAccount());
+  const { findEarlierAccount, eraseFromPhone } = second.session.account;
+  await eraseFromPhone(await findEarlierAccount());
   await second.sync();
-  expect([second.state('Library').trips, traces(second, id)]).toEqual([[], []]);
+  expect([second.state('library').trips, traces(second, id)]).toEqual([[], []]);
 });
 
 test('the rides of an account that the server lost can be kept in the new one', async () => {
   const [phone] = await phonesOfOneRider(server, 1);
   const { id, email } = riderOn(phone);
-  await phone.library.saveTrip(sampleTrip('Once only'));
-  await phone.library.saveRoute(sampleRoute('Ridge'));
+  await phone.library.saveItem(sampleTrip('Once only'));
+  await phone.library.saveItem(sampleRoute('Ridge'));
   await phone.sync();
   await server.context.db.rows('DELETE FROM users WHERE id = $1', [id]);
 
   await phone.signIn(server, email);
-  const { findEarlierAccount, adoptEarlierAccount } = phone.app('earlierAccount.service');
+  const { findEarlierAccount, adoptEarlierAccount } = phone.session.account;
   await adoptEarlierAccount(await findEarlierAccount());
   await phone.sync();
-  expect(phone.state('Library')).toMatchObject({
+  expect(phone.state('library')).toMatchObject({
     routes: [{ name: 'Ridge', synced: true }],
     trips: [{ name: 'Once only', synced: true }],
   });
@@ -193,18 +193,18 @@ test('the rides of an account that the server lost can be kept in the new one', 
 
 test('an ended session does not pass for a deleted account', async () => {
   const [phone] = await phonesOfOneRider(server, 1);
-  await apiClient(server.url, phone.state('Session').token)(authApi.signOut);
-  await expect(phone.app('account.service').deleteAccount()).rejects.toThrow('Sign in');
-  expect(phone.state('Session').status).toBe('signedIn');
+  await apiClient(server.url, phone.state('net').token)(authApi.signOut);
+  await expect(phone.app.deleteAccount()).rejects.toThrow('Sign in');
+  expect(phone.session).toBeDefined();
 });
 
 test('the export holds every route and trip, whatever their names, and the account', async () => {
   const [phone, second] = await phonesOfOneRider(server, 2);
   const trip = sampleTrip('From the other phone');
-  await second.library.saveTrip(trip);
+  await second.library.saveItem(trip);
   await second.sync();
-  await phone.library.saveRoutes([sampleRoute('../Twin'), sampleRoute('../Twin')]);
-  const { exportAllData } = phone.app('account.service');
+  await phone.library.saveItems([sampleRoute('../Twin'), sampleRoute('../Twin')]);
+  const { exportAllData } = phone.session.account;
   const shared = () => unzipSync(phone.signals.findLast(([name]) => name === 'shareFile')![2]);
 
   expect(await exportAllData()).toBe('everything');
@@ -230,10 +230,10 @@ test('the export holds every route and trip, whatever their names, and the accou
       /^unsaved\/.*gpx$/.test(path) ? strFromU8(bytes) : [],
     );
   };
-  await phone.app('recording.service').startRecording();
-  const startedAt = Date.now();
+  await phone.session.recording.startRecording();
+  const startedAt = clock.now();
   await phone.receive(trip.points.map((point, i) => ({ ...point, t: startedAt + i * 1000 })));
-  for (const lat of [42.6, 42.61]) phone.app('planner.service').appendStop({ lat, lon: 1.51 });
+  for (const lat of [42.6, 42.61]) phone.session.planner.appendStop({ lat, lon: 1.51 });
   expect(await unsaved()).toEqual([
     expect.stringContaining('<trkpt'),
     expect.stringContaining('lat="42.61'),

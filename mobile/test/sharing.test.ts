@@ -11,12 +11,12 @@ import {
   shortRoute,
   signUpAll,
 } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
 import { at, ORIGIN } from '../../core/test/support/lines';
-import { livePhones, movableClock, until } from './support/livePhone';
+import { advanceClock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
+import { livePhones } from './support/livePhone';
 
-const server = testServer();
-const advanceClock = movableClock();
+const server = phoneServer();
 const phonesOf = livePhones(server);
 
 async function sharingRider() {
@@ -51,7 +51,7 @@ test('a stop made with no signal holds at once, through a restart, and reaches t
 
   phone.httpFault = ({ method }) => (method === 'put' ? 'request lost' : 'none');
   await phone.launch();
-  await until([phone], () => expect(phone.state('Live').linked).toBe(true));
+  await until([phone], () => expect(phone.state('net').linked).toBe(true));
   await phone.fixAt(at(0, 500));
   expect(phone.reports()).toHaveLength(1);
   phone.httpFault = () => 'none';
@@ -94,8 +94,8 @@ test('a rider who was away hears of a new route, and then has it with no signal'
   expect(phone.notices).toEqual(['The route of Three passes has changed.']);
 
   await phone.launch({ connected: false });
-  expect(phone.state('Riders').scopes[event.id]).toMatchObject({ routeId });
-  const { loadSharedRoute } = phone.app('sharedRoutes.service');
+  expect(phone.state('scopes').scopes[event.id]).toMatchObject({ routeId });
+  const { loadSharedRoute } = phone.session.sharedRoutes;
   expect(await loadSharedRoute(event.id, routeId)).toMatchObject({ name: 'Plan B' });
 });
 
@@ -111,9 +111,10 @@ test('a shared route is announced and kept, and its copy goes only once a new on
         body: { route: { ...route, ...changes } },
       })
     ).routes[0].id;
-  const { readKeptRoute, readEarlierCopy, keepSharedRoutes } = phone.app('sharedRoutes.service');
+  const { loadRoute } = phone.session.routes;
+  const { readEarlierCopy, fetchSharedRoutes } = phone.session.sharedRoutes;
   const firstId = await share();
-  await until([phone], async () => expect(await readKeptRoute(firstId)).toBeDefined());
+  await until([phone], async () => expect(await loadRoute(firstId)).toBeDefined());
   expect(await share()).toBe(firstId);
 
   phone.httpFault = ({ url }) => (url.includes('/routes/') ? 'request lost' : 'none');
@@ -123,12 +124,12 @@ test('a shared route is announced and kept, and its copy goes only once a new on
     expect(phone.notices.at(-1)).toBe('Anna changed the route “Ridge, long” in Sunday crew.'),
   );
   expect(phone.notices).toContain('Anna shared the route “Ridge” in Sunday crew.');
-  await expect(keepSharedRoutes(new AbortController().signal)).rejects.toBeDefined();
+  expect(await fetchSharedRoutes()).toBe(false);
   expect(await readEarlierCopy(lastId)).toMatchObject({ name: 'Ridge' });
 
   phone.httpFault = () => 'none';
-  await until([phone], () => keepSharedRoutes(new AbortController().signal));
-  expect([await readKeptRoute(firstId), (await readKeptRoute(lastId)).name]).toEqual([
+  await until([phone], async () => expect(await fetchSharedRoutes()).toBe(true));
+  expect([await loadRoute(firstId), (await loadRoute(lastId)).name]).toEqual([
     undefined,
     'Ridge, long',
   ]);
@@ -150,7 +151,7 @@ test('a message goes to the group that rides nearby, and says when it has no pos
   await until(both, () => expect(phone.notices.at(-1)).toContain('sent without your position'));
 
   await Promise.all([phone.fixAt(ORIGIN), mate.fixAt(at(0, 800))]);
-  await until(both, () => expect(phone.app('company.service').currentScope().id).toBe(today.id));
+  await until(both, () => expect(phone.session.sharing.currentScope().id).toBe(today.id));
 });
 
 test('signing out removes the last position, unless another phone is on the bike', async () => {
@@ -164,7 +165,7 @@ test('signing out removes the last position, unless another phone is on the bike
   );
   await anna.call(authApi.signOut);
   expect(await stored()).toHaveLength(1);
-  await phone.session.signOut();
+  await phone.app.signOut();
   await until([mate], async () =>
     expect([mate.positionOf(anna, group), await stored()]).toEqual([undefined, []]),
   );
@@ -205,7 +206,7 @@ describe('six hours', () => {
     advanceClock(30 * HOUR_MS);
     await phone.launch();
     await phone.fixAt(at(90_000, 0));
-    await until([phone], () => expect(phone.state('Live').linked).toBe(true));
+    await until([phone], () => expect(phone.state('net').linked).toBe(true));
     expect([phone.sharedNames(), phone.reports().length]).toEqual([[], 1]);
   });
 

@@ -14,12 +14,12 @@ import {
   raiseSos,
   signUpAll,
 } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
 import { at, ORIGIN } from '../../core/test/support/lines';
-import { livePhones, movableClock, until } from './support/livePhone';
+import { advanceClock, clock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
+import { livePhones } from './support/livePhone';
 
-const server = testServer();
-const advanceClock = movableClock();
+const server = phoneServer();
 const phonesOf = livePhones(server);
 
 async function pair() {
@@ -44,7 +44,7 @@ test('an alert is not delivered until another phone has it, and rings until it i
   await until(both, () => expect(delivery()).toBe('delivered'));
   const [{ id, place }] = mate.cases();
   expect(place).toMatchObject(ORIGIN);
-  expect((Date.now() - place!.t) / MINUTE_MS).toBeCloseTo(5, 0);
+  expect((clock.now() - place!.t) / MINUTE_MS).toBeCloseTo(5, 0);
   expect(mate.signalled('notify')).toMatchObject([{ title: 'SOS from Anna', urgent: true }]);
   expect(mate.signalled('speak')).toEqual(['Emergency. SOS from Anna.']);
   expect(mate.signalled('startAlarm')).toHaveLength(1);
@@ -58,7 +58,7 @@ test('an alert is not delivered until another phone has it, and rings until it i
   await sender.sos.resolveSos(id);
   await until(both, () => expect(both.flatMap((phone) => phone.cases())).toEqual([]));
   expect(mate.notices.at(-1)).toBe('Anna has resolved their SOS.');
-  expect(sender.state('Alert').sos).toBeUndefined();
+  expect(sender.state('alerts').sos).toBeUndefined();
 });
 
 test('with no fix and sharing off it goes anyway, and the position follows', async () => {
@@ -85,7 +85,7 @@ test('it gets through a network that carries no sockets', async () => {
   );
   advanceClock(10_000);
   await until(both, () => expect(deliveryOf(sender.cases()[0])).toBe('delivered'));
-  expect(mate.state('Live').linked).toBe(false);
+  expect(mate.state('net').linked).toBe(false);
 });
 
 test('a full disk does not stop it, even with a session to renew first', async () => {
@@ -142,20 +142,20 @@ test('one that the server lost is raised again, also for those who had it', asyn
 
 test('a rider on the way keeps a bearing with no signal, and follows a sender who moves', async () => {
   const { sender, mate, both } = await pair();
-  const instruction = () => mate.state('Guidance').outlook.instruction;
+  const instruction = () => mate.state('guidance').outlook.instruction;
   await sender.fixAt(at(0, 900));
   await sender.sos.raiseSos();
   await until(both, () => expect(mate.cases()).toHaveLength(1));
   mate.goOffline();
   await mate.fixAt(ORIGIN);
-  await mate.app('rescue.service').rideToSos(mate.cases()[0]);
+  await mate.session.rescue.rideToSos(mate.cases()[0]);
   expect(instruction()).toMatchObject({ kind: 'direct', inM: expect.closeTo(900, 0) });
 
   await mate.launch();
   advanceClock(MINUTE_MS);
   await sender.fixAt(at(400, 900));
   await until(both, () =>
-    expect(mate.state('Guidance').journey.detour.to).toMatchObject({
+    expect(mate.state('guidance').journey.detour.to).toMatchObject({
       ...at(400, 900),
       name: 'Anna',
     }),
@@ -252,11 +252,13 @@ test('the next rider on the phone finds nothing of the last', async () => {
   await until(both, () =>
     expect(mate.cases().length && mate.positionOf(sender.rider, group)).toBeTruthy(),
   );
-  await mate.session.signOut();
+  await mate.app.signOut();
   expect(mate.signalled('stopAlarm')).toHaveLength(1);
   await mate.signIn(server, (await server.signUp('Carla')).user.email);
-  await until(both, () => expect(mate.state('Live')).toEqual({ linked: true, positions: {} }));
-  expect([mate.cases(), mate.state('Riders').scopes, mate.tracking]).toEqual([[], {}, false]);
+  await until(both, () =>
+    expect([mate.state('net').linked, mate.state('live').positions]).toEqual([true, {}]),
+  );
+  expect([mate.cases(), mate.state('scopes').scopes, mate.tracking]).toEqual([[], {}, false]);
 });
 
 test('one raised alone says so, goes to a group that is joined later, and leaves it with its rider', async () => {
@@ -278,7 +280,7 @@ test('one raised alone says so, goes to a group that is joined later, and leaves
     expect(sender.cases()[0].alert).toMatchObject({ ...at(0, 700), receiverCount: 0 });
     expect(mate.notices).toContain('SOS from Anna no longer reaches you.');
   });
-  const kept = () => mate.app('sosStore').useSosStore.getState().cases;
+  const kept = () => mate.state('sos').cases;
   await mate.tick();
   expect(kept()).toMatchObject([{ place: undefined }]);
   advanceClock(HOUR_MS);
@@ -317,3 +319,55 @@ test('holding again calls back a crew that closed it', async () => {
   await sender.sos.raiseSos();
   await until([sender], async () => expect(await olga.call(sosApi.open)).toHaveLength(1));
 });
+
+test('a queued one goes while the library and the recording are still opening', async () => {
+  const { sender, mate } = await pair();
+  sender.goOffline();
+  await sender.sos.raiseSos();
+
+  void sender.launch({
+    prepare({ files, network }) {
+      files.readText = () => new Promise(() => {});
+      network.setConnected(true);
+    },
+  });
+  await until([mate], () => expect(mate.cases()).toHaveLength(1));
+});
+
+test('a queued one that cannot be read is kept, stops no new one, and goes once it can', async () => {
+  const { sender, mate, both } = await pair();
+  sender.goOffline();
+  await sender.sos.raiseSos();
+  const [{ id }] = sender.cases();
+  const key = sender.session.storage.pathOf('sos');
+  const queued = sender.values.get(key)!;
+
+  sender.values.set(key, '{"form');
+  await sender.launch();
+  await sender.sos.raiseSos();
+  await sender.launch();
+  await until(both, () => expect(both.map((phone) => phone.cases().length)).toEqual([1, 1]));
+  expect(sender.values.get(key)).toBe('{"form');
+
+  sender.values.set(key, queued);
+  await until(both, () => expect(mate.signalled('notify').map((shown) => shown.id)).toContain(id));
+  expect(sender.reportedErrors.splice(0)).toHaveLength(2);
+});
+
+test.each(['socket', 'HTTP'])(
+  'one with a later release’s reason still rings, by %s',
+  async (way) => {
+    const { sender, mate } = await pair();
+    mate.kill();
+    const { id } = await raiseSos(sender.rider);
+    const { db } = server.context;
+    await db.rows('ALTER TABLE sos_alerts DROP CONSTRAINT IF EXISTS sos_alerts_reason_check');
+    await db.rows(`UPDATE sos_alerts SET reason = 'wildfire' WHERE id = $1`, [id]);
+
+    if (way === 'HTTP') mate.socketFault = () => 'stalled';
+    await mate.launch();
+    await mate.tick(10_000);
+    await until([mate], () => expect(mate.cases()).toMatchObject([{ id, reason: null }]));
+    expect(mate.signalled('startAlarm')).toHaveLength(1);
+  },
+);

@@ -6,13 +6,13 @@ import { startStack, type Stack } from '@dustline/dev/server/stack';
 import { groupOf, signUpAll } from '../../backend/test/support/live';
 import { at } from '../../core/test/support/lines';
 import { seededRandom } from '../../core/test/support/random';
-import { LivePhone, movableClock } from './support/livePhone';
+import { advanceClock, clock } from './support/clock';
+import { LivePhone } from './support/livePhone';
 
 const RUNS = 1000;
 const PAIRS = 8;
 const RUNS_BETWEEN_SERVER_RESTARTS = 220;
 
-const advanceClock = movableClock();
 const random = seededRandom(5);
 const chance = (odds: number) => random() < odds;
 const phones: LivePhone[] = [];
@@ -20,7 +20,11 @@ let database: Awaited<ReturnType<typeof throwAwayDatabase>>;
 let server: Stack;
 
 async function startServer(port = 0) {
-  server = await startStack(await practicePack(), { databaseUrl: database.url, port });
+  server = await startStack(await practicePack(), {
+    databaseUrl: database.url,
+    port,
+    now: clock.now,
+  });
 }
 
 beforeAll(async () => {

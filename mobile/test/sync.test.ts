@@ -2,10 +2,10 @@ import { digestFields } from '@dustline/core/library/merge';
 import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS } from '@dustline/core/time';
 import { sampleRoute, sampleTrip } from '@dustline/dev/phone/sampleItems';
-import { testServer } from '../../backend/test/support/server';
+import { phoneServer } from './support/headlessPhone';
 import { edited, phonesOfOneRider, redrawn, type LibraryPhone } from './support/libraryPhone';
 
-const server = testServer();
+const server = phoneServer();
 
 async function settle(...phones: LibraryPhone[]) {
   for (const phone of [...phones, phones[0]]) {
@@ -19,7 +19,7 @@ let pair: LibraryPhone[] | undefined;
 /** Launching a phone is slow, so the tests share two, emptied each time. */
 async function twoPhones() {
   pair ??= await phonesOfOneRider(server, 2);
-  for (const { id } of pair[0].state('Library').routes) await pair[0].library.deleteRoute(id);
+  for (const { id } of pair[0].state('library').routes) await pair[0].library.deleteItem(id);
   await settle(...pair);
   return pair;
 }
@@ -27,7 +27,7 @@ async function twoPhones() {
 async function twoOfflineWithRidge() {
   const [a, b] = await twoPhones();
   const ridge = sampleRoute('Ridge');
-  await a.library.saveRoute(ridge);
+  await a.library.saveItem(ridge);
   await settle(a, b);
   a.goOffline();
   b.goOffline();
@@ -39,12 +39,12 @@ async function twoOfflineWithRidge() {
 test('a second phone gets everything, and afterwards only the changes', async () => {
   const [a, b] = await twoPhones();
   const routes = Array.from({ length: 105 }, (_, i) => sampleRoute(`Čez 🏔 ${i}`));
-  await a.library.saveRoutes(routes);
+  await a.library.saveItems(routes);
   await settle(a, b);
-  expect(b.state('Library')).toEqual(a.state('Library'));
-  expect(await b.library.loadRoute(routes[104].id)).toEqual(routes[104]);
+  expect(b.state('library')).toEqual(a.state('library'));
+  expect(await b.library.loadItem('route', routes[104].id)).toEqual(routes[104]);
 
-  await a.library.saveRoute(edited(routes[0], { name: 'Renamed' }));
+  await a.library.saveItem(edited(routes[0], { name: 'Renamed' }));
   await a.sync();
   const calls = jest.spyOn(b.network, 'httpAdapter');
   await b.library.syncLibrary();
@@ -55,13 +55,13 @@ test('a second phone gets everything, and afterwards only the changes', async ()
 test('a save whose answer was lost is not doubled, even once another phone built on it', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
   const mend = a.spoilLink(({ method }) => (method === 'post' ? 'answer lost' : 'none'));
-  await a.library.saveRoute(edited(ridge, { name: 'Second' }));
+  await a.library.saveItem(edited(ridge, { name: 'Second' }));
   await a.library.syncLibrary();
   a.network.setConnected(true);
   expect(await a.library.syncLibrary()).toBe(false);
   await b.sync();
-  expect([b.routeNames(), a.state('Library').unsyncedCount]).toEqual([['Second'], 1]);
-  await b.library.saveRoute(edited(ridge, { name: 'Third' }));
+  expect([b.routeNames(), a.state('library').unsyncedCount]).toEqual([['Second'], 1]);
+  await b.library.saveItem(edited(ridge, { name: 'Third' }));
   mend();
   await settle(b, a);
   expectOnBoth(['Third']);
@@ -69,8 +69,8 @@ test('a save whose answer was lost is not doubled, even once another phone built
 
 test('two different lines are both kept, under a name that still fits', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-  await a.library.saveRoute(redrawn(ridge, 'North'));
-  await b.library.saveRoute(redrawn(ridge, `S${'🏍'.repeat(29)}`));
+  await a.library.saveItem(redrawn(ridge, 'North'));
+  await b.library.saveItem(redrawn(ridge, `S${'🏍'.repeat(29)}`));
   await settle(a, b);
   expectOnBoth(['North', `S${'🏍'.repeat(21)}… (other version)`]);
 });
@@ -78,18 +78,18 @@ test('two different lines are both kept, under a name that still fits', async ()
 test('an edit that arrives while the planner is open is merged, or kept if both drew', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
   const opened = (route: Route) => ({ updatedAt: route.updatedAt, fields: digestFields(route) });
-  await a.library.saveRoute(edited(ridge, { name: 'Crest' }));
+  await a.library.saveItem(edited(ridge, { name: 'Crest' }));
   await settle(a, b);
   const longer = redrawn(ridge);
-  await b.library.saveRoute(longer, opened(ridge));
+  await b.library.saveItem(longer, opened(ridge));
   await settle(b, a);
   expectOnBoth(['Crest']);
-  const crest = (await a.library.loadRoute(ridge.id))!;
+  const crest = (await a.library.loadItem('route', ridge.id))!;
   expect(crest.geometry).toEqual(longer.geometry);
 
-  await a.library.saveRoute(redrawn(crest, 'North'));
+  await a.library.saveItem(redrawn(crest, 'North'));
   await settle(a, b);
-  await b.library.saveRoute(redrawn(crest, 'South'), opened(crest));
+  await b.library.saveItem(redrawn(crest, 'South'), opened(crest));
   await settle(b, a);
   expectOnBoth(['North (other version)', 'South']);
 });
@@ -101,28 +101,28 @@ describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
   test('a trip renamed on both phones stays one trip, with the later name', async () => {
     const [a, b] = await twoPhones();
     const trip = sampleTrip('Sunday');
-    await a.library.saveTrip(trip);
+    await a.library.saveItem(trip);
     await settle(a, b);
     a.goOffline();
     b.goOffline();
-    await a.library.saveTrip(edited(trip, { name: 'Earlier' }));
-    await b.library.saveTrip(edited(trip, { name: 'Later' }));
+    await a.library.saveItem(edited(trip, { name: 'Earlier' }));
+    await b.library.saveItem(edited(trip, { name: 'Later' }));
     await inOrder(a, b);
     for (const phone of [a, b]) {
-      expect(phone.state('Library').trips).toMatchObject([{ name: 'Later', synced: true }]);
+      expect(phone.state('library').trips).toMatchObject([{ name: 'Later', synced: true }]);
     }
-    await a.library.deleteTrip(trip.id);
+    await a.library.deleteItem(trip.id);
   });
 
   test('a new line stays beside a new name and colour', async () => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
     const { geometry, distanceM, ...longer } = redrawn(ridge);
-    await a.library.saveRoute({ ...longer, geometry, distanceM });
-    await b.library.saveRoute(edited(ridge, { name: 'Crest' }));
-    await b.library.saveRoute(edited(ridge, { name: 'Crest', color: '#F472B6' }));
+    await a.library.saveItem({ ...longer, geometry, distanceM });
+    await b.library.saveItem(edited(ridge, { name: 'Crest' }));
+    await b.library.saveItem(edited(ridge, { name: 'Crest', color: '#F472B6' }));
     await inOrder(a, b);
     expectOnBoth(['Crest']);
-    expect(await b.library.loadRoute(ridge.id)).toMatchObject({
+    expect(await b.library.loadItem('route', ridge.id)).toMatchObject({
       geometry,
       distanceM,
       color: '#F472B6',
@@ -131,11 +131,11 @@ describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
 
   test('a deletion stands, and an edit made without knowing of it is kept apart', async () => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-    await a.library.deleteRoute(ridge.id);
-    await b.library.saveRoute(edited(ridge, { name: 'Reworked' }));
+    await a.library.deleteItem(ridge.id);
+    await b.library.saveItem(edited(ridge, { name: 'Reworked' }));
     await inOrder(a, b);
     expectOnBoth(['Reworked (recovered)']);
-    expect(await b.library.loadRoute(ridge.id)).toBeUndefined();
+    expect(await b.library.loadItem('route', ridge.id)).toBeUndefined();
   });
 
   test.each([
@@ -144,13 +144,15 @@ describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
     ['a deletion', []],
   ])('an enrichment makes no copy beside %s', async (rival, names) => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-    await a.library.saveRoute({ ...ridge, ascentM: 1 });
-    if (rival === 'another') await b.library.saveEnrichedRoute({ ...ridge, ascentM: 2 });
-    if (rival === 'an edit') await b.library.saveRoute(edited(ridge, { name: 'Edited' }));
-    if (rival === 'a deletion') await b.library.deleteRoute(ridge.id);
+    await a.library.saveItem({ ...ridge, ascentM: 1 });
+    if (rival === 'another') await b.library.saveMatched({ ...ridge, ascentM: 2 });
+    if (rival === 'an edit') await b.library.saveItem(edited(ridge, { name: 'Edited' }));
+    if (rival === 'a deletion') await b.library.deleteItem(ridge.id);
     await inOrder(a, b);
-    expect(await a.library.loadRoute(ridge.id)).toEqual(await b.library.loadRoute(ridge.id));
-    await a.library.saveEnrichedRoute({ ...ridge, ascentM: 3 });
+    expect(await a.library.loadItem('route', ridge.id)).toEqual(
+      await b.library.loadItem('route', ridge.id),
+    );
+    await a.library.saveMatched({ ...ridge, ascentM: 3 });
     await settle(a, b);
     expectOnBoth(names);
   });
@@ -158,18 +160,18 @@ describe.each(['first', 'last'])('when it reaches the server %s', (order) => {
 
 test('Undo brings back a route whose deletion has synced, and the map follows each step', async () => {
   const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
-  await b.app('map.service').setActiveRoute(ridge);
+  await b.session.activeRoute.setActiveRoute(ridge);
   const renamed = edited(ridge, { name: 'Renamed' });
-  await a.library.saveRoute(renamed);
+  await a.library.saveItem(renamed);
   await settle(a, b);
-  expect(b.state('Map').activeRoute).toEqual(renamed);
+  expect(b.session.activeRoute.getActiveRoute()).toEqual(renamed);
 
-  await a.library.deleteRoute(ridge.id);
+  await a.library.deleteItem(ridge.id);
   await settle(a, b);
   expectOnBoth([]);
-  expect(b.state('Map').activeRoute).toBeUndefined();
+  expect(b.session.activeRoute.getActiveRoute()).toBeUndefined();
 
-  await a.library.saveRoute(renamed);
+  await a.library.saveItem(renamed);
   await settle(a, b);
   expectOnBoth(['Renamed']);
 });
@@ -188,15 +190,15 @@ describe('after the server is restored from a backup', () => {
   test('it gets back each save, edit and deletion that it lost', async () => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
     const doomed = sampleRoute('Doomed');
-    await a.library.saveRoute(doomed);
+    await a.library.saveItem(doomed);
     await settle(a, b);
     b.goOffline();
     const restore = await backUp();
-    await a.library.saveRoutes([edited(ridge, { name: 'Renamed' }), sampleRoute('New')]);
-    await a.library.deleteRoute(doomed.id);
+    await a.library.saveItems([edited(ridge, { name: 'Renamed' }), sampleRoute('New')]);
+    await a.library.deleteItem(doomed.id);
     await settle(a);
     await restore();
-    await a.library.saveRoute(sampleRoute('Later'));
+    await a.library.saveItem(sampleRoute('Later'));
     await settle(a, b);
     expectOnBoth(['Later', 'New', 'Renamed']);
   });
@@ -205,11 +207,11 @@ describe('after the server is restored from a backup', () => {
     const { a, b, ridge, expectOnBoth } = await twoOfflineWithRidge();
     const restore = await backUp();
     server.advanceClock(HOUR_MS);
-    await a.library.saveRoute(redrawn(ridge, 'Lost'));
+    await a.library.saveItem(redrawn(ridge, 'Lost'));
     await settle(a);
     await restore();
     server.advanceClock(-HOUR_MS);
-    await b.library.saveRoute(redrawn(ridge, 'Later'));
+    await b.library.saveItem(redrawn(ridge, 'Later'));
     await settle(b, a);
     expectOnBoth(['Later', 'Lost (other version)']);
   });
@@ -218,14 +220,14 @@ describe('after the server is restored from a backup', () => {
 test('a refused item says why, and holds up nothing else', async () => {
   const [a, b] = await twoPhones();
   const broken = { ...sampleRoute('Broken'), distanceM: -1 };
-  await a.library.saveRoutes([broken, sampleRoute('Sound')]);
+  await a.library.saveItems([broken, sampleRoute('Sound')]);
   await settle(a, b);
   expect(b.routeNames()).toEqual(['Sound']);
-  expect(a.state('Library').routes).toMatchObject([
+  expect(a.state('library').routes).toMatchObject([
     { name: 'Broken', synced: false, refusal: 'The server cannot read this route.' },
     { name: 'Sound', synced: true },
   ]);
-  await a.library.saveRoute(edited(broken, { distanceM: 1 }));
+  await a.library.saveItem(edited(broken, { distanceM: 1 }));
   await settle(a, b);
   expect(b.routeNames()).toEqual(['Broken', 'Sound']);
 });
@@ -236,7 +238,7 @@ test('an item that meets a fault of the server holds up no other, and goes again
   const alter = (change: string) => server.context.db.rows(`ALTER TABLE library_items ${change}`);
   const logged = jest.spyOn(server.context.logger, 'error').mockReturnThis();
   await alter(`ADD CONSTRAINT fault CHECK (id <> '${unlucky.id}')`);
-  await a.library.saveRoutes([unlucky, sampleRoute('Sound')]);
+  await a.library.saveItems([unlucky, sampleRoute('Sound')]);
   expect(await a.library.syncLibrary()).toBe(false);
   await b.sync();
   expect(b.routeNames()).toEqual(['Sound']);
@@ -257,13 +259,33 @@ test('a 12-hour trip and a 50,000-point route cross a link that drops every fift
       return count % 5 ? 'none' : count % 10 ? 'answer lost' : 'request lost';
     });
   }
-  await a.library.saveTrip(trip);
-  await a.library.saveRoute(route);
+  await a.library.saveItem(trip);
+  await a.library.saveItem(route);
   for (const phone of [a, b]) while (!(await phone.library.syncLibrary()));
 
-  const arrived = [await b.library.loadTrip(trip.id), await b.library.loadRoute(route.id)];
+  const arrived = [
+    await b.library.loadItem('trip', trip.id),
+    await b.library.loadItem('route', route.id),
+  ];
   const whole = JSON.stringify([trip, route]);
   expect(JSON.stringify(arrived) === whole).toBe(true);
   expect(Math.max(...sentBytes)).toBeLessThan(50_000);
   expect(sentBytes.reduce((sum, bytes) => sum + bytes)).toBeLessThan(whole.length / 2);
 }, 120_000);
+
+test('an item of a later release’s kind is passed over, and comes once it is known', async () => {
+  const [a, b] = await phonesOfOneRider(server, 2);
+  const novel = sampleRoute('Novel');
+  const setKind = (kind: string) =>
+    server.context.db.rows('UPDATE library_items SET kind = $1 WHERE id = $2', [kind, novel.id]);
+  b.goOffline();
+  await a.library.saveItems([novel, sampleRoute('Plain')]);
+  await a.sync();
+
+  await setKind('hologram');
+  await settle(b);
+  expect(b.routeNames()).toEqual(['Plain']);
+  await setKind('route');
+  await settle(await b.launch());
+  expect(b.routeNames()).toEqual(['Novel', 'Plain']);
+});

@@ -2,11 +2,12 @@ import { stampTile } from '@dustline/core/map/tileStamp';
 import { HOUR_MS } from '@dustline/core/time';
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import { eventually } from '../../backend/test/support/live';
-import { testServer } from '../../backend/test/support/server';
 import { routeAlong } from '../../core/test/support/routes';
+import { clock } from './support/clock';
+import { phoneServer } from './support/headlessPhone';
 import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
 
-const server = testServer();
+const server = phoneServer();
 const climb = routeAlong(practiceLine('climb'));
 const valley = routeAlong(practiceLine('vallpols', 'toClimb', 'toTunnel'));
 
@@ -26,7 +27,7 @@ function view(count: number, size = 1000): string[] {
   const bytes = stampTile(jpeg, version);
   return Array.from({ length: count }, (_, i) => {
     const path = `tiles/street/12/${i % 9}/${i}`;
-    phone.disk.set(path, { bytes, modifiedAt: Date.now() - HOUR_MS + i });
+    phone.disk.set(path, { bytes, modifiedAt: clock.now() - HOUR_MS + i });
     return path;
   });
 }
@@ -39,8 +40,8 @@ test('eviction holds the cap, takes the least recently used, and spares anyoneâ€
   expect(phone.packs()).toEqual([]);
 
   const viewed = view(700, 1e6);
-  phone.disk.get(viewed[0])!.modifiedAt = Date.now();
-  await phone.tick(Date.now() + HOUR_MS);
+  phone.disk.get(viewed[0])!.modifiedAt = clock.now();
+  await phone.tick(HOUR_MS);
   const kept = [...packed, viewed[0], ...viewed.slice(-449)].sort();
   await eventually(() => expect(phone.tilePaths()).toEqual(kept));
   expect(await phone.cache().viewedBytes()).toBeCloseTo(450e6, -6);
@@ -69,11 +70,11 @@ test('after a rebuild, tiles stay until they are renewed: the latest, then any s
   const { tiles } = server.context.region;
   const sea = await tiles.image({ layer: 'street', z: 12, x: 0, y: 0 });
   rebuildRegion(server, 'rebuilt', async () => sea);
-  await phone.service('map').refreshRegion();
+  await phone.session.map.refreshRegion();
   await phone.sweep();
   expect(renewed()).toEqual(viewed.slice(5));
 
-  const see = (path: string) => (phone.disk.get(path)!.modifiedAt = Date.now());
+  const see = (path: string) => (phone.disk.get(path)!.modifiedAt = clock.now());
   phone.goOffline();
   see(viewed[4]);
   await phone.sweep();
@@ -92,7 +93,7 @@ test('clearing spares packs, and deleting a pack spares the tiles that another s
   view(5);
   await phone.cache().clearViewedTiles();
   expect(phone.tilePaths()).toHaveLength(climbTiles.length + fetched.length);
-  await phone.service('offline').removePack(phone.packs()[0]);
+  await phone.session.packs.removePack(phone.packs()[0]);
   expect(phone.tilePaths()).toEqual(climbTiles);
 });
 
@@ -103,7 +104,7 @@ test('deleting an account removes its packs and the viewed tiles, and no other p
   await phone.changeRider(server);
   await phone.download(valley);
   view(5);
-  await phone.service('account').deleteAccount();
+  await phone.app.deleteAccount();
   expect(phone.tilePaths()).toEqual(climbTiles);
   await phone.changeRider(server, first);
   await phone.sweep();

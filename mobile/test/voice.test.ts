@@ -1,21 +1,22 @@
-import { installPhone } from '../src/platform/phone';
-import { speakAlerts, speakNext } from '../src/services/guidance/voice.service';
-import {
-  clearAlert,
-  expireAlerts,
-  mostUrgent,
-  raiseAlert,
-  useAlertStore,
-} from '../src/stores/alertStore';
-import { useSessionStore } from '../src/stores/sessionStore';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Session } from '../src/services/session/session.service';
+import { mostUrgent } from '../src/stores/alertStore';
+import { advanceClock } from './support/clock';
+import { seededApp } from './support/seededApp';
 
+let session: Session;
 let spoken: string[];
 let endPhrase = () => {};
-let stopVoice: () => void;
 
-const setVoice = (voice) => useSessionStore.setState({ rider: { voice } as any });
-const say = (kind, speech = kind) => raiseAlert({ kind, title: speech, speech });
-const settle = () => jest.advanceTimersByTimeAsync(0);
+const say = (kind, speech = kind) => session.alerts.raise({ kind, title: speech, speech });
+const settle = () => nextTurn();
+const shown = () => mostUrgent(session.alerts.store.getState())!.kind;
+
+async function pass(ms: number) {
+  await settle();
+  advanceClock(ms);
+  session.runtime.tick();
+}
 
 async function hearAll() {
   await settle();
@@ -26,24 +27,18 @@ async function hearAll() {
   return spoken;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
+async function start(voice = 'all') {
   spoken = [];
   const speak = (phrase) =>
     new Promise<void>((resolve) => {
       spoken.push(phrase);
       endPhrase = resolve;
     });
-  installPhone({ signals: { speak, stopSpeaking: () => endPhrase() } } as any);
-  setVoice('all');
-  useAlertStore.setState({}, true);
-  stopVoice = speakAlerts();
-});
+  const signals: any = { speak, stopSpeaking: () => endPhrase() };
+  ({ session } = await seededApp({ signals }, { voice }));
+}
 
-afterEach(() => {
-  stopVoice();
-  jest.useRealTimers();
-});
+beforeEach(() => start());
 
 it('speaks one phrase at a time, the most urgent first', async () => {
   for (const kind of ['fuel', 'grade', 'turn', 'off-route', 'oncoming', 'sos']) say(kind);
@@ -62,9 +57,9 @@ it('cuts a message off for an oncoming rider, and then says it again', async () 
 it('drops what has gone stale, been cleared or been replaced, but no message', async () => {
   say('sos');
   say('oncoming');
-  await jest.advanceTimersByTimeAsync(8000);
+  await pass(8000);
   say('off-route');
-  clearAlert('off-route');
+  session.alerts.clear('off-route');
   say('turn', 'Turn left in 200 metres');
   say('turn', 'Turn left');
   say('message', 'Puncture');
@@ -77,7 +72,7 @@ it.each([
   ['alerts', ['grade']],
   ['off', []],
 ])('with the voice set to %s, says %j', async (voice, expected) => {
-  setVoice(voice);
+  await start(voice);
   for (const kind of ['turn', 'grade', 'surface']) say(kind);
   expect(await hearAll()).toEqual(expected);
 });
@@ -85,16 +80,15 @@ it.each([
 it('moves on from a phrase whose end is never reported', async () => {
   say('fuel');
   say('message');
-  await jest.advanceTimersByTimeAsync(25_000);
-  speakNext();
+  await pass(25_000);
   expect(spoken).toEqual(['fuel', 'message']);
 });
 
-it('shows the most urgent alert, and the next one when that expires', () => {
+it('shows the most urgent alert, and the next one when that expires', async () => {
   say('grade');
-  raiseAlert({ kind: 'oncoming', title: 'Oncoming rider', expiresAt: 5000 });
-  expireAlerts(4999);
-  expect(mostUrgent(useAlertStore.getState()).kind).toBe('oncoming');
-  expireAlerts(5000);
-  expect(mostUrgent(useAlertStore.getState()).kind).toBe('grade');
+  session.alerts.raise({ kind: 'oncoming', title: 'Oncoming rider' }, 5000);
+  await pass(4999);
+  expect(shown()).toBe('oncoming');
+  await pass(1);
+  expect(shown()).toBe('grade');
 });

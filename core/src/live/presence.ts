@@ -26,6 +26,21 @@ export function fixAgeMs({ t }: Fix, phoneNow: number, serverNow: number): numbe
   return ages.length > 0 ? Math.max(0, Math.min(...ages)) : 0;
 }
 
+export interface Arrival {
+  t: number;
+  /** From the fix's stamp to the phone's clock as it arrived. */
+  lagMs: number;
+  /** Fixes are coming in step with their stamps, so the lag is the clock's error and not their age. */
+  isLive: boolean;
+}
+
+export function timeArrival(before: Arrival | undefined, { t }: Fix, now: number): Arrival {
+  if (before?.t === t) return before;
+  const lagMs = now - t;
+  const slackMs = before ? Math.min((t - before.t) / 2, 2 * SECOND_MS) : 0;
+  return { t, lagMs, isLive: Math.abs(lagMs - (before?.lagMs ?? 0)) < slackMs };
+}
+
 export interface SentReport {
   sighting: Sighting;
   sentAt: number;

@@ -41,8 +41,12 @@ function trailHeadingDeg(trail: TimedPoint[], fix: Fix): number | undefined {
   return behind && bearingDeg(behind, fix);
 }
 
-/** Speed and heading: the GPS's own where it gives them, and otherwise from the last few fixes. */
-export function trackMotion(before: Motion, fix: Fix): Motion {
+/**
+ * Speed and heading: the GPS's own where it gives them, and otherwise from the last few fixes. A fix
+ * that already carries its motion keeps it, so that all who are handed that fix agree.
+ */
+export function trackMotion(before: Motion, fix: Fix & { motion?: Motion }): Motion {
+  if (fix.motion) return fix.motion;
   const trail = before.trail
     .filter(({ t }) => t < fix.t && fix.t - t <= TRAIL_MS)
     .slice(1 - TRAIL_FIXES);

@@ -1,14 +1,10 @@
 import type { Fix } from '../geo/fix';
 import { eleSchema } from '../schemas/common';
+import { journalAt, type Checkpoint } from './checkpoint';
 import { Recorder, type RecorderEvent, type RecorderState } from './recorder';
 
 const FORMAT = 1;
 
-/**
- * A journal is a header and then numbered rows, each a JSON array on a line of its own. A line
- * begins with its line break, so one that was cut short never spoils the next, and a row that
- * was written twice counts once.
- */
 type Header = [format: number, id: string, startedAt: number];
 type StateRow = [row: number, state: RecorderState, at: number];
 type FixRow = [
@@ -21,9 +17,14 @@ type FixRow = [
   speedKmh: number | null,
 ];
 
+/** A journal is a header and then numbered rows. One that was written twice counts once. */
+export type JournalRow = Header | StateRow | FixRow;
+
 export interface Journal {
   recorder: Recorder;
   rowCount: number;
+  /** How many of the track's first points are only on the disk. */
+  missingPoints?: number;
 }
 
 const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
@@ -49,39 +50,32 @@ function eventOf(row: StateRow | FixRow): RecorderEvent {
   };
 }
 
-function parseLine<Row>(line: string): Row | undefined {
-  try {
-    return JSON.parse(line) as Row;
-  } catch {
-    return undefined;
-  }
-}
+const isHeader = (row: JournalRow): row is Header =>
+  row.length === 3 && !['recording', 'paused', 'stopped'].includes(row[1]);
 
-export const journalHeader = ({ id, startedAt }: Recorder): string =>
-  JSON.stringify([FORMAT, id, startedAt] satisfies Header);
+export const journalHeader = ({ id, startedAt }: Recorder): JournalRow => [FORMAT, id, startedAt];
 
-/** Applies an event just as a replay will, and returns the text to append. */
-export function recordEvent(journal: Journal, event: RecorderEvent): string {
+/** Applies an event just as a replay will, and returns the row to append. */
+export function recordEvent(journal: Journal, event: RecorderEvent): JournalRow {
   const number = ++journal.rowCount;
   const row: StateRow | FixRow =
     'fix' in event ? fixRow(number, event.fix) : [number, event.state, event.at];
   journal.recorder.apply(eventOf(row));
-  return `\n${JSON.stringify(row)}`;
+  return row;
 }
 
-/** Rebuilds a recording from as much of its journal as was written. */
-export function replayJournal(text: string): Journal | undefined {
-  const lines = text.split('\n');
-  const header = parseLine<Header>(lines[0]);
-  if (!header) return undefined;
-  const [format, id, startedAt] = header;
-  if (format !== FORMAT) throw new Error(`Journal format ${format} needs a newer Dustline.`);
-  const journal = { recorder: new Recorder(id, startedAt), rowCount: 0 };
-  for (const line of lines.slice(1)) {
-    const row = parseLine<StateRow | FixRow>(line);
-    if (!row || row[0] <= journal.rowCount) continue;
-    journal.rowCount = row[0];
-    journal.recorder.apply(eventOf(row));
+/** Rebuilds a recording from as much of its journal as was written since the checkpoint, if any. */
+export function replayJournal(rows: JournalRow[], checkpoint?: Checkpoint): Journal | undefined {
+  let journal = checkpoint && journalAt(checkpoint);
+  for (const row of rows) {
+    if (isHeader(row)) {
+      const [format, id, startedAt] = row;
+      if (format !== FORMAT) throw new Error(`Journal format ${format} needs a newer Dustline.`);
+      journal ??= { recorder: new Recorder(id, startedAt), rowCount: 0 };
+    } else if (journal && row[0] > journal.rowCount) {
+      journal.rowCount = row[0];
+      journal.recorder.apply(eventOf(row));
+    }
   }
   return journal;
 }

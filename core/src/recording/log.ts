@@ -36,7 +36,7 @@ function heldKmh(paces: Pace[]): number {
 
 /** Keeps the points of a track from clean fixes, and sums its figures. */
 export class TrackLog implements FixSink {
-  readonly points: TrackPoint[] = [];
+  points: TrackPoint[] = [];
   distanceM = 0;
   movingTimeS = 0;
   maxSpeedKmh = 0;

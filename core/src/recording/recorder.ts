@@ -17,7 +17,9 @@ const STALE_PACE_S = 5;
 /** A recording as the sum of its events: the same events always give the same trip. */
 export class Recorder {
   readonly track = new TrackLog();
-  readonly outliers = new OutlierFilter(new FixSmoother(new StopFinder(this.track)));
+  readonly stops = new StopFinder(this.track);
+  readonly smoother = new FixSmoother(this.stops);
+  readonly outliers = new OutlierFilter(this.smoother);
   state: RecorderState = 'recording';
   /** The latest fix since the start or the last resume. */
   lastFix?: Fix;

@@ -64,12 +64,14 @@ export type SurfaceSpan = z.infer<typeof surfaceSpanSchema>;
 export type Caution = z.infer<typeof cautionSchema>;
 export type Guide = z.infer<typeof guideSchema>;
 
-/** A guide without the kinds of cue, caution and surface that a later release has added. */
-export const knownGuide = (guide: Guide): Guide => ({
-  ...guide,
-  cues: guide.cues.filter(({ turn }) => cueSchema.shape.turn.options.includes(turn)),
-  cautions: guide.cautions.filter(({ kind }) => cautionSchema.shape.kind.options.includes(kind)),
-  surfaces: guide.surfaces.map((span) =>
-    surfaceSchema.options.includes(span.surface) ? span : { ...span, surface: 'unknown' },
-  ),
-});
+/** Leaves out the kinds of cue, caution and surface that a later release has added. */
+export function withKnownGuide<Line extends { guide?: Guide }>(line: Line): Line {
+  const { guide } = line;
+  if (!guide) return line;
+  const cues = guide.cues.filter(({ turn }) => cueSchema.shape.turn.options.includes(turn));
+  const cautions = guide.cautions.filter(({ kind }) =>
+    cautionSchema.shape.kind.options.includes(kind),
+  );
+  const surfaces = guide.surfaces.filter(({ surface }) => surfaceSchema.options.includes(surface));
+  return { ...line, guide: { ...guide, cues, cautions, surfaces } };
+}

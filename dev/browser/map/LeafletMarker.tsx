@@ -9,7 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import { createPortal } from 'react-dom';
-import { MarkerView } from '@dustline/mobile/src/components/map/MarkerView';
+import { MarkerView } from '@dustline/mobile/src/platform/MarkerView';
 import { motion } from '@dustline/mobile/src/config/theme';
 import type { SceneMarker } from '@dustline/mobile/src/platform/mapScene';
 

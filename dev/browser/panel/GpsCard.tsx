@@ -5,8 +5,9 @@ import { AppText } from '@dustline/mobile/src/components/kit/AppText';
 import { Button } from '@dustline/mobile/src/components/kit/Button';
 import { Chips, type ChipOption } from '@dustline/mobile/src/components/kit/Chips';
 import { Card, Row } from '@dustline/mobile/src/components/kit/Layout';
+import { useActiveRoute } from '@dustline/mobile/src/hooks/useRoutes';
+import { useFeature } from '@dustline/mobile/src/hooks/useSession';
 import type { LocationAccess } from '@dustline/mobile/src/platform/location';
-import { useMapStore } from '@dustline/mobile/src/stores/mapStore';
 import { rideFixes } from '../../phone/rideFixes';
 import { useDeviceStore } from '../deviceStore';
 import { follow, place, setLocationAccess } from '../gps';
@@ -25,7 +26,8 @@ const PERMISSIONS: ChipOption<LocationAccess>[] = [
 
 export function GpsCard(): ReactElement {
   const { access, position } = useDeviceStore();
-  const { activeRoute, viewport } = useMapStore();
+  const activeRoute = useActiveRoute();
+  const { viewport } = useFeature('map');
   const [speedKmh, setSpeedKmh] = useState(60);
   const [pace, setPace] = useState(1);
 

@@ -5,8 +5,8 @@ import { AppText } from '@dustline/mobile/src/components/kit/AppText';
 import { Button } from '@dustline/mobile/src/components/kit/Button';
 import { Chips } from '@dustline/mobile/src/components/kit/Chips';
 import { Card, Row } from '@dustline/mobile/src/components/kit/Layout';
-import { useMapStore } from '@dustline/mobile/src/stores/mapStore';
-import { useRidersStore } from '@dustline/mobile/src/stores/ridersStore';
+import { useActiveRoute } from '@dustline/mobile/src/hooks/useRoutes';
+import { useFeature } from '@dustline/mobile/src/hooks/useSession';
 import type { CrewOrder, Ride } from '../../riders/crewControls';
 import { TOOLS_URL, useDeviceStore } from '../deviceStore';
 
@@ -26,15 +26,16 @@ const ringAround = (centre: LatLon): LinePoint[] =>
   Array.from({ length: 73 }, (_, step) => toLinePoint(travel(centre, step * 5, 600)));
 
 export function RidersCard(): ReactElement {
-  const scopes = Object.values(useRidersStore((state) => state.scopes)).filter(
+  const activeRoute = useActiveRoute();
+  const { viewport } = useFeature('map');
+  const scopes = Object.values(useFeature('scopes').scopes).filter(
     (scope) => scope.type === 'group' || scope.state !== 'ended',
   );
   const [chosenId, setChosenId] = useState<string>();
-  const [news, setNews] = useState('They ride the route on the map, or a ring round you.');
+  const [status, setStatus] = useState('They ride the route on the map, or a ring round you.');
   const scope = scopes.find(({ id }) => id === chosenId) ?? scopes.at(-1);
 
   async function give(order: string): Promise<void> {
-    const { activeRoute, viewport } = useMapStore.getState();
     const here = useDeviceStore.getState().position ?? viewport?.centre;
     if (!scope || !here) return;
     const line = activeRoute?.geometry ?? ringAround(here);
@@ -45,14 +46,14 @@ export function RidersCard(): ReactElement {
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify(ride),
     });
-    setNews(await response.json());
+    setStatus(await response.json());
   }
 
   return (
     <Card>
       <AppText variant="section">Simulated riders</AppText>
       <AppText color="quiet">
-        {scope ? news : 'Create a group or an event for them to join.'}
+        {scope ? status : 'Create a group or an event for them to join.'}
       </AppText>
       {scope && (
         <>
@@ -68,7 +69,7 @@ export function RidersCard(): ReactElement {
                 key={order}
                 tone="secondary"
                 label={label}
-                onPress={() => give(order).catch(() => setNews('The dev server did not answer.'))}
+                onPress={() => give(order).catch(() => setStatus('The dev server did not answer.'))}
               />
             ))}
           </Row>

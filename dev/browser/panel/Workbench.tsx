@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column } from '@dustline/mobile/src/components/kit/Layout';
 import { colors, radius, space } from '@dustline/mobile/src/config/theme';
+import { SessionContext } from '@dustline/mobile/src/hooks/useSession';
 import { DeviceCard } from './DeviceCard';
 import { GpsCard } from './GpsCard';
 import { InboxCard } from './InboxCard';
@@ -14,6 +15,7 @@ const SIDEWAYS = { width: UPRIGHT.height, height: UPRIGHT.width };
 /** On a wide window, the app in a phone frame with the controls beside it. */
 export function Workbench({ children }: { children: ReactNode }): ReactElement {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const session = use(SessionContext);
   const [sideways, setSideways] = useState(false);
   return (
     <View style={[styles.page, wide && styles.bench]}>
@@ -24,10 +26,10 @@ export function Workbench({ children }: { children: ReactNode }): ReactElement {
         <ScrollView style={styles.panel} contentContainerStyle={styles.cards}>
           <Column style={styles.column}>
             <InboxCard />
-            <GpsCard />
+            {session && <GpsCard />}
           </Column>
           <Column style={styles.column}>
-            <RidersCard />
+            {session && <RidersCard />}
             <DeviceCard sideways={sideways} onTurn={setSideways} />
           </Column>
         </ScrollView>

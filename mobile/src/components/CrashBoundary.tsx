@@ -1,7 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../config/theme';
-import { phone } from '../platform/phone';
 import { Button } from './kit/Button';
 import { EmptyState } from './kit/States';
 
@@ -9,7 +8,10 @@ interface CrashBoundaryState {
   crashed: boolean;
 }
 
-export class CrashBoundary extends Component<{ children: ReactNode }, CrashBoundaryState> {
+export class CrashBoundary extends Component<
+  { children: ReactNode; onError(error: Error): void },
+  CrashBoundaryState
+> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): CrashBoundaryState {
@@ -17,7 +19,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, CrashBound
   }
 
   override componentDidCatch(error: Error): void {
-    phone().reportError(error);
+    this.props.onError(error);
   }
 
   override render(): ReactNode {

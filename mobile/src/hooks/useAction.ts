@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { explainError, remedyFor, type Remedy } from '../utils/errors';
+import { usePhone } from './useApp';
 
 interface Outcome {
   busy: boolean;
@@ -19,6 +20,7 @@ export function useAction<Input extends unknown[]>(
   work: (...input: Input) => Promise<unknown>,
 ): Action<Input> {
   const [outcome, setOutcome] = useState<Outcome>({ busy: false });
+  const phone = usePhone();
   const running = useRef(false);
   const run = async (...input: Input): Promise<void> => {
     if (running.current) return;
@@ -26,7 +28,7 @@ export function useAction<Input extends unknown[]>(
     setOutcome({ busy: true });
     const failure = await work(...input).then(
       () => undefined,
-      (error) => ({ error: explainError(error), remedy: remedyFor(error) }),
+      (error) => ({ error: explainError(error, phone), remedy: remedyFor(error) }),
     );
     running.current = false;
     setOutcome({ busy: false, ...failure });

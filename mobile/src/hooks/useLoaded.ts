@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSessionStore } from '../stores/sessionStore';
 import { explainError, remedyFor, type Remedy } from '../utils/errors';
+import { usePhone } from './useApp';
+import { useFeature } from './useSession';
 
 export interface Loaded<Value> {
   /** The last value that loaded. It stays while a newer one is on its way, or fails. */
@@ -20,14 +21,15 @@ type Outcome<Value> = Pick<Loaded<Value>, 'value' | 'error'> & {
 export function useLoaded<Value>(key: string, load: () => Promise<Value>): Loaded<Value> {
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Value>>({});
-  const request = `${attempt} ${key}`;
+  const phone = usePhone();
+  const request = `${attempt} ${useFeature('net', ({ token }) => token)} ${key}`;
   const loadLatest = useEffectEvent(load);
   useEffect(() => {
     let current = true;
     loadLatest().then(
       (value) => current && setOutcome({ request, value }),
       (failure) => {
-        const error = explainError(failure);
+        const error = explainError(failure, phone);
         if (current)
           setOutcome(({ value }) => ({ request, value, error, remedy: remedyFor(failure) }));
       },
@@ -35,14 +37,7 @@ export function useLoaded<Value>(key: string, load: () => Promise<Value>): Loade
     return () => {
       current = false;
     };
-  }, [request]);
-  useEffect(
-    () =>
-      useSessionStore.subscribe(({ token }, before) => {
-        if (token && token !== before.token) setAttempt((last) => last + 1);
-      }),
-    [],
-  );
+  }, [request, phone]);
   const loading = outcome.request !== request;
   return {
     value: outcome.value,

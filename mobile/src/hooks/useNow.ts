@@ -1,22 +1,17 @@
 import { useEffect, useState } from 'react';
 import { SECOND_MS } from '@dustline/core/time';
-import { useDisplayStore } from '../stores/displayStore';
+import { useApp } from './useApp';
 
 const STEP_MS = 5 * SECOND_MS;
 
 /** The time, for ages that must grow on the screen while nothing else changes. */
 export function useNow(): number {
-  const [now, setNow] = useState(Date.now);
+  const { phone, store } = useApp();
+  const [now, setNow] = useState(phone.clock.now);
   useEffect(() => {
-    const advance = (): void => {
-      if (useDisplayStore.getState().inFront) setNow(Date.now());
-    };
-    const timer = setInterval(advance, STEP_MS);
-    const unsubscribe = useDisplayStore.subscribe(advance);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, []);
+    const advance = (): unknown => store.getState().inFront && setNow(phone.clock.now());
+    const stops = [phone.clock.every(STEP_MS, advance), store.subscribe(advance)];
+    return () => stops.forEach((stop) => stop());
+  }, [phone, store]);
   return now;
 }

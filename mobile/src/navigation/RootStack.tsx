@@ -14,7 +14,7 @@ import { routesScreens } from '../screens/Routes';
 import { tripsScreens } from '../screens/Trips';
 import type { Screens } from './screenParams';
 import { Tabs } from './Tabs';
-import { useStage, type Stage } from './useStage';
+import { useStage, type Stage } from '../hooks/useStage';
 
 const Stack = createStackNavigator();
 

@@ -1,23 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { useSession } from '../hooks/useSession';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RidersScreen } from '../screens/Riders/RidersScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
-import { useGuidanceStore } from '../stores/guidanceStore';
 import type { TabParams } from './screenParams';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   // A restart in mid-ride goes straight back to the cockpit.
   useEffect(() => {
-    if (useGuidanceStore.getState().journey?.arrived === false) navigation.navigate('Navigation');
-  }, [navigation]);
+    if (session.guidance.store.getState().journey?.arrived === false)
+      navigation.navigate('Navigation');
+  }, [navigation, session]);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />

@@ -1,5 +1,6 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { Clock } from './clock';
 import type { LocationSource } from './location';
 import type { MapCanvasProps } from './mapScene';
 import type { Network } from './network';
@@ -10,10 +11,17 @@ export interface DateTimeInputProps {
   label: string;
   value: Date;
   onChange: (value: Date) => void;
+  /** Draws a button, for a system whose pickers are dialogs. */
+  renderOpener: (opener: {
+    icon: 'calendar' | 'time';
+    label: string;
+    onPress(): void;
+  }) => ReactNode;
 }
 
 /** Everything that the app needs from the device. An entry point hands it in. */
 export interface Phone {
+  clock: Clock;
   files: FileStore;
   keyValues: KeyValueStore;
   token: TokenVault;
@@ -27,15 +35,4 @@ export interface Phone {
   MapCanvas: ComponentType<MapCanvasProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   SheetTextInput: ComponentType<TextInputProps>;
-}
-
-let installed: Phone | undefined;
-
-export function installPhone(adapters: Phone): void {
-  installed = adapters;
-}
-
-export function phone(): Phone {
-  if (!installed) throw new Error('The entry point must call installPhone first.');
-  return installed;
 }

@@ -1,5 +1,5 @@
+import { createStore, type StoreApi } from 'zustand';
 import type { Sign } from '@dustline/core/navigation/course';
-import { createRideStore } from './displayStore';
 
 /** Most urgent first. */
 export const ALERT_PRIORITY = [
@@ -31,31 +31,20 @@ export interface RideAlert {
   cutsIn?: boolean;
   /** Spoken once, when the alert is raised. */
   speech?: string;
-  /** Epoch milliseconds; without it the alert stays until cleared. */
+  /** Epoch milliseconds. */
   expiresAt?: number;
 }
 
-type Alerts = Partial<Record<AlertKind, RideAlert>>;
+export type AlertState = Partial<Record<AlertKind, RideAlert>>;
 
-export const useAlertStore = createRideStore<Alerts>(() => ({}));
+export const createAlertStore = (): StoreApi<AlertState> => createStore<AlertState>(() => ({}));
 
 /** The one alert to show, leaving out kinds that a screen shows in its own way. */
 export function mostUrgent(
-  alerts: Alerts,
+  alerts: AlertState,
   except: readonly AlertKind[] = [],
 ): RideAlert | undefined {
   const first = ALERT_PRIORITY.find((kind) => alerts[kind] && !except.includes(kind));
   if (alerts.grade?.cutsIn && (first === 'turn' || first === 'caution')) return alerts.grade;
   return first && alerts[first];
-}
-
-export const raiseAlert = (alert: RideAlert): void =>
-  useAlertStore.setState({ [alert.kind]: alert });
-export const clearAlert = (kind: AlertKind): void => useAlertStore.setState({ [kind]: undefined });
-
-export function expireAlerts(now: number): void {
-  const alerts = useAlertStore.getState();
-  for (const kind of ALERT_PRIORITY) {
-    if (now >= (alerts[kind]?.expiresAt ?? Infinity)) clearAlert(kind);
-  }
 }

@@ -1,29 +1,30 @@
 import type { ReactElement } from 'react';
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
-interface OpenDialog {
-  id: number;
-  view: ReactElement;
-  dismiss: () => void;
+export interface Dialogs {
+  store: StoreApi<{ dialogs: { id: number; view: ReactElement; dismiss: () => void }[] }>;
+  /** Shows a dialog, and resolves to what it is closed with: nothing, if it was dismissed. */
+  showDialog<Result>(
+    render: (close: (result?: Result) => void) => ReactElement,
+  ): Promise<Result | undefined>;
+  dismissAll(): void;
 }
 
-export const useDialogStore = create<{ dialogs: OpenDialog[] }>(() => ({ dialogs: [] }));
-
-let nextId = 0;
-
-/** Shows a dialog, and resolves to what it is closed with: nothing, if it was dismissed. */
-export function showDialog<Result>(
-  render: (close: (result?: Result) => void) => ReactElement,
-): Promise<Result | undefined> {
-  const id = nextId++;
-  return new Promise((resolve) => {
-    const close = (result?: Result): void => {
-      useDialogStore.setState(({ dialogs }) => ({
-        dialogs: dialogs.filter((open) => open.id !== id),
-      }));
-      resolve(result);
-    };
-    const dialog = { id, view: render(close), dismiss: () => close() };
-    useDialogStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
-  });
+export function createDialogs(): Dialogs {
+  const store = createStore<ReturnType<Dialogs['store']['getState']>>(() => ({ dialogs: [] }));
+  let nextId = 0;
+  return {
+    store,
+    showDialog: (render) =>
+      new Promise((resolve) => {
+        const id = nextId++;
+        const close: Parameters<typeof render>[0] = (result) => {
+          store.setState(({ dialogs }) => ({ dialogs: dialogs.filter((open) => open.id !== id) }));
+          resolve(result);
+        };
+        const dialog = { id, view: render(close), dismiss: () => close() };
+        store.setState(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
+      }),
+    dismissAll: () => store.getState().dialogs.forEach(({ dismiss }) => dismiss()),
+  };
 }

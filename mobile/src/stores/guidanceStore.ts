@@ -1,9 +1,8 @@
+import { createStore, type StoreApi } from 'zustand';
 import type { Leg } from '@dustline/core/api/routing';
 import type { Journey } from '@dustline/core/navigation/journey';
 import type { Outlook } from '@dustline/core/navigation/outlook';
 import type { RoutePois } from '@dustline/core/route/corridor';
-import type { Route } from '@dustline/core/schemas/route';
-import { createRideStore } from './displayStore';
 
 export interface GuidanceState {
   /** Present for as long as navigation is on, and `outlook` with it. */
@@ -12,7 +11,7 @@ export interface GuidanceState {
   /** Epoch milliseconds by the phone's clock. */
   arrivalAt?: number;
   /** Absent when the rider is only being led to a place. */
-  route?: Route;
+  routeId?: string;
   /** What the detour's way was built from. */
   leg?: Leg;
   /** Why the detour has no way, once routing has been tried. */
@@ -23,9 +22,5 @@ export interface GuidanceState {
   northUp: boolean;
 }
 
-export const useGuidanceStore = createRideStore<GuidanceState>(() => ({
-  signalLost: false,
-  northUp: false,
-}));
-
-export const useIsNavigating = (): boolean => useGuidanceStore(({ journey }) => !!journey);
+export const createGuidanceStore = (): StoreApi<GuidanceState> =>
+  createStore<GuidanceState>(() => ({ signalLost: false, northUp: false }));

@@ -1,10 +1,8 @@
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
-interface ImportState {
+export interface ImportState {
   /** The file that is being imported, and the fraction of it that has been read. */
   progress?: { fileName: string; fraction: number };
-  /** The last file that was opened with nobody signed in. */
-  heldName?: string;
 }
 
-export const useImportStore = create<ImportState>(() => ({}));
+export const createImportStore = (): StoreApi<ImportState> => createStore<ImportState>(() => ({}));

@@ -1,5 +1,6 @@
-import { create } from 'zustand';
-import type { RouteSummary, TripSummary } from '@dustline/core/library/summary';
+import { createStore, type StoreApi } from 'zustand';
+import type { SummaryOf } from '@dustline/core/library/kinds';
+import { ITEM_KINDS, type ItemKind } from '@dustline/core/schemas/library';
 
 export interface SyncStatus {
   /** The server holds this version. */
@@ -8,22 +9,19 @@ export interface SyncStatus {
   refusal?: string;
 }
 
-export type ListedRoute = RouteSummary & SyncStatus;
-export type ListedTrip = TripSummary & SyncStatus;
+export type Listed<Kind extends ItemKind> = SummaryOf<Kind> & SyncStatus;
 
-interface LibraryState {
-  /** Last edited first. */
-  routes: ListedRoute[];
-  /** Last ridden first. */
-  trips: ListedTrip[];
+/** `routes`, `trips` and so on, each with the latest first. */
+type Lists = { [Kind in ItemKind as `${Kind}s`]: Listed<Kind>[] };
+
+export interface LibraryState extends Lists {
   /** The saves and deletions that the server does not have yet. */
   unsyncedCount: number;
   /** Why the last round of sync did not get through. */
   syncFailure?: string;
 }
 
-export const useLibraryStore = create<LibraryState>(() => ({
-  routes: [],
-  trips: [],
-  unsyncedCount: 0,
-}));
+const NO_ITEMS: Partial<Lists> = Object.fromEntries(ITEM_KINDS.map((kind) => [`${kind}s`, []]));
+
+export const createLibraryStore = (): StoreApi<LibraryState> =>
+  createStore(() => ({ ...(NO_ITEMS as Lists), unsyncedCount: 0 }));

@@ -1,11 +1,10 @@
+import { createStore, type StoreApi } from 'zustand';
 import type { Positions } from '@dustline/core/live/roster';
-import { createRideStore } from './displayStore';
 
-interface LiveState {
-  /** The socket is open and the server has accepted the rider. */
-  linked: boolean;
+export interface LiveState {
   /** Everyone's last position, however old, with times by this phone's clock. */
   positions: Positions;
 }
 
-export const useLiveStore = createRideStore<LiveState>(() => ({ linked: false, positions: {} }));
+export const createLiveStore = (): StoreApi<LiveState> =>
+  createStore<LiveState>(() => ({ positions: {} }));

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Remedy } from '../utils/errors';
@@ -28,18 +28,11 @@ export interface PackProgress {
   remedy?: Remedy;
 }
 
-interface PackState {
+export interface PackState {
   /** Newest first. A route keeps its old pack until the one that replaces it is complete. */
   packs: Pack[];
   progress: Record<string, PackProgress | undefined>;
 }
 
-export const usePackStore = create<PackState>(() => ({ packs: [], progress: {} }));
-
-export const useRoutePack = (routeId: string): Pack | undefined =>
-  usePackStore(({ packs }) => packs.find(({ route }) => route.id === routeId));
-
-export const reportProgress = (packId: string, news: PackProgress): void =>
-  usePackStore.setState(({ progress }) => ({
-    progress: { ...progress, [packId]: { ...progress[packId], ...news } },
-  }));
+export const createPackStore = (): StoreApi<PackState> =>
+  createStore<PackState>(() => ({ packs: [], progress: {} }));

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { FieldDigests } from '@dustline/core/library/merge';
 import type { LegShapes, Plan } from '@dustline/core/planner/plan';
 import type { Swatch } from '@dustline/core/schemas/swatch';
@@ -23,21 +23,22 @@ export interface Draft {
 /** All that Undo takes back. */
 export type DraftStep = Pick<Draft, 'plan' | 'color'>;
 
-interface PlannerState extends Draft {
+export interface PlannerState extends Draft {
   undoable: DraftStep[];
   redoable: DraftStep[];
 }
 
-export const usePlannerStore = create<PlannerState>(() => ({
-  plan: { profile: 'offroad', stops: [] },
-  shapes: {},
-  mode: 'smart',
-  name: '',
-  landmarks: [],
-  changed: false,
-  undoable: [],
-  redoable: [],
-}));
+export const createPlannerStore = (): StoreApi<PlannerState> =>
+  createStore<PlannerState>(() => ({
+    plan: { profile: 'offroad', stops: [] },
+    shapes: {},
+    mode: 'smart',
+    name: '',
+    landmarks: [],
+    changed: false,
+    undoable: [],
+    redoable: [],
+  }));
 
 export const hasUnsavedWork = ({ changed, plan }: Draft): boolean =>
   changed && plan.stops.length > 0;

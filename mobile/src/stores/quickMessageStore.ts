@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { HeldMessage } from '@dustline/core/live/quickMessages';
 import type { QuickKind } from '@dustline/core/schemas/quickMessage';
 
@@ -10,5 +10,10 @@ export const QUICK_LABELS: Record<QuickKind, string> = {
   'all-ok': 'All OK',
 };
 
-/** Those that have not expired, oldest first. */
-export const useQuickMessageStore = create<{ messages: HeldMessage[] }>(() => ({ messages: [] }));
+export interface QuickMessageState {
+  /** Those that have not expired, oldest first. */
+  messages: HeldMessage[];
+}
+
+export const createQuickMessageStore = (): StoreApi<QuickMessageState> =>
+  createStore<QuickMessageState>(() => ({ messages: [] }));

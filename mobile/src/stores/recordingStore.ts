@@ -1,6 +1,6 @@
+import { createStore, type StoreApi } from 'zustand';
 import type { RecorderState } from '@dustline/core/recording/recorder';
 import type { TrackPoint } from '@dustline/core/schemas/trip';
-import { createRideStore } from './displayStore';
 
 export type StorageTrouble = 'storageFull' | 'storageFault';
 
@@ -17,4 +17,5 @@ export interface RecordingView {
   pointCount: number;
 }
 
-export const useRecordingStore = createRideStore<{ recording?: RecordingView }>(() => ({}));
+export const createRecordingStore = (): StoreApi<{ recording?: RecordingView }> =>
+  createStore(() => ({}));

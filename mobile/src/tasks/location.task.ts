@@ -2,10 +2,13 @@ import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { LOCATION_TASK, toFix } from '../platform/native/location';
 import { aboveSeaLevel } from '../platform/native/seaLevel';
-import { receiveTrackedFixes } from '../services/boot.service';
+import type { App } from '../services/session/app.service';
 
-// Defined as the bundle loads, since the system may start it with no screens. A call that brings
-// an error in place of fixes still ticks, which keeps an SOS retrying.
-defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, ({ data }) =>
-  receiveTrackedFixes(data?.locations?.map(toFix).map(aboveSeaLevel) ?? []),
-);
+/**
+ * Call this as the bundle loads, since the system may start the task with no screens. A call that
+ * brings an error in place of fixes still ticks, which keeps an SOS retrying.
+ */
+export const defineLocationTask = (app: App): void =>
+  defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, ({ data }) =>
+    app.receiveFixes(data?.locations?.map(toFix).map(aboveSeaLevel) ?? []),
+  );

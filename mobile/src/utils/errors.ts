@@ -1,11 +1,12 @@
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
-import { phone } from '../platform/phone';
-import { showNotice } from '../stores/noticeStore';
 
 /** What to tell the rider. An error that was not written for them is reported as a fault. */
-export function explainError(error: unknown): string {
+export function explainError(
+  error: unknown,
+  reporter: { reportError(error: unknown): void },
+): string {
   if (error instanceof Refusal) return error.message;
-  phone().reportError(error);
+  reporter.reportError(error);
   return 'That did not work. Check that the phone has free storage, and try again.';
 }
 
@@ -22,7 +23,3 @@ const REMEDIES: Partial<Record<ErrorCode, Remedy>> = {
 /** Any other refusal is an answer, which asking again would only repeat. */
 export const remedyFor = (error: unknown): Remedy =>
   error instanceof Refusal ? (REMEDIES[error.code] ?? 'none') : 'retry';
-
-/** For work that has no place on the screen to show its failure. */
-export const showFailure = (error: unknown): void =>
-  showNotice(explainError(error), { tone: 'error' });

@@ -11,8 +11,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Vibration } from 'react-native';
 import { toFix } from '../../src/platform/native/location';
 import { nativePhone } from '../../src/platform/native/nativePhone';
-import { installPhone } from '../../src/platform/phone';
-import { api } from '../../src/services/api.service';
+import { createServer } from '../../src/services/net/server.service';
 
 const mockRecordError = jest.fn();
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -118,7 +117,7 @@ test('reachability is judged by our own server', () => {
 test('a body to compress is handed over as text, since Android unmarks bytes', async () => {
   const xhr = jest.fn(async (_request: any): Promise<any> => ({ data: { success: true } }));
   jest.spyOn(axios, 'getAdapter').mockReturnValue(xhr);
-  installPhone(nativePhone);
+  const { api } = createServer(nativePhone, () => {});
   await (api as any)({ method: 'post', path: '/large' }, { body: { name: 'É' } }, { gzip: true });
   expect(xhr.mock.lastCall?.[0]).toMatchObject({
     data: '{"name":"É"}',

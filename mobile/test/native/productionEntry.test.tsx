@@ -2,22 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
+import { sessionValues } from '@dustline/dev/phone/seededSession';
 import { at } from '../../../core/test/support/lines';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
-import { storedProfile } from '../../src/services/account/profile.service';
-import {
-  pauseRecording,
-  recordedTrip,
-  resumeRecording,
-  startRecording,
-} from '../../src/services/recording/recording.service';
-import { storedValue } from '../../src/services/storage.service';
-import { useSessionStore } from '../../src/stores/sessionStore';
 import '../../index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
 const [[App]] = jest.requireMock('expo').registerRootComponent.mock.calls;
+const session = () => App().props.app.current.getState().session;
+const recordedTrip = () => session().recording.recordedTrip();
 const [[taskName, runTask]] = jest.mocked<any>(defineTask).mock.calls;
 
 const rider: any = {
@@ -44,33 +38,32 @@ function locationAt(second: number, startedAt: number) {
 
 // One process lives through these steps in order, as it would on a phone.
 test('the task alone starts the app on a locked phone, without signing the rider out', async () => {
-  await storedProfile(rider.id).save({ rider, unsyncedProfile: {} });
-  await storedValue('signed-in-rider').save(rider.id);
+  await AsyncStorage.multiSet(sessionValues(rider));
   jest
     .mocked(SecureStore.getItemAsync)
     .mockRejectedValue(new Error('User interaction is not allowed'));
 
   await runTask({ data: null, error: { message: 'No fix' } });
   expect(taskName).toBe('dustline-location');
-  expect(useSessionStore.getState()).toMatchObject({ status: 'signedIn', expired: false });
+  expect(session().net.store.getState()).toMatchObject({ expired: false });
   expect(SecureStore.deleteItemAsync).not.toHaveBeenCalled();
   expect(await AsyncStorage.getAllKeys()).toContain('signed-in-rider');
 });
 
 test('with no screens, batches that are shuffled and overlap are recorded in order, once', async () => {
-  await startRecording();
+  await session().recording.startRecording();
   const startedAt = Date.now();
   const batch = (...seconds: number[]) =>
     runTask({ data: { locations: seconds.map((second) => locationAt(second, startedAt)) } });
   await Promise.all([batch(3, 0, 2, 1, 5, 4), batch(5, 6, 8, 7, 10, 9)]);
-  await pauseRecording();
-  const times = recordedTrip()?.points.map(({ t }) => (t - startedAt) / 1000);
+  await session().recording.pauseRecording();
+  const times = (await recordedTrip()).points.map(({ t }) => (t - startedAt) / 1000);
   expect(times).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
-  await resumeRecording();
+  await session().recording.resumeRecording();
 });
 
-test('heights are recorded above the sea, which in Andorra lies 53 m over the ellipsoid', () => {
-  expect(recordedTrip()?.points[0].ele).toBeCloseTo(1147, -0.5);
+test('heights are recorded above the sea, which in Andorra lies 53 m over the ellipsoid', async () => {
+  expect((await recordedTrip()).points[0].ele).toBeCloseTo(1147, -0.5);
 });
 
 test('the screens then open on the map, with the recording still running', async () => {
@@ -96,7 +89,7 @@ test('a screen that throws gives way to the recovery screen, and comes back', ()
     return null;
   }
   render(
-    <CrashBoundary>
+    <CrashBoundary onError={() => {}}>
       <Fragile />
     </CrashBoundary>,
   );

@@ -1,137 +1,80 @@
-import { randomBytes } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
-import axios from 'axios';
-import { WebSocket } from 'ws';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { authApi } from '@dustline/core/api/auth';
 import type { Fix } from '@dustline/core/geo/fix';
-import { PROJECT_DIR } from '@dustline/dev/paths';
-import { memoryTable, recordFiles, type FileRecord } from '@dustline/dev/phone/recordFiles';
-import { switchableNetwork, type SwitchableNetwork } from '@dustline/dev/phone/switchableNetwork';
+import { Device, memoryPhone, type MemoryPhone } from '@dustline/dev/phone/memoryPhone';
 import { apiClient } from '@dustline/dev/server/apiClient';
 import type { Stack } from '@dustline/dev/server/stack';
-import { openWebSocket } from '../../src/platform/network';
+import { eventually } from '../../../backend/test/support/live';
+import { testServer } from '../../../backend/test/support/server';
+import { createApp, type App } from '../../src/services/session/app.service';
+import { advanceClock, clock } from './clock';
 
-Object.assign(globalThis, { WebSocket });
+const POLL_MS = 25;
 
-const sourcesIn = (folder: string) =>
-  readdirSync(join(PROJECT_DIR, folder), { recursive: true, encoding: 'utf8' })
-    .filter((file) => /(?<!\.d)\.ts$/.test(file))
-    .map((file) => join(PROJECT_DIR, folder, file));
+/** A test server that goes by the phones' clock. */
+export const phoneServer = (pack?: Parameters<typeof testServer>[0]) =>
+  testServer(pack, { now: clock.now });
 
-const appFiles = [
-  require.resolve('../../src/platform/phone'),
-  ...['mobile/src/services', 'mobile/src/stores'].flatMap(sourcesIn),
-];
-
-// These hold nothing of a phone's, and loading them afresh would be most of the cost of each launch.
-const libraries = ['axios', 'date-fns/format', 'fflate', 'react', 'uuid', 'zod', 'zustand'];
-for (const name of [...sourcesIn('core/src'), ...libraries]) {
-  const shared = jest.requireActual(name);
-  jest.doMock(name, () => shared);
-}
-
-/** The app's services and stores with no screens, on a phone whose storage outlives a restart. */
-export class HeadlessPhone {
-  readonly disk = new Map<string, FileRecord>();
-  readonly values = new Map<string, string>();
-  /** Calls to the phone's signals and sharing, as `[name, ...arguments]`. */
-  readonly signals: [string, ...any[]][] = [];
+/** The app with no screens, on a phone whose storage outlives a restart. */
+export class HeadlessPhone extends Device {
   readonly reportedErrors: unknown[] = [];
-  token: string | null = null;
-  tracking = false;
-  freeBytes = 8e9;
-  network!: SwitchableNetwork;
-  private modules = new Map<string, any>();
-  private life = { alive: false };
+  adapters!: MemoryPhone;
+  app!: App;
 
-  constructor(private readonly serverUrl: string) {}
+  constructor(private readonly serverUrl: string) {
+    super();
+  }
 
-  /** This phone's own copy of a service or store, by the name of its file. */
-  app = <Module = any>(name: string): Module => this.modules.get(name);
+  get network() {
+    return this.adapters.network;
+  }
 
-  /** Starts the app afresh, as after a kill. */
-  async launch({ connected = true } = {}) {
+  get session() {
+    return this.app.current.getState().session!;
+  }
+
+  /** The state of a feature, by its name in the session. */
+  state = (feature: string): any => this.session[feature].store.getState();
+
+  /** Starts the app afresh, as after a kill. `prepare` may change its adapters first. */
+  async launch({ connected = true, prepare = (_adapters: MemoryPhone) => {} } = {}) {
     this.kill();
-    this.life = { alive: true };
-    this.network = switchableNetwork(
-      {
-        serverUrl: this.serverUrl,
-        httpAdapter: axios.getAdapter('fetch'),
-        openSocket: openWebSocket,
-      },
-      connected,
-    );
-    jest.isolateModules(() => {
-      for (const file of appFiles)
-        this.modules.set(basename(file, '.ts'), jest.requireActual(file));
-    });
-    this.app('phone').installPhone(this.adapters());
-    await this.app('boot.service').boot();
+    const reportError = (error: unknown) => this.reportedErrors.push(error);
+    this.adapters = memoryPhone(this.serverUrl, this, { clock, reportError });
+    this.network.setConnected(connected);
+    prepare(this.adapters);
+    this.app = createApp(this.adapters);
+    await this.app.start();
     return this;
   }
 
-  /** From now on the running app reaches neither storage nor the network. */
   kill() {
-    this.life.alive = false;
-    this.network?.setConnected(false);
+    this.adapters?.kill();
   }
 
   async signIn(server: Stack, email: string) {
     await apiClient(server.url)(authApi.requestCode, { body: { email } });
-    await this.app('session.service').signIn(email, server.inbox.latestCode(email));
+    await this.app.signIn(email, server.inbox.latestCode(email));
     return this;
   }
 
-  tick = (now?: number): Promise<void> => this.app('pulse.service').tick(now);
-  receive = (fixes: Fix[]): Promise<void> => this.app('boot.service').receiveTrackedFixes(fixes);
+  /** Moves the clock on, ticks, and lets whatever needs only the phone's storage finish. */
+  async tick(afterMs = 0) {
+    advanceClock(afterMs);
+    this.app.tick();
+    await nextTurn();
+  }
 
-  private adapters() {
-    const { disk, values, life } = this;
-    const whileAlive = (methods: Record<string, (...input: any[]) => unknown>): any =>
-      new Proxy(methods, {
-        get:
-          (_, name: string) =>
-          async (...input: unknown[]) =>
-            life.alive ? methods[name](...input) : new Promise(() => {}),
-      });
-    const logged = new Proxy(
-      {},
-      {
-        get:
-          (_, name: string) =>
-          async (...input: unknown[]) =>
-            !!this.signals.push([name, ...input]),
-      },
-    );
-    const undoable = () => () => {};
-    return {
-      files: recordFiles(whileAlive({ ...memoryTable(disk) }), () => this.freeBytes),
-      keyValues: whileAlive({
-        getItem: (key) => values.get(key) ?? null,
-        setItem: (key, value) => values.set(key, value),
-        removeItem: (key) => values.delete(key),
-        getAllKeys: () => [...values.keys()],
-      }),
-      token: whileAlive({
-        read: () => this.token,
-        write: (token) => (this.token = token),
-        clear: () => (this.token = null),
-      }),
-      location: whileAlive({
-        access: () => 'precise',
-        requestAccess: () => 'precise',
-        watch: undoable,
-        startTracking: () => (this.tracking = true),
-        stopTracking: () => (this.tracking = false),
-        isTracking: () => this.tracking,
-      }),
-      network: this.network,
-      signals: logged,
-      exchange: logged,
-      display: { keepAwake: undoable, allowLandscape: undoable, onVisibility() {} },
-      randomBytes,
-      reportError: (error: unknown) => life.alive && this.reportedErrors.push(error),
-    };
+  async receive(fixes: Fix[]) {
+    await this.app.receiveFixes(fixes);
+    await nextTurn();
   }
 }
+
+/** Ticks the phones until the check passes. A slow machine only makes their time pass slower. */
+export const until = <Result>(phones: HeadlessPhone[], check: () => Result | Promise<Result>) =>
+  eventually(async () => {
+    advanceClock(POLL_MS);
+    await Promise.all(phones.map((phone) => phone.tick()));
+    return check();
+  }, POLL_MS);

@@ -1,8 +1,6 @@
 import type { Route } from '@dustline/core/schemas/route';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import type { Stack } from '@dustline/dev/server/stack';
-import type * as Library from '../../src/services/library/library.service';
-import type * as Session from '../../src/services/account/session.service';
 import { HeadlessPhone } from './headlessPhone';
 
 let edits = 0;
@@ -32,14 +30,11 @@ export class LibraryPhone extends HeadlessPhone {
   }
 
   get library() {
-    return this.app<typeof Library>('library.service');
+    return this.session.library;
   }
-  get session() {
-    return this.app<typeof Session>('session.service');
-  }
-  state = (name: string) => this.app(`${name.toLowerCase()}Store`)[`use${name}Store`].getState();
+
   routeNames = (): string[] =>
-    this.state('Library')
+    this.state('library')
       .routes.map(({ name }: any) => name)
       .sort();
   goOffline = () => this.network.setConnected(false);
@@ -55,7 +50,7 @@ export class LibraryPhone extends HeadlessPhone {
   /** Comes online for a round. */
   sync() {
     this.network.setConnected(true);
-    return this.session.syncAccount();
+    return this.session.account.syncAccount();
   }
 
   /** Until the returned function is called, each call meets the fault chosen for it. */

@@ -2,27 +2,12 @@ import type { LatLon } from '@dustline/core/geo/point';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { Stack } from '@dustline/dev/server/stack';
 import type { TestRider } from '@dustline/dev/server/testLogins';
-import { eventually } from '../../../backend/test/support/live';
-import type * as Quick from '../../src/services/live/quickMessage.service';
-import type * as Sharing from '../../src/services/live/sharing.service';
-import type * as Sos from '../../src/services/live/sos.service';
+import { clock } from './clock';
+import { until } from './headlessPhone';
 import { LibraryPhone, type LinkFault } from './libraryPhone';
 
 /** A `stalled` socket passes nothing more in either direction, and never says so. */
 type SocketFault = 'none' | 'closed' | 'stalled';
-
-/** Lets a test file move the clock of its phones and their server alike. */
-export function movableClock() {
-  const realNow = Date.now;
-  let aheadMs = 0;
-  beforeAll(() => {
-    Date.now = () => realNow() + aheadMs;
-    // The server's scheduler warns of each run that a jump skips.
-    jest.spyOn(console, 'warn').mockImplementation();
-  });
-  afterAll(() => void (Date.now = realNow));
-  return (ms: number) => void (aheadMs += ms);
-}
 
 /** A headless phone with short ways to its live link, and to what can go wrong with it. */
 export class LivePhone extends LibraryPhone {
@@ -38,39 +23,34 @@ export class LivePhone extends LibraryPhone {
     phone.rider = rider;
     await phone.signIn(server, rider.user.email);
     await until([phone], () =>
-      expect(phone.state('Live').linked && phone.state('Riders').loaded).toBe(true),
+      expect(phone.state('net').linked && phone.state('scopes').loaded).toBe(true),
     );
     return phone;
   }
 
   get sos() {
-    return this.app<typeof Sos>('sos.service');
+    return this.session.sos;
   }
   get sharing() {
-    return this.app<typeof Sharing>('sharing.service');
+    return this.session.sharing;
   }
   get quick() {
-    return this.app<typeof Quick>('quickMessage.service');
+    return this.session.quickMessages;
   }
-  cases = (): SosCase[] => this.app('sosStore').openCases();
-  sharedNames = (): string[] =>
-    this.app('sharingStore')
-      .sharedScopes()
-      .map(({ name }: any) => name);
+  cases = (): SosCase[] => this.sos.openCases();
+  sharedNames = (): string[] => this.sharing.sharedScopes().map(({ name }: any) => name);
   positionOf = (other: TestRider, scope: { id: string }) =>
-    this.state('Live').positions[scope.id]?.[other.user.id];
+    this.state('live').positions[scope.id]?.[other.user.id];
   signalled = (name: string) =>
     this.signals.filter(([kind]) => kind === name).map(([, what]) => what);
-  messages = () => this.app('quickMessageStore').useQuickMessageStore.getState().messages;
+  messages = () => this.state('quickMessages').messages;
   reports = () => this.sent.filter(({ type }) => type === 'position');
   fixAt = (place: LatLon, fields: object = {}) =>
-    this.receive([{ ...place, t: Date.now(), accuracyM: 5, speedKmh: 0, ...fields }]);
+    this.receive([{ ...place, t: clock.now(), accuracyM: 5, speedKmh: 0, ...fields }]);
 
-  async launch({ connected = true } = {}) {
-    await super.launch({ connected: false });
-    this.app('noticeStore').useNoticeStore.subscribe(
-      ({ latest }: any) => latest && this.notices.push(latest.text),
-    );
+  async launch({ connected = true, ...options } = {}) {
+    await super.launch({ ...options, connected: false });
+    this.app.notices.store.subscribe(({ latest }: any) => latest && this.notices.push(latest.text));
     this.spoilLink((request) => this.httpFault(request));
     const { openSocket } = this.network;
     this.network.openSocket = (url, listeners) => {
@@ -97,13 +77,6 @@ export class LivePhone extends LibraryPhone {
     return this;
   }
 }
-
-/** Ticks the phones, as their timers would, until the check passes. */
-export const until = <Result>(phones: LivePhone[], check: () => Result | Promise<Result>) =>
-  eventually(async () => {
-    await Promise.all(phones.map((phone) => phone.tick()));
-    return check();
-  });
 
 /** Phones for these riders. After each test they are killed, and must have reported no fault. */
 export function livePhones(server: Stack) {

@@ -18,21 +18,20 @@ export class OfflinePhone extends LibraryPhone {
   async changeRider(server: Stack, rider?: TestRider) {
     this.rider = rider ?? (await server.signUp('Marta'));
     await this.signIn(server, this.rider.user.email);
-    await this.service('map').refreshRegion();
+    await this.session.map.refreshRegion();
   }
 
-  service = (name: string) => this.app(`${name}.service`);
-  cache = () => this.app('tileCache.service');
-  packs = (): Pack[] => this.state('Pack').packs;
-  progress = () => this.state('Pack').progress[this.packs()[0].id];
-  resume = (): Promise<boolean> => this.service('offline').resumePacks();
-  sweep = () => this.cache().tendTiles(new AbortController().signal);
+  cache = () => this.session.tileCache;
+  packs = (): Pack[] => this.state('packs').packs;
+  progress = () => this.state('packs').progress[this.packs()[0].id];
+  resume = (): Promise<boolean> => this.session.packs.resumePacks();
+  sweep = () => this.cache().tendTiles();
   tilePaths = () => [...this.disk.keys()].filter((path) => path.startsWith('tiles/')).sort();
   versionAt = (path: string) => tileVersion(this.disk.get(path)!.bytes);
 
   /** Says whether the pack got through. */
   async download(route: Route, layers = ['street']) {
-    await this.service('offline').startPack(route, layers, 1e6);
+    await this.session.packs.startPack(route, layers, 1e6);
     return this.resume();
   }
 

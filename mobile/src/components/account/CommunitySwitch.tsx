@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useUnits } from '../../stores/sessionStore';
+import { useUnits } from '../../hooks/useSession';
 import { SwitchRow } from '../kit/SwitchRow';
 
 const REACH = { km: '25 km', mi: '16 mi' };

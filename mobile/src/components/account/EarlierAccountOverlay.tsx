@@ -1,12 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { phone } from '../../platform/phone';
-import {
-  adoptEarlierAccount,
-  findEarlierAccount,
-  removeEarlierAccount,
-} from '../../services/account/earlierAccount.service';
-import { showDialog } from '../../stores/dialogStore';
+import { useSession, type Session } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
@@ -19,6 +13,7 @@ function EarlierAccountDialog({
   riderId: string;
   close: () => void;
 }): ReactElement {
+  const { eraseFromPhone, adoptEarlierAccount } = useSession().account;
   const settle = useAction((choice: (riderId: string) => Promise<void>) =>
     choice(riderId).then(close),
   );
@@ -30,25 +25,23 @@ function EarlierAccountDialog({
     >
       {settle.error && <Banner tone="error" text={settle.error} />}
       <Row gap="sm">
-        <Button
-          grow
-          tone="danger"
-          label="Remove"
-          onPress={() => settle.run(removeEarlierAccount)}
-        />
+        <Button grow tone="danger" label="Remove" onPress={() => settle.run(eraseFromPhone)} />
         <Button grow label="Keep" onPress={() => settle.run(adoptEarlierAccount)} />
       </Row>
     </Dialog>
   );
 }
 
-async function askAboutEarlierAccount(): Promise<void> {
-  const riderId = await findEarlierAccount();
+async function askAboutEarlierAccount(session: Session): Promise<void> {
+  const riderId = await session.account.findEarlierAccount();
   if (riderId)
-    await showDialog((close) => <EarlierAccountDialog riderId={riderId} close={close} />);
+    await session.dialogs.showDialog((close) => (
+      <EarlierAccountDialog riderId={riderId} close={close} />
+    ));
 }
 
 export function EarlierAccountOverlay(): null {
-  useEffect(() => void askAboutEarlierAccount().catch(phone().reportError), []);
+  const session = useSession();
+  useEffect(() => void askAboutEarlierAccount(session).catch(session.phone.reportError), [session]);
   return null;
 }

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
-import { exportAllData } from '../../services/account/account.service';
-import { showNotice } from '../../stores/noticeStore';
+import { useApp } from '../../hooks/useApp';
+import { useSession } from '../../hooks/useSession';
 import { FailureBanner } from '../kit/States';
 import { ListRow } from '../kit/ListRow';
 
 export function ExportDataRow({ bare }: { bare?: boolean }): ReactElement {
+  const { exportAllData } = useSession().account;
+  const { showNotice } = useApp().notices;
   const { run, busy, error, remedy } = useAction(async () => {
     if ((await exportAllData()) === 'phone only') {
       showNotice('The server could not add its part, so this holds only what is on this phone.');

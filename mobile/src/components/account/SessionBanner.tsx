@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSessionStore } from '../../stores/sessionStore';
+import { useFeature } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 
 export function SessionBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const ended = useSessionStore(({ expired, token }) => expired || !token);
+  const ended = useFeature('net', ({ expired, token }) => expired || !token);
   if (!ended) return null;
   return (
     <Banner

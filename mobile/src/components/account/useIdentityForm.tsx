@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { profileSchema } from '@dustline/core/schemas/user';
-import { currentRider } from '../../stores/sessionStore';
+import { useRider } from '../../hooks/useSession';
 import { Field } from '../kit/Field';
 
 const identitySchema = profileSchema.pick({ displayName: true, vehicle: true });
@@ -18,7 +18,7 @@ interface IdentityForm {
 
 /** The name and vehicle that other riders see. */
 export function useIdentityForm(): IdentityForm {
-  const [before] = useState(currentRider);
+  const [before] = useState(useRider());
   const [displayName, setDisplayName] = useState(before.displayName);
   const [vehicle, setVehicle] = useState(before.vehicle ?? '');
   const [submitted, setSubmitted] = useState(false);

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, space, type ColorName } from '../../config/theme';
-import { mostUrgent, useAlertStore, type AlertKind } from '../../stores/alertStore';
+import { useFeature } from '../../hooks/useSession';
+import { mostUrgent, type AlertKind } from '../../stores/alertStore';
 import { AppText } from '../kit/AppText';
 import { Icon, type IconName } from '../kit/Icon';
 import { Column, Row } from '../kit/Layout';
@@ -25,7 +26,7 @@ const LOOKS: Record<AlertKind, { ground: ColorName; icon?: IconName }> = {
 
 /** The most urgent alert, if there is one. */
 export function AlertBanner({ except }: { except?: readonly AlertKind[] }): ReactElement | null {
-  const alert = useAlertStore((alerts) => mostUrgent(alerts, except));
+  const alert = useFeature('alerts', (alerts) => mostUrgent(alerts, except));
   if (!alert) return null;
   const { ground, icon = 'warning' } = LOOKS[alert.kind];
   const color = ground === 'warning' ? 'ink' : 'text';

@@ -7,9 +7,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useStore } from 'zustand';
 import { colors, radius, sizes, space } from '../../config/theme';
+import { useApp } from '../../hooks/useApp';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useDialogStore } from '../../stores/dialogStore';
 import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
@@ -85,7 +86,7 @@ export function DialogLayer({
 }
 
 export function DialogHost(): ReactElement[] {
-  const dialogs = useDialogStore((state) => state.dialogs);
+  const { dialogs } = useStore(useApp().dialogs.store);
   useBackButton(dialogs.at(-1)?.dismiss);
   return dialogs.map(({ id, view }, position) => (
     <DialogLayer key={id} hidden={position < dialogs.length - 1}>

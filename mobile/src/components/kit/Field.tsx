@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, sizes, space, textScale, typography } from '../../config/theme';
-import { phone } from '../../platform/phone';
+import { usePhone } from '../../hooks/useApp';
 import { AppText } from './AppText';
 import { Column } from './Layout';
 
@@ -16,7 +16,7 @@ interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 export function Field({ label, error, inSheet, code, ...props }: FieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const { SheetTextInput } = phone();
+  const { SheetTextInput } = usePhone();
   const Input = inSheet ? SheetTextInput : TextInput;
   return (
     <Column gap="sm">

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 import { motion, radius, space, surfaces } from '../../config/theme';
-import { useDialogStore } from '../../stores/dialogStore';
-import { useNoticeStore, type Notice } from '../../stores/noticeStore';
-import { useUndoStore, withdrawUndo, type UndoOffer } from '../../stores/undoStore';
+import { useApp } from '../../hooks/useApp';
+import type { Notice, UndoOffer } from '../../stores/noticeStore';
 import { TightText } from './AppText';
 import { Banner } from './Banner';
 import { Column } from './Layout';
@@ -25,10 +25,11 @@ function NoticeCard(notice: Notice): ReactElement {
 }
 
 function UndoCard({ id, text, undo }: UndoOffer): ReactElement {
+  const { withdrawUndo } = useApp().notices;
   useEffect(() => {
     const timer = setTimeout(() => withdrawUndo(id), motion.undoMs);
     return () => clearTimeout(timer);
-  }, [id]);
+  }, [id, withdrawUndo]);
   const onPress = (): void => {
     withdrawUndo(id);
     undo();
@@ -50,12 +51,13 @@ const CONFIG: ToastConfig = {
 
 export function NoticeHost(): ReactElement {
   const bottom = useNoticePlaceStore((place) => place.bottom);
-  const offers = useUndoStore((state) => state.offers);
+  const { notices, dialogs } = useApp();
+  const offers = useStore(notices.store, (state) => state.offers);
   // They wait for a dialog too, whose buttons they would cover.
-  const underDialog = useDialogStore(({ dialogs }) => dialogs.length > 0);
+  const underDialog = useStore(dialogs.store).dialogs.length > 0;
   useEffect(
     () =>
-      useNoticeStore.subscribe(({ latest }) =>
+      notices.store.subscribe(({ latest }) =>
         latest
           ? Toast.show({
               props: latest,
@@ -63,7 +65,7 @@ export function NoticeHost(): ReactElement {
             })
           : Toast.hide(),
       ),
-    [],
+    [notices],
   );
   // The library fixes its offset as a toast appears, and a notice may outlast its screen.
   return (

@@ -3,8 +3,8 @@ import { MotiView } from 'moti';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, motion, opacity, radius, sizes, space, surfaces } from '../../config/theme';
-import { useOnline } from '../../stores/networkStore';
-import { useSessionStore } from '../../stores/sessionStore';
+import { useOnline } from '../../hooks/useApp';
+import { useFeature } from '../../hooks/useSession';
 import type { Remedy } from '../../utils/errors';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
@@ -55,7 +55,7 @@ function useRemedy({
   onRetry,
 }: FailureProps): { label: string; icon: IconName; onPress: () => void } | undefined {
   const navigation = useNavigation();
-  const expired = useSessionStore((session) => session.expired);
+  const expired = useFeature('net', (session) => session.expired);
   if (remedy === 'none') return undefined;
   return remedy === 'signIn' && expired
     ? { label: 'Sign in', icon: 'log-in', onPress: () => navigation.navigate('SignInAgain') }

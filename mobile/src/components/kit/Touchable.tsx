@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { motion, opacity } from '../../config/theme';
-import { phone } from '../../platform/phone';
+import { usePhone } from '../../hooks/useApp';
 import { useOverlayStore } from '../../hooks/useOverlays';
 import { guardAgainstSecondTap } from './DoubleTapGuard';
 
@@ -38,13 +38,14 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const phone = usePhone();
   const scale = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const locked = useOverlayStore((state) => state.locked);
   const disabled = use(ButtonsOff) || props.disabled;
   const press = (event: GestureResponderEvent): void => {
     if (!repeats) guardAgainstSecondTap(event);
-    phone().signals.haptic('tap');
+    phone.signals.haptic('tap');
     onPress();
   };
   return (

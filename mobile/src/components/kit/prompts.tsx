@@ -3,7 +3,7 @@ import type { KeyboardTypeOptions } from 'react-native';
 import type { z } from 'zod';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { useAction } from '../../hooks/useAction';
-import { showDialog } from '../../stores/dialogStore';
+import type { Dialogs } from '../../stores/dialogStore';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -131,6 +131,10 @@ function QuestionDialog({
 }
 
 /** Asks in the app's own dialog, and says whether the rider confirmed. */
-export const ask = async (question: Question): Promise<boolean> =>
-  (await showDialog<boolean>((close) => <QuestionDialog question={question} close={close} />)) ??
-  false;
+export const ask = async (
+  { dialogs }: { dialogs: Dialogs },
+  question: Question,
+): Promise<boolean> =>
+  (await dialogs.showDialog<boolean>((close) => (
+    <QuestionDialog question={question} close={close} />
+  ))) ?? false;

@@ -4,8 +4,7 @@ import { presenceOf } from '@dustline/core/live/presence';
 import type { Membership } from '@dustline/core/schemas/scope';
 import { formatRiderState } from '@dustline/core/live/whereabouts';
 import { sizes } from '../../config/theme';
-import { useLocationStore } from '../../stores/locationStore';
-import { useRider } from '../../stores/sessionStore';
+import { useFeature, useRider } from '../../hooks/useSession';
 import { Avatar } from '../kit/Avatar';
 import { Badge } from '../kit/Badge';
 import { ListRow, type ListRowProps } from '../kit/ListRow';
@@ -27,7 +26,8 @@ export function MemberRow({
 }: MemberRowProps): ReactElement {
   const { id, units } = useRider();
   const isSelf = member.userId === id;
-  const state = useLocationStore(
+  const state = useFeature(
+    'position',
     ({ fix }) => position && formatRiderState(position, isSelf ? undefined : fix, units, now),
   );
   const live = !!position && presenceOf(position.ts, now) === 'live';

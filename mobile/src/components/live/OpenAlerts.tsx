@@ -4,10 +4,12 @@ import type { Scope } from '@dustline/core/schemas/scope';
 import { sosTitle } from '@dustline/core/live/sosWording';
 import { formatAge } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../hooks/useNow';
-import { showCase, useCasesIn } from '../../stores/sosStore';
+import { useCasesIn } from '../../hooks/useScopes';
+import { useSession } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 
 export function OpenAlerts({ alerts, now }: { alerts: SosCase[]; now: number }): ReactElement[] {
+  const { showCase } = useSession().sos;
   return alerts.map((sos) => (
     <Banner
       key={sos.id}

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { QuickKind } from '@dustline/core/schemas/quickMessage';
-import { sendQuickMessage } from '../../services/live/quickMessage.service';
-import { currentScope } from '../../services/riders/company.service';
+import { useActiveScopes } from '../../hooks/useScopes';
+import { useSession } from '../../hooks/useSession';
 import { QUICK_LABELS } from '../../stores/quickMessageStore';
-import { useActiveScopes } from '../../stores/ridersStore';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { Column } from '../kit/Layout';
@@ -13,6 +12,8 @@ import { QUICK_ICONS } from './looks';
 
 /** Speaks to the group or event that is named, or else to the one that the rider is riding with. */
 export function QuickMessageButton({ scopeId }: { scopeId?: string }): ReactElement | null {
+  const { sendQuickMessage } = useSession().quickMessages;
+  const { currentScope } = useSession().sharing;
   const [chosenId, setChosenId] = useState<string>();
   const scopes = useActiveScopes().filter(({ id }) => id === (scopeId ?? id));
   if (scopes.length === 0) return null;

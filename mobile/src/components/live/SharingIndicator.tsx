@@ -3,13 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { listNames } from '@dustline/core/live/scopes';
 import { colors, radius, sizes, space, surfaces } from '../../config/theme';
-import { stopAllSharing } from '../../services/live/sharing.service';
-import { canLocate } from '../../services/location.service';
-import { currentScope } from '../../services/riders/company.service';
-import { useLiveStore } from '../../stores/liveStore';
-import { useLocationStore } from '../../stores/locationStore';
-import { useRider } from '../../stores/sessionStore';
-import { useSharedScopes } from '../../stores/sharingStore';
+import { useSharedScopes } from '../../hooks/useScopes';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
+import { canLocate } from '../../platform/location';
 import { AppText } from '../kit/AppText';
 import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Layout';
@@ -32,12 +28,13 @@ interface SharingIndicatorProps {
 
 /** Names who can see the rider, for as long as anyone can. The names lead to those riders. */
 export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorProps): ReactNode {
+  const { currentScope, stopAllSharing } = useSession().sharing;
   const navigation = useNavigation();
   const scopes = useSharedScopes();
   const { communityVisible } = useRider();
-  const linked = useLiveStore((state) => state.linked);
-  const located = useLocationStore(({ access }) => canLocate(access));
-  const tracking = useLocationStore((state) => state.tracking);
+  const linked = useFeature('net', (state) => state.linked);
+  const located = useFeature('position', ({ access }) => canLocate(access));
+  const tracking = useFeature('position', (state) => state.tracking);
   const audience = listNames(
     scopes.map(({ name }) => name).concat(communityVisible ? 'nearby riders' : []),
   );

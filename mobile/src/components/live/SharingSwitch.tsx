@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { isActive } from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
-import { setSharing, startSharing } from '../../services/live/sharing.service';
-import { useIsSharing, useSharingStore } from '../../stores/sharingStore';
+import { useIsSharing } from '../../hooks/useScopes';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { SwitchRow } from '../kit/SwitchRow';
 
 export function SharingSwitch({ scope }: { scope: Scope }): ReactElement | null {
+  const { startSharing, setSharing } = useSession().sharing;
   const sharing = useIsSharing(scope.id);
-  const unsent = useSharingStore((state) => scope.id in state.unsent);
+  const unsent = useFeature('sharing', (state) => scope.id in state.unsent);
   if (!isActive(scope)) return null;
   const whenOn = `Everyone in this ${scope.type} sees where you are${unsent ? ', once the server is in reach' : ''}.`;
   const whenOff = unsent

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useShownCases, useSosPromptStore } from '../../stores/sosStore';
+import { useShownCases } from '../../hooks/useScopes';
+import { useFeature } from '../../hooks/useSession';
 import { HoldCard } from './sos/HoldCard';
 import { ReceivedSos } from './sos/ReceivedSos';
 import { SentSos } from './sos/SentSos';
@@ -10,7 +11,7 @@ import { SosAboveDialogs } from './SosButton';
 /** Above everything else in the app. Of several alerts, the newest has the screen. */
 export function SosOverlay(): ReactElement {
   const cases = useShownCases();
-  const briefing = useSosPromptStore((state) => state.briefing);
+  const briefing = useFeature('sosPrompt', (state) => state.briefing);
   const front = cases.filter(({ aside }) => !aside).at(-1);
   return (
     <>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { isActive } from '@dustline/core/live/scopes';
 import type { Scope } from '@dustline/core/schemas/scope';
-import { askForLocation } from '../../services/location.service';
-import { useLocationStore } from '../../stores/locationStore';
-import { useSessionStore } from '../../stores/sessionStore';
-import { useIsSharing } from '../../stores/sharingStore';
+import { useIsSharing } from '../../hooks/useScopes';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { SessionBanner } from '../account/SessionBanner';
 import { Banner } from '../kit/Banner';
 
@@ -12,9 +10,10 @@ const UNREACHABLE = 'An SOS cannot reach you with the screen off';
 
 /** There is no push service, so only the location task keeps the app listening in a pocket. */
 export function SosReachNotice({ scope }: { scope: Scope }): ReactElement | null {
-  const tracking = useLocationStore((state) => state.tracking);
+  const { askForLocation } = useSession().position;
+  const tracking = useFeature('position', (state) => state.tracking);
   const sharing = useIsSharing(scope.id);
-  const expired = useSessionStore((state) => state.expired);
+  const expired = useFeature('net', (state) => state.expired);
   if (expired) return <SessionBanner />;
   if (tracking || !isActive(scope)) return null;
   return sharing ? (

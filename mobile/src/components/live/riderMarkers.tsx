@@ -7,10 +7,9 @@ import type { Membership } from '@dustline/core/schemas/scope';
 import { sosTitle } from '@dustline/core/live/sosWording';
 import { formatAge } from '@dustline/core/live/whereabouts';
 import { colors, markerLayers, radius, sizes, space, typography } from '../../config/theme';
+import type { Session } from '../../hooks/useSession';
 import type { SceneMarker } from '../../platform/mapScene';
-import { showNotice } from '../../stores/noticeStore';
 import { QUICK_LABELS } from '../../stores/quickMessageStore';
-import { showCase } from '../../stores/sosStore';
 import { AppText } from '../kit/AppText';
 import { Avatar } from '../kit/Avatar';
 import { Icon } from '../kit/Icon';
@@ -123,13 +122,13 @@ export const ownBadgeMarker = (at: LatLon, badge: Tag): SceneMarker =>
     tag: badge,
   });
 
-export function sosMarker(sos: SosCase, at: SosPlace): SceneMarker {
+export function sosMarker(session: Session, sos: SosCase, at: SosPlace): SceneMarker {
   const fields = { id: `sos-${sos.id}`, at, label: `${sosTitle(sos)}, on the map` };
   const size = sizes.control;
   return pin({
     ...fields,
     zIndex: markerLayers.sos,
-    onPress: () => showCase(sos.id),
+    onPress: () => session.sos.showCase(sos.id),
     size,
     disc: discMarker(fields, { text: 'SOS', ground: 'sos', size }).view,
     tag: {
@@ -140,6 +139,7 @@ export function sosMarker(sos: SosCase, at: SosPlace): SceneMarker {
 }
 
 export function messageMarker(
+  session: Session,
   { id, kind, senderName, tappedAt }: HeldMessage,
   at: LatLon,
 ): SceneMarker {
@@ -149,7 +149,8 @@ export function messageMarker(
     at,
     label,
     zIndex: markerLayers.rider,
-    onPress: () => showNotice(`${label}, ${formatAge(Date.now() - tappedAt)}`),
+    onPress: () =>
+      session.notices.showNotice(`${label}, ${formatAge(session.runtime.now() - tappedAt)}`),
     size: sizes.control,
     disc: <View style={styles.pole} />,
     tag: { label: QUICK_LABELS[kind], icon: QUICK_ICONS[kind], color: 'text' },

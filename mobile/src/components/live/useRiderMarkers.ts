@@ -6,14 +6,9 @@ import { placedRiders } from '@dustline/core/live/roster';
 import { memberOf } from '@dustline/core/live/scopes';
 import { formatRiderState } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../hooks/useNow';
+import { useActiveScopes, useShownCases } from '../../hooks/useScopes';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import type { SceneMarker } from '../../platform/mapScene';
-import { useLiveStore } from '../../stores/liveStore';
-import { useLocationStore } from '../../stores/locationStore';
-import { showNotice } from '../../stores/noticeStore';
-import { useQuickMessageStore } from '../../stores/quickMessageStore';
-import { useActiveScopes } from '../../stores/ridersStore';
-import { currentRider, useRider } from '../../stores/sessionStore';
-import { useShownCases } from '../../stores/sosStore';
 import { ROLE_TAGS } from './looks';
 import { messageMarker, ownBadgeMarker, riderMarker, sosMarker } from './riderMarkers';
 
@@ -24,6 +19,7 @@ const CROWD_SIZE = 12;
  * `soughtId` is a rider who stays on the map however long they have been silent.
  */
 export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarker[] {
+  const session = useSession();
   const now = useNow();
   const focused = useIsFocused();
   const riderId = useRider().id;
@@ -32,13 +28,13 @@ export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarke
     () => active.filter(({ id }) => id === (scopeId ?? id)),
     [active, scopeId],
   );
-  const positions = useLiveStore((state) => (focused ? state.positions : undefined));
-  const messages = useQuickMessageStore((state) => state.messages);
+  const positions = useFeature('live', (state) => (focused ? state.positions : undefined));
+  const messages = useFeature('quickMessages', (state) => state.messages);
   const cases = useShownCases();
   const ownBadge = scopes
     .map((scope) => ROLE_TAGS[memberOf(scope, riderId)?.role ?? 'member'])
     .find(Boolean);
-  const fix = useLocationStore((state) => (focused && ownBadge ? state.fix : undefined));
+  const fix = useFeature('position', (state) => (focused && ownBadge ? state.fix : undefined));
 
   return useMemo(() => {
     const riders = placedRiders(scopes, positions ?? {}).filter(
@@ -52,19 +48,24 @@ export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarke
           crowded: riders.length > CROWD_SIZE,
           sought: member.userId === soughtId,
           onPress() {
-            const from = useLocationStore.getState().fix;
-            const state = formatRiderState(position, from, currentRider().units, Date.now());
-            showNotice(`${member.displayName}\n${state}`);
+            const from = session.position.store.getState().fix;
+            const state = formatRiderState(
+              position,
+              from,
+              session.rider().units,
+              session.phone.clock.now(),
+            );
+            session.notices.showNotice(`${member.displayName}\n${state}`);
           },
         }),
       ),
       ...currentMessages(messages).flatMap((message) =>
         message.position && scopes.some(({ id }) => id === message.scopeId)
-          ? messageMarker(message, message.position)
+          ? messageMarker(session, message, message.position)
           : [],
       ),
-      ...cases.flatMap((sos) => (sos.place ? sosMarker(sos, sos.place) : [])),
+      ...cases.flatMap((sos) => (sos.place ? sosMarker(session, sos, sos.place) : [])),
       ...(fix && ownBadge ? [ownBadgeMarker(fix, ownBadge)] : []),
     ];
-  }, [scopes, positions, riderId, soughtId, now, messages, cases, fix, ownBadge]);
+  }, [scopes, positions, riderId, soughtId, now, messages, cases, fix, ownBadge, session]);
 }

@@ -3,7 +3,7 @@ import { contains } from '@dustline/core/geo/bounds';
 import { covers, nearestCovered } from '@dustline/core/geo/coverage';
 import { distanceM } from '@dustline/core/geo/point';
 import { metresPerPoint } from '@dustline/core/map/mercator';
-import { useMapStore } from '../../stores/mapStore';
+import { useFeature } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 
 /** From farther out, a view centred just past a ragged border is still full of the region. */
@@ -11,7 +11,7 @@ const EXACT_FROM_ZOOM = 13;
 const IN_SIGHT_POINTS = 400;
 
 export function CoverageNotice(): ReactElement | null {
-  const regionLeft = useMapStore(({ region, viewport }) => {
+  const regionLeft = useFeature('map', ({ region, viewport }) => {
     if (!region || !viewport) return undefined;
     const { centre, zoom } = viewport;
     if (covers(region.coverage, centre)) return undefined;

@@ -5,10 +5,9 @@ import { covers, nearestCovered } from '@dustline/core/geo/coverage';
 import { tileAt, type TileAddress } from '@dustline/core/map/mercator';
 import { mapLayerSchema, type MapLayer, type RegionInfo } from '@dustline/core/schemas/region';
 import { colors, radius, sizes, space } from '../../config/theme';
-import { chooseLayer } from '../../services/map.service';
-import { tileUrl } from '../../services/offline/tileFiles.service';
-import { useMapStore } from '../../stores/mapStore';
-import { useOnline } from '../../stores/networkStore';
+import { useOnline } from '../../hooks/useApp';
+import { useFeature, useSession } from '../../hooks/useSession';
+import { type MapState } from '../../stores/mapStore';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Icon, type IconName } from '../kit/Icon';
@@ -27,8 +26,7 @@ export const LAYERS: Record<MapLayer, { name: string; icon: IconName }> = {
 };
 
 /** Where the rider is looking, or the middle of the region if there is nothing to see there. */
-function previewTile(): TileAddress {
-  const { region, viewport } = useMapStore.getState();
+function previewTile({ region, viewport }: MapState): TileAddress {
   if (!region) return WHOLE_WORLD;
   const isOverRegion = viewport && covers(region.coverage, viewport.centre);
   const place = isOverRegion
@@ -44,10 +42,11 @@ function shortcomingOf(layer: MapLayer, region: RegionInfo | undefined): string 
 }
 
 function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void }): ReactElement {
-  const chosen = useMapStore((state) => state.layer === layer);
-  const shortcoming = useMapStore((state) => shortcomingOf(layer, state.region));
-  const version = useMapStore((state) => state.region?.version);
-  const [{ z, x, y }] = useState(previewTile);
+  const session = useSession();
+  const chosen = useFeature('map', (state) => state.layer === layer);
+  const shortcoming = useFeature('map', (state) => shortcomingOf(layer, state.region));
+  const version = useFeature('map', (state) => state.region?.version);
+  const [{ z, x, y }] = useState(() => previewTile(session.map.store.getState()));
   const { name, icon } = LAYERS[layer];
   return (
     <Touchable
@@ -62,7 +61,7 @@ function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void 
           {/* Shows until the tile covers it, and for good with no signal. */}
           <Icon name={icon} size={sizes.largeIcon} color="quiet" />
           <Image
-            source={{ uri: tileUrl(`${layer}/${z}/${x}/${y}`, version) }}
+            source={{ uri: session.tileFiles.tileUrl(`${layer}/${z}/${x}/${y}`, version) }}
             style={styles.tile}
           />
           {chosen && (
@@ -85,7 +84,8 @@ function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void 
 }
 
 export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const credits = useMapStore((state) => state.region?.credits);
+  const { chooseLayer } = useSession().map;
+  const credits = useFeature('map', (state) => state.region?.credits);
   const online = useOnline();
   const choose = (layer: MapLayer): void => {
     void chooseLayer(layer);

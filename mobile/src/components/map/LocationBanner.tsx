@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { askForLocation } from '../../services/location.service';
-import { useLocationStore } from '../../stores/locationStore';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 
 const PROBLEMS = {
@@ -14,7 +13,8 @@ const PROBLEMS = {
 };
 
 export function LocationBanner(): ReactElement | null {
-  const access = useLocationStore((state) => state.access);
+  const { askForLocation } = useSession().position;
+  const access = useFeature('position', (state) => state.access);
   if (!access || access === 'precise') return null;
   const { text, label } = PROBLEMS[access];
   return <Banner text={text} action={{ label, onPress: askForLocation }} />;

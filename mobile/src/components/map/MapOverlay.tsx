@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../config/theme';
 import { useHeight } from '../../hooks/useHeight';
-import { useLocationStore } from '../../stores/locationStore';
+import { useFeature } from '../../hooks/useSession';
 import { AppText, TightText } from '../kit/AppText';
 import { Column, Row } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
@@ -98,7 +98,7 @@ export function RecentrePill({
 }: {
   view: Pick<FollowCamera, 'following' | 'follow'>;
 }): ReactElement | null {
-  const hasFix = useLocationStore((state) => state.fix !== undefined);
+  const hasFix = useFeature('position', (state) => state.fix !== undefined);
   if (view.following || !hasFix) return null;
   return <RoundButton captioned icon="locate" label="Re-centre" onPress={view.follow} />;
 }

@@ -3,14 +3,13 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../config/theme';
+import { useFeature, useSession } from '../../hooks/useSession';
 import type {
   MapCanvasProps,
   MapViewport,
   SceneCamera,
   SceneMarker,
 } from '../../platform/mapScene';
-import { phone } from '../../platform/phone';
-import { useMapStore } from '../../stores/mapStore';
 import { AppText } from '../kit/AppText';
 import type { MapLine } from './sceneLines';
 import { useOwnMarker } from './useOwnMarker';
@@ -39,9 +38,10 @@ function LayeredMap({
   aboveTabs,
   ...canvas
 }: RideMapProps & { covered: boolean }): ReactElement {
-  const { MapCanvas } = phone();
+  const session = useSession();
+  const { MapCanvas } = session.phone;
   const tiles = useSceneTiles();
-  const region = useMapStore((state) => state.region);
+  const region = useFeature('map', (state) => state.region);
   const live = !canvas.covered && !preview;
   const own = useOwnMarker(live);
   const insets = useSafeAreaInsets();
@@ -54,7 +54,7 @@ function LayeredMap({
 
   const onViewportChange = (viewport: MapViewport): void => {
     follow(viewport);
-    if (live) useMapStore.setState({ viewport });
+    if (live) session.map.store.setState({ viewport });
   };
   const edges = { left: insets.left, bottom: aboveTabs ? 0 : insets.bottom };
 

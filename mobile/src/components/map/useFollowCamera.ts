@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
+import { useApp } from '../../hooks/useApp';
+import { useSession } from '../../hooks/useSession';
 import type { SceneCamera } from '../../platform/mapScene';
-import { useDisplayStore } from '../../stores/displayStore';
-import { useLocationStore } from '../../stores/locationStore';
-import { useMapStore } from '../../stores/mapStore';
 import { CLOSE_ZOOM, closeUp } from './cameras';
 
 export interface FollowCamera {
@@ -19,9 +19,10 @@ export interface FollowCamera {
 
 /** A camera that stays on the rider until they pan or it is sent elsewhere. */
 export function useFollowCamera(initial?: SceneCamera): FollowCamera {
+  const session = useSession();
   const [camera, setCamera] = useState(initial);
   const [following, setFollowing] = useState(!initial);
-  const inFront = useDisplayStore((state) => state.inFront);
+  const inFront = useStore(useApp().store, (state) => state.inFront);
   const inSight = useIsFocused() && inFront;
 
   useEffect(() => {
@@ -29,12 +30,12 @@ export function useFollowCamera(initial?: SceneCamera): FollowCamera {
     let arrived = false;
     const centreOn = (fix: Fix | undefined): void => {
       // The zoom is the rider's own once the map has come close.
-      arrived ||= (useMapStore.getState().viewport?.zoom ?? 0) > CLOSE_ZOOM - 1;
+      arrived ||= (session.map.store.getState().viewport?.zoom ?? 0) > CLOSE_ZOOM - 1;
       if (fix) setCamera(arrived ? { centre: fix } : closeUp(fix));
     };
-    centreOn(useLocationStore.getState().fix);
-    return useLocationStore.subscribe(({ fix }) => centreOn(fix));
-  }, [following, inSight]);
+    centreOn(session.position.store.getState().fix);
+    return session.position.store.subscribe(({ fix }) => centreOn(fix));
+  }, [following, inSight, session]);
 
   return {
     camera,

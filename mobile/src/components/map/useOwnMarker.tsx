@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, markerLayers, opacity, sizes } from '../../config/theme';
+import { useFeature } from '../../hooks/useSession';
+import { canLocate } from '../../platform/location';
 import type { SceneMarker } from '../../platform/mapScene';
-import { canLocate } from '../../services/location.service';
-import { useLocationStore } from '../../stores/locationStore';
 
 const [DOT, ARROW] = [false, true].map((pointing) => (
   <Svg key="self" width={sizes.tile} height={sizes.tile} viewBox="-24 -24 48 48">
@@ -18,7 +18,7 @@ const [DOT, ARROW] = [false, true].map((pointing) => (
 ));
 
 export function useOwnMarker(shown: boolean): SceneMarker | undefined {
-  const fix = useLocationStore((state) =>
+  const fix = useFeature('position', (state) =>
     shown && canLocate(state.access) ? state.fix : undefined,
   );
   return useMemo(

@@ -2,9 +2,8 @@ import { toLatLon } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
 import type { Landmark, Route } from '@dustline/core/schemas/route';
 import { markerLayers, sizes } from '../../config/theme';
+import { useRider, useSession, type Session } from '../../hooks/useSession';
 import type { SceneMarker } from '../../platform/mapScene';
-import { showNotice } from '../../stores/noticeStore';
-import { useRider } from '../../stores/sessionStore';
 import { landmarkIcon } from '../route/landmarkIcon';
 import { discMarker } from './discMarker';
 import { routeLines, type MapLine } from './sceneLines';
@@ -24,7 +23,7 @@ function waypointMarkers({ waypoints, geometry }: Route): SceneMarker[] {
   });
 }
 
-function landmarkMarker(landmark: Landmark, position: number): SceneMarker {
+function landmarkMarker(session: Session, landmark: Landmark, position: number): SceneMarker {
   const label = landmark.name ?? 'Marked place';
   return discMarker(
     {
@@ -32,7 +31,8 @@ function landmarkMarker(landmark: Landmark, position: number): SceneMarker {
       at: landmark,
       label,
       zIndex: markerLayers.landmark,
-      onPress: () => showNotice(landmark.note ? `${label}: ${landmark.note}` : label),
+      onPress: () =>
+        session.notices.showNotice(landmark.note ? `${label}: ${landmark.note}` : label),
     },
     { icon: landmarkIcon(landmark), ground: 'text', ink: 'ink', size: sizes.icon },
   );
@@ -48,14 +48,18 @@ const NO_SCENE: RouteScene = { lines: [], markers: [] };
 // A route passes from its page to the home map and the cockpit, which share one scene.
 const scenesByThreshold = memoize<Route, Record<number, RouteScene | undefined>>(() => ({}));
 
-const sceneOf = (route: Route, steepThresholdPct: number): RouteScene =>
+const sceneOf = (session: Session, route: Route, steepThresholdPct: number): RouteScene =>
   (scenesByThreshold(route)[steepThresholdPct] ??= {
     lines: routeLines(route, steepThresholdPct),
-    markers: [...waypointMarkers(route), ...route.landmarks.map(landmarkMarker)],
+    markers: [
+      ...waypointMarkers(route),
+      ...route.landmarks.map((landmark, i) => landmarkMarker(session, landmark, i)),
+    ],
   });
 
 /** What a saved route puts on a map. */
 export function useRouteScene(route: Route | undefined): RouteScene {
+  const session = useSession();
   const { gradeThresholdPct } = useRider();
-  return route ? sceneOf(route, gradeThresholdPct) : NO_SCENE;
+  return route ? sceneOf(session, route, gradeThresholdPct) : NO_SCENE;
 }

@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
+import { useOnline } from '../../hooks/useApp';
+import { useFeature, useSession } from '../../hooks/useSession';
 import type { SceneTiles } from '../../platform/mapScene';
-import { tilePath, tileUrl } from '../../services/offline/tileFiles.service';
-import { useMapStore } from '../../stores/mapStore';
-import { useOnline } from '../../stores/networkStore';
+import { tilePath } from '../../services/offline/tileFiles.service';
 
 export function useSceneTiles(): SceneTiles {
-  const layer = useMapStore((state) => state.layer);
-  const version = useMapStore((state) => state.region?.version);
+  const { tileUrl } = useSession().tileFiles;
+  const layer = useFeature('map', (state) => state.layer);
+  const version = useFeature('map', (state) => state.region?.version);
   const online = useOnline();
   return useMemo(
     () => ({
@@ -15,6 +16,6 @@ export function useSceneTiles(): SceneTiles {
       cacheFolder: tilePath(layer),
       offline: !online,
     }),
-    [layer, version, online],
+    [layer, version, online, tileUrl],
   );
 }

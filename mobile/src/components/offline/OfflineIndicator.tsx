@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOnline } from '../../stores/networkStore';
+import { useOnline } from '../../hooks/useApp';
 import { Badge } from '../kit/Badge';
 
 export function OfflineIndicator(): ReactElement | null {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useRoutePack, type Pack } from '../../stores/packStore';
+import { useRoutePack } from '../../hooks/useRoutes';
+import { type Pack } from '../../stores/packStore';
 import { Badge } from '../kit/Badge';
-import { usePackStanding } from './usePackStanding';
+import { usePackStatus } from './usePackStatus';
 
 export function PackBadge({ pack }: { pack: Pack }): ReactElement {
-  const { label, icon, color } = usePackStanding(pack);
+  const { label, icon, color } = usePackStatus(pack);
   return <Badge label={label} icon={icon} color={color} />;
 }
 

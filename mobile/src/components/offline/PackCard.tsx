@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { removePack, resumePacks } from '../../services/offline/offline.service';
+import { useSession } from '../../hooks/useSession';
 import type { Pack } from '../../stores/packStore';
 import { FailureBanner } from '../kit/States';
 import { Card } from '../kit/Layout';
@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from '../kit/ListRow';
 import { ProgressBar } from '../kit/ProgressBar';
 import { ask } from '../kit/prompts';
 import { RoundButton } from '../kit/RoundButton';
-import { describeContents, usePackStanding } from './usePackStanding';
+import { describeContents, usePackStatus } from './usePackStatus';
 
 interface PackCardProps {
   pack: Pack;
@@ -16,6 +16,7 @@ interface PackCardProps {
 }
 
 function RemoveButton({ pack }: { pack: Pack }): ReactElement {
+  const session = useSession();
   const { icon, label, ...question } = pack.complete
     ? ({
         icon: 'trash',
@@ -30,18 +31,19 @@ function RemoveButton({ pack }: { pack: Pack }): ReactElement {
         confirmLabel: 'Stop',
       } as const);
   const askToRemove = (): Promise<boolean> =>
-    ask({
+    ask(session, {
       ...question,
       message: `“${pack.route.name}” will need signal for its map and detours. The route itself is not changed.`,
       cancelLabel: 'Keep it',
       danger: true,
-      onConfirm: () => removePack(pack),
+      onConfirm: () => session.packs.removePack(pack),
     });
   return <RoundButton small icon={icon} label={label} onPress={askToRemove} />;
 }
 
 export function PackCard({ pack, heading, children }: PackCardProps): ReactElement {
-  const { fraction = 0, failure, remedy } = usePackStanding(pack);
+  const { resumePacks } = useSession().packs;
+  const { fraction = 0, failure, remedy } = usePackStatus(pack);
   return (
     <Card>
       <ListRow

@@ -6,10 +6,7 @@ import { formatBytes } from '@dustline/core/text/bytes';
 import { formatDistance } from '@dustline/core/text/units';
 import { useAction } from '../../hooks/useAction';
 import { useLoaded } from '../../hooks/useLoaded';
-import { startPack } from '../../services/offline/offline.service';
-import { estimatePack } from '../../services/offline/packEstimate.service';
-import { useMapStore } from '../../stores/mapStore';
-import { useUnits } from '../../stores/sessionStore';
+import { useSession, useUnits } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { FailureBanner } from '../kit/States';
@@ -25,12 +22,15 @@ interface PackFormProps {
 }
 
 export function PackForm({ route, heldLayers, onStarted }: PackFormProps): ReactElement {
+  const session = useSession();
   const reach = formatDistance(PACK_CORRIDOR_M, useUnits());
-  const [layers, setLayers] = useState(heldLayers ?? [useMapStore.getState().layer]);
-  const estimate = useLoaded(route.id + route.updatedAt, () => estimatePack(route.geometry));
+  const [layers, setLayers] = useState(heldLayers ?? [session.map.store.getState().layer]);
+  const estimate = useLoaded(route.id + route.updatedAt, () =>
+    session.packs.estimatePack(route.geometry),
+  );
   const sizes = estimate.value?.bytes;
   const total = sizes ? layers.reduce((sum, layer) => sum + sizes[layer], sizes.roads) : 0;
-  const start = useAction(() => startPack(route, layers, total).then(onStarted));
+  const start = useAction(() => session.packs.startPack(route, layers, total).then(onStarted));
   const toggle = (toggled: MapLayer): void =>
     setLayers(
       mapLayerSchema.options.filter((layer) => layers.includes(layer) !== (layer === toggled)),

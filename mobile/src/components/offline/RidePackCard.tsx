@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
-import { useMapStore } from '../../stores/mapStore';
-import { useRoutePack, type Pack } from '../../stores/packStore';
+import { useRoutePack } from '../../hooks/useRoutes';
+import { useFeature } from '../../hooks/useSession';
+import { type Pack } from '../../stores/packStore';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { ListRow } from '../kit/ListRow';
 import { Sheet } from '../kit/Sheet';
 import { PackCard } from './PackCard';
 import { PackForm } from './PackForm';
-import { usePackStanding } from './usePackStanding';
+import { usePackStatus } from './usePackStatus';
 
 function reasonToUpdate(pack: Pack, regionVersion = pack.regionVersion): string | undefined {
   if (pack.routeChanged) return 'The route has changed. This pack still covers its old line.';
@@ -17,8 +18,8 @@ function reasonToUpdate(pack: Pack, regionVersion = pack.regionVersion): string 
 }
 
 function HeldPack({ pack, onChange }: { pack: Pack; onChange: () => void }): ReactElement {
-  const { label, icon } = usePackStanding(pack);
-  const reason = useMapStore(({ region }) => reasonToUpdate(pack, region?.version));
+  const { label, icon } = usePackStatus(pack);
+  const reason = useFeature('map', ({ region }) => reasonToUpdate(pack, region?.version));
   const offer = reason ? (
     <>
       <AppText color="secondary">{reason}</AppText>

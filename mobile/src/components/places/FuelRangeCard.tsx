@@ -5,10 +5,9 @@ import { exceedsRange, fuelGaps, longestGap, type FuelGap } from '@dustline/core
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
 import { colors, radius, space, type ColorName } from '../../config/theme';
+import { useOnline } from '../../hooks/useApp';
 import { useLoaded } from '../../hooks/useLoaded';
-import { poisAlong } from '../../services/places/place.service';
-import { useOnline } from '../../stores/networkStore';
-import { useRider } from '../../stores/sessionStore';
+import { useRider, useSession } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Card } from '../kit/Layout';
@@ -96,6 +95,7 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
 }
 
 export function FuelRangeCard({ route }: { route: Route }): ReactElement {
+  const { poisAlong } = useSession().places;
   // Coming back online asks again for what the phone had not saved.
   const key = `${route.id} ${route.updatedAt} ${useOnline()}`;
   const {

@@ -4,7 +4,7 @@ import type { LinePoint } from '@dustline/core/geo/point';
 import { poiKindSchema, type PoiKind } from '@dustline/core/schemas/place';
 import { formatDistance } from '@dustline/core/text/units';
 import { useLoaded } from '../../hooks/useLoaded';
-import { useUnits } from '../../stores/sessionStore';
+import { useSession, useUnits } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Chips } from '../kit/Chips';
@@ -27,6 +27,7 @@ export function PoiSheet({
   close,
   ...actions
 }: PlaceSheetProps & { line?: readonly LinePoint[] }): ReactElement {
+  const session = useSession();
   const units = useUnits();
   const { origin, chips } = useOriginChoice(given);
   const [kind, setKind] = useState<PoiKind>('fuel');
@@ -35,8 +36,8 @@ export function PoiSheet({
   const { value, loading, error, remedy, retry } = useLoaded(
     `${kind} ${scope} ${origin?.isRider} ${line?.length}`,
     async () => {
-      if (scope === 'route' && line) return listAlong(line, kind, units);
-      if (origin) return listNearby(origin, kind, units);
+      if (scope === 'route' && line) return listAlong(session, line, kind, units);
+      if (origin) return listNearby(session, origin, kind, units);
       throw new Refusal(
         'invalid_input',
         'Allow location, or move the map to where you want to look.',

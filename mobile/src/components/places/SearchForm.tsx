@@ -6,7 +6,7 @@ import { SEARCH_LENGTH } from '@dustline/core/api/places';
 import { tidyText } from '@dustline/core/schemas/common';
 import { formatCoordinates, parseCoordinates, unwrapLink } from '@dustline/core/text/coordinates';
 import { useLoaded } from '../../hooks/useLoaded';
-import { searchPlaces } from '../../services/places/place.service';
+import { useSession } from '../../hooks/useSession';
 import { Field } from '../kit/Field';
 import { EmptyState, ErrorState, Skeleton } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';
@@ -30,6 +30,7 @@ function useSheetHasOpened(): boolean {
 }
 
 function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): ReactElement {
+  const { searchPlaces } = useSession().places;
   const [asked, setAsked] = useState(name);
   useEffect(() => {
     const pause = setTimeout(() => setAsked(name), TYPING_PAUSE_MS);

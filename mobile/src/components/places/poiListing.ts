@@ -3,7 +3,7 @@ import { unknownM, type RoutePoi } from '@dustline/core/route/corridor';
 import type { Poi, PoiKind } from '@dustline/core/schemas/place';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
-import { poisAlong, poisNear, ridesFrom } from '../../services/places/place.service';
+import type { Session } from '../../hooks/useSession';
 
 const AT_START_M = 40;
 const WORTH_SAYING_M = 100;
@@ -18,12 +18,13 @@ export interface PoiListing {
 }
 
 export async function listNearby(
+  session: Session,
   centre: LatLon & { isRider: boolean },
   kind: PoiKind,
   units: Units,
 ): Promise<PoiListing> {
-  const { pois, ...provenance } = await poisNear(centre, kind);
-  const rides = centre.isRider ? await ridesFrom(centre, kind, pois) : undefined;
+  const { pois, ...provenance } = await session.places.poisNear(centre, kind);
+  const rides = centre.isRider ? await session.places.ridesFrom(centre, kind, pois) : undefined;
   const rows = pois.map((poi) => {
     const rideM = rides?.get(poi.id) ?? 0;
     const byRoad =
@@ -41,11 +42,12 @@ function describeDetour({ access, offsetM, thereM, backM }: RoutePoi, units: Uni
 }
 
 export async function listAlong(
+  session: Session,
   line: readonly LinePoint[],
   kind: PoiKind,
   units: Units,
 ): Promise<PoiListing> {
-  const found = await poisAlong(line, kind);
+  const found = await session.places.poisAlong(line, kind);
   const rows = found.pois.map((poi) => {
     const place = poi.atM < AT_START_M ? 'the start' : formatDistance(poi.atM, units);
     return { poi, detail: `At ${place} · ${describeDetour(poi, units)}` };

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { distanceM } from '@dustline/core/geo/point';
-import { useMapStore } from '../../stores/mapStore';
+import { useSession } from '../../hooks/useSession';
 import { Chips } from '../kit/Chips';
 import type { PlaceSheetProps } from './usePlaceSheet';
 
@@ -14,7 +14,8 @@ const OPTIONS = [
 
 /** Lets a rider who has moved the map away look round its middle in place of themselves. */
 export function useOriginChoice(given: Origin): { origin: Origin; chips?: ReactElement } {
-  const [middle] = useState(() => useMapStore.getState().viewport?.centre);
+  const session = useSession();
+  const [middle] = useState(() => session.map.store.getState().viewport?.centre);
   const [choice, setChoice] = useState<'rider' | 'map'>('rider');
   if (!given?.isRider || !middle || distanceM(given, middle) < ELSEWHERE_M)
     return { origin: given };

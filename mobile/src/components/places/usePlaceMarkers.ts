@@ -1,27 +1,30 @@
 import { useMemo } from 'react';
 import { markerLayers, sizes } from '../../config/theme';
+import { useFeature, useSession, type Session } from '../../hooks/useSession';
 import type { SceneMarker } from '../../platform/mapScene';
-import { showNotice } from '../../stores/noticeStore';
-import { clearPlaceMarks, usePlaceStore, type FoundPlace } from '../../stores/placeStore';
+import { type FoundPlace } from '../../stores/placeStore';
 import { discMarker } from '../map/discMarker';
 import { PLACE_KINDS, titleOf } from './placeKinds';
 
 const CHOSEN = { ground: 'accent', ink: 'ink', size: sizes.touch } as const;
-const CLEAR = { label: 'Clear places', onPress: clearPlaceMarks };
 
-const placeMarker = (place: FoundPlace, position: number): SceneMarker =>
+const placeMarker = (session: Session, place: FoundPlace, position: number): SceneMarker =>
   discMarker(
     {
       id: `place-${place.id}`,
       at: place,
       label: titleOf(place),
       zIndex: position === 0 ? markerLayers.place : markerLayers.landmark,
-      onPress: () => showNotice(titleOf(place), { action: CLEAR }),
+      onPress: () =>
+        session.notices.showNotice(titleOf(place), {
+          action: { label: 'Clear places', onPress: session.places.clearPlaceMarks },
+        }),
     },
     { icon: PLACE_KINDS[place.kind].icon, ...(position === 0 && CHOSEN) },
   );
 
 export function usePlaceMarkers(): SceneMarker[] {
-  const marked = usePlaceStore((state) => state.marked);
-  return useMemo(() => marked.map(placeMarker), [marked]);
+  const session = useSession();
+  const marked = useFeature('places', (state) => state.marked);
+  return useMemo(() => marked.map((place, i) => placeMarker(session, place, i)), [marked, session]);
 }

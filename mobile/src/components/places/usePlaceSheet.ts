@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import type { LatLon } from '@dustline/core/geo/point';
 import type { PassedPoint } from '@dustline/core/planner/edits';
-import { useLocationStore } from '../../stores/locationStore';
-import { useMapStore } from '../../stores/mapStore';
-import { markPlace, type FoundPlace } from '../../stores/placeStore';
+import { useSession, type Session } from '../../hooks/useSession';
+import { type FoundPlace } from '../../stores/placeStore';
 import { titleOf } from './placeKinds';
 
 /** What a screen does with a place that the rider picks. */
@@ -21,9 +20,9 @@ export interface PlaceSheetProps {
   close: () => void;
 }
 
-function currentOrigin(): PlaceSheetProps['origin'] {
-  const { fix } = useLocationStore.getState();
-  const at = fix ?? useMapStore.getState().viewport?.centre;
+function currentOrigin(session: Session): PlaceSheetProps['origin'] {
+  const { fix } = session.position.store.getState();
+  const at = fix ?? session.map.store.getState().viewport?.centre;
   return at && { lat: at.lat, lon: at.lon, isRider: !!fix };
 }
 
@@ -32,6 +31,7 @@ export function usePlaceSheet({ onShow, onAddWaypoint }: PlaceActions): {
   open: () => void;
   sheet?: PlaceSheetProps;
 } {
+  const session = useSession();
   const [opened, setOpened] = useState<Pick<PlaceSheetProps, 'origin'>>();
   const close = (): void => setOpened(undefined);
   const hand = (
@@ -42,12 +42,12 @@ export function usePlaceSheet({ onShow, onAddWaypoint }: PlaceActions): {
     action({ lat: place.lat, lon: place.lon, name: titleOf(place), atM: place.atM });
   };
   return {
-    open: () => setOpened({ origin: currentOrigin() }),
+    open: () => setOpened({ origin: currentOrigin(session) }),
     sheet: opened && {
       ...opened,
       close,
       show(place, listed) {
-        markPlace(place, listed);
+        session.places.markPlace(place, listed);
         hand(place, onShow);
       },
       addWaypoint: onAddWaypoint && ((place) => hand(place, onAddWaypoint)),

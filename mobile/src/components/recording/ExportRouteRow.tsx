@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
-import { exportRoute } from '../../services/library/gpx.service';
-import { showDialog } from '../../stores/dialogStore';
-import { showFailure } from '../../utils/errors';
+import { useSession, type Session } from '../../hooks/useSession';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { ListRow } from '../kit/ListRow';
 
-const chooseForm = (): Promise<'rte' | 'trk' | undefined> =>
-  showDialog((close) => (
+const chooseForm = (session: Session): Promise<'rte' | 'trk' | undefined> =>
+  session.dialogs.showDialog((close) => (
     <Dialog title="Export GPX">
       <ListRow
         bare
@@ -29,9 +27,10 @@ const chooseForm = (): Promise<'rte' | 'trk' | undefined> =>
   ));
 
 export function ExportRouteRow({ route }: { route: Route }): ReactElement {
+  const session = useSession();
   const onPress = (): Promise<void> =>
-    chooseForm()
-      .then((form) => form && exportRoute(route, form))
-      .catch(showFailure);
+    chooseForm(session)
+      .then((form) => form && session.gpx.exportRoute(route, form))
+      .catch(session.notices.showFailure);
   return <ListRow bare icon="share-outline" title="Export GPX" onPress={onPress} />;
 }

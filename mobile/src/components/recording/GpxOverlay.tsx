@@ -1,27 +1,30 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useStage } from '../../navigation/useStage';
-import { phone } from '../../platform/phone';
-import type { IncomingFile } from '../../platform/storage';
-import { holdFile, takeHeldFiles } from '../../services/library/openedFiles.service';
-import { useImportStore } from '../../stores/importStore';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useFeature } from '../../hooks/useSession';
 import { Dialog, DialogLayer } from '../kit/Dialog';
 import { ProgressBar } from '../kit/ProgressBar';
 import { useGpxImport } from './useGpxImport';
 
-/** Takes the files that other apps open in Dustline, and shows the progress of a long import. */
-export function GpxOverlay(): ReactElement | null {
-  const riding = useStage() === 'riding';
-  const importGpx = useGpxImport();
-  const take = useEffectEvent((file: IncomingFile) =>
-    riding ? importGpx(file) : holdFile(file).catch(showFailure),
+/** Keeps the files that other apps open in Dustline until there is a rider to import them for. */
+export function GpxHolder(): null {
+  const { phone, notices, holdFile } = useApp();
+  useEffect(
+    () => phone.exchange.onFileOpened((file) => void holdFile(file).catch(notices.showFailure)),
+    [phone, notices, holdFile],
   );
-  useEffect(() => phone().exchange.onFileOpened((file) => void take(file)), []);
-  useEffect(() => {
-    if (riding) takeHeldFiles((file) => take(file)).catch(showFailure);
-  }, [riding]);
+  return null;
+}
 
-  const progress = useImportStore((state) => state.progress);
+/** Imports the files that other apps open in Dustline, and shows the progress of a long import. */
+export function GpxOverlay(): ReactElement | null {
+  const { phone, notices, takeHeldFiles } = useApp();
+  const take = useEffectEvent(useGpxImport());
+  useEffect(() => {
+    takeHeldFiles((file) => take(file)).catch(notices.showFailure);
+    return phone.exchange.onFileOpened((file) => void take(file));
+  }, [phone, notices, takeHeldFiles]);
+
+  const { progress } = useFeature('gpx');
   if (!progress) return null;
   return (
     <DialogLayer>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { startRecording } from '../../services/recording/recording.service';
-import { useRecordingStore } from '../../stores/recordingStore';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { RoundButton } from '../kit/RoundButton';
 
 export function RecordButton(): ReactElement | null {
-  const idle = useRecordingStore(({ recording }) => !recording);
+  const { startRecording } = useSession().recording;
+  const { showFailure } = useApp().notices;
+  const idle = useFeature('recording', ({ recording }) => !recording);
   if (!idle) return null;
   return (
     <RoundButton

@@ -3,14 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { distanceMeasure, formatDistance, speedMeasure } from '@dustline/core/text/units';
 import { radius, sizes, space } from '../../config/theme';
-import {
-  pauseRecording,
-  resumeRecording,
-  stopRecording,
-} from '../../services/recording/recording.service';
-import { useLocationStore } from '../../stores/locationStore';
-import { useUnits } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Figures } from '../kit/Figures';
@@ -22,9 +16,11 @@ import { timeMeasure } from './timeMeasure';
 import { useRecordingView } from './useRecordingView';
 
 export function RecordingBar({ compact }: { compact?: boolean }): ReactElement | null {
+  const { resumeRecording, pauseRecording, stopRecording } = useSession().recording;
+  const { showFailure } = useApp().notices;
   const navigation = useNavigation();
   const units = useUnits();
-  const access = useLocationStore((state) => state.access);
+  const access = useFeature('position', (state) => state.access);
   const recording = useRecordingView((view) => ({ ...view, elapsedS: Math.floor(view.elapsedS) }));
   if (!recording) return null;
 

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GpxImport } from '@dustline/core/gpx/import';
+import { useSession, type Session } from '../../hooks/useSession';
 import type { IncomingFile } from '../../platform/storage';
-import { importFile } from '../../services/library/gpx.service';
-import { planThrough } from '../../services/planner/planner.service';
-import { showNotice } from '../../stores/noticeStore';
-import { showFailure } from '../../utils/errors';
 import { ask } from '../kit/prompts';
 import { mayReplaceDraft } from '../route/draftQuestions';
 
@@ -12,31 +9,32 @@ import { mayReplaceDraft } from '../route/draftQuestions';
 const MAX_PLANNED_WAYPOINTS = 200;
 
 /** Says whether the planner now holds a route through the file's waypoints. */
-async function offerRoute({ name, landmarks }: GpxImport): Promise<boolean> {
+async function offerRoute(session: Session, { name, landmarks }: GpxImport): Promise<boolean> {
   const count = landmarks.length;
   if (count < 2 || count > MAX_PLANNED_WAYPOINTS) {
     const amount = count < 2 ? 'one waypoint, too few' : `waypoints, and ${count} are too many`;
-    showNotice(`This file has only ${amount} for a route.`, { tone: 'error' });
+    session.notices.showNotice(`This file has only ${amount} for a route.`, { tone: 'error' });
     return false;
   }
-  const wanted = await ask({
+  const wanted = await ask(session, {
     title: 'This file has only waypoints',
     message: `It holds no track or route. Plan a route through its ${count} waypoints?`,
     confirmLabel: 'Plan route',
   });
-  if (!wanted || !(await mayReplaceDraft())) return false;
-  planThrough(landmarks, name);
+  if (!wanted || !(await mayReplaceDraft(session))) return false;
+  session.planner.planThrough(landmarks, name);
   return true;
 }
 
 /** Imports a file, and shows the rider what came of it. */
 export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile) => Promise<void> {
+  const session = useSession();
   const navigation = useNavigation();
   const run = async (file: IncomingFile): Promise<void> => {
-    const found = await importFile(file);
+    const found = await session.gpx.importFile(file);
     const [route, ...others] = found.saved;
     if (!route) {
-      if (await offerRoute(found)) navigation.navigate('Planner');
+      if (await offerRoute(session, found)) navigation.navigate('Planner');
       return;
     }
     const onPress = (): void =>
@@ -45,7 +43,7 @@ export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile
         : navigation.navigate('RouteDetail', { routeId: route.id });
     const what = others.length > 0 ? `${found.saved.length} routes` : `“${route.name}”`;
     const action = inRoutesList ? undefined : { label: 'View', onPress };
-    showNotice(`Imported ${what}`, { tone: 'success', action });
+    session.notices.showNotice(`Imported ${what}`, { tone: 'success', action });
   };
-  return (file) => run(file).catch(showFailure);
+  return (file) => run(file).catch(session.notices.showFailure);
 }

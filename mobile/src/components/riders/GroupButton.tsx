@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { currentScope } from '../../services/riders/company.service';
-import { useSharedScopes } from '../../stores/sharingStore';
+import { useSharedScopes } from '../../hooks/useScopes';
+import { useSession } from '../../hooks/useSession';
 import { RoundButton } from '../kit/RoundButton';
 
 export function GroupButton(): ReactElement {
+  const { currentScope } = useSession().sharing;
   const navigation = useNavigation();
   const sharing = useSharedScopes().length > 0;
   const onPress = (): void => {

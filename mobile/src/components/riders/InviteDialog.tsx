@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { invitationPath, type Invitation } from '@dustline/core/text/invitation';
 import { colors, radius, space } from '../../config/theme';
-import { phone } from '../../platform/phone';
-import { showDialog } from '../../stores/dialogStore';
-import { showFailure } from '../../utils/errors';
+import { useApp, usePhone } from '../../hooks/useApp';
+import type { Session } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
@@ -21,12 +20,14 @@ interface InviteDialogProps extends Invitation {
 }
 
 function InviteDialog({ type, code, name, entriesClosed, close }: InviteDialogProps): ReactElement {
+  const phone = usePhone();
+  const { showFailure } = useApp().notices;
   const [copied, setCopied] = useState(false);
   const link = createURL(invitationPath({ type, code }));
   const copy = (): Promise<void> => setStringAsync(code).then(setCopied, showFailure);
   const share = (): Promise<void> =>
-    phone()
-      .exchange.shareText(`Join “${name}” on Dustline with the code ${code}, or open ${link}`)
+    phone.exchange
+      .shareText(`Join “${name}” on Dustline with the code ${code}, or open ${link}`)
       .catch(showFailure);
   return (
     <Dialog
@@ -63,11 +64,13 @@ function InviteDialog({ type, code, name, entriesClosed, close }: InviteDialogPr
   );
 }
 
-export function showInvite(scope: Scope): void {
+export function showInvite(session: Session, scope: Scope): void {
   const { type, code, name } = scope;
   const entriesClosed = type === 'event' && scope.entriesClosed;
   if (!code) return;
-  void showDialog((close) => <InviteDialog {...{ type, code, name, entriesClosed, close }} />);
+  void session.dialogs.showDialog((close) => (
+    <InviteDialog {...{ type, code, name, entriesClosed, close }} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { successorOf } from '@dustline/core/live/sharedRoutes';
 import type { Route } from '@dustline/core/schemas/route';
-import { loadSharedRoute } from '../../services/live/sharedRoutes.service';
-import { useRidersStore } from '../../stores/ridersStore';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 
 interface NewRouteBannerProps {
@@ -14,7 +13,12 @@ interface NewRouteBannerProps {
 
 /** Offers a group's or an event's present route in place of one that was replaced. */
 export function NewRouteBanner({ routeId, onSwitch }: NewRouteBannerProps): ReactElement | null {
-  const next = useRidersStore(useShallow((state) => successorOf(routeId ?? '', state)));
+  const { loadSharedRoute } = useSession().sharedRoutes;
+  const { showFailure } = useApp().notices;
+  const next = useFeature(
+    'scopes',
+    useShallow((state) => successorOf(routeId ?? '', state)),
+  );
   if (!next || (next.scope.type === 'event' && next.scope.state === 'ended')) return null;
   const onPress = (): Promise<void> =>
     loadSharedRoute(next.scope.id, next.route.id).then(onSwitch).catch(showFailure);

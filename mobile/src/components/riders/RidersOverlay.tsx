@@ -1,47 +1,44 @@
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 import type { Invitation } from '@dustline/core/text/invitation';
-import { useStage } from '../../navigation/useStage';
-import { phone } from '../../platform/phone';
-import {
-  dropInvitation,
-  holdInvitation,
-  restoreInvitation,
-} from '../../services/riders/invitation.service';
-import { useInvitationStore } from '../../stores/invitationStore';
-import { showNotice } from '../../stores/noticeStore';
-import { useRidersStore } from '../../stores/ridersStore';
+import { useApp } from '../../hooks/useApp';
+import { useSession } from '../../hooks/useSession';
 import { askToAccept } from './joinQuestions';
 import { useOpenScope } from './useOpenScope';
 
-/** Takes join links at any stage, and asks about them once the rider is signed in. */
-export function RidersOverlay(): null {
+/** Takes join links at any stage. */
+export function useJoinLinks(): void {
+  const app = useApp();
   useEffect(() => {
-    const { reportError } = phone();
+    const { holdInvitation, restoreInvitation, phone } = app;
     holdInvitation(Linking.getLinkingURL() ?? '')
       .then(restoreInvitation)
-      .catch(reportError);
+      .catch(phone.reportError);
     const subscription = Linking.addEventListener('url', ({ url, nativeEvent }) => {
       // In a browser any window message repeats the page's address, and only those carry an event.
-      if (!nativeEvent) holdInvitation(url).catch(reportError);
+      if (!nativeEvent) holdInvitation(url).catch(phone.reportError);
     });
     return () => subscription.remove();
-  }, []);
+  }, [app]);
+}
 
+/** Asks about a join link once the rider is signed in. */
+export function RidersOverlay(): null {
+  const app = useApp();
+  const session = useSession();
   const open = useOpenScope();
   const answer = useEffectEvent(async (invitation: Invitation) => {
-    const scopes = Object.values(useRidersStore.getState().scopes);
+    const scopes = Object.values(session.scopes.store.getState().scopes);
     const joined = scopes.find(({ code }) => code === invitation.code);
     if (joined) {
       const action = { label: 'Open', onPress: () => open(joined) };
-      showNotice(`You are already in ${joined.name}.`, { action });
-    } else await askToAccept(invitation, open);
-    await dropInvitation();
+      app.notices.showNotice(`You are already in ${joined.name}.`, { action });
+    } else await askToAccept(session, invitation, open);
+    await app.dropInvitation();
   });
-  const pending = useInvitationStore((state) => state.pending);
-  const riding = useStage() === 'riding';
-  useEffect(() => {
-    if (pending && riding) answer(pending).catch(phone().reportError);
-  }, [pending, riding]);
+
+  const pending = useStore(app.store, (state) => state.invitation);
+  useEffect(() => void (pending && answer(pending).catch(app.phone.reportError)), [pending, app]);
   return null;
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Group } from '@dustline/core/schemas/scope';
 import { useAction } from '../../hooks/useAction';
-import { shareRoute } from '../../services/riders/scopeChanges.service';
-import { showDialog } from '../../stores/dialogStore';
-import { showNotice } from '../../stores/noticeStore';
-import { useActiveScopes } from '../../stores/ridersStore';
+import { useApp } from '../../hooks/useApp';
+import { useActiveScopes } from '../../hooks/useScopes';
+import { useSession } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
@@ -14,6 +13,8 @@ import { Skeleton } from '../kit/States';
 import { countRiders } from './wording';
 
 function ShareRouteDialog({ route, close }: { route: Route; close: () => void }): ReactElement {
+  const { shareRoute } = useSession().scopeCalls;
+  const { showNotice } = useApp().notices;
   const groups = useActiveScopes().filter((scope) => scope.type === 'group');
   const share = useAction(async ({ id, name }: Group) => {
     await shareRoute(id, route);
@@ -47,6 +48,7 @@ function ShareRouteDialog({ route, close }: { route: Route; close: () => void })
 }
 
 export function ShareRouteRow({ route }: { route: Route }): ReactElement {
+  const { showDialog } = useApp().dialogs;
   const onPress = (): Promise<unknown> =>
     showDialog((close) => <ShareRouteDialog route={route} close={close} />);
   return <ListRow bare icon="people" title="Share with a group" onPress={onPress} />;

@@ -4,7 +4,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { formatDistance, formatHeight } from '@dustline/core/text/units';
 import { colors, opacity, sizes, space } from '../../config/theme';
-import { useUnits } from '../../stores/sessionStore';
+import { useUnits } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Card, Row } from '../kit/Layout';

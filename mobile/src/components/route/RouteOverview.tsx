@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { toLinePoint } from '@dustline/core/geo/point';
 import type { Route } from '@dustline/core/schemas/route';
+import { useRider } from '../../hooks/useSession';
 import type { SceneMarker } from '../../platform/mapScene';
-import { useRider } from '../../stores/sessionStore';
 import { Figures } from '../kit/Figures';
 import { MapPreview } from '../map/MapPreview';
 import { useRouteScene } from '../map/useRouteScene';

@@ -10,7 +10,7 @@ import type { Caution } from '@dustline/core/schemas/guide';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance, formatDuration, speedMeasure } from '@dustline/core/text/units';
 import { radius, space, surfaceColors } from '../../config/theme';
-import { useUnits } from '../../stores/sessionStore';
+import { useUnits } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import type { IconName } from '../kit/Icon';

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
+import { systemClock } from '../clock';
 import type { Phone } from '../phone';
 import { reportError } from './crashReports';
 import { DateTimeInput } from './DateTimeInput';
@@ -14,6 +15,7 @@ import { nativeSignals } from './signals';
 import { nativeTokenVault } from './tokenVault';
 
 export const nativePhone: Phone = {
+  clock: systemClock,
   files: nativeFiles,
   keyValues: AsyncStorage,
   token: nativeTokenVault,

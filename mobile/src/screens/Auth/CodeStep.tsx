@@ -7,8 +7,7 @@ import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Row } from '../../components/kit/Layout';
 import { useAction } from '../../hooks/useAction';
-import { requestCode, signIn } from '../../services/account/session.service';
-import { showNotice } from '../../stores/noticeStore';
+import { useApp } from '../../hooks/useApp';
 
 interface CodeStepProps {
   email: string;
@@ -17,6 +16,8 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
+  const { signIn, requestCode } = useApp();
+  const { showNotice } = useApp().notices;
   const [code, setCode] = useState('');
   const [wrongCodes, setWrongCodes] = useState<string[]>([]);
   const verify = useAction(async (typed: string) => {

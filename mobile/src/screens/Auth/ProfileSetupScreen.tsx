@@ -5,11 +5,13 @@ import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { Column } from '../../components/kit/Layout';
 import { Screen } from '../../components/kit/Screen';
-import { updateProfile } from '../../services/account/profile.service';
-import { signOut } from '../../services/account/session.service';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useSession } from '../../hooks/useSession';
 
 export function ProfileSetupScreen(): ReactElement {
+  const { updateProfile } = useSession().profile;
+  const { showFailure } = useApp().notices;
+  const { signOut } = useApp();
   const form = useIdentityForm();
   const [communityVisible, setCommunityVisible] = useState(false);
   const save = (): void => {

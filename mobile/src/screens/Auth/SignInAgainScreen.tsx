@@ -7,22 +7,22 @@ import { ListRow } from '../../components/kit/ListRow';
 import { ask } from '../../components/kit/prompts';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useApp } from '../../hooks/useApp';
+import { useRider, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { accountExists, deleteAccount } from '../../services/account/account.service';
-import { requestCode } from '../../services/account/session.service';
-import { useRider } from '../../stores/sessionStore';
 import { CodeStep } from './CodeStep';
 
-const askToClearPhone = (): Promise<boolean> =>
-  ask({
-    title: 'Remove its routes and trips?',
-    message: 'This phone may hold the last copy. This cannot be undone.',
-    confirmLabel: 'Remove',
-    danger: true,
-    onConfirm: deleteAccount,
-  });
-
 function AccountDeleted(): ReactElement {
+  const session = useSession();
+  const { deleteAccount } = useApp();
+  const askToClearPhone = (): Promise<boolean> =>
+    ask(session, {
+      title: 'Remove its routes and trips?',
+      message: 'This phone may hold the last copy. This cannot be undone.',
+      confirmLabel: 'Remove',
+      danger: true,
+      onConfirm: deleteAccount,
+    });
   return (
     <Screen
       title="Account deleted"
@@ -38,6 +38,8 @@ function AccountDeleted(): ReactElement {
 }
 
 export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>): ReactElement {
+  const { accountExists } = useSession().account;
+  const { requestCode } = useApp();
   const { displayName, email } = useRider();
   const [step, setStep] = useState<'start' | 'code' | 'deleted'>('start');
   const send = useAction(async () => {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { emailSchema } from '@dustline/core/api/auth';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import { AppText } from '../../components/kit/AppText';
@@ -7,15 +8,15 @@ import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
-import { requestCode } from '../../services/account/session.service';
-import { useImportStore } from '../../stores/importStore';
+import { useApp } from '../../hooks/useApp';
 import { CodeStep } from './CodeStep';
 import { Ridgeline } from './Ridgeline';
 
 export function SignInScreen(): ReactElement {
+  const { requestCode } = useApp();
   const [typed, setTyped] = useState('');
   const [sentTo, setSentTo] = useState<string>();
-  const heldName = useImportStore((state) => state.heldName);
+  const heldName = useStore(useApp().store, (state) => state.heldFileName);
   const send = useAction(async () => {
     const email = parseOrRefuse(emailSchema, typed);
     await requestCode(email);

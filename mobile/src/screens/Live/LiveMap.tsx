@@ -20,15 +20,11 @@ import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { SosButton } from '../../components/live/SosButton';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
+import { useOnline } from '../../hooks/useApp';
 import { useLoaded } from '../../hooks/useLoaded';
-import { loadSharedRoute } from '../../services/live/sharedRoutes.service';
-import { startSharing } from '../../services/live/sharing.service';
-import { useLiveStore } from '../../stores/liveStore';
-import { useLocationStore } from '../../stores/locationStore';
-import { useMapStore } from '../../stores/mapStore';
-import { useOnline } from '../../stores/networkStore';
-import { useRider } from '../../stores/sessionStore';
-import { useIsSharing, useSharedScopes, useSharingStore } from '../../stores/sharingStore';
+import { useActiveRoute } from '../../hooks/useRoutes';
+import { useIsSharing, useSharedScopes } from '../../hooks/useScopes';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import { RiderFinder } from './RiderFinder';
 import { useRidersCamera } from './useRidersCamera';
 
@@ -39,19 +35,21 @@ interface LiveMapProps {
 }
 
 export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
+  const { loadSharedRoute } = useSession().sharedRoutes;
+  const { startSharing } = useSession().sharing;
   const navigation = useNavigation();
   const [soughtId, setSoughtId] = useState(riderId);
-  const sought = useLiveStore(({ positions }) =>
+  const sought = useFeature('live', ({ positions }) =>
     soughtId ? positions[scope.id]?.[soughtId] : undefined,
   );
-  const fix = useLocationStore((state) => state.fix);
+  const fix = useFeature('position', (state) => state.fix);
   const sharing = useIsSharing(scope.id);
-  const unsent = useSharingStore((state) => scope.id in state.unsent);
+  const unsent = useFeature('sharing', (state) => scope.id in state.unsent);
   const sharesHereOnly = useSharedScopes().length === 1 && sharing;
   const isCrew = ROLE_TAGS[memberOf(scope, useRider().id)?.role ?? 'member'] !== undefined;
 
   const eventRoute = scope.type === 'event' ? scope.route : null;
-  const ownRoute = useMapStore((state) => state.activeRoute);
+  const ownRoute = useActiveRoute();
   const loaded = useLoaded(`${eventRoute?.id} ${useOnline()}`, async () =>
     eventRoute ? loadSharedRoute(scope.id, eventRoute.id) : undefined,
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { isActive } from '@dustline/core/live/scopes';
 import { Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/States';
+import { useScope } from '../../hooks/useScopes';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { useScope } from '../../stores/ridersStore';
 import { LiveMap } from './LiveMap';
 
 export function LiveMapScreen({ route: { params } }: ScreenProps<'LiveMap'>): ReactElement {

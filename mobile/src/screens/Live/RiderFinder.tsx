@@ -13,7 +13,7 @@ import { SharingSwitch } from '../../components/live/SharingSwitch';
 import { SosReachNotice } from '../../components/live/SosReachNotice';
 import { sizes, space, surfaces } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
-import { useLiveStore } from '../../stores/liveStore';
+import { useFeature } from '../../hooks/useSession';
 
 interface RiderFinderProps {
   scope: Scope;
@@ -34,7 +34,7 @@ const PlacedRow = memo(function PlacedRow({
 export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
   const [open, setOpen] = useState(false);
   const now = useNow();
-  const positions = useLiveStore((state) => state.positions);
+  const positions = useFeature('live', (state) => state.positions);
   const { live, silent, unseen } = rollCall(scope, positions, now);
   const count = `${live.length} of ${scope.members.length} live`;
   const detail = silent.length > 0 ? `${silent.length} silent` : 'Find a rider';

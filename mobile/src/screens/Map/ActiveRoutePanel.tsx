@@ -10,12 +10,7 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { Touchable } from '../../components/kit/Touchable';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { sizes, space } from '../../config/theme';
-import { startNavigation } from '../../services/guidance/guidance.service';
-import { setActiveRoute } from '../../services/map.service';
-import { useIsNavigating } from '../../stores/guidanceStore';
-import { focusHomeMap } from '../../stores/mapStore';
-import { useUnits } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
+import { useIsNavigating, useSession, useUnits } from '../../hooks/useSession';
 
 interface ActiveRoutePanelProps {
   route?: Route;
@@ -24,6 +19,7 @@ interface ActiveRoutePanelProps {
 }
 
 export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): ReactElement | null {
+  const session = useSession();
   const navigation = useNavigation();
   const units = useUnits();
   const openCockpit = (): void => navigation.navigate('Navigation');
@@ -32,10 +28,15 @@ export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): Reac
     return folded ? <RoundButton active {...back} /> : <Button {...back} />;
   }
   if (!route) return null;
-  const navigate = (): Promise<void> => startNavigation(route).then(openCockpit, showFailure);
+  const navigate = (): Promise<void> =>
+    session.guidance.startNavigation(route).then(openCockpit, session.notices.showFailure);
   const buttons = (
     <>
-      <RoundButton icon="eye-off" label="Hide route" onPress={() => setActiveRoute(undefined)} />
+      <RoundButton
+        icon="eye-off"
+        label="Hide route"
+        onPress={() => session.activeRoute.setActiveRoute(undefined)}
+      />
       <RoundButton active icon="navigate" label="Navigate" onPress={navigate} />
     </>
   );
@@ -44,7 +45,7 @@ export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): Reac
     <Panel gap="sm" style={styles.panel}>
       <Touchable
         label={`Show all of ${route.name}`}
-        onPress={() => focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING))}
+        onPress={() => session.map.focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING))}
         style={styles.name}
       >
         <AppText variant="row" numberOfLines={1}>

@@ -32,21 +32,18 @@ import { SosButton } from '../../components/live/SosButton';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
 import { sizes, typography } from '../../config/theme';
 import { useHeight } from '../../hooks/useHeight';
-import { startNavigation } from '../../services/guidance/guidance.service';
-import { setActiveRoute } from '../../services/map.service';
-import { visitPlace } from '../../services/planner/planner.service';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useMapStore } from '../../stores/mapStore';
-import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
-import { useRecordingStore } from '../../stores/recordingStore';
+import { useActiveRoute } from '../../hooks/useRoutes';
+import { useFeature, useSession } from '../../hooks/useSession';
+import { hasUnsavedWork } from '../../stores/plannerStore';
 import { ActiveRoutePanel } from './ActiveRoutePanel';
 
 export function MapScreen(): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
-  const route = useMapStore((state) => state.activeRoute);
-  const focus = useMapStore((state) => state.focus);
-  const isFollowed = useGuidanceStore((state) => state.route?.id === route?.id);
-  const isRecording = useRecordingStore(({ recording }) => !!recording);
+  const route = useActiveRoute();
+  const focus = useFeature('map', (state) => state.focus);
+  const isFollowed = useFeature('guidance', (state) => state.routeId === route?.id);
+  const isRecording = useFeature('recording', ({ recording }) => !!recording);
   const [height, measure] = useHeight();
   const room = height - useSafeAreaInsets().top;
   const isCrowded = isRecording && room < sizes.mapRoom.crowded;
@@ -66,9 +63,11 @@ export function MapScreen(): ReactElement {
   const placeActions = {
     onShow: (place: LatLon) => look(closeUp(place)),
     async onAddWaypoint({ atM, ...place }: PassedPoint) {
-      if (!(await (route ? openForEditing(route) : openForPlanning()))) return;
+      if (!(await (route ? openForEditing(session, route) : openForPlanning(session)))) return;
       // Distances along the saved route do not hold for a draft that has changed since.
-      visitPlace(hasUnsavedWork(usePlannerStore.getState()) ? place : { ...place, atM });
+      session.planner.visitPlace(
+        hasUnsavedWork(session.planner.store.getState()) ? place : { ...place, atM },
+      );
       navigation.navigate('Planner');
     },
   };
@@ -105,7 +104,9 @@ export function MapScreen(): ReactElement {
             <LocationBanner />
             <NewRouteBanner
               routeId={route?.id}
-              onSwitch={isFollowed ? startNavigation : setActiveRoute}
+              onSwitch={
+                isFollowed ? session.guidance.startNavigation : session.activeRoute.setActiveRoute
+              }
             />
             <CoverageNotice />
           </>
@@ -131,7 +132,9 @@ export function MapScreen(): ReactElement {
               captioned
               icon="create"
               label="Plan"
-              onPress={async () => (await openForPlanning()) && navigation.navigate('Planner')}
+              onPress={async () =>
+                (await openForPlanning(session)) && navigation.navigate('Planner')
+              }
             />
             {isCrowded && <ActiveRoutePanel folded route={route} />}
           </Row>

@@ -10,8 +10,9 @@ import { useRouteScene } from '../../components/map/useRouteScene';
 import { useTrackLines } from '../../components/recording/useTrackLines';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
 import { colors, markerLayers } from '../../config/theme';
+import { useFollowedRoute } from '../../hooks/useRoutes';
+import { useFeature } from '../../hooks/useSession';
 import type { SceneCamera, SceneLine, SceneMarker } from '../../platform/mapScene';
-import { useGuidanceStore } from '../../stores/guidanceStore';
 import { cockpitCamera } from './cockpitCamera';
 
 interface CockpitMapProps {
@@ -23,7 +24,7 @@ interface CockpitMapProps {
 
 /** The detour's way and its end, and a dashed line to wherever the rider is being pointed. */
 function useDetourScene(): { lines: SceneLine[]; markers: SceneMarker[] } {
-  const { journey, outlook, leg } = useGuidanceStore();
+  const { journey, outlook, leg } = useFeature('guidance');
   const to = journey?.detour?.to;
   const way = useMemo(
     () => outlinedLines(leg ? [{ id: 'detour', points: leg.geometry }] : [], colors.live, 'route'),
@@ -53,7 +54,8 @@ function useDetourScene(): { lines: SceneLine[]; markers: SceneMarker[] } {
 }
 
 function useCamera({ screen, opening, following }: CockpitMapProps): SceneCamera | undefined {
-  const { journey, outlook, route, northUp } = useGuidanceStore();
+  const { journey, outlook, northUp } = useFeature('guidance');
+  const route = useFollowedRoute();
   const isFocused = useIsFocused();
   const wanted = useMemo(
     () =>
@@ -75,7 +77,7 @@ function useCamera({ screen, opening, following }: CockpitMapProps): SceneCamera
 }
 
 export function CockpitMap(props: CockpitMapProps): ReactElement {
-  const route = useRouteScene(useGuidanceStore((state) => state.route));
+  const route = useRouteScene(useFollowedRoute());
   const detour = useDetourScene();
   const track = useTrackLines();
   const riders = useRiderMarkers();

@@ -9,7 +9,7 @@ import { Banner } from '../../components/kit/Banner';
 import { Icon } from '../../components/kit/Icon';
 import { Column, Row } from '../../components/kit/Layout';
 import { colors, sizes, space, surfaces } from '../../config/theme';
-import { useUnits } from '../../stores/sessionStore';
+import { useUnits } from '../../hooks/useSession';
 
 interface CueRowProps {
   title: string;

@@ -8,9 +8,9 @@ import { AppText } from '../../components/kit/AppText';
 import { Icon } from '../../components/kit/Icon';
 import { Panel, Row } from '../../components/kit/Layout';
 import { colors, sizes, space, type ColorName } from '../../config/theme';
-import { mostUrgent, useAlertStore } from '../../stores/alertStore';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useUnits } from '../../stores/sessionStore';
+import { useFollowedRoute } from '../../hooks/useRoutes';
+import { useFeature, useUnits } from '../../hooks/useSession';
+import { mostUrgent } from '../../stores/alertStore';
 import { cueWording } from './cueWording';
 import { NextStops } from './NextStops';
 
@@ -44,9 +44,9 @@ function CueSymbol({ instruction, upDeg, at, color }: CueSymbolProps): ReactElem
 
 /** The one thing to do next, large enough for half a second's glance. */
 export function CuePanel(): ReactElement | null {
-  const guidance = useGuidanceStore();
+  const guidance = { ...useFeature('guidance'), route: useFollowedRoute() };
   const units = useUnits();
-  const isAlarm = useAlertStore((alerts) => mostUrgent(alerts)?.kind === 'off-route');
+  const isAlarm = useFeature('alerts', (alerts) => mostUrgent(alerts)?.kind === 'off-route');
   const { journey, outlook, northUp } = guidance;
   if (!journey || !outlook) return null;
 

@@ -6,14 +6,13 @@ import { Column } from '../../components/kit/Layout';
 import { pageContent, Screen } from '../../components/kit/Screen';
 import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
 import { useLoaded } from '../../hooks/useLoaded';
-import { useSavedRoute } from '../../hooks/useSavedRoute';
+import { useFollowedRoute, useStoredRoute } from '../../hooks/useRoutes';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { poisAlong } from '../../services/places/place.service';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useRider } from '../../stores/sessionStore';
 import { CueList } from './CueList';
 
 function RouteCues({ route }: { route: Route }): ReactElement {
+  const { poisAlong } = useSession().places;
   const rider = useRider();
   const fuel = useLoaded(route.updatedAt, () => poisAlong(route.geometry, 'fuel')).value;
   const bare = useMemo(() => buildCourse(route, rider), [route, rider]);
@@ -22,7 +21,7 @@ function RouteCues({ route }: { route: Route }): ReactElement {
 }
 
 function SavedCues({ routeId }: { routeId: string }): ReactElement {
-  const { value: route, loading, error, retry } = useSavedRoute(routeId);
+  const { value: route, loading, error, retry } = useStoredRoute(routeId);
   if (route) return <RouteCues route={route} />;
   return (
     <Column style={pageContent}>
@@ -34,7 +33,8 @@ function SavedCues({ routeId }: { routeId: string }): ReactElement {
 }
 
 function CuesAhead(): ReactElement {
-  const { journey, route } = useGuidanceStore();
+  const { journey } = useFeature('guidance');
+  const route = useFollowedRoute();
   const line = journey && leadingLine(journey);
   if (!line) {
     return (

@@ -10,8 +10,7 @@ import { RecordButton } from '../../components/recording/RecordButton';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SosButton } from '../../components/live/SosButton';
 import { sizes, space } from '../../config/theme';
-import { endNavigation } from '../../services/guidance/steering.service';
-import { showNotice } from '../../stores/noticeStore';
+import { useSession } from '../../hooks/useSession';
 import { holdToAct } from './holdToAct';
 import { RideNotices } from './RideNotices';
 import { RideOffers } from './RideOffers';
@@ -33,6 +32,7 @@ export function MapControls({
   view,
   height = Infinity,
 }: MapControlsProps): ReactElement {
+  const session = useSession();
   const [optionsOpen, setOptionsOpen] = useState(false);
   const railButtons = Math.floor((height + space.xs) / (sizes.control + space.sm));
   const cramped = railButtons < 4;
@@ -68,8 +68,8 @@ export function MapControls({
             <RoundButton
               icon="close"
               label="End navigation"
-              onPress={() => showNotice('Hold the button to end navigation')}
-              {...holdToAct(endNavigation)}
+              onPress={() => session.notices.showNotice('Hold the button to end navigation')}
+              {...holdToAct(session, session.guidance.endNavigation)}
             />
             <RoundButton
               icon="ellipsis-horizontal"

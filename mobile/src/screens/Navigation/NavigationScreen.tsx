@@ -7,11 +7,11 @@ import { Column } from '../../components/kit/Layout';
 import { useNoticePlace } from '../../components/kit/useNoticePlace';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { sizes, space } from '../../config/theme';
+import { usePhone } from '../../hooks/useApp';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useHeight } from '../../hooks/useHeight';
+import { useIsNavigating } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { phone } from '../../platform/phone';
-import { useIsNavigating } from '../../stores/guidanceStore';
 import { useScreenNeeds } from '../../hooks/useOverlays';
 import { CockpitMap } from './CockpitMap';
 import { CuePanel } from './CuePanel';
@@ -22,6 +22,7 @@ const ignore = (): void => {};
 
 /** The cockpit. Panels stand above and below the open map, or to its left in landscape. */
 export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): ReactElement {
+  const phone = usePhone();
   const isNavigating = useIsNavigating();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
@@ -30,8 +31,8 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
   const [following, setFollowing] = useState(true);
   const [locked, setLocked] = useState(false);
 
-  useEffect(() => phone().display.keepAwake('navigation'), []);
-  useEffect(() => phone().display.allowLandscape(), []);
+  useEffect(() => phone.display.keepAwake('navigation'), [phone]);
+  useEffect(() => phone.display.allowLandscape(), [phone]);
   useEffect(() => {
     if (!isNavigating && isFocused) navigation.goBack();
   }, [isNavigating, isFocused, navigation]);

@@ -9,8 +9,8 @@ import { AppText } from '../../components/kit/AppText';
 import { Icon } from '../../components/kit/Icon';
 import { Row } from '../../components/kit/Layout';
 import { colors, radius, sizes, space } from '../../config/theme';
-import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
-import { useUnits } from '../../stores/sessionStore';
+import { useFeature, useUnits } from '../../hooks/useSession';
+import { type GuidanceState } from '../../stores/guidanceStore';
 
 function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): string {
   const next = outlook?.fuel;
@@ -23,7 +23,7 @@ function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): stri
 
 /** How far it is to the next waypoint and the next fuel, or where a detour leads. */
 export function NextStops(): ReactElement {
-  const guidance = useGuidanceStore();
+  const guidance = useFeature('guidance');
   const units = useUnits();
   const detour = guidance.journey?.detour;
   const { waypoint, detourM, remainingM = 0 } = guidance.outlook ?? {};

@@ -6,8 +6,7 @@ import { AppText } from '../../components/kit/AppText';
 import { Panel, Row } from '../../components/kit/Layout';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { space } from '../../config/theme';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useUnits } from '../../stores/sessionStore';
+import { useFeature, useUnits } from '../../hooks/useSession';
 
 interface GaugeProps {
   label: string;
@@ -30,7 +29,7 @@ function Gauge({ label, value, caption, unit = '' }: GaugeProps): ReactElement {
 }
 
 export function RideFigures(): ReactElement | null {
-  const { journey, outlook, arrivalAt, signalLost } = useGuidanceStore();
+  const { journey, outlook, arrivalAt, signalLost } = useFeature('guidance');
   const units = useUnits();
   if (!journey || !outlook) return null;
   const speed = speedMeasure(journey.motion.speedKmh, units);

@@ -3,25 +3,27 @@ import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
 import { LocationBanner } from '../../components/map/LocationBanner';
 import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
-import { startNavigation } from '../../services/guidance/guidance.service';
+import { useFollowedRoute } from '../../hooks/useRoutes';
+import { useFeature, useSession } from '../../hooks/useSession';
 import type { AlertKind } from '../../stores/alertStore';
-import { useGuidanceStore } from '../../stores/guidanceStore';
 
 const SHOWN_APART: AlertKind[] = ['off-route', 'turn', 'gps'];
 const SETTING_OFF_M = 500;
 
 export function RideNotices(): ReactElement {
-  const signalLost = useGuidanceStore((state) => state.signalLost);
-  const routeId = useGuidanceStore(({ route }) => route?.id);
-  const arrived = useGuidanceStore(({ journey }) => journey?.arrived);
-  const lacksElevation = useGuidanceStore(
-    ({ route, journey }) =>
+  const { startNavigation } = useSession().guidance;
+  const signalLost = useFeature('guidance', (state) => state.signalLost);
+  const route = useFollowedRoute();
+  const arrived = useFeature('guidance', ({ journey }) => journey?.arrived);
+  const lacksElevation = useFeature(
+    'guidance',
+    ({ journey }) =>
       route?.hasElevation === false && (journey?.route?.state.riddenM ?? 0) < SETTING_OFF_M,
   );
   return (
     <>
       <LocationBanner />
-      <NewRouteBanner routeId={routeId} onSwitch={startNavigation} />
+      <NewRouteBanner routeId={route?.id} onSwitch={startNavigation} />
       {/* Below whatever has a button, which it would otherwise move. */}
       <AlertBanner except={arrived ? [...SHOWN_APART, 'progress'] : SHOWN_APART} />
       {signalLost && <Banner icon="locate" text="No GPS signal" />}

@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Layout';
-import {
-  detourToRoute,
-  detourToSkipped,
-  detourToStart,
-} from '../../services/guidance/detours.service';
-import { endNavigation } from '../../services/guidance/steering.service';
-import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useFeature, useSession } from '../../hooks/useSession';
+import { type GuidanceState } from '../../stores/guidanceStore';
 
 // After this far the offer leaves the map, and stays in Ride options.
 const SKIP_OFFERED_M = 1000;
 
 const OFFERS = {
-  arrived: { Done: endNavigation },
-  'off-route': { 'Way back to the route': detourToRoute },
-  approaching: { 'To the start': detourToStart, 'Nearest point': detourToRoute },
-  skipped: { 'Back to the skipped part': detourToSkipped },
-};
+  arrived: { Done: 'endNavigation' },
+  'off-route': { 'Way back to the route': 'detourToRoute' },
+  approaching: { 'To the start': 'detourToStart', 'Nearest point': 'detourToRoute' },
+  skipped: { 'Back to the skipped part': 'detourToSkipped' },
+} as const;
 
 function situationOf({ journey, outlook }: GuidanceState): keyof typeof OFFERS | undefined {
   const kind = outlook?.instruction.kind;
@@ -31,12 +26,14 @@ function situationOf({ journey, outlook }: GuidanceState): keyof typeof OFFERS |
 
 /** What the rider can do about where they are. It floats, so that its coming moves no control. */
 export function RideOffers(): ReactElement | null {
-  const situation = useGuidanceStore(situationOf);
+  const { showFailure } = useApp().notices;
+  const { guidance } = useSession();
+  const situation = useFeature('guidance', situationOf);
   if (!situation) return null;
   return (
     <Row gap="sm">
       {Object.entries(OFFERS[situation]).map(([label, act]) => (
-        <Button key={label} grow label={label} onPress={() => act().catch(showFailure)} />
+        <Button key={label} grow label={label} onPress={() => guidance[act]().catch(showFailure)} />
       ))}
     </Row>
   );

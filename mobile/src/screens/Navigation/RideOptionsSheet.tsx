@@ -8,18 +8,7 @@ import { Column, Row } from '../../components/kit/Layout';
 import { Sheet } from '../../components/kit/Sheet';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { useAction } from '../../hooks/useAction';
-import { chooseNorthUp } from '../../services/guidance/guidance.service';
-import {
-  cancelDetour,
-  detourToFuel,
-  detourToSkipped,
-  detourToStart,
-  detourToTarmac,
-} from '../../services/guidance/detours.service';
-import { updateProfile } from '../../services/account/profile.service';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useRider } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
 
 const VOICES = {
   all: { label: 'Voice: all', icon: 'volume-high', next: 'alerts' },
@@ -28,15 +17,18 @@ const VOICES = {
 } as const;
 
 export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const voice = VOICES[useRider().voice];
-  const northUp = useGuidanceStore((state) => state.northUp);
-  const wayProblem = useGuidanceStore((state) => state.wayProblem);
-  const canCancel = useGuidanceStore(({ journey }) => !!journey && hasSequel(journey));
-  const canRestart = useGuidanceStore(
+  const northUp = useFeature('guidance', (state) => state.northUp);
+  const wayProblem = useFeature('guidance', (state) => state.wayProblem);
+  const canCancel = useFeature('guidance', ({ journey }) => !!journey && hasSequel(journey));
+  const canRestart = useFeature(
+    'guidance',
     ({ journey }) => !!journey?.route && journey.detour?.to.purpose !== 'start',
   );
-  const hasSkipped = useGuidanceStore(
+  const hasSkipped = useFeature(
+    'guidance',
     ({ journey }) => !!journey?.route?.state.skip && !journey.arrived,
   );
   const [chosen, setChosen] = useState<string>();
@@ -61,20 +53,30 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
       <Column gap="sm">
         {problem && <Banner tone="error" text={problem} />}
         {hasSkipped && (
-          <Row>{option('Back to the skipped part', 'arrow-undo', detourToSkipped)}</Row>
+          <Row>
+            {option('Back to the skipped part', 'arrow-undo', session.guidance.detourToSkipped)}
+          </Row>
         )}
-        {canCancel && <Row>{option('Cancel the detour', 'return-up-back', cancelDetour)}</Row>}
-        <Row>{option('Nearest fuel', 'fuel', detourToFuel)}</Row>
-        <Row>{option('Nearest tarmac', 'exit', detourToTarmac)}</Row>
-        {canRestart && <Row>{option('To the start', 'flag', detourToStart)}</Row>}
+        {canCancel && (
+          <Row>{option('Cancel the detour', 'return-up-back', session.guidance.cancelDetour)}</Row>
+        )}
+        <Row>{option('Nearest fuel', 'fuel', session.guidance.detourToFuel)}</Row>
+        <Row>{option('Nearest tarmac', 'exit', session.guidance.detourToTarmac)}</Row>
+        {canRestart && <Row>{option('To the start', 'flag', session.guidance.detourToStart)}</Row>}
         <Row gap="sm">
-          {option(northUp ? 'Heading up' : 'North up', 'compass', () => chooseNorthUp(!northUp))}
+          {option(northUp ? 'Heading up' : 'North up', 'compass', () =>
+            session.guidance.chooseNorthUp(!northUp),
+          )}
           <Button
             grow
             tone="secondary"
             label={voice.label}
             icon={voice.icon}
-            onPress={() => updateProfile({ voice: voice.next }).catch(showFailure)}
+            onPress={() =>
+              session.profile
+                .updateProfile({ voice: voice.next })
+                .catch(session.notices.showFailure)
+            }
           />
         </Row>
         <Row gap="sm">

@@ -4,14 +4,16 @@ import { AppText } from '../../components/kit/AppText';
 import { Icon } from '../../components/kit/Icon';
 import { Touchable } from '../../components/kit/Touchable';
 import { colors, radius, sizes, space } from '../../config/theme';
+import { useSession } from '../../hooks/useSession';
 import { holdToAct } from './holdToAct';
 
 export function UnlockButton({ onUnlock }: { onUnlock: () => void }): ReactElement {
+  const session = useSession();
   return (
     <Touchable
       label="Hold to unlock"
       onPress={() => {}}
-      {...holdToAct(onUnlock)}
+      {...holdToAct(session, onUnlock)}
       style={styles.button}
     >
       <Icon name="lock-closed" color="ink" />

@@ -2,6 +2,7 @@ import { isLastKnown, isWayBack } from '@dustline/core/navigation/destination';
 import type { Detour } from '@dustline/core/navigation/journey';
 import type { Instruction } from '@dustline/core/navigation/outlook';
 import { compassPoint, HERE_M, signTitle } from '@dustline/core/navigation/phrases';
+import type { Route } from '@dustline/core/schemas/route';
 import type { Units } from '@dustline/core/schemas/user';
 import { distanceMeasure, type Measure } from '@dustline/core/text/units';
 import type { GuidanceState } from '../../stores/guidanceStore';
@@ -20,7 +21,7 @@ function whyByBearing(detour?: Detour, wayProblem?: string): string {
 
 export function cueWording(
   instruction: Instruction,
-  { journey, route, wayProblem }: GuidanceState,
+  { journey, route, wayProblem }: GuidanceState & { route?: Route },
   units: Units,
 ): CueWording {
   const detour = journey?.detour;

@@ -1,6 +1,6 @@
 import type { PressableProps } from 'react-native';
 import { motion } from '../../config/theme';
-import { phone } from '../../platform/phone';
+import type { Session } from '../../hooks/useSession';
 
 type HoldProps = Pick<
   PressableProps,
@@ -8,9 +8,9 @@ type HoldProps = Pick<
 >;
 
 /** Makes a button take a hold, since rain and gloves make taps of their own. */
-export function holdToAct(act: () => unknown): HoldProps {
+export function holdToAct(session: Session, act: () => unknown): HoldProps {
   const held = (): void => {
-    phone().signals.haptic('success');
+    session.phone.signals.haptic('success');
     act();
   };
   return {

@@ -9,33 +9,29 @@ import { ask } from '../../components/kit/prompts';
 import { Screen, Section } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/States';
 import { useLoaded } from '../../hooks/useLoaded';
+import { useFeature, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { phone } from '../../platform/phone';
-import {
-  CACHE_CAP_BYTES,
-  clearViewedTiles,
-  viewedBytes,
-} from '../../services/offline/tileCache.service';
-import { usePackStore } from '../../stores/packStore';
+import { CACHE_CAP_BYTES } from '../../services/offline/tileCache.service';
 import { StoredPack } from './StoredPack';
 
 const sizeFigure = (label: string, bytes: number | undefined): Figure =>
   bytes === undefined ? { label, value: '…' } : { label, ...bytesMeasure(bytes) };
 
 export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElement {
-  const packs = usePackStore((state) => state.packs);
+  const session = useSession();
+  const packs = useFeature('packs', (state) => state.packs);
   const complete = packs.filter((pack) => pack.complete);
   const usage = useLoaded(`${packs.length} ${complete.length}`, async () => ({
-    viewed: await viewedBytes(),
-    free: await phone().files.freeBytes(),
+    viewed: await session.tileCache.viewedBytes(),
+    free: await session.phone.files.freeBytes(),
   }));
   const askToClear = (): Promise<boolean> =>
-    ask({
+    ask(session, {
       title: 'Clear viewed maps?',
       message: 'They will need signal to load again. Your ride packs stay.',
       confirmLabel: 'Clear',
       danger: true,
-      onConfirm: () => clearViewedTiles().finally(usage.retry),
+      onConfirm: () => session.tileCache.clearViewedTiles().finally(usage.retry),
     });
 
   return (

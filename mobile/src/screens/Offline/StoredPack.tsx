@@ -4,15 +4,14 @@ import { Badge } from '../../components/kit/Badge';
 import { PackBadge } from '../../components/offline/PackBadge';
 import { PackCard } from '../../components/offline/PackCard';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { useFeature } from '../../hooks/useSession';
 import { packCentreline } from '../../services/offline/packList.service';
-import { useLibraryStore } from '../../stores/libraryStore';
 import type { Pack } from '../../stores/packStore';
-import { useRidersStore } from '../../stores/ridersStore';
 
 function useHasRoute(routeId: string): boolean {
   const isIt = ({ id }: { id: string }): boolean => id === routeId;
-  const isOwn = useLibraryStore(({ routes }) => routes.some(isIt));
-  const isShared = useRidersStore(({ scopes }) =>
+  const isOwn = useFeature('library', ({ routes }) => routes.some(isIt));
+  const isShared = useFeature('scopes', ({ scopes }) =>
     Object.values(scopes).some((scope) =>
       scope.type === 'event' ? scope.routeId === routeId : scope.routes.some(isIt),
     ),

@@ -9,26 +9,25 @@ import { Column, Panel, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { routeFigures } from '../../components/route/routeFigures';
 import { SurfaceBar } from '../../components/route/SurfaceCard';
-import { redoEdit, undoEdit } from '../../services/planner/planner.service';
-import { usePlannerStore } from '../../stores/plannerStore';
-import { useUnits } from '../../stores/sessionStore';
+import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import { LEG_MODES } from './choices';
 import { planSummary, planWarning } from './planSummary';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 
 interface PlanPanelProps {
-  course: PlannedLine;
+  line: PlannedLine;
   settling: boolean;
   onSave: () => void;
 }
 
-export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactElement {
+export function PlanPanel({ line, settling, onSave }: PlanPanelProps): ReactElement {
+  const session = useSession();
   const units = useUnits();
-  const { mode, undoable, redoable } = usePlannerStore();
+  const { mode, undoable, redoable } = useFeature('planner');
   const [showsOptions, setShowsOptions] = useState(false);
-  const stopCount = course.waypoints.length;
-  const { shares, durationS } = surfaceReport(course.guide, course.distanceM);
-  const warning = stopCount > 1 && !settling && planWarning(course, units);
+  const stopCount = line.waypoints.length;
+  const { shares, durationS } = surfaceReport(line.guide, line.distanceM);
+  const warning = stopCount > 1 && !settling && planWarning(line, units);
   return (
     <Panel gap="sm">
       {stopCount < 2 ? (
@@ -37,10 +36,10 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
         </AppText>
       ) : (
         <Column gap="xs">
-          <Figures look="bar" figures={routeFigures(course, units)} />
+          <Figures look="bar" figures={routeFigures(line, units)} />
           <SurfaceBar shares={shares} />
           <AppText variant="caption" color={settling ? 'highlight' : 'secondary'} centred>
-            {settling ? 'Finding the way…' : planSummary(course, durationS)}
+            {settling ? 'Finding the way…' : planSummary(line, durationS)}
           </AppText>
           {warning && (
             <AppText variant="caption" color="warning" centred>
@@ -53,7 +52,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
         label="Mode of the next leg"
         options={LEG_MODES}
         value={mode}
-        onChange={(next) => usePlannerStore.setState({ mode: next })}
+        onChange={(next) => session.planner.store.setState({ mode: next })}
       />
       <Row gap="sm">
         <RoundButton
@@ -62,7 +61,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           label="Undo"
           repeats
           disabled={undoable.length === 0}
-          onPress={undoEdit}
+          onPress={session.planner.undoEdit}
         />
         <RoundButton
           small
@@ -70,7 +69,7 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           label="Redo"
           repeats
           disabled={redoable.length === 0}
-          onPress={redoEdit}
+          onPress={session.planner.redoEdit}
         />
         <RoundButton
           small
@@ -78,9 +77,9 @@ export function PlanPanel({ course, settling, onSave }: PlanPanelProps): ReactEl
           label="Profile, colour and more"
           onPress={() => setShowsOptions(true)}
         />
-        <Button grow label="Save" disabled={!hasLength(course)} onPress={onSave} />
+        <Button grow label="Save" disabled={!hasLength(line)} onPress={onSave} />
       </Row>
-      {showsOptions && <RouteOptionsSheet course={course} onClose={() => setShowsOptions(false)} />}
+      {showsOptions && <RouteOptionsSheet line={line} onClose={() => setShowsOptions(false)} />}
     </Panel>
   );
 }

@@ -17,13 +17,9 @@ import { askToSave } from '../../components/route/draftQuestions';
 import { FailedLegsBanner } from '../../components/route/FailedLegsBanner';
 import { SosButton } from '../../components/live/SosButton';
 import { sizes } from '../../config/theme';
+import { useFeature, useRider, useSession, type Session } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { SceneCamera } from '../../platform/mapScene';
-import { retryFailedLegs } from '../../services/planner/legShapes.service';
-import { appendStop, editStops, visitPlace } from '../../services/planner/planner.service';
-import { useMapStore } from '../../stores/mapStore';
-import { usePlannerStore } from '../../stores/plannerStore';
-import { useRider } from '../../stores/sessionStore';
 import { draftLines } from './draftLines';
 import { moveSelected, plannerMarkers, type Selection } from './plannerMarkers';
 import { PlanPanel } from './PlanPanel';
@@ -31,50 +27,52 @@ import { SelectionPanel } from './SelectionPanel';
 
 const PADDING = { ...CONTROLS_PADDING, bottom: 5.25 * sizes.control };
 
-function cameraOnDraft(): SceneCamera | undefined {
-  const { plan, shapes } = usePlannerStore.getState();
+function cameraOnDraft(session: Session): SceneCamera | undefined {
+  const { plan, shapes } = session.planner.store.getState();
   const { stops } = plan;
-  if (stops.length < 2) return stops[0] ? closeUp(stops[0]) : useMapStore.getState().viewport;
+  if (stops.length < 2) return stops[0] ? closeUp(stops[0]) : session.map.store.getState().viewport;
   const line = legsOf(plan, shapes).flatMap(({ shape }) => shape.geometry);
   return fitLine([...line, ...stops.map(toLinePoint)], PADDING);
 }
 
 export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElement {
+  const session = useSession();
   const { defaultColor, gradeThresholdPct } = useRider();
-  const { plan, shapes, name, color = defaultColor } = usePlannerStore();
-  const [camera, setCamera] = useState(cameraOnDraft);
+  const { plan, shapes, name, color = defaultColor } = useFeature('planner');
+  const [camera, setCamera] = useState(() => cameraOnDraft(session));
   const [selection, select] = useState<Selection>();
 
   const legs = useMemo(() => legsOf(plan, shapes), [plan, shapes]);
-  const course = useMemo(() => plannedLineOf(plan, shapes), [plan, shapes]);
+  const planned = useMemo(() => plannedLineOf(plan, shapes), [plan, shapes]);
   const lines = useMemo(
-    () => draftLines({ ...course, color }, gradeThresholdPct),
-    [course, color, gradeThresholdPct],
+    () => draftLines({ ...planned, color }, gradeThresholdPct),
+    [planned, color, gradeThresholdPct],
   );
   const places = usePlaceMarkers();
   const markers = useMemo(
-    () => [...places, ...plannerMarkers(plan.stops, legs, selection, select)],
-    [places, plan, legs, selection],
+    () => [...places, ...plannerMarkers(session, plan.stops, legs, selection, select)],
+    [places, plan, legs, selection, session],
   );
 
   const onMapPress = (at: LatLon): void => {
-    if (!selection) return appendStop(at);
+    if (!selection) return session.planner.appendStop(at);
     const { index, bend, awaiting } = selection;
-    if (awaiting === 'bend') return editStops((stops) => addBend(stops, index, at));
-    if (awaiting === 'move') moveSelected(selection, at);
-    if (awaiting === 'insert') editStops((stops) => insertStop(stops, legs, index, at));
+    if (awaiting === 'bend') return session.planner.editStops((stops) => addBend(stops, index, at));
+    if (awaiting === 'move') moveSelected(session, selection, at);
+    if (awaiting === 'insert')
+      session.planner.editStops((stops) => insertStop(stops, legs, index, at));
     select(awaiting && { index, bend });
   };
   const placeActions = {
     onShow: (place: LatLon) => setCamera(closeUp(place)),
     onAddWaypoint(place: PassedPoint) {
-      visitPlace(place);
+      session.planner.visitPlace(place);
       select(undefined);
-      setCamera(cameraOnDraft());
+      setCamera(cameraOnDraft(session));
     },
   };
   const save = async (): Promise<void> => {
-    if (await askToSave()) navigation.popTo('Tabs', { screen: 'Routes' });
+    if (await askToSave(session)) navigation.popTo('Tabs', { screen: 'Routes' });
   };
 
   return (
@@ -99,20 +97,19 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
         controls={
           <>
             <LayerButton />
-            <PoiButton line={legs.length > 0 ? course.geometry : undefined} {...placeActions} />
+            <PoiButton line={legs.length > 0 ? planned.geometry : undefined} {...placeActions} />
             <SosButton />
           </>
         }
       >
-        <FailedLegsBanner legs={legs.map(({ shape }) => shape)} onRetry={retryFailedLegs} />
+        <FailedLegsBanner
+          legs={legs.map(({ shape }) => shape)}
+          onRetry={session.planner.retryFailedLegs}
+        />
         {selection ? (
           <SelectionPanel plan={plan} selection={selection} select={select} />
         ) : (
-          <PlanPanel
-            course={course}
-            settling={legs.some(({ settled }) => !settled)}
-            onSave={save}
-          />
+          <PlanPanel line={planned} settling={legs.some(({ settled }) => !settled)} onSave={save} />
         )}
       </MapOverlay>
     </>

@@ -11,29 +11,22 @@ import { Sheet } from '../../components/kit/Sheet';
 import { SwatchPicker } from '../../components/kit/SwatchPicker';
 import { mayReplaceDraft } from '../../components/route/draftQuestions';
 import { SurfaceCard } from '../../components/route/SurfaceCard';
-import {
-  appendStop,
-  changeDraft,
-  changePlan,
-  editStops,
-  startDraft,
-} from '../../services/planner/planner.service';
-import { usePlannerStore } from '../../stores/plannerStore';
-import { useRider } from '../../stores/sessionStore';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import { PROFILES } from './choices';
 
 interface RouteOptionsSheetProps {
-  course: PlannedLine;
+  line: PlannedLine;
   onClose: () => void;
 }
 
-export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): ReactElement {
+export function RouteOptionsSheet({ line, onClose }: RouteOptionsSheetProps): ReactElement {
+  const session = useSession();
   const { defaultColor } = useRider();
-  const color = usePlannerStore((state) => state.color ?? defaultColor);
-  const hasLine = course.waypoints.length > 1;
-  const [start, ...rest] = course.waypoints;
+  const color = useFeature('planner', (state) => state.color ?? defaultColor);
+  const hasLine = line.waypoints.length > 1;
+  const [start, ...rest] = line.waypoints;
   const ownCount = rest.filter(
-    ({ legMode, profile = course.profile }) => legMode === 'smart' && profile !== course.profile,
+    ({ legMode, profile = line.profile }) => legMode === 'smart' && profile !== line.profile,
   ).length;
   const closeAnd = (act: () => unknown) => (): void => {
     onClose();
@@ -47,11 +40,11 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
       <Chips
         label="Riding profile"
         options={PROFILES}
-        value={course.profile}
-        onChange={(profile) => profile !== course.profile && changePlan({ profile })}
+        value={line.profile}
+        onChange={(profile) => profile !== line.profile && session.planner.changePlan({ profile })}
       />
       <AppText color="secondary">
-        {PROFILES.find(({ value }) => value === course.profile)?.detail}
+        {PROFILES.find(({ value }) => value === line.profile)?.detail}
       </AppText>
       {ownCount > 0 && (
         <Banner
@@ -63,7 +56,9 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
           action={{
             label: 'Reset',
             onPress: () =>
-              editStops((stops) => stops.map((stop) => ({ ...stop, profile: undefined }))),
+              session.planner.editStops((stops) =>
+                stops.map((stop) => ({ ...stop, profile: undefined })),
+              ),
           }}
         />
       )}
@@ -72,7 +67,7 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
       </AppText>
       <SwatchPicker
         value={color}
-        onChange={(next) => next !== color && changeDraft({ color: next })}
+        onChange={(next) => next !== color && session.planner.changeDraft({ color: next })}
       />
       {hasLine && (
         <>
@@ -82,7 +77,7 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
               tone="secondary"
               icon="swap-vertical"
               label="Reverse"
-              onPress={closeAnd(() => editStops(reverseStops))}
+              onPress={closeAnd(() => session.planner.editStops(reverseStops))}
             />
             <Button
               grow
@@ -90,18 +85,20 @@ export function RouteOptionsSheet({ course, onClose }: RouteOptionsSheetProps): 
               icon="repeat"
               label="Close loop"
               disabled={distanceM(start, rest[rest.length - 1]) === 0}
-              onPress={closeAnd(() => appendStop(start))}
+              onPress={closeAnd(() => session.planner.appendStop(start))}
             />
           </Row>
-          <SurfaceCard route={course} />
+          <SurfaceCard route={line} />
         </>
       )}
-      {course.waypoints.length > 0 && (
+      {line.waypoints.length > 0 && (
         <Button
           tone="plainDanger"
           icon="trash"
           label="Start again"
-          onPress={closeAnd(async () => (await mayReplaceDraft()) && startDraft())}
+          onPress={closeAnd(
+            async () => (await mayReplaceDraft(session)) && session.planner.startDraft(),
+          )}
         />
       )}
     </Sheet>

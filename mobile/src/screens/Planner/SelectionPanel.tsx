@@ -6,7 +6,7 @@ import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
 import { Column, Panel, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { editStops } from '../../services/planner/planner.service';
+import { useSession } from '../../hooks/useSession';
 import { LEG_MODES, PROFILES } from './choices';
 import { deleteSelected, takesBends, type Selection } from './plannerMarkers';
 
@@ -23,6 +23,7 @@ interface SelectionPanelProps {
 }
 
 export function SelectionPanel({ plan, selection, select }: SelectionPanelProps): ReactElement {
+  const session = useSession();
   const { index, bend, awaiting } = selection;
   const stop = plan.stops[index];
   const hasLeg = bend === undefined && index > 0;
@@ -47,7 +48,7 @@ export function SelectionPanel({ plan, selection, select }: SelectionPanelProps)
           label="Mode of this leg"
           options={LEG_MODES}
           value={stop.legMode}
-          onChange={(mode) => editStops((stops) => setLegMode(stops, index, mode))}
+          onChange={(mode) => session.planner.editStops((stops) => setLegMode(stops, index, mode))}
         />
       )}
       {!awaiting && hasLeg && stop.legMode === 'smart' && (
@@ -56,7 +57,7 @@ export function SelectionPanel({ plan, selection, select }: SelectionPanelProps)
           options={PROFILES}
           value={stop.profile ?? plan.profile}
           onChange={(profile) =>
-            editStops((stops) =>
+            session.planner.editStops((stops) =>
               setLegProfile(stops, index, profile === plan.profile ? undefined : profile),
             )
           }
@@ -91,7 +92,7 @@ export function SelectionPanel({ plan, selection, select }: SelectionPanelProps)
             label="Delete"
             onPress={() => {
               select();
-              deleteSelected(selection);
+              deleteSelected(session, selection);
             }}
           />
         </Row>

@@ -18,11 +18,11 @@ function legKinds({ waypoints, profile: routeProfile }: PlannedLine): string {
   return [...new Set(labels)].join(' + ');
 }
 
-export function planSummary(course: PlannedLine, durationS: number): string {
-  const cautions = course.guide?.cautions ?? [];
+export function planSummary(line: PlannedLine, durationS: number): string {
+  const cautions = line.guide?.cautions ?? [];
   const otherCount = cautions.filter(({ kind }) => kind !== 'toll').length;
   return [
-    legKinds(course),
+    legKinds(line),
     `about ${formatDuration(durationS)}`,
     cautions.length > otherCount && 'toll',
     otherCount && `${otherCount} ${otherCount === 1 ? 'caution' : 'cautions'}`,
@@ -31,9 +31,9 @@ export function planSummary(course: PlannedLine, durationS: number): string {
     .join(' · ');
 }
 
-export function planWarning(course: PlannedLine, units: Units): string | undefined {
-  if (!hasLength(course)) return NO_LENGTH_MESSAGE;
-  const shortfalls = course.waypoints.map((waypoint) => shortfallM(waypoint, course.geometry));
+export function planWarning(line: PlannedLine, units: Units): string | undefined {
+  if (!hasLength(line)) return NO_LENGTH_MESSAGE;
+  const shortfalls = line.waypoints.map((waypoint) => shortfallM(waypoint, line.geometry));
   const worstM = Math.max(...shortfalls);
   return worstM > NEAR_ENOUGH_M
     ? `The way stops ${formatDistance(worstM, units)} short of waypoint ${shortfalls.indexOf(worstM) + 1}`

@@ -12,8 +12,8 @@ import { distancesAlong } from '@dustline/core/planner/legShape';
 import type { PlannedLeg, Stop } from '@dustline/core/planner/plan';
 import { discMarker } from '../../components/map/discMarker';
 import { markerLayers, sizes } from '../../config/theme';
+import type { Session } from '../../hooks/useSession';
 import type { SceneMarker } from '../../platform/mapScene';
-import { editStops } from '../../services/planner/planner.service';
 
 /** A waypoint, or one bend of the leg that arrives at it. */
 export interface Selection {
@@ -23,13 +23,13 @@ export interface Selection {
   awaiting?: 'move' | 'insert' | 'bend';
 }
 
-export const moveSelected = ({ index, bend }: Selection, to: LatLon): void =>
-  editStops((stops) =>
+export const moveSelected = (session: Session, { index, bend }: Selection, to: LatLon): void =>
+  session.planner.editStops((stops) =>
     bend === undefined ? moveStop(stops, index, to) : changeBend(stops, index, bend, to),
   );
 
-export const deleteSelected = ({ index, bend }: Selection): void =>
-  editStops((stops, legs) =>
+export const deleteSelected = (session: Session, { index, bend }: Selection): void =>
+  session.planner.editStops((stops, legs) =>
     bend === undefined ? removeStop(stops, legs, index) : changeBend(stops, index, bend),
   );
 
@@ -49,6 +49,7 @@ function middleOf({ shape }: PlannedLeg): PassedPoint {
 }
 
 export function plannerMarkers(
+  session: Session,
   stops: readonly Stop[],
   legs: readonly PlannedLeg[],
   selection: Selection | undefined,
@@ -68,10 +69,10 @@ export function plannerMarkers(
         at,
         zIndex: markerLayers.waypoint,
         onPress: () => select(chosen ? undefined : target),
-        onDragEnd: (to) => moveSelected(target, to),
+        onDragEnd: (to) => moveSelected(session, target, to),
         onLongPress() {
           select();
-          deleteSelected(target);
+          deleteSelected(session, target);
         },
       },
       {
@@ -84,7 +85,7 @@ export function plannerMarkers(
   function handles(stop: Stop, index: number): SceneMarker[] {
     if (!takesBends(stop)) {
       const insert = (at: PassedPoint): void => {
-        editStops((all, allLegs) => insertStop(all, allLegs, index, at));
+        session.planner.editStops((all, allLegs) => insertStop(all, allLegs, index, at));
         select({ index });
       };
       return [
@@ -104,7 +105,7 @@ export function plannerMarkers(
           `bend-${index}-${slot}`,
           `Add a bend before waypoint ${index + 1}`,
           toLatLon(interpolate(corners[slot], end, 0.5)),
-          (at) => editStops((all) => addBend(all, index, at, slot)),
+          (at) => session.planner.editStops((all) => addBend(all, index, at, slot)),
         ),
       );
   }

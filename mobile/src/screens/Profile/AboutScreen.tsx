@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from '../../components/kit/ListRow';
 import { Screen, Section } from '../../components/kit/Screen';
 import { Wordmark } from '../../components/kit/Wordmark';
 import { typography } from '../../config/theme';
-import { useMapStore } from '../../stores/mapStore';
+import { useFeature } from '../../hooks/useSession';
 
 const SHARING: ListRowProps[] = [
   {
@@ -41,7 +41,7 @@ const Facts = ({ rows }: { rows: ListRowProps[] }): ReactElement => (
 );
 
 export function AboutScreen(): ReactElement {
-  const region = useMapStore((state) => state.region);
+  const region = useFeature('map', (state) => state.region);
   return (
     <Screen title="About">
       <Wordmark size={typography.title.fontSize} />

@@ -5,11 +5,12 @@ import { Button } from '../../components/kit/Button';
 import { Column } from '../../components/kit/Layout';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/kit/useDiscardGuard';
+import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { updateProfile } from '../../services/account/profile.service';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const { updateProfile } = useSession().profile;
   const form = useIdentityForm();
   const whileSaving = useDiscardGuard(form.changed);
   const save = useAction(async () => {

@@ -12,16 +12,16 @@ import { ListRow } from '../../components/kit/ListRow';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { Screen, Section } from '../../components/kit/Screen';
 import { colors, radius, sizes, space } from '../../config/theme';
-import { useLibraryStore } from '../../stores/libraryStore';
-import { useRider } from '../../stores/sessionStore';
+import { useApp } from '../../hooks/useApp';
+import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import { askToDeleteAccount, askToSignOut } from './accountQuestions';
 import { SettingsCard } from './SettingsCard';
 import { SyncRow } from './SyncRow';
 
 function RiderHeader(): ReactElement {
   const { displayName, vehicle, units } = useRider();
-  const routeCount = useLibraryStore((state) => state.routes.length);
-  const trips = useLibraryStore((state) => state.trips);
+  const routeCount = useFeature('library', (state) => state.routes.length);
+  const trips = useFeature('library', (state) => state.trips);
   const riddenM = trips.reduce((sum, trip) => sum + trip.distanceM, 0);
   const ridden = riddenM > 0 ? distanceMeasure(riddenM, units) : { value: '0', unit: units };
   return (
@@ -51,8 +51,10 @@ function RiderHeader(): ReactElement {
 }
 
 export function ProfileScreen(): ReactElement {
+  const session = useSession();
   const { navigate } = useNavigation();
   const { email } = useRider();
+  const { signOut, deleteAccount } = useApp();
   return (
     <Screen
       kind="tab"
@@ -89,8 +91,20 @@ export function ProfileScreen(): ReactElement {
             detail="Safety, privacy and credits"
             onPress={() => navigate('About')}
           />
-          <ListRow bare icon="log-out" title="Sign out" detail={email} onPress={askToSignOut} />
-          <ListRow bare danger icon="trash" title="Delete account" onPress={askToDeleteAccount} />
+          <ListRow
+            bare
+            icon="log-out"
+            title="Sign out"
+            detail={email}
+            onPress={() => askToSignOut(session, signOut)}
+          />
+          <ListRow
+            bare
+            danger
+            icon="trash"
+            title="Delete account"
+            onPress={() => askToDeleteAccount(session, deleteAccount)}
+          />
         </Card>
       </Section>
     </Screen>

@@ -17,9 +17,7 @@ import { Sheet } from '../../components/kit/Sheet';
 import { SwatchPicker } from '../../components/kit/SwatchPicker';
 import { SwitchRow } from '../../components/kit/SwitchRow';
 import { colors, radius, sizes } from '../../config/theme';
-import { updateProfile } from '../../services/account/profile.service';
-import { useRider } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
+import { useRider, useSession, type Session } from '../../hooks/useSession';
 
 const UNITS = [
   { value: 'km', label: 'Kilometres' },
@@ -37,8 +35,8 @@ interface Setting<Value> {
   onChange: (value: Value) => void;
 }
 
-const askForTankRange = ({ units, tankRangeKm }: Profile): Promise<boolean> =>
-  ask({
+const askForTankRange = (session: Session, { units, tankRangeKm }: Profile): Promise<boolean> =>
+  ask(session, {
     title: 'Tank range',
     message: 'You are warned of any longer stretch without fuel. Leave it empty for no warning.',
     confirmLabel: 'Save',
@@ -49,7 +47,9 @@ const askForTankRange = ({ units, tankRangeKm }: Profile): Promise<boolean> =>
       initial: tankRangeKm ? distanceMeasure(tankRangeKm * 1000, units).value : '',
     },
     onConfirm: (text) =>
-      updateProfile({ tankRangeKm: parseOrRefuse(tankRangeTextSchema(units), text) }),
+      session.profile.updateProfile({
+        tankRangeKm: parseOrRefuse(tankRangeTextSchema(units), text),
+      }),
   });
 
 function GradeStepper({ value, onChange }: Setting<number>): ReactElement {
@@ -84,11 +84,13 @@ function GradeStepper({ value, onChange }: Setting<number>): ReactElement {
 const Divider = (): ReactElement => <View style={styles.divider} />;
 
 export function SettingsCard(): ReactElement {
+  const session = useSession();
   const rider = useRider();
   const [pickingColor, setPickingColor] = useState(false);
   const setting = <Field extends keyof Profile>(field: Field): Setting<Profile[Field]> => ({
     value: (rider as Profile)[field],
-    onChange: (value) => updateProfile({ [field]: value }).catch(showFailure),
+    onChange: (value) =>
+      session.profile.updateProfile({ [field]: value }).catch(session.notices.showFailure),
   });
   const { units, tankRangeKm, defaultColor } = rider;
   return (
@@ -115,7 +117,7 @@ export function SettingsCard(): ReactElement {
         icon="fuel"
         title="Tank range"
         detail={tankRangeKm ? formatDistance(tankRangeKm * 1000, units) : 'Not set'}
-        onPress={() => askForTankRange(rider)}
+        onPress={() => askForTankRange(session, rider)}
       />
       <Divider />
       <ListRow bare icon="volume-high" title="Voice" detail="What is spoken as you ride" />

@@ -4,11 +4,8 @@ import { Icon } from '../../components/kit/Icon';
 import { ListRow } from '../../components/kit/ListRow';
 import { colors, sizes } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
-import { retryRefused } from '../../services/library/library.service';
-import { syncAccount } from '../../services/account/session.service';
-import { useLibraryStore } from '../../stores/libraryStore';
-import { useOnline } from '../../stores/networkStore';
-import { useSessionStore } from '../../stores/sessionStore';
+import { useOnline } from '../../hooks/useApp';
+import { useFeature, useSession } from '../../hooks/useSession';
 
 function syncTitle(waiting: number, troubled: boolean): string {
   if (waiting > 0) return `${waiting} ${waiting === 1 ? 'change' : 'changes'} to sync`;
@@ -16,9 +13,11 @@ function syncTitle(waiting: number, troubled: boolean): string {
 }
 
 export function SyncRow(): ReactElement {
-  const items = useLibraryStore((state) => state.unsyncedCount);
-  const failure = useLibraryStore((state) => state.syncFailure);
-  const settings = useSessionStore((state) => Object.keys(state.unsyncedProfile).length);
+  const { retryRefused } = useSession().library;
+  const { syncAccount } = useSession().account;
+  const items = useFeature('library', (state) => state.unsyncedCount);
+  const failure = useFeature('library', (state) => state.syncFailure);
+  const settings = useFeature('profile', (state) => Object.keys(state.unsyncedProfile).length);
   const sync = useAction(() => retryRefused().then(syncAccount));
   const trouble = useOnline() ? (sync.error ?? failure) : 'Offline. It resumes by itself.';
   const settled = items + settings === 0 ? 'cloud-done' : 'cloud-upload';

@@ -14,16 +14,9 @@ import { ShareRouteRow } from '../../components/riders/ShareRouteRow';
 import { openForEditing } from '../../components/route/draftQuestions';
 import { FailedLegsBanner } from '../../components/route/FailedLegsBanner';
 import { RouteOverview } from '../../components/route/RouteOverview';
-import { useSavedRoute } from '../../hooks/useSavedRoute';
+import { useStoredRoute } from '../../hooks/useRoutes';
+import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { fillDrawnLegs } from '../../services/library/enrichment.service';
-import { startNavigation } from '../../services/guidance/guidance.service';
-import { retryFailedLegs } from '../../services/planner/legShapes.service';
-import { setActiveRoute } from '../../services/map.service';
-import { saveCopy } from '../../services/planner/planner.service';
-import { focusHomeMap } from '../../stores/mapStore';
-import { showNotice } from '../../stores/noticeStore';
-import { showFailure } from '../../utils/errors';
 import { deleteWithUndo } from './routeActions';
 
 type Navigation = ScreenProps<'RouteDetail'>['navigation'];
@@ -35,31 +28,35 @@ function RouteDetail({
   route: Route;
   navigation: Navigation;
 }): ReactElement {
-  useEffect(() => void fillDrawnLegs(route).catch(showFailure), [route]);
+  const session = useSession();
+  useEffect(
+    () => void session.planner.fillDrawnLegs(route).catch(session.notices.showFailure),
+    [route, session],
+  );
 
   const edit = async (): Promise<boolean> => {
-    if (!(await openForEditing(route))) return false;
+    if (!(await openForEditing(session, route))) return false;
     navigation.navigate('Planner');
     return true;
   };
   const navigate = async (): Promise<void> => {
-    await startNavigation(route);
+    await session.guidance.startNavigation(route);
     navigation.popTo('Tabs', { screen: 'Map' });
     navigation.navigate('Navigation');
   };
   const showOnMap = (): void => {
-    void setActiveRoute(route);
-    focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING));
+    void session.activeRoute.setActiveRoute(route);
+    session.map.focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING));
     navigation.popTo('Tabs', { screen: 'Map' });
   };
   const duplicate = async (): Promise<void> => {
-    const copy = await saveCopy(route, ' (copy)');
+    const copy = await session.library.saveCopy(route, ' (copy)');
     navigation.replace('RouteDetail', { routeId: copy.id });
-    showNotice('This is the new copy.', { tone: 'success' });
+    session.notices.showNotice('This is the new copy.', { tone: 'success' });
   };
   const remove = (): void => {
     navigation.goBack();
-    deleteWithUndo(route).catch(showFailure);
+    deleteWithUndo(session, route).catch(session.notices.showFailure);
   };
 
   return (
@@ -72,14 +69,14 @@ function RouteDetail({
             grow
             icon="navigate"
             label="Navigate"
-            onPress={() => navigate().catch(showFailure)}
+            onPress={() => navigate().catch(session.notices.showFailure)}
           />
         </Row>
       }
     >
       <FailedLegsBanner
         legs={route.waypoints}
-        onRetry={async () => (await edit()) && retryFailedLegs()}
+        onRetry={async () => (await edit()) && session.planner.retryFailedLegs()}
       />
       <RouteOverview route={route} />
       <RidePackCard route={route} />
@@ -98,7 +95,7 @@ function RouteDetail({
           bare
           icon="copy"
           title="Duplicate"
-          onPress={() => duplicate().catch(showFailure)}
+          onPress={() => duplicate().catch(session.notices.showFailure)}
         />
         <ListRow bare danger icon="trash" title="Delete route" onPress={remove} />
       </Card>
@@ -111,7 +108,7 @@ export function RouteDetailScreen({
   route: { params },
   navigation,
 }: ScreenProps<'RouteDetail'>): ReactElement {
-  const { value: route, loading, error, remedy, retry } = useSavedRoute(params.routeId);
+  const { value: route, loading, error, remedy, retry } = useStoredRoute(params.routeId);
   if (route) return <RouteDetail route={route} navigation={navigation} />;
   return (
     <Screen title="Route">

@@ -10,9 +10,8 @@ import { ListRow } from '../../components/kit/ListRow';
 import { RoutePackBadge } from '../../components/offline/PackBadge';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors, radius, sizes, space } from '../../config/theme';
-import type { ListedRoute } from '../../stores/libraryStore';
-import { useUnits } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
+import { useSession, useUnits } from '../../hooks/useSession';
+import type { Listed } from '../../stores/libraryStore';
 import { deleteWithUndo } from './routeActions';
 
 const renderDelete = (): ReactElement => (
@@ -21,15 +20,20 @@ const renderDelete = (): ReactElement => (
   </View>
 );
 
-export const RouteRow = memo(function RouteRow({ route }: { route: ListedRoute }): ReactElement {
+export const RouteRow = memo(function RouteRow({
+  route,
+}: {
+  route: Listed<'route'>;
+}): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const units = useUnits();
   const swiping = useRef(false);
   const [failures, setFailures] = useState(0);
   const climb = route.hasElevation ? ` · ${formatHeight(route.ascentM, units)} up` : '';
   const remove = (): void =>
-    void deleteWithUndo(route).catch((error) => {
-      showFailure(error);
+    void deleteWithUndo(session, route).catch((error) => {
+      session.notices.showFailure(error);
       swiping.current = false;
       setFailures(failures + 1);
     });

@@ -8,19 +8,20 @@ import { pageContent, Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/States';
 import { ImportButton } from '../../components/recording/ImportButton';
 import { openForPlanning } from '../../components/route/draftQuestions';
-import { useLibraryStore } from '../../stores/libraryStore';
-import { hasUnsavedWork, usePlannerStore } from '../../stores/plannerStore';
+import { useFeature, useSession } from '../../hooks/useSession';
+import { hasUnsavedWork } from '../../stores/plannerStore';
 import { RouteRow } from './RouteRow';
 
 // Each row has gestures and a drawing, and the usual 21 screens of them take seconds to build.
 const SCREENS_OF_ROWS = 5;
 
 export function RoutesScreen(): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
-  const routes = useLibraryStore((state) => state.routes);
-  const hasDraft = usePlannerStore(hasUnsavedWork);
+  const routes = useFeature('library', (state) => state.routes);
+  const hasDraft = useFeature('planner', hasUnsavedWork);
   const resume = (): void => navigation.navigate('Planner');
-  const plan = async (): Promise<unknown> => (await openForPlanning()) && resume();
+  const plan = async (): Promise<unknown> => (await openForPlanning(session)) && resume();
   return (
     <Screen
       kind="tab"

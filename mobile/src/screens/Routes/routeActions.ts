@@ -1,21 +1,23 @@
 import type { Route } from '@dustline/core/schemas/route';
-import { deleteRoute, loadRoute, saveRoute } from '../../services/library/library.service';
-import { setActiveRoute } from '../../services/map.service';
-import { useMapStore } from '../../stores/mapStore';
-import { showNotice } from '../../stores/noticeStore';
-import { offerUndo } from '../../stores/undoStore';
-import { showFailure } from '../../utils/errors';
+import type { Session } from '../../hooks/useSession';
 
-async function restore(route: Route, wasOnMap: boolean): Promise<void> {
-  await saveRoute(route);
-  if (wasOnMap && !useMapStore.getState().activeRoute) await setActiveRoute(route);
+async function restore(session: Session, route: Route, wasOnMap: boolean): Promise<void> {
+  await session.library.saveItem(route);
+  if (wasOnMap && !session.activeRoute.getActiveRoute())
+    await session.activeRoute.setActiveRoute(route);
 }
 
-export async function deleteWithUndo({ id, name }: Pick<Route, 'id' | 'name'>): Promise<void> {
-  const route = await loadRoute(id);
-  const wasOnMap = useMapStore.getState().activeRoute?.id === id;
-  await deleteRoute(id);
+export async function deleteWithUndo(
+  session: Session,
+  { id, name }: Pick<Route, 'id' | 'name'>,
+): Promise<void> {
+  const route = await session.routes.loadRoute(id);
+  const wasOnMap = session.activeRoute.getActiveRoute()?.id === id;
+  await session.library.deleteItem(id);
   const text = `Deleted “${name}”`;
-  if (route) offerUndo(text, () => restore(route, wasOnMap).catch(showFailure));
-  else showNotice(text);
+  if (route)
+    session.notices.offerUndo(text, () =>
+      restore(session, route, wasOnMap).catch(session.notices.showFailure),
+    );
+  else session.notices.showNotice(text);
 }

@@ -5,37 +5,42 @@ import type { Trip } from '@dustline/core/schemas/trip';
 import { Card } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { ask } from '../../components/kit/prompts';
-import { saveTripAsRoute } from '../../services/library/gpx.service';
-import { deleteTrip, saveTrip } from '../../services/library/library.service';
+import { useSession } from '../../hooks/useSession';
 
 export function TripActions({ trip }: { trip: Trip }): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const nameField = { schema: routeNameSchema, initial: trip.name };
 
   const saveAsRoute = (): Promise<boolean> =>
-    ask({
+    ask(session, {
       title: 'Save as route',
       confirmLabel: 'Save',
       field: { label: 'Route name', ...nameField },
       async onConfirm(name) {
-        const route = await saveTripAsRoute({ ...trip, name });
+        const route = await session.gpx.saveTripAsRoute({ ...trip, name });
         navigation.navigate('RouteDetail', { routeId: route.id });
       },
     });
   const rename = (): Promise<boolean> =>
-    ask({
+    ask(session, {
       title: 'Rename trip',
       confirmLabel: 'Save',
       field: { label: 'Trip name', ...nameField },
-      onConfirm: (name) => saveTrip({ ...trip, name, updatedAt: new Date().toISOString() }),
+      onConfirm: (name) =>
+        session.library.saveItem({
+          ...trip,
+          name,
+          updatedAt: session.library.newIdentity().updatedAt,
+        }),
     });
   const remove = async (): Promise<void> => {
-    const deleted = await ask({
+    const deleted = await ask(session, {
       title: 'Delete this trip?',
       message: `“${trip.name}” will be gone for good, from all of your phones.`,
       confirmLabel: 'Delete',
       danger: true,
-      onConfirm: () => deleteTrip(trip.id),
+      onConfirm: () => session.library.deleteItem(trip.id),
     });
     if (deleted) navigation.goBack();
   };

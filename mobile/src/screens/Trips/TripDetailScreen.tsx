@@ -4,18 +4,18 @@ import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/kit/Screen';
 import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
 import { useLoaded } from '../../hooks/useLoaded';
+import { useFeature, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { exportTrip } from '../../services/library/gpx.service';
-import { loadTrip } from '../../services/library/library.service';
-import { useLibraryStore } from '../../stores/libraryStore';
-import { showFailure } from '../../utils/errors';
 import { TripActions } from './TripActions';
 import { TripOverview } from './TripOverview';
 
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
+  const session = useSession();
   const { tripId } = route.params;
-  const summary = useLibraryStore(({ trips }) => trips.find(({ id }) => id === tripId));
-  const loaded = useLoaded(`${tripId} ${summary?.updatedAt}`, () => loadTrip(tripId));
+  const summary = useFeature('library', ({ trips }) => trips.find(({ id }) => id === tripId));
+  const loaded = useLoaded(`${tripId} ${summary?.updatedAt}`, () =>
+    session.library.loadItem('trip', tripId),
+  );
   const { value: trip, loading, error, retry } = loaded;
 
   if (!trip) {
@@ -27,7 +27,8 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
       </Screen>
     );
   }
-  const onExport = (): Promise<void> => exportTrip(trip).catch(showFailure);
+  const onExport = (): Promise<void> =>
+    session.gpx.exportTrip(trip).catch(session.notices.showFailure);
   return (
     <Screen
       title={trip.name}

@@ -16,7 +16,7 @@ import { trackLines } from '../../components/recording/trackLines';
 import { ElevationChart } from '../../components/route/ElevationChart';
 import { ascentFigure } from '../../components/route/routeFigures';
 import { markerLayers } from '../../config/theme';
-import { useUnits } from '../../stores/sessionStore';
+import { useUnits } from '../../hooks/useSession';
 
 function timeSpan(start: string, end: string | number): string {
   const until = format(end, isSameDay(start, end) ? 'HH:mm' : 'EEEE d MMMM, HH:mm');

@@ -1,41 +1,49 @@
 import { useState, type ReactElement } from 'react';
 import { routeNameSchema } from '@dustline/core/schemas/route';
+import type { Trip } from '@dustline/core/schemas/trip';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Row } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
 import { Screen } from '../../components/kit/Screen';
-import { EmptyState } from '../../components/kit/States';
+import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
 import { useAction } from '../../hooks/useAction';
+import { useLoaded } from '../../hooks/useLoaded';
+import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import {
-  discardRecording,
-  recordedTrip,
-  resumeRecording,
-  saveRecording,
-} from '../../services/recording/recording.service';
-import { showFailure } from '../../utils/errors';
 import { TripOverview } from './TripOverview';
 
-export function TripSaveScreen({ navigation }: ScreenProps<'TripSave'>): ReactElement {
-  const [trip] = useState(recordedTrip);
+export function TripSaveScreen(screen: ScreenProps<'TripSave'>): ReactElement {
+  const { recordedTrip } = useSession().recording;
+  const { value: trip, loading, error, retry } = useLoaded('', recordedTrip);
+  if (trip || (!loading && !error)) return <TripForm {...screen} trip={trip} />;
+  return (
+    <Screen title="Save trip">
+      {error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />}
+    </Screen>
+  );
+}
+
+function TripForm({ navigation, trip }: ScreenProps<'TripSave'> & { trip?: Trip }): ReactElement {
+  const session = useSession();
   const [name, setName] = useState(trip?.name ?? '');
   const checkedName = routeNameSchema.safeParse(name);
   const save = useAction(async (tripId: string) => {
     if (!checkedName.success) return;
-    await saveRecording(checkedName.data);
+    await session.recording.saveRecording(checkedName.data);
     navigation.replace('TripDetail', { tripId });
   });
-  const resume = (): Promise<void> => resumeRecording().then(navigation.goBack, showFailure);
+  const resume = (): Promise<void> =>
+    session.recording.resumeRecording().then(navigation.goBack, session.notices.showFailure);
   const discard = async (): Promise<void> => {
-    const discarded = await ask({
+    const discarded = await ask(session, {
       title: 'Discard this trip?',
       message: 'Its track will be gone for good.',
       confirmLabel: 'Discard trip',
       cancelLabel: 'Keep',
       danger: true,
-      onConfirm: discardRecording,
+      onConfirm: session.recording.discardRecording,
     });
     if (discarded) navigation.goBack();
   };

@@ -14,13 +14,11 @@ import { RecordingBar } from '../../components/recording/RecordingBar';
 import { timeMeasure } from '../../components/recording/timeMeasure';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors } from '../../config/theme';
-import { startRecording } from '../../services/recording/recording.service';
-import { useLibraryStore, type ListedTrip } from '../../stores/libraryStore';
-import { useRecordingStore } from '../../stores/recordingStore';
-import { useUnits } from '../../stores/sessionStore';
-import { showFailure } from '../../utils/errors';
+import { useApp } from '../../hooks/useApp';
+import { useFeature, useSession, useUnits } from '../../hooks/useSession';
+import { type Listed } from '../../stores/libraryStore';
 
-function TripRow({ trip }: { trip: ListedTrip }): ReactElement {
+function TripRow({ trip }: { trip: Listed<'trip'> }): ReactElement {
   const navigation = useNavigation();
   const distance = formatDistance(trip.distanceM, useUnits());
   return (
@@ -35,7 +33,7 @@ function TripRow({ trip }: { trip: ListedTrip }): ReactElement {
   );
 }
 
-function Totals({ trips }: { trips: ListedTrip[] }): ReactElement {
+function Totals({ trips }: { trips: Listed<'trip'>[] }): ReactElement {
   const units = useUnits();
   const total = (figure: 'distanceM' | 'movingTimeS'): number =>
     trips.reduce((sum, trip) => sum + trip[figure], 0);
@@ -51,8 +49,10 @@ function Totals({ trips }: { trips: ListedTrip[] }): ReactElement {
 }
 
 function NoTrips(): ReactElement {
+  const { startRecording } = useSession().recording;
+  const { showFailure } = useApp().notices;
   const navigation = useNavigation();
-  const idle = useRecordingStore(({ recording }) => !recording);
+  const idle = useFeature('recording', ({ recording }) => !recording);
   const record = (): Promise<void> =>
     startRecording().then(() => navigation.navigate('Tabs', { screen: 'Map' }), showFailure);
   return (
@@ -67,7 +67,7 @@ function NoTrips(): ReactElement {
 }
 
 export function TripsScreen(): ReactElement {
-  const trips = useLibraryStore((state) => state.trips);
+  const trips = useFeature('library', (state) => state.trips);
   return (
     <Screen kind="tab" title="Trips" scrolls={false}>
       <FlatList

@@ -11,11 +11,12 @@ import {
   spokenCall,
   spokenDistance,
 } from '@dustline/core/navigation/phrases';
+import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
 import { SECOND_MS } from '@dustline/core/time';
-import { phone } from '../../platform/phone';
-import { clearAlert, raiseAlert, type AlertKind, type RideAlert } from '../../stores/alertStore';
-import { currentRider } from '../../stores/sessionStore';
+import type { AlertKind, RideAlert } from '../../stores/alertStore';
+import type { Alerts } from '../alerts/alerts.service';
+import type { Basics } from '../basics';
 
 const NOTICE_MS = 8 * SECOND_MS;
 // A long hill's banner gives way after this much of it, so that lesser alerts can be seen.
@@ -32,18 +33,23 @@ const ALERT_OF: Record<SignKind, AlertKind> = {
   waypoint: 'progress',
 };
 
-/** The calls whose signs the rider has yet to pass. */
-let pending: Call[] = [];
-let isAstray = false;
-let showsSkip = false;
+export interface Announcer {
+  /** Brings the alerts into line with the journey, after fixes that gave these events. */
+  announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void;
+  announceProgress(title: string): void;
+  /** Tells of a change in where the rider is being led that they did not ask for. */
+  announceChange(words: Pick<RideAlert, 'title' | 'detail' | 'speech'>): void;
+  announceSignal(isLost: boolean): void;
+  /** Takes down what was said about a line that the rider is no longer following. */
+  withdraw(also?: AlertKind[]): void;
+}
 
 const calledAtM = ({ atM, inM }: Call): number => atM - inM;
 
 const cutsIn = (call: Call, progressM = 0): boolean =>
   call.kind === 'steep' && progressM - calledAtM(call) < CUT_IN_M;
 
-function callAlert(call: Call, progressM: number, isNew: boolean): RideAlert {
-  const { units } = currentRider();
+function callAlert(call: Call, progressM: number, isNew: boolean, units: Units): RideAlert {
   const inM = call.atM - progressM;
   return {
     kind: ALERT_OF[call.kind],
@@ -60,25 +66,7 @@ function isPending(call: Call, progressM: number): boolean {
   return progressM >= calledAtM(call) - LINGER_M && progressM <= lastM;
 }
 
-/** Counts each call down to its sign. One that a late batch of fixes has overtaken is never said. */
-function showCalls(fresh: Call[], progressM: number | undefined): void {
-  const before = pending;
-  pending = [...before, ...fresh].filter(
-    (call) => progressM !== undefined && isPending(call, progressM),
-  );
-  for (const { kind } of before) {
-    if (!pending.some((call) => call.kind === kind)) clearAlert(ALERT_OF[kind]);
-  }
-  // Of each kind, a new hill or else the nearest sign is raised last, and so is left showing.
-  const rank = (call: Call): number => (cutsIn(call, progressM) ? -call.atM : call.atM);
-  for (const call of pending.sort((a, b) => rank(b) - rank(a))) {
-    raiseAlert(callAlert(call, progressM ?? 0, fresh.includes(call)));
-  }
-  if (fresh.some((call) => pending.includes(call))) phone().signals.haptic('warning');
-}
-
-function astrayAlert(instruction: Instruction): RideAlert | undefined {
-  const { units } = currentRider();
+function astrayAlert(instruction: Instruction, units: Units): RideAlert | undefined {
   if (instruction.kind === 'wrong-way') {
     return {
       kind: 'off-route',
@@ -97,17 +85,6 @@ function astrayAlert(instruction: Instruction): RideAlert | undefined {
   };
 }
 
-function showAstray(instruction: Instruction, isNew: boolean): void {
-  const alert = isAstray || isNew ? astrayAlert(instruction) : undefined;
-  if (alert) raiseAlert(isNew ? alert : { ...alert, speech: undefined });
-  else if (isAstray) clearAlert('off-route');
-  if (alert && isNew) {
-    clearAlert('progress');
-    phone().signals.haptic('warning');
-  }
-  isAstray = !!alert;
-}
-
 function progressNotice(event: JourneyEvent, { detour }: Journey): string | undefined {
   if (event.kind === 'back-on-route') return detour ? undefined : 'Back on the route';
   if (event.kind !== 'arrived' && event.kind !== 'detour-done') return undefined;
@@ -117,51 +94,79 @@ function progressNotice(event: JourneyEvent, { detour }: Journey): string | unde
   return isWayBack(to) ? 'Back on the route' : `You have reached ${to.name}`;
 }
 
-export const announceProgress = (title: string): void =>
-  raiseAlert({ kind: 'progress', title, speech: title, expiresAt: Date.now() + NOTICE_MS });
+export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Alerts }): Announcer {
+  /** The calls whose signs the rider has yet to pass. */
+  let pending: Call[] = [];
+  let isAstray = false;
+  let showsSkip = false;
 
-/** Tells of a change in where the rider is being led that they did not ask for. */
-export const announceChange = (words: Pick<RideAlert, 'title' | 'detail' | 'speech'>): void =>
-  raiseAlert({
-    kind: 'guidance',
-    speech: `${words.title}. ${words.detail}`,
-    ...words,
-    expiresAt: Date.now() + 2 * NOTICE_MS,
-  });
+  /** Counts each call down to its sign. One that a late batch of fixes has overtaken is never said. */
+  function showCalls(fresh: Call[], progressM: number | undefined): void {
+    const before = pending;
+    pending = [...before, ...fresh].filter(
+      (call) => progressM !== undefined && isPending(call, progressM),
+    );
+    for (const { kind } of before) {
+      if (!pending.some((call) => call.kind === kind)) alerts.clear(ALERT_OF[kind]);
+    }
+    // Of each kind, a new hill or else the nearest sign is raised last, and so is left showing.
+    const rank = (call: Call): number => (cutsIn(call, progressM) ? -call.atM : call.atM);
+    for (const call of pending.sort((a, b) => rank(b) - rank(a))) {
+      alerts.raise(callAlert(call, progressM ?? 0, fresh.includes(call), rider().units));
+    }
+    if (fresh.some((call) => pending.includes(call))) phone.signals.haptic('warning');
+  }
 
-export function announceSignal(isLost: boolean): void {
-  const title = isLost ? 'No GPS signal' : 'GPS signal is back';
-  const expiresAt = isLost ? undefined : Date.now() + NOTICE_MS;
-  raiseAlert({ kind: 'gps', title, speech: title, expiresAt });
-}
+  function showAstray(instruction: Instruction, isNew: boolean): void {
+    const alert = isAstray || isNew ? astrayAlert(instruction, rider().units) : undefined;
+    if (alert) alerts.raise(isNew ? alert : { ...alert, speech: undefined });
+    else if (isAstray) alerts.clear('off-route');
+    if (alert && isNew) {
+      alerts.clear('progress');
+      phone.signals.haptic('warning');
+    }
+    isAstray = !!alert;
+  }
 
-/** Brings the alerts into line with the journey, after fixes that gave these events. */
-export function announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void {
-  const state = leadingLine(journey)?.state;
-  const isFollowing = state?.status === 'on-route' && !journey.arrived;
-  showCalls(
-    events.filter((event) => 'inM' in event),
-    isFollowing ? state.progressM : undefined,
-  );
-  showAstray(
-    instruction,
-    events.some(({ kind }) => kind === 'off-route' || kind === 'wrong-way'),
-  );
-  const skip = events.find((event) => event.kind === 'skipped');
-  const notice = events.flatMap((event) => progressNotice(event, journey) ?? []).at(-1);
-  if (showsSkip && !journey.route?.state.skip) clearAlert('guidance');
-  showsSkip = !!journey.route?.state.skip;
-  if (skip) {
-    const { units } = currentRider();
-    announceChange({
-      title: `Skipped ${formatDistance(skip.lengthM, units)}`,
-      speech: `Skipped ${spokenDistance(skip.lengthM, units)} of the route`,
-    });
-  } else if (notice && !isAstray) announceProgress(notice);
-}
-
-/** Takes down what was said about a line that the rider is no longer following. */
-export function withdrawAnnouncements(): void {
-  showCalls([], undefined);
-  showAstray({ kind: 'waiting' }, false);
+  const announcer: Announcer = {
+    announce(journey, instruction, events) {
+      const state = leadingLine(journey)?.state;
+      const isFollowing = state?.status === 'on-route' && !journey.arrived;
+      showCalls(
+        events.filter((event) => 'inM' in event),
+        isFollowing ? state.progressM : undefined,
+      );
+      showAstray(
+        instruction,
+        events.some(({ kind }) => kind === 'off-route' || kind === 'wrong-way'),
+      );
+      const skip = events.find((event) => event.kind === 'skipped');
+      const notice = events.flatMap((event) => progressNotice(event, journey) ?? []).at(-1);
+      if (showsSkip && !journey.route?.state.skip) alerts.clear('guidance');
+      showsSkip = !!journey.route?.state.skip;
+      if (skip) {
+        const { units } = rider();
+        announcer.announceChange({
+          title: `Skipped ${formatDistance(skip.lengthM, units)}`,
+          speech: `Skipped ${spokenDistance(skip.lengthM, units)} of the route`,
+        });
+      } else if (notice && !isAstray) announcer.announceProgress(notice);
+    },
+    announceProgress: (title) =>
+      alerts.raise({ kind: 'progress', title, speech: title }, NOTICE_MS),
+    announceChange(words) {
+      const speech = `${words.title}. ${words.detail}`;
+      alerts.raise({ kind: 'guidance', speech, ...words }, 2 * NOTICE_MS);
+    },
+    announceSignal(isLost) {
+      const title = isLost ? 'No GPS signal' : 'GPS signal is back';
+      alerts.raise({ kind: 'gps', title, speech: title }, isLost ? undefined : NOTICE_MS);
+    },
+    withdraw(also = []) {
+      showCalls([], undefined);
+      showAstray({ kind: 'waiting' }, false);
+      also.forEach(alerts.clear);
+    },
+  };
+  return announcer;
 }

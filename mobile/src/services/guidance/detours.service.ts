@@ -7,125 +7,147 @@ import * as detours from '@dustline/core/navigation/detours';
 import { REACHED_M, type Journey } from '@dustline/core/navigation/journey';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useMapStore } from '../../stores/mapStore';
-import { currentRider } from '../../stores/sessionStore';
 import { explainError } from '../../utils/errors';
-import { findNearestFuel } from '../places/nearestFuel.service';
-import { findLeg, findTarmac } from '../routing.service';
-import { announceProgress } from './announcer.service';
-import { changeCourse, freshFix } from './steering.service';
+import type { Basics } from '../basics';
+import type { ActiveRoute } from '../library/activeRoute.service';
+import type { Position } from '../position/position.service';
+import type { Routing } from '../routing/routing.service';
+import { createJob } from '../runtime/job.service';
+import type { Announcer } from './announcer.service';
+import { nearestFirst, type Fuel } from './fuel.service';
+import type { Steering } from './steering.service';
 
 const REROUTE_MS = 15 * SECOND_MS;
 
-let lastAsked: { to: Destination; at: number } | undefined;
-
-/** What the bike can ride is told by the route in hand, or after its finish by the one on the map. */
-const ridingProfile = (): RidingProfile =>
-  (useGuidanceStore.getState().route ?? useMapStore.getState().activeRoute)?.profile ?? 'offroad';
-
-const byDistanceFrom =
-  (from: LatLon) =>
-  (a: LatLon, b: LatLon): number =>
-    distanceM(from, a) - distanceM(from, b);
-
-function position(): LatLon {
-  const fix = freshFix();
-  if (!fix) throw new Refusal('unavailable', 'Waiting for GPS. Try again under open sky.');
-  return { lat: fix.lat, lon: fix.lon };
+interface DetourNeeds extends Basics {
+  position: Position;
+  routing: Routing;
+  activeRoute: ActiveRoute;
+  steering: Steering;
+  announcer: Announcer;
+  fuel: Fuel;
 }
 
-const withWay = (journey: Journey, to: Destination, leg: Leg): Journey =>
-  detours.withWay(journey, to, buildCourse(leg, currentRider()));
+/** Each points the rider at once. The way follows when routing answers. */
+export interface Detours {
+  detourTo(to: Destination): Promise<void>;
+  cancelDetour(): Promise<void>;
+  detourToStart(): Promise<void>;
+  detourToSkipped(): Promise<void>;
+  detourToRoute(): Promise<void>;
+  detourToFuel(): Promise<void>;
+  detourToTarmac(): Promise<void>;
+}
 
-/** Routes a detour that has no way yet, whose way the rider has left, or whose end has moved. */
-export async function keepDetourRouted(now: number): Promise<void> {
-  const { journey } = useGuidanceStore.getState();
-  if (!journey?.detour || !detours.needsWay(journey)) return;
-  const asked = journey.detour.to;
-  const isTooSoon =
-    lastAsked && servesSameEnd(lastAsked.to, asked) && Math.abs(now - lastAsked.at) < REROUTE_MS;
-  if (isTooSoon || !freshFix()) return;
-  lastAsked = { to: asked, at: now };
-  const stillAsking = (): Journey | undefined => {
-    const latest = useGuidanceStore.getState().journey;
-    const to = latest?.detour?.to;
-    const isSame = to === asked || (!!to && 'id' in to && servesSameEnd(to, asked));
-    return latest && isSame && detours.needsWay(latest) ? latest : undefined;
-  };
-  try {
-    const from = position();
-    const { to, leg } = await detours.findWay(journey, asked, from, ({ lat, lon }) =>
-      findLeg({ from, to: { lat, lon }, profile: ridingProfile(), quickest: true }),
-    );
-    const latest = stillAsking();
-    if (latest) await changeCourse(withWay(latest, to, leg), { leg });
-  } catch (error) {
-    if (stillAsking()) useGuidanceStore.setState({ wayProblem: explainError(error) });
+const endOf = ({ geometry }: Leg): LatLon => toLatLon(geometry[geometry.length - 1]);
+
+export function createDetours(needs: DetourNeeds): Detours {
+  const { runtime, rider, position, routing, activeRoute, announcer, fuel } = needs;
+  const { store, changeCourse, followedRoute } = needs.steering;
+  const current = (): Journey | undefined => store.getState().journey;
+  let lastAsked: Destination | undefined;
+
+  /** What the bike can ride is told by the route in hand, or after its finish by the one on the map. */
+  const ridingProfile = (): RidingProfile =>
+    (followedRoute() ?? activeRoute.getActiveRoute())?.profile ?? 'offroad';
+
+  function here(): LatLon {
+    const fix = position.freshFix();
+    if (!fix) throw new Refusal('unavailable', 'Waiting for GPS. Try again under open sky.');
+    return { lat: fix.lat, lon: fix.lon };
   }
-}
 
-/** Points the rider at once. The way follows when routing answers. */
-async function redirect(journey: Journey): Promise<void> {
-  lastAsked = undefined;
-  await changeCourse(journey);
-  void keepDetourRouted(Date.now());
-}
+  const takeWay = (journey: Journey, to: Destination, leg: Leg): Promise<void> =>
+    changeCourse(detours.withWay(journey, to, buildCourse(leg, rider())), { leg });
 
-async function changeJourney(change: (journey: Journey) => Journey): Promise<void> {
-  const { journey } = useGuidanceStore.getState();
-  if (journey) await redirect(change(journey));
-}
+  /** The end of a detour that has no way yet, whose way the rider has left, or that has moved. */
+  function unrouted(journey = current()): Destination | undefined {
+    return journey && detours.needsWay(journey) ? journey.detour?.to : undefined;
+  }
 
-export const detourTo = (to: Destination): Promise<void> =>
-  redirect(detours.beginDetour(useGuidanceStore.getState().journey, to));
+  async function findWay(signal: AbortSignal): Promise<void> {
+    const [journey, asked] = [current(), unrouted()];
+    if (!journey || !asked || !position.freshFix()) return;
+    lastAsked = asked;
+    const isStillAsked = (to = unrouted()): boolean =>
+      !signal.aborted && (to === asked || (!!to && 'id' in to && servesSameEnd(to, asked)));
+    try {
+      const from = here();
+      const { to, leg } = await detours.findWay(journey, asked, from, ({ lat, lon }) =>
+        routing.findLeg(
+          { from, to: { lat, lon }, profile: ridingProfile(), quickest: true },
+          signal,
+        ),
+      );
+      const latest = current();
+      if (latest && isStillAsked()) await takeWay(latest, to, leg);
+    } catch (error) {
+      if (isStillAsked()) store.setState({ wayProblem: explainError(error, runtime) });
+    }
+  }
 
-export const cancelDetour = (): Promise<void> => changeJourney(detours.cancelDetour);
-export const detourToStart = (): Promise<void> => changeJourney(detours.headForStart);
-export const detourToSkipped = (): Promise<void> => changeJourney(detours.headForSkipped);
-export const detourToRoute = (): Promise<void> =>
-  changeJourney((journey) => detours.headForRoute(journey, position()));
+  const rerouting = createJob(runtime, findWay, {
+    isWanted: () => !!unrouted() && !!position.freshFix(),
+    restMs: (to = unrouted()) => (to && lastAsked && servesSameEnd(lastAsked, to) ? REROUTE_MS : 0),
+  });
 
-/** For a search that the rider may have given up on by ending navigation. */
-async function takeFoundDetour(to: Destination, leg?: Leg): Promise<void> {
-  const { journey } = useGuidanceStore.getState();
-  if (!journey) return;
-  const begun = detours.beginDetour(journey, to);
-  await (leg ? changeCourse(withWay(begun, to, leg), { leg }) : redirect(begun));
-}
+  async function redirect(journey: Journey): Promise<void> {
+    lastAsked = undefined;
+    void rerouting.interrupt();
+    await changeCourse(journey);
+    if (!lastAsked) void rerouting.run();
+  }
 
-export async function detourToFuel(): Promise<void> {
-  const onRoute = useGuidanceStore.getState().fuel?.pois;
-  const { station, leg } = await findNearestFuel(position(), ridingProfile(), onRoute);
-  // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
-  const { lat, lon } = leg ? toLatLon(leg.geometry[leg.geometry.length - 1]) : station;
-  await takeFoundDetour(
-    { lat, lon, name: station.name ?? 'the fuel station', purpose: 'fuel' },
-    leg,
-  );
-}
+  async function changeJourney(change: (journey: Journey) => Journey): Promise<void> {
+    const journey = current();
+    if (journey) await redirect(change(journey));
+  }
 
-/** The nearest tarmac that the route itself is known to have, for when nothing can be routed. */
-function tarmacOnRoute(from: LatLon): LatLon | undefined {
-  const { route, journey } = useGuidanceStore.getState();
-  if (!journey?.route) return undefined;
-  const { course, state } = journey.route;
-  return route?.guide?.surfaces
-    .filter(({ surface }) => surface === 'paved')
-    .map(({ fromM, toM }) => course.finder.pointAt(Math.min(toM, Math.max(fromM, state.progressM))))
-    .sort(byDistanceFrom(from))[0];
-}
+  /** For a search that the rider may have given up on by ending navigation. */
+  async function takeFoundDetour(to: Destination, leg?: Leg): Promise<void> {
+    if (!current()) return;
+    const begun = detours.beginDetour(current(), to);
+    await (leg ? takeWay(begun, to, leg) : redirect(begun));
+  }
 
-export async function detourToTarmac(): Promise<void> {
-  const from = position();
-  const { end, leg } = await findTarmac(from, ridingProfile()).then(
-    (found) => ({ leg: found, end: toLatLon(found.geometry[found.geometry.length - 1]) }),
-    (error: unknown) => {
-      const known = tarmacOnRoute(from);
-      if (!known) throw error;
-      return { leg: undefined, end: known };
+  /** The nearest tarmac that the route itself is known to have, for when nothing can be routed. */
+  function tarmacOnRoute(from: LatLon): LatLon | undefined {
+    const { course, state } = current()?.route ?? {};
+    if (!course || !state) return undefined;
+    const paved = (followedRoute()?.guide?.surfaces ?? [])
+      .filter(({ surface }) => surface === 'paved')
+      .map(({ fromM, toM }) =>
+        course.finder.pointAt(Math.min(toM, Math.max(fromM, state.progressM))),
+      );
+    return nearestFirst(paved, from)[0];
+  }
+
+  return {
+    detourTo: (to) => redirect(detours.beginDetour(current(), to)),
+    cancelDetour: () => changeJourney(detours.cancelDetour),
+    detourToStart: () => changeJourney(detours.headForStart),
+    detourToSkipped: () => changeJourney(detours.headForSkipped),
+    detourToRoute: () => changeJourney((journey) => detours.headForRoute(journey, here())),
+    async detourToFuel() {
+      const { station, leg } = await fuel.findNearestFuel(here(), ridingProfile());
+      // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
+      const { lat, lon } = leg ? endOf(leg) : station;
+      const name = station.name ?? 'the fuel station';
+      await takeFoundDetour({ lat, lon, name, purpose: 'fuel' }, leg);
     },
-  );
-  if (distanceM(from, end) <= REACHED_M) return announceProgress('You are already on tarmac');
-  await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);
+    async detourToTarmac() {
+      const from = here();
+      const { end, leg } = await routing.findTarmac(from, ridingProfile()).then(
+        (found) => ({ leg: found, end: endOf(found) }),
+        (error: unknown) => {
+          const known = tarmacOnRoute(from);
+          if (!known) throw error;
+          return { leg: undefined, end: known };
+        },
+      );
+      if (distanceM(from, end) <= REACHED_M)
+        announcer.announceProgress('You are already on tarmac');
+      else await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);
+    },
+  };
 }

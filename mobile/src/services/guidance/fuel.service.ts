@@ -1,35 +1,75 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { MAX_ROUTED_PLACES, type Leg } from '@dustline/core/api/routing';
+import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { withFuel } from '@dustline/core/navigation/course';
-import type { Route } from '@dustline/core/schemas/route';
+import { MAX_NEARBY_M, type Poi } from '@dustline/core/schemas/place';
+import type { RidingProfile } from '@dustline/core/schemas/route';
 import { MINUTE_MS } from '@dustline/core/time';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useNetworkStore } from '../../stores/networkStore';
-import { currentRider } from '../../stores/sessionStore';
-import { poisAlong } from '../places/place.service';
-import { steer } from './steering.service';
+import type { Basics } from '../basics';
+import type { Places } from '../places/places.service';
+import type { Routing } from '../routing/routing.service';
+import { createJob } from '../runtime/job.service';
+import type { Steering } from './steering.service';
 
-let asked: { route: Route; at: number } | undefined;
-
-/** Puts the known stations on the route's course. */
-export function markFuel(): void {
-  const { journey, fuel } = useGuidanceStore.getState();
-  if (!journey?.route || !fuel) return;
-  const course = withFuel(journey.route.course, fuel, currentRider().tankRangeKm);
-  steer({ ...journey, route: { ...journey.route, course } });
+export interface Fuel {
+  /** Puts the known stations on the route's course. */
+  markFuel(): void;
+  /** Finds the stations along the route afresh, at the next tick. */
+  refreshFuel(): void;
+  /**
+   * The station that is soonest reached, with the way there. Where no way is found it is the closest
+   * in a straight line. Those on the route stand in when no stations can be looked up.
+   */
+  findNearestFuel(from: LatLon, profile: RidingProfile): Promise<{ station: Poi; leg?: Leg }>;
 }
 
-export function forgetFuel(): void {
-  asked = undefined;
-}
+export const nearestFirst = <Place extends LatLon>(places: readonly Place[], to: LatLon): Place[] =>
+  [...places].sort((a, b) => distanceM(to, a) - distanceM(to, b));
 
-/** Finds the stations along the route, and asks again for as long as the server has not answered. */
-export async function keepFuelKnown(now: number): Promise<void> {
-  const { route, fuel: known } = useGuidanceStore.getState();
-  if (!route) return;
-  const canImprove = known?.fromCache !== false && useNetworkStore.getState().online;
-  if (asked?.route === route && (!canImprove || Math.abs(now - asked.at) < MINUTE_MS)) return;
-  asked = { route, at: now };
-  const fuel = await poisAlong(route.geometry, 'fuel').catch(() => undefined);
-  if (!fuel || useGuidanceStore.getState().route !== route) return;
-  useGuidanceStore.setState({ fuel });
-  markFuel();
+export function createFuel(
+  needs: Basics & { places: Places; routing: Routing; steering: Steering },
+): Fuel {
+  const { runtime, net, rider, places, routing } = needs;
+  const { store, steer, followedRoute } = needs.steering;
+  let isStale = true;
+
+  function markFuel(): void {
+    const { journey, fuel } = store.getState();
+    if (!journey?.route || !fuel) return;
+    const course = withFuel(journey.route.course, fuel, rider().tankRangeKm);
+    steer({ ...journey, route: { ...journey.route, course } });
+  }
+
+  async function lookUp(): Promise<void> {
+    const route = followedRoute();
+    isStale = false;
+    const fuel = route && (await places.poisAlong(route.geometry, 'fuel').catch(() => undefined));
+    if (!fuel || followedRoute() !== route) return;
+    store.setState({ fuel });
+    markFuel();
+  }
+
+  const canImprove = (): boolean => store.getState().fuel?.fromCache !== false && net.isOnline();
+  createJob(runtime, lookUp, {
+    isWanted: () => !!followedRoute() && (isStale || canImprove()),
+    restMs: () => (isStale ? 0 : MINUTE_MS),
+  });
+
+  return {
+    markFuel,
+    refreshFuel: () => void (isStale = true),
+    async findNearestFuel(from, profile) {
+      const { pois } = await places.poisNear(from, 'fuel', MAX_NEARBY_M).catch((error) => {
+        const { fuel } = store.getState();
+        if (!fuel?.pois.length) throw error;
+        return fuel;
+      });
+      const stations = nearestFirst<Poi>(pois, from).slice(0, MAX_ROUTED_PLACES);
+      if (stations.length === 0) throw new Refusal('not_found', 'No fuel is known around here.');
+      const request = { from, places: stations.map(({ lat, lon }) => ({ lat, lon })), profile };
+      const leg = await routing.findNearest(request).catch(() => undefined);
+      const end = leg?.geometry.at(-1);
+      return { station: nearestFirst(stations, end ? toLatLon(end) : from)[0], leg };
+    },
+  };
 }

@@ -4,121 +4,109 @@ import type { Person } from '@dustline/core/navigation/destination';
 import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigation/journey';
 import type { Following } from '@dustline/core/navigation/navigator';
 import type { Route } from '@dustline/core/schemas/route';
-import { SECOND_MS } from '@dustline/core/time';
-import { phone } from '../../platform/phone';
-import { expireAlerts, useAlertStore } from '../../stores/alertStore';
-import { useGuidanceStore } from '../../stores/guidanceStore';
-import { useMapStore } from '../../stores/mapStore';
-import { currentRider, useSessionStore } from '../../stores/sessionStore';
-import { detourTo, keepDetourRouted } from './detours.service';
-import { forgetFuel, keepFuelKnown, markFuel } from './fuel.service';
-import { loadJourney, saveJourney } from './journeyRecord.service';
-import { followRiders } from './people.service';
-import { changeCourse, forgetJourney, holdGps, steer, watchSignal } from './steering.service';
-import { askForLocation } from '../location.service';
-import { setActiveRoute } from '../map.service';
-import type { Feature } from '../pulse.service';
-import { storedValue } from '../storage.service';
-import { speakAlerts, speakNext } from './voice.service';
+import type { User } from '@dustline/core/schemas/user';
+import type { LivePositions } from '../groups/livePositions.service';
+import type { LiveNeeds } from '../groups/scopes.service';
+import type { ActiveRoute } from '../library/activeRoute.service';
+import type { Routes } from '../library/routes.service';
+import type { Places } from '../places/places.service';
+import type { Routing } from '../routing/routing.service';
+import type { Listen } from '../runtime/event.service';
+import { createAnnouncer } from './announcer.service';
+import { createDetours, type Detours } from './detours.service';
+import { createFuel, type Fuel } from './fuel.service';
+import { createPeople, type FollowPeople } from './people.service';
+import { createSteering, type Steering } from './steering.service';
 
-const SAVE_EVERY_MS = 3 * SECOND_MS;
 const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tankRangeKm'] as const;
 
-const storedNorthUp = storedValue<boolean>('north-up');
-
-let subscriptions: (() => void)[] = [];
-let savedT = 0;
-
-/** Follows a route and puts it on the home map. One that is being followed keeps its place. */
-export async function startNavigation(route: Route): Promise<void> {
-  const current = useGuidanceStore.getState();
-  if (current.route?.id !== route.id || current.journey?.arrived) {
-    forgetJourney();
-    forgetFuel();
-    const following = beginFollowing(buildCourse(route, currentRider()));
-    await changeCourse({ ...NEW_JOURNEY, route: following }, { route });
-  }
-  await Promise.all([setActiveRoute(route), askForLocation()]);
+interface GuidanceNeeds extends LiveNeeds {
+  live: LivePositions;
+  routes: Routes;
+  activeRoute: ActiveRoute;
+  places: Places;
+  routing: Routing;
+  onProfileChanged: Listen<{ before: User }>;
 }
 
-/**
- * Leads to a place, by a routed way or else by bearing, or to wherever the `person` who is there
- * goes. A route being followed waits meanwhile.
- */
-export async function navigateTo(
-  { lat, lon, name }: LatLon & { name: string },
-  person?: Pick<Person, 'purpose' | 'id'>,
-): Promise<void> {
-  await detourTo({ lat, lon, name, ...(person ?? { purpose: 'place' }) });
-  await askForLocation();
+export interface Guidance
+  extends Detours, Fuel, Pick<Steering, 'store' | 'followedRoute' | 'endNavigation'> {
+  /**
+   * Follows any route, saved or not, and puts it on the home map. One that is being followed keeps
+   * its place.
+   */
+  startNavigation(route: Route): Promise<void>;
+  /**
+   * Leads to a place, by a routed way or else by bearing, or to wherever the `person` who is there
+   * goes. A route being followed waits meanwhile.
+   */
+  navigateTo(
+    place: LatLon & { name: string },
+    person?: Pick<Person, 'purpose' | 'id'>,
+  ): Promise<void>;
+  followPeople: FollowPeople;
+  chooseNorthUp(northUp: boolean): Promise<void>;
 }
 
-export async function chooseNorthUp(northUp: boolean): Promise<void> {
-  useGuidanceStore.setState({ northUp });
-  await storedNorthUp.save(northUp).catch(phone().reportError);
-}
+export function createGuidance(needs: GuidanceNeeds): Guidance {
+  const { runtime, phoneStorage, rider, position, routes, activeRoute } = needs;
+  const announcer = createAnnouncer(needs);
+  const steering = createSteering({ ...needs, announcer });
+  const followPeople = createPeople({ ...needs, steering, announcer });
+  const fuel = createFuel({ ...needs, steering });
+  const detours = createDetours({ ...needs, steering, announcer, fuel });
+  const { store, followedRoute, endNavigation } = steering;
+  const storedNorthUp = phoneStorage.document<boolean>('north-up', { medium: 'key' });
 
-const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
-  line && before && carryOver(before, buildCourse(line, currentRider()));
+  const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
+    line && before && carryOver(before, buildCourse(line, rider()));
 
-/** Takes in, mid-ride, new settings or a route that was edited or has gained its cues. */
-function rebuildCourses(route = useGuidanceStore.getState().route): void {
-  const { journey, leg } = useGuidanceStore.getState();
-  if (!journey) return;
-  const detour = journey.detour && { ...journey.detour, way: rebuilt(leg, journey.detour.way) };
-  steer({ ...journey, route: rebuilt(route, journey.route), detour }, [], { route });
-  markFuel();
-  void saveJourney();
-}
-
-export const guidanceFeature: Feature = {
-  async open() {
-    subscriptions = [
-      speakAlerts(),
-      useMapStore.subscribe(({ activeRoute }, before) => {
-        if (activeRoute === before.activeRoute) return;
-        const { route } = useGuidanceStore.getState();
-        if (activeRoute !== route && activeRoute?.id === route?.id) rebuildCourses(activeRoute);
-      }),
-      useSessionStore.subscribe(({ rider }, before) => {
-        if (WARNING_SETTINGS.some((name) => rider?.[name] !== before.rider?.[name]))
-          rebuildCourses();
-      }),
-    ];
-    useGuidanceStore.setState({ northUp: (await storedNorthUp.load()) ?? false });
-    const { journey, ...lines } = await loadJourney();
+  /** Takes in, mid-ride, new settings or a route that was edited or has gained its cues. */
+  async function rebuildCourses(): Promise<void> {
+    const { journey, leg } = store.getState();
     if (!journey) return;
-    steer(journey, [], lines);
-    await holdGps();
-  },
+    const detour = journey.detour && { ...journey.detour, way: rebuilt(leg, journey.detour.way) };
+    steering.steer({ ...journey, route: rebuilt(followedRoute(), journey.route), detour });
+    fuel.markFuel();
+    await steering.settle();
+  }
 
-  close() {
-    for (const unsubscribe of subscriptions) unsubscribe();
-    forgetJourney();
-    forgetFuel();
-    useAlertStore.setState({}, true);
-  },
+  routes.onChanged(async ({ route }) => {
+    if (!route || route.id !== store.getState().routeId) return;
+    fuel.refreshFuel();
+    await rebuildCourses();
+  });
+  needs.onProfileChanged(
+    ({ before }) =>
+      WARNING_SETTINGS.some((name) => rider()[name] !== before[name]) && rebuildCourses(),
+  );
+  runtime.add({ open: async () => store.setState({ northUp: !!(await storedNorthUp.load()) }) });
 
-  async onFixes(fixes) {
-    const before = useGuidanceStore.getState().journey;
-    if (!before || before.arrived) return;
-    const events = steer(before, fixes);
-    const { t } = fixes[fixes.length - 1];
-    if (events.length > 0 || Math.abs(t - savedT) >= SAVE_EVERY_MS) {
-      savedT = t;
-      await saveJourney();
-    }
-    await holdGps();
-  },
-
-  tick(now) {
-    expireAlerts(now);
-    speakNext(now);
-    watchSignal(now);
-    const followed = followRiders(now);
-    // Fixes wait for a tick, and must not wait for the network.
-    void keepDetourRouted(now);
-    void keepFuelKnown(now);
-    return followed;
-  },
-};
+  return {
+    ...detours,
+    ...fuel,
+    store,
+    followedRoute,
+    endNavigation,
+    followPeople,
+    async startNavigation(route) {
+      await routes.holdRoutes('guidance', [route]);
+      const { routeId, journey } = store.getState();
+      if (routeId !== route.id || journey?.arrived) {
+        steering.forgetJourney();
+        fuel.refreshFuel();
+        const following = beginFollowing(buildCourse(routes.heldRoute(route.id) ?? route, rider()));
+        await steering.changeCourse({ ...NEW_JOURNEY, route: following }, { routeId: route.id });
+      }
+      await Promise.all([activeRoute.setActiveRoute(route), position.askForLocation()]);
+    },
+    async navigateTo({ lat, lon, name }, person) {
+      await detours.detourTo({ lat, lon, name, ...(person ?? { purpose: 'place' }) });
+      await position.askForLocation();
+    },
+    async chooseNorthUp(northUp) {
+      store.setState({ northUp });
+      await storedNorthUp.save(northUp).catch(runtime.reportError);
+    },
+  };
+}

@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand';
 import type { Leg } from '@dustline/core/api/routing';
 import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
 import type { Destination } from '@dustline/core/navigation/destination';
@@ -9,13 +10,11 @@ import {
   type Following,
   type NavigatorState,
 } from '@dustline/core/navigation/navigator';
+import { createQueue } from '@dustline/core/queue';
 import type { Route } from '@dustline/core/schemas/route';
-import { phone } from '../../platform/phone';
-import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
-import { useMapStore } from '../../stores/mapStore';
-import { currentRider } from '../../stores/sessionStore';
-import { createSerialQueue } from '../../utils/serialQueue';
-import { riderPath, storedDocument, storedValue, type Stored } from '../storage.service';
+import type { GuidanceState } from '../../stores/guidanceStore';
+import type { Basics } from '../basics';
+import { ROUTE_MIGRATIONS, type Routes } from '../library/routes.service';
 
 interface Bookmark {
   /** Tells whether the state belongs to the stored line, should a kill have come between them. */
@@ -23,61 +22,26 @@ interface Bookmark {
   state: NavigatorState;
 }
 
-/** The small part, which is written all through the ride. The lines are written as they change. */
-interface Progress {
+/** The small part, which is written all through the ride. */
+interface StoredJourney {
   routeId?: string;
   route?: Bookmark;
   detour?: Omit<Detour, 'way'> & { way?: Bookmark };
-  /** Absent in storage format 1. */
-  waiting?: Destination[];
+  waiting: Destination[];
 }
 
-const storedProgress = (): Stored<Progress> => storedValue(riderPath('navigation'));
-const storedRoute = (): Stored<Route> => storedDocument(riderPath('navigation/route'));
-const storedLeg = (): Stored<Leg> => storedDocument(riderPath('navigation/leg'));
+interface JourneyRecord {
+  load(): Promise<Pick<GuidanceState, 'journey' | 'routeId' | 'leg'>>;
+  /** Stores the journey as it stands, or removes one that is over. A full disk stops nothing. */
+  save(): Promise<void>;
+}
 
-const enqueue = createSerialQueue();
-let written: Pick<GuidanceState, 'route' | 'leg'> = {};
-
-const write = <Value>(stored: Stored<Value>, value: Value | undefined): Promise<void> =>
-  value ? stored.save(value) : stored.remove();
+const migrations = [(earlier: object): StoredJourney => ({ waiting: [], ...earlier })];
 
 const bookmarkOf = (line?: Following): Bookmark | undefined =>
   line && { lengthM: line.course.finder.lengthM, state: line.state };
 
-function reopen(line?: CourseLine, bookmark?: Bookmark): Following | undefined {
-  if (!line || !bookmark) return undefined;
-  const course = buildCourse(line, currentRider());
-  return {
-    course,
-    state:
-      course.finder.lengthM === bookmark.lengthM
-        ? withCallsForgotten(bookmark.state)
-        : NAVIGATOR_START,
-  };
-}
-
-/** Stores the journey as it stands, or removes one that is over. A full disk stops nothing. */
-export function saveJourney(): Promise<void> {
-  const guidance = useGuidanceStore.getState();
-  const { journey, route, leg }: Partial<GuidanceState> = guidance.journey?.arrived ? {} : guidance;
-  const progress = journey && {
-    routeId: route?.id,
-    route: bookmarkOf(journey.route),
-    detour: journey.detour && { ...journey.detour, way: bookmarkOf(journey.detour.way) },
-    waiting: journey.waiting,
-  };
-  const stored = { progress: storedProgress(), route: storedRoute(), leg: storedLeg() };
-  return enqueue(async () => {
-    await write(stored.progress, progress);
-    const before = written;
-    written = { route, leg };
-    if (route !== before.route) await write(stored.route, route);
-    if (leg !== before.leg) await write(stored.leg, leg);
-  }).catch(phone().reportError);
-}
-
-/** Storage format 1 did not say where along the route a detour to it ends. */
+/** Format 1 did not say where along the route a detour to it ends, and only the route can tell. */
 function withPlaceOnRoute(journey: Journey): Journey {
   const to: Pick<Destination, 'purpose' | 'lat' | 'lon'> | undefined = journey.detour?.to;
   if (!to || 'atM' in to) return journey;
@@ -85,22 +49,58 @@ function withPlaceOnRoute(journey: Journey): Journey {
   return to.purpose === 'way-back' ? headForRoute(journey, to) : journey;
 }
 
-export async function loadJourney(): Promise<Pick<GuidanceState, 'journey' | 'route' | 'leg'>> {
-  written = {};
-  const progress = await storedProgress().load();
-  if (!progress) return {};
-  // The home map has usually read the same route already.
-  const { activeRoute } = useMapStore.getState();
-  const [route, leg] = await Promise.all([
-    progress.route && (activeRoute?.id === progress.routeId ? activeRoute : storedRoute().load()),
-    storedLeg().load(),
-  ]);
-  written = { route, leg };
-  const journey = {
-    ...NEW_JOURNEY,
-    route: reopen(route, progress.route),
-    detour: progress.detour && { ...progress.detour, way: reopen(leg, progress.detour.way) },
-    waiting: progress.waiting ?? [],
+export function createJourneyRecord(
+  { runtime, storage, rider, routes }: Basics & { routes: Routes },
+  store: StoreApi<GuidanceState>,
+): JourneyRecord {
+  const stored = storage.document<StoredJourney>('navigation', { medium: 'key', migrations });
+  const storedLeg = storage.document<Leg>('navigation/leg');
+  const enqueue = createQueue();
+  let writtenLeg: Leg | undefined;
+
+  function reopen(line?: CourseLine, bookmark?: Bookmark): Following | undefined {
+    if (!line || !bookmark) return undefined;
+    const course = buildCourse(line, rider());
+    const isSame = course.finder.lengthM === bookmark.lengthM;
+    return { course, state: isSame ? withCallsForgotten(bookmark.state) : NAVIGATOR_START };
+  }
+
+  /** Beside format 1 lay a copy of the route, which the repository now takes over. */
+  async function holdRoute(id: string): Promise<void> {
+    const copy = storage.document<Route>('navigation/route', { migrations: ROUTE_MIGRATIONS });
+    await routes.holdRoutes('guidance', [routes.heldRoute(id) ?? (await copy.load()) ?? id]);
+    await copy.remove();
+  }
+
+  return {
+    async load() {
+      const kept = await stored.load();
+      if (!kept) return {};
+      const { routeId, detour, waiting } = kept;
+      if (routeId) await runtime.attempt(() => holdRoute(routeId));
+      const leg = (writtenLeg = await storedLeg.load());
+      const journey = {
+        ...NEW_JOURNEY,
+        route: reopen(routes.heldRoute(routeId), kept.route),
+        detour: detour && { ...detour, way: reopen(leg, detour.way) },
+        waiting,
+      };
+      return journey.route || detour ? { journey: withPlaceOnRoute(journey), routeId, leg } : {};
+    },
+    save: () =>
+      enqueue(async () => {
+        const { journey, routeId, leg } = store.getState();
+        if (!journey || journey.arrived) return stored.remove().then(storedLeg.remove);
+        const { route, detour, waiting } = journey;
+        await stored.save({
+          routeId,
+          route: bookmarkOf(route),
+          detour: detour && { ...detour, way: bookmarkOf(detour.way) },
+          waiting,
+        });
+        if (leg === writtenLeg) return;
+        await (leg ? storedLeg.save(leg) : storedLeg.remove());
+        writtenLeg = leg;
+      }).catch(runtime.reportError),
   };
-  return journey.route || journey.detour ? { journey: withPlaceOnRoute(journey), route, leg } : {};
 }

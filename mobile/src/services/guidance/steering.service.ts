@@ -1,84 +1,108 @@
+import type { StoreApi } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
 import { advance, type Journey, type JourneyEvent } from '@dustline/core/navigation/journey';
 import { isUsable } from '@dustline/core/navigation/navigator';
 import { outlookOf } from '@dustline/core/navigation/outlook';
+import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
-import { clearAlert } from '../../stores/alertStore';
-import { useGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
-import { useLocationStore } from '../../stores/locationStore';
-import { needTracking } from '../location.service';
-import { announce, announceSignal, withdrawAnnouncements } from './announcer.service';
-import { saveJourney } from './journeyRecord.service';
+import { createGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
+import type { Basics } from '../basics';
+import type { Routes } from '../library/routes.service';
+import type { Position } from '../position/position.service';
+import type { Announcer } from './announcer.service';
+import { createJourneyRecord } from './journeyRecord.service';
 
-const FRESH_FIX_MS = 30 * SECOND_MS;
 const SIGNAL_LOST_MS = 10 * SECOND_MS;
+const SAVE_EVERY_MS = 3 * SECOND_MS;
 
-let heardAt = 0;
-
-/** Where the rider is, if the phone has known lately. */
-export function freshFix(): Fix | undefined {
-  const { fix, fixAt = 0 } = useLocationStore.getState();
-  return Date.now() - fixAt < FRESH_FIX_MS ? fix : undefined;
+/** Owns the journey: moves it on with each fix, and keeps it over a restart. */
+export interface Steering {
+  store: StoreApi<GuidanceState>;
+  followedRoute(): Route | undefined;
+  /** Moves a journey through these fixes, then shows and says where that leaves the rider. */
+  steer(from: Journey, fixes?: Fix[], changes?: Partial<GuidanceState>): JourneyEvent[];
+  /** Turns to a different line, without waiting for the next fix. */
+  changeCourse(journey: Journey, changes?: Partial<GuidanceState>): Promise<void>;
+  /** Stores the journey, and holds the GPS for exactly as long as there is somewhere to go. */
+  settle(): Promise<void>;
+  forgetJourney(): void;
+  endNavigation(): Promise<void>;
 }
 
-/** Moves a journey through these fixes, then shows and says where that leaves the rider. */
-export function steer(
-  from: Journey,
-  fixes: Fix[] = [],
-  changes?: Partial<GuidanceState>,
-): JourneyEvent[] {
-  if (fixes.some(isUsable)) heardAt = Date.now();
-  let journey = from;
-  const events = fixes.flatMap((fix) => {
-    const step = advance(journey, fix);
-    journey = step.journey;
-    return step.events;
+export function createSteering(
+  needs: Basics & { position: Position; routes: Routes; announcer: Announcer },
+): Steering {
+  const { runtime, position, routes, announcer } = needs;
+  const store = createGuidanceStore();
+  const record = createJourneyRecord(needs, store);
+  let heardAt = 0;
+  let savedT = 0;
+
+  const steer: Steering['steer'] = (from, fixes = [], changes) => {
+    if (fixes.some(isUsable)) heardAt = runtime.now();
+    let journey = from;
+    const events = fixes.flatMap((fix) => {
+      const step = advance(journey, fix);
+      journey = step.journey;
+      return step.events;
+    });
+    const outlook = outlookOf(journey);
+    const { remainingS } = outlook;
+    const arrivalAt = remainingS === undefined ? undefined : runtime.now() + remainingS * SECOND_MS;
+    const spent = journey.detour?.way ? {} : { leg: undefined };
+    store.setState({ ...changes, ...spent, journey, outlook, arrivalAt });
+    announcer.announce(journey, outlook.instruction, events);
+    return events;
+  };
+
+  const holdGps = (): Promise<void> =>
+    position.needTracking('navigation', store.getState().journey?.arrived === false);
+  const settle = async (): Promise<void> => void (await Promise.all([record.save(), holdGps()]));
+
+  function forgetJourney(): void {
+    announcer.withdraw(['progress', 'guidance', 'gps']);
+    store.setState(({ northUp }) => ({ ...store.getInitialState(), northUp }), true);
+  }
+
+  position.onFixes(async (fixes) => {
+    const before = store.getState().journey;
+    if (!before || before.arrived) return;
+    const { t } = fixes[fixes.length - 1];
+    if (steer(before, fixes).length === 0 && Math.abs(t - savedT) < SAVE_EVERY_MS) return holdGps();
+    savedT = t;
+    await settle();
   });
-  const outlook = outlookOf(journey);
-  const { remainingS } = outlook;
-  const arrivalAt = remainingS === undefined ? undefined : Date.now() + remainingS * SECOND_MS;
-  const spent = journey.detour?.way ? {} : { leg: undefined };
-  useGuidanceStore.setState({ ...changes, ...spent, journey, outlook, arrivalAt });
-  announce(journey, outlook.instruction, events);
-  return events;
-}
+  runtime.add({
+    async open() {
+      const { journey, ...lines } = await record.load();
+      if (journey) steer(journey, [], lines);
+      await holdGps();
+    },
+    tick(now) {
+      const { journey, signalLost } = store.getState();
+      const isSilent = !!journey?.fix && !journey.arrived && now - heardAt > SIGNAL_LOST_MS;
+      if (isSilent === signalLost) return;
+      store.setState({ signalLost: isSilent });
+      announcer.announceSignal(isSilent);
+    },
+  });
 
-export function watchSignal(now: number): void {
-  const { journey, signalLost } = useGuidanceStore.getState();
-  const isSilent = !!journey?.fix && !journey.arrived && now - heardAt > SIGNAL_LOST_MS;
-  if (isSilent === signalLost) return;
-  useGuidanceStore.setState({ signalLost: isSilent });
-  announceSignal(isSilent);
-}
-
-/** GPS is held for exactly as long as there is somewhere to go. */
-export function holdGps(): Promise<void> {
-  const { journey } = useGuidanceStore.getState();
-  return needTracking('navigation', !!journey && !journey.arrived);
-}
-
-/** Turns to a different line, without waiting for the next fix. */
-export async function changeCourse(
-  journey: Journey,
-  changes?: Partial<GuidanceState>,
-): Promise<void> {
-  withdrawAnnouncements();
-  const fix = freshFix();
-  const routeless = journey.route ? {} : { route: undefined };
-  steer(journey, fix ? [fix] : [], { wayProblem: undefined, ...routeless, ...changes });
-  await Promise.all([saveJourney(), holdGps()]);
-}
-
-export function forgetJourney(): void {
-  withdrawAnnouncements();
-  for (const kind of ['progress', 'guidance', 'gps'] as const) clearAlert(kind);
-  useGuidanceStore.setState(
-    ({ northUp }) => ({ ...useGuidanceStore.getInitialState(), northUp }),
-    true,
-  );
-}
-
-export async function endNavigation(): Promise<void> {
-  forgetJourney();
-  await Promise.all([saveJourney(), holdGps()]);
+  return {
+    store,
+    followedRoute: () => routes.heldRoute(store.getState().routeId),
+    steer,
+    settle,
+    changeCourse(journey, changes) {
+      announcer.withdraw();
+      const fix = position.freshFix();
+      const routeless = journey.route ? {} : { routeId: undefined };
+      steer(journey, fix ? [fix] : [], { wayProblem: undefined, ...routeless, ...changes });
+      return settle();
+    },
+    forgetJourney,
+    async endNavigation() {
+      forgetJourney();
+      await Promise.all([settle(), routes.holdRoutes('guidance', [])]);
+    },
+  };
 }

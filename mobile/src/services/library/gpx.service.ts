@@ -1,34 +1,28 @@
+import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { gpxFileName, routeToGpx, tripToGpx } from '@dustline/core/gpx/export';
-import { importGpx, type GpxImport, type UnsavedRoute } from '@dustline/core/gpx/import';
+import { importGpx, type GpxImport } from '@dustline/core/gpx/import';
 import { checkGpxLimit } from '@dustline/core/gpx/limits';
 import { thinRoute, thinTrip } from '@dustline/core/gpx/thin';
 import { tripAsRoute } from '@dustline/core/gpx/tripRoute';
+import { createQueue } from '@dustline/core/queue';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Trip } from '@dustline/core/schemas/trip';
-import { phone } from '../../platform/phone';
 import type { IncomingFile } from '../../platform/storage';
-import { useImportStore } from '../../stores/importStore';
-import { showNotice } from '../../stores/noticeStore';
-import { currentRider } from '../../stores/sessionStore';
-import { newId } from '../../utils/ids';
-import { createSerialQueue } from '../../utils/serialQueue';
-import { saveRoutes } from './library.service';
+import { createImportStore, type ImportState } from '../../stores/importStore';
+import type { Basics } from '../basics';
+import type { Library } from './library.service';
 
 const LONG_FILE_BYTES = 500_000;
 const WORK_SLICE_MS = 100;
 
-const inTurn = createSerialQueue();
-
-function owned(route: UnsavedRoute): Route {
-  const now = new Date().toISOString();
-  return { ...route, id: newId(), ownerId: currentRider().id, createdAt: now, updatedAt: now };
-}
-
-/** Also leaves time for the screen and for fixes. */
-function showProgress(fileName: string, fraction: number): Promise<void> {
-  useImportStore.setState({ progress: { fileName, fraction } });
-  return new Promise((resolve) => setTimeout(resolve));
+export interface Gpx {
+  store: StoreApi<ImportState>;
+  /** Saves all of a file's routes, or none. */
+  importFile(file: IncomingFile): Promise<GpxImport & { saved: Route[] }>;
+  saveTripAsRoute(trip: Trip): Promise<Route>;
+  exportRoute(route: Route, form: 'rte' | 'trk'): Promise<void>;
+  exportTrip(trip: Trip): Promise<void>;
 }
 
 export async function bytesOf(file: IncomingFile): Promise<Uint8Array> {
@@ -38,49 +32,66 @@ export async function bytesOf(file: IncomingFile): Promise<Uint8Array> {
   });
 }
 
-async function readFile(file: IncomingFile): Promise<GpxImport> {
-  if (file.size > LONG_FILE_BYTES) await showProgress(file.name, 0);
-  const bytes = await bytesOf(file);
-  const steps = importGpx(bytes, file.name, currentRider().defaultColor);
-  for (let sliceStart = Date.now(); ;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-    if (Date.now() - sliceStart < WORK_SLICE_MS) continue;
-    await showProgress(file.name, step.value);
-    sliceStart = Date.now();
+export function createGpx({
+  phone,
+  runtime,
+  notices,
+  rider,
+  library,
+}: Basics & { library: Library }): Gpx {
+  const store = createImportStore();
+  const enqueue = createQueue();
+
+  function showProgress(fileName: string, fraction: number): Promise<void> {
+    store.setState({ progress: { fileName, fraction } });
+    return runtime.pause();
   }
-}
 
-/** Saves all of a file's routes, or none. */
-export const importFile = (file: IncomingFile): Promise<GpxImport & { saved: Route[] }> =>
-  inTurn(async () => {
-    try {
-      const found = await readFile(file);
-      const saved = found.routes.map(owned);
-      await saveRoutes(saved);
-      return { ...found, saved };
-    } finally {
-      useImportStore.setState({ progress: undefined });
+  async function readFile(file: IncomingFile): Promise<GpxImport> {
+    if (file.size > LONG_FILE_BYTES) await showProgress(file.name, 0);
+    const steps = importGpx(await bytesOf(file), file.name, rider().defaultColor);
+    for (let sliceStart = runtime.now(); ;) {
+      const step = steps.next();
+      if (step.done) return step.value;
+      if (runtime.now() - sliceStart < WORK_SLICE_MS) continue;
+      await showProgress(file.name, step.value);
+      sliceStart = runtime.now();
     }
-  });
+  }
 
-export async function saveTripAsRoute(trip: Trip): Promise<Route> {
-  const route = owned(tripAsRoute(trip, currentRider().defaultColor));
-  await saveRoutes([route]);
-  return route;
-}
+  async function share(name: string, gpx: string, thinned: boolean): Promise<void> {
+    await phone.exchange.shareFile(gpxFileName(name), gpx, 'gpx');
+    if (thinned)
+      notices.showNotice('The file was thinned to 50,000 points or fewer. Its shape is the same.');
+  }
 
-async function share(name: string, gpx: string, thinned: boolean): Promise<void> {
-  await phone().exchange.shareFile(gpxFileName(name), gpx, 'gpx');
-  if (thinned) showNotice('The file was thinned to 50,000 points or fewer. Its shape is the same.');
-}
-
-export async function exportRoute(route: Route, form: 'rte' | 'trk'): Promise<void> {
-  const fitted = thinRoute(route);
-  await share(route.name, routeToGpx(fitted, form), fitted !== route);
-}
-
-export async function exportTrip(trip: Trip): Promise<void> {
-  const fitted = thinTrip(trip);
-  await share(trip.name, tripToGpx(fitted), fitted !== trip);
+  return {
+    store,
+    importFile: (file) =>
+      enqueue(async () => {
+        try {
+          const found = await readFile(file);
+          const { createdAt, updatedAt } = library.newIdentity();
+          const saved = found.routes.map((route) => ({
+            ...route,
+            ...library.newIdentity(),
+            createdAt,
+            updatedAt,
+          }));
+          await library.saveItems(saved);
+          return { ...found, saved };
+        } finally {
+          store.setState({ progress: undefined });
+        }
+      }),
+    saveTripAsRoute: async (trip) => library.saveCopy(tripAsRoute(trip, rider().defaultColor)),
+    async exportRoute(route, form) {
+      const fitted = thinRoute(route);
+      await share(route.name, routeToGpx(fitted, form), fitted !== route);
+    },
+    async exportTrip(trip) {
+      const fitted = thinTrip(trip);
+      await share(trip.name, tripToGpx(fitted), fitted !== trip);
+    },
+  };
 }

@@ -1,167 +1,164 @@
+import type { StoreApi } from 'zustand';
+import { rulesOf, type ItemSummary } from '@dustline/core/library/kinds';
 import { digestFields, mergeEdits, type FieldDigests } from '@dustline/core/library/merge';
-
 import { afterEdit, afterMatching, keptCopy } from '@dustline/core/library/versions';
-import type { ItemKind, LibraryItem } from '@dustline/core/schemas/library';
-import type { Route } from '@dustline/core/schemas/route';
-import type { Trip } from '@dustline/core/schemas/trip';
-import { useLibraryStore, type ListedRoute, type ListedTrip } from '../../stores/libraryStore';
-import { useMapStore } from '../../stores/mapStore';
-import { currentRider } from '../../stores/sessionStore';
-import { newId } from '../../utils/ids';
-import { createErrand, type Errand } from '../errand.service';
+import {
+  ITEM_KINDS,
+  type ItemKind,
+  type ItemOf,
+  type LibraryItem,
+} from '@dustline/core/schemas/library';
+import { MAX_NAME_LENGTH, type Route } from '@dustline/core/schemas/route';
+import { shorten } from '@dustline/core/text/shorten';
+import { createLibraryStore, type LibraryState } from '../../stores/libraryStore';
+import type { Basics } from '../basics';
+import { createEvent, type Listen } from '../runtime/event.service';
+import { createJob } from '../runtime/job.service';
 import { createLibrarySync } from './librarySync.service';
-import { setActiveRoute } from '../map.service';
-import type { Feature } from '../pulse.service';
-import { createShelf, type ReadItem, type Shelf, type ShelfChange } from './shelf.service';
+import {
+  createLocalLibrary,
+  type Change,
+  type LocalLibrary,
+  type ReadItem,
+} from './localLibrary.service';
 
-let opened: { shelf: Shelf; sync: Errand } | undefined;
+type Identity = Pick<Route, 'id' | 'ownerId' | 'createdAt' | 'updatedAt'>;
 
-function shelf(): Shelf {
-  if (!opened) throw new Error('Nobody is signed in.');
-  return opened.shelf;
+export interface Library {
+  store: StoreApi<LibraryState>;
+  /** An item has new content or, with no `item`, is deleted: here or on another phone. */
+  onChanged: Listen<{ id: string; kind: ItemKind; item?: LibraryItem }>;
+  /** The fields that make something a new item of the rider's. */
+  newIdentity(): Identity;
+  loadItem<Kind extends ItemKind>(kind: Kind, id: string): Promise<ItemOf<Kind> | undefined>;
+  /** Saves all of the items or none. One with an unchanged `updatedAt` does not count as edited. */
+  saveItems(items: LibraryItem[]): Promise<void>;
+  /**
+   * `editedFrom` is the item as it was when editing began. Another phone's edit that has arrived
+   * since is merged with this one, or kept beside it.
+   */
+  saveItem(
+    item: LibraryItem,
+    editedFrom?: { updatedAt: string; fields?: FieldDigests },
+  ): Promise<void>;
+  /** Saves filled-in heights or a guide, unless the route was edited or deleted meanwhile. */
+  saveMatched(route: Route): Promise<void>;
+  /** Saves any route as a new one of the rider's. */
+  saveCopy(route: Omit<Route, keyof Identity>, suffix?: string, id?: string): Promise<Route>;
+  deleteItem(id: string): Promise<void>;
+  /** Puts what the server refused back in the outbox. */
+  retryRefused(): Promise<void>;
+  /** Says whether the round got through. */
+  syncLibrary(): Promise<boolean>;
 }
 
 /** Untouched summaries stay the same objects, so that their rows are not drawn again. */
-function relist<Summary extends ListedRoute | ListedTrip>(
-  kind: ItemKind,
-  listed: Summary[],
-  allChanges: ShelfChange[],
-  dateOf: (summary: Summary) => string,
-): Summary[] {
+function relist(kind: ItemKind, listed: ItemSummary[], allChanges: Change[]): ItemSummary[] {
   const changes = allChanges.filter(({ version }) => version.kind === kind);
   if (changes.length === 0) return listed;
   const changedIds = new Set(changes.map(({ version }) => version.id));
-  const isLater = (a: Summary, b: Summary): boolean =>
-    dateOf(a) === dateOf(b) ? a.name < b.name : dateOf(a) > dateOf(b);
+  const { listedBy } = rulesOf(kind);
+  const isLater = (a: ItemSummary, b: ItemSummary): boolean =>
+    listedBy(a) === listedBy(b) ? a.name < b.name : listedBy(a) > listedBy(b);
   return changes
-    .flatMap(({ outline, synced, refusal }) =>
-      outline ? [{ ...outline, synced, refusal } as Summary] : [],
+    .flatMap<ItemSummary>(({ summary, synced, refusal }) =>
+      summary ? [{ ...summary, synced, refusal }] : [],
     )
     .concat(listed.filter(({ id }) => !changedIds.has(id)))
     .sort((a, b) => (isLater(a, b) ? -1 : 1));
 }
 
-async function publish(changes: ShelfChange[]): Promise<void> {
-  useLibraryStore.setState(({ routes, trips }) => ({
-    routes: relist('route', routes, changes, (route) => route.updatedAt),
-    trips: relist('trip', trips, changes, (trip) => trip.startedAt),
-    unsyncedCount: [...shelf().entries.values()].filter(({ synced }) => !synced).length,
-  }));
-  const activeId = useMapStore.getState().activeRoute?.id;
-  const active = changes.find(({ version }) => version.id === activeId);
-  if (active && (active.item || !active.outline)) {
-    await setActiveRoute(active.item as Route | undefined);
-  }
-}
-
-/** Says whether the round got through. */
-export const syncLibrary = async (): Promise<boolean> => opened?.sync.run() ?? false;
-
-const change: Shelf['change'] = async (decide) => {
-  await shelf().change(decide);
-  void syncLibrary();
-};
-
-const storedUpdatedAt = (id: string): string | undefined =>
-  shelf().entries.get(id)?.outline?.updatedAt;
-
-async function saving(item: LibraryItem, read: ReadItem): Promise<ShelfChange> {
-  const { version: earlier, base: unsyncedBase } = shelf().entries.get(item.id) ?? {};
-  const isEdit = !earlier || storedUpdatedAt(item.id) !== item.updatedAt;
-  const lineage = isEdit ? afterEdit(earlier, newId()) : afterMatching(earlier);
-  const version = { id: item.id, kind: item.kind, ...lineage, contentId: newId() };
-  const before = isEdit && !unsyncedBase ? await read(item.id) : undefined;
-  const base = before
-    ? { edit: earlier?.edits.at(-1), fields: digestFields(before) }
-    : unsyncedBase;
-  return { version, item, base, synced: false };
-}
-
-const savingAll = (items: LibraryItem[], read: ReadItem): Promise<ShelfChange[]> =>
-  Promise.all(items.map((item) => saving(item, read)));
-
-/** Puts what the server refused back in the outbox. */
-const retryingRefused = (exceptId?: string): ShelfChange[] =>
-  [...shelf().entries.values()]
-    .filter(({ refusal, version }) => refusal && version.id !== exceptId)
-    .map((entry) => ({ ...entry, refusal: undefined }));
-
-export const retryRefused = (): Promise<void> => shelf().change(() => retryingRefused());
-
-const deleteItem = (id: string): Promise<void> =>
-  change(() => {
-    const earlier = shelf().entries.get(id)?.version;
-    if (!earlier?.contentId) return [];
-    const version = { ...earlier, ...afterEdit(earlier, newId()), contentId: null };
-    // It may make room for something that was over the quota.
-    return [{ version, synced: false }, ...retryingRefused(id)];
+export function createLibrary(basics: Basics): Library {
+  const { runtime, rider } = basics;
+  const { newId } = runtime;
+  const store = createLibraryStore();
+  const changed = createEvent<{ id: string; kind: ItemKind; item?: LibraryItem }>(runtime);
+  const local = createLocalLibrary(basics, publish);
+  const sync = createJob(runtime, createLibrarySync(basics, local), {
+    onOutcome: (syncFailure) => store.setState({ syncFailure }),
   });
 
-/** Saves all of the routes or none. One with an unchanged `updatedAt` does not count as edited. */
-export const saveRoutes = (routes: Route[]): Promise<void> =>
-  change((read) => savingAll(routes, read));
-
-/**
- * `editedFrom` is the route as it was when editing began. Another phone's edit that has arrived
- * since is merged with this one, or kept beside it.
- */
-export const saveRoute = (
-  route: Route,
-  editedFrom?: { updatedAt: string; fields?: FieldDigests },
-): Promise<void> =>
-  change(async (read) => {
-    const overtaken = editedFrom && editedFrom.updatedAt !== storedUpdatedAt(route.id);
-    const rival = overtaken ? await read(route.id) : undefined;
-    if (!rival) return savingAll([route], read);
-    const merged = mergeEdits(route, rival, editedFrom?.fields);
-    return savingAll(merged ? [merged] : [route, keptCopy(rival, newId(), 'edit')], read);
-  });
-
-/** Saves filled-in heights or a guide, unless the route was edited or deleted meanwhile. */
-export const saveEnrichedRoute = (route: Route): Promise<void> =>
-  change((read) => savingAll(storedUpdatedAt(route.id) === route.updatedAt ? [route] : [], read));
-
-export const loadRoute = async (id: string): Promise<Route | undefined> =>
-  (await shelf().read(id)) as Route | undefined;
-export const deleteRoute = (id: string): Promise<void> => deleteItem(id);
-
-export const saveTrip = (trip: Trip): Promise<void> => change((read) => savingAll([trip], read));
-export const loadTrip = async (id: string): Promise<Trip | undefined> =>
-  (await shelf().read(id)) as Trip | undefined;
-export const deleteTrip = (id: string): Promise<void> => deleteItem(id);
-
-/** A kill can come between a route's save and that of the map's copy of it. */
-async function renewActiveRoute(): Promise<void> {
-  const shown = useMapStore.getState().activeRoute;
-  const saved = useLibraryStore.getState().routes.find(({ id }) => id === shown?.id);
-  if (!shown || !saved) return;
-  const isSame =
-    saved.updatedAt === shown.updatedAt &&
-    saved.ascentM === shown.ascentM &&
-    saved.hasGuide === !!shown.guide;
-  if (!isSame) await setActiveRoute(await loadRoute(saved.id));
-}
-
-export const libraryFeature: Feature = {
-  async open() {
-    const riderId = currentRider().id;
-    const own = createShelf(riderId, publish);
-    const sync = createErrand(createLibrarySync(riderId, own), (syncFailure) =>
-      useLibraryStore.setState({ syncFailure }),
-    );
-    opened = { shelf: own, sync };
-    await own.ready();
-    await renewActiveRoute();
-    await retryRefused();
-  },
-  tick: (now) => opened?.sync.tick(now),
-  async close() {
-    opened?.sync.stop();
-    try {
-      await shelf().ready();
-    } finally {
-      opened = undefined;
-      useLibraryStore.setState(useLibraryStore.getInitialState(), true);
+  function publish(changes: Change[], isFirstLoad: boolean): void {
+    const lists = ITEM_KINDS.map((kind) => [
+      `${kind}s`,
+      relist(kind, store.getState()[`${kind}s`], changes),
+    ]);
+    const unsyncedCount = [...local.entries.values()].filter(({ synced }) => !synced).length;
+    store.setState({ ...Object.fromEntries(lists), unsyncedCount });
+    for (const { version, item } of isFirstLoad ? [] : changes) {
+      if (item || !version.contentId) void changed.emit({ ...version, item });
     }
-  },
-};
+  }
+
+  const change: LocalLibrary['change'] = async (decide) => {
+    await local.change(decide);
+    void sync.run();
+  };
+
+  const storedUpdatedAt = (id: string): string | undefined =>
+    local.entries.get(id)?.summary?.updatedAt;
+
+  async function saving(item: LibraryItem, read: ReadItem): Promise<Change> {
+    const { version: earlier, base: unsyncedBase } = local.entries.get(item.id) ?? {};
+    const isEdit = !earlier || storedUpdatedAt(item.id) !== item.updatedAt;
+    const lineage = isEdit ? afterEdit(earlier, newId()) : afterMatching(earlier);
+    const version = { id: item.id, kind: item.kind, ...lineage, contentId: newId() };
+    const before = isEdit && !unsyncedBase ? await read(item.id) : undefined;
+    const base = before
+      ? { edit: earlier?.edits.at(-1), fields: digestFields(before) }
+      : unsyncedBase;
+    return { version, item, base, synced: false };
+  }
+
+  const savingAll = (items: LibraryItem[], read: ReadItem): Promise<Change[]> =>
+    Promise.all(items.map((item) => saving(item, read)));
+
+  const retryingRefused = (exceptId?: string): Change[] =>
+    [...local.entries.values()]
+      .filter(({ refusal, version }) => refusal && version.id !== exceptId)
+      .map((entry) => ({ ...entry, refusal: undefined }));
+
+  const library: Library = {
+    store,
+    onChanged: changed.on,
+    newIdentity() {
+      const now = new Date(runtime.now()).toISOString();
+      return { id: newId(), ownerId: rider().id, createdAt: now, updatedAt: now };
+    },
+    async loadItem(kind, id) {
+      const item = await local.read(id);
+      return item?.kind === kind ? (item as ItemOf<typeof kind>) : undefined;
+    },
+    saveItems: (items) => change((read) => savingAll(items, read)),
+    saveItem: (item, editedFrom) =>
+      change(async (read) => {
+        const overtaken = editedFrom && editedFrom.updatedAt !== storedUpdatedAt(item.id);
+        const rival = overtaken ? await read(item.id) : undefined;
+        if (!rival) return savingAll([item], read);
+        const merged = mergeEdits(item, rival, editedFrom?.fields);
+        return savingAll(merged ? [merged] : [item, keptCopy(rival, newId(), 'edit')], read);
+      }),
+    saveMatched: (route) =>
+      change((read) =>
+        savingAll(storedUpdatedAt(route.id) === route.updatedAt ? [route] : [], read),
+      ),
+    async saveCopy(route, suffix = '', id = newId()) {
+      const name = shorten(route.name, MAX_NAME_LENGTH - suffix.length) + suffix;
+      const copy = { ...route, ...library.newIdentity(), id, name };
+      await library.saveItem(copy);
+      return copy;
+    },
+    deleteItem: (id) =>
+      change(() => {
+        const earlier = local.entries.get(id)?.version;
+        if (!earlier?.contentId) return [];
+        const version = { ...earlier, ...afterEdit(earlier, newId()), contentId: null };
+        // It may make room for something that was over the quota.
+        return [{ version, synced: false }, ...retryingRefused(id)];
+      }),
+    retryRefused: () => local.change(() => retryingRefused()),
+    syncLibrary: sync.run,
+  };
+  runtime.add({ open: library.retryRefused, stop: local.ready });
+  return library;
+}

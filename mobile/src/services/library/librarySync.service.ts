@@ -1,6 +1,7 @@
 import { isPassing, Refusal } from '@dustline/core/api/errors';
 import { libraryApi } from '@dustline/core/api/library';
 import { statusApi } from '@dustline/core/api/status';
+import { isKnownKind } from '@dustline/core/library/kinds';
 import { digestFields, mergeEdits } from '@dustline/core/library/merge';
 import {
   afterEdit,
@@ -11,23 +12,20 @@ import {
   keptCopy,
 } from '@dustline/core/library/versions';
 import {
+  ITEM_KINDS,
   MAX_EDIT_MARKS,
   type LibraryItem,
   type SentVersion,
   type Version,
 } from '@dustline/core/schemas/library';
-import { useNetworkStore } from '../../stores/networkStore';
-import { showNotice } from '../../stores/noticeStore';
 import { explainError } from '../../utils/errors';
-import { newId } from '../../utils/ids';
-import { api } from '../api.service';
+import type { Basics } from '../basics';
 import { createDownload, upload } from './libraryTransfer.service';
-import type { Shelf, ShelfChange, ShelfEntry } from './shelf.service';
-import { riderPath, storedDocument } from '../storage.service';
+import type { Change, Entry, LocalLibrary } from './localLibrary.service';
 
-/** Deletions make room, and a long trip should not keep a route waiting. */
-const sendingOrder = ({ version }: ShelfEntry): number =>
-  version.contentId ? { route: 1, trip: 2 }[version.kind] : 0;
+/** Deletions go first, as they make room. */
+const sendingOrder = ({ version }: Entry): number =>
+  version.contentId ? ITEM_KINDS.indexOf(version.kind) : -1;
 
 interface Feed {
   versions: ReadonlyMap<string, Version>;
@@ -36,35 +34,32 @@ interface Feed {
 
 /** One round sends what the server lacks, then takes in what changed there. */
 export function createLibrarySync(
-  riderId: string,
-  shelf: Shelf,
+  { runtime, net, storage, notices }: Basics,
+  local: LocalLibrary,
 ): (signal: AbortSignal) => Promise<void> {
-  const storedCursor = storedDocument<number>(riderPath('library/cursor', riderId));
-  const download = createDownload();
+  const storedCursor = storage.document<number>('library/cursor');
+  const download = createDownload(net.api);
+  const { newId } = runtime;
   /** Between the server's checksum and this phone's. Refused items leave one. */
   let harmlessGap = 0;
 
   /** The copy is named after its content, so two phones that both make it make the same one. */
-  function keepAside(
-    loser: Version,
-    item: LibraryItem | undefined,
-    winner: Version,
-  ): ShelfChange[] {
+  function keepAside(loser: Version, item: LibraryItem | undefined, winner: Version): Change[] {
     const id = loser.contentId;
-    if (!id || !item || shelf.entries.has(id)) return [];
+    if (!id || !item || local.entries.has(id)) return [];
     const copy = keptCopy(item, id, winner.contentId ? 'edit' : 'deletion');
-    showNotice(`Two phones changed the same ${loser.kind}. “${copy.name}” was kept.`);
+    notices.showNotice(`Two phones changed the same ${loser.kind}. “${copy.name}” was kept.`);
     const version = { id, kind: loser.kind, ...afterEdit(undefined, id), contentId: newId() };
     return [{ version, item: copy, synced: false }];
   }
 
   /** One version out of two rival edits, unless both changed the line. */
   function merge(
-    { version, base }: ShelfEntry,
+    { version, base }: Entry,
     ownItem: LibraryItem,
     theirs: Version,
     theirItem: LibraryItem,
-  ): ShelfChange | undefined {
+  ): Change | undefined {
     const forkedAtBase = base?.edit === forkOf(version, theirs);
     const item = mergeEdits(ownItem, theirItem, forkedAtBase ? base?.fields : undefined);
     return (
@@ -79,7 +74,9 @@ export function createLibrarySync(
 
   async function receive(sent: SentVersion, signal: AbortSignal): Promise<void> {
     const { pieceCount: _pieceCount, ...theirs } = sent;
-    const known = shelf.entries.get(theirs.id)?.version;
+    // A later release finds what is passed over here by the checksum.
+    if (!isKnownKind(theirs.kind)) return;
+    const known = local.entries.get(theirs.id)?.version;
     if (known && compareVersions(known, theirs) === 'newer') return;
     const lacksContent = theirs.contentId !== null && theirs.contentId !== known?.contentId;
     const item = lacksContent ? await download(sent, signal) : undefined;
@@ -87,18 +84,18 @@ export function createLibrarySync(
     if (lacksContent && !item) return;
 
     // The rider may have saved during the download, so the decision is made only now.
-    await shelf.change(async (read) => {
+    await local.change(async (read) => {
       if (signal.aborted) return [];
-      const mine = shelf.entries.get(theirs.id);
+      const mine = local.entries.get(theirs.id);
       const adopted = { version: theirs, item, synced: true };
       if (!mine) return [adopted];
-      const standing = compareVersions(mine.version, theirs);
-      if (standing === 'newer') return [];
-      if (standing === 'same' && mine.version.contentId === theirs.contentId) {
-        return mine.synced ? [] : [{ version: theirs, outline: mine.outline, synced: true }];
+      const order = compareVersions(mine.version, theirs);
+      if (order === 'newer') return [];
+      if (order === 'same' && mine.version.contentId === theirs.contentId) {
+        return mine.synced ? [] : [{ version: theirs, summary: mine.summary, synced: true }];
       }
       const mayHaveForgotten = mine.synced && theirs.edits.length === MAX_EDIT_MARKS;
-      if (standing !== 'rival' || mayHaveForgotten) return [adopted];
+      if (order !== 'rival' || mayHaveForgotten) return [adopted];
       if (item && !mine.version.contentId) {
         const deletion = { ...mine.version, ...afterEdit(theirs, newId()) };
         return [{ version: deletion, synced: false }, ...keepAside(theirs, item, deletion)];
@@ -109,21 +106,23 @@ export function createLibrarySync(
     });
   }
 
-  async function send(entry: ShelfEntry, signal: AbortSignal): Promise<void> {
+  async function send(entry: Entry, signal: AbortSignal): Promise<void> {
     const { version } = entry;
-    const isCurrent = (): boolean => shelf.entries.get(version.id) === entry && !signal.aborted;
+    const isCurrent = (): boolean => local.entries.get(version.id) === entry && !signal.aborted;
     try {
-      const item = await shelf.read(version.id);
-      if (isCurrent()) await receive(await upload(version, item, signal), signal);
+      const item = await local.read(version.id);
+      if (isCurrent()) await receive(await upload(net.api, version, item, signal), signal);
     } catch (error) {
       if (isPassing(error)) throw error;
-      await shelf.change(() => (isCurrent() ? [{ ...entry, refusal: explainError(error) }] : []));
+      await local.change(() =>
+        isCurrent() ? [{ ...entry, refusal: explainError(error, runtime) }] : [],
+      );
     }
   }
 
   /** Resolves to the faults that single items met, which hold up no other item. */
   async function sendOutbox(signal: AbortSignal): Promise<unknown[]> {
-    const outbox = [...shelf.entries.values()].filter(({ synced, refusal }) => !synced && !refusal);
+    const outbox = [...local.entries.values()].filter(({ synced, refusal }) => !synced && !refusal);
     const faults: unknown[] = [];
     for (const entry of outbox.sort((a, b) => sendingOrder(a) - sendingOrder(b))) {
       await send(entry, signal).catch((error) => {
@@ -137,7 +136,7 @@ export function createLibrarySync(
   async function takeChanges(from: number, signal: AbortSignal): Promise<Feed> {
     const versions = new Map<string, Version>();
     for (let after = from; ;) {
-      const page = await api(libraryApi.changes, { query: { after } }, { signal });
+      const page = await net.api(libraryApi.changes, { query: { after } }, { signal });
       for (const version of page.versions) {
         versions.set(version.id, version);
         await receive(version, signal);
@@ -150,13 +149,13 @@ export function createLibrarySync(
 
   /** Puts back in the outbox whatever the server has lost, as by restoring a backup. */
   async function findLost(checksum: number, signal: AbortSignal): Promise<void> {
-    const entries = [...shelf.entries.values()];
+    const entries = [...local.entries.values()];
     const gap = checksum - checksumOf(entries.map(({ version }) => version));
     const isSending = entries.some(({ synced, refusal }) => !synced && !refusal);
     if (isSending || gap === 0 || gap === harmlessGap) return;
     const { versions } = await takeChanges(0, signal);
-    await shelf.change(() => {
-      const lost = [...shelf.entries.values()].filter(({ version, synced }) => {
+    await local.change(() => {
+      const lost = [...local.entries.values()].filter(({ version, synced }) => {
         const held = versions.get(version.id);
         return synced && (!held || compareVersions(version, held) === 'newer');
       });
@@ -166,9 +165,9 @@ export function createLibrarySync(
   }
 
   return async (signal) => {
-    await shelf.ready();
+    await local.ready();
     // Out of reach, this spares reading and packing a long trip on every try.
-    if (!useNetworkStore.getState().online) await api(statusApi.health, undefined, { signal });
+    if (!net.isOnline()) await net.api(statusApi.health, undefined, { signal });
     await sendOutbox(signal);
     const { checksum } = await takeChanges((await storedCursor.load()) ?? 0, signal);
     await findLost(checksum, signal);

@@ -3,12 +3,13 @@ import { libraryApi } from '@dustline/core/api/library';
 import { fromPieces, toPieces } from '@dustline/core/library/pieces';
 import type { LibraryItem, SentVersion, Version } from '@dustline/core/schemas/library';
 import { MINUTE_MS } from '@dustline/core/time';
-import { api } from '../api.service';
+import type { Api } from '../net/server.service';
 
 const PIECE_TIMEOUT_MS = MINUTE_MS;
 
 /** Offers a version, and resolves to the one that the server holds afterwards. */
 export async function upload(
+  api: Api,
   offered: Version,
   item: LibraryItem | undefined,
   signal: AbortSignal,
@@ -32,7 +33,7 @@ export async function upload(
 type Download = (version: SentVersion, signal: AbortSignal) => Promise<LibraryItem | undefined>;
 
 /** A download that was cut off carries on from the pieces that it had. */
-export function createDownload(): Download {
+export function createDownload(api: Api): Download {
   const unfinished = new Map<string, string[]>();
   return async ({ id, kind, contentId, pieceCount }, signal) => {
     if (!contentId) return undefined;

@@ -5,10 +5,8 @@ import { toLatLon, type LinePoint } from '@dustline/core/geo/point';
 import { packTiles, type TileKey } from '@dustline/core/offline/packTiles';
 import { centrelineOf } from '@dustline/core/offline/centreline';
 import type { MapLayer } from '@dustline/core/schemas/region';
-import { api } from '../api.service';
-import { refreshRegion } from '../map.service';
-import { requireServer } from './reach.service';
-import { fetchTile } from './tileFiles.service';
+import type { TileNeeds } from './tileCache.service';
+import type { TileFiles } from './tileFiles.service';
 
 const SAMPLE_TILES = 12;
 
@@ -19,20 +17,23 @@ export interface PackEstimate {
 }
 
 /** A desert's tiles are a fraction of a city's, so a few of the real ones are weighed. */
-async function estimateTiles(keys: TileKey[], version: string): Promise<number> {
+async function estimateTiles(files: TileFiles, keys: TileKey[], version: string): Promise<number> {
   const share = keys.length / SAMPLE_TILES;
   const samples = await Promise.all(
     Array.from({ length: SAMPLE_TILES }, (_, i) =>
-      fetchTile(keys[Math.floor((i + 0.5) * share)], version),
+      files.fetch(keys[Math.floor((i + 0.5) * share)], version),
     ),
   );
   return samples.reduce((sum, { length }) => sum + length * share, 0);
 }
 
-export async function estimatePack(line: readonly LinePoint[]): Promise<PackEstimate> {
+export async function estimatePack(
+  { net, map, tileFiles }: TileNeeds,
+  line: readonly LinePoint[],
+): Promise<PackEstimate> {
   const centreline = centrelineOf(line);
-  await requireServer();
-  const { version, coverage } = await refreshRegion();
+  await net.requireServer();
+  const { version, coverage } = await map.refreshRegion();
   const mapped = centreline.filter((point) => covers(coverage, toLatLon(point)));
   if (mapped.length === 0) {
     throw new Refusal(
@@ -41,9 +42,9 @@ export async function estimatePack(line: readonly LinePoint[]): Promise<PackEsti
     );
   }
   const weigh = (layer: MapLayer): Promise<number> =>
-    estimateTiles(packTiles(centreline, [layer]), version);
+    estimateTiles(tileFiles, packTiles(centreline, [layer]), version);
   const [graph, street, topo, satellite] = await Promise.all([
-    api(routingApi.graphSize, { body: { geometry: centreline } }),
+    net.api(routingApi.graphSize, { body: { geometry: centreline } }),
     weigh('street'),
     weigh('topo'),
     weigh('satellite'),

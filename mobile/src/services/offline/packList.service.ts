@@ -1,51 +1,60 @@
-import type { LinePoint } from '@dustline/core/geo/point';
+import type { StoreApi } from 'zustand';
 import { decodeLine } from '@dustline/core/geo/polyline';
+import { memoize } from '@dustline/core/memoize';
 import { packTiles, type TileKey } from '@dustline/core/offline/packTiles';
-import { usePackStore, type Pack } from '../../stores/packStore';
-import { inSlices } from '../../utils/inSlices';
-import { createSerialQueue } from '../../utils/serialQueue';
-import { riderPath, storedDocument, storedRiderIds, type Stored } from '../storage.service';
+import { createQueue } from '@dustline/core/queue';
+import { createPackStore, type Pack, type PackState } from '../../stores/packStore';
+import type { Basics } from '../basics';
+import { inSlices } from '../runtime/inSlices';
 
-const storedPacks = (riderId?: string): Stored<Pack[]> =>
-  storedDocument(riderPath('packs/list', riderId));
+const LIST = 'packs/list';
 
-const inTurn = createSerialQueue();
-const centrelines = new WeakMap<Pack, LinePoint[]>();
-
-export const packFolder = ({ id }: Pack): string => riderPath(`packs/${id}`);
-
-export function packCentreline(pack: Pack): LinePoint[] {
-  const centreline = centrelines.get(pack) ?? decodeLine(pack.polyline);
-  centrelines.set(pack, centreline);
-  return centreline;
+export interface PackList {
+  store: StoreApi<PackState>;
+  packs(): Pack[];
+  changePacks(change: (packs: Pack[]) => Pack[]): Promise<void>;
+  changePack(id: string, patch: Partial<Pack>): Promise<void>;
+  /** Tells whether a pack of any rider on this phone, signed in or not, may need a tile. */
+  pinnedTiles(): Promise<(key: TileKey) => boolean>;
 }
 
+export const packFolder = ({ id }: Pack): string => `packs/${id}`;
+export const packCentreline = memoize((pack: Pack) => decodeLine(pack.polyline));
 export const tilesOf = (pack: Pack): TileKey[] => packTiles(packCentreline(pack), pack.layers);
 
-export const openPackList = (): Promise<void> =>
-  inTurn(async () => usePackStore.setState({ packs: (await storedPacks().load()) ?? [] }));
+export function createPackList({ runtime, storage, phoneStorage }: Basics): PackList {
+  const store = createPackStore();
+  const kind = { merge: (older: Pack[], newer: Pack[]) => [...newer, ...older] };
+  const stored = storage.document(LIST, kind);
+  const enqueue = createQueue();
+  const packs = (): Pack[] => store.getState().packs;
 
-export const closePackList = (): Promise<void> =>
-  inTurn(async () => usePackStore.setState(usePackStore.getInitialState(), true));
-
-export const changePacks = (change: (packs: Pack[]) => Pack[]): Promise<void> =>
-  inTurn(async () => {
-    const stored = storedPacks();
-    const packs = change((await stored.load()) ?? []);
-    await (packs.length > 0 ? stored.save(packs) : stored.remove());
-    usePackStore.setState({ packs });
-  });
-
-export const changePack = (id: string, changes: Partial<Pack>): Promise<void> =>
-  changePacks((packs) => packs.map((pack) => (pack.id === id ? { ...pack, ...changes } : pack)));
-
-/** The tiles that a pack of any rider on this phone needs, whether signed in or not. */
-export async function pinnedTiles(): Promise<Set<TileKey>> {
-  const pinned = new Set<TileKey>();
-  for (const riderId of await storedRiderIds()) {
-    await inSlices((await storedPacks(riderId).load()) ?? [], async (pack) => {
-      for (const key of tilesOf(pack)) pinned.add(key);
+  const changePacks: PackList['changePacks'] = (change) =>
+    enqueue(async () => {
+      const changed = change(packs());
+      await (changed.length > 0 ? stored.save(changed) : stored.remove());
+      store.setState({ packs: changed });
     });
-  }
-  return pinned;
+
+  runtime.add({ open: async () => store.setState({ packs: (await stored.load()) ?? [] }) });
+
+  return {
+    store,
+    packs,
+    changePacks,
+    changePack: (id, patch) =>
+      changePacks((all) => all.map((pack) => (pack.id === id ? { ...pack, ...patch } : pack))),
+    async pinnedTiles() {
+      const pinned = new Set<TileKey>();
+      let isUnknown = stored.isDamaged();
+      for (const riderId of isUnknown ? [] : await phoneStorage.riderIds()) {
+        const list = phoneStorage.ofRider(riderId).document(LIST, kind);
+        await inSlices(runtime, (await list.load()) ?? [], async (pack) => {
+          for (const key of tilesOf(pack)) pinned.add(key);
+        });
+        isUnknown ||= list.isDamaged();
+      }
+      return (key) => isUnknown || pinned.has(key);
+    },
+  };
 }

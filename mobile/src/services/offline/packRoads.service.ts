@@ -5,11 +5,11 @@ import type { LatLon } from '@dustline/core/geo/point';
 import { packReaches } from '@dustline/core/offline/centreline';
 import { readGraph, type Graph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
-import { phone } from '../../platform/phone';
-import { usePackStore, type Pack } from '../../stores/packStore';
-import { api } from '../api.service';
-import { writeWhole } from './disk.service';
-import { changePack, packFolder, packCentreline } from './packList.service';
+import type { Pack } from '../../stores/packStore';
+import type { Basics } from '../basics';
+import type { OfflineRoads } from '../routing/routing.service';
+import type { Disk } from './disk.service';
+import { packCentreline, packFolder, type PackList } from './packList.service';
 
 interface Roads {
   graph: Graph;
@@ -17,66 +17,68 @@ interface Roads {
   size: number;
 }
 
-const graphPath = (pack: Pack): string => `${packFolder(pack)}/graph`;
-
-/** The roads last routed on. One pack's at a time is all that a phone should hold in memory. */
-let opened: { pack: Pack; roads: Promise<Roads | undefined> } | undefined;
-
-export function closeRoads(): void {
-  opened = undefined;
+export interface PackRoads extends OfflineRoads {
+  download(pack: Pack, signal: AbortSignal): Promise<void>;
+  /** Gives nothing if the graph is missing, damaged or in another version's format. */
+  read(pack: Pack): Promise<Roads | undefined>;
+  /** Like `read`, but it keeps the last pack's roads, which is all that a phone should hold. */
+  open(pack: Pack): Promise<Roads | undefined>;
+  graphAt(point: LatLon): Promise<Graph | undefined>;
 }
 
-export async function downloadRoads(pack: Pack, signal: AbortSignal): Promise<void> {
-  const body = { geometry: packCentreline(pack) };
-  const { graph } = await api(routingApi.graph, { body }, { signal });
-  await writeWhole(graphPath(pack), strToU8(atob(graph), true));
-}
+export function createPackRoads({
+  phone,
+  net,
+  storage,
+  disk,
+  packList,
+}: Basics & { disk: Disk; packList: PackList }): PackRoads {
+  const graphPath = (pack: Pack): string => storage.pathOf(`${packFolder(pack)}/graph`);
+  const packsReaching = (points: LatLon[]): Pack[] =>
+    packList
+      .packs()
+      .filter(
+        (pack) => pack.regionVersion && points.every((at) => packReaches(packCentreline(pack), at)),
+      );
+  let opened: { pack: Pack; roads: Promise<Roads | undefined> } | undefined;
 
-/** Gives nothing if the graph is missing, damaged or in another version's format. */
-export async function readRoads(pack: Pack): Promise<Roads | undefined> {
-  const bytes = new Uint8Array((await phone().files.readBytes(graphPath(pack))) ?? []);
-  try {
-    const graph = readGraph(bytes.buffer);
-    return { graph, router: new Router(graph, { covers: () => true }), size: bytes.length };
-  } catch {
-    return undefined;
-  }
-}
-
-/** Sends a pack whose roads cannot be read back to be downloaded, before a ride relies on it. */
-export async function checkRoads(): Promise<void> {
-  for (const pack of usePackStore.getState().packs) {
-    if (pack.complete && !(await readRoads(pack))) await changePack(pack.id, { complete: false });
-  }
-}
-
-/** The packs that hold the roads at all of these points, newest first. */
-export const packsReaching = (points: LatLon[]): Pack[] =>
-  usePackStore
-    .getState()
-    .packs.filter(
-      (pack) => pack.regionVersion && points.every((at) => packReaches(packCentreline(pack), at)),
-    );
-
-export async function openRoads(pack: Pack): Promise<Roads | undefined> {
-  if (opened?.pack !== pack) opened = { pack, roads: readRoads(pack) };
-  const roads = await opened.roads;
-  if (!roads) closeRoads();
-  return roads;
-}
-
-/** The first answer that one of the packs can give. */
-export async function routeInPacks<Answer>(
-  packs: Pack[],
-  find: (router: Router) => Answer,
-): Promise<Answer> {
-  for (const pack of packs) {
-    const roads = await openRoads(pack);
-    try {
-      if (roads) return find(roads.router);
-    } catch (error) {
-      if (!(error instanceof Refusal && error.code === 'no_path')) throw error;
-    }
-  }
-  throw new Refusal('no_path', 'You are offline, and your ride pack holds no way there.');
+  const packRoads: PackRoads = {
+    async download(pack, signal) {
+      const body = { geometry: packCentreline(pack) };
+      const { graph } = await net.api(routingApi.graph, { body }, { signal });
+      await disk.writeWhole(graphPath(pack), strToU8(atob(graph), true));
+    },
+    async read(pack) {
+      const bytes = new Uint8Array((await phone.files.readBytes(graphPath(pack))) ?? []);
+      try {
+        const graph = readGraph(bytes.buffer);
+        return { graph, router: new Router(graph, { covers: () => true }), size: bytes.length };
+      } catch {
+        return undefined;
+      }
+    },
+    async open(pack) {
+      if (opened?.pack !== pack) opened = { pack, roads: packRoads.read(pack) };
+      const roads = await opened.roads;
+      if (!roads) opened = undefined;
+      return roads;
+    },
+    async graphAt(point) {
+      const [pack] = packsReaching([point]);
+      return pack && (await packRoads.open(pack))?.graph;
+    },
+    reaches: (points) => packsReaching(points).length > 0,
+    async route(points, find) {
+      for (const pack of packsReaching(points)) {
+        const roads = await packRoads.open(pack);
+        try {
+          if (roads) return find(roads.router);
+        } catch (error) {
+          if (!(error instanceof Refusal && error.code === 'no_path')) throw error;
+        }
+      }
+      throw new Refusal('no_path', 'You are offline, and your ride pack holds no way there.');
+    },
+  };
+  return packRoads;
 }

@@ -1,22 +1,25 @@
 import { successorOf } from '@dustline/core/live/sharedRoutes';
 import { hasCentreline } from '@dustline/core/offline/centreline';
 import type { Route } from '@dustline/core/schemas/route';
-import { useLibraryStore } from '../../stores/libraryStore';
-import { usePackStore, type Pack } from '../../stores/packStore';
-import { useRidersStore } from '../../stores/ridersStore';
-import { loadRoute } from '../library/library.service';
-import { readKeptRoute } from '../live/sharedRoutes.service';
-import { changePack, packCentreline } from './packList.service';
+import type { Pack } from '../../stores/packStore';
+import type { ScopeState } from '../../stores/scopeStore';
+import type { Library } from '../library/library.service';
+import type { Routes } from '../library/routes.service';
+import { packCentreline, type PackList } from './packList.service';
 
-export const labelOf = ({ id, name, color, updatedAt }: Route): Pack['route'] => ({
-  id,
-  name,
-  color,
-  updatedAt,
-});
+export interface RouteNeeds {
+  packList: PackList;
+  library: Library;
+  routes: Routes;
+  scopeState(): ScopeState;
+}
 
-function eventNews({ route, eventId }: Pack): Partial<Pack> | undefined {
-  for (const scope of Object.values(useRidersStore.getState().scopes)) {
+export function labelOf({ id, name, color, updatedAt }: Route): Pack['route'] {
+  return { id, name, color, updatedAt };
+}
+
+function eventPatch({ route, eventId }: Pack, { scopes }: ScopeState): Partial<Pack> | undefined {
+  for (const scope of Object.values(scopes)) {
     if (scope.type !== 'event' || !scope.routeId) continue;
     if (!eventId && scope.routeId === route.id) return { eventId: scope.id };
     if (eventId === scope.id && scope.routeId !== route.id) {
@@ -26,25 +29,31 @@ function eventNews({ route, eventId }: Pack): Partial<Pack> | undefined {
   return undefined;
 }
 
-/** The rider's own route after an edit, or a group's once its new copy is on the phone. */
-async function laterRoute({ id, updatedAt }: Pack['route']): Promise<Route | undefined> {
-  const next = successorOf(id, useRidersStore.getState());
-  if (next) return readKeptRoute(next.route.id);
-  const listed = useLibraryStore.getState().routes.find((route) => route.id === id);
-  return listed && listed.updatedAt !== updatedAt ? loadRoute(id) : undefined;
-}
-
-async function routeNews(pack: Pack): Promise<Partial<Pack> | undefined> {
-  const route = await laterRoute(pack.route);
-  if (!route) return undefined;
-  const routeChanged = !hasCentreline(route.geometry, packCentreline(pack));
-  return { route: labelOf(route), routeChanged };
-}
-
 /** Keeps each pack's name in step with its route, and notes when the line has left the pack's. */
-export async function followRoutes(): Promise<void> {
-  for (const pack of usePackStore.getState().packs) {
-    const news = eventNews(pack) ?? (await routeNews(pack));
-    if (news) await changePack(pack.id, news);
+export async function followRoutes({
+  packList,
+  library,
+  routes,
+  scopeState,
+}: RouteNeeds): Promise<void> {
+  /** For the rider's own route after an edit, or a group's once its new copy is on the phone. */
+  async function routePatch(pack: Pack): Promise<Partial<Pack> | undefined> {
+    const { id, updatedAt } = pack.route;
+    const edited = library.store
+      .getState()
+      .routes.find((own) => own.id === id && own.updatedAt !== updatedAt);
+    const later = successorOf(id, scopeState())?.route ?? edited;
+    const route = later && (await routes.loadRoute(later.id));
+    return (
+      route && {
+        route: labelOf(route),
+        routeChanged: !hasCentreline(route.geometry, packCentreline(pack)),
+      }
+    );
+  }
+
+  for (const pack of packList.packs()) {
+    const patch = eventPatch(pack, scopeState()) ?? (await routePatch(pack));
+    if (patch) await packList.changePack(pack.id, patch);
   }
 }

@@ -1,10 +1,8 @@
 import type { TurnOff } from '@dustline/core/api/routing';
+import { createQueue } from '@dustline/core/queue';
 import type { Poi, PoiKind } from '@dustline/core/schemas/place';
 import { DAY_MS } from '@dustline/core/time';
-import { phone } from '../../platform/phone';
-import { useSessionStore } from '../../stores/sessionStore';
-import { createSerialQueue } from '../../utils/serialQueue';
-import { riderPath, storedDocument } from '../storage.service';
+import type { Basics } from '../basics';
 
 const KEPT_MS = 7 * DAY_MS;
 const MAX_ANSWERS = 600;
@@ -36,44 +34,50 @@ interface Cache<Kept> {
   add(answers: Kept[]): Promise<void>;
 }
 
-const inTurn = createSerialQueue();
-
-/** The signed-in rider's answers of the last 7 days. A fault in it never costs a fresh answer. */
-function answerCache<Kept extends Answer>(
-  name: string,
-  keyOf: (answer: Kept) => string,
-  shareOfRoom: (answer: Kept) => number,
-): Cache<Kept> {
-  const { token } = useSessionStore.getState();
-  const stored = storedDocument<Kept[]>(riderPath(`pois/${name}`));
-
-  async function load(): Promise<Kept[]> {
-    const answers = (await stored.load().catch(phone().reportError)) || [];
-    return answers.filter(({ fetchedAt }) => Math.abs(Date.now() - fetchedAt) <= KEPT_MS);
-  }
-
-  async function add(fresh: Kept[]): Promise<void> {
-    const replaced = new Set(fresh.map(keyOf));
-    const older = (await load()).filter((answer) => !replaced.has(keyOf(answer)));
-    let used = 0;
-    const kept = [...fresh, ...older].filter((answer) => (used += shareOfRoom(answer)) <= 1);
-    // A late answer must not bring back the files of an account that has just been deleted.
-    if (useSessionStore.getState().token === token) await stored.save(kept.slice(0, MAX_ANSWERS));
-  }
-
-  return { load, add: (fresh) => inTurn(() => add(fresh)).catch(phone().reportError) };
+export interface PoiCache {
+  areas(kind: PoiKind): Cache<PoiArea>;
+  turnOffs(kind: PoiKind): Cache<TurnOffAnswer>;
 }
 
-export const poiCache = (kind: PoiKind): Cache<PoiArea> =>
-  answerCache(
-    kind,
-    ({ polyline }) => polyline,
-    ({ pois }) => pois.length / MAX_POIS,
-  );
+/** The rider's answers of the last 7 days. A fault in it never costs a fresh answer. */
+export function createPoiCache({ runtime, storage }: Basics): PoiCache {
+  const enqueue = createQueue();
 
-export const turnOffCache = (kind: PoiKind): Cache<TurnOffAnswer> =>
-  answerCache(
-    `${kind}-turn-offs`,
-    ({ question }) => question,
-    ({ question }) => question.length / MAX_QUESTION_CHARS,
-  );
+  function answerCache<Kept extends Answer>(
+    name: string,
+    keyOf: (answer: Kept) => string,
+    shareOfRoom: (answer: Kept) => number,
+  ): Cache<Kept> {
+    const stored = storage.document<Kept[]>(`pois/${name}`);
+
+    async function load(): Promise<Kept[]> {
+      const answers = (await stored.load()) ?? [];
+      return answers.filter(({ fetchedAt }) => Math.abs(runtime.now() - fetchedAt) <= KEPT_MS);
+    }
+
+    async function add(fresh: Kept[]): Promise<void> {
+      const replaced = new Set(fresh.map(keyOf));
+      const older = (await load()).filter((answer) => !replaced.has(keyOf(answer)));
+      let used = 0;
+      const kept = [...fresh, ...older].filter((answer) => (used += shareOfRoom(answer)) <= 1);
+      await stored.save(kept.slice(0, MAX_ANSWERS));
+    }
+
+    return { load, add: (fresh) => enqueue(() => add(fresh)).catch(runtime.reportError) };
+  }
+
+  return {
+    areas: (kind) =>
+      answerCache(
+        kind,
+        ({ polyline }) => polyline,
+        ({ pois }) => pois.length / MAX_POIS,
+      ),
+    turnOffs: (kind) =>
+      answerCache(
+        `${kind}-turn-offs`,
+        ({ question }) => question,
+        ({ question }) => question.length / MAX_QUESTION_CHARS,
+      ),
+  };
+}

@@ -1,65 +1,60 @@
 import { routingApi, type TurnOff, type TurnOffQuestion } from '@dustline/core/api/routing';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { decodeLine } from '@dustline/core/geo/polyline';
-import { packReaches } from '@dustline/core/offline/centreline';
 import type { RoutePoi } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
 import type { PoiKind } from '@dustline/core/schemas/place';
-import { useMapStore } from '../../stores/mapStore';
-import { usePackStore } from '../../stores/packStore';
-import { api } from '../api.service';
-import { packCentreline } from '../offline/packList.service';
-import { routeInPacks } from '../offline/packRoads.service';
-import { requireServer } from '../offline/reach.service';
-import { turnOffCache, type TurnOffAnswer } from './poiCache.service';
+import { SECOND_MS } from '@dustline/core/time';
+import type { Basics } from '../basics';
+import type { BaseMap } from './map.service';
+import type { PoiArea, PoiCache, TurnOffAnswer } from './poiCache.service';
+
+/** On one bar of signal, saved places soon are worth more than fresh ones late. */
+export const PATIENCE = { timeoutMs: 8 * SECOND_MS };
+
+export interface OfflinePlaces {
+  /** What the rider's packs hold. Unlike the cache's, these areas do not expire. */
+  areas(kind: PoiKind): Promise<PoiArea[]>;
+  turnOffs(question: TurnOffQuestion): Promise<(TurnOff[] | undefined)[]>;
+}
+
+export interface PlacesNeeds extends Basics {
+  map: BaseMap;
+  offline: OfflinePlaces;
+}
 
 type DetourMeasure = (
+  kind: PoiKind,
   line: readonly LinePoint[],
   passes: RoutePoi[],
 ) => Promise<{ pois: RoutePoi[]; fromCache: boolean }>;
 
-/** Each place's turn-offs, from the pack that reaches most of the places, or else the next. */
-async function turnOffsInPacks(question: TurnOffQuestion): Promise<(TurnOff[] | undefined)[]> {
-  const polyline = decodeLine(question.polyline);
-  const reaches = usePackStore.getState().packs.map((pack) => ({
-    pack,
-    reached: question.places.filter((place) => packReaches(packCentreline(pack), place)),
-  }));
-  const found = new Map<object, TurnOff[]>();
-  for (const { pack, reached } of reaches.sort((a, b) => b.reached.length - a.reached.length)) {
-    const places = reached.filter((place) => !found.has(place));
-    if (places.length === 0) continue;
-    const request = { ...question, polyline, places };
-    const answer = await routeInPacks([pack], (router) => router.turnOffs(request)).catch(() => []);
-    answer.forEach((turnOffs, i) => found.set(places[i], turnOffs));
-  }
-  return question.places.map((place) => found.get(place));
-}
-
-/** Measures detours for the rider who is signed in now: by the server, the cache or a ride pack. */
-export function detourMeasure(kind: PoiKind, patience: { timeoutMs: number }): DetourMeasure {
-  const cache = turnOffCache(kind);
-  return async (line, passes) => {
-    const regionVersion = useMapStore.getState().region?.version;
+/** Measures detours by the server, the cache or a ride pack. */
+export function createDetourMeasure(
+  { runtime, net, map, offline }: PlacesNeeds,
+  caches: PoiCache,
+): DetourMeasure {
+  return async (kind, line, passes) => {
+    const cache = caches.turnOffs(kind);
+    const regionVersion = map.store.getState().region?.version;
     const saved = await cache.load();
     const fresh: TurnOffAnswer[] = [];
     let hasFailed = false;
 
     const pois = await measureDetours(line, passes, async (body) => {
-      const asked = { question: JSON.stringify(body), fetchedAt: Date.now() };
+      const asked = { question: JSON.stringify(body), fetchedAt: runtime.now() };
       const known = saved.find(({ question }) => question === asked.question);
       if (regionVersion && known?.regionVersion === regionVersion) return known.turnOffs;
       // Each section tries anew. With no signal, that also frees the screen between a pack's searches.
       try {
-        await requireServer();
-        const turnOffs = await api(routingApi.turnOffs, { body }, patience);
+        await net.requireServer();
+        const turnOffs = await net.api(routingApi.turnOffs, { body }, PATIENCE);
         fresh.push({ ...asked, turnOffs, regionVersion });
         return turnOffs;
       } catch {
         hasFailed = true;
       }
       if (known) return known.turnOffs;
-      const turnOffs = await turnOffsInPacks(body);
+      const turnOffs = await offline.turnOffs(body);
       if (turnOffs.every((place) => place !== undefined)) fresh.push({ ...asked, turnOffs });
       return turnOffs;
     });

@@ -1,68 +1,99 @@
+import type { StoreApi } from 'zustand';
 import { routingApi } from '@dustline/core/api/routing';
 import { legsOf, type LegShape, type PlannedLeg } from '@dustline/core/planner/plan';
+import { plannedLineOf, planOf } from '@dustline/core/planner/plannedLine';
+import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
-import { useNetworkStore } from '../../stores/networkStore';
-import { usePlannerStore } from '../../stores/plannerStore';
-import { useSessionStore } from '../../stores/sessionStore';
+import type { PlannerState } from '../../stores/plannerStore';
 import { explainError, remedyFor } from '../../utils/errors';
-import { api } from '../api.service';
-import { findLeg } from '../routing.service';
+import type { Basics } from '../basics';
+import type { Library } from '../library/library.service';
+import type { Routing } from '../routing/routing.service';
 
 const LEGS_AT_ONCE = 4;
 const HEIGHTS_TIMEOUT_MS = 5 * SECOND_MS;
 
-const underWay = new Map<string, Promise<void>>();
+export interface PlannerNeeds extends Basics {
+  library: Library;
+  routing: Routing;
+}
 
-const hasServer = (): boolean =>
-  useNetworkStore.getState().online && !useSessionStore.getState().expired;
+export interface LegFinder {
+  /** Finds the shapes that the draft lacks, and resolves when it lacks none. */
+  settleLegs(): Promise<void>;
+  retryFailedLegs(): Promise<void>;
+  /** Gives heights to a saved route's Straight and Manual legs that were drawn with no signal. */
+  fillDrawnLegs(route: Route): Promise<void>;
+}
 
-/** A leg that cannot be found stays straight, and one whose heights cannot be had goes without. */
-export async function findShape({ mode, from, to, profile, shape }: PlannedLeg): Promise<LegShape> {
-  if (mode !== 'smart') {
-    const body = { geometry: shape.geometry, densify: true };
-    return api(routingApi.elevation, { body }, { timeoutMs: HEIGHTS_TIMEOUT_MS }).catch(
-      () => shape,
+export function createLegFinder(
+  { runtime, net, library, routing }: PlannerNeeds,
+  store: StoreApi<PlannerState>,
+): LegFinder {
+  const underWay = new Map<string, Promise<void>>();
+
+  /** A leg that cannot be found stays straight, and one whose heights cannot be had goes without. */
+  async function findShape({ mode, from, to, profile, shape }: PlannedLeg): Promise<LegShape> {
+    if (mode !== 'smart') {
+      const body = { geometry: shape.geometry, densify: true };
+      return net
+        .api(routingApi.elevation, { body }, { timeoutMs: HEIGHTS_TIMEOUT_MS })
+        .catch(() => shape);
+    }
+    return routing.findLeg({ from, to, profile }).then(
+      ({ geometry, guide }) => ({ geometry, guide }),
+      (error) => ({
+        geometry: shape.geometry,
+        dashed: 'failed',
+        failure: explainError(error, runtime),
+        // With no signal only a ride pack was searched, and the server may know more.
+        noWay: (remedyFor(error) === 'none' && net.hasServer()) || undefined,
+      }),
     );
   }
-  return findLeg({ from, to, profile }).then(
-    ({ geometry, guide }) => ({ geometry, guide }),
-    (error) => ({
-      geometry: shape.geometry,
-      dashed: 'failed',
-      failure: explainError(error),
-      // With no signal only a ride pack was searched, and the server may know more.
-      noWay: (remedyFor(error) === 'none' && hasServer()) || undefined,
-    }),
-  );
-}
 
-/** Finds the shapes that the draft lacks, and resolves when it lacks none. */
-export async function settleLegs(): Promise<void> {
-  for (;;) {
-    const { plan, shapes } = usePlannerStore.getState();
-    const unsettled = legsOf(plan, shapes).filter(({ settled }) => !settled);
-    if (unsettled.length === 0) return;
-    await Promise.all(
-      unsettled.slice(0, LEGS_AT_ONCE).map((leg) => underWay.get(leg.key) ?? settle(leg)),
-    );
+  async function settleLegs(): Promise<void> {
+    for (;;) {
+      const { plan, shapes } = store.getState();
+      const unsettled = legsOf(plan, shapes).filter(({ settled }) => !settled);
+      if (unsettled.length === 0 || runtime.signal.aborted) return;
+      await Promise.all(
+        unsettled.slice(0, LEGS_AT_ONCE).map((leg) => underWay.get(leg.key) ?? settle(leg)),
+      );
+    }
   }
-}
 
-function settle(leg: PlannedLeg): Promise<void> {
-  const settled = findShape(leg).then((shape) => {
-    underWay.delete(leg.key);
-    usePlannerStore.setState(({ shapes }) => ({ shapes: { [leg.key]: shape, ...shapes } }));
-  });
-  underWay.set(leg.key, settled);
-  return settled;
-}
+  function settle(leg: PlannedLeg): Promise<void> {
+    const settled = findShape(leg).then((shape) => {
+      underWay.delete(leg.key);
+      if (runtime.signal.aborted) return;
+      store.setState(({ shapes }) => ({ shapes: { [leg.key]: shape, ...shapes } }));
+    });
+    underWay.set(leg.key, settled);
+    return settled;
+  }
 
-export function retryFailedLegs(): Promise<void> {
-  usePlannerStore.setState(({ shapes }) => ({
-    changed: true,
-    shapes: Object.fromEntries(
-      Object.entries(shapes).filter(([, shape]) => shape?.dashed !== 'failed'),
-    ),
-  }));
-  return settleLegs();
+  function retryFailedLegs(): Promise<void> {
+    store.setState(({ shapes }) => ({
+      changed: true,
+      shapes: Object.fromEntries(
+        Object.entries(shapes).filter(([, shape]) => shape?.dashed !== 'failed'),
+      ),
+    }));
+    return settleLegs();
+  }
+
+  async function fillDrawnLegs(route: Route): Promise<void> {
+    const { plan, shapes } = planOf(route);
+    let found = false;
+    for (const leg of legsOf(plan, shapes)) {
+      if (leg.settled || !net.isOnline()) continue;
+      const shape = await findShape(leg);
+      shapes[leg.key] = shape;
+      found ||= shape.geometry.length > 2 && shape.geometry[1][2] !== undefined;
+    }
+    if (found) await library.saveMatched({ ...route, ...plannedLineOf(plan, shapes) });
+  }
+
+  return { settleLegs, retryFailedLegs, fillDrawnLegs };
 }

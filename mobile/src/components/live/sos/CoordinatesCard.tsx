@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { SosPlace } from '@dustline/core/live/sos';
 import { formatAge, formatHemispheres } from '@dustline/core/live/whereabouts';
+import { usePhone } from '../../../hooks/useApp';
 import { useNow } from '../../../hooks/useNow';
-import { phone } from '../../../platform/phone';
 import { AppText } from '../../kit/AppText';
 import { Card, Column, Row } from '../../kit/Layout';
 import { RoundButton } from '../../kit/RoundButton';
@@ -15,6 +15,7 @@ interface CoordinatesCardProps {
 
 /** Large enough to read out to a rescue service. */
 export function CoordinatesCard({ name, place }: CoordinatesCardProps): ReactElement {
+  const phone = usePhone();
   const now = useNow();
   if (!place) {
     return (
@@ -30,9 +31,9 @@ export function CoordinatesCard({ name, place }: CoordinatesCardProps): ReactEle
   const age = `Position taken ${formatAge(now - place.t)}`;
   const share = (): void => {
     const link = `geo:${place.lat.toFixed(5)},${place.lon.toFixed(5)}`;
-    phone()
-      .exchange.shareText(`${name} is at ${lat}, ${lon}. ${age}. ${link}`)
-      .catch(phone().reportError);
+    phone.exchange
+      .shareText(`${name} is at ${lat}, ${lon}. ${age}. ${link}`)
+      .catch(phone.reportError);
   };
   return (
     <Card gap="xs">

@@ -4,7 +4,7 @@ import { SOS_HOLD_MS } from '@dustline/core/live/sos';
 import { SOS_DISCLAIMER } from '@dustline/core/live/sosWording';
 import { SECOND_MS } from '@dustline/core/time';
 import { colors, sizes, space, surfaces } from '../../../config/theme';
-import { useSosPromptStore } from '../../../stores/sosStore';
+import { useFeature } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { HoldRing } from './HoldRing';
 import { useSosAudience } from './useSosAudience';
@@ -14,7 +14,7 @@ const SHOWN_FROM = 0.08;
 
 /** The count of a hold, drawn large, since the glove hides the button's own ring. */
 export function HoldCard(): ReactElement | null {
-  const progress = useSosPromptStore((state) => state.holdProgress ?? 0);
+  const progress = useFeature('sosPrompt', (state) => state.holdProgress ?? 0);
   const audience = useSosAudience();
   if (progress < SHOWN_FROM) return null;
   return (

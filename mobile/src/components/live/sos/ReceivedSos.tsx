@@ -6,17 +6,7 @@ import type { SosAlert } from '@dustline/core/schemas/sos';
 import { SOS_REASONS, sosTitle } from '@dustline/core/live/sosWording';
 import { formatAge, formatWayTo } from '@dustline/core/live/whereabouts';
 import { useNow } from '../../../hooks/useNow';
-import { rideToSos } from '../../../services/live/rescue.service';
-import {
-  acknowledgeSos,
-  putSosAside,
-  putSosAway,
-  resolveSos,
-} from '../../../services/live/sos.service';
-import { useLocationStore } from '../../../stores/locationStore';
-import { useRidersStore } from '../../../stores/ridersStore';
-import { useRider } from '../../../stores/sessionStore';
-import { showFailure } from '../../../utils/errors';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { Button } from '../../kit/Button';
 import { Card, Row } from '../../kit/Layout';
@@ -37,7 +27,7 @@ function answerTo({ acknowledging, resolving }: SosCase, alert: SosAlert, riderI
 
 /** The sender's groups and events that this rider owns or crews. */
 function useLedScopes({ senderId, scopeId }: SosAlert, riderId: string): string {
-  return useRidersStore(({ scopes }) => {
+  return useFeature('scopes', ({ scopes }) => {
     const led = Object.values(scopes).filter(
       (scope) =>
         (isActive(scope) || scope.id === scopeId) &&
@@ -51,16 +41,17 @@ function useLedScopes({ senderId, scopeId }: SosAlert, riderId: string): string 
 }
 
 export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): ReactElement {
+  const session = useSession();
   const now = useNow();
   const navigation = useNavigation();
   const rider = useRider();
-  const fix = useLocationStore((state) => state.fix);
+  const fix = useFeature('position', (state) => state.fix);
   const ledScopes = useLedScopes(alert, rider.id);
   const { id, place, reason } = sos;
   const acknowledged = sos.acknowledging || alert.acks.includes(rider.id);
 
   async function rideThere(): Promise<void> {
-    await rideToSos(sos);
+    await session.rescue.rideToSos(sos);
     navigation.navigate('Navigation');
   }
 
@@ -68,12 +59,21 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
     <SosPage
       title={sosTitle(sos)}
       subtitle={`${reason ? SOS_REASONS[reason] : 'Needs help'} · ${formatAge(now - sos.heldAt)}`}
-      leave={{ icon: 'chevron-down', label: 'Put aside', onPress: () => putSosAside(id) }}
+      leave={{
+        icon: 'chevron-down',
+        label: 'Put aside',
+        onPress: () => session.sos.putSosAside(id),
+      }}
       corner={<SosHoldButton holdOnly />}
       footer={
         <Row gap="sm">
           {!acknowledged && (
-            <Button grow icon="hand-left" label="Acknowledge" onPress={() => acknowledgeSos(id)} />
+            <Button
+              grow
+              icon="hand-left"
+              label="Acknowledge"
+              onPress={() => session.sos.acknowledgeSos(id)}
+            />
           )}
           <Button
             grow
@@ -81,7 +81,7 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
             icon="navigate"
             label="Navigate to"
             disabled={!place}
-            onPress={() => rideThere().catch(showFailure)}
+            onPress={() => rideThere().catch(session.notices.showFailure)}
           />
         </Row>
       }
@@ -100,14 +100,14 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
         icon="eye-off"
         label="Put away on this phone"
         confirmLabel="Yes, put it away"
-        onConfirm={() => putSosAway(id)}
+        onConfirm={() => session.sos.putSosAway(id)}
       />
       {alert.canResolve && !sos.resolving && (
         <TwoStepButton
           icon="checkmark"
           label={`Close for ${ledScopes}`}
           confirmLabel="Yes, close it"
-          onConfirm={() => resolveSos(id)}
+          onConfirm={() => session.sos.resolveSos(id)}
         />
       )}
     </SosPage>

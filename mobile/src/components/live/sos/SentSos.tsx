@@ -8,8 +8,7 @@ import { SOS_REASONS, sosTitle } from '@dustline/core/live/sosWording';
 import { formatAge } from '@dustline/core/live/whereabouts';
 import { colors, radius, sizes, space } from '../../../config/theme';
 import { useNow } from '../../../hooks/useNow';
-import { giveSosReason, putSosAside, resolveSos } from '../../../services/live/sos.service';
-import { useRider, useSessionStore } from '../../../stores/sessionStore';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { Banner } from '../../kit/Banner';
 import { Icon, type IconName } from '../../kit/Icon';
@@ -31,6 +30,7 @@ const REASON_ICONS: Record<SosReason, IconName> = {
 };
 
 function ReasonPicker({ sos }: { sos: SosCase }): ReactElement {
+  const { giveSosReason } = useSession().sos;
   return (
     <Row role="radiogroup" aria-label="What happened?" gap="sm" wrap>
       {sosReasonSchema.options.map((reason) => {
@@ -57,10 +57,11 @@ function ReasonPicker({ sos }: { sos: SosCase }): ReactElement {
 }
 
 export function SentSos({ sos }: { sos: SosCase }): ReactElement {
+  const { putSosAside, resolveSos } = useSession().sos;
   const now = useNow();
   const navigation = useNavigation();
   const { displayName } = useRider();
-  const expired = useSessionStore((state) => state.expired);
+  const expired = useFeature('net', (state) => state.expired);
   const { icon, color, title, detail } = useSosStatus(sos);
   const closedFor = listNames(sos.alert?.closedFor ?? []);
   const signInAgain = (): void => {

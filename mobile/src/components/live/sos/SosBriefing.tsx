@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { raiseSos } from '../../../services/live/sos.service';
-import { useLocationStore } from '../../../stores/locationStore';
-import { useRider } from '../../../stores/sessionStore';
-import { useSosPromptStore } from '../../../stores/sosStore';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { Card } from '../../kit/Layout';
 import { LocationBanner } from '../../map/LocationBanner';
@@ -11,13 +8,13 @@ import { SosPage } from './SosPage';
 import { TwoStepButton } from './TwoStepButton';
 import { useSosAudience } from './useSosAudience';
 
-const close = (): void => useSosPromptStore.setState({ briefing: false });
-
 /** Who an SOS would reach, and the way to send one for a rider who cannot hold the button. */
 export function SosBriefing(): ReactElement {
+  const session = useSession();
   const audience = useSosAudience();
   const { displayName } = useRider();
-  const { fix, fixAt } = useLocationStore();
+  const { fix } = useFeature('position');
+  const close = (): void => session.sosPrompt.store.setState({ briefing: false });
   return (
     <SosPage
       title="Need help?"
@@ -28,7 +25,7 @@ export function SosBriefing(): ReactElement {
           icon="warning"
           label={audience ? 'Send SOS now' : 'Send SOS anyway'}
           confirmLabel="Yes, send"
-          onConfirm={raiseSos}
+          onConfirm={session.sos.raiseSos}
         />
       }
     >
@@ -42,7 +39,7 @@ export function SosBriefing(): ReactElement {
             : 'You are in no group or live event with other riders. Call the emergency number, and read out or share these coordinates.'}
         </AppText>
       </Card>
-      <CoordinatesCard name={displayName} place={fix && { ...fix, t: fixAt ?? fix.t }} />
+      <CoordinatesCard name={displayName} place={fix && { ...fix, t: fix.takenAt }} />
       <LocationBanner />
     </SosPage>
   );

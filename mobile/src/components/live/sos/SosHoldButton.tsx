@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { colors, radius, sizes, space } from '../../../config/theme';
-import { openCases, showCase, useSosPromptStore } from '../../../stores/sosStore';
+import { useFeature, useSession, type Session } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { HoldRing } from './HoldRing';
 import { useSosAudience } from './useSosAudience';
@@ -16,14 +16,15 @@ interface SosHoldButtonProps {
   hidden?: boolean;
 }
 
-function openSosPage(): void {
-  const own = openCases().find(({ mine }) => mine);
-  if (own) showCase(own.id);
-  else useSosPromptStore.setState({ briefing: true });
+function openSosPage(session: Session): void {
+  const own = session.sos.openCases().find(({ mine }) => mine);
+  if (own) session.sos.showCase(own.id);
+  else session.sosPrompt.store.setState({ briefing: true });
 }
 
 export function SosHoldButton({ holdOnly, hidden }: SosHoldButtonProps): ReactElement {
-  const progress = useSosPromptStore((state) => state.holdProgress ?? 0);
+  const session = useSession();
+  const progress = useFeature('sosPrompt', (state) => state.holdProgress ?? 0);
   const audience = useSosAudience();
   return (
     <Pressable
@@ -34,7 +35,7 @@ export function SosHoldButton({ holdOnly, hidden }: SosHoldButtonProps): ReactEl
         audience ? `Hold for 3 seconds to alert ${audience}` : 'Nobody would receive it'
       }
       pressRetentionOffset={sizes.control}
-      onPress={holdOnly ? undefined : openSosPage}
+      onPress={holdOnly ? undefined : () => openSosPage(session)}
       {...useSosHold()}
       style={[styles.button, hidden && styles.hidden]}
     >

@@ -5,9 +5,7 @@ import type { SosCase } from '@dustline/core/live/sos';
 import { SOS_DISCLAIMER, sosTitle } from '@dustline/core/live/sosWording';
 import { formatWayTo } from '@dustline/core/live/whereabouts';
 import { colors, sizes, space } from '../../../config/theme';
-import { useLocationStore } from '../../../stores/locationStore';
-import { useUnits } from '../../../stores/sessionStore';
-import { showCase } from '../../../stores/sosStore';
+import { useFeature, useSession, useUnits } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { Icon } from '../../kit/Icon';
 import { Column } from '../../kit/Layout';
@@ -16,9 +14,10 @@ import { useSosStatus } from './useSosStatus';
 
 /** Alerts that were put aside. It takes its own room under the app, so it covers no control. */
 export function SosStrip({ cases }: { cases: SosCase[] }): ReactElement {
+  const { showCase } = useSession().sos;
   const { right, bottom, left } = useSafeAreaInsets();
   const units = useUnits();
-  const fix = useLocationStore((state) => state.fix);
+  const fix = useFeature('position', (state) => state.fix);
   const sos = cases[cases.length - 1];
   const way = fix && sos.place ? formatWayTo(fix, sos.place, units) : 'Still open';
   const status = useSosStatus(sos);

@@ -1,5 +1,5 @@
 import { listNames } from '@dustline/core/live/scopes';
-import { useActiveScopes } from '../../../stores/ridersStore';
+import { useActiveScopes } from '../../../hooks/useScopes';
 
 /** Who an SOS would reach, such as "5 riders in Dust Devils", or nothing if nobody. */
 export function useSosAudience(): string | undefined {

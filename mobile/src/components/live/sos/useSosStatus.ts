@@ -1,7 +1,7 @@
 import { listNames } from '@dustline/core/live/scopes';
 import { deliveryOf, type SosCase } from '@dustline/core/live/sos';
 import type { ColorName } from '../../../config/theme';
-import { useRidersStore } from '../../../stores/ridersStore';
+import { useFeature } from '../../../hooks/useSession';
 import type { IconName } from '../../kit/Icon';
 import { useSosAudience } from './useSosAudience';
 
@@ -17,7 +17,7 @@ const WAITING = { icon: 'hourglass', color: 'warning' } as const;
 /** How far the rider's own alert has got. */
 export function useSosStatus(sos: SosCase): SosStatus {
   const audience = useSosAudience();
-  const isAlone = useRidersStore(({ loaded }) => loaded && !audience);
+  const isAlone = useFeature('scopes', ({ loaded }) => loaded && !audience);
   if (sos.resolving) {
     const detail = 'The others are told as soon as the server is in reach.';
     return { ...WAITING, title: 'Resolving', detail };

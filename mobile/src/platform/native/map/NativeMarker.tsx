@@ -2,7 +2,7 @@ import { memo, useRef, useState, type ReactElement, type RefObject } from 'react
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
-import { MarkerView } from '../../../components/map/MarkerView';
+import { MarkerView } from '../../MarkerView';
 import type { SceneMarker } from '../../mapScene';
 import { fromLatLng, toLatLng } from './nativeCamera';
 

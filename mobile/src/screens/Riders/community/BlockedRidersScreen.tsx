@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { communityApi, type RiderCard } from '@dustline/core/api/community';
+import { type RiderCard } from '@dustline/core/api/community';
 import { Avatar } from '../../../components/kit/Avatar';
 import { Button } from '../../../components/kit/Button';
 import { ListRow } from '../../../components/kit/ListRow';
@@ -8,8 +8,8 @@ import { pageContent, Screen } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { sizes } from '../../../config/theme';
 import { useAction } from '../../../hooks/useAction';
-import { api } from '../../../services/api.service';
-import { showFailure } from '../../../utils/errors';
+import { useApp } from '../../../hooks/useApp';
+import { useSession } from '../../../hooks/useSession';
 import { Awaited } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 
@@ -20,10 +20,10 @@ function BlockedRow({
   rider: RiderCard;
   onUnblocked: () => void;
 }): ReactElement {
+  const { showFailure } = useApp().notices;
   const { id, displayName, vehicle } = rider;
-  const unblock = useAction(() =>
-    api(communityApi.unblock, { params: { id } }).then(onUnblocked, showFailure),
-  );
+  const { setBlocked } = useSession().community;
+  const unblock = useAction(() => setBlocked(id, false).then(onUnblocked, showFailure));
   return (
     <ListRow
       title={displayName}
@@ -35,7 +35,7 @@ function BlockedRow({
 }
 
 export function BlockedRidersScreen(): ReactElement {
-  const { value: riders, ...load } = useFetched(() => api(communityApi.blocked));
+  const { value: riders, ...load } = useFetched(useSession().community.blockedRiders);
   const empty = (
     <EmptyState
       icon="ban"

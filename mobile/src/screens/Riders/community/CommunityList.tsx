@@ -5,18 +5,17 @@ import { CommunitySwitch } from '../../../components/account/CommunitySwitch';
 import { Button } from '../../../components/kit/Button';
 import { pageContent } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
-import { askForLocation, canLocate } from '../../../services/location.service';
-import { updateProfile } from '../../../services/account/profile.service';
-import { useLocationStore } from '../../../stores/locationStore';
-import { useRider, useSessionStore } from '../../../stores/sessionStore';
-import { showFailure } from '../../../utils/errors';
+import { useFeature, useRider, useSession, type Session } from '../../../hooks/useSession';
+import { canLocate } from '../../../platform/location';
 import { NearbyRiders } from './NearbyRiders';
 
-const locate = (): void => void askForLocation().catch(showFailure);
+const locate = (session: Session): void =>
+  void session.position.askForLocation().catch(session.notices.showFailure);
 
 function Neighbourhood(): ReactElement {
-  const allowed = useLocationStore(({ access }) => canLocate(access));
-  const hasFix = useLocationStore(({ fix }) => fix !== undefined);
+  const session = useSession();
+  const allowed = useFeature('position', ({ access }) => canLocate(access));
+  const hasFix = useFeature('position', ({ fix }) => fix !== undefined);
   if (allowed && hasFix) return <NearbyRiders />;
   return (
     <EmptyState
@@ -24,26 +23,28 @@ function Neighbourhood(): ReactElement {
       title={allowed ? 'Waiting for a GPS fix' : 'Where are you?'}
       detail="Dustline needs your position to find the riders around you."
     >
-      {!allowed && <Button label="Allow location" onPress={locate} />}
+      {!allowed && <Button label="Allow location" onPress={() => locate(session)} />}
     </EmptyState>
   );
 }
 
 /** No position leaves the phone until the rider opts in, or asks to look. */
 export function CommunityList(): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const { communityVisible } = useRider();
-  const stillListed = useSessionStore(
+  const stillListed = useFeature(
+    'profile',
     ({ unsyncedProfile }) => unsyncedProfile.communityVisible === false,
   );
   const [looking, setLooking] = useState(false);
   const setVisible = (visible: boolean): void => {
-    updateProfile({ communityVisible: visible }).catch(showFailure);
-    if (visible) locate();
+    session.profile.updateProfile({ communityVisible: visible }).catch(session.notices.showFailure);
+    if (visible) locate(session);
   };
   const look = (): void => {
     setLooking(true);
-    locate();
+    locate(session);
   };
   return (
     <ScrollView contentContainerStyle={pageContent}>

@@ -1,28 +1,24 @@
 import type { ReactElement } from 'react';
-import { communityApi, type NearbyRider } from '@dustline/core/api/community';
 import { Avatar } from '../../../components/kit/Avatar';
 import { ListRow } from '../../../components/kit/ListRow';
 import { Section } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { countRiders } from '../../../components/riders/wording';
 import { sizes } from '../../../config/theme';
-import { api } from '../../../services/api.service';
-import { useLocationStore } from '../../../stores/locationStore';
-import { useSessionStore } from '../../../stores/sessionStore';
+import { useFeature, useSession } from '../../../hooks/useSession';
 import { FoldedList } from '../shared/FoldedList';
 import { Awaited } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { showRiderCard, SightingBadges } from './RiderCard';
 
-async function findNearby(): Promise<NearbyRider[]> {
-  const { fix } = useLocationStore.getState();
-  return fix ? api(communityApi.nearby, { body: { lat: fix.lat, lon: fix.lon } }) : [];
-}
-
 export function NearbyRiders(): ReactElement {
+  const session = useSession();
   // Asking also lists the rider, but only once the server knows that they opted in.
-  const unsentSwitch = useSessionStore((state) => state.unsyncedProfile.communityVisible);
-  const { value: riders, ...load } = useFetched(findNearby, String(unsentSwitch));
+  const unsentSwitch = useFeature('profile', (state) => state.unsyncedProfile.communityVisible);
+  const { value: riders, ...load } = useFetched(
+    useSession().community.nearbyRiders,
+    String(unsentSwitch),
+  );
   if (!riders || load.error) return <Awaited {...load} />;
   if (riders.length === 0) {
     return (
@@ -42,7 +38,7 @@ export function NearbyRiders(): ReactElement {
             title={rider.displayName}
             detail={rider.vehicle ?? undefined}
             leading={<Avatar name={rider.displayName} size={sizes.tile} />}
-            onPress={() => showRiderCard(rider, load.retry)}
+            onPress={() => showRiderCard(session, rider, load.retry)}
           >
             <SightingBadges rider={rider} />
           </ListRow>

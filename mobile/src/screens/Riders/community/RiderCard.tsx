@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { communityApi, type NearbyRider } from '@dustline/core/api/community';
+import { type NearbyRider } from '@dustline/core/api/community';
 import { distanceMeasure } from '@dustline/core/text/units';
 import { formatAge } from '@dustline/core/live/whereabouts';
 import { SECOND_MS } from '@dustline/core/time';
@@ -13,9 +13,7 @@ import { Row } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
 import { sizes } from '../../../config/theme';
-import { api } from '../../../services/api.service';
-import { showDialog } from '../../../stores/dialogStore';
-import { useUnits } from '../../../stores/sessionStore';
+import { useUnits, type Session } from '../../../hooks/useSession';
 
 export function SightingBadges({ rider }: { rider: NearbyRider }): ReactElement {
   const { value, unit } = distanceMeasure(rider.roughDistanceM, useUnits());
@@ -30,18 +28,22 @@ export function SightingBadges({ rider }: { rider: NearbyRider }): ReactElement 
   );
 }
 
-const askToBlock = ({ id, displayName }: NearbyRider): Promise<boolean> =>
-  ask({
+const askToBlock = (session: Session, { id, displayName }: NearbyRider): Promise<boolean> =>
+  ask(session, {
     title: `Block ${displayName}?`,
     message:
       'You stop seeing each other in the community, and they are not told. Groups, events and SOS are not affected.',
     confirmLabel: 'Block',
     danger: true,
-    onConfirm: () => api(communityApi.block, { params: { id } }),
+    onConfirm: () => session.community.setBlocked(id, true),
   });
 
-export async function showRiderCard(rider: NearbyRider, onBlocked: () => void): Promise<void> {
-  const blocking = await showDialog<boolean>((close) => (
+export async function showRiderCard(
+  session: Session,
+  rider: NearbyRider,
+  onBlocked: () => void,
+): Promise<void> {
+  const blocking = await session.dialogs.showDialog<boolean>((close) => (
     <Dialog title={rider.displayName}>
       <ListRow
         bare
@@ -56,5 +58,5 @@ export async function showRiderCard(rider: NearbyRider, onBlocked: () => void): 
       </Row>
     </Dialog>
   ));
-  if (blocking && (await askToBlock(rider))) onBlocked();
+  if (blocking && (await askToBlock(session, rider))) onBlocked();
 }

@@ -20,10 +20,9 @@ import { Figures } from '../../../components/kit/Figures';
 import { Card } from '../../../components/kit/Layout';
 import { Screen, Section } from '../../../components/kit/Screen';
 import { OpenAlerts } from '../../../components/live/OpenAlerts';
+import { useScope } from '../../../hooks/useScopes';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { useLiveStore } from '../../../stores/liveStore';
-import { useScope } from '../../../stores/ridersStore';
-import { useRider } from '../../../stores/sessionStore';
 import { FoldedList } from '../shared/FoldedList';
 import { MemberSheet } from '../shared/MemberSheet';
 import { GoneScreen } from '../shared/states';
@@ -45,9 +44,10 @@ const titlesIn = (units: Units): Record<CrewStatus, string> => ({
 });
 
 function CrewBoard({ event }: { event: RideEvent }): ReactElement {
+  const session = useSession();
   const { id: riderId, units } = useRider();
   const [chosenId, setChosenId] = useState<string>();
-  const linked = useLiveStore((state) => state.linked);
+  const linked = useFeature('net', (state) => state.linked);
   const route = useSharedRoute(event.id, event.routeId);
   const { entries, sweeper, alerts, now } = useCrewBoard(event);
   const counts = {
@@ -112,7 +112,7 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
           tone="secondary"
           icon="flag"
           label="End event"
-          onPress={() => askToEnd(event, 'finish')}
+          onPress={() => askToEnd(session, event, 'finish')}
         />
       )}
       <MemberSheet scope={event} userId={chosenId} onClose={() => setChosenId(undefined)} />

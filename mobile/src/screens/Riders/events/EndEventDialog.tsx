@@ -11,16 +11,12 @@ import { Column, Row } from '../../../components/kit/Layout';
 import { OpenAlerts } from '../../../components/live/OpenAlerts';
 import { countRiders } from '../../../components/riders/wording';
 import { useAction } from '../../../hooks/useAction';
-import { cancelEvent, moveEvent } from '../../../services/riders/scopeChanges.service';
-import { showDialog } from '../../../stores/dialogStore';
+import { useSession, type Session } from '../../../hooks/useSession';
 import { FoldedList } from '../shared/FoldedList';
 import { EntryRow } from './boardRows';
 import { useCrewBoard } from './useCrewBoard';
 
-const ENDINGS = {
-  finish: { verb: 'End', end: (id: string) => moveEvent(id, 'ended') },
-  cancel: { verb: 'Cancel', end: cancelEvent },
-};
+const VERBS = { finish: 'End', cancel: 'Cancel' };
 
 function LastRollCall({ event }: { event: RideEvent }): ReactElement {
   const { entries, alerts, now } = useCrewBoard(event);
@@ -56,15 +52,16 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
 
 interface EndEventDialogProps {
   event: RideEvent;
-  ending: keyof typeof ENDINGS;
+  ending: keyof typeof VERBS;
   close: () => void;
 }
 
 function EndEventDialog({ event, ending, close }: EndEventDialogProps): ReactElement {
-  const { verb, end } = ENDINGS[ending];
+  const { moveEvent, cancelEvent } = useSession().scopeCalls;
+  const verb = VERBS[ending];
   const isLive = event.state === 'live';
   const confirm = useAction(async () => {
-    await end(event.id);
+    await (ending === 'finish' ? moveEvent(event.id, 'ended') : cancelEvent(event.id));
     close();
   });
   return (
@@ -90,5 +87,11 @@ function EndEventDialog({ event, ending, close }: EndEventDialogProps): ReactEle
 }
 
 /** For a live event, it first lists who is still out and any open SOS. */
-export const askToEnd = (event: RideEvent, ending: keyof typeof ENDINGS): Promise<unknown> =>
-  showDialog((close) => <EndEventDialog event={event} ending={ending} close={close} />);
+export const askToEnd = (
+  session: Session,
+  event: RideEvent,
+  ending: keyof typeof VERBS,
+): Promise<unknown> =>
+  session.dialogs.showDialog((close) => (
+    <EndEventDialog event={event} ending={ending} close={close} />
+  ));

@@ -4,16 +4,12 @@ import type { RideEvent, Role } from '@dustline/core/schemas/scope';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
-import {
-  cancelEvent,
-  leaveScope,
-  setEntriesClosed,
-} from '../../../services/riders/scopeChanges.service';
+import { useSession, type Session } from '../../../hooks/useSession';
 import { ReplaceCodeRow } from '../shared/ReplaceCodeRow';
 import { askToEnd } from './EndEventDialog';
 
-const askToLeave = ({ id, name, state }: RideEvent): Promise<boolean> =>
-  ask({
+const askToLeave = (session: Session, { id, name, state }: RideEvent): Promise<boolean> =>
+  ask(session, {
     title: `Leave ${name}?`,
     message:
       state === 'live'
@@ -21,35 +17,36 @@ const askToLeave = ({ id, name, state }: RideEvent): Promise<boolean> =>
         : undefined,
     confirmLabel: 'Leave',
     danger: true,
-    onConfirm: () => leaveScope(id),
+    onConfirm: () => session.scopeCalls.leaveScope(id),
   });
 
-const askToDelete = ({ id }: RideEvent): Promise<boolean> =>
-  ask({
+const askToDelete = (session: Session, { id }: RideEvent): Promise<boolean> =>
+  ask(session, {
     title: 'Delete this draft?',
     confirmLabel: 'Delete',
     danger: true,
-    onConfirm: () => cancelEvent(id),
+    onConfirm: () => session.scopeCalls.cancelEvent(id),
   });
 
-const askToCloseEntries = ({ id }: RideEvent): Promise<boolean> =>
-  ask({
+const askToCloseEntries = (session: Session, { id }: RideEvent): Promise<boolean> =>
+  ask(session, {
     title: 'Close entries?',
     message:
       'Nobody else can join, even with the code, until you open them again. Its riders stay in.',
     confirmLabel: 'Close entries',
-    onConfirm: () => setEntriesClosed(id, true),
+    onConfirm: () => session.scopeCalls.setEntriesClosed(id, true),
   });
 
-const askToOpenEntries = ({ id, listed }: RideEvent): Promise<boolean> =>
-  ask({
+const askToOpenEntries = (session: Session, { id, listed }: RideEvent): Promise<boolean> =>
+  ask(session, {
     title: 'Open entries?',
     message: `${listed ? 'Every rider on Dustline' : 'Anyone with the code'} can join, and see your riders’ positions while the event is live.`,
     confirmLabel: 'Open entries',
-    onConfirm: () => setEntriesClosed(id, false),
+    onConfirm: () => session.scopeCalls.setEntriesClosed(id, false),
   });
 
 export function EventActions({ event, role }: { event: RideEvent; role: Role }): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const goBackIf = (gone: boolean): unknown => gone && navigation.goBack();
   if (role !== 'organizer' || event.state === 'ended') {
@@ -58,7 +55,7 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
         danger
         icon="exit"
         title="Leave event"
-        onPress={() => askToLeave(event).then(goBackIf)}
+        onPress={() => askToLeave(session, event).then(goBackIf)}
       />
     );
   }
@@ -68,7 +65,7 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
         danger
         icon="trash"
         title="Delete draft"
-        onPress={() => askToDelete(event).then(goBackIf)}
+        onPress={() => askToDelete(session, event).then(goBackIf)}
       />
     );
   }
@@ -79,26 +76,31 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
           bare
           icon="lock-open"
           title="Open entries"
-          onPress={() => askToOpenEntries(event)}
+          onPress={() => askToOpenEntries(session, event)}
         />
       ) : (
         <ListRow
           bare
           icon="lock-closed"
           title="Close entries"
-          onPress={() => askToCloseEntries(event)}
+          onPress={() => askToCloseEntries(session, event)}
         />
       )}
       <ReplaceCodeRow scope={event} />
       {event.state === 'live' && (
-        <ListRow bare icon="flag" title="End event" onPress={() => askToEnd(event, 'finish')} />
+        <ListRow
+          bare
+          icon="flag"
+          title="End event"
+          onPress={() => askToEnd(session, event, 'finish')}
+        />
       )}
       <ListRow
         bare
         danger
         icon="close-circle"
         title="Cancel event"
-        onPress={() => askToEnd(event, 'cancel')}
+        onPress={() => askToEnd(session, event, 'cancel')}
       />
     </Card>
   );

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { Refusal } from '@dustline/core/api/errors';
-import { eventsApi } from '@dustline/core/api/events';
 import { isCrew, memberOf } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { formatHemispheres } from '@dustline/core/live/whereabouts';
@@ -18,11 +16,9 @@ import { RouteOverview } from '../../../components/route/RouteOverview';
 import { SharingSwitch } from '../../../components/live/SharingSwitch';
 import { PutAwayAlerts } from '../../../components/live/OpenAlerts';
 import { SosReachNotice } from '../../../components/live/SosReachNotice';
+import { useScope } from '../../../hooks/useScopes';
+import { useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { api } from '../../../services/api.service';
-import { navigateTo, startNavigation } from '../../../services/guidance/guidance.service';
-import { useScope } from '../../../stores/ridersStore';
-import { useRider } from '../../../stores/sessionStore';
 import { KeepRouteRows } from '../shared/KeepRouteRows';
 import { MemberList } from '../shared/MemberList';
 import { Awaited, GoneScreen, LastSeenBanner } from '../shared/states';
@@ -37,6 +33,7 @@ import { meetingMarker } from './meetingMarker';
 import { Visitors } from './Visitors';
 
 function EventPage({ event }: { event: RideEvent }): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const openCockpit = useCockpit();
   const role = memberOf(event, useRider().id)?.role;
@@ -48,7 +45,12 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
   const actions = role && !isOver && (
     <>
       {state !== 'draft' && (
-        <RoundButton small icon="person-add" label="Invite" onPress={() => showInvite(event)} />
+        <RoundButton
+          small
+          icon="person-add"
+          label="Invite"
+          onPress={() => showInvite(session, event)}
+        />
       )}
       {role === 'organizer' && (
         <RoundButton
@@ -103,7 +105,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
               small
               icon="navigate"
               label="Navigate to the meeting point"
-              onPress={() => openCockpit(navigateTo(meeting))}
+              onPress={() => openCockpit(session.guidance.navigateTo(meeting))}
             />
           }
         />
@@ -125,7 +127,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
                   bare
                   icon="navigate"
                   title="Navigate"
-                  onPress={() => openCockpit(startNavigation(route))}
+                  onPress={() => openCockpit(session.guidance.startNavigation(route))}
                 />
               )}
               <KeepRouteRows route={route} />
@@ -150,12 +152,8 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
 
 /** A listed event, as a rider who has not joined sees it. */
 function EventPreview({ id }: { id: string }): ReactElement {
-  const { value: event, ...load } = useFetched(() =>
-    api(eventsApi.read, { params: { id } }).catch((error) => {
-      if (error instanceof Refusal && error.code === 'not_found') return null;
-      throw error;
-    }),
-  );
+  const { readEvent } = useSession().scopeCalls;
+  const { value: event, ...load } = useFetched(() => readEvent(id));
   if (event) return <EventPage event={event} />;
   if (event === null) return <GoneScreen title="Event" why="This event is no longer open to you" />;
   return (

@@ -16,14 +16,10 @@ import { Screen } from '../../../components/kit/Screen';
 import { SwitchRow } from '../../../components/kit/SwitchRow';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
 import { useAction } from '../../../hooks/useAction';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/kit/useDiscardGuard';
+import { useScope } from '../../../hooks/useScopes';
+import { useSession, useUnits } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { phone } from '../../../platform/phone';
-import { loadRoute } from '../../../services/library/library.service';
-import { createEvent } from '../../../services/riders/scopeChanges.service';
-import { useScope } from '../../../stores/ridersStore';
-import { useUnits } from '../../../stores/sessionStore';
-import { newId } from '../../../utils/ids';
 import { RoutePicker } from '../shared/RoutePicker';
 import { GoneScreen } from '../shared/states';
 import { useSharedRoute } from '../shared/useSharedRoute';
@@ -55,32 +51,33 @@ function Labelled({
   );
 }
 
-const useOutline = (route?: Route): (Route & Pick<SharedRoute, 'thumbnail'>) | undefined =>
+const useSummary = (route?: Route): (Route & Pick<SharedRoute, 'thumbnail'>) | undefined =>
   useMemo(() => route && { ...route, thumbnail: routeSummary(route).thumbnail }, [route]);
 
 export function EventEditorScreen({
   route: { params },
   navigation,
 }: ScreenProps<'EventEditor'>): ReactElement {
-  const { DateTimeInput } = phone();
+  const session = useSession();
+  const { DateTimeInput } = session.phone;
   const units = useUnits();
   const { eventId = '' } = params;
   const scope = useScope(eventId);
   const event = scope?.type === 'event' ? scope : undefined;
   const eventRoute = useSharedRoute(eventId, event?.routeId ?? null).value;
   const [edits, setEdits] = useState<Partial<EventForm>>({});
-  const [draftId] = useState(newId);
+  const [draftId] = useState(session.runtime.newId);
   const [submitted, setSubmitted] = useState(false);
   const [picking, setPicking] = useState<'route' | 'meeting'>();
-  const picked = useOutline(edits.route);
+  const picked = useSummary(edits.route);
   const whileSaving = useDiscardGuard(Object.keys(edits).length > 0);
 
   const edit = (changes: Partial<EventForm>): void =>
     setEdits((before) => ({ ...before, ...changes }));
   const stopPicking = (): void => setPicking(undefined);
   const form = { ...formOf(event), ...edits };
-  const outline = picked ?? event?.route;
-  const start = outline ? toLatLon(decodeLine(outline.thumbnail)[0]) : undefined;
+  const summary = picked ?? event?.route;
+  const start = summary ? toLatLon(decodeLine(summary.thumbnail)[0]) : undefined;
   const meeting = form.meeting ?? start;
   const problems = submitted ? problemsIn(form, event) : {};
 
@@ -89,14 +86,14 @@ export function EventEditorScreen({
     if (Object.values(problemsIn(form, event)).some(Boolean)) return;
     const { name, startAt, listed } = form;
     // A route that was just imported may have gained its heights and turns since it was picked.
-    const route = form.route && ((await loadRoute(form.route.id)) ?? form.route);
+    const route = form.route && ((await session.routes.loadRoute(form.route.id)) ?? form.route);
     if (event) {
-      await whileSaving(saveEdits(event, { ...edits, route }));
+      await whileSaving(saveEdits(session, event, { ...edits, route }));
       navigation.goBack();
     } else if (route && meeting) {
       const where = { meetLat: meeting.lat, meetLon: meeting.lon };
       const { id } = await whileSaving(
-        createEvent({
+        session.scopeCalls.createEvent({
           id: draftId,
           name,
           route,
@@ -139,11 +136,11 @@ export function EventEditorScreen({
         />
         <Labelled label="Route" error={problems.route}>
           <ListRow
-            title={outline?.name ?? 'Choose a route'}
-            detail={outline ? formatDistance(outline.distanceM, units) : undefined}
-            icon={outline ? undefined : 'trail-sign'}
+            title={summary?.name ?? 'Choose a route'}
+            detail={summary ? formatDistance(summary.distanceM, units) : undefined}
+            icon={summary ? undefined : 'trail-sign'}
             leading={
-              outline && <LineThumbnail polyline={outline.thumbnail} color={outline.color} />
+              summary && <LineThumbnail polyline={summary.thumbnail} color={summary.color} />
             }
             onPress={() => setPicking('route')}
           />
@@ -153,6 +150,7 @@ export function EventEditorScreen({
             label="Start time"
             value={form.startAt}
             onChange={(startAt) => edit({ startAt })}
+            renderOpener={(opener) => <Button grow tone="secondary" {...opener} />}
           />
         </Labelled>
         <Labelled label="Meeting point">

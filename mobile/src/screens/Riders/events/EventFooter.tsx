@@ -8,30 +8,30 @@ import { Button } from '../../../components/kit/Button';
 import { Row } from '../../../components/kit/Layout';
 import { ask } from '../../../components/kit/prompts';
 import { useAction } from '../../../hooks/useAction';
-import { startNavigation } from '../../../services/guidance/guidance.service';
-import { joinEvent, moveEvent } from '../../../services/riders/scopeChanges.service';
+import { useSession, type Session } from '../../../hooks/useSession';
 import { useCockpit } from '../shared/useCockpit';
 
-const askToPublish = ({ id, listed }: RideEvent): Promise<boolean> =>
-  ask({
+const askToPublish = (session: Session, { id, listed }: RideEvent): Promise<boolean> =>
+  ask(session, {
     title: 'Publish this event?',
     message: listed
       ? 'Every rider on Dustline can then see its route and meeting point, and join.'
       : 'It stays unlisted. Riders with its code can then join.',
     confirmLabel: 'Publish',
-    onConfirm: () => moveEvent(id, 'scheduled'),
+    onConfirm: () => session.scopeCalls.moveEvent(id, 'scheduled'),
   });
 
-const askToGoLive = ({ id }: RideEvent): Promise<boolean> =>
-  ask({
+const askToGoLive = (session: Session, { id }: RideEvent): Promise<boolean> =>
+  ask(session, {
     title: 'Go live now?',
     message:
       'Each rider is asked to share their position, and an SOS reaches them all. A live event cannot go back to scheduled.',
     confirmLabel: 'Go live',
-    onConfirm: () => moveEvent(id, 'live'),
+    onConfirm: () => session.scopeCalls.moveEvent(id, 'live'),
   });
 
 function JoinButton({ event }: { event: RideEvent }): ReactElement {
+  const { joinEvent } = useSession().scopeCalls;
   const join = useAction(() => joinEvent(event.id));
   return (
     <>
@@ -55,6 +55,7 @@ interface EventFooterProps {
 
 /** The next thing to do in an event that has not ended. */
 export function EventFooter({ event, role, route }: EventFooterProps): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const openCockpit = useCockpit();
   if (!role && event.entriesClosed) return <Banner text="The organizer has closed entries." />;
@@ -68,7 +69,7 @@ export function EventFooter({ event, role, route }: EventFooterProps): ReactElem
             tone="secondary"
             icon="navigate"
             label="Navigate"
-            onPress={() => openCockpit(startNavigation(route))}
+            onPress={() => openCockpit(session.guidance.startNavigation(route))}
           />
         )}
         <Button
@@ -88,8 +89,8 @@ export function EventFooter({ event, role, route }: EventFooterProps): ReactElem
       />
     );
   return event.state === 'draft' ? (
-    <Button icon="megaphone" label="Publish" onPress={() => askToPublish(event)} />
+    <Button icon="megaphone" label="Publish" onPress={() => askToPublish(session, event)} />
   ) : (
-    <Button icon="radio" label="Go live" onPress={() => askToGoLive(event)} />
+    <Button icon="radio" label="Go live" onPress={() => askToGoLive(session, event)} />
   );
 }

@@ -9,8 +9,8 @@ import { pageContent, Section } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { askForCode } from '../../../components/riders/joinQuestions';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
-import { useOnline } from '../../../stores/networkStore';
-import { useRidersStore } from '../../../stores/ridersStore';
+import { useOnline } from '../../../hooks/useApp';
+import { useFeature, useSession } from '../../../hooks/useSession';
 import { Awaited, LastSeenBanner } from '../shared/states';
 import { EventRow } from './EventRow';
 import { useUpcomingEvents } from './useUpcomingEvents';
@@ -36,9 +36,10 @@ function EventSection({
 }
 
 export function EventList(): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const open = useOpenScope();
-  const scopes = useRidersStore((state) => state.scopes);
+  const scopes = useFeature('scopes', (state) => state.scopes);
   const upcoming = useUpcomingEvents();
   const joined = Object.values(scopes)
     .filter((scope) => scope.type === 'event')
@@ -56,7 +57,7 @@ export function EventList(): ReactElement {
           tone="secondary"
           icon="keypad"
           label="Join by code"
-          onPress={() => askForCode('event', open)}
+          onPress={() => askForCode(session, 'event', open)}
         />
         <Button
           grow

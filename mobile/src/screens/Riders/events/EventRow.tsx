@@ -9,7 +9,7 @@ import { useOpenScope } from '../../../components/riders/useOpenScope';
 import { countRiders, formatStart, stateTagOf } from '../../../components/riders/wording';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
 import { ROLE_TAGS } from '../../../components/live/looks';
-import { useRider } from '../../../stores/sessionStore';
+import { useRider } from '../../../hooks/useSession';
 
 export function EventBadges({ event }: { event: RideEvent }): ReactElement {
   const role = ROLE_TAGS[memberOf(event, useRider().id)?.role ?? 'member'];

@@ -5,21 +5,27 @@ import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
 import { Section } from '../../../components/kit/Screen';
 import { formatStart } from '../../../components/riders/wording';
-import { removeMember } from '../../../services/riders/scopeChanges.service';
+import { useSession, type Session } from '../../../hooks/useSession';
 import { FoldedList } from '../shared/FoldedList';
 
-const askToKeepOut = (eventId: string, userId: string, name: string): Promise<boolean> =>
-  ask({
+const askToKeepOut = (
+  session: Session,
+  eventId: string,
+  userId: string,
+  name: string,
+): Promise<boolean> =>
+  ask(session, {
     title: `Keep ${name} out?`,
     message:
       'While they were in, they could see your riders’ positions. They will not be able to join again with the same email address.',
     confirmLabel: 'Keep out',
     danger: true,
-    onConfirm: () => removeMember(eventId, userId),
+    onConfirm: () => session.scopeCalls.removeMember(eventId, userId),
   });
 
 /** Shows the crew who joined while the event was live, and has left. */
 export function Visitors({ event, role }: { event: RideEvent; role: Role }): ReactElement | null {
+  const session = useSession();
   if (!isCrew(role) || !event.visitors?.length) return null;
   const canKeepOut = role === 'organizer' && event.state === 'live';
   return (
@@ -34,7 +40,9 @@ export function Visitors({ event, role }: { event: RideEvent; role: Role }): Rea
               title={name}
               detail={`Joined ${formatStart(joinedAt)}`}
               onPress={
-                canKeepOut && userId ? () => askToKeepOut(event.id, userId, name) : undefined
+                canKeepOut && userId
+                  ? () => askToKeepOut(session, event.id, userId, name)
+                  : undefined
               }
             />
           );

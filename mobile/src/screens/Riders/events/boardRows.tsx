@@ -6,8 +6,8 @@ import { AppText } from '../../../components/kit/AppText';
 import { Badge } from '../../../components/kit/Badge';
 import { QUICK_ICONS } from '../../../components/live/looks';
 import { MemberRow } from '../../../components/live/MemberRow';
+import { useRider } from '../../../hooks/useSession';
 import { QUICK_LABELS } from '../../../stores/quickMessageStore';
-import { useRider } from '../../../stores/sessionStore';
 
 interface EntryRowProps {
   entry: BoardEntry;

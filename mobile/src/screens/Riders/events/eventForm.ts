@@ -5,7 +5,7 @@ import type { LatLon } from '@dustline/core/geo/point';
 import type { Route } from '@dustline/core/schemas/route';
 import { scopeNameSchema, type RideEvent } from '@dustline/core/schemas/scope';
 import { HOUR_MS } from '@dustline/core/time';
-import { editEvent, setSweeper } from '../../../services/riders/scopeChanges.service';
+import type { Session } from '../../../hooks/useSession';
 
 const USUAL_START_HOUR = 9;
 
@@ -44,13 +44,14 @@ export function problemsIn(form: EventForm, event?: RideEvent): Problems {
 
 /** Sends only what was edited, so that a change made on another phone meanwhile stays. */
 export async function saveEdits(
+  session: Session,
   { id, members }: RideEvent,
   { sweeps = {}, startAt, meeting, ...plan }: Partial<EventForm>,
 ): Promise<void> {
   for (const { userId } of members) {
-    if (userId in sweeps) await setSweeper(id, userId, sweeps[userId]);
+    if (userId in sweeps) await session.scopeCalls.setSweeper(id, userId, sweeps[userId]);
   }
-  await editEvent(id, {
+  await session.scopeCalls.editEvent(id, {
     ...plan,
     startAt: startAt?.toISOString(),
     meetLat: meeting?.lat,

@@ -3,13 +3,14 @@ import type { CrewBoard } from '@dustline/core/crew/board';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { useNow } from '../../../hooks/useNow';
-import { readCrewBoard } from '../../../services/riders/crew.service';
-import { useCasesIn } from '../../../stores/sosStore';
+import { useCasesIn } from '../../../hooks/useScopes';
+import { useSession } from '../../../hooks/useSession';
 
 /** It changes every few seconds and not with each report, so that rows hold still under a thumb. */
 export function useCrewBoard(event: RideEvent): CrewBoard & { alerts: SosCase[]; now: number } {
+  const { readCrewBoard } = useSession().crew;
   const now = useNow();
-  const board = useMemo(() => readCrewBoard(event, now), [event, now]);
+  const board = useMemo(() => readCrewBoard(event, now), [readCrewBoard, event, now]);
   const alerts = useCasesIn(event);
   return { ...board, alerts, now };
 }

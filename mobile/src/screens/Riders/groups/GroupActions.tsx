@@ -4,49 +4,49 @@ import { scopeNameSchema, type Group } from '@dustline/core/schemas/scope';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
-import {
-  deleteGroup,
-  leaveScope,
-  renameGroup,
-} from '../../../services/riders/scopeChanges.service';
-import { useRider } from '../../../stores/sessionStore';
+import { useRider, useSession, type Session } from '../../../hooks/useSession';
 import { ReplaceCodeRow } from '../shared/ReplaceCodeRow';
 
-const askToRename = ({ id, name }: Group): Promise<boolean> =>
-  ask({
+const askToRename = (session: Session, { id, name }: Group): Promise<boolean> =>
+  ask(session, {
     title: 'Rename group',
     confirmLabel: 'Save',
     field: { label: 'Group name', schema: scopeNameSchema, initial: name },
-    onConfirm: (typed) => renameGroup(id, typed),
+    onConfirm: (typed) => session.scopeCalls.renameGroup(id, typed),
   });
 
-function askToLeave({ id, name, members, ownerId }: Group, isOwner: boolean): Promise<boolean> {
+function askToLeave(
+  session: Session,
+  { id, name, members, ownerId }: Group,
+  isOwner: boolean,
+): Promise<boolean> {
   const heir = members.find(({ userId }) => userId !== ownerId);
   const parting =
     'You stop seeing each other, and your SOS no longer reaches them, even one that is open.';
   const handover = heir
     ? `${parting} ${heir.displayName} becomes its owner.`
     : 'You are its last member, so it is deleted.';
-  return ask({
+  return ask(session, {
     title: `Leave ${name}?`,
     message: isOwner ? handover : parting,
     confirmLabel: 'Leave',
     danger: true,
-    onConfirm: () => leaveScope(id),
+    onConfirm: () => session.scopeCalls.leaveScope(id),
   });
 }
 
-const askToDelete = ({ id, name }: Group): Promise<boolean> =>
-  ask({
+const askToDelete = (session: Session, { id, name }: Group): Promise<boolean> =>
+  ask(session, {
     title: `Delete ${name}?`,
     message:
       'Its members stop seeing each other at once, and lose its shared routes. An open SOS stays with them until it is closed.',
     confirmLabel: 'Delete',
     danger: true,
-    onConfirm: () => deleteGroup(id),
+    onConfirm: () => session.scopeCalls.deleteGroup(id),
   });
 
 export function GroupActions({ group }: { group: Group }): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const isOwner = useRider().id === group.ownerId;
   const goBackIf = (gone: boolean): unknown => gone && navigation.goBack();
@@ -54,7 +54,12 @@ export function GroupActions({ group }: { group: Group }): ReactElement {
     <Card gap="sm">
       {isOwner && (
         <>
-          <ListRow bare icon="create" title="Rename group" onPress={() => askToRename(group)} />
+          <ListRow
+            bare
+            icon="create"
+            title="Rename group"
+            onPress={() => askToRename(session, group)}
+          />
           <ReplaceCodeRow scope={group} />
         </>
       )}
@@ -63,7 +68,7 @@ export function GroupActions({ group }: { group: Group }): ReactElement {
         danger
         icon="exit"
         title="Leave group"
-        onPress={() => askToLeave(group, isOwner).then(goBackIf)}
+        onPress={() => askToLeave(session, group, isOwner).then(goBackIf)}
       />
       {isOwner && (
         <ListRow
@@ -71,7 +76,7 @@ export function GroupActions({ group }: { group: Group }): ReactElement {
           danger
           icon="trash"
           title="Delete group"
-          onPress={() => askToDelete(group).then(goBackIf)}
+          onPress={() => askToDelete(session, group).then(goBackIf)}
         />
       )}
     </Card>

@@ -6,25 +6,24 @@ import { pageContent } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { askForCode, askToCreateGroup } from '../../../components/riders/joinQuestions';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
-import { Unreachable } from '../../../services/api.service';
-import { refreshScopes } from '../../../services/riders/riders.service';
-import { useOnline } from '../../../stores/networkStore';
-import { useActiveScopes, useRidersStore } from '../../../stores/ridersStore';
+import { useOnline } from '../../../hooks/useApp';
+import { useActiveScopes } from '../../../hooks/useScopes';
+import { useFeature, useSession } from '../../../hooks/useSession';
 import { Awaited, LastSeenBanner } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { GroupRow } from './GroupRow';
 
 function FirstLoad(): ReactElement {
-  const load = useFetched(async () => {
-    if (!(await refreshScopes())) throw new Unreachable();
-  });
+  const { refreshScopes } = useSession().scopes;
+  const load = useFetched(refreshScopes);
   return <Awaited {...load} />;
 }
 
 export function GroupList(): ReactElement {
+  const session = useSession();
   const open = useOpenScope();
   const online = useOnline();
-  const loaded = useRidersStore((state) => state.loaded);
+  const loaded = useFeature('scopes', (state) => state.loaded);
   const groups = useActiveScopes().filter((scope) => scope.type === 'group');
   const buttons = (
     <Row gap="sm">
@@ -33,9 +32,14 @@ export function GroupList(): ReactElement {
         tone="secondary"
         icon="keypad"
         label="Join by code"
-        onPress={() => askForCode('group', open)}
+        onPress={() => askForCode(session, 'group', open)}
       />
-      <Button grow icon="add" label="Create group" onPress={() => askToCreateGroup(open)} />
+      <Button
+        grow
+        icon="add"
+        label="Create group"
+        onPress={() => askToCreateGroup(session, open)}
+      />
     </Row>
   );
   const empty = (

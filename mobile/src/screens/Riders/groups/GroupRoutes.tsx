@@ -6,11 +6,11 @@ import { formatDistance } from '@dustline/core/text/units';
 import { Button } from '../../../components/kit/Button';
 import { ListRow } from '../../../components/kit/ListRow';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
-import { shareRoute } from '../../../services/riders/scopeChanges.service';
-import { useUnits } from '../../../stores/sessionStore';
+import { useSession, useUnits } from '../../../hooks/useSession';
 import { RoutePicker } from '../shared/RoutePicker';
 
 export function GroupRoutes({ group }: { group: Group }): ReactElement {
+  const { shareRoute } = useSession().scopeCalls;
   const navigation = useNavigation();
   const units = useUnits();
   const [picking, setPicking] = useState(false);

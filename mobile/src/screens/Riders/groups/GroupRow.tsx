@@ -4,7 +4,7 @@ import { Badge } from '../../../components/kit/Badge';
 import { Column, Row } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { AvatarPile } from '../../../components/riders/AvatarPile';
-import { useIsSharing } from '../../../stores/sharingStore';
+import { useIsSharing } from '../../../hooks/useScopes';
 import { useHeadcount } from './useHeadcount';
 
 export function GroupRow({ group, onPress }: { group: Group; onPress: () => void }): ReactElement {

@@ -10,8 +10,9 @@ import { showInvite } from '../../../components/riders/InviteDialog';
 import { SharingSwitch } from '../../../components/live/SharingSwitch';
 import { PutAwayAlerts } from '../../../components/live/OpenAlerts';
 import { SosReachNotice } from '../../../components/live/SosReachNotice';
+import { useScope } from '../../../hooks/useScopes';
+import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { useScope } from '../../../stores/ridersStore';
 import { MemberList } from '../shared/MemberList';
 import { GoneScreen, LastSeenBanner } from '../shared/states';
 import { GroupActions } from './GroupActions';
@@ -19,6 +20,7 @@ import { GroupRoutes } from './GroupRoutes';
 import { useHeadcount } from './useHeadcount';
 
 function GroupPage({ group }: { group: Group }): ReactElement {
+  const session = useSession();
   const navigation = useNavigation();
   const { live, summary } = useHeadcount(group);
   return (
@@ -31,7 +33,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
             tone="secondary"
             icon="person-add"
             label="Invite"
-            onPress={() => showInvite(group)}
+            onPress={() => showInvite(session, group)}
           />
           <Button
             grow

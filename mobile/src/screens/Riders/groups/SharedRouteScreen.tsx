@@ -9,12 +9,9 @@ import { RidePackCard } from '../../../components/offline/RidePackCard';
 import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
 import { RouteOverview } from '../../../components/route/RouteOverview';
 import { useLoaded } from '../../../hooks/useLoaded';
+import { useScope } from '../../../hooks/useScopes';
+import { useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { startNavigation } from '../../../services/guidance/guidance.service';
-import { readEarlierCopy } from '../../../services/live/sharedRoutes.service';
-import { unshareRoute } from '../../../services/riders/scopeChanges.service';
-import { useScope } from '../../../stores/ridersStore';
-import { useRider } from '../../../stores/sessionStore';
 import { KeepRouteRows } from '../shared/KeepRouteRows';
 import { Awaited, GoneScreen } from '../shared/states';
 import { useCockpit } from '../shared/useCockpit';
@@ -24,23 +21,25 @@ export function SharedRouteScreen({
   route: { params },
   navigation,
 }: ScreenProps<'SharedRoute'>): ReactElement {
+  const session = useSession();
   const { groupId, routeId } = params;
   const openCockpit = useCockpit();
   const riderId = useRider().id;
   const group = useScope(groupId);
   const { value: latest, ...load } = useSharedRoute(groupId, routeId);
-  const earlier = useLoaded(routeId, () => readEarlierCopy(routeId)).value;
+  const earlier = useLoaded(routeId, () => session.sharedRoutes.readEarlierCopy(routeId)).value;
   const route = latest ?? (load.error ? earlier : undefined);
   const shared = group?.type === 'group' && group.routes.find(({ id }) => id === routeId);
   if (!shared) return <GoneScreen title="Route" why="This route was replaced or removed" />;
 
   const remove = (): Promise<boolean> =>
-    ask({
+    ask(session, {
       title: `Remove from ${group.name}?`,
       message: 'The copies that members have saved stay theirs.',
       confirmLabel: 'Remove',
       danger: true,
-      onConfirm: () => unshareRoute(groupId, routeId).then(() => navigation.goBack()),
+      onConfirm: () =>
+        session.scopeCalls.unshareRoute(groupId, routeId).then(() => navigation.goBack()),
     });
   return (
     <Screen
@@ -50,7 +49,7 @@ export function SharedRouteScreen({
           <Button
             icon="navigate"
             label="Navigate"
-            onPress={() => openCockpit(startNavigation(route))}
+            onPress={() => openCockpit(session.guidance.startNavigation(route))}
           />
         )
       }

@@ -3,12 +3,13 @@ import { rollCall } from '@dustline/core/live/roster';
 import type { Group, Membership } from '@dustline/core/schemas/scope';
 import { countRiders } from '../../../components/riders/wording';
 import { useNow } from '../../../hooks/useNow';
-import { useLiveStore } from '../../../stores/liveStore';
+import { useFeature } from '../../../hooks/useSession';
 
 /** The members who are live, and a line such as "6 riders · 4 live". */
 export function useHeadcount(group: Group): { live: Membership[]; summary: string } {
   const now = useNow();
-  const live = useLiveStore(
+  const live = useFeature(
+    'live',
     useShallow(({ positions }) => rollCall(group, positions, now).live.map(({ member }) => member)),
   );
   const summary =

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
+import { parse, v5 } from 'uuid';
 import type { Route } from '@dustline/core/schemas/route';
 import { Banner } from '../../../components/kit/Banner';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ExportRouteRow } from '../../../components/recording/ExportRouteRow';
 import { useAction } from '../../../hooks/useAction';
-import { saveCopy } from '../../../services/planner/planner.service';
-import { useLibraryStore } from '../../../stores/libraryStore';
-import { useRider } from '../../../stores/sessionStore';
-import { ownCopyId } from '../../../utils/ids';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 
 /** The two ways to keep a route that belongs to a group or an event. */
 export function KeepRouteRows({ route }: { route: Route }): ReactElement {
-  const copyId = ownCopyId(route.id, useRider().id);
-  const saved = useLibraryStore(({ routes }) => routes.some(({ id }) => id === copyId));
+  const { saveCopy } = useSession().library;
+  // The same each time, and on each phone.
+  const copyId = v5(parse(route.id), useRider().id);
+  const saved = useFeature('library', ({ routes }) => routes.some(({ id }) => id === copyId));
   const save = useAction(() => saveCopy(route, '', copyId));
   return (
     <>

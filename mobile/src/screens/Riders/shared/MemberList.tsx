@@ -5,7 +5,7 @@ import { Badge } from '../../../components/kit/Badge';
 import { Card } from '../../../components/kit/Layout';
 import { MemberRow } from '../../../components/live/MemberRow';
 import { useNow } from '../../../hooks/useNow';
-import { useLiveStore } from '../../../stores/liveStore';
+import { useFeature } from '../../../hooks/useSession';
 import { FoldedList } from './FoldedList';
 import { MemberSheet } from './MemberSheet';
 
@@ -13,7 +13,7 @@ import { MemberSheet } from './MemberSheet';
 export function MemberList({ scope }: { scope: Scope }): ReactElement {
   const [chosenId, setChosenId] = useState<string>();
   const now = useNow();
-  const positions = useLiveStore((state) => state.positions);
+  const positions = useFeature('live', (state) => state.positions);
   const { silent, live, unseen } = rollCall(scope, positions, now);
   return (
     <Card>

@@ -10,10 +10,7 @@ import { ask } from '../../../components/kit/prompts';
 import { Sheet } from '../../../components/kit/Sheet';
 import { CoordinatesCard } from '../../../components/live/sos/CoordinatesCard';
 import { useAction } from '../../../hooks/useAction';
-import { navigateTo } from '../../../services/guidance/guidance.service';
-import { removeMember, setSweeper } from '../../../services/riders/scopeChanges.service';
-import { useLiveStore } from '../../../stores/liveStore';
-import { useRider } from '../../../stores/sessionStore';
+import { useFeature, useRider, useSession, type Session } from '../../../hooks/useSession';
 import { useCockpit } from './useCockpit';
 
 const AFTER_REMOVAL = {
@@ -23,13 +20,16 @@ const AFTER_REMOVAL = {
     'They stop seeing the event’s riders at once, and cannot join it again. If they might use another email address, close entries.',
 };
 
-const askToRemove = ({ scopeType, scopeId, userId, displayName }: Membership): Promise<boolean> =>
-  ask({
+const askToRemove = (
+  session: Session,
+  { scopeType, scopeId, userId, displayName }: Membership,
+): Promise<boolean> =>
+  ask(session, {
     title: `Remove ${displayName}?`,
     message: AFTER_REMOVAL[scopeType],
     confirmLabel: 'Remove',
     danger: true,
-    onConfirm: () => removeMember(scopeId, userId),
+    onConfirm: () => session.scopeCalls.removeMember(scopeId, userId),
   });
 
 function SweeperButton({
@@ -39,6 +39,7 @@ function SweeperButton({
   member: Membership;
   onDone: () => void;
 }): ReactElement {
+  const { setSweeper } = useSession().scopeCalls;
   const sweeps = member.role === 'sweeper';
   const change = useAction(() => setSweeper(member.scopeId, member.userId, !sweeps).then(onDone));
   return (
@@ -67,10 +68,11 @@ export function MemberSheet({
   userId = '',
   onClose,
 }: MemberSheetProps): ReactElement | null {
+  const session = useSession();
   const navigation = useNavigation();
   const openCockpit = useCockpit();
   const riderId = useRider().id;
-  const position = useLiveStore(({ positions }) => positions[scope.id]?.[userId]);
+  const position = useFeature('live', ({ positions }) => positions[scope.id]?.[userId]);
   const member = memberOf(scope, userId);
   if (!member) return null;
 
@@ -105,7 +107,12 @@ export function MemberSheet({
             icon="navigate"
             label="Navigate to"
             onPress={closingAnd(() =>
-              openCockpit(navigateTo({ ...position, name }, { purpose: 'rider', id: userId })),
+              openCockpit(
+                session.guidance.navigateTo(
+                  { ...position, name },
+                  { purpose: 'rider', id: userId },
+                ),
+              ),
             )}
           />
         </Row>
@@ -117,7 +124,7 @@ export function MemberSheet({
             tone="plainDanger"
             icon="person-remove"
             label={`Remove from ${scope.type}`}
-            onPress={closingAnd(() => askToRemove(member))}
+            onPress={closingAnd(() => askToRemove(session, member))}
           />
         </>
       )}

@@ -3,21 +3,28 @@ import type { Scope } from '@dustline/core/schemas/scope';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
 import { showInvite } from '../../../components/riders/InviteDialog';
-import { replaceCode } from '../../../services/riders/scopeChanges.service';
+import { useSession, type Session } from '../../../hooks/useSession';
 
-function askToReplaceCode(scope: Scope): Promise<boolean> {
+function askToReplaceCode(session: Session, scope: Scope): Promise<boolean> {
   const needsNoCode = scope.type === 'event' && scope.listed && !scope.entriesClosed;
   const caveat = needsNoCode ? ' It is listed, so anyone can join until you close entries.' : '';
-  return ask({
+  return ask(session, {
     title: 'Replace the code?',
     message: `The old code and its links stop working. Members stay in the ${scope.type}.${caveat}`,
     confirmLabel: 'Replace',
-    onConfirm: () => replaceCode(scope).then(showInvite),
+    onConfirm: () =>
+      session.scopeCalls.replaceCode(scope).then((renewed) => showInvite(session, renewed)),
   });
 }
 
 export function ReplaceCodeRow({ scope }: { scope: Scope }): ReactElement {
+  const session = useSession();
   return (
-    <ListRow bare icon="refresh" title="Replace code" onPress={() => askToReplaceCode(scope)} />
+    <ListRow
+      bare
+      icon="refresh"
+      title="Replace code"
+      onPress={() => askToReplaceCode(session, scope)}
+    />
   );
 }

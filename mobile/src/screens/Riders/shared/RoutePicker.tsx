@@ -8,9 +8,7 @@ import { EmptyState, Skeleton } from '../../../components/kit/States';
 import { ImportButton } from '../../../components/recording/ImportButton';
 import { LineThumbnail } from '../../../components/route/LineThumbnail';
 import { useAction } from '../../../hooks/useAction';
-import { loadRoute } from '../../../services/library/library.service';
-import { useLibraryStore } from '../../../stores/libraryStore';
-import { useUnits } from '../../../stores/sessionStore';
+import { useFeature, useSession, useUnits } from '../../../hooks/useSession';
 import { FoldedList } from './FoldedList';
 
 interface RoutePickerProps {
@@ -20,7 +18,8 @@ interface RoutePickerProps {
 }
 
 export function RoutePicker({ onPick, onClose }: RoutePickerProps): ReactElement {
-  const routes = useLibraryStore((state) => state.routes);
+  const { loadRoute } = useSession().routes;
+  const routes = useFeature('library', (state) => state.routes);
   const units = useUnits();
   const pick = useAction(async (id: string) => {
     const route = await loadRoute(id);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../../components/kit/Banner';
 import { Screen } from '../../../components/kit/Screen';
 import { EmptyState, ErrorState, Skeleton } from '../../../components/kit/States';
+import { useOnline } from '../../../hooks/useApp';
 import type { Loaded } from '../../../hooks/useLoaded';
-import { useOnline } from '../../../stores/networkStore';
 
 /** Stands in for a value that is on its way, or that failed to come. */
 export function Awaited({

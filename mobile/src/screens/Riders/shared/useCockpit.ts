@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { showFailure } from '../../../utils/errors';
+import { useApp } from '../../../hooks/useApp';
 
 /** Opens the cockpit once the guidance that it is handed has started. */
 export function useCockpit(): (guidance: Promise<void>) => void {
+  const { showFailure } = useApp().notices;
   const navigation = useNavigation();
   return (guidance) =>
     void guidance.then(

@@ -1,10 +1,11 @@
 import type { Route } from '@dustline/core/schemas/route';
+import { useOnline } from '../../../hooks/useApp';
 import { useLoaded, type Loaded } from '../../../hooks/useLoaded';
-import { loadSharedRoute } from '../../../services/live/sharedRoutes.service';
-import { useOnline } from '../../../stores/networkStore';
+import { useSession } from '../../../hooks/useSession';
 
 /** A group's or an event's route. One that has been replaced is never shown in its place. */
 export function useSharedRoute(scopeId: string, routeId: string | null): Loaded<Route | undefined> {
+  const { loadSharedRoute } = useSession().sharedRoutes;
   const loaded = useLoaded(`${routeId} ${useOnline()}`, async () =>
     routeId ? loadSharedRoute(scopeId, routeId) : undefined,
   );

@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+import axios from 'axios';
+import { WebSocket } from 'ws';
+import { systemClock } from '@dustline/mobile/src/platform/clock';
+import { openWebSocket } from '@dustline/mobile/src/platform/network';
+import type { Phone } from '@dustline/mobile/src/platform/phone';
+import { memoryTable, recordFiles, type FileRecord } from './recordFiles';
+import { switchableNetwork, type SwitchableNetwork } from './switchableNetwork';
+
+Object.assign(globalThis, { WebSocket });
+
+/** What a phone keeps when its app is killed. */
+export class Device {
+  disk = new Map<string, FileRecord>();
+  values = new Map<string, string>();
+  token: string | null = null;
+  tracking = false;
+  freeBytes = 8e9;
+  /** Calls to the phone's signals and sharing, as `[name, ...arguments]`. */
+  signals: [string, ...unknown[]][] = [];
+}
+
+export interface MemoryPhone extends Phone {
+  network: SwitchableNetwork;
+  /** From now on the app reaches neither the device nor the network. */
+  kill(): void;
+}
+
+const undoable = () => (): void => {};
+const nothing = (): null => null;
+
+/** A phone with no screen, for one life of the app. */
+export function memoryPhone(
+  serverUrl: string,
+  device: Device,
+  { clock = systemClock, reportError = console.error }: Partial<Phone> = {},
+): MemoryPhone {
+  const { disk, values } = device;
+  const httpAdapter = axios.getAdapter('fetch');
+  const network = switchableNetwork({ serverUrl, httpAdapter, openSocket: openWebSocket });
+  let alive = true;
+
+  const answering = <Adapter extends object>(
+    answer: (name: string, input: unknown[]) => unknown,
+  ): Adapter =>
+    new Proxy({} as Adapter, {
+      get:
+        (_, name: string) =>
+        async (...input: unknown[]) =>
+          alive ? answer(name, input) : new Promise(() => {}),
+    });
+  const whileAlive = <Adapter extends object>(adapter: Adapter): Adapter =>
+    answering((name, input) =>
+      Reflect.apply(Reflect.get(adapter, name) as () => unknown, adapter, input),
+    );
+  const logged = <Adapter extends object>(): Adapter =>
+    answering((name, input) => !!device.signals.push([name, ...input]));
+
+  return {
+    clock,
+    files: recordFiles(whileAlive(memoryTable(disk)), () => device.freeBytes),
+    keyValues: whileAlive<Phone['keyValues']>({
+      getItem: async (key) => values.get(key) ?? null,
+      setItem: async (key, value) => void values.set(key, value),
+      removeItem: async (key) => void values.delete(key),
+      getAllKeys: async () => [...values.keys()],
+    }),
+    token: whileAlive<Phone['token']>({
+      read: async () => device.token,
+      write: async (token) => void (device.token = token),
+      clear: async () => void (device.token = null),
+    }),
+    location: whileAlive<Phone['location']>({
+      access: async () => 'precise',
+      requestAccess: async () => 'precise',
+      watch: async () => undoable(),
+      startTracking: async () => void (device.tracking = true),
+      stopTracking: async () => void (device.tracking = false),
+      isTracking: async () => device.tracking,
+    }),
+    network,
+    signals: logged(),
+    exchange: logged(),
+    display: { keepAwake: undoable, allowLandscape: undoable, onVisibility() {} },
+    randomBytes,
+    reportError: (error) => alive && reportError(error),
+    MapCanvas: nothing,
+    DateTimeInput: nothing,
+    SheetTextInput: nothing,
+    kill() {
+      alive = false;
+      network.setConnected(false);
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import type { StoreApi } from 'zustand';
+import type { Route } from '@dustline/core/schemas/route';
+import { createActiveRouteStore } from '../../stores/routeStore';
+import type { Basics } from '../basics';
+import { ROUTE_MIGRATIONS, type Routes } from './routes.service';
+
+/** The route on the home map. */
+export interface ActiveRoute {
+  store: StoreApi<{ id?: string }>;
+  getActiveRoute(): Route | undefined;
+  setActiveRoute(route: Route | string | undefined): Promise<void>;
+}
+
+export function createActiveRoute({
+  runtime,
+  storage,
+  routes,
+}: Basics & { routes: Routes }): ActiveRoute {
+  const store = createActiveRouteStore();
+  // Format 1 held the whole route, which the repository now takes over.
+  const stored = storage.document<Route | string>('active-route', {
+    migrations: [ROUTE_MIGRATIONS[0]],
+  });
+
+  async function show(route: Route | string | undefined): Promise<void> {
+    store.setState({ id: typeof route === 'string' ? route : route?.id });
+    await routes.holdRoutes('map', route ? [route] : []);
+  }
+
+  async function setActiveRoute(route: Route | string | undefined): Promise<void> {
+    await show(route);
+    const { id } = store.getState();
+    await runtime.attempt(() => (id ? stored.save(id) : stored.remove()));
+  }
+
+  routes.onChanged(
+    ({ id, route }) => !route && id === store.getState().id && setActiveRoute(route),
+  );
+  runtime.add({
+    open: () =>
+      stored.load().then((kept) => (typeof kept === 'object' ? setActiveRoute : show)(kept)),
+  });
+
+  return { store, setActiveRoute, getActiveRoute: () => routes.heldRoute(store.getState().id) };
+}

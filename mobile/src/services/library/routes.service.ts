@@ -1,0 +1,132 @@
+import type { StoreApi } from 'zustand';
+import { withKnownGuide } from '@dustline/core/schemas/guide';
+import type { Route } from '@dustline/core/schemas/route';
+import { createRouteStore, type RouteState } from '../../stores/routeStore';
+import type { Basics } from '../basics';
+import { createEvent, type Listen } from '../runtime/event.service';
+import type { Document } from '../storage/storage.service';
+import type { Library } from './library.service';
+import { withCleanHeights } from './mapMatching.service';
+
+/** Every route that is outside the library, shared or not. */
+const COPIES = 'shared-routes';
+
+export const ROUTE_MIGRATIONS = [
+  (route: Route): Route => withCleanHeights({ ...route, kind: 'route' }),
+];
+
+/** The content of every route on the phone: the rider's own, shared ones and unsaved ones. */
+export interface Routes {
+  store: StoreApi<RouteState>;
+  /** A route has new content or, with no `route`, has left the library. */
+  onChanged: Listen<{ id: string; route?: Route }>;
+  loadRoute(id: string): Promise<Route | undefined>;
+  /** A route that some feature holds, at once. */
+  heldRoute(id: string | null | undefined): Route | undefined;
+  /**
+   * Says which routes a feature now uses. They stay in memory and on the phone, even if they are
+   * deleted or unshared. One that is given whole is stored, if the phone lacks its id.
+   */
+  holdRoutes(holder: string, wanted: (Route | string)[]): Promise<void>;
+  /** Stores or replaces a route outside the library. It stays while it is held or kept. */
+  putCopy(route: Route): Promise<void>;
+  copyIds(): Promise<string[]>;
+  /** Adds a reason to keep copies on the phone, though not in memory. */
+  keepCopies(isWanted: (id: string, copyIds: string[]) => boolean): void;
+  removeUnwanted(): Promise<void>;
+}
+
+export function createRoutes({ runtime, storage, library }: Basics & { library: Library }): Routes {
+  const store = createRouteStore();
+  const changed = createEvent<{ id: string; route?: Route }>(runtime);
+  const holders = new Map<string, string[]>();
+  const isHeld = (id: string): boolean => [...holders.values()].some((ids) => ids.includes(id));
+  const keepers: Parameters<Routes['keepCopies']>[0][] = [isHeld];
+  /** A route passes from its page to the map and the cockpit, and a long one is slow to read. */
+  let lastRead: Route | undefined;
+  let hasStarted = false;
+
+  const copyOf = (id: string): Document<Route> =>
+    storage.document(`${COPIES}/${id}`, { migrations: ROUTE_MIGRATIONS });
+  const heldRoute: Routes['heldRoute'] = (id) => store.getState().held[id ?? ''];
+
+  function remember(route: Route): void {
+    lastRead = route;
+    if (isHeld(route.id) && heldRoute(route.id) !== route)
+      store.setState(({ held }) => ({ held: { ...held, [route.id]: route } }));
+  }
+
+  function publish(id: string, content?: Route): void {
+    const route = content && withKnownGuide(content);
+    if (route) remember(route);
+    else lastRead = undefined;
+    store.setState(({ revisions }) => ({
+      revisions: revisions.set(id, (revisions.get(id) ?? 0) + 1),
+    }));
+    void changed.emit({ id, route });
+  }
+
+  async function loadRoute(id: string): Promise<Route | undefined> {
+    const atHand = (): Route | undefined =>
+      heldRoute(id) ?? (lastRead?.id === id ? lastRead : undefined);
+    const read = atHand() ?? (await library.loadItem('route', id)) ?? (await copyOf(id).load());
+    const route = atHand() ?? (read && withKnownGuide(read));
+    if (route) remember(route);
+    return route;
+  }
+
+  /** A full disk stops nothing: the route is then held in memory alone. */
+  const writeCopy = (route: Route): Promise<void> =>
+    copyOf(route.id)
+      .save(route)
+      .catch(async (error) => {
+        runtime.reportError(error);
+        if (!(await copyOf(route.id).load())) await copyOf(route.id).remove();
+      });
+
+  function putCopy(route: Route): Promise<void> {
+    const written = writeCopy(route);
+    publish(route.id, route);
+    return written;
+  }
+
+  async function removeUnwanted(): Promise<void> {
+    const ids = hasStarted ? await storage.list(COPIES) : [];
+    for (const id of ids) {
+      if (keepers.some((isWanted) => isWanted(id, ids))) continue;
+      if (lastRead?.id === id) lastRead = undefined;
+      await storage.erase(`${COPIES}/${id}`);
+    }
+  }
+
+  library.onChanged(({ id, kind, item }) => {
+    if (kind !== 'route') return;
+    publish(id, item as Route | undefined);
+    const orphan = !item && isHeld(id) && heldRoute(id);
+    return orphan && writeCopy(orphan);
+  });
+  // Until then, a feature that has yet to open may be about to hold a copy.
+  runtime.add({ start: () => (hasStarted = true) });
+
+  return {
+    store,
+    onChanged: changed.on,
+    loadRoute,
+    heldRoute,
+    async holdRoutes(holder, wanted) {
+      const ids = wanted.map((one) => (typeof one === 'string' ? one : one.id));
+      holders.set(holder, ids);
+      for (const [i, one] of wanted.entries()) {
+        if (!(await loadRoute(ids[i])) && typeof one !== 'string') await putCopy(one);
+      }
+      const held = Object.entries(store.getState().held);
+      if (held.every(([id]) => isHeld(id))) return;
+      store.setState({ held: Object.fromEntries(held.filter(([id]) => isHeld(id))) });
+      await runtime.attempt(removeUnwanted);
+    },
+    putCopy,
+    copyIds: () => storage.list(COPIES),
+    keepCopies: (isWanted) => void keepers.push(isWanted),
+    removeUnwanted,
+  };
+}

@@ -1,0 +1,171 @@
+import type { StoreApi } from 'zustand';
+import { placeApi } from '@dustline/core/api/places';
+import { MAX_ROUTED_PLACES } from '@dustline/core/api/routing';
+import { covers } from '@dustline/core/geo/coverage';
+import { LineIndex } from '@dustline/core/geo/lineIndex';
+import { distanceM, toLinePoint, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import { decodeLine, encodeLine } from '@dustline/core/geo/polyline';
+import {
+  corridorPieces,
+  PIECE_RADIUS_M,
+  placeAlong,
+  unknownM,
+  unmeasured,
+  type RoutePois,
+} from '@dustline/core/route/corridor';
+import {
+  POI_CORRIDOR_M,
+  NEARBY_M,
+  type Place,
+  type Poi,
+  type PoiKind,
+} from '@dustline/core/schemas/place';
+import type { Coverage, RegionInfo } from '@dustline/core/schemas/region';
+import {
+  createPlaceStore,
+  nearestMarks,
+  type FoundPlace,
+  type PlaceState,
+} from '../../stores/placeStore';
+import { createPoiCache, type PoiArea } from './poiCache.service';
+import { createDetourMeasure, PATIENCE, type PlacesNeeds } from './turnOffs.service';
+
+interface Provenance {
+  /** The call failed, so these come from what the phone had saved. */
+  fromCache: boolean;
+}
+
+interface NearbyPois {
+  /** Nearest first. */
+  pois: (Poi & { awayM: number })[];
+  /** Whether the region has data at the centre, so that an empty list means that there are none. */
+  covered: boolean;
+}
+
+interface Gathered {
+  areas: PoiArea[];
+  coverage: Coverage;
+  failure?: unknown;
+}
+
+/** A look-up of POIs fails only if its call does and nothing saved can stand in. */
+export interface Places {
+  store: StoreApi<PlaceState>;
+  /** The POIs within 1 km of a line, with their detours. */
+  poisAlong(line: readonly LinePoint[], kind: PoiKind): Promise<RoutePois & Provenance>;
+  poisNear(centre: LatLon, kind: PoiKind, radiusM?: number): Promise<NearbyPois & Provenance>;
+  /** How far the first of some POIs are by road, by their ids, as far as that can be found out. */
+  ridesFrom(from: LatLon, kind: PoiKind, pois: Poi[]): Promise<Map<string, number>>;
+  searchPlaces(q: string, near?: LatLon): Promise<Place[]>;
+  /** Marks a place on the map, and the nearest of those that were listed with it. */
+  markPlace(chosen: FoundPlace, listed?: readonly FoundPlace[]): void;
+  clearPlaceMarks(): void;
+}
+
+/** Each POI once, as the newest area has it. */
+function poisOf(areas: PoiArea[]): Poi[] {
+  const oldestFirst = areas.flatMap(({ pois }) => pois).reverse();
+  return [...new Map(oldestFirst.map((poi) => [poi.id, poi])).values()];
+}
+
+/** Tells whether one of the areas holds the whole width of a corridor at a point. */
+function corridorTest(areas: PoiArea[]): (point: LatLon) => boolean {
+  const reaches = areas.map(({ polyline, radiusM }) => {
+    const line = decodeLine(polyline);
+    // An index needs a segment, and the area round a point has none.
+    return { index: new LineIndex([line[0], ...line]), slackM: radiusM - POI_CORRIDOR_M };
+  });
+  return (point) => reaches.some(({ index, slackM }) => index.near(point, slackM).length > 0);
+}
+
+export function createPlaces(needs: PlacesNeeds): Places {
+  const { runtime, map, offline } = needs;
+  const { api, requireServer } = needs.net;
+  const store = createPlaceStore();
+  const caches = createPoiCache(needs);
+  const measure = createDetourMeasure(needs, caches);
+
+  /** Gets the area round each line. After a failed call, gives every area that the phone has. */
+  async function gather(
+    kind: PoiKind,
+    lines: LinePoint[][],
+    radiusM: number,
+    ask: (polyline: string) => Promise<Poi[]>,
+  ): Promise<Gathered> {
+    const cache = caches.areas(kind);
+    const { version, coverage }: RegionInfo =
+      map.store.getState().region ?? (await requireServer().then(() => map.refreshRegion()));
+    const saved = await cache.load();
+    const wanted = new Set(lines.map(encodeLine));
+    const reused = saved.filter(
+      (area) =>
+        area.regionVersion === version && area.radiusM >= radiusM && wanted.has(area.polyline),
+    );
+    for (const { polyline } of reused) wanted.delete(polyline);
+
+    const fresh: PoiArea[] = [];
+    try {
+      for (const polyline of wanted) {
+        await requireServer();
+        const pois = await ask(polyline);
+        fresh.push({ polyline, radiusM, pois, fetchedAt: runtime.now(), regionVersion: version });
+      }
+      return { areas: [...fresh, ...reused], coverage };
+    } catch (failure) {
+      const areas = [...fresh, ...saved, ...(await offline.areas(kind))];
+      return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, failure };
+    } finally {
+      if (fresh.length > 0) await cache.add(fresh);
+    }
+  }
+
+  return {
+    store,
+    async poisAlong(line, kind) {
+      const ask = (polyline: string): Promise<Poi[]> =>
+        api(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
+      const { areas, coverage, failure } = await gather(
+        kind,
+        corridorPieces(line),
+        PIECE_RADIUS_M,
+        ask,
+      );
+      const wasAsked = failure ? corridorTest(areas) : () => true;
+      const found = placeAlong(line, poisOf(areas), (at) => covers(coverage, at) && wasAsked(at));
+      if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
+      const { pois, fromCache } = await measure(kind, line, found.pois);
+      return { ...found, pois, fromCache: fromCache || !!failure };
+    },
+    async poisNear({ lat, lon }, kind, radiusM = NEARBY_M) {
+      const centre = { lat, lon };
+      const ask = (): Promise<Poi[]> =>
+        api(placeApi.nearby, { query: { kind, ...centre, radius: radiusM } }, PATIENCE);
+      const { areas, coverage, failure } = await gather(
+        kind,
+        [[toLinePoint(centre)]],
+        radiusM,
+        ask,
+      );
+      const pois = poisOf(areas)
+        .map((poi) => ({ ...poi, awayM: distanceM(centre, poi) }))
+        .filter(({ awayM }) => awayM <= radiusM)
+        .sort((a, b) => a.awayM - b.awayM);
+      if (failure && pois.length === 0) throw failure;
+      return { pois, covered: covers(coverage, centre), fromCache: !!failure };
+    },
+    async ridesFrom(from, kind, pois) {
+      const passes = pois
+        .slice(0, MAX_ROUTED_PLACES)
+        .map((poi) => unmeasured(poi, { atM: 0, offsetM: distanceM(from, poi) }));
+      const here = toLinePoint(from);
+      const found = await measure(kind, [here, here], passes);
+      return new Map(found.pois.map(({ id, thereM }) => [id, thereM]));
+    },
+    searchPlaces: (q, near) =>
+      requireServer().then(() =>
+        api(placeApi.search, { query: { q, lat: near?.lat, lon: near?.lon } }),
+      ),
+    markPlace: (chosen, listed = []) => store.setState({ marked: nearestMarks(chosen, listed) }),
+    clearPlaceMarks: () => store.setState({ marked: [] }),
+  };
+}

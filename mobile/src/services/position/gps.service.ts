@@ -1,0 +1,78 @@
+import type { StoreApi } from 'zustand';
+import type { Fix } from '@dustline/core/geo/fix';
+import { createQueue } from '@dustline/core/queue';
+import { canLocate } from '../../platform/location';
+import type { PositionState } from '../../stores/positionStore';
+import type { Basics } from '../basics';
+
+const TRACKING_NOTICE = {
+  title: 'Dustline is following your ride',
+  body: 'Your location is in use for recording, navigation or sharing.',
+};
+
+export interface Gps {
+  /** The background task runs while any feature needs it. */
+  needTracking(feature: string, needed: boolean): Promise<void>;
+  /** Asks for location if the app lacks it, and says whether fixes can now be had. */
+  askForLocation(): Promise<boolean>;
+  /** Brings the watch and the task into line with the permission and with who needs them. */
+  reconcileGps(): Promise<void>;
+}
+
+export function createGps(
+  { phone: { location }, runtime }: Basics,
+  store: StoreApi<PositionState>,
+  onWatched: (fix: Fix) => void,
+): Gps {
+  const needers = new Set<string>();
+  const enqueue = createQueue();
+  let hasStarted = false;
+  let stopWatching: (() => void) | undefined;
+
+  const reconcileGps = (): Promise<void> =>
+    enqueue(async () => {
+      const access = await location.access();
+      const usable = canLocate(access) && !runtime.signal.aborted;
+      const needed = needers.size > 0 && !runtime.signal.aborted;
+      if (usable) stopWatching ??= await location.watch(onWatched);
+      else {
+        stopWatching?.();
+        stopWatching = undefined;
+      }
+
+      const wasTracking = await location.isTracking();
+      // Android refuses a start from the background, and revives a task there without its service,
+      // so each return to the front starts it again.
+      if (usable && needed) {
+        await location
+          .startTracking(TRACKING_NOTICE)
+          .catch((error) => wasTracking || runtime.reportError(error));
+      }
+      if (!needed && wasTracking) await location.stopTracking();
+      store.setState({ access, tracking: usable && (await location.isTracking()) });
+    });
+
+  runtime.add({
+    // Only now is it known who still needs a task that was left running.
+    start() {
+      hasStarted = true;
+      return reconcileGps();
+    },
+    stop: reconcileGps,
+  });
+
+  return {
+    reconcileGps,
+    async needTracking(feature, needed) {
+      if (needed === needers.has(feature)) return;
+      if (needed) needers.add(feature);
+      else needers.delete(feature);
+      if (hasStarted && !runtime.signal.aborted) await reconcileGps();
+    },
+    async askForLocation() {
+      const access = await location.requestAccess();
+      await reconcileGps();
+      return canLocate(access);
+    },
+  };
+}

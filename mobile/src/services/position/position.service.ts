@@ -1,0 +1,118 @@
+import type { StoreApi } from 'zustand';
+import type { Fix } from '@dustline/core/geo/fix';
+import { fixAgeMs, timeArrival, trustedFix, type Arrival } from '@dustline/core/live/presence';
+import { extendTrail, MOVING_KMH, type Sighting, type Trail } from '@dustline/core/live/trail';
+import { AT_REST, trackMotion } from '@dustline/core/navigation/motion';
+import { createQueue } from '@dustline/core/queue';
+import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
+import { createPositionStore, type OwnFix, type PositionState } from '../../stores/positionStore';
+import type { Basics } from '../basics';
+import type { Link } from '../net/link.service';
+import { measureRollback } from '../runtime/clockRollback';
+import { createEvent, type Listen } from '../runtime/event.service';
+import { createGps, type Gps } from './gps.service';
+
+const FRESH_MS = 30 * SECOND_MS;
+
+export interface Position extends Gps {
+  store: StoreApi<PositionState>;
+  /** Every fix: in order, never repeated, one batch at a time. */
+  onFixes: Listen<OwnFix[]>;
+  /** Where the rider is, if the phone has known lately. */
+  freshFix(): OwnFix | undefined;
+  /** The way that the rider came, by the fixes that are good enough to tell others. */
+  ownTrail(): Trail;
+  ownSighting(): Sighting | undefined;
+  /** Takes a batch from the background task, and resolves once the features have stored it. */
+  receiveFixes(batch: Fix[]): Promise<void>;
+}
+
+/** Passes each fix once and in order, and starts afresh when the GPS's or the phone's clock goes back. */
+function createFixGate(): (fix: Fix, now: number) => boolean {
+  let last = { t: 0, passedAt: 0 };
+  return ({ t }, now) => {
+    const passes = t > last.t || t < last.t - HOUR_MS / 2 || now < last.passedAt;
+    if (passes) last = { t, passedAt: now };
+    return passes;
+  };
+}
+
+export function createPosition(needs: Basics & { link: Link }): Position {
+  const { runtime, link } = needs;
+  const store = createPositionStore();
+  const arrived = createEvent<OwnFix[]>(runtime);
+  const enqueue = createQueue();
+  const rollbackMs = measureRollback(runtime.now);
+  // The screen's watch can be ahead of a batch that the task held back, which a recording still needs.
+  const [isLatest, isUnheard] = [createFixGate(), createFixGate()];
+  let arrival: Arrival | undefined;
+  let latest: OwnFix | undefined;
+  let trail: Trail = [];
+
+  function keepAges(): void {
+    const backMs = rollbackMs();
+    if (backMs === 0) return;
+    trail = trail.map((sighting) => ({ ...sighting, t: sighting.t - backMs }));
+    latest &&= { ...latest, takenAt: latest.takenAt - backMs };
+  }
+
+  function follow(fix: Fix, ageMs: number, now: number): OwnFix {
+    const own = { ...fix, takenAt: now - ageMs, motion: latest?.motion ?? AT_REST };
+    if ((fix.lat === 0 && fix.lon === 0) || !isLatest(fix, now)) return own;
+    own.takenAt = Math.max(own.takenAt, latest?.takenAt ?? -Infinity);
+    latest = own;
+    const trusted = trustedFix(fix, trail.at(-1), now);
+    if (!trusted) return own;
+    own.motion = trackMotion(own.motion, trusted);
+    const { speedKmh, headingDeg = null } = own.motion;
+    trail = extendTrail(trail, {
+      lat: trusted.lat,
+      lon: trusted.lon,
+      t: own.takenAt,
+      headingDeg: speedKmh >= MOVING_KMH ? headingDeg : null,
+      speedKmh,
+    });
+    return own;
+  }
+
+  function read(fixes: Fix[]): OwnFix[] {
+    keepAges();
+    const [now, newest] = [runtime.now(), fixes[fixes.length - 1]];
+    arrival = timeArrival(arrival, newest, now);
+    const ageMs = arrival.isLive ? 0 : fixAgeMs(newest, now, now - link.clockLeadMs());
+    const own = fixes.map((fix) => follow(fix, ageMs + newest.t - fix.t, now));
+    if (latest !== store.getState().fix) store.setState({ fix: latest });
+    return own;
+  }
+
+  const receiveFixes = (batch: Fix[]): Promise<void> =>
+    enqueue(async () => {
+      const fixes = [...batch]
+        .sort((a, b) => a.t - b.t)
+        .filter((fix) => isUnheard(fix, runtime.now()));
+      if (fixes.length > 0 && !runtime.signal.aborted) await arrived.emit(read(fixes));
+    });
+
+  function ownTrail(): Trail {
+    keepAges();
+    return trail;
+  }
+
+  // Only the task's heights are known to be above sea level.
+  const gps = createGps(needs, store, ({ ele: _ele, ...fix }) =>
+    store.getState().tracking ? read([fix]) : receiveFixes([fix]),
+  );
+
+  return {
+    ...gps,
+    store,
+    onFixes: arrived.on,
+    freshFix() {
+      keepAges();
+      return latest && runtime.now() - latest.takenAt < FRESH_MS ? latest : undefined;
+    },
+    ownTrail,
+    ownSighting: () => ownTrail().at(-1),
+    receiveFixes,
+  };
+}

@@ -1,0 +1,91 @@
+import { v4 } from 'uuid';
+import type { Phone } from '../../platform/phone';
+
+/** The part of a feature that runs by itself, outside React. */
+interface Feature {
+  /** Opens before the others, and ticks without waiting for them. */
+  urgent?: boolean;
+  /** Loads its state from the phone, after the features that it needs. It uses no network. */
+  open?(): unknown;
+  /** Runs once every feature is open. */
+  start?(): unknown;
+  /** Checks deadlines, because timers stop with the screen off. Nothing waits for it. */
+  tick?(now: number): unknown;
+  /** The least time between its ticks. */
+  everyMs?: number;
+  /** The server has come back into reach. */
+  onSignal?(): void;
+  /** Ends at sign-out what it has going on the phone, such as a siren, and finishes its writes. */
+  stop?(): unknown;
+}
+
+export interface Runtime {
+  /** Aborted at sign-out. */
+  signal: AbortSignal;
+  now(): number;
+  newId(): string;
+  /** Leaves a turn for the screen and for fixes. */
+  pause(): Promise<void>;
+  reportError(error: unknown): void;
+  /** Starts work whose fault must stop nothing else. */
+  attempt(work: () => unknown): Promise<void>;
+  add(feature: Feature): void;
+  open(): Promise<void>;
+  /** Driven by fixes, socket messages, changes of connectivity and a timer. */
+  tick(): void;
+  noteSignal(): void;
+  stop(): Promise<void>;
+}
+
+/** Runs features in the order in which they were added. */
+export function createRuntime({ clock, randomBytes, reportError }: Phone): Runtime {
+  const life = new AbortController();
+  const features: Feature[] = [];
+  const tickedAt = new Map<Feature, number>();
+  let running: Feature[] = [];
+
+  const attempt: Runtime['attempt'] = async (work) => {
+    try {
+      await work();
+    } catch (error) {
+      reportError(error);
+    }
+  };
+
+  function tick(): void {
+    const now = clock.now();
+    for (const feature of running) {
+      const sinceMs = Math.abs(now - (tickedAt.get(feature) ?? -Infinity));
+      if (!feature.tick || sinceMs < (feature.everyMs ?? 0)) continue;
+      tickedAt.set(feature, now);
+      void attempt(() => feature.tick?.(now));
+    }
+  }
+
+  return {
+    signal: life.signal,
+    now: clock.now,
+    // Hermes has no global crypto for uuid to draw on.
+    newId: () => v4({ random: randomBytes(16) }),
+    pause: () => new Promise((resolve) => clock.after(0, resolve)),
+    reportError,
+    attempt,
+    add: (feature) => void features.push(feature),
+    async open() {
+      const urgent = features.filter((feature) => feature.urgent);
+      for (const feature of urgent) await attempt(() => feature.open?.());
+      running = urgent;
+      tick();
+      for (const feature of features) if (!feature.urgent) await attempt(() => feature.open?.());
+      for (const feature of features) await attempt(() => feature.start?.());
+      running = features;
+    },
+    tick,
+    noteSignal: () => running.forEach((feature) => feature.onSignal?.()),
+    async stop() {
+      running = [];
+      life.abort();
+      for (const feature of [...features].reverse()) await attempt(() => feature.stop?.());
+    },
+  };
+}

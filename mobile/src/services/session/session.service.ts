@@ -1,0 +1,130 @@
+import type { Dialogs } from '../../stores/dialogStore';
+import type { ProfileState } from '../../stores/profileStore';
+import { createSosPromptStore } from '../../stores/sosStore';
+import { createAlerts } from '../alerts/alerts.service';
+import type { Basics } from '../basics';
+import { createCrew } from '../crew/crew.service';
+import { createCommunity } from '../groups/community.service';
+import { createLivePositions } from '../groups/livePositions.service';
+import { createQuickMessages } from '../groups/quickMessages.service';
+import { createScopeCalls } from '../groups/scopeCalls.service';
+import { createScopes } from '../groups/scopes.service';
+import { createSharedRoutes } from '../groups/sharedRoutes.service';
+import { createGuidance } from '../guidance/guidance.service';
+import { createActiveRoute } from '../library/activeRoute.service';
+import { createGpx } from '../library/gpx.service';
+import { createLibrary } from '../library/library.service';
+import { runMapMatching } from '../library/mapMatching.service';
+import { createRoutes } from '../library/routes.service';
+import { createLink } from '../net/link.service';
+import { createNet } from '../net/net.service';
+import type { Server } from '../net/server.service';
+import { createDisk } from '../offline/disk.service';
+import { createPackList } from '../offline/packList.service';
+import { createPackPlaces } from '../offline/packPlaces.service';
+import { createPackRoads } from '../offline/packRoads.service';
+import { createPacks } from '../offline/packs.service';
+import { createTileCache } from '../offline/tileCache.service';
+import { createTileFiles } from '../offline/tileFiles.service';
+import { createBaseMap } from '../places/map.service';
+import { createPlaces } from '../places/places.service';
+import { createPlanner } from '../planner/planner.service';
+import { createPosition } from '../position/position.service';
+import type { UnwrittenRows } from '../recording/journal.service';
+import { createRecording } from '../recording/recording.service';
+import { createRouting } from '../routing/routing.service';
+import { createRuntime } from '../runtime/runtime.service';
+import { runOncomingWatch } from '../sharing/oncoming.service';
+import { runReports } from '../sharing/reports.service';
+import { createSharing } from '../sharing/sharing.service';
+import { createRescue } from '../sos/rescue.service';
+import { createSos } from '../sos/sos.service';
+import { createAccount } from './account.service';
+import { createProfile } from './profile.service';
+
+/** What outlives a rider. */
+export interface SessionNeeds extends Pick<Basics, 'phone' | 'phoneStorage' | 'notices'> {
+  server: Server;
+  dialogs: Dialogs;
+  unwrittenRows: UnwrittenRows;
+}
+
+export type Session = ReturnType<typeof createSession>;
+
+/** Builds one rider's features. They open and tick in this order, and sign-out drops them all. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- `Session` is this list
+export function createSession(app: SessionNeeds, kept: ProfileState) {
+  const runtime = createRuntime(app.phone);
+  const storage = app.phoneStorage.ofRider(kept.rider.id);
+  const net = createNet({ server: app.server, runtime });
+  const profile = createProfile({ runtime, net, storage }, kept);
+  const { rider, updateProfile, onProfileChanged } = profile;
+  const basics = { ...app, runtime, storage, net, rider };
+
+  const link = createLink(basics);
+  const position = createPosition({ ...basics, link });
+  const alerts = createAlerts(basics);
+
+  const library = createLibrary(basics);
+  const routes = createRoutes({ ...basics, library });
+  const activeRoute = createActiveRoute({ ...basics, routes });
+  runMapMatching({ ...basics, library });
+
+  const scopes = createScopes({ ...basics, link, alerts });
+  const amongRiders = { ...basics, link, position, alerts, scopes };
+  const live = createLivePositions(amongRiders);
+  const quickMessages = createQuickMessages(amongRiders);
+
+  const map = createBaseMap(basics);
+  const offline = { ...basics, map, disk: createDisk(basics), packList: createPackList(basics) };
+  const packRoads = createPackRoads(offline);
+  const packPlaces = createPackPlaces({ ...offline, packRoads });
+  const tileFiles = createTileFiles(offline);
+  const tileCache = createTileCache({ ...offline, tileFiles });
+  const packParts = { ...offline, packRoads, packPlaces, tileFiles, tileCache };
+  const routing = createRouting({ ...basics, offline: packRoads });
+  const places = createPlaces({ ...basics, map, offline: packPlaces });
+
+  const recording = createRecording({ ...basics, position, library, alerts });
+  const planner = createPlanner({ ...basics, library, routing });
+  const onRoute = { ...amongRiders, live, routes, activeRoute };
+  const guidance = createGuidance({ ...onRoute, places, routing, onProfileChanged });
+  const sosPrompt = { store: createSosPromptStore() };
+  const sos = createSos({ ...amongRiders, prompt: sosPrompt.store });
+  const sharing = createSharing({ ...amongRiders, live, updateProfile, openCases: sos.openCases });
+  // After sharing, so that a switch that has run out is off before a position is sent.
+  runReports({ ...amongRiders, sharing });
+  runOncomingWatch({ ...onRoute, packRoads });
+
+  return {
+    ...basics,
+    account: createAccount({ ...basics, profile, library, planner, recording, tileCache }),
+    activeRoute,
+    alerts,
+    community: createCommunity({ ...basics, position }),
+    crew: createCrew({ ...onRoute, quickMessages }),
+    gpx: createGpx({ ...basics, library }),
+    guidance,
+    library,
+    live,
+    map,
+    packs: createPacks({ ...packParts, library, routes, scopeState: scopes.store.getState }),
+    places,
+    planner,
+    position,
+    profile,
+    quickMessages,
+    recording,
+    rescue: createRescue({ ...basics, sos, guidance }),
+    routes,
+    routing,
+    scopeCalls: createScopeCalls(amongRiders),
+    scopes,
+    sharedRoutes: createSharedRoutes({ ...basics, scopes, routes }),
+    sharing,
+    sos,
+    sosPrompt,
+    tileCache,
+    tileFiles,
+  };
+}
