@@ -146,7 +146,8 @@ function testRegion(name: string) {
         const request = { from: anywhere(), to: anywhere(), profile };
         expect(routerOn(joined).leg(request)).toEqual(routerOn(region.graph).leg(request));
       }
-      expect(matchLine(joined, geometry).guide).toEqual(matchLine(region.graph, geometry).guide);
+      const inOne = readGraph(extractCells(region.graph, cells));
+      expect(matchLine(joined, geometry).guide).toEqual(matchLine(inOne, geometry).guide);
     });
   });
   return region;
