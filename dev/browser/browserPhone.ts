@@ -11,9 +11,10 @@ import { browserExchange } from './exchange';
 import { browserFiles } from './files';
 import { simulatedLocation } from './gps';
 import { LeafletCanvas } from './map/LeafletCanvas';
-import { loggedSignals, logSignal } from './signals';
+import { loggedReminders, loggedSignals, loggedTelephone, logSignal } from './signals';
 
 const TOKEN_KEY = 'dev-token';
+const BATTERY_PCT = 64;
 
 const network = switchableNetwork(
   { serverUrl: SERVER_URL, httpAdapter: axios.getAdapter('xhr'), openSocket: openWebSocket },
@@ -41,6 +42,9 @@ export const browserPhone: Phone = {
   location: simulatedLocation,
   network,
   signals: loggedSignals,
+  reminders: loggedReminders,
+  telephone: loggedTelephone,
+  battery: { levelPct: async () => BATTERY_PCT },
   display: {
     keepAwake: () => logWhile('awake'),
     allowLandscape: () => logWhile('landscape'),

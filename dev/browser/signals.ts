@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Reminders, Telephone } from '@dustline/mobile/src/platform/safety';
 import type { Signals } from '@dustline/mobile/src/platform/signals';
 
 const SPOKEN_MS_PER_LETTER = 20;
@@ -24,4 +25,22 @@ export const loggedSignals: Signals = {
   allowNotifications: async () => true,
   notify: async ({ title, body }) => logSignal('notification', `${title}: ${body}`),
   async dismissNotification() {},
+};
+
+/** A closed tab shows nothing, and an open one is reminded by the app itself. */
+export const loggedReminders: Reminders = {
+  schedule: async (reminder) => (reminder.at ? undefined : loggedSignals.notify(reminder)),
+  async cancel() {},
+  onAnswer() {},
+};
+
+export const loggedTelephone: Telephone = {
+  async dial(number) {
+    logSignal('dialler', number);
+    return true;
+  },
+  async text(numbers, message) {
+    logSignal('text', `${numbers.join(', ')}: ${message}`);
+    return true;
+  },
 };

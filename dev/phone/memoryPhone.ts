@@ -4,6 +4,7 @@ import { WebSocket } from 'ws';
 import { systemClock } from '@dustline/mobile/src/platform/clock';
 import { openWebSocket } from '@dustline/mobile/src/platform/network';
 import type { Phone } from '@dustline/mobile/src/platform/phone';
+import type { Reminder, ReminderAnswer } from '@dustline/mobile/src/platform/safety';
 import { memoryTable, recordFiles, type FileRecord } from './recordFiles';
 import { switchableNetwork, type SwitchableNetwork } from './switchableNetwork';
 
@@ -16,6 +17,10 @@ export class Device {
   token: string | null = null;
   tracking = false;
   freeBytes = 8e9;
+  batteryPct = 80;
+  /** Those that the system holds or shows, by id. */
+  reminders = new Map<string, Reminder>();
+  answerReminder?: (answer: ReminderAnswer) => void;
   /** Calls to the phone's signals and sharing, as `[name, ...arguments]`. */
   signals: [string, ...unknown[]][] = [];
 }
@@ -81,6 +86,13 @@ export function memoryPhone(
     network,
     signals: logged(),
     exchange: logged(),
+    telephone: logged(),
+    battery: { levelPct: async () => device.batteryPct },
+    reminders: whileAlive<Phone['reminders']>({
+      schedule: async (reminder) => void device.reminders.set(reminder.id, reminder),
+      cancel: async (id) => void device.reminders.delete(id),
+      onAnswer: (listener) => void (device.answerReminder = listener),
+    }),
     display: { keepAwake: undoable, allowLandscape: undoable, onVisibility() {} },
     randomBytes,
     reportError: (error) => alive && reportError(error),

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { LocationSource } from './location';
 import type { MapCanvasProps } from './mapScene';
 import type { Network } from './network';
+import type { Battery, Reminders, Telephone } from './safety';
 import type { Display, Signals } from './signals';
 import type { Exchange, FileStore, KeyValueStore, TokenVault } from './storage';
 
@@ -30,6 +31,9 @@ export interface Phone {
   network: Network;
   signals: Signals;
   display: Display;
+  reminders: Reminders;
+  telephone: Telephone;
+  battery: Battery;
   randomBytes(count: number): Uint8Array;
   reportError(error: unknown): void;
   MapCanvas: ComponentType<MapCanvasProps>;

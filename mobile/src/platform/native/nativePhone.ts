@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { systemClock } from '../clock';
 import type { Phone } from '../phone';
+import { nativeBattery } from './battery';
 import { reportError } from './crashReports';
 import { DateTimeInput } from './DateTimeInput';
 import { nativeDisplay } from './display';
@@ -11,7 +12,9 @@ import { nativeFiles } from './files';
 import { nativeLocation } from './location';
 import { NativeMapCanvas } from './map/NativeMapCanvas';
 import { nativeNetwork } from './network';
+import { nativeReminders } from './reminders';
 import { nativeSignals } from './signals';
+import { nativeTelephone } from './telephone';
 import { nativeTokenVault } from './tokenVault';
 
 export const nativePhone: Phone = {
@@ -24,6 +27,9 @@ export const nativePhone: Phone = {
   network: nativeNetwork,
   signals: nativeSignals,
   display: nativeDisplay,
+  reminders: nativeReminders,
+  telephone: nativeTelephone,
+  battery: nativeBattery,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   reportError,
   MapCanvas: NativeMapCanvas,

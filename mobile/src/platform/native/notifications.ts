@@ -16,7 +16,7 @@ Notifications.setNotificationHandler({
 });
 
 /** Android needs its channels before it will even ask for permission; iOS ignores them. */
-const createChannels = (): Promise<unknown> =>
+export const createChannels = (): Promise<unknown> =>
   Promise.all([
     Notifications.setNotificationChannelAsync('sos', {
       name: 'SOS alerts',

@@ -1,14 +1,15 @@
 import { isReportDue, type SentReport } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { hasStoodTooLong } from '@dustline/core/live/standstill';
-import { SECOND_MS } from '@dustline/core/time';
+import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { LiveNeeds } from '../groups/scopes.service';
 import type { Sharing } from './sharing.service';
 
 /** Sends the rider's position to those whom they share it with. */
 export function runReports(needs: LiveNeeds & { sharing: Sharing }): void {
-  const { runtime, rider, link, position, sharing } = needs;
+  const { phone, runtime, rider, link, position, sharing } = needs;
   let last: (SentReport & { audience: string }) | undefined;
+  let batteryPct: number | undefined;
 
   function tick(now: number): void {
     const { id: riderId, communityVisible } = rider();
@@ -25,7 +26,7 @@ export function runReports(needs: LiveNeeds & { sharing: Sharing }): void {
       return;
 
     const { lat, lon, headingDeg, speedKmh, t } = sighting;
-    const report = { lat, lon, headingDeg, speedKmh, scopeIds, community };
+    const report = { lat, lon, headingDeg, speedKmh, batteryPct, scopeIds, community };
     const ages = { fixAgoS: (now - t) / SECOND_MS, sentAt: now - link.clockLeadMs() };
     if (link.send({ type: 'position', ...report, ...ages }))
       last = { sighting, sentAt: now, audience };
@@ -33,5 +34,10 @@ export function runReports(needs: LiveNeeds & { sharing: Sharing }): void {
 
   // The last report may have gone down with the old socket.
   link.on('ready', () => (last = undefined));
+  // Android tells of the battery's level only when it turns low, so it is asked for.
+  runtime.add({
+    everyMs: MINUTE_MS,
+    tick: async () => (batteryPct = await phone.battery.levelPct()),
+  });
   runtime.add({ tick });
 }
