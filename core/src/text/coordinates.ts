@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/point';
+import { decodeLinkPart, parseDirections } from './directions';
 
 const DECIMAL = '(-?\\d+(?:\\.\\d+)?)';
 const COMMA = '(?:,|%2C)(?:[+ ]|%20)?';
@@ -28,14 +29,7 @@ const linkedPosition = (text: string): RegExpExecArray | null | undefined =>
 /** What a map link with no position asks for, as in `geo:0,0?q=Ordino`. Other text stays as it is. */
 export function unwrapLink(text: string): string {
   const name = LINK.test(text) && !linkedPosition(text) && LINK_NAME.exec(text)?.[1];
-  if (!name) return text;
-  const spaced = name.replaceAll('+', ' ');
-  try {
-    return decodeURIComponent(spaced);
-  } catch {
-    // A name with a bare percent sign was never encoded.
-    return spaced;
-  }
+  return name ? decodeLinkPart(name) : text;
 }
 
 /** The text cut down to its numbers and compass letters, or nothing if it holds other words. */
@@ -67,6 +61,8 @@ function toDegrees(parts: string[], letter = ''): number {
  * nothing for text that is not meant as one, and 'invalid' where none can be read from it.
  */
 export function parseCoordinates(pasted: string): LatLon | 'invalid' | undefined {
+  const destination = parseDirections(pasted)?.stops.at(-1);
+  if (destination) return { lat: destination.lat, lon: destination.lon };
   const text = unwrapLink(pasted);
   const bare = bareText(text);
   if (!bare) return LINK.test(text) ? 'invalid' : undefined;
