@@ -14,7 +14,7 @@ export type Call = Sign & {
 };
 
 /** For each kind of call, the place of the last sign that had it. */
-export type Called = Partial<Record<SignKind | 'junction', number>>;
+export type Called = Partial<Record<Exclude<SignKind, 'landmark'> | 'junction', number>>;
 
 /** How far ahead each call comes: so many seconds at the rider's speed, within limits. */
 function leadsM(speedKmh: number): Required<Called> {
@@ -26,6 +26,8 @@ function leadsM(speedKmh: number): Required<Called> {
     steep: STEEP_LEAD_M,
     surface: ahead(15, 300, 600),
     caution: ahead(15, 200, 600),
+    // Its note takes time to say.
+    hazard: ahead(25, 300, 800),
     fuel: ahead(60, 1000, 2000),
     waypoint: ahead(7, 100, 250),
   };
@@ -74,7 +76,7 @@ export function dueCalls(
     }
   }
 
-  for (const kind of ['caution', 'steep', 'surface', 'fuel', 'waypoint'] as const) {
+  for (const kind of ['hazard', 'caution', 'steep', 'surface', 'fuel', 'waypoint'] as const) {
     const first = firstUncalled(signs[kind], progressM, called[kind]);
     if (!first || first.atM - progressM > leads[kind]) continue;
     called[kind] = first.atM;

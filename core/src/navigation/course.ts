@@ -2,9 +2,10 @@ import type { LinePoint } from '../geo/point';
 import type { RoutePois } from '../route/corridor';
 import { steepStretches } from '../route/grade';
 import type { Caution, Guide, Surface, SurfaceSpan } from '../schemas/guide';
-import type { Waypoint } from '../schemas/route';
+import type { Landmark, Waypoint } from '../schemas/route';
 import type { Profile } from '../schemas/user';
 import { fuelSigns, type FuelDetails } from './fuelSigns';
+import { landmarkSigns, type LandmarkDetails } from './landmarkSigns';
 import { PassFinder } from './passes';
 import { buildTimetable, type Timetable } from './timetable';
 import { turnSigns, type Turn } from './turnSigns';
@@ -19,6 +20,7 @@ export interface CourseLine {
   geometry: readonly LinePoint[];
   waypoints?: readonly Stop[];
   guide?: Guide;
+  landmarks?: readonly Landmark[];
 }
 
 export type Warnings = Pick<Profile, 'warnSteep' | 'warnOffRoute' | 'gradeThresholdPct'>;
@@ -32,6 +34,9 @@ interface SignDetails {
   surface: { surface: Exclude<Surface, 'unknown'> };
   caution: { caution: Caution['kind']; lengthM?: number; note?: string };
   fuel: FuelDetails;
+  hazard: LandmarkDetails & { lengthM: number };
+  /** Any other marked place. It is listed, and not called. */
+  landmark: LandmarkDetails;
   waypoint: { number: number; name?: string };
 }
 
@@ -91,7 +96,7 @@ const waypointSigns = (stops: readonly Stop[], { distances }: PassFinder): Sign<
   });
 
 export function buildCourse(
-  { geometry, waypoints = [], guide }: CourseLine,
+  { geometry, waypoints = [], guide, landmarks = [] }: CourseLine,
   warnings: Warnings = USUAL_WARNINGS,
 ): Course {
   const finder = new PassFinder(geometry);
@@ -106,6 +111,7 @@ export function buildCourse(
       surface: surfaceSigns(surfaces),
       caution: cautions.map((caution) => ({ ...caution, kind: 'caution', caution: caution.kind })),
       fuel: [],
+      ...landmarkSigns(finder, landmarks),
       waypoint: waypointSigns(waypoints, finder),
     },
   };
@@ -115,11 +121,20 @@ export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | 
   return { ...course, signs: { ...course.signs, fuel: fuelSigns(fuel, tankRangeKm) } };
 }
 
-/** Every sign in riding order. */
-export const cueSheetOf = ({ signs }: Course): Sign[] =>
-  Object.values(signs)
+export function withLandmarks(course: Course, landmarks: readonly Landmark[]): Course {
+  return { ...course, signs: { ...course.signs, ...landmarkSigns(course.finder, landmarks) } };
+}
+
+/** Every sign in riding order. A marked station that has a fuel sign is listed once. */
+export function cueSheetOf({ signs }: Course): Sign[] {
+  const hasFuelSign = ({ landmark: { lat, lon, name } }: Sign<'landmark'>): boolean =>
+    signs.fuel.some(
+      ({ landmark }) => landmark?.lat === lat && landmark.lon === lon && landmark.name === name,
+    );
+  return Object.values({ ...signs, landmark: signs.landmark.filter((sign) => !hasFuelSign(sign)) })
     .flat()
     .sort((a, b) => a.atM - b.atM);
+}
 
 /** The index of the first sign beyond `atM`, which is the list's length if there is none. */
 export function indexBeyond(signs: readonly { atM: number }[], atM: number): number {

@@ -6,6 +6,7 @@ const FORECOURT_M = 200;
 
 export interface FuelDetails {
   name?: string;
+  landmark?: RoutePoi['landmark'];
   /** The ride to the pumps from the turn-off, where the sign stands. */
   thereM: number;
   lengthM: number;
@@ -36,7 +37,7 @@ export function fuelSigns(fuel: RoutePois, tankRangeKm: number | null): FuelSign
     uncertain,
   });
   function stationSign(stop: RoutePoi): FuelSign {
-    const { atM, thereM, name } = stop;
+    const { atM, thereM, name, landmark } = stop;
     const after = dry.find(({ from }) => from === stop);
     const around =
       after || isRoadside(stop)
@@ -47,6 +48,7 @@ export function fuelSigns(fuel: RoutePois, tankRangeKm: number | null): FuelSign
       atM,
       thereM,
       name,
+      landmark,
       lengthM: FORECOURT_M,
       atStart: false,
       dryM: after?.rideM,

@@ -1,12 +1,17 @@
+import { LANDMARK_KINDS, landmarkKind } from '../landmarks/kinds';
 import { isRoadside } from '../route/fuelRange';
 import type { Cue } from '../schemas/guide';
 import type { Units } from '../schemas/user';
+import { shorten } from '../text/shorten';
 import { formatDistance, METRES_PER_FOOT, METRES_PER_MILE } from '../text/units';
 import type { Call } from './calls';
 import type { Sign } from './course';
+import { BESIDE_M } from './landmarkSigns';
 
 // Closer than this, a distance is out of date before it has been said.
 export const HERE_M = 30;
+// About twelve seconds of speech.
+const LONGEST_SPOKEN_NOTE = 180;
 
 const TURNS: Record<Cue['turn'], string> = {
   straight: 'Go straight on',
@@ -70,6 +75,10 @@ export function signTitle(sign: Sign): string {
     case 'fuel':
       if (sign.atStart) return 'Fuel is out of range';
       return sign.dryM ? 'Last fuel' : 'Fuel';
+    case 'hazard':
+      return LANDMARK_KINDS.hazard.label;
+    case 'landmark':
+      return LANDMARK_KINDS[landmarkKind(sign.landmark)].label;
     case 'waypoint':
       return `Waypoint ${sign.number}`;
   }
@@ -95,6 +104,14 @@ function factsOf(sign: Sign, distance: (metres: number) => string, percent: stri
           `Then none${sign.uncertain ? ' known' : ''} on the route for ${distance(sign.roadsideDryM)}`,
         sign.dryM &&
           `${sign.atStart ? 'None' : 'Then none'}${sign.uncertain ? ' known' : ''} for ${distance(sign.dryM)}`,
+        sign.landmark?.note,
+      );
+    case 'hazard':
+    case 'landmark':
+      return known(
+        sign.landmark.name,
+        sign.offsetM > BESIDE_M ? `Off the route by ${distance(sign.offsetM)}` : undefined,
+        sign.landmark.note,
       );
     case 'waypoint':
       return known(sign.name);
@@ -105,6 +122,16 @@ function factsOf(sign: Sign, distance: (metres: number) => string, percent: stri
 export const signDetail = (sign: Sign, units: Units): string =>
   factsOf(sign, (metres) => formatDistance(metres, units), '%').join(' · ');
 
+/** A file's words, without the addresses and underscores that a voice would spell out. */
+const speakable = (text: string): string =>
+  shorten(
+    text
+      .replace(/\b(?:https?:\/\/|www\.)\S+/g, '')
+      .replace(/[_*\s]+/g, ' ')
+      .trim(),
+    LONGEST_SPOKEN_NOTE,
+  ).replace(/ \S*…$/, '');
+
 /** Words come before numbers, because a helmet intercom swallows the start of a phrase. */
 export function spokenCall(call: Call, units: Units): string {
   const distance = (metres: number): string => spokenDistance(metres, units);
@@ -113,7 +140,7 @@ export function spokenCall(call: Call, units: Units): string {
   if (call.kind !== 'turn') {
     // A note is the map's own shorthand, which reads better than it sounds.
     const sign = call.kind === 'caution' ? { ...call, note: undefined } : call;
-    return [lead, ...factsOf(sign, distance, ' percent')].join('. ');
+    return [lead, ...factsOf(sign, distance, ' percent').map(speakable)].join('. ');
   }
   if (call.followedBy) return `${lead}, then ${signTitle(call.followedBy).toLowerCase()}`;
   return call.road ? `${lead}, onto ${call.road}` : lead;

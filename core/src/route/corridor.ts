@@ -4,6 +4,7 @@ import { LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
 import { POI_CORRIDOR_M, type Poi } from '../schemas/place';
+import type { Landmark } from '../schemas/route';
 
 const THINNING_M = 80;
 /** A corridor this wide round the thinned pieces holds the whole corridor of the exact line. */
@@ -24,6 +25,8 @@ export interface RoutePoi extends Poi, TurnOff {
   offsetM: number;
   /** Unless a road leads there, `atM` is where the route comes nearest, and the rides are 0. */
   access: 'road' | 'none' | 'unknown';
+  /** Set where a rider or a file marked the place, and the map lacks it. */
+  landmark?: Landmark;
 }
 
 export interface RoutePois {
