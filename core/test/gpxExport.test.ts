@@ -5,6 +5,7 @@ import { importGpxBytes } from '@dustline/dev/commands/gpxFiles';
 import { SHARED_DIR } from '@dustline/dev/paths';
 import type { LinePoint } from '../src/geo/point';
 import { gpxFileName, routeToGpx, tripToGpx } from '../src/gpx/export';
+import { routeToGarminGpx } from '../src/gpx/garmin';
 import { thinRoute, thinTrip } from '../src/gpx/thin';
 import { measureLine } from '../src/route/grade';
 import { asImported } from '../src/route/ownHeights';
@@ -16,7 +17,10 @@ import { fixesNorth } from './support/jitter';
 import { describeWith } from './support/needs';
 import { routeAlong } from './support/routes';
 
-const reread = (gpx: string) => asImported(importGpxBytes(Buffer.from(gpx), 'file.gpx').routes[0]);
+function reread(gpx: string) {
+  const { routes, landmarks } = importGpxBytes(Buffer.from(gpx), 'file.gpx');
+  return { ...asImported(routes[0]), landmarks };
+}
 
 const maybe = <T>(value: fc.Arbitrary<T>) => fc.option(value, { nil: undefined, freq: 2 });
 const degrees = (limit: number) =>
@@ -58,6 +62,7 @@ const anyRoute = fc
         ...place,
         name: maybe(words),
         symbol: maybe(words),
+        type: maybe(words),
         note: maybe(words.map((note) => `Note ${note}`)),
       }),
     ),
@@ -128,6 +133,33 @@ test('what has too many points to import again is thinned, and keeps its corners
   expect(waypoints.map(({ index }) => index)).toEqual([0, geometry.length - 1]);
 });
 
+test('a file for a Garmin has the exact line, and a route within the unit’s limits', () => {
+  const geometry = Array.from({ length: 12_001 }, (_, i): LinePoint => [i / 5000, (i % 9) / 1e4]);
+  const waypoints = Array.from({ length: 61 }, (_, i) => ({
+    lat: geometry[200 * i][0],
+    lon: geometry[200 * i][1],
+    index: 200 * i,
+    name: `Stop ${i}`,
+    legMode: 'smart' as const,
+  }));
+  const landmarks = [
+    ...Array(1200).fill({ lat: 1, lon: 0, symbol: 'Scenic Area' }),
+    { lat: 2, lon: 0, name: 'Washout' },
+  ];
+  const gpx = routeToGarminGpx(routeAlong(geometry, { name: 'Tour', waypoints, landmarks }));
+  expect(gpx.match(/<trp:ViaPoint/g)).toHaveLength(29);
+  expect(gpx.match(/<trp:ShapingPoint/g)).toHaveLength(125);
+
+  const back = importGpxBytes(Buffer.from(gpx), 'file.gpx');
+  const [rte, first, second] = back.routes;
+  const lats = rte.geometry.map(([lat]) => lat);
+  expect([lats[0], lats.at(-1), lats]).toEqual([0, 2.4, [...lats].sort((a, b) => a - b)]);
+  expect([first.name, first.geometry.length]).toEqual(['1/2 Tour', 6001]);
+  expect([...first.geometry, ...second.geometry.slice(1)]).toEqual(geometry);
+  expect(back.landmarks).toHaveLength(1000);
+  expect(back.landmarks[0]).toMatchObject({ name: 'Washout', symbol: 'Danger Area' });
+});
+
 test.each([
   ['../a/b: "c"?', 'a b c.gpx'],
   ['...', 'Dustline.gpx'],
@@ -151,6 +183,7 @@ describeWith(
     ...routes.flatMap((route): typeof files => [
       [routeToGpx(route, 'rte'), '-r', route.geometry.length],
       [routeToGpx(route, 'trk'), '-t', route.geometry.length],
+      [routeToGarminGpx(route), '-t', route.geometry.length],
     ]),
   ];
   const run = (program: string, args: string[], input: string) =>
@@ -164,7 +197,7 @@ describeWith(
   test('read every point of an export', () => {
     for (const [gpx, kind, pointCount] of files) {
       const copy = run('gpsbabel', [kind, '-i', 'gpx', '-f', '-', '-o', 'gpx', '-F', '-'], gpx);
-      expect(copy.match(/<(trk|rte)pt /g)).toHaveLength(pointCount);
+      expect(copy.match(kind === '-t' ? /<trkpt /g : /<rtept /g)).toHaveLength(pointCount);
     }
   });
 });

@@ -1,15 +1,19 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
-import { importGpx, type GpxImport } from '@dustline/core/gpx/import';
+import type { UnsavedRoute } from '@dustline/core/gpx/import';
 import { checkGpxLimit } from '@dustline/core/gpx/limits';
-import { readGpx, type GpxFile } from '@dustline/core/gpx/read';
+import type { GpxLine } from '@dustline/core/gpx/read';
+import { sourceOf } from '@dustline/core/importing/bytes';
+import { readFile } from '@dustline/core/importing/readFile';
+import { routesIn, surveyFile } from '@dustline/core/importing/survey';
+import type { Landmark } from '@dustline/core/schemas/route';
 import { SWATCHES } from '@dustline/core/schemas/swatch';
+import { finish } from '@dustline/core/steps';
 
-function finish<Result>(steps: Generator<number, Result>): Result {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
+interface WholeFile {
+  name: string;
+  routes: UnsavedRoute[];
+  landmarks: Landmark[];
 }
 
 /** npm runs a script in the project's root, wherever it was called from. */
@@ -21,10 +25,17 @@ function bytesOf(file: string): Uint8Array {
   return readFileSync(path);
 }
 
-export const importGpxBytes = (bytes: Uint8Array, name: string): GpxImport =>
-  finish(importGpx(bytes, name, SWATCHES[0]));
+/** Every track of any file that the app imports. */
+export function importGpxBytes(bytes: Uint8Array, fileName: string): WholeFile {
+  const survey = finish(surveyFile(sourceOf(bytes), fileName, SWATCHES[0]));
+  const routes: UnsavedRoute[] = [];
+  for (const track of routesIn(survey)) if (track) routes[track.index] = track.route;
+  return { name: survey.name, routes, landmarks: survey.landmarks };
+}
 
-export const importGpxFile = (file: string): GpxImport =>
+export const importGpxFile = (file: string): WholeFile =>
   importGpxBytes(bytesOf(file), basename(file));
 
-export const readGpxFile = (file: string): GpxFile => finish(readGpx(bytesOf(file)));
+export const readGpxFile = (file: string): { lines: GpxLine[] } => ({
+  lines: [...readFile(sourceOf(bytesOf(file)))].flatMap((batch) => batch?.lines ?? []),
+});

@@ -1,7 +1,8 @@
 import { distanceM } from '../geo/point';
 import { MAX_WAYPOINTS, type Waypoint } from '../schemas/route';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import type { GpxLine, GpxPoint } from './read';
+import type { GpxPoint } from './points';
+import type { GpxLine } from './read';
 
 // Each waypoint is a marker on the map, so a line gets a bounded number of them.
 const MAX_DASHED_GAPS = 250;

@@ -1,4 +1,5 @@
 import type { LinePoint } from '../geo/point';
+import { finish, mapInSteps, type Steps } from '../steps';
 import { GENTLE_GRADE } from './grade';
 import {
   gradeBeside,
@@ -144,23 +145,27 @@ function canBridge(readings: Reading[], index: number): boolean {
  * A line's heights without placeholders, wild points, steps and noise, judged with no map. Sound
  * heights come back as they were. Short holes are bridged, unless the caller can fill them better.
  */
-export function cleanHeights(
+export function* cleanHeightsInSteps(
   distances: Float64Array,
   heights: Heights,
   canFill: (point: number, holeM: number) => boolean = () => false,
-): Heights {
+): Steps<Heights> {
   const cleaned = new Float64Array(heights.length).fill(NaN);
   const found = readingsOf(distances, heights);
   if (found.length === 0) return cleaned;
+  yield;
   gaugeNoise(found);
+  let sound = found;
   // Many faults together pass for noise, and hide the smaller ones among them.
-  const sound = [withoutExcursions, withoutExcursions, withoutSteps].reduce((kept, mend) => {
-    const mended = mend(kept);
-    if (mended.length < kept.length) gaugeNoise(mended);
-    return mended;
-  }, found);
-  const readings = sound.map(smoothed);
-  readings.forEach((reading, index) => {
+  for (const mend of [withoutExcursions, withoutExcursions, withoutSteps]) {
+    yield;
+    const mended = mend(sound);
+    yield;
+    if (mended.length < sound.length) gaugeNoise(mended);
+    sound = mended;
+  }
+  const readings = yield* mapInSteps(sound, (reading, index) => smoothed(reading, index, sound));
+  yield* mapInSteps(readings, (reading, index) => {
     const { first, last, atM, noiseM, shiftM } = reading;
     const next = readings[index + 1];
     const before = index > 0 && !reading.afterLoss ? readings[index - 1] : undefined;
@@ -177,3 +182,6 @@ export function cleanHeights(
   });
   return cleaned;
 }
+
+export const cleanHeights = (...given: Parameters<typeof cleanHeightsInSteps>): Heights =>
+  finish(cleanHeightsInSteps(...given));

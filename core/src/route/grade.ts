@@ -1,8 +1,10 @@
 import { cumulativeM } from '../geo/line';
 import type { LinePoint } from '../geo/point';
+import { finish, type Steps } from '../steps';
 
 const WINDOW_M = 100;
 const STEP_M = 10;
+const WINDOWS_AT_ONCE = 3000;
 // A rise smaller than this is height noise rather than a climb.
 const ASCENT_NOISE_M = 4;
 /** As a fraction. No rider's warning threshold is this low. */
@@ -37,16 +39,17 @@ function heightReader(
   };
 }
 
-function forEachWindow(
+function* forEachWindow(
   line: readonly LinePoint[],
   distances: Float64Array,
   visit: (fromM: number, toM: number, gradePct: number) => void,
-): void {
+): Steps<void> {
   const lastStartM = distances[line.length - 1] - WINDOW_M;
   const tail = heightReader(line, distances);
   const head = heightReader(line, distances);
   let segment = 0;
-  for (let fromM = 0; fromM <= lastStartM; fromM += STEP_M) {
+  for (let fromM = 0, count = 0; fromM <= lastStartM; fromM += STEP_M) {
+    if (count++ % WINDOWS_AT_ONCE === 0) yield;
     while (distances[segment + 1] <= fromM) segment++;
     const gradePct = ((head(fromM + WINDOW_M) - tail(fromM)) / WINDOW_M) * 100;
     // Windows inside one long segment all have its grade, so they are visited as one.
@@ -63,7 +66,7 @@ export function steepStretches(
   distances: Float64Array = cumulativeM(line),
 ): SteepStretch[] {
   const stretches: SteepStretch[] = [];
-  forEachWindow(line, distances, (fromM, toM, gradePct) => {
+  const windows = forEachWindow(line, distances, (fromM, toM, gradePct) => {
     if (Math.abs(gradePct) < thresholdPct - 1e-6) return;
     const last = stretches.at(-1);
     if (last && fromM <= last.toM && Math.sign(last.gradePct) === Math.sign(gradePct)) {
@@ -73,6 +76,7 @@ export function steepStretches(
       stretches.push({ fromM, toM, gradePct });
     }
   });
+  finish(windows);
   return stretches;
 }
 
@@ -96,10 +100,10 @@ function ascentOf(line: readonly LinePoint[]): number {
   return ascentM;
 }
 
-export function measureLine(line: readonly LinePoint[]): LineFigures {
+export function* measureLineInSteps(line: readonly LinePoint[]): Steps<LineFigures> {
   const distances = cumulativeM(line);
   let maxGradePct = 0;
-  forEachWindow(line, distances, (_fromM, _toM, gradePct) => {
+  yield* forEachWindow(line, distances, (_fromM, _toM, gradePct) => {
     maxGradePct = Math.max(maxGradePct, Math.abs(gradePct));
   });
   return {
@@ -109,3 +113,6 @@ export function measureLine(line: readonly LinePoint[]): LineFigures {
     hasElevation: line.some((point, i) => point[2] !== undefined && line[i + 1]?.[2] !== undefined),
   };
 }
+
+export const measureLine = (line: readonly LinePoint[]): LineFigures =>
+  finish(measureLineInSteps(line));

@@ -3,13 +3,20 @@ import type { LinePoint } from '../geo/point';
 import { MAX_FILE_POINTS } from '../schemas/common';
 import type { Guide, SurfaceSpan } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
-import { cleanHeights, heightsOf, READING_M, type Heights } from './cleanHeights';
-import { GENTLE_GRADE, measureLine, type LineFigures } from './grade';
+import { finish, mapInSteps, type Steps } from '../steps';
+import {
+  cleanHeights,
+  cleanHeightsInSteps,
+  heightsOf,
+  READING_M,
+  type Heights,
+} from './cleanHeights';
+import { GENTLE_GRADE, measureLineInSteps, type LineFigures } from './grade';
 import {
   asImported,
   atHeight,
   withPointsAdded,
-  noteOwnHeights,
+  noteOwnHeightsInSteps,
   ownRanges,
   type RouteLine,
   type Station,
@@ -123,10 +130,10 @@ const withHeight = (point: LinePoint, heightM: number): LinePoint =>
  * Gives a route true heights and the figures that follow from them, with the map's help if there
  * is a match. It always starts from the heights that the route came with, which it keeps.
  */
-export function correctHeights<Line extends RouteLine>(
+export function* correctHeightsInSteps<Line extends RouteLine>(
   route: Line,
   match?: MapMatch,
-): Line & RouteLine & LineFigures {
+): Steps<Line & RouteLine & LineFigures> {
   const imported = asImported(route);
   const { waypoints, geometry: line } = imported;
   const distances = cumulativeM(line);
@@ -136,6 +143,7 @@ export function correctHeights<Line extends RouteLine>(
   const gapEnds = waypoints.filter(({ dashed }) => dashed === 'gap').map(({ index }) => index);
   const gapM = (end: number): number => distances[end] - distances[end - 1];
 
+  yield;
   // With a short gap closed up, any rise across it is a step, as when the next day's track begins.
   const shortGaps = new Set(gapEnds.filter((end) => gapM(end) < SHORT_BREAK_M));
   let closedM = 0;
@@ -144,11 +152,12 @@ export function correctHeights<Line extends RouteLine>(
   );
   const ranges = ownRanges(waypoints);
   for (const { start, end } of ranges) {
+    yield;
     const part = (values: Float64Array): Float64Array => values.subarray(start, end);
     const chosen =
       map && road
         ? chooseHeights(part(ridden), part(heights), part(map), part(road))
-        : cleanHeights(part(ridden), part(heights));
+        : yield* cleanHeightsInSteps(part(ridden), part(heights));
     heights.set(chosen, start);
   }
   const whole = map ? fillHeights(distances, heights, map) : heights;
@@ -158,8 +167,8 @@ export function correctHeights<Line extends RouteLine>(
     if (isSteep && !shortGaps.has(end)) whole[end] = NaN;
   }
 
-  const corrected = line.map((point, i) => withHeight(point, whole[i]));
-  const { places, heights: own } = route.ownHeights ?? noteOwnHeights(route);
+  const corrected = yield* mapInSteps(line, (point, i) => withHeight(point, whole[i]));
+  const { places, heights: own } = route.ownHeights ?? (yield* noteOwnHeightsInSteps(route));
   const ownHeights = ranges.length > 0 ? { places, heights: own, matched: !!match } : undefined;
   const isOnOwnRoad = ([atM]: Station): boolean => {
     const to = segmentAt(distances, atM) + 1;
@@ -172,5 +181,11 @@ export function correctHeights<Line extends RouteLine>(
     match?.between.filter(isOnOwnRoad).slice(0, room) ?? [],
   );
   const geometry = levelOwnLegs(detailed.geometry, detailed.waypoints);
-  return { ...detailed, geometry, ...measureLine(geometry) };
+  yield;
+  return { ...detailed, geometry, ...(yield* measureLineInSteps(geometry)) };
 }
+
+export const correctHeights = <Line extends RouteLine>(
+  route: Line,
+  match?: MapMatch,
+): Line & RouteLine & LineFigures => finish(correctHeightsInSteps(route, match));

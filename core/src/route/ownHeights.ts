@@ -1,7 +1,8 @@
 import { cumulativeM, pointAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
-import { decodeLine, encodeLine } from '../geo/polyline';
+import { decodeLine, encodeLine, encodeLineInSteps } from '../geo/polyline';
 import type { OwnHeights, Route, Waypoint } from '../schemas/route';
+import { finish, type Steps } from '../steps';
 
 export type Station = [atM: number, heightM: number];
 
@@ -30,15 +31,18 @@ export function ownRanges(waypoints: readonly Waypoint[]): PointRange[] {
 }
 
 /** Sets a line's heights aside, before they are corrected. */
-export function noteOwnHeights({ geometry, waypoints }: RouteLine): OwnHeights {
+export function* noteOwnHeightsInSteps({ geometry, waypoints }: RouteLine): Steps<OwnHeights> {
   const own = ownRanges(waypoints).flatMap(({ start, end }) => geometry.slice(start, end));
   const noted = own.some((point) => point[2] !== undefined) ? own : [];
   return {
-    places: encodeLine(noted),
+    places: yield* encodeLineInSteps(noted),
     heights: noted.map((point) => point[2] ?? null),
     matched: false,
   };
 }
+
+export const noteOwnHeights = (route: RouteLine): OwnHeights =>
+  finish(noteOwnHeightsInSteps(route));
 
 /** Puts points along a line, which leave its course as it is. */
 export function withPointsAdded<Line extends RouteLine>(
