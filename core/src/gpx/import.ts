@@ -1,7 +1,6 @@
 import { lineOf } from '../geo/point';
 import { correctHeightsInSteps } from '../route/heights';
 import type { Route } from '../schemas/route';
-import type { Swatch } from '../schemas/swatch';
 import { finish, type Steps } from '../steps';
 import type { GpxPoint } from './points';
 import type { GpxLine } from './read';
