@@ -6,8 +6,12 @@ import {
 } from 'expo/config-plugins';
 
 const INK = '#0F1115';
-const GPX_TYPE = 'com.topografix.gpx';
-const GPX_MIME = 'application/gpx+xml';
+/** What Dustline opens from other apps, besides the zips that phones know already. */
+const FILE_TYPES = [
+  { extension: 'gpx', id: 'com.topografix.gpx', mime: 'application/gpx+xml' },
+  { extension: 'kml', id: 'com.google.earth.kml', mime: 'application/vnd.google-earth.kml+xml' },
+  { extension: 'kmz', id: 'com.google.earth.kmz', mime: 'application/vnd.google-earth.kmz' },
+];
 const LOCATION_USE =
   'Dustline shows where you are. While you record, navigate or share your position with riders you chose, it keeps using your location with the screen off.';
 
@@ -64,23 +68,21 @@ const config: ExpoConfig = {
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
         {
-          CFBundleTypeName: 'GPX',
+          CFBundleTypeName: 'Routes and tracks',
           CFBundleTypeRole: 'Viewer',
           LSHandlerRank: 'Alternate',
-          LSItemContentTypes: [GPX_TYPE],
+          LSItemContentTypes: [...FILE_TYPES.map(({ id }) => id), 'public.zip-archive'],
         },
       ],
-      UTImportedTypeDeclarations: [
-        {
-          UTTypeIdentifier: GPX_TYPE,
-          UTTypeDescription: 'GPS Exchange Format',
-          UTTypeConformsTo: ['public.xml'],
-          UTTypeTagSpecification: {
-            'public.filename-extension': ['gpx'],
-            'public.mime-type': [GPX_MIME],
-          },
+      UTImportedTypeDeclarations: FILE_TYPES.map(({ extension, id, mime }) => ({
+        UTTypeIdentifier: id,
+        UTTypeDescription: `${extension.toUpperCase()} file`,
+        UTTypeConformsTo: [extension === 'kmz' ? 'public.data' : 'public.xml'],
+        UTTypeTagSpecification: {
+          'public.filename-extension': [extension],
+          'public.mime-type': [mime],
         },
-      ],
+      })),
     },
   },
   android: {
@@ -104,7 +106,12 @@ const config: ExpoConfig = {
       {
         action: 'VIEW',
         category: ['DEFAULT'],
-        data: [GPX_MIME, 'application/gpx', 'application/octet-stream'].map((mimeType) => ({
+        data: [
+          ...FILE_TYPES.map(({ mime }) => mime),
+          'application/gpx',
+          'application/zip',
+          'application/octet-stream',
+        ].map((mimeType) => ({
           scheme: 'content',
           mimeType,
         })),

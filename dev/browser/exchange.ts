@@ -1,3 +1,4 @@
+import { sourceOf } from '@dustline/core/importing/bytes';
 import type { Exchange, IncomingFile } from '@dustline/mobile/src/platform/storage';
 import { logSignal } from './signals';
 
@@ -6,7 +7,7 @@ const listeners = new Set<(file: IncomingFile) => void>();
 const incoming = (file: File): IncomingFile => ({
   name: file.name,
   size: file.size,
-  readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  open: async () => ({ ...sourceOf(new Uint8Array(await file.arrayBuffer())), close() {} }),
 });
 
 export function openFileInApp(file: File): void {

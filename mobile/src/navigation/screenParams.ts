@@ -17,6 +17,7 @@ type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   FullMap: undefined;
   Planner: undefined;
+  ImportTracks: undefined;
   RouteDetail: { routeId: string };
   Navigation: undefined;
   /** Without an id, the route being navigated. */

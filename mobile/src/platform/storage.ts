@@ -1,3 +1,5 @@
+import type { ByteSource } from '@dustline/core/importing/bytes';
+
 export interface FileEntry {
   name: string;
   isFolder: boolean;
@@ -37,10 +39,15 @@ export interface TokenVault {
   clear(): Promise<void>;
 }
 
+export interface OpenFile extends ByteSource {
+  close(): void;
+}
+
 export interface IncomingFile {
   name: string;
   size: number;
-  readBytes(): Promise<Uint8Array>;
+  /** Only once: closing removes any copy that was made for the app. */
+  open(): Promise<OpenFile>;
 }
 
 /** Files and text that pass between Dustline and other apps. */

@@ -147,7 +147,9 @@ test('any file can be picked, and the picker’s copy goes once it is read', asy
   const picked = await exchange.pickFile();
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
   expect(picked).toMatchObject({ name: 'Day 1.gpx', size: 6 });
-  expect(await picked?.readBytes()).toHaveLength(6);
+  const opened = await picked!.open();
+  expect([1, 0].map((start) => String(opened.read(start, 3)))).toEqual(['gpx', '<gp']);
+  opened.close();
   expect(copy.exists).toBe(false);
 });
 

@@ -71,15 +71,21 @@ test('iOS explains background location, and asks for neither push nor cleartext'
   expect(entitlements).not.toHaveProperty('aps-environment');
 });
 
-test('both phones open join links and GPX files', () => {
+test('both phones open join links, and GPX, KML and zip files', () => {
   const { infoPlist } = built.ios;
   expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('dustline');
-  expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual(['com.topografix.gpx']);
+  expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
+    'com.topografix.gpx',
+    'com.google.earth.kml',
+    'com.google.earth.kmz',
+    'public.zip-archive',
+  ]);
   const filters = built.manifest.application[0].activity[0]['intent-filter'];
   expect(filters.flatMap(({ data = [] }) => data.map(({ $ }) => $))).toEqual(
     expect.arrayContaining([
       { 'android:scheme': 'dustline' },
       { 'android:scheme': 'content', 'android:mimeType': 'application/gpx+xml' },
+      { 'android:scheme': 'content', 'android:mimeType': 'application/vnd.google-earth.kmz' },
     ]),
   );
 });

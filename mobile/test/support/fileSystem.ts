@@ -40,6 +40,16 @@ export class File extends Entry {
   }
   text = () => fs.promises.readFile(this.path, 'utf8');
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  open() {
+    const bytes = fs.readFileSync(this.path);
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        return bytes.subarray(this.offset, (this.offset += length));
+      },
+      close() {},
+    };
+  }
   move = (to: File) => fs.promises.rename(this.path, to.path);
   write(content: string | Uint8Array, { append = false } = {}) {
     fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
@@ -60,6 +70,8 @@ export class Directory extends Entry {
       .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   document: new Directory(pathToFileURL(root).href, 'Documents').create(),

@@ -3,6 +3,7 @@ import type { Sign } from '@dustline/core/navigation/course';
 import type { Caution } from '@dustline/core/schemas/guide';
 import type { ColorName } from '../../config/theme';
 import { Icon, type IconName } from '../kit/Icon';
+import { landmarkIcon } from '../route/landmarkIcon';
 import { TurnArrow } from './TurnArrow';
 
 const CAUTION_ICONS: Record<Caution['kind'], IconName> = {
@@ -25,6 +26,10 @@ function iconOf(sign: Exclude<Sign, { kind: 'turn' }>): IconName {
       return 'trail-sign';
     case 'fuel':
       return 'fuel';
+    case 'hazard':
+      return 'warning';
+    case 'landmark':
+      return landmarkIcon(sign.landmark);
     case 'waypoint':
       return 'location';
   }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
 import { useSession, type Session } from '../../hooks/useSession';
+import type { RouteForm } from '../../services/library/gpx.service';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { ListRow } from '../kit/ListRow';
 
-const chooseForm = (session: Session): Promise<'rte' | 'trk' | undefined> =>
+const chooseForm = (session: Session): Promise<RouteForm | undefined> =>
   session.dialogs.showDialog((close) => (
     <Dialog title="Export GPX">
       <ListRow
@@ -19,8 +20,15 @@ const chooseForm = (session: Session): Promise<'rte' | 'trk' | undefined> =>
         bare
         icon="analytics"
         title="As a track"
-        detail="For GPS units, which recalculate a route"
+        detail="The exact line, for any app or GPS unit"
         onPress={() => close('trk')}
+      />
+      <ListRow
+        bare
+        icon="navigate"
+        title="For a Garmin"
+        detail="The exact track, and a route that a zūmo can take"
+        onPress={() => close('garmin')}
       />
       <Button tone="secondary" label="Cancel" onPress={() => close()} />
     </Dialog>

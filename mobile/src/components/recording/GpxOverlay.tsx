@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useApp } from '../../hooks/useApp';
-import { useFeature } from '../../hooks/useSession';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useFeature, useSession } from '../../hooks/useSession';
+import { Button } from '../kit/Button';
 import { Dialog, DialogLayer } from '../kit/Dialog';
 import { ProgressBar } from '../kit/ProgressBar';
 import { useGpxImport } from './useGpxImport';
@@ -24,12 +27,23 @@ export function GpxOverlay(): ReactElement | null {
     return phone.exchange.onFileOpened((file) => void take(file));
   }, [phone, notices, takeHeldFiles]);
 
-  const { progress } = useFeature('gpx');
+  const navigation = useNavigation();
+  const { cancelImport } = useSession().imports;
+  const { progress, offer } = useFeature('imports');
+  useEffect(() => {
+    if (offer) navigation.navigate('ImportTracks');
+  }, [offer, navigation]);
+  useBackButton(progress && cancelImport);
   if (!progress) return null;
+
+  const { fileName, fraction, track } = progress;
+  const title = track ? 'Importing' : 'Reading the file';
+  const part = track && track.count > 1 ? `\nTrack ${track.number} of ${track.count}` : '';
   return (
     <DialogLayer>
-      <Dialog title="Importing" message={progress.fileName}>
-        <ProgressBar label="Importing" fraction={progress.fraction} />
+      <Dialog title={title} message={fileName + part}>
+        <ProgressBar label={title} fraction={fraction} />
+        <Button tone="secondary" label="Cancel" onPress={cancelImport} />
       </Dialog>
     </DialogLayer>
   );

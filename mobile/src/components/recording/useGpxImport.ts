@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { GpxImport } from '@dustline/core/gpx/import';
+import type { FileSurvey } from '@dustline/core/importing/survey';
 import { useSession, type Session } from '../../hooks/useSession';
 import type { IncomingFile } from '../../platform/storage';
 import { ask } from '../kit/prompts';
@@ -9,7 +9,7 @@ import { mayReplaceDraft } from '../route/draftQuestions';
 const MAX_PLANNED_WAYPOINTS = 200;
 
 /** Says whether the planner now holds a route through the file's waypoints. */
-async function offerRoute(session: Session, { name, landmarks }: GpxImport): Promise<boolean> {
+async function offerRoute(session: Session, { name, landmarks }: FileSurvey): Promise<boolean> {
   const count = landmarks.length;
   if (count < 2 || count > MAX_PLANNED_WAYPOINTS) {
     const amount = count < 2 ? 'one waypoint, too few' : `waypoints, and ${count} are too many`;
@@ -31,17 +31,20 @@ export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile
   const session = useSession();
   const navigation = useNavigation();
   const run = async (file: IncomingFile): Promise<void> => {
-    const found = await session.gpx.importFile(file);
-    const [route, ...others] = found.saved;
-    if (!route) {
-      if (await offerRoute(session, found)) navigation.navigate('Planner');
+    const imported = await session.imports.importFile(file);
+    if (!imported) return;
+    const { survey, routeIds } = imported;
+    if (survey.tracks.length === 0) {
+      if (await offerRoute(session, survey)) navigation.navigate('Planner');
       return;
     }
+    const { routes } = session.library.store.getState();
+    const only = routeIds.length === 1 && routes.find(({ id }) => id === routeIds[0]);
     const onPress = (): void =>
-      others.length > 0
-        ? navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true })
-        : navigation.navigate('RouteDetail', { routeId: route.id });
-    const what = others.length > 0 ? `${found.saved.length} routes` : `“${route.name}”`;
+      only
+        ? navigation.navigate('RouteDetail', { routeId: only.id })
+        : navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true });
+    const what = only ? `“${only.name}”` : `${routeIds.length} routes`;
     const action = inRoutesList ? undefined : { label: 'View', onPress };
     session.notices.showNotice(`Imported ${what}`, { tone: 'success', action });
   };

@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { Exchange, IncomingFile } from '../storage';
+import type { Exchange, IncomingFile, OpenFile } from '../storage';
 
 const SHARED_TYPES = {
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
@@ -12,18 +12,34 @@ const SHARED_TYPES = {
 
 let launchFileTaken = false;
 
-function incoming(uri: string, name?: string): IncomingFile {
-  const file = new File(uri);
+/** Android gives no handle on a file that another app lends, so a copy is read. */
+async function readable(file: File): Promise<File> {
+  if (!file.uri.startsWith('content:')) return file;
+  const copy = new File(Paths.cache, 'incoming');
+  await file.copy(copy, { overwrite: true });
+  return copy;
+}
+
+function open(file: File): OpenFile {
+  const handle = file.open(FileMode.ReadOnly);
   return {
-    name: name ?? file.name,
     size: file.size,
-    async readBytes() {
-      const bytes = await file.bytes();
+    read(start, length) {
+      handle.offset = start;
+      return handle.readBytes(length);
+    },
+    close() {
+      handle.close();
       // The picker, and iOS when it hands a file over, leave a copy of their own with the app.
+      const { uri } = file;
       if (uri.startsWith(Paths.cache.uri) || uri.includes('/Documents/Inbox/')) file.delete();
-      return bytes;
     },
   };
+}
+
+function incoming(uri: string, name?: string): IncomingFile {
+  const file = new File(uri);
+  return { name: name ?? file.name, size: file.size, open: () => readable(file).then(open) };
 }
 
 const outgoingFolder = (): Directory => new Directory(Paths.cache, 'outgoing');

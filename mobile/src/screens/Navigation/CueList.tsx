@@ -21,7 +21,10 @@ interface CueRowProps {
 }
 
 const isWarning = (sign?: Sign): boolean =>
-  sign?.kind === 'steep' || sign?.kind === 'caution' || (sign?.kind === 'fuel' && !!sign.dryM);
+  sign?.kind === 'steep' ||
+  sign?.kind === 'caution' ||
+  sign?.kind === 'hazard' ||
+  (sign?.kind === 'fuel' && !!sign.dryM);
 
 function CueRow({ title, detail, sign, atM, afterM }: CueRowProps): ReactElement {
   const units = useUnits();

@@ -1,5 +1,10 @@
 import type { Screens } from '../../navigation/screenParams';
 import { PlannerScreen } from '../Planner/PlannerScreen';
+import { ImportTracksScreen } from './ImportTracksScreen';
 import { RouteDetailScreen } from './RouteDetailScreen';
 
-export const routesScreens: Screens = { Planner: PlannerScreen, RouteDetail: RouteDetailScreen };
+export const routesScreens: Screens = {
+  ImportTracks: ImportTracksScreen,
+  Planner: PlannerScreen,
+  RouteDetail: RouteDetailScreen,
+};

@@ -27,6 +27,8 @@ const CUT_IN_M = 100;
 const ALERT_OF: Record<SignKind, AlertKind> = {
   turn: 'turn',
   caution: 'caution',
+  hazard: 'caution',
+  landmark: 'progress',
   steep: 'grade',
   fuel: 'fuel',
   surface: 'surface',

@@ -1,9 +1,10 @@
 import type { StoreApi } from 'zustand';
+import { sourceOf } from '@dustline/core/importing/bytes';
 import { createQueue } from '@dustline/core/queue';
 import type { IncomingFile } from '../../platform/storage';
 import type { AppState } from '../../stores/appStore';
 import type { Basics } from '../basics';
-import { bytesOf } from './gpx.service';
+import { openFile } from './imports.service';
 
 const FOLDER = 'opened-files';
 
@@ -29,7 +30,8 @@ export function createOpenedFiles(
       enqueue(async () => {
         const { name, size } = file;
         const path = `${FOLDER}/${runtime.newId()}`;
-        await files.write(path, await bytesOf(file));
+        const opened = await openFile(file);
+        await files.write(path, opened.read(0, opened.size)).finally(opened.close);
         const others = (await stored.load())?.filter(
           (held) => held.name !== name || held.size !== size,
         );
@@ -43,7 +45,8 @@ export function createOpenedFiles(
         store.setState({ heldFileName: undefined });
         for (const { path, ...file } of held ?? []) {
           const bytes = await files.readBytes(path);
-          if (bytes) await take({ ...file, readBytes: async () => bytes });
+          if (bytes)
+            await take({ ...file, open: async () => ({ ...sourceOf(bytes), close() {} }) });
         }
         await files.remove(FOLDER);
       }),

@@ -1,3 +1,4 @@
+import type { Steps } from '@dustline/core/steps';
 import type { Runtime } from './runtime.service';
 
 const SLICE_MS = 12;
@@ -12,6 +13,22 @@ export async function inSlices<Item>(
   for (const item of items) {
     await step(item);
     if (Math.abs(now() - pausedAt) < SLICE_MS) continue;
+    await pause();
+    pausedAt = now();
+  }
+}
+
+/** Runs long work to its end, with pauses for the screen. `beforePause` may throw to stop it. */
+export async function finishInSlices<Result>(
+  { now, pause }: Runtime,
+  steps: Steps<Result>,
+  beforePause?: () => void,
+): Promise<Result> {
+  for (let pausedAt = now(); ;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (Math.abs(now() - pausedAt) < SLICE_MS) continue;
+    beforePause?.();
     await pause();
     pausedAt = now();
   }

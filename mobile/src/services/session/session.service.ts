@@ -13,6 +13,7 @@ import { createSharedRoutes } from '../groups/sharedRoutes.service';
 import { createGuidance } from '../guidance/guidance.service';
 import { createActiveRoute } from '../library/activeRoute.service';
 import { createGpx } from '../library/gpx.service';
+import { createImports } from '../library/imports.service';
 import { createLibrary } from '../library/library.service';
 import { runMapMatching } from '../library/mapMatching.service';
 import { createRoutes } from '../library/routes.service';
@@ -105,6 +106,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     crew: createCrew({ ...onRoute, quickMessages }),
     gpx: createGpx({ ...basics, library }),
     guidance,
+    imports: createImports({ ...basics, library }),
     library,
     live,
     map,
