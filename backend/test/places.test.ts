@@ -24,6 +24,29 @@ const corridor = (line, kind: any = 'fuel') =>
     query: { kind, polyline: encodeLine(line) },
   });
 
+it.each([
+  ['camp', 'campsite', 'campLake', { hours: 'Apr-Oct 08:00-22:00', phone: '+44 1632 960123' }],
+  ['lodging', 'hotel', 'hotelVallpols', { name: 'Hostal Tramuntana' }],
+  ['water', 'drinking water', 'spring', {}],
+  ['repair', 'tyre repair', 'workshop', { hours: 'Mo-Fr 09:00-19:00' }],
+  ['shop', 'supermarket', 'grocer', { name: 'Queviures Mir' }],
+  ['hospital', 'hospital', 'hospital', { name: 'Hospital Comarcal' }],
+])('finds %s nearby, along a line and by asking', async (kind, asked, spot, facts) => {
+  const { lat, lon } = spots[spot];
+  const lists = [
+    await nearby({ kind, lat, lon }),
+    await corridor(
+      [
+        [lat, lon],
+        [lat + 0.001, lon],
+      ],
+      kind,
+    ),
+    await search(asked, { lat, lon }),
+  ];
+  expect(lists.map(([first]) => first)).toMatchObject(Array(3).fill({ kind, ...facts }));
+});
+
 it('lists the towns and villages along a line, and no pumps', async () => {
   const polyline = encodeLine([spots.vallpols, spots.pass].map(({ lat, lon }) => [lat, lon]));
   const found = await rider.call(placeApi.overnights, { query: { polyline } });

@@ -14,7 +14,7 @@ export async function findPlacesIn(db: Queryable, cells: Cell[]): Promise<string
   // Kinds and bands of latitude lead the index. Words with a sign before them are the index's own.
   const [{ json }] = await db.rows<{ json: string }>(
     `SELECT coalesce(json_strip_nulls(json_agg(place ORDER BY id)), '[]')::text AS json FROM (
-       SELECT id, kind, name, lat, lon, ele,
+       SELECT id, kind, name, lat, lon, ele, hours, phone,
          ARRAY(SELECT word FROM unnest(tsvector_to_array(words)) AS word WHERE word !~ '^[#@]') AS words
        FROM places
        WHERE kind = ANY($1) AND lon BETWEEN $4 AND $5

@@ -77,7 +77,7 @@ export async function findPoisAlong(
        SELECT near.*, ST_LineLocatePoint(
          ST_Scale($3::text::geometry, cosd($6), 1), ST_Point(lon * cosd($6), lat)) AS along
        FROM jsonb_array_elements($2) AS run, unnest($1::text[]) AS wanted, LATERAL (
-         SELECT id, kind, name, lat, lon, position FROM places
+         SELECT id, kind, name, lat, lon, hours, phone, position FROM places
          WHERE kind = wanted AND floor(lat * ${BANDS_PER_DEGREE}) = run[0]::float8
            AND lon BETWEEN run[1]::float8 AND run[2]::float8
          OFFSET 0 -- keeps the planner from using the box round the whole line instead

@@ -6,7 +6,8 @@ import { storedWords } from './placeSearch.model';
 
 // Built as JSON so that a missing name is left out, as the API has it, and not sent as null.
 export const POI = `json_strip_nulls(
-  json_build_object('id', id, 'kind', kind, 'name', name, 'lat', lat, 'lon', lon))`;
+  json_build_object('id', id, 'kind', kind, 'name', name, 'lat', lat, 'lon', lon,
+    'hours', hours, 'phone', phone))`;
 
 /** Takes the right to replace the places until the transaction ends, unless another has it. */
 export const tryLockPlaces = async (tx: Queryable): Promise<boolean> =>
@@ -25,10 +26,11 @@ export async function replacePlaces(
   await tx.rows('DELETE FROM places_source');
   for await (const batch of batches) {
     await tx.rows(
-      `INSERT INTO places (id, kind, name, lat, lon, ele, words)
-       SELECT id, kind, name, lat, lon, ele, array_to_tsvector(words)
+      `INSERT INTO places (id, kind, name, lat, lon, ele, hours, phone, words)
+       SELECT id, kind, name, lat, lon, ele, hours, phone, array_to_tsvector(words)
        FROM json_to_recordset($1) AS place (
-         id text, kind text, name text, lat float8, lon float8, ele float8, words text[])`,
+         id text, kind text, name text, lat float8, lon float8, ele float8,
+         hours text, phone text, words text[])`,
       [JSON.stringify(batch.map((place) => ({ ...place, words: storedWords(place) })))],
     );
   }

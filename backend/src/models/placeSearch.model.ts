@@ -40,10 +40,12 @@ async function findNearest(
   // The words and the limit are hidden from the planner, which would scan the table for a rare word.
   const rows = await db.rows<{ entry: SearchEntry; count: number }>(
     `WITH matches AS MATERIALIZED (
-       SELECT id, kind, name, lat, lon, ele, words FROM places WHERE words @@ (SELECT $1::tsquery)
+       SELECT id, kind, name, lat, lon, ele, hours, phone, words
+       FROM places WHERE words @@ (SELECT $1::tsquery)
      )
      SELECT count, json_strip_nulls(json_build_object('id', id, 'kind', kind, 'name', name,
-       'lat', lat, 'lon', lon, 'ele', ele, 'words', tsvector_to_array(words))) AS entry
+       'lat', lat, 'lon', lon, 'ele', ele, 'hours', hours, 'phone', phone,
+       'words', tsvector_to_array(words))) AS entry
      FROM (
        SELECT *, count(*) OVER ()::int FROM (SELECT * FROM matches LIMIT $4) AS read
        ORDER BY ((lon - $2) * cosd($3)) ^ 2 + (lat - $3) ^ 2, id LIMIT $5

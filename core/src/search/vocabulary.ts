@@ -15,6 +15,27 @@ const KIND_WORDS: Record<PlaceKind, { asking: string; naming: string }> = {
     asking: 'food eat lunch dinner restaurants',
     naming: 'restaurant restaurante ristorante cafe coffee bar pub',
   },
+  camp: {
+    asking: 'camp camps campsite campsites campground camping site tent',
+    naming: 'campeggio campingplatz kamp',
+  },
+  lodging: {
+    asking: 'lodging accommodation sleep bed room rooms hotel hotels motel hostel guesthouse hut',
+    naming: 'hostal pension albergo albergue gite refuge refugi refugio rifugio',
+  },
+  water: { asking: 'water drinking tap fountain', naming: 'font fuente fontaine fontana brunnen' },
+  repair: {
+    asking: 'repair repairs mechanic workshop garage tyre tyres tire tires motorcycle motorbike',
+    naming: 'taller moto motos pneu pneumatics neumaticos reifen werkstatt officina',
+  },
+  shop: {
+    asking: 'shop shops store supermarket groceries grocery bakery',
+    naming: 'supermercat supermercado supermercato supermarche supermarkt',
+  },
+  hospital: {
+    asking: 'hospital hospitals emergency',
+    naming: 'hopital ospedale krankenhaus klinikum bolnica',
+  },
   pass: {
     asking: 'pass passes mountain saddle',
     naming: 'col coll collada collado colle port puerto passo paso pasul joch sattel prelaz sedlo',

@@ -1,4 +1,4 @@
-import { isPlace } from '../places/findPlaces';
+import { isPlace } from '../places/placeKinds';
 import { nodePassage } from '../roads/access';
 import { wayTraits } from '../roads/wayTraits';
 import type { Tags } from '../sources';

@@ -5,54 +5,34 @@ import { tidyText } from '@dustline/core/schemas/common';
 import type { Place, PlaceKind } from '@dustline/core/schemas/place';
 import { nameWords } from '@dustline/core/search/nameWords';
 import type { OsmData, OsmWay, Tags } from '../sources';
-import { fuelsMotorcycles } from './petrol';
+import { placeKindsOf } from './placeKinds';
 
 export interface RegionPlace extends Place {
   /** Its brand and its names in other languages, by which search also finds it. */
   otherNames: string[];
 }
 
-const FOOD_AMENITIES = [
-  'restaurant',
-  'cafe',
-  'fast_food',
-  'food_court',
-  'pub',
-  'bar',
-  'biergarten',
-];
-const SETTLEMENTS = ['city', 'town', 'village', 'hamlet'] as const;
 const NAME_KEY = /^(brand|(alt_|int_|loc_|official_|short_)?name(:[a-z]{2})?)$/;
 
 /** How far apart two objects of one kind may be and still be one place, by how their names agree. */
 const TWIN_M = {
-  fuel: { same: 80, compatible: 60, different: 25 },
-  food: { same: 60, compatible: 20, different: -1 },
+  station: { same: 80, compatible: 60, different: 25 },
+  building: { same: 60, compatible: 20, different: -1 },
+  grounds: { same: 300, compatible: 150, different: -1 },
   other: { same: 300, compatible: -1, different: -1 },
 };
+const EXTENTS: Partial<Record<PlaceKind, keyof typeof TWIN_M>> = {
+  fuel: 'station',
+  food: 'building',
+  lodging: 'building',
+  water: 'building',
+  repair: 'building',
+  shop: 'building',
+  camp: 'grounds',
+  hospital: 'grounds',
+};
 
-/** Shut, or a pump for aircraft or boats: a rider must not count on it. */
-const isNotForRiders = (tags: Tags): boolean =>
-  tags.aeroway !== undefined ||
-  tags.waterway === 'fuel' ||
-  tags.disused === 'yes' ||
-  tags.abandoned === 'yes' ||
-  tags.opening_hours === 'closed';
-
-function kindOf(tags: Tags): PlaceKind | undefined {
-  if (tags.amenity && !isNotForRiders(tags)) {
-    const amenities = tags.amenity.split(/\s*;\s*/);
-    if (amenities.includes('fuel') && fuelsMotorcycles(tags)) return 'fuel';
-    const isPublic = tags.access !== 'no' && tags.access !== 'private';
-    if (isPublic && amenities.some((amenity) => FOOD_AMENITIES.includes(amenity))) return 'food';
-  }
-  if (!tags.name) return undefined;
-  if (tags.mountain_pass === 'yes' || tags.natural === 'saddle') return 'pass';
-  if (tags.natural === 'peak' || tags.natural === 'volcano') return 'peak';
-  return SETTLEMENTS.find((kind) => kind === tags.place);
-}
-
-export const isPlace = (tags: Tags): boolean => kindOf(tags) !== undefined;
+const textOf = (value = ''): string | undefined => tidyText(value) || undefined;
 
 function middleOf(ways: OsmWay[]): LatLon | undefined {
   const points = ways.flatMap(({ nodeIds, coordinates }) =>
@@ -64,26 +44,32 @@ function middleOf(ways: OsmWay[]): LatLon | undefined {
 function mappedPlaces(osm: OsmData): RegionPlace[] {
   const places = new Map<string, RegionPlace>();
   const add = (id: string, tags: Tags, at: LatLon | undefined): void => {
-    const kind = kindOf(tags);
-    if (!kind || !at) return;
+    if (!at) return;
     const metres = /^-?\d{1,4}(\.\d+)?(?= ?m?$)/.exec(tags.ele ?? '');
-    places.set(id, {
-      id,
-      kind,
-      name: tidyText(tags.name ?? tags.brand ?? tags.operator ?? '') || undefined,
+    const facts = {
+      name: textOf(tags.name ?? tags.brand ?? tags.operator),
+      hours: textOf(tags.opening_hours),
+      phone: textOf(
+        (tags.phone ?? tags['contact:phone'] ?? tags['contact:mobile'])?.split(/[;,]/)[0],
+      ),
       lat: Number(at.lat.toFixed(7)),
       lon: Number(at.lon.toFixed(7)),
       ele: metres ? Number(metres[0]) : undefined,
       otherNames: Object.entries(tags).flatMap(([key, name = '']) =>
         NAME_KEY.test(key) ? name : [],
       ),
-    });
+    };
+    for (const [i, kind] of placeKindsOf(tags).entries()) {
+      const ownId = i === 0 ? id : `${id}-${kind}`;
+      places.set(ownId, { ...facts, id: ownId, kind, otherNames: [...facts.otherNames] });
+    }
   };
 
   for (const node of osm.nodes) add(`n${node.id}`, node.tags, node);
   for (const way of osm.ways) add(`w${way.id}`, way.tags, middleOf([way]));
   for (const { id, tags, members } of osm.relations)
-    if (tags.amenity) add(`r${id}`, tags, middleOf(osm.memberWays(members)));
+    if (tags.amenity ?? tags.tourism ?? tags.shop)
+      add(`r${id}`, tags, middleOf(osm.memberWays(members)));
   return [...places.values()];
 }
 
@@ -108,14 +94,17 @@ export function findPlaces(cells: Iterable<OsmData>): RegionPlace[] {
   const isKept = new Uint8Array(places.length);
   for (const [number, place] of places.entries()) {
     const { kind } = place;
-    const twinM = kind === 'fuel' || kind === 'food' ? TWIN_M[kind] : TWIN_M.other;
+    const twinM = TWIN_M[EXTENTS[kind] ?? 'other'];
     const { west, south, east, north } = boundsAround(place, twinM.same);
     const twin = index
       .search(west, south, east, north, (i) => isKept[i] === 1 && places[i].kind === kind)
       .map((i) => places[i])
       .find((other) => distanceM(place, other) <= twinM[compareNames(place, other)]);
-    if (twin) twin.otherNames.push(...place.otherNames);
-    else isKept[number] = 1;
+    if (twin) {
+      twin.otherNames.push(...place.otherNames);
+      twin.hours ??= place.hours;
+      twin.phone ??= place.phone;
+    } else isKept[number] = 1;
   }
   return places.filter((_, number) => isKept[number]);
 }

@@ -1,9 +1,34 @@
+import { LANDMARK_KINDS, type LandmarkKind } from '@dustline/core/landmarks/kinds';
 import type { FoundPlace } from '../../stores/placeStore';
 import type { IconName } from '../kit/Icon';
 
-export const PLACE_KINDS: Record<FoundPlace['kind'], { label: string; icon: IconName }> = {
-  fuel: { label: 'Fuel', icon: 'fuel' },
-  food: { label: 'Food', icon: 'restaurant' },
+interface KindLook {
+  label: string;
+  icon: IconName;
+  /** The title of one that has no name. */
+  unnamed?: string;
+}
+
+const marked = (kind: LandmarkKind, icon: IconName, unnamed?: string): KindLook => ({
+  label: LANDMARK_KINDS[kind].label,
+  icon,
+  unnamed,
+});
+
+export const PLACE_KINDS: Record<FoundPlace['kind'] | LandmarkKind, KindLook> = {
+  fuel: marked('fuel', 'fuel', 'Fuel station'),
+  food: marked('food', 'restaurant', 'Place to eat'),
+  camp: marked('camp', 'bonfire', 'Campsite'),
+  lodging: marked('lodging', 'bed', 'Place to sleep'),
+  water: marked('water', 'water', 'Drinking water'),
+  repair: marked('repair', 'construct', 'Workshop'),
+  shop: marked('shop', 'cart'),
+  hospital: marked('hospital', 'medkit'),
+  hazard: marked('hazard', 'warning'),
+  ferry: marked('ferry', 'boat'),
+  view: marked('view', 'camera'),
+  information: marked('information', 'information'),
+  other: marked('other', 'location'),
   city: { label: 'City', icon: 'business' },
   town: { label: 'Town', icon: 'business' },
   village: { label: 'Village', icon: 'home' },
@@ -13,6 +38,5 @@ export const PLACE_KINDS: Record<FoundPlace['kind'], { label: string; icon: Icon
   position: { label: 'Coordinates', icon: 'location' },
 };
 
-/** Only fuel and food can lack a name. */
 export const titleOf = ({ name, kind }: FoundPlace): string =>
-  name ?? (kind === 'fuel' ? 'Fuel station' : 'Place to eat');
+  name ?? PLACE_KINDS[kind].unnamed ?? PLACE_KINDS[kind].label;
