@@ -1,7 +1,15 @@
 import type { RoutePois } from '../route/corridor';
 import { fuelGaps, mayHideFuel, type FuelGap } from '../route/fuelRange';
-import { sliceGuide, surfaceReport, type ReportedSurface } from '../route/guide';
+import {
+  EMPTY_GUIDE,
+  joinGuides,
+  shiftGuide,
+  sliceGuide,
+  surfaceReport,
+  type ReportedSurface,
+} from '../route/guide';
 import type { Guide } from '../schemas/guide';
+import type { Route } from '../schemas/route';
 
 const DIRT: ReportedSurface[] = ['gravel', 'rough', 'trail'];
 const UNMAPPED: ReportedSurface[] = ['unknown', 'off-map'];
@@ -62,4 +70,15 @@ export function dayFigures(guide: Guide, endsM: readonly number[], fuel?: RouteP
     };
     return { distanceM, durationS, dirtShare, withoutFuel };
   });
+}
+
+/** The same for days that are routes of their own. */
+export function figuresOfDays(
+  days: readonly Pick<Route, 'guide' | 'distanceM'>[],
+  fuel?: RoutePois,
+): DayFigures[] {
+  let endM = 0;
+  const endsM = days.map(({ distanceM }) => (endM += distanceM));
+  const guides = days.map(({ guide = EMPTY_GUIDE }, day) => shiftGuide(guide, endsM[day - 1] ?? 0));
+  return dayFigures(joinGuides(guides), endsM, fuel);
 }

@@ -2,9 +2,9 @@ import { segmentAt } from '../geo/line';
 import { secondsLeft } from '../navigation/timetable';
 import { distinctStops } from '../route/corridor';
 import { OVERNIGHT_M, type Overnight } from '../schemas/overnight';
+import { SWATCHES, type Swatch } from '../schemas/swatch';
 import { cutPlace, type Trail } from './trail';
 
-export const MAX_DAYS = 100;
 export const SHORTEST_DAY_M = 200;
 /** Shares of a day's length: what it may run over to save a day, and stray to reach a bed. */
 const OVERRUN = 0.1;
@@ -26,6 +26,10 @@ export interface DayEnd {
   /** Absent where nothing is known nearby. */
   place?: Overnight & { offsetM: number };
 }
+
+/** Neighbouring parts differ in colour, so that a map shows where one ends. */
+export const partColor = (first: Swatch, index: number): Swatch =>
+  SWATCHES[(SWATCHES.indexOf(first) + 3 * index) % SWATCHES.length];
 
 /** Each time that the trail passes one of the places, in riding order. */
 export const overnightsAlong = (trail: Trail, places: readonly Overnight[]): Required<DayEnd>[] =>

@@ -25,7 +25,7 @@ export function gapBetween(before: Line, after: Line): Gap {
 }
 
 /** A narrower gap is only the difference between two riders' receivers. */
-export const needsLeg = (gap: Gap): boolean => gap.lengthM > LINK_M;
+export const needsLeg = (gap: Pick<Gap, 'lengthM'>): boolean => gap.lengthM > LINK_M;
 
 /** The Smart leg across a gap, from its very start to its very end. */
 export function legAcross({ from, to }: Gap, shape: LegShape, profile: RidingProfile): Section {

@@ -28,11 +28,17 @@ export function placesNear<Place extends LatLon>(
   );
 }
 
+const keyOf = ({ lat, lon, name, symbol, note }: Landmark): string =>
+  [lat, lon, name, symbol, note].join();
+
 export const distinctLandmarks = (landmarks: readonly Landmark[]): Landmark[] => [
-  ...new Map(
-    landmarks.map((one) => [[one.lat, one.lon, one.name, one.symbol, one.note].join(), one]),
-  ).values(),
+  ...new Map(landmarks.map((landmark) => [keyOf(landmark), landmark])).values(),
 ];
+
+export function landmarksBesides(landmarks: Landmark[], known: readonly Landmark[]): Landmark[] {
+  const keys = new Set(known.map(keyOf));
+  return keys.size === 0 ? landmarks : landmarks.filter((one) => !keys.has(keyOf(one)));
+}
 
 /** A route's own landmarks, and those of some others that lie along it. */
 export function landmarksAlong(

@@ -1,12 +1,20 @@
 import type { z } from 'zod';
-import { routeToGpx, tripToGpx } from '../gpx/export';
+import { collectionToGpx, routeToGpx, tripToGpx } from '../gpx/export';
 import { withoutAddedPoints } from '../route/ownHeights';
+import { collectionSchema } from '../schemas/collection';
 import type { ItemKind, ItemOf, LibraryItem } from '../schemas/library';
 import { routeSchema, type Route } from '../schemas/route';
 import { tripSchema } from '../schemas/trip';
-import { routeSummary, tripSummary, type RouteSummary, type TripSummary } from './summary';
+import { mergeCollections } from './members';
+import {
+  routeSummary,
+  tripSummary,
+  type CollectionSummary,
+  type RouteSummary,
+  type TripSummary,
+} from './summary';
 
-export type ItemSummary = RouteSummary | TripSummary;
+export type ItemSummary = CollectionSummary | RouteSummary | TripSummary;
 export type SummaryOf<Kind extends ItemKind> = Extract<ItemSummary, { kind: Kind }>;
 
 interface KindRules<Item, Summary> {
@@ -22,6 +30,8 @@ interface KindRules<Item, Summary> {
   looseFields: Record<string, 'later' | 'both'>;
   /** Whatever changes with a rider's edit to those other fields. */
   lineOf(item: Item): unknown;
+  /** One item from two different edits to those. Without it, both are kept. */
+  mergeLines?(earlier: Item, later: Item): Item;
   /** For the export of a rider's data. */
   toGpx?(item: Item): string;
 }
@@ -37,6 +47,16 @@ const chosenLine = ({ profile, options, waypoints, geometry }: Route): unknown =
 ];
 
 export const KINDS: { [Kind in ItemKind]: KindRules<ItemOf<Kind>, SummaryOf<Kind>> } = {
+  collection: {
+    schema: collectionSchema,
+    summarize: ({ landmarks: _landmarks, moves: _moves, ...summary }) => summary,
+    listedBy: ({ updatedAt }) => updatedAt,
+    looseFields: { name: 'later' },
+    // Its landmarks change only with its edition.
+    lineOf: ({ routeIds, moves, edition }) => [routeIds, moves, edition],
+    mergeLines: mergeCollections,
+    toGpx: (collection) => collectionToGpx(collection),
+  },
   route: {
     schema: routeSchema,
     summarize: routeSummary,

@@ -32,3 +32,9 @@ export function mergeMembers(earlier: Members, later: Members): Members {
     ),
   };
 }
+
+export function mergeCollections(earlier: Collection, later: Collection): Collection {
+  const importedAt = ({ edition }: Collection): string => edition?.importedAt ?? '';
+  const { edition, landmarks } = importedAt(earlier) > importedAt(later) ? earlier : later;
+  return { ...later, edition, landmarks, ...mergeMembers(earlier, later) };
+}

@@ -27,14 +27,15 @@ export function mergeEdits<Item extends LibraryItem>(
   const [ofEarlier, ofLater] = [earlier, later].map(digestFields);
   const changedByBoth = (field: string): boolean =>
     new Set([base?.[field], ofEarlier[field], ofLater[field]]).size === 3;
-  const { looseFields } = rulesOf(later.kind);
+  const { looseFields, mergeLines } = rulesOf(later.kind);
   const fields = Object.keys(looseFields);
-  const laborious = ['line', ...fields.filter((field) => looseFields[field] === 'both')];
-  if (laborious.some(changedByBoth)) return undefined;
-
   const sourceOf = (field: string): Item => (ofLater[field] === base?.[field] ? earlier : later);
+  const line = changedByBoth('line') ? mergeLines?.(earlier, later) : sourceOf('line');
+  if (!line || fields.some((field) => looseFields[field] === 'both' && changedByBoth(field)))
+    return undefined;
+
   const loose = fields.map((field) => [field, fieldOf(sourceOf(field), field)]);
   // A time of its own, so that work begun on either edit sees that it was overtaken.
   const updatedAt = new Date(Date.parse(later.updatedAt) + 1).toISOString();
-  return { ...sourceOf('line'), ...Object.fromEntries(loose), updatedAt };
+  return { ...line, ...Object.fromEntries(loose), updatedAt };
 }

@@ -3,6 +3,7 @@ import { toLinePoint, type LinePoint } from '../geo/point';
 import { encodeLine } from '../geo/polyline';
 import { offMapOf, type OffMap } from '../route/offMap';
 import { heightsDue } from '../route/ownHeights';
+import type { Collection } from '../schemas/collection';
 import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
 
@@ -23,6 +24,8 @@ export interface RouteSummary extends Omit<
 export interface TripSummary extends Omit<Trip, 'points'> {
   thumbnail: string;
 }
+
+export type CollectionSummary = Omit<Collection, 'landmarks' | 'moves'>;
 
 /** A few points of a line, as a polyline that only the rows in view need to decode. */
 export function thumbnailOf(line: readonly LinePoint[]): string {

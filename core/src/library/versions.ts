@@ -49,9 +49,11 @@ export const afterMatching = ({ edits, enrichments }: Lineage): Lineage => ({
   enrichments: enrichments + 1,
 });
 
+export const withSuffix = (name: string, suffix: string): string =>
+  shorten(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+
 /** An edit that met another edit, or a deletion, as an item of its own. */
 export function keptCopy(item: LibraryItem, id: string, met: 'edit' | 'deletion'): LibraryItem {
   const suffix = met === 'edit' ? ' (other version)' : ' (recovered)';
-  const name = shorten(item.name, MAX_NAME_LENGTH - suffix.length) + suffix;
-  return { ...item, id, name };
+  return { ...item, id, name: withSuffix(item.name, suffix) };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './common';
+import { idSchema, instantSchema } from './common';
 import { routeFields, routeNameSchema } from './route';
 
 export const MAX_COLLECTION_ROUTES = 2000;
@@ -29,6 +29,7 @@ export const collectionSchema = routeFields
     edition: z
       .object({
         name: routeNameSchema,
+        importedAt: instantSchema,
         tracks: z.array(fileTrackSchema).max(MAX_COLLECTION_ROUTES),
       })
       .optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Collection } from './collection';
 import { idSchema } from './common';
 import type { Route } from './route';
 import type { Trip } from './trip';
@@ -9,7 +10,7 @@ const MAX_PIECES = 400;
 export const MAX_EDIT_MARKS = 200;
 
 /** In the order that they are sent: a long trip should not keep a route waiting. */
-export const ITEM_KINDS = ['route', 'trip'] as const;
+export const ITEM_KINDS = ['collection', 'route', 'trip'] as const;
 const itemKindSchema = z.enum(ITEM_KINDS);
 
 /** One state of an item, apart from its content. */
@@ -40,5 +41,5 @@ export const sentVersionSchema = versionSchema
 export type SentVersion = z.infer<typeof sentVersionSchema>;
 export type ItemKind = z.infer<typeof itemKindSchema>;
 export type Version = z.infer<typeof versionSchema>;
-export type LibraryItem = Route | Trip;
+export type LibraryItem = Collection | Route | Trip;
 export type ItemOf<Kind extends ItemKind> = Extract<LibraryItem, { kind: Kind }>;

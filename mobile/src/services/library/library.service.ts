@@ -1,15 +1,14 @@
 import type { StoreApi } from 'zustand';
 import { rulesOf, type ItemSummary } from '@dustline/core/library/kinds';
 import { digestFields, mergeEdits, type FieldDigests } from '@dustline/core/library/merge';
-import { afterEdit, afterMatching, keptCopy } from '@dustline/core/library/versions';
+import { afterEdit, afterMatching, keptCopy, withSuffix } from '@dustline/core/library/versions';
 import {
   ITEM_KINDS,
   type ItemKind,
   type ItemOf,
   type LibraryItem,
 } from '@dustline/core/schemas/library';
-import { MAX_NAME_LENGTH, type Route } from '@dustline/core/schemas/route';
-import { shorten } from '@dustline/core/text/shorten';
+import type { Route } from '@dustline/core/schemas/route';
 import { createLibraryStore, type LibraryState } from '../../stores/libraryStore';
 import type { Basics } from '../basics';
 import { createEvent, type Listen } from '../runtime/event.service';
@@ -45,7 +44,16 @@ export interface Library {
   saveMatched(route: Route): Promise<void>;
   /** Saves any route as a new one of the rider's. */
   saveCopy(route: Omit<Route, keyof Identity>, suffix?: string, id?: string): Promise<Route>;
-  deleteItem(id: string): Promise<void>;
+  /** Changes an item as it stands at that moment, unless it is gone or `edit` gives nothing. */
+  editItem<Kind extends ItemKind>(
+    kind: Kind,
+    id: string,
+    edit: (item: ItemOf<Kind>) => Partial<ItemOf<Kind>> | undefined,
+  ): Promise<ItemOf<Kind> | undefined>;
+  /** Deletes all of the items or none. */
+  deleteItem(...ids: string[]): Promise<void>;
+  /** As opposed to one that never was, or has yet to arrive. */
+  wasDeleted(id: string): boolean;
   /** Puts what the server refused back in the outbox. */
   retryRefused(): Promise<void>;
   /** Says whether the round got through. */
@@ -113,9 +121,9 @@ export function createLibrary(basics: Basics): Library {
   const savingAll = (items: LibraryItem[], read: ReadItem): Promise<Change[]> =>
     Promise.all(items.map((item) => saving(item, read)));
 
-  const retryingRefused = (exceptId?: string): Change[] =>
+  const retryingRefused = (exceptIds: string[] = []): Change[] =>
     [...local.entries.values()]
-      .filter(({ refusal, version }) => refusal && version.id !== exceptId)
+      .filter(({ refusal, version }) => refusal && !exceptIds.includes(version.id))
       .map((entry) => ({ ...entry, refusal: undefined }));
 
   const library: Library = {
@@ -143,19 +151,35 @@ export function createLibrary(basics: Basics): Library {
         savingAll(storedUpdatedAt(route.id) === route.updatedAt ? [route] : [], read),
       ),
     async saveCopy(route, suffix = '', id = newId()) {
-      const name = shorten(route.name, MAX_NAME_LENGTH - suffix.length) + suffix;
-      const copy = { ...route, ...library.newIdentity(), id, name };
+      const copy = { ...route, ...library.newIdentity(), id, name: withSuffix(route.name, suffix) };
       await library.saveItem(copy);
       return copy;
     },
-    deleteItem: (id) =>
+    async editItem(kind, id, edit) {
+      let edited: ItemOf<typeof kind> | undefined;
+      await change(async (read) => {
+        const item = (await read(id)) as typeof edited;
+        const changes = item?.kind === kind && edit(item);
+        if (!item || !changes) return [];
+        // Only a new time makes it an edit.
+        const editedAt = Math.max(runtime.now(), Date.parse(item.updatedAt) + 1);
+        edited = { ...item, ...changes, updatedAt: new Date(editedAt).toISOString() };
+        return savingAll([edited], read);
+      });
+      return edited;
+    },
+    deleteItem: (...ids) =>
       change(() => {
-        const earlier = local.entries.get(id)?.version;
-        if (!earlier?.contentId) return [];
-        const version = { ...earlier, ...afterEdit(earlier, newId()), contentId: null };
+        const deletions = ids.flatMap((id) => {
+          const earlier = local.entries.get(id)?.version;
+          if (!earlier?.contentId) return [];
+          const version = { ...earlier, ...afterEdit(earlier, newId()), contentId: null };
+          return { version, synced: false };
+        });
         // It may make room for something that was over the quota.
-        return [{ version, synced: false }, ...retryingRefused(id)];
+        return deletions.length > 0 ? [...deletions, ...retryingRefused(ids)] : [];
       }),
+    wasDeleted: (id) => local.entries.get(id)?.version.contentId === null,
     retryRefused: () => local.change(() => retryingRefused()),
     syncLibrary: sync.run,
   };

@@ -5,6 +5,7 @@ import { createRouteStore, type RouteState } from '../../stores/routeStore';
 import type { Basics } from '../basics';
 import { createEvent, type Listen } from '../runtime/event.service';
 import type { Document } from '../storage/storage.service';
+import type { Landmarks } from './landmarks.service';
 import type { Library } from './library.service';
 import { withCleanHeights } from './mapMatching.service';
 
@@ -36,7 +37,12 @@ export interface Routes {
   removeUnwanted(): Promise<void>;
 }
 
-export function createRoutes({ runtime, storage, library }: Basics & { library: Library }): Routes {
+export function createRoutes({
+  runtime,
+  storage,
+  library,
+  landmarks,
+}: Basics & { library: Library; landmarks: Landmarks }): Routes {
   const store = createRouteStore();
   const changed = createEvent<{ id: string; route?: Route }>(runtime);
   const holders = new Map<string, string[]>();
@@ -70,6 +76,7 @@ export function createRoutes({ runtime, storage, library }: Basics & { library: 
     const atHand = (): Route | undefined =>
       heldRoute(id) ?? (lastRead?.id === id ? lastRead : undefined);
     const read = atHand() ?? (await library.loadItem('route', id)) ?? (await copyOf(id).load());
+    await landmarks.loadLandmarks(id);
     const route = atHand() ?? (read && withKnownGuide(read));
     if (route) remember(route);
     return route;
@@ -103,7 +110,12 @@ export function createRoutes({ runtime, storage, library }: Basics & { library: 
     if (kind !== 'route') return;
     publish(id, item as Route | undefined);
     const orphan = !item && isHeld(id) && heldRoute(id);
-    return orphan && writeCopy(orphan);
+    if (!orphan) return;
+    // Its collection may be about to go too.
+    const whole = { ...orphan, landmarks: landmarks.landmarksOf(orphan) };
+    if (whole.landmarks !== orphan.landmarks)
+      store.setState(({ held }) => ({ held: { ...held, [id]: whole } }));
+    return writeCopy(whole);
   });
   // Until then, a feature that has yet to open may be about to hold a copy.
   runtime.add({ start: () => (hasStarted = true) });

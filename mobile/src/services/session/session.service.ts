@@ -12,8 +12,10 @@ import { createScopes } from '../groups/scopes.service';
 import { createSharedRoutes } from '../groups/sharedRoutes.service';
 import { createGuidance } from '../guidance/guidance.service';
 import { createActiveRoute } from '../library/activeRoute.service';
+import { createCollections } from '../library/collections.service';
 import { createGpx } from '../library/gpx.service';
 import { createImports } from '../library/imports.service';
+import { createLandmarks } from '../library/landmarks.service';
 import { createLibrary } from '../library/library.service';
 import { runMapMatching } from '../library/mapMatching.service';
 import { createRoutes } from '../library/routes.service';
@@ -67,7 +69,8 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const alerts = createAlerts(basics);
 
   const library = createLibrary(basics);
-  const routes = createRoutes({ ...basics, library });
+  const landmarks = createLandmarks({ ...basics, library });
+  const routes = createRoutes({ ...basics, library, landmarks });
   const activeRoute = createActiveRoute({ ...basics, routes });
   runMapMatching({ ...basics, library });
 
@@ -88,7 +91,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
 
   const recording = createRecording({ ...basics, position, library, alerts });
   const planner = createPlanner({ ...basics, library, routing });
-  const onRoute = { ...amongRiders, live, routes, activeRoute };
+  const onRoute = { ...amongRiders, live, routes, landmarks, activeRoute };
   const guidance = createGuidance({ ...onRoute, places, routing, onProfileChanged });
   const sosPrompt = { store: createSosPromptStore() };
   const sos = createSos({ ...amongRiders, prompt: sosPrompt.store });
@@ -102,11 +105,13 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     account: createAccount({ ...basics, profile, library, planner, recording, tileCache }),
     activeRoute,
     alerts,
+    collections: createCollections({ ...basics, library, activeRoute }),
     community: createCommunity({ ...basics, position }),
     crew: createCrew({ ...onRoute, quickMessages }),
     gpx: createGpx({ ...basics, library }),
     guidance,
     imports: createImports({ ...basics, library }),
+    landmarks,
     library,
     live,
     map,
