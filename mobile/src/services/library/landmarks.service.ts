@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { landmarksAlong } from '@dustline/core/collection/landmarks';
 import { memoize } from '@dustline/core/memoize';
-import type { Landmark, Route } from '@dustline/core/schemas/route';
+import { MAX_LANDMARKS, type Landmark, type Route } from '@dustline/core/schemas/route';
 import type { Basics } from '../basics';
 import { createEvent, type Listen } from '../runtime/event.service';
 import type { Library } from './library.service';
@@ -14,6 +14,8 @@ export interface Landmarks {
   onChanged: Listen<void>;
   /** The marked places along a route from the repository: its own and its collection's. */
   landmarksOf: LandmarksOf;
+  /** A route that holds its collection's places itself, for a copy that goes elsewhere. */
+  withLandmarks(route: Route): Route;
   /** Reads what `landmarksOf` needs. The repository does so before it hands a route out. */
   loadLandmarks(routeId: string): Promise<void>;
 }
@@ -45,6 +47,7 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
     store,
     onChanged: changed.on,
     landmarksOf: (route) => store.getState().landmarksOf(route),
+    withLandmarks: (route) => ({ ...route, landmarks: findAlong(route).slice(0, MAX_LANDMARKS) }),
     async loadLandmarks(routeId) {
       for (const id of collectionIdsOf(routeId).filter((one) => !ofCollection.has(one))) {
         const collection = await library.loadItem('collection', id);

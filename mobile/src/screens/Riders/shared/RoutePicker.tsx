@@ -19,12 +19,13 @@ interface RoutePickerProps {
 
 export function RoutePicker({ onPick, onClose }: RoutePickerProps): ReactElement {
   const { loadRoute } = useSession().routes;
+  const { withLandmarks } = useSession().landmarks;
   const routes = useFeature('library', (state) => state.routes);
   const units = useUnits();
   const pick = useAction(async (id: string) => {
     const route = await loadRoute(id);
     if (!route) return;
-    await onPick(route);
+    await onPick(withLandmarks(route));
     onClose();
   });
   return (
