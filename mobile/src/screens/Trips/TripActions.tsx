@@ -5,34 +5,22 @@ import type { Trip } from '@dustline/core/schemas/trip';
 import { Card } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { ask } from '../../components/kit/prompts';
+import { askToRename } from '../../components/route/renameQuestion';
 import { useSession } from '../../hooks/useSession';
 
 export function TripActions({ trip }: { trip: Trip }): ReactElement {
   const session = useSession();
   const navigation = useNavigation();
-  const nameField = { schema: routeNameSchema, initial: trip.name };
 
   const saveAsRoute = (): Promise<boolean> =>
     ask(session, {
       title: 'Save as route',
       confirmLabel: 'Save',
-      field: { label: 'Route name', ...nameField },
+      field: { label: 'Route name', schema: routeNameSchema, initial: trip.name },
       async onConfirm(name) {
         const route = await session.gpx.saveTripAsRoute({ ...trip, name });
         navigation.navigate('RouteDetail', { routeId: route.id });
       },
-    });
-  const rename = (): Promise<boolean> =>
-    ask(session, {
-      title: 'Rename trip',
-      confirmLabel: 'Save',
-      field: { label: 'Trip name', ...nameField },
-      onConfirm: (name) =>
-        session.library.saveItem({
-          ...trip,
-          name,
-          updatedAt: session.library.newIdentity().updatedAt,
-        }),
     });
   const remove = async (): Promise<void> => {
     const deleted = await ask(session, {
@@ -48,7 +36,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   return (
     <Card>
       <ListRow bare icon="git-branch" title="Save as route" onPress={saveAsRoute} />
-      <ListRow bare icon="pencil" title="Rename" onPress={rename} />
+      <ListRow bare icon="pencil" title="Rename" onPress={() => askToRename(session, trip)} />
       <ListRow bare danger icon="trash" title="Delete trip" onPress={remove} />
     </Card>
   );

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { nameFilter } from '@dustline/core/collection/listing';
+import { memoize } from '@dustline/core/memoize';
 import { distanceMeasure, formatDistance, formatDuration } from '@dustline/core/text/units';
 import { SyncBadge } from '../../components/account/SyncBadge';
 import { Button } from '../../components/kit/Button';
@@ -9,6 +11,7 @@ import { Figures } from '../../components/kit/Figures';
 import { Column } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { pageContent, Screen } from '../../components/kit/Screen';
+import { SearchField } from '../../components/kit/SearchField';
 import { EmptyState } from '../../components/kit/States';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { timeMeasure } from '../../components/recording/timeMeasure';
@@ -17,6 +20,11 @@ import { colors } from '../../config/theme';
 import { useApp } from '../../hooks/useApp';
 import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import { type Listed } from '../../stores/libraryStore';
+
+const withDate = memoize((trip: Listed<'trip'>) => ({
+  trip,
+  name: `${trip.name} ${format(trip.startedAt, 'd MMMM yyyy')}`,
+}));
 
 function TripRow({ trip }: { trip: Listed<'trip'> }): ReactElement {
   const navigation = useNavigation();
@@ -68,19 +76,38 @@ function NoTrips(): ReactElement {
 
 export function TripsScreen(): ReactElement {
   const trips = useFeature('library', (state) => state.trips);
+  const [query, setQuery] = useState('');
+  const found = trips
+    .map(withDate)
+    .filter(nameFilter(query))
+    .map(({ trip }) => trip);
   return (
     <Screen kind="tab" title="Trips" scrolls={false}>
       <FlatList
-        data={trips}
+        data={found}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => <TripRow trip={item} />}
         contentContainerStyle={pageContent}
         ListHeaderComponent={
           <Column>
             <RecordingBar compact />
-            {trips.length > 0 && <Totals trips={trips} />}
+            {(trips.length > 1 || !!query) && (
+              <SearchField label="Search trips" value={query} onChange={setQuery} />
+            )}
+            {found.length > 0 && <Totals trips={found} />}
           </Column>
         }
-        ListEmptyComponent={NoTrips}
+        ListEmptyComponent={
+          trips.length > 0 ? (
+            <EmptyState
+              icon="search"
+              title="No trip was found"
+              detail="Search by name, month or year."
+            />
+          ) : (
+            <NoTrips />
+          )
+        }
       />
     </Screen>
   );
