@@ -34,7 +34,7 @@ const importsOnly = (files, allowed, alsoBanned = []) => ({
 /** Each line may import only from the lines below it. */
 const serviceLayers = [
   ['session'],
-  ['sos', 'crew'],
+  ['sos', 'crew', 'safety'],
   ['guidance', 'planner', 'sharing'],
   ['offline', 'recording', 'groups'],
   ['library', 'places', 'routing'],

@@ -20,6 +20,7 @@ import { DoubleTapGuard } from './src/components/kit/DoubleTapGuard';
 import { NoticeHost } from './src/components/kit/NoticeHost';
 import { GpxHolder, GpxOverlay } from './src/components/recording/GpxOverlay';
 import { RidersOverlay, useJoinLinks } from './src/components/riders/RidersOverlay';
+import { SafetyOverlay } from './src/components/safety/SafetyOverlay';
 import { LiveOverlay } from './src/components/live/LiveOverlay';
 import { SosOverlay } from './src/components/live/SosOverlay';
 import { colors } from './src/config/theme';
@@ -73,6 +74,7 @@ function Screens(): ReactElement | null {
                 <>
                   <EarlierAccountOverlay />
                   <LiveOverlay />
+                  <SafetyOverlay />
                   <GpxOverlay />
                   <RidersOverlay />
                 </>

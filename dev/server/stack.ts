@@ -16,6 +16,8 @@ export interface Stack extends TestLogins {
   inbox: Inbox;
   push: FakePush;
   advanceClock(ms: number): void;
+  /** Stops the server, and starts it at the same address when its clock is this much later. */
+  restart(downMs: number): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -27,7 +29,7 @@ export async function startStack(packDir: string, parts: StackParts): Promise<St
   const region = await openRegion(packDir, threadOptions);
   const push = fakePush();
   let clockAheadMs = 0;
-  const server = await startServer({
+  const allParts: ServerParts = {
     host: '127.0.0.1',
     port: 0,
     threadOptions,
@@ -38,16 +40,24 @@ export async function startStack(packDir: string, parts: StackParts): Promise<St
     logger: createLogger('error'),
     ...parts,
     now: () => (parts.now ?? Date.now)() + clockAheadMs,
-  });
-  const url = `http://127.0.0.1:${server.port}`;
+  };
+  let server = await startServer(allParts);
+  const { port, context } = server;
+  const url = `http://127.0.0.1:${port}`;
   return {
     ...testLogins(url, inbox),
     url,
     inbox,
     push,
-    context: server.context,
+    context,
     advanceClock(ms) {
       clockAheadMs += ms;
+    },
+    async restart(downMs) {
+      await server.close();
+      clockAheadMs += downMs;
+      server = await startServer({ ...allParts, port });
+      Object.assign(context, server.context);
     },
     async close() {
       await server.close();

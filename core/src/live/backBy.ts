@@ -2,8 +2,8 @@ import type { BackBy } from '../schemas/backBy';
 import type { PlannedRoute } from '../schemas/watch';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
-export const REMINDER_LEAD_MS = 15 * MINUTE_MS;
-export const EXTENSION_MS = HOUR_MS;
+const REMINDER_LEAD_MS = 15 * MINUTE_MS;
+const EXTENSION_MS = HOUR_MS;
 
 /**
  * What one phone knows of its rider's "Back by": what they want, and what the server has heard.
@@ -15,8 +15,9 @@ export interface BackByPlan {
   dueAt: number;
   scopeId: string | null;
   routeName: string | null;
-  /** Held until the server has it. */
+  /** These two are held until the server has them. */
   route?: PlannedRoute | null;
+  wantsOwnGroup?: boolean;
   checkedIn?: boolean;
   heard?: { revision: number; dueAt: number; overdue: boolean };
 }
@@ -61,12 +62,11 @@ export function withServerCopy(
   return { ...plan, heard: { revision: isOwn ? revision : 0, dueAt, overdue } };
 }
 
-export type BackByPhase = 'ahead' | 'soon' | 'passed' | 'checked-in';
-
-export function phaseOf({ checkedIn, dueAt }: BackByPlan, now: number): BackByPhase {
-  if (checkedIn) return 'checked-in';
-  if (now >= dueAt) return 'passed';
-  return now >= dueAt - REMINDER_LEAD_MS ? 'soon' : 'ahead';
+/** A while before the rider's time and at it, and so too for another that the server still holds. */
+export function reminderTimes({ checkedIn, dueAt, heard }: BackByPlan): number[] {
+  return [...new Set([checkedIn ? undefined : dueAt, heard?.dueAt])]
+    .flatMap((moment) => (moment === undefined ? [] : [moment - REMINDER_LEAD_MS, moment]))
+    .sort((a, b) => a - b);
 }
 
 /** Whether the server has heard, and what follows from that, in plain words. */

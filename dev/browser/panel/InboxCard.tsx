@@ -20,9 +20,13 @@ export function InboxCard(): ReactElement {
       {mails.length === 0 && (
         <AppText color="quiet">Sign in with any address. Its code arrives here.</AppText>
       )}
-      {mails.slice(0, 2).map(({ to, subject }) => (
-        <ListRow key={to + subject} bare icon="mail" title={subject} detail={to} />
-      ))}
+      {mails.slice(0, 2).map(({ to, subject, text }) => {
+        const link = /http\S+/.exec(text)?.[0];
+        const onPress = link ? () => window.open(link) : undefined;
+        return (
+          <ListRow key={to + text} bare icon="mail" title={subject} detail={to} onPress={onPress} />
+        );
+      })}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { offlineScreens } from '../screens/Offline';
 import { profileScreens } from '../screens/Profile';
 import { ridersScreens } from '../screens/Riders';
 import { routesScreens } from '../screens/Routes';
+import { safetyScreens } from '../screens/Safety';
 import { tripsScreens } from '../screens/Trips';
 import type { Screens } from './screenParams';
 import { Tabs } from './Tabs';
@@ -31,6 +32,7 @@ const SCREENS: Record<Stage, Screens> = {
     ...ridersScreens,
     ...liveScreens,
     ...profileScreens,
+    ...safetyScreens,
     ...offlineScreens,
   },
 };

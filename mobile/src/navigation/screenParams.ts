@@ -31,6 +31,12 @@ type ScreenParams = {
   CrewBoard: { eventId: string };
   BlockedRiders: undefined;
   LiveMap: { scopeId: string; riderId?: string };
+  Safety: undefined;
+  BackBy: undefined;
+  WatchLink: undefined;
+  Contacts: undefined;
+  Contact: { contactId?: string };
+  OverdueRider: { userId: string };
   EditProfile: undefined;
   SignInAgain: undefined;
   Storage: undefined;

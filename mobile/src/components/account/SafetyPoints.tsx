@@ -21,7 +21,7 @@ export function SafetyPoints(): ReactElement {
           bare
           icon="medkit"
           title="SOS is not 112 or 911"
-          detail="It alerts riders in your groups and live events, and needs a data signal. A closed app receives no alert."
+          detail="It alerts riders in your groups and live events, mails your confirmed contacts, and needs a data signal. A closed app receives no alert."
         />
         <ListRow
           bare

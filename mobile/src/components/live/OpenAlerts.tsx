@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useCasesIn } from '../../hooks/useScopes';
 import { useSession } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
+import { OverdueBanners } from '../safety/OverdueBanners';
 
 export function OpenAlerts({ alerts, now }: { alerts: SosCase[]; now: number }): ReactElement[] {
   const { showCase } = useSession().sos;
@@ -20,7 +21,12 @@ export function OpenAlerts({ alerts, now }: { alerts: SosCase[]; now: number }):
   ));
 }
 
-/** The way back to an alert that the rider has put away. */
+/** The way back to an SOS or an overdue rider that the rider has put away. */
 export function PutAwayAlerts({ scope }: { scope: Scope }): ReactElement {
-  return <OpenAlerts alerts={useCasesIn(scope).filter(({ putAway }) => putAway)} now={useNow()} />;
+  return (
+    <>
+      <OpenAlerts alerts={useCasesIn(scope).filter(({ putAway }) => putAway)} now={useNow()} />
+      <OverdueBanners scopeId={scope.id} />
+    </>
+  );
 }

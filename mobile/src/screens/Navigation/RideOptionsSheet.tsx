@@ -83,6 +83,7 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
           {option('Cue sheet', 'list', () => navigation.navigate('CueSheet', {}))}
           {option('Minimise', 'contract', navigation.goBack)}
         </Row>
+        <Row>{option('Safety', 'shield-checkmark', () => navigation.navigate('Safety'))}</Row>
         <SharingIndicator />
       </Column>
     </Sheet>

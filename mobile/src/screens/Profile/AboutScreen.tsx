@@ -13,13 +13,19 @@ const SHARING: ListRowProps[] = [
     icon: 'lock-closed',
     title: 'Only you',
     detail:
-      'Your email, settings, trips and routes. The server stores them for your other phones. Others see a route only if you share it with a group or use it for an event.',
+      'Your settings, trips and routes, and your email unless you add a contact. The server stores them for your other phones. Others see a route only if you choose to show it.',
   },
   {
     icon: 'people',
     title: 'Your groups and live events',
     detail:
-      'Your name and vehicle, your position while the sharing indicator shows, and any SOS that you send. The server keeps only your latest position.',
+      'Your name and vehicle, your position and battery level while the sharing indicator shows, and any SOS that you send. The server keeps only your latest position.',
+  },
+  {
+    icon: 'heart',
+    title: 'Those who look out for you',
+    detail:
+      'Whoever has your watch link sees your name, vehicle, shared position, battery, “Back by” time and any SOS. Emergency contacts see your name and email, and the rest only during an SOS or while you are overdue.',
   },
   {
     icon: 'radio',

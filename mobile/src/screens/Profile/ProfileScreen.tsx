@@ -11,6 +11,8 @@ import { Card, Column } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { Screen, Section } from '../../components/kit/Screen';
+import { OverdueBanners } from '../../components/safety/OverdueBanners';
+import { SafetyCard } from '../../components/safety/SafetyCard';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useApp } from '../../hooks/useApp';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
@@ -71,6 +73,10 @@ export function ProfileScreen(): ReactElement {
       <SessionBanner />
       <RiderHeader />
       <SyncRow />
+      <Section title="Safety">
+        <OverdueBanners />
+        <SafetyCard />
+      </Section>
       <Section title="Settings">
         <SettingsCard />
       </Section>

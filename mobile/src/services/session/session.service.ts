@@ -36,6 +36,9 @@ import { createPosition } from '../position/position.service';
 import type { UnwrittenRows } from '../recording/journal.service';
 import { createRecording } from '../recording/recording.service';
 import { createRouting } from '../routing/routing.service';
+import { createBackBy } from '../safety/backBy.service';
+import { createOutsideHelp } from '../safety/outsideHelp.service';
+import { createSafety } from '../safety/safety.service';
 import { createRuntime } from '../runtime/runtime.service';
 import { runOncomingWatch } from '../sharing/oncoming.service';
 import { runReports } from '../sharing/reports.service';
@@ -95,7 +98,15 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const guidance = createGuidance({ ...onRoute, places, routing, onProfileChanged });
   const sosPrompt = { store: createSosPromptStore() };
   const sos = createSos({ ...amongRiders, prompt: sosPrompt.store });
-  const sharing = createSharing({ ...amongRiders, live, updateProfile, openCases: sos.openCases });
+  const scopeCalls = createScopeCalls(amongRiders);
+  const safety = createSafety({ ...amongRiders, scopeCalls });
+  const sharing = createSharing({
+    ...amongRiders,
+    live,
+    updateProfile,
+    openCases: sos.openCases,
+    isAwaited: () => !!safety.store.getState().backBy,
+  });
   // After sharing, so that a switch that has run out is off before a position is sent.
   runReports({ ...amongRiders, sharing });
   runOncomingWatch({ ...onRoute, packRoads });
@@ -105,6 +116,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     account: createAccount({ ...basics, profile, library, planner, recording, tileCache }),
     activeRoute,
     alerts,
+    backBy: createBackBy({ ...amongRiders, safety, sharing }),
     collections: createCollections({ ...basics, library, activeRoute }),
     community: createCommunity({ ...basics, position }),
     crew: createCrew({ ...onRoute, quickMessages }),
@@ -115,6 +127,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     library,
     live,
     map,
+    outsideHelp: createOutsideHelp({ ...amongRiders, safety }),
     packs: createPacks({ ...packParts, library, routes, scopeState: scopes.store.getState }),
     places,
     planner,
@@ -125,7 +138,8 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     rescue: createRescue({ ...basics, sos, guidance }),
     routes,
     routing,
-    scopeCalls: createScopeCalls(amongRiders),
+    safety,
+    scopeCalls,
     scopes,
     sharedRoutes: createSharedRoutes({ ...basics, scopes, routes }),
     sharing,

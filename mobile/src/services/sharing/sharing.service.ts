@@ -27,6 +27,8 @@ interface SharingNeeds extends LiveNeeds {
   live: LivePositions;
   updateProfile(changes: Partial<Profile>): Promise<void>;
   openCases(): SosCase[];
+  /** The rider has set a time to be back by, and has yet to check in. */
+  isAwaited(): boolean;
 }
 
 export interface Sharing {
@@ -157,6 +159,8 @@ export function createSharing(needs: SharingNeeds): Sharing {
     if (sharedIds.length === 0 || !standstill || !hasStoodTooLong(standstill, now)) return;
     if (isRiding(ownSighting(), now) || needs.openCases().some((sos) => keepsSharingOn(sos, now)))
       return;
+    // One who lies still for hours may be hurt, and stopping would erase where.
+    if (needs.isAwaited()) return;
     // The switches are the account's: a phone left at home must not turn off the one on the bike.
     const { positions } = live.store.getState();
     const seen = sharedIds.flatMap((id) => positions[id]?.[rider().id] ?? []);

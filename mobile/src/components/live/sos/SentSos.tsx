@@ -16,6 +16,7 @@ import { Card, Row } from '../../kit/Layout';
 import { Touchable } from '../../kit/Touchable';
 import { LocationBanner } from '../../map/LocationBanner';
 import { CoordinatesCard } from './CoordinatesCard';
+import { OutsideHelp } from './OutsideHelp';
 import { SceneMap } from './SceneMap';
 import { SosHoldButton } from './SosHoldButton';
 import { SosPage } from './SosPage';
@@ -109,6 +110,7 @@ export function SentSos({ sos }: { sos: SosCase }): ReactElement {
           text={`It was closed for ${closedFor}. Hold SOS to call them again.`}
         />
       )}
+      {!sos.resolving && <OutsideHelp sos={sos} place={sos.place} />}
       <CoordinatesCard name={displayName} place={sos.place} />
       <LocationBanner />
       {sos.heldHere && !sos.resolving && (

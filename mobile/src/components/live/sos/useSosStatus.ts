@@ -2,8 +2,9 @@ import { listNames } from '@dustline/core/live/scopes';
 import { deliveryOf, type SosCase } from '@dustline/core/live/sos';
 import type { ColorName } from '../../../config/theme';
 import { useFeature } from '../../../hooks/useSession';
+import { confirmedContacts } from '../../../stores/safetyStore';
 import type { IconName } from '../../kit/Icon';
-import { useSosAudience } from './useSosAudience';
+import { useSosRiders } from './useSosAudience';
 
 interface SosStatus {
   icon: IconName;
@@ -14,10 +15,7 @@ interface SosStatus {
 
 const WAITING = { icon: 'hourglass', color: 'warning' } as const;
 
-/** How far the rider's own alert has got. */
-export function useSosStatus(sos: SosCase): SosStatus {
-  const audience = useSosAudience();
-  const isAlone = useFeature('scopes', ({ loaded }) => loaded && !audience);
+function statusAmongRiders(sos: SosCase, isAlone: boolean): SosStatus {
   if (sos.resolving) {
     const detail = 'The others are told as soon as the server is in reach.';
     return { ...WAITING, title: 'Resolving', detail };
@@ -44,7 +42,7 @@ export function useSosStatus(sos: SosCase): SosStatus {
         color: 'error',
         title: 'Nobody will receive this',
         detail:
-          'You are in no group or live event with other riders. Call the emergency number. If you join one, it goes to them.',
+          'You are in no group or live event with other riders, and have no confirmed contact. Call the emergency number.',
       };
     case 'delivered':
       return {
@@ -61,4 +59,26 @@ export function useSosStatus(sos: SosCase): SosStatus {
         detail: `By ${listNames(ackNames, 6)}. ${received}`,
       };
   }
+}
+
+/** How far the rider's own alert has got. */
+export function useSosStatus(sos: SosCase): SosStatus {
+  const riders = useSosRiders();
+  const contacts = confirmedContacts(useFeature('safety'));
+  const isAlone = useFeature('scopes', ({ loaded }) => loaded && !riders);
+  const status = statusAmongRiders(sos, isAlone && contacts.length === 0);
+  if (contacts.length === 0 || !sos.alert || sos.resolving) return status;
+
+  const mailed = contacts.filter(({ toldOf, mail }) => toldOf.includes('sos') && mail === 'sent');
+  const names = listNames((mailed.length > 0 ? mailed : contacts).map(({ name }) => name));
+  const mailing = mailed.length > 0 ? `Mailed to ${names}` : `Not mailed to ${names} yet`;
+  if (deliveryOf(sos) !== 'nobody') return { ...status, detail: `${status.detail} ${mailing}.` };
+  return mailed.length > 0
+    ? {
+        icon: 'mail',
+        color: 'highlight',
+        title: mailing,
+        detail: 'Mail can lie unread, and no other rider gets this. Call or text if you can.',
+      }
+    : { ...WAITING, title: 'Not delivered yet', detail: `The server has it. ${mailing}.` };
 }

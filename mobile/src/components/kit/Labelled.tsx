@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AppText } from './AppText';
+import { Column } from './Layout';
+
+interface LabelledProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A part of a form that is not a text field. */
+export function Labelled({ label, error, children }: LabelledProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <AppText variant="label" color="quiet">
+        {label}
+      </AppText>
+      {children}
+      {error && (
+        <AppText role="alert" color="error">
+          {error}
+        </AppText>
+      )}
+    </Column>
+  );
+}
