@@ -55,7 +55,7 @@ test('search finds names and coordinates, and no data is not taken for no fuel',
   const phone = await riderPhone('Ben', { units: 'mi' });
   await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.place(spots.aiguaclara);
-  await phone.tap('Search');
+  await phone.tap('Where to?');
   await expect(phone.field('Name or coordinates')).toBeFocused();
   await expect(phone.button('Close')).toBeInViewport();
   await phone.inspect('search-empty');
@@ -65,7 +65,7 @@ test('search finds names and coordinates, and no data is not taken for no fuel',
   await phone.tap(/^Sant Genís, Town · 3.9 mi away/);
   await expect(phone.button('Sant Genís')).toBeInViewport();
 
-  await phone.tap('Search');
+  await phone.tap('Where to?');
   await phone.field('Name or coordinates').fill('N 42° 33.000’ E 001° 33.600’');
   await phone.tap(/^42.55000, 1.56000, Coordinates/);
   await expect(phone.button('42.55000, 1.56000')).toBeInViewport();

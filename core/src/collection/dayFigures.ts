@@ -1,6 +1,7 @@
 import type { RoutePois } from '../route/corridor';
 import { fuelGaps, mayHideFuel, type FuelGap } from '../route/fuelRange';
 import {
+  DIRT_SURFACES,
   EMPTY_GUIDE,
   joinGuides,
   shiftGuide,
@@ -11,7 +12,6 @@ import {
 import type { Guide } from '../schemas/guide';
 import type { Route } from '../schemas/route';
 
-const DIRT: ReportedSurface[] = ['gravel', 'rough', 'trail'];
 const UNMAPPED: ReportedSurface[] = ['unknown', 'off-map'];
 
 export interface DayFigures {
@@ -57,7 +57,7 @@ export function dayFigures(guide: Guide, endsM: readonly number[], fuel?: RouteP
     const shareOf = (surfaces: ReportedSurface[]): number =>
       shares.reduce((sum, one) => sum + (surfaces.includes(one.surface) ? one.lengthM : 0), 0) /
       distanceM;
-    const dirtShare = shareOf(UNMAPPED) > 0.5 ? undefined : shareOf(DIRT);
+    const dirtShare = shareOf(UNMAPPED) > 0.5 ? undefined : shareOf(DIRT_SURFACES);
     if (!gaps) return { distanceM, durationS, dirtShare };
 
     const ridden = gaps.filter((gap) => gap.toM > fromM + 1 && gap.fromM < toM - 1);

@@ -2,7 +2,7 @@ import { trackSegments } from '../recording/track';
 import { asImported } from '../route/ownHeights';
 import type { Collection } from '../schemas/collection';
 import { tidyText } from '../schemas/common';
-import type { Route, Waypoint } from '../schemas/route';
+import type { Landmark, Route, Waypoint } from '../schemas/route';
 import type { TrackPoint, Trip } from '../schemas/trip';
 import { block, element, gpxFile, heading, point, position, text, trk, wpt } from './write';
 
@@ -52,6 +52,9 @@ export function collectionToGpx({ name, landmarks }: Collection, tracks: GpxTrac
   const wpts = new Set([...landmarks.map(wpt), ...tracks.flatMap((track) => track.wpts)]);
   return gpxFile(name, [...wpts, ...tracks.map((track) => track.trk)]);
 }
+
+export const landmarksToGpx = (name: string, landmarks: readonly Landmark[]): string =>
+  gpxFile(name, landmarks.map(wpt));
 
 export function tripToGpx({ name, points }: Trip): string {
   const timed = ({ lat, lon, ele, t }: TrackPoint): string =>

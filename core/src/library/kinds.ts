@@ -1,9 +1,10 @@
 import type { z } from 'zod';
-import { collectionToGpx, routeToGpx, tripToGpx } from '../gpx/export';
+import { collectionToGpx, landmarksToGpx, routeToGpx, tripToGpx } from '../gpx/export';
 import { withoutAddedPoints } from '../route/ownHeights';
 import { collectionSchema } from '../schemas/collection';
 import type { ItemKind, ItemOf, LibraryItem } from '../schemas/library';
 import { routeSchema, type Route } from '../schemas/route';
+import { savedPlaceSchema, type SavedPlace } from '../schemas/savedPlace';
 import { tripSchema } from '../schemas/trip';
 import { mergeCollections } from './members';
 import {
@@ -14,7 +15,7 @@ import {
   type TripSummary,
 } from './summary';
 
-export type ItemSummary = CollectionSummary | RouteSummary | TripSummary;
+export type ItemSummary = SavedPlace | CollectionSummary | RouteSummary | TripSummary;
 export type SummaryOf<Kind extends ItemKind> = Extract<ItemSummary, { kind: Kind }>;
 
 interface KindRules<Item, Summary> {
@@ -47,6 +48,14 @@ const chosenLine = ({ profile, options, waypoints, geometry }: Route): unknown =
 ];
 
 export const KINDS: { [Kind in ItemKind]: KindRules<ItemOf<Kind>, SummaryOf<Kind>> } = {
+  place: {
+    schema: savedPlaceSchema,
+    summarize: (place) => place,
+    listedBy: ({ createdAt }) => createdAt,
+    looseFields: { name: 'later', symbol: 'later', note: 'both' },
+    lineOf: ({ lat, lon }) => [lat, lon],
+    toGpx: (place) => landmarksToGpx(place.name, [place]),
+  },
   collection: {
     schema: collectionSchema,
     summarize: ({ landmarks: _landmarks, moves: _moves, ...summary }) => summary,

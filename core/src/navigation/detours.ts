@@ -14,7 +14,7 @@ import {
   type RoutePlace,
 } from './destination';
 import { afterDetour, beginFollowing, NEW_JOURNEY, RIDDEN_OFF_M, type Journey } from './journey';
-import { suspended } from './navigator';
+import { suspended, type Following } from './navigator';
 import { oppositePasses } from './ownPass';
 import { bypassTo, forwardJoin, joinPlace, wayBackAt } from './wayBack';
 
@@ -104,8 +104,14 @@ export function needsWay({ detour, arrived, fix }: Journey): boolean {
   if (!detour || arrived) return false;
   const { to, way, routedTo, shortfallM } = detour;
   if (routedTo && hasOutrun(to, routedTo, fix)) return true;
-  if (!way) return shortfallM === undefined;
-  const { status, origin } = way.state;
+  return way ? hasLeft(way, fix) : shortfallM === undefined;
+}
+
+/** Whether the rider has left a way that began where they stood. */
+export function hasLeft(
+  { state: { status, origin } }: Following,
+  fix: LatLon | undefined,
+): boolean {
   if (status !== 'approaching') return status !== 'on-route';
   return !!origin && !!fix && distanceM(origin, fix) > RIDDEN_OFF_M;
 }

@@ -97,6 +97,8 @@ const REPORTED_SURFACES = [
 ] as const;
 export type ReportedSurface = (typeof REPORTED_SURFACES)[number];
 
+export const DIRT_SURFACES: ReportedSurface[] = ['gravel', 'rough', 'trail'];
+
 export interface SurfaceReport {
   shares: { surface: ReportedSurface; lengthM: number }[];
   durationS: number;

@@ -3,6 +3,7 @@ import type { Collection } from './collection';
 import { idSchema } from './common';
 import type { Route } from './route';
 import type { Trip } from './trip';
+import type { SavedPlace } from './savedPlace';
 
 /** About 25 kB once compressed, which a weak link carries between two dropouts. */
 export const PIECE_CHARS = 100_000;
@@ -10,7 +11,7 @@ const MAX_PIECES = 400;
 export const MAX_EDIT_MARKS = 200;
 
 /** In the order that they are sent: a long trip should not keep a route waiting. */
-export const ITEM_KINDS = ['collection', 'route', 'trip'] as const;
+export const ITEM_KINDS = ['place', 'collection', 'route', 'trip'] as const;
 const itemKindSchema = z.enum(ITEM_KINDS);
 
 /** One state of an item, apart from its content. */
@@ -41,5 +42,5 @@ export const sentVersionSchema = versionSchema
 export type SentVersion = z.infer<typeof sentVersionSchema>;
 export type ItemKind = z.infer<typeof itemKindSchema>;
 export type Version = z.infer<typeof versionSchema>;
-export type LibraryItem = Collection | Route | Trip;
+export type LibraryItem = SavedPlace | Collection | Route | Trip;
 export type ItemOf<Kind extends ItemKind> = Extract<LibraryItem, { kind: Kind }>;

@@ -44,7 +44,7 @@ export const waypointSchema = latLonSchema.extend({
 });
 
 /** A marked place that came with a route, such as a camp or a hazard. */
-const landmarkSchema = latLonSchema.extend({
+export const landmarkSchema = latLonSchema.extend({
   name: textSchema(1, 120).optional(),
   symbol: textSchema(1, 60).optional(),
   /** The file's own class for it, which some apps give in place of a symbol. */

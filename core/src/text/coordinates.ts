@@ -84,3 +84,6 @@ export function parseCoordinates(pasted: string): LatLon | 'invalid' | undefined
 
 export const formatCoordinates = ({ lat, lon }: LatLon): string =>
   `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+/** Opens in a phone's map app, and can be pasted into search. */
+export const geoLink = ({ lat, lon }: LatLon): string => `geo:${lat.toFixed(5)},${lon.toFixed(5)}`;

@@ -1,5 +1,5 @@
 import './map.css';
-import { map as createMap, type Map as LeafletMap } from 'leaflet';
+import { map as createMap, type LeafletMouseEvent, type Map as LeafletMap } from 'leaflet';
 import {
   useEffect,
   useEffectEvent,
@@ -18,6 +18,7 @@ import { openMaps } from './frontMap';
 import { LeafletLines } from './LeafletLines';
 import { LeafletMarker } from './LeafletMarker';
 import { sceneTileLayer } from './tileLayer';
+import { motion } from '@dustline/mobile/src/config/theme';
 
 function aim(map: LeafletMap, camera: SceneCamera): void {
   if ('centre' in camera) {
@@ -72,7 +73,14 @@ export function LeafletCanvas(props: MapCanvasProps): ReactElement {
       center: [0, 0],
       zoom: 14,
     });
+    let hold: ReturnType<typeof setTimeout> | undefined;
+    const held = ({ latlng }: LeafletMouseEvent): void =>
+      current().onLongPress?.({ lat: latlng.lat, lon: latlng.wrap().lng });
     created
+      // A finger's hold arrives as a context menu, and a mouse's must be timed.
+      .on('contextmenu', held)
+      .on('mousedown', (event) => (hold = setTimeout(() => held(event), motion.longPressMs)))
+      .on('mouseup mouseout dragstart contextmenu', () => clearTimeout(hold))
       .on('click', ({ latlng }) => current().onPress?.({ lat: latlng.lat, lon: latlng.wrap().lng }))
       .on('dragstart', () => current().onPan?.())
       .on('moveend', () => {

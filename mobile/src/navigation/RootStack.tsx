@@ -8,6 +8,7 @@ import { liveScreens } from '../screens/Live';
 import { FullMapScreen } from '../screens/Map/FullMapScreen';
 import { navigationScreens } from '../screens/Navigation';
 import { offlineScreens } from '../screens/Offline';
+import { placeScreens } from '../screens/Places';
 import { profileScreens } from '../screens/Profile';
 import { ridersScreens } from '../screens/Riders';
 import { routesScreens } from '../screens/Routes';
@@ -34,6 +35,7 @@ const SCREENS: Record<Stage, Screens> = {
     ...profileScreens,
     ...safetyScreens,
     ...offlineScreens,
+    ...placeScreens,
   },
 };
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
+import type { FoundPlace } from '../stores/placeStore';
 
 export type TabParams = {
   Map: undefined;
@@ -16,6 +17,8 @@ type ScreenParams = {
   SafetyNote: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   FullMap: undefined;
+  Place: { place: FoundPlace };
+  MyPlaces: undefined;
   Planner: undefined;
   ImportTracks: undefined;
   RouteDetail: { routeId: string };

@@ -79,6 +79,7 @@ export interface MapCanvasProps {
   /** Another screen is in front of it. */
   covered?: boolean;
   onPress?: (at: LatLon) => void;
+  onLongPress?: (at: LatLon) => void;
   /** The rider began to drag the map. */
   onPan?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;

@@ -1,11 +1,31 @@
 import { createStore, type StoreApi } from 'zustand';
-import { distanceM } from '@dustline/core/geo/point';
+import { distanceM, type LatLon } from '@dustline/core/geo/point';
 import type { Place, PlaceKind } from '@dustline/core/schemas/place';
+import { landmarkKind, type LandmarkKind } from '@dustline/core/landmarks/kinds';
+import type { Landmark } from '@dustline/core/schemas/route';
+import { formatCoordinates } from '@dustline/core/text/coordinates';
 
 const MAX_MARKS = 40;
 
-/** A place that the server found, or a position that the rider pasted. */
-export type FoundPlace = Omit<Place, 'kind'> & { kind: PlaceKind | 'position' };
+/** Anything that has a place card. A rider's `id` is their own. */
+export interface FoundPlace extends Omit<Place, 'kind'> {
+  kind: PlaceKind | LandmarkKind | 'position' | 'rider';
+  note?: string;
+  /** Where the route on the map passes it. */
+  atM?: number;
+}
+
+export const foundPosition = ({ lat, lon }: LatLon): FoundPlace => {
+  const name = formatCoordinates({ lat, lon });
+  return { id: name, name, kind: 'position', lat, lon };
+};
+
+export function foundLandmark(landmark: Landmark): FoundPlace {
+  const { lat, lon, name, note } = landmark;
+  return { id: `${lat} ${lon} ${name}`, kind: landmarkKind(landmark), lat, lon, name, note };
+}
+
+export const isSameSpot = (a: LatLon, b: LatLon): boolean => a.lat === b.lat && a.lon === b.lon;
 
 export interface PlaceState {
   /** The places marked on the map. The first is the one that the rider asked to see. */

@@ -24,10 +24,16 @@ interface SharingIndicatorProps {
   look?: 'card' | 'title' | 'line';
   /** Shown while nobody can see the rider. */
   fallback?: ReactNode;
+  /** Shown at its end while anyone can. */
+  trailing?: ReactNode;
 }
 
 /** Names who can see the rider, for as long as anyone can. The names lead to those riders. */
-export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorProps): ReactNode {
+export function SharingIndicator({
+  look = 'card',
+  fallback,
+  trailing,
+}: SharingIndicatorProps): ReactNode {
   const { currentScope, stopAllSharing } = useSession().sharing;
   const navigation = useNavigation();
   const scopes = useSharedScopes();
@@ -84,6 +90,7 @@ export function SharingIndicator({ look = 'card', fallback }: SharingIndicatorPr
           Stop
         </AppText>
       </Touchable>
+      {trailing}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Refusal } from '@dustline/core/api/errors';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { poiKindSchema, type PoiKind } from '@dustline/core/schemas/place';
+import type { PoiKind } from '@dustline/core/schemas/place';
 import { formatDistance } from '@dustline/core/text/units';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSession, useUnits } from '../../hooks/useSession';
@@ -16,21 +16,21 @@ import { PoiList } from './PoiList';
 import { listAlong, listNearby } from './poiListing';
 import { useOriginChoice } from './useOriginChoice';
 import type { PlaceSheetProps } from './usePlaceSheet';
-
-const KINDS = poiKindSchema.options.map((value) => ({ value, ...PLACE_KINDS[value] }));
+import { PoiKindTiles } from './PoiKindTiles';
 
 const REACH = { km: { nearby: '5 km', route: '1 km' }, mi: { nearby: '3 mi', route: '0.6 mi' } };
 
 export function PoiSheet({
   line,
+  firstKind = 'fuel',
   origin: given,
   close,
   ...actions
-}: PlaceSheetProps & { line?: readonly LinePoint[] }): ReactElement {
+}: PlaceSheetProps & { line?: readonly LinePoint[]; firstKind?: PoiKind }): ReactElement {
   const session = useSession();
   const units = useUnits();
   const { origin, chips } = useOriginChoice(given);
-  const [kind, setKind] = useState<PoiKind>('fuel');
+  const [kind, setKind] = useState(firstKind);
   const [scope, setScope] = useState<'nearby' | 'route'>(line ? 'route' : 'nearby');
   // The length is in the key because a Smart leg may arrive while the sheet is open.
   const { value, loading, error, remedy, retry } = useLoaded(
@@ -50,12 +50,12 @@ export function PoiSheet({
 
   return (
     <Sheet
-      title="Fuel and food"
+      title={kind === 'fuel' || kind === 'food' ? 'Fuel and food' : PLACE_KINDS[kind].label}
       count={listing?.rows.length || undefined}
       height="88%"
       onClose={close}
     >
-      <Chips label="Kind of place" options={KINDS} value={kind} onChange={setKind} />
+      <PoiKindTiles value={kind} onChange={setKind} />
       <Chips
         label="Where to look"
         options={[
@@ -89,7 +89,7 @@ export function PoiSheet({
           <EmptyState
             icon="map"
             title="No data for this area"
-            detail={`Dustline’s map does not reach here, so there may be ${kind} that it cannot list.`}
+            detail="Dustline’s map does not reach here, so there may be places that it cannot list."
           />
         ))}
       {listing && listing.rows.length > 0 && (

@@ -4,9 +4,10 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SEARCH_LENGTH } from '@dustline/core/api/places';
 import { tidyText } from '@dustline/core/schemas/common';
-import { formatCoordinates, parseCoordinates, unwrapLink } from '@dustline/core/text/coordinates';
+import { parseCoordinates, unwrapLink } from '@dustline/core/text/coordinates';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSession } from '../../hooks/useSession';
+import { foundPosition } from '../../stores/placeStore';
 import { Field } from '../kit/Field';
 import { EmptyState, ErrorState, Skeleton } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';
@@ -79,10 +80,7 @@ function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactE
       />
     );
   }
-  if (position) {
-    const id = formatCoordinates(position);
-    return <SearchResult place={{ id, name: id, kind: 'position', ...position }} {...sheet} />;
-  }
+  if (position) return <SearchResult place={foundPosition(position)} {...sheet} />;
   if (name.length >= SEARCH_LENGTH.min) {
     return (
       <>
@@ -94,7 +92,7 @@ function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactE
   return (
     <EmptyState
       icon="search"
-      title="Where to?"
+      title="Find a place"
       detail={`Type a name, or paste coordinates such as${EXAMPLES}`}
     >
       <ClearMarksButton />
@@ -102,7 +100,10 @@ function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactE
   );
 }
 
-export function SearchForm(sheet: PlaceSheetProps): ReactElement {
+export function SearchForm({
+  beforeTyping,
+  ...sheet
+}: PlaceSheetProps & { beforeTyping?: ReactElement }): ReactElement {
   const [text, setText] = useState('');
   // A field that takes the focus while its sheet is still sliding in is scrolled out of place.
   const isOpen = useSheetHasOpened();
@@ -116,11 +117,11 @@ export function SearchForm(sheet: PlaceSheetProps): ReactElement {
         returnKeyType="search"
         clearButtonMode="while-editing"
         label="Name or coordinates"
-        placeholder="Town, pass, peak, fuel or food"
+        placeholder="Town, pass, camp or fuel"
         value={text}
         onChangeText={setText}
       />
-      <Matches text={text} {...sheet} />
+      {(!text && beforeTyping) || <Matches text={text} {...sheet} />}
     </>
   );
 }

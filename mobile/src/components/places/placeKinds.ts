@@ -1,3 +1,6 @@
+import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import type { Units } from '@dustline/core/schemas/user';
+import { formatDistance, formatHeight } from '@dustline/core/text/units';
 import { LANDMARK_KINDS, type LandmarkKind } from '@dustline/core/landmarks/kinds';
 import type { FoundPlace } from '../../stores/placeStore';
 import type { IconName } from '../kit/Icon';
@@ -15,7 +18,7 @@ const marked = (kind: LandmarkKind, icon: IconName, unnamed?: string): KindLook 
   unnamed,
 });
 
-export const PLACE_KINDS: Record<FoundPlace['kind'] | LandmarkKind, KindLook> = {
+export const PLACE_KINDS: Record<FoundPlace['kind'], KindLook> = {
   fuel: marked('fuel', 'fuel', 'Fuel station'),
   food: marked('food', 'restaurant', 'Place to eat'),
   camp: marked('camp', 'bonfire', 'Campsite'),
@@ -35,8 +38,22 @@ export const PLACE_KINDS: Record<FoundPlace['kind'] | LandmarkKind, KindLook> = 
   hamlet: { label: 'Hamlet', icon: 'home' },
   pass: { label: 'Pass', icon: 'trail-sign' },
   peak: { label: 'Peak', icon: 'triangle' },
+  rider: { label: 'Rider', icon: 'person' },
   position: { label: 'Coordinates', icon: 'location' },
 };
 
 export const titleOf = ({ name, kind }: FoundPlace): string =>
   name ?? PLACE_KINDS[kind].unnamed ?? PLACE_KINDS[kind].label;
+
+export const describePlace = (
+  place: FoundPlace,
+  origin: (LatLon & { isRider: boolean }) | undefined,
+  units: Units,
+): string =>
+  [
+    PLACE_KINDS[place.kind].label,
+    place.ele !== undefined && `${formatHeight(place.ele, units)} high`,
+    origin?.isRider && `${formatDistance(distanceM(origin, place), units)} away`,
+  ]
+    .filter(Boolean)
+    .join(' · ');

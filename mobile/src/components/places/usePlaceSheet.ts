@@ -7,7 +7,7 @@ import { titleOf } from './placeKinds';
 
 /** What a screen does with a place that the rider picks. */
 export interface PlaceActions {
-  onShow: (place: PassedPoint) => void;
+  onShow: (place: FoundPlace) => void;
   onAddWaypoint?: (place: PassedPoint) => void;
 }
 
@@ -20,7 +20,7 @@ export interface PlaceSheetProps {
   close: () => void;
 }
 
-function currentOrigin(session: Session): PlaceSheetProps['origin'] {
+export function currentOrigin(session: Session): PlaceSheetProps['origin'] {
   const { fix } = session.position.store.getState();
   const at = fix ?? session.map.store.getState().viewport?.centre;
   return at && { lat: at.lat, lon: at.lon, isRider: !!fix };
@@ -34,13 +34,6 @@ export function usePlaceSheet({ onShow, onAddWaypoint }: PlaceActions): {
   const session = useSession();
   const [opened, setOpened] = useState<Pick<PlaceSheetProps, 'origin'>>();
   const close = (): void => setOpened(undefined);
-  const hand = (
-    place: FoundPlace & { atM?: number },
-    action: (stop: PassedPoint) => void,
-  ): void => {
-    close();
-    action({ lat: place.lat, lon: place.lon, name: titleOf(place), atM: place.atM });
-  };
   return {
     open: () => setOpened({ origin: currentOrigin(session) }),
     sheet: opened && {
@@ -48,9 +41,15 @@ export function usePlaceSheet({ onShow, onAddWaypoint }: PlaceActions): {
       close,
       show(place, listed) {
         session.places.markPlace(place, listed);
-        hand(place, onShow);
+        close();
+        onShow(place);
       },
-      addWaypoint: onAddWaypoint && ((place) => hand(place, onAddWaypoint)),
+      addWaypoint:
+        onAddWaypoint &&
+        ((place) => {
+          close();
+          onAddWaypoint({ lat: place.lat, lon: place.lon, name: titleOf(place), atM: place.atM });
+        }),
     },
   };
 }

@@ -1,21 +1,7 @@
-import { landmarkKind, type LandmarkKind } from '@dustline/core/landmarks/kinds';
+import { landmarkKind } from '@dustline/core/landmarks/kinds';
 import type { Landmark } from '@dustline/core/schemas/route';
 import type { IconName } from '../kit/Icon';
+import { PLACE_KINDS } from '../places/placeKinds';
 
-const ICONS: Record<LandmarkKind, IconName> = {
-  hazard: 'warning',
-  fuel: 'fuel',
-  camp: 'bonfire',
-  lodging: 'bed',
-  food: 'restaurant',
-  water: 'water',
-  repair: 'construct',
-  shop: 'cart',
-  hospital: 'medkit',
-  ferry: 'boat',
-  view: 'camera',
-  information: 'information',
-  other: 'location',
-};
-
-export const landmarkIcon = (landmark: Landmark): IconName => ICONS[landmarkKind(landmark)];
+export const landmarkIcon = (landmark: Landmark): IconName =>
+  PLACE_KINDS[landmarkKind(landmark)].icon;

@@ -1,41 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { LatLon } from '@dustline/core/geo/point';
-import type { PassedPoint } from '@dustline/core/planner/edits';
 import { SessionBanner } from '../../components/account/SessionBanner';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Column, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { Wordmark } from '../../components/kit/Wordmark';
 import { closeUp } from '../../components/map/cameras';
 import { CoverageNotice } from '../../components/map/CoverageNotice';
 import { LayerButton } from '../../components/map/LayerButton';
 import { LocationBanner } from '../../components/map/LocationBanner';
-import { MapOverlay, RecentrePill, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapOverlay, RecentrePill } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { useFollowCamera } from '../../components/map/useFollowCamera';
 import { useRouteScene } from '../../components/map/useRouteScene';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { PoiButton } from '../../components/places/PoiButton';
-import { SearchButton } from '../../components/places/SearchButton';
+import { useAddToRoute } from '../../components/places/useAddToRoute';
+import { useOpenPlace } from '../../components/places/useOpenPlace';
+import { WhereTo } from '../../components/places/WhereTo';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { useTrackLines } from '../../components/recording/useTrackLines';
 import { GroupButton } from '../../components/riders/GroupButton';
 import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
-import { openForEditing, openForPlanning } from '../../components/route/draftQuestions';
+import { openForPlanning } from '../../components/route/draftQuestions';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
-import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { SosButton } from '../../components/live/SosButton';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
-import { sizes, typography } from '../../config/theme';
+import { sizes } from '../../config/theme';
 import { useHeight } from '../../hooks/useHeight';
 import { useActiveRoute } from '../../hooks/useRoutes';
 import { useFeature, useSession } from '../../hooks/useSession';
-import { hasUnsavedWork } from '../../stores/plannerStore';
 import { ActiveRoutePanel } from './ActiveRoutePanel';
+import { foundPosition, type FoundPlace } from '../../stores/placeStore';
 
 export function MapScreen(): ReactElement {
   const session = useSession();
@@ -60,16 +58,13 @@ export function MapScreen(): ReactElement {
     () => [...routeScene.markers, ...places, ...riders],
     [routeScene, places, riders],
   );
+  const openPlace = useOpenPlace();
   const placeActions = {
-    onShow: (place: LatLon) => look(closeUp(place)),
-    async onAddWaypoint({ atM, ...place }: PassedPoint) {
-      if (!(await (route ? openForEditing(session, route) : openForPlanning(session)))) return;
-      // Distances along the saved route do not hold for a draft that has changed since.
-      session.planner.visitPlace(
-        hasUnsavedWork(session.planner.store.getState()) ? place : { ...place, atM },
-      );
-      navigation.navigate('Planner');
+    onShow(place: FoundPlace) {
+      look(closeUp(place));
+      openPlace(place);
     },
+    onAddWaypoint: useAddToRoute(),
   };
 
   return (
@@ -80,22 +75,11 @@ export function MapScreen(): ReactElement {
         markers={markers}
         camera={view.camera}
         onPan={view.release}
+        onLongPress={(at) => openPlace(foundPosition(at))}
       />
       <MapOverlay
         aboveTabs
-        header={
-          <TitleCapsule>
-            <SharingIndicator
-              look="title"
-              fallback={
-                <Column grow>
-                  <Wordmark size={typography.heading.fontSize} />
-                </Column>
-              }
-            />
-            <SearchButton small {...placeActions} />
-          </TitleCapsule>
-        }
+        header={<WhereTo line={route?.geometry} {...placeActions} />}
         notices={
           <>
             <AlertBanner />

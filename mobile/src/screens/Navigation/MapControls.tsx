@@ -44,7 +44,14 @@ export function MapControls({
             <UnlockButton onUnlock={() => onLock(false)} />
           ) : (
             <>
-              <RecordButton />
+              <Row gap="xs">
+                <RoundButton
+                  icon="bookmark"
+                  label="Mark this spot"
+                  onPress={() => session.myPlaces.markSpot().catch(session.notices.showFailure)}
+                />
+                <RecordButton />
+              </Row>
               <Row gap="xs">
                 <RoundButton
                   icon="lock-open"

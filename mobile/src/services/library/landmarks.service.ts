@@ -12,7 +12,7 @@ export interface Landmarks {
   /** Holds a new function whenever the answers may have changed. */
   store: StoreApi<{ landmarksOf: LandmarksOf }>;
   onChanged: Listen<void>;
-  /** The marked places along a route from the repository: its own and its collection's. */
+  /** The marked places along a route from the repository: its own, its collection's and the rider's. */
   landmarksOf: LandmarksOf;
   /** A route that holds its collection's places itself, for a copy that goes elsewhere. */
   withLandmarks(route: Route): Route;
@@ -28,15 +28,14 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
       .getState()
       .collections.flatMap(({ id, routeIds }) => (routeIds.includes(routeId) ? id : []));
 
+  const ofCollections = (route: Route): Landmark[] =>
+    collectionIdsOf(route.id).flatMap((id) => ofCollection.get(id) ?? []);
   const findAlong: LandmarksOf = (route) =>
-    landmarksAlong(
-      route,
-      collectionIdsOf(route.id).flatMap((id) => ofCollection.get(id) ?? []),
-    );
+    landmarksAlong(route, [...ofCollections(route), ...library.store.getState().places]);
   const store = createStore(() => ({ landmarksOf: memoize(findAlong) }));
 
   library.onChanged(({ id, kind, item }) => {
-    if (kind !== 'collection') return;
+    if (kind !== 'collection' && kind !== 'place') return;
     if (item?.kind === 'collection') ofCollection.set(id, item.landmarks);
     else ofCollection.delete(id);
     store.setState({ landmarksOf: memoize(findAlong) });
@@ -47,7 +46,10 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
     store,
     onChanged: changed.on,
     landmarksOf: (route) => store.getState().landmarksOf(route),
-    withLandmarks: (route) => ({ ...route, landmarks: findAlong(route).slice(0, MAX_LANDMARKS) }),
+    withLandmarks: (route) => ({
+      ...route,
+      landmarks: landmarksAlong(route, ofCollections(route)).slice(0, MAX_LANDMARKS),
+    }),
     async loadLandmarks(routeId) {
       for (const id of collectionIdsOf(routeId).filter((one) => !ofCollection.has(one))) {
         const collection = await library.loadItem('collection', id);

@@ -112,7 +112,7 @@ export function createRoutes({
     const orphan = !item && isHeld(id) && heldRoute(id);
     if (!orphan) return;
     // Its collection may be about to go too.
-    const whole = { ...orphan, landmarks: landmarks.landmarksOf(orphan) };
+    const whole = landmarks.withLandmarks(orphan);
     if (whole.landmarks !== orphan.landmarks)
       store.setState(({ held }) => ({ held: { ...held, [id]: whole } }));
     return writeCopy(whole);

@@ -10,6 +10,7 @@ import { createQuickMessages } from '../groups/quickMessages.service';
 import { createScopeCalls } from '../groups/scopeCalls.service';
 import { createScopes } from '../groups/scopes.service';
 import { createSharedRoutes } from '../groups/sharedRoutes.service';
+import { createGo } from '../guidance/go.service';
 import { createGuidance } from '../guidance/guidance.service';
 import { createActiveRoute } from '../library/activeRoute.service';
 import { createCollections } from '../library/collections.service';
@@ -18,6 +19,7 @@ import { createImports } from '../library/imports.service';
 import { createLandmarks } from '../library/landmarks.service';
 import { createLibrary } from '../library/library.service';
 import { runMapMatching } from '../library/mapMatching.service';
+import { createMyPlaces } from '../library/myPlaces.service';
 import { createRoutes } from '../library/routes.service';
 import { createLink } from '../net/link.service';
 import { createNet } from '../net/net.service';
@@ -121,12 +123,14 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     community: createCommunity({ ...basics, position }),
     crew: createCrew({ ...onRoute, quickMessages }),
     gpx: createGpx({ ...basics, library }),
+    go: createGo({ ...onRoute, library, routing, guidance }),
     guidance,
     imports: createImports({ ...basics, library }),
     landmarks,
     library,
     live,
     map,
+    myPlaces: createMyPlaces({ ...amongRiders, library }),
     outsideHelp: createOutsideHelp({ ...amongRiders, safety }),
     packs: createPacks({ ...packParts, library, routes, scopeState: scopes.store.getState }),
     places,

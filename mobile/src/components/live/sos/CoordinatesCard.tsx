@@ -6,6 +6,7 @@ import { useNow } from '../../../hooks/useNow';
 import { AppText } from '../../kit/AppText';
 import { Card, Column, Row } from '../../kit/Layout';
 import { RoundButton } from '../../kit/RoundButton';
+import { geoLink } from '@dustline/core/text/coordinates';
 
 interface CoordinatesCardProps {
   /** The rider who is there. */
@@ -30,9 +31,8 @@ export function CoordinatesCard({ name, place }: CoordinatesCardProps): ReactEle
   const [lat, lon] = formatHemispheres(place);
   const age = `Position taken ${formatAge(now - place.t)}`;
   const share = (): void => {
-    const link = `geo:${place.lat.toFixed(5)},${place.lon.toFixed(5)}`;
     phone.exchange
-      .shareText(`${name} is at ${lat}, ${lon}. ${age}. ${link}`)
+      .shareText(`${name} is at ${lat}, ${lon}. ${age}. ${geoLink(place)}`)
       .catch(phone.reportError);
   };
   return (

@@ -42,6 +42,7 @@ function SizedMap({
   interactive,
   covered,
   onPress,
+  onLongPress,
   onPan,
   onViewportChange,
 }: MapCanvasProps & { size: MapSize }): ReactElement | null {
@@ -100,6 +101,7 @@ function SizedMap({
           return;
         onPress?.(fromLatLng(nativeEvent.coordinate));
       }}
+      onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
       onRegionChangeComplete={(region) => {
         viewport.current = viewportOf(region, size, mapHeadingDeg);
         onViewportChange?.(viewport.current);
