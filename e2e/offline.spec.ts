@@ -128,7 +128,9 @@ test(
     await phone.inspect('pack-disk-full');
 
     await page.evaluate(() => dustline.setFreeBytes(8e9));
-    await page.route('**/tiles/street/13/**', (request) => request.abort());
+    await page.route('**/pack/tiles', (call) =>
+      call.request().postData()?.includes('street/14/') ? call.abort() : call.continue(),
+    );
     await phone.tap(/^Download about/);
     await expect(phone.text(/^Paused · \d+%/)).toBeVisible(DOWNLOAD);
     await phone.setConnected(false);
@@ -171,5 +173,34 @@ test(
     await expect(phone.text('No ride packs yet')).toBeVisible();
     await expect(page.getByRole('group', { name: 'Packs: 0 MB' })).toBeVisible();
     await phone.inspect('storage-empty');
+  },
+);
+
+test(
+  'an area waits for Wi-Fi, and then shows as covered',
+  { tag: '@offline' },
+  async ({ riderPhone }) => {
+    const phone = await riderPhone('Marta');
+    const { page } = phone;
+    await page.evaluate(() => dustline.setWifi(false));
+    await phone.showArea([spots.vallpols]);
+    await phone.tap('Map layers');
+    await phone.tap(/^Download an area/);
+    await phone.button('North-west corner').waitFor();
+    await phone.showArea([spots.vallpols]);
+    await phone.tap('Box this view');
+    await phone.inspect('area-box');
+    await phone.tap('See the size');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Vallpols');
+    await page.getByRole('switch', { name: 'Only on Wi-Fi' }).click();
+    await phone.tap(/^Download [\d.]+ MB on Wi-Fi/);
+    await expect(phone.text('Waiting for Wi-Fi')).toBeVisible();
+    await phone.inspect('area-waiting');
+    await page.evaluate(() => dustline.setWifi(true));
+    await expect(phone.text('Ready offline')).toBeVisible(DOWNLOAD);
+    await phone.tap('Back');
+    await phone.tap('Map layers');
+    await page.getByRole('switch', { name: /^Show what is covered/ }).click();
+    await expect(phone.lines('covered').first()).toBeAttached();
   },
 );

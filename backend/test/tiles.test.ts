@@ -3,7 +3,7 @@ import { routingApi } from '@dustline/core/api/routing';
 import { statusApi } from '@dustline/core/api/status';
 import { cellAt } from '@dustline/core/map/cells';
 import { tileAt } from '@dustline/core/map/mercator';
-import { readStamp, tileVersion } from '@dustline/core/map/tileStamp';
+import { readStamp } from '@dustline/core/map/tileStamp';
 import { readHeights } from '@dustline/core/offline/cellHeights';
 import { readGraph } from '@dustline/core/routing/graph';
 import { mapLayerSchema } from '@dustline/core/schemas/region';
@@ -53,7 +53,7 @@ describe('GET /tiles', () => {
     const { version } = await (await server.signUp('Ana')).call(statusApi.region);
     const tile = await (await get('street/0/0/0')).arrayBuffer();
     expect(version).toContain(styleVersion());
-    expect(tileVersion(new Uint8Array(tile))).toBe(version);
+    expect(readStamp(new Uint8Array(tile))?.version).toBe(version);
   });
 
   it.each([

@@ -5,11 +5,11 @@ import { cumulativeM, pointAt } from '../src/geo/line';
 import { toLatLon, toLinePoint, travel, type LatLon, type LinePoint } from '../src/geo/point';
 import { cellAt, cellBounds, CELLS_ACROSS, outlinesOf } from '../src/map/cells';
 import { tileAt } from '../src/map/mercator';
-import { readStamp, stampTile, tileVersion } from '../src/map/tileStamp';
+import { readStamp, stampTile } from '../src/map/tileStamp';
+import { withCornerAt } from '../src/offline/box';
 import { roadsToLoad } from '../src/offline/nearBlocks';
-import { cellsOf, tileKeysOf } from '../src/offline/packShape';
-import { packTiles, PARENT_ZOOMS } from '../src/offline/packTiles';
-import { hasCentreline, packReaches, centrelineOf } from '../src/offline/centreline';
+import { cellsOf, PARENT_ZOOMS, shapeAlong, tileKeysOf } from '../src/offline/packShape';
+import { hasCentreline, centrelineOf } from '../src/offline/centreline';
 import { MAX_TILE_ZOOM } from '../src/schemas/region';
 import { formatBytes } from '../src/text/bytes';
 
@@ -31,8 +31,8 @@ test('wherever a pack can route, it has a tile or a near parent at every zoom', 
   fc.assert(
     fc.property(start, headings, fc.nat(16_000), heading, (from, turns, atM, aside) => {
       const line = lineFrom(from, turns);
-      const centreline = centrelineOf(line);
-      const held = new Set(packTiles(centreline, ['topo']));
+      const shape = shapeAlong([line], atM % 2 === 0);
+      const held = new Set(tileKeysOf(shape, ['topo']));
       const point = travel(toLatLon(pointAt(line, cumulativeM(line), atM)), aside, 4850);
       const zooms = Array.from({ length: MAX_TILE_ZOOM - 1 }, (_, i) => i + 2);
       const heldZooms = zooms.filter((z) => {
@@ -40,7 +40,7 @@ test('wherever a pack can route, it has a tile or a near parent at every zoom', 
         return held.has(`topo/${z}/${x}/${y}`);
       });
       const isBlank = (z: number) => !heldZooms.some((up) => up <= z && z - up <= PARENT_ZOOMS);
-      expect(packReaches(centreline, point)).toBe(true);
+      expect(cellsOf(shape).has(cellAt(point))).toBe(true);
       expect(zooms.filter(isBlank)).toEqual([]);
     }),
   );
@@ -61,7 +61,9 @@ test('a centreline knows its line through heights and added points, and no other
 });
 
 test('a route of no length has a pack, and one of over 3,000 km is refused', () => {
-  expect(packTiles(centrelineOf(lineFrom(START, [0], 0)), ['street'])).toContain('street/2/2/1');
+  expect(tileKeysOf(shapeAlong([lineFrom(START, [0], 0)], true), ['street'])).toContain(
+    'street/2/2/1',
+  );
   expect(() => centrelineOf(lineFrom(START, [180], 3_001_000))).toThrow('Split it into parts');
 });
 
@@ -81,6 +83,17 @@ test.each([START, { lat: -17, lon: 179.99 }])(
     );
   },
 );
+
+test('a tap moves the nearest corner of a box, and a corner dragged past the others turns it over', () => {
+  const box = { south: 1, west: 1, north: 3, east: 3 };
+  expect(withCornerAt(box, { lat: 4, lon: 2.5 })).toEqual({ ...box, north: 4, east: 2.5 });
+  expect(withCornerAt(box, { lat: 0, lon: 5 }, 0)).toEqual({
+    south: 0,
+    west: 3,
+    north: 1,
+    east: 5,
+  });
+});
 
 test('an outline runs round cells, and another round the hole among them', () => {
   const middle = cellAt(START);
@@ -114,12 +127,12 @@ test('a bundle that is cut short gives only its whole files', () => {
 test('only a whole, stamped image has a version', () => {
   const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0xdb, 1, 2, 3, 0xff, 0xd9);
   const tile = stampTile(jpeg, 'a1b2', 'f00d');
-  expect(tileVersion(tile)).toBe('a1b2');
+  expect(readStamp(tile)?.version).toBe('a1b2');
   expect(readStamp(stampTile(tile, 'c3'))).toEqual({ version: 'c3', digest: 'f00d' });
   expect(stampTile(tile, 'c3')).toEqual(stampTile(jpeg, 'c3', 'f00d'));
   const errorPage = new TextEncoder().encode('<h1>502 Bad Gateway</h1>');
   for (const junk of [jpeg, tile.slice(0, -1), errorPage, new Uint8Array()]) {
-    expect(tileVersion(junk)).toBeUndefined();
+    expect(readStamp(junk)).toBeUndefined();
   }
 });
 

@@ -20,7 +20,9 @@ const network = switchableNetwork(
   { serverUrl: SERVER_URL, httpAdapter: axios.getAdapter('xhr'), openSocket: openWebSocket },
   useDeviceStore.getState().connected,
 );
-useDeviceStore.subscribe(({ connected }, before) => {
+network.setWifi(useDeviceStore.getState().wifi);
+useDeviceStore.subscribe(({ connected, wifi }, before) => {
+  network.setWifi(wifi);
   if (connected !== before.connected) network.setConnected(connected);
 });
 

@@ -12,6 +12,7 @@ const controls: DevControls = {
   fastForward: (line, options) => fastForward([...rideFixes(line, options)]),
   setLocationAccess,
   setConnected: (connected) => void useDeviceStore.setState({ connected }),
+  setWifi: (wifi) => void useDeviceStore.setState({ wifi }),
   setFreeBytes: (freeBytes) => void useDeviceStore.setState({ freeBytes }),
   openFile: (name, text) => openFileInApp(new File([text], name)),
   pixelOf({ lat, lon }) {

@@ -11,6 +11,7 @@ interface DeviceState {
   /** The last fix's time. Fast-forwarding puts it ahead of the clock. */
   gpsTime: number;
   connected: boolean;
+  wifi: boolean;
   freeBytes: number;
 }
 
@@ -22,6 +23,7 @@ export const useDeviceStore = create<DeviceState>()(
       tracking: false,
       gpsTime: 0,
       connected: true,
+      wifi: true,
       freeBytes: 8e9,
     }),
     {

@@ -11,6 +11,7 @@ export interface DevControls {
   fastForward(line: LinePoint[], options: RideOptions): Promise<void>;
   setLocationAccess(access: LocationAccess): void;
   setConnected(connected: boolean): void;
+  setWifi(wifi: boolean): void;
   setFreeBytes(bytes: number): void;
   /** As if another app had opened this file in Dustline. */
   openFile(name: string, text: string): void;

@@ -2,6 +2,8 @@ import type { Network } from '@dustline/mobile/src/platform/network';
 
 export interface SwitchableNetwork extends Network {
   setConnected(connected: boolean): void;
+  /** Off, the phone is on mobile data. */
+  setWifi(wifi: boolean): void;
 }
 
 const gzip = (text: string): Promise<ArrayBuffer> =>
@@ -9,10 +11,11 @@ const gzip = (text: string): Promise<ArrayBuffer> =>
 
 /** A network whose signal can be cut: calls fail, answers under way are lost, and sockets close. */
 export function switchableNetwork(
-  real: Omit<Network, 'onReachability'>,
+  real: Omit<Network, 'onReachability' | 'hasWifi'>,
   startsConnected = true,
 ): SwitchableNetwork {
   let connected = startsConnected;
+  let wifi = true;
   const watchers: ((reachable: boolean) => void)[] = [];
   const cutters = new Set<() => void>();
   const requireSignal = (): void => {
@@ -50,6 +53,8 @@ export function switchableNetwork(
       watchers.push(listener);
       listener(connected);
     },
+    hasWifi: () => connected && wifi,
+    setWifi: (next) => void (wifi = next),
     setConnected(next) {
       connected = next;
       if (!connected) for (const cut of [...cutters]) cut();

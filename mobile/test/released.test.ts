@@ -79,6 +79,9 @@ describe('with no signal, a phone that release 1.0 left in mid-ride', () => {
     const [from, to] = [geometry[0], geometry.at(-1)!].map(toLatLon);
     const leg = await phone.session.routing.findLeg({ from, to, profile: 'road' });
     expect(leg.distanceM).toBeCloseTo(distanceM, -1);
+    expect((await phone.session.places.searchPlaces('benzinera pont'))[0].name).toBe(
+      'Benzinera del Pont',
+    );
   });
 });
 

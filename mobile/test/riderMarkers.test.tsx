@@ -42,6 +42,7 @@ beforeEach(async () => {
     httpAdapter: () => new Promise(() => {}),
     openSocket: (_url: string, listeners: any) => (socket = listeners),
     onReachability() {},
+    hasWifi: () => false,
   };
   const { app, session } = await seededApp({ network });
   wrapper = function Wrapper(props) {

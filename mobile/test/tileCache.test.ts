@@ -22,7 +22,7 @@ afterEach(() => {
 /** Leaves tiles as the map would, each seen later than the one before. Gives their paths. */
 function view(count: number, size = 1000): string[] {
   const { version } = server.context.region.info;
-  const jpeg = new Uint8Array(size - version.length - 8);
+  const jpeg = new Uint8Array(size - version.length - 12);
   jpeg.set([0xff, 0xd9], jpeg.length - 2);
   const bytes = stampTile(jpeg, version);
   return Array.from({ length: count }, (_, i) => {
@@ -44,7 +44,7 @@ test('eviction holds the cap, takes the least recently used, and spares anyoneâ€
   await phone.tick(HOUR_MS);
   const kept = [...packed, viewed[0], ...viewed.slice(-449)].sort();
   await eventually(() => expect(phone.tilePaths()).toEqual(kept));
-  expect(await phone.cache().viewedBytes()).toBeCloseTo(450e6, -6);
+  expect((await phone.cache().usage()).viewed).toBeCloseTo(450e6, -6);
 });
 
 test('viewed tiles give way when the disk is nearly full', async () => {
@@ -108,5 +108,5 @@ test('deleting an account removes its packs and the viewed tiles, and no other p
   expect(phone.tilePaths()).toEqual(climbTiles);
   await phone.changeRider(server, first);
   await phone.sweep();
-  expect(phone.packs()).toMatchObject([{ route: { id: climb.id }, complete: true }]);
+  expect(phone.packs()).toMatchObject([{ subject: { id: climb.id }, complete: true }]);
 });

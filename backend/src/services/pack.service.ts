@@ -1,8 +1,16 @@
+import { setMaxListeners } from 'node:events';
 import { Refusal } from '@dustline/core/api/errors';
+import { MAX_BUNDLE_TILES } from '@dustline/core/api/packs';
 import type { Cell } from '@dustline/core/map/cells';
+import type { Caller } from '@dustline/region/fairQueue';
 import type { TileRequest } from '@dustline/region/tiles/draw/content';
 import type { ServerContext } from '../config/context';
 import { findPlacesIn } from '../models/cellPlaces.model';
+
+/** Each of a call's tiles takes its own turn, and listens for the caller to go. */
+function allowManyWaits(caller: Caller | undefined): void {
+  if (caller?.signal) setMaxListeners(2 * MAX_BUNDLE_TILES, caller.signal);
+}
 
 /** Each tile, or no bytes where the phone's own is still right. */
 export function changedTiles(
@@ -14,6 +22,7 @@ export function changedTiles(
   if (version !== region.info.version) {
     throw new Refusal('unavailable', 'The server’s map has just changed. Try again.');
   }
+  allowManyWaits(caller);
   return Promise.all(
     wanted.map(async ({ key, digest }) =>
       digest && digest === (await region.tiles.digest(key, caller))
@@ -36,6 +45,7 @@ export async function weighSamples(
   tiles: TileRequest[],
   cells: Cell[],
 ): Promise<{ tileBytes: number[]; cellBytes: number }> {
+  allowManyWaits(caller);
   const [cellBytes, ...images] = await Promise.all([
     region.roads.blockBytes(cells, caller),
     ...tiles.map((tile) => region.tiles.image(tile, caller)),

@@ -52,5 +52,3 @@ export function readStamp(bytes: Uint8Array): TileStamp | undefined {
   const [version, digest] = isWhole ? leadingComments(bytes).texts : [];
   return version ? { version, digest } : undefined;
 }
-
-export const tileVersion = (bytes: Uint8Array): string | undefined => readStamp(bytes)?.version;

@@ -1,7 +1,6 @@
 import { Refusal } from '../api/errors';
 import { evenlySpaced, lengthM } from '../geo/line';
-import { haversineM, type LatLon, type LinePoint } from '../geo/point';
-import { PACK_CORRIDOR_M } from '../routing/extract';
+import { haversineM, type LinePoint } from '../geo/point';
 
 const STEP_M = 200;
 const SAME_PLACE_M = 30;
@@ -24,7 +23,3 @@ export const hasCentreline = (
   evenlySpaced(line, centreline.length).every(
     ([lat, lon], i) => haversineM(lat, lon, centreline[i][0], centreline[i][1]) <= SAME_PLACE_M,
   );
-
-/** Whether the pack round a centreline holds the ways at a point. */
-export const packReaches = (centreline: readonly LinePoint[], { lat, lon }: LatLon): boolean =>
-  centreline.some((point) => haversineM(lat, lon, point[0], point[1]) <= PACK_CORRIDOR_M);

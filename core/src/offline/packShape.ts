@@ -8,7 +8,9 @@ import { memoize } from '../memoize';
 import { PACK_CORRIDOR_M } from '../routing/extract';
 import type { MapLayer } from '../schemas/region';
 import { centrelineOf } from './centreline';
-import type { TileKey } from './packTiles';
+
+/** Offline, a phone's map fills in for a missing tile from this many zooms above it. */
+export const PARENT_ZOOMS = 3;
 
 const CLOSEST_LINE_ZOOM = 16;
 const FARTHEST_ZOOM = 2;
@@ -20,6 +22,9 @@ const HALF_SCREEN_TILES = 0.8;
 const SMALLEST_TILE_M = 300;
 /** About 400 km square in Spain, or the whole of a country's trail. */
 const MAX_CELLS = 50_000;
+
+/** `layer/z/x/y`, both in a tile's address and in its path on the phone. */
+export type TileKey = string;
 
 /** What a pack covers: the land along some centrelines, or a box. */
 export type PackShape = ({ polylines: string[] } | { box: Bounds }) & {

@@ -1,6 +1,6 @@
 import { GridLayer, type Coords, type DoneCallback, type TileEvent, Util } from 'leaflet';
 import type { TileAddress } from '@dustline/core/map/mercator';
-import { PARENT_ZOOMS } from '@dustline/core/offline/packTiles';
+import { PARENT_ZOOMS } from '@dustline/core/offline/packShape';
 import { MAX_TILE_ZOOM } from '@dustline/core/schemas/region';
 import type { SceneTiles } from '@dustline/mobile/src/platform/mapScene';
 import { useDeviceStore } from '../deviceStore';

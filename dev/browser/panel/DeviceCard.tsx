@@ -12,6 +12,7 @@ interface DeviceCardProps {
 
 export function DeviceCard({ sideways, onTurn }: DeviceCardProps): ReactElement {
   const connected = useDeviceStore((state) => state.connected);
+  const wifi = useDeviceStore((state) => state.wifi);
   const signals = useSignalLog((state) => state.entries);
   return (
     <Card gap="xs">
@@ -21,6 +22,12 @@ export function DeviceCard({ sideways, onTurn }: DeviceCardProps): ReactElement 
         title="Network"
         value={connected}
         onChange={(next) => useDeviceStore.setState({ connected: next })}
+      />
+      <SwitchRow
+        bare
+        title="Wi-Fi"
+        value={wifi}
+        onChange={(next) => useDeviceStore.setState({ wifi: next })}
       />
       <SwitchRow bare title="Landscape" value={sideways} onChange={onTurn} />
       {signals.slice(-4).map(({ kind, text }, position) => (

@@ -19,5 +19,11 @@ export const useActiveRoute = (): Route | undefined => useHeldRoute(useFeature('
 export const useFollowedRoute = (): Route | undefined =>
   useHeldRoute(useFeature('guidance', (state) => state.routeId));
 
+/** A route's own pack, or else that of its collection or event. */
 export const useRoutePack = (routeId: string): Pack | undefined =>
-  useFeature('packs', ({ packs }) => packs.find(({ route }) => route.id === routeId));
+  useFeature(
+    'packs',
+    ({ packs }) =>
+      packs.find(({ subject }) => subject.id === routeId) ??
+      packs.find(({ routes }) => routes.some(({ id }) => id === routeId)),
+  );

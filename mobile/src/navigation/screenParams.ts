@@ -43,6 +43,7 @@ type ScreenParams = {
   EditProfile: undefined;
   SignInAgain: undefined;
   Storage: undefined;
+  Area: undefined;
   About: undefined;
 };
 

@@ -23,6 +23,8 @@ export interface Network {
   openSocket(url: string, listeners: SocketListeners): Socket;
   /** A hint that the server came into reach or left it. Nothing is withheld on its word. */
   onReachability(listener: (reachable: boolean) => void): void;
+  /** The phone is on a network whose data is not metered. */
+  hasWifi(): boolean;
 }
 
 export function openWebSocket(url: string, listeners: SocketListeners): Socket {

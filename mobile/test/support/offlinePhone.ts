@@ -1,8 +1,9 @@
-import { stampTile, tileVersion } from '@dustline/core/map/tileStamp';
+import { readStamp, stampTile } from '@dustline/core/map/tileStamp';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Stack } from '@dustline/dev/server/stack';
 import type { TestRider } from '@dustline/dev/server/testLogins';
-import type { Pack } from '../../src/stores/packStore';
+import { planAlong, subjectOf } from '../../src/services/offline/packSubjects.service';
+import type { Pack, PackPlan } from '../../src/stores/packStore';
 import { LibraryPhone } from './libraryPhone';
 
 /** A headless phone with short ways to its packs and tiles. */
@@ -27,25 +28,26 @@ export class OfflinePhone extends LibraryPhone {
   resume = (): Promise<boolean> => this.session.packs.resumePacks();
   sweep = () => this.cache().tendTiles();
   tilePaths = () => [...this.disk.keys()].filter((path) => path.startsWith('tiles/')).sort();
-  versionAt = (path: string) => tileVersion(this.disk.get(path)!.bytes);
+  versionAt = (path: string) => readStamp(this.disk.get(path)!.bytes)?.version;
 
   /** Says whether the pack got through. */
-  async download(route: Route, layers = ['street']) {
-    await this.session.packs.startPack(route, layers, 1e6);
+  async download(what: Route | PackPlan, wifiOnly = false) {
+    const plan = 'shape' in what ? what : planAlong(subjectOf(what), [what]);
+    await this.session.packs.startPack({ ...plan, layers: ['street'], bytes: 1e6, wifiOnly });
     return this.resume();
   }
 
-  /** From now on, calls back before each request for a tile. Gives the list of their addresses. */
+  /** From now on, calls back before each tile is asked for. Gives the list of their keys. */
   watchTiles(onRequest?: (count: number) => void) {
-    const urls: string[] = [];
-    this.spoilLink(({ url }) => {
-      if (url.includes('/tiles/')) {
-        urls.push(url);
-        onRequest?.(urls.length);
+    const keys: string[] = [];
+    this.spoilLink(({ url, data }) => {
+      for (const { key } of url.endsWith('/pack/tiles') ? JSON.parse(data).tiles : []) {
+        keys.push(key);
+        onRequest?.(keys.length);
       }
       return 'none';
     });
-    return urls;
+    return keys;
   }
 }
 

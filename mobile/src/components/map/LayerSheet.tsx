@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { centreOf } from '@dustline/core/geo/bounds';
@@ -14,6 +15,7 @@ import { Icon, type IconName } from '../kit/Icon';
 import { Row } from '../kit/Layout';
 import { Sheet } from '../kit/Sheet';
 import { Touchable } from '../kit/Touchable';
+import { OfflineMapRows } from '../offline/OfflineMapRows';
 import { WayLegend } from './WayLegend';
 
 const PREVIEW_ZOOM = 13;
@@ -87,6 +89,8 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { chooseLayer } = useSession().map;
   const credits = useFeature('map', (state) => state.region?.credits);
   const online = useOnline();
+  const navigation = useNavigation();
+  const isRiding = useRoute().name === 'Navigation';
   const choose = (layer: MapLayer): void => {
     void chooseLayer(layer);
     onClose();
@@ -104,6 +108,7 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
           text="Offline, a layer shows only what this phone has stored."
         />
       )}
+      <OfflineMapRows onNewArea={isRiding ? undefined : () => navigation.navigate('Area')} />
       <WayLegend />
       <AppText variant="credit" color="quiet">
         {[...Object.values(credits ?? {}), 'World outline from Natural Earth'].join(' · ')}

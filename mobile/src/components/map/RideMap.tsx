@@ -11,6 +11,7 @@ import type {
   SceneMarker,
 } from '../../platform/mapScene';
 import { AppText } from '../kit/AppText';
+import { useCoverageLines } from '../offline/useCoverageLines';
 import type { MapLine } from './sceneLines';
 import { useOwnMarker } from './useOwnMarker';
 import { useSceneDetail } from './useSceneDetail';
@@ -28,14 +29,17 @@ export interface RideMapProps extends Pick<MapCanvasProps, 'onPress' | 'onLongPr
   preview?: boolean;
   /** A tab bar below the map already clears the home indicator. */
   aboveTabs?: boolean;
+  /** Outlines what packs cover, whether or not the rider has asked for that. */
+  showsCoverage?: boolean;
 }
 
 function LayeredMap({
-  lines: allLines = [],
+  lines: ownLines,
   markers: allMarkers = [],
   camera: chosenCamera,
   preview,
   aboveTabs,
+  showsCoverage,
   ...canvas
 }: RideMapProps & { covered: boolean }): ReactElement {
   const session = useSession();
@@ -50,6 +54,8 @@ function LayeredMap({
     [region],
   );
   const camera = chosenCamera ?? overview;
+  const coverage = useCoverageLines(preview ? false : showsCoverage);
+  const allLines = useMemo(() => [...coverage, ...(ownLines ?? [])], [coverage, ownLines]);
   const { lines, markers, follow } = useSceneDetail(allLines, allMarkers, camera, preview);
 
   const onViewportChange = (viewport: MapViewport): void => {

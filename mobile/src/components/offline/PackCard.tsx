@@ -1,22 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useSession } from '../../hooks/useSession';
+import { useState, type ReactElement } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useFeature, useSession } from '../../hooks/useSession';
 import type { Pack } from '../../stores/packStore';
-import { FailureBanner } from '../kit/States';
+import { AppText } from '../kit/AppText';
+import { Banner } from '../kit/Banner';
+import { Button } from '../kit/Button';
 import { Card } from '../kit/Layout';
 import { ListRow, type ListRowProps } from '../kit/ListRow';
 import { ProgressBar } from '../kit/ProgressBar';
 import { ask } from '../kit/prompts';
 import { RoundButton } from '../kit/RoundButton';
+import { Sheet } from '../kit/Sheet';
+import { FailureBanner } from '../kit/States';
+import { PackForm } from './PackForm';
 import { describeContents, usePackStatus } from './usePackStatus';
 
 interface PackCardProps {
   pack: Pack;
   heading: Pick<ListRowProps, 'title' | 'icon' | 'leading' | 'children'>;
-  children?: ReactNode;
 }
 
 function RemoveButton({ pack }: { pack: Pack }): ReactElement {
   const session = useSession();
+  const { kind, name } = pack.subject;
   const { icon, label, ...question } = pack.complete
     ? ({
         icon: 'trash',
@@ -33,7 +39,7 @@ function RemoveButton({ pack }: { pack: Pack }): ReactElement {
   const askToRemove = (): Promise<boolean> =>
     ask(session, {
       ...question,
-      message: `“${pack.route.name}” will need signal for its map and detours. The route itself is not changed.`,
+      message: `Where no other pack covers it, “${name}” will need signal for its map and detours.${kind === 'area' ? '' : ` The ${kind} itself is not changed.`}`,
       cancelLabel: 'Keep it',
       danger: true,
       onConfirm: () => session.packs.removePack(pack),
@@ -41,9 +47,42 @@ function RemoveButton({ pack }: { pack: Pack }): ReactElement {
   return <RoundButton small icon={icon} label={label} onPress={askToRemove} />;
 }
 
-export function PackCard({ pack, heading, children }: PackCardProps): ReactElement {
-  const { resumePacks } = useSession().packs;
-  const { fraction = 0, failure, remedy } = usePackStatus(pack);
+function reasonToUpdate(pack: Pack, regionVersion = pack.regionVersion): string | undefined {
+  if (!pack.routeChanged)
+    return regionVersion === pack.regionVersion
+      ? undefined
+      : 'A newer map is out. This pack still works.';
+  return pack.subject.kind === 'route'
+    ? 'The route has changed. This pack still covers its old line.'
+    : 'A route is new or has changed. This pack still covers the old lines.';
+}
+
+function ChangeOffer({ pack }: { pack: Pack }): ReactElement {
+  const reason = useFeature('map', ({ region }) => reasonToUpdate(pack, region?.version));
+  const [choosing, setChoosing] = useState(false);
+  const open = (): void => setChoosing(true);
+  const close = (): void => setChoosing(false);
+  return (
+    <>
+      {reason && <AppText color="secondary">{reason}</AppText>}
+      {reason ? (
+        <Button icon="refresh" label="Update pack" onPress={open} />
+      ) : (
+        <Button tone="secondary" icon="layers" label="Change layers" onPress={open} />
+      )}
+      {choosing && (
+        <Sheet title={pack.subject.kind === 'area' ? 'Offline area' : 'Ride pack'} onClose={close}>
+          <PackForm subject={pack.subject} held={pack} onStarted={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function PackCard({ pack, heading }: PackCardProps): ReactElement {
+  const { resumePacks, stopWaitingForWifi } = useSession().packs;
+  const { fraction = 0, failure, remedy, waitsForWifi } = usePackStatus(pack);
+  const goOn = useAction(() => stopWaitingForWifi(pack));
   return (
     <Card>
       <ListRow
@@ -52,9 +91,16 @@ export function PackCard({ pack, heading, children }: PackCardProps): ReactEleme
         detail={describeContents(pack)}
         trailing={<RemoveButton pack={pack} />}
       />
-      {!pack.complete && <ProgressBar label="Ride pack" fraction={fraction} />}
+      {pack.complete ? (
+        <ChangeOffer pack={pack} />
+      ) : (
+        <ProgressBar label="Ride pack" fraction={fraction} />
+      )}
       {failure && <FailureBanner error={failure} remedy={remedy} onRetry={resumePacks} />}
-      {children}
+      {waitsForWifi && (
+        <Button tone="secondary" icon="cellular" label="Use mobile data" onPress={goOn.run} />
+      )}
+      {goOn.error && <Banner tone="error" text={goOn.error} />}
     </Card>
   );
 }

@@ -1,36 +1,63 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { PACK_CORRIDOR_M } from '@dustline/core/routing/extract';
 import { mapLayerSchema, type MapLayer } from '@dustline/core/schemas/region';
-import type { Route } from '@dustline/core/schemas/route';
-import { formatBytes } from '@dustline/core/text/bytes';
+import { formatBytes, MEGABYTE } from '@dustline/core/text/bytes';
 import { formatDistance } from '@dustline/core/text/units';
 import { useAction } from '../../hooks/useAction';
 import { useLoaded } from '../../hooks/useLoaded';
-import { useSession, useUnits } from '../../hooks/useSession';
+import { useFeature, useSession, useUnits } from '../../hooks/useSession';
+import type { Pack, PackPlan, PackSubject } from '../../stores/packStore';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
-import { FailureBanner } from '../kit/States';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Layout';
+import { FailureBanner } from '../kit/States';
 import { SwitchRow } from '../kit/SwitchRow';
 import { LAYERS } from '../map/LayerSheet';
 
+/** A larger download waits for Wi-Fi unless the rider says otherwise. */
+const MOBILE_DATA_BYTES = 100 * MEGABYTE;
+
 interface PackFormProps {
-  route: Route;
-  heldLayers?: MapLayer[];
+  subject: PackSubject;
+  /** For a new area. Any other subject has its routes, or its pack, to go by. */
+  plan?: PackPlan;
+  /** The pack that this one replaces. */
+  held?: Pack;
   onStarted: () => void;
+  children?: ReactNode;
 }
 
-export function PackForm({ route, heldLayers, onStarted }: PackFormProps): ReactElement {
-  const session = useSession();
+export function PackForm({
+  subject,
+  plan: given,
+  held,
+  onStarted,
+  children,
+}: PackFormProps): ReactElement {
+  const { map, packs } = useSession();
   const reach = formatDistance(PACK_CORRIDOR_M, useUnits());
-  const [layers, setLayers] = useState(heldLayers ?? [session.map.store.getState().layer]);
-  const estimate = useLoaded(route.id + route.updatedAt, () =>
-    session.packs.estimatePack(route.geometry),
-  );
-  const sizes = estimate.value?.bytes;
-  const total = sizes ? layers.reduce((sum, layer) => sum + sizes[layer], sizes.roads) : 0;
-  const start = useAction(() => session.packs.startPack(route, layers, total).then(onStarted));
+  const hasWifi = useFeature('packs', (state) => state.hasWifi);
+  const [layers, setLayers] = useState(held?.layers ?? [map.store.getState().layer]);
+  const [closeUp, setCloseUp] = useState(held?.shape.closeUp);
+  const [wifiChoice, setWifiChoice] = useState<boolean>();
+  const sizing = useLoaded(`${subject.id} ${closeUp}`, async () => {
+    const plan = given ?? (await packs.planPack(subject));
+    const shape = { ...plan.shape, closeUp: closeUp ?? plan.shape.closeUp };
+    return { plan: { ...plan, shape }, ...(await packs.estimatePack(shape)) };
+  });
+  const sized = sizing.loading || sizing.error ? undefined : sizing.value;
+  const bytes = sized
+    ? layers.reduce((sum, layer) => sum + sized.bytes[layer], sized.bytes.roads)
+    : 0;
+  const heldBytes = layers.reduce((sum, layer) => sum + (sized?.heldBytes[layer] ?? 0), 0);
+  const wifiOnly = wifiChoice ?? bytes > MOBILE_DATA_BYTES;
+  const start = useAction(async () => {
+    if (!sized) return;
+    const named = given ? subject : sized.plan.subject;
+    await packs.startPack({ ...sized.plan, subject: named, layers, bytes, wifiOnly }, heldBytes);
+    onStarted();
+  });
   const toggle = (toggled: MapLayer): void =>
     setLayers(
       mapLayerSchema.options.filter((layer) => layers.includes(layer) !== (layer === toggled)),
@@ -38,45 +65,73 @@ export function PackForm({ route, heldLayers, onStarted }: PackFormProps): React
 
   function buttonLabel(): string {
     if (layers.length === 0) return 'Choose a layer';
-    if (estimate.loading) return 'Working out the size';
-    return sizes ? `Download about ${formatBytes(total)}` : 'Download';
+    if (sizing.loading) return 'Working out the size';
+    if (!sized) return 'Download';
+    return wifiOnly && !hasWifi
+      ? `Download ${formatBytes(bytes)} on Wi-Fi`
+      : `Download about ${formatBytes(bytes)}`;
   }
 
+  const where =
+    subject.kind === 'area'
+      ? 'in this area'
+      : `within ${reach} of ${subject.kind === 'route' ? 'the route' : 'each route'}`;
   return (
     <>
       <AppText color="secondary">
-        The map, fuel, food and roads within {reach} of the route. Best fetched on Wi-Fi.
+        The map, roads, heights and places {where}.
+        {heldBytes >= MEGABYTE &&
+          ` About ${formatBytes(heldBytes)} is on this phone already, and is fetched only where it has changed.`}
       </AppText>
-      <Card gap="sm">
+      {sized?.leavesMap && (
+        <Banner
+          tone="warning"
+          text={`Part of this ${subject.kind} lies beyond Dustline’s detailed map.`}
+        />
+      )}
+      {sizing.error && (
+        <FailureBanner
+          tone="error"
+          error={sizing.error}
+          remedy={sizing.remedy}
+          onRetry={sizing.retry}
+        />
+      )}
+      {children}
+      <Card gap="xs">
         {mapLayerSchema.options.map((layer) => (
           <SwitchRow
             key={layer}
             bare
             icon={LAYERS[layer].icon}
             title={LAYERS[layer].name}
-            detail={sizes && formatBytes(sizes[layer])}
+            detail={sized && formatBytes(sized.bytes[layer])}
             value={layers.includes(layer)}
             onChange={() => toggle(layer)}
           />
         ))}
-      </Card>
-      {estimate.value?.leavesMap && (
-        <Banner tone="warning" text="Part of this route lies beyond Dustline’s detailed map." />
-      )}
-      {estimate.error && (
-        <FailureBanner
-          tone="error"
-          error={estimate.error}
-          remedy={estimate.remedy}
-          onRetry={estimate.retry}
+        <SwitchRow
+          bare
+          icon="search"
+          title="Close-up detail"
+          detail="Sharper, and larger"
+          value={closeUp ?? sizing.value?.plan.shape.closeUp ?? !given}
+          onChange={setCloseUp}
         />
-      )}
+        <SwitchRow
+          bare
+          icon="wifi"
+          title="Only on Wi-Fi"
+          value={wifiOnly}
+          onChange={setWifiChoice}
+        />
+      </Card>
       {start.error && <Banner tone="error" text={start.error} />}
       <Button
         icon="cloud-download"
         label={buttonLabel()}
-        busy={estimate.loading || start.busy}
-        disabled={!sizes || layers.length === 0}
+        busy={sizing.loading || start.busy}
+        disabled={!sized || layers.length === 0}
         onPress={start.run}
       />
     </>

@@ -10,6 +10,7 @@ interface PackStatus extends PackProgress {
   label: string;
   icon: IconName;
   color: ColorName;
+  waitsForWifi?: boolean;
 }
 
 export const describeContents = ({ layers, bytes, complete }: Pack): string =>
@@ -18,6 +19,7 @@ export const describeContents = ({ layers, bytes, complete }: Pack): string =>
 export function usePackStatus(pack: Pack): PackStatus {
   const { fraction, failure, remedy } =
     useFeature('packs', ({ progress }) => progress[pack.id]) ?? {};
+  const hasWifi = useFeature('packs', (state) => state.hasWifi);
   const online = useOnline();
   if (pack.complete) {
     return pack.routeChanged
@@ -25,6 +27,15 @@ export function usePackStatus(pack: Pack): PackStatus {
       : { label: 'Ready offline', icon: 'checkmark-circle', color: 'live' };
   }
   const share = fraction === undefined ? '' : ` · ${Math.floor(fraction * 100)}%`;
+  if (pack.wifiOnly && !hasWifi) {
+    return {
+      label: `Waiting for Wi-Fi${share}`,
+      icon: 'wifi',
+      color: 'warning',
+      fraction,
+      waitsForWifi: true,
+    };
+  }
   if (failure) {
     const why = online ? failure : 'No signal. It will resume by itself.';
     return {

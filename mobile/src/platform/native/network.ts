@@ -13,10 +13,17 @@ NetInfo.configure({
   useNativeReachability: false,
 });
 
+const link = { hasWifi: false };
+NetInfo.addEventListener(({ type, details }) => {
+  // Android marks another phone's hotspot as expensive.
+  link.hasWifi = ['wifi', 'ethernet', 'vpn'].includes(type) && !details?.isConnectionExpensive;
+});
+
 export const nativeNetwork: Network = {
   serverUrl,
   httpAdapter: (request) => axios.getAdapter('xhr')(request),
   openSocket: openWebSocket,
+  hasWifi: () => link.hasWifi,
   onReachability(listener) {
     NetInfo.addEventListener(({ isInternetReachable }) => {
       if (typeof isInternetReachable === 'boolean') listener(isInternetReachable);

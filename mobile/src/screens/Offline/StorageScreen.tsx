@@ -22,13 +22,13 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   const packs = useFeature('packs', (state) => state.packs);
   const complete = packs.filter((pack) => pack.complete);
   const usage = useLoaded(`${packs.length} ${complete.length}`, async () => ({
-    viewed: await session.tileCache.viewedBytes(),
+    ...(await session.tileCache.usage()),
     free: await session.phone.files.freeBytes(),
   }));
   const askToClear = (): Promise<boolean> =>
     ask(session, {
       title: 'Clear viewed maps?',
-      message: 'They will need signal to load again. Your ride packs stay.',
+      message: 'They will need signal to load again. Your packs and areas stay.',
       confirmLabel: 'Clear',
       danger: true,
       onConfirm: () => session.tileCache.clearViewedTiles().finally(usage.retry),
@@ -39,15 +39,36 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
       <Figures
         figures={[
           sizeFigure('Viewed', usage.value?.viewed),
-          sizeFigure(
-            'Packs',
-            complete.reduce((sum, { bytes }) => sum + bytes, 0),
-          ),
+          sizeFigure('Packs', usage.value?.packs),
           sizeFigure('Free', usage.value?.free),
         ]}
       />
       {usage.error && (
         <Banner tone="error" text={usage.error} action={{ label: 'Retry', onPress: usage.retry }} />
+      )}
+      <Button
+        icon="cloud-download"
+        label="Download an area"
+        onPress={() => navigation.navigate('Area')}
+      />
+      {packs.length > 0 ? (
+        <Section title="Packs and areas">
+          {packs.map((pack) => (
+            <StoredPack key={pack.id} pack={pack} />
+          ))}
+        </Section>
+      ) : (
+        <EmptyState
+          icon="cloud-download"
+          title="No ride packs yet"
+          detail="Download an area, or open a route and choose Download for offline."
+        >
+          <Button
+            tone="plain"
+            label="Go to Routes"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Routes' })}
+          />
+        </EmptyState>
       )}
       <Card>
         <ListRow
@@ -64,25 +85,6 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
           onPress={askToClear}
         />
       </Card>
-      {packs.length > 0 ? (
-        <Section title="Ride packs">
-          {packs.map((pack) => (
-            <StoredPack key={pack.id} pack={pack} />
-          ))}
-        </Section>
-      ) : (
-        <EmptyState
-          icon="cloud-download"
-          title="No ride packs yet"
-          detail="Open a route and choose Download for offline."
-        >
-          <Button
-            tone="plain"
-            label="Go to Routes"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Routes' })}
-          />
-        </EmptyState>
-      )}
     </Screen>
   );
 }

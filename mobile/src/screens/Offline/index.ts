@@ -1,4 +1,5 @@
 import type { Screens } from '../../navigation/screenParams';
+import { AreaScreen } from './AreaScreen';
 import { StorageScreen } from './StorageScreen';
 
-export const offlineScreens: Screens = { Storage: StorageScreen };
+export const offlineScreens: Screens = { Area: AreaScreen, Storage: StorageScreen };

@@ -1,8 +1,10 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
+import type { LinePoint } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
 import { correctHeights } from '@dustline/core/route/heights';
 import { heightsDue, withoutAddedPoints } from '@dustline/core/route/ownHeights';
+import type { Match } from '@dustline/core/routing/lineHeights';
 import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
 import type { Listed } from '../../stores/libraryStore';
@@ -12,6 +14,21 @@ import { createJob } from '../runtime/job.service';
 import type { Library } from './library.service';
 
 const RETRY_MS = 30 * SECOND_MS;
+
+export interface OfflineMatching {
+  hasRoads(): boolean;
+  /** Gives nothing if no pack reaches the line. */
+  match(line: LinePoint[]): Promise<Match | undefined>;
+}
+
+/** A pack may hold only part of the line, and has no footpaths, so the server matches it again. */
+async function matchedToPacks(offline: OfflineMatching, route: Route): Promise<Route | undefined> {
+  const match = await offline.match(withoutAddedPoints(route).geometry);
+  const matched = match && correctHeights(route, match);
+  return (
+    matched?.ownHeights && { ...matched, ownHeights: { ...matched.ownHeights, matched: false } }
+  );
+}
 
 export async function matchedToMap(api: Api, route: Route, options?: CallOptions): Promise<Route> {
   const body = { geometry: withoutAddedPoints(route).geometry };
@@ -24,44 +41,60 @@ export const withCleanHeights = (route: Route): Route =>
 
 const waiting = memoize((routes: Listed<'route'>[]) => ({
   uncleaned: routes.filter((route) => (route.heightsDue ?? 'cleaning') === 'cleaning'),
+  unguided: routes.filter((route) => !route.hasGuide && route.heightsDue === 'map'),
   unmatched: routes.filter((route) => !route.hasGuide || route.heightsDue === 'map'),
 }));
+
+type Step = 'cleaning' | 'server' | 'packs';
 
 const versionOf = (route: Listed<'route'>): string => route.id + route.updatedAt + route.heightsDue;
 
 /** Gives imported and recorded lines their turns, surfaces and true heights, one at a time. */
-export function runMapMatching({ runtime, net, library }: Basics & { library: Library }): void {
+export function runMapMatching({
+  runtime,
+  net,
+  library,
+  offline,
+}: Basics & { library: Library; offline: OfflineMatching }): void {
   /** A route that failed stands back, so that it holds up no other. */
   const notBefore = new Map<string, number>();
 
-  function nextDue(now: number): { due?: Listed<'route'>; cleansOnly: boolean } {
-    const { uncleaned, unmatched } = waiting(library.store.getState().routes);
-    const isDue = (route: Listed<'route'>): boolean =>
-      (notBefore.get(versionOf(route)) ?? 0) <= now;
-    const toClean = uncleaned.find(isDue);
-    return {
-      due: toClean ?? (net.hasServer() ? unmatched.find(isDue) : undefined),
-      cleansOnly: !!toClean,
-    };
+  function nextDue(now: number): { id: string; step: Step; key: string } | undefined {
+    const { uncleaned, unguided, unmatched } = waiting(library.store.getState().routes);
+    const steps: [Step, Listed<'route'>[]][] = [
+      ['cleaning', uncleaned],
+      net.hasServer()
+        ? ['server', unmatched]
+        : ['packs', unguided.length > 0 && offline.hasRoads() ? unguided : []],
+    ];
+    for (const [step, routes] of steps) {
+      const due = routes.find((route) => (notBefore.get(step + versionOf(route)) ?? 0) <= now);
+      if (due) return { id: due.id, step, key: step + versionOf(due) };
+    }
+    return undefined;
   }
 
   async function matchNext(signal: AbortSignal): Promise<void> {
     const now = runtime.now();
-    const { due, cleansOnly } = nextDue(now);
+    const due = nextDue(now);
     if (!due) return;
-    notBefore.set(versionOf(due), now + HOUR_MS);
+    notBefore.set(due.key, now + HOUR_MS);
     try {
       const route = await library.loadItem('route', due.id);
       if (!route) return;
-      await library.saveMatched(
-        cleansOnly ? withCleanHeights(route) : await matchedToMap(net.api, route, { signal }),
-      );
+      const work = {
+        cleaning: () => withCleanHeights(route),
+        server: () => matchedToMap(net.api, route, { signal }),
+        packs: () => matchedToPacks(offline, route),
+      };
+      const improved = await work[due.step]();
+      if (improved) await library.saveMatched(improved);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       if (error.code === 'unavailable' || error.code === 'rate_limited')
-        notBefore.set(versionOf(due), now + RETRY_MS);
+        notBefore.set(due.key, now + RETRY_MS);
     }
   }
 
-  createJob(runtime, matchNext, { isWanted: (now) => !!nextDue(now).due, restMs: () => 0 });
+  createJob(runtime, matchNext, { isWanted: (now) => !!nextDue(now), restMs: () => 0 });
 }

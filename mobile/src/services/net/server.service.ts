@@ -1,5 +1,7 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosResponseHeaders } from 'axios';
+import { strFromU8 } from 'fflate';
 import type { StoreApi } from 'zustand';
+import { BUNDLE_TYPE, readBundle } from '@dustline/core/api/bundle';
 import {
   requestPath,
   type AnyRequestInput,
@@ -38,13 +40,20 @@ export type Api = <E extends Endpoint>(
 /** The server as the phone reaches it, with or without a rider. */
 export interface Server {
   store: StoreApi<{ online: boolean }>;
-  http: AxiosInstance;
   api: Api;
   /** Whether it was in reach when last tried. */
   isOnline(): boolean;
   setOnline(online: boolean): void;
   /** Fails at once while it is known to be out of reach, unless it has just come back. */
   requireServer(): Promise<void>;
+}
+
+/** A call for a bundle is answered with one, or else with an envelope that holds the refusal. */
+function envelopeOf(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  const bytes = new Uint8Array(body);
+  return headers['content-type'] === BUNDLE_TYPE
+    ? { success: true, data: readBundle(bytes) }
+    : JSON.parse(strFromU8(bytes));
 }
 
 export function createServer(
@@ -79,6 +88,7 @@ export function createServer(
         },
         timeout: timeoutMs ?? (endpoint.largeBody ? 120 : 15) * SECOND_MS,
         signal,
+        ...(endpoint.bundled && { responseType: 'arraybuffer', transformResponse: envelopeOf }),
       })
       .catch(() => undefined);
     if (response?.data?.success) {
@@ -108,5 +118,5 @@ export function createServer(
     if (!isOnline()) throw new Unreachable();
   }
 
-  return { store, http, api, isOnline, setOnline, requireServer };
+  return { store, api, isOnline, setOnline, requireServer };
 }

@@ -1,56 +1,65 @@
 import { Refusal } from '@dustline/core/api/errors';
-import { routingApi } from '@dustline/core/api/routing';
+import { packApi } from '@dustline/core/api/packs';
+import { centreOf } from '@dustline/core/geo/bounds';
 import { covers } from '@dustline/core/geo/coverage';
-import { toLatLon, type LinePoint } from '@dustline/core/geo/point';
-import { packTiles, type TileKey } from '@dustline/core/offline/packTiles';
-import { centrelineOf } from '@dustline/core/offline/centreline';
-import type { MapLayer } from '@dustline/core/schemas/region';
+import { toLatLon } from '@dustline/core/geo/point';
+import { decodeLine } from '@dustline/core/geo/polyline';
+import { BLOCK_SIDE, cellBounds } from '@dustline/core/map/cells';
+import { cellsOf, tileKeysOf, type PackShape } from '@dustline/core/offline/packShape';
+import { mapLayerSchema, type MapLayer } from '@dustline/core/schemas/region';
+import { MINUTE_MS } from '@dustline/core/time';
+import { tilesOf } from './packList.service';
 import type { TileNeeds } from './tileCache.service';
-import type { TileFiles } from './tileFiles.service';
 
-const SAMPLE_TILES = 12;
+/** A desert's tiles are a fraction of a city's, so the server weighs a few of the real ones. */
+const SAMPLE_TILES = 20;
 
 export interface PackEstimate {
   bytes: Record<MapLayer | 'roads', number>;
-  /** Part of the route lies beyond the region, so no pack can have a map of it. */
+  /** How much of each layer finished packs have put on the phone already. */
+  heldBytes: Record<MapLayer, number>;
+  /** Part of it lies beyond the region, so no pack can have a map of that. */
   leavesMap: boolean;
 }
 
-/** A desert's tiles are a fraction of a city's, so a few of the real ones are weighed. */
-async function estimateTiles(files: TileFiles, keys: TileKey[], version: string): Promise<number> {
-  const share = keys.length / SAMPLE_TILES;
-  const samples = await Promise.all(
-    Array.from({ length: SAMPLE_TILES }, (_, i) =>
-      files.fetch(keys[Math.floor((i + 0.5) * share)], version),
-    ),
-  );
-  return samples.reduce((sum, { length }) => sum + length * share, 0);
-}
+const spreadOver = <Item>(items: Item[], count: number): Item[] =>
+  Array.from({ length: count }, (_, i) => items[Math.floor(((i + 0.5) * items.length) / count)]);
 
 export async function estimatePack(
-  { net, map, tileFiles }: TileNeeds,
-  line: readonly LinePoint[],
+  { net, map, packList }: TileNeeds,
+  shape: PackShape,
 ): Promise<PackEstimate> {
-  const centreline = centrelineOf(line);
+  const cells = [...cellsOf(shape)];
   await net.requireServer();
-  const { version, coverage } = await map.refreshRegion();
-  const mapped = centreline.filter((point) => covers(coverage, toLatLon(point)));
+  const { coverage } = await map.refreshRegion();
+  const points =
+    'box' in shape
+      ? cells.map(cellBounds).map(centreOf)
+      : shape.polylines.flatMap(decodeLine).map(toLatLon);
+  const mapped = points.filter((point) => covers(coverage, point));
   if (mapped.length === 0) {
     throw new Refusal(
       'outside_region',
-      'Dustline’s map does not reach this route. Its line can still be followed with no signal.',
+      'box' in shape
+        ? 'Dustline’s map does not reach this area. Move the box onto the detailed map.'
+        : 'Dustline’s map does not reach this route. Its line can still be followed with no signal.',
     );
   }
-  const weigh = (layer: MapLayer): Promise<number> =>
-    estimateTiles(tileFiles, packTiles(centreline, [layer]), version);
-  const [graph, street, topo, satellite] = await Promise.all([
-    net.api(routingApi.graphSize, { body: { geometry: centreline } }),
-    weigh('street'),
-    weigh('topo'),
-    weigh('satellite'),
-  ]);
-  return {
-    bytes: { roads: graph.bytes, street, topo, satellite },
-    leavesMap: mapped.length < centreline.length,
+
+  const keys = mapLayerSchema.options.map((layer) => tileKeysOf(shape, [layer]));
+  const body = {
+    tiles: keys.flatMap((ofLayer) => spreadOver(ofLayer, SAMPLE_TILES)),
+    cells: spreadOver(cells, Math.min(cells.length, BLOCK_SIDE ** 2)),
   };
+  const { tileBytes, cellBytes } = await net.api(packApi.size, { body }, { timeoutMs: MINUTE_MS });
+  const held = new Set(packList.packs().flatMap((pack) => (pack.complete ? tilesOf(pack) : [])));
+  const heldBytes = { street: 0, topo: 0, satellite: 0 };
+  const bytes = { ...heldBytes, roads: (cellBytes * cells.length) / body.cells.length };
+  mapLayerSchema.options.forEach((layer, i) => {
+    const samples = tileBytes.slice(i * SAMPLE_TILES, (i + 1) * SAMPLE_TILES);
+    const mean = samples.reduce((sum, size) => sum + size) / SAMPLE_TILES;
+    bytes[layer] = mean * keys[i].length;
+    heldBytes[layer] = mean * keys[i].filter((key) => held.has(key)).length;
+  });
+  return { bytes, heldBytes, leavesMap: mapped.length < points.length };
 }

@@ -1,8 +1,16 @@
 import type { StoreApi } from 'zustand';
-import { decodeLine } from '@dustline/core/geo/polyline';
+import type { LinePoint } from '@dustline/core/geo/point';
+import { cellsByBlock } from '@dustline/core/map/cells';
 import { memoize } from '@dustline/core/memoize';
-import { packTiles, type TileKey } from '@dustline/core/offline/packTiles';
+import { cellsAlong } from '@dustline/core/offline/nearBlocks';
+import {
+  cellsOf,
+  tileKeysOf,
+  type PackShape,
+  type TileKey,
+} from '@dustline/core/offline/packShape';
 import { createQueue } from '@dustline/core/queue';
+import type { Route } from '@dustline/core/schemas/route';
 import { createPackStore, type Pack, type PackState } from '../../stores/packStore';
 import type { Basics } from '../basics';
 import { inSlices } from '../runtime/inSlices';
@@ -14,18 +22,59 @@ export interface PackList {
   packs(): Pack[];
   changePacks(change: (packs: Pack[]) => Pack[]): Promise<void>;
   changePack(id: string, patch: Partial<Pack>): Promise<void>;
+  /** There may be packs that the list does not show. */
+  isDamaged(): boolean;
   /** Tells whether a pack of any rider on this phone, signed in or not, may need a tile. */
   pinnedTiles(): Promise<(key: TileKey) => boolean>;
 }
 
+interface FirstPack extends Pick<
+  Pack,
+  'id' | 'layers' | 'bytes' | 'regionVersion' | 'complete' | 'routeChanged'
+> {
+  route: Pick<Route, 'id' | 'name' | 'color' | 'updatedAt'>;
+  eventId?: string;
+  polyline: string;
+}
+
+const fromFirstFormat = ({
+  route: { updatedAt, ...route },
+  eventId,
+  polyline,
+  ...pack
+}: FirstPack): Pack => ({
+  ...pack,
+  subject: eventId ? { ...route, kind: 'event', id: eventId } : { ...route, kind: 'route' },
+  shape: { polylines: [polyline], closeUp: true },
+  routes: pack.routeChanged ? [] : [{ id: route.id, updatedAt }],
+  wifiOnly: false,
+  blocks: {},
+  hasCorridor: !!pack.regionVersion,
+});
+
+const LIST_KIND = {
+  migrations: [(packs: FirstPack[]) => packs.map(fromFirstFormat)],
+  merge: (older: Pack[], newer: Pack[]) => [...newer, ...older],
+};
+
 export const packFolder = ({ id }: Pack): string => `packs/${id}`;
-export const packCentreline = memoize((pack: Pack) => decodeLine(pack.polyline));
-export const tilesOf = (pack: Pack): TileKey[] => packTiles(packCentreline(pack), pack.layers);
+export const tilesOf = ({ shape, layers }: Pack): TileKey[] => tileKeysOf(shape, layers);
+export const blocksOf = memoize((shape: PackShape) => [...cellsByBlock(cellsOf(shape))]);
+
+/** The cells of the finished packs. */
+export const coveredCells = memoize(
+  (packs: Pack[]) =>
+    new Set(packs.flatMap(({ complete, shape }) => (complete ? [...cellsOf(shape)] : []))),
+);
+
+export function coversLine(packs: Pack[], line: readonly LinePoint[]): boolean {
+  const covered = coveredCells(packs);
+  return covered.size > 0 && cellsAlong(line).every((cell) => covered.has(cell));
+}
 
 export function createPackList({ runtime, storage, phoneStorage }: Basics): PackList {
   const store = createPackStore();
-  const kind = { merge: (older: Pack[], newer: Pack[]) => [...newer, ...older] };
-  const stored = storage.document(LIST, kind);
+  const stored = storage.document(LIST, LIST_KIND);
   const enqueue = createQueue();
   const packs = (): Pack[] => store.getState().packs;
 
@@ -44,11 +93,12 @@ export function createPackList({ runtime, storage, phoneStorage }: Basics): Pack
     changePacks,
     changePack: (id, patch) =>
       changePacks((all) => all.map((pack) => (pack.id === id ? { ...pack, ...patch } : pack))),
+    isDamaged: stored.isDamaged,
     async pinnedTiles() {
       const pinned = new Set<TileKey>();
       let isUnknown = stored.isDamaged();
       for (const riderId of isUnknown ? [] : await phoneStorage.riderIds()) {
-        const list = phoneStorage.ofRider(riderId).document(LIST, kind);
+        const list = phoneStorage.ofRider(riderId).document(LIST, LIST_KIND);
         await inSlices(runtime, (await list.load()) ?? [], async (pack) => {
           for (const key of tilesOf(pack)) pinned.add(key);
         });

@@ -1,69 +1,76 @@
-import { placeApi } from '@dustline/core/api/places';
-import type { TurnOff } from '@dustline/core/api/routing';
-import { decodeLine, encodeLine } from '@dustline/core/geo/polyline';
-import { packReaches } from '@dustline/core/offline/centreline';
-import { corridorPieces } from '@dustline/core/route/corridor';
-import { NEARBY_M, poiKindSchema, type PoiKind } from '@dustline/core/schemas/place';
-import type { Pack } from '../../stores/packStore';
+import { boundsAround } from '@dustline/core/geo/bounds';
+import { toLinePoint, type LinePoint } from '@dustline/core/geo/point';
+import { decodeLine } from '@dustline/core/geo/polyline';
+import { blockOf, cellAt } from '@dustline/core/map/cells';
+import { blocksNear } from '@dustline/core/offline/nearBlocks';
+import { cellsOf, isTooLarge } from '@dustline/core/offline/packShape';
+import { MAX_DETOUR_M, type Poi } from '@dustline/core/schemas/place';
+import { listIndex } from '@dustline/core/search/listIndex';
+import { searchIndex } from '@dustline/core/search/placeSearch';
+import type { SearchEntry } from '@dustline/core/search/terms';
 import type { Basics } from '../basics';
-import type { PoiArea } from '../places/poiCache.service';
 import type { OfflinePlaces } from '../places/turnOffs.service';
-import type { Document } from '../storage/storage.service';
-import { packCentreline, packFolder, type PackList } from './packList.service';
+import { inSlices } from '../runtime/inSlices';
+import { CORRIDOR_KINDS, type BlockFiles, type StoredBlock } from './blockFiles.service';
+import type { PackList } from './packList.service';
 import type { PackRoads } from './packRoads.service';
 
-export interface PackPlaces extends OfflinePlaces {
-  download(pack: Pack, regionVersion: string, signal: AbortSignal): Promise<void>;
-}
+/** About 40 MB of memory. Past this, the farthest blocks are left out. */
+const MAX_LOADED_PLACES = 150_000;
 
-export function createPackPlaces(
-  needs: Basics & { packList: PackList; packRoads: PackRoads },
-): PackPlaces {
-  const { runtime, net, storage, packList, packRoads } = needs;
-  const storedAreas = (pack: Pack, kind: PoiKind): Document<PoiArea[]> =>
-    storage.document(`${packFolder(pack)}/${kind}`);
+export function createPackPlaces({
+  runtime,
+  packList,
+  blockFiles,
+  packRoads,
+}: Basics & { packList: PackList; blockFiles: BlockFiles; packRoads: PackRoads }): OfflinePlaces {
+  /** What the last look-up read, since the next is mostly about the same ground. */
+  let loaded = new Map<StoredBlock, SearchEntry[]>();
+
+  async function listsNear(line: readonly LinePoint[], reachM: number): Promise<SearchEntry[][]> {
+    const lists = new Map<StoredBlock, SearchEntry[]>();
+    let count = 0;
+    await inSlices(runtime, blocksNear(blockFiles.stored(), line, reachM), async (block) => {
+      if (count > MAX_LOADED_PLACES) return;
+      const list = loaded.get(block) ?? (await blockFiles.readPlaces(block)) ?? [];
+      lists.set(block, list);
+      count += list.length;
+    });
+    loaded = lists;
+    return [...lists.values()];
+  }
 
   return {
-    async download(pack, regionVersion, signal) {
-      const polylines = corridorPieces(packCentreline(pack)).map(encodeLine);
-      for (const kind of poiKindSchema.options) {
-        const areas: PoiArea[] = [];
-        for (const polyline of polylines) {
-          const query = { kind, polyline, radius: NEARBY_M };
-          const pois = await net.api(placeApi.corridor, { query }, { signal });
-          areas.push({
-            polyline,
-            radiusM: NEARBY_M,
-            pois,
-            fetchedAt: runtime.now(),
-            regionVersion,
-          });
-        }
-        await storedAreas(pack, kind).save(areas);
-      }
+    pois: async (kind, line, reachM) =>
+      (await listsNear(line, reachM))
+        .flatMap((list) => list.filter((entry) => entry.kind === kind))
+        .map(({ words: _words, ele: _ele, ...poi }) => poi as Poi),
+    holds(kind, centre, radiusM) {
+      const box = boundsAround(centre, radiusM);
+      if (!blockFiles.holds(cellAt(centre)) || isTooLarge(box)) return false;
+      return [...cellsOf({ box, closeUp: false })].every((cell) =>
+        packList
+          .packs()
+          .some(
+            ({ shape, blocks, hasCorridor }) =>
+              cellsOf(shape).has(cell) &&
+              (blocks[blockOf(cell)] || (hasCorridor && CORRIDOR_KINDS.includes(kind))),
+          ),
+      );
     },
-    async areas(kind) {
-      const loads = packList.packs().map((pack) => storedAreas(pack, kind).load());
-      return (await Promise.all(loads)).flatMap((areas) => areas ?? []);
-    },
-    // From the pack that reaches most of the places, or else the next.
+    hasPlaces: () => blockFiles.stored().length > 0,
+    search: async (text, near) =>
+      searchIndex(
+        listIndex(await listsNear(near ? [toLinePoint(near)] : [], Infinity)),
+        text,
+        near,
+      ),
     async turnOffs(question) {
+      const places = question.places.filter((place) => packRoads.reaches([place]));
       const polyline = decodeLine(question.polyline);
-      const reaches = packList.packs().map((pack) => ({
-        pack,
-        reached: question.places.filter((place) => packReaches(packCentreline(pack), place)),
-      }));
-      const found = new Map<object, TurnOff[]>();
-      for (const { pack, reached } of reaches.sort((a, b) => b.reached.length - a.reached.length)) {
-        const places = reached.filter((place) => !found.has(place));
-        if (places.length === 0) continue;
-        const answer = await packRoads
-          .open(pack)
-          .then((roads) => roads?.router.turnOffs({ ...question, polyline, places }))
-          .catch(() => []);
-        answer?.forEach((turnOffs, i) => found.set(places[i], turnOffs));
-      }
-      return question.places.map((place) => found.get(place));
+      const roads = places.length > 0 ? await packRoads.near(polyline, MAX_DETOUR_M) : undefined;
+      const found = roads?.router.turnOffs({ ...question, polyline, places });
+      return question.places.map((place) => found?.[places.indexOf(place)]);
     },
   };
 }

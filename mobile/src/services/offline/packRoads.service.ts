@@ -1,84 +1,118 @@
-import { strToU8 } from 'fflate';
 import { Refusal } from '@dustline/core/api/errors';
-import { routingApi } from '@dustline/core/api/routing';
-import type { LatLon } from '@dustline/core/geo/point';
-import { packReaches } from '@dustline/core/offline/centreline';
-import { readGraph, type Graph } from '@dustline/core/routing/graph';
+import { lengthM } from '@dustline/core/geo/line';
+import { toLinePoint, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import { cellAt } from '@dustline/core/map/cells';
+import { readHeights } from '@dustline/core/offline/cellHeights';
+import { blocksNear, cellsAlong, roadsToLoad } from '@dustline/core/offline/nearBlocks';
+import { createQueue } from '@dustline/core/queue';
+import type { Graph } from '@dustline/core/routing/graph';
+import { joinGraphs } from '@dustline/core/routing/join';
+import { drapeLine, matchWithHeights, type HeightAt } from '@dustline/core/routing/lineHeights';
 import { Router } from '@dustline/core/routing/router';
-import type { Pack } from '../../stores/packStore';
+import { MINUTE_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
+import type { OfflineMatching } from '../library/mapMatching.service';
 import type { OfflineRoads } from '../routing/routing.service';
-import type { Disk } from './disk.service';
-import { packCentreline, packFolder, type PackList } from './packList.service';
+import type { BlockFiles } from './blockFiles.service';
+import type { PackList } from './packList.service';
+
+/** A way is sought this far to either side of the straight line, and if need be much further. */
+const REACH = { leastM: 10_000, shareOfSpan: 0.5, widestM: 200_000 };
+const AROUND_RIDER_M = 2000;
+const KEPT_IDLE_MS = 10 * MINUTE_MS;
 
 interface Roads {
+  files: string[];
   graph: Graph;
   router: Router;
-  size: number;
 }
 
-export interface PackRoads extends OfflineRoads {
-  download(pack: Pack, signal: AbortSignal): Promise<void>;
-  /** Gives nothing if the graph is missing, damaged or in another version's format. */
-  read(pack: Pack): Promise<Roads | undefined>;
-  /** Like `read`, but it keeps the last pack's roads, which is all that a phone should hold. */
-  open(pack: Pack): Promise<Roads | undefined>;
+export interface PackRoads extends OfflineRoads, OfflineMatching {
+  /** The roads of all packs near a line, as one graph. Only the last that was needed stays in memory. */
+  near(line: readonly LinePoint[], reachM: number): Promise<Roads | undefined>;
+  drape(line: LinePoint[]): Promise<LinePoint[] | undefined>;
   graphAt(point: LatLon): Promise<Graph | undefined>;
 }
 
 export function createPackRoads({
-  phone,
-  net,
-  storage,
-  disk,
+  runtime,
   packList,
-}: Basics & { disk: Disk; packList: PackList }): PackRoads {
-  const graphPath = (pack: Pack): string => storage.pathOf(`${packFolder(pack)}/graph`);
-  const packsReaching = (points: LatLon[]): Pack[] =>
-    packList
-      .packs()
-      .filter(
-        (pack) => pack.regionVersion && points.every((at) => packReaches(packCentreline(pack), at)),
-      );
-  let opened: { pack: Pack; roads: Promise<Roads | undefined> } | undefined;
+  blockFiles,
+}: Basics & { packList: PackList; blockFiles: BlockFiles }): PackRoads {
+  const enqueue = createQueue();
+  const reaches: PackRoads['reaches'] = (points) => points.map(cellAt).every(blockFiles.holds);
+  let loaded: Roads | undefined;
+  let usedAt = 0;
 
-  const packRoads: PackRoads = {
-    async download(pack, signal) {
-      const body = { geometry: packCentreline(pack) };
-      const { graph } = await net.api(routingApi.graph, { body }, { signal });
-      await disk.writeWhole(graphPath(pack), strToU8(atob(graph), true));
-    },
-    async read(pack) {
-      const bytes = new Uint8Array((await phone.files.readBytes(graphPath(pack))) ?? []);
-      try {
-        const graph = readGraph(bytes.buffer);
-        return { graph, router: new Router(graph, { covers: () => true }), size: bytes.length };
-      } catch {
-        return undefined;
+  const near: PackRoads['near'] = (line, reachM) =>
+    enqueue(async () => {
+      const blocks = roadsToLoad(blockFiles.stored(), line, reachM);
+      usedAt = runtime.now();
+      if (blocks.length === 0) return undefined;
+      if (blocks.every(({ roads }) => loaded?.files.includes(roads))) return loaded;
+
+      loaded = undefined;
+      const parts = new Map<string, Graph>();
+      for (const block of blocks) {
+        const part = await blockFiles.readRoads(block);
+        if (part) parts.set(block.roads, part);
+        else await runtime.attempt(() => packList.changePack(block.pack.id, { complete: false }));
       }
+      if (parts.size === 0) return undefined;
+      const graph = joinGraphs([...parts.values()]);
+      return (loaded = {
+        files: [...parts.keys()],
+        graph,
+        router: new Router(graph, { covers: () => true }),
+      });
+    });
+
+  async function groundAlong(line: LinePoint[]): Promise<HeightAt> {
+    const blocks = await Promise.all(
+      blocksNear(blockFiles.stored(), line, 0).map(blockFiles.readHeights),
+    );
+    return readHeights(blocks.flatMap((heights) => heights ?? []));
+  }
+
+  packList.store.subscribe(({ packs }, before) => {
+    if (packs.length < before.packs.length) loaded = undefined;
+  });
+  runtime.add({
+    tick(now) {
+      if (Math.abs(now - usedAt) > KEPT_IDLE_MS) loaded = undefined;
     },
-    async open(pack) {
-      if (opened?.pack !== pack) opened = { pack, roads: packRoads.read(pack) };
-      const roads = await opened.roads;
-      if (!roads) opened = undefined;
-      return roads;
-    },
-    async graphAt(point) {
-      const [pack] = packsReaching([point]);
-      return pack && (await packRoads.open(pack))?.graph;
-    },
-    reaches: (points) => packsReaching(points).length > 0,
-    async route(points, find) {
-      for (const pack of packsReaching(points)) {
-        const roads = await packRoads.open(pack);
+  });
+
+  return {
+    near,
+    reaches,
+    graphAt: async (point) =>
+      reaches([point]) ? (await near([toLinePoint(point)], AROUND_RIDER_M))?.graph : undefined,
+    async route(points, find, reachM = 0) {
+      const line = points.map(toLinePoint);
+      let searched: Roads | undefined;
+      for (const widthM of [
+        Math.max(reachM, REACH.leastM, REACH.shareOfSpan * lengthM(line)),
+        REACH.widestM,
+      ]) {
+        const roads = await near(line, widthM);
         try {
-          if (roads) return find(roads.router);
+          if (roads && roads !== searched) return find(roads.router);
         } catch (error) {
           if (!(error instanceof Refusal && error.code === 'no_path')) throw error;
         }
+        searched = roads;
       }
-      throw new Refusal('no_path', 'You are offline, and your ride pack holds no way there.');
+      throw new Refusal('no_path', 'You are offline, and your packs hold no way there.');
+    },
+    drape: async (line) =>
+      cellsAlong(line).every(blockFiles.holds)
+        ? drapeLine(line, true, await groundAlong(line))
+        : undefined,
+    hasRoads: () => blockFiles.stored().length > 0,
+    async match(line) {
+      const roads = cellsAlong(line).some(blockFiles.holds) ? await near(line, 0) : undefined;
+      return roads && matchWithHeights(roads.graph, line, await groundAlong(line));
     },
   };
-  return packRoads;
 }

@@ -1,40 +1,54 @@
 import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { encodeLine } from '@dustline/core/geo/polyline';
-import { centrelineOf } from '@dustline/core/offline/centreline';
-import type { MapLayer } from '@dustline/core/schemas/region';
-import type { Route } from '@dustline/core/schemas/route';
-import type { Pack, PackProgress, PackState } from '../../stores/packStore';
+import type { PackShape } from '@dustline/core/offline/packShape';
+import type { Pack, PackOrder, PackProgress, PackState } from '../../stores/packStore';
 import { explainError, remedyFor } from '../../utils/errors';
 import { createJob } from '../runtime/job.service';
 import { downloadPack, type DownloadNeeds } from './packDownload.service';
 import { estimatePack, type PackEstimate } from './packEstimate.service';
-import { packFolder, tilesOf } from './packList.service';
-import { followRoutes, labelOf, type RouteNeeds } from './packRoutes.service';
+import { coversLine, packFolder, tilesOf } from './packList.service';
+import { createPackSubjects, type PackSubjects, type SubjectNeeds } from './packSubjects.service';
 
-export interface Packs {
+export interface Packs extends PackSubjects {
   store: StoreApi<PackState>;
-  estimatePack(line: readonly LinePoint[]): Promise<PackEstimate>;
+  estimatePack(shape: PackShape): Promise<PackEstimate>;
   /** Begins a download, which goes on by itself through lost signal and restarts. */
-  startPack(route: Route, layers: MapLayer[], bytes: number): Promise<void>;
-  /** Tries the unfinished packs now, and says whether they all got through. */
+  startPack(order: PackOrder, heldBytes?: number): Promise<void>;
+  /** Tries the unfinished packs now, and says whether all that may run got through. */
   resumePacks(): Promise<boolean>;
-  /** Cancels a pack's download if need be, and removes the tiles that no other pack shares. */
+  stopWaitingForWifi(pack: Pack): Promise<void>;
+  /** Cancels a pack's download if need be, and removes what no other pack shares. */
   removePack(pack: Pack): Promise<void>;
+  /** Whether finished packs cover the whole of a line, which may be one point. */
+  covers(line: readonly LinePoint[]): boolean;
+  showCoverage(shown: boolean): Promise<void>;
 }
 
-export function createPacks(needs: DownloadNeeds & RouteNeeds): Packs {
-  const { runtime, storage, disk, packList, packRoads, tileFiles, tileCache } = needs;
+export function createPacks(needs: DownloadNeeds & SubjectNeeds): Packs {
+  const { phone, runtime, storage, disk, packList, blockFiles, tileFiles, tileCache } = needs;
   const { store, packs } = packList;
+  const storedShowsCoverage = storage.document<boolean>('shows-coverage', { medium: 'key' });
   /** Packs on their way out, which must not be taken up again meanwhile. */
   const leaving = new Set<string>();
   let downloadingId: string | undefined;
 
-  const report = (id: string, patch: PackProgress): void =>
+  const packOf = (id?: string): Pack | undefined => packs().find((pack) => pack.id === id);
+  const mayRun = ({ id, complete, wifiOnly }: Pack): boolean =>
+    !complete && !leaving.has(id) && (!wifiOnly || phone.network.hasWifi());
+
+  function followWifi(): void {
+    const hasWifi = phone.network.hasWifi();
+    if (hasWifi !== store.getState().hasWifi) store.setState({ hasWifi });
+    if (!hasWifi && packOf(downloadingId)?.wifiOnly) void downloads.interrupt();
+  }
+
+  function report(id: string, patch: PackProgress): void {
     store.setState(({ progress }) => ({
       progress: { ...progress, [id]: { ...progress[id], ...patch } },
     }));
+    followWifi();
+  }
 
   async function removePack(pack: Pack): Promise<void> {
     leaving.add(pack.id);
@@ -43,6 +57,7 @@ export function createPacks(needs: DownloadNeeds & RouteNeeds): Packs {
       .withTilesAtRest(async () => {
         // First, so that even a full disk has room for the shorter list.
         await storage.erase(packFolder(pack));
+        await blockFiles.removeUnused(pack);
         await packList.changePacks((all) => all.filter(({ id }) => id !== pack.id));
         const isPinned = await packList.pinnedTiles();
         await tileFiles.remove(tilesOf(pack).filter((key) => !isPinned(key)));
@@ -54,13 +69,14 @@ export function createPacks(needs: DownloadNeeds & RouteNeeds): Packs {
   async function downloadUnfinished(signal: AbortSignal): Promise<void> {
     let failure: string | undefined;
     for (const { id } of [...packs()].reverse()) {
-      const pack = packs().find((other) => other.id === id);
-      if (signal.aborted || !pack || pack.complete || leaving.has(id)) continue;
+      const pack = packOf(id);
+      if (signal.aborted || !pack || !mayRun(pack)) continue;
       downloadingId = id;
       try {
         await downloadPack(needs, pack, signal, (patch) => report(id, patch));
-        const [newer, ...older] = packs().slice(packs().findIndex((other) => other.id === id));
-        for (const old of older) if (old.route.id === newer.route.id) await removePack(old);
+        const older = packs().slice(packs().findIndex((other) => other.id === id) + 1);
+        for (const old of older)
+          if (old.subject.id === packOf(id)?.subject.id) await removePack(old);
       } catch (error) {
         failure = signal.aborted ? undefined : explainError(error, runtime);
         report(id, { failure, remedy: remedyFor(error) });
@@ -70,33 +86,38 @@ export function createPacks(needs: DownloadNeeds & RouteNeeds): Packs {
     if (failure) throw new Refusal('unavailable', failure);
   }
 
-  /** Sends a pack whose roads cannot be read back to be downloaded, before a ride relies on it. */
-  async function checkRoads(): Promise<void> {
-    for (const pack of packs()) {
-      if (pack.complete && !(await packRoads.read(pack)))
-        await packList.changePack(pack.id, { complete: false });
+  /** Sends a pack that has lost a file to be downloaded, before a ride relies on it. */
+  async function checkBlocks(): Promise<void> {
+    for (const { pack } of packs().length > 0 ? await blockFiles.findLost() : []) {
+      if (packOf(pack.id)?.complete) await packList.changePack(pack.id, { complete: false });
     }
   }
 
-  const downloads = createJob(runtime, downloadUnfinished);
-  createJob(runtime, () => followRoutes(needs), {
-    isWanted: () => packs().length > 0,
+  const downloads = createJob(runtime, downloadUnfinished, {
+    isWanted: () => packs().some(mayRun),
     restMs: () => 0,
   });
-  runtime.add({ start: () => void runtime.attempt(checkRoads), stop: downloads.interrupt });
+  runtime.add({
+    open: async () =>
+      store.setState({
+        hasWifi: phone.network.hasWifi(),
+        showsCoverage: !!(await storedShowsCoverage.load()),
+      }),
+    start: () => void runtime.attempt(checkBlocks),
+    tick: followWifi,
+    stop: downloads.interrupt,
+  });
 
   return {
+    ...createPackSubjects(needs),
     store,
-    estimatePack: (line) => estimatePack(needs, line),
-    async startPack(route, layers, bytes) {
-      const replaced = packs().find((pack) => pack.route.id === route.id);
-      await disk.requireRoom(Math.max(0, bytes - (replaced?.bytes ?? 0)));
+    estimatePack: (shape) => estimatePack(needs, shape),
+    async startPack(order, heldBytes = 0) {
+      await disk.requireRoom(order.bytes - heldBytes);
       const pack: Pack = {
+        ...order,
         id: runtime.newId(),
-        route: labelOf(route),
-        polyline: encodeLine(centrelineOf(route.geometry)),
-        layers,
-        bytes,
+        blocks: {},
         complete: false,
         routeChanged: false,
       };
@@ -104,6 +125,15 @@ export function createPacks(needs: DownloadNeeds & RouteNeeds): Packs {
       void downloads.run();
     },
     resumePacks: downloads.run,
+    async stopWaitingForWifi({ id }) {
+      await packList.changePack(id, { wifiOnly: false });
+      void downloads.run();
+    },
     removePack,
+    covers: (line) => coversLine(packs(), line),
+    async showCoverage(showsCoverage) {
+      store.setState({ showsCoverage });
+      await storedShowsCoverage.save(showsCoverage).catch(runtime.reportError);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import type { TileKey } from '@dustline/core/offline/packTiles';
+import type { TileKey } from '@dustline/core/offline/packShape';
 import { createQueue, type Enqueue } from '@dustline/core/queue';
 import { MEGABYTE } from '@dustline/core/text/bytes';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
@@ -6,6 +6,7 @@ import type { Basics } from '../basics';
 import type { BaseMap } from '../places/map.service';
 import { inSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
+import type { BlockFiles } from './blockFiles.service';
 import type { Disk } from './disk.service';
 import { tilesOf, type PackList } from './packList.service';
 import type { TileFile, TileFiles } from './tileFiles.service';
@@ -22,13 +23,15 @@ export interface TileNeeds extends Basics {
   map: BaseMap;
   disk: Disk;
   packList: PackList;
+  blockFiles: BlockFiles;
   tileFiles: TileFiles;
 }
 
 export interface TileCache {
   /** Whatever removes tiles, or vouches that they are there, is queued here. */
   withTilesAtRest: Enqueue;
-  viewedBytes(): Promise<number>;
+  /** In bytes, with what packs share counted once. */
+  usage(): Promise<Record<'viewed' | 'packs', number>>;
   /** Removes every tile that is in nobody's pack. */
   clearViewedTiles(): Promise<void>;
   /** Runs by itself soon after the start, and then while the map is in use. */
@@ -39,7 +42,7 @@ const totalSize = (tiles: TileFile[]): number => tiles.reduce((sum, { size }) =>
 const keysOf = (tiles: TileFile[]): TileKey[] => tiles.map(({ key }) => key);
 
 export function createTileCache(needs: TileNeeds): TileCache {
-  const { runtime, net, phoneStorage, map, disk, packList, tileFiles } = needs;
+  const { runtime, net, phoneStorage, map, disk, packList, blockFiles, tileFiles } = needs;
   const storedLastSweep = phoneStorage.document<{ at: number; version?: string }>('tile-sweep', {
     medium: 'key',
   });
@@ -113,8 +116,17 @@ export function createTileCache(needs: TileNeeds): TileCache {
 
   return {
     withTilesAtRest,
-    viewedBytes: () =>
-      withTilesAtRest(async () => totalSize(await viewedAmong(await tileFiles.list()))),
+    usage: () =>
+      withTilesAtRest(async () => {
+        const tiles = await tileFiles.list();
+        const own = new Set(packList.packs().flatMap(tilesOf));
+        const blocks = new Map(blockFiles.stored().map(({ roads, bytes }) => [roads, bytes]));
+        const packed = totalSize(tiles.filter(({ key }) => own.has(key)));
+        return {
+          viewed: totalSize(await viewedAmong(tiles)),
+          packs: [...blocks.values()].reduce((sum, bytes) => sum + bytes, packed),
+        };
+      }),
     clearViewedTiles: () =>
       withTilesAtRest(async () => {
         await disk.discardDraft();

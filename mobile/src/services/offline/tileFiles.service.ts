@@ -1,13 +1,16 @@
-import { tileVersion } from '@dustline/core/map/tileStamp';
-import type { TileKey } from '@dustline/core/offline/packTiles';
-import { SECOND_MS } from '@dustline/core/time';
+import { packApi } from '@dustline/core/api/packs';
+import { readStamp, stampTile, type TileStamp } from '@dustline/core/map/tileStamp';
+import type { TileKey } from '@dustline/core/offline/packShape';
+import { MINUTE_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
-import { Unreachable } from '../net/server.service';
 import { inSlices } from '../runtime/inSlices';
+import { notWhole } from './blockFiles.service';
 import type { Disk } from './disk.service';
 
-const TILE_TIMEOUT_MS = 30 * SECOND_MS;
-const TILES_AT_ONCE = 5;
+/** About a megabyte, which is little to lose when the signal drops. */
+const BUNDLE_TILES = 32;
+const BUNDLE_TIMEOUT_MS = 3 * MINUTE_MS;
+const BUNDLES_AT_ONCE = 2;
 
 export interface TileFile {
   key: TileKey;
@@ -21,10 +24,9 @@ export interface TileFiles {
   /** Every tile on the phone, the last used first. */
   list(): Promise<TileFile[]>;
   /** A stored tile has no version if it is missing, cut short or not a tile at all. */
-  inspect(key: TileKey): Promise<{ version?: string; size: number }>;
+  inspect(key: TileKey): Promise<Partial<TileStamp> & { size: number }>;
   remove(keys: TileKey[]): Promise<void>;
-  fetch(key: TileKey, version: string, signal?: AbortSignal): Promise<Uint8Array>;
-  /** Puts each tile in place of what was there. After a failure it lets those under way finish. */
+  /** Brings tiles up to a version, fetching those that differ. After a failure, those under way finish. */
   download(
     keys: TileKey[],
     version: string,
@@ -38,6 +40,29 @@ export const tilePath = (...parts: string[]): string => ['tiles', ...parts].join
 
 export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: Disk }): TileFiles {
   const { files, network } = phone;
+
+  async function downloadBundle(
+    keys: TileKey[],
+    version: string,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const tiles: { key: TileKey; digest?: string }[] = [];
+    await inSlices(runtime, keys, async (key) =>
+      tiles.push({ key, digest: (await tileFiles.inspect(key)).digest }),
+    );
+    const sent = await net.api(
+      packApi.tiles,
+      { body: { version, tiles } },
+      { signal, timeoutMs: BUNDLE_TIMEOUT_MS },
+    );
+    await inSlices(runtime, keys.entries(), async ([i, key]) => {
+      const unchanged = sent[i]?.length === 0 && (await files.readBytes(tilePath(key)));
+      const tile = unchanged ? stampTile(unchanged, version) : sent[i];
+      if (!tile || readStamp(tile)?.version !== version) throw notWhole();
+      await disk.writeWhole(tilePath(key), tile);
+    });
+  }
+
   const tileFiles: TileFiles = {
     tileUrl: (key, version) => `${network.serverUrl}/tiles/${key}${version ? `?v=${version}` : ''}`,
     async list() {
@@ -54,7 +79,7 @@ export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: 
     },
     async inspect(key) {
       const bytes = await files.readBytes(tilePath(key));
-      return { version: bytes && tileVersion(bytes), size: bytes?.length ?? 0 };
+      return { ...(bytes && readStamp(bytes)), size: bytes?.length ?? 0 };
     },
     async remove(keys) {
       await inSlices(runtime, keys, (key) => files.remove(tilePath(key)));
@@ -64,35 +89,21 @@ export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: 
         if ((await files.list(column)).length === 0) await files.remove(column);
       });
     },
-    async fetch(key, version, signal) {
-      const { token } = net.store.getState();
-      const response = await net.http
-        .get<ArrayBuffer>(tileFiles.tileUrl(key, version), {
-          // Tiles are public, but a token gets the rider a share of their own on a crowded network.
-          headers: token ? { Authorization: `Bearer ${token}` } : {},
-          responseType: 'arraybuffer',
-          timeout: TILE_TIMEOUT_MS,
-          signal,
-        })
-        .catch(() => undefined);
-      const bytes = response && new Uint8Array(response.data);
-      if (!bytes || tileVersion(bytes) !== version) throw new Unreachable();
-      return bytes;
-    },
     async download(keys, version, signal, onStored) {
       const failures: unknown[] = [];
       let taken = 0;
       let stored = 0;
       async function work(): Promise<void> {
         while (taken < keys.length && failures.length === 0) {
-          const key = keys[taken++];
-          const attempt = (): Promise<Uint8Array> => tileFiles.fetch(key, version, signal);
-          await disk.writeWhole(tilePath(key), await attempt().catch(attempt));
-          onStored?.(++stored);
+          const bundle = keys.slice(taken, (taken += BUNDLE_TILES));
+          await downloadBundle(bundle, version, signal);
+          onStored?.((stored += bundle.length));
         }
       }
       await Promise.all(
-        Array.from({ length: TILES_AT_ONCE }, () => work().catch((error) => failures.push(error))),
+        Array.from({ length: BUNDLES_AT_ONCE }, () =>
+          work().catch((error) => failures.push(error)),
+        ),
       );
       if (failures.length > 0) throw failures[0];
     },

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+import { isPassing, Refusal } from '@dustline/core/api/errors';
 import { placeApi } from '@dustline/core/api/places';
 import { MAX_ROUTED_PLACES } from '@dustline/core/api/routing';
 import { covers } from '@dustline/core/geo/coverage';
@@ -44,6 +45,7 @@ interface NearbyPois {
 
 interface Gathered {
   areas: PoiArea[];
+  packed?: Poi[];
   coverage: Coverage;
   failure?: unknown;
 }
@@ -63,8 +65,8 @@ export interface Places {
 }
 
 /** Each POI once, as the newest area has it. */
-function poisOf(areas: PoiArea[]): Poi[] {
-  const oldestFirst = areas.flatMap(({ pois }) => pois).reverse();
+function poisOf({ areas, packed = [] }: Gathered): Poi[] {
+  const oldestFirst = [...packed, ...areas.flatMap(({ pois }) => pois).reverse()];
   return [...new Map(oldestFirst.map((poi) => [poi.id, poi])).values()];
 }
 
@@ -112,8 +114,8 @@ export function createPlaces(needs: PlacesNeeds): Places {
       }
       return { areas: [...fresh, ...reused], coverage };
     } catch (failure) {
-      const areas = [...fresh, ...saved, ...(await offline.areas(kind))];
-      return { areas: areas.sort((a, b) => b.fetchedAt - a.fetchedAt), coverage, failure };
+      const packed = await offline.pois(kind, lines.flat(), radiusM);
+      return { areas: [...fresh, ...saved], packed, coverage, failure };
     } finally {
       if (fresh.length > 0) await cache.add(fresh);
     }
@@ -124,14 +126,12 @@ export function createPlaces(needs: PlacesNeeds): Places {
     async poisAlong(line, kind) {
       const ask = (polyline: string): Promise<Poi[]> =>
         api(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
-      const { areas, coverage, failure } = await gather(
-        kind,
-        corridorPieces(line),
-        PIECE_RADIUS_M,
-        ask,
-      );
+      const gathered = await gather(kind, corridorPieces(line), PIECE_RADIUS_M, ask);
+      const { areas, coverage, failure } = gathered;
       const wasAsked = failure ? corridorTest(areas) : () => true;
-      const found = placeAlong(line, poisOf(areas), (at) => covers(coverage, at) && wasAsked(at));
+      const isKnown = (at: LatLon): boolean =>
+        covers(coverage, at) && (wasAsked(at) || offline.holds(kind, at, POI_CORRIDOR_M));
+      const found = placeAlong(line, poisOf(gathered), isKnown);
       if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
       const { pois, fromCache } = await measure(kind, line, found.pois);
       return { ...found, pois, fromCache: fromCache || !!failure };
@@ -140,17 +140,13 @@ export function createPlaces(needs: PlacesNeeds): Places {
       const centre = { lat, lon };
       const ask = (): Promise<Poi[]> =>
         api(placeApi.nearby, { query: { kind, ...centre, radius: radiusM } }, PATIENCE);
-      const { areas, coverage, failure } = await gather(
-        kind,
-        [[toLinePoint(centre)]],
-        radiusM,
-        ask,
-      );
-      const pois = poisOf(areas)
+      const gathered = await gather(kind, [[toLinePoint(centre)]], radiusM, ask);
+      const { coverage, failure } = gathered;
+      const pois = poisOf(gathered)
         .map((poi) => ({ ...poi, awayM: distanceM(centre, poi) }))
         .filter(({ awayM }) => awayM <= radiusM)
         .sort((a, b) => a.awayM - b.awayM);
-      if (failure && pois.length === 0) throw failure;
+      if (failure && pois.length === 0 && !offline.holds(kind, centre, radiusM)) throw failure;
       return { pois, covered: covers(coverage, centre), fromCache: !!failure };
     },
     async ridesFrom(from, kind, pois) {
@@ -161,10 +157,24 @@ export function createPlaces(needs: PlacesNeeds): Places {
       const found = await measure(kind, [here, here], passes);
       return new Map(found.pois.map(({ id, thereM }) => [id, thereM]));
     },
-    searchPlaces: (q, near) =>
-      requireServer().then(() =>
-        api(placeApi.search, { query: { q, lat: near?.lat, lon: near?.lon } }),
-      ),
+    async searchPlaces(q, near) {
+      try {
+        await requireServer();
+        return await api(
+          placeApi.search,
+          { query: { q, lat: near?.lat, lon: near?.lon } },
+          PATIENCE,
+        );
+      } catch (failure) {
+        if (!isPassing(failure) || !offline.hasPlaces()) throw failure;
+        const found = await offline.search(q, near);
+        if (found.length > 0) return found;
+        throw new Refusal(
+          'unavailable',
+          'Nothing in your packs has this name. Searching further needs the server.',
+        );
+      }
+    },
     markPlace: (chosen, listed = []) => store.setState({ marked: nearestMarks(chosen, listed) }),
     clearPlaceMarks: () => store.setState({ marked: [] }),
   };

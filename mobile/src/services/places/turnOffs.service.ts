@@ -1,19 +1,23 @@
 import { routingApi, type TurnOff, type TurnOffQuestion } from '@dustline/core/api/routing';
-import type { LinePoint } from '@dustline/core/geo/point';
+import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { RoutePoi } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
-import type { PoiKind } from '@dustline/core/schemas/place';
+import type { Place, Poi, PoiKind } from '@dustline/core/schemas/place';
 import { SECOND_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
 import type { BaseMap } from './map.service';
-import type { PoiArea, PoiCache, TurnOffAnswer } from './poiCache.service';
+import type { PoiCache, TurnOffAnswer } from './poiCache.service';
 
 /** On one bar of signal, saved places soon are worth more than fresh ones late. */
 export const PATIENCE = { timeoutMs: 8 * SECOND_MS };
 
 export interface OfflinePlaces {
-  /** What the rider's packs hold. Unlike the cache's, these areas do not expire. */
-  areas(kind: PoiKind): Promise<PoiArea[]>;
+  /** At least those that the rider's packs hold within reach of a line. They do not expire. */
+  pois(kind: PoiKind, line: readonly LinePoint[], reachM: number): Promise<Poi[]>;
+  /** Whether the packs hold every one of a kind round a point. */
+  holds(kind: PoiKind, centre: LatLon, radiusM: number): boolean;
+  hasPlaces(): boolean;
+  search(text: string, near?: LatLon): Promise<Place[]>;
   turnOffs(question: TurnOffQuestion): Promise<(TurnOff[] | undefined)[]>;
 }
 

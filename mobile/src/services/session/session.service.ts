@@ -24,6 +24,7 @@ import { createRoutes } from '../library/routes.service';
 import { createLink } from '../net/link.service';
 import { createNet } from '../net/net.service';
 import type { Server } from '../net/server.service';
+import { createBlockFiles } from '../offline/blockFiles.service';
 import { createDisk } from '../offline/disk.service';
 import { createPackList } from '../offline/packList.service';
 import { createPackPlaces } from '../offline/packPlaces.service';
@@ -77,20 +78,22 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const landmarks = createLandmarks({ ...basics, library });
   const routes = createRoutes({ ...basics, library, landmarks });
   const activeRoute = createActiveRoute({ ...basics, routes });
-  runMapMatching({ ...basics, library });
 
   const scopes = createScopes({ ...basics, link, alerts });
+  const sharedRoutes = createSharedRoutes({ ...basics, scopes, routes });
   const amongRiders = { ...basics, link, position, alerts, scopes };
   const live = createLivePositions(amongRiders);
   const quickMessages = createQuickMessages(amongRiders);
 
   const map = createBaseMap(basics);
-  const offline = { ...basics, map, disk: createDisk(basics), packList: createPackList(basics) };
+  const onDisk = { ...basics, map, disk: createDisk(basics), packList: createPackList(basics) };
+  const offline = { ...onDisk, blockFiles: createBlockFiles(onDisk) };
   const packRoads = createPackRoads(offline);
   const packPlaces = createPackPlaces({ ...offline, packRoads });
   const tileFiles = createTileFiles(offline);
   const tileCache = createTileCache({ ...offline, tileFiles });
-  const packParts = { ...offline, packRoads, packPlaces, tileFiles, tileCache };
+  const packParts = { ...offline, tileFiles, tileCache, library, routes };
+  runMapMatching({ ...basics, library, offline: packRoads });
   const routing = createRouting({ ...basics, offline: packRoads });
   const places = createPlaces({ ...basics, map, offline: packPlaces });
 
@@ -132,7 +135,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     map,
     myPlaces: createMyPlaces({ ...amongRiders, library }),
     outsideHelp: createOutsideHelp({ ...amongRiders, safety }),
-    packs: createPacks({ ...packParts, library, routes, scopeState: scopes.store.getState }),
+    packs: createPacks({ ...packParts, ...sharedRoutes, scopeState: scopes.store.getState }),
     places,
     planner,
     position,
@@ -145,7 +148,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     safety,
     scopeCalls,
     scopes,
-    sharedRoutes: createSharedRoutes({ ...basics, scopes, routes }),
+    sharedRoutes,
     sharing,
     sos,
     sosPrompt,
