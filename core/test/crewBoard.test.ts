@@ -1,5 +1,6 @@
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
-import { crewBoard, isStillOut, needsAttention } from '../src/crew/board';
+import { raiseConcerns } from '../src/crew/attention';
+import { crewBoard, isStillOut, needsAttention, rollCallOf } from '../src/crew/board';
 import {
   NOT_STARTED,
   trackProgress,
@@ -9,7 +10,7 @@ import {
 import { bearingDeg, toLinePoint, travel, type LinePoint } from '../src/geo/point';
 import { holdPosition, type HeldPosition } from '../src/live/heldPosition';
 import { PassFinder } from '../src/navigation/passes';
-import { formatProgress } from '../src/crew/wording';
+import { formatConcerns, formatProgress } from '../src/crew/wording';
 import { MINUTE_MS } from '../src/time';
 import { at } from './support/lines';
 import { seededRandom } from './support/random';
@@ -22,13 +23,17 @@ const LOOP = through([0, 0], [0, 5000], [5000, 5000], [5000, 0], [0, 0]);
 const EIGHT = through([0, 0], [0, 3000], [3000, 0], [0, 0], [-3000, 0], [0, -3000], [0, 0]);
 const SPEED_MPS = 15;
 
-/** An event as one phone follows it. A rider whose name begins with "sweeper" is one. */
+/**
+ * An event as one phone follows it. A rider whose name begins with "sweeper" is one, and
+ * one whose name ends with B has chosen the second option.
+ */
 function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0, 0) } = {}) {
   const finder = new PassFinder(line);
   const random = seededRandom(everyS);
   const positions: Record<string, HeldPosition> = {};
   const progress: Record<string, RiderProgress> = {};
   const messages: any[] = [];
+  const declared: Record<string, object> = {};
   let now = 0;
 
   function see(userId: string, atM: number, { way = 1, asideM = 0 } = {}) {
@@ -58,12 +63,15 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
     const members = Object.keys(progress).map((userId) => ({
       userId,
       role: userId.startsWith('sweeper') ? 'sweeper' : 'member',
+      displayName: userId,
+      entries: [{ dayId: 'day', optionId: userId.endsWith('B') ? 'B' : null, ...declared[userId] }],
     }));
     const event: any = {
       members,
       meetLat: meeting.lat,
       meetLon: meeting.lon,
-      route: { distanceM: finder.lengthM },
+      dayIndex: 0,
+      days: [{ id: 'day', options: ['A', 'B'].map((id) => ({ id, route: { distanceM: finder.lengthM } })) }],
     };
     return crewBoard(event, { positions, progress, messages }, viewer, now);
   }
@@ -71,7 +79,9 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
     see,
     ride,
     board,
-    say: (senderId: string, kind: string) => messages.push({ senderId, kind }),
+    say: (senderId: string, kind: string) => messages.push({ senderId, kind, tappedAt: ++now }),
+    declare: (userId: string, status: string) => (declared[userId] = { status, statusAt: new Date(++now).toISOString() }),
+    now: () => now,
     lengthM: finder.lengthM,
     wait: (minutes: number) => (now += minutes * MINUTE_MS),
     of: (userId: string, viewer?: string) =>
@@ -113,7 +123,7 @@ test('a sweeper measures from themselves, and the organizer from the last one wh
     'sweeper rear': 6000,
   }))
     see(name, atM);
-  expect(board().sweeper?.userId).toBe('sweeper rear');
+  expect(board().sweepers.A?.userId).toBe('sweeper rear');
   expect(of('rider').status).toBe('riding');
   expect(of('rider', 'sweeper mid')).toMatchObject({ status: 'behind', behindM: near(7000) });
 });
@@ -313,4 +323,65 @@ test('a puncture marks its rider, silent or not, until they say that all is well
   say('rider', 'all-ok');
   see('rider', 4200);
   expect(of('rider')).toMatchObject({ status: 'riding', trouble: undefined });
+});
+
+test('a rider is behind only the sweeper of their own option', () => {
+  const { see, of } = eventOn(ONE_WAY);
+  see('sweeper', 9000);
+  for (const name of ['rider', 'riderB']) see(name, 3000);
+  expect([of('rider').status, of('riderB').status]).toEqual(['behind', 'riding']);
+  see('sweeperB', 6000);
+  expect(of('riderB', 'sweeper')).toMatchObject({ status: 'behind', behindM: near(3000) });
+});
+
+describe('what is said of a rider', () => {
+  it('takes a silent one off the list, until they ask for help', () => {
+    const { see, wait, say, declare, of, board } = eventOn(ONE_WAY);
+    for (const name of ['retired', 'finished']) {
+      see(name, 5000);
+      say(name, 'puncture');
+      declare(name, name);
+    }
+    wait(20);
+    expect(board().entries.map(({ status }) => status)).toEqual(['finished', 'retired']);
+    expect(board().entries.filter(isStillOut)).toEqual([]);
+    say('retired', 'need-fuel');
+    expect(needsAttention(of('retired'))).toBe(true);
+  });
+
+  it('does not finish one who rides on, or lose one who checked in and shares nothing', () => {
+    const { see, ride, declare, stopSharing, board } = eventOn(ONE_WAY);
+    declare('slipped', 'finished');
+    ride('slipped', 2000, 6000);
+    for (const name of ['checked in', 'absent']) see(name, 0);
+    declare('checked in', 'started');
+    ride('went private', 0, 5000);
+    for (const name of ['checked in', 'absent', 'went private']) stopSharing(name);
+    const out = board().entries.filter(isStillOut);
+    expect(out.map(({ member }) => member.userId)).toEqual(['slipped', 'checked in', 'went private']);
+    expect(rollCallOf(board())).toEqual({ startedIds: ['slipped', 'went private'], finishedIds: [] });
+  });
+});
+
+test('the board speaks once of each new worry, and not of its own lost signal', () => {
+  const { see, ride, wait, board, now } = eventOn(ONE_WAY);
+  let concerns = {};
+  function spoken(linkedSince?: number) {
+    const next = raiseConcerns(concerns, board().entries, { viewerId: 'me', linkedSince, now: now() });
+    concerns = next.concerns;
+    return formatConcerns(next.raised);
+  }
+  ride('Ana', 0, 1000);
+  see('Ana', 1000, { asideM: 300 });
+  see('Ben', 3000, { asideM: 5000 });
+  expect([spoken(0), spoken(0)]).toEqual(['Ana has left the route.', '']);
+  for (const asideM of [0, 300]) {
+    see('Ana', 1000, { asideM });
+    expect(spoken(0)).toBe('');
+  }
+  wait(10);
+  const back = now();
+  expect([spoken(undefined), spoken(back)]).toEqual(['', '']);
+  wait(2);
+  expect([spoken(back), spoken(back)]).toEqual(['Ben and Ana have gone silent.', '']);
 });

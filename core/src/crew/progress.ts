@@ -1,3 +1,4 @@
+import type { LivePosition } from '../api/positionBatch';
 import { distanceM } from '../geo/point';
 import type { Sighting } from '../live/trail';
 import type { PassFinder } from '../navigation/passes';
@@ -33,6 +34,8 @@ export interface RiderProgress {
   /** Got round, and has not gone out on the route again. */
   finished: boolean;
 }
+
+export type ProgressByRider = Readonly<Record<string, RiderProgress | undefined>>;
 
 export const NOT_STARTED: RiderProgress = { placement: UNPLACED, finished: false };
 
@@ -88,4 +91,20 @@ export function withoutPosition(progress: RiderProgress): RiderProgress {
   if (!progress.last) return progress;
   const forwardShare = Math.floor((progress.forwardShare ?? 0) * 10) / 10;
   return { ...progress, placement: UNPLACED, last: undefined, forwardShare };
+}
+
+/** Brings these riders' progress up to their latest positions, and forgets all others. */
+export function trackRiders(
+  finder: PassFinder,
+  known: ProgressByRider,
+  userIds: readonly string[],
+  positions: Readonly<Record<string, LivePosition | undefined>>,
+): ProgressByRider {
+  return Object.fromEntries(
+    userIds.map((userId) => {
+      const before = known[userId] ?? NOT_STARTED;
+      const position = positions[userId];
+      return [userId, position ? trackProgress(finder, before, { ...position, t: position.ts }) : withoutPosition(before)];
+    }),
+  );
 }

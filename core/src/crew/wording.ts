@@ -1,6 +1,8 @@
-import type { BoardEntry } from './board';
+import { listNames } from '../live/scopes';
 import type { Units } from '../schemas/user';
 import { formatDistance } from '../text/units';
+import { MINUTE_MS } from '../time';
+import { LONG_STOP_MS, type BoardEntry, type CrewStatus } from './board';
 
 const ALONGSIDE_M = 100;
 
@@ -20,3 +22,19 @@ export function formatProgress(
   if (Math.abs(behindM) < ALONGSIDE_M) return `Level with ${sweeper}`;
   return `${far(behindM)} ${behindM > 0 ? 'behind' : 'ahead of'} ${sweeper}`;
 }
+
+const CONCERN_WORDS: Partial<Record<CrewStatus, string>> = {
+  silent: 'gone silent',
+  'off-route': 'left the route',
+  behind: 'fallen behind the sweeper',
+  stopped: `been stopped for ${LONG_STOP_MS / MINUTE_MS} minutes`,
+};
+
+/** Such as "Ana and Ben have gone silent. Pau has left the route." */
+export const formatConcerns = (raised: readonly BoardEntry[]): string =>
+  Object.entries(CONCERN_WORDS)
+    .flatMap(([status, words]) => {
+      const names = raised.flatMap((entry) => (entry.status === status ? entry.member.displayName : []));
+      return names.length > 0 ? `${listNames(names)} ${names.length > 1 ? 'have' : 'has'} ${words}.` : [];
+    })
+    .join(' ');

@@ -4,10 +4,10 @@ import { HOUR_MS } from '../time';
 import type { Positions } from './roster';
 import { memberOf } from './scopes';
 
-const WITHIN_REACH_M = 25_000;
+export const WITHIN_REACH_M = 25_000;
 const ALONGSIDE_M = 1000;
 // Long enough for a dead zone, in which nobody is heard.
-const RECENT_MS = 2 * HOUR_MS;
+export const RECENT_MS = 2 * HOUR_MS;
 
 interface Surroundings {
   riderId: string;
