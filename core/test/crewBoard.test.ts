@@ -71,7 +71,12 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
       meetLat: meeting.lat,
       meetLon: meeting.lon,
       dayIndex: 0,
-      days: [{ id: 'day', options: ['A', 'B'].map((id) => ({ id, route: { distanceM: finder.lengthM } })) }],
+      days: [
+        {
+          id: 'day',
+          options: ['A', 'B'].map((id) => ({ id, route: { distanceM: finder.lengthM } })),
+        },
+      ],
     };
     return crewBoard(event, { positions, progress, messages }, viewer, now);
   }
@@ -80,7 +85,8 @@ function eventOn(line: LinePoint[], { everyS = 20, scatterM = 8, meeting = at(0,
     ride,
     board,
     say: (senderId: string, kind: string) => messages.push({ senderId, kind, tappedAt: ++now }),
-    declare: (userId: string, status: string) => (declared[userId] = { status, statusAt: new Date(++now).toISOString() }),
+    declare: (userId: string, status: string) =>
+      (declared[userId] = { status, statusAt: new Date(++now).toISOString() }),
     now: () => now,
     lengthM: finder.lengthM,
     wait: (minutes: number) => (now += minutes * MINUTE_MS),
@@ -358,8 +364,15 @@ describe('what is said of a rider', () => {
     ride('went private', 0, 5000);
     for (const name of ['checked in', 'absent', 'went private']) stopSharing(name);
     const out = board().entries.filter(isStillOut);
-    expect(out.map(({ member }) => member.userId)).toEqual(['slipped', 'checked in', 'went private']);
-    expect(rollCallOf(board())).toEqual({ startedIds: ['slipped', 'went private'], finishedIds: [] });
+    expect(out.map(({ member }) => member.userId)).toEqual([
+      'slipped',
+      'checked in',
+      'went private',
+    ]);
+    expect(rollCallOf(board())).toEqual({
+      startedIds: ['slipped', 'went private'],
+      finishedIds: [],
+    });
   });
 });
 
@@ -367,7 +380,11 @@ test('the board speaks once of each new worry, and not of its own lost signal', 
   const { see, ride, wait, board, now } = eventOn(ONE_WAY);
   let concerns = {};
   function spoken(linkedSince?: number) {
-    const next = raiseConcerns(concerns, board().entries, { viewerId: 'me', linkedSince, now: now() });
+    const next = raiseConcerns(concerns, board().entries, {
+      viewerId: 'me',
+      linkedSince,
+      now: now(),
+    });
     concerns = next.concerns;
     return formatConcerns(next.raised);
   }

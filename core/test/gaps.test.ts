@@ -9,19 +9,28 @@ import { PassFinder } from '../src/navigation/passes';
 import { at } from './support/lines';
 import { seededRandom } from './support/random';
 
-const road = (...corners: number[][]) => new PassFinder(corners.map(([east, north]) => toLinePoint(at(east, north))));
+const road = (...corners: number[][]) =>
+  new PassFinder(corners.map(([east, north]) => toLinePoint(at(east, north))));
 const STRAIGHT = road([0, 0], [0, 40_000]);
 const VALLEY = road([0, 0], [0, 6000], [500, 6000], [500, -9000]);
 const OUT_AND_BACK = road([0, 0], [0, 6000], [0, 0]);
-const HAIRPINS = road(...Array.from({ length: 80 }, (_, i) => [((i + 1) & 2) * 150, (i >> 1) * 40]));
+const HAIRPINS = road(
+  ...Array.from({ length: 80 }, (_, i) => [((i + 1) & 2) * 150, (i >> 1) * 40]),
+);
 
 type Rider = { atM: number; mps?: number; silent?: boolean; on?: PassFinder };
 
 /** A ride as the phone of "me" follows it. Everyone rides at 10 m/s until told otherwise. */
-function rideOn(way: PassFinder, starts: Record<string, number>, { withRoute = false, type = 'group' as 'group' | 'event' } = {}) {
+function rideOn(
+  way: PassFinder,
+  starts: Record<string, number>,
+  { withRoute = false, type = 'group' as 'group' | 'event' } = {},
+) {
   const random = seededRandom(1);
   const names = Object.keys(starts);
-  const riders: Record<string, Rider> = Object.fromEntries(names.map((name) => [name, { atM: starts[name] }]));
+  const riders: Record<string, Rider> = Object.fromEntries(
+    names.map((name) => [name, { atM: starts[name] }]),
+  );
   const tracks = new Map(names.map((name) => [name, new RiddenTrack(4000)]));
   const positions: Record<string, HeldPosition> = {};
   const phone = { linkedSince: 0 as number | undefined, now: 0, spoken: [] as string[] };
@@ -47,7 +56,10 @@ function rideOn(way: PassFinder, starts: Record<string, number>, { withRoute = f
     const mates: any[] = names
       .filter((name) => name !== 'me')
       .map((userId) => ({ member: { userId, displayName: userId }, position: positions[userId] }));
-    const gaps = measureGaps(mates, 'me', here, { tracks, route: { lengthM: way.lengthM, progress } });
+    const gaps = measureGaps(mates, 'me', here, {
+      tracks,
+      route: { lengthM: way.lengthM, progress },
+    });
     const watched = watchMates(watch, gaps, { type, here, linkedSince, now });
     watch = watched.watch;
     const view = { here, units: 'km', linked, now } as const;
@@ -65,11 +77,18 @@ describe.each([true, false])('with a route: %s', (withRoute) => {
     riders.Ana.mps = 0;
     const { line, gaps } = after(980);
     expect(line).toBe('Tail 10.0 km behind, stopped 16 min');
-    expect(gaps).toMatchObject([{ member: { userId: 'Ben' }, aheadM: expect.closeTo(400, -2) }, {}]);
+    expect(gaps).toMatchObject([
+      { member: { userId: 'Ben' }, aheadM: expect.closeTo(400, -2) },
+      {},
+    ]);
   });
 
   test('the riding order holds on every hairpin, and nothing is said', () => {
-    const { after, phone } = rideOn(HAIRPINS, { me: 700, Cai: 0, Ana: 1100, Ben: 400 }, { withRoute });
+    const { after, phone } = rideOn(
+      HAIRPINS,
+      { me: 700, Cai: 0, Ana: 1100, Ben: 400 },
+      { withRoute },
+    );
     after(90);
     for (let step = 0; step < 200; step++) {
       const sides = after(5).gaps.map(({ member, aheadM }) => member.userId + Math.sign(aheadM!));
@@ -81,8 +100,12 @@ describe.each([true, false])('with a route: %s', (withRoute) => {
   test('a mate who takes another turn is spoken of once, and takes the line', () => {
     const { riders, after, phone } = rideOn(STRAIGHT, { me: 300, Ana: 0, Ben: 200 }, { withRoute });
     riders.Ana.on = road([0, 0], [0, 2000], [9000, 2000]);
-    expect(after(410).line).toBe(withRoute ? 'Tail 2.4 km behind, off route' : 'Ana 3.2 km south-east');
-    expect(phone.spoken).toEqual([expect.stringMatching(/^Ana has gone another way. 1.\d kilometres away/)]);
+    expect(after(410).line).toBe(
+      withRoute ? 'Tail 2.4 km behind, off route' : 'Ana 3.2 km south-east',
+    );
+    expect(phone.spoken).toEqual([
+      expect.stringMatching(/^Ana has gone another way. 1.\d kilometres away/),
+    ]);
   });
 });
 
@@ -106,7 +129,9 @@ test('each lapse is said once, and again only after riding together', () => {
   expect(ana({ mps: 20 }, 200)).toEqual([]);
   expect(ana({ mps: 0 }, 300)).toEqual([expect.stringMatching(/^Ana has stopped. 1.4 kil/)]);
   expect(ana({ mps: 5 }, 100)).toEqual([]);
-  expect(ana({ silent: true }, 600)).toEqual(['Ana has gone silent. Last heard 4.9 kilometres behind.']);
+  expect(ana({ silent: true }, 600)).toEqual([
+    'Ana has gone silent. Last heard 4.9 kilometres behind.',
+  ]);
 });
 
 test('a stop that everyone makes is no news', () => {
@@ -131,7 +156,11 @@ test("the rider's own lost signal is not a mate's silence", () => {
 });
 
 test('in an event, a rider who was only overtaken is no mate', () => {
-  const { riders, after, phone } = rideOn(STRAIGHT, { me: 100, Ana: 0, Slow: 2000 }, { type: 'event', withRoute: true });
+  const { riders, after, phone } = rideOn(
+    STRAIGHT,
+    { me: 100, Ana: 0, Slow: 2000 },
+    { type: 'event', withRoute: true },
+  );
   riders.me.mps = riders.Ana.mps = 20;
   riders.Slow.mps = 5;
   after(400);

@@ -11,7 +11,8 @@ import {
   type SosCase,
 } from '../src/live/sos';
 import type { SosAlert } from '../src/schemas/sos';
-import { formatHemispheres, formatRiderState } from '../src/live/whereabouts';
+import { formatHemispheres } from '../src/live/whereabouts';
+import { formatRiderState } from '../src/crew/gapWording';
 import { MINUTE_MS } from '../src/time';
 import { at, ORIGIN } from './support/lines';
 
@@ -69,10 +70,10 @@ test('riders and places are put into words', () => {
     ts: 12 * MINUTE_MS,
     stillSince: 0,
   };
-  expect(formatRiderState(position, ORIGIN, 'km', position.ts)).toBe(
+  expect(formatRiderState({ position }, ORIGIN, 'km', position.ts)).toBe(
     'Stopped for 12 min · 1.7 km north-east',
   );
-  expect(formatRiderState(position, ORIGIN, 'mi', 95 * MINUTE_MS)).toBe(
+  expect(formatRiderState({ position }, ORIGIN, 'mi', 95 * MINUTE_MS)).toBe(
     'Last seen 1 h 23 min ago · 1.1 mi north-east',
   );
   expect(formatHemispheres({ lat: -33.4, lon: -70.666666 })).toEqual([

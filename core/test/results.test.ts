@@ -10,7 +10,8 @@ const event = (changes: object): any => ({
   ...changes,
 });
 const rider = (displayName: string, ...entries: object[]): any => ({ displayName, entries });
-const rowsOf = (...args: Parameters<typeof resultsByDay>) => Papa.parse<string[]>(resultsCsv(resultsByDay(...args))).data;
+const rowsOf = (...args: Parameters<typeof resultsByDay>) =>
+  Papa.parse<string[]>(resultsCsv(resultsByDay(...args))).data;
 
 test('results hold each day that was ridden, and no other', () => {
   const riders = [
@@ -30,7 +31,19 @@ test('results hold each day that was ridden, and no other', () => {
 
 test('names stay text in a spreadsheet', () => {
   const cellOf = (name: string) => rowsOf(event({}), [rider(name)])[1][1];
-  for (const name of ['=1+1', '+34 600', '-2', '@SUM(A1)', '＝cmd', '007', '1e5', '3/4', 'May 5', 'TRUE'])
+  for (const name of [
+    '=1+1',
+    '+34 600',
+    '-2',
+    '@SUM(A1)',
+    '＝cmd',
+    '007',
+    '1e5',
+    '3/4',
+    'May 5',
+    'TRUE',
+  ])
     expect(cellOf(name)).toBe(`'${name}`);
-  for (const name of ['Žan "Ž", Novak', 'Ana;=1+1', '2 Wheels', 'Marta', '🏍 Pau']) expect(cellOf(name)).toBe(name);
+  for (const name of ['Žan "Ž", Novak', 'Ana;=1+1', '2 Wheels', 'Marta', '🏍 Pau'])
+    expect(cellOf(name)).toBe(name);
 });

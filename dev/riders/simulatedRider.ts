@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eventsApi } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
+import { rallyApi } from '@dustline/core/api/rally';
 import { scopesApi } from '@dustline/core/api/scopes';
 import type { ServerMessage } from '@dustline/core/api/socket';
 import { sosApi } from '@dustline/core/api/sos';
@@ -28,7 +29,7 @@ export interface Riding {
 
 /** A rider with no phone, who uses the API and the live link as the app does. */
 export class SimulatedRider {
-  private readonly distances: Float64Array;
+  private distances: Float64Array;
   private readonly pulse: NodeJS.Timeout;
   private lastReport?: SentReport;
 
@@ -49,7 +50,7 @@ export class SimulatedRider {
     readonly account: TestRider,
     private readonly link: LiveClient,
     private readonly scopeId: string,
-    private readonly line: readonly LinePoint[],
+    private line: readonly LinePoint[],
     readonly riding: Riding,
   ) {
     this.distances = cumulativeM(line);
@@ -59,8 +60,10 @@ export class SimulatedRider {
     this.report();
   }
 
-  /** Lags, stops, strays or turns round, and says so at once. */
-  ride(changes: Partial<Riding>): void {
+  /** Lags, stops, strays, turns round or takes another line, and says so at once. */
+  ride(changes: Partial<Riding>, line = this.line): void {
+    this.line = line;
+    this.distances = cumulativeM(line);
     Object.assign(this.riding, changes);
     this.report();
   }
@@ -115,6 +118,12 @@ export class SimulatedRider {
 
   private hear(message: ServerMessage): void {
     if (message.type === 'sos') this.link.send({ type: 'sos:received', id: message.alert.id });
+    if (message.type === 'announcement') {
+      const { scopeId: id, serial } = message.announcement;
+      this.account
+        .call(rallyApi.confirmReceipt, { params: { id }, body: { serial } })
+        .catch(() => {});
+    }
     if (message.type === 'event:state' && message.event.state === 'live') {
       this.account
         .call(scopesApi.setSharing, { params: { id: this.scopeId }, body: { sharing: true } })

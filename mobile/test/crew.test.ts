@@ -1,14 +1,27 @@
+import { randomUUID } from 'node:crypto';
 import { eventsApi } from '@dustline/core/api/events';
+import { rallyApi } from '@dustline/core/api/rally';
 import { toLinePoint, type LatLon } from '@dustline/core/geo/point';
-import { MINUTE_MS } from '@dustline/core/time';
-import { byId, eventOf, memberOf, moveEvent, signUpAll } from '../../backend/test/support/live';
+import { DAY_MS, MINUTE_MS } from '@dustline/core/time';
+import {
+  byId,
+  eventOf,
+  groupOf,
+  memberOf,
+  moveEvent,
+  onDay,
+  RIDER_CARD,
+  shortRoute,
+  signUpAll,
+} from '../../backend/test/support/live';
 import { at } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
 import { advanceClock, clock } from './support/clock';
 import { phoneServer, until } from './support/headlessPhone';
-import { LivePhone } from './support/livePhone';
+import { LivePhone, livePhones } from './support/livePhone';
 
 const server = phoneServer();
+const phonesOf = livePhones(server);
 
 const loop = [at(0, 0), at(0, 5000), at(5000, 5000), at(5000, 0), at(0, 0)];
 
@@ -74,4 +87,114 @@ test('progress is followed with the board closed, over a restart, and without si
   await until(phones, () => expect(storedProgress().length).toBeLessThan(whileLive / 3));
   for (const phone of phones) phone.kill();
   expect(phones.flatMap(({ reportedErrors }) => reportedErrors)).toEqual([]);
+});
+
+test('a group rider hears once of a mate who stops, measured along their own track', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const group = await groupOf(ana, ben);
+  const phones = await phonesOf(ana, ben);
+  const [lead, tail] = phones;
+  const bend = (atM: number) => (atM <= 1600 ? at(0, atM) : at(atM - 1600, 1600));
+  for (let step = 0; step <= 14; step++) {
+    advanceClock(MINUTE_MS / 2);
+    await tail.fixAt(bend(200 * Math.min(step, 5)), { speedKmh: step > 5 ? 0 : 24 });
+    await until(phones, () =>
+      expect(clock.now() - lead.positionOf(ben, group).ts).toBeLessThan(15_000),
+    );
+    await lead.fixAt(bend(200 + 200 * step), { speedKmh: 24 });
+    await lead.tick(2000);
+  }
+  expect(lead.state('gaps').line?.text).toMatch(/^Tail 2.0 km behind, stopped \d min$/);
+  expect(lead.signalled('speak')).toEqual([expect.stringMatching(/^Ben has stopped/)]);
+});
+
+describe('a rally', () => {
+  async function liveRally() {
+    const [olga, sam, rita] = await signUpAll(server, 'Olga', 'Sam', 'Rita');
+    const days = [0, 1].map((day) => ({
+      id: randomUUID(),
+      startAt: new Date(clock.now() + day * DAY_MS).toISOString(),
+      meetLat: 42,
+      meetLon: 1,
+      options: ['Easy', 'Hard'].map((name) => ({
+        id: randomUUID(),
+        name,
+        route: shortRoute(name),
+      })),
+    }));
+    const event = await eventOf({ state: 'live', days }, olga, sam, rita);
+    const setRole = (role: 'member' | 'sweeper') =>
+      olga.call(eventsApi.setRole, { ...memberOf(event, sam), body: { role } });
+    const [phone] = await phonesOf(sam);
+    return { olga, sam, rita, event, setRole, phone };
+  }
+
+  it('keeps a medical note on a phone only while its rider is crew', async () => {
+    const { olga, rita, event, setRole, phone } = await liveRally();
+    const holdsNote = (is: boolean) =>
+      until([phone], () => {
+        const files = [...phone.disk.values()].map(({ bytes }) => Buffer.from(bytes));
+        expect([...files, ...phone.values.values()].join().includes('penicillin')).toBe(is);
+      });
+    const give = () => rita.call(rallyApi.giveCard, { ...byId(event), body: RIDER_CARD });
+    await give();
+    const losses = [
+      () => setRole('member'),
+      () => rita.call(rallyApi.withdrawCard, byId(event)),
+      async () => {
+        await phone.launch({ connected: false });
+        expect(phone.state('riderCards').held[event.id].byRider).toEqual({
+          [rita.user.id]: RIDER_CARD,
+        });
+        advanceClock(4 * DAY_MS);
+      },
+      () => moveEvent(olga, event, 'ended'),
+    ];
+    for (const lose of losses) {
+      phone.network.setConnected(true);
+      await Promise.all([setRole('sweeper'), give()]);
+      await holdsNote(true);
+      await lose();
+      await holdsNote(false);
+    }
+  });
+
+  it('catches up a phone that had no signal from one day into the next', async () => {
+    const { olga, sam, event, phone } = await liveRally();
+    await until([phone], async () => expect(await phone.session.routes.copyIds()).toHaveLength(4));
+    phone.network.setConnected(false);
+    phone.session.dayEntries.chooseOption(event.id, event.days[0].id, event.days[0].options[1].id);
+    phone.session.dayEntries.setStatus(event, sam.user.id, 'retired');
+    const announce = (text: string) =>
+      olga.call(rallyApi.announce, { ...byId(event), body: { id: randomUUID(), text } });
+    await announce('Dinner at eight');
+    await olga.call(rallyApi.endDay, { ...onDay(event), body: { startedIds: [sam.user.id] } });
+    const { serial } = await announce('Start at nine');
+    advanceClock(10 * MINUTE_MS);
+    await moveEvent(olga, event, 'live');
+    expect(await olga.call(rallyApi.receipts, byId(event))).toEqual([]);
+
+    await phone.launch();
+    await until([phone], async () =>
+      expect(await olga.call(rallyApi.receipts, byId(event))).toEqual([
+        { userId: sam.user.id, serial },
+      ]),
+    );
+    await phone.tick(20_000);
+    await until([phone], () =>
+      expect(phone.signalled('speak')).toEqual([
+        'Earlier announcement from Olga: Dinner at eight',
+        'Earlier announcement from Olga: Start at nine',
+      ]),
+    );
+    expect(phone.notices.join()).toContain(
+      'Day 1 of Three passes has ended. Sharing with it has stopped.',
+    );
+    expect(phone.notices.join()).not.toMatch(/another phone|new start time/);
+    expect([phone.sharedNames(), phone.state('sharing').answered]).toEqual([[], []]);
+    const results = await olga.call(rallyApi.results, byId(event));
+    expect(results.find(({ userId }) => userId === sam.user.id)?.entries).toMatchObject([
+      { status: 'retired', optionId: event.days[0].options[1].id },
+    ]);
+  });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { eventsApi, type DayPlan, type RallyPlan } from '@dustline/core/api/events';
+import { eventsApi, type DayPlan, type EventPlan } from '@dustline/core/api/events';
 import { groupsApi, type CollectionShare } from '@dustline/core/api/groups';
 import { parseJson, readJson } from '@dustline/core/api/json';
 import { rulesOf } from '@dustline/core/library/kinds';
@@ -36,7 +36,7 @@ function pack(source: Route, { ownerId, sharedAt }: Sharer): PackedRoute {
   return { sourceId: source.id, summary, json: JSON.stringify(copy) };
 }
 
-function packPlan<Plan extends Partial<RallyPlan>>(plan: Plan, sharer: Sharer): Packed<Plan> {
+function packPlan<Plan extends Partial<EventPlan>>(plan: Plan, sharer: Sharer): Packed<Plan> {
   const packed = (route?: Route): PackedRoute | undefined => route && pack(route, sharer);
   const days = plan.days?.map((day) => ({
     ...day,
@@ -51,9 +51,9 @@ export const bulkTasks = {
     const { route, collection } = readJson(groupsApi.shareRoute.body, json);
     return { route: pack(route, sharer), collection };
   },
-  eventPlan: (json: string, sharer: Sharer): Packed<RallyPlan> =>
+  eventPlan: (json: string, sharer: Sharer): Packed<EventPlan> =>
     packPlan(readJson(eventsApi.create.body, json), sharer),
-  eventEdits: (json: string, sharer: Sharer): Packed<Partial<RallyPlan>> =>
+  eventEdits: (json: string, sharer: Sharer): Packed<Partial<EventPlan>> =>
     packPlan(readJson(eventsApi.edit.body, json), sharer),
   isLibraryItem(json: string, { id, kind }: Version): boolean {
     try {

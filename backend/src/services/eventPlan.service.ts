@@ -1,5 +1,5 @@
 import { parseOrRefuse, Refusal } from '@dustline/core/api/errors';
-import { dayStartSchema, type RallyPlan } from '@dustline/core/api/events';
+import { dayStartSchema, type EventPlan } from '@dustline/core/api/events';
 import type { Packed, PackedDay } from '../bulk/bulkTasks';
 import type { Queryable } from '../config/database';
 import { deleteEntriesOfOtherDays } from '../models/dayEntry.model';
@@ -8,7 +8,7 @@ import { updateDays, updateScope, type ScopeRow, type StoredDay } from '../model
 import { deleteRouteCopy } from '../models/sharedRoute.model';
 import { keepCopy } from './sharedRoute.service';
 
-type Edits = Packed<Partial<RallyPlan>>;
+type Edits = Packed<Partial<EventPlan>>;
 
 /** A plan that names no days speaks of the present one, and of its first option. */
 function withPresentDayEdited({ id, days, dayIndex }: ScopeRow, edits: Edits): PackedDay[] {

@@ -73,8 +73,7 @@ const eventPlanSchema = eventDetailsSchema.extend({
   days: z.array(dayPlanSchema).min(1).max(MAX_DAYS).optional(),
 });
 
-export type RallyPlan = z.output<typeof eventPlanSchema>;
-export type EventPlan = Omit<RallyPlan, 'days' | 'description' | 'maxRiders' | 'meetName'>;
+export type EventPlan = z.output<typeof eventPlanSchema>;
 export type DayPlan = z.output<typeof dayPlanSchema>;
 
 export const eventsApi = {

@@ -16,6 +16,9 @@ const dayParams = idParams.extend({ dayId: idSchema });
 const riderIds = z.array(idSchema).max(MAX_EVENT_RIDERS).default([]);
 const receiptSchema = announcementSchema.pick({ serial: true });
 
+/** Short enough to be spoken in one go. */
+export const announcementTextSchema = textSchema(1, 200);
+
 /** Whom the crew board saw set off, and whom it saw finish. */
 const rollCallSchema = z.object({ startedIds: riderIds, finishedIds: riderIds });
 
@@ -67,7 +70,7 @@ export const rallyApi = {
     method: 'post',
     path: '/events/:id/announcements',
     params: idParams,
-    body: z.object({ id: idSchema, text: textSchema(1, 280), tappedAgoS: ageSchema }),
+    body: z.object({ id: idSchema, text: announcementTextSchema, tappedAgoS: ageSchema }),
     response: announcementSchema,
   },
   /** This phone has every announcement up to that one. */

@@ -14,7 +14,10 @@ interface Listener {
   now: number;
 }
 
-function isCertain({ status, position, hasSetOff }: BoardEntry, { linkedSince, now }: Listener): boolean {
+function isCertain(
+  { status, position, hasSetOff }: BoardEntry,
+  { linkedSince, now }: Listener,
+): boolean {
   if (!position || linkedSince === undefined) return false;
   if (status === 'silent') return isHeardToBeSilent(position.ts, linkedSince, now);
   // On their way to the start, everyone is off route. A call for help is spoken as it comes.

@@ -117,7 +117,15 @@ function placeMember(event: RideEvent, member: Membership, known: Whereabouts): 
     !seen.offRouteM &&
     lengthM - (seen.atM ?? lengthM) > LAST_STRETCH.m;
 
-  const place = { member, option, position, hasSetOff, declared: status ?? undefined, trouble, retired: false };
+  const place = {
+    member,
+    option,
+    position,
+    hasSetOff,
+    declared: status ?? undefined,
+    trouble,
+    retired: false,
+  };
   if (status === 'retired' && !calledSince) return { ...place, finished: false, retired: true };
   const finished = seen.finished || (status === 'finished' && !calledSince && !rodeOn);
   return finished ? { ...place, finished, atM: lengthM } : { ...place, ...seen };
@@ -167,7 +175,11 @@ export function crewBoard(
   const sweepers = new Map(
     presentDay(event).options.map((option) => [
       option,
-      chooseSweeper(places.filter((place) => place.option === option), viewerId, now),
+      chooseSweeper(
+        places.filter((place) => place.option === option),
+        viewerId,
+        now,
+      ),
     ]),
   );
   const entries = places.map((place): BoardEntry => {
@@ -182,7 +194,10 @@ export function crewBoard(
     (a, b) =>
       CREW_STATUSES.indexOf(a.status) - CREW_STATUSES.indexOf(b.status) || rearmostFirst(a, b),
   );
-  return { sweepers: Object.fromEntries([...sweepers].map(([{ id }, place]) => [id, place?.member])), entries };
+  return {
+    sweepers: Object.fromEntries([...sweepers].map(([{ id }, place]) => [id, place?.member])),
+    entries,
+  };
 }
 
 export const needsAttention = ({ status }: BoardEntry): boolean =>
@@ -195,7 +210,9 @@ export const isStillOut = ({ status, declared, hasSetOff }: BoardEntry): boolean
 export function rollCallOf({ entries }: CrewBoard): RollCall {
   const idsOf = (found: BoardEntry[]): string[] => found.map(({ member }) => member.userId);
   return {
-    startedIds: idsOf(entries.filter(({ hasSetOff, waiting, atM }) => hasSetOff || (!!atM && !waiting))),
+    startedIds: idsOf(
+      entries.filter(({ hasSetOff, waiting, atM }) => hasSetOff || (!!atM && !waiting)),
+    ),
     finishedIds: idsOf(entries.filter(({ finished }) => finished)),
   };
 }

@@ -3,7 +3,7 @@ import { RECENT_MS, WITHIN_REACH_M } from '../live/company';
 import { presenceOf } from '../live/presence';
 import { listNames } from '../live/scopes';
 import { MOVING_KMH } from '../live/trail';
-import { formatAge, formatWayTo } from '../live/whereabouts';
+import { formatActivity, formatAge, formatWayTo } from '../live/whereabouts';
 import { spokenDistance } from '../navigation/phrases';
 import type { Units } from '../schemas/user';
 import { formatDistance, formatDuration } from '../text/units';
@@ -17,15 +17,30 @@ interface Viewpoint {
 }
 
 /** Such as "2.1 km behind", or as the crow flies where the way is unknown. */
-export function formatGap({ aheadM, position }: Pick<Gap, 'aheadM' | 'position'>, { here, units }: Viewpoint): string {
+function formatGap(
+  { aheadM, position }: Pick<Gap, 'aheadM' | 'position'>,
+  { here, units }: Viewpoint,
+): string {
   if (aheadM === undefined) return formatWayTo(here, position, units);
   if (Math.abs(aheadM) < ALONGSIDE_M) return 'with you';
   return `${formatDistance(Math.abs(aheadM), units)} ${aheadM > 0 ? 'ahead' : 'behind'}`;
 }
 
+/** Such as "Stopped for 12 min · 1.2 km behind". */
+export const formatRiderState = (
+  gap: Pick<Gap, 'aheadM' | 'position'>,
+  here: LatLon | undefined,
+  units: Units,
+  now: number,
+): string =>
+  formatActivity(gap.position, units, now) + (here ? ` · ${formatGap(gap, { here, units })}` : '');
+
 const wholeMinutes = (ms: number): string => formatDuration(Math.floor(ms / MINUTE_MS) * 60);
 
-function troubleOf({ position: { ts, stillSince, speedKmh }, aheadM, offRoute }: Gap, now: number): string | undefined {
+function troubleOf(
+  { position: { ts, stillSince, speedKmh }, aheadM, offRoute }: Gap,
+  now: number,
+): string | undefined {
   if (presenceOf(ts, now) !== 'live') return `silent ${wholeMinutes(Math.abs(now - ts))}`;
   if (offRoute) return 'off route';
   if (speedKmh >= MOVING_KMH || Math.abs(aheadM ?? Infinity) < ALONGSIDE_M) return undefined;
@@ -46,7 +61,9 @@ export function gapLine(
   const { here, linked, now } = view;
   const recent = gaps.filter(({ position }) => now - position.ts < RECENT_MS);
   const unplaced = recent
-    .filter(({ aheadM, position }) => aheadM === undefined && distanceM(here, position) <= WITHIN_REACH_M)
+    .filter(
+      ({ aheadM, position }) => aheadM === undefined && distanceM(here, position) <= WITHIN_REACH_M,
+    )
     .sort((a, b) => distanceM(here, b.position) - distanceM(here, a.position));
   const gap =
     unplaced.find(({ member }) => watch[member.userId]?.told) ??
@@ -55,13 +72,26 @@ export function gapLine(
   if (!gap) return undefined;
 
   const { aheadM, member, position } = gap;
-  const who = aheadM === undefined ? member.displayName.split(' ')[0] : aheadM < ALONGSIDE_M ? 'Tail' : 'Next rider';
-  if (!linked) return { text: `No signal. ${who} heard ${formatAge(now - position.ts)}`, isWorrying: false };
+  const who =
+    aheadM === undefined
+      ? member.displayName.split(' ')[0]
+      : aheadM < ALONGSIDE_M
+        ? 'Tail'
+        : 'Next rider';
+  if (!linked)
+    return { text: `No signal. ${who} heard ${formatAge(now - position.ts)}`, isWorrying: false };
   const trouble = troubleOf(gap, now);
-  return { text: `${who} ${formatGap(gap, view)}${trouble ? `, ${trouble}` : ''}`, isWorrying: !!trouble };
+  return {
+    text: `${who} ${formatGap(gap, view)}${trouble ? `, ${trouble}` : ''}`,
+    isWorrying: !!trouble,
+  };
 }
 
-const LAPSE_WORDS: Record<Lapse, string> = { dropped: 'dropped back', stopped: 'stopped', silent: 'gone silent' };
+const LAPSE_WORDS: Record<Lapse, string> = {
+  dropped: 'dropped back',
+  stopped: 'stopped',
+  silent: 'gone silent',
+};
 
 /** Of several mates, it says where the first is. */
 export function lapseWording(
@@ -70,11 +100,16 @@ export function lapseWording(
 ): { title: string; detail: string; speech: string } {
   const [{ position, offRoute, aheadM: measuredM }] = gaps;
   const aheadM = offRoute ? undefined : measuredM;
-  const what = lapse === 'dropped' && aheadM === undefined ? 'gone another way' : LAPSE_WORDS[lapse];
+  const what =
+    lapse === 'dropped' && aheadM === undefined ? 'gone another way' : LAPSE_WORDS[lapse];
   const names = listNames(gaps.map(({ member }) => member.displayName));
   const title = `${names} ${gaps.length > 1 ? 'have' : 'has'} ${what}`;
   const lead = lapse === 'silent' ? 'Last heard ' : '';
   const far = spokenDistance(Math.abs(aheadM ?? distanceM(view.here, position)), view.units);
   const side = aheadM === undefined ? 'away' : aheadM > 0 ? 'ahead' : 'behind';
-  return { title, detail: lead + formatGap({ position, aheadM }, view), speech: `${title}. ${lead}${far} ${side}.` };
+  return {
+    title,
+    detail: lead + formatGap({ position, aheadM }, view),
+    speech: `${title}. ${lead}${far} ${side}.`,
+  };
 }

@@ -1,10 +1,13 @@
 import type { LatLon } from '../geo/point';
 import type { PlacedRider } from '../live/roster';
+import type { Sighting } from '../live/trail';
 import { placeOf } from '../navigation/placement';
+import { SECOND_MS } from '../time';
 import { OFF_ROUTE_M, type ProgressByRider, type RiderProgress } from './progress';
 import { SAME_ROAD_M, type RiddenTrack } from './riddenTrack';
 
 export const ALONGSIDE_M = 50;
+const REPORT_LAG_MS = 7 * SECOND_MS;
 
 /** Where a mate is, by road. */
 export interface Gap extends PlacedRider {
@@ -31,23 +34,41 @@ function routePlace({ route }: Ways, userId: string): { atM: number; isOn: boole
 }
 
 /** A mate behind is on the rider's track, and the rider is on the track of a mate ahead. */
-function alongTracks({ tracks }: Ways, riderId: string, here: LatLon, { position }: PlacedRider): number | undefined {
+function alongTracks(
+  { tracks }: Ways,
+  riderId: string,
+  here: LatLon,
+  { position }: PlacedRider,
+): number | undefined {
   const onOwn = tracks.get(riderId)?.place(position);
   if (onOwn && onOwn.offsetM <= SAME_ROAD_M) return onOwn.aheadM;
   const onTheirs = tracks.get(position.userId)?.place(here);
-  return onTheirs && onTheirs.offsetM < (onOwn?.offsetM ?? Infinity) ? -onTheirs.aheadM : onOwn?.aheadM;
+  return onTheirs && onTheirs.offsetM < (onOwn?.offsetM ?? Infinity)
+    ? -onTheirs.aheadM
+    : onOwn?.aheadM;
 }
 
+/** How far both have ridden since the mate's report, which would else put a mate just ahead behind. */
+const lagM = (here: Sighting, { position }: PlacedRider): number =>
+  ((Math.min(here.speedKmh, position.speedKmh) / 3.6) *
+    Math.min(REPORT_LAG_MS, Math.max(0, here.t - position.ts))) /
+  SECOND_MS;
+
 /** In riding order, from the leader to the tail, and then those who cannot be placed. */
-export function measureGaps(mates: readonly PlacedRider[], riderId: string, here: LatLon, ways: Ways): Gap[] {
+export function measureGaps(
+  mates: readonly PlacedRider[],
+  riderId: string,
+  here: Sighting,
+  ways: Ways,
+): Gap[] {
   const own = routePlace(ways, riderId);
   const gaps = mates.map((mate): Gap => {
     const theirs = routePlace(ways, mate.member.userId);
-    if (own?.isOn && theirs?.isOn) return { ...mate, aheadM: theirs.atM - own.atM };
+    if (own?.isOn && theirs?.isOn)
+      return { ...mate, aheadM: theirs.atM - own.atM + lagM(here, mate) };
     const aheadM = alongTracks(ways, riderId, here, mate);
-    return aheadM === undefined && own?.isOn && theirs
-      ? { ...mate, aheadM: theirs.atM - own.atM, offRoute: true }
-      : { ...mate, aheadM };
+    if (aheadM !== undefined) return { ...mate, aheadM: aheadM + lagM(here, mate) };
+    return own?.isOn && theirs ? { ...mate, aheadM: theirs.atM - own.atM, offRoute: true } : mate;
   });
   return gaps.sort(inRidingOrder);
 }

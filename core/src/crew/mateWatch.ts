@@ -3,6 +3,7 @@ import { presenceOf } from '../live/presence';
 import { CRAWL_KMH, MOVING_KMH, type Sighting } from '../live/trail';
 import type { Scope } from '../schemas/scope';
 import { MINUTE_MS, SECOND_MS } from '../time';
+import { isStillOut, LONG_STOP_MS, type BoardEntry } from './board';
 import { ALONGSIDE_M, type Gap } from './gaps';
 
 /** A group strings out in the dust. In an event, strangers pass each other all day. */
@@ -42,11 +43,22 @@ interface Outlook {
 }
 
 /** A rider is silent only once this phone has been able to hear them for long enough. */
-export const isHeardToBeSilent = (seenAt: number, linkedSince: number | undefined, now: number): boolean =>
+export const isHeardToBeSilent = (
+  seenAt: number,
+  linkedSince: number | undefined,
+  now: number,
+): boolean =>
   linkedSince !== undefined && presenceOf(Math.max(seenAt, linkedSince), now) !== 'live';
 
 export const isFresh = ({ ts, speedKmh }: { ts: number; speedKmh: number }, now: number): boolean =>
   now - ts <= FRESH_MS[speedKmh >= MOVING_KMH ? 'moving' : 'stopped'];
+
+/** Whoever stays at the start of an event without checking in, as a marshal does, is not its tail. */
+export function isRidingIn(entry: BoardEntry, watch: MateWatch): boolean {
+  const { waiting, declared, position, member } = entry;
+  const staysPut = waiting && !!position && position.ts - position.stillSince >= LONG_STOP_MS;
+  return isStillOut(entry) && (!staysPut || !!declared || member.userId in watch);
+}
 
 /** Those who are riding near the rider, or in a group near one of those, and so on down the line. */
 function ridingTogether(gaps: readonly Gap[], { type, here, now }: Outlook): Set<Gap> {
@@ -54,9 +66,16 @@ function ridingTogether(gaps: readonly Gap[], { type, here, now }: Outlook): Set
   if (here.speedKmh < CRAWL_KMH) return together;
   const reachM = { ahead: 0, behind: 0 };
   const riding = gaps.flatMap((gap) =>
-    gap.aheadM === undefined || gap.offRoute || gap.position.speedKmh < CRAWL_KMH || !isFresh(gap.position, now)
+    gap.aheadM === undefined ||
+    gap.offRoute ||
+    gap.position.speedKmh < CRAWL_KMH ||
+    !isFresh(gap.position, now)
       ? []
-      : { gap, awayM: Math.abs(gap.aheadM), side: gap.aheadM > 0 ? ('ahead' as const) : ('behind' as const) },
+      : {
+          gap,
+          awayM: Math.abs(gap.aheadM),
+          side: gap.aheadM > 0 ? ('ahead' as const) : ('behind' as const),
+        },
   );
   for (const { gap, awayM, side } of riding.sort((a, b) => a.awayM - b.awayM)) {
     if (awayM - reachM[side] > TOGETHER[type].withinM) continue;
@@ -66,7 +85,11 @@ function ridingTogether(gaps: readonly Gap[], { type, here, now }: Outlook): Set
   return together;
 }
 
-function lapseOf({ position, aheadM, offRoute }: Gap, usualAheadM: number, outlook: Outlook): Lapse | undefined {
+function lapseOf(
+  { position, aheadM, offRoute }: Gap,
+  usualAheadM: number,
+  outlook: Outlook,
+): Lapse | undefined {
   const { here, linkedSince, now } = outlook;
   const apartM = Math.max(distanceM(here, position), Math.abs(aheadM ?? 0));
   if (apartM > ALONGSIDE_M && isHeardToBeSilent(position.ts, linkedSince, now)) return 'silent';
@@ -93,8 +116,13 @@ export function watchMates(
     const { togetherSince = now, usualAheadM, told } = before[userId] ?? {};
     if (together.has(gap)) {
       const isSettled = now - togetherSince >= TOGETHER[type].forMs;
-      watch[userId] = isSettled ? { togetherSince, usualAheadM: gap.aheadM } : { togetherSince, usualAheadM, told };
-    } else if (usualAheadM !== undefined && (type === 'group' || (gap.aheadM ?? 0) < GONE_AHEAD_M)) {
+      watch[userId] = isSettled
+        ? { togetherSince, usualAheadM: gap.aheadM }
+        : { togetherSince, usualAheadM, told };
+    } else if (
+      usualAheadM !== undefined &&
+      (type === 'group' || (gap.aheadM ?? 0) < GONE_AHEAD_M)
+    ) {
       const lapse = lapseOf(gap, usualAheadM, outlook);
       const rank = (one?: Lapse): number => (one ? LAPSES.indexOf(one) : -1);
       // An event's crew looks after those who have been left behind.

@@ -104,7 +104,12 @@ export function trackRiders(
     userIds.map((userId) => {
       const before = known[userId] ?? NOT_STARTED;
       const position = positions[userId];
-      return [userId, position ? trackProgress(finder, before, { ...position, t: position.ts }) : withoutPosition(before)];
+      return [
+        userId,
+        position
+          ? trackProgress(finder, before, { ...position, t: position.ts })
+          : withoutPosition(before),
+      ];
     }),
   );
 }

@@ -23,7 +23,10 @@ function presentPlaces(finder: PassFinder): { atM: number; direction: number }[]
     .near(finder.pointAt(lengthM), SAME_ROAD_M)
     .filter(({ atM }) => atM < lengthM - RETRACED_M)
     .flatMap(({ atM }) => [1, -1].map((direction) => ({ atM, direction })))
-    .filter(({ atM, direction }) => distanceM(finder.pointAt(atM - direction * RETRACED_M), cameFrom) <= 2 * SAME_ROAD_M);
+    .filter(
+      ({ atM, direction }) =>
+        distanceM(finder.pointAt(atM - direction * RETRACED_M), cameFrom) <= 2 * SAME_ROAD_M,
+    );
   return [{ atM: lengthM, direction: 1 }, ...again];
 }
 
@@ -51,7 +54,10 @@ export class RiddenTrack {
     return passes
       .filter((pass) => pass.offsetM <= offsetM + SAME_ROAD_M)
       .flatMap((pass) =>
-        presentPlaces(finder).map(({ atM, direction }) => ({ aheadM: direction * (pass.atM - atM), offsetM })),
+        presentPlaces(finder).map(({ atM, direction }) => ({
+          aheadM: direction * (pass.atM - atM),
+          offsetM,
+        })),
       )
       .sort((a, b) => Math.abs(a.aheadM) - Math.abs(b.aheadM))
       .at(0);

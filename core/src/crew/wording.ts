@@ -34,7 +34,11 @@ const CONCERN_WORDS: Partial<Record<CrewStatus, string>> = {
 export const formatConcerns = (raised: readonly BoardEntry[]): string =>
   Object.entries(CONCERN_WORDS)
     .flatMap(([status, words]) => {
-      const names = raised.flatMap((entry) => (entry.status === status ? entry.member.displayName : []));
-      return names.length > 0 ? `${listNames(names)} ${names.length > 1 ? 'have' : 'has'} ${words}.` : [];
+      const names = raised.flatMap((entry) =>
+        entry.status === status ? entry.member.displayName : [],
+      );
+      return names.length > 0
+        ? `${listNames(names)} ${names.length > 1 ? 'have' : 'has'} ${words}.`
+        : [];
     })
     .join(' ');

@@ -1,10 +1,31 @@
-import type { Group, Membership, RideEvent, Role, Scope, Visitor } from '../schemas/scope';
+import { isBetweenDays } from '../rally/days';
+import { planNotices, statusNotices } from '../rally/notices';
+import type {
+  Announcement,
+  Group,
+  Membership,
+  RideEvent,
+  Role,
+  Scope,
+  Visitor,
+} from '../schemas/scope';
 
 /** A rider's groups and events, by id. */
 export type Scopes = Readonly<Record<string, Scope>>;
 
 /** Positions, quick messages and SOS pass in any group, and in an event while it is live. */
 export const isActive = (scope: Scope): boolean => scope.type === 'group' || scope.state === 'live';
+
+/** An SOS also reaches an event between its days, when somebody may still be out. */
+export const hearsSos = (scope: Scope): boolean =>
+  isActive(scope) || (scope.type === 'event' && isBetweenDays(scope));
+
+/** Whether a day of an event has begun since the phone last knew of it. */
+export const hasGoneLive = (before: Scope | undefined, after: Scope): boolean =>
+  before?.type === 'event' &&
+  after.type === 'event' &&
+  isActive(after) &&
+  (!isActive(before) || before.dayIndex !== after.dayIndex);
 
 export const memberOf = (scope: Scope | undefined, userId: string): Membership | undefined =>
   scope?.members.find((member) => member.userId === userId);
@@ -34,6 +55,14 @@ export function withMember(
   return { ...scopes, [scopeId]: { ...scope, members, ...count } };
 }
 
+export function withAnnouncement(scopes: Scopes, made: Announcement): Scopes {
+  const event = scopes[made.scopeId];
+  if (event?.type !== 'event' || event.announcements.some(({ id }) => id === made.id))
+    return scopes;
+  const announcements = [...event.announcements, made].sort((a, b) => a.serial - b.serial);
+  return { ...scopes, [event.id]: { ...event, announcements } };
+}
+
 const ENDINGS = {
   finished: 'has ended',
   cancelled: 'was cancelled',
@@ -44,15 +73,13 @@ function eventNotices(before: RideEvent, after: RideEvent, riderId: string): str
   const { name } = after;
   if (after.organizerId === riderId || before.state === 'ended') return [];
   const [was, is] = [memberOf(before, riderId), memberOf(after, riderId)];
-  if (after.state === 'ended') {
-    const sharing = was?.sharing ? ' Sharing with it has stopped.' : '';
+  const sharing = was?.sharing && !is?.sharing ? ' Sharing with it has stopped.' : '';
+  if (after.state === 'ended')
     return [`${name} ${ENDINGS[after.endReason ?? 'finished']}.${sharing}`];
-  }
-  const moved = before.meetLat !== after.meetLat || before.meetLon !== after.meetLon;
   return [
-    before.routeId !== after.routeId && `The route of ${name} has changed.`,
-    before.startAt !== after.startAt && `${name} has a new start time.`,
-    moved && `${name} has a new meeting point.`,
+    after.dayIndex > before.dayIndex && `Day ${after.dayIndex} of ${name} has ended.${sharing}`,
+    ...planNotices(before, after),
+    ...statusNotices(after, was, is),
     was?.role !== is?.role &&
       `You are ${is?.role === 'sweeper' ? 'now' : 'no longer'} a sweeper of ${name}.`,
   ].filter((notice) => notice !== false);

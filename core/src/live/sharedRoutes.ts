@@ -1,7 +1,7 @@
-import type { Scope, SharedRoute } from '../schemas/scope';
+import type { RideEvent, RouteOption, Scope, SharedRoute } from '../schemas/scope';
 import type { Scopes } from './scopes';
 
-/** By the id of a copy that was replaced: its event's id, or in a group that of the route's first copy. */
+/** By the id of a copy that was replaced: its option's id in an event, or in a group that of the route's first copy. */
 export type ReplacedRoutes = Record<string, string>;
 
 export interface RouteCopy {
@@ -9,17 +9,24 @@ export interface RouteCopy {
   route: SharedRoute;
 }
 
+const optionsOf = ({ days }: RideEvent): RouteOption[] => days.flatMap(({ options }) => options);
+
 /** The routes that these groups and events have now. */
 export const routeCopies = (scopes: Scopes): RouteCopy[] =>
   Object.values(scopes).flatMap((scope) =>
-    (scope.type === 'group' ? scope.routes : [scope.route ?? []].flat()).map((route) => ({
+    (scope.type === 'group'
+      ? scope.routes
+      : optionsOf(scope).flatMap(({ route }) => route ?? [])
+    ).map((route) => ({
       scope,
       route,
     })),
   );
 
 const originOf = ({ scope, route }: RouteCopy): string =>
-  scope.type === 'event' ? scope.id : (route.firstId ?? route.id);
+  (scope.type === 'event'
+    ? optionsOf(scope).find((option) => option.route === route)?.id
+    : route.firstId) ?? route.id;
 
 /** Adds the routes that have just been replaced, and drops those that no longer have a successor. */
 export function withReplacedRoutes(

@@ -27,18 +27,13 @@ export const formatHemispheres = ({ lat, lon }: LatLon): [lat: string, lon: stri
   `${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`,
 ];
 
-function activityOf({ ts, stillSince, speedKmh }: LivePosition, units: Units, now: number): string {
+export function formatActivity(
+  { ts, stillSince, speedKmh }: LivePosition,
+  units: Units,
+  now: number,
+): string {
   if (presenceOf(ts, now) !== 'live') return `Last seen ${formatAge(now - ts)}`;
   if (speedKmh >= MOVING_KMH) return `Riding at ${formatSpeed(speedKmh, units)}`;
   const stillMs = ts - stillSince;
   return stillMs < MINUTE_MS ? 'Stopped' : `Stopped for ${formatDuration(stillMs / SECOND_MS)}`;
 }
-
-/** Such as "Stopped for 12 min · 1.2 km north". */
-export const formatRiderState = (
-  position: LivePosition,
-  from: LatLon | undefined,
-  units: Units,
-  now: number,
-): string =>
-  activityOf(position, units, now) + (from ? ` · ${formatWayTo(from, position, units)}` : '');

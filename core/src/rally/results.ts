@@ -21,23 +21,34 @@ export interface DayResults {
 }
 
 /** For each day that is over and was ridden: its riders by outcome, and then by name. */
-export function resultsByDay({ days, dayIndex, state, endReason }: RideEvent, results: readonly RiderResult[]): DayResults[] {
+export function resultsByDay(
+  { days, dayIndex, state, endReason }: RideEvent,
+  results: readonly RiderResult[],
+): DayResults[] {
   const outcomes = Object.keys(OUTCOME_LABELS);
   return days
     .slice(0, state === 'ended' ? dayIndex + 1 : dayIndex)
     .map((day, index): DayResults => {
       const riders = results.map((rider) => {
         const outcome: Outcome = entryOf(day, rider)?.status ?? 'absent';
-        return { ...rider, outcome, optionName: outcome === 'absent' ? '' : optionOf(day, rider).name };
+        return {
+          ...rider,
+          outcome,
+          optionName: outcome === 'absent' ? '' : optionOf(day, rider).name,
+        };
       });
       riders.sort(
-        (a, b) => outcomes.indexOf(a.outcome) - outcomes.indexOf(b.outcome) || a.displayName.localeCompare(b.displayName),
+        (a, b) =>
+          outcomes.indexOf(a.outcome) - outcomes.indexOf(b.outcome) ||
+          a.displayName.localeCompare(b.displayName),
       );
       return { day, number: index + 1, riders };
     })
     .filter(
       ({ riders }, index) =>
-        index < dayIndex || (index === 0 && endReason === 'finished') || riders.some(({ outcome }) => outcome !== 'absent'),
+        index < dayIndex ||
+        (index === 0 && endReason === 'finished') ||
+        riders.some(({ outcome }) => outcome !== 'absent'),
     );
 }
 
@@ -45,7 +56,10 @@ const FORMULA = /[=+\-@＝＋－＠].*/;
 const NUMBER = /[\d.,($€£][\d\s.,:/%)e+-]*/;
 const DATE = /(?=.*\d)[\d -]*(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\d -]*/;
 /** What a spreadsheet would run, or turn into something else. */
-const NOT_PLAIN_TEXT = new RegExp(`^(?:${FORMULA.source}|${NUMBER.source}|${DATE.source}|true|false)$`, 'i');
+const NOT_PLAIN_TEXT = new RegExp(
+  `^(?:${FORMULA.source}|${NUMBER.source}|${DATE.source}|true|false)$`,
+  'i',
+);
 // Without it, Excel reads the accents in names as another encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -55,7 +69,12 @@ export const resultsCsv = (days: readonly DayResults[]): string =>
     {
       fields: ['Day', 'Rider', 'Route', 'Result'],
       data: days.flatMap(({ number, riders }) =>
-        riders.map(({ displayName, optionName, outcome }) => [number, displayName, optionName, OUTCOME_LABELS[outcome]]),
+        riders.map(({ displayName, optionName, outcome }) => [
+          number,
+          displayName,
+          optionName,
+          OUTCOME_LABELS[outcome],
+        ]),
       ),
     },
     // Quoted throughout, since in much of Europe a spreadsheet splits at semicolons too.

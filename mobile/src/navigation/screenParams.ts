@@ -32,6 +32,9 @@ type ScreenParams = {
   EventDetail: { eventId: string };
   EventEditor: { eventId?: string };
   CrewBoard: { eventId: string };
+  Announcements: { eventId: string };
+  RiderCard: { eventId: string };
+  EventResults: { eventId: string };
   BlockedRiders: undefined;
   LiveMap: { scopeId: string; riderId?: string };
   Safety: undefined;

@@ -57,7 +57,7 @@ export interface Exchange {
   /** Reports each file that another app opens in Dustline once, even one from before the call. */
   onFileOpened(listener: (file: IncomingFile) => void): () => void;
   /** `name` is a safe file name with its extension. */
-  shareFile(name: string, content: string | Uint8Array, type: 'gpx' | 'zip'): Promise<void>;
+  shareFile(name: string, content: string | Uint8Array, type: 'gpx' | 'zip' | 'csv'): Promise<void>;
   /** Removes the copies that sharing left on the phone. */
   forgetSharedFiles(): Promise<void>;
   shareText(text: string): Promise<void>;

@@ -33,6 +33,7 @@ export function Field({ label, error, inSheet, code, ...props }: FieldProps): Re
         onBlur={() => setFocused(false)}
         style={[
           styles.input,
+          props.multiline && styles.multiline,
           code && styles.code,
           focused && styles.focused,
           !!error && styles.wrong,
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { minHeight: 2 * sizes.control, paddingVertical: space.lg, textAlignVertical: 'top' },
   code: {
     fontFamily: fonts.heavy,
     fontSize: typography.figure.fontSize,

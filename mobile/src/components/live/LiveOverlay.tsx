@@ -15,7 +15,7 @@ export function LiveOverlay(): null {
       draw: (close) => (
         <Dialog
           title={`${event.name} is live`}
-          message="Share your position with its riders until it ends? You can stop at any time."
+          message={`Share your position with its riders until ${event.type === 'event' && event.days.length > 1 ? 'the day' : 'it'} ends? You can stop at any time.`}
         >
           <Row gap="sm">
             <Button grow tone="secondary" label="Not now" onPress={() => close()} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { LivePosition } from '@dustline/core/api/positionBatch';
 import { presenceOf } from '@dustline/core/live/presence';
 import type { Membership } from '@dustline/core/schemas/scope';
-import { formatRiderState } from '@dustline/core/live/whereabouts';
+import { formatRiderState } from '@dustline/core/crew/gapWording';
 import { sizes } from '../../config/theme';
 import { useFeature, useRider } from '../../hooks/useSession';
 import { Avatar } from '../kit/Avatar';
@@ -26,9 +26,11 @@ export function MemberRow({
 }: MemberRowProps): ReactElement {
   const { id, units } = useRider();
   const isSelf = member.userId === id;
+  const aheadM = useFeature('gaps', (gaps) => gaps.aheadM[member.userId]);
   const state = useFeature(
     'position',
-    ({ fix }) => position && formatRiderState(position, isSelf ? undefined : fix, units, now),
+    ({ fix }) =>
+      position && formatRiderState({ position, aheadM }, isSelf ? undefined : fix, units, now),
   );
   const live = !!position && presenceOf(position.ts, now) === 'live';
   const badge = ROLE_TAGS[member.role];

@@ -4,7 +4,7 @@ import { presenceOf } from '@dustline/core/live/presence';
 import { currentMessages } from '@dustline/core/live/quickMessages';
 import { placedRiders } from '@dustline/core/live/roster';
 import { memberOf } from '@dustline/core/live/scopes';
-import { formatRiderState } from '@dustline/core/live/whereabouts';
+import { formatRiderState } from '@dustline/core/crew/gapWording';
 import { useNow } from '../../hooks/useNow';
 import { useActiveScopes, useShownCases } from '../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
@@ -50,7 +50,7 @@ export function useRiderMarkers(scopeId?: string, soughtId?: string): SceneMarke
           onPress() {
             const from = session.position.store.getState().fix;
             const state = formatRiderState(
-              position,
+              { position, aheadM: session.gaps.store.getState().aheadM[member.userId] },
               from,
               session.rider().units,
               session.phone.clock.now(),

@@ -8,6 +8,7 @@ import type { Exchange, IncomingFile, OpenFile } from '../storage';
 const SHARED_TYPES = {
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 
 let launchFileTaken = false;

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import { memberOf } from '@dustline/core/live/scopes';
+import { presentOption } from '@dustline/core/rally/days';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
@@ -25,6 +26,7 @@ import { useLoaded } from '../../hooks/useLoaded';
 import { useActiveRoute } from '../../hooks/useRoutes';
 import { useIsSharing, useSharedScopes } from '../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
+import { useEvent } from '../Riders/events/useEvent';
 import { RiderFinder } from './RiderFinder';
 import { useRidersCamera } from './useRidersCamera';
 
@@ -48,7 +50,9 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   const sharesHereOnly = useSharedScopes().length === 1 && sharing;
   const isCrew = ROLE_TAGS[memberOf(scope, useRider().id)?.role ?? 'member'] !== undefined;
 
-  const eventRoute = scope.type === 'event' ? scope.route : null;
+  const event = useEvent(scope.id);
+  const ownId = useRider().id;
+  const eventRoute = event && presentOption(event, soughtId ?? ownId).route;
   const ownRoute = useActiveRoute();
   const loaded = useLoaded(`${eventRoute?.id} ${useOnline()}`, async () =>
     eventRoute ? loadSharedRoute(scope.id, eventRoute.id) : undefined,

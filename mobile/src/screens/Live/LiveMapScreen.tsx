@@ -11,7 +11,7 @@ export function LiveMapScreen({ route: { params } }: ScreenProps<'LiveMap'>): Re
   if (scope && isActive(scope))
     return <LiveMap key={params.riderId} scope={scope} riderId={params.riderId} />;
   const whyNot =
-    scope?.type === 'event' && scope.state === 'ended' ? 'has ended' : 'is not live yet';
+    scope?.type === 'event' && scope.state === 'ended' ? 'has ended' : 'is not live now';
   return (
     <Screen title={scope?.name ?? 'Live map'}>
       {scope ? (

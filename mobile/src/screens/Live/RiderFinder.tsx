@@ -1,6 +1,6 @@
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { rollCall, type PlacedRider } from '@dustline/core/live/roster';
+import type { PlacedRider } from '@dustline/core/live/roster';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AppText } from '../../components/kit/AppText';
 import { Avatar } from '../../components/kit/Avatar';
@@ -11,9 +11,9 @@ import { Touchable } from '../../components/kit/Touchable';
 import { MemberRow } from '../../components/live/MemberRow';
 import { SharingSwitch } from '../../components/live/SharingSwitch';
 import { SosReachNotice } from '../../components/live/SosReachNotice';
+import { useRoster } from '../../components/live/useRoster';
 import { sizes, space, surfaces } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
-import { useFeature } from '../../hooks/useSession';
 
 interface RiderFinderProps {
   scope: Scope;
@@ -34,8 +34,7 @@ const PlacedRow = memo(function PlacedRow({
 export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
   const [open, setOpen] = useState(false);
   const now = useNow();
-  const positions = useFeature('live', (state) => state.positions);
-  const { live, silent, unseen } = rollCall(scope, positions, now);
+  const { live, silent, unseen } = useRoster(scope, now);
   const count = `${live.length} of ${scope.members.length} live`;
   const detail = silent.length > 0 ? `${silent.length} silent` : 'Find a rider';
   const find = useCallback(

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/screenParams';
 import { useScreenNeeds } from '../../hooks/useOverlays';
 import { CockpitMap } from './CockpitMap';
 import { CuePanel } from './CuePanel';
+import { GapLine } from './GapLine';
 import { MapControls } from './MapControls';
 import { RideFigures } from './RideFigures';
 
@@ -85,7 +86,10 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
         style={[StyleSheet.absoluteFill, edges, isLandscape && styles.landscape]}
       >
         <Column gap="xs" style={isLandscape && styles.side}>
-          <CuePanel />
+          <Column gap="xs">
+            <CuePanel />
+            <GapLine />
+          </Column>
           {isLandscape && gauges}
         </Column>
         <Column

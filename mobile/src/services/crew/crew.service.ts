@@ -1,25 +1,28 @@
+import { raiseConcerns, type Concerns } from '@dustline/core/crew/attention';
 import { crewBoard, type CrewBoard, type Whereabouts } from '@dustline/core/crew/board';
-import {
-  NOT_STARTED,
-  trackProgress,
-  withoutPosition,
-  type RiderProgress,
-} from '@dustline/core/crew/progress';
+import { trackRiders, type ProgressByRider } from '@dustline/core/crew/progress';
+import { formatConcerns } from '@dustline/core/crew/wording';
 import { holdPosition, type HeldPosition } from '@dustline/core/live/heldPosition';
+import { isOnDuty } from '@dustline/core/live/scopes';
 import { memoize } from '@dustline/core/memoize';
 import { PassFinder } from '@dustline/core/navigation/passes';
+import { optionOf, presentDay } from '@dustline/core/rally/days';
 import type { Route } from '@dustline/core/schemas/route';
-import type { RideEvent } from '@dustline/core/schemas/scope';
+import type { RideEvent, Scope } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
+import type { DayEntries } from '../groups/dayEntries.service';
 import type { LivePositions } from '../groups/livePositions.service';
 import type { QuickMessages } from '../groups/quickMessages.service';
 import type { LiveNeeds } from '../groups/scopes.service';
 import type { Routes } from '../library/routes.service';
 
+const SHOWN_MS = 12 * SECOND_MS;
+
 /** By an event's route, then by rider. A changed route has a new id, and so starts afresh. */
-type RouteProgress = Record<string, Whereabouts['progress']>;
+type RouteProgress = Record<string, ProgressByRider>;
 
 interface CrewNeeds extends LiveNeeds {
+  dayEntries: DayEntries;
   live: LivePositions;
   quickMessages: QuickMessages;
   routes: Routes;
@@ -27,9 +30,13 @@ interface CrewNeeds extends LiveNeeds {
 
 export interface Crew {
   readCrewBoard(event: RideEvent, now: number): CrewBoard;
+  /** The rider's own comes from the GPS, as the server cannot echo it in a dead zone. */
+  positionsIn(scope: Scope): Whereabouts['positions'];
+  /** Of those who ride this route of an event, as of the board's last reading. */
+  progressOn(routeId: string): ProgressByRider;
 }
 
-const finderOf = memoize((route: Route) => new PassFinder(route.geometry));
+export const finderOf = memoize((route: Route) => new PassFinder(route.geometry));
 
 /**
  * Only a rider's past tells the start of a loop from its finish, so progress is followed while the
@@ -37,53 +44,82 @@ const finderOf = memoize((route: Route) => new PassFinder(route.geometry));
  */
 export function createCrew(needs: CrewNeeds): Crew {
   const { runtime, storage, rider, position, scopes, live, quickMessages, routes } = needs;
+  const { phone, link, alerts, dayEntries } = needs;
   const stored = storage.document<RouteProgress>('crew-progress');
   let progressByRoute: RouteProgress = {};
+  let concernsByDay: Record<string, Concerns> = {};
   let own: HeldPosition | undefined;
 
-  /** The rider's own position comes from the GPS, as the server cannot echo it in a dead zone. */
-  function positionsIn({ id: scopeId }: RideEvent): Whereabouts['positions'] {
+  function positionsIn({ id: scopeId }: Scope): Whereabouts['positions'] {
     const userId = rider().id;
     const here = position.ownSighting();
     own = here && holdPosition({ userId, scopeId }, here, own);
     return { ...live.store.getState().positions[scopeId], ...(own && { [userId]: own }) };
   }
 
-  function follow(event: RideEvent): Whereabouts {
-    const positions = positionsIn(event);
-    const known = progressByRoute[event.routeId ?? ''] ?? {};
-    const route = routes.heldRoute(event.routeId);
-    if (!route) return { positions, progress: known };
-    const progress: Record<string, RiderProgress> = {};
-    for (const { userId } of event.members) {
-      const [before, seen] = [known[userId] ?? NOT_STARTED, positions[userId]];
-      progress[userId] = seen
-        ? trackProgress(finderOf(route), before, { ...seen, t: seen.ts })
-        : withoutPosition(before);
+  function follow(event: RideEvent, positions = positionsIn(event)): RouteProgress {
+    const day = presentDay(event);
+    const followed: RouteProgress = {};
+    for (const option of day.options) {
+      const routeId = option.route?.id ?? '';
+      const [route, known = {}] = [routes.heldRoute(routeId), progressByRoute[routeId]];
+      const userIds = event.members.flatMap((member) =>
+        optionOf(day, member) === option ? member.userId : [],
+      );
+      followed[routeId] = route ? trackRiders(finderOf(route), known, userIds, positions) : known;
     }
-    progressByRoute[route.id] = progress;
-    return { positions, progress };
+    Object.assign(progressByRoute, followed);
+    return followed;
+  }
+
+  function readCrewBoard(heard: RideEvent, now: number): CrewBoard {
+    const event = dayEntries.withUnsent(heard);
+    const positions = positionsIn(event);
+    const progress: ProgressByRider = Object.assign({}, ...Object.values(follow(event, positions)));
+    const messages = quickMessages.store
+      .getState()
+      .messages.filter(({ scopeId }) => scopeId === event.id);
+    return crewBoard(
+      event,
+      { positions, progress, messages, clockLeadMs: link.clockLeadMs() },
+      rider().id,
+      now,
+    );
+  }
+
+  function speakUp(event: RideEvent, now: number): [dayId: string, Concerns] {
+    const { id } = presentDay(event);
+    const listener = { viewerId: rider().id, linkedSince: link.linkedSince(), now };
+    const { concerns, raised } = raiseConcerns(
+      concernsByDay[id] ?? {},
+      readCrewBoard(event, now).entries,
+      listener,
+    );
+    const body = formatConcerns(raised);
+    if (body) {
+      const title = 'Crew board';
+      alerts.raise({ kind: 'message', title, detail: body, speech: `${title}. ${body}` }, SHOWN_MS);
+      void phone.signals.notify({ id, title, body });
+    }
+    return [id, concerns];
   }
 
   runtime.add({
     open: async () => (progressByRoute = (await stored.load()) ?? {}),
     everyMs: 20 * SECOND_MS,
-    async tick() {
+    async tick(now) {
       const events = scopes.active().filter((scope) => scope.type === 'event');
       if (events.length === 0 && Object.keys(progressByRoute).length === 0) return;
-      progressByRoute = Object.fromEntries(
-        events.map((event) => [event.routeId, follow(event).progress]),
+      progressByRoute = Object.assign(
+        {},
+        ...events.map((event) => follow(dayEntries.withUnsent(event))),
+      );
+      concernsByDay = Object.fromEntries(
+        events.filter((event) => isOnDuty(event, rider().id)).map((event) => speakUp(event, now)),
       );
       await stored.save(progressByRoute);
     },
   });
 
-  return {
-    readCrewBoard(event, now) {
-      const messages = quickMessages.store
-        .getState()
-        .messages.filter(({ scopeId }) => scopeId === event.id);
-      return crewBoard(event, { ...follow(event), messages }, rider().id, now);
-    },
-  };
+  return { readCrewBoard, positionsIn, progressOn: (routeId) => progressByRoute[routeId] ?? {} };
 }

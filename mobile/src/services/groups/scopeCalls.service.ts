@@ -1,6 +1,7 @@
 import type { Refusal } from '@dustline/core/api/errors';
 import { EVENTS_PAGE_SIZE, eventsApi, type EventPlan } from '@dustline/core/api/events';
 import { groupsApi } from '@dustline/core/api/groups';
+import { rallyApi, type RiderResult, type RollCall } from '@dustline/core/api/rally';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { isActive } from '@dustline/core/live/scopes';
 import type { Route } from '@dustline/core/schemas/route';
@@ -26,9 +27,12 @@ export interface ScopeCalls {
   /** Null if the rider may not see it. */
   readEvent(id: string): Promise<RideEvent | null>;
   joinEvent(id: string): Promise<Scope>;
-  createEvent(plan: Required<EventPlan>): Promise<Scope>;
+  createEvent(plan: EventPlan): Promise<Scope>;
   editEvent(id: string, edits: Partial<EventPlan>): Promise<Scope>;
   moveEvent(id: string, state: EventState): Promise<Scope>;
+  /** The last day ends the event. */
+  endDay(id: string, dayId: string, rollCall: RollCall): Promise<Scope>;
+  readResults(id: string): Promise<RiderResult[]>;
   setEntriesClosed(id: string, closed: boolean): Promise<Scope>;
   setSweeper(id: string, userId: string, sweeps: boolean): Promise<Scope>;
   cancelEvent(id: string): Promise<void>;
@@ -87,6 +91,8 @@ export function createScopeCalls(
     createEvent: (body) => keep(api(eventsApi.create, { body }, { gzip: true })),
     editEvent: (id, body) => keep(api(eventsApi.edit, { params: { id }, body }, { gzip: true })),
     moveEvent: (id, state) => keep(api(eventsApi.setState, { params: { id }, body: { state } })),
+    endDay: (id, dayId, body) => keep(api(rallyApi.endDay, { params: { id, dayId }, body })),
+    readResults: (id) => requireServer().then(() => api(rallyApi.results, { params: { id } })),
     setEntriesClosed: (id, closed) =>
       keep(api(eventsApi.setEntries, { params: { id }, body: { closed } })),
     setSweeper(id, userId, sweeps) {

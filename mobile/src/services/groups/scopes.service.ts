@@ -3,13 +3,20 @@ import { scopesApi } from '@dustline/core/api/scopes';
 import {
   isOnDuty,
   scopeNotices,
+  withAnnouncement,
   withMember,
   withoutScope,
   type Scopes,
 } from '@dustline/core/live/scopes';
 import { withReplacedRoutes } from '@dustline/core/live/sharedRoutes';
 import { knownEntries } from '@dustline/core/schemas/common';
-import { eventSchema, groupSchema, type Scope } from '@dustline/core/schemas/scope';
+import {
+  eventSchema,
+  groupSchema,
+  type Announcement,
+  type RideEvent,
+  type Scope,
+} from '@dustline/core/schemas/scope';
 import { activeScopes, createScopeStore, type ScopeState } from '../../stores/scopeStore';
 import type { Alerts } from '../alerts/alerts.service';
 import type { Basics } from '../basics';
@@ -24,17 +31,41 @@ type Change = (scopes: Scopes) => Scopes;
 
 const scopeListSchema = knownEntries(groupSchema.or(eventSchema));
 
+/** The server's migration gives the day and its option the same ids. */
+function asOneDay(event: RideEvent): RideEvent {
+  const { id, name, route, startAt, meetLat, meetLon } = event;
+  const options = [{ id, name: route?.name ?? name, route }];
+  const days = [{ id, startAt, meetName: '', meetLat, meetLon, options }];
+  return { ...event, days, dayIndex: 0, description: '', maxRiders: null, announcements: [] };
+}
+
+const migrations = [
+  (state: ScopeState): ScopeState => ({
+    ...state,
+    scopes: Object.fromEntries(
+      Object.values(state.scopes).map((one) => [
+        one.id,
+        one.type === 'event' ? asOneDay(one) : one,
+      ]),
+    ),
+  }),
+];
+
 /** The groups and events that the rider is in. */
 export interface RiderScopes {
   store: StoreApi<ScopeState>;
   onChanged: Listen<{ before: Scopes; after: Scopes }>;
   /** Live events first, then groups. */
   active(): Scope[];
+  events(): RideEvent[];
+  /** They have been fetched whole since the link last came up, so no change was missed. */
+  isFresh(): boolean;
   /** Rejects if they cannot be fetched. */
   refreshScopes(): Promise<void>;
   /** Takes one as the server just gave it. */
   rememberScope(scope: Scope): void;
   rememberMember(update: Parameters<typeof withMember>[1]): void;
+  rememberAnnouncement(announcement: Announcement): void;
   forgetScope(scopeId: string): void;
 }
 
@@ -85,13 +116,15 @@ export function createScopes(needs: Basics & { link: Link; alerts: Alerts }): Ri
     isFresh = true;
   }
 
-  persistStore(runtime, store, storage.document<ScopeState>('scopes'));
+  persistStore(runtime, store, storage.document<ScopeState>('scopes', { migrations }));
   const refresh = createJob(runtime, fetchScopes, { isWanted: () => !isFresh || !link.isLinked() });
 
   const scopes: RiderScopes = {
     store,
     onChanged: changed.on,
     active: () => activeScopes(store.getState().scopes),
+    events: () => Object.values(store.getState().scopes).filter((scope) => scope.type === 'event'),
+    isFresh: () => isFresh,
     async refreshScopes() {
       if (!(await refresh.run())) throw new Unreachable();
     },
@@ -103,11 +136,13 @@ export function createScopes(needs: Basics & { link: Link; alerts: Alerts }): Ri
       // Whoever has left may now be among the event's visitors.
       if (!member && isOnDuty(store.getState().scopes[scopeId], rider().id)) void refresh.run();
     },
+    rememberAnnouncement: (announcement) => change((all) => withAnnouncement(all, announcement)),
     forgetScope: (scopeId) => change((all) => withoutScope(all, scopeId)),
   };
   link.on('ready', refresh.run);
   link.on('event:state', ({ event }) => scopes.rememberScope(event));
   link.on('group:update', ({ group }) => scopes.rememberScope(group));
   link.on('member:update', scopes.rememberMember);
+  link.on('announcement', ({ announcement }) => scopes.rememberAnnouncement(announcement));
   return scopes;
 }

@@ -1,5 +1,6 @@
 import { scopesApi } from '@dustline/core/api/scopes';
 import { routeCopies, successorOf } from '@dustline/core/live/sharedRoutes';
+import { presentDay } from '@dustline/core/rally/days';
 import { heightsDue } from '@dustline/core/route/ownHeights';
 import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
@@ -65,7 +66,10 @@ export function createSharedRoutes({
   });
 
   function holdLiveRoutes(): void {
-    const ids = scopes.active().flatMap((scope) => (scope.type === 'event' && scope.routeId) || []);
+    const ids = scopes
+      .active()
+      .flatMap((scope) => (scope.type === 'event' ? presentDay(scope).options : []))
+      .flatMap(({ route }) => route?.id ?? []);
     void runtime.attempt(() => routes.holdRoutes('live events', ids));
   }
 

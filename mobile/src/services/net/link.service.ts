@@ -27,6 +27,8 @@ export interface Link {
   ): void;
   onDropped: Listen<void>;
   isLinked(): boolean;
+  /** When the link came up, if it is up. */
+  linkedSince(): number | undefined;
   /** Says whether the message left, which is not to say that it arrived. */
   send(message: ClientMessage): boolean;
   /** By how much the phone's clock is ahead of the server's. */
@@ -56,6 +58,7 @@ export function createLink({
   const isLinked = (): boolean => net.store.getState().linked;
   let open: { socket: Socket; token: string } | undefined;
   let heardAt = 0;
+  let readyAt = 0;
   let readings: ClockReadings = [];
   let retry = { failures: 0, droppedAt: 0, waitMs: 0 };
 
@@ -78,6 +81,7 @@ export function createLink({
     if (!hasLapsed(now)) heardAt = now;
     if (message.type === 'ready') {
       retry.failures = 0;
+      readyAt = now;
       readings = readClock([], message.now, now);
       net.store.setState({ linked: true });
     } else if (message.type === 'heartbeat') {
@@ -130,6 +134,7 @@ export function createLink({
       heard.on((message) => message.type === type && listener(message as MessageOf<typeof type>)),
     onDropped: dropped.on,
     isLinked,
+    linkedSince: () => (isLinked() ? readyAt : undefined),
     send(message) {
       if (!isLinked()) return false;
       open?.socket.send(JSON.stringify(message));

@@ -4,9 +4,13 @@ import { createSosPromptStore } from '../../stores/sosStore';
 import { createAlerts } from '../alerts/alerts.service';
 import type { Basics } from '../basics';
 import { createCrew } from '../crew/crew.service';
+import { createGaps } from '../crew/gaps.service';
+import { createAnnouncements } from '../groups/announcements.service';
 import { createCommunity } from '../groups/community.service';
+import { createDayEntries } from '../groups/dayEntries.service';
 import { createLivePositions } from '../groups/livePositions.service';
 import { createQuickMessages } from '../groups/quickMessages.service';
+import { createRiderCards } from '../groups/riderCards.service';
 import { createScopeCalls } from '../groups/scopeCalls.service';
 import { createScopes } from '../groups/scopes.service';
 import { createSharedRoutes } from '../groups/sharedRoutes.service';
@@ -83,6 +87,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const sharedRoutes = createSharedRoutes({ ...basics, scopes, routes });
   const amongRiders = { ...basics, link, position, alerts, scopes };
   const live = createLivePositions(amongRiders);
+  const dayEntries = createDayEntries(amongRiders);
   const quickMessages = createQuickMessages(amongRiders);
 
   const map = createBaseMap(basics);
@@ -115,16 +120,20 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   // After sharing, so that a switch that has run out is off before a position is sent.
   runReports({ ...amongRiders, sharing });
   runOncomingWatch({ ...onRoute, packRoads });
+  const crew = createCrew({ ...onRoute, quickMessages, dayEntries });
 
   return {
     ...basics,
     account: createAccount({ ...basics, profile, library, planner, recording, tileCache }),
     activeRoute,
     alerts,
+    announcements: createAnnouncements(amongRiders),
     backBy: createBackBy({ ...amongRiders, safety, sharing }),
     collections: createCollections({ ...basics, library, activeRoute }),
     community: createCommunity({ ...basics, position }),
-    crew: createCrew({ ...onRoute, quickMessages }),
+    crew,
+    dayEntries,
+    gaps: createGaps({ ...onRoute, crew, guidance, sharing }),
     gpx: createGpx({ ...basics, library }),
     go: createGo({ ...onRoute, library, routing, guidance }),
     guidance,
@@ -143,6 +152,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     quickMessages,
     recording,
     rescue: createRescue({ ...basics, sos, guidance }),
+    riderCards: createRiderCards(amongRiders),
     routes,
     routing,
     safety,

@@ -11,6 +11,7 @@ import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
 import { extendTrail, MOVING_KMH, type Trail } from '@dustline/core/live/trail';
 import { memoize } from '@dustline/core/memoize';
+import { presentOption } from '@dustline/core/rally/days';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
 import { SECOND_MS } from '@dustline/core/time';
@@ -47,7 +48,9 @@ export function runOncomingWatch(needs: OncomingNeeds): void {
 
   function riddenRoute(): LineIndex | undefined {
     const event = scopes.active().find((scope) => scope.type === 'event');
-    const route = routes.heldRoute(event?.routeId) ?? activeRoute.getActiveRoute();
+    const route =
+      routes.heldRoute(event && presentOption(event, rider().id).route?.id) ??
+      activeRoute.getActiveRoute();
     return route && indexOfRoute(route);
   }
 

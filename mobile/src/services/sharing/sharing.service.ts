@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { ridingWith } from '@dustline/core/live/company';
-import { isActive, listNames, type Scopes } from '@dustline/core/live/scopes';
+import { hasGoneLive, listNames, type Scopes } from '@dustline/core/live/scopes';
 import { keepsSharingOn, type SosCase } from '@dustline/core/live/sos';
 import {
   hasStoodTooLong,
@@ -172,7 +172,14 @@ export function createSharing(needs: SharingNeeds): Sharing {
   }
 
   function followScopes(before: Scopes): void {
-    const wereShared = sharedIds;
+    // A phone with no signal all night goes from one live day straight to the next.
+    const begunIds = scopes
+      .active()
+      .flatMap((scope) => (hasGoneLive(before[scope.id], scope) ? scope.id : []));
+    const isOld = (id: string): boolean => !begunIds.includes(id);
+    if (begunIds.length > 0)
+      store.setState(({ answered }) => ({ answered: answered.filter(isOld) }));
+    const wereShared = (sharedIds = sharedIds.filter(isOld));
     followAudience();
     const unshared = scopes.active().filter(({ id }) => !sharedIds.includes(id));
     const stopped = unshared.flatMap(({ id, name }) => (wereShared.includes(id) ? name : []));
@@ -180,7 +187,7 @@ export function createSharing(needs: SharingNeeds): Sharing {
       tellOfStop(`Sharing with ${listNames(stopped)} was switched off on another phone.`);
     }
     for (const { id, name } of unshared) {
-      if (!before[id] || isActive(before[id])) continue;
+      if (isOld(id)) continue;
       const body = 'Open Dustline to share your position with the ride.';
       const title = `${name} is live`;
       void phone.signals.notify({ id, title, body });

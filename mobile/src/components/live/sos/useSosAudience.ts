@@ -1,10 +1,12 @@
-import { listNames } from '@dustline/core/live/scopes';
+import { hearsSos, listNames } from '@dustline/core/live/scopes';
 import { useConfirmedNames } from '../../../hooks/useSafety';
-import { useActiveScopes } from '../../../hooks/useScopes';
+import { useFeature } from '../../../hooks/useSession';
 
 /** The riders whom an SOS would reach, such as "5 riders in Dust Devils". */
 export function useSosRiders(): string | undefined {
-  const scopes = useActiveScopes().filter(({ members }) => members.length > 1);
+  const scopes = Object.values(useFeature('scopes', (state) => state.scopes)).filter(
+    (scope) => hearsSos(scope) && scope.members.length > 1,
+  );
   if (scopes.length === 0) return undefined;
   const others =
     new Set(scopes.flatMap(({ members }) => members.map(({ userId }) => userId))).size - 1;

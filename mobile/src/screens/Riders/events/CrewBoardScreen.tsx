@@ -8,7 +8,8 @@ import {
   type CrewStatus,
 } from '@dustline/core/crew/board';
 import { isCrew, memberOf } from '@dustline/core/live/scopes';
-import type { RideEvent } from '@dustline/core/schemas/scope';
+import { presentDay } from '@dustline/core/rally/days';
+import type { Membership, RideEvent, RouteOption } from '@dustline/core/schemas/scope';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
 import { MINUTE_MS } from '@dustline/core/time';
@@ -20,7 +21,6 @@ import { Figures } from '../../../components/kit/Figures';
 import { Card } from '../../../components/kit/Layout';
 import { Screen, Section } from '../../../components/kit/Screen';
 import { OpenAlerts } from '../../../components/live/OpenAlerts';
-import { useScope } from '../../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { FoldedList } from '../shared/FoldedList';
@@ -28,8 +28,9 @@ import { MemberSheet } from '../shared/MemberSheet';
 import { GoneScreen } from '../shared/states';
 import { useSharedRoute } from '../shared/useSharedRoute';
 import { EntryRow } from './boardRows';
-import { askToEnd } from './EndEventDialog';
+import { askToEnd, endingLabel, usualEnding } from './EndEventDialog';
 import { useCrewBoard } from './useCrewBoard';
+import { useEvent } from './useEvent';
 
 const titlesIn = (units: Units): Record<CrewStatus, string> => ({
   silent: 'Silent',
@@ -41,15 +42,43 @@ const titlesIn = (units: Units): Record<CrewStatus, string> => ({
   waiting: 'Waiting to start',
   unseen: 'No position',
   finished: 'Finished',
+  retired: 'Retired, safe',
 });
+
+interface OptionNoteProps {
+  event: RideEvent;
+  option: RouteOption;
+  sweeper?: Membership;
+}
+
+function OptionNote({ event, option, sweeper }: OptionNoteProps): ReactElement {
+  const riderId = useRider().id;
+  const route = useSharedRoute(event.id, option.route?.id ?? null);
+  const which = presentDay(event).options.length > 1 ? `${option.name}: ` : '';
+  return route.error ? (
+    <FailureBanner
+      tone="error"
+      error={`${which}The route did not load, so nobody can be placed on it.`}
+      remedy={route.remedy}
+      onRetry={route.retry}
+    />
+  ) : (
+    <AppText variant="ride" color="secondary">
+      {which}
+      {sweeper
+        ? `Gaps are measured along the route from ${sweeper.userId === riderId ? 'you' : sweeper.displayName}.`
+        : 'No sweeper is on the route, so nobody counts as behind.'}
+    </AppText>
+  );
+}
 
 function CrewBoard({ event }: { event: RideEvent }): ReactElement {
   const session = useSession();
   const { id: riderId, units } = useRider();
   const [chosenId, setChosenId] = useState<string>();
   const linked = useFeature('net', (state) => state.linked);
-  const route = useSharedRoute(event.id, event.routeId);
-  const { entries, sweeper, alerts, now } = useCrewBoard(event);
+  const { options } = presentDay(event);
+  const { entries, sweepers, alerts, now } = useCrewBoard(event);
   const counts = {
     Out: entries.filter(isStillOut),
     'To check': entries.filter(needsAttention),
@@ -65,25 +94,15 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
           text="You have no signal. Riders show as last heard, so they all turn silent."
         />
       )}
-      {route.error && (
-        <FailureBanner
-          tone="error"
-          error="The route did not load, so nobody can be placed on it."
-          remedy={route.remedy}
-          onRetry={route.retry}
-        />
-      )}
       <Figures
         figures={Object.entries(counts).map(([label, { length }]) => ({
           label,
           value: String(length),
         }))}
       />
-      <AppText variant="ride" color="secondary">
-        {sweeper
-          ? `Gaps are measured along the route from ${sweeper.userId === riderId ? 'you' : sweeper.displayName}.`
-          : 'No sweeper is on the route, so nobody counts as behind.'}
-      </AppText>
+      {options.map((option) => (
+        <OptionNote key={option.id} event={event} option={option} sweeper={sweepers[option.id]} />
+      ))}
       {CREW_STATUSES.map((status) => {
         const listed = entries.filter((entry) => entry.status === status);
         const title = titlesIn(units)[status];
@@ -96,7 +115,8 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
                     <EntryRow
                       key={entry.member.userId}
                       entry={entry}
-                      sweeperId={sweeper?.userId}
+                      sweeperId={sweepers[entry.option.id]?.userId}
+                      showsOption={options.length > 1}
                       now={now}
                       onPress={() => setChosenId(entry.member.userId)}
                     />
@@ -111,8 +131,8 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
         <Button
           tone="secondary"
           icon="flag"
-          label="End event"
-          onPress={() => askToEnd(session, event, 'finish')}
+          label={endingLabel(event, usualEnding(event))}
+          onPress={() => askToEnd(session, event, usualEnding(event))}
         />
       )}
       <MemberSheet scope={event} userId={chosenId} onClose={() => setChosenId(undefined)} />
@@ -121,10 +141,13 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
 }
 
 export function CrewBoardScreen({ route: { params } }: ScreenProps<'CrewBoard'>): ReactElement {
-  const event = useScope(params.eventId);
+  const event = useEvent(params.eventId);
   const role = memberOf(event, useRider().id)?.role;
   const gone = (why: string): ReactElement => <GoneScreen title="Crew board" why={why} />;
-  if (event?.type !== 'event') return gone('You are no longer in this event');
-  if (event.state !== 'live') return gone('This event has ended');
+  if (!event) return gone('You are no longer in this event');
+  if (event.state !== 'live')
+    return gone(
+      event.state === 'ended' ? 'This event has ended' : `Day ${event.dayIndex} has ended`,
+    );
   return isCrew(role) ? <CrewBoard event={event} /> : gone('You are no longer a sweeper');
 }

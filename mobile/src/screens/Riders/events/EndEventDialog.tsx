@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { isStillOut } from '@dustline/core/crew/board';
+import { isStillOut, rollCallOf } from '@dustline/core/crew/board';
 import { listNames } from '@dustline/core/live/scopes';
+import { isLastDay, presentDay } from '@dustline/core/rally/days';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
@@ -15,15 +16,22 @@ import { useSession, type Session } from '../../../hooks/useSession';
 import { FoldedList } from '../shared/FoldedList';
 import { EntryRow } from './boardRows';
 import { useCrewBoard } from './useCrewBoard';
+import { useEvent } from './useEvent';
 
-const VERBS = { finish: 'End', cancel: 'Cancel' };
+type Ending = 'day' | 'finish' | 'cancel';
+
+/** What the organizer ends once everyone is in. */
+export const usualEnding = (event: RideEvent): Ending => (isLastDay(event) ? 'finish' : 'day');
+
+export const endingLabel = ({ dayIndex }: RideEvent, ending: Ending): string =>
+  ({ day: `End day ${dayIndex + 1}`, finish: 'End event', cancel: 'Cancel event' })[ending];
 
 function LastRollCall({ event }: { event: RideEvent }): ReactElement {
   const { entries, alerts, now } = useCrewBoard(event);
   const others = entries.filter(({ member }) => member.role !== 'organizer');
   const out = others.filter(isStillOut);
-  const unseen = others.flatMap(({ status, member }) =>
-    status === 'unseen' ? member.displayName : [],
+  const unseen = others.flatMap((entry) =>
+    entry.status === 'unseen' && !isStillOut(entry) ? entry.member.displayName : [],
   );
   // However many are out, the dialog's buttons stay in view.
   const maxHeight = useWindowDimensions().height * 0.4;
@@ -38,7 +46,12 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
         )}
         <FoldedList>
           {out.map((entry) => (
-            <EntryRow key={entry.member.userId} entry={entry} now={now} />
+            <EntryRow
+              key={entry.member.userId}
+              entry={entry}
+              showsOption={presentDay(event).options.length > 1}
+              now={now}
+            />
           ))}
         </FoldedList>
         {unseen.length > 0 && (
@@ -52,46 +65,48 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
 
 interface EndEventDialogProps {
   event: RideEvent;
-  ending: keyof typeof VERBS;
+  ending: Ending;
   close: () => void;
 }
 
-function EndEventDialog({ event, ending, close }: EndEventDialogProps): ReactElement {
-  const { moveEvent, cancelEvent } = useSession().scopeCalls;
-  const verb = VERBS[ending];
+function EndEventDialog({ event: asked, ending, close }: EndEventDialogProps): ReactElement {
+  // Riders go on checking in while it is open.
+  const event = useEvent(asked.id) ?? asked;
+  const { scopeCalls, crew, runtime } = useSession();
+  const label = endingLabel(asked, ending);
   const isLive = event.state === 'live';
   const confirm = useAction(async () => {
-    await (ending === 'finish' ? moveEvent(event.id, 'ended') : cancelEvent(event.id));
+    if (isLive && ending !== 'cancel') {
+      const rollCall = rollCallOf(crew.readCrewBoard(event, runtime.now()));
+      await scopeCalls.endDay(event.id, presentDay(asked).id, rollCall);
+    }
+    if (ending === 'finish' && !(isLive && isLastDay(event)))
+      await scopeCalls.moveEvent(event.id, 'ended');
+    if (ending === 'cancel') await scopeCalls.cancelEvent(event.id);
     close();
   });
   return (
     <Dialog
       busy={confirm.busy}
-      title={`${verb} ${event.name}?`}
-      message={`${isLive ? 'Its riders stop seeing each other at once' : 'Its riders are told'}. This cannot be undone.`}
+      title={`${label.replace('event', () => event.name)}?`}
+      message={
+        ending === 'day'
+          ? 'Sharing stops for the night. An SOS still reaches everyone.'
+          : `${isLive ? 'Its riders stop seeing each other at once' : 'Its riders are told'}. This cannot be undone.`
+      }
     >
       {isLive && <LastRollCall event={event} />}
       {confirm.error && <Banner tone="error" text={confirm.error} />}
       <Row gap="sm">
         <Button grow tone="secondary" label="Not now" onPress={close} />
-        <Button
-          grow
-          tone="danger"
-          label={`${verb} event`}
-          busy={confirm.busy}
-          onPress={confirm.run}
-        />
+        <Button grow tone="danger" label={label} busy={confirm.busy} onPress={confirm.run} />
       </Row>
     </Dialog>
   );
 }
 
 /** For a live event, it first lists who is still out and any open SOS. */
-export const askToEnd = (
-  session: Session,
-  event: RideEvent,
-  ending: keyof typeof VERBS,
-): Promise<unknown> =>
+export const askToEnd = (session: Session, event: RideEvent, ending: Ending): Promise<unknown> =>
   session.dialogs.showDialog((close) => (
     <EndEventDialog event={event} ending={ending} close={close} />
   ));

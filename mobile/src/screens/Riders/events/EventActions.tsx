@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { isBetweenDays, isLastDay } from '@dustline/core/rally/days';
 import type { RideEvent, Role } from '@dustline/core/schemas/scope';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
 import { useSession, type Session } from '../../../hooks/useSession';
 import { ReplaceCodeRow } from '../shared/ReplaceCodeRow';
-import { askToEnd } from './EndEventDialog';
+import { askToEnd, endingLabel } from './EndEventDialog';
 
 const askToLeave = (session: Session, { id, name, state }: RideEvent): Promise<boolean> =>
   ask(session, {
@@ -87,7 +88,15 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
         />
       )}
       <ReplaceCodeRow scope={event} />
-      {event.state === 'live' && (
+      {event.state === 'live' && !isLastDay(event) && (
+        <ListRow
+          bare
+          icon="moon"
+          title={endingLabel(event, 'day')}
+          onPress={() => askToEnd(session, event, 'day')}
+        />
+      )}
+      {(event.state === 'live' || isBetweenDays(event)) && (
         <ListRow
           bare
           icon="flag"

@@ -1,46 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { isCrew, memberOf } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
-import { formatHemispheres } from '@dustline/core/live/whereabouts';
+import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
-import { Card, Column, Row } from '../../../components/kit/Layout';
-import { ListRow } from '../../../components/kit/ListRow';
+import { Column, Row } from '../../../components/kit/Layout';
 import { RoundButton } from '../../../components/kit/RoundButton';
 import { Screen, Section } from '../../../components/kit/Screen';
-import { RidePackCard } from '../../../components/offline/RidePackCard';
-import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
+import { PackOffer } from '../../../components/offline/PackOffer';
 import { showInvite } from '../../../components/riders/InviteDialog';
-import { formatStart } from '../../../components/riders/wording';
-import { RouteOverview } from '../../../components/route/RouteOverview';
 import { SharingSwitch } from '../../../components/live/SharingSwitch';
 import { PutAwayAlerts } from '../../../components/live/OpenAlerts';
 import { SosReachNotice } from '../../../components/live/SosReachNotice';
-import { useScope } from '../../../hooks/useScopes';
 import { useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { KeepRouteRows } from '../shared/KeepRouteRows';
 import { MemberList } from '../shared/MemberList';
 import { Awaited, GoneScreen, LastSeenBanner } from '../shared/states';
-import { useCockpit } from '../shared/useCockpit';
 import { useFetched } from '../shared/useFetched';
-import { useSharedRoute } from '../shared/useSharedRoute';
 import { CrewBoardRow } from './CrewBoardRow';
 import { EventActions } from './EventActions';
+import { EventDayPlan } from './EventDayPlan';
 import { EventFooter } from './EventFooter';
 import { EventBadges } from './EventRow';
-import { meetingMarker } from './meetingMarker';
+import { RallyLinks } from './RallyLinks';
+import { StatusControls } from './StatusControls';
+import { useEvent } from './useEvent';
 import { Visitors } from './Visitors';
 
 function EventPage({ event }: { event: RideEvent }): ReactElement {
   const session = useSession();
   const navigation = useNavigation();
-  const openCockpit = useCockpit();
-  const role = memberOf(event, useRider().id)?.role;
-  const { value: route, ...routeLoad } = useSharedRoute(event.id, event.routeId);
-  const { id, state, meetLat: lat, meetLon: lon } = event;
-  const meeting = { lat, lon, name: 'Meeting point' };
-  const markers = useMemo(() => [meetingMarker({ lat, lon })], [lat, lon]);
+  const riderId = useRider().id;
+  const member = memberOf(event, riderId);
+  const role = member?.role;
+  const { id, state } = event;
   const isOver = state === 'ended';
   const actions = role && !isOver && (
     <>
@@ -63,10 +56,7 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
     </>
   );
   return (
-    <Screen
-      title={event.name}
-      footer={!isOver && <EventFooter event={event} role={role} route={route} />}
-    >
+    <Screen title={event.name} footer={!isOver && <EventFooter event={event} member={member} />}>
       <Row gap="sm">
         <Column grow>
           <EventBadges event={event} />
@@ -84,57 +74,15 @@ function EventPage({ event }: { event: RideEvent }): ReactElement {
       {role && <PutAwayAlerts scope={event} />}
       {role && <SosReachNotice scope={event} />}
       {isCrew(role) && state === 'live' && <CrewBoardRow event={event} />}
-      {role && route && !isOver && <RidePackCard route={route} />}
-      <Card gap="sm">
-        <ListRow
-          bare
-          icon="calendar"
-          title={formatStart(event.startAt)}
-          detail="Start, in this phone’s time zone"
-        />
-        {event.organizerName && (
-          <ListRow bare icon="star" title={event.organizerName} detail="Organizer" />
-        )}
-        <ListRow
-          bare
-          icon="location"
-          title="Meeting point"
-          detail={formatHemispheres(meeting).join(', ')}
-          trailing={
-            <RoundButton
-              small
-              icon="navigate"
-              label="Navigate to the meeting point"
-              onPress={() => openCockpit(session.guidance.navigateTo(meeting))}
-            />
-          }
-        />
-      </Card>
-      {event.route && (
-        <Section title={event.route.name}>
-          {route ? (
-            <>
-              <RouteOverview route={route} markers={markers} />
-              <FuelRangeCard route={route} />
-            </>
-          ) : (
-            <Awaited {...routeLoad} />
-          )}
-          {role && route && (
-            <Card gap="sm">
-              {state !== 'live' && (
-                <ListRow
-                  bare
-                  icon="navigate"
-                  title="Navigate"
-                  onPress={() => openCockpit(session.guidance.startNavigation(route))}
-                />
-              )}
-              <KeepRouteRows route={route} />
-            </Card>
-          )}
-        </Section>
+      {member && <StatusControls event={event} member={member} />}
+      {role && <RallyLinks event={event} role={role} />}
+      {role && !isOver && <PackOffer subject={{ kind: 'event', id, name: event.name }} />}
+      {!!event.description && (
+        <AppText color="secondary" selectable>
+          {event.description}
+        </AppText>
       )}
+      <EventDayPlan event={event} />
       {role && (
         <>
           <Section title="Riders">
@@ -164,8 +112,8 @@ function EventPreview({ id }: { id: string }): ReactElement {
 }
 
 export function EventDetailScreen({ route: { params } }: ScreenProps<'EventDetail'>): ReactElement {
-  const joined = useScope(params.eventId);
+  const joined = useEvent(params.eventId);
   // Each state opens at the top of the page, which is where it shows.
-  if (joined?.type === 'event') return <EventPage key={joined.state} event={joined} />;
+  if (joined) return <EventPage key={joined.state} event={joined} />;
   return <EventPreview key={params.eventId} id={params.eventId} />;
 }

@@ -1,184 +1,195 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { toLatLon } from '@dustline/core/geo/point';
-import { decodeLine } from '@dustline/core/geo/polyline';
-import { routeSummary } from '@dustline/core/library/summary';
-import type { Route } from '@dustline/core/schemas/route';
-import type { SharedRoute } from '@dustline/core/schemas/scope';
-import { formatDistance } from '@dustline/core/text/units';
-import { formatHemispheres } from '@dustline/core/live/whereabouts';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_DAYS } from '@dustline/core/api/events';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Field } from '../../../components/kit/Field';
-import { Column } from '../../../components/kit/Layout';
+import { Labelled } from '../../../components/kit/Labelled';
+import { Column, Row } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
+import { RoundButton } from '../../../components/kit/RoundButton';
 import { Screen } from '../../../components/kit/Screen';
 import { SwitchRow } from '../../../components/kit/SwitchRow';
-import { LineThumbnail } from '../../../components/route/LineThumbnail';
-import { useAction } from '../../../hooks/useAction';
 import { useDiscardGuard } from '../../../components/kit/useDiscardGuard';
-import { useScope } from '../../../hooks/useScopes';
-import { useSession, useUnits } from '../../../hooks/useSession';
+import { useAction } from '../../../hooks/useAction';
+import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { RoutePicker } from '../shared/RoutePicker';
 import { GoneScreen } from '../shared/states';
 import { useSharedRoute } from '../shared/useSharedRoute';
-import { formOf, problemsIn, saveEdits, type EventForm } from './eventForm';
-import { describeMeeting, MeetingPicker } from './MeetingPicker';
+import { DayFields } from './DayFields';
+import {
+  formOf,
+  hasExtras,
+  newDay,
+  problemsIn,
+  routeStartOf,
+  saveDraft,
+  saveEdits,
+  type DayForm,
+  type EventForm,
+} from './eventForm';
+import { MeetingPicker } from './MeetingPicker';
 import { SweeperSwitches } from './SweeperSwitches';
-
-function Labelled({
-  label,
-  error,
-  children,
-}: {
-  label: string;
-  error?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Column gap="sm">
-      <AppText variant="label" color="quiet">
-        {label}
-      </AppText>
-      {children}
-      {error && (
-        <AppText role="alert" color="error">
-          {error}
-        </AppText>
-      )}
-    </Column>
-  );
-}
-
-const useSummary = (route?: Route): (Route & Pick<SharedRoute, 'thumbnail'>) | undefined =>
-  useMemo(() => route && { ...route, thumbnail: routeSummary(route).thumbnail }, [route]);
+import { useEvent } from './useEvent';
 
 export function EventEditorScreen({
   route: { params },
   navigation,
 }: ScreenProps<'EventEditor'>): ReactElement {
   const session = useSession();
-  const { DateTimeInput } = session.phone;
-  const units = useUnits();
+  const { now, newId } = session.runtime;
   const { eventId = '' } = params;
-  const scope = useScope(eventId);
-  const event = scope?.type === 'event' ? scope : undefined;
-  const eventRoute = useSharedRoute(eventId, event?.routeId ?? null).value;
+  const event = useEvent(eventId);
   const [edits, setEdits] = useState<Partial<EventForm>>({});
-  const [draftId] = useState(session.runtime.newId);
+  const [draftId] = useState(newId);
+  const form = { ...formOf(event, draftId), ...edits };
+  const { days } = form;
+  const [unfolded, setUnfolded] = useState(hasExtras(form));
   const [submitted, setSubmitted] = useState(false);
-  const [picking, setPicking] = useState<'route' | 'meeting'>();
-  const picked = useSummary(edits.route);
+  const [meetingDay, setMeetingDay] = useState<DayForm>();
+  const storedDay = event?.days.find(({ id }) => id === meetingDay?.id);
+  const storedRoute = useSharedRoute(eventId, storedDay?.options[0].route?.id ?? null).value;
   const whileSaving = useDiscardGuard(Object.keys(edits).length > 0);
 
   const edit = (changes: Partial<EventForm>): void =>
     setEdits((before) => ({ ...before, ...changes }));
-  const stopPicking = (): void => setPicking(undefined);
-  const form = { ...formOf(event), ...edits };
-  const summary = picked ?? event?.route;
-  const start = summary ? toLatLon(decodeLine(summary.thumbnail)[0]) : undefined;
-  const meeting = form.meeting ?? start;
-  const problems = submitted ? problemsIn(form, event) : {};
+  const editDay = (id: string, changes: Partial<DayForm>): void =>
+    edit({ days: days.map((day) => (day.id === id ? { ...day, ...changes } : day)) });
+  const found = problemsIn(form, event, now());
+  const isSound = !Object.values(found).some(Boolean);
+  const problems = submitted ? found : {};
+  const firstOpen = event?.dayIndex ?? 0;
 
   const save = useAction(async () => {
     setSubmitted(true);
-    if (Object.values(problemsIn(form, event)).some(Boolean)) return;
-    const { name, startAt, listed } = form;
-    // A route that was just imported may have gained its heights and turns since it was picked.
-    const route = form.route && ((await session.routes.loadRoute(form.route.id)) ?? form.route);
-    if (event) {
-      await whileSaving(saveEdits(session, event, { ...edits, route }));
-      navigation.goBack();
-    } else if (route && meeting) {
-      const where = { meetLat: meeting.lat, meetLon: meeting.lon };
-      const { id } = await whileSaving(
-        session.scopeCalls.createEvent({
-          id: draftId,
-          name,
-          route,
-          listed,
-          startAt: startAt.toISOString(),
-          ...where,
-        }),
-      );
-      navigation.replace('EventDetail', { eventId: id });
-    }
+    if (!isSound) return;
+    await whileSaving(event ? saveEdits(session, event, edits) : saveDraft(session, draftId, form));
+    if (event) navigation.goBack();
+    else navigation.replace('EventDetail', { eventId: draftId });
   });
 
   if (eventId && !event) return <GoneScreen title="Edit event" why="This event was deleted" />;
-  if (picking === 'meeting') {
-    return (
-      <MeetingPicker
-        route={form.route ?? eventRoute}
-        initial={meeting}
-        onPick={(place) => edit({ meeting: place })}
-        onClose={stopPicking}
-      />
-    );
-  }
+  const error =
+    submitted && unfolded && !isSound ? 'Some fields above need another look.' : save.error;
   return (
-    <Screen
-      title={event ? 'Edit event' : 'New event'}
-      footer={
-        <>
-          {save.error && <Banner tone="error" text={save.error} />}
-          <Button label={event ? 'Save' : 'Save draft'} busy={save.busy} onPress={save.run} />
-        </>
-      }
-    >
-      <Column gap="gutter">
-        <Field
-          label="Event name"
-          value={form.name}
-          onChangeText={(name) => edit({ name })}
-          error={problems.name}
-        />
-        <Labelled label="Route" error={problems.route}>
-          <ListRow
-            title={summary?.name ?? 'Choose a route'}
-            detail={summary ? formatDistance(summary.distanceM, units) : undefined}
-            icon={summary ? undefined : 'trail-sign'}
-            leading={
-              summary && <LineThumbnail polyline={summary.thumbnail} color={summary.color} />
-            }
-            onPress={() => setPicking('route')}
+    <>
+      {/* It stays mounted under the map, so that a long form keeps its place. */}
+      <View aria-hidden={!!meetingDay} style={[styles.form, meetingDay && styles.covered]}>
+        <Screen
+          title={event ? 'Edit event' : 'New event'}
+          footer={
+            <>
+              {error && <Banner tone="error" text={error} />}
+              <Button label={event ? 'Save' : 'Save draft'} busy={save.busy} onPress={save.run} />
+            </>
+          }
+        >
+          <Column gap="gutter">
+            <Field
+              label="Event name"
+              value={form.name}
+              onChangeText={(name) => edit({ name })}
+              error={problems.name}
+            />
+            {days.slice(firstOpen).map((day, place, open) => {
+              const title = `Day ${firstOpen + place + 1}`;
+              return (
+                <Column key={day.id} gap="gutter" role="group" aria-label={title}>
+                  {days.length > 1 && (
+                    <Row>
+                      <Column grow>
+                        <AppText role="heading" variant="heading" color="highlight">
+                          {title}
+                        </AppText>
+                      </Column>
+                      {open.length > 1 && (place > 0 || event?.state !== 'live') && (
+                        <RoundButton
+                          small
+                          icon="trash"
+                          label={`Remove ${title.toLowerCase()}`}
+                          onPress={() => edit({ days: days.filter((other) => other !== day) })}
+                        />
+                      )}
+                    </Row>
+                  )}
+                  <DayFields
+                    day={day}
+                    problems={problems}
+                    unfolded={unfolded}
+                    onChange={(changes) => editDay(day.id, changes)}
+                    onPickMeeting={() => setMeetingDay(day)}
+                  />
+                </Column>
+              );
+            })}
+            {unfolded ? (
+              <>
+                {days.length < MAX_DAYS && (
+                  <Button
+                    tone="secondary"
+                    icon="add"
+                    label="Add a day"
+                    onPress={() => edit({ days: [...days, newDay(newId(), days.at(-1))] })}
+                  />
+                )}
+                <Field
+                  label="Description"
+                  placeholder="The ground, what to bring, where to sleep"
+                  multiline
+                  value={form.description}
+                  onChangeText={(description) => edit({ description })}
+                  error={problems.description}
+                />
+                <Field
+                  label="Most riders, crew included"
+                  placeholder="No cap"
+                  keyboardType="number-pad"
+                  value={form.maxRiders}
+                  onChangeText={(maxRiders) => edit({ maxRiders })}
+                  error={problems.maxRiders}
+                />
+              </>
+            ) : (
+              <ListRow
+                icon="options"
+                title="More for a rally"
+                detail="Days, route options, a description and a cap on riders"
+                onPress={() => setUnfolded(true)}
+              />
+            )}
+            <SwitchRow
+              icon="eye-off"
+              title="Unlisted"
+              detail="Only riders with its code can find it."
+              value={!form.listed}
+              onChange={(unlisted) => edit({ listed: !unlisted })}
+            />
+            <Labelled label="Sweepers">
+              <SweeperSwitches
+                members={event?.members ?? []}
+                sweeps={form.sweeps}
+                onChange={(sweeps) => edit({ sweeps })}
+              />
+            </Labelled>
+          </Column>
+        </Screen>
+      </View>
+      {meetingDay && (
+        <View style={StyleSheet.absoluteFill}>
+          <MeetingPicker
+            route={meetingDay.options[0]?.route ?? storedRoute}
+            initial={meetingDay.meeting ?? routeStartOf(meetingDay)}
+            onPick={(meeting) => editDay(meetingDay.id, { meeting })}
+            onClose={() => setMeetingDay(undefined)}
           />
-        </Labelled>
-        <Labelled label="Start time" error={problems.startAt}>
-          <DateTimeInput
-            label="Start time"
-            value={form.startAt}
-            onChange={(startAt) => edit({ startAt })}
-            renderOpener={(opener) => <Button grow tone="secondary" {...opener} />}
-          />
-        </Labelled>
-        <Labelled label="Meeting point">
-          <ListRow
-            icon="location"
-            title={describeMeeting(meeting, start, units)}
-            detail={meeting && formatHemispheres(meeting).join(', ')}
-            onPress={() => setPicking('meeting')}
-          />
-        </Labelled>
-        <SwitchRow
-          icon="eye-off"
-          title="Unlisted"
-          detail="Only riders with its code can find it."
-          value={!form.listed}
-          onChange={(unlisted) => edit({ listed: !unlisted })}
-        />
-        <Labelled label="Sweepers">
-          <SweeperSwitches
-            members={event?.members ?? []}
-            sweeps={form.sweeps}
-            onChange={(sweeps) => edit({ sweeps })}
-          />
-        </Labelled>
-      </Column>
-      {picking === 'route' && (
-        <RoutePicker onPick={(route) => edit({ route })} onClose={stopPicking} />
+        </View>
       )}
-    </Screen>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  covered: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { memberOf } from '@dustline/core/live/scopes';
+import { isBetweenDays } from '@dustline/core/rally/days';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { formatDistance } from '@dustline/core/text/units';
 import { Badge } from '../../../components/kit/Badge';
@@ -13,11 +14,22 @@ import { useRider } from '../../../hooks/useSession';
 
 export function EventBadges({ event }: { event: RideEvent }): ReactElement {
   const role = ROLE_TAGS[memberOf(event, useRider().id)?.role ?? 'member'];
+  const { days, dayIndex, riderCount, maxRiders } = event;
+  const isUnderWay = event.state === 'live' || isBetweenDays(event);
   return (
     <Row gap="xs" wrap>
       <Badge {...stateTagOf(event)} />
       {role && <Badge {...role} />}
-      <Badge icon="people" label={countRiders(event.riderCount)} />
+      {days.length > 1 && (
+        <Badge
+          icon="calendar"
+          label={isUnderWay ? `Day ${dayIndex + 1} of ${days.length}` : `${days.length} days`}
+        />
+      )}
+      <Badge
+        icon="people"
+        label={maxRiders ? `${riderCount} of ${countRiders(maxRiders)}` : countRiders(riderCount)}
+      />
       {!event.listed && <Badge icon="eye-off" label="Unlisted" />}
       {event.entriesClosed && event.state !== 'ended' && (
         <Badge icon="lock-closed" label="Entries closed" />

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { rollCall } from '@dustline/core/live/roster';
+import { entryOf, presentDay } from '@dustline/core/rally/days';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { Badge } from '../../../components/kit/Badge';
 import { Card } from '../../../components/kit/Layout';
+import { STATUS_TAGS } from '../../../components/live/looks';
 import { MemberRow } from '../../../components/live/MemberRow';
+import { useRoster } from '../../../components/live/useRoster';
 import { useNow } from '../../../hooks/useNow';
-import { useFeature } from '../../../hooks/useSession';
 import { FoldedList } from './FoldedList';
 import { MemberSheet } from './MemberSheet';
 
@@ -13,15 +14,16 @@ import { MemberSheet } from './MemberSheet';
 export function MemberList({ scope }: { scope: Scope }): ReactElement {
   const [chosenId, setChosenId] = useState<string>();
   const now = useNow();
-  const positions = useFeature('live', (state) => state.positions);
-  const { silent, live, unseen } = rollCall(scope, positions, now);
+  const { silent, live, unseen } = useRoster(scope, now);
   return (
     <Card>
       <FoldedList>
         {[...silent, ...live, ...unseen.map((member) => ({ member }))].map((rider) => {
           const { userId } = rider.member;
+          const status = scope.type === 'event' && entryOf(presentDay(scope), rider.member)?.status;
           return (
             <MemberRow key={userId} {...rider} now={now} bare onPress={() => setChosenId(userId)}>
+              {status && <Badge {...STATUS_TAGS[status]} />}
               {scope.type === 'group' && scope.ownerId === userId && (
                 <Badge icon="key" label="Owner" />
               )}

@@ -11,6 +11,7 @@ import { Sheet } from '../../../components/kit/Sheet';
 import { CoordinatesCard } from '../../../components/live/sos/CoordinatesCard';
 import { useAction } from '../../../hooks/useAction';
 import { useFeature, useRider, useSession, type Session } from '../../../hooks/useSession';
+import { CrewTools } from '../events/CrewTools';
 import { useCockpit } from './useCockpit';
 
 const AFTER_REMOVAL = {
@@ -117,6 +118,7 @@ export function MemberSheet({
           />
         </Row>
       )}
+      {scope.type === 'event' && <CrewTools eventId={scope.id} userId={userId} />}
       {leads && userId !== riderId && (
         <>
           {scope.type === 'event' && <SweeperButton member={member} onDone={onClose} />}

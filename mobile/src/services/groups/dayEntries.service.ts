@@ -1,0 +1,57 @@
+import type { StoreApi } from 'zustand';
+import { rallyApi } from '@dustline/core/api/rally';
+import { presentDay, withEntryChanges, type EntryChange } from '@dustline/core/rally/days';
+import type { RideEvent, RiderStatus } from '@dustline/core/schemas/scope';
+import { SECOND_MS } from '@dustline/core/time';
+import { createDayEntryStore, type DayEntryState } from '../../stores/rallyStores';
+import { persistStore } from '../storage/persistedStore.service';
+import { createOutbox } from './outbox.service';
+import type { LiveNeeds } from './scopes.service';
+
+/** Riders' options and statuses. Each holds at once on this phone, and reaches the server when it can. */
+export interface DayEntries {
+  store: StoreApi<DayEntryState>;
+  withUnsent(event: RideEvent): RideEvent;
+  chooseOption(eventId: string, dayId: string, optionId: string): void;
+  setStatus(event: RideEvent, userId: string, status: RiderStatus | null, dayId?: string): void;
+}
+
+export function createDayEntries(needs: LiveNeeds): DayEntries {
+  const { runtime, net, storage, rider, scopes } = needs;
+  const store = createDayEntryStore();
+
+  async function send(
+    { eventId, dayId, userId, fields }: EntryChange,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const params = { id: eventId, dayId, userId };
+    const agoS = (instant: string): number => (runtime.now() - Date.parse(instant)) / SECOND_MS;
+    const member = await ('optionId' in fields
+      ? net.api(rallyApi.chooseOption, { params, body: fields }, { signal })
+      : net.api(
+          rallyApi.setStatus,
+          { params, body: { status: fields.status, tappedAgoS: agoS(fields.statusAt) } },
+          { signal },
+        ));
+    scopes.rememberMember({ scopeId: eventId, userId, member });
+  }
+
+  persistStore(runtime, store, storage.document<DayEntryState>('day-entries', { medium: 'key' }));
+  const post = createOutbox(needs, store, send);
+
+  return {
+    store,
+    withUnsent: (event) => withEntryChanges(event, store.getState().unsent),
+    chooseOption: (eventId, dayId, optionId) =>
+      post({ eventId, dayId, userId: rider().id, fields: { optionId } }),
+    setStatus(event, userId, status, dayId = presentDay(event).id) {
+      const statusAt = new Date(runtime.now()).toISOString();
+      post({
+        eventId: event.id,
+        dayId,
+        userId,
+        fields: { status, statusAt, byCrew: userId !== rider().id },
+      });
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { GapLine } from '@dustline/core/crew/gapWording';
+
+export interface GapState {
+  line?: GapLine;
+  /** By rider: how far ahead they are by road, where that is known. */
+  aheadM: Record<string, number | undefined>;
+  /** By rider: higher towards the front of the ride. */
+  order: Record<string, number | undefined>;
+}
+
+export const NO_GAPS: GapState = { line: undefined, aheadM: {}, order: {} };
+
+export const createGapStore = (): StoreApi<GapState> => createStore<GapState>(() => NO_GAPS);
