@@ -1,7 +1,9 @@
 import { routingApi } from '@dustline/core/api/routing';
 import { lengthM } from '@dustline/core/geo/line';
 import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
+import { sourceOf } from '@dustline/core/importing/bytes';
 import { EMPTY_GUIDE } from '@dustline/core/route/guide';
+import { publishedTrail } from '@dustline/dev/files/publishedTrail';
 import { rideFixes } from '@dustline/dev/phone/rideFixes';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
@@ -424,4 +426,16 @@ describe('guidance to a person', () => {
       route: { state: { status: 'on-route' } },
     });
   });
+});
+
+it('speaks an imported trail’s hazard with its note, after a restart with no signal', async () => {
+  const file = sourceOf(Buffer.from(publishedTrail({ tracks: 2, points: 600, waypoints: 5 })));
+  const open = async () => ({ ...file, close() {} });
+  const imported = await phone.session.imports.importFile({ ...file, name: 'E.gpx', open });
+  await phone.guidance.startNavigation(await phone.session.routes.loadRoute(imported.routeIds[0]));
+  await phone.launch({ connected: false });
+  await phone.ride(practiceLine('vallpols'));
+  expect(phone.spoken).toContainEqual(
+    expect.stringMatching(/Hazard in \d+ metres. DANGER washout. Keep to the left/),
+  );
 });

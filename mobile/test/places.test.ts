@@ -97,3 +97,20 @@ it('gives fresh answers on a phone that is too full to keep them', async () => {
   phone.freeBytes = 0;
   expect(names(await places().poisAlong(valley, 'fuel'))).toEqual(VALLEY_FUEL);
 });
+
+it('counts marked fuel outside the region and with no signal, and a mapped station once', async () => {
+  const { outside } = spots;
+  const line = [...valley, toLinePoint(outside), [outside.lat, outside.lon + 1]];
+  const [mapped] = (await places().poisAlong(valley, 'fuel')).pois;
+  const landmarks = [
+    { lat: mapped.lat + 0.0003, lon: mapped.lon, name: 'Petrol' },
+    { ...outside, name: 'Border', symbol: 'Gas Station' },
+  ];
+  const found = await places().poisAlong(line, 'fuel', landmarks);
+  expect(names(found).filter((name) => /Petrol|Border/.test(name))).toEqual(['Border']);
+  expect(fuelGaps(found).at(-1)?.from?.name).toBe('Border');
+
+  await phone.launch({ connected: false });
+  const abroad = await places().poisAlong(line.slice(-2), 'fuel', landmarks);
+  expect(abroad.pois).toMatchObject([{ name: 'Border', access: 'road' }]);
+});

@@ -121,10 +121,6 @@ export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | 
   return { ...course, signs: { ...course.signs, fuel: fuelSigns(fuel, tankRangeKm) } };
 }
 
-export function withLandmarks(course: Course, landmarks: readonly Landmark[]): Course {
-  return { ...course, signs: { ...course.signs, ...landmarkSigns(course.finder, landmarks) } };
-}
-
 /** Every sign in riding order. A marked station that has a fuel sign is listed once. */
 export function cueSheetOf({ signs }: Course): Sign[] {
   const hasFuelSign = ({ landmark: { lat, lon, name } }: Sign<'landmark'>): boolean =>

@@ -22,9 +22,12 @@ export const markedPois = (landmarks: readonly Landmark[], kind: PoiKind): Marke
       return { id: `marked:${lat},${lon}`, kind, lat, lon, name, landmark };
     });
 
-/** Those that the map does not have already. */
-export const unmapped = (marked: MarkedPoi[], mapped: readonly LatLon[]): MarkedPoi[] =>
-  marked.filter((poi) => !mapped.some((other) => distanceM(poi, other) < SAME_PLACE_M));
+/** The places that are none of some others. A file and the map seldom agree to the metre. */
+export const apartFrom = <Place extends LatLon>(
+  places: Place[],
+  others: readonly LatLon[],
+): Place[] =>
+  places.filter((place) => !others.some((other) => distanceM(place, other) < SAME_PLACE_M));
 
 /** Where a line passes marked places, ready for `measureDetours`. */
 export function markedPasses(line: readonly LinePoint[], marked: MarkedPoi[]): RoutePoi[] {

@@ -6,6 +6,7 @@ import type { Route } from '@dustline/core/schemas/route';
 import { formatDistance } from '@dustline/core/text/units';
 import { colors, radius, space, type ColorName } from '../../config/theme';
 import { useOnline } from '../../hooks/useApp';
+import { useLandmarks } from '../../hooks/useLandmarks';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useRider, useSession } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
@@ -58,6 +59,7 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
   const longest = longestGap(gaps);
   const tooLong = gaps.filter((gap) => exceedsRange(gap, tankRangeKm));
   const range = tankRangeKm && formatDistance(tankRangeKm * 1000, units);
+  const besides = fuel.pois.some(({ landmark }) => landmark) ? ', besides its marked places' : '';
   const stretch = formatDistance(longest.rideM, units);
   return (
     <Card>
@@ -88,7 +90,9 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
         <Banner text="Some stations are not counted, as the roads to them could not be checked. That takes signal or a ride pack." />
       )}
       {missingM > 0 && (
-        <Banner text={`No fuel data for ${formatDistance(missingM, units)} of this route.`} />
+        <Banner
+          text={`No fuel data for ${formatDistance(missingM, units)} of this route${besides}.`}
+        />
       )}
     </Card>
   );
@@ -96,15 +100,16 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
 
 export function FuelRangeCard({ route }: { route: Route }): ReactElement {
   const { poisAlong } = useSession().places;
+  const landmarks = useLandmarks(route);
   // Coming back online asks again for what the phone had not saved.
-  const key = `${route.id} ${route.updatedAt} ${useOnline()}`;
+  const key = `${route.id} ${route.updatedAt} ${landmarks.length} ${useOnline()}`;
   const {
     value: fuel,
     loading,
     error,
     remedy,
     retry,
-  } = useLoaded(key, () => poisAlong(route.geometry, 'fuel'));
+  } = useLoaded(key, () => poisAlong(route.geometry, 'fuel', landmarks));
   if (error) {
     return (
       <FailureBanner error={`Fuel stops did not load. ${error}`} remedy={remedy} onRetry={retry} />

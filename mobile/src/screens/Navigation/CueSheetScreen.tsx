@@ -5,6 +5,7 @@ import type { Route } from '@dustline/core/schemas/route';
 import { Column } from '../../components/kit/Layout';
 import { pageContent, Screen } from '../../components/kit/Screen';
 import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { useLandmarks } from '../../hooks/useLandmarks';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useFollowedRoute, useStoredRoute } from '../../hooks/useRoutes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
@@ -14,8 +15,14 @@ import { CueList } from './CueList';
 function RouteCues({ route }: { route: Route }): ReactElement {
   const { poisAlong } = useSession().places;
   const rider = useRider();
-  const fuel = useLoaded(route.updatedAt, () => poisAlong(route.geometry, 'fuel')).value;
-  const bare = useMemo(() => buildCourse(route, rider), [route, rider]);
+  const landmarks = useLandmarks(route);
+  const fuel = useLoaded(`${route.updatedAt} ${landmarks.length}`, () =>
+    poisAlong(route.geometry, 'fuel', landmarks),
+  ).value;
+  const bare = useMemo(
+    () => buildCourse({ ...route, landmarks }, rider),
+    [route, landmarks, rider],
+  );
   const course = fuel ? withFuel(bare, fuel, rider.tankRangeKm) : bare;
   return <CueList name={route.name} course={course} hasGuide={!!route.guide} />;
 }

@@ -2,10 +2,12 @@ import { Refusal } from '@dustline/core/api/errors';
 import { MAX_ROUTED_PLACES, type Leg } from '@dustline/core/api/routing';
 import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { withFuel } from '@dustline/core/navigation/course';
+import { apartFrom, markedPois } from '@dustline/core/route/markedPois';
 import { MAX_NEARBY_M, type Poi } from '@dustline/core/schemas/place';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { MINUTE_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
+import type { Landmarks } from '../library/landmarks.service';
 import type { Places } from '../places/places.service';
 import type { Routing } from '../routing/routing.service';
 import { createJob } from '../runtime/job.service';
@@ -27,7 +29,7 @@ export const nearestFirst = <Place extends LatLon>(places: readonly Place[], to:
   [...places].sort((a, b) => distanceM(to, a) - distanceM(to, b));
 
 export function createFuel(
-  needs: Basics & { places: Places; routing: Routing; steering: Steering },
+  needs: Basics & { places: Places; landmarks: Landmarks; routing: Routing; steering: Steering },
 ): Fuel {
   const { runtime, net, rider, places, routing } = needs;
   const { store, steer, followedRoute } = needs.steering;
@@ -43,7 +45,11 @@ export function createFuel(
   async function lookUp(): Promise<void> {
     const route = followedRoute();
     isStale = false;
-    const fuel = route && (await places.poisAlong(route.geometry, 'fuel').catch(() => undefined));
+    const fuel =
+      route &&
+      (await places
+        .poisAlong(route.geometry, 'fuel', needs.landmarks.landmarksOf(route))
+        .catch(() => undefined));
     if (!fuel || followedRoute() !== route) return;
     store.setState({ fuel });
     markFuel();
@@ -64,7 +70,12 @@ export function createFuel(
         if (!fuel?.pois.length) throw error;
         return fuel;
       });
-      const stations = nearestFirst<Poi>(pois, from).slice(0, MAX_ROUTED_PLACES);
+      const route = followedRoute();
+      const marked = route ? markedPois(needs.landmarks.landmarksOf(route), 'fuel') : [];
+      const stations = nearestFirst<Poi>([...pois, ...apartFrom(marked, pois)], from).slice(
+        0,
+        MAX_ROUTED_PLACES,
+      );
       if (stations.length === 0) throw new Refusal('not_found', 'No fuel is known around here.');
       const request = { from, places: stations.map(({ lat, lon }) => ({ lat, lon })), profile };
       const leg = await routing.findNearest(request).catch(() => undefined);

@@ -8,6 +8,7 @@ import type { User } from '@dustline/core/schemas/user';
 import type { LivePositions } from '../groups/livePositions.service';
 import type { LiveNeeds } from '../groups/scopes.service';
 import type { ActiveRoute } from '../library/activeRoute.service';
+import type { Landmarks } from '../library/landmarks.service';
 import type { Routes } from '../library/routes.service';
 import type { Places } from '../places/places.service';
 import type { Routing } from '../routing/routing.service';
@@ -23,6 +24,7 @@ const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tan
 interface GuidanceNeeds extends LiveNeeds {
   live: LivePositions;
   routes: Routes;
+  landmarks: Landmarks;
   activeRoute: ActiveRoute;
   places: Places;
   routing: Routing;
@@ -49,7 +51,7 @@ export interface Guidance
 }
 
 export function createGuidance(needs: GuidanceNeeds): Guidance {
-  const { runtime, phoneStorage, rider, position, routes, activeRoute } = needs;
+  const { runtime, phoneStorage, rider, position, routes, landmarks, activeRoute } = needs;
   const announcer = createAnnouncer(needs);
   const steering = createSteering({ ...needs, announcer });
   const followPeople = createPeople({ ...needs, steering, announcer });
@@ -66,7 +68,9 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
     const { journey, leg } = store.getState();
     if (!journey) return;
     const detour = journey.detour && { ...journey.detour, way: rebuilt(leg, journey.detour.way) };
-    steering.steer({ ...journey, route: rebuilt(followedRoute(), journey.route), detour });
+    const followed = followedRoute();
+    const route = rebuilt(followed && landmarks.withLandmarks(followed), journey.route);
+    steering.steer({ ...journey, route, detour });
     fuel.markFuel();
     await steering.settle();
   }
@@ -75,6 +79,10 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
     if (!route || route.id !== store.getState().routeId) return;
     fuel.refreshFuel();
     await rebuildCourses();
+  });
+  landmarks.onChanged(() => {
+    fuel.refreshFuel();
+    return rebuildCourses();
   });
   needs.onProfileChanged(
     ({ before }) =>
@@ -95,7 +103,8 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
       if (routeId !== route.id || journey?.arrived) {
         steering.forgetJourney();
         fuel.refreshFuel();
-        const following = beginFollowing(buildCourse(routes.heldRoute(route.id) ?? route, rider()));
+        const line = landmarks.withLandmarks(routes.heldRoute(route.id) ?? route);
+        const following = beginFollowing(buildCourse(line, rider()));
         await steering.changeCourse({ ...NEW_JOURNEY, route: following }, { routeId: route.id });
       }
       await Promise.all([activeRoute.setActiveRoute(route), position.askForLocation()]);

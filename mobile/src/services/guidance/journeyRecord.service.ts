@@ -14,6 +14,7 @@ import { createQueue } from '@dustline/core/queue';
 import type { Route } from '@dustline/core/schemas/route';
 import type { GuidanceState } from '../../stores/guidanceStore';
 import type { Basics } from '../basics';
+import type { Landmarks } from '../library/landmarks.service';
 import { ROUTE_MIGRATIONS, type Routes } from '../library/routes.service';
 
 interface Bookmark {
@@ -50,7 +51,7 @@ function withPlaceOnRoute(journey: Journey): Journey {
 }
 
 export function createJourneyRecord(
-  { runtime, storage, rider, routes }: Basics & { routes: Routes },
+  { runtime, storage, rider, routes, landmarks }: Basics & { routes: Routes; landmarks: Landmarks },
   store: StoreApi<GuidanceState>,
 ): JourneyRecord {
   const stored = storage.document<StoredJourney>('navigation', { medium: 'key', migrations });
@@ -78,10 +79,11 @@ export function createJourneyRecord(
       if (!kept) return {};
       const { routeId, detour, waiting } = kept;
       if (routeId) await runtime.attempt(() => holdRoute(routeId));
+      const route = routes.heldRoute(routeId);
       const leg = (writtenLeg = await storedLeg.load());
       const journey = {
         ...NEW_JOURNEY,
-        route: reopen(routes.heldRoute(routeId), kept.route),
+        route: reopen(route && landmarks.withLandmarks(route), kept.route),
         detour: detour && { ...detour, way: reopen(leg, detour.way) },
         waiting,
       };

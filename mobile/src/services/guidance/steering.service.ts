@@ -7,6 +7,7 @@ import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import { createGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
 import type { Basics } from '../basics';
+import type { Landmarks } from '../library/landmarks.service';
 import type { Routes } from '../library/routes.service';
 import type { Position } from '../position/position.service';
 import type { Announcer } from './announcer.service';
@@ -30,7 +31,12 @@ export interface Steering {
 }
 
 export function createSteering(
-  needs: Basics & { position: Position; routes: Routes; announcer: Announcer },
+  needs: Basics & {
+    position: Position;
+    routes: Routes;
+    landmarks: Landmarks;
+    announcer: Announcer;
+  },
 ): Steering {
   const { runtime, position, routes, announcer } = needs;
   const store = createGuidanceStore();

@@ -22,12 +22,14 @@ import {
   type PoiKind,
 } from '@dustline/core/schemas/place';
 import type { Coverage, RegionInfo } from '@dustline/core/schemas/region';
+import type { Landmark } from '@dustline/core/schemas/route';
 import {
   createPlaceStore,
   nearestMarks,
   type FoundPlace,
   type PlaceState,
 } from '../../stores/placeStore';
+import { withMarkedPois } from './markedPois.service';
 import { createPoiCache, type PoiArea } from './poiCache.service';
 import { createDetourMeasure, PATIENCE, type PlacesNeeds } from './turnOffs.service';
 
@@ -53,8 +55,12 @@ interface Gathered {
 /** A look-up of POIs fails only if its call does and nothing saved can stand in. */
 export interface Places {
   store: StoreApi<PlaceState>;
-  /** The POIs within 1 km of a line, with their detours. */
-  poisAlong(line: readonly LinePoint[], kind: PoiKind): Promise<RoutePois & Provenance>;
+  /** The POIs within 1 km of a line, and the `landmarks` of their kind, with their detours. */
+  poisAlong(
+    line: readonly LinePoint[],
+    kind: PoiKind,
+    landmarks?: readonly Landmark[],
+  ): Promise<RoutePois & Provenance>;
   poisNear(centre: LatLon, kind: PoiKind, radiusM?: number): Promise<NearbyPois & Provenance>;
   /** How far the first of some POIs are by road, by their ids, as far as that can be found out. */
   ridesFrom(from: LatLon, kind: PoiKind, pois: Poi[]): Promise<Map<string, number>>;
@@ -121,7 +127,7 @@ export function createPlaces(needs: PlacesNeeds): Places {
     }
   }
 
-  return {
+  const places: Places = {
     store,
     async poisAlong(line, kind) {
       const ask = (polyline: string): Promise<Poi[]> =>
@@ -178,4 +184,5 @@ export function createPlaces(needs: PlacesNeeds): Places {
     markPlace: (chosen, listed = []) => store.setState({ marked: nearestMarks(chosen, listed) }),
     clearPlaceMarks: () => store.setState({ marked: [] }),
   };
+  return { ...places, poisAlong: withMarkedPois(places.poisAlong, measure, map) };
 }
