@@ -1,8 +1,6 @@
 /** Long work that stops often, so that its caller can let the screen draw and fixes come in. */
 export type Steps<Result> = Generator<undefined, Result>;
 
-const STEP_ITEMS = 1000;
-
 export function finish<Result>(steps: Generator<unknown, Result>): Result {
   for (;;) {
     const step = steps.next();
@@ -13,10 +11,11 @@ export function finish<Result>(steps: Generator<unknown, Result>): Result {
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],
   work: (item: Item, index: number) => Result,
+  itemsAtOnce = 1000,
 ): Steps<Result[]> {
   const results: Result[] = [];
   for (let i = 0; i < items.length; i++) {
-    if (i % STEP_ITEMS === 0) yield;
+    if (i % itemsAtOnce === 0) yield;
     results.push(work(items[i], i));
   }
   return results;

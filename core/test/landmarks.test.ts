@@ -4,8 +4,9 @@ import { dueCalls, type Called } from '../src/navigation/calls';
 import { buildCourse, cueSheetOf, withFuel, type Course } from '../src/navigation/course';
 import { signDetail, signTitle, spokenCall } from '../src/navigation/phrases';
 import { fuelGaps } from '../src/route/fuelRange';
-import { markedPasses, markedPois, takenOnTrust, unmapped } from '../src/route/markedPois';
+import { markedPasses, markedPois, takenOnTrust, apartFrom } from '../src/route/markedPois';
 import { searchLandmarks } from '../src/search/landmarkSearch';
+import { finish } from '../src/steps';
 
 const at = (northM: number, eastM = 0) => ({
   lat: northM / METRES_PER_DEGREE,
@@ -107,7 +108,7 @@ test('marked fuel counts towards range where no roads are known, and all is in t
     'Camp: Pines · Off the route by 400 m',
   ]);
   expect(takenOnTrust({ ...passes[0], access: 'none' }).access).toBe('none');
-  expect(unmapped(markedPois(landmarks, 'fuel'), [at(100_050, 2000)])).toHaveLength(1);
+  expect(apartFrom(markedPois(landmarks, 'fuel'), [at(100_050, 2000)])).toHaveLength(1);
 });
 
 test('search finds a waypoint by its name, its kind or its note, nearest first', () => {
@@ -116,7 +117,8 @@ test('search finds a waypoint by its name, its kind or its note, nearest first',
     { ...at(1000), symbol: 'Gas Station', name: 'Repsol' },
     { ...at(10), symbol: 'Lodging', name: 'Casa', note: 'By the estacio' },
   ];
-  const found = (text: string) => searchLandmarks(landmarks, text, at(0)).map(({ name }) => name);
+  const found = (text: string) =>
+    finish(searchLandmarks(landmarks, text, at(0))).map(({ name }) => name);
   expect(found('petrol')).toEqual(['Repsol', 'Estació Sud']);
   expect(found('estac')).toEqual(['Estació Sud', 'Casa']);
   expect(found('?')).toEqual([]);

@@ -1,18 +1,32 @@
 import hash from '@emotion/hash';
 import type { LibraryItem } from '../schemas/library';
+import { finish, type Steps } from '../steps';
 import { rulesOf } from './kinds';
 
 /** Enough of an item to tell later which of its fields have changed. */
 export type FieldDigests = Record<string, string>;
 
+const HASHED_AT_ONCE = 50_000;
+
 const fieldOf = (item: LibraryItem, field: string): unknown => item[field as keyof LibraryItem];
 
-export function digestFields(item: LibraryItem): FieldDigests {
+export function* digestFieldsInSteps(item: LibraryItem): Steps<FieldDigests> {
   const { looseFields, lineOf } = rulesOf(item.kind);
-  const loose = Object.keys(looseFields).map((field) => [field, fieldOf(item, field)]);
-  const fields = [['line', lineOf(item)], ...loose];
-  return Object.fromEntries(fields.map(([field, value]) => [field, hash(JSON.stringify([value]))]));
+  const digests: FieldDigests = {};
+  for (const field of ['line', ...Object.keys(looseFields)]) {
+    const value = field === 'line' ? lineOf(item) : fieldOf(item, field);
+    yield;
+    const text = JSON.stringify([value]);
+    digests[field] = '';
+    for (let at = 0; at < text.length; at += HASHED_AT_ONCE) {
+      yield;
+      digests[field] = hash(digests[field] + text.slice(at, at + HASHED_AT_ONCE));
+    }
+  }
+  return digests;
 }
+
+export const digestFields = (item: LibraryItem): FieldDigests => finish(digestFieldsInSteps(item));
 
 /**
  * One item from two edits of it, or nothing if both changed its line. A name or colour that both

@@ -19,6 +19,8 @@ export interface RouteSummary extends Omit<
   /** Absent from a summary that was stored before heights were corrected. */
   heightsDue?: ReturnType<typeof heightsDue>;
   offMap?: OffMap;
+  /** Absent from a summary that was stored before waypoints could be searched. */
+  hasLandmarks?: boolean;
 }
 
 export interface TripSummary extends Omit<Trip, 'points'> {
@@ -33,7 +35,7 @@ export function thumbnailOf(line: readonly LinePoint[]): string {
 }
 
 export function routeSummary(route: Route): RouteSummary {
-  const { geometry, waypoints, landmarks: _landmarks, ownHeights: _own, guide, ...figures } = route;
+  const { geometry, waypoints, landmarks, ownHeights: _own, guide, ...figures } = route;
   return {
     ...figures,
     thumbnail: thumbnailOf(geometry),
@@ -41,6 +43,7 @@ export function routeSummary(route: Route): RouteSummary {
     hasFailedLeg: waypoints.some(({ dashed }) => dashed === 'failed'),
     heightsDue: heightsDue(route),
     offMap: offMapOf(route),
+    hasLandmarks: landmarks.length > 0,
   };
 }
 

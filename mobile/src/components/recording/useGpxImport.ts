@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FileSurvey } from '@dustline/core/importing/survey';
 import { useSession, type Session } from '../../hooks/useSession';
 import type { IncomingFile } from '../../platform/storage';
+import type { ImportedFile } from '../../services/library/collectionImport.service';
+import { askAboutEdition, describeUpdate } from '../collection/editionQuestion';
 import { ask } from '../kit/prompts';
 import { mayReplaceDraft } from '../route/draftQuestions';
 
@@ -9,7 +10,7 @@ import { mayReplaceDraft } from '../route/draftQuestions';
 const MAX_PLANNED_WAYPOINTS = 200;
 
 /** Says whether the planner now holds a route through the file's waypoints. */
-async function offerRoute(session: Session, { name, landmarks }: FileSurvey): Promise<boolean> {
+async function offerRoute(session: Session, { name, landmarks }: ImportedFile): Promise<boolean> {
   const count = landmarks.length;
   if (count < 2 || count > MAX_PLANNED_WAYPOINTS) {
     const amount = count < 2 ? 'one waypoint, too few' : `waypoints, and ${count} are too many`;
@@ -31,11 +32,13 @@ export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile
   const session = useSession();
   const navigation = useNavigation();
   const run = async (file: IncomingFile): Promise<void> => {
-    const imported = await session.imports.importFile(file);
+    const imported = await session.imports.importFile(file, (found) =>
+      askAboutEdition(session, found),
+    );
     if (!imported) return;
-    const { survey, routeIds } = imported;
-    if (survey.tracks.length === 0) {
-      if (await offerRoute(session, survey)) navigation.navigate('Planner');
+    const { routeIds } = imported;
+    if (imported.file.trackNames.length === 0) {
+      if (await offerRoute(session, imported.file)) navigation.navigate('Planner');
       return;
     }
     const { routes } = session.library.store.getState();
@@ -46,7 +49,10 @@ export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile
         : navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true });
     const what = only ? `“${only.name}”` : `${routeIds.length} routes`;
     const action = inRoutesList ? undefined : { label: 'View', onPress };
-    session.notices.showNotice(`Imported ${what}`, { tone: 'success', action });
+    session.notices.showNotice(imported.isUpdate ? describeUpdate(imported) : `Imported ${what}`, {
+      tone: 'success',
+      action,
+    });
   };
   return (file) => run(file).catch(session.notices.showFailure);
 }

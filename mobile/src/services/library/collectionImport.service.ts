@@ -7,10 +7,12 @@ import {
   type FileNames,
 } from '@dustline/core/collection/edition';
 import type { UnsavedRoute } from '@dustline/core/gpx/import';
-import { digestFields } from '@dustline/core/library/merge';
+import { digestFieldsInSteps } from '@dustline/core/library/merge';
 import type { Collection, FileTrack } from '@dustline/core/schemas/collection';
 import type { Landmark, Route } from '@dustline/core/schemas/route';
 import type { Listed } from '../../stores/libraryStore';
+import type { Basics } from '../basics';
+import { finishInSlices } from '../runtime/inSlices';
 import type { Library } from './library.service';
 
 export interface ImportedFile extends FileNames, Pick<Collection, 'days'> {
@@ -46,7 +48,10 @@ export interface CollectionImport {
   saveImport(file: ImportedFile, tracks: ImportedTracks, earlierId?: string): Promise<SavedImport>;
 }
 
-export function createCollectionImport({ library }: { library: Library }): CollectionImport {
+export function createCollectionImport({
+  runtime,
+  library,
+}: Basics & { library: Library }): CollectionImport {
   function droppedTracks(
     held: Pick<Collection, 'edition' | 'routeIds'>,
     file: FileNames,
@@ -98,7 +103,9 @@ export function createCollectionImport({ library }: { library: Library }): Colle
         const { name, routeId, digests: base } = tracks[index];
         if (!routeIds.includes(routeId) || library.wasDeleted(routeId)) continue;
         const fresh: Route = { ...route, ...library.newIdentity() };
-        const digests = digestFields(fresh);
+        const digests = await finishInSlices(runtime, digestFieldsInSteps(fresh));
+        // Saving a long track takes a slice of its own.
+        await runtime.pause();
         const held = await library.loadItem('route', routeId);
         const update = held
           ? updateTrack(held, base, fresh, digests)

@@ -5,6 +5,7 @@ import { tripAsRoute } from '@dustline/core/gpx/tripRoute';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Trip } from '@dustline/core/schemas/trip';
 import type { Basics } from '../basics';
+import type { Landmarks } from './landmarks.service';
 import type { Library } from './library.service';
 
 export type RouteForm = 'rte' | 'trk' | 'garmin';
@@ -15,7 +16,13 @@ export interface Gpx {
   exportTrip(trip: Trip): Promise<void>;
 }
 
-export function createGpx({ phone, notices, rider, library }: Basics & { library: Library }): Gpx {
+export function createGpx({
+  phone,
+  notices,
+  rider,
+  library,
+  landmarks,
+}: Basics & { library: Library; landmarks: Landmarks }): Gpx {
   async function share(name: string, gpx: string, thinned: boolean): Promise<void> {
     await phone.exchange.shareFile(gpxFileName(name), gpx, 'gpx');
     if (thinned)
@@ -24,7 +31,8 @@ export function createGpx({ phone, notices, rider, library }: Basics & { library
 
   return {
     saveTripAsRoute: async (trip) => library.saveCopy(tripAsRoute(trip, rider().defaultColor)),
-    async exportRoute(route, form) {
+    async exportRoute(bare, form) {
+      const route = landmarks.withLandmarks(bare);
       const fitted = form === 'garmin' ? route : thinRoute(route);
       const gpx = form === 'garmin' ? routeToGarminGpx(fitted) : routeToGpx(fitted, form);
       await share(route.name, gpx, fitted !== route);

@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
-import { landmarksAlong } from '@dustline/core/collection/landmarks';
 import { checkGpxLimit } from '@dustline/core/gpx/limits';
 import type { ByteSource } from '@dustline/core/importing/bytes';
 import {
@@ -15,23 +14,29 @@ import type { IncomingFile, OpenFile } from '../../platform/storage';
 import { createImportStore, type ImportState } from '../../stores/importStore';
 import type { Basics } from '../basics';
 import { finishInSlices } from '../runtime/inSlices';
-import type { Library } from './library.service';
+import type { CollectionImport, ImportedFile, SavedImport } from './collectionImport.service';
 
 /** A shorter file is in before its progress could be read. */
 const LONG_FILE_BYTES = 100_000;
 
-export interface FinishedImport {
-  survey: FileSurvey;
-  routeIds: string[];
+export interface FinishedImport extends SavedImport {
+  file: ImportedFile;
+  isUpdate: boolean;
 }
+
+/** Says which collection a file is to update, if any. Nothing cancels the import. */
+type EditionChoice = (file: ImportedFile) => Promise<{ earlierId?: string } | undefined>;
 
 export interface Imports {
   store: StoreApi<ImportState>;
   /**
-   * Gives nothing if it was cancelled, and then keeps nothing. A file that is too large for one
+   * Gives nothing if it was cancelled, and then adds no collection. A file that is too large for one
    * import waits in the store's `offer` for `chooseTracks`.
    */
-  importFile(file: IncomingFile): Promise<FinishedImport | undefined>;
+  importFile(
+    file: IncomingFile,
+    chooseEdition?: EditionChoice,
+  ): Promise<FinishedImport | undefined>;
   chooseTracks(indices: number[]): void;
   cancelImport(): void;
 }
@@ -51,7 +56,11 @@ function* nextTrack(tracks: ReturnType<typeof routesIn>): Steps<ImportedTrack | 
   }
 }
 
-export function createImports({ runtime, rider, library }: Basics & { library: Library }): Imports {
+export function createImports({
+  runtime,
+  rider,
+  collections,
+}: Basics & { collections: CollectionImport }): Imports {
   const store = createImportStore();
   const enqueue = createQueue();
   let isCancelled = false;
@@ -106,7 +115,6 @@ export function createImports({ runtime, rider, library }: Basics & { library: L
       const progress = { fileName: survey.name, fraction, track: { number, count } };
       const beforePause = (): void => report(isLong ? progress : undefined);
       const track = await finishInSlices(runtime, nextTrack(tracks), beforePause);
-      // Saving a long track takes a slice of its own.
       await runtime.pause();
       if (track) yield track;
       await runtime.pause();
@@ -114,49 +122,37 @@ export function createImports({ runtime, rider, library }: Basics & { library: L
     }
   }
 
-  async function save(survey: FileSurvey, tracks: AsyncIterable<ImportedTrack>): Promise<string[]> {
-    const routeIds: string[] = [];
-    try {
-      for await (const { route } of tracks) {
-        const { landmarks: all, tracks: siblings } = survey;
-        const landmarks = siblings.length > 1 ? landmarksAlong(route, all) : all;
-        routeIds.push((await library.saveCopy({ ...route, landmarks })).id);
-      }
-      return routeIds;
-    } catch (error) {
-      for (const id of routeIds) await library.deleteItem(id);
-      throw error;
-    }
-  }
-
-  async function importFile(incoming: IncomingFile): Promise<FinishedImport | undefined> {
+  async function importFile(
+    incoming: IncomingFile,
+    chooseEdition: EditionChoice = async () => ({}),
+  ): Promise<FinishedImport | undefined> {
     isCancelled = runtime.signal.aborted;
-    const file = await openFile(incoming);
+    const opened = await openFile(incoming);
     try {
-      const survey = await read(incoming.name, file);
+      const survey = await read(incoming.name, opened);
       report(undefined);
       const chosen = await choose(survey);
       report(undefined);
-      return { survey, routeIds: await save(survey, tracksOf(survey, chosen)) };
+      const { name, landmarks, tracks } = survey;
+      const file = { name, landmarks, trackNames: tracks.map((track) => track.name) };
+      const edition = await chooseEdition(file);
+      if (!edition) return undefined;
+      const saved = await collections.saveImport(file, tracksOf(survey, chosen), edition.earlierId);
+      return { ...saved, file, isUpdate: !!edition.earlierId };
     } catch (error) {
       if (isCancelled) return undefined;
       throw error;
     } finally {
       store.setState({ progress: undefined });
-      file.close();
+      opened.close();
     }
   }
 
-  runtime.add({
-    stop() {
-      cancelImport();
-      return enqueue(() => {});
-    },
-  });
+  runtime.add({ stop: cancelImport });
 
   return {
     store,
-    importFile: (file) => enqueue(() => importFile(file)),
+    importFile: (...given) => enqueue(() => importFile(...given)),
     chooseTracks,
     cancelImport,
   };

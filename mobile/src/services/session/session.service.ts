@@ -21,6 +21,7 @@ import { createCollections } from '../library/collections.service';
 import { createGpx } from '../library/gpx.service';
 import { createImports } from '../library/imports.service';
 import { createLandmarks } from '../library/landmarks.service';
+import { createLandmarkSearch } from '../library/landmarkSearch.service';
 import { createLibrary } from '../library/library.service';
 import { runMapMatching } from '../library/mapMatching.service';
 import { createMyPlaces } from '../library/myPlaces.service';
@@ -82,6 +83,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const landmarks = createLandmarks({ ...basics, library });
   const routes = createRoutes({ ...basics, library, landmarks });
   const activeRoute = createActiveRoute({ ...basics, routes });
+  const collections = createCollections({ ...basics, library, activeRoute });
 
   const scopes = createScopes({ ...basics, link, alerts });
   const sharedRoutes = createSharedRoutes({ ...basics, scopes, routes });
@@ -129,16 +131,17 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     alerts,
     announcements: createAnnouncements(amongRiders),
     backBy: createBackBy({ ...amongRiders, safety, sharing }),
-    collections: createCollections({ ...basics, library, activeRoute }),
+    collections,
     community: createCommunity({ ...basics, position }),
     crew,
     dayEntries,
     gaps: createGaps({ ...onRoute, crew, guidance, sharing }),
-    gpx: createGpx({ ...basics, library }),
     go: createGo({ ...onRoute, library, routing, guidance }),
+    gpx: createGpx({ ...basics, library, landmarks }),
     guidance,
-    imports: createImports({ ...basics, library }),
+    imports: createImports({ ...basics, collections }),
     landmarks,
+    landmarkSearch: createLandmarkSearch({ ...basics, library, routes }),
     library,
     live,
     map,
