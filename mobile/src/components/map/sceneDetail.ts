@@ -1,5 +1,11 @@
-import { centreOf } from '@dustline/core/geo/bounds';
-import { distanceM, toLatLon, type LatLon, type LinePoint } from '@dustline/core/geo/point';
+import { boundsAround, boundsOf, centreOf } from '@dustline/core/geo/bounds';
+import {
+  distanceM,
+  METRES_PER_DEGREE,
+  toLatLon,
+  type LatLon,
+  type LinePoint,
+} from '@dustline/core/geo/point';
 import { simplifyLine } from '@dustline/core/geo/simplify';
 import { tileAt, TILE_POINTS } from '@dustline/core/map/mercator';
 import { memoize } from '@dustline/core/memoize';
@@ -15,6 +21,7 @@ import {
 
 // Each marker and each line is a native view, and a long file may bring thousands of either.
 const MOST_VIEWS = 150;
+const CLOSEST_SPACING_M = 40;
 const MARKS_REACH_POINTS = 4 * TILE_POINTS;
 
 /** Every rider, and as many of the other markers as fit, nearest first. */
@@ -49,9 +56,37 @@ export function limitMarks(marks: SceneLine[], view: MapViewport): SceneLine[] {
   return [...bySpot.values()];
 }
 
+/** Leaves out the points that lie close to the last one kept, which is far quicker than simplifying. */
+function spacedOut(points: readonly LinePoint[], spacingM: number): readonly LinePoint[] {
+  if (spacingM < CLOSEST_SPACING_M) return points;
+  const spacing = spacingM / METRES_PER_DEGREE;
+  const kept = points.slice(0, 1);
+  for (let i = 1, last = points[0]; i < points.length; i++) {
+    const north = points[i][0] - last[0];
+    const east = points[i][1] - last[1];
+    if (north * north + east * east > spacing * spacing || i === points.length - 1)
+      kept.push((last = points[i]));
+  }
+  return kept;
+}
+
+const boundsOfLine = memoize(boundsOf);
+
+/** The lines that come near a view. */
+export function linesAround(lines: readonly SceneLine[], view: MapViewport): SceneLine[] {
+  const near = boundsAround(view.centre, MARKS_REACH_POINTS * metresPerPointIn(view));
+  return lines.filter(({ points }) => {
+    const { south, west, north, east } = boundsOfLine(points);
+    const overlaps = (turn: number): boolean => west + turn < near.east && east + turn > near.west;
+    return south < near.north && north > near.south && [0, 360, -360].some(overlaps);
+  });
+}
+
 /** Simplifies each line once, and a stroke together with its outline. */
 export function lineSimplifier(toleranceM: number): (line: SceneLine) => SceneLine {
-  const simplify = memoize((points: readonly LinePoint[]) => simplifyLine(points, toleranceM));
+  const simplify = memoize((points: readonly LinePoint[]) =>
+    simplifyLine(spacedOut(points, 2 * toleranceM), toleranceM),
+  );
   return memoize((line: SceneLine) => ({ ...line, points: simplify(line.points) }));
 }
 

@@ -1,18 +1,26 @@
 import { useMemo, useState } from 'react';
 import { distanceM } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
-import { TILE_POINTS } from '@dustline/core/map/mercator';
+import { metresPerPoint, TILE_POINTS } from '@dustline/core/map/mercator';
 import {
   metresPerPointIn,
   type MapScene,
   type MapViewport,
   type SceneCamera,
 } from '../../platform/mapScene';
-import { limitMarkers, limitMarks, lineSimplifier, roughView } from './sceneDetail';
+import type { MapMarker, MarkerGroup } from './clusters';
+import { limitMarkers, limitMarks, linesAround, lineSimplifier, roughView } from './sceneDetail';
 import type { MapLine, Marks } from './sceneLines';
 
 // Less than a line's own width at the closest zoom. Every map that can zoom shares its work.
 const simplifyForAnyZoom = lineSimplifier(1.5);
+// A map projects every point that it is handed at each move. Past this many, it gets only the lines
+// near its view, and from afar only as finely as it can show them: each second zoom has its own.
+const MANY_POINTS = 40_000;
+const simplifyFromAfar = [5, 7, 9, 11].map((zoom) => ({
+  zoom,
+  simplify: lineSimplifier(metresPerPoint(zoom, 60)),
+}));
 const PREVIEW_TOLERANCE_POINTS = 0.25;
 // From here no mark covers another, and a ride passes minutes between one choice and the next.
 const MARKS_APART_ZOOM = 13;
@@ -42,11 +50,12 @@ interface SceneDetail extends Pick<MapScene, 'lines' | 'markers'> {
 /** As much of a scene as is worth handing to a map, for what that map is showing. */
 export function useSceneDetail(
   lines: readonly MapLine[],
-  markers: MapScene['markers'],
+  markers: readonly MapMarker[],
   camera: SceneCamera,
+  zoomTo: (view: MapViewport) => void,
   preview = false,
 ): SceneDetail {
-  const [{ centre }, followClosely] = useSteppedView(camera);
+  const [view, followClosely] = useSteppedView(camera);
   const [wideView, followWidely] = useSteppedView(camera, MARKS_APART_ZOOM);
   const toleranceM = preview && metresPerPointIn(roughView(camera)) * PREVIEW_TOLERANCE_POINTS;
   const simplify = useMemo(
@@ -57,12 +66,22 @@ export function useSceneDetail(
     () => memoize(({ marks }: Marks) => limitMarks(marks, wideView)),
     [wideView],
   );
+  const nearby = useMemo(
+    () => memoize((group: MarkerGroup) => group.markersIn(view, zoomTo)),
+    [view, zoomTo],
+  );
   return {
-    lines: useMemo(
-      () => lines.flatMap((line) => ('marks' in line ? inView(line) : line)).map(simplify),
-      [lines, inView, simplify],
-    ),
-    markers: useMemo(() => limitMarkers(markers, centre), [markers, centre]),
+    lines: useMemo(() => {
+      const all = lines.flatMap((line) => ('marks' in line ? inView(line) : line));
+      const pointCount = all.reduce((count, { points }) => count + points.length, 0);
+      if (preview || pointCount < MANY_POINTS) return all.map(simplify);
+      const fromAfar = simplifyFromAfar.find(({ zoom }) => wideView.zoom <= zoom);
+      return linesAround(all, wideView).map(fromAfar?.simplify ?? simplify);
+    }, [lines, inView, simplify, preview, wideView]),
+    markers: useMemo(() => {
+      const all = markers.flatMap((marker) => ('markersIn' in marker ? nearby(marker) : marker));
+      return limitMarkers(all, view.centre);
+    }, [markers, nearby, view]),
     follow(shown) {
       followClosely(shown);
       followWidely(shown);

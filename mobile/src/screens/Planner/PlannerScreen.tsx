@@ -24,6 +24,7 @@ import { draftLines } from './draftLines';
 import { moveSelected, plannerMarkers, type Selection } from './plannerMarkers';
 import { PlanPanel } from './PlanPanel';
 import { SelectionPanel } from './SelectionPanel';
+import { usePlannerLandmarks } from './usePlannerLandmarks';
 
 const PADDING = { ...CONTROLS_PADDING, bottom: 5.25 * sizes.control };
 
@@ -49,9 +50,10 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
     [planned, color, gradeThresholdPct],
   );
   const places = usePlaceMarkers();
+  const landmarks = usePlannerLandmarks();
   const markers = useMemo(
-    () => [...places, ...plannerMarkers(session, plan.stops, legs, selection, select)],
-    [places, plan, legs, selection, session],
+    () => [landmarks, ...places, ...plannerMarkers(session, plan.stops, legs, selection, select)],
+    [landmarks, places, plan, legs, selection, session],
   );
 
   const onMapPress = (at: LatLon): void => {
