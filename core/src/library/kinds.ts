@@ -43,7 +43,7 @@ const chosenLine = ({ profile, options, waypoints, geometry }: Route): unknown =
   waypoints.map(({ lat, lon, name, legMode, bends, exact, index }, i) => [
     [lat, lon, name, legMode, bends],
     (exact || legMode === 'smart') &&
-      geometry.slice(waypoints[i - 1]?.index, index).map(([lat, lon]) => [lat, lon]),
+      geometry.slice(waypoints[i - 1]?.index, index).map((point) => [point[0], point[1]]),
   ]),
 ];
 

@@ -8,6 +8,8 @@ import type { Route } from '../schemas/route';
 import type { Trip } from '../schemas/trip';
 
 const THUMBNAIL_POINTS = 48;
+/** Enough to space those evenly. Measuring all of a long line would hold up its save. */
+const MEASURED_POINTS = 1000;
 
 export interface RouteSummary extends Omit<
   Route,
@@ -31,7 +33,13 @@ export type CollectionSummary = Omit<Collection, 'landmarks' | 'moves'>;
 
 /** A few points of a line, as a polyline that only the rows in view need to decode. */
 export function thumbnailOf(line: readonly LinePoint[]): string {
-  return encodeLine(line.length > THUMBNAIL_POINTS ? evenlySpaced(line, THUMBNAIL_POINTS) : line);
+  if (line.length <= THUMBNAIL_POINTS) return encodeLine(line);
+  const count = Math.min(line.length, MEASURED_POINTS);
+  const some = Array.from(
+    { length: count },
+    (_, i) => line[Math.round((i * (line.length - 1)) / (count - 1))],
+  );
+  return encodeLine(evenlySpaced(some, THUMBNAIL_POINTS));
 }
 
 export function routeSummary(route: Route): RouteSummary {

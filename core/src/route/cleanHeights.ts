@@ -6,8 +6,8 @@ import {
   gradeBetween,
   LEAST_JUMP_M,
   median,
+  STEP_MENDS,
   withoutExcursions,
-  withoutSteps,
   type Reading,
 } from './heightFaults';
 
@@ -157,7 +157,7 @@ export function* cleanHeightsInSteps(
   gaugeNoise(found);
   let sound = found;
   // Many faults together pass for noise, and hide the smaller ones among them.
-  for (const mend of [withoutExcursions, withoutExcursions, withoutSteps]) {
+  for (const mend of [withoutExcursions, withoutExcursions, ...STEP_MENDS]) {
     yield;
     const mended = mend(sound);
     yield;

@@ -301,6 +301,7 @@ function mendSteps(readings: Reading[], leastGrade: number): Reading[] {
   return readings.filter((_, i) => !dropped[i]);
 }
 
-/** Mends the steps where two devices were joined, or where one found its height again. */
-export const withoutSteps = (readings: Reading[]): Reading[] =>
-  [UNRIDEABLE, SHARP].reduce(mendSteps, readings);
+/** In turn, these mend the steps where two devices were joined, or where one found its height again. */
+export const STEP_MENDS = [UNRIDEABLE, SHARP].map(
+  (leastGrade) => (readings: Reading[]) => mendSteps(readings, leastGrade),
+);

@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../config/theme';
 import { useFeature, useSession } from '../../hooks/useSession';
-import type {
-  MapCanvasProps,
-  MapViewport,
-  SceneCamera,
-  SceneMarker,
-} from '../../platform/mapScene';
+import type { MapCanvasProps, MapViewport, SceneCamera } from '../../platform/mapScene';
 import { AppText } from '../kit/AppText';
 import { useCoverageLines } from '../offline/useCoverageLines';
+import type { MapMarker } from './clusters';
 import type { MapLine } from './sceneLines';
+import { useClusterZoom } from './useClusterZoom';
 import { useOwnMarker } from './useOwnMarker';
 import { useSceneDetail } from './useSceneDetail';
 import { useSceneTiles } from './useSceneTiles';
@@ -23,7 +20,7 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 export interface RideMapProps extends Pick<MapCanvasProps, 'onPress' | 'onLongPress' | 'onPan'> {
   /** From the bottom up. Whatever lies above a line that changes is drawn again with it. */
   lines?: readonly MapLine[];
-  markers?: readonly SceneMarker[];
+  markers?: readonly MapMarker[];
   camera?: SceneCamera;
   /** A picture inside a page: it does not move, and leaves the rider out. */
   preview?: boolean;
@@ -53,10 +50,10 @@ function LayeredMap({
     () => (region ? { bounds: region.bounds, padding: NO_PADDING } : WHOLE_WORLD),
     [region],
   );
-  const camera = chosenCamera ?? overview;
+  const { camera, zoomTo } = useClusterZoom(chosenCamera ?? overview, canvas.onPan);
   const coverage = useCoverageLines(preview ? false : showsCoverage);
   const allLines = useMemo(() => [...coverage, ...(ownLines ?? [])], [coverage, ownLines]);
-  const { lines, markers, follow } = useSceneDetail(allLines, allMarkers, camera, preview);
+  const { lines, markers, follow } = useSceneDetail(allLines, allMarkers, camera, zoomTo, preview);
 
   const onViewportChange = (viewport: MapViewport): void => {
     follow(viewport);

@@ -1,19 +1,20 @@
-import { isHazard, LANDMARK_KINDS, landmarkKind } from '@dustline/core/landmarks/kinds';
+import { useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { isHazard } from '@dustline/core/landmarks/kinds';
 import { memoize } from '@dustline/core/memoize';
 import type { Landmark } from '@dustline/core/schemas/route';
 import { formatCount } from '@dustline/core/text/count';
 import { markerLayers, sizes } from '../../config/theme';
-import { useSession, type Session } from '../../hooks/useSession';
+import { foundLandmark, type FoundPlace } from '../../stores/placeStore';
+import { titleOf } from '../places/placeKinds';
+import { useOpenPlace } from '../places/useOpenPlace';
 import { landmarkIcon } from '../route/landmarkIcon';
 import { clustered, type MarkerGroup } from './clusters';
 import { discMarker } from './discMarker';
 
-export const landmarkTitle = (landmark: Landmark): string =>
-  landmark.name ?? LANDMARK_KINDS[landmarkKind(landmark)].label;
-
 export const landmarkMarkers = (
   landmarks: readonly Landmark[],
-  onPress: (landmark: Landmark) => void,
+  onPress: (place: FoundPlace) => void,
 ): MarkerGroup =>
   clustered(landmarks, {
     markerOf: (landmark, index) =>
@@ -21,9 +22,9 @@ export const landmarkMarkers = (
         {
           id: `landmark-${index}`,
           at: landmark,
-          label: landmarkTitle(landmark),
+          label: titleOf(foundLandmark(landmark)),
           zIndex: markerLayers.landmark,
-          onPress: () => onPress(landmark),
+          onPress: () => onPress(foundLandmark(landmark)),
         },
         {
           icon: landmarkIcon(landmark),
@@ -44,14 +45,14 @@ export const landmarkMarkers = (
       ),
   });
 
-const markersFor = memoize(({ notices }: Session) =>
-  memoize((landmarks: readonly Landmark[]) =>
-    landmarkMarkers(landmarks, (landmark) =>
-      notices.showNotice([landmarkTitle(landmark), landmark.note].filter(Boolean).join(': ')),
-    ),
-  ),
+/** Saved places have markers of their own, except in the cockpit. */
+const withoutSavedPlaces = memoize((landmarks: readonly Landmark[]) =>
+  landmarks.filter((landmark) => !('kind' in landmark)),
 );
 
-/** Marked places for a map, which tell their notes when tapped. */
-export const useLandmarkMarkers = (landmarks: readonly Landmark[]): MarkerGroup =>
-  markersFor(useSession())(landmarks);
+/** Marked places for a map, which open their cards when tapped. */
+export function useLandmarkMarkers(landmarks: readonly Landmark[]): MarkerGroup {
+  const openPlace = useOpenPlace();
+  const shown = useRoute().name === 'Navigation' ? landmarks : withoutSavedPlaces(landmarks);
+  return useMemo(() => landmarkMarkers(shown, openPlace), [shown, openPlace]);
+}

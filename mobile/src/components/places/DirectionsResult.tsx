@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatCount } from '@dustline/core/text/count';
 import type { Directions } from '@dustline/core/text/directions';
@@ -8,21 +9,24 @@ import { mayReplaceDraft } from '../route/draftQuestions';
 
 interface DirectionsResultProps {
   directions: Directions;
-  /** The planner now holds the link's stops. */
-  onPlanned: () => void;
+  close: () => void;
 }
 
 /** Whether a link is a route, and not just the way to one place. */
 export const isRouteLink = (directions?: Directions): directions is Directions =>
   !!directions && directions.stops.length + directions.unplaced.length > 1;
 
-export function DirectionsResult({ directions, onPlanned }: DirectionsResultProps): ReactElement {
+export function DirectionsResult({ directions, close }: DirectionsResultProps): ReactElement {
   const session = useSession();
+  const navigation = useNavigation();
   const { stops, unplaced } = directions;
   const plan = async (): Promise<void> => {
     if (!(await mayReplaceDraft(session))) return;
     session.planner.planThrough(stops, '');
-    onPlanned();
+    close();
+    // The planner frames its plan as it opens.
+    const isPlanning = navigation.getState()?.routes.at(-1)?.name === 'Planner';
+    navigation.dispatch(StackActions[isPlanning ? 'replace' : 'push']('Planner'));
   };
   const names = stops.flatMap(({ name }) => name ?? []).join(' · ');
   return (

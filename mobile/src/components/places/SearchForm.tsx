@@ -5,17 +5,20 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { SEARCH_LENGTH } from '@dustline/core/api/places';
 import { tidyText } from '@dustline/core/schemas/common';
 import { parseCoordinates, unwrapLink } from '@dustline/core/text/coordinates';
+import { parseDirections } from '@dustline/core/text/directions';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSession } from '../../hooks/useSession';
-import { foundPosition } from '../../stores/placeStore';
+import { foundLandmark, foundPosition } from '../../stores/placeStore';
 import { Field } from '../kit/Field';
-import { EmptyState, ErrorState, Skeleton } from '../kit/States';
+import { EmptyState, ErrorState, FailureBanner, Skeleton } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';
+import { DirectionsResult, isRouteLink } from './DirectionsResult';
 import { SearchResult } from './SearchResult';
 import { useOriginChoice } from './useOriginChoice';
 import type { PlaceSheetProps } from './usePlaceSheet';
 
 const TYPING_PAUSE_MS = 200;
+const LEADING_LANDMARKS = 3;
 const EXAMPLES = '\n42.5562, 1.5332\nN42° 33.372′ E1° 31.992′';
 
 function useSheetHasOpened(): boolean {
@@ -32,43 +35,63 @@ function useSheetHasOpened(): boolean {
 
 function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): ReactElement {
   const { searchPlaces } = useSession().places;
+  const { findLandmarks } = useSession().landmarkSearch;
   const [asked, setAsked] = useState(name);
   useEffect(() => {
     const pause = setTimeout(() => setAsked(name), TYPING_PAUSE_MS);
     return () => clearTimeout(pause);
   }, [name]);
+  const key = `${sheet.origin?.isRider} ${asked}`;
+  const marked = useLoaded(key, () => findLandmarks(asked, sheet.origin));
   const {
-    value: places,
+    value: mapped,
     error,
     remedy,
     retry,
-  } = useLoaded(`${sheet.origin?.isRider} ${asked}`, () => searchPlaces(asked, sheet.origin));
+  } = useLoaded(key, () => searchPlaces(asked, sheet.origin));
+  const own = marked.value?.map(foundLandmark) ?? [];
+  // A trail has dozens of waypoints that mention a town, and they must not bury the town.
+  const places = [
+    ...own.slice(0, LEADING_LANDMARKS),
+    ...(error ? [] : (mapped ?? [])),
+    ...own.slice(LEADING_LANDMARKS),
+  ];
 
+  if (places.length > 0) {
+    return (
+      <>
+        {places.map((place) => (
+          <SearchResult key={place.id} place={place} {...sheet} />
+        ))}
+        {error && (
+          <FailureBanner
+            error={`These are only your marked places. ${error}`}
+            remedy={remedy}
+            onRetry={retry}
+          />
+        )}
+      </>
+    );
+  }
   if (error)
     return (
       <ErrorState error={`${error} Coordinates still work.`} remedy={remedy} onRetry={retry} />
     );
-  if (!places) return <Skeleton />;
-  if (places.length === 0) {
-    return (
-      <EmptyState
-        icon="search"
-        title="Nothing by that name"
-        detail="Check the spelling, try the nearest town, or paste its coordinates."
-      />
-    );
-  }
+  if (!mapped || marked.loading) return <Skeleton />;
   return (
-    <>
-      {places.map((place) => (
-        <SearchResult key={place.id} place={place} {...sheet} />
-      ))}
-    </>
+    <EmptyState
+      icon="search"
+      title="Nothing by that name"
+      detail="Check the spelling, try the nearest town, or paste its coordinates."
+    />
   );
 }
 
 function Matches({ text, ...sheet }: PlaceSheetProps & { text: string }): ReactElement {
   const { origin, chips } = useOriginChoice(sheet.origin);
+  const directions = parseDirections(text);
+  if (isRouteLink(directions))
+    return <DirectionsResult directions={directions} close={sheet.close} />;
   const position = parseCoordinates(text);
   const name = tidyText(unwrapLink(text).trim().slice(0, SEARCH_LENGTH.max));
   if (position === 'invalid') {

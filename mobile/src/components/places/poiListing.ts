@@ -1,6 +1,7 @@
+import { placesNear } from '@dustline/core/collection/landmarks';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import { unknownM, type RoutePoi } from '@dustline/core/route/corridor';
-import type { Poi, PoiKind } from '@dustline/core/schemas/place';
+import { POI_CORRIDOR_M, type Poi, type PoiKind } from '@dustline/core/schemas/place';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance } from '@dustline/core/text/units';
 import type { Session } from '../../hooks/useSession';
@@ -47,11 +48,18 @@ export async function listAlong(
   kind: PoiKind,
   units: Units,
 ): Promise<PoiListing> {
-  const found = await session.places.poisAlong(line, kind);
-  const rows = found.pois.map((poi) => {
+  const landmarks = placesNear(line, await session.landmarkSearch.allLandmarks());
+  const found = await session.places.poisAlong(line, kind, landmarks);
+  const inCorridor = found.pois.filter(({ offsetM }) => offsetM <= POI_CORRIDOR_M);
+  const rows = inCorridor.map((poi) => {
     const place = poi.atM < AT_START_M ? 'the start' : formatDistance(poi.atM, units);
     return { poi, detail: `At ${place} · ${describeDetour(poi, units)}` };
   });
   const missingM = unknownM(found);
-  return { rows, missingM, covered: missingM < found.lengthM, fromCache: found.fromCache };
+  return {
+    rows,
+    missingM,
+    covered: rows.length > 0 || missingM < found.lengthM,
+    fromCache: found.fromCache,
+  };
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { searchLandmarks } from '@dustline/core/search/landmarkSearch';
+import { finish } from '@dustline/core/steps';
 import { Field } from '../../components/kit/Field';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { pageContent, Screen } from '../../components/kit/Screen';
@@ -31,7 +32,7 @@ export function MyPlacesScreen(): ReactElement {
       }
     >
       <FlatList
-        data={text.trim() ? searchLandmarks(places, text, origin) : places}
+        data={text.trim() ? finish(searchLandmarks(places, text, origin)) : places}
         contentContainerStyle={pageContent}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

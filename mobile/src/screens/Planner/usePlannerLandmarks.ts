@@ -3,9 +3,11 @@ import { distanceM } from '@dustline/core/geo/point';
 import { MAX_LANDMARKS, type Landmark } from '@dustline/core/schemas/route';
 import { ask } from '../../components/kit/prompts';
 import type { MarkerGroup } from '../../components/map/clusters';
-import { landmarkMarkers, landmarkTitle } from '../../components/map/useLandmarkMarkers';
+import { landmarkMarkers } from '../../components/map/useLandmarkMarkers';
+import { titleOf } from '../../components/places/placeKinds';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSession, type Session } from '../../hooks/useSession';
+import type { FoundPlace } from '../../stores/placeStore';
 
 /** A library may hold the trails of many countries. One file's worth, around the plan, is plenty. */
 async function landmarksAround(session: Session): Promise<Landmark[]> {
@@ -20,9 +22,9 @@ async function landmarksAround(session: Session): Promise<Landmark[]> {
     .map(({ landmark }) => landmark);
 }
 
-async function offerVisit(session: Session, landmark: Landmark): Promise<void> {
-  const { lat, lon, note } = landmark;
-  const name = landmarkTitle(landmark);
+async function offerVisit(session: Session, place: FoundPlace): Promise<void> {
+  const { lat, lon, note } = place;
+  const name = titleOf(place);
   if (await ask(session, { title: name, message: note, confirmLabel: 'Add to route' }))
     session.planner.visitPlace({ lat, lon, name });
 }
@@ -32,7 +34,7 @@ export function usePlannerLandmarks(): MarkerGroup {
   const session = useSession();
   const landmarks = useLoaded('landmarks', () => landmarksAround(session)).value;
   return useMemo(
-    () => landmarkMarkers(landmarks ?? [], (landmark) => void offerVisit(session, landmark)),
+    () => landmarkMarkers(landmarks ?? [], (place) => void offerVisit(session, place)),
     [landmarks, session],
   );
 }

@@ -60,6 +60,10 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
   const { store, followedRoute, endNavigation } = steering;
   const storedNorthUp = phoneStorage.document<boolean>('north-up', { medium: 'key' });
 
+  const lineOf = (route: Route): CourseLine => ({
+    ...route,
+    landmarks: landmarks.landmarksOf(route),
+  });
   const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
     line && before && carryOver(before, buildCourse(line, rider()));
 
@@ -69,7 +73,7 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
     if (!journey) return;
     const detour = journey.detour && { ...journey.detour, way: rebuilt(leg, journey.detour.way) };
     const followed = followedRoute();
-    const route = rebuilt(followed && landmarks.withLandmarks(followed), journey.route);
+    const route = rebuilt(followed && lineOf(followed), journey.route);
     steering.steer({ ...journey, route, detour });
     fuel.markFuel();
     await steering.settle();
@@ -103,7 +107,7 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
       if (routeId !== route.id || journey?.arrived) {
         steering.forgetJourney();
         fuel.refreshFuel();
-        const line = landmarks.withLandmarks(routes.heldRoute(route.id) ?? route);
+        const line = lineOf(routes.heldRoute(route.id) ?? route);
         const following = beginFollowing(buildCourse(line, rider()));
         await steering.changeCourse({ ...NEW_JOURNEY, route: following }, { routeId: route.id });
       }

@@ -83,7 +83,7 @@ export function createJourneyRecord(
       const leg = (writtenLeg = await storedLeg.load());
       const journey = {
         ...NEW_JOURNEY,
-        route: reopen(route && landmarks.withLandmarks(route), kept.route),
+        route: reopen(route && { ...route, landmarks: landmarks.landmarksOf(route) }, kept.route),
         detour: detour && { ...detour, way: reopen(leg, detour.way) },
         waiting,
       };

@@ -13,7 +13,7 @@ const MAX_RESULTS = 10;
 export interface LandmarkSearch {
   /** The waypoints of all the rider's routes and collections, and of shared routes in use. */
   allLandmarks(): Promise<Landmark[]>;
-  /** Needs no signal. */
+  /** Searches those and the rider's saved places, with no need of signal. */
   findLandmarks(text: string, near?: LatLon): Promise<Landmark[]>;
 }
 
@@ -49,7 +49,11 @@ export function createLandmarkSearch({
   return {
     allLandmarks,
     async findLandmarks(text, near) {
-      const search = searchLandmarks(await allLandmarks(), text, near);
+      const search = searchLandmarks(
+        [...library.store.getState().places, ...(await allLandmarks())],
+        text,
+        near,
+      );
       return (await finishInSlices(runtime, search)).slice(0, MAX_RESULTS);
     },
   };
