@@ -19,6 +19,7 @@ export interface RoadData {
   packDir: string;
   columns: RegionColumns;
   coverage: Coverage;
+  version: string;
 }
 
 /** Answers each question of the routing API on the calling thread. */
@@ -32,7 +33,10 @@ export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: numbe
     nearest: (request) => router.nearest(request),
     turnOffs: (request) => router.turnOffs(request),
     elevation: ({ geometry, densify }) => ({ geometry: drapeLine(geometry, densify, heightAt) }),
-    match: ({ geometry }) => matchWithHeights(graph, geometry, heightAt),
+    match({ geometry }) {
+      const match = matchWithHeights(graph, geometry, heightAt);
+      return { ...match, guide: { ...match.guide, mapVersion: data.version } };
+    },
     graph: ({ geometry }) => ({
       graph: Buffer.from(extractCorridor(graph, geometry)).toString('base64'),
     }),

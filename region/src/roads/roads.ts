@@ -36,8 +36,8 @@ export async function openRoads(
   heightAt: HeightAt,
   options: RegionOptions,
 ): Promise<Roads> {
-  const { coverage } = await readRegionInfo(packDir);
-  const data: RoadData = { packDir, columns: await readGraphFile(packDir), coverage };
+  const { coverage, version } = await readRegionInfo(packDir);
+  const data: RoadData = { packDir, columns: await readGraphFile(packDir), coverage, version };
   const onMainThread = roadTasks(roadAnswers(data, heightAt, MAIN_THREAD_STEPS));
   const filename = require.resolve('./roads.worker');
   const plan = { filename, workerData: data, maxThreads: THREADS };
