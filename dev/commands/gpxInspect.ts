@@ -13,9 +13,9 @@ const STEEP_PCT = 12;
 type Match = ReturnType<typeof roadAnswers>['match'];
 
 async function openMatcher(packDir: string): Promise<Match> {
-  const { coverage } = await readRegionInfo(packDir);
+  const { coverage, version } = await readRegionInfo(packDir);
   const [columns, terrain] = await Promise.all([readGraphFile(packDir), openTerrain(packDir)]);
-  return roadAnswers({ packDir, columns, coverage }, terrain.heightAt).match;
+  return roadAnswers({ packDir, columns, coverage, version }, terrain.heightAt).match;
 }
 
 /** As in the app, a line that the server refuses to match keeps its own heights. */

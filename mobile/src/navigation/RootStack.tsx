@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { SafetyNoteScreen } from '../screens/Auth/SafetyNoteScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
+import { collectionScreens } from '../screens/Collections';
 import { liveScreens } from '../screens/Live';
 import { FullMapScreen } from '../screens/Map/FullMapScreen';
 import { navigationScreens } from '../screens/Navigation';
@@ -28,6 +29,7 @@ const SCREENS: Record<Stage, Screens> = {
     Tabs,
     FullMap: FullMapScreen,
     ...routesScreens,
+    ...collectionScreens,
     ...navigationScreens,
     ...tripsScreens,
     ...ridersScreens,

@@ -22,6 +22,14 @@ type ScreenParams = {
   Planner: undefined;
   ImportTracks: undefined;
   RouteDetail: { routeId: string };
+  CutRoute: { routeId: string };
+  JoinRoutes: { routeIds: string[] };
+  /** Of a route or a collection. */
+  MakeDays: { id: string };
+  Collection: { collectionId: string };
+  AddRoutes: { collectionId: string };
+  RouteOrder: { collectionId: string };
+  SharedCollection: { groupId: string; key: string };
   Navigation: undefined;
   /** Without an id, the route being navigated. */
   CueSheet: { routeId?: string };

@@ -1,8 +1,8 @@
 import type { FileNames } from '@dustline/core/collection/edition';
+import { formatCount } from '@dustline/core/text/count';
 import type { Session } from '../../hooks/useSession';
 import type { SavedImport } from '../../services/library/collectionImport.service';
 import { ask } from '../kit/prompts';
-import { countOf } from './wording';
 
 /** Offers to update a collection that came from the same file. Gives nothing if the rider cancels. */
 export async function askAboutEdition(
@@ -14,7 +14,7 @@ export async function askAboutEdition(
   const { collection, dropped } = earlier;
   const removal =
     dropped.length > 0
-      ? `, and removes ${countOf(dropped.length, 'track')} that it no longer has`
+      ? `, and removes ${formatCount(dropped.length, 'track')} that it no longer has`
       : '';
   let earlierId: string | undefined;
   const answered = await ask(session, {
@@ -29,9 +29,10 @@ export async function askAboutEdition(
 
 export function describeUpdate({ routeIds, besideCount, removedCount }: SavedImport): string {
   const changes = [
-    routeIds.length > 0 && `${countOf(routeIds.length, 'route')} new or updated.`,
-    removedCount > 0 && `${countOf(removedCount, 'route')} removed.`,
-    besideCount > 0 && `Kept ${countOf(besideCount, 'route')} that you had edited beside the new.`,
+    routeIds.length > 0 && `${formatCount(routeIds.length, 'route')} new or updated.`,
+    removedCount > 0 && `${formatCount(removedCount, 'route')} removed.`,
+    besideCount > 0 &&
+      `Kept ${formatCount(besideCount, 'route')} that you had edited beside the new.`,
   ];
   return changes.filter(Boolean).join(' ') || 'Its routes were already up to date.';
 }

@@ -1,23 +1,26 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Group } from '@dustline/core/schemas/scope';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useActiveScopes } from '../../hooks/useScopes';
-import { useSession } from '../../hooks/useSession';
+import { useSession, type Session } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { ListRow } from '../kit/ListRow';
+import { ProgressBar } from '../kit/ProgressBar';
 import { Skeleton } from '../kit/States';
 import { countRiders } from './wording';
 
-function ShareRouteDialog({ route, close }: { route: Route; close: () => void }): ReactElement {
-  const { shareRoute } = useSession().scopeCalls;
+type Send = (groupId: string, onProgress: (fraction: number) => void) => Promise<unknown>;
+
+function ShareDialog({ send, close }: { send: Send; close: () => void }): ReactElement {
+  const [progress, setProgress] = useState<number>();
   const { showNotice } = useApp().notices;
   const groups = useActiveScopes().filter((scope) => scope.type === 'group');
   const share = useAction(async ({ id, name }: Group) => {
-    await shareRoute(id, route);
+    await send(id, setProgress);
     showNotice(`Shared with ${name}.`, { tone: 'success' });
     close();
   });
@@ -28,7 +31,11 @@ function ShareRouteDialog({ route, close }: { route: Route; close: () => void })
   return (
     <Dialog title="Share with a group" message={message} busy={share.busy}>
       {share.busy ? (
-        <Skeleton rows={1} />
+        progress === undefined ? (
+          <Skeleton rows={1} />
+        ) : (
+          <ProgressBar label="Sharing" fraction={progress} />
+        )
       ) : (
         groups.map((group) => (
           <ListRow
@@ -47,9 +54,14 @@ function ShareRouteDialog({ route, close }: { route: Route; close: () => void })
   );
 }
 
+export const askToShare = (session: Session, send: Send): Promise<unknown> =>
+  session.dialogs.showDialog((close) => <ShareDialog send={send} close={close} />);
+
 export function ShareRouteRow({ route }: { route: Route }): ReactElement {
-  const { showDialog } = useApp().dialogs;
+  const session = useSession();
   const onPress = (): Promise<unknown> =>
-    showDialog((close) => <ShareRouteDialog route={route} close={close} />);
+    askToShare(session, (id) =>
+      session.scopeCalls.shareRoute(id, session.landmarks.withLandmarks(route)),
+    );
   return <ListRow bare icon="people" title="Share with a group" onPress={onPress} />;
 }

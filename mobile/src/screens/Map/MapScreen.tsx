@@ -33,6 +33,7 @@ import { useHeight } from '../../hooks/useHeight';
 import { useActiveRoute } from '../../hooks/useRoutes';
 import { useFeature, useSession } from '../../hooks/useSession';
 import { ActiveRoutePanel } from './ActiveRoutePanel';
+import { useShownCollectionScene } from './useShownCollection';
 import { foundPosition, type FoundPlace } from '../../stores/placeStore';
 
 export function MapScreen(): ReactElement {
@@ -50,13 +51,17 @@ export function MapScreen(): ReactElement {
   useEffect(() => focus && look(focus), [focus, look]);
 
   const routeScene = useRouteScene(route);
+  const collection = useShownCollectionScene();
   const track = useTrackLines();
   const places = usePlaceMarkers();
   const riders = useRiderMarkers();
-  const lines = useMemo(() => [...routeScene.lines, ...track], [routeScene, track]);
+  const lines = useMemo(
+    () => [...collection.lines, ...routeScene.lines, ...track],
+    [collection.lines, routeScene, track],
+  );
   const markers = useMemo(
-    () => [...routeScene.markers, ...places, ...riders],
-    [routeScene, places, riders],
+    () => [...collection.markers, ...routeScene.markers, ...places, ...riders],
+    [collection.markers, routeScene, places, riders],
   );
   const openPlace = useOpenPlace();
   const placeActions = {
@@ -75,6 +80,7 @@ export function MapScreen(): ReactElement {
         markers={markers}
         camera={view.camera}
         onPan={view.release}
+        onPress={collection.onPress}
         onLongPress={(at) => openPlace(foundPosition(at))}
       />
       <MapOverlay

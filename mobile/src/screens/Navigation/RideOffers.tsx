@@ -4,6 +4,7 @@ import { Row } from '../../components/kit/Layout';
 import { useApp } from '../../hooks/useApp';
 import { useFeature, useSession } from '../../hooks/useSession';
 import { type GuidanceState } from '../../stores/guidanceStore';
+import { NextRouteButton } from './NextRouteButton';
 
 // After this far the offer leaves the map, and stays in Ride options.
 const SKIP_OFFERED_M = 1000;
@@ -31,10 +32,18 @@ export function RideOffers(): ReactElement | null {
   const situation = useFeature('guidance', situationOf);
   if (!situation) return null;
   return (
-    <Row gap="sm">
-      {Object.entries(OFFERS[situation]).map(([label, act]) => (
-        <Button key={label} grow label={label} onPress={() => guidance[act]().catch(showFailure)} />
-      ))}
-    </Row>
+    <>
+      {situation === 'arrived' && <NextRouteButton />}
+      <Row gap="sm">
+        {Object.entries(OFFERS[situation]).map(([label, act]) => (
+          <Button
+            key={label}
+            grow
+            label={label}
+            onPress={() => guidance[act]().catch(showFailure)}
+          />
+        ))}
+      </Row>
+    </>
   );
 }

@@ -18,6 +18,7 @@ import { useStoredRoute } from '../../hooks/useRoutes';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { deleteWithUndo } from './routeActions';
+import { RouteToolRows } from './RouteToolRows';
 
 type Navigation = ScreenProps<'RouteDetail'>['navigation'];
 
@@ -39,8 +40,8 @@ function RouteDetail({
     navigation.navigate('Planner');
     return true;
   };
-  const navigate = async (): Promise<void> => {
-    await session.guidance.startNavigation(route);
+  const navigate = async (start = session.guidance.startNavigation): Promise<void> => {
+    await start(route);
     navigation.popTo('Tabs', { screen: 'Map' });
     navigation.navigate('Navigation');
   };
@@ -50,7 +51,7 @@ function RouteDetail({
     navigation.popTo('Tabs', { screen: 'Map' });
   };
   const duplicate = async (): Promise<void> => {
-    const copy = await session.library.saveCopy(route, ' (copy)');
+    const copy = await session.library.saveCopy(session.landmarks.withLandmarks(route), ' (copy)');
     navigation.replace('RouteDetail', { routeId: copy.id });
     session.notices.showNotice('This is the new copy.', { tone: 'success' });
   };
@@ -82,6 +83,12 @@ function RouteDetail({
       <RidePackCard route={route} />
       <FuelRangeCard route={route} />
       <Card gap="sm">
+        <ListRow
+          bare
+          icon="swap-horizontal"
+          title="Ride in reverse"
+          onPress={() => navigate(session.onward.rideInReverse).catch(session.notices.showFailure)}
+        />
         <ListRow bare icon="map" title="Show on map" onPress={showOnMap} />
         <ListRow
           bare
@@ -91,6 +98,9 @@ function RouteDetail({
         />
         <ExportRouteRow route={route} />
         <ShareRouteRow route={route} />
+      </Card>
+      <Card gap="sm">
+        <RouteToolRows route={route} />
         <ListRow
           bare
           icon="copy"

@@ -6,7 +6,8 @@ import { formatDistance, formatHeight } from '@dustline/core/text/units';
 import { SyncBadge } from '../../components/account/SyncBadge';
 import { Badge } from '../../components/kit/Badge';
 import { Icon } from '../../components/kit/Icon';
-import { ListRow } from '../../components/kit/ListRow';
+import { ListRow, type ListRowProps } from '../../components/kit/ListRow';
+import { Tick } from '../../components/kit/Tick';
 import { RoutePackBadge } from '../../components/offline/PackBadge';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { colors, radius, sizes, space } from '../../config/theme';
@@ -20,6 +21,37 @@ const renderDelete = (): ReactElement => (
   </View>
 );
 
+function useRouteLook(route: Listed<'route'>): ListRowProps {
+  const units = useUnits();
+  const climb = route.hasElevation ? ` · ${formatHeight(route.ascentM, units)} up` : '';
+  return {
+    title: route.name,
+    detail: formatDistance(route.distanceM, units) + climb,
+    leading: <LineThumbnail polyline={route.thumbnail} color={route.color} />,
+  };
+}
+
+interface RouteChoiceRowProps {
+  route: Listed<'route'>;
+  checked: boolean;
+  onToggle: (ids: string[]) => void;
+}
+
+export const RouteChoiceRow = memo(function RouteChoiceRow({
+  route,
+  checked,
+  onToggle,
+}: RouteChoiceRowProps): ReactElement {
+  return (
+    <ListRow
+      {...useRouteLook(route)}
+      checked={checked}
+      trailing={<Tick checked={checked} />}
+      onPress={() => onToggle([route.id])}
+    />
+  );
+});
+
 export const RouteRow = memo(function RouteRow({
   route,
 }: {
@@ -27,10 +59,9 @@ export const RouteRow = memo(function RouteRow({
 }): ReactElement {
   const session = useSession();
   const navigation = useNavigation();
-  const units = useUnits();
+  const look = useRouteLook(route);
   const swiping = useRef(false);
   const [failures, setFailures] = useState(0);
-  const climb = route.hasElevation ? ` · ${formatHeight(route.ascentM, units)} up` : '';
   const remove = (): void =>
     void deleteWithUndo(session, route).catch((error) => {
       session.notices.showFailure(error);
@@ -48,9 +79,7 @@ export const RouteRow = memo(function RouteRow({
       onSwipeableOpen={remove}
     >
       <ListRow
-        title={route.name}
-        detail={formatDistance(route.distanceM, units) + climb}
-        leading={<LineThumbnail polyline={route.thumbnail} color={route.color} />}
+        {...look}
         onPress={() => swiping.current || navigation.navigate('RouteDetail', { routeId: route.id })}
       >
         {route.hasFailedLeg && <Badge icon="warning" color="warning" label="Has an unrouted leg" />}

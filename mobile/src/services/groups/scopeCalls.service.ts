@@ -1,6 +1,6 @@
 import type { Refusal } from '@dustline/core/api/errors';
 import { EVENTS_PAGE_SIZE, eventsApi, type EventPlan } from '@dustline/core/api/events';
-import { groupsApi } from '@dustline/core/api/groups';
+import { groupsApi, type CollectionShare } from '@dustline/core/api/groups';
 import { rallyApi, type RiderResult, type RollCall } from '@dustline/core/api/rally';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { isActive } from '@dustline/core/live/scopes';
@@ -20,8 +20,10 @@ export interface ScopeCalls {
   /** Each try from one form gives the same id, so that a lost answer makes no second group. */
   createGroup(id: string, name: string): Promise<Scope>;
   renameGroup(id: string, name: string): Promise<Scope>;
-  shareRoute(id: string, route: Route): Promise<Scope>;
+  shareRoute(id: string, route: Route, collection?: CollectionShare): Promise<Scope>;
   unshareRoute(id: string, routeId: string): Promise<Scope>;
+  /** Removes the whole collection that a route came in. */
+  unshareCollection(id: string, routeId: string): Promise<Scope>;
   deleteGroup(id: string): Promise<void>;
   upcomingEvents(pageCount: number, after?: RideEvent): Promise<RideEvent[]>;
   /** Null if the rider may not see it. */
@@ -77,9 +79,13 @@ export function createScopeCalls(
       keep(api((type === 'group' ? groupsApi : eventsApi).replaceCode, { params: { id } })),
     createGroup: (id, name) => enter(api(groupsApi.create, { body: { id, name } })),
     renameGroup: (id, name) => keep(api(groupsApi.rename, { params: { id }, body: { name } })),
-    shareRoute: (id, route) =>
-      keep(api(groupsApi.shareRoute, { params: { id }, body: { route } }, { gzip: true })),
+    shareRoute: (id, route, collection) =>
+      keep(
+        api(groupsApi.shareRoute, { params: { id }, body: { route, collection } }, { gzip: true }),
+      ),
     unshareRoute: (id, routeId) => keep(api(groupsApi.unshareRoute, { params: { id, routeId } })),
+    unshareCollection: (id, routeId) =>
+      keep(api(groupsApi.unshareCollection, { params: { id, routeId } })),
     deleteGroup: (id) =>
       api(groupsApi.delete, { params: { id } }).then(() => scopes.forgetScope(id)),
     upcomingEvents,

@@ -1,12 +1,14 @@
 import { scopesApi } from '@dustline/core/api/scopes';
 import { routeCopies, successorOf } from '@dustline/core/live/sharedRoutes';
 import { presentDay } from '@dustline/core/rally/days';
+import { mayMatchBetter, offMapOf } from '@dustline/core/route/offMap';
 import { heightsDue } from '@dustline/core/route/ownHeights';
 import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
 import { matchedToMap, withCleanHeights } from '../library/mapMatching.service';
 import type { Routes } from '../library/routes.service';
+import type { BaseMap } from '../places/map.service';
 import { createJob } from '../runtime/job.service';
 import type { RiderScopes } from './scopes.service';
 
@@ -30,7 +32,8 @@ export function createSharedRoutes({
   net,
   scopes,
   routes,
-}: Basics & { scopes: RiderScopes; routes: Routes }): SharedRoutes {
+  map,
+}: Basics & { scopes: RiderScopes; routes: Routes; map: BaseMap }): SharedRoutes {
   const copies = (): ReturnType<typeof routeCopies> => routeCopies(scopes.store.getState().scopes);
   const nextIdOf = (id: string): string | undefined =>
     successorOf(id, scopes.store.getState())?.route.id;
@@ -49,7 +52,10 @@ export function createSharedRoutes({
 
   async function loadSharedRoute(id: string, routeId: string): Promise<Route> {
     const route = (await routes.loadRoute(routeId)) ?? (await fetchCopy({ id, routeId }));
-    if (heightsDue(route) === 'nothing' || !net.isOnline()) return route;
+    const { region } = map.store.getState();
+    const isDue =
+      heightsDue(route) !== 'nothing' || (region && mayMatchBetter(offMapOf(route), region));
+    if (!isDue || !net.isOnline()) return route;
     return matchedToMap(net.api, route, { timeoutMs: MATCH_TIMEOUT_MS }).then(keep, () => route);
   }
 

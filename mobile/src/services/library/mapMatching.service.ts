@@ -1,13 +1,17 @@
+import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
 import { correctHeights } from '@dustline/core/route/heights';
+import { mayMatchBetter, offMapOf } from '@dustline/core/route/offMap';
 import { heightsDue, withoutAddedPoints } from '@dustline/core/route/ownHeights';
 import type { Match } from '@dustline/core/routing/lineHeights';
+import type { RegionInfo } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
 import type { Listed } from '../../stores/libraryStore';
+import type { MapState } from '../../stores/mapStore';
 import type { Basics } from '../basics';
 import type { Api, CallOptions } from '../net/server.service';
 import { createJob } from '../runtime/job.service';
@@ -43,29 +47,35 @@ const waiting = memoize((routes: Listed<'route'>[]) => ({
   uncleaned: routes.filter((route) => (route.heightsDue ?? 'cleaning') === 'cleaning'),
   unguided: routes.filter((route) => !route.hasGuide && route.heightsDue === 'map'),
   unmatched: routes.filter((route) => !route.hasGuide || route.heightsDue === 'map'),
+  outgrown: memoize((region: RegionInfo) =>
+    routes.filter(({ offMap }) => mayMatchBetter(offMap, region)),
+  ),
 }));
 
-type Step = 'cleaning' | 'server' | 'packs';
+type Step = 'cleaning' | 'server' | 'packs' | 'again';
 
 const versionOf = (route: Listed<'route'>): string => route.id + route.updatedAt + route.heightsDue;
 
+interface MatchingNeeds extends Basics {
+  library: Library;
+  offline: OfflineMatching;
+  map: { store: StoreApi<MapState>; refreshRegion(signal: AbortSignal): Promise<RegionInfo> };
+}
+
 /** Gives imported and recorded lines their turns, surfaces and true heights, one at a time. */
-export function runMapMatching({
-  runtime,
-  net,
-  library,
-  offline,
-}: Basics & { library: Library; offline: OfflineMatching }): void {
+export function runMapMatching({ runtime, net, library, offline, map }: MatchingNeeds): void {
   /** A route that failed stands back, so that it holds up no other. */
   const notBefore = new Map<string, number>();
 
   function nextDue(now: number): { id: string; step: Step; key: string } | undefined {
-    const { uncleaned, unguided, unmatched } = waiting(library.store.getState().routes);
+    const { uncleaned, unguided, unmatched, outgrown } = waiting(library.store.getState().routes);
+    const { region } = map.store.getState();
     const steps: [Step, Listed<'route'>[]][] = [
       ['cleaning', uncleaned],
       net.hasServer()
         ? ['server', unmatched]
         : ['packs', unguided.length > 0 && offline.hasRoads() ? unguided : []],
+      ['again', region && net.hasServer() ? outgrown(region) : []],
     ];
     for (const [step, routes] of steps) {
       const due = routes.find((route) => (notBefore.get(step + versionOf(route)) ?? 0) <= now);
@@ -86,6 +96,10 @@ export function runMapMatching({
         cleaning: () => withCleanHeights(route),
         server: () => matchedToMap(net.api, route, { signal }),
         packs: () => matchedToPacks(offline, route),
+        // Another phone may have matched it to a newer region than this one has heard of.
+        again: async () =>
+          mayMatchBetter(offMapOf(route), await map.refreshRegion(signal)) &&
+          matchedToMap(net.api, route, { signal }),
       };
       const improved = await work[due.step]();
       if (improved) await library.saveMatched(improved);

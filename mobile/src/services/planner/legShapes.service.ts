@@ -19,6 +19,7 @@ export interface PlannerNeeds extends Basics {
 }
 
 export interface LegFinder {
+  findShape(leg: PlannedLeg): Promise<LegShape>;
   /** Finds the shapes that the draft lacks, and resolves when it lacks none. */
   settleLegs(): Promise<void>;
   retryFailedLegs(): Promise<void>;
@@ -95,5 +96,5 @@ export function createLegFinder(
     if (found) await library.saveMatched({ ...route, ...plannedLineOf(plan, shapes) });
   }
 
-  return { settleLegs, retryFailedLegs, fillDrawnLegs };
+  return { findShape, settleLegs, retryFailedLegs, fillDrawnLegs };
 }

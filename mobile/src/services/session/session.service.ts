@@ -13,9 +13,11 @@ import { createQuickMessages } from '../groups/quickMessages.service';
 import { createRiderCards } from '../groups/riderCards.service';
 import { createScopeCalls } from '../groups/scopeCalls.service';
 import { createScopes } from '../groups/scopes.service';
+import { createSharedCollections } from '../groups/sharedCollections.service';
 import { createSharedRoutes } from '../groups/sharedRoutes.service';
 import { createGo } from '../guidance/go.service';
 import { createGuidance } from '../guidance/guidance.service';
+import { createOnward } from '../guidance/onward.service';
 import { createActiveRoute } from '../library/activeRoute.service';
 import { createCollections } from '../library/collections.service';
 import { createGpx } from '../library/gpx.service';
@@ -39,6 +41,7 @@ import { createTileCache } from '../offline/tileCache.service';
 import { createTileFiles } from '../offline/tileFiles.service';
 import { createBaseMap } from '../places/map.service';
 import { createPlaces } from '../places/places.service';
+import { createDays } from '../planner/days.service';
 import { createPlanner } from '../planner/planner.service';
 import { createPosition } from '../position/position.service';
 import type { UnwrittenRows } from '../recording/journal.service';
@@ -79,6 +82,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const position = createPosition({ ...basics, link });
   const alerts = createAlerts(basics);
 
+  const map = createBaseMap(basics);
   const library = createLibrary(basics);
   const landmarks = createLandmarks({ ...basics, library });
   const routes = createRoutes({ ...basics, library, landmarks });
@@ -86,13 +90,12 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const collections = createCollections({ ...basics, library, activeRoute });
 
   const scopes = createScopes({ ...basics, link, alerts });
-  const sharedRoutes = createSharedRoutes({ ...basics, scopes, routes });
+  const sharedRoutes = createSharedRoutes({ ...basics, scopes, routes, map });
   const amongRiders = { ...basics, link, position, alerts, scopes };
   const live = createLivePositions(amongRiders);
   const dayEntries = createDayEntries(amongRiders);
   const quickMessages = createQuickMessages(amongRiders);
 
-  const map = createBaseMap(basics);
   const onDisk = { ...basics, map, disk: createDisk(basics), packList: createPackList(basics) };
   const offline = { ...onDisk, blockFiles: createBlockFiles(onDisk) };
   const packRoads = createPackRoads(offline);
@@ -100,7 +103,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const tileFiles = createTileFiles(offline);
   const tileCache = createTileCache({ ...offline, tileFiles });
   const packParts = { ...offline, tileFiles, tileCache, library, routes };
-  runMapMatching({ ...basics, library, offline: packRoads });
+  runMapMatching({ ...basics, library, map, offline: packRoads });
   const routing = createRouting({ ...basics, offline: packRoads });
   const places = createPlaces({ ...basics, map, offline: packPlaces });
 
@@ -136,6 +139,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     crew,
     dayEntries,
     gaps: createGaps({ ...onRoute, crew, guidance, sharing }),
+    days: createDays({ ...onRoute, library, map, places, planner }),
     go: createGo({ ...onRoute, library, routing, guidance }),
     gpx: createGpx({ ...basics, library, landmarks }),
     guidance,
@@ -145,6 +149,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     library,
     live,
     map,
+    onward: createOnward({ ...onRoute, library, guidance }),
     myPlaces: createMyPlaces({ ...amongRiders, library }),
     outsideHelp: createOutsideHelp({ ...amongRiders, safety }),
     packs: createPacks({ ...packParts, ...sharedRoutes, scopeState: scopes.store.getState }),
@@ -161,6 +166,13 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     safety,
     scopeCalls,
     scopes,
+    sharedCollections: createSharedCollections({
+      ...onRoute,
+      library,
+      collections,
+      scopeCalls,
+      sharedRoutes,
+    }),
     sharedRoutes,
     sharing,
     sos,

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { formatCount } from '@dustline/core/text/count';
+import { askToMove } from '../../components/collection/MoveDialog';
+import { Button } from '../../components/kit/Button';
+import { Row } from '../../components/kit/Layout';
+import { ask } from '../../components/kit/prompts';
+import { RoundButton } from '../../components/kit/RoundButton';
+import { useSession } from '../../hooks/useSession';
+
+interface SelectionBarProps {
+  routeIds: string[];
+  onDone: () => void;
+}
+
+/** What can be done with several routes at once. */
+export function SelectionBar({ routeIds, onDone }: SelectionBarProps): ReactElement {
+  const session = useSession();
+  const navigation = useNavigation();
+  const join = (): void => {
+    navigation.navigate('JoinRoutes', { routeIds });
+    onDone();
+  };
+  const remove = (): Promise<boolean> =>
+    ask(session, {
+      title: `Delete ${formatCount(routeIds.length, 'route')}?`,
+      message: 'This is for good, on all of your phones.',
+      confirmLabel: 'Delete',
+      danger: true,
+      onConfirm: () => session.library.deleteItem(...routeIds).then(onDone),
+    });
+  const isEmpty = routeIds.length === 0;
+  return (
+    <Row gap="sm">
+      <RoundButton
+        icon="trash"
+        label="Delete the selected routes"
+        disabled={isEmpty}
+        onPress={remove}
+      />
+      <Button
+        grow
+        tone="secondary"
+        icon="git-merge"
+        label="Join"
+        disabled={routeIds.length < 2}
+        onPress={join}
+      />
+      <Button
+        grow
+        icon="albums"
+        label="Move"
+        disabled={isEmpty}
+        onPress={async () => (await askToMove(session, routeIds)) && onDone()}
+      />
+    </Row>
+  );
+}

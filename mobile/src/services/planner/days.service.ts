@@ -1,0 +1,201 @@
+import { Refusal } from '@dustline/core/api/errors';
+import { placeApi } from '@dustline/core/api/places';
+import { joinFuel } from '@dustline/core/collection/dayFigures';
+import { overnightsAlong, partColor, type DayEnd } from '@dustline/core/collection/days';
+import { gapBetween, legAcross, needsLeg } from '@dustline/core/collection/join';
+import { distinctLandmarks, placesNear } from '@dustline/core/collection/landmarks';
+import {
+  landmarkOf,
+  markedOvernights,
+  overnightPieces,
+} from '@dustline/core/collection/overnights';
+import { reverseSection } from '@dustline/core/collection/reverse';
+import { measured, type Section } from '@dustline/core/collection/section';
+import { partOf, trailOf, type Trail } from '@dustline/core/collection/trail';
+import { lengthM } from '@dustline/core/geo/line';
+import { toLatLon } from '@dustline/core/geo/point';
+import { withSuffix } from '@dustline/core/library/versions';
+import { newStop } from '@dustline/core/planner/edits';
+import { legsOf } from '@dustline/core/planner/plan';
+import type { RoutePois } from '@dustline/core/route/corridor';
+import type { Collection } from '@dustline/core/schemas/collection';
+import {
+  MAX_LANDMARKS,
+  MAX_NAME_LENGTH,
+  type Landmark,
+  type Route,
+} from '@dustline/core/schemas/route';
+import { shorten } from '@dustline/core/text/shorten';
+import type { Basics } from '../basics';
+import type { Landmarks } from '../library/landmarks.service';
+import type { Library } from '../library/library.service';
+import type { Routes } from '../library/routes.service';
+import type { BaseMap } from '../places/map.service';
+import type { Places } from '../places/places.service';
+import { inSlices } from '../runtime/inSlices';
+import type { LegFinder } from './legShapes.service';
+
+/** Routes end to end, from which new ones are cut. They themselves never change. */
+export interface Source {
+  /** The first of them, whose colour and settings the new ones take. */
+  route: Route;
+  trail: Trail;
+  landmarks: Landmark[];
+  /** The gaps between them that no Smart leg was found for. */
+  failedGaps: number;
+}
+
+export interface Days {
+  /** Reads the routes, and closes each gap between them with a Smart leg. */
+  loadSource(routes: { id: string; reversed?: boolean }[]): Promise<Source>;
+  /** `fromRegion` is false if only the rider's own marked places could be looked through. */
+  findOvernights(source: Source): Promise<{ overnights: Required<DayEnd>[]; fromRegion: boolean }>;
+  /** The fuel along lines that follow one another. A line with no answer counts as unknown. */
+  findFuel(sections: readonly Section[], landmarks: Landmark[]): Promise<RoutePois>;
+  /** These two give the id of a new collection. */
+  saveDays(source: Source, name: string, ends: DayEnd[]): Promise<string>;
+  saveSplit(source: Source, atM: number): Promise<string>;
+  /** Gives the id of a new route. */
+  savePart(source: Source, name: string, fromM?: number, toM?: number): Promise<string>;
+}
+
+interface DaysNeeds extends Basics {
+  library: Library;
+  routes: Routes;
+  landmarks: Landmarks;
+  map: BaseMap;
+  places: Places;
+  planner: Pick<LegFinder, 'findShape'>;
+}
+
+export function createDays(needs: DaysNeeds): Days {
+  const { runtime, net, library, routes, map, places, planner } = needs;
+
+  const newRoute = ({ route, trail }: Source, name: string, fromM: number, toM: number): Route => ({
+    ...route,
+    ...library.newIdentity(),
+    ...measured(partOf(trail, fromM, toM)),
+    name: shorten(name, MAX_NAME_LENGTH),
+    landmarks: [],
+  });
+
+  async function saveParts(
+    source: Source,
+    fields: Pick<Collection, 'name' | 'landmarks' | 'days'>,
+    parts: { name: string; toM: number }[],
+  ): Promise<string> {
+    const made: Route[] = [];
+    await inSlices(runtime, parts.entries(), async ([i, { name, toM }]) => {
+      const color = partColor(source.route.color, i);
+      made.push({ ...newRoute(source, name, parts[i - 1]?.toM ?? 0, toM), color });
+    });
+    const collection: Collection = {
+      ...library.newIdentity(),
+      ...fields,
+      kind: 'collection',
+      landmarks: distinctLandmarks(fields.landmarks).slice(0, MAX_LANDMARKS),
+      routeIds: made.map(({ id }) => id),
+    };
+    await library.saveItems([collection, ...made]);
+    return collection.id;
+  }
+
+  async function legBetween(before: Section, after: Section): Promise<Section | undefined> {
+    const gap = gapBetween(before, after);
+    if (!needsLeg(gap)) return undefined;
+    const stops = [gap.from, gap.to].map((point) => newStop(toLatLon(point), 'smart'));
+    const [leg] = legsOf({ profile: before.profile, stops }, {});
+    return legAcross(gap, await planner.findShape(leg), before.profile);
+  }
+
+  return {
+    async loadSource(wanted) {
+      const sections: Section[] = [];
+      const loaded: Route[] = [];
+      const landmarks: Landmark[][] = [];
+      let failedGaps = 0;
+      await inSlices(runtime, wanted, async ({ id, reversed }) => {
+        const route = await routes.loadRoute(id);
+        if (!route) throw new Refusal('not_found', 'That route has been deleted.');
+        const section = reversed ? reverseSection(route) : route;
+        const before = sections.at(-1);
+        const leg = before && (await legBetween(before, section));
+        if (leg?.waypoints[1].dashed) failedGaps++;
+        sections.push(...(leg ? [leg] : []), section);
+        landmarks.push(needs.landmarks.withLandmarks(route).landmarks);
+        loaded.push(route);
+      });
+      const trail = trailOf(sections);
+      return {
+        route: loaded[0],
+        trail,
+        landmarks: distinctLandmarks(landmarks.flat()),
+        failedGaps,
+      };
+    },
+
+    async findOvernights({ trail, landmarks }) {
+      const found = markedOvernights(landmarks);
+      let fromRegion = true;
+      try {
+        await net.requireServer();
+        const { coverage } = map.store.getState().region ?? (await map.refreshRegion());
+        for (const polyline of overnightPieces(trail.line, coverage))
+          found.push(...(await net.api(placeApi.overnights, { query: { polyline } })));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        fromRegion = false;
+      }
+      const overnights: Required<DayEnd>[] = [];
+      await inSlices(runtime, found, async (place) =>
+        overnights.push(...overnightsAlong(trail, [place])),
+      );
+      return { overnights, fromRegion };
+    },
+
+    async findFuel(sections, landmarks) {
+      const parts: RoutePois[] = [];
+      await inSlices(runtime, sections, async ({ geometry }) => {
+        const toM = lengthM(geometry);
+        const unknown = { lengthM: toM, pois: [], unknown: [{ fromM: 0, toM }] };
+        parts.push(await places.poisAlong(geometry, 'fuel', landmarks).catch(() => unknown));
+      });
+      return joinFuel(parts);
+    },
+
+    saveDays: (source, name, ends) =>
+      saveParts(
+        source,
+        {
+          name: withSuffix(name, ' in days'),
+          days: true,
+          landmarks: [
+            ...ends.flatMap(({ place }) => (place && landmarkOf(place, source.landmarks)) ?? []),
+            ...source.landmarks,
+          ],
+        },
+        [...ends, { atM: Infinity }].map(({ atM, place }: DayEnd, day) => ({
+          name: `Day ${day + 1}${place?.name ? ` to ${place.name}` : ''}`,
+          toM: atM,
+        })),
+      ),
+
+    saveSplit: (source, atM) =>
+      saveParts(
+        source,
+        { name: withSuffix(source.route.name, ' in two'), landmarks: source.landmarks },
+        [atM, Infinity].map((toM, i) => ({
+          name: withSuffix(source.route.name, `, part ${i + 1}`),
+          toM,
+        })),
+      ),
+
+    async savePart(source, name, fromM = 0, toM = Infinity) {
+      const route = newRoute(source, name, fromM, toM);
+      const isWhole = fromM === 0 && toM === Infinity;
+      const landmarks = isWhole ? source.landmarks : placesNear(route.geometry, source.landmarks);
+      await library.saveItem({ ...route, landmarks: landmarks.slice(0, MAX_LANDMARKS) });
+      return route.id;
+    },
+  };
+}
