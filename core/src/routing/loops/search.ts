@@ -19,7 +19,7 @@ const RIDES_TALLIED = 40;
 /** The outward tree need not reach the far end, since the other comes to meet it. */
 const OUTWARD_SHARE = 0.7;
 /** A loop with a spur is never offered, but may be a step to one that has none. */
-const SPUR_PENALTY = 1;
+const SPUR_PENALTY = 5;
 const { cost: COST, lengthM: LENGTH, measure: MEASURE, repeatedM: REPEATED, sharedM: SHARED } = SUM;
 
 export interface Candidate extends Tally {
