@@ -1,15 +1,21 @@
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { CSSProperties, ReactElement } from 'react';
 import { colors, fonts, radius, sizes, space, typography } from '@dustline/mobile/src/config/theme';
 import type { DateTimeInputProps } from '@dustline/mobile/src/platform/phone';
 
-export function DateTimeInput({ label, value, onChange }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  label,
+  value,
+  dateOnly,
+  onChange,
+}: DateTimeInputProps): ReactElement {
   return (
     <input
-      type="datetime-local"
+      type={dateOnly ? 'date' : 'datetime-local'}
       aria-label={label}
-      value={format(value, "yyyy-MM-dd'T'HH:mm")}
-      onChange={({ target }) => target.value && onChange(new Date(target.value))}
+      value={format(value, dateOnly ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm")}
+      onChange={({ target }) => target.value && onChange(parseISO(target.value))}
       style={style}
     />
   );

@@ -9,7 +9,7 @@ import {
   skipWaypoint,
   waypointToSkip,
 } from '@dustline/core/navigation/bypasses';
-import { cancelDetour } from '@dustline/core/navigation/detours';
+import { cancelDetour, findWay } from '@dustline/core/navigation/detours';
 import { GuidedRider, plannedCourse } from './support/guidedRider';
 import { sketch } from './support/sketch';
 
@@ -147,8 +147,8 @@ describe('a mate’s word of a block', () => {
     const rider = riderOn('AZ');
     rider.rideRoute(0, 500);
     const offer = blockOnOffer(hear(rider));
-    const turnOffM = await lastTurnOffM(rider.journey, offer, async (from, to) =>
-      rider.legTo(to, from),
+    const turnOffM = await lastTurnOffM(rider.journey, offer, (journey, end, from) =>
+      findWay(journey, end, from, async (to) => rider.legTo(to, from)),
     );
     expect(turnOffM).toBeCloseTo(2625, -2);
     rider.journey = acceptWayRound(rider.journey, offer, turnOffM);

@@ -19,6 +19,8 @@ export interface Block {
   reachedM: number;
   /** The rider who marked it is still at it, so may yet ride closer. */
   isAtHand?: boolean;
+  /** The rider has told their group of it. */
+  isTold?: boolean;
   /** The mate who told of it. */
   toldBy?: string;
   /** Where on the line the rider last took or declined a way round it. */

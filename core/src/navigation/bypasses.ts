@@ -1,10 +1,11 @@
 import { MAX_BLOCKED_SPOTS, type Leg } from '../api/routing';
-import { distanceM, type LatLon } from '../geo/point';
+import { bearingDeg, distanceM, wrapDegrees, type LatLon } from '../geo/point';
 import { blockAt, ROLL_ON_M, spotsOf, type Block } from './blocks';
 import { indexBeyond, type Sign } from './course';
-import { isBypass } from './destination';
-import { beginDetour, findWay } from './detours';
+import { isBypass, type Destination } from './destination';
+import { beginDetour } from './detours';
 import { leadingLine, type Journey } from './journey';
+import { isMoving } from './motion';
 import { BACK_ON_LINE_M, isOnLine, type Following } from './navigator';
 import { PassFinder } from './passes';
 import { ON_LINE_M } from './placement';
@@ -17,8 +18,9 @@ const SKIPPED_LEG_M = 20_000;
 /** A way round begins this far before its turn-off, so that the turn is called in time. */
 const TURN_NOTICE_M = 600;
 const STEP_M = 25;
+const TURN_AROUND_DEG = 135;
 
-const withBlock = (journey: Journey, block: Block): Journey => ({
+export const withBlock = (journey: Journey, block: Block): Journey => ({
   ...journey,
   blocks: [...journey.blocks.filter(({ id }) => id !== block.id), block].slice(
     -MAX_BLOCKED_SPOTS / 2,
@@ -51,6 +53,27 @@ export function markBlocked(journey: Journey, id: string, furtherM = WAYS_ROUND_
   const atM = Math.max(line.state.progressM, line.state.turnedBackAtM ?? 0);
   const block = { ...blockAt(id, line.course.finder, atM), isAtHand: true, answeredAtM: atM };
   return headRound(withBlock(journey, block), atM, furtherM);
+}
+
+/** The rider's own block that the group has yet to hear of, for as long as they are going round it. */
+export function untoldBlock({ blocks, detour, arrived }: Journey): Block | undefined {
+  const block = blocks.findLast(({ toldBy }) => !toldBy);
+  const isFresh = block?.isAtHand || detour?.to.purpose === 'way-round';
+  return isFresh && !arrived && !block?.isTold ? block : undefined;
+}
+
+/** A way that leads back from the block that the rider is facing begins by saying so. */
+export function withTurnAround({ blocks, motion }: Journey, leg: Leg): Leg {
+  const block = blocks.findLast(({ isAtHand }) => isAtHand);
+  if (!block) return leg;
+  const way = new PassFinder(leg.geometry);
+  const [from, onward] = [way.pointAt(0), way.pointAt(STEP_M)];
+  const facingDeg =
+    (isMoving(motion) ? motion.headingDeg : undefined) ?? bearingDeg(from, spotsOf(block)[0]);
+  if (Math.abs(wrapDegrees(bearingDeg(from, onward) - facingDeg)) < TURN_AROUND_DEG) return leg;
+  const { cues } = leg.guide;
+  const atM = Math.min(STEP_M, cues[0]?.atM ?? STEP_M);
+  return { ...leg, guide: { ...leg.guide, cues: [{ atM, turn: 'u-turn' }, ...cues] } };
 }
 
 const nextPassM = ({ course, state }: Following, at: LatLon): number | undefined =>
@@ -98,14 +121,13 @@ export const declineWayRound = (journey: Journey, { block, atM }: BlockAhead): J
 export async function lastTurnOffM(
   journey: Journey,
   { atM: blockM }: BlockAhead,
-  legBetween: (from: LatLon, to: LatLon) => Promise<Leg>,
+  wayTo: (journey: Journey, to: Destination, from: LatLon) => Promise<{ leg: Leg }>,
 ): Promise<number> {
   const { route, detour } = headRound(journey, blockM, WAYS_ROUND_M[0]);
   if (journey.detour || !route || !detour) return 0;
   const { finder } = route.course;
   const fromM = blockM - STEP_M;
-  const from = finder.pointAt(fromM);
-  const { leg } = await findWay(journey, detour.to, from, (to) => legBetween(from, to));
+  const { leg } = await wayTo(journey, detour.to, finder.pointAt(fromM));
   const way = new PassFinder(leg.geometry);
   let backM = 0;
   while (

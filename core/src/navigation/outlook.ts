@@ -97,7 +97,11 @@ export function outlookOf(journey: Journey): Outlook {
   const { fix, route, detour, arrived } = journey;
   if (arrived) return { instruction: { kind: 'arrived' }, remainingM: 0, remainingS: 0 };
   const line = leadingLine(journey);
-  const direct = fix && detour && pointer('direct', fix, detour.to);
+  // A bearing to the far side of a block would point straight through it.
+  const direct =
+    fix && detour && detour.to.purpose !== 'way-round'
+      ? pointer('direct', fix, detour.to)
+      : undefined;
   const outlook: Outlook = line
     ? outlookOn(line, fix)
     : { instruction: direct ?? { kind: 'waiting' }, remainingM: direct?.inM };

@@ -35,8 +35,7 @@ export function loopLine(loop: Loop, request: LoopRequest, use: 'ride' | 'edit')
       : ({ legMode: 'manual', exact: true } as const);
   return {
     profile: request.profile,
-    // A saved loop is for any day, not the one on which it was made.
-    options: tidyOptions({ bends: request.bends, avoid: request.avoid }),
+    options: tidyOptions(request),
     waypoints: [...new Set(indexes)].map((index) => ({
       ...toLatLon(geometry[index]),
       ...leg,

@@ -19,7 +19,8 @@ type ScreenParams = {
   FullMap: undefined;
   Place: { place: FoundPlace };
   MyPlaces: undefined;
-  Planner: undefined;
+  Planner: { opensOptions: boolean } | undefined;
+  LoopMaker: undefined;
   ImportTracks: undefined;
   RouteDetail: { routeId: string };
   CutRoute: { routeId: string };

@@ -11,6 +11,7 @@ import type { Exchange, FileStore, KeyValueStore, TokenVault } from './storage';
 export interface DateTimeInputProps {
   label: string;
   value: Date;
+  dateOnly?: boolean;
   onChange: (value: Date) => void;
   /** Draws a button, for a system whose pickers are dialogs. */
   renderOpener: (opener: {

@@ -20,6 +20,31 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChipProps extends Omit<ChipOption<unknown>, 'value'> {
+  role: 'radio' | 'checkbox';
+  chosen: boolean;
+  onPress: () => void;
+}
+
+function Chip({ role, label, icon, disabled, chosen, onPress }: ChipProps): ReactElement {
+  const color = chosen ? 'ink' : 'secondary';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={chosen}
+      label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, chosen && styles.chosen]}
+    >
+      {icon && <Icon name={icon} size={sizes.smallIcon} color={color} />}
+      <AppText variant="chip" color={color} tight>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 /** One choice among a few. */
 export function Chips<Value extends string | number>({
   label,
@@ -29,24 +54,46 @@ export function Chips<Value extends string | number>({
 }: ChipsProps<Value>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} gap="sm" wrap>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        const color = chosen ? 'ink' : 'secondary';
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          {...option}
+          role="radio"
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface ToggleChipsProps<Value> extends Pick<ChipsProps<Value>, 'label' | 'options'> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+/** Any number of a few. */
+export function ToggleChips<Value extends string>({
+  label,
+  options,
+  values,
+  onChange,
+}: ToggleChipsProps<Value>): ReactElement {
+  return (
+    <Row role="group" aria-label={label} gap="sm" wrap>
+      {options.map(({ value, ...option }) => {
+        const chosen = values.includes(value);
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            label={option.label}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, chosen && styles.chosen]}
-          >
-            {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
-            <AppText variant="chip" color={color} tight>
-              {option.label}
-            </AppText>
-          </Touchable>
+          <Chip
+            key={value}
+            {...option}
+            role="checkbox"
+            icon={chosen ? 'checkbox' : 'square-outline'}
+            chosen={chosen}
+            onPress={() =>
+              onChange(chosen ? values.filter((other) => other !== value) : [...values, value])
+            }
+          />
         );
       })}
     </Row>

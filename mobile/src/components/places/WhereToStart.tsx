@@ -6,6 +6,7 @@ import { foundLandmark } from '../../stores/placeStore';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { Section } from '../kit/Screen';
+import { MakeLoopRow } from '../route/MakeLoopRow';
 import { ClearMarksButton } from './ClearMarksButton';
 import { PoiKindTiles } from './PoiKindTiles';
 import { SearchResult } from './SearchResult';
@@ -22,6 +23,7 @@ export function WhereToStart({
   const places = useFeature('library', (state) => state.places);
   return (
     <>
+      <MakeLoopRow />
       <PoiKindTiles onChange={onKind} />
       <Section title="My places">
         {places.slice(0, LATEST_SHOWN).map((place) => (

@@ -8,6 +8,7 @@ import type { DateTimeInputProps } from '../phone';
 export function DateTimeInput({
   label,
   value,
+  dateOnly,
   onChange,
   renderOpener,
 }: DateTimeInputProps): ReactElement {
@@ -18,7 +19,7 @@ export function DateTimeInput({
       {Platform.OS === 'ios' ? (
         <DateTimePicker
           {...picker}
-          mode="datetime"
+          mode={dateOnly ? 'date' : 'datetime'}
           display="compact"
           themeVariant="dark"
           accentColor={colors.accent}
@@ -30,11 +31,12 @@ export function DateTimeInput({
             label: format(value, 'EEE d MMM'),
             onPress: () => DateTimePickerAndroid.open({ ...picker, mode: 'date' }),
           })}
-          {renderOpener({
-            icon: 'time',
-            label: format(value, 'HH:mm'),
-            onPress: () => DateTimePickerAndroid.open({ ...picker, mode: 'time' }),
-          })}
+          {!dateOnly &&
+            renderOpener({
+              icon: 'time',
+              label: format(value, 'HH:mm'),
+              onPress: () => DateTimePickerAndroid.open({ ...picker, mode: 'time' }),
+            })}
         </>
       )}
     </View>

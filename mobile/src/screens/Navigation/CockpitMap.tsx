@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { toLinePoint } from '@dustline/core/geo/point';
+import { spotsOf, type Block } from '@dustline/core/navigation/blocks';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { discMarker } from '../../components/map/discMarker';
 import { RideMap } from '../../components/map/RideMap';
@@ -22,6 +23,17 @@ interface CockpitMapProps {
   onPan: () => void;
 }
 
+const blockMarker = (block: Block): SceneMarker =>
+  discMarker(
+    {
+      id: `block-${block.id}`,
+      at: spotsOf(block)[0],
+      label: 'Blocked',
+      zIndex: markerLayers.waypoint,
+    },
+    { icon: 'close', ground: 'warning', ink: 'ink' },
+  );
+
 /** The detour's way and its end, and a dashed line to wherever the rider is being pointed. */
 function useDetourScene(): { lines: SceneLine[]; markers: SceneMarker[] } {
   const { journey, outlook, leg } = useFeature('guidance');
@@ -30,7 +42,7 @@ function useDetourScene(): { lines: SceneLine[]; markers: SceneMarker[] } {
     () => outlinedLines(leg ? [{ id: 'detour', points: leg.geometry }] : [], colors.live, 'route'),
     [leg],
   );
-  const markers = useMemo(() => {
+  const ends = useMemo(() => {
     const marker = to && {
       id: 'destination',
       at: to,
@@ -47,6 +59,8 @@ function useDetourScene(): { lines: SceneLine[]; markers: SceneMarker[] } {
         ]
       : [];
   }, [to]);
+  const blocks = journey?.blocks;
+  const markers = useMemo(() => [...ends, ...(blocks ?? []).map(blockMarker)], [ends, blocks]);
   if (!journey?.fix || !outlook || !('to' in outlook.instruction)) return { lines: way, markers };
   const points = [journey.fix, outlook.instruction.to].map(toLinePoint);
   const pointer = outlinedLines([{ id: 'pointer', points, dashed: true }], colors.warning, 'track');

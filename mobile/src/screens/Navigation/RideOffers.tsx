@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { blockOnOffer, untoldBlock } from '@dustline/core/navigation/bypasses';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Layout';
 import { useApp } from '../../hooks/useApp';
+import { useActiveScopes } from '../../hooks/useScopes';
 import { useFeature, useSession } from '../../hooks/useSession';
 import { type GuidanceState } from '../../stores/guidanceStore';
 import { NextRouteButton } from './NextRouteButton';
@@ -13,16 +15,31 @@ const OFFERS = {
   arrived: { Done: 'endNavigation' },
   'off-route': { 'Way back to the route': 'detourToRoute' },
   approaching: { 'To the start': 'detourToStart', 'Nearest point': 'detourToRoute' },
+  blocked: { 'Go round': 'acceptWayRound', 'Ride on': 'declineWayRound' },
   skipped: { 'Back to the skipped part': 'detourToSkipped' },
 } as const;
 
 function situationOf({ journey, outlook }: GuidanceState): keyof typeof OFFERS | undefined {
   const kind = outlook?.instruction.kind;
   if (kind === 'arrived') return kind;
+  if (journey && blockOnOffer(journey)) return 'blocked';
   if (!journey?.route || journey.detour) return undefined;
   if (kind === 'off-route' || kind === 'approaching') return kind;
   const { skip, progressM } = journey.route.state;
   return skip && progressM - skip.toM < SKIP_OFFERED_M ? 'skipped' : undefined;
+}
+
+function TellOfBlock(): ReactElement | null {
+  const { guidance, notices, sharing } = useSession();
+  const scope = sharing.currentScope(useActiveScopes());
+  if (!scope) return null;
+  return (
+    <Button
+      icon="chatbubble-ellipses"
+      label={`Tell ${scope.name}`}
+      onPress={() => guidance.tellOfBlock(scope.id).catch(notices.showFailure)}
+    />
+  );
 }
 
 /** What the rider can do about where they are. It floats, so that its coming moves no control. */
@@ -30,7 +47,8 @@ export function RideOffers(): ReactElement | null {
   const { showFailure } = useApp().notices;
   const { guidance } = useSession();
   const situation = useFeature('guidance', situationOf);
-  if (!situation) return null;
+  const isUntold = useFeature('guidance', ({ journey }) => !!journey && !!untoldBlock(journey));
+  if (!situation) return isUntold ? <TellOfBlock /> : null;
   return (
     <>
       {situation === 'arrived' && <NextRouteButton />}

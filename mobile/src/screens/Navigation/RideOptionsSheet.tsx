@@ -9,6 +9,7 @@ import { Sheet } from '../../components/kit/Sheet';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { useAction } from '../../hooks/useAction';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
+import { BypassOptions } from './BypassOptions';
 
 const VOICES = {
   all: { label: 'Voice: all', icon: 'volume-high', next: 'alerts' },
@@ -37,7 +38,7 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
     await act();
     onClose();
   });
-  const option = (label: string, icon: IconName, act: () => unknown): ReactElement => (
+  const option = (label: string, icon: IconName | undefined, act: () => unknown): ReactElement => (
     <Button
       grow
       tone="secondary"
@@ -60,6 +61,7 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
         {canCancel && (
           <Row>{option('Cancel the detour', 'return-up-back', session.guidance.cancelDetour)}</Row>
         )}
+        <BypassOptions option={option} />
         <Row>{option('Nearest fuel', 'fuel', session.guidance.detourToFuel)}</Row>
         <Row>{option('Nearest tarmac', 'exit', session.guidance.detourToTarmac)}</Row>
         {canRestart && <Row>{option('To the start', 'flag', session.guidance.detourToStart)}</Row>}

@@ -30,6 +30,11 @@ export function cueWording(
   const side = 'to' in instruction ? compassPoint(instruction.bearingDeg) : '';
   switch (instruction.kind) {
     case 'waiting':
+      if (journey?.fix && detour?.to.purpose === 'way-round')
+        return {
+          title: 'Blocked ahead',
+          detail: wayProblem ? 'No way round found' : 'Finding a way round…',
+        };
       return { title: 'Waiting for GPS', detail: goal };
     case 'arrived':
       return {

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { hasLength, type PlannedLine } from '@dustline/core/planner/plannedLine';
 import { surfaceReport } from '@dustline/core/route/guide';
@@ -10,6 +11,7 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { routeFigures } from '../../components/route/routeFigures';
 import { SurfaceBar } from '../../components/route/SurfaceCard';
 import { useFeature, useSession, useUnits } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { LEG_MODES } from './choices';
 import { planSummary, planWarning } from './planSummary';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
@@ -24,7 +26,8 @@ export function PlanPanel({ line, settling, onSave }: PlanPanelProps): ReactElem
   const session = useSession();
   const units = useUnits();
   const { mode, undoable, redoable } = useFeature('planner');
-  const [showsOptions, setShowsOptions] = useState(false);
+  const { params } = useRoute<ScreenProps<'Planner'>['route']>();
+  const [showsOptions, setShowsOptions] = useState(!!params?.opensOptions);
   const stopCount = line.waypoints.length;
   const { shares, durationS } = surfaceReport(line.guide, line.distanceM);
   const warning = stopCount > 1 && !settling && planWarning(line, units);

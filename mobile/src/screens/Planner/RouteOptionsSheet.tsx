@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { distanceM } from '@dustline/core/geo/point';
 import type { PlannedLine } from '@dustline/core/planner/plannedLine';
 import { reverseStops } from '@dustline/core/planner/edits';
+import { tidyOptions, type RouteOptions } from '@dustline/core/schemas/routeOptions';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
@@ -10,9 +11,11 @@ import { Row } from '../../components/kit/Layout';
 import { Sheet } from '../../components/kit/Sheet';
 import { SwatchPicker } from '../../components/kit/SwatchPicker';
 import { mayReplaceDraft } from '../../components/route/draftQuestions';
+import { RoadChoices } from '../../components/route/RoadChoices';
 import { SurfaceCard } from '../../components/route/SurfaceCard';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import { PROFILES } from './choices';
+import { RideDateField } from './RideDateField';
 
 interface RouteOptionsSheetProps {
   line: PlannedLine;
@@ -28,6 +31,8 @@ export function RouteOptionsSheet({ line, onClose }: RouteOptionsSheetProps): Re
   const ownCount = rest.filter(
     ({ legMode, profile = line.profile }) => legMode === 'smart' && profile !== line.profile,
   ).length;
+  const changeOptions = (changes: RouteOptions): void =>
+    session.planner.changePlan({ options: tidyOptions({ ...line.options, ...changes }) });
   const closeAnd = (act: () => unknown) => (): void => {
     onClose();
     act();
@@ -62,6 +67,8 @@ export function RouteOptionsSheet({ line, onClose }: RouteOptionsSheetProps): Re
           }}
         />
       )}
+      <RoadChoices options={line.options ?? {}} onChange={changeOptions} />
+      <RideDateField date={line.options?.date} onChange={(date) => changeOptions({ date })} />
       <AppText variant="label" color="quiet">
         Colour
       </AppText>

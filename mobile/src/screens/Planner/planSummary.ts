@@ -1,4 +1,6 @@
 import { hasLength, shortfallM, type PlannedLine } from '@dustline/core/planner/plannedLine';
+import { EMPTY_GUIDE } from '@dustline/core/route/guide';
+import type { Guide } from '@dustline/core/schemas/guide';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance, formatDuration } from '@dustline/core/text/units';
 import { NO_LENGTH_MESSAGE } from '../../services/planner/planner.service';
@@ -18,18 +20,16 @@ function legKinds({ waypoints, profile: routeProfile }: PlannedLine): string {
   return [...new Set(labels)].join(' + ');
 }
 
-export function planSummary(line: PlannedLine, durationS: number): string {
-  const cautions = line.guide?.cautions ?? [];
+export function cautionCounts({ cautions }: Guide = EMPTY_GUIDE): string[] {
   const otherCount = cautions.filter(({ kind }) => kind !== 'toll').length;
   return [
-    legKinds(line),
-    `about ${formatDuration(durationS)}`,
     cautions.length > otherCount && 'toll',
-    otherCount && `${otherCount} ${otherCount === 1 ? 'caution' : 'cautions'}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    otherCount > 0 && `${otherCount} ${otherCount === 1 ? 'caution' : 'cautions'}`,
+  ].filter((part) => part !== false);
 }
+
+export const planSummary = (line: PlannedLine, durationS: number): string =>
+  [legKinds(line), `about ${formatDuration(durationS)}`, ...cautionCounts(line.guide)].join(' · ');
 
 export function planWarning(line: PlannedLine, units: Units): string | undefined {
   if (!hasLength(line)) return NO_LENGTH_MESSAGE;

@@ -13,6 +13,7 @@ import { ExportRouteRow } from '../../components/recording/ExportRouteRow';
 import { ShareRouteRow } from '../../components/riders/ShareRouteRow';
 import { openForEditing } from '../../components/route/draftQuestions';
 import { FailedLegsBanner } from '../../components/route/FailedLegsBanner';
+import { optionsSummary } from '../../components/route/RoadChoices';
 import { RouteOverview } from '../../components/route/RouteOverview';
 import { useStoredRoute } from '../../hooks/useRoutes';
 import { useSession } from '../../hooks/useSession';
@@ -35,9 +36,9 @@ function RouteDetail({
     [route, session],
   );
 
-  const edit = async (): Promise<boolean> => {
+  const edit = async (opensOptions = false): Promise<boolean> => {
     if (!(await openForEditing(session, route))) return false;
-    navigation.navigate('Planner');
+    navigation.navigate('Planner', { opensOptions });
     return true;
   };
   const navigate = async (start = session.guidance.startNavigation): Promise<void> => {
@@ -96,6 +97,15 @@ function RouteDetail({
           title="Cue sheet"
           onPress={() => navigation.navigate('CueSheet', { routeId: route.id })}
         />
+        {route.waypoints.some(({ legMode }, i) => i > 0 && legMode === 'smart') && (
+          <ListRow
+            bare
+            icon="calendar"
+            title="Ride date and roads"
+            detail={optionsSummary(route.options)}
+            onPress={() => edit(true)}
+          />
+        )}
         <ExportRouteRow route={route} />
         <ShareRouteRow route={route} />
       </Card>

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+import type { LatLon } from '@dustline/core/geo/point';
 import { presenceOf } from '@dustline/core/live/presence';
 import type { HeldMessage } from '@dustline/core/live/quickMessages';
 import { memberOf } from '@dustline/core/live/scopes';
@@ -19,7 +20,8 @@ const APART_MS = 5 * SECOND_MS;
 
 export interface QuickMessages {
   store: StoreApi<QuickMessageState>;
-  sendQuickMessage(scopeId: string, kind: QuickKind): void;
+  /** It is about where the rider is, unless `place` says otherwise. */
+  sendQuickMessage(scopeId: string, kind: QuickKind, place?: LatLon): void;
 }
 
 export function createQuickMessages(needs: LiveNeeds): QuickMessages {
@@ -99,12 +101,13 @@ export function createQuickMessages(needs: LiveNeeds): QuickMessages {
   );
   runtime.add({ tick });
 
-  function sendQuickMessage(scopeId: string, kind: QuickKind): void {
+  function sendQuickMessage(scopeId: string, kind: QuickKind, place?: LatLon): void {
     const [id, now, here] = [runtime.newId(), runtime.now(), ownSighting()];
     const { id: senderId, displayName: senderName } = rider();
     const label = `“${QUICK_LABELS[kind]}”`;
     const position =
-      here && presenceOf(here.t, now) === 'live' ? { lat: here.lat, lon: here.lon } : null;
+      place ??
+      (here && presenceOf(here.t, now) === 'live' ? { lat: here.lat, lon: here.lon } : null);
     if (!position && kind === 'regroup') {
       return showNotice(`${label} was not sent: there is no GPS fix to say where.`, {
         tone: 'error',

@@ -1,6 +1,6 @@
 import type { Call } from '@dustline/core/navigation/calls';
 import { endOf, type SignKind } from '@dustline/core/navigation/course';
-import { isLastKnown, isWayBack } from '@dustline/core/navigation/destination';
+import { isBypass, isLastKnown, isWayBack } from '@dustline/core/navigation/destination';
 import { leadingLine, type Journey, type JourneyEvent } from '@dustline/core/navigation/journey';
 import type { Instruction } from '@dustline/core/navigation/outlook';
 import {
@@ -93,7 +93,7 @@ function progressNotice(event: JourneyEvent, { detour }: Journey): string | unde
   const to = 'to' in event ? event.to : detour?.to;
   if (isLastKnown(to)) return `${to.name} was last seen here`;
   if (!to || event.kind === 'arrived') return 'You have arrived';
-  return isWayBack(to) ? 'Back on the route' : `You have reached ${to.name}`;
+  return isWayBack(to) || isBypass(to) ? 'Back on the route' : `You have reached ${to.name}`;
 }
 
 export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Alerts }): Announcer {

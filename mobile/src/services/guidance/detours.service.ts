@@ -1,19 +1,20 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { Leg } from '@dustline/core/api/routing';
-import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
+import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import * as bypasses from '@dustline/core/navigation/bypasses';
 import { buildCourse } from '@dustline/core/navigation/course';
 import { servesSameEnd, type Destination } from '@dustline/core/navigation/destination';
 import * as detours from '@dustline/core/navigation/detours';
 import { REACHED_M, type Journey } from '@dustline/core/navigation/journey';
-import type { RidingProfile } from '@dustline/core/schemas/route';
+import { spokenDistance } from '@dustline/core/navigation/phrases';
+import { formatDistance } from '@dustline/core/text/units';
 import { SECOND_MS } from '@dustline/core/time';
 import { explainError } from '../../utils/errors';
 import type { Basics } from '../basics';
-import type { ActiveRoute } from '../library/activeRoute.service';
 import type { Position } from '../position/position.service';
-import type { Routing } from '../routing/routing.service';
 import { createJob } from '../runtime/job.service';
 import type { Announcer } from './announcer.service';
+import { endOf, type DetourRouting } from './detourRouting.service';
 import { nearestFirst, type Fuel } from './fuel.service';
 import type { Steering } from './steering.service';
 
@@ -21,8 +22,7 @@ const REROUTE_MS = 15 * SECOND_MS;
 
 interface DetourNeeds extends Basics {
   position: Position;
-  routing: Routing;
-  activeRoute: ActiveRoute;
+  detourRouting: DetourRouting;
   steering: Steering;
   announcer: Announcer;
   fuel: Fuel;
@@ -37,19 +37,18 @@ export interface Detours {
   detourToRoute(): Promise<void>;
   detourToFuel(): Promise<void>;
   detourToTarmac(): Promise<void>;
+  /** The way just ahead cannot be passed. A route is met again at least `furtherM` beyond it. */
+  markBlocked(furtherM?: number): Promise<void>;
+  skipWaypoint(): Promise<void>;
+  /** Takes up a journey whose detour has yet to be routed. */
+  redirect(journey: Journey): Promise<void>;
 }
 
-const endOf = ({ geometry }: Leg): LatLon => toLatLon(geometry[geometry.length - 1]);
-
 export function createDetours(needs: DetourNeeds): Detours {
-  const { runtime, rider, position, routing, activeRoute, announcer, fuel } = needs;
+  const { runtime, rider, position, detourRouting, announcer, fuel } = needs;
   const { store, changeCourse, followedRoute } = needs.steering;
   const current = (): Journey | undefined => store.getState().journey;
   let lastAsked: Destination | undefined;
-
-  /** What the bike can ride is told by the route in hand, or after its finish by the one on the map. */
-  const ridingProfile = (): RidingProfile =>
-    (followedRoute() ?? activeRoute.getActiveRoute())?.profile ?? 'offroad';
 
   function here(): LatLon {
     const fix = position.freshFix();
@@ -57,8 +56,23 @@ export function createDetours(needs: DetourNeeds): Detours {
     return { lat: fix.lat, lon: fix.lon };
   }
 
-  const takeWay = (journey: Journey, to: Destination, leg: Leg): Promise<void> =>
-    changeCourse(detours.withWay(journey, to, buildCourse(leg, rider())), { leg });
+  function takeWay(journey: Journey, to: Destination, found: Leg): Promise<void> {
+    const leg = bypasses.withTurnAround(journey, found);
+    return changeCourse(detours.withWay(journey, to, buildCourse(leg, rider())), { leg });
+  }
+
+  /** It may come out much further on than was asked, which the rider should know before setting off. */
+  function announceWayRound({ route }: Journey, to: Destination, leg: Leg): void {
+    if (!route || to.purpose !== 'way-round') return;
+    const wording = (distance: typeof formatDistance): string[] => [
+      `Way round: ${distance(leg.distanceM, rider().units)}`,
+      to.atM < route.course.finder.lengthM
+        ? `In place of ${distance(to.atM - route.state.progressM, rider().units)} of the route`
+        : 'It leads to the finish',
+    ];
+    const [title, detail] = wording(formatDistance);
+    announcer.announceChange({ title, detail, speech: wording(spokenDistance).join('. ') });
+  }
 
   /** The end of a detour that has no way yet, whose way the rider has left, or that has moved. */
   function unrouted(journey = current()): Destination | undefined {
@@ -72,17 +86,18 @@ export function createDetours(needs: DetourNeeds): Detours {
     const isStillAsked = (to = unrouted()): boolean =>
       !signal.aborted && (to === asked || (!!to && 'id' in to && servesSameEnd(to, asked)));
     try {
-      const from = here();
-      const { to, leg } = await detours.findWay(journey, asked, from, ({ lat, lon }) =>
-        routing.findLeg(
-          { from, to: { lat, lon }, profile: ridingProfile(), quickest: true },
-          signal,
-        ),
-      );
+      const { to, leg } = await detourRouting.wayTo(journey, asked, here(), signal);
       const latest = current();
-      if (latest && isStillAsked()) await takeWay(latest, to, leg);
+      if (!latest || !isStillAsked()) return;
+      const taken = takeWay(latest, to, leg);
+      if (!latest.detour?.way) announceWayRound(latest, to, leg);
+      await taken;
     } catch (error) {
-      if (isStillAsked()) store.setState({ wayProblem: explainError(error, runtime) });
+      if (!isStillAsked()) return;
+      const wayProblem = explainError(error, runtime);
+      if (asked.purpose === 'way-round' && wayProblem !== store.getState().wayProblem)
+        announcer.announceChange({ title: 'No way round found', detail: wayProblem });
+      store.setState({ wayProblem });
     }
   }
 
@@ -128,8 +143,12 @@ export function createDetours(needs: DetourNeeds): Detours {
     detourToStart: () => changeJourney(detours.headForStart),
     detourToSkipped: () => changeJourney(detours.headForSkipped),
     detourToRoute: () => changeJourney((journey) => detours.headForRoute(journey, here())),
+    redirect,
+    markBlocked: (furtherM) =>
+      changeJourney((journey) => bypasses.markBlocked(journey, runtime.newId(), furtherM)),
+    skipWaypoint: () => changeJourney(bypasses.skipWaypoint),
     async detourToFuel() {
-      const { station, leg } = await fuel.findNearestFuel(here(), ridingProfile());
+      const { station, leg } = await fuel.findNearestFuel(here());
       // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
       const { lat, lon } = leg ? endOf(leg) : station;
       const name = station.name ?? 'the fuel station';
@@ -137,7 +156,7 @@ export function createDetours(needs: DetourNeeds): Detours {
     },
     async detourToTarmac() {
       const from = here();
-      const { end, leg } = await routing.findTarmac(from, ridingProfile()).then(
+      const { end, leg } = await detourRouting.wayToTarmac(from).then(
         (found) => ({ leg: found, end: endOf(found) }),
         (error: unknown) => {
           const known = tarmacOnRoute(from);

@@ -4,13 +4,12 @@ import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { withFuel } from '@dustline/core/navigation/course';
 import { apartFrom, markedPois } from '@dustline/core/route/markedPois';
 import { MAX_NEARBY_M, type Poi } from '@dustline/core/schemas/place';
-import type { RidingProfile } from '@dustline/core/schemas/route';
 import { MINUTE_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Places } from '../places/places.service';
-import type { Routing } from '../routing/routing.service';
 import { createJob } from '../runtime/job.service';
+import type { DetourRouting } from './detourRouting.service';
 import type { Steering } from './steering.service';
 
 export interface Fuel {
@@ -22,16 +21,21 @@ export interface Fuel {
    * The station that is soonest reached, with the way there. Where no way is found it is the closest
    * in a straight line. Those on the route stand in when no stations can be looked up.
    */
-  findNearestFuel(from: LatLon, profile: RidingProfile): Promise<{ station: Poi; leg?: Leg }>;
+  findNearestFuel(from: LatLon): Promise<{ station: Poi; leg?: Leg }>;
 }
 
 export const nearestFirst = <Place extends LatLon>(places: readonly Place[], to: LatLon): Place[] =>
   [...places].sort((a, b) => distanceM(to, a) - distanceM(to, b));
 
 export function createFuel(
-  needs: Basics & { places: Places; landmarks: Landmarks; routing: Routing; steering: Steering },
+  needs: Basics & {
+    places: Places;
+    landmarks: Landmarks;
+    detourRouting: DetourRouting;
+    steering: Steering;
+  },
 ): Fuel {
-  const { runtime, net, rider, places, routing } = needs;
+  const { runtime, net, rider, places, detourRouting } = needs;
   const { store, steer, followedRoute } = needs.steering;
   let isStale = true;
 
@@ -64,7 +68,7 @@ export function createFuel(
   return {
     markFuel,
     refreshFuel: () => void (isStale = true),
-    async findNearestFuel(from, profile) {
+    async findNearestFuel(from) {
       const { pois } = await places.poisNear(from, 'fuel', MAX_NEARBY_M).catch((error) => {
         const { fuel } = store.getState();
         if (!fuel?.pois.length) throw error;
@@ -77,8 +81,8 @@ export function createFuel(
         MAX_ROUTED_PLACES,
       );
       if (stations.length === 0) throw new Refusal('not_found', 'No fuel is known around here.');
-      const request = { from, places: stations.map(({ lat, lon }) => ({ lat, lon })), profile };
-      const leg = await routing.findNearest(request).catch(() => undefined);
+      const sites = stations.map(({ lat, lon }) => ({ lat, lon }));
+      const leg = await detourRouting.wayToNearest(from, sites).catch(() => undefined);
       const end = leg?.geometry.at(-1);
       return { station: nearestFirst(stations, end ? toLatLon(end) : from)[0], leg };
     },

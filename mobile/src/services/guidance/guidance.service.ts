@@ -6,6 +6,7 @@ import type { Following } from '@dustline/core/navigation/navigator';
 import type { Route } from '@dustline/core/schemas/route';
 import type { User } from '@dustline/core/schemas/user';
 import type { LivePositions } from '../groups/livePositions.service';
+import type { QuickMessages } from '../groups/quickMessages.service';
 import type { LiveNeeds } from '../groups/scopes.service';
 import type { ActiveRoute } from '../library/activeRoute.service';
 import type { Landmarks } from '../library/landmarks.service';
@@ -14,8 +15,10 @@ import type { Places } from '../places/places.service';
 import type { Routing } from '../routing/routing.service';
 import type { Listen } from '../runtime/event.service';
 import { createAnnouncer } from './announcer.service';
+import { createDetourRouting } from './detourRouting.service';
 import { createDetours, type Detours } from './detours.service';
 import { createFuel, type Fuel } from './fuel.service';
+import { createGroupBlocks, type GroupBlocks } from './groupBlocks.service';
 import { createPeople, type FollowPeople } from './people.service';
 import { createSteering, type Steering } from './steering.service';
 
@@ -23,6 +26,7 @@ const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tan
 
 interface GuidanceNeeds extends LiveNeeds {
   live: LivePositions;
+  quickMessages: QuickMessages;
   routes: Routes;
   landmarks: Landmarks;
   activeRoute: ActiveRoute;
@@ -32,7 +36,7 @@ interface GuidanceNeeds extends LiveNeeds {
 }
 
 export interface Guidance
-  extends Detours, Fuel, Pick<Steering, 'store' | 'followedRoute' | 'endNavigation'> {
+  extends Detours, Fuel, GroupBlocks, Pick<Steering, 'store' | 'followedRoute' | 'endNavigation'> {
   /**
    * Follows any route, saved or not, and puts it on the home map. One that is being followed keeps
    * its place.
@@ -55,8 +59,10 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
   const announcer = createAnnouncer(needs);
   const steering = createSteering({ ...needs, announcer });
   const followPeople = createPeople({ ...needs, steering, announcer });
-  const fuel = createFuel({ ...needs, steering });
-  const detours = createDetours({ ...needs, steering, announcer, fuel });
+  const detourRouting = createDetourRouting({ ...needs, steering });
+  const fuel = createFuel({ ...needs, steering, detourRouting });
+  const detours = createDetours({ ...needs, steering, announcer, fuel, detourRouting });
+  const groupBlocks = createGroupBlocks({ ...needs, steering, announcer, detours, detourRouting });
   const { store, followedRoute, endNavigation } = steering;
   const storedNorthUp = phoneStorage.document<boolean>('north-up', { medium: 'key' });
 
@@ -97,6 +103,7 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
   return {
     ...detours,
     ...fuel,
+    ...groupBlocks,
     store,
     followedRoute,
     endNavigation,

@@ -29,6 +29,7 @@ interface StoredJourney {
   route?: Bookmark;
   detour?: Omit<Detour, 'way'> & { way?: Bookmark };
   waiting: Destination[];
+  blocks?: Journey['blocks'];
 }
 
 interface JourneyRecord {
@@ -77,7 +78,7 @@ export function createJourneyRecord(
     async load() {
       const kept = await stored.load();
       if (!kept) return {};
-      const { routeId, detour, waiting } = kept;
+      const { routeId, detour, waiting, blocks = [] } = kept;
       if (routeId) await runtime.attempt(() => holdRoute(routeId));
       const route = routes.heldRoute(routeId);
       const leg = (writtenLeg = await storedLeg.load());
@@ -86,6 +87,7 @@ export function createJourneyRecord(
         route: reopen(route && { ...route, landmarks: landmarks.landmarksOf(route) }, kept.route),
         detour: detour && { ...detour, way: reopen(leg, detour.way) },
         waiting,
+        blocks,
       };
       return journey.route || detour ? { journey: withPlaceOnRoute(journey), routeId, leg } : {};
     },
@@ -93,12 +95,13 @@ export function createJourneyRecord(
       enqueue(async () => {
         const { journey, routeId, leg } = store.getState();
         if (!journey || journey.arrived) return stored.remove().then(storedLeg.remove);
-        const { route, detour, waiting } = journey;
+        const { route, detour, waiting, blocks } = journey;
         await stored.save({
           routeId,
           route: bookmarkOf(route),
           detour: detour && { ...detour, way: bookmarkOf(detour.way) },
           waiting,
+          blocks,
         });
         if (leg === writtenLeg) return;
         await (leg ? storedLeg.save(leg) : storedLeg.remove());

@@ -34,14 +34,15 @@ export function createLegFinder(
   const underWay = new Map<string, Promise<void>>();
 
   /** A leg that cannot be found stays straight, and one whose heights cannot be had goes without. */
-  async function findShape({ mode, from, to, profile, shape }: PlannedLeg): Promise<LegShape> {
+  async function findShape(leg: PlannedLeg): Promise<LegShape> {
+    const { mode, from, to, profile, options, shape } = leg;
     if (mode !== 'smart') {
       const body = { geometry: shape.geometry, densify: true };
       return net
         .api(routingApi.elevation, { body }, { timeoutMs: HEIGHTS_TIMEOUT_MS })
         .catch(() => shape);
     }
-    return routing.findLeg({ from, to, profile }).then(
+    return routing.findLeg({ ...options, from, to, profile }).then(
       ({ geometry, guide }) => ({ geometry, guide }),
       (error) => ({
         geometry: shape.geometry,

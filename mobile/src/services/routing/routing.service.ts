@@ -3,7 +3,10 @@ import {
   routingApi,
   type Leg,
   type LegRequest,
+  type Loop,
+  type LoopRequest,
   type NearestRequest,
+  type TarmacRequest,
 } from '@dustline/core/api/routing';
 import type { LatLon } from '@dustline/core/geo/point';
 import type { Router } from '@dustline/core/routing/router';
@@ -15,20 +18,32 @@ import type { CallOptions } from '../net/server.service';
 
 /** On one bar of signal there is little reason to wait for what the phone can work out itself. */
 const TIMEOUT_MS = { withPack: 3 * SECOND_MS, without: 8 * SECOND_MS };
+/** Loops take the server longer, and a pack holds too few roads to be worth hurrying to. */
+const LOOP_TIMEOUT_MS = 20 * SECOND_MS;
+const BRISK_MPS = 15;
 /** The server searched the whole region, so a pack has nothing to add. */
 const VERDICTS: ErrorCode[] = ['outside_region', 'no_way_nearby', 'no_path'];
 
 export interface OfflineRoads {
   /** Whether one pack holds the roads at all of these points. */
   reaches(points: LatLon[]): boolean;
-  /** The first answer that such a pack can give. */
-  route<Answer>(points: LatLon[], find: (router: Router) => Answer): Promise<Answer>;
+  /** The first answer that such a pack can give, from at least `reachM` of roads around. */
+  route<Answer>(
+    points: LatLon[],
+    find: (router: Router) => Answer,
+    reachM?: number,
+  ): Promise<Answer>;
 }
 
 export interface Routing {
   findLeg(request: LegRequest, signal?: AbortSignal): Promise<Leg>;
+  findLoops(request: LoopRequest): Promise<Loop[]>;
   /** The quickest way out to a paved road. It has no length for a rider who is on one. */
-  findTarmac(from: LatLon, profile: RidingProfile): Promise<Leg>;
+  findTarmac(
+    from: LatLon,
+    profile: RidingProfile,
+    limits?: Pick<TarmacRequest, 'date' | 'blocked'>,
+  ): Promise<Leg>;
   /** The quickest way to whichever of some places is soonest reached. */
   findNearest(request: NearestRequest): Promise<Leg>;
 }
@@ -38,7 +53,7 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
     points: LatLon[],
     askServer: (options: CallOptions) => Promise<Answer>,
     askPack: (router: Router) => Answer,
-    signal?: AbortSignal,
+    { signal, reachM }: { signal?: AbortSignal; reachM?: number } = {},
   ): Promise<Answer> {
     const hasPack = offline.reaches(points);
     try {
@@ -47,7 +62,7 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
     } catch (error) {
       const isVerdict = error instanceof Refusal && VERDICTS.includes(error.code);
       if (isVerdict || !hasPack || signal?.aborted) throw error;
-      return offline.route(points, askPack);
+      return offline.route(points, askPack, reachM);
     }
   }
 
@@ -57,14 +72,30 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
         [body.from, body.to],
         (options) => net.api(routingApi.leg, { body }, options).then(withKnownGuide),
         (router) => router.leg(body),
-        signal,
+        { signal },
       ),
-    findTarmac: (from, profile) =>
+    findLoops: (body) =>
+      fromServerOrPack(
+        [body.from],
+        async () => {
+          const { loops } = await net.api(
+            routingApi.loops,
+            { body },
+            { timeoutMs: LOOP_TIMEOUT_MS },
+          );
+          return loops.map(withKnownGuide);
+        },
+        (router) => router.loops(body),
+        { reachM: (body.distanceM ?? (body.durationS ?? 0) * BRISK_MPS) / 2 },
+      ),
+    findTarmac: (from, profile, limits) =>
       fromServerOrPack(
         [from],
         (options) =>
-          net.api(routingApi.tarmac, { body: { from, profile } }, options).then(withKnownGuide),
-        (router) => router.tarmac({ from, profile }),
+          net
+            .api(routingApi.tarmac, { body: { ...limits, from, profile } }, options)
+            .then(withKnownGuide),
+        (router) => router.tarmac({ ...limits, from, profile }),
       ),
     findNearest: (body) =>
       fromServerOrPack(

@@ -42,6 +42,7 @@ import { createTileFiles } from '../offline/tileFiles.service';
 import { createBaseMap } from '../places/map.service';
 import { createPlaces } from '../places/places.service';
 import { createDays } from '../planner/days.service';
+import { createLoops } from '../planner/loops.service';
 import { createPlanner } from '../planner/planner.service';
 import { createPosition } from '../position/position.service';
 import type { UnwrittenRows } from '../recording/journal.service';
@@ -109,7 +110,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
 
   const recording = createRecording({ ...basics, position, library, alerts });
   const planner = createPlanner({ ...basics, library, routing });
-  const onRoute = { ...amongRiders, live, routes, landmarks, activeRoute };
+  const onRoute = { ...amongRiders, live, quickMessages, routes, landmarks, activeRoute };
   const guidance = createGuidance({ ...onRoute, places, routing, onProfileChanged });
   const sosPrompt = { store: createSosPromptStore() };
   const sos = createSos({ ...amongRiders, prompt: sosPrompt.store });
@@ -148,6 +149,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     landmarkSearch: createLandmarkSearch({ ...basics, library, routes }),
     library,
     live,
+    loops: createLoops({ ...basics, library, routing, planner }),
     map,
     onward: createOnward({ ...onRoute, library, guidance }),
     myPlaces: createMyPlaces({ ...amongRiders, library }),
