@@ -4,6 +4,8 @@ import { loggable } from '../config/logger';
 import { claimMails, deleteMail, noteMailFailure, type ClaimedMail } from '../models/outbox.model';
 
 const AT_ONCE = 8;
+/** Many riders choose the same hour. */
+const BATCHES_A_ROUND = 8;
 /** Longer than a send can take. If its server dies meanwhile, another sends the mail after this. */
 const CLAIM_MS = 2 * MINUTE_MS;
 const LONGEST_WAIT_MS = { outage: 20 * SECOND_MS, refusal: 15 * MINUTE_MS };
@@ -45,8 +47,11 @@ export function sendingMail({
 
   return async () => {
     await strikeOffSent();
-    const claimed = await claimMails(db, AT_ONCE, new Date(now()), new Date(now() + CLAIM_MS));
-    await Promise.allSettled(claimed.map(send));
-    await strikeOffSent();
+    for (let batch = 0, isFlowing = true; isFlowing && batch < BATCHES_A_ROUND; batch++) {
+      const claimed = await claimMails(db, AT_ONCE, new Date(now()), new Date(now() + CLAIM_MS));
+      await Promise.allSettled(claimed.map(send));
+      isFlowing = sent.size === AT_ONCE;
+      await strikeOffSent();
+    }
   };
 }

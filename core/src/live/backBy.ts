@@ -19,6 +19,8 @@ export interface BackByPlan {
   route?: PlannedRoute | null;
   wantsOwnGroup?: boolean;
   checkedIn?: boolean;
+  /** Earlier times whose check-in the server has not heard either. */
+  checkedInIds?: string[];
   heard?: { revision: number; dueAt: number; overdue: boolean };
 }
 

@@ -8,17 +8,17 @@ import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
-import { SharingSwitch } from '../../components/live/SharingSwitch';
 import { LocationBanner } from '../../components/map/LocationBanner';
 import { BackByAnswers } from '../../components/safety/BackByAnswers';
 import { backByTitle } from '../../components/safety/wording';
 import { useNow } from '../../hooks/useNow';
 import { useScope, useSharedScopes } from '../../hooks/useScopes';
-import { useFeature } from '../../hooks/useSession';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { BackByForm } from './BackByForm';
 import { WhoIsTold } from './WhoIsTold';
 
 export function BackByScreen(): ReactElement {
+  const { shareAgain } = useSession().backBy;
   const plan = useFeature('safety', (state) => state.backBy);
   const scope = useScope(plan?.scopeId ?? '');
   const isSharing = useSharedScopes().length > 0;
@@ -41,10 +41,11 @@ export function BackByScreen(): ReactElement {
       {standing && (
         <>
           {!isSharing && !plan.wantsOwnGroup && (
-            <>
-              <Banner tone="warning" text="Sharing is off, so the alarm would give no position." />
-              {scope && <SharingSwitch scope={scope} />}
-            </>
+            <Banner
+              tone="warning"
+              text="Sharing is off, so the alarm would give no position."
+              action={{ label: 'Share', onPress: shareAgain }}
+            />
           )}
           <LocationBanner />
           <WhoIsTold scope={scope} />

@@ -24,6 +24,8 @@ export interface BackBy {
   setBackBy(choices: { dueAt: number; scopeId?: string; route?: Route | null }): void;
   extend(): void;
   checkIn(): void;
+  /** With the plan's group or event if that is still live, or else with the rider's own. */
+  shareAgain(): void;
   putReminderAside(): void;
 }
 
@@ -32,6 +34,7 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
   const { store } = safety;
   const timeOf = (moment: number): string => formatTimeOfDay(moment, runtime.now());
   let isAwaitingFirstTry = false;
+  let wasSharing = false;
 
   function unheardPlan({ backBy } = store.getState()): BackByPlan | undefined {
     return backBy && isUnheard(backBy) ? backBy : undefined;
@@ -39,6 +42,8 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
 
   async function change(backBy: BackByPlan): Promise<void> {
     store.setState({ backBy, remindedAt: runtime.now() });
+    // It may say that the server has heard the change before.
+    notices.hideNotice();
     isAwaitingFirstTry = true;
     const gotThrough = await safety.syncSafety();
     isAwaitingFirstTry = false;
@@ -74,6 +79,28 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
     position.needTracking('back-by', !!unheardPlan()).catch(runtime.reportError);
   store.subscribe(trackUntilHeard);
 
+  // An event's end or a removal stops sharing too, and the rider may still have far to go.
+  runtime.add({
+    tick() {
+      const { backBy } = store.getState();
+      const isAwaited = !!backBy && !backBy.checkedIn;
+      const isSharing = isAwaited && sharing.sharedScopes().length > 0;
+      if (isAwaited && wasSharing && !isSharing) {
+        const body = `You are still due back by ${timeOf(backBy.dueAt)}. With sharing off, the alarm would give no position.`;
+        alerts.tell({ id: NOTICE_ID, title: 'Sharing is off', body });
+      }
+      wasSharing = isSharing;
+    },
+  });
+
+  /** With no group or event, with the rider's own group, which may have to be founded first. */
+  function shareWith(
+    scopeId = scopes.active().find(isOwnGroup)?.id,
+  ): Pick<BackByPlan, 'scopeId' | 'wantsOwnGroup'> {
+    if (scopeId) sharing.startSharing(scopeId);
+    return { scopeId: scopeId ?? null, wantsOwnGroup: !scopeId };
+  }
+
   const changing = (edit: (plan: BackByPlan) => BackByPlan) => (): void => {
     const { backBy } = store.getState();
     if (backBy && !backBy.checkedIn) void change(edit(backBy));
@@ -85,8 +112,12 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
   return {
     extend,
     checkIn,
+    shareAgain: changing((plan) => {
+      const live = scopes.active().find(({ id }) => id === plan.scopeId);
+      return withDueTime({ ...plan, ...shareWith(live?.id) }, plan.dueAt);
+    }),
     putReminderAside: () => store.setState({ reminding: false }),
-    setBackBy({ dueAt, scopeId = scopes.active().find(isOwnGroup)?.id, route }) {
+    setBackBy({ dueAt, scopeId, route }) {
       const aheadMs = dueAt - runtime.now();
       if (!(aheadMs > 0 && aheadMs <= LONGEST_BACK_BY_DAYS * DAY_MS)) {
         throw new Refusal(
@@ -96,15 +127,17 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
       }
       const { backBy } = store.getState();
       // One that was checked in is over, even if the server still holds it.
-      const fresh = { id: runtime.newId(), revision: 0, routeName: null, heard: backBy?.heard };
+      const owed = backBy && {
+        heard: backBy.heard,
+        checkedInIds: [...(backBy.checkedInIds ?? []), backBy.id],
+      };
+      const fresh = { id: runtime.newId(), revision: 0, routeName: null, ...owed };
       const planned = route !== undefined && {
         route: route && plannedRouteOf(route),
         routeName: route?.name ?? null,
       };
-      const told = { scopeId: scopeId ?? null, wantsOwnGroup: !scopeId };
       const earlier = backBy && !backBy.checkedIn ? backBy : fresh;
-      void change(withDueTime({ ...earlier, ...planned, ...told, dueAt }, dueAt));
-      if (scopeId) sharing.startSharing(scopeId);
+      void change(withDueTime({ ...earlier, ...planned, ...shareWith(scopeId), dueAt }, dueAt));
     },
   };
 }

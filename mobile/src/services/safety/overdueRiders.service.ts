@@ -10,11 +10,11 @@ const BANNER_MS = 12 * SECOND_MS;
 
 /** Says once that a rider of a group is overdue, and once that they have turned up. */
 export function createOverdueRiders(
-  { runtime, alerts }: LiveNeeds,
+  { phone, runtime, notices, alerts }: LiveNeeds,
   store: StoreApi<SafetyState>,
 ): { takeOverdueRiders(listed: OverdueRider[]): void; noticeOverdue(userId: string): void } {
   function announce(userId: string, title: string, body: string): void {
-    alerts.tell({ id: `overdue-${userId}`, title, body });
+    void phone.signals.notify({ id: `overdue-${userId}`, title, body });
     alerts.raise({ kind: 'message', title, speech: body }, BANNER_MS);
   }
 
@@ -28,6 +28,7 @@ export function createOverdueRiders(
       );
       store.setState({ overdueRiders: cases });
       for (const { userId, name } of turnedUp) {
+        notices.showNotice(`${name} has turned up.`, { tone: 'success' });
         announce(
           userId,
           `${name} has turned up`,

@@ -78,10 +78,19 @@ export function runReminders(
 
   runtime.add({
     start() {
-      store.subscribe(({ backBy }) => runtime.signal.aborted || handOver(backBy));
+      store.subscribe(({ backBy }, before) => {
+        if (runtime.signal.aborted) return;
+        void handOver(backBy);
+        // Set on another phone, or moved by this one's clock being put right: it may be due already.
+        if (backBy && !isUnheard(backBy) && backBy.dueAt !== before.backBy?.dueAt) {
+          store.setState({ remindedAt: 0, reminding: false });
+        }
+      });
       phone.reminders.onAnswer(({ about, button }) => {
         const { backBy } = store.getState();
-        if (!runtime.signal.aborted && backBy && about === subjectOf(backBy)) answers[button]();
+        if (runtime.signal.aborted || !backBy || about !== subjectOf(backBy)) return;
+        store.setState({ reminding: true });
+        answers[button]();
       });
       void handOver(store.getState().backBy);
     },

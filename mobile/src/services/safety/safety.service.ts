@@ -58,7 +58,10 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }): Saf
 
   async function deliver(plan: BackByPlan, signal: AbortSignal): Promise<SafetyStatus> {
     const { id, revision, dueAt, route } = plan;
-    if (plan.checkedIn) return net.api(safetyApi.checkIn, { params: { id } }, { signal });
+    const checkIn = (from: string): Promise<SafetyStatus> =>
+      net.api(safetyApi.checkIn, { params: { id: from } }, { signal });
+    for (const earlierId of plan.checkedInIds ?? []) await checkIn(earlierId);
+    if (plan.checkedIn) return checkIn(id);
     // Without a group no position is shared, but the time is worth keeping even so.
     const scopeId = plan.wantsOwnGroup ? await ownGroupId().catch(unlessPassing) : plan.scopeId;
     const now = runtime.now();
