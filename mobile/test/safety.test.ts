@@ -65,7 +65,9 @@ test('with no signal the phone reminds, takes one tap, and says that the server 
 
   await phone.launch();
   await heard(phone);
-  expect(titlesOf(phone)).toContain('The server has heard');
+  expect(phone.signalled('notify').at(-1)).toMatchObject({
+    body: expect.stringMatching(/^The server has heard/),
+  });
   expect((await onServer(phone))!.dueInS / 60).toBeCloseTo(75, 0);
 
   phone.session.backBy.checkIn();

@@ -79,10 +79,10 @@ export function describeHearing(
 ): string {
   const { checkedIn, heard } = plan;
   if (heard && !isUnheard(plan)) {
-    if (heard.overdue) return 'The server has raised the alarm.';
+    if (heard.overdue) return 'The server has you down as overdue.';
     return now < heard.dueAt
       ? 'The server has this time, and keeps it even if your phone dies.'
-      : 'The server has this time, so the alarm is going out.';
+      : 'The server has this time, so you count as overdue.';
   }
   if (!heard) {
     return checkedIn

@@ -6,7 +6,7 @@ import { REMINDER_BUTTONS } from '../../platform/safety';
 import { formatTimeOfDay } from '../../utils/timeOfDay';
 import { Banner } from '../kit/Banner';
 import { Button } from '../kit/Button';
-import { Column } from '../kit/Layout';
+import { Column, Row } from '../kit/Layout';
 
 /** The two things to do about a "Back by", and whether the server has heard. */
 export function BackByAnswers({ plan }: { plan: BackByPlan }): ReactElement {
@@ -15,10 +15,10 @@ export function BackByAnswers({ plan }: { plan: BackByPlan }): ReactElement {
   return (
     <Column gap="sm">
       {!plan.checkedIn && (
-        <>
-          <Button icon="checkmark" label={REMINDER_BUTTONS['check-in']} onPress={checkIn} />
-          <Button tone="secondary" icon="add" label={REMINDER_BUTTONS.extend} onPress={extend} />
-        </>
+        <Row gap="sm">
+          <Button grow label={REMINDER_BUTTONS['check-in']} onPress={checkIn} />
+          <Button tone="secondary" grow label={REMINDER_BUTTONS.extend} onPress={extend} />
+        </Row>
       )}
       <Banner
         tone={isUnheard(plan) || now >= plan.dueAt || plan.heard?.overdue ? 'warning' : 'success'}

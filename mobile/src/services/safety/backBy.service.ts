@@ -67,9 +67,9 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
     const { backBy } = store.getState();
     if (!backBy) stopLoneSharing(sent);
     const isAsSent = sent.checkedIn ? !backBy : backBy?.dueAt === sent.dueAt;
-    const title = isAsSent ? 'The server has heard' : 'Another of your phones changed it';
-    const body = `${title}: ${backBy ? `back by ${timeOf(backBy.dueAt)}` : 'you are checked in'}.`;
-    if (!isAwaitingFirstTry) return alerts.tell({ id: NOTICE_ID, title, body });
+    const outcome = isAsSent ? 'The server has heard' : 'Another of your phones changed it';
+    const body = `${outcome}: ${backBy ? `back by ${timeOf(backBy.dueAt)}` : 'you are checked in'}.`;
+    if (!isAwaitingFirstTry) return alerts.tell({ id: NOTICE_ID, title: 'Back by', body });
     notices.showNotice(body, { tone: isAsSent ? 'success' : 'info' });
     return phone.signals.dismissNotification(NOTICE_ID);
   });
