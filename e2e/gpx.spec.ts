@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { LinePoint } from '@dustline/core/geo/point';
+import { publishedTrail } from '@dustline/dev/files/publishedTrail';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import type { BrowserPhone } from './support/browserPhone';
 import { expect, test } from './support/fixtures';
@@ -68,7 +69,7 @@ test('a file from another app is imported, and bare waypoints offer a route', as
     8 + Math.sin(i / 3000),
   ]);
   const progress = phone.page.waitForFunction(() =>
-    document.querySelector('[role=progressbar][aria-label=Importing]'),
+    document.querySelector('[role=dialog] [role=progressbar]'),
   );
   await openFromAnotherApp(phone, trk('Long way', long));
   await progress;
@@ -80,4 +81,46 @@ test('a file from another app is imported, and bare waypoints offer a route', as
   await phone.inspect('import-waypoints');
   await phone.tap('Plan route');
   await expect(phone.page.getByRole('group', { name: /^Distance: (8|9|10)\.\d km/ })).toBeVisible();
+});
+
+test('a large file is split by its ticked tracks, and its waypoints are found in search', async ({
+  riderPhone,
+}) => {
+  const phone = await riderPhone('Nil');
+  const trail = publishedTrail({ points: 51_000, waypoints: 1500 });
+  await phone.openTab('Routes');
+  await pick(phone, 'E.gpx', trail);
+  await expect(phone.text(/has 51,000 points, and one import takes 50,000/)).toBeVisible();
+  await phone.inspect('import-large');
+  await phone.tap('Back');
+  await expect(phone.text('No routes yet')).toBeVisible();
+
+  await pick(phone, 'E.gpx', trail);
+  await phone.tap('Tick none');
+  await phone.page.getByRole('switch', { name: /^XYZ_E-01/ }).click();
+  await phone.tap('Import 1 track');
+  await phone.tap(/^XYZ_E-01/);
+  await phone.tap('Cue sheet');
+  await expect(phone.text('DANGER washout · Keep to the left')).toBeVisible();
+  await phone.inspect('cue-sheet-hazard');
+  await phone.tap('Back');
+  await phone.tap('Edit');
+  await phone.tap('Search');
+  await phone.page.getByLabel('Name or coordinates').fill('washout');
+  await phone.tap(/^DANGER washout, Hazard/);
+});
+
+test('a pasted directions link opens in the planner with all its stops', async ({ riderPhone }) => {
+  const phone = await riderPhone('Ona');
+  const stops = [spots.vallpols, spots.santGenis, spots.pass].map(
+    ({ lat, lon }) => `${lat},${lon}`,
+  );
+  await phone.tap(/^Where to/);
+  await phone.page
+    .getByLabel('Name or coordinates')
+    .fill(`https://www.google.com/maps/dir/${stops.join('/')}/Home`);
+  await expect(phone.text(/no position for “Home”/)).toBeVisible();
+  await phone.inspect('directions-link');
+  await phone.tap(/^Plan a route through 3 stops/);
+  await expect(phone.page.getByRole('group', { name: /^Distance: \d\d\.\d km/ })).toBeVisible();
 });
