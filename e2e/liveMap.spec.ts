@@ -63,7 +63,15 @@ test('a 40-rider event goes live, and its crew and an SOS stand out on the map',
     await olga.call(eventsApi.setRole, { ...memberOf(event, sweeper), body: { role: 'sweeper' } });
   }
   await phone.tap('Sharing with Vallpols Spring Rally');
-  await expect(phone.map().locator('[data-marker^=rider-]')).toHaveCount(39);
+  const shownRiders = async () => {
+    const counts = await phone.map().locator('[data-marker^=riders-]').allTextContents();
+    const alone = await phone.map().locator('[data-marker^=rider-]').count();
+    return {
+      merged: counts.length > 0,
+      total: counts.reduce((sum, count) => sum + Number(count), alone),
+    };
+  };
+  await expect.poll(shownRiders).toEqual({ merged: true, total: 39 });
   for (const label of [
     'Olga Serra, Organizer',
     'Luc Rossi, Sweeper',

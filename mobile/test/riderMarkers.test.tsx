@@ -8,7 +8,11 @@ import { useRiderMarkers } from '../src/components/live/useRiderMarkers';
 import { advanceClock, clock } from './support/clock';
 import { seededApp } from './support/seededApp';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => true,
+  useNavigation: () => null,
+  useRoute: () => ({}),
+}));
 
 const RALLY = randomUUID();
 let socket: any;
@@ -48,28 +52,51 @@ beforeEach(async () => {
   wrapper = function Wrapper(props) {
     return <AppProvider app={app} {...props} />;
   };
-  const rally: any = { id: RALLY, type: 'event', state: 'live', members };
+  const rally: any = {
+    id: RALLY,
+    type: 'event',
+    state: 'live',
+    members,
+    dayIndex: 0,
+    days: [{ options: [{ route: null }] }],
+    announcements: [],
+  };
   session.scopes.store.setState({ scopes: { [RALLY]: rally } });
   session.net.store.setState({ token: 'token', expired: false });
   app.tick();
   hear(members, 0);
 });
 
+function markersOf(...args: Parameters<typeof useRiderMarkers>) {
+  const { result } = renderHook(() => useRiderMarkers(...args), { wrapper });
+  return (zoom = 18) =>
+    result.current.flatMap((one) =>
+      'markersIn' in one ? one.markersIn({ centre: at(0, 0), zoom }, () => {}) : one,
+    );
+}
+
 test('of 200 riders, one who moves makes one new marker', () => {
-  const { result } = renderHook(() => useRiderMarkers(), { wrapper });
-  const before = new Set(result.current);
+  const shown = markersOf();
+  const before = new Set(shown());
   act(() => advanceClock(5000));
-  hear([members[7]], 60);
-  expect(result.current).toHaveLength(200);
-  expect(result.current.filter((marker) => !before.has(marker))).toMatchObject([
-    { label: 'Rider 7, Sweeper' },
+  hear([members[8]], 60);
+  expect(shown()).toHaveLength(200);
+  expect(shown().filter((marker) => !before.has(marker))).toMatchObject([{ label: 'Rider 8' }]);
+});
+
+test('from afar a crowd is one count, in which neither crew nor a silent rider is lost', () => {
+  const shown = markersOf();
+  act(() => advanceClock(2 * MINUTE_MS));
+  hear(members.slice(1), 60);
+  expect(shown(13).map(({ label }) => label)).toEqual([
+    '198 riders',
+    'Rider 0, silent',
+    'Rider 7, Sweeper',
   ]);
 });
 
-test('with no further news a marker greys, and then leaves the map unless it is sought', () => {
-  const { result } = renderHook(() => useRiderMarkers(RALLY, members[3].userId), { wrapper });
-  act(() => advanceClock(2 * MINUTE_MS));
-  expect(result.current[0].label).toBe('Rider 0, silent');
-  act(() => advanceClock(8 * MINUTE_MS));
-  expect(result.current).toMatchObject([{ label: 'Rider 3, silent' }]);
+test('with no further news a marker leaves the map, unless it is sought', () => {
+  const shown = markersOf(RALLY, members[3].userId);
+  act(() => advanceClock(10 * MINUTE_MS));
+  expect(shown()).toMatchObject([{ label: 'Rider 3, silent' }]);
 });

@@ -1,7 +1,7 @@
 import { trackSegments } from '../recording/track';
 import { asImported } from '../route/ownHeights';
 import type { Collection } from '../schemas/collection';
-import { tidyText } from '../schemas/common';
+import { safeFileName } from '../text/fileName';
 import type { Landmark, Route, Waypoint } from '../schemas/route';
 import type { TrackPoint, Trip } from '../schemas/trip';
 import { block, element, gpxFile, heading, point, position, text, trk, wpt } from './write';
@@ -64,7 +64,4 @@ export function tripToGpx({ name, points }: Trip): string {
 }
 
 /** A name that every phone and computer accepts for a file. */
-export function gpxFileName(name: string): string {
-  const safe = tidyText(name.replace(/[/\\:*?"<>|%#]/g, ' ')).replace(/^[. ]+|[. ]+$/g, '');
-  return `${safe || 'Dustline'}.gpx`;
-}
+export const gpxFileName = (name: string): string => safeFileName(name, 'gpx');

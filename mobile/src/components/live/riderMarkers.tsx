@@ -13,6 +13,7 @@ import { QUICK_LABELS } from '../../stores/quickMessageStore';
 import { AppText } from '../kit/AppText';
 import { Avatar } from '../kit/Avatar';
 import { Icon } from '../kit/Icon';
+import type { Cluster } from '../map/clusters';
 import { discMarker } from '../map/discMarker';
 import { QUICK_ICONS, ROLE_TAGS, type Tag } from './looks';
 
@@ -110,6 +111,20 @@ export function riderMarker(
     disc: badge ? <View style={[styles.centre, styles.collar, collar]}>{face}</View> : face,
   });
 }
+
+export const riderClusterMarker = (
+  { id, count, ...cluster }: Cluster,
+  silent: boolean,
+): SceneMarker =>
+  discMarker(
+    {
+      ...cluster,
+      id: `riders-${silent ? 'silent' : 'live'}-${id}`,
+      label: `${count} ${silent ? 'silent riders' : 'riders'}`,
+      zIndex: markerLayers.rider,
+    },
+    { text: String(count), ...(silent ? { ground: 'quiet', ink: 'ink' } : { ink: 'live' }) },
+  );
 
 /** Hangs under the arrow that the map draws for the rider. */
 export const ownBadgeMarker = (at: LatLon, badge: Tag): SceneMarker =>

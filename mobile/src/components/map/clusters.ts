@@ -23,21 +23,30 @@ interface Looks<Item> {
 const CLUSTERING = { extent: TILE_POINTS, radius: 72, minZoom: 2, maxZoom: 13 };
 const REACH_POINTS = 4 * TILE_POINTS;
 
-const treeOf = memoize((items: readonly LatLon[]) =>
-  new Supercluster<{ index: number }>(CLUSTERING).load(
-    items.map(({ lat, lon }, index) => ({
-      type: 'Feature',
-      properties: { index },
-      geometry: { type: 'Point', coordinates: [lon, lat] },
-    })),
+interface Clustering {
+  radius: number;
+  maxZoom: number;
+  minPoints?: number;
+}
+
+const treesBy = memoize((clustering: Clustering) =>
+  memoize((items: readonly LatLon[]) =>
+    new Supercluster<{ index: number }>({ ...CLUSTERING, ...clustering }).load(
+      items.map(({ lat, lon }, index) => ({
+        type: 'Feature',
+        properties: { index },
+        geometry: { type: 'Point', coordinates: [lon, lat] },
+      })),
+    ),
   ),
 );
 
 export function clustered<Item extends LatLon>(
   items: readonly Item[],
   { markerOf, clusterOf }: Looks<Item>,
+  clustering: Clustering = CLUSTERING,
 ): MarkerGroup {
-  const tree = treeOf(items);
+  const tree = treesBy(clustering)(items);
   // A canvas redraws a marker that is a new object, so each map keeps those that it has had.
   const madeFor = memoize<object, Map<number, SceneMarker>>(() => new Map());
   return {

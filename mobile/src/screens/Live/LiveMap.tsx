@@ -61,7 +61,9 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   const riders = useRiderMarkers(scope.id, soughtId);
   const markers = useMemo(() => [...routeScene.markers, ...riders], [routeScene, riders]);
 
-  const company: LatLon[] = riders.flatMap(({ at }) => (at === fix ? [] : at));
+  const company: LatLon[] = riders
+    .flatMap((marker) => ('places' in marker ? marker.places : marker.at))
+    .filter((at) => at !== fix);
   const scenery =
     company.length > 0 ? company : decodeLine(eventRoute?.thumbnail ?? '').map(toLatLon);
   const view = useRidersCamera(sought ? [sought] : scenery.concat(fix ?? []));
