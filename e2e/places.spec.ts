@@ -31,6 +31,7 @@ test('acceptance 12: fuel along the route lists only stations within 1 km of it'
   await rowsOf(phone).last().getByRole('button', { name: 'Show on map' }).click();
   await expect(phone.button('Estació Sant Genís')).toBeInViewport();
   await phone.inspect('poi-on-map');
+  await phone.tap('Back');
 
   await phone.setConnected(false);
   await phone.place(spots.vallpolsEast);
@@ -63,11 +64,13 @@ test('search finds names and coordinates, and no data is not taken for no fuel',
   await expect(phone.button(/^Estació Sant Genís, Fuel/)).toBeVisible();
   await phone.inspect('search-results');
   await phone.tap(/^Sant Genís, Town · 3.9 mi away/);
+  await phone.tap('Back');
   await expect(phone.button('Sant Genís')).toBeInViewport();
 
   await phone.tap('Where to?');
   await phone.field('Name or coordinates').fill('N 42° 33.000’ E 001° 33.600’');
   await phone.tap(/^42.55000, 1.56000, Coordinates/);
+  await phone.tap('Back');
   await expect(phone.button('42.55000, 1.56000')).toBeInViewport();
 
   await phone.tap('Fuel and food');
@@ -83,6 +86,29 @@ test('search finds names and coordinates, and no data is not taken for no fuel',
   await phone.choose('Around the map');
   await phone.choose('Food');
   await expect(phone.text('By distance from the middle of the map')).toBeVisible();
+});
+
+test('a camp is found and saved, and guidance to it takes three taps', async ({ riderPhone }) => {
+  const phone = await riderPhone('Dara');
+  await phone.place(spots.vallpolsEast);
+  await phone.tap('Where to?');
+  await phone.field('Name or coordinates').fill('camping');
+  await phone.tap(/^Càmping de l’Estany, Camp/);
+  await expect(phone.text('Hours: Apr-Oct 08:00-22:00')).toBeVisible();
+  await phone.tap('Save');
+  await phone.field('Note (optional)').fill('Hot showers');
+  await phone.inspect('place-save');
+  await phone.tap('Save');
+  await expect(phone.text('Hot showers')).toBeVisible();
+  await phone.tap('Back');
+
+  await phone.place(spots.vallpolsEast);
+  await phone.tap('Where to?');
+  await phone.tap(/^Càmping de l’Estany, Camp/);
+  await phone.tap('Go');
+  await phone.tap('Mark this spot');
+  await expect(phone.text('Spot marked')).toBeVisible();
+  await expect(phone.lines('route').first()).toBeAttached();
 });
 
 test('Route Detail warns of a stretch longer than the tank range', async ({ riderPhone }) => {

@@ -439,3 +439,52 @@ it('speaks an imported trail’s hazard with its note, after a restart with no s
     expect.stringMatching(/Hazard in \d+ metres. DANGER washout. Keep to the left/),
   );
 });
+
+describe('Go', () => {
+  const goal = { ...toLatLon(valley.at(-1)!), name: 'the east portal' };
+
+  it('finds the way afresh when the rider strays, also after a restart, and saves nothing', async () => {
+    const shown = routeAlong(climb);
+    await phone.session.library.saveItem(shown);
+    await phone.session.activeRoute.setActiveRoute(shown);
+    await phone.standAt(toLatLon(valley[0]));
+    const [quick] = await phone.session.go.findWays(goal);
+    await phone.session.go.goTo(goal, quick);
+    await phone.launch();
+
+    await phone.ride(climb, { toM: 600 });
+    await until([phone], () => expect(phone.spoken).toContain('New route'));
+    const { geometry } = phone.guidance.followedRoute()!;
+    expect(distanceM(toLatLon(geometry[0]), toLatLon(valley[0]))).toBeGreaterThan(50);
+    await phone.ride(geometry);
+    expect(phone.spoken).toContain('You have arrived');
+
+    await phone.guidance.endNavigation();
+    await until([phone], () => expect(phone.state('activeRoute').id).toBe(shown.id));
+    expect(phone.state('library').routes).toHaveLength(1);
+  });
+
+  it('only interrupts a prepared route', async () => {
+    const route = routeAlong(climb);
+    await phone.guidance.startNavigation(route);
+    await phone.ride(climb, { toM: 300 });
+    await phone.session.go.goTo(goal, (await phone.session.go.findWays(goal))[0]);
+    expect(phone.guided).toMatchObject({ routeId: route.id, journey: { detour: { to: goal } } });
+  });
+});
+
+it('speaks a saved hazard with its note, and marks a spot once however often it is tapped', async () => {
+  const { myPlaces } = phone.session;
+  const at = toLatLon(climb[Math.floor(climb.length / 2)]);
+  await phone.guidance.startNavigation(routeAlong(climb));
+  await myPlaces.savePlace({ ...at, name: 'Ruts', symbol: 'Danger Area', note: 'Keep left' });
+  await phone.ride(climb, { toM: 1200 });
+  expect(phone.spoken).toContainEqual(expect.stringMatching(/Ruts.*Keep left/));
+
+  await myPlaces.markSpot();
+  await myPlaces.markSpot();
+  await myPlaces.exportPlaces();
+  const [, , gpx] = phone.signals.findLast(([name]) => name === 'shareFile')!;
+  expect(gpx.match(/<wpt /g)).toHaveLength(2);
+  await until([phone], () => expect(phone.state('library').unsyncedCount).toBe(0));
+});

@@ -43,7 +43,7 @@ export function PoiKindTiles({ value, onChange }: PoiKindTilesProps): ReactEleme
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '22%',
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',

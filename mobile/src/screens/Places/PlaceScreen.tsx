@@ -5,7 +5,7 @@ import { boundsAround, boundsOf } from '@dustline/core/geo/bounds';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { AppText } from '../../components/kit/AppText';
-import { Column, Row } from '../../components/kit/Layout';
+import { Column } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { FailureBanner, Skeleton } from '../../components/kit/States';
 import { SosButton } from '../../components/live/SosButton';
@@ -18,7 +18,7 @@ import { outlinedLines, routeLines } from '../../components/map/sceneLines';
 import { useRouteScene } from '../../components/map/useRouteScene';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
-import { colors, sizes, space } from '../../config/theme';
+import { colors, sizes } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
 import { useHeight } from '../../hooks/useHeight';
 import { useActiveRoute } from '../../hooks/useRoutes';
@@ -80,9 +80,9 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
         ? boundsOf([toLinePoint(params.place)].concat(...ways.map(({ line }) => line.geometry)))
         : boundsAround(params.place, SURROUNDINGS_M),
       padding: {
-        top: top + sizes.control + space.section,
+        top: top + 2 * sizes.control,
         right: sizes.control,
-        bottom: bottom + cardHeight + sizes.control + space.gutter,
+        bottom: bottom + cardHeight + sizes.control,
         left: sizes.control,
       },
     }),
@@ -97,8 +97,9 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
         header={
           <>
             <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <Column grow />
             <LayerButton />
+            <Column grow />
+            <SosButton />
           </>
         }
         notices={
@@ -109,10 +110,6 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
           </>
         }
       >
-        <Row>
-          <Column grow />
-          <SosButton />
-        </Row>
         <Column onLayout={measureCard} style={{ maxHeight }}>
           <PlaceCard place={place} saved={saved} go={go}>
             {loading && <Skeleton rows={1} />}

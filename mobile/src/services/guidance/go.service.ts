@@ -51,7 +51,7 @@ export function createGo(needs: GoNeeds): Go {
   const { runtime, storage, position, alerts, library, routes, activeRoute, routing, guidance } =
     needs;
   const store = createGoStore();
-  persistStore(runtime, store, storage.document('go', { medium: 'key' }));
+  const save = persistStore(runtime, store, storage.document('go', { medium: 'key' }));
 
   const isGoing = ({ ride } = store.getState()): boolean =>
     !!ride && ride.routeId === guidance.store.getState().routeId;
@@ -135,6 +135,7 @@ export function createGo(needs: GoNeeds): Go {
         landmarks: [],
       });
       store.setState({ ride: { routeId: identity.id, to, style: way.style, shownBeforeId } });
+      await save();
     },
   };
 }
