@@ -123,13 +123,13 @@ test('a two-day event with two options runs with 60 simulated riders', async ({
     await olga.tap(/^Crew board/);
     await expect(listed('Out: 61')).toBeVisible();
     await expect(listed('To check: 0')).toBeVisible();
-    slow.ride({ atM: 200 });
+    slow.ride({ atM: 200, batteryPct: 12 });
     const { displayName } = slow.account.user;
     await expect
       .poll(() => olga.signals('speech'), { timeout: 120_000 })
       .toContain(`Crew board. ${displayName} has fallen behind the sweeper.`);
     await expect(listed('More than 2.0 km behind').getByRole('button')).toHaveText([
-      new RegExp(`${displayName}.*Hard`),
+      new RegExp(`${displayName}.*Hard.*Battery 12%`),
     ]);
     await olga.inspect('rally-board');
   });

@@ -25,6 +25,7 @@ export interface Riding {
   backwards?: boolean;
   /** How far to the right of the line they have strayed. */
   asideM?: number;
+  batteryPct?: number;
 }
 
 /** A rider with no phone, who uses the API and the live link as the app does. */
@@ -93,12 +94,12 @@ export class SimulatedRider {
 
   private sighting(): Sighting {
     const { line, distances } = this;
-    const { atM, speedKmh, backwards, asideM = 0 } = this.riding;
+    const { atM, speedKmh, backwards, asideM = 0, batteryPct } = this.riding;
     const segment = segmentAt(distances, atM);
     const forwardDeg = bearingDeg(toLatLon(line[segment]), toLatLon(line[segment + 1]));
     const place = travel(toLatLon(pointAt(line, distances, atM)), forwardDeg + 90, asideM);
     const headingDeg = (forwardDeg + (backwards ? 180 : 0)) % 360;
-    return { ...place, headingDeg, speedKmh, t: Date.now() };
+    return { ...place, headingDeg, speedKmh, batteryPct, t: Date.now() };
   }
 
   private rideOn(): void {

@@ -130,7 +130,7 @@ describe('a rally', () => {
   }
 
   it('keeps a medical note on a phone only while its rider is crew', async () => {
-    const { olga, rita, event, setRole, phone } = await liveRally();
+    const { olga, sam, rita, event, setRole, phone } = await liveRally();
     const holdsNote = (is: boolean) =>
       until([phone], () => {
         const files = [...phone.disk.values()].map(({ bytes }) => Buffer.from(bytes));
@@ -148,10 +148,12 @@ describe('a rally', () => {
         });
         advanceClock(4 * DAY_MS);
       },
+      () => phone.app.signOut(),
       () => moveEvent(olga, event, 'ended'),
     ];
     for (const lose of losses) {
       phone.network.setConnected(true);
+      if (!phone.token) await phone.signIn(server, sam.user.email);
       await Promise.all([setRole('sweeper'), give()]);
       await holdsNote(true);
       await lose();

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 import { rallyApi } from '@dustline/core/api/rally';
+import { memberOf } from '@dustline/core/live/scopes';
 import { presentDay, withEntryChanges, type EntryChange } from '@dustline/core/rally/days';
 import type { RideEvent, RiderStatus } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
@@ -26,14 +27,16 @@ export function createDayEntries(needs: LiveNeeds): DayEntries {
   ): Promise<void> {
     const params = { id: eventId, dayId, userId };
     const agoS = (instant: string): number => (runtime.now() - Date.parse(instant)) / SECOND_MS;
-    const member = await ('optionId' in fields
+    const { entries } = await ('optionId' in fields
       ? net.api(rallyApi.chooseOption, { params, body: fields }, { signal })
       : net.api(
           rallyApi.setStatus,
           { params, body: { status: fields.status, tappedAgoS: agoS(fields.statusAt) } },
           { signal },
         ));
-    scopes.rememberMember({ scopeId: eventId, userId, member });
+    // The rest of the answer, such as the sharing switch, may be older than what the link has brought.
+    const known = memberOf(scopes.store.getState().scopes[eventId], userId);
+    if (known) scopes.rememberMember({ scopeId: eventId, userId, member: { ...known, entries } });
   }
 
   persistStore(runtime, store, storage.document<DayEntryState>('day-entries', { medium: 'key' }));

@@ -1,5 +1,6 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { sosApi } from '@dustline/core/api/sos';
+import { hearsSos } from '@dustline/core/live/scopes';
 import {
   afterUnlisting,
   isOpen,
@@ -130,7 +131,9 @@ export function createSosDelivery(
       if (message) send(message, now);
     }
     // Some networks carry HTTP and no sockets.
-    const unheard = !link.isLinked() && cases.length + scopes.active().length > 0;
+    const unheard =
+      !link.isLinked() &&
+      (cases.length > 0 || Object.values(scopes.store.getState().scopes).some(hearsSos));
     if ((!unheard && !listInDoubt) || Math.abs(now - listedAt) < SOS_RETRY_MS) return;
     listedAt = now;
     void fetchOpenAlerts();

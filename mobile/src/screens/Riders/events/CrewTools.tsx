@@ -63,7 +63,7 @@ export function CrewTools({
   const riderId = useRider().id;
   const cards = useFeature('riderCards', ({ held }) => held[eventId]?.byRider);
   const member = memberOf(event, userId);
-  if (!member || !maySeeCards(event, riderId)) return null;
+  if (!member || userId === riderId || !maySeeCards(event, riderId)) return null;
   const card = cards?.[userId];
   return (
     <>

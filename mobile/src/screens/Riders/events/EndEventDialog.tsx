@@ -91,7 +91,7 @@ function EndEventDialog({ event: asked, ending, close }: EndEventDialogProps): R
       title={`${label.replace('event', () => event.name)}?`}
       message={
         ending === 'day'
-          ? 'Sharing stops for the night. An SOS still reaches everyone.'
+          ? 'Sharing stops for the night. An SOS still goes to its riders.'
           : `${isLive ? 'Its riders stop seeing each other at once' : 'Its riders are told'}. This cannot be undone.`
       }
     >

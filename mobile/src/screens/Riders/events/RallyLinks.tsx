@@ -36,7 +36,7 @@ export function RallyLinks({ event, role }: { event: RideEvent; role: Role }): R
           bare
           icon="id-card"
           title="Your rider card"
-          detail="What the crew should know if you go missing"
+          detail="Only the crew sees it"
           onPress={() => navigation.navigate('RiderCard', params)}
         />
       )}

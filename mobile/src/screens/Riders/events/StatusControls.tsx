@@ -6,7 +6,7 @@ import { Button } from '../../../components/kit/Button';
 import { Column, Row } from '../../../components/kit/Layout';
 import { STATUS_TAGS } from '../../../components/live/looks';
 import { useNow } from '../../../hooks/useNow';
-import { useFeature, useSession } from '../../../hooks/useSession';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 
 /** Checks a rider in and ends their day, for the rider or the crew. Each step can be taken back. */
 export function StatusControls({
@@ -19,6 +19,7 @@ export function StatusControls({
   const { setStatus } = useSession().dayEntries;
   const now = useNow();
   const { userId } = member;
+  const isOwn = useRider().id === userId;
   const isUnsent = useFeature('dayEntries', ({ unsent }) =>
     unsent.some(
       (change) =>
@@ -37,9 +38,14 @@ export function StatusControls({
           action={{ label: 'Undo', onPress: set(status === 'started' ? null : 'started') }}
         />
       ) : (
-        <Button icon="checkmark-circle" label="Check in" onPress={set('started')} />
+        <Button
+          tone="secondary"
+          icon="checkmark-circle"
+          label="Check in"
+          onPress={set('started')}
+        />
       )}
-      {event.state === 'live' && (status ?? 'started') === 'started' && (
+      {event.state === 'live' && (status === 'started' || (!status && !isOwn)) && (
         <Row gap="sm">
           {(['retired', 'finished'] as const).map((end) => (
             <Button
