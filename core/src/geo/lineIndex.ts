@@ -11,46 +11,65 @@ export interface LinePlace {
   segment: number;
 }
 
+// Segments in a row lie together, so one box for several finds them as fast and is far quicker built.
+const RUN = 16;
+
 /** Finds places on a line of two or more points, in time that does not grow with its length. */
 export class LineIndex {
   readonly distances: Float64Array;
   readonly lengthM: number;
-  private readonly segments: Flatbush;
+  private readonly runs: Flatbush;
 
   constructor(readonly line: readonly LinePoint[]) {
     this.distances = cumulativeM(line);
     this.lengthM = this.distances[line.length - 1];
-    this.segments = new Flatbush(line.length - 1);
-    for (let i = 1; i < line.length; i++) {
-      const a = line[i - 1];
-      const b = line[i];
-      const crossesAntimeridian = Math.abs(a[1] - b[1]) > 180;
-      this.segments.add(
-        crossesAntimeridian ? -180 : Math.min(a[1], b[1]),
-        Math.min(a[0], b[0]),
-        crossesAntimeridian ? 180 : Math.max(a[1], b[1]),
-        Math.max(a[0], b[0]),
-      );
+    this.runs = new Flatbush(Math.ceil((line.length - 1) / RUN));
+    for (let first = 0; first < line.length - 1; first += RUN) {
+      let [south, west, north, east] = [90, 180, -90, -180];
+      for (let i = Math.min(first + RUN, line.length - 1); i >= first; i--) {
+        const lat = line[i][0];
+        const lon = line[i][1];
+        if (lat < south) south = lat;
+        if (lat > north) north = lat;
+        if (lon < west) west = lon;
+        if (lon > east) east = lon;
+      }
+      if (east - west > 180) this.runs.add(-180, south, 180, north);
+      else this.runs.add(west, south, east, north);
     }
-    this.segments.finish();
+    this.runs.finish();
   }
 
   /** The nearest place on each segment that comes within `radiusM` of the point. */
   near(point: LatLon, radiusM: number): LinePlace[] {
+    const { line } = this;
     const { west, south, east, north } = boundsAround(point, radiusM);
-    return this.segments
-      .search(west, south, east, north)
-      .map((segment) => this.placeOn(segment, point))
-      .filter((place) => place.offsetM <= radiusM);
+    const places: LinePlace[] = [];
+    for (const run of this.runs.search(west, south, east, north)) {
+      const end = Math.min((run + 1) * RUN, line.length - 1);
+      for (let segment = run * RUN; segment < end; segment++) {
+        const a = line[segment];
+        const b = line[segment + 1];
+        if ((a[0] < south && b[0] < south) || (a[0] > north && b[0] > north)) continue;
+        const isAside = (a[1] < west && b[1] < west) || (a[1] > east && b[1] > east);
+        // One that crosses the antimeridian lies outside its ends, not between them.
+        if (isAside && Math.abs(a[1] - b[1]) <= 180) continue;
+        const place = this.placeOn(segment, point);
+        if (place.offsetM <= radiusM) places.push(place);
+      }
+    }
+    return places;
   }
 
   nearest(point: LatLon): LinePlace {
-    const [candidate] = this.segments.neighbors(point.lon, point.lat, 1);
-    const first = this.placeOn(candidate, point);
-    return this.near(point, first.offsetM).reduce(
-      (best, place) => (place.offsetM < best.offsetM ? place : best),
-      first,
+    const [run] = this.runs.neighbors(point.lon, point.lat, 1);
+    const nearer = (best: LinePlace, place: LinePlace): LinePlace =>
+      place.offsetM < best.offsetM ? place : best;
+    const length = Math.min(RUN, this.line.length - 1 - run * RUN);
+    const first = Array.from({ length }, (_, i) => this.placeOn(run * RUN + i, point)).reduce(
+      nearer,
     );
+    return this.near(point, first.offsetM).reduce(nearer, first);
   }
 
   private placeOn(segment: number, point: LatLon): LinePlace {
