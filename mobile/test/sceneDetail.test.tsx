@@ -6,6 +6,7 @@ import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { fitLine } from '../src/components/map/cameras';
 import { routeLines, type Marks } from '../src/components/map/sceneLines';
 import { useSceneDetail } from '../src/components/map/useSceneDetail';
+import { markerLayers } from '../src/config/theme';
 import type { SceneCamera, SceneLine } from '../src/platform/mapScene';
 import { draftLines } from '../src/screens/Planner/draftLines';
 
@@ -50,4 +51,21 @@ test('an edit draws a long leg again only if it touches it', () => {
     dash: expect.any(Array),
   });
   expect(linesThrough(moveStop(longer, 0, { lat: 42, lon: 1 }))[1].points[0]).toEqual([42, 1]);
+});
+
+test('a close view gets only the nearby part of a very long line, and of a crowd', () => {
+  const { geometry } = sampleRoute('Long', 50_000);
+  const long = [{ id: 'route', points: geometry, color: 'cyan', width: 6 }];
+  const riders: any[] = Array.from({ length: 200 }, (_, i) => ({
+    at: toLatLon(geometry[8000 + 10 * i]),
+    zIndex: markerLayers.rider,
+  }));
+  const { centre } = viewAt(9000);
+  const { result } = renderHook(() => useSceneDetail(long, riders, viewAt(9000), () => {}));
+  const points = result.current.lines.flatMap((line) => line.points);
+  expect(points.length).toBeLessThan(1000);
+  for (const end of [points[0], points.at(-1)!])
+    expect(distanceM(toLatLon(end), centre)).toBeGreaterThan(5000);
+  expect(result.current.markers.length).toBeLessThan(50);
+  expect(result.current.markers).toEqual(expect.arrayContaining(riders.slice(90, 110)));
 });

@@ -21,6 +21,8 @@ import {
 
 // Each marker and each line is a native view, and a long file may bring thousands of either.
 const MOST_VIEWS = 150;
+const CROWD = 60;
+const PIECE_POINTS = 250;
 const CLOSEST_SPACING_M = 40;
 const MARKS_REACH_POINTS = 4 * TILE_POINTS;
 
@@ -71,6 +73,29 @@ function spacedOut(points: readonly LinePoint[], spacingM: number): readonly Lin
 }
 
 const boundsOfLine = memoize(boundsOf);
+
+/** A long line in pieces, so that those far from a view can be left out. */
+export const piecesOf = memoize((line: SceneLine): SceneLine[] => {
+  const length = Math.ceil((line.points.length - 1) / PIECE_POINTS);
+  if (length <= 1) return [line];
+  return Array.from({ length }, (_, i) => ({
+    ...line,
+    id: line.id.replace(/(-outline)?$/, `-${i}$1`),
+    points: line.points.slice(i * PIECE_POINTS, (i + 1) * PIECE_POINTS + 1),
+  }));
+});
+
+/** Of a crowd, the riders who are near a view. A map moves every marker that it has. */
+export function withoutFarRiders(
+  markers: readonly SceneMarker[],
+  view: MapViewport,
+): readonly SceneMarker[] {
+  if (markers.length <= CROWD) return markers;
+  const reachM = MARKS_REACH_POINTS * metresPerPointIn(view);
+  return markers.filter(
+    ({ at, zIndex }) => zIndex !== markerLayers.rider || distanceM(at, view.centre) <= reachM,
+  );
+}
 
 /** The lines that come near a view. */
 export function linesAround(lines: readonly SceneLine[], view: MapViewport): SceneLine[] {

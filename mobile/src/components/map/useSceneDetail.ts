@@ -9,7 +9,15 @@ import {
   type SceneCamera,
 } from '../../platform/mapScene';
 import type { MapMarker, MarkerGroup } from './clusters';
-import { limitMarkers, limitMarks, linesAround, lineSimplifier, roughView } from './sceneDetail';
+import {
+  limitMarkers,
+  limitMarks,
+  linesAround,
+  lineSimplifier,
+  piecesOf,
+  roughView,
+  withoutFarRiders,
+} from './sceneDetail';
 import type { MapLine, Marks } from './sceneLines';
 
 // Less than a line's own width at the closest zoom. Every map that can zoom shares its work.
@@ -22,8 +30,8 @@ const simplifyFromAfar = [5, 7, 9, 11].map((zoom) => ({
   simplify: lineSimplifier(metresPerPoint(zoom, 60)),
 }));
 const PREVIEW_TOLERANCE_POINTS = 0.25;
-// From here no mark covers another, and a ride passes minutes between one choice and the next.
-const MARKS_APART_ZOOM = 13;
+// From here no mark covers another, and a ride passes a minute between one choice and the next.
+const MARKS_APART_ZOOM = 14;
 
 /** A view that follows the map's in steps, and goes no closer than `closestZoom`. */
 function useSteppedView(
@@ -76,11 +84,12 @@ export function useSceneDetail(
       const pointCount = all.reduce((count, { points }) => count + points.length, 0);
       if (preview || pointCount < MANY_POINTS) return all.map(simplify);
       const fromAfar = simplifyFromAfar.find(({ zoom }) => wideView.zoom <= zoom);
-      return linesAround(all, wideView).map(fromAfar?.simplify ?? simplify);
+      const near = linesAround(all, wideView).map(fromAfar?.simplify ?? simplify);
+      return fromAfar ? near : linesAround(near.flatMap(piecesOf), wideView);
     }, [lines, inView, simplify, preview, wideView]),
     markers: useMemo(() => {
       const all = markers.flatMap((marker) => ('markersIn' in marker ? nearby(marker) : marker));
-      return limitMarkers(all, view.centre);
+      return limitMarkers(withoutFarRiders(all, view), view.centre);
     }, [markers, nearby, view]),
     follow(shown) {
       followClosely(shown);
