@@ -14,9 +14,11 @@ import {
   unmeasured,
   type RoutePois,
 } from '@dustline/core/route/corridor';
+import { knownEntries } from '@dustline/core/schemas/common';
 import {
-  POI_CORRIDOR_M,
   NEARBY_M,
+  placeSchema,
+  POI_CORRIDOR_M,
   type Place,
   type Poi,
   type PoiKind,
@@ -166,11 +168,8 @@ export function createPlaces(needs: PlacesNeeds): Places {
     async searchPlaces(q, near) {
       try {
         await requireServer();
-        return await api(
-          placeApi.search,
-          { query: { q, lat: near?.lat, lon: near?.lon } },
-          PATIENCE,
-        );
+        const query = { q, lat: near?.lat, lon: near?.lon };
+        return knownEntries(placeSchema).parse(await api(placeApi.search, { query }, PATIENCE));
       } catch (failure) {
         if (!isPassing(failure) || !offline.hasPlaces()) throw failure;
         const found = await offline.search(q, near);
