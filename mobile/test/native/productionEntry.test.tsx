@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { sessionValues } from '@dustline/dev/phone/seededSession';
 import { at } from '../../../core/test/support/lines';
+import { AppProvider } from '../../src/components/AppProvider';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
 import '../../index';
 
@@ -77,7 +78,7 @@ test('the screens then open on the map, with the recording still running', async
     'https://dustline.test/tiles/street/{z}/{x}/{y}',
   );
   for (const tab of ['Routes', 'Trips', 'Riders', 'Profile'])
-    fireEvent.press(screen.getByRole('tab', { name: tab }));
+    fireEvent.press(screen.getByRole('tab', { name: tab }), { nativeEvent: {} });
   expect(await screen.findByText('Ana')).toBeOnTheScreen();
 });
 
@@ -89,11 +90,13 @@ test('a screen that throws gives way to the recovery screen, and comes back', ()
     return null;
   }
   render(
-    <CrashBoundary onError={() => {}}>
-      <Fragile />
-    </CrashBoundary>,
+    <AppProvider app={App().props.app}>
+      <CrashBoundary onError={() => {}}>
+        <Fragile />
+      </CrashBoundary>
+    </AppProvider>,
   );
   broken = false;
-  fireEvent.press(screen.getByLabelText('Back to the map'));
+  fireEvent.press(screen.getByLabelText('Back to the map'), { nativeEvent: {} });
   expect(screen.queryByText('This screen broke down')).toBeNull();
 });
