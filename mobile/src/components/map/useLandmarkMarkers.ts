@@ -41,7 +41,7 @@ export const landmarkMarkers = (
           label: formatCount(count, 'marked place'),
           zIndex: markerLayers.landmark,
         },
-        { text: count > 99 ? '99+' : String(count), ground: 'text', ink: 'ink', size: sizes.icon },
+        { text: count > 99 ? '99+' : `+${count}`, ground: 'text', ink: 'ink' },
       ),
   });
 
