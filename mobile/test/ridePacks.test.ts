@@ -147,6 +147,29 @@ describe('a pack', () => {
     await expectPacks({ complete: true, routeChanged: false });
   });
 
+  it('covers a whole collection, and is out of date when that gains a route', async () => {
+    const { library, packs } = phone.session;
+    const trail = {
+      kind: 'collection' as const,
+      ...library.newIdentity(),
+      name: 'Trail',
+      landmarks: [],
+      routeIds: [valley.id, climb.id],
+    };
+    const link = routeAlong([spots.aiguaclara, spots.santGenis].map(toLinePoint));
+    await library.saveItems([valley, climb, link, trail]);
+    await phone.download(await packs.planPack(trail));
+    await expectPacks({ complete: true, routeChanged: false, routes: { length: 2 } });
+
+    await library.saveItem(edited(trail, { routeIds: [link.id, climb.id] }));
+    await expectPacks({ routeChanged: true, routes: [{ id: climb.id }] });
+    expect([valley, climb, link].map(({ geometry }) => packs.covers(geometry))).toEqual([
+      true,
+      true,
+      false,
+    ]);
+  });
+
   it('follows an event whose route is replaced', async () => {
     const organizer = await server.signUp('Olga');
     const event = await eventOf({ state: 'scheduled', route: climb }, organizer, phone.rider);
@@ -224,6 +247,18 @@ describe('inside two areas that abut, with no signal', () => {
     await phone.session.packs.removePack(phone.packs()[0]);
     expect(phone.session.packs.covers(valley.geometry)).toBe(false);
     await expect(findLeg(request)).rejects.toThrow('Cannot reach the server');
+  });
+
+  it('a straight leg has the heights of the ground, but only where packs hold all of it', async () => {
+    const { findHeights } = phone.session.routing;
+    const body = { geometry: [request.from, request.to].map(toLinePoint), densify: true };
+    const { geometry } = await phone.rider.call(routingApi.elevation, { body });
+    expect(await findHeights(body.geometry)).toEqual(
+      geometry.map(([lat, lon, ele]) => [lat, lon, expect.closeTo(ele!, -1)]),
+    );
+    await expect(findHeights([request.from, spots.aiguaclara].map(toLinePoint))).rejects.toThrow(
+      'Cannot reach',
+    );
   });
 
   it('search gives what the server would, however it is typed', async () => {

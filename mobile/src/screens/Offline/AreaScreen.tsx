@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { boundsAround, type Bounds } from '@dustline/core/geo/bounds';
-import { distanceM, toLinePoint, type LatLon } from '@dustline/core/geo/point';
+import { boundsAround, centreOf, type Bounds } from '@dustline/core/geo/bounds';
+import { distanceM, toLinePoint, travel, type LatLon } from '@dustline/core/geo/point';
 import { cornersOf, withCornerAt } from '@dustline/core/offline/box';
 import { isTooLarge } from '@dustline/core/offline/packShape';
 import { formatDistance } from '@dustline/core/text/units';
@@ -11,7 +11,6 @@ import { Card, Column, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { Sheet } from '../../components/kit/Sheet';
 import { SosButton } from '../../components/live/SosButton';
-import { CoverageNotice } from '../../components/map/CoverageNotice';
 import { discMarker } from '../../components/map/discMarker';
 import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
@@ -27,7 +26,6 @@ import { AreaForm } from './AreaForm';
 const CORNER_NAMES = ['North-west', 'North-east', 'South-east', 'South-west'];
 /** From the middle of a first box to its sides: room for a day's riding, and not a whole country. */
 const FIRST_REACH_M = { least: 10_000, most: 100_000 };
-const SHARE_OF_VIEW = 0.75;
 const PADDING = {
   top: 2 * sizes.control,
   right: sizes.control,
@@ -35,23 +33,27 @@ const PADDING = {
   left: sizes.control,
 };
 
-function boxInView(
-  { viewport = { centre: { lat: 0, lon: 0 }, zoom: 0 } }: MapState,
-  acrossPoints: number,
-  { least, most } = { least: 0, most: Infinity },
-): Bounds {
-  const reachM = (SHARE_OF_VIEW * acrossPoints * metresPerPointIn(viewport)) / 2;
-  return boundsAround(viewport.centre, Math.max(least, Math.min(most, reachM)));
+/** Half the width of the square that the controls leave clear. */
+const clearReachPoints = ({ width, height }: { width: number; height: number }): number =>
+  Math.max(
+    sizes.control,
+    Math.min(width - PADDING.left - PADDING.right, height - PADDING.top - PADDING.bottom) / 2,
+  );
+
+function firstBox({ viewport, region }: MapState, reachPoints: number): Bounds {
+  const { least, most } = FIRST_REACH_M;
+  const reachM = viewport ? reachPoints * metresPerPointIn(viewport) : least;
+  const centre = viewport?.centre ?? (region ? centreOf(region.bounds) : { lat: 0, lon: 0 });
+  return boundsAround(centre, Math.max(least, Math.min(most, reachM)));
 }
 
 /** Draws the box of an area to download. */
 export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
   const { map } = useSession();
   const units = useUnits();
-  const { width, height } = useWindowDimensions();
-  const across = Math.min(width, height / 2);
-  const [box, setBox] = useState(() => boxInView(map.store.getState(), across, FIRST_REACH_M));
-  const [camera, setCamera] = useState({ bounds: box, padding: PADDING });
+  const reachPoints = clearReachPoints(useWindowDimensions());
+  const [box, setBox] = useState(() => firstBox(map.store.getState(), reachPoints));
+  const [camera] = useState({ bounds: box, padding: PADDING });
   const [name, setName] = useState('');
   const [choosing, setChoosing] = useState(false);
 
@@ -69,9 +71,11 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
   }, [box]);
 
   function boxTheView(): void {
-    const bounds = boxInView(map.store.getState(), across);
-    setBox(bounds);
-    if (!isTooLarge(bounds)) setCamera({ bounds, padding: PADDING });
+    const { viewport } = map.store.getState();
+    if (!viewport) return;
+    const pointM = metresPerPointIn(viewport);
+    const middle = travel(viewport.centre, 0, (pointM * (PADDING.bottom - PADDING.top)) / 2);
+    setBox(boundsAround(middle, pointM * reachPoints));
   }
 
   const [northWest, northEast, southEast] = cornersOf(box);
@@ -96,12 +100,7 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
             </TitleCapsule>
           </>
         }
-        notices={
-          <>
-            <OfflineIndicator />
-            <CoverageNotice />
-          </>
-        }
+        notices={<OfflineIndicator />}
       >
         <Row>
           <RoundButton captioned icon="scan" label="Box this view" onPress={boxTheView} />
@@ -113,7 +112,7 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
             {tooLarge ? 'Too large for one area' : sides.join(' × ')}
           </AppText>
           <AppText variant="caption" color="secondary">
-            Hold and drag a corner, or tap where it should go.
+            Tap where a corner should go, or drag it.
           </AppText>
           <Button label="See the size" disabled={tooLarge} onPress={() => setChoosing(true)} />
         </Card>

@@ -68,8 +68,11 @@ export function createPackPlaces({
     async turnOffs(question) {
       const places = question.places.filter((place) => packRoads.reaches([place]));
       const polyline = decodeLine(question.polyline);
-      const roads = places.length > 0 ? await packRoads.near(polyline, MAX_DETOUR_M) : undefined;
-      const found = roads?.router.turnOffs({ ...question, polyline, places });
+      if (places.length === 0) return question.places.map(() => undefined);
+      const found = await packRoads
+        .near(polyline, MAX_DETOUR_M)
+        .then((roads) => roads?.router.turnOffs({ ...question, polyline, places }))
+        .catch(() => undefined);
       return question.places.map((place) => found?.[places.indexOf(place)]);
     },
   };

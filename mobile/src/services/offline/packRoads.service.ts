@@ -30,7 +30,6 @@ interface Roads {
 export interface PackRoads extends OfflineRoads, OfflineMatching {
   /** The roads of all packs near a line, as one graph. Only the last that was needed stays in memory. */
   near(line: readonly LinePoint[], reachM: number): Promise<Roads | undefined>;
-  drape(line: LinePoint[]): Promise<LinePoint[] | undefined>;
   graphAt(point: LatLon): Promise<Graph | undefined>;
 }
 

@@ -1,9 +1,7 @@
 import type { StoreApi } from 'zustand';
-import { routingApi } from '@dustline/core/api/routing';
 import { legsOf, type LegShape, type PlannedLeg } from '@dustline/core/planner/plan';
 import { plannedLineOf, planOf } from '@dustline/core/planner/plannedLine';
 import type { Route } from '@dustline/core/schemas/route';
-import { SECOND_MS } from '@dustline/core/time';
 import type { PlannerState } from '../../stores/plannerStore';
 import { explainError, remedyFor } from '../../utils/errors';
 import type { Basics } from '../basics';
@@ -11,7 +9,6 @@ import type { Library } from '../library/library.service';
 import type { Routing } from '../routing/routing.service';
 
 const LEGS_AT_ONCE = 4;
-const HEIGHTS_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface PlannerNeeds extends Basics {
   library: Library;
@@ -37,10 +34,10 @@ export function createLegFinder(
   async function findShape(leg: PlannedLeg): Promise<LegShape> {
     const { mode, from, to, profile, options, shape } = leg;
     if (mode !== 'smart') {
-      const body = { geometry: shape.geometry, densify: true };
-      return net
-        .api(routingApi.elevation, { body }, { timeoutMs: HEIGHTS_TIMEOUT_MS })
-        .catch(() => shape);
+      return routing.findHeights(shape.geometry).then(
+        (geometry) => ({ geometry }),
+        () => shape,
+      );
     }
     return routing.findLeg({ ...options, from, to, profile }).then(
       ({ geometry, guide }) => ({ geometry, guide }),

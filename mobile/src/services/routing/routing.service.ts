@@ -8,7 +8,7 @@ import {
   type NearestRequest,
   type TarmacRequest,
 } from '@dustline/core/api/routing';
-import type { LatLon } from '@dustline/core/geo/point';
+import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { Router } from '@dustline/core/routing/router';
 import { withKnownGuide } from '@dustline/core/schemas/guide';
 import type { RidingProfile } from '@dustline/core/schemas/route';
@@ -17,7 +17,7 @@ import type { Basics } from '../basics';
 import type { CallOptions } from '../net/server.service';
 
 /** On one bar of signal there is little reason to wait for what the phone can work out itself. */
-const TIMEOUT_MS = { withPack: 3 * SECOND_MS, without: 8 * SECOND_MS };
+const TIMEOUT_MS = { withPack: 3 * SECOND_MS, without: 8 * SECOND_MS, heights: 5 * SECOND_MS };
 /** Loops take the server longer, and a pack holds too few roads to be worth hurrying to. */
 const LOOP_TIMEOUT_MS = 20 * SECOND_MS;
 const BRISK_MPS = 15;
@@ -25,9 +25,11 @@ const BRISK_MPS = 15;
 const VERDICTS: ErrorCode[] = ['outside_region', 'no_way_nearby', 'no_path'];
 
 export interface OfflineRoads {
-  /** Whether one pack holds the roads at all of these points. */
+  /** Gives nothing unless packs hold the whole line. */
+  drape(line: LinePoint[]): Promise<LinePoint[] | undefined>;
+  /** Whether packs hold the roads at all of these points. */
   reaches(points: LatLon[]): boolean;
-  /** The first answer that such a pack can give, from at least `reachM` of roads around. */
+  /** The answer that they give together, from at least `reachM` of roads around. */
   route<Answer>(
     points: LatLon[],
     find: (router: Router) => Answer,
@@ -46,6 +48,8 @@ export interface Routing {
   ): Promise<Leg>;
   /** The quickest way to whichever of some places is soonest reached. */
   findNearest(request: NearestRequest): Promise<Leg>;
+  /** A drawn line with the heights of the ground that it crosses. */
+  findHeights(line: LinePoint[]): Promise<LinePoint[]>;
 }
 
 export function createRouting({ net, offline }: Basics & { offline: OfflineRoads }): Routing {
@@ -103,5 +107,17 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
         (options) => net.api(routingApi.nearest, { body }, options).then(withKnownGuide),
         (router) => router.nearest(body),
       ),
+    async findHeights(geometry) {
+      const body = { geometry, densify: true };
+      try {
+        await net.requireServer();
+        return (await net.api(routingApi.elevation, { body }, { timeoutMs: TIMEOUT_MS.heights }))
+          .geometry;
+      } catch (error) {
+        const draped = await offline.drape(geometry);
+        if (draped?.every((point) => point[2] !== undefined)) return draped;
+        throw error;
+      }
+    },
   };
 }
