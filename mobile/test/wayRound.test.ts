@@ -1,6 +1,8 @@
 import { routingApi } from '@dustline/core/api/routing';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
+import { toLatLon } from '@dustline/core/geo/point';
 import { blockOnOffer, untoldBlock } from '@dustline/core/navigation/bypasses';
+import { localDate } from '@dustline/core/text/dates';
 import { rideFixes } from '@dustline/dev/phone/rideFixes';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { groupOf, signUpAll } from '../../backend/test/support/live';
@@ -8,13 +10,13 @@ import { routeAlong } from '../../core/test/support/routes';
 import { advanceClock, clock } from './support/clock';
 import { phoneServer, until } from './support/headlessPhone';
 import { livePhones } from './support/livePhone';
-import { toLatLon } from '@dustline/core/geo/point';
-import { localDate } from '@dustline/core/text/dates';
+import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
 
 const server = phoneServer();
 const phonesOf = livePhones(server);
 const valley = practiceLine('toTunnel', 'tunnel', 'fromTunnel');
 const TUNNEL_M = 1850;
+const BLANK_JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xd9]);
 
 const journeyOf = (phone) => phone.state('guidance').journey;
 const spoken = (phone) => phone.signalled('speak').join('\n');
@@ -59,6 +61,24 @@ it('finds a way round a block, keeps it over a restart, and offers it to the mat
   expect(journeyOf(behind).detour).toBeUndefined();
   expect(spoken(behind)).toMatch('Back on the route');
   expect(spoken(behind)).not.toMatch(/Off route|Skipped/);
+});
+
+it('with no signal, a pack gives the way round, and loops', async () => {
+  const phone = await OfflinePhone.ofNewRider(server);
+  const route = routeAlong(valley, { ownerId: phone.rider.user.id });
+  rebuildRegion(server, '0123456789ab', async () => BLANK_JPEG);
+  await phone.session.library.saveItem(route);
+  expect(await phone.download(route)).toBe(true);
+  await phone.launch({ connected: false });
+  await phone.session.guidance.startNavigation(route);
+  await ride(phone, valley, { fromM: TUNNEL_M - 200, toM: TUNNEL_M });
+  await phone.session.guidance.markBlocked(1000);
+  expect(offsetM((await wayOf(phone)).geometry, spots.tunnelEast)).toBeGreaterThan(200);
+  phone.session.loops.store.setState({ by: 'distance', distance: 5, profile: 'road' });
+  const { loops } = await phone.session.loops.findLoops(spots.tunnelWest, 0);
+  expect(offsetM(loops[0].geometry, spots.tunnelEast)).toBeLessThan(5);
+  phone.kill();
+  jest.restoreAllMocks();
 });
 
 it('points nobody through a block while no way round can be found', async () => {

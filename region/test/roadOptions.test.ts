@@ -173,8 +173,17 @@ describe('a blocked spot', () => {
     expect(map.ride(from, to, 'road', { blocked })).toBe(expected);
   });
 
+  test('in a one-way street is gone round from its mouth, but a motorway is not walked back', () => {
+    expect(shortcut({ oneway: 'yes' }).ride('P', 'D', 'road', { blocked })).toBe('BEFCD');
+    expect(() => shortcut({ highway: 'motorway' }).leg('P', 'D', 'road', { blocked })).toThrow(
+      'No open way',
+    );
+  });
+
   test('with no way round is refused', () => {
     const spots = map.line('XE').map(toLatLon);
-    expect(() => map.leg('P', 'D', 'road', { blocked: spots })).toThrow('No other way');
+    expect(() => map.leg('P', 'D', 'road', { blocked: spots })).toThrow(
+      'No open way round the block',
+    );
   });
 });

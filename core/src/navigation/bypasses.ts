@@ -5,7 +5,6 @@ import { indexBeyond, type Sign } from './course';
 import { isBypass, type Destination } from './destination';
 import { beginDetour } from './detours';
 import { leadingLine, type Journey } from './journey';
-import { isMoving } from './motion';
 import { BACK_ON_LINE_M, isOnLine, type Following } from './navigator';
 import { PassFinder } from './passes';
 import { ON_LINE_M } from './placement';
@@ -62,14 +61,14 @@ export function untoldBlock({ blocks, detour, arrived }: Journey): Block | undef
   return isFresh && !arrived && !block?.isTold ? block : undefined;
 }
 
-/** A way that leads back from the block that the rider is facing begins by saying so. */
-export function withTurnAround({ blocks, motion }: Journey, leg: Leg): Leg {
+/** A way round that leads back the way that the rider came begins by saying so. */
+export function withTurnAround({ blocks, detour, fix, motion }: Journey, leg: Leg): Leg {
   const block = blocks.findLast(({ isAtHand }) => isAtHand);
-  if (!block) return leg;
+  if (!fix || !(block || (detour && isBypass(detour.to)))) return leg;
   const way = new PassFinder(leg.geometry);
   const [from, onward] = [way.pointAt(0), way.pointAt(STEP_M)];
-  const facingDeg =
-    (isMoving(motion) ? motion.headingDeg : undefined) ?? bearingDeg(from, spotsOf(block)[0]);
+  const facingDeg = motion.headingDeg ?? (block && bearingDeg(from, spotsOf(block)[0]));
+  if (facingDeg === undefined || distanceM(fix, from) > ON_LINE_M) return leg;
   if (Math.abs(wrapDegrees(bearingDeg(from, onward) - facingDeg)) < TURN_AROUND_DEG) return leg;
   const { cues } = leg.guide;
   const atM = Math.min(STEP_M, cues[0]?.atM ?? STEP_M);
@@ -126,9 +125,14 @@ export async function lastTurnOffM(
   const { route, detour } = headRound(journey, blockM, WAYS_ROUND_M[0]);
   if (journey.detour || !route || !detour) return 0;
   const { finder } = route.course;
-  const fromM = blockM - STEP_M;
-  const { leg } = await wayTo(journey, detour.to, finder.pointAt(fromM));
+  const { progressM } = route.state;
+  // On a motorway there is no way on from the block itself, though there is from before an exit.
+  const { leg } = await wayTo(journey, detour.to, finder.pointAt(blockM - STEP_M)).catch(() =>
+    wayTo(journey, detour.to, finder.pointAt(progressM)),
+  );
   const way = new PassFinder(leg.geometry);
+  const fromM =
+    finder.near(way.pointAt(0), ON_LINE_M).findLast(({ atM }) => atM < blockM)?.atM ?? progressM;
   let backM = 0;
   while (
     backM < fromM &&

@@ -10,7 +10,7 @@ import { formatDistance, formatDuration } from '../text/units';
 import type { PlannedLine } from './plannedLine';
 
 /** Enough waypoints to hold a loop's shape when a leg between them is routed again. */
-const SHAPING = { legs: 12, shortestLegM: 3000, clearOfTurnM: 150 };
+const SHAPING = { legs: 12, shortestLegM: 4000, clearOfTurnM: 150 };
 const WORTH_SAYING = { metres: 300, lengthError: 0.05, littleDirt: 0.15, headingDeg: 75 };
 
 /** Where to put waypoints so that a loop can be edited: evenly, but not on its junctions. */

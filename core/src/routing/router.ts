@@ -23,7 +23,7 @@ import { pathLine, toTenths, type Path } from './path';
 import { eitherWay, entrancesOf, ridesToPlaces } from './placeRides';
 import { quickestCosts } from './quickest';
 import { requestCosts } from './requestCosts';
-import { cheapestPath, isCutOff, placeGoal, tarmacGoal } from './search';
+import { cheapestPath, forksBehind, isCutOff, placeGoal, tarmacGoal } from './search';
 import { snapsAround, type Snap } from './snap';
 import { readText } from './texts';
 import { findTurnOffs } from './turnOffs';
@@ -43,9 +43,10 @@ interface RouterOptions {
 }
 
 function noPath({ date, blocked = [] }: TarmacRequest, doing: string): Refusal {
-  const way = blocked.length > 0 ? 'other way' : 'way';
   const when = date ? ' on the day of the ride' : '';
-  return new Refusal('no_path', `No ${way} that is open to motorcycles${when} ${doing}.`);
+  const way =
+    blocked.length > 0 ? 'open way round the block' : `way that is open to motorcycles${when}`;
+  return new Refusal('no_path', `No ${way} ${doing}.`);
 }
 
 /** Finds legs on a graph: a whole region's on the server, or an extract of it on a phone. */
@@ -82,6 +83,12 @@ export class Router {
     const direct = between(first, last);
     if (direct) return this.toLeg(direct, date);
 
+    // Nobody is sent against a one-way, so the way round begins where it was entered.
+    for (const fork of request.blocked?.length ? forksBehind(graph, first) : []) {
+      const path = between(fork, last);
+      if (path) return this.toLeg(path, date);
+    }
+
     const ends = this.nearestByNetwork(to, profile, costs);
     for (const [network, start] of this.otherStarts(request, costs)) {
       const end = ends.get(network);
@@ -89,7 +96,7 @@ export class Router {
       const path = between(start, end);
       if (path && path[0].toM > path[0].fromM) return this.toLeg(path, date);
     }
-    throw noPath(request, 'joins these two points');
+    throw noPath(request, request.blocked?.length ? 'leads there' : 'joins these two points');
   }
 
   /** Up to three different round trips, best first. */

@@ -1,5 +1,5 @@
 import type { RidingProfile } from '../schemas/route';
-import { edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
+import { classOf, edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
 import type { Costs, EdgeCost } from './costs';
 import type { Frontier } from './frontier';
 import type { Graph } from './graph';
@@ -12,6 +12,7 @@ import { FLAG } from './ways';
 // Landmark costs are rounded, so the search looks this far past its best find before it trusts it.
 const ROUNDING_COST = 0.5;
 const MAX_CUT_OFF_NODES = 5000;
+const MAX_FORKS_BEHIND = 8;
 
 interface Goal {
   /** How far along an arc the goal lies, or -1 if it is not on it. */
@@ -76,6 +77,21 @@ export function isCutOff(
     }
   }
   return true;
+}
+
+/** The forks that lead into a one-way street, nearest first, for a rider who is stopped in it. */
+export function forksBehind(graph: Graph, { edge }: Snap): Snap[] {
+  const forks: Snap[] = [];
+  const isStreet = (arc: number): boolean =>
+    isLawful(graph, arc) && !isLawful(graph, arc ^ 1) && classOf(graph, arc) !== 'motorway';
+  for (let arc = [2 * edge, 2 * edge + 1].find(isStreet); arc !== undefined;) {
+    const atM = arc & 1 ? edgeLengthM(graph, arc >> 1) : 0;
+    if (forks.push({ edge: arc >> 1, atM, offsetM: 0 }) === MAX_FORKS_BEHIND) break;
+    arc = exitsOf(graph, graph.arcHead[arc ^ 1])
+      .map((exit) => exit ^ 1)
+      .find(isStreet);
+  }
+  return forks;
 }
 
 interface Departure {

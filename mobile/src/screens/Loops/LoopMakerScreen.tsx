@@ -20,16 +20,19 @@ import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useApp';
 import { useHeight } from '../../hooks/useHeight';
 import { useLoaded } from '../../hooks/useLoaded';
-import { useFeature, useRider, useSession } from '../../hooks/useSession';
+import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { wishesSummary } from './loopChoices';
 import { LoopFacts } from './LoopFacts';
 import { LoopWishesSheet } from './LoopWishesSheet';
 import { useLoopStart } from './useLoopStart';
 
+/** At the scale of a whole loop they would hide its line. */
+const NO_STEEP_MARKS = Infinity;
+
 export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): ReactElement {
   const session = useSession();
-  const { units, gradeThresholdPct } = useRider();
+  const units = useUnits();
   const wishes = useFeature('loops');
   const online = useOnline();
   const start = useLoopStart();
@@ -44,7 +47,7 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
     async () => asked && session.loops.findLoops(asked.from, asked.seed),
   );
   const isBusy = !!asked && found.loading;
-  const offer = found.error ? undefined : found.value;
+  const offer = found.value;
   const loop = offer?.loops.at(chosen);
   const route = useMemo(
     () => offer && loop && session.loops.loopAsRoute(loop, offer.request),
@@ -57,9 +60,9 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
     }));
     return [
       ...outlinedLines(all, colors.secondary, 'track'),
-      ...(route ? routeLines(route, gradeThresholdPct) : []),
+      ...(route ? routeLines(route, NO_STEEP_MARKS) : []),
     ];
-  }, [offer, route, gradeThresholdPct]);
+  }, [offer, route]);
   const camera = useMemo(() => {
     const padding = {
       ...CONTROLS_PADDING,
@@ -167,7 +170,7 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
             </>
           ) : (
             <>
-              {offer && !isBusy && (
+              {offer && !isBusy && !found.error && (
                 <AppText role="status" variant="row" centred>
                   {online
                     ? 'No loop of this length was found from here'

@@ -64,11 +64,6 @@ export function LoopWishesSheet({ children, onFind, onClose }: LoopWishesSheetPr
         value={wishes.profile}
         onChange={(profile) => change({ profile })}
       />
-      {children}
-      <Button icon="sync" label="Find loops" onPress={() => onFind(wishes)} />
-      <AppText variant="label" color="quiet">
-        Direction and roads
-      </AppText>
       <Chips
         label="Direction"
         options={HEADINGS}
@@ -76,6 +71,8 @@ export function LoopWishesSheet({ children, onFind, onClose }: LoopWishesSheetPr
         onChange={(heading) => change({ headingDeg: heading === 'any' ? undefined : heading })}
       />
       <RoadChoices options={wishes} onChange={change} />
+      {children}
+      <Button icon="sync" label="Find loops" onPress={() => onFind(wishes)} />
     </Sheet>
   );
 }

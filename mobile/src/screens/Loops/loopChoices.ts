@@ -1,3 +1,4 @@
+import { compassPoint } from '@dustline/core/navigation/phrases';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDuration } from '@dustline/core/text/units';
 import type { ChipOption } from '../../components/kit/Chips';
@@ -15,11 +16,11 @@ export const STEPS = {
 };
 
 export const HEADINGS: ChipOption<number | 'any'>[] = [
-  { value: 'any', label: 'Any' },
-  { value: 0, label: 'North' },
-  { value: 90, label: 'East' },
-  { value: 180, label: 'South' },
-  { value: 270, label: 'West' },
+  { value: 'any', label: 'Any way' },
+  { value: 0, label: 'N' },
+  { value: 90, label: 'E' },
+  { value: 180, label: 'S' },
+  { value: 270, label: 'W' },
 ];
 
 export const wishedLength = ({ by, durationS, distance }: LoopWishes, units: Units): string =>
@@ -29,7 +30,7 @@ export const wishesSummary = (wishes: LoopWishes, units: Units): string =>
   [
     wishedLength(wishes, units),
     PROFILES.find(({ value }) => value === wishes.profile)?.label,
-    HEADINGS.find(({ value }) => value === wishes.headingDeg)?.label,
+    wishes.headingDeg !== undefined && compassPoint(wishes.headingDeg),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -15,7 +15,7 @@ const OFFERS = {
   arrived: { Done: 'endNavigation' },
   'off-route': { 'Way back to the route': 'detourToRoute' },
   approaching: { 'To the start': 'detourToStart', 'Nearest point': 'detourToRoute' },
-  blocked: { 'Go round': 'acceptWayRound', 'Ride on': 'declineWayRound' },
+  blocked: { 'Avoid the block': 'acceptWayRound', 'Ride on': 'declineWayRound' },
   skipped: { 'Back to the skipped part': 'detourToSkipped' },
 } as const;
 

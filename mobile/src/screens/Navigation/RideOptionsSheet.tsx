@@ -61,9 +61,9 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
         {canCancel && (
           <Row>{option('Cancel the detour', 'return-up-back', session.guidance.cancelDetour)}</Row>
         )}
-        <BypassOptions option={option} />
         <Row>{option('Nearest fuel', 'fuel', session.guidance.detourToFuel)}</Row>
         <Row>{option('Nearest tarmac', 'exit', session.guidance.detourToTarmac)}</Row>
+        <BypassOptions option={option} />
         {canRestart && <Row>{option('To the start', 'flag', session.guidance.detourToStart)}</Row>}
         <Row gap="sm">
           {option(northUp ? 'Heading up' : 'North up', 'compass', () =>

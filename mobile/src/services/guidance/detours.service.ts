@@ -1,6 +1,6 @@
 import { Refusal } from '@dustline/core/api/errors';
 import type { Leg } from '@dustline/core/api/routing';
-import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import { distanceM, toLatLon, type LatLon } from '@dustline/core/geo/point';
 import * as bypasses from '@dustline/core/navigation/bypasses';
 import { buildCourse } from '@dustline/core/navigation/course';
 import { servesSameEnd, type Destination } from '@dustline/core/navigation/destination';
@@ -62,13 +62,16 @@ export function createDetours(needs: DetourNeeds): Detours {
   }
 
   /** It may come out much further on than was asked, which the rider should know before setting off. */
-  function announceWayRound({ route }: Journey, to: Destination, leg: Leg): void {
+  function announceWayRound({ route, fix }: Journey, to: Destination, leg: Leg): void {
     if (!route || to.purpose !== 'way-round') return;
+    const gapM = fix ? distanceM(fix, toLatLon(leg.geometry[0])) : 0;
     const wording = (distance: typeof formatDistance): string[] => [
       `Way round: ${distance(leg.distanceM, rider().units)}`,
-      to.atM < route.course.finder.lengthM
-        ? `In place of ${distance(to.atM - route.state.progressM, rider().units)} of the route`
-        : 'It leads to the finish',
+      gapM > REACHED_M
+        ? `It begins ${distance(gapM, rider().units)} from here`
+        : to.atM < route.course.finder.lengthM
+          ? `In place of ${distance(to.atM - route.state.progressM, rider().units)} of the route`
+          : 'It leads to the finish',
     ];
     const [title, detail] = wording(formatDistance);
     announcer.announceChange({ title, detail, speech: wording(spokenDistance).join('. ') });
@@ -96,7 +99,11 @@ export function createDetours(needs: DetourNeeds): Detours {
       if (!isStillAsked()) return;
       const wayProblem = explainError(error, runtime);
       if (asked.purpose === 'way-round' && wayProblem !== store.getState().wayProblem)
-        announcer.announceChange({ title: 'No way round found', detail: wayProblem });
+        announcer.announceChange({
+          title: 'No way round found',
+          detail: 'Ride options says why',
+          speech: `No way round found. ${wayProblem}`,
+        });
       store.setState({ wayProblem });
     }
   }
