@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
   withEntitlementsPlist,
   withGradleProperties,
   type ConfigPlugin,
@@ -18,6 +22,7 @@ const LOCATION_USE =
 const {
   DUSTLINE_SERVER_URL = '',
   DUSTLINE_APP_ID = 'app.dustline',
+  DUSTLINE_FREE_APPLE_TEAM,
   GOOGLE_MAPS_ANDROID_KEY,
   GOOGLE_SERVICES_JSON,
   GOOGLE_SERVICES_PLIST,
@@ -41,6 +46,41 @@ const withoutPush: ConfigPlugin = (config) =>
     return entitlements;
   });
 
+/** Or Android would destroy the screens when a remote connects, or the text size changes. */
+const withLastingActivity: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults);
+    const changes = new Set([
+      ...(activity['android:configChanges']?.split('|') ?? []),
+      ...['density', 'fontScale', 'layoutDirection', 'locale', 'navigation'],
+    ]);
+    activity['android:configChanges'] = [...changes].join('|');
+    return manifest;
+  });
+
+const EXCLUDE_FROM_BACKUP = `    for name in ["tiles", "riders"] {
+      var folder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      folder.appendPathComponent(name, isDirectory: true)
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try? FileManager.default.createDirectory(at: folder, withIntermediateDirectories: true)
+      try? folder.setResourceValues(values)
+    }`;
+
+/** iCloud would take gigabytes of tiles, and the medical notes that a crew's phone holds. */
+const withoutBackup: ConfigPlugin = (config) =>
+  withAppDelegate(config, (delegate) => {
+    delegate.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'dustline-backup',
+      src: delegate.modResults.contents,
+      newSrc: EXCLUDE_FROM_BACKUP,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegate;
+  });
+
 const config: ExpoConfig = {
   name: 'Dustline',
   slug: 'dustline',
@@ -56,7 +96,9 @@ const config: ExpoConfig = {
     bundleIdentifier: DUSTLINE_APP_ID,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    entitlements: DUSTLINE_FREE_APPLE_TEAM
+      ? {}
+      : { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       // Speech and the SOS siren sound with the screen off.
       UIBackgroundModes: ['audio'],
@@ -139,9 +181,14 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
-    ['expo-build-properties', crashReports ? { ios: { useFrameworks: 'dynamic' } } : {}],
+    [
+      'expo-build-properties',
+      // iOS 27 ends an app that lacks the scene life cycle.
+      { ios: { enableSceneSupport: true, ...(crashReports && { useFrameworks: 'dynamic' }) } },
+    ],
+    // Later plugins edit first, and Firebase looks for a line that scene support removes.
     ...(crashReports ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ],
 };
 
-export default withoutPush(withRoomyStorage(config));
+export default withoutBackup(withLastingActivity(withoutPush(withRoomyStorage(config))));

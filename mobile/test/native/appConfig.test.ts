@@ -1,8 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { EXPO_ENV } from '@dustline/dev/expo';
+import { PROJECT_DIR } from '@dustline/dev/paths';
+import appConfig from '../../app.config';
+import { expo } from '../../package.json';
 
 function introspect(settings: Record<string, string>) {
   const output = execFileSync(
@@ -90,11 +93,60 @@ test('both phones open join links, and GPX, KML and zip files', () => {
   );
 });
 
-test('Crashlytics is built in only when Firebase’s files are given', () => {
+test('settings build Crashlytics in, and leave out what a free Apple team cannot sign', () => {
   const file = join(mkdtempSync(join(tmpdir(), 'firebase-')), 'google-services.json');
   writeFileSync(file, '{}');
-  const { config } = introspect({ GOOGLE_SERVICES_JSON: file });
+  const { config, ios } = introspect({ GOOGLE_SERVICES_JSON: file, DUSTLINE_FREE_APPLE_TEAM: '1' });
+  expect([ios.entitlements, built.ios.entitlements]).toEqual([
+    {},
+    { 'com.apple.developer.usernotifications.time-sensitive': true },
+  ]);
   expect(config.extra.crashReports).toBe(true);
   expect(config.plugins).toContain('@react-native-firebase/crashlytics');
   expect(JSON.stringify(built.config.plugins)).not.toContain('firebase');
 });
+
+test('iOS has the scene life cycle, and Android’s screens outlast a remote or a new text size', () => {
+  expect(JSON.stringify(built.ios.infoPlist.UIApplicationSceneManifest)).toContain(
+    'EXExpoAppSceneDelegate',
+  );
+  expect(built.manifest.application[0].activity[0].$['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining([
+      'orientation',
+      'keyboard',
+      'navigation',
+      'fontScale',
+      'density',
+      'locale',
+    ]),
+  );
+});
+
+test('tiles and riders’ files are kept out of iCloud, in Expo’s own app delegate', async () => {
+  const template = join(PROJECT_DIR, 'node_modules/expo/template.tgz');
+  const contents = String(
+    execFileSync('tar', ['xzOf', template, 'package/ios/HelloWorld/AppDelegate.swift']),
+  );
+  const { modResults } = await (appConfig as any).mods.ios.appDelegate({
+    ...appConfig,
+    modRequest: {},
+    modResults: { contents },
+  });
+  expect(modResults.contents).toMatch(
+    /didFinishLaunching[^}]+"tiles", "riders"[^}]+isExcludedFromBackup = true/,
+  );
+});
+
+test.each(readdirSync(join(PROJECT_DIR, 'patches')))(
+  '%s is applied, and will be compiled',
+  (name) => {
+    const read = (path: string) => readFileSync(join(PROJECT_DIR, path), 'utf8');
+    const [path, ...added] = read(`patches/${name}`).match(/(?<=^\+(\+\+ b\/)?)(?!\+).*/gm)!;
+    for (const line of added) expect(read(path)).toContain(line);
+    const [library] = name.split('+');
+    // Only Expo's modules come prebuilt.
+    expect(expo.autolinking.android.buildFromSource.includes(library)).toBe(
+      library.startsWith('expo-'),
+    );
+  },
+);
