@@ -67,3 +67,22 @@ test('the location task ends although a tick is still waiting for the network', 
   await app.receiveFixes([fixAt(5)]);
   expect(tick).toHaveBeenCalled();
 });
+
+test('“Dustline stopped” stays minutes ahead while the task runs, and goes when it ends', async () => {
+  const { app, device, session } = await seededApp();
+  async function minutesAhead(afterMs = 0) {
+    advanceClock(afterMs);
+    if (afterMs) await app.receiveFixes([fixAt(clock.now())]);
+    await new Promise(setImmediate);
+    return [...device.reminders.values()].map(({ at }) => (at! - clock.now()) / MINUTE_MS);
+  }
+  expect(await minutesAhead()).toEqual([]);
+  for (const end of [() => session.position.needTracking('test', false), app.signOut]) {
+    await session.position.needTracking('test', true);
+    expect(await minutesAhead()).toEqual([3]);
+    expect(device.reminders.get('stopped')!.title).toBe('Dustline stopped');
+    expect([await minutesAhead(30_000), await minutesAhead(30_000)]).toEqual([[2.5], [3]]);
+    await end();
+    expect(await minutesAhead()).toEqual([]);
+  }
+});

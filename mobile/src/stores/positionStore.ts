@@ -14,7 +14,9 @@ export interface PositionState {
   fix?: OwnFix;
   /** The background task is running, so the app stays alive with the screen off. */
   tracking: boolean;
+  /** The rider is moving, or has only just stopped. */
+  riding: boolean;
 }
 
 export const createPositionStore = (): StoreApi<PositionState> =>
-  createStore<PositionState>(() => ({ tracking: false }));
+  createStore<PositionState>(() => ({ tracking: false, riding: false }));

@@ -9,6 +9,10 @@ import type { App } from '../services/session/app.service';
  * brings an error in place of fixes still ticks, which keeps an SOS retrying.
  */
 export const defineLocationTask = (app: App): void =>
-  defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, ({ data }) =>
-    app.receiveFixes(data?.locations?.map(toFix).map(aboveSeaLevel) ?? []),
-  );
+  defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, ({ data }) => {
+    const fixes = data?.locations?.map(toFix).map(aboveSeaLevel) ?? [];
+    app.receiveFixes(fixes).catch(app.phone.reportError);
+    // Android runs each call as a job, and allows jobs only minutes a day, so this waits for
+    // nothing once the app has started.
+    return app.start();
+  });

@@ -57,6 +57,7 @@ test('with no screens, batches that are shuffled and overlap are recorded in ord
   const batch = (...seconds: number[]) =>
     runTask({ data: { locations: seconds.map((second) => locationAt(second, startedAt)) } });
   await Promise.all([batch(3, 0, 2, 1, 5, 4), batch(5, 6, 8, 7, 10, 9)]);
+  await App().props.app.receiveFixes([]);
   await session().recording.pauseRecording();
   const times = (await recordedTrip()).points.map(({ t }) => (t - startedAt) / 1000);
   expect(times).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
@@ -65,6 +66,17 @@ test('with no screens, batches that are shuffled and overlap are recorded in ord
 
 test('heights are recorded above the sea, which in Andorra lies 53 m over the ellipsoid', async () => {
   expect((await recordedTrip()).points[0].ele).toBeCloseTo(1147, -0.5);
+});
+
+test('the task returns while a feature is still busy with its fixes', async () => {
+  let finish = () => {};
+  const busy = new Promise<void>((resolve) => (finish = resolve));
+  const heard = jest.fn(() => busy);
+  session().position.onFixes(heard);
+  await runTask({ data: { locations: [locationAt(11, Date.now())] } });
+  finish();
+  await App().props.app.receiveFixes([]);
+  expect(heard).toHaveBeenCalledTimes(1);
 });
 
 test('the screens then open on the map, with the recording still running', async () => {

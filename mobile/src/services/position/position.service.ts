@@ -4,15 +4,17 @@ import { fixAgeMs, timeArrival, trustedFix, type Arrival } from '@dustline/core/
 import { extendTrail, MOVING_KMH, type Sighting, type Trail } from '@dustline/core/live/trail';
 import { AT_REST, trackMotion } from '@dustline/core/navigation/motion';
 import { createQueue } from '@dustline/core/queue';
-import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import { createPositionStore, type OwnFix, type PositionState } from '../../stores/positionStore';
 import type { Basics } from '../basics';
 import type { Link } from '../net/link.service';
 import { measureRollback } from '../runtime/clockRollback';
 import { createEvent, type Listen } from '../runtime/event.service';
 import { createGps, type Gps } from './gps.service';
+import { runStoppedNotice } from './stoppedNotice.service';
 
 const FRESH_MS = 30 * SECOND_MS;
+const RIDING = { leastKmh: 10, longestStopMs: 5 * MINUTE_MS };
 
 export interface Position extends Gps {
   store: StoreApi<PositionState>;
@@ -48,6 +50,7 @@ export function createPosition(needs: Basics & { link: Link }): Position {
   let arrival: Arrival | undefined;
   let latest: OwnFix | undefined;
   let trail: Trail = [];
+  let rodeAt = -Infinity;
 
   function keepAges(): void {
     const backMs = rollbackMs();
@@ -65,6 +68,7 @@ export function createPosition(needs: Basics & { link: Link }): Position {
     if (!trusted) return own;
     own.motion = trackMotion(own.motion, trusted);
     const { speedKmh, headingDeg = null } = own.motion;
+    if (speedKmh >= RIDING.leastKmh) rodeAt = own.takenAt;
     trail = extendTrail(trail, {
       lat: trusted.lat,
       lon: trusted.lon,
@@ -102,6 +106,13 @@ export function createPosition(needs: Basics & { link: Link }): Position {
   const gps = createGps(needs, store, ({ ele: _ele, ...fix }) =>
     store.getState().tracking ? read([fix]) : receiveFixes([fix]),
   );
+  runStoppedNotice(needs, store);
+  runtime.add({
+    tick(now) {
+      const riding = Math.abs(now - rodeAt) < RIDING.longestStopMs;
+      if (riding !== store.getState().riding) store.setState({ riding });
+    },
+  });
 
   return {
     ...gps,
