@@ -35,13 +35,16 @@ function drawMark(
     .toFile(join(ASSETS_DIR, `${name}.png`));
 }
 
-/** A tone that sweeps twice a second, as 16-bit mono WAV. */
-function soundSiren(): Buffer {
+/** A tone that sweeps twice a second. */
+function soundSiren(): Int16Array {
   let phase = 0;
-  const samples = Int16Array.from({ length: SAMPLE_RATE * SIREN_S }, (_, i) => {
+  return Int16Array.from({ length: SAMPLE_RATE * SIREN_S }, (_, i) => {
     phase += (2 * Math.PI * (1100 + 400 * Math.sin((4 * Math.PI * i) / SAMPLE_RATE))) / SAMPLE_RATE;
     return 30_000 * Math.sin(phase);
   });
+}
+
+function monoWav(samples: Int16Array): Buffer {
   const words = (...values: number[]): Buffer => Buffer.from(Uint32Array.from(values).buffer);
   return Buffer.concat([
     Buffer.from('RIFF'),
@@ -54,7 +57,8 @@ function soundSiren(): Buffer {
   ]);
 }
 
-writeFileSync(join(ASSETS_DIR, 'siren.wav'), soundSiren());
+writeFileSync(join(ASSETS_DIR, 'siren.wav'), monoWav(soundSiren()));
+writeFileSync(join(ASSETS_DIR, 'silence.wav'), monoWav(new Int16Array(SAMPLE_RATE)));
 void Promise.all([
   drawMark('icon', 1024, 0.76, 'icon'),
   drawMark('mark', 1024, 0.5, 'clear'),

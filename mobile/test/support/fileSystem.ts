@@ -64,11 +64,13 @@ export class Directory extends Entry {
     fs.mkdirSync(this.path, { recursive: intermediates });
     return this;
   }
-  list() {
-    return fs
-      .readdirSync(this.path, { withFileTypes: true })
-      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
-  }
+}
+
+export const readDirectoryAsync = async (uri: string) => fs.readdirSync(fileURLToPath(uri));
+
+export async function getInfoAsync(uri: string) {
+  const { exists, size, lastModified } = new File(uri);
+  return { exists, size, modificationTime: lastModified! / 1000 };
 }
 
 export const FileMode = { ReadOnly: 'r' };

@@ -10,6 +10,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { serverUrl: 'https://dustline.test' } },
 }));
@@ -17,12 +18,13 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => {},
+  setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(),
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
   getInitialURL: async () => null,
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
@@ -36,13 +38,16 @@ jest.mock('expo-location', () => ({
   ...jest.createMockFromModule<object>('expo-location'),
   hasServicesEnabledAsync: jest.fn(async () => true),
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
   startLocationUpdatesAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6, MAX: 7 },
   AndroidAudioUsage: { ALARM: 4 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationCategoryAsync: jest.fn(),

@@ -18,6 +18,10 @@ function startCrashlytics(): (error: unknown) => void {
   return (error) => firebase.recordError(crashlytics, anonymised(error));
 }
 
-export const reportError = buildSettings.crashReports
-  ? startCrashlytics()
-  : (error: unknown): void => console.error(anonymised(error));
+const record = buildSettings.crashReports ? startCrashlytics() : undefined;
+
+export function reportError(error: unknown): void {
+  // A release's log can leave the phone, in a system bug report.
+  console.error(__DEV__ ? error : anonymised(error));
+  record?.(error);
+}

@@ -11,8 +11,6 @@ const SHARED_TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 
-let launchFileTaken = false;
-
 /** Android gives no handle on a file that another app lends, so a copy is read. */
 async function readable(file: File): Promise<File> {
   if (!file.uri.startsWith('content:')) return file;
@@ -38,9 +36,13 @@ function open(file: File): OpenFile {
   };
 }
 
+/** The address of a file that Android lends often ends in a number, which is no name for a route. */
+const nameOf = ({ name }: File): string =>
+  /[^:/]+\.(gpx|km[lz]|xml|zip)$/i.exec(name)?.[0] ?? 'Shared file';
+
 function incoming(uri: string, name?: string): IncomingFile {
   const file = new File(uri);
-  return { name: name ?? file.name, size: file.size, open: () => readable(file).then(open) };
+  return { name: name ?? nameOf(file), size: file.size, open: () => readable(file).then(open) };
 }
 
 const outgoingFolder = (): Directory => new Directory(Paths.cache, 'outgoing');
@@ -58,10 +60,12 @@ export const nativeExchange: Exchange = {
   },
   onFileOpened(listener) {
     const offer = (url: string | null): void => {
-      if (url && /^(file|content):/.test(url)) listener(incoming(url));
+      if (!url || !/^(file|content):/.test(url)) return;
+      // The process can outlive its screens, and each new set of them must find only a new file.
+      Linking.clearInitialURL();
+      listener(incoming(url));
     };
-    if (!launchFileTaken) offer(Linking.getLinkingURL());
-    launchFileTaken = true;
+    offer(Linking.getLinkingURL());
     const subscription = Linking.addEventListener('url', ({ url }) => offer(url));
     return () => subscription.remove();
   },

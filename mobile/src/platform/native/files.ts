@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from '../storage';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import { SECOND_MS } from '@dustline/core/time';
+import type { FileEntry, FileStore } from '../storage';
 
 const LEAST_FREE_BYTES = 1_000_000;
 
@@ -15,6 +17,15 @@ function writableFileAt(path: string): File {
 /** A folder as react-native-maps needs it: no scheme and no escapes. */
 export const plainPathOf = (folder: string): string =>
   decodeURIComponent(folderAt(folder).uri.replace(/^file:\/\/|\/$/g, ''));
+
+async function entryIn(folderUri: string, name: string): Promise<FileEntry[]> {
+  const uri = `${folderUri}/${encodeURIComponent(name)}`;
+  if (Paths.info(uri).isDirectory) return [{ name, isFolder: true, size: 0, modifiedAt: 0 }];
+  const info = await getInfoAsync(uri);
+  if (!info.exists) return [];
+  const modifiedAt = Math.round(info.modificationTime * SECOND_MS);
+  return [{ name, isFolder: false, size: info.size, modifiedAt }];
+}
 
 export const nativeFiles: FileStore = {
   async readBytes(path) {
@@ -39,16 +50,11 @@ export const nativeFiles: FileStore = {
   },
   async list(path) {
     const folder = folderAt(path);
-    return (folder.exists ? folder.list() : []).map((entry) =>
-      entry instanceof File
-        ? {
-            name: entry.name,
-            isFolder: false,
-            size: entry.size,
-            modifiedAt: entry.lastModified ?? 0,
-          }
-        : { name: entry.name, isFolder: true, size: 0, modifiedAt: 0 },
-    );
+    if (!folder.exists) return [];
+    // `Directory.list` parses two URLs for each file on this thread: seconds for a pack of tiles.
+    const uri = folder.uri.replace(/\/$/, '');
+    const names = await readDirectoryAsync(uri);
+    return (await Promise.all(names.map((name) => entryIn(uri, name)))).flat();
   },
   freeBytes: async () => Paths.availableDiskSpace,
 };

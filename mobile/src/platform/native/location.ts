@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { Fix } from '@dustline/core/geo/fix';
 import { SECOND_MS } from '@dustline/core/time';
 import { colors } from '../../config/theme';
@@ -10,6 +10,7 @@ export const LOCATION_TASK = 'dustline-location';
 // Below walking pace a GPS heading is noise.
 const LEAST_HEADING_KMH = 3;
 const UNKNOWN_ACCURACY_M = 9999;
+const WATCH_RETRY_MS = 2 * SECOND_MS;
 
 const EVERY_FIX = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -44,6 +45,39 @@ async function access(): Promise<LocationAccess> {
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
 }
 
+/** iOS ends a watch at any error, and sends one when the app goes to the background. */
+async function watch(listener: (fix: Fix) => void): Promise<() => void> {
+  let current: Promise<Location.LocationSubscription | void> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function end(): void {
+    clearTimeout(retry);
+    void current?.then((subscription) => subscription?.remove());
+    current = undefined;
+  }
+
+  function renew(): void {
+    end();
+    const onEnded = (): void => {
+      if (current !== started || AppState.currentState === 'background') return;
+      end();
+      retry = setTimeout(renew, WATCH_RETRY_MS);
+    };
+    const started: typeof current = (current = Location.watchPositionAsync(
+      EVERY_FIX,
+      (location) => listener(toFix(location)),
+      onEnded,
+    ).catch(onEnded));
+  }
+
+  const returns = AppState.addEventListener('change', (state) => state === 'active' && renew());
+  renew();
+  return () => {
+    returns.remove();
+    end();
+  };
+}
+
 export const nativeLocation: LocationSource = {
   access,
   async requestAccess() {
@@ -55,12 +89,7 @@ export const nativeLocation: LocationSource = {
     if ((await access()) === 'askable') await Location.requestForegroundPermissionsAsync();
     return access();
   },
-  async watch(listener) {
-    const subscription = await Location.watchPositionAsync(EVERY_FIX, (location) =>
-      listener(toFix(location)),
-    );
-    return () => subscription.remove();
-  },
+  watch,
   startTracking: ({ title, body }) =>
     Location.startLocationUpdatesAsync(LOCATION_TASK, {
       ...EVERY_FIX,

@@ -1,16 +1,24 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { Signals } from '../signals';
+import type { Hindrances } from '../systemSettings';
 
 const SIREN = 'siren.wav';
+/** The patch to expo-notifications makes this channel an alarm, which sounds on a muted phone. */
+const SOS_CHANNEL = 'sos';
 
 export const ALARM_VIBRATION_MS = [0, 700, 300, 700, 300];
 
+let lastUrgent: Parameters<Signals['notify']>[0] | undefined;
+let hasRested = false;
+
 // In front, the app shows each alert itself; the list keeps it for later.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
+  handleNotification: async ({ request }) => ({
     shouldShowBanner: false,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android plays the app's own siren at media volume, which may be off.
+    shouldPlaySound: Platform.OS === 'android' && request.identifier === lastUrgent?.id,
     shouldSetBadge: false,
   }),
 });
@@ -18,7 +26,7 @@ Notifications.setNotificationHandler({
 /** Android needs its channels before it will even ask for permission; iOS ignores them. */
 export const createChannels = (): Promise<unknown> =>
   Promise.all([
-    Notifications.setNotificationChannelAsync('sos', {
+    Notifications.setNotificationChannelAsync(SOS_CHANNEL, {
       name: 'SOS alerts',
       importance: Notifications.AndroidImportance.MAX,
       sound: SIREN,
@@ -31,6 +39,19 @@ export const createChannels = (): Promise<unknown> =>
     }),
   ]);
 
+export async function notificationAccess(): Promise<Hindrances['notifications']> {
+  const { granted, canAskAgain, status, ios } = await Notifications.getPermissionsAsync();
+  if (!granted || status !== 'granted') return canAskAgain && !granted ? 'askable' : 'blocked';
+  const channel = await Notifications.getNotificationChannelAsync(SOS_CHANNEL);
+  const isMuted =
+    channel && (channel.importance < Notifications.AndroidImportance.DEFAULT || !channel.sound);
+  return isMuted || ios?.allowsSound === false ? 'quiet' : 'allowed';
+}
+
+function forget(id: string): void {
+  if (id === lastUrgent?.id) lastUrgent = undefined;
+}
+
 export const nativeNotifications: Pick<
   Signals,
   'allowNotifications' | 'notify' | 'dismissNotification'
@@ -39,7 +60,10 @@ export const nativeNotifications: Pick<
     await createChannels();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
-  async notify({ id, title, body, urgent }) {
+  async notify(notification) {
+    const { id, title, body, urgent } = notification;
+    if (urgent) [lastUrgent, hasRested] = [notification, false];
+    else forget(id);
     await createChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -49,8 +73,18 @@ export const nativeNotifications: Pick<
         sound: urgent ? SIREN : true,
         interruptionLevel: urgent ? 'timeSensitive' : 'active',
       },
-      trigger: { channelId: urgent ? 'sos' : 'ride' },
+      trigger: { channelId: urgent ? SOS_CHANNEL : 'ride' },
     });
   },
-  dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+  dismissNotification(id) {
+    forget(id);
+    return Notifications.dismissNotificationAsync(id);
+  },
 };
+
+/** A notification sounds once, so Android posts the SOS again after each rest of the siren. */
+export async function followSiren(isRinging: boolean): Promise<void> {
+  if (!isRinging) hasRested = true;
+  else if (Platform.OS === 'android' && hasRested && lastUrgent)
+    await nativeNotifications.notify(lastUrgent);
+}

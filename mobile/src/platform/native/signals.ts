@@ -1,10 +1,9 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
-import * as Speech from 'expo-speech';
 import { Vibration } from 'react-native';
 import type { Signals } from '../signals';
 import { reportError } from './crashReports';
-import { ALARM_VIBRATION_MS, nativeNotifications } from './notifications';
+import { ALARM_VIBRATION_MS, followSiren, nativeNotifications } from './notifications';
+import { siren, speak, stopSpeaking } from './sound';
 
 const HAPTICS = {
   tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -13,40 +12,19 @@ const HAPTICS = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-let siren: AudioPlayer | undefined;
-
-// Speech shares this audio session, which sounds on silent and with the screen off.
-setAudioModeAsync({
-  playsInSilentMode: true,
-  shouldPlayInBackground: true,
-  interruptionMode: 'mixWithOthers',
-}).catch(reportError);
-
 export const nativeSignals: Signals = {
   haptic: (kind) => void HAPTICS[kind]().catch(reportError),
-  speak: (phrase) =>
-    new Promise((resolve) => {
-      const done = (): void => resolve();
-      Speech.speak(phrase, { language: 'en', onDone: done, onStopped: done, onError: done });
-    }),
-  stopSpeaking: () => void Speech.stop().catch(reportError),
+  speak,
+  stopSpeaking,
   startAlarm() {
     Vibration.vibrate(ALARM_VIBRATION_MS, true);
-    try {
-      // Otherwise each rest of the siren closes the audio session, and cuts speech off.
-      siren ??= createAudioPlayer(require('../../../assets/siren.wav'), {
-        keepAudioSessionActive: true,
-      });
-      siren.loop = true;
-      siren.play();
-    } catch (error) {
-      // iOS can refuse to play during a phone call.
-      reportError(error);
-    }
+    void siren.start();
+    followSiren(true).catch(reportError);
   },
   stopAlarm() {
     Vibration.cancel();
-    siren?.pause();
+    siren.stop();
+    void followSiren(false);
   },
   allowNotifications: () => nativeNotifications.allowNotifications().catch(() => false),
   notify: (notification) => nativeNotifications.notify(notification).catch(reportError),
