@@ -1,10 +1,11 @@
 import { stampTile } from '@dustline/core/map/tileStamp';
-import { HOUR_MS } from '@dustline/core/time';
+import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import { eventually } from '../../backend/test/support/live';
+import { at } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
-import { clock } from './support/clock';
-import { phoneServer } from './support/headlessPhone';
+import { advanceClock, clock } from './support/clock';
+import { phoneServer, until } from './support/headlessPhone';
 import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
 
 const server = phoneServer();
@@ -109,4 +110,47 @@ test('deleting an account removes its packs and the viewed tiles, and no other p
   await phone.changeRider(server, first);
   await phone.sweep();
   expect(phone.packs()).toMatchObject([{ subject: { id: climb.id }, complete: true }]);
+});
+
+const fetches = () => phone.state('tileSignal').fetches;
+
+test('in mid-ride nothing is swept, and a pack’s map does not depend on the signal', async () => {
+  await phone.sweep();
+  const listed = jest.spyOn(phone.session.tileFiles, 'list');
+  phone.session.map.focusHomeMap({ centre: at(0, 0) });
+  advanceClock(HOUR_MS);
+  await phone.receive(
+    [4, 3, 2, 1, 0].map((ageS) => ({
+      t: clock.now() - ageS * 1000,
+      ...at(0, -15 * ageS),
+      accuracyM: 5,
+    })),
+  );
+  await phone.tick(4 * MINUTE_MS);
+  expect([fetches(), listed.mock.calls.length]).toEqual(['outside-packs', 0]);
+  await phone.tick(2 * MINUTE_MS);
+  await until([phone], () =>
+    expect([fetches(), listed.mock.calls.length]).toEqual(['everywhere', 1]),
+  );
+});
+
+test('one lost call leaves the map as it is, while a slow link or none turns it to stored tiles', async () => {
+  const changes: string[] = [];
+  phone.session.tileSignal.store.subscribe((state) => changes.push(state.fetches));
+  const mend = phone.spoilLink(({ url }) => (url.includes('health') ? 'none' : 'request lost'));
+  await expect(phone.session.map.refreshRegion()).rejects.toThrow('Cannot reach');
+  mend();
+  await eventually(() => expect(phone.session.net.isOnline()).toBe(true));
+  await phone.tick();
+  expect(changes).toEqual([]);
+
+  phone.spoilLink(({ url }) => {
+    if (url.includes('health')) advanceClock(3000);
+    return 'none';
+  });
+  phone.session.tileSignal.watchSignal();
+  await phone.tick(15_000);
+  await until([phone], () => expect(fetches()).toBe('outside-packs'));
+  phone.network.setConnected(false);
+  await eventually(() => expect(changes).toEqual(['outside-packs', 'nowhere']));
 });

@@ -206,3 +206,11 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     expect(mockRendered).toEqual(['MapView', 'UrlTile', 'rider 7']);
   });
 });
+
+test('with no signal Android zooms no closer than it can enlarge a pack’s tiles', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const redraw = draw({ tiles: { ...tiles('street'), offline: true } });
+  expect(native('MapView').props.maxZoomLevel).toBe(17);
+  redraw({ tiles: tiles('street') });
+  expect(native('MapView').props.maxZoomLevel).toBe(20);
+});

@@ -41,7 +41,7 @@ function LayeredMap({
 }: RideMapProps & { covered: boolean }): ReactElement {
   const session = useSession();
   const { MapCanvas } = session.phone;
-  const tiles = useSceneTiles();
+  const { tiles, lookAt } = useSceneTiles(canvas.covered);
   const region = useFeature('map', (state) => state.region);
   const live = !canvas.covered && !preview;
   const own = useOwnMarker(live);
@@ -57,6 +57,7 @@ function LayeredMap({
 
   const onViewportChange = (viewport: MapViewport): void => {
     follow(viewport);
+    lookAt(viewport.centre);
     if (live) session.map.store.setState({ viewport });
   };
   const edges = { left: insets.left, bottom: aboveTabs ? 0 : insets.bottom };

@@ -1,21 +1,48 @@
-import { useMemo } from 'react';
-import { useOnline } from '../../hooks/useApp';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { toLinePoint, type LatLon } from '@dustline/core/geo/point';
+import { cellAt } from '@dustline/core/map/cells';
+import { useApp } from '../../hooks/useApp';
 import { useFeature, useSession } from '../../hooks/useSession';
 import type { SceneTiles } from '../../platform/mapScene';
+import { coversLine } from '../../services/offline/packList.service';
 import { tilePath } from '../../services/offline/tileFiles.service';
 
-export function useSceneTiles(): SceneTiles {
-  const { tileUrl } = useSession().tileFiles;
+/** The chosen layer, from the server or from the phone alone, for a map that looks at a place. */
+export function useSceneTiles(covered: boolean): {
+  tiles: SceneTiles;
+  lookAt(centre: LatLon): void;
+} {
+  const { tileFiles, tileSignal } = useSession();
   const layer = useFeature('map', (state) => state.layer);
   const version = useFeature('map', (state) => state.region?.version);
-  const online = useOnline();
-  return useMemo(
+  const packs = useFeature('packs', (state) => state.packs);
+  const { fetches } = useFeature('tileSignal');
+  const inFront = useStore(useApp().store, (state) => state.inFront);
+  const [centre, setCentre] = useState<LatLon>();
+  const ofLayer = useMemo(
+    () => packs.filter(({ layers }) => layers.includes(layer)),
+    [packs, layer],
+  );
+  const inPack = useMemo(
+    () => !!centre && coversLine(ofLayer, [toLinePoint(centre)]),
+    [ofLayer, centre],
+  );
+  const showsPack = inPack && inFront && !covered;
+  useEffect(() => (showsPack ? tileSignal.watchSignal() : undefined), [showsPack, tileSignal]);
+
+  const offline = fetches === 'nowhere' || (fetches === 'outside-packs' && inPack);
+  const tiles = useMemo(
     () => ({
       layer,
-      urlTemplate: tileUrl(`${layer}/{z}/{x}/{y}`, version),
+      urlTemplate: tileFiles.tileUrl(`${layer}/{z}/{x}/{y}`, version),
       cacheFolder: tilePath(layer),
-      offline: !online,
+      offline,
     }),
-    [layer, version, online, tileUrl],
+    [layer, version, offline, tileFiles],
   );
+  return {
+    tiles,
+    lookAt: (next) => setCentre((last) => (last && cellAt(last) === cellAt(next) ? last : next)),
+  };
 }

@@ -4,6 +4,7 @@ import { MEGABYTE } from '@dustline/core/text/bytes';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
 import type { BaseMap } from '../places/map.service';
+import type { Position } from '../position/position.service';
 import { inSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { BlockFiles } from './blockFiles.service';
@@ -34,14 +35,14 @@ export interface TileCache {
   usage(): Promise<Record<'viewed' | 'packs', number>>;
   /** Removes every tile that is in nobody's pack. */
   clearViewedTiles(): Promise<void>;
-  /** Runs by itself soon after the start, and then while the map is in use. */
+  /** Runs by itself soon after the start, and then while the map is in use, but never in mid-ride. */
   tendTiles(): Promise<boolean>;
 }
 
 const totalSize = (tiles: TileFile[]): number => tiles.reduce((sum, { size }) => sum + size, 0);
 const keysOf = (tiles: TileFile[]): TileKey[] => tiles.map(({ key }) => key);
 
-export function createTileCache(needs: TileNeeds): TileCache {
+export function createTileCache(needs: TileNeeds & { position: Position }): TileCache {
   const { runtime, net, phoneStorage, map, disk, packList, blockFiles, tileFiles } = needs;
   const storedLastSweep = phoneStorage.document<{ at: number; version?: string }>('tile-sweep', {
     medium: 'key',
@@ -111,7 +112,10 @@ export function createTileCache(needs: TileNeeds): TileCache {
   }
 
   const tending = createJob(runtime, tend, {
-    isWanted: (now) => map.store.getState() !== tended.map && Math.abs(now - tended.at) >= SWEEP_MS,
+    isWanted: (now) =>
+      !needs.position.store.getState().riding &&
+      map.store.getState() !== tended.map &&
+      Math.abs(now - tended.at) >= SWEEP_MS,
   });
 
   return {

@@ -39,6 +39,7 @@ import { createPackRoads } from '../offline/packRoads.service';
 import { createPacks } from '../offline/packs.service';
 import { createTileCache } from '../offline/tileCache.service';
 import { createTileFiles } from '../offline/tileFiles.service';
+import { createTileSignal } from '../offline/tileSignal.service';
 import { createBaseMap } from '../places/map.service';
 import { createPlaces } from '../places/places.service';
 import { createDays } from '../planner/days.service';
@@ -102,7 +103,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const packRoads = createPackRoads(offline);
   const packPlaces = createPackPlaces({ ...offline, packRoads });
   const tileFiles = createTileFiles(offline);
-  const tileCache = createTileCache({ ...offline, tileFiles });
+  const tileCache = createTileCache({ ...offline, tileFiles, position });
   const packParts = { ...offline, tileFiles, tileCache, library, routes };
   runMapMatching({ ...basics, library, map, offline: packRoads });
   const routing = createRouting({ ...basics, offline: packRoads });
@@ -181,5 +182,6 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     sosPrompt,
     tileCache,
     tileFiles,
+    tileSignal: createTileSignal({ ...basics, position }),
   };
 }

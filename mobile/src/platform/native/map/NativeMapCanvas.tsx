@@ -10,6 +10,8 @@ import {
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
+import { CELL_ZOOM } from '@dustline/core/map/cells';
+import { PARENT_ZOOMS } from '@dustline/core/offline/packShape';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import { motion, sizes, space } from '../../../config/theme';
 import {
@@ -17,6 +19,7 @@ import {
   type MapCanvasProps,
   type MapViewport,
   type SceneMarker,
+  type SceneTiles,
 } from '../../mapScene';
 import { plainPathOf } from '../files';
 import { firstCamera, fromLatLng, nativeCamera, viewportOf, type MapSize } from './nativeCamera';
@@ -25,6 +28,10 @@ import { NativeMarker } from './NativeMarker';
 
 // iOS can follow a marker's press with a press on the map that is not marked as such.
 const MARKER_ECHO_MS = 500;
+
+/** Android seeks a stored tile only so far out from the zoom shown, and past that draws nothing. */
+const closestZoom = ({ offline }: SceneTiles): number =>
+  (offline ? CELL_ZOOM : MAX_TILE_ZOOM) + PARENT_ZOOMS;
 
 /** The marker in front of those that take a press within `reachM` of a place. */
 const pressableAt = (
@@ -84,6 +91,7 @@ function SizedMap({
       style={StyleSheet.absoluteFill}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       initialCamera={initialCamera}
+      maxZoomLevel={Platform.OS === 'android' ? closestZoom(tiles) : undefined}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       rotateEnabled={mapHeadingDeg !== 0}
