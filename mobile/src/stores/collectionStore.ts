@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
+/** A collection of more routes starts folded. */
+export const MOST_UNFOLDED = 8;
+
 /** How this phone shows the rider's collections. The collections themselves are in the library. */
 export interface CollectionState {
   /** The one on the home map. */

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { colors, sizes, space, surfaces } from '../../config/theme';
@@ -23,13 +23,20 @@ export function OrderedList<Item extends { id: string; name: string }>({
   renderLink,
   header,
 }: OrderedListProps<Item>): ReactElement {
+  const [isLifted, setLifted] = useState(false);
   const swap = (a: number, b: number): void =>
     onChange(items.map((item, i) => (i === a ? items[b] : i === b ? items[a] : item)));
   return (
     <DraggableFlatList
       data={items}
       keyExtractor={({ id }) => id}
-      onDragEnd={({ data }) => onChange(data)}
+      // A lifted row must take the finger before the list's scrolling does, and otherwise leave it.
+      activationDistance={isLifted ? 1 : space.gutter}
+      onDragBegin={() => setLifted(true)}
+      onDragEnd={({ data, from, to }) => {
+        setLifted(false);
+        if (from !== to) onChange(data);
+      }}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={styles.content}
@@ -41,7 +48,13 @@ export function OrderedList<Item extends { id: string; name: string }>({
         return (
           <Column gap="sm" style={styles.entry}>
             <Row gap="xs" style={[styles.card, isActive && styles.lifted]}>
-              <Pressable aria-hidden tabIndex={-1} onPressIn={drag} style={styles.handle}>
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                delayLongPress={1}
+                onLongPress={drag}
+                style={styles.handle}
+              >
                 <Icon name="reorder-two" color="quiet" />
               </Pressable>
               <Column grow gap="sm">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession, type Session } from '../../hooks/useSession';
 import type { IncomingFile } from '../../platform/storage';
 import type { ImportedFile } from '../../services/library/collectionImport.service';
+import { MOST_UNFOLDED } from '../../stores/collectionStore';
 import { askAboutEdition, describeUpdate } from '../collection/editionQuestion';
 import { ask } from '../kit/prompts';
 import { mayReplaceDraft } from '../route/draftQuestions';
@@ -36,7 +37,7 @@ export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile
       askAboutEdition(session, found),
     );
     if (!imported) return;
-    const { routeIds } = imported;
+    const { routeIds, collectionId } = imported;
     if (imported.file.trackNames.length === 0) {
       if (await offerRoute(session, imported.file)) navigation.navigate('Planner');
       return;
@@ -44,9 +45,10 @@ export function useGpxImport({ inRoutesList = false } = {}): (file: IncomingFile
     const { routes } = session.library.store.getState();
     const only = routeIds.length === 1 && routes.find(({ id }) => id === routeIds[0]);
     const onPress = (): void =>
-      only
-        ? navigation.navigate('RouteDetail', { routeId: only.id })
-        : navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true });
+      collectionId
+        ? navigation.navigate('Collection', { collectionId })
+        : navigation.navigate('RouteDetail', { routeId: routeIds[0] });
+    if (inRoutesList && navigation.isFocused() && routeIds.length > MOST_UNFOLDED) onPress();
     const what = only ? `“${only.name}”` : `${routeIds.length} routes`;
     const action = inRoutesList ? undefined : { label: 'View', onPress };
     session.notices.showNotice(imported.isUpdate ? describeUpdate(imported) : `Imported ${what}`, {

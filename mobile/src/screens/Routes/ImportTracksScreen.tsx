@@ -7,10 +7,10 @@ import { formatDistance } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import { Icon } from '../../components/kit/Icon';
 import { Column, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { pageContent, Screen } from '../../components/kit/Screen';
+import { Tick } from '../../components/kit/Tick';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
 import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -27,9 +27,7 @@ function TrackRow({ track, ticked, onPress }: TrackRowProps): ReactElement {
       title={track.name}
       detail={`${formatDistance(track.distanceM, useUnits())} · ${formatCount(track.pointCount, 'point')}`}
       leading={<LineThumbnail polyline={track.thumbnail} color={track.color} />}
-      trailing={
-        <Icon name={ticked ? 'checkbox' : 'square-outline'} color={ticked ? 'accent' : 'quiet'} />
-      }
+      trailing={<Tick checked={ticked} />}
       checked={ticked}
       onPress={onPress}
     />

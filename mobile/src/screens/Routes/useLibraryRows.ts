@@ -2,10 +2,8 @@ import { useMemo } from 'react';
 import { listLibrary, type SortOrder } from '@dustline/core/collection/listing';
 import type { LatLon } from '@dustline/core/geo/point';
 import { useFeature } from '../../hooks/useSession';
+import { MOST_UNFOLDED } from '../../stores/collectionStore';
 import type { Listed } from '../../stores/libraryStore';
-
-/** A larger collection starts folded. */
-const MOST_UNFOLDED = 8;
 
 export type LibraryRow =
   | { id: string; route: Listed<'route'>; isCollected: boolean }
