@@ -110,6 +110,24 @@ test('a long log is folded away, along with content that a kill left unlisted', 
   expect([...phone.disk.keys()].filter((path) => path.endsWith('library/log'))).toEqual([]);
 });
 
+test('an index that cannot be read for a while costs no unsynced edit', async () => {
+  const [phone] = await phonesOfOneRider(server, 1);
+  const route = sampleRoute('Ridge');
+  await phone.library.saveItem(route);
+  await phone.sync();
+  phone.goOffline();
+  for (let i = 0; i <= 100; i++) await phone.library.saveItem(edited(route, { name: `v${i}` }));
+  await phone.launch({ connected: false });
+
+  const [path, index] = [...phone.disk].find(([name]) => name.includes('library/index'))!;
+  phone.disk.set(path, { ...index, bytes: index.bytes.slice(0, 9) });
+  await (await phone.launch()).sync();
+  expect(phone.routeNames()).toEqual(['Ridge']);
+  phone.disk.set(path, index);
+  await phone.launch({ connected: false });
+  expect((await phone.library.loadItem('route', route.id))?.name).toBe('v100');
+});
+
 describe('a route that was saved with its file’s heights', () => {
   const line = northward(
     ...Array.from({ length: 100 }, (_, i): [number, number] => [i * 30, i === 50 ? 47 : 1800 + i]),

@@ -1,5 +1,6 @@
 import { summaryOf, type ItemSummary } from '@dustline/core/library/kinds';
 import type { FieldDigests } from '@dustline/core/library/merge';
+import { compareVersions } from '@dustline/core/library/versions';
 import { createQueue, type Enqueue } from '@dustline/core/queue';
 import type { LibraryItem, Version } from '@dustline/core/schemas/library';
 import type { SyncStatus } from '../../stores/libraryStore';
@@ -70,7 +71,10 @@ export function createLocalLibrary(
   async function load(): Promise<void> {
     const lines = await log.load();
     for (const entry of [(await index.load()) ?? [], ...lines].flat()) {
-      entries.set(entry.version.id, entry);
+      // While the index could not be read, sync may have logged an older version than it holds.
+      const known = entries.get(entry.version.id)?.version;
+      if (!known || compareVersions(known, entry.version) !== 'newer')
+        entries.set(entry.version.id, entry);
     }
     loaded = true;
     onChanged?.([...entries.values()], true);

@@ -24,6 +24,9 @@ export function createCredentials(
   server: Server,
 ): Credentials {
   const riderId = phoneStorage.document<string>('signed-in-rider', { medium: 'key' });
+  /** An unreadable name must not come back later, beside another rider's token. */
+  const forgetRider = (): Promise<void> =>
+    riderId.isDamaged() ? riderId.save('') : riderId.remove();
   const enqueue = createQueue();
   const readTokens = async (): Promise<string[]> => (await phone.token.read())?.split(' ') ?? [];
   /** A locked phone's vault cannot be read. */
@@ -51,12 +54,12 @@ export function createCredentials(
     keep: (id, token) =>
       enqueue(async () => {
         // Or a kill between the next two lines would leave an earlier rider with this one's token.
-        await riderId.remove();
+        await forgetRider();
         await addToken(token);
         await riderId.save(id);
       }),
     renew: (token) => enqueue(() => addToken(token)),
-    drop: () => enqueue(riderId.remove),
+    drop: () => enqueue(forgetRider),
     revokeSpent: revocation.run,
   };
 }
