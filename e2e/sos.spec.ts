@@ -91,6 +91,10 @@ test('acceptance 10: an SOS raised offline is delivered once the connection retu
   await a.hold('SOS', 3200);
   await expect(sosPage(a)).toContainText(/Not delivered yet.*The server does not have it/);
   await a.inspect('sos-not-delivered');
+  await a.tap('Call 112');
+  await a.tap('Write a text');
+  expect(await a.signals('dialler')).toEqual(['112']);
+  expect((await a.signals('text')).join()).toMatch(/SOS from Anna at \d\d:\d\d.* N, .* https:/);
   await a.page.reload();
   await expect(sosPage(a)).toContainText('Not delivered yet');
   await a.tap('Put aside');
