@@ -428,7 +428,7 @@ describe('guidance to a person', () => {
   });
 });
 
-it('speaks an imported trail’s hazard with its note, after a restart with no signal', async () => {
+it('speaks an imported trail’s hazard and counts its fuel, after a restart with no signal', async () => {
   const file = sourceOf(Buffer.from(publishedTrail({ tracks: 2, points: 600, waypoints: 5 })));
   const open = async () => ({ ...file, close() {} });
   const imported = await phone.session.imports.importFile({ ...file, name: 'E.gpx', open });
@@ -437,6 +437,9 @@ it('speaks an imported trail’s hazard with its note, after a restart with no s
   await phone.ride(practiceLine('vallpols'));
   expect(phone.spoken).toContainEqual(
     expect.stringMatching(/Hazard in \d+ metres. DANGER washout. Keep to the left/),
+  );
+  expect((await phone.learn('fuel')).pois).toContainEqual(
+    expect.objectContaining({ name: 'Estació 1', access: 'road' }),
   );
 });
 
