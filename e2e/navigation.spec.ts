@@ -1,7 +1,7 @@
 import { groupsApi } from '@dustline/core/api/groups';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { toLatLon, travel } from '@dustline/core/geo/point';
-import { spots } from '@dustline/dev/region/practiceSpots';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { SimulatedRider } from '@dustline/dev/riders/simulatedRider';
 import { expect, test, type RiderPhone } from './support/fixtures';
 import { openNewRoute } from './support/routes';
@@ -72,6 +72,7 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
     atM: turnM - 250,
     speedKmh: 30,
   });
+  await phone.tap('Ride options');
   await phone.tap('Record');
   await phone.ride(line, { speedKmh: 50, fromM: turnM - 550 });
   await expect(figure(phone, /^Speed: 31 mph/)).toBeVisible();
@@ -92,7 +93,7 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await phone.tap('North up');
   await expect(phone.map()).toHaveAttribute('data-heading', '0');
 
-  const railTop = async () => (await phone.button('End navigation').boundingBox())?.y;
+  const railTop = async () => (await phone.button('Ride options').boundingBox())?.y;
   const usualY = await railTop();
   for (const awayM of [10, 20, 30]) await phone.place(travel(spots.masPerdut, 0, awayM));
   await expect(cue(phone)).toContainText('Off route');
@@ -119,7 +120,7 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await phone.button('Pause').click({ force: true });
   await phone.tap('Hold to unlock');
   await expect(phone.button('Pause')).toBeVisible();
-  await expect(phone.button('End navigation')).toBeHidden();
+  await expect(phone.button('Ride options')).toBeHidden();
   await phone.inspect('cockpit-locked');
   await phone.hold('Hold to unlock', 1300);
   await phone.tap('Lock the screen');
@@ -158,4 +159,29 @@ test('a route with no elevation says so, and waits for location', async ({ rider
   await expect(phone.text('Hold the button to end navigation')).toBeVisible();
   await phone.hold('End navigation', 1300);
   await expect(phone.button('Navigate')).toBeVisible();
+});
+
+test('a ride with no route is worked by a remote while touch is locked', async ({ riderPhone }) => {
+  const phone = await riderPhone('Ona');
+  const line = practiceLine('climb');
+  const press = async (...keys: string[]) => {
+    for (const key of keys) await phone.page.keyboard.press(key);
+  };
+  const scale = phone.page.getByRole('img', { name: /^Scale/ });
+  await phone.tap('Where to?');
+  await phone.tap(/^Just ride/);
+  await phone.tap('Lock the screen');
+  await phone.fastForward(line, { speedKmh: 36, toM: 1210 });
+  await expect(figure(phone, /^Trip: 1.2 km/)).toBeVisible();
+  await expect(figure(phone, /^Altitude: \d/)).toBeVisible();
+  await phone.inspect('cockpit-no-route');
+
+  const before = await scale.textContent();
+  await press('Minus', 'KeyM');
+  await expect(scale).not.toHaveText(before!);
+  await expect(phone.text('Spot marked')).toBeVisible();
+  await press('Enter');
+  await phone.button('Back along my track').waitFor();
+  await press('ArrowDown', 'Enter');
+  await expect(figure(phone, /^Remaining: 1.2 km/)).toBeVisible();
 });

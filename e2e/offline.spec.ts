@@ -51,6 +51,7 @@ test(
     await phone.tap(/^Viewpoint/);
     await expect(phone.text('Longest stretch without fuel')).toBeVisible();
     await phone.tap('Navigate');
+    await phone.tap('Ride options');
     await phone.tap('Record');
     await phone.button('Pause').waitFor();
 

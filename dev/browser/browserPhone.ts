@@ -12,6 +12,7 @@ import { browserFiles } from './files';
 import { simulatedLocation } from './gps';
 import { LeafletCanvas } from './map/LeafletCanvas';
 import { loggedReminders, loggedSignals, loggedTelephone, logSignal } from './signals';
+import { RemoteKeys } from './RemoteKeys';
 
 const TOKEN_KEY = 'dev-token';
 const BATTERY_PCT = 64;
@@ -57,5 +58,6 @@ export const browserPhone: Phone = {
   reportError: (error) => console.error('Reported:', error),
   MapCanvas: LeafletCanvas,
   DateTimeInput,
+  RemoteKeys,
   SheetTextInput: TextInput,
 };

@@ -98,6 +98,7 @@ export function memoryPhone(
     reportError: (error) => alive && reportError(error),
     MapCanvas: nothing,
     DateTimeInput: nothing,
+    RemoteKeys: nothing,
     SheetTextInput: nothing,
     kill() {
       alive = false;

@@ -115,7 +115,13 @@ export function LeafletCanvas(props: MapCanvasProps): ReactElement {
     '--map-heading': `${headingDeg}deg`,
   };
   return (
-    <div data-testid="map" data-layer={tiles.layer} data-heading={headingDeg} style={frame}>
+    <div
+      data-testid="map"
+      data-layer={tiles.layer}
+      data-heading={headingDeg}
+      data-dimmed={props.dimmed}
+      style={frame}
+    >
       <div style={{ position: 'absolute', ...turned }}>
         <div ref={container} style={canvas} />
       </div>

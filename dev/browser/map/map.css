@@ -36,3 +36,7 @@
 .leaflet-zoom-anim .leaflet-zoom-animated {
   transition: transform 250ms ease-out;
 }
+
+[data-dimmed='true'] .leaflet-tile-pane {
+  filter: brightness(0.45);
+}

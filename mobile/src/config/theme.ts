@@ -5,6 +5,7 @@ export const colors = {
   card: '#17191F',
   raised: '#23252F',
   glass: 'rgba(15, 17, 21, 0.9)',
+  night: 'rgba(0, 0, 0, 0.55)',
   scrim: 'rgba(5, 6, 8, 0.72)',
   hairline: 'rgba(6, 182, 212, 0.16)',
   edge: 'rgba(6, 182, 212, 0.55)',

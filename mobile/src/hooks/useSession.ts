@@ -32,3 +32,9 @@ export function useFeature<Name extends keyof States, Part = States[Name]>(
 export const useRider = (): User => useFeature('profile', (state) => state.rider);
 export const useUnits = (): Units => useFeature('profile', (state) => state.rider.units);
 export const useIsNavigating = (): boolean => useFeature('guidance', (state) => !!state.journey);
+
+/** Whether there is a cockpit to show, with guidance or without. */
+export function useIsRiding(): boolean {
+  const isFree = useFeature('freeRide', (state) => state.isOn);
+  return useIsNavigating() || isFree;
+}

@@ -17,7 +17,10 @@ export function Tabs(): ReactElement {
   const navigation = useNavigation();
   // A restart in mid-ride goes straight back to the cockpit.
   useEffect(() => {
-    if (session.guidance.store.getState().journey?.arrived === false)
+    if (
+      session.guidance.store.getState().journey?.arrived === false ||
+      session.freeRide.store.getState().isOn
+    )
       navigation.navigate('Navigation');
   }, [navigation, session]);
   return (

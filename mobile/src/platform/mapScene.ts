@@ -78,6 +78,8 @@ export interface MapCanvasProps {
   interactive: boolean;
   /** Another screen is in front of it. */
   covered?: boolean;
+  /** Darkens the tiles for the night, and leaves lines and markers bright. */
+  dimmed?: boolean;
   onPress?: (at: LatLon) => void;
   onLongPress?: (at: LatLon) => void;
   /** The rider began to drag the map. */

@@ -21,6 +21,11 @@ export interface DateTimeInputProps {
   }) => ReactNode;
 }
 
+export interface RemoteKeysProps {
+  /** Takes a key of a handlebar remote by its `KeyboardEvent.code`, and says whether it had a use. */
+  onKey: (code: string) => boolean;
+}
+
 /** Everything that the app needs from the device. An entry point hands it in. */
 export interface Phone {
   clock: Clock;
@@ -39,5 +44,7 @@ export interface Phone {
   reportError(error: unknown): void;
   MapCanvas: ComponentType<MapCanvasProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Listens for as long as it is mounted. */
+  RemoteKeys: ComponentType<RemoteKeysProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -3,6 +3,9 @@ import type { Leg } from '@dustline/core/api/routing';
 import type { Journey } from '@dustline/core/navigation/journey';
 import type { Outlook } from '@dustline/core/navigation/outlook';
 import type { RoutePois } from '@dustline/core/route/corridor';
+import { SECOND_MS } from '@dustline/core/time';
+
+export const SIGNAL_LOST_MS = 10 * SECOND_MS;
 
 export interface GuidanceState {
   /** Present for as long as navigation is on, and `outlook` with it. */

@@ -21,6 +21,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(),
 }));
+jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
@@ -62,6 +63,7 @@ jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
   UrlTile: 'UrlTile',
+  Polygon: 'Polygon',
   Polyline: 'Polyline',
   Marker: 'Marker',
 }));

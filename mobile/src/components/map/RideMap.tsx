@@ -17,7 +17,10 @@ import { useSceneTiles } from './useSceneTiles';
 const WHOLE_WORLD: SceneCamera = { centre: { lat: 30, lon: 0 }, zoom: 2 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-export interface RideMapProps extends Pick<MapCanvasProps, 'onPress' | 'onLongPress' | 'onPan'> {
+export interface RideMapProps extends Pick<
+  MapCanvasProps,
+  'dimmed' | 'onPress' | 'onLongPress' | 'onPan'
+> {
   /** From the bottom up. Whatever lies above a line that changes is drawn again with it. */
   lines?: readonly MapLine[];
   markers?: readonly MapMarker[];

@@ -16,6 +16,7 @@ import { nativeReminders } from './reminders';
 import { nativeSignals } from './signals';
 import { nativeTelephone } from './telephone';
 import { nativeTokenVault } from './tokenVault';
+import { RemoteKeys } from './RemoteKeys';
 
 export const nativePhone: Phone = {
   clock: systemClock,
@@ -34,5 +35,6 @@ export const nativePhone: Phone = {
   reportError,
   MapCanvas: NativeMapCanvas,
   DateTimeInput,
+  RemoteKeys,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -12,7 +12,7 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { Touchable } from '../../components/kit/Touchable';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { sizes, space } from '../../config/theme';
-import { useIsNavigating, useSession, useUnits } from '../../hooks/useSession';
+import { useIsNavigating, useIsRiding, useSession, useUnits } from '../../hooks/useSession';
 import { useShownCollection } from './useShownCollection';
 
 interface ActiveRoutePanelProps {
@@ -77,8 +77,9 @@ export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): Reac
   const units = useUnits();
   const next = useNextRoute();
   const openCockpit = (): void => navigation.navigate('Navigation');
-  if (useIsNavigating()) {
-    const back = { icon: 'navigate', label: 'Back to navigation', onPress: openCockpit } as const;
+  const label = useIsNavigating() ? 'Back to navigation' : 'Back to the ride';
+  if (useIsRiding()) {
+    const back = { icon: 'navigate', label, onPress: openCockpit } as const;
     return (
       <>
         <CollectionPanel folded={folded} />

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { spotsOf, type Block } from '@dustline/core/navigation/blocks';
@@ -15,12 +15,14 @@ import { useFollowedRoute } from '../../hooks/useRoutes';
 import { useFeature } from '../../hooks/useSession';
 import type { SceneCamera, SceneLine, SceneMarker } from '../../platform/mapScene';
 import { cockpitCamera } from './cockpitCamera';
+import { isSunDown } from '@dustline/core/map/daylight';
+import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
+import type { CockpitView } from './useCockpitView';
 
 interface CockpitMapProps {
   screen?: LayoutRectangle;
   opening?: LayoutRectangle;
-  following: boolean;
-  onPan: () => void;
+  view: CockpitView;
 }
 
 const blockMarker = (block: Block): SceneMarker =>
@@ -67,41 +69,60 @@ function useDetourScene(): { lines: SceneLine[]; markers: SceneMarker[] } {
   return { lines: [...way, ...pointer], markers };
 }
 
-function useCamera({ screen, opening, following }: CockpitMapProps): SceneCamera | undefined {
+function useCamera({ screen, opening, view }: CockpitMapProps): SceneCamera | undefined {
+  const { following, zoomBy, sent, noteHeading } = view;
   const { journey, outlook, northUp } = useFeature('guidance');
+  const freeFix = useFeature('position', ({ fix }) => (journey ? undefined : fix));
+  const at = journey?.fix ?? freeFix;
+  const motion = (journey ?? freeFix)?.motion;
   const route = useFollowedRoute();
   const isFocused = useIsFocused();
   const wanted = useMemo(
     () =>
-      journey?.fix && outlook && screen && opening
+      at && motion && screen && opening
         ? cockpitCamera({
-            at: journey.fix,
-            motion: journey.motion,
-            instruction: outlook.instruction,
+            at,
+            motion,
+            instruction: outlook?.instruction,
+            zoomBy,
             northUp,
             screen,
             opening,
           })
         : route && fitLine(route.geometry, CONTROLS_PADDING),
-    [journey, outlook, route, northUp, screen, opening],
+    [at, motion, outlook, route, zoomBy, northUp, screen, opening],
   );
   const [held, setHeld] = useState(wanted);
   if (following && isFocused && held !== wanted) setHeld(wanted);
-  return held;
+  const headingDeg = (held && 'centre' in held && held.headingDeg) || 0;
+  useEffect(() => noteHeading(headingDeg), [headingDeg, noteHeading]);
+  return sent ?? held;
 }
 
 export function CockpitMap(props: CockpitMapProps): ReactElement {
-  const route = useRouteScene(useFollowedRoute());
+  const followed = useFollowedRoute();
+  const route = useRouteScene(followed);
   const detour = useDetourScene();
   const track = useTrackLines();
   const riders = useRiderMarkers();
+  const ownPlaces = usePlaceMarkers();
+  const places = followed ? route.markers : ownPlaces;
+  const isNight = useFeature('position', ({ fix }) => !!fix && isSunDown(fix));
   const lines = useMemo(
     () => [...track, ...route.lines, ...detour.lines],
     [route.lines, detour.lines, track],
   );
   const markers = useMemo(
-    () => [...route.markers, ...detour.markers, ...riders],
-    [route.markers, detour.markers, riders],
+    () => [...places, ...detour.markers, ...riders],
+    [places, detour.markers, riders],
   );
-  return <RideMap lines={lines} markers={markers} camera={useCamera(props)} onPan={props.onPan} />;
+  return (
+    <RideMap
+      lines={lines}
+      markers={markers}
+      camera={useCamera(props)}
+      dimmed={isNight}
+      onPan={props.view.release}
+    />
+  );
 }

@@ -1,41 +1,80 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { LayerButton } from '../../components/map/LayerButton';
-import { RecentrePill } from '../../components/map/MapOverlay';
-import type { FollowCamera } from '../../components/map/useFollowCamera';
-import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
-import { RecordButton } from '../../components/recording/RecordButton';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SosButton } from '../../components/live/SosButton';
+import { LayerSheet } from '../../components/map/LayerSheet';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { sizes, space } from '../../config/theme';
+import { useOverlayStore } from '../../hooks/useOverlays';
+import { useActiveScopes } from '../../hooks/useScopes';
 import { useSession } from '../../hooks/useSession';
-import { holdToAct } from './holdToAct';
+import { EndRideButton } from './EndRideButton';
+import { REMOTE_BUTTONS, type RemoteButton } from './remote';
 import { RideNotices } from './RideNotices';
 import { RideOffers } from './RideOffers';
 import { RideOptionsSheet } from './RideOptionsSheet';
 import { UnlockButton } from './UnlockButton';
+import type { CockpitView } from './useCockpitView';
+
+const PAN_DEG = { up: 0, right: 90, down: 180, left: 270 };
 
 interface MapControlsProps {
   locked: boolean;
   onLock: (locked: boolean) => void;
-  view: Pick<FollowCamera, 'following' | 'follow'>;
+  view: CockpitView;
   /** Of the open map. */
   height?: number;
 }
 
-/** What floats round the edges of the open map. Under the touch lock, only what must be held. */
+/**
+ * What floats round the edges of the open map. Under the touch lock that is only what must be held,
+ * and a remote does the rest.
+ */
 export function MapControls({
   locked,
   onLock,
   view,
   height = Infinity,
 }: MapControlsProps): ReactElement {
-  const session = useSession();
-  const [optionsOpen, setOptionsOpen] = useState(false);
+  const {
+    myPlaces,
+    notices,
+    phone: { RemoteKeys },
+  } = useSession();
+  const [sheet, setSheet] = useState<'options' | 'remote' | 'layers'>();
+  const optionsRemote = useRef<(button: RemoteButton) => void>(null);
+  // A text field takes the keys away, so they are listened for afresh once it has gone.
+  const hasDialog = useOverlayStore((state) => state.dialogs > 0);
+  const hearsKeys = useIsFocused() && !hasDialog;
   const railButtons = Math.floor((height + space.xs) / (sizes.control + space.sm));
-  const cramped = railButtons < 4;
+  const endIsInOptions = useActiveScopes().length > 0 && railButtons < 4;
+  const mark = (): Promise<void> => myPlaces.markSpot().catch(notices.showFailure);
+
+  function press(button: RemoteButton): void {
+    if (button === 'mark') void mark();
+    else if (button === 'back' && sheet) setSheet(undefined);
+    else if (button === 'back') view.follow();
+    else if (sheet === 'remote') optionsRemote.current?.(button);
+    else if (button === 'select') setSheet('remote');
+    else if (button === 'in' || button === 'out') view.zoom(button === 'in' ? 1 : -1);
+    else view.pan(PAN_DEG[button]);
+  }
+  function onKey(code: string): boolean {
+    const button = REMOTE_BUTTONS[code];
+    if (button) press(button);
+    return !!button;
+  }
+
+  const zoomButtons = (
+    <>
+      <RoundButton repeats icon="add" label="Zoom in" onPress={() => view.zoom(1)} />
+      <RoundButton repeats icon="remove" label="Zoom out" onPress={() => view.zoom(-1)} />
+    </>
+  );
+  const isTall = railButtons >= 5;
   return (
     <Row grow gap="sm" style={styles.frame}>
       <Column grow gap="xs">
@@ -44,23 +83,19 @@ export function MapControls({
             <UnlockButton onUnlock={() => onLock(false)} />
           ) : (
             <>
+              {isTall && zoomButtons}
               <Row gap="xs">
-                <RoundButton
-                  icon="bookmark"
-                  label="Mark this spot"
-                  onPress={() => session.myPlaces.markSpot().catch(session.notices.showFailure)}
-                />
-                <RecordButton />
-              </Row>
-              <Row gap="xs">
-                <RoundButton
-                  icon="lock-open"
-                  label="Lock the screen"
-                  onPress={() => onLock(true)}
-                />
-                {cramped && <QuickMessageButton />}
-                {view.following && !cramped && <LayerButton />}
-                <RecentrePill view={view} />
+                {view.following ? (
+                  <RoundButton
+                    icon="lock-open"
+                    label="Lock the screen"
+                    onPress={() => onLock(true)}
+                  />
+                ) : (
+                  <RoundButton active icon="locate" label="Re-centre" onPress={view.follow} />
+                )}
+                <RoundButton icon="bookmark" label="Mark this spot" onPress={mark} />
+                {!isTall && zoomButtons}
               </Row>
             </>
           )}
@@ -72,25 +107,29 @@ export function MapControls({
       <Column gap="xs" style={styles.rail}>
         {!locked && (
           <Column gap="sm" style={railButtons < 3 && styles.abreast}>
-            <RoundButton
-              icon="close"
-              label="End navigation"
-              onPress={() => session.notices.showNotice('Hold the button to end navigation')}
-              {...holdToAct(session, session.guidance.endNavigation)}
-            />
+            {!endIsInOptions && <EndRideButton />}
             <RoundButton
               icon="ellipsis-horizontal"
               label="Ride options"
-              onPress={() => setOptionsOpen(true)}
+              onPress={() => setSheet('options')}
             />
-            {!cramped && <QuickMessageButton />}
+            <QuickMessageButton />
           </Column>
         )}
         <Column style={styles.sos}>
           <SosButton holdOnly={locked} />
         </Column>
       </Column>
-      {optionsOpen && <RideOptionsSheet onClose={() => setOptionsOpen(false)} />}
+      {hearsKeys && <RemoteKeys onKey={onKey} />}
+      {sheet === 'layers' && <LayerSheet onClose={() => setSheet(undefined)} />}
+      {sheet && sheet !== 'layers' && (
+        <RideOptionsSheet
+          byRemote={sheet === 'remote'}
+          remote={optionsRemote}
+          onLayers={() => setSheet('layers')}
+          onClose={() => setSheet((open) => (open === 'layers' ? open : undefined))}
+        />
+      )}
     </Row>
   );
 }

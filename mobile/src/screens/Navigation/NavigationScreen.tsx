@@ -10,7 +10,7 @@ import { sizes, space } from '../../config/theme';
 import { usePhone } from '../../hooks/useApp';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useHeight } from '../../hooks/useHeight';
-import { useIsNavigating } from '../../hooks/useSession';
+import { useIsNavigating, useIsRiding } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { useScreenNeeds } from '../../hooks/useOverlays';
 import { CockpitMap } from './CockpitMap';
@@ -18,6 +18,9 @@ import { CuePanel } from './CuePanel';
 import { GapLine } from './GapLine';
 import { MapControls } from './MapControls';
 import { RideFigures } from './RideFigures';
+import { FreeRidePanel } from './FreeRidePanel';
+import { ScaleBar } from './ScaleBar';
+import { useCockpitView } from './useCockpitView';
 
 const ignore = (): void => {};
 
@@ -25,18 +28,19 @@ const ignore = (): void => {};
 export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): ReactElement {
   const phone = usePhone();
   const isNavigating = useIsNavigating();
+  const isRiding = useIsRiding();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const [screen, setScreen] = useState<LayoutRectangle>();
   const [opening, setOpening] = useState<LayoutRectangle>();
-  const [following, setFollowing] = useState(true);
+  const view = useCockpitView();
   const [locked, setLocked] = useState(false);
 
   useEffect(() => phone.display.keepAwake('navigation'), [phone]);
   useEffect(() => phone.display.allowLandscape(), [phone]);
   useEffect(() => {
-    if (!isNavigating && isFocused) navigation.goBack();
-  }, [isNavigating, isFocused, navigation]);
+    if (!isRiding && isFocused) navigation.goBack();
+  }, [isRiding, isFocused, navigation]);
   useEffect(() => navigation.setOptions({ gestureEnabled: !locked }), [locked, navigation]);
   useBackButton(locked ? ignore : undefined);
 
@@ -74,12 +78,8 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
 
   return (
     <TightText>
-      <CockpitMap
-        screen={screen}
-        opening={opening}
-        following={following}
-        onPan={() => setFollowing(false)}
-      />
+      <CockpitMap screen={screen} opening={opening} view={view} />
+      <ScaleBar />
       <Column
         gap="sm"
         onLayout={({ nativeEvent }) => keepShown(setScreen, nativeEvent.layout)}
@@ -87,7 +87,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
       >
         <Column gap="xs" style={isLandscape && styles.side}>
           <Column gap="xs">
-            <CuePanel />
+            {isNavigating ? <CuePanel /> : isRiding && <FreeRidePanel />}
             <GapLine />
           </Column>
           {isLandscape && gauges}
@@ -102,9 +102,9 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
             height={opening?.height}
             onLock={(isLocked) => {
               setLocked(isLocked);
-              setFollowing(true);
+              view.follow();
             }}
-            view={{ following, follow: () => setFollowing(true) }}
+            view={view}
           />
         </Column>
         {!isLandscape && gauges}

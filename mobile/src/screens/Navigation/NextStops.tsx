@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLastKnown } from '@dustline/core/navigation/destination';
 import { signTitle } from '@dustline/core/navigation/phrases';
@@ -21,6 +21,12 @@ function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): stri
   return fuel && !mayHideFuel(fuel, journey?.route?.state.progressM) ? 'None' : 'No data';
 }
 
+export const StopsStrip = ({ children }: { children: ReactNode }): ReactElement => (
+  <Row gap="xs" style={styles.strip}>
+    {children}
+  </Row>
+);
+
 /** How far it is to the next waypoint and the next fuel, or where a detour leads. */
 export function NextStops(): ReactElement {
   const guidance = useFeature('guidance');
@@ -30,7 +36,7 @@ export function NextStops(): ReactElement {
   if (detour) {
     const next = guidance.journey?.waiting.at(-1);
     return (
-      <Row gap="xs" style={styles.strip}>
+      <StopsStrip>
         <Icon name="flag" size={sizes.smallIcon} color="live" />
         {detourM !== undefined && <AppText variant="row">{formatDistance(detourM, units)}</AppText>}
         <AppText variant="ride" numberOfLines={1} style={styles.name}>
@@ -39,7 +45,7 @@ export function NextStops(): ReactElement {
             : `to ${detour.to.name}`}
           {next && `, then ${next.name}`}
         </AppText>
-      </Row>
+      </StopsStrip>
     );
   }
   const name = waypoint ? (waypoint.name ?? signTitle(waypoint)) : 'Finish';

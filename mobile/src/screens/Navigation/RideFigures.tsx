@@ -1,12 +1,14 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { distanceMeasure, speedMeasure } from '@dustline/core/text/units';
+import { distanceMeasure, heightMeasure, speedMeasure } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Panel, Row } from '../../components/kit/Layout';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { space } from '../../config/theme';
-import { useFeature, useUnits } from '../../hooks/useSession';
+import { useFeature, useIsNavigating, useUnits } from '../../hooks/useSession';
+import { useNow } from '../../hooks/useNow';
+import { useCurrentFix } from './useCurrentFix';
 
 interface GaugeProps {
   label: string;
@@ -28,7 +30,7 @@ function Gauge({ label, value, caption, unit = '' }: GaugeProps): ReactElement {
   );
 }
 
-export function RideFigures(): ReactElement | null {
+function GuidedGauges(): ReactElement | null {
   const { journey, outlook, arrivalAt, signalLost } = useFeature('guidance');
   const units = useUnits();
   if (!journey || !outlook) return null;
@@ -37,17 +39,42 @@ export function RideFigures(): ReactElement | null {
     outlook.remainingM === undefined ? undefined : distanceMeasure(outlook.remainingM, units);
   const hasSpeed = journey.fix && !signalLost && !journey.arrived;
   return (
+    <Row gap="xs">
+      <Gauge label="Speed" {...(hasSpeed && speed)} caption={speed.unit} />
+      <Gauge label="Remaining" {...left} caption={`${left?.unit ?? units} left`} />
+      <Gauge
+        label="Arrival"
+        value={arrivalAt ? format(arrivalAt, 'HH:mm') : undefined}
+        caption="arrival"
+      />
+    </Row>
+  );
+}
+
+function FreeGauges(): ReactElement {
+  const units = useUnits();
+  const last = useFeature('freeRide', ({ track }) => track.at(-1));
+  const ele = useCurrentFix() && last?.ele;
+  const trip = distanceMeasure(last?.riddenM ?? 0, units);
+  const altitude = heightMeasure(ele ?? 0, units);
+  return (
+    <Row gap="xs">
+      <Gauge label="Trip" {...trip} caption={`${trip.unit} ridden`} />
+      <Gauge
+        label="Altitude"
+        {...(ele !== undefined && altitude)}
+        caption={`${altitude.unit} high`}
+      />
+      <Gauge label="Time" value={format(useNow(), 'HH:mm')} caption="time" />
+    </Row>
+  );
+}
+
+export function RideFigures(): ReactElement {
+  return (
     <Panel gap="hair" style={styles.panel}>
       <SharingIndicator look="line" />
-      <Row gap="xs">
-        <Gauge label="Speed" {...(hasSpeed && speed)} caption={speed.unit} />
-        <Gauge label="Remaining" {...left} caption={`${left?.unit ?? units} left`} />
-        <Gauge
-          label="Arrival"
-          value={arrivalAt ? format(arrivalAt, 'HH:mm') : undefined}
-          caption="arrival"
-        />
-      </Row>
+      {useIsNavigating() ? <GuidedGauges /> : <FreeGauges />}
     </Panel>
   );
 }

@@ -29,6 +29,14 @@ function situationOf({ journey, outlook }: GuidanceState): keyof typeof OFFERS |
   return skip && progressM - skip.toM < SKIP_OFFERED_M ? 'skipped' : undefined;
 }
 
+export function useOffers(): { label: string; act: () => Promise<void> }[] {
+  const { guidance } = useSession();
+  const situation = useFeature('guidance', situationOf);
+  return situation
+    ? Object.entries(OFFERS[situation]).map(([label, act]) => ({ label, act: guidance[act] }))
+    : [];
+}
+
 function TellOfBlock(): ReactElement | null {
   const { guidance, notices, sharing } = useSession();
   const scope = sharing.currentScope(useActiveScopes());
@@ -45,7 +53,7 @@ function TellOfBlock(): ReactElement | null {
 /** What the rider can do about where they are. It floats, so that its coming moves no control. */
 export function RideOffers(): ReactElement | null {
   const { showFailure } = useApp().notices;
-  const { guidance } = useSession();
+  const offers = useOffers();
   const situation = useFeature('guidance', situationOf);
   const isUntold = useFeature('guidance', ({ journey }) => !!journey && !!untoldBlock(journey));
   if (!situation) return isUntold ? <TellOfBlock /> : null;
@@ -53,13 +61,8 @@ export function RideOffers(): ReactElement | null {
     <>
       {situation === 'arrived' && <NextRouteButton />}
       <Row gap="sm">
-        {Object.entries(OFFERS[situation]).map(([label, act]) => (
-          <Button
-            key={label}
-            grow
-            label={label}
-            onPress={() => guidance[act]().catch(showFailure)}
-          />
+        {offers.map(({ label, act }) => (
+          <Button key={label} grow label={label} onPress={() => act().catch(showFailure)} />
         ))}
       </Row>
     </>

@@ -1,51 +1,82 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { hasSequel } from '@dustline/core/navigation/detours';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import type { IconName } from '../../components/kit/Icon';
 import { Column, Row } from '../../components/kit/Layout';
 import { Sheet } from '../../components/kit/Sheet';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { useAction } from '../../hooks/useAction';
-import { useFeature, useRider, useSession } from '../../hooks/useSession';
-import { BypassOptions } from './BypassOptions';
+import { useFeature, useSession } from '../../hooks/useSession';
+import { EndRideButton } from './EndRideButton';
+import type { RemoteButton } from './remote';
+import { useOffers } from './RideOffers';
+import { useRideOptions, type RideOption } from './useRideOptions';
 
-const VOICES = {
-  all: { label: 'Voice: all', icon: 'volume-high', next: 'alerts' },
-  alerts: { label: 'Voice: alerts', icon: 'volume-low', next: 'off' },
-  off: { label: 'Voice: off', icon: 'volume-mute', next: 'all' },
-} as const;
+const STEPS: Partial<Record<RemoteButton, number>> = {
+  up: -1,
+  left: -1,
+  in: -1,
+  down: 1,
+  right: 1,
+  out: 1,
+};
 
-export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const session = useSession();
-  const navigation = useNavigation();
-  const voice = VOICES[useRider().voice];
-  const northUp = useFeature('guidance', (state) => state.northUp);
+interface RideOptionsProps {
+  /** Shows a wheel of three options in place of them all, since a remote cannot scroll. */
+  byRemote: boolean;
+  remote: Ref<(button: RemoteButton) => void>;
+  onLayers: () => void;
+  onClose: () => void;
+}
+
+export function RideOptionsSheet({
+  byRemote,
+  remote,
+  onLayers,
+  onClose,
+}: RideOptionsProps): ReactElement {
+  const { markSpot } = useSession().myPlaces;
+  const rows = useRideOptions(onLayers);
   const wayProblem = useFeature('guidance', (state) => state.wayProblem);
-  const canCancel = useFeature('guidance', ({ journey }) => !!journey && hasSequel(journey));
-  const canRestart = useFeature(
-    'guidance',
-    ({ journey }) => !!journey?.route && journey.detour?.to.purpose !== 'start',
-  );
-  const hasSkipped = useFeature(
-    'guidance',
-    ({ journey }) => !!journey?.route?.state.skip && !journey.arrived,
-  );
   const [chosen, setChosen] = useState<string>();
-  const choose = useAction(async (label: string, act: () => unknown) => {
+  const choose = useAction(async ({ label, act, stays }: RideOption) => {
     setChosen(label);
     await act();
-    onClose();
+    if (!stays) onClose();
   });
-  const option = (label: string, icon: IconName | undefined, act: () => unknown): ReactElement => (
+
+  const listed = rows.flatMap(({ heading, options }) =>
+    options.map((option) => ({
+      ...option,
+      label: heading ? `${heading} ${option.label}` : option.label,
+    })),
+  );
+  const offers = useOffers().filter(({ label }) =>
+    listed.every((option) => option.label !== label),
+  );
+  const mark: RideOption = { label: 'Mark this spot', icon: 'bookmark', act: markSpot };
+  const wheel = [...offers, mark, ...listed.filter(({ needsTouch }) => !needsTouch)];
+  // Kept by its label, so that an option which comes or goes does not move the choice.
+  const [pointedAt, pointAt] = useState(wheel[0].label);
+  const position = Math.max(
+    0,
+    wheel.findIndex(({ label }) => label === pointedAt),
+  );
+  const turned = (by: number): RideOption => wheel[(position + by + wheel.length) % wheel.length];
+  useImperativeHandle(remote, () => (button: RemoteButton) => {
+    if (button === 'select') void choose.run(turned(0));
+    else pointAt(turned(STEPS[button] ?? 0).label);
+  });
+
+  const button = (option: RideOption, isPointedAt = false): ReactElement => (
     <Button
+      key={option.label}
       grow
-      tone="secondary"
-      label={label}
-      icon={icon}
-      busy={choose.busy && chosen === label}
-      onPress={() => choose.run(label, act)}
+      tone={isPointedAt ? 'primary' : 'secondary'}
+      label={option.label}
+      icon={isPointedAt ? 'caret-forward' : option.icon}
+      busy={choose.busy && chosen === option.label}
+      onPress={() => choose.run(option)}
     />
   );
   const problem = choose.error ?? wayProblem;
@@ -53,40 +84,20 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }): ReactEle
     <Sheet title="Ride options" onClose={onClose}>
       <Column gap="sm">
         {problem && <Banner tone="error" text={problem} />}
-        {hasSkipped && (
-          <Row>
-            {option('Back to the skipped part', 'arrow-undo', session.guidance.detourToSkipped)}
-          </Row>
+        {byRemote ? (
+          [-1, 0, 1].map((by) => <Row key={by}>{button(turned(by), by === 0)}</Row>)
+        ) : (
+          <>
+            {rows.map(({ heading, options }) => (
+              <Column key={options[0].label} gap="sm">
+                {heading ? <AppText variant="row">{heading}</AppText> : null}
+                <Row gap="sm">{options.map((option) => button(option))}</Row>
+              </Column>
+            ))}
+            <EndRideButton captioned />
+            <SharingIndicator />
+          </>
         )}
-        {canCancel && (
-          <Row>{option('Cancel the detour', 'return-up-back', session.guidance.cancelDetour)}</Row>
-        )}
-        <Row>{option('Nearest fuel', 'fuel', session.guidance.detourToFuel)}</Row>
-        <Row>{option('Nearest tarmac', 'exit', session.guidance.detourToTarmac)}</Row>
-        <BypassOptions option={option} />
-        {canRestart && <Row>{option('To the start', 'flag', session.guidance.detourToStart)}</Row>}
-        <Row gap="sm">
-          {option(northUp ? 'Heading up' : 'North up', 'compass', () =>
-            session.guidance.chooseNorthUp(!northUp),
-          )}
-          <Button
-            grow
-            tone="secondary"
-            label={voice.label}
-            icon={voice.icon}
-            onPress={() =>
-              session.profile
-                .updateProfile({ voice: voice.next })
-                .catch(session.notices.showFailure)
-            }
-          />
-        </Row>
-        <Row gap="sm">
-          {option('Cue sheet', 'list', () => navigation.navigate('CueSheet', {}))}
-          {option('Minimise', 'contract', navigation.goBack)}
-        </Row>
-        <Row>{option('Safety', 'shield-checkmark', () => navigation.navigate('Safety'))}</Row>
-        <SharingIndicator />
       </Column>
     </Sheet>
   );

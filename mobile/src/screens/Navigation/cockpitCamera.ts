@@ -12,10 +12,13 @@ const ZOOM_STEP = 0.25;
 // Heading up, the rider sits low so that most of the map is road to come.
 const RIDER_DOWN = { headingUp: 0.74, northUp: 0.5 };
 
+export const withinZooms = (zoom: number): number => Math.max(8, Math.min(CLOSEST_ZOOM + 1, zoom));
+
 interface CameraInput {
   at: LatLon;
   motion: Motion;
-  instruction: Instruction;
+  instruction?: Instruction;
+  zoomBy: number;
   northUp: boolean;
   screen: LayoutRectangle;
   /** The part of the screen that no panel covers. */
@@ -23,7 +26,7 @@ interface CameraInput {
 }
 
 /** How far ahead to show: more at speed, less at a junction, and enough to see the way back. */
-function viewM({ speedKmh }: Motion, instruction: Instruction): number {
+function viewM({ speedKmh }: Motion, instruction: Instruction = { kind: 'waiting' }): number {
   const bySpeedM = LEAST_VIEW_M + (speedKmh / 3.6) * LOOK_AHEAD_S;
   if ('to' in instruction) return Math.max(bySpeedM, Math.min(instruction.inM * 3, 3 * bySpeedM));
   return instruction.kind === 'turn'
@@ -35,6 +38,7 @@ export function cockpitCamera({
   at,
   motion,
   instruction,
+  zoomBy,
   northUp,
   screen,
   opening,
@@ -43,7 +47,9 @@ export function cockpitCamera({
   const aheadPoints = Math.max(1, opening.height) * RIDER_DOWN[northUp ? 'northUp' : 'headingUp'];
   const worldMPerPoint = EQUATOR_M_PER_POINT * Math.cos(at.lat * RADIANS);
   const exactZoom = Math.log2((worldMPerPoint * aheadPoints) / viewM(motion, instruction));
-  const zoom = Math.min(CLOSEST_ZOOM, Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP);
+  const zoom = withinZooms(
+    Math.min(CLOSEST_ZOOM, Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP) + zoomBy,
+  );
 
   const right = screen.width / 2 - (opening.x + opening.width / 2);
   const up = opening.y + aheadPoints - screen.height / 2;

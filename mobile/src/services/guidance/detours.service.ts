@@ -126,8 +126,12 @@ export function createDetours(needs: DetourNeeds): Detours {
   }
 
   /** For a search that the rider may have given up on by ending navigation. */
-  async function takeFoundDetour(to: Destination, leg?: Leg): Promise<void> {
-    if (!current()) return;
+  async function takeFoundDetour(
+    to: Destination,
+    leg: Leg | undefined,
+    during: Journey | undefined,
+  ): Promise<void> {
+    if (during && !current()) return;
     const begun = detours.beginDetour(current(), to);
     await (leg ? takeWay(begun, to, leg) : redirect(begun));
   }
@@ -155,13 +159,15 @@ export function createDetours(needs: DetourNeeds): Detours {
       changeJourney((journey) => bypasses.markBlocked(journey, runtime.newId(), furtherM)),
     skipWaypoint: () => changeJourney(bypasses.skipWaypoint),
     async detourToFuel() {
+      const during = current();
       const { station, leg } = await fuel.findNearestFuel(here());
       // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
       const { lat, lon } = leg ? endOf(leg) : station;
       const name = station.name ?? 'the fuel station';
-      await takeFoundDetour({ lat, lon, name, purpose: 'fuel' }, leg);
+      await takeFoundDetour({ lat, lon, name, purpose: 'fuel' }, leg, during);
     },
     async detourToTarmac() {
+      const during = current();
       const from = here();
       const { end, leg } = await detourRouting.wayToTarmac(from).then(
         (found) => ({ leg: found, end: endOf(found) }),
@@ -173,7 +179,7 @@ export function createDetours(needs: DetourNeeds): Detours {
       );
       if (distanceM(from, end) <= REACHED_M)
         announcer.announceProgress('You are already on tarmac');
-      else await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg);
+      else await takeFoundDetour({ ...end, name: 'tarmac', purpose: 'tarmac' }, leg, during);
     },
   };
 }

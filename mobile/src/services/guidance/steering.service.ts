@@ -5,7 +5,11 @@ import { isUsable } from '@dustline/core/navigation/navigator';
 import { outlookOf } from '@dustline/core/navigation/outlook';
 import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
-import { createGuidanceStore, type GuidanceState } from '../../stores/guidanceStore';
+import {
+  createGuidanceStore,
+  SIGNAL_LOST_MS,
+  type GuidanceState,
+} from '../../stores/guidanceStore';
 import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Routes } from '../library/routes.service';
@@ -13,7 +17,6 @@ import type { Position } from '../position/position.service';
 import type { Announcer } from './announcer.service';
 import { createJourneyRecord } from './journeyRecord.service';
 
-const SIGNAL_LOST_MS = 10 * SECOND_MS;
 const SAVE_EVERY_MS = 3 * SECOND_MS;
 
 /** Owns the journey: moves it on with each fix, and keeps it over a restart. */

@@ -26,7 +26,10 @@ export interface OfflineMatching {
 }
 
 /** A pack may hold only part of the line, and has no footpaths, so the server matches it again. */
-async function matchedToPacks(offline: OfflineMatching, route: Route): Promise<Route | undefined> {
+export async function matchedToPacks(
+  offline: OfflineMatching,
+  route: Route,
+): Promise<Route | undefined> {
   const match = await offline.match(withoutAddedPoints(route).geometry);
   const matched = match && correctHeights(route, match);
   return (

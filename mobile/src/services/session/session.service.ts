@@ -15,6 +15,7 @@ import { createScopeCalls } from '../groups/scopeCalls.service';
 import { createScopes } from '../groups/scopes.service';
 import { createSharedCollections } from '../groups/sharedCollections.service';
 import { createSharedRoutes } from '../groups/sharedRoutes.service';
+import { createFreeRide } from '../guidance/freeRide.service';
 import { createGo } from '../guidance/go.service';
 import { createGuidance } from '../guidance/guidance.service';
 import { createOnward } from '../guidance/onward.service';
@@ -142,6 +143,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     dayEntries,
     gaps: createGaps({ ...onRoute, crew, guidance, sharing }),
     days: createDays({ ...onRoute, library, map, places, planner }),
+    freeRide: createFreeRide({ ...onRoute, library, guidance, offline: packRoads }),
     go: createGo({ ...onRoute, library, routing, guidance }),
     gpx: createGpx({ ...basics, library, landmarks }),
     guidance,

@@ -25,6 +25,7 @@ import { plainPathOf } from '../files';
 import { firstCamera, fromLatLng, nativeCamera, viewportOf, type MapSize } from './nativeCamera';
 import { NativeLines } from './NativeLines';
 import { NativeMarker } from './NativeMarker';
+import { NightShade } from './NightShade';
 
 // iOS can follow a marker's press with a press on the map that is not marked as such.
 const MARKER_ECHO_MS = 500;
@@ -48,6 +49,7 @@ function SizedMap({
   size,
   interactive,
   covered,
+  dimmed,
   onPress,
   onLongPress,
   onPan,
@@ -83,6 +85,12 @@ function SizedMap({
     };
   });
 
+  // In whole degrees, so that the shade is seldom made anew.
+  const shaded =
+    dimmed && 'centre' in camera
+      ? { lat: Math.round(camera.centre.lat), lon: Math.round(camera.centre.lon) }
+      : undefined;
+
   // Android never draws on a map that left the screen before it was ready.
   if (covered && !ready) return null;
   return (
@@ -116,7 +124,9 @@ function SizedMap({
       }}
     >
       {/* iOS stacks overlays as they are added, so new tiles must come with new lines over them. */}
-      <Fragment key={[tiles.urlTemplate, cachePath, tiles.offline].join()}>
+      <Fragment
+        key={[tiles.urlTemplate, cachePath, tiles.offline, shaded?.lat, shaded?.lon].join()}
+      >
         <UrlTile
           urlTemplate={tiles.urlTemplate}
           tileCachePath={cachePath}
@@ -126,6 +136,7 @@ function SizedMap({
           shouldReplaceMapContent
           zIndex={-1}
         />
+        {shaded && <NightShade {...shaded} />}
         <NativeLines lines={lines} />
       </Fragment>
       {markers.map((marker) => (

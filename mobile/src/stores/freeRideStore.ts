@@ -1,0 +1,14 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { TrackMark } from '@dustline/core/navigation/ownTrack';
+
+export interface FreeRideState {
+  isOn: boolean;
+  /** Grows in place, so `markCount` is what tells of a change. */
+  track: TrackMark[];
+  markCount: number;
+  /** The nearest station. Without `byRoad` the distance is a straight line. */
+  fuel?: { name?: string; distanceM: number; byRoad: boolean };
+}
+
+export const createFreeRideStore = (): StoreApi<FreeRideState> =>
+  createStore<FreeRideState>(() => ({ isOn: false, track: [], markCount: 0 }));
