@@ -140,5 +140,5 @@ it('matches a line again only on another map that reaches where it had no way', 
   });
   expect(mayMatchBetter(offMap, region('refreshed', 1))).toBe(false);
   expect(mayMatchBetter(offMap, region('grown', 2))).toBe(true);
-  expect(mayMatchBetter(offMap, region('small', 2))).toBe(false);
+  expect(mayMatchBetter(offMap, region('small-restyled', 2))).toBe(false);
 });

@@ -44,5 +44,6 @@ export const mayMatchBetter = (
   { version, coverage }: Pick<RegionInfo, 'version' | 'coverage'>,
 ): boolean =>
   !!offMap &&
-  offMap.mapVersion !== version &&
+  // After the dash comes the style of its tiles, which changes no way.
+  offMap.mapVersion !== version.split('-')[0] &&
   decodeLine(offMap.places).some((place) => covers(coverage, toLatLon(place)));
