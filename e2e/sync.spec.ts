@@ -18,14 +18,18 @@ test('two phones edit offline: both versions are kept, and a deletion stays', as
   await expect(first.text('Not synced yet')).toBeHidden();
 
   const second = await riderPhone(first.rider);
-  for (const [phone, name] of [
-    [first, 'North'],
-    [second, 'South'],
+  for (const [phone, name, onTo] of [
+    [first, 'North', spots.viewpoint],
+    [second, 'South', spots.southRidge],
   ] as const) {
     await phone.openTab('Routes');
     await rowsOf(phone, 'Ridge').click();
     await phone.setConnected(false);
     await phone.tap('Edit');
+    await phone.button('Waypoint 2').waitFor();
+    await phone.showArea([onTo]);
+    await phone.tapMap(onTo);
+    await phone.button('Waypoint 3').waitFor();
     await savePlan(phone, name);
   }
   for (const phone of [first, second]) {
