@@ -5,6 +5,7 @@ import { systemClock } from '@dustline/mobile/src/platform/clock';
 import { openWebSocket } from '@dustline/mobile/src/platform/network';
 import type { Phone } from '@dustline/mobile/src/platform/phone';
 import { switchableNetwork } from '../phone/switchableNetwork';
+import { unhinderedSettings } from '../phone/unhinderedSettings';
 import { DateTimeInput } from './DateTimeInput';
 import { SERVER_URL, useDeviceStore } from './deviceStore';
 import { browserExchange } from './exchange';
@@ -48,6 +49,7 @@ export const browserPhone: Phone = {
   reminders: loggedReminders,
   telephone: loggedTelephone,
   battery: { levelPct: async () => BATTERY_PCT },
+  systemSettings: unhinderedSettings,
   display: {
     keepAwake: () => logWhile('awake'),
     allowLandscape: () => logWhile('landscape'),

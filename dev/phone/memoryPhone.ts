@@ -7,6 +7,7 @@ import type { Phone } from '@dustline/mobile/src/platform/phone';
 import type { Reminder, ReminderAnswer } from '@dustline/mobile/src/platform/safety';
 import { memoryTable, recordFiles, type FileRecord } from './recordFiles';
 import { switchableNetwork, type SwitchableNetwork } from './switchableNetwork';
+import { unhinderedSettings } from './unhinderedSettings';
 
 Object.assign(globalThis, { WebSocket });
 
@@ -88,6 +89,7 @@ export function memoryPhone(
     exchange: logged(),
     telephone: logged(),
     battery: { levelPct: async () => device.batteryPct },
+    systemSettings: unhinderedSettings,
     reminders: whileAlive<Phone['reminders']>({
       schedule: async (reminder) => void device.reminders.set(reminder.id, reminder),
       cancel: async (id) => void device.reminders.delete(id),

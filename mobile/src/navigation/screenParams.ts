@@ -49,6 +49,7 @@ type ScreenParams = {
   Safety: undefined;
   BackBy: undefined;
   WatchLink: undefined;
+  Ready: undefined;
   Contacts: undefined;
   Contact: { contactId?: string };
   OverdueRider: { userId: string };

@@ -7,6 +7,7 @@ import type { Network } from './network';
 import type { Battery, Reminders, Telephone } from './safety';
 import type { Display, Signals } from './signals';
 import type { Exchange, FileStore, KeyValueStore, TokenVault } from './storage';
+import type { SystemSettings } from './systemSettings';
 
 export interface DateTimeInputProps {
   label: string;
@@ -40,6 +41,7 @@ export interface Phone {
   reminders: Reminders;
   telephone: Telephone;
   battery: Battery;
+  systemSettings: SystemSettings;
   randomBytes(count: number): Uint8Array;
   reportError(error: unknown): void;
   MapCanvas: ComponentType<MapCanvasProps>;

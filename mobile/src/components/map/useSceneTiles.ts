@@ -5,7 +5,7 @@ import { cellAt } from '@dustline/core/map/cells';
 import { useApp } from '../../hooks/useApp';
 import { useFeature, useSession } from '../../hooks/useSession';
 import type { SceneTiles } from '../../platform/mapScene';
-import { coversLine } from '../../services/offline/packList.service';
+import { coversLine, packsWith } from '../../services/offline/packList.service';
 import { tilePath } from '../../services/offline/tileFiles.service';
 
 /** The chosen layer, from the server or from the phone alone, for a map that looks at a place. */
@@ -20,10 +20,7 @@ export function useSceneTiles(covered: boolean): {
   const { fetches } = useFeature('tileSignal');
   const inFront = useStore(useApp().store, (state) => state.inFront);
   const [centre, setCentre] = useState<LatLon>();
-  const ofLayer = useMemo(
-    () => packs.filter(({ layers }) => layers.includes(layer)),
-    [packs, layer],
-  );
+  const ofLayer = useMemo(() => packsWith(packs, layer), [packs, layer]);
   const inPack = useMemo(
     () => !!centre && coversLine(ofLayer, [toLinePoint(centre)]),
     [ofLayer, centre],

@@ -20,6 +20,13 @@ export function SafetyCard(): ReactElement {
     <Card gap="lg">
       <ListRow
         bare
+        icon="checkmark-done"
+        title="Ready to ride"
+        detail="Check your phone before you set off"
+        onPress={() => navigate('Ready')}
+      />
+      <ListRow
+        bare
         icon="alarm"
         title={backBy ? backByTitle(backBy, now) : 'Back by'}
         detail={hearing ?? 'Raise the alarm if you are not back in time'}

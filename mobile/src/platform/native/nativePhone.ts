@@ -14,6 +14,7 @@ import { NativeMapCanvas } from './map/NativeMapCanvas';
 import { nativeNetwork } from './network';
 import { nativeReminders } from './reminders';
 import { nativeSignals } from './signals';
+import { nativeSystemSettings } from './systemSettings';
 import { nativeTelephone } from './telephone';
 import { nativeTokenVault } from './tokenVault';
 import { RemoteKeys } from './RemoteKeys';
@@ -31,6 +32,7 @@ export const nativePhone: Phone = {
   reminders: nativeReminders,
   telephone: nativeTelephone,
   battery: nativeBattery,
+  systemSettings: nativeSystemSettings,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   reportError,
   MapCanvas: NativeMapCanvas,

@@ -10,6 +10,7 @@ import {
   type TileKey,
 } from '@dustline/core/offline/packShape';
 import { createQueue } from '@dustline/core/queue';
+import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import { createPackStore, type Pack, type PackState } from '../../stores/packStore';
 import type { Basics } from '../basics';
@@ -66,6 +67,9 @@ export const coveredCells = memoize(
   (packs: Pack[]) =>
     new Set(packs.flatMap(({ complete, shape }) => (complete ? [...cellsOf(shape)] : []))),
 );
+
+export const packsWith = (packs: Pack[], layer: MapLayer): Pack[] =>
+  packs.filter(({ layers }) => layers.includes(layer));
 
 export function coversLine(packs: Pack[], line: readonly LinePoint[]): boolean {
   const covered = coveredCells(packs);

@@ -14,10 +14,10 @@ import type { LiveNeeds } from '../groups/scopes.service';
 import { measureRollback } from '../runtime/clockRollback';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
-import { createSosAlarm } from './sosAlarm.service';
+import { createSosAlarm, type SosAlarm } from './sosAlarm.service';
 import { createSosDelivery } from './sosDelivery.service';
 
-export interface Sos {
+export interface Sos extends Omit<SosAlarm, 'announce'> {
   store: StoreApi<SosState>;
   openCases(): SosCase[];
   raiseSos(): Promise<void>;
@@ -39,7 +39,7 @@ export function createSos(needs: LiveNeeds & { prompt: StoreApi<SosPrompt> }): S
   const store = createSosStore();
   const stored = storage.document('sos', { medium: 'key', merge });
   const save = persistStore(runtime, store, stored, { urgent: true });
-  const announce = createSosAlarm(needs);
+  const { announce, ...sirenTrial } = createSosAlarm(needs);
   const rollbackMs = measureRollback(runtime.now);
   const allCases = (): SosCase[] => store.getState().cases;
   const openCases = (): SosCase[] => allCases().filter(isOpen);
@@ -137,6 +137,7 @@ export function createSos(needs: LiveNeeds & { prompt: StoreApi<SosPrompt> }): S
   });
 
   return {
+    ...sirenTrial,
     store,
     openCases,
     raiseSos,

@@ -10,6 +10,8 @@ const BANNER_MS = 12 * SECOND_MS;
 // The siren rests, so that a rider who cannot stop yet can still ride, and hear the voice.
 const RING_MS = 15 * SECOND_MS;
 const RING_EVERY_MS = MINUTE_MS;
+const TRIAL_MS = 3 * SECOND_MS;
+const TRIAL = { id: 'siren-trial', title: 'Siren test', body: 'No SOS was sent.', urgent: true };
 
 const isCalling = (sos: SosCase): boolean => isOpen(sos) && !sos.mine && !sos.noticed;
 const closuresOf = ({ alert }: SosCase): string[] => alert?.closedFor ?? [];
@@ -21,13 +23,19 @@ function endingOf(sos: SosCase): string {
   return `${sosTitle(sos)} was resolved by ${by}.`;
 }
 
-/** Sounds, speaks and notifies whatever is new between two states of the phone's alerts. */
-type Announce = (cases: readonly SosCase[], before: readonly SosCase[]) => void;
+export interface SosAlarm {
+  /** Sounds, speaks and notifies whatever is new between two states of the phone's alerts. */
+  announce(cases: readonly SosCase[], before: readonly SosCase[]): void;
+  /** Sounds for a moment just as another rider's SOS would. */
+  trySiren(): void;
+  endSirenTrial(): void;
+}
 
-export function createSosAlarm(needs: LiveNeeds): Announce {
+export function createSosAlarm(needs: LiveNeeds): SosAlarm {
   const { phone, runtime, notices, rider, position, alerts } = needs;
   const senderOf = ({ alert }: SosCase): string => alert?.senderId ?? rider().id;
   let callingSince: number | undefined;
+  let tryingSince: number | undefined;
   let ringing = false;
 
   function say(title: string, speech: string): void {
@@ -35,8 +43,13 @@ export function createSosAlarm(needs: LiveNeeds): Announce {
   }
 
   function tendSiren(now: number): void {
+    if (tryingSince !== undefined && Math.abs(now - tryingSince) >= TRIAL_MS) {
+      tryingSince = undefined;
+      void phone.signals.dismissNotification(TRIAL.id);
+    }
     const due =
-      callingSince !== undefined && Math.abs(now - callingSince) % RING_EVERY_MS < RING_MS;
+      tryingSince !== undefined ||
+      (callingSince !== undefined && Math.abs(now - callingSince) % RING_EVERY_MS < RING_MS);
     if (due === ringing) return;
     ringing = due;
     if (due) phone.signals.startAlarm();
@@ -86,7 +99,7 @@ export function createSosAlarm(needs: LiveNeeds): Announce {
 
   runtime.add({ urgent: true, tick: tendSiren, stop: () => ringing && phone.signals.stopAlarm() });
 
-  return (cases, before) => {
+  const announce: SosAlarm['announce'] = (cases, before) => {
     for (const sos of cases) {
       const was = before.find(({ id }) => id === sos.id);
       if (!was || (was.alert?.state === 'resolved' && isOpen(sos))) {
@@ -112,5 +125,18 @@ export function createSosAlarm(needs: LiveNeeds): Announce {
     }
     if (!cases.some((sos) => isOpen(sos) && !sos.resolving)) alerts.clear('sos');
     tendSiren(runtime.now());
+  };
+
+  return {
+    announce,
+    trySiren() {
+      tryingSince = runtime.now();
+      if (callingSince === undefined) void phone.signals.notify(TRIAL);
+      tendSiren(tryingSince);
+    },
+    endSirenTrial() {
+      tryingSince &&= -Infinity;
+      tendSiren(runtime.now());
+    },
   };
 }
