@@ -78,14 +78,28 @@ function oneWayFolders(root) {
   );
 }
 
-// What the compiler's libraries promise and a phone lacks. It refuses anything newer than ES2023.
+// What Node and browsers have, and a phone lacks.
 const notOnHermes = {
   globals: [
-    ...['Atomics', 'FinalizationRegistry', 'Intl', 'SharedArrayBuffer', 'WebAssembly'],
+    ...['Atomics', 'FinalizationRegistry', 'Intl', 'Iterator', 'SharedArrayBuffer', 'WebAssembly'],
     ...['Buffer', 'crypto', 'document', 'DOMParser', 'indexedDB', 'localStorage', 'window'],
     ...['CompressionStream', 'DecompressionStream', 'MessageChannel', 'Worker'],
   ],
-  properties: [{ property: 'toSorted', message: 'Hermes lacks it.' }],
+  properties: [
+    ...[
+      'toSorted',
+      'union',
+      'intersection',
+      'difference',
+      'symmetricDifference',
+      'isSubsetOf',
+      'isSupersetOf',
+      'isDisjointFrom',
+    ].map((property) => ({ property })),
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'Array', property: 'fromAsync' },
+  ].map((lacking) => ({ ...lacking, message: 'Hermes lacks it.' })),
 };
 
 module.exports = defineConfig([
@@ -164,7 +178,7 @@ module.exports = defineConfig([
     }),
   },
   {
-    files: ['core/src/**', 'mobile/src/**'],
+    files: ['core/src/**', 'mobile/src/**', 'mobile/{index.ts,App.tsx}'],
     rules: {
       'no-restricted-globals': ['error', ...notOnHermes.globals],
       'no-restricted-properties': ['error', ...notOnHermes.properties],
