@@ -67,12 +67,9 @@ function tilesAlong(polylines: string[], z: number): Tiles {
     const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(line)).lat * RADIANS);
     const tileM = worldM / 2 ** z;
     if (z === CLOSEST_LINE_ZOOM && tileM < SMALLEST_TILE_M) continue;
-    addAround(
-      tiles,
-      line,
-      z,
-      Math.max(HALF_SCREEN_TILES, z > CELL_ZOOM ? 0 : PACK_CORRIDOR_M / tileM),
-    );
+    // The zoom just above the cells' is passed through quickly, so away from the line it is enlarged.
+    const corridorM = z > CELL_ZOOM || z === CELL_ZOOM - 1 ? 0 : PACK_CORRIDOR_M;
+    addAround(tiles, line, z, Math.max(HALF_SCREEN_TILES, corridorM / tileM));
   }
   return tiles;
 }
