@@ -58,7 +58,11 @@ function reasonToUpdate(pack: Pack, regionVersion = pack.regionVersion): string 
 }
 
 function ChangeOffer({ pack }: { pack: Pack }): ReactElement {
-  const reason = useFeature('map', ({ region }) => reasonToUpdate(pack, region?.version));
+  const isGone = useSession().packs.isGone(pack.subject);
+  const routeChanged = pack.routeChanged && !isGone;
+  const reason = useFeature('map', ({ region }) =>
+    reasonToUpdate({ ...pack, routeChanged }, region?.version),
+  );
   const [choosing, setChoosing] = useState(false);
   const open = (): void => setChoosing(true);
   const close = (): void => setChoosing(false);

@@ -8,6 +8,7 @@ import { hasUnsavedWork } from '../../stores/plannerStore';
 import type { Basics } from '../basics';
 import type { Library } from '../library/library.service';
 import { createLocalLibrary } from '../library/localLibrary.service';
+import type { PackList } from '../offline/packList.service';
 import type { TileCache } from '../offline/tileCache.service';
 import type { Planner } from '../planner/planner.service';
 import type { Recording } from '../recording/recording.service';
@@ -18,6 +19,7 @@ interface AccountNeeds extends Basics {
   library: Library;
   planner: Planner;
   recording: Recording;
+  packList: PackList;
   tileCache: TileCache;
 }
 
@@ -83,6 +85,10 @@ export function createAccount(needs: AccountNeeds): Account {
         .catch(() => undefined);
       const bytes = await zipOf(async (add) => {
         add('account.json', JSON.stringify({ ...held, user: rider() }, null, 2));
+        const packs = needs.packList
+          .packs()
+          .map(({ subject, shape }) => ({ ...subject, ...shape }));
+        if (packs.length > 0) add('packs.json', JSON.stringify(packs, null, 2));
         for (const kind of ITEM_KINDS) {
           for (const { id } of library.store.getState()[`${kind}s`])
             addItem(add, `${kind}s`, await library.loadItem(kind, id));

@@ -132,7 +132,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
 
   return {
     ...basics,
-    account: createAccount({ ...basics, profile, library, planner, recording, tileCache }),
+    account: createAccount({ ...packParts, profile, planner, recording }),
     activeRoute,
     alerts,
     announcements: createAnnouncements(amongRiders),
