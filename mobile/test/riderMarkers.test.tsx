@@ -44,7 +44,7 @@ beforeEach(async () => {
   const network: any = {
     serverUrl: '',
     httpAdapter: () => new Promise(() => {}),
-    openSocket: (_url: string, listeners: any) => (socket = listeners),
+    openSocket: (_url: string, listeners: any) => (socket = { ...listeners, close() {} }),
     onReachability() {},
     hasWifi: () => false,
   };

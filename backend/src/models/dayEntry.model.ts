@@ -16,11 +16,12 @@ export async function saveOption(
   db: Queryable,
   { scopeId, userId, dayId }: EntryKey,
   optionId: string,
+  isPast: boolean,
 ): Promise<void> {
   await db.rows(
-    `INSERT INTO day_entries (scope_id, user_id, day_id, option_id) VALUES ($1, $2, $3, $4)
-     ${ON_CONFLICT} option_id = $4`,
-    [scopeId, userId, dayId, optionId],
+    `INSERT INTO day_entries (scope_id, user_id, day_id, option_id, is_past)
+     VALUES ($1, $2, $3, $4, $5) ${ON_CONFLICT} option_id = $4`,
+    [scopeId, userId, dayId, optionId, isPast],
   );
 }
 

@@ -15,14 +15,7 @@ import {
 } from '../models/dayEntry.model';
 import { findMember, stopAllSharing, type MemberKey } from '../models/membership.model';
 import { advanceScope, updateDays, type ScopeRow } from '../models/scope.model';
-import {
-  endScope,
-  lockAsMember,
-  lockAsOwner,
-  readEventMember,
-  refuseIfEnded,
-  requireCrew,
-} from './scope.service';
+import { endScope, lockAsMember, lockAsOwner, readEventMember, requireCrew } from './scope.service';
 
 function indexOfDay({ days }: ScopeRow, dayId: string): number {
   const index = days.findIndex(({ id }) => id === dayId);
@@ -42,13 +35,11 @@ export const chooseOption = (
 ): Promise<Membership> =>
   changes.commit(async (tx) => {
     const { scope } = await lockAsMember(tx, caller, 'event');
-    refuseIfEnded(scope);
     const index = indexOfDay(scope, caller.dayId);
-    if (index < scope.dayIndex) throw new Refusal('conflict', 'This day is over.');
     if (!scope.days[index].options.some(({ id }) => id === optionId)) {
       throw new Refusal('not_found', 'This route is no longer on offer.');
     }
-    await saveOption(tx, caller, optionId);
+    await saveOption(tx, caller, optionId, index < scope.dayIndex);
     return publishMember(tx, caller);
   });
 

@@ -33,7 +33,7 @@ export type RiderResult = z.output<typeof resultSchema>;
 
 /** What goes on inside an event. Its crew are its organizer and sweepers. */
 export const rallyApi = {
-  /** The caller's own, for a day that is not over. */
+  /** The caller's own, also for a past day, since it may have waited for signal. */
   chooseOption: {
     method: 'put',
     path: '/events/:id/days/:dayId/option',
