@@ -181,7 +181,11 @@ test('a ride with no route is worked by a remote while touch is locked', async (
   await expect(scale).not.toHaveText(before!);
   await expect(phone.text('Spot marked')).toBeVisible();
   await press('Enter');
-  await phone.button('Back along my track').waitFor();
-  await press('ArrowDown', 'Enter');
+  for (const below of ['Nearest fuel', 'Nearest tarmac', 'Back along my track']) {
+    await phone.button(below).waitFor();
+    await press('ArrowDown');
+  }
+  await phone.button('Record').waitFor();
+  await press('Enter');
   await expect(figure(phone, /^Remaining: 1.2 km/)).toBeVisible();
 });

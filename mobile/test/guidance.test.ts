@@ -491,3 +491,25 @@ it('speaks a saved hazard with its note, and marks a spot once however often it 
   expect(gpx.match(/<wpt /g)).toHaveLength(2);
   await until([phone], () => expect(phone.state('library').unsyncedCount).toBe(0));
 });
+it('speaks an imported trail’s hazard with its note, after a restart with no signal', async () => {
+
+it('rides with no route through a restart and a fuel stop, and leads back along the track', async () => {
+  await phone.session.freeRide.startRide();
+  await phone.ride(valley, { toM: 500 });
+  await phone.launch();
+  await phone.ride(valley, { fromM: 500, toM: 1000 });
+  await until([phone], () => expect(phone.state('freeRide').fuel?.byRoad).toBe(true));
+  expect(phone.state('freeRide').track.at(-1)!.riddenM).toBeCloseTo(1000, -2);
+
+  await phone.guidance.detourToFuel();
+  expect(phone.guided.journey!.detour!.to.purpose).toBe('fuel');
+  await phone.guidance.endNavigation();
+  expect(phone.tracking).toBe(true);
+
+  await phone.session.freeRide.trackBack();
+  await phone.ride(phone.guidance.followedRoute()!.geometry);
+  expect(distanceM(phone.guided.journey!.fix!, toLatLon(valley[0]))).toBeLessThan(50);
+  expect(phone.spoken).toContain('You have arrived');
+  await phone.session.freeRide.endRide();
+  expect(phone.tracking).toBe(false);
+});

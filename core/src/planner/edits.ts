@@ -174,3 +174,20 @@ export function reverseStops(stops: readonly Stop[]): Stop[] {
     })
     .reverse();
 }
+
+export const prependStop = (stops: readonly Stop[], start: NamedPoint, mode: LegMode): Stop[] => [
+  ...[start, ...stops.slice(0, 1)].map((point) => newStop(point, mode)),
+  ...stops.slice(1),
+];
+
+/** A leg that still joins the same two waypoints keeps its line, whichever way it now runs. */
+export function reorderStops(stops: readonly Stop[], order: readonly number[]): Stop[] {
+  return order.map((index, position) => {
+    const stop = stops[index];
+    const before = order[position - 1];
+    if (before === index - 1) return stop;
+    if (before === index + 1) return reverseStops([stop, stops[before]])[1];
+    const { exact, gap, legMode } = stops[index || 1];
+    return newStop(stop, exact || gap ? 'smart' : legMode);
+  });
+}

@@ -40,3 +40,7 @@
 [data-dimmed='true'] .leaflet-tile-pane {
   filter: brightness(0.45);
 }
+
+[data-dimmed='true'] {
+  background: rgb(0 0 0 / 55%);
+}

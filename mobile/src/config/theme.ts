@@ -118,6 +118,8 @@ export const mapLines = {
   route: { width: 6, outline: 10 },
   track: { width: 3, outline: 7 },
   dash: [12, 10],
+  dirtStripe: 2,
+  arrowSpacing: 110,
 } as const;
 
 export const markerLayers = {

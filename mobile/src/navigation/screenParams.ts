@@ -19,6 +19,7 @@ type ScreenParams = {
   FullMap: undefined;
   Place: { place: FoundPlace };
   MyPlaces: undefined;
+  Waypoints: undefined;
   Planner: { opensOptions: boolean } | undefined;
   LoopMaker: undefined;
   ImportTracks: undefined;

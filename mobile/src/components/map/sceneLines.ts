@@ -5,6 +5,8 @@ import type { Route } from '@dustline/core/schemas/route';
 import { colors, mapLines } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
 import { steepnessOf } from '../route/steepness';
+import { DIRT_SURFACES } from '@dustline/core/route/guide';
+import type { Guide } from '@dustline/core/schemas/guide';
 
 /** Short strokes along a line, of which a map draws only those that can be seen. */
 export interface Marks {
@@ -55,9 +57,25 @@ function steepMarks(line: readonly LinePoint[], thresholdPct: number): Marks {
   return { marks: strokesOf(parts, colors.steep, mapLines.route.width) };
 }
 
-/** A route in its colour, with its dashed legs and links and its steep stretches. */
+/** An ink stripe splits the line into two ruts wherever it is unpaved. */
+export function dirtMarks(line: readonly LinePoint[], guide: Guide | undefined): Marks {
+  const spans: { fromM: number; toM: number }[] = [];
+  for (const { surface, fromM, toM } of guide?.surfaces ?? []) {
+    if (!DIRT_SURFACES.includes(surface)) continue;
+    const last = spans.at(-1);
+    if (last && fromM - last.toM < 1) last.toM = toM;
+    else spans.push({ fromM, toM });
+  }
+  const parts = spans.map(({ fromM, toM }, i) => ({
+    id: `dirt-${i}`,
+    points: sliceLine(line, steepnessOf(line).distances, fromM, toM),
+  }));
+  return { marks: strokesOf(parts, colors.ink, mapLines.dirtStripe) };
+}
+
+/** A route in its colour, with its dashed legs and links and its steep and unpaved stretches. */
 export function routeLines(
-  { geometry, waypoints, color }: Pick<Route, 'geometry' | 'waypoints' | 'color'>,
+  { geometry, waypoints, color, guide }: Pick<Route, 'geometry' | 'waypoints' | 'color' | 'guide'>,
   steepThresholdPct: number,
 ): MapLine[] {
   const stretches: { from: number; to: number; dashed: boolean }[] = [];
@@ -90,5 +108,6 @@ export function routeLines(
     ...outlinedLines(links, color, 'track'),
     ...outlinedLines(parts, color, 'route'),
     steepMarks(geometry, steepThresholdPct),
+    dirtMarks(geometry, guide),
   ];
 }

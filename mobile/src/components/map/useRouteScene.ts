@@ -10,6 +10,7 @@ import type { MapMarker } from './clusters';
 import { discMarker } from './discMarker';
 import { routeLines, type MapLine } from './sceneLines';
 import { useLandmarkMarkers } from './useLandmarkMarkers';
+import { directionArrows } from './directionArrows';
 
 function waypointMarkers({ waypoints, geometry }: Route): SceneMarker[] {
   return waypoints.map(({ index, name }, i) => {
@@ -39,7 +40,7 @@ const scenesByThreshold = memoize<Route, Record<number, RouteScene | undefined>>
 const sceneOf = (route: Route, steepThresholdPct: number): RouteScene =>
   (scenesByThreshold(route)[steepThresholdPct] ??= {
     lines: routeLines(route, steepThresholdPct),
-    markers: waypointMarkers(route),
+    markers: [directionArrows(route.geometry, route.color), ...waypointMarkers(route)],
   });
 
 /** What a saved route puts on a map. */

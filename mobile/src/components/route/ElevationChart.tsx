@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import type { LinePoint } from '@dustline/core/geo/point';
+import { pointAt } from '@dustline/core/geo/line';
+import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import { formatDistance, formatHeight } from '@dustline/core/text/units';
 import { colors, opacity, sizes, space } from '../../config/theme';
 import { useUnits } from '../../hooks/useSession';
@@ -10,12 +11,14 @@ import { Banner } from '../kit/Banner';
 import { Card, Row } from '../kit/Layout';
 import { chartShapes, type ChartShape } from './chartShapes';
 import { LegendItem } from './LegendItem';
+import { steepnessOf } from './steepness';
 
 interface ElevationChartProps {
   line: readonly LinePoint[];
   color?: string;
   /** Marks the stretches of at least this grade in red. */
   steepThresholdPct?: number;
+  onTouch: (at: LatLon) => void;
 }
 
 const drawShape = (
@@ -33,9 +36,11 @@ export function ElevationChart({
   line,
   color = colors.accent,
   steepThresholdPct,
+  onTouch,
 }: ElevationChartProps): ReactElement {
   const units = useUnits();
   const [width, setWidth] = useState(0);
+  const [touched, setTouched] = useState<{ share: number; reading: string }>();
   const chart = useMemo(
     () => chartShapes(line, width, sizes.chart, steepThresholdPct),
     [line, width, steepThresholdPct],
@@ -45,10 +50,18 @@ export function ElevationChart({
     return <Banner icon="trending-up" text={`No elevation data${consequence}.`} />;
   }
   const range = `${formatHeight(chart.lowM, units)} to ${formatHeight(chart.highM, units)}`;
+  const touch = ({ nativeEvent }: GestureResponderEvent): void => {
+    const share = Math.max(0, Math.min(1, nativeEvent.locationX / width));
+    const atM = share * chart.distanceM;
+    const [lat, lon, ele] = pointAt(line, steepnessOf(line).distances, atM);
+    const height = ele === undefined ? 'No height' : formatHeight(ele, units);
+    setTouched({ share, reading: `${height} at ${formatDistance(atM, units)}` });
+    onTouch({ lat, lon });
+  };
   return (
     <Card gap="sm" accessible role="img" aria-label={`Elevation chart, ${range}`}>
       <Row wrap gap="xs" style={styles.spread}>
-        <AppText variant="chip">{range}</AppText>
+        <AppText variant="chip">{touched?.reading ?? range}</AppText>
         {chart.steep.stroke ? (
           <LegendItem color={colors.steep} label={`${steepThresholdPct}% or more`} />
         ) : null}
@@ -58,6 +71,15 @@ export function ElevationChart({
           {drawShape(chart.profile, color, opacity.faint)}
           {drawShape(chart.steep, colors.steep, 1 - opacity.faint)}
         </Svg>
+        {touched && (
+          <View style={[styles.cursor, { left: touched.share * (width - space.hair) }]} />
+        )}
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={touch}
+          onResponderMove={touch}
+        />
       </View>
       <Row style={styles.spread}>
         {[0, 0.5, 1].map((part) => (
@@ -72,6 +94,13 @@ export function ElevationChart({
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: space.hair,
+    backgroundColor: colors.text,
+  },
   plot: {
     height: sizes.chart,
     overflow: 'hidden',

@@ -9,6 +9,7 @@ import { useRouteScene } from '../map/useRouteScene';
 import { ElevationChart } from './ElevationChart';
 import { routeFigures } from './routeFigures';
 import { SurfaceCard } from './SurfaceCard';
+import { useChartMark } from './useChartMark';
 
 interface RouteOverviewProps {
   route: Route;
@@ -21,6 +22,7 @@ const NO_MARKERS: SceneMarker[] = [];
 export function RouteOverview({ route, markers = NO_MARKERS }: RouteOverviewProps): ReactElement {
   const { units, gradeThresholdPct } = useRider();
   const scene = useRouteScene(route);
+  const [chartMark, markOnMap] = useChartMark();
   const fit = useMemo(
     () => [...route.geometry, ...markers.map(({ at }) => toLinePoint(at))],
     [route.geometry, markers],
@@ -31,12 +33,13 @@ export function RouteOverview({ route, markers = NO_MARKERS }: RouteOverviewProp
         title={route.name}
         fit={fit}
         lines={scene.lines}
-        markers={[...scene.markers, ...markers]}
+        markers={[...scene.markers, ...markers, ...chartMark]}
       />
       <Figures figures={routeFigures(route, units)} />
       <ElevationChart
         line={route.hasElevation ? route.geometry : []}
         color={route.color}
+        onTouch={markOnMap}
         steepThresholdPct={gradeThresholdPct}
       />
       <SurfaceCard route={route} />

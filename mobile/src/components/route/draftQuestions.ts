@@ -41,13 +41,13 @@ export async function openForEditing(session: Session, route: Route): Promise<bo
   return true;
 }
 
-export function askToSave(session: Session): Promise<boolean> {
+export function askToSave(session: Session, suggestedName?: string): Promise<boolean> {
   const { name, editing } = session.planner.store.getState();
   const original = session.library.store.getState().routes.find(({ id }) => id === editing?.id);
   return ask(session, {
     title: 'Save route',
     message: original && `Save replaces “${original.name}”. Save as new keeps both.`,
-    field: { label: 'Route name', schema: routeNameSchema, initial: name },
+    field: { label: 'Route name', schema: routeNameSchema, initial: name || suggestedName },
     waitFor: session.planner.settleLegs,
     confirmLabel: 'Save',
     onConfirm: session.planner.saveDraft,

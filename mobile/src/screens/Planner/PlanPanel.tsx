@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasLength, type PlannedLine } from '@dustline/core/planner/plannedLine';
 import { surfaceReport } from '@dustline/core/route/guide';
 import { AppText } from '../../components/kit/AppText';
@@ -7,14 +8,18 @@ import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
 import { Figures } from '../../components/kit/Figures';
 import { Column, Panel, Row } from '../../components/kit/Layout';
+import { Icon } from '../../components/kit/Icon';
+import { Touchable } from '../../components/kit/Touchable';
+import { colors, radius, sizes, space } from '../../config/theme';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { routeFigures } from '../../components/route/routeFigures';
 import { SurfaceBar } from '../../components/route/SurfaceCard';
 import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { LEG_MODES } from './choices';
+import { LEG_MODES, PROFILES } from './choices';
 import { planSummary, planWarning } from './planSummary';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
+import { StartHereButton } from './StartHereButton';
 
 interface PlanPanelProps {
   line: PlannedLine;
@@ -51,6 +56,7 @@ export function PlanPanel({ line, settling, onSave }: PlanPanelProps): ReactElem
           )}
         </Column>
       )}
+      {stopCount < 2 && <StartHereButton />}
       <Chips
         label="Mode of the next leg"
         options={LEG_MODES}
@@ -74,15 +80,31 @@ export function PlanPanel({ line, settling, onSave }: PlanPanelProps): ReactElem
           disabled={redoable.length === 0}
           onPress={session.planner.redoEdit}
         />
-        <RoundButton
-          small
-          icon="options"
+        <Touchable
           label="Profile, colour and more"
           onPress={() => setShowsOptions(true)}
-        />
+          style={styles.profile}
+        >
+          <Icon name="options" size={sizes.smallIcon} color="highlight" />
+          <AppText variant="chip">
+            {PROFILES.find(({ value }) => value === line.profile)?.label}
+          </AppText>
+        </Touchable>
         <Button grow label="Save" disabled={!hasLength(line)} onPress={onSave} />
       </Row>
       {showsOptions && <RouteOptionsSheet line={line} onClose={() => setShowsOptions(false)} />}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  profile: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+  },
+});

@@ -25,6 +25,10 @@ import { moveSelected, plannerMarkers, type Selection } from './plannerMarkers';
 import { PlanPanel } from './PlanPanel';
 import { SelectionPanel } from './SelectionPanel';
 import { usePlannerLandmarks } from './usePlannerLandmarks';
+import { directionArrows } from '../../components/map/directionArrows';
+import { dirtMarks } from '../../components/map/sceneLines';
+import { suggestName } from '@dustline/core/planner/suggestedName';
+import { useLoaded } from '../../hooks/useLoaded';
 
 const PADDING = { ...CONTROLS_PADDING, bottom: 5.25 * sizes.control };
 
@@ -46,14 +50,23 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
   const legs = useMemo(() => legsOf(plan, shapes), [plan, shapes]);
   const planned = useMemo(() => plannedLineOf(plan, shapes), [plan, shapes]);
   const lines = useMemo(
-    () => draftLines({ ...planned, color }, gradeThresholdPct),
+    () => [
+      ...draftLines({ ...planned, color }, gradeThresholdPct),
+      dirtMarks(planned.geometry, planned.guide),
+    ],
     [planned, color, gradeThresholdPct],
   );
   const places = usePlaceMarkers();
   const landmarks = usePlannerLandmarks();
+  const arrows = useMemo(() => directionArrows(planned.geometry, color), [planned, color]);
   const markers = useMemo(
-    () => [landmarks, ...places, ...plannerMarkers(session, plan.stops, legs, selection, select)],
-    [landmarks, places, plan, legs, selection, session],
+    () => [
+      arrows,
+      landmarks,
+      ...places,
+      ...plannerMarkers(session, plan.stops, legs, selection, select),
+    ],
+    [arrows, landmarks, places, plan, legs, selection, session],
   );
 
   const onMapPress = (at: LatLon): void => {
@@ -73,8 +86,14 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
       setCamera(cameraOnDraft(session));
     },
   };
+  const suggested = useLoaded(plan.stops.map(({ lat, name }) => [lat, name]).join(), () =>
+    suggestName(name ? [] : plan.stops, (at) =>
+      session.places.searchPlaces('town', at).catch(() => []),
+    ),
+  );
   const save = async (): Promise<void> => {
-    if (await askToSave(session)) navigation.popTo('Tabs', { screen: 'Routes' });
+    if (await askToSave(session, suggested.loading ? undefined : suggested.value))
+      navigation.popTo('Tabs', { screen: 'Routes' });
   };
 
   return (
@@ -95,6 +114,16 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
             <OfflineIndicator />
             <CoverageNotice />
           </>
+        }
+        corner={
+          plan.stops.length > 1 &&
+          !selection && (
+            <RoundButton
+              icon="list"
+              label="Waypoints"
+              onPress={() => navigation.navigate('Waypoints')}
+            />
+          )
         }
         controls={
           <>

@@ -17,6 +17,7 @@ import { ElevationChart } from '../../components/route/ElevationChart';
 import { ascentFigure } from '../../components/route/routeFigures';
 import { markerLayers } from '../../config/theme';
 import { useUnits } from '../../hooks/useSession';
+import { useChartMark } from '../../components/route/useChartMark';
 
 function timeSpan(start: string, end: string | number): string {
   const until = format(end, isSameDay(start, end) ? 'HH:mm' : 'EEEE d MMMM, HH:mm');
@@ -45,10 +46,13 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
     }),
     [points],
   );
+  const [chartMark, markOnMap] = useChartMark();
   const averageKmh = Math.min(maxSpeedKmh, movingTimeS && (distanceM / movingTimeS) * 3.6);
   return (
     <>
-      {points.length > 0 && <MapPreview title="Your track" {...scene} />}
+      {points.length > 0 && (
+        <MapPreview title="Your track" {...scene} markers={[...scene.markers, ...chartMark]} />
+      )}
       {lostGps && (
         <AppText variant="caption" color="quiet">
           Dashed where there was no GPS. That part counts as a straight line.
@@ -69,7 +73,7 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
           ascentFigure(heights, units),
         ]}
       />
-      <ElevationChart line={heights.hasElevation ? heights.profile : []} />
+      <ElevationChart line={heights.hasElevation ? heights.profile : []} onTouch={markOnMap} />
     </>
   );
 }
