@@ -96,7 +96,9 @@ export function LeafletCanvas(props: MapCanvasProps): ReactElement {
     return () => {
       resizes.disconnect();
       openMaps.delete(created);
-      created.remove();
+      // A move that is under way would end on a map that is gone.
+      clearTimeout(hold);
+      created.off('moveend').remove();
     };
   }, []);
 

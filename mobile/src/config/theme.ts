@@ -118,7 +118,7 @@ export const mapLines = {
   route: { width: 6, outline: 10 },
   track: { width: 3, outline: 7 },
   dash: [12, 10],
-  dirtStripe: 2,
+  dirtStripe: { width: 2, dots: [4, 5] },
   arrowSpacing: 110,
 } as const;
 

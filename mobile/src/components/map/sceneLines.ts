@@ -57,20 +57,28 @@ function steepMarks(line: readonly LinePoint[], thresholdPct: number): Marks {
   return { marks: strokesOf(parts, colors.steep, mapLines.route.width) };
 }
 
-/** An ink stripe splits the line into two ruts wherever it is unpaved. */
+/** An ink stripe splits the line into two ruts where it is unpaved, and is dotted where it may be. */
 export function dirtMarks(line: readonly LinePoint[], guide: Guide | undefined): Marks {
-  const spans: { fromM: number; toM: number }[] = [];
+  const spans: { fromM: number; toM: number; isUnrated: boolean }[] = [];
+  const ferries = guide?.cautions.filter(({ kind }) => kind === 'ferry') ?? [];
   for (const { surface, fromM, toM } of guide?.surfaces ?? []) {
-    if (!DIRT_SURFACES.includes(surface)) continue;
+    const isUnrated =
+      surface === 'unknown' && !ferries.some(({ atM }) => atM > fromM - 1 && atM < toM);
+    if (!isUnrated && !DIRT_SURFACES.includes(surface)) continue;
     const last = spans.at(-1);
-    if (last && fromM - last.toM < 1) last.toM = toM;
-    else spans.push({ fromM, toM });
+    if (last?.isUnrated === isUnrated && fromM - last.toM < 1) last.toM = toM;
+    else spans.push({ fromM, toM, isUnrated });
   }
-  const parts = spans.map(({ fromM, toM }, i) => ({
-    id: `dirt-${i}`,
-    points: sliceLine(line, steepnessOf(line).distances, fromM, toM),
-  }));
-  return { marks: strokesOf(parts, colors.ink, mapLines.dirtStripe) };
+  const { width, dots } = mapLines.dirtStripe;
+  return {
+    marks: spans.map(({ fromM, toM, isUnrated }, i) => ({
+      id: `dirt-${i}`,
+      points: sliceLine(line, steepnessOf(line).distances, fromM, toM),
+      color: colors.ink,
+      width,
+      dash: isUnrated ? dots : undefined,
+    })),
+  };
 }
 
 /** A route in its colour, with its dashed legs and links and its steep and unpaved stretches. */
