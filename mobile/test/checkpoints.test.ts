@@ -74,3 +74,25 @@ test('nor does one that cannot be read', async () => {
     if (path.includes('latest')) file.bytes = file.bytes.slice(0, 50);
   await expectWholeTrip();
 });
+
+test.each([
+  { 'recording.journal': '[2,"later",0]\n[1,{}]' },
+  {
+    'recording.journal': '[301,{}]',
+    'recording/checkpoints': '{"format":2}',
+    'recording/latest/1.json': '{"format":2}',
+  },
+])('a ride in a later format is left alone, and stops no new one: %j', async (later) => {
+  const { phone, device, restart, rideInStints, expectWholeTrip } = await recordingPhone();
+  const [root] = [...device.disk.keys()].join().match(/riders\/[^/]+\//)!;
+  for (const [name, text] of Object.entries(later)) await phone.files.write(root + name, text);
+
+  await (await restart()).startRecording();
+  await rideInStints();
+  await expectWholeTrip();
+  await (await restart()).saveRecording('Ride');
+
+  expect((await restart()).store.getState().recording).toBeUndefined();
+  for (const [name, text] of Object.entries(later))
+    expect(await phone.files.readText(root + name)).toBe(text);
+});

@@ -53,6 +53,8 @@ function eventOf(row: StateRow | FixRow): RecorderEvent {
 const isHeader = (row: JournalRow): row is Header =>
   row.length === 3 && !['recording', 'paused', 'stopped'].includes(row[1]);
 
+export const isOfLaterFormat = (row: JournalRow): boolean => isHeader(row) && row[0] !== FORMAT;
+
 export const journalHeader = ({ id, startedAt }: Recorder): JournalRow => [FORMAT, id, startedAt];
 
 /** Applies an event just as a replay will, and returns the row to append. */
@@ -69,8 +71,7 @@ export function replayJournal(rows: JournalRow[], checkpoint?: Checkpoint): Jour
   let journal = checkpoint && journalAt(checkpoint);
   for (const row of rows) {
     if (isHeader(row)) {
-      const [format, id, startedAt] = row;
-      if (format !== FORMAT) throw new Error(`Journal format ${format} needs a newer Dustline.`);
+      const [, id, startedAt] = row;
       journal ??= { recorder: new Recorder(id, startedAt), rowCount: 0 };
     } else if (journal && row[0] > journal.rowCount) {
       journal.rowCount = row[0];

@@ -5,6 +5,7 @@ import {
   type Checkpoint,
 } from '@dustline/core/recording/checkpoint';
 import {
+  isOfLaterFormat,
   journalHeader,
   recordEvent,
   replayJournal,
@@ -39,9 +40,12 @@ export function createStoredJournal(
   unwritten: UnwrittenRows,
 ): StoredJournal {
   const riderId = rider().id;
-  const log = storage.log<JournalRow>('recording.journal', { bare: true });
-  const checkpoints = storage.log<Checkpoint>('recording/checkpoints');
-  const latest = storage.document<Checkpoint>('recording/latest');
+  const filesAt = (name: string) => ({
+    log: storage.log<JournalRow>(`${name}.journal`, { bare: true }),
+    checkpoints: storage.log<Checkpoint>(`${name}/checkpoints`),
+    latest: storage.document<Checkpoint>(`${name}/latest`),
+  });
+  let { log, checkpoints, latest } = filesAt('recording');
   let saved = { rowCount: 0, firstPoint: 0 };
 
   async function append(rows: JournalRow[]): Promise<void> {
@@ -66,15 +70,18 @@ export function createStoredJournal(
     saved = withLastPoint(checkpoint);
   }
 
+  /** A ride in a later format is left for the release that can read it, and a spare is used. */
+  async function restore(name = 'recording'): Promise<Journal | undefined> {
+    ({ log, checkpoints, latest } = filesAt(name));
+    const checkpoint = (await latest.load()) ?? (await checkpoints.load()).at(-1);
+    const rows = await log.load();
+    if (checkpoints.isDamaged() || rows.some(isOfLaterFormat)) return restore(`spare-${name}`);
+    saved = checkpoint ?? saved;
+    return replayJournal([...rows, ...(unwritten.get(riderId)?.rows ?? [])], checkpoint);
+  }
+
   return {
-    async restore() {
-      const checkpoint = (await latest.load()) ?? (await checkpoints.load()).at(-1);
-      saved = checkpoint ?? saved;
-      return replayJournal(
-        [...(await log.load()), ...(unwritten.get(riderId)?.rows ?? [])],
-        checkpoint,
-      );
-    },
+    restore,
     async loadEarlierPoints(journal) {
       if (journal.missingPoints) addEarlierPoints(journal, await checkpoints.load());
     },
