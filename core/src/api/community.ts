@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, idSchema, latLonSchema } from '../schemas/common';
+import { idParams, idSchema, knownEntries, latLonSchema } from '../schemas/common';
 import type { Endpoint } from './endpoint';
 
 const riderCardSchema = z.object({
@@ -29,10 +29,10 @@ export const communityApi = {
     method: 'post',
     path: '/community/nearby',
     body: latLonSchema,
-    response: z.array(nearbyRiderSchema),
+    response: knownEntries(nearbyRiderSchema),
   },
   /** Each as the caller last saw them. */
-  blocked: { method: 'get', path: '/community/blocks', response: z.array(riderCardSchema) },
+  blocked: { method: 'get', path: '/community/blocks', response: knownEntries(riderCardSchema) },
   /** Hides two riders from each other in the community. Groups, events and SOS are untouched. */
   block: { method: 'put', path: '/community/blocks/:id', params: idParams, response: z.null() },
   unblock: {

@@ -44,7 +44,7 @@ export const eventDetailsSchema = z.object({
     .nullish(),
 });
 
-export const optionPlanSchema = z.object({
+const optionPlanSchema = z.object({
   /** Riders' choices follow it through a change of name or route. */
   id: idSchema,
   name: scopeNameSchema,

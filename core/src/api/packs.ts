@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BLOCK_SIDE, blockOf, CELLS_ACROSS } from '../map/cells';
+import { knownEntries } from '../schemas/common';
 import { placeSchema } from '../schemas/place';
 import type { Endpoint } from './endpoint';
 import { tilePathSchema } from './tiles';
@@ -63,7 +64,7 @@ export const packApi = {
     method: 'post',
     path: '/pack/places',
     body: blockSchema,
-    response: z.array(placeSchema.extend({ words: z.array(z.string()) })),
+    response: knownEntries(placeSchema.extend({ words: z.array(z.string()) })),
   },
   /** Weighs samples of a pack: each tile, and roughly the roads and heights of all the cells. */
   size: {

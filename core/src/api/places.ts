@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { decodeLine } from '../geo/polyline';
-import { latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
+import { knownEntries, latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
 import { overnightSchema } from '../schemas/overnight';
 import {
   POI_CORRIDOR_M,
@@ -39,7 +39,7 @@ export const placeApi = {
       lon: fromText(lonSchema),
       radius: fromText(z.number().positive().max(MAX_NEARBY_M)).default(NEARBY_M),
     }),
-    response: z.array(poiSchema),
+    response: knownEntries(poiSchema),
   },
   /** In the order in which the line reaches them. */
   corridor: {
@@ -50,14 +50,14 @@ export const placeApi = {
       polyline: polylineSchema,
       radius: fromText(z.number().positive().max(NEARBY_M)).default(POI_CORRIDOR_M),
     }),
-    response: z.array(poiSchema),
+    response: knownEntries(poiSchema),
   },
   /** The camps, lodging, towns and villages within 5 km of a line, in its order. */
   overnights: {
     method: 'get',
     path: '/overnights',
     query: z.object({ polyline: polylineSchema }),
-    response: z.array(overnightSchema),
+    response: knownEntries(overnightSchema),
   },
   /** Best match first. Of equal matches, the nearest to `lat` and `lon` leads. */
   search: {
@@ -68,6 +68,6 @@ export const placeApi = {
       lat: fromText(latSchema).optional(),
       lon: fromText(lonSchema).optional(),
     }),
-    response: z.array(placeSchema),
+    response: knownEntries(placeSchema),
   },
 } satisfies Record<string, Endpoint>;

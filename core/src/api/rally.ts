@@ -62,7 +62,7 @@ export const rallyApi = {
     method: 'get',
     path: '/events/:id/results',
     params: idParams,
-    response: z.array(resultSchema),
+    response: knownEntries(resultSchema),
   },
 
   /** The crew's. A repeat with one `id` makes no second. */
@@ -86,7 +86,7 @@ export const rallyApi = {
     method: 'get',
     path: '/events/:id/receipts',
     params: idParams,
-    response: z.array(receiptSchema.extend({ userId: idSchema })),
+    response: knownEntries(receiptSchema.extend({ userId: idSchema })),
   },
 
   /** These three are about the caller's own card, which is deleted when the event ends. */

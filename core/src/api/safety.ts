@@ -5,7 +5,7 @@ import {
   overdueRiderSchema,
   utcOffsetSchema,
 } from '../schemas/backBy';
-import { idParams, textSchema } from '../schemas/common';
+import { idParams, knownEntries, textSchema } from '../schemas/common';
 import { contactSchema } from '../schemas/contact';
 import { phoneNumberSchema } from '../schemas/phoneNumber';
 import { watchLinkSchema } from '../schemas/watch';
@@ -31,10 +31,10 @@ export const contactDetailsSchema = z
   });
 
 const safetyStatusSchema = z.object({
-  contacts: z.array(contactSchema),
-  links: z.array(watchLinkSchema),
+  contacts: knownEntries(contactSchema),
+  links: knownEntries(watchLinkSchema),
   backBy: backBySchema.nullable(),
-  overdueRiders: z.array(overdueRiderSchema),
+  overdueRiders: knownEntries(overdueRiderSchema),
 });
 
 export type ContactDetails = z.output<typeof contactDetailsSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { codeField, idParams, idSchema } from '../schemas/common';
+import { codeField, idParams, idSchema, knownEntries } from '../schemas/common';
 import { routeSchema } from '../schemas/route';
 import { eventSchema, groupSchema, joinCodeSchema, membershipSchema } from '../schemas/scope';
 import type { Endpoint } from './endpoint';
@@ -14,7 +14,7 @@ export const scopesApi = {
   mine: {
     method: 'get',
     path: '/scopes',
-    response: z.object({ groups: z.array(groupSchema), events: z.array(eventSchema) }),
+    response: z.object({ groups: knownEntries(groupSchema), events: knownEntries(eventSchema) }),
   },
   /** Off removes the rider's stored position. On is a `conflict` in an event that is not live. */
   setSharing: {

@@ -33,6 +33,25 @@ export const textSchema = (min: number, max: number): z.ZodString =>
     .min(min, min === 1 ? 'This cannot be empty' : `Use at least ${min} characters`)
     .max(max, `Use at most ${max} characters`);
 
+const growingLists = z.registry();
+
 /** A list from a server that may be newer. An entry that cannot be read is passed over. */
 export const knownEntries = <Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry[], unknown[]> =>
-  z.array(z.unknown()).transform((all) => all.flatMap((one) => entry.safeParse(one).data ?? []));
+  z
+    .array(z.unknown())
+    .transform((all) => all.flatMap((one) => entry.safeParse(one).data ?? []))
+    .register(growingLists);
+
+/** Reads only an answer's `knownEntries`, since the rest may be a route that is slow to check. */
+export function withKnownEntries(schema: z.core.$ZodType, answer: unknown): unknown {
+  if (!answer) return answer;
+  if (growingLists.has(schema)) return z.parse(schema, answer);
+  if (schema instanceof z.ZodOptional) return withKnownEntries(schema.unwrap(), answer);
+  if (!(schema instanceof z.ZodObject)) return answer;
+  return Object.fromEntries(
+    Object.entries(answer).map(([name, part]) => [
+      name,
+      withKnownEntries(schema.shape[name], part),
+    ]),
+  );
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './common';
+import { idSchema, knownEntries } from './common';
 
 export const MAX_CONTACTS = 3;
 
@@ -11,7 +11,7 @@ export const contactSchema = z.object({
   /** What the address's owner has answered. Only one who has confirmed is mailed alerts. */
   consent: z.enum(['asked', 'confirmed', 'declined']).nullable(),
   /** The alerts, still open, about which a mail has been written to them. */
-  toldOf: z.array(z.enum(['sos', 'overdue'])),
+  toldOf: knownEntries(z.enum(['sos', 'overdue'])),
   /** Whether the mail server has taken all that was written to them. */
   mail: z.enum(['sent', 'waiting', 'failing']),
 });

@@ -5,7 +5,13 @@ import { rallyApi, type RiderResult, type RollCall } from '@dustline/core/api/ra
 import { scopesApi } from '@dustline/core/api/scopes';
 import { isActive } from '@dustline/core/live/scopes';
 import type { Route } from '@dustline/core/schemas/route';
-import type { EventState, RideEvent, Scope } from '@dustline/core/schemas/scope';
+import { knownEntries } from '@dustline/core/schemas/common';
+import {
+  eventSchema,
+  type EventState,
+  type RideEvent,
+  type Scope,
+} from '@dustline/core/schemas/scope';
 import type { Invitation } from '@dustline/core/text/invitation';
 import type { Basics } from '../basics';
 import type { Position } from '../position/position.service';
@@ -25,7 +31,10 @@ export interface ScopeCalls {
   /** Removes the whole collection that a route came in. */
   unshareCollection(id: string, routeId: string): Promise<Scope>;
   deleteGroup(id: string): Promise<void>;
-  upcomingEvents(pageCount: number, after?: RideEvent): Promise<RideEvent[]>;
+  upcomingEvents(
+    pageCount: number,
+    after?: RideEvent,
+  ): Promise<{ events: RideEvent[]; hasMore: boolean }>;
   /** Null if the rider may not see it. */
   readEvent(id: string): Promise<RideEvent | null>;
   joinEvent(id: string): Promise<Scope>;
@@ -63,8 +72,12 @@ export function createScopeCalls(
   const upcomingEvents: ScopeCalls['upcomingEvents'] = async (pageCount, after) => {
     const query = after ? { afterStartAt: after.startAt, afterId: after.id } : {};
     const page = await requireServer().then(() => api(eventsApi.upcoming, { query }));
-    const isLast = pageCount === 1 || page.length < EVENTS_PAGE_SIZE;
-    return isLast ? page : page.concat(await upcomingEvents(pageCount - 1, page.at(-1)));
+    // An event that cannot be read still counts towards a full page.
+    const events = knownEntries(eventSchema).parse(page);
+    const hasMore = page.length === EVENTS_PAGE_SIZE;
+    if (pageCount === 1 || !hasMore) return { events, hasMore };
+    const later = await upcomingEvents(pageCount - 1, page.at(-1));
+    return { ...later, events: events.concat(later.events) };
   };
 
   return {

@@ -9,14 +9,7 @@ import {
   type Scopes,
 } from '@dustline/core/live/scopes';
 import { withReplacedRoutes } from '@dustline/core/live/sharedRoutes';
-import { knownEntries } from '@dustline/core/schemas/common';
-import {
-  eventSchema,
-  groupSchema,
-  type Announcement,
-  type RideEvent,
-  type Scope,
-} from '@dustline/core/schemas/scope';
+import type { Announcement, RideEvent, Scope } from '@dustline/core/schemas/scope';
 import { activeScopes, createScopeStore, type ScopeState } from '../../stores/scopeStore';
 import type { Alerts } from '../alerts/alerts.service';
 import type { Basics } from '../basics';
@@ -28,8 +21,6 @@ import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 
 type Change = (scopes: Scopes) => Scopes;
-
-const scopeListSchema = knownEntries(groupSchema.or(eventSchema));
 
 /** The server's migration gives the day and its option the same ids. */
 function asOneDay(event: RideEvent): RideEvent {
@@ -109,8 +100,7 @@ export function createScopes(needs: Basics & { link: Link; alerts: Alerts }): Ri
       .api(scopesApi.mine)
       .finally(() => (overtaking = undefined));
     if (signal.aborted) return;
-    const known = scopeListSchema.parse([...groups, ...events]);
-    const fetched: Scopes = Object.fromEntries(known.map((one) => [one.id, one]));
+    const fetched: Scopes = Object.fromEntries([...groups, ...events].map((one) => [one.id, one]));
     change(() => later.reduce((scopes, apply) => apply(scopes), fetched));
     store.setState({ loaded: true });
     isFresh = true;

@@ -11,6 +11,7 @@ import {
 } from '@dustline/core/api/endpoint';
 import { failureSchema, Refusal } from '@dustline/core/api/errors';
 import { statusApi } from '@dustline/core/api/status';
+import { withKnownEntries } from '@dustline/core/schemas/common';
 import { SECOND_MS } from '@dustline/core/time';
 import type { Phone } from '../../platform/phone';
 import { createReachStore } from '../../stores/netStore';
@@ -93,7 +94,7 @@ export function createServer(
       .catch(() => undefined);
     if (response?.data?.success) {
       setOnline(true);
-      return response.data.data;
+      return withKnownEntries(endpoint.response, response.data.data) as never;
     }
 
     const failure = failureSchema.safeParse(response?.data).data;

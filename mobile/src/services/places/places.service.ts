@@ -14,10 +14,8 @@ import {
   unmeasured,
   type RoutePois,
 } from '@dustline/core/route/corridor';
-import { knownEntries } from '@dustline/core/schemas/common';
 import {
   NEARBY_M,
-  placeSchema,
   POI_CORRIDOR_M,
   type Place,
   type Poi,
@@ -169,7 +167,7 @@ export function createPlaces(needs: PlacesNeeds): Places {
       try {
         await requireServer();
         const query = { q, lat: near?.lat, lon: near?.lon };
-        return knownEntries(placeSchema).parse(await api(placeApi.search, { query }, PATIENCE));
+        return await api(placeApi.search, { query }, PATIENCE);
       } catch (failure) {
         if (!isPassing(failure) || !offline.hasPlaces()) throw failure;
         const found = await offline.search(q, near);

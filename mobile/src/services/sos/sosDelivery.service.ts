@@ -10,7 +10,6 @@ import {
   type SosCase,
   type SosMessage,
 } from '@dustline/core/live/sos';
-import { knownEntries } from '@dustline/core/schemas/common';
 import { sosAlertSchema, type SosAlert } from '@dustline/core/schemas/sos';
 import { SECOND_MS } from '@dustline/core/time';
 import type { LiveNeeds } from '../groups/scopes.service';
@@ -37,8 +36,6 @@ interface SosDelivery {
   /** Makes every message due now, such as after the rider changed one. */
   hurry(): void;
 }
-
-const alertListSchema = knownEntries(sosAlertSchema);
 
 const isAmong = (list: readonly { id: string }[], sos: SosCase): boolean =>
   list.some(({ id }) => id === sos.id);
@@ -78,7 +75,7 @@ export function createSosDelivery(
     const confirmed = openCases().filter(({ alert }) => alert);
     const wasInDoubt = listInDoubt;
     listInDoubt = false;
-    const alerts = await net.api(sosApi.open).then(alertListSchema.parse, () => undefined);
+    const alerts = await net.api(sosApi.open).catch(() => undefined);
     if (!alerts) {
       listInDoubt ||= wasInDoubt;
       return;
@@ -97,7 +94,8 @@ export function createSosDelivery(
       const alert = await (message.type === 'sos'
         ? net.api(sosApi.raise, { body: message })
         : net.api(REPLY_ENDPOINTS[message.type], { params: { id } }));
-      alertListSchema.parse([alert]).forEach(acceptAlert);
+      const known = sosAlertSchema.safeParse(alert).data;
+      if (known) acceptAlert(known);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // No refusal ends the rider's own call for help.

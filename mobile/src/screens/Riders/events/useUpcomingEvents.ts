@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { EVENTS_PAGE_SIZE } from '@dustline/core/api/events';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import type { Loaded } from '../../../hooks/useLoaded';
 import { useSession } from '../../../hooks/useSession';
@@ -10,6 +9,6 @@ export function useUpcomingEvents(): Loaded<RideEvent[]> & { showMore?: () => vo
   const [pages, setPages] = useState(1);
   const { upcomingEvents } = useSession().scopeCalls;
   const loaded = useFetched(() => upcomingEvents(pages), String(pages));
-  const isFull = loaded.value?.length === pages * EVENTS_PAGE_SIZE;
-  return { ...loaded, showMore: isFull ? () => setPages(pages + 1) : undefined };
+  const { events, hasMore } = loaded.value ?? {};
+  return { ...loaded, value: events, showMore: hasMore ? () => setPages(pages + 1) : undefined };
 }
