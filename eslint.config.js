@@ -95,7 +95,7 @@ const notOnHermes = {
       'isSubsetOf',
       'isSupersetOf',
       'isDisjointFrom',
-    ].map((property) => ({ property })),
+    ].map((property) => ({ property, allowObjects: ['z'] })),
     { object: 'Object', property: 'groupBy' },
     { object: 'Map', property: 'groupBy' },
     { object: 'Array', property: 'fromAsync' },
@@ -168,7 +168,14 @@ module.exports = defineConfig([
         'State belongs to a session: declare it inside the feature.',
       'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0], CallExpression[callee.name=/^set(Timeout|Interval)$/]':
         'Use the clock that is handed in.',
+      'ExportNamedDeclaration > FunctionDeclaration[id.name!=/^create/]:not([returnType])':
+        'Say what it returns.',
     }),
+  },
+  {
+    // A feature's type is the object that its `create…` function returns.
+    files: ['mobile/src/services/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
   {
     files: ['mobile/src/{screens,components,hooks,navigation}/**'],

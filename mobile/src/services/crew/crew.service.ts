@@ -28,21 +28,15 @@ interface CrewNeeds extends LiveNeeds {
   routes: Routes;
 }
 
-export interface Crew {
-  readCrewBoard(event: RideEvent, now: number): CrewBoard;
-  /** The rider's own comes from the GPS, as the server cannot echo it in a dead zone. */
-  positionsIn(scope: Scope): Whereabouts['positions'];
-  /** Of those who ride this route of an event, as of the board's last reading. */
-  progressOn(routeId: string): ProgressByRider;
-}
-
 export const finderOf = memoize((route: Route) => new PassFinder(route.geometry));
+
+export type Crew = ReturnType<typeof createCrew>;
 
 /**
  * Only a rider's past tells the start of a loop from its finish, so progress is followed while the
  * board is closed, and on every participant's phone: any of them may be made a sweeper mid-ride.
  */
-export function createCrew(needs: CrewNeeds): Crew {
+export function createCrew(needs: CrewNeeds) {
   const { runtime, storage, rider, position, scopes, live, quickMessages, routes } = needs;
   const { phone, link, alerts, dayEntries } = needs;
   const stored = storage.document<RouteProgress>('crew-progress');
@@ -50,6 +44,7 @@ export function createCrew(needs: CrewNeeds): Crew {
   let concernsByDay: Record<string, Concerns> = {};
   let own: HeldPosition | undefined;
 
+  /** The rider's own comes from the GPS, as the server cannot echo it in a dead zone. */
   function positionsIn({ id: scopeId }: Scope): Whereabouts['positions'] {
     const userId = rider().id;
     const here = position.ownSighting();
@@ -121,5 +116,10 @@ export function createCrew(needs: CrewNeeds): Crew {
     },
   });
 
-  return { readCrewBoard, positionsIn, progressOn: (routeId) => progressByRoute[routeId] ?? {} };
+  return {
+    readCrewBoard,
+    positionsIn,
+    /** Of those who ride this route of an event, as of the board's last reading. */
+    progressOn: (routeId: string) => progressByRoute[routeId] ?? {},
+  };
 }

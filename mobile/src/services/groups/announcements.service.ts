@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { rallyApi } from '@dustline/core/api/rally';
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf, type Scopes } from '@dustline/core/live/scopes';
@@ -15,15 +14,7 @@ import type { LiveNeeds } from './scopes.service';
 /** Long enough to speak the longest, so that several which come together are all heard. */
 const TURN_MS = 20 * SECOND_MS;
 
-export interface Announcements {
-  store: StoreApi<AnnouncementState>;
-  /** With no signal it waits on the phone. */
-  announce(eventId: string, text: string): void;
-  /** By rider: the serial up to which their phone has the event's announcements. */
-  readReceipts(eventId: string): Promise<Map<string, number>>;
-}
-
-export function createAnnouncements(needs: LiveNeeds): Announcements {
+export function createAnnouncements(needs: LiveNeeds) {
   const { phone, runtime, net, storage, rider, link, position, alerts, scopes } = needs;
   const store = createAnnouncementStore();
   const confirmed = new Set<string>();
@@ -104,9 +95,11 @@ export function createAnnouncements(needs: LiveNeeds): Announcements {
 
   return {
     store,
-    announce: (eventId, text) =>
+    /** With no signal it waits on the phone. */
+    announce: (eventId: string, text: string) =>
       post({ id: runtime.newId(), eventId, text, tappedAt: runtime.now() }),
-    async readReceipts(id) {
+    /** By rider: the serial up to which their phone has the event's announcements. */
+    async readReceipts(id: string): Promise<Map<string, number>> {
       await net.requireServer();
       const receipts = await net.api(rallyApi.receipts, { params: { id } });
       return new Map(receipts.map(({ userId, serial }) => [userId, serial]));

@@ -1,23 +1,17 @@
-import { communityApi, type NearbyRider, type RiderCard } from '@dustline/core/api/community';
+import { communityApi, type NearbyRider } from '@dustline/core/api/community';
 import type { Basics } from '../basics';
 import type { Position } from '../position/position.service';
 
-export interface Community {
-  nearbyRiders(): Promise<NearbyRider[]>;
-  blockedRiders(): Promise<RiderCard[]>;
-  setBlocked(id: string, blocked: boolean): Promise<unknown>;
-}
-
-export function createCommunity({ net, position }: Basics & { position: Position }): Community {
+export function createCommunity({ net, position }: Basics & { position: Position }) {
   const { api, requireServer } = net;
   return {
-    async nearbyRiders() {
+    async nearbyRiders(): Promise<NearbyRider[]> {
       await requireServer();
       const { fix } = position.store.getState();
       return fix ? api(communityApi.nearby, { body: { lat: fix.lat, lon: fix.lon } }) : [];
     },
     blockedRiders: () => requireServer().then(() => api(communityApi.blocked)),
-    setBlocked: (id, blocked) =>
+    setBlocked: (id: string, blocked: boolean) =>
       api(blocked ? communityApi.block : communityApi.unblock, { params: { id } }),
   };
 }

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { rallyApi } from '@dustline/core/api/rally';
 import { memberOf } from '@dustline/core/live/scopes';
 import { presentDay, withEntryChanges, type EntryChange } from '@dustline/core/rally/days';
@@ -9,15 +8,10 @@ import { persistStore } from '../storage/persistedStore.service';
 import { createOutbox } from './outbox.service';
 import type { LiveNeeds } from './scopes.service';
 
-/** Riders' options and statuses. Each holds at once on this phone, and reaches the server when it can. */
-export interface DayEntries {
-  store: StoreApi<DayEntryState>;
-  withUnsent(event: RideEvent): RideEvent;
-  chooseOption(eventId: string, dayId: string, optionId: string): void;
-  setStatus(event: RideEvent, userId: string, status: RiderStatus | null, dayId?: string): void;
-}
+export type DayEntries = ReturnType<typeof createDayEntries>;
 
-export function createDayEntries(needs: LiveNeeds): DayEntries {
+/** Riders' options and statuses. Each holds at once on this phone, and reaches the server when it can. */
+export function createDayEntries(needs: LiveNeeds) {
   const { runtime, net, storage, rider, scopes } = needs;
   const store = createDayEntryStore();
 
@@ -44,10 +38,15 @@ export function createDayEntries(needs: LiveNeeds): DayEntries {
 
   return {
     store,
-    withUnsent: (event) => withEntryChanges(event, store.getState().unsent),
-    chooseOption: (eventId, dayId, optionId) =>
+    withUnsent: (event: RideEvent) => withEntryChanges(event, store.getState().unsent),
+    chooseOption: (eventId: string, dayId: string, optionId: string) =>
       post({ eventId, dayId, userId: rider().id, fields: { optionId } }),
-    setStatus(event, userId, status, dayId = presentDay(event).id) {
+    setStatus(
+      event: RideEvent,
+      userId: string,
+      status: RiderStatus | null,
+      dayId = presentDay(event).id,
+    ): void {
       const statusAt = new Date(runtime.now()).toISOString();
       post({
         eventId: event.id,

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { decodePositions, type LivePosition } from '@dustline/core/api/positionBatch';
 import { POSITION_LIFETIME_MS } from '@dustline/core/live/heldPosition';
 import type { Positions } from '@dustline/core/live/roster';
@@ -9,18 +8,12 @@ import { activeScopes } from '../../stores/scopeStore';
 import type { Basics } from '../basics';
 import type { Link } from '../net/link.service';
 import { measureRollback } from '../runtime/clockRollback';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import { persistStore } from '../storage/persistedStore.service';
 import type { RiderScopes } from './scopes.service';
 
 const everyMs = 30 * SECOND_MS;
 const migrations = [(positions: Positions): LiveState => ({ positions })];
-
-/** Where the riders of the rider's groups and events were last seen. */
-export interface LivePositions {
-  store: StoreApi<LiveState>;
-  onPositions: Listen<readonly LivePosition[]>;
-}
 
 const sharers = (scopes: Scopes): Set<string> =>
   new Set(
@@ -29,12 +22,15 @@ const sharers = (scopes: Scopes): Set<string> =>
     ),
   );
 
+export type LivePositions = ReturnType<typeof createLivePositions>;
+
+/** Where the riders of the rider's groups and events were last seen. */
 export function createLivePositions({
   runtime,
   storage,
   link,
   scopes,
-}: Basics & { link: Link; scopes: RiderScopes }): LivePositions {
+}: Basics & { link: Link; scopes: RiderScopes }) {
   const store = createLiveStore();
   const heard = createEvent<readonly LivePosition[]>(runtime);
   const rollbackMs = measureRollback(runtime.now);

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import type { LatLon } from '@dustline/core/geo/point';
 import { presenceOf } from '@dustline/core/live/presence';
 import type { HeldMessage } from '@dustline/core/live/quickMessages';
@@ -18,13 +17,9 @@ const RETRY_MS = 10 * SECOND_MS;
 const SHOWN_MS = 12 * SECOND_MS;
 const APART_MS = 5 * SECOND_MS;
 
-export interface QuickMessages {
-  store: StoreApi<QuickMessageState>;
-  /** It is about where the rider is, unless `place` says otherwise. */
-  sendQuickMessage(scopeId: string, kind: QuickKind, place?: LatLon): void;
-}
+export type QuickMessages = ReturnType<typeof createQuickMessages>;
 
-export function createQuickMessages(needs: LiveNeeds): QuickMessages {
+export function createQuickMessages(needs: LiveNeeds) {
   const { runtime, storage, rider, link, alerts, scopes } = needs;
   const { showNotice } = needs.notices;
   const { ownSighting } = needs.position;
@@ -101,6 +96,7 @@ export function createQuickMessages(needs: LiveNeeds): QuickMessages {
   );
   runtime.add({ tick });
 
+  /** It is about where the rider is, unless `place` says otherwise. */
   function sendQuickMessage(scopeId: string, kind: QuickKind, place?: LatLon): void {
     const [id, now, here] = [runtime.newId(), runtime.now(), ownSighting()];
     const { id: senderId, displayName: senderName } = rider();

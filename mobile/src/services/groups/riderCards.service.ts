@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { rallyApi } from '@dustline/core/api/rally';
 import { allowedCards, maySeeCards, type HeldCards } from '@dustline/core/crew/cards';
 import type { RiderCard } from '@dustline/core/schemas/riderCard';
@@ -9,21 +8,7 @@ import { persistStore } from '../storage/persistedStore.service';
 import type { LiveNeeds } from './scopes.service';
 
 /** The rider's own card stays on the server. The store has others', for as long as the rider is their crew. */
-export interface RiderCards {
-  store: StoreApi<RiderCardState>;
-  readOwnCard(eventId: string): Promise<RiderCard | null>;
-  giveCard(eventId: string, card: RiderCard): Promise<unknown>;
-  withdrawCard(eventId: string): Promise<unknown>;
-}
-
-export function createRiderCards({
-  runtime,
-  net,
-  storage,
-  rider,
-  link,
-  scopes,
-}: LiveNeeds): RiderCards {
+export function createRiderCards({ runtime, net, storage, rider, link, scopes }: LiveNeeds) {
   const store = createRiderCardStore();
   /** The events whose cards have not changed since they were fetched. */
   const currentIds = new Set<string>();
@@ -76,8 +61,9 @@ export function createRiderCards({
 
   return {
     store,
-    readOwnCard: (id) => net.requireServer().then(() => net.api(rallyApi.card, { params: { id } })),
-    giveCard: (id, body) => net.api(rallyApi.giveCard, { params: { id }, body }),
-    withdrawCard: (id) => net.api(rallyApi.withdrawCard, { params: { id } }),
+    readOwnCard: (id: string) =>
+      net.requireServer().then(() => net.api(rallyApi.card, { params: { id } })),
+    giveCard: (id: string, body: RiderCard) => net.api(rallyApi.giveCard, { params: { id }, body }),
+    withdrawCard: (id: string) => net.api(rallyApi.withdrawCard, { params: { id } }),
   };
 }

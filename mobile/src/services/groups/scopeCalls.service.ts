@@ -1,7 +1,7 @@
 import type { Refusal } from '@dustline/core/api/errors';
 import { EVENTS_PAGE_SIZE, eventsApi, type EventPlan } from '@dustline/core/api/events';
 import { groupsApi, type CollectionShare } from '@dustline/core/api/groups';
-import { rallyApi, type RiderResult, type RollCall } from '@dustline/core/api/rally';
+import { rallyApi, type RollCall } from '@dustline/core/api/rally';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { isActive } from '@dustline/core/live/scopes';
 import type { Route } from '@dustline/core/schemas/route';
@@ -17,41 +17,10 @@ import type { Basics } from '../basics';
 import type { Position } from '../position/position.service';
 import type { RiderScopes } from './scopes.service';
 
-/** What a rider can ask of the server about groups and events. */
-export interface ScopeCalls {
-  joinByCode(invitation: Invitation): Promise<Scope>;
-  leaveScope(id: string): Promise<void>;
-  removeMember(id: string, userId: string): Promise<void>;
-  replaceCode(scope: Scope): Promise<Scope>;
-  /** Each try from one form gives the same id, so that a lost answer makes no second group. */
-  createGroup(id: string, name: string): Promise<Scope>;
-  renameGroup(id: string, name: string): Promise<Scope>;
-  shareRoute(id: string, route: Route, collection?: CollectionShare): Promise<Scope>;
-  unshareRoute(id: string, routeId: string): Promise<Scope>;
-  /** Removes the whole collection that a route came in. */
-  unshareCollection(id: string, routeId: string): Promise<Scope>;
-  deleteGroup(id: string): Promise<void>;
-  upcomingEvents(
-    pageCount: number,
-    after?: RideEvent,
-  ): Promise<{ events: RideEvent[]; hasMore: boolean }>;
-  /** Null if the rider may not see it. */
-  readEvent(id: string): Promise<RideEvent | null>;
-  joinEvent(id: string): Promise<Scope>;
-  createEvent(plan: EventPlan): Promise<Scope>;
-  editEvent(id: string, edits: Partial<EventPlan>): Promise<Scope>;
-  moveEvent(id: string, state: EventState): Promise<Scope>;
-  /** The last day ends the event. */
-  endDay(id: string, dayId: string, rollCall: RollCall): Promise<Scope>;
-  readResults(id: string): Promise<RiderResult[]>;
-  setEntriesClosed(id: string, closed: boolean): Promise<Scope>;
-  setSweeper(id: string, userId: string, sweeps: boolean): Promise<Scope>;
-  cancelEvent(id: string): Promise<void>;
-}
+export type ScopeCalls = ReturnType<typeof createScopeCalls>;
 
-export function createScopeCalls(
-  needs: Basics & { scopes: RiderScopes; position: Position },
-): ScopeCalls {
+/** What a rider can ask of the server about groups and events. */
+export function createScopeCalls(needs: Basics & { scopes: RiderScopes; position: Position }) {
   const { runtime, scopes, position } = needs;
   const { api, requireServer } = needs.net;
 
@@ -69,7 +38,10 @@ export function createScopeCalls(
     return scope;
   }
 
-  const upcomingEvents: ScopeCalls['upcomingEvents'] = async (pageCount, after) => {
+  const upcomingEvents = async (
+    pageCount: number,
+    after?: RideEvent,
+  ): Promise<{ events: RideEvent[]; hasMore: boolean }> => {
     const query = after ? { afterStartAt: after.startAt, afterId: after.id } : {};
     const page = await requireServer().then(() => api(eventsApi.upcoming, { query }));
     // An event that cannot be read still counts towards a full page.
@@ -81,44 +53,55 @@ export function createScopeCalls(
   };
 
   return {
-    joinByCode: ({ type, code }) =>
+    joinByCode: ({ type, code }: Invitation) =>
       enter(api(type === 'group' ? groupsApi.join : eventsApi.joinByCode, { body: { code } })),
-    leaveScope: (id) => api(scopesApi.leave, { params: { id } }).then(() => scopes.forgetScope(id)),
-    async removeMember(id, userId) {
+    leaveScope: (id: string) =>
+      api(scopesApi.leave, { params: { id } }).then(() => scopes.forgetScope(id)),
+    async removeMember(id: string, userId: string): Promise<void> {
       await api(scopesApi.removeMember, { params: { id, userId } });
       scopes.rememberMember({ scopeId: id, userId, member: null });
     },
-    replaceCode: ({ id, type }) =>
+    replaceCode: ({ id, type }: Scope) =>
       keep(api((type === 'group' ? groupsApi : eventsApi).replaceCode, { params: { id } })),
-    createGroup: (id, name) => enter(api(groupsApi.create, { body: { id, name } })),
-    renameGroup: (id, name) => keep(api(groupsApi.rename, { params: { id }, body: { name } })),
-    shareRoute: (id, route, collection) =>
+    /** Each try from one form gives the same id, so that a lost answer makes no second group. */
+    createGroup: (id: string, name: string) => enter(api(groupsApi.create, { body: { id, name } })),
+    renameGroup: (id: string, name: string) =>
+      keep(api(groupsApi.rename, { params: { id }, body: { name } })),
+    shareRoute: (id: string, route: Route, collection?: CollectionShare) =>
       keep(
         api(groupsApi.shareRoute, { params: { id }, body: { route, collection } }, { gzip: true }),
       ),
-    unshareRoute: (id, routeId) => keep(api(groupsApi.unshareRoute, { params: { id, routeId } })),
-    unshareCollection: (id, routeId) =>
+    unshareRoute: (id: string, routeId: string) =>
+      keep(api(groupsApi.unshareRoute, { params: { id, routeId } })),
+    /** Removes the whole collection that a route came in. */
+    unshareCollection: (id: string, routeId: string) =>
       keep(api(groupsApi.unshareCollection, { params: { id, routeId } })),
-    deleteGroup: (id) =>
+    deleteGroup: (id: string) =>
       api(groupsApi.delete, { params: { id } }).then(() => scopes.forgetScope(id)),
     upcomingEvents,
-    readEvent: (id) =>
+    /** Null if the rider may not see it. */
+    readEvent: (id: string) =>
       requireServer()
         .then(() => api(eventsApi.read, { params: { id } }))
         .catch((error: Refusal) => (error.code === 'not_found' ? null : Promise.reject(error))),
-    joinEvent: (id) => enter(api(eventsApi.join, { params: { id } })),
-    createEvent: (body) => keep(api(eventsApi.create, { body }, { gzip: true })),
-    editEvent: (id, body) => keep(api(eventsApi.edit, { params: { id }, body }, { gzip: true })),
-    moveEvent: (id, state) => keep(api(eventsApi.setState, { params: { id }, body: { state } })),
-    endDay: (id, dayId, body) => keep(api(rallyApi.endDay, { params: { id, dayId }, body })),
-    readResults: (id) => requireServer().then(() => api(rallyApi.results, { params: { id } })),
-    setEntriesClosed: (id, closed) =>
+    joinEvent: (id: string) => enter(api(eventsApi.join, { params: { id } })),
+    createEvent: (body: EventPlan) => keep(api(eventsApi.create, { body }, { gzip: true })),
+    editEvent: (id: string, body: Partial<EventPlan>) =>
+      keep(api(eventsApi.edit, { params: { id }, body }, { gzip: true })),
+    moveEvent: (id: string, state: EventState) =>
+      keep(api(eventsApi.setState, { params: { id }, body: { state } })),
+    /** The last day ends the event. */
+    endDay: (id: string, dayId: string, body: RollCall) =>
+      keep(api(rallyApi.endDay, { params: { id, dayId }, body })),
+    readResults: (id: string) =>
+      requireServer().then(() => api(rallyApi.results, { params: { id } })),
+    setEntriesClosed: (id: string, closed: boolean) =>
       keep(api(eventsApi.setEntries, { params: { id }, body: { closed } })),
-    setSweeper(id, userId, sweeps) {
+    setSweeper(id: string, userId: string, sweeps: boolean): Promise<Scope> {
       const role = sweeps ? 'sweeper' : 'member';
       return keep(api(eventsApi.setRole, { params: { id, userId }, body: { role } }));
     },
-    async cancelEvent(id) {
+    async cancelEvent(id: string): Promise<void> {
       await api(eventsApi.cancel, { params: { id } });
       await scopes.refreshScopes().catch(() => {});
     },

@@ -12,17 +12,6 @@ import type { Routes } from '../library/routes.service';
 import type { ScopeCalls } from './scopeCalls.service';
 import type { SharedRoutes } from './sharedRoutes.service';
 
-export interface SharedCollections {
-  /** Sends one route after another. Sharing again completes it, or brings it up to date. */
-  shareCollection(
-    groupId: string,
-    collectionId: string,
-    onProgress?: (fraction: number) => void,
-  ): Promise<void>;
-  /** Copies a group's collection into the library, as if it were a file. */
-  saveCollection(groupId: string, shared: SharedRoute[], earlierId?: string): Promise<SavedImport>;
-}
-
 interface SharedCollectionNeeds {
   library: Library;
   routes: Routes;
@@ -32,10 +21,15 @@ interface SharedCollectionNeeds {
   sharedRoutes: SharedRoutes;
 }
 
-export function createSharedCollections(needs: SharedCollectionNeeds): SharedCollections {
+export function createSharedCollections(needs: SharedCollectionNeeds) {
   const { library, routes, collections, scopeCalls, sharedRoutes } = needs;
   return {
-    async shareCollection(groupId, id, onProgress) {
+    /** Sends one route after another. Sharing again completes it, or brings it up to date. */
+    async shareCollection(
+      groupId: string,
+      id: string,
+      onProgress?: (fraction: number) => void,
+    ): Promise<void> {
       const listed = library.store.getState();
       const collection = listed.collections.find((one) => one.id === id);
       if (!collection) throw new Refusal('not_found', 'This collection was deleted.');
@@ -60,7 +54,12 @@ export function createSharedCollections(needs: SharedCollectionNeeds): SharedCol
       }
     },
 
-    async saveCollection(groupId, shared, earlierId) {
+    /** Copies a group's collection into the library, as if it were a file. */
+    async saveCollection(
+      groupId: string,
+      shared: SharedRoute[],
+      earlierId?: string,
+    ): Promise<SavedImport> {
       const loaded: Route[] = [];
       for (const { id } of shared) loaded.push(await sharedRoutes.loadSharedRoute(groupId, id));
       const [{ name, collection }] = shared;

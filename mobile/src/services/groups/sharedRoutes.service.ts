@@ -14,26 +14,16 @@ import type { RiderScopes } from './scopes.service';
 
 const MATCH_TIMEOUT_MS = 5 * SECOND_MS;
 
-/** Brings the routes of groups and events into the repository, and holds those of live events. */
-export interface SharedRoutes {
-  /**
-   * A shared route never changes, so it is fetched once and then opens with no signal. One that was
-   * shared before its heights were corrected has them corrected here.
-   */
-  loadSharedRoute(scopeId: string, routeId: string): Promise<Route>;
-  /** What the phone still has of a route whose new copy has yet to arrive. */
-  readEarlierCopy(routeId: string): Promise<Route | undefined>;
-  /** Says whether the phone now has them all. One failure holds up no other. */
-  fetchSharedRoutes(): Promise<boolean>;
-}
+export type SharedRoutes = ReturnType<typeof createSharedRoutes>;
 
+/** Brings the routes of groups and events into the repository, and holds those of live events. */
 export function createSharedRoutes({
   runtime,
   net,
   scopes,
   routes,
   map,
-}: Basics & { scopes: RiderScopes; routes: Routes; map: BaseMap }): SharedRoutes {
+}: Basics & { scopes: RiderScopes; routes: Routes; map: BaseMap }) {
   const copies = (): ReturnType<typeof routeCopies> => routeCopies(scopes.store.getState().scopes);
   const nextIdOf = (id: string): string | undefined =>
     successorOf(id, scopes.store.getState())?.route.id;
@@ -50,6 +40,10 @@ export function createSharedRoutes({
     );
   }
 
+  /**
+   * A shared route never changes, so it is fetched once and then opens with no signal. One that was
+   * shared before its heights were corrected has them corrected here.
+   */
   async function loadSharedRoute(id: string, routeId: string): Promise<Route> {
     const route = (await routes.loadRoute(routeId)) ?? (await fetchCopy({ id, routeId }));
     const { region } = map.store.getState();
@@ -91,10 +85,12 @@ export function createSharedRoutes({
 
   return {
     loadSharedRoute,
-    async readEarlierCopy(routeId) {
+    /** What the phone still has of a route whose new copy has yet to arrive. */
+    async readEarlierCopy(routeId: string): Promise<Route | undefined> {
       const earlierId = (await routes.copyIds()).find((id) => nextIdOf(id) === routeId);
       return earlierId ? routes.loadRoute(earlierId) : undefined;
     },
+    /** Says whether the phone now has them all. One failure holds up no other. */
     fetchSharedRoutes: fetching.run,
   };
 }

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
 import { routeOf } from '@dustline/core/gpx/import';
@@ -6,7 +5,7 @@ import { RIDDEN_OFF_M } from '@dustline/core/navigation/journey';
 import { nextMark, type TrackMark } from '@dustline/core/navigation/ownTrack';
 import { MAX_FILE_POINTS } from '@dustline/core/schemas/common';
 import { SECOND_MS } from '@dustline/core/time';
-import { createFreeRideStore, type FreeRideState } from '../../stores/freeRideStore';
+import { createFreeRideStore } from '../../stores/freeRideStore';
 import type { Basics } from '../basics';
 import type { Library } from '../library/library.service';
 import { matchedToMap, matchedToPacks, type OfflineMatching } from '../library/mapMatching.service';
@@ -26,15 +25,7 @@ interface FreeRideNeeds extends Basics {
 }
 
 /** A ride with no route. Guidance may come and go in its midst. */
-export interface FreeRide {
-  store: StoreApi<FreeRideState>;
-  startRide(): Promise<void>;
-  endRide(): Promise<void>;
-  /** Guides the rider back the way that they came. */
-  trackBack(): Promise<void>;
-}
-
-export function createFreeRide(needs: FreeRideNeeds): FreeRide {
+export function createFreeRide(needs: FreeRideNeeds) {
   const { runtime, storage, net, position, library, routes, guidance, offline } = needs;
   const store = createFreeRideStore();
   const storedIsOn = storage.document<boolean>('free-ride', { medium: 'key' });
@@ -91,18 +82,19 @@ export function createFreeRide(needs: FreeRideNeeds): FreeRide {
 
   return {
     store,
-    async startRide() {
+    async startRide(): Promise<void> {
       if (!store.getState().isOn) {
         await runtime.attempt(() => log.remove().then(() => storedIsOn.save(true)));
         await show(true);
       }
       await position.askForLocation();
     },
-    async endRide() {
+    async endRide(): Promise<void> {
       await show(false);
       await runtime.attempt(() => storedIsOn.remove().then(log.remove));
     },
-    async trackBack() {
+    /** Guides the rider back the way that they came. */
+    async trackBack(): Promise<void> {
       const back = store.getState().track.slice(-MAX_FILE_POINTS).reverse();
       if (back.length < 2) throw new Refusal('invalid_input', 'You have not ridden anywhere yet.');
       const line = {

@@ -12,20 +12,10 @@ import { createJob } from '../runtime/job.service';
 import type { DetourRouting } from './detourRouting.service';
 import type { Steering } from './steering.service';
 
-export interface Fuel {
-  /** Puts the known stations on the route's course. */
-  markFuel(): void;
-  /** Finds the stations along the route afresh, at the next tick. */
-  refreshFuel(): void;
-  /**
-   * The station that is soonest reached, with the way there. Where no way is found it is the closest
-   * in a straight line. Those on the route stand in when no stations can be looked up.
-   */
-  findNearestFuel(from: LatLon): Promise<{ station: Poi; leg?: Leg }>;
-}
-
 export const nearestFirst = <Place extends LatLon>(places: readonly Place[], to: LatLon): Place[] =>
   [...places].sort((a, b) => distanceM(to, a) - distanceM(to, b));
+
+export type Fuel = ReturnType<typeof createFuel>;
 
 export function createFuel(
   needs: Basics & {
@@ -34,11 +24,12 @@ export function createFuel(
     detourRouting: DetourRouting;
     steering: Steering;
   },
-): Fuel {
+) {
   const { runtime, net, rider, places, detourRouting } = needs;
   const { store, steer, followedRoute } = needs.steering;
   let isStale = true;
 
+  /** Puts the known stations on the route's course. */
   function markFuel(): void {
     const { journey, fuel } = store.getState();
     if (!journey?.route || !fuel) return;
@@ -67,8 +58,13 @@ export function createFuel(
 
   return {
     markFuel,
+    /** Finds the stations along the route afresh, at the next tick. */
     refreshFuel: () => void (isStale = true),
-    async findNearestFuel(from) {
+    /**
+     * The station that is soonest reached, with the way there. Where no way is found it is the
+     * closest in a straight line. Those on the route stand in when no stations can be looked up.
+     */
+    async findNearestFuel(from: LatLon): Promise<{ station: Poi; leg?: Leg }> {
       const { pois } = await places.poisNear(from, 'fuel', MAX_NEARBY_M).catch((error) => {
         const { fuel } = store.getState();
         if (!fuel?.pois.length) throw error;

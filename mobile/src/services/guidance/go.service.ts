@@ -38,16 +38,7 @@ interface GoNeeds extends Basics {
 }
 
 /** Guidance to a place, with nothing to name or save. */
-export interface Go {
-  /** From the rider: the quick way, and the dirt way if there is one. */
-  findWays(to: Goal): Promise<WayTo[]>;
-  /** Whether a prepared route is being ridden, which a place then only interrupts. */
-  isOnRoute(): boolean;
-  /** With no way, the rider is given a bearing until one can be found. */
-  goTo(to: Goal, way?: WayTo): Promise<void>;
-}
-
-export function createGo(needs: GoNeeds): Go {
+export function createGo(needs: GoNeeds) {
   const { runtime, storage, position, alerts, library, routes, activeRoute, routing, guidance } =
     needs;
   const store = createGoStore();
@@ -108,15 +99,18 @@ export function createGo(needs: GoNeeds): Go {
     },
   });
 
+  /** Whether a prepared route is being ridden, which a place then only interrupts. */
   function isOnRoute({ journey } = guidance.store.getState()): boolean {
     return !!journey?.route && !journey.arrived && !isGoing();
   }
 
   return {
     isOnRoute,
-    findWays: async (to) =>
+    /** From the rider: the quick way, and the dirt way if there is one. */
+    findWays: async (to: Goal) =>
       distinctWays(...(await Promise.all([findWay(to, 'quick'), findWay(to, 'dirt')]))),
-    async goTo(to, way) {
+    /** With no way, the rider is given a bearing until one can be found. */
+    async goTo(to: Goal, way?: WayTo): Promise<void> {
       if (!way || isOnRoute()) {
         if (isGoing()) await guidance.endNavigation();
         return guidance.navigateTo(to);

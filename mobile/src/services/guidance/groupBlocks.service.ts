@@ -21,16 +21,8 @@ interface GroupBlockNeeds extends Basics {
   detourRouting: DetourRouting;
 }
 
-export interface GroupBlocks {
-  /** Tells a group or an event of the block that the rider has just marked. */
-  tellOfBlock(scopeId: string): Promise<void>;
-  /** The route is followed as far as it can be, and the way round then begins by itself. */
-  acceptWayRound(): Promise<void>;
-  declineWayRound(): Promise<void>;
-}
-
 /** Passes word of blocks between mates, and offers a way round any that the rider is heading for. */
-export function createGroupBlocks(needs: GroupBlockNeeds): GroupBlocks {
+export function createGroupBlocks(needs: GroupBlockNeeds) {
   const { runtime, rider, quickMessages, steering, announcer, detours, detourRouting } = needs;
   const current = (): Journey | undefined => steering.store.getState().journey;
   let announced: { id: string; remindWithinM?: number } | undefined;
@@ -93,14 +85,16 @@ export function createGroupBlocks(needs: GroupBlockNeeds): GroupBlocks {
   });
 
   return {
-    async tellOfBlock(scopeId) {
+    /** Tells a group or an event of the block that the rider has just marked. */
+    async tellOfBlock(scopeId: string): Promise<void> {
       const journey = current();
       const block = journey && bypasses.untoldBlock(journey);
       if (!block) return;
       quickMessages.sendQuickMessage(scopeId, 'track-blocked', spotsOf(block)[0]);
       await keep(bypasses.withBlock(journey, { ...block, isTold: true }));
     },
-    async acceptWayRound() {
+    /** The route is followed as far as it can be, and the way round then begins by itself. */
+    async acceptWayRound(): Promise<void> {
       const asked = current();
       const offer = asked && bypasses.blockOnOffer(asked);
       if (!offer) return;
@@ -113,7 +107,7 @@ export function createGroupBlocks(needs: GroupBlockNeeds): GroupBlocks {
         announceIn('Way round', still.inM - (still.atM - turnOffM), 'Follow the route until then');
       await take(journey);
     },
-    async declineWayRound() {
+    async declineWayRound(): Promise<void> {
       const journey = current();
       const offer = journey && bypasses.blockOnOffer(journey);
       if (offer) await keep(bypasses.declineWayRound(journey, offer));

@@ -16,11 +16,11 @@ import type { Routing } from '../routing/routing.service';
 import type { Listen } from '../runtime/event.service';
 import { createAnnouncer } from './announcer.service';
 import { createDetourRouting } from './detourRouting.service';
-import { createDetours, type Detours } from './detours.service';
-import { createFuel, type Fuel } from './fuel.service';
-import { createGroupBlocks, type GroupBlocks } from './groupBlocks.service';
-import { createPeople, type FollowPeople } from './people.service';
-import { createSteering, type Steering } from './steering.service';
+import { createDetours } from './detours.service';
+import { createFuel } from './fuel.service';
+import { createGroupBlocks } from './groupBlocks.service';
+import { createPeople } from './people.service';
+import { createSteering } from './steering.service';
 
 const WARNING_SETTINGS = ['warnSteep', 'warnOffRoute', 'gradeThresholdPct', 'tankRangeKm'] as const;
 
@@ -35,26 +35,9 @@ interface GuidanceNeeds extends LiveNeeds {
   onProfileChanged: Listen<{ before: User }>;
 }
 
-export interface Guidance
-  extends Detours, Fuel, GroupBlocks, Pick<Steering, 'store' | 'followedRoute' | 'endNavigation'> {
-  /**
-   * Follows any route, saved or not, and puts it on the home map. One that is being followed keeps
-   * its place.
-   */
-  startNavigation(route: Route): Promise<void>;
-  /**
-   * Leads to a place, by a routed way or else by bearing, or to wherever the `person` who is there
-   * goes. A route being followed waits meanwhile.
-   */
-  navigateTo(
-    place: LatLon & { name: string },
-    person?: Pick<Person, 'purpose' | 'id'>,
-  ): Promise<void>;
-  followPeople: FollowPeople;
-  chooseNorthUp(northUp: boolean): Promise<void>;
-}
+export type Guidance = ReturnType<typeof createGuidance>;
 
-export function createGuidance(needs: GuidanceNeeds): Guidance {
+export function createGuidance(needs: GuidanceNeeds) {
   const { runtime, phoneStorage, rider, position, routes, landmarks, activeRoute } = needs;
   const announcer = createAnnouncer(needs);
   const steering = createSteering({ ...needs, announcer });
@@ -108,7 +91,11 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
     followedRoute,
     endNavigation,
     followPeople,
-    async startNavigation(route) {
+    /**
+     * Follows any route, saved or not, and puts it on the home map. One that is being followed
+     * keeps its place.
+     */
+    async startNavigation(route: Route): Promise<void> {
       await routes.holdRoutes('guidance', [route]);
       const { routeId, journey } = store.getState();
       if (routeId !== route.id || journey?.arrived) {
@@ -120,11 +107,18 @@ export function createGuidance(needs: GuidanceNeeds): Guidance {
       }
       await Promise.all([activeRoute.setActiveRoute(route), position.askForLocation()]);
     },
-    async navigateTo({ lat, lon, name }, person) {
+    /**
+     * Leads to a place, by a routed way or else by bearing, or to wherever the `person` who is
+     * there goes. A route being followed waits meanwhile.
+     */
+    async navigateTo(
+      { lat, lon, name }: LatLon & { name: string },
+      person?: Pick<Person, 'purpose' | 'id'>,
+    ): Promise<void> {
       await detours.detourTo({ lat, lon, name, ...(person ?? { purpose: 'place' }) });
       await position.askForLocation();
     },
-    async chooseNorthUp(northUp) {
+    async chooseNorthUp(northUp: boolean): Promise<void> {
       store.setState({ northUp });
       await storedNorthUp.save(northUp).catch(runtime.reportError);
     },

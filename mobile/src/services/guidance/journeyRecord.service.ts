@@ -32,12 +32,6 @@ interface StoredJourney {
   blocks?: Journey['blocks'];
 }
 
-interface JourneyRecord {
-  load(): Promise<Pick<GuidanceState, 'journey' | 'routeId' | 'leg'>>;
-  /** Stores the journey as it stands, or removes one that is over. A full disk stops nothing. */
-  save(): Promise<void>;
-}
-
 const migrations = [(earlier: object): StoredJourney => ({ waiting: [], ...earlier })];
 
 const bookmarkOf = (line?: Following): Bookmark | undefined =>
@@ -54,7 +48,7 @@ function withPlaceOnRoute(journey: Journey): Journey {
 export function createJourneyRecord(
   { runtime, storage, rider, routes, landmarks }: Basics & { routes: Routes; landmarks: Landmarks },
   store: StoreApi<GuidanceState>,
-): JourneyRecord {
+) {
   const stored = storage.document<StoredJourney>('navigation', { medium: 'key', migrations });
   const storedLeg = storage.document<Leg>('navigation/leg');
   const enqueue = createQueue();
@@ -75,7 +69,7 @@ export function createJourneyRecord(
   }
 
   return {
-    async load() {
+    async load(): Promise<Pick<GuidanceState, 'journey' | 'routeId' | 'leg'>> {
       const kept = await stored.load();
       if (!kept) return {};
       const { routeId, detour, waiting, blocks = [] } = kept;
@@ -91,6 +85,7 @@ export function createJourneyRecord(
       };
       return journey.route || detour ? { journey: withPlaceOnRoute(journey), routeId, leg } : {};
     },
+    /** Stores the journey as it stands, or removes one that is over. A full disk stops nothing. */
     save: () =>
       enqueue(async () => {
         const { journey, routeId, leg } = store.getState();

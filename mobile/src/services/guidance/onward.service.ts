@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { membersOf, withEnds } from '@dustline/core/collection/listing';
 import { nextRoute } from '@dustline/core/collection/next';
@@ -30,16 +29,6 @@ export interface NextRoute extends Listed {
   reversed: boolean;
 }
 
-/** Riding a collection's routes one after another, in either direction. */
-export interface Onward {
-  store: StoreApi<OnwardState>;
-  /** What follows the route that has just been ridden to its end. */
-  nextOnOffer(): NextRoute | undefined;
-  rideNext(next: NextRoute): Promise<void>;
-  /** Follows an unsaved copy, from the route's end to its start. */
-  rideInReverse(route: Route): Promise<void>;
-}
-
 interface OnwardNeeds extends Basics {
   library: Library;
   routes: Routes;
@@ -50,7 +39,8 @@ interface OnwardNeeds extends Basics {
   guidance: Guidance;
 }
 
-export function createOnward(needs: OnwardNeeds): Onward {
+/** Riding a collection's routes one after another, in either direction. */
+export function createOnward(needs: OnwardNeeds) {
   const { runtime, storage, net, library, routes, landmarks, activeRoute, scopes, guidance } =
     needs;
   const store = createOnwardStore();
@@ -68,6 +58,7 @@ export function createOnward(needs: OnwardNeeds): Onward {
     );
   }
 
+  /** What follows the route that has just been ridden to its end. */
   function nextOnOffer(): NextRoute | undefined {
     const { finishedId, reversed: lastReversed } = store.getState();
     if (!finishedId) return undefined;
@@ -77,6 +68,7 @@ export function createOnward(needs: OnwardNeeds): Onward {
     return next && { ...next, reversed };
   }
 
+  /** Follows an unsaved copy, from the route's end to its start. */
   async function rideInReverse(source: Route): Promise<void> {
     const { reversed: last } = store.getState();
     const isSame = last?.sourceId === source.id && last.sourceUpdatedAt === source.updatedAt;
@@ -128,7 +120,7 @@ export function createOnward(needs: OnwardNeeds): Onward {
     store,
     nextOnOffer,
     rideInReverse,
-    async rideNext({ id, reversed }) {
+    async rideNext({ id, reversed }: NextRoute): Promise<void> {
       const route = await routes.loadRoute(id);
       if (!route) throw new Refusal('unavailable', 'That route is not on this phone yet.');
       await (reversed ? rideInReverse : guidance.startNavigation)(route);

@@ -1,21 +1,12 @@
-import type { StoreApi } from 'zustand';
 import type { Route } from '@dustline/core/schemas/route';
 import { createActiveRouteStore } from '../../stores/routeStore';
 import type { Basics } from '../basics';
 import { ROUTE_MIGRATIONS, type Routes } from './routes.service';
 
-/** The route on the home map. */
-export interface ActiveRoute {
-  store: StoreApi<{ id?: string }>;
-  getActiveRoute(): Route | undefined;
-  setActiveRoute(route: Route | string | undefined): Promise<void>;
-}
+export type ActiveRoute = ReturnType<typeof createActiveRoute>;
 
-export function createActiveRoute({
-  runtime,
-  storage,
-  routes,
-}: Basics & { routes: Routes }): ActiveRoute {
+/** The route on the home map. */
+export function createActiveRoute({ runtime, storage, routes }: Basics & { routes: Routes }) {
   const store = createActiveRouteStore();
   // Format 1 held the whole route, which the repository now takes over.
   const stored = storage.document<Route | string>('active-route', {

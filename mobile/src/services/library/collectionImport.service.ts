@@ -36,22 +36,9 @@ export interface SavedImport {
   removedCount: number;
 }
 
-export interface CollectionImport {
-  /** The collection that came from another edition of a file, and the tracks that this one lacks. */
-  findEarlierEdition(
-    file: FileNames,
-  ): { collection: Listed<'collection'>; dropped: FileTrack[] } | undefined;
-  /**
-   * Saves a file's tracks one at a time, as a new collection or into an earlier edition. If `tracks`
-   * throws, a new collection is taken back, and an update stays as far as it had come.
-   */
-  saveImport(file: ImportedFile, tracks: ImportedTracks, earlierId?: string): Promise<SavedImport>;
-}
+export type CollectionImport = ReturnType<typeof createCollectionImport>;
 
-export function createCollectionImport({
-  runtime,
-  library,
-}: Basics & { library: Library }): CollectionImport {
+export function createCollectionImport({ runtime, library }: Basics & { library: Library }) {
   function droppedTracks(
     held: Pick<Collection, 'edition' | 'routeIds'>,
     file: FileNames,
@@ -133,12 +120,23 @@ export function createCollectionImport({
   }
 
   return {
-    findEarlierEdition(file) {
+    /** The collection that came from another edition of a file, and the tracks that this one lacks. */
+    findEarlierEdition(
+      file: FileNames,
+    ): { collection: Listed<'collection'>; dropped: FileTrack[] } | undefined {
       const collection = earlierEdition(library.store.getState().collections, file);
       return collection && { collection, dropped: droppedTracks(collection, file) };
     },
 
-    async saveImport(file, tracks, earlierId) {
+    /**
+     * Saves a file's tracks one at a time, as a new collection or into an earlier edition. If
+     * `tracks` throws, a new collection is taken back, and an update stays as far as it had come.
+     */
+    async saveImport(
+      file: ImportedFile,
+      tracks: ImportedTracks,
+      earlierId?: string,
+    ): Promise<SavedImport> {
       const { name, days, landmarks, trackNames } = file;
       const earlier =
         earlierId &&

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { landmarksAlong, landmarksBesides } from '@dustline/core/collection/landmarks';
 import { collectionToGpx, gpxFileName, gpxTrackOf, type GpxTrack } from '@dustline/core/gpx/export';
 import { thinRoute } from '@dustline/core/gpx/thin';
@@ -11,26 +10,12 @@ import type { Basics } from '../basics';
 import { inSlices } from '../runtime/inSlices';
 import { persistStore } from '../storage/persistedStore.service';
 import type { ActiveRoute } from './activeRoute.service';
-import { createCollectionImport, type CollectionImport } from './collectionImport.service';
+import { createCollectionImport } from './collectionImport.service';
 import type { Library } from './library.service';
 
-export interface Collections extends CollectionImport {
-  store: StoreApi<CollectionState>;
-  /** Makes a collection, moves the routes into it, and gives its id. */
-  createCollection(name: string, routeIds: string[]): Promise<string>;
-  /** Into a collection or, with none, out of theirs. They take the places along them. */
-  moveRoutes(routeIds: string[], collectionId: string | undefined): Promise<void>;
-  reorderRoutes(collectionId: string, routeIds: string[]): Promise<unknown>;
-  deleteCollection(id: string, routes: 'delete' | 'keep'): Promise<void>;
-  exportCollection(id: string): Promise<void>;
-  foldCollection(id: string, folded: boolean): void;
-  /** Puts a collection on the home map, until a route takes its place. */
-  showCollection(id: string | undefined): void;
-}
+export type Collections = ReturnType<typeof createCollections>;
 
-export function createCollections(
-  needs: Basics & { library: Library; activeRoute: ActiveRoute },
-): Collections {
+export function createCollections(needs: Basics & { library: Library; activeRoute: ActiveRoute }) {
   const { phone, runtime, storage, library, activeRoute } = needs;
   const store = createCollectionStore();
   persistStore(runtime, store, storage.document<CollectionState>('collections', { medium: 'key' }));
@@ -54,7 +39,8 @@ export function createCollections(
   const setRouteIds = (id: string, change: (held: string[]) => string[]): Promise<unknown> =>
     library.editItem('collection', id, (held) => withRouteIds(held, change(held.routeIds)));
 
-  const moveRoutes: Collections['moveRoutes'] = async (routeIds, toId) => {
+  /** Into a collection or, with none, out of theirs. They take the places along them. */
+  const moveRoutes = async (routeIds: string[], toId: string | undefined): Promise<void> => {
     const to = toId ? await library.loadItem('collection', toId) : undefined;
     if (to) await setRouteIds(to.id, (held) => [...new Set([...held, ...routeIds])]);
     for (const { id, routeIds: held } of listed()) {
@@ -77,7 +63,8 @@ export function createCollections(
     ...createCollectionImport(needs),
     store,
     moveRoutes,
-    async createCollection(name, routeIds) {
+    /** Makes a collection, moves the routes into it, and gives its id. */
+    async createCollection(name: string, routeIds: string[]): Promise<string> {
       const identity = library.newIdentity();
       await library.saveItem({
         ...identity,
@@ -89,12 +76,12 @@ export function createCollections(
       await moveRoutes(routeIds, identity.id);
       return identity.id;
     },
-    reorderRoutes: (id, routeIds) =>
+    reorderRoutes: (id: string, routeIds: string[]) =>
       setRouteIds(id, (held) => {
         const order = routeIds.filter((one) => held.includes(one));
         return held.map((one) => (routeIds.includes(one) ? order.shift()! : one));
       }),
-    async deleteCollection(id, routes) {
+    async deleteCollection(id: string, routes: 'delete' | 'keep'): Promise<void> {
       const collection = await library.loadItem('collection', id);
       if (!collection) return library.deleteItem(id);
       if (routes === 'keep') await handOverLandmarks(collection, collection.routeIds);
@@ -106,7 +93,7 @@ export function createCollections(
       await library.deleteItem(...doomed);
       await library.deleteItem(id);
     },
-    async exportCollection(id) {
+    async exportCollection(id: string): Promise<void> {
       const collection = await library.loadItem('collection', id);
       if (!collection) return;
       const tracks: GpxTrack[] = [];
@@ -117,8 +104,9 @@ export function createCollections(
       const gpx = collectionToGpx(collection, tracks);
       await phone.exchange.shareFile(gpxFileName(collection.name), gpx, 'gpx');
     },
-    foldCollection: (id, isFolded) =>
+    foldCollection: (id: string, isFolded: boolean) =>
       store.setState(({ folded }) => ({ folded: { ...folded, [id]: isFolded } })),
-    showCollection: (shownId) => store.setState({ shownId }),
+    /** Puts a collection on the home map, until a route takes its place. */
+    showCollection: (shownId: string | undefined) => store.setState({ shownId }),
   };
 }

@@ -10,19 +10,13 @@ import type { Library } from './library.service';
 
 export type RouteForm = 'rte' | 'trk' | 'garmin';
 
-export interface Gpx {
-  saveTripAsRoute(trip: Trip): Promise<Route>;
-  exportRoute(route: Route, form: RouteForm): Promise<void>;
-  exportTrip(trip: Trip): Promise<void>;
-}
-
 export function createGpx({
   phone,
   notices,
   rider,
   library,
   landmarks,
-}: Basics & { library: Library; landmarks: Landmarks }): Gpx {
+}: Basics & { library: Library; landmarks: Landmarks }) {
   async function share(name: string, gpx: string, thinned: boolean): Promise<void> {
     await phone.exchange.shareFile(gpxFileName(name), gpx, 'gpx');
     if (thinned)
@@ -30,14 +24,15 @@ export function createGpx({
   }
 
   return {
-    saveTripAsRoute: async (trip) => library.saveCopy(tripAsRoute(trip, rider().defaultColor)),
-    async exportRoute(bare, form) {
+    saveTripAsRoute: async (trip: Trip) =>
+      library.saveCopy(tripAsRoute(trip, rider().defaultColor)),
+    async exportRoute(bare: Route, form: RouteForm): Promise<void> {
       const route = landmarks.withLandmarks(bare);
       const fitted = form === 'garmin' ? route : thinRoute(route);
       const gpx = form === 'garmin' ? routeToGarminGpx(fitted) : routeToGpx(fitted, form);
       await share(route.name, gpx, fitted !== route);
     },
-    async exportTrip(trip) {
+    async exportTrip(trip: Trip): Promise<void> {
       const fitted = thinTrip(trip);
       await share(trip.name, tripToGpx(fitted), fitted !== trip);
     },

@@ -10,22 +10,16 @@ import type { Routes } from './routes.service';
 
 const MAX_RESULTS = 10;
 
-export interface LandmarkSearch {
-  /** The waypoints of all the rider's routes and collections, and of shared routes in use. */
-  allLandmarks(): Promise<Landmark[]>;
-  /** Searches those and the rider's saved places, with no need of signal. */
-  findLandmarks(text: string, near?: LatLon): Promise<Landmark[]>;
-}
-
 export function createLandmarkSearch({
   runtime,
   library,
   routes,
-}: Basics & { library: Library; routes: Routes }): LandmarkSearch {
+}: Basics & { library: Library; routes: Routes }) {
   const enqueue = createQueue();
   const read = new Map<string, { updatedAt: string; landmarks: Landmark[] }>();
   let joined = { versions: '', landmarks: [] as Landmark[] };
 
+  /** The waypoints of all the rider's routes and collections, and of shared routes in use. */
   const allLandmarks = (): Promise<Landmark[]> =>
     enqueue(async () => {
       const listed = library.store.getState();
@@ -48,7 +42,8 @@ export function createLandmarkSearch({
 
   return {
     allLandmarks,
-    async findLandmarks(text, near) {
+    /** Searches those and the rider's saved places, with no need of signal. */
+    async findLandmarks(text: string, near?: LatLon): Promise<Landmark[]> {
       const search = searchLandmarks(
         [...library.store.getState().places, ...(await allLandmarks())],
         text,

@@ -17,20 +17,13 @@ const FILE_NAME = 'My places';
 
 export type PlaceDetails = Pick<SavedPlace, 'lat' | 'lon' | 'name' | 'symbol' | 'note'>;
 
-export interface MyPlaces {
-  /** `before` is the saved place as it was when the rider began to edit it. */
-  savePlace(details: PlaceDetails, before?: SavedPlace): Promise<void>;
-  /** Saves where the rider is, to be named later. */
-  markSpot(): Promise<void>;
-  exportPlaces(): Promise<void>;
-}
-
 export function createMyPlaces(
   needs: Basics & { library: Library; position: Position; alerts: Alerts },
-): MyPlaces {
+) {
   const { phone, runtime, library, position, alerts } = needs;
 
-  const savePlace: MyPlaces['savePlace'] = (details, before) => {
+  /** `before` is the saved place as it was when the rider began to edit it. */
+  const savePlace = (details: PlaceDetails, before?: SavedPlace): Promise<void> => {
     const place: SavedPlace = { ...details, kind: 'place', ...library.newIdentity() };
     if (!before) return library.saveItem(place);
     const { id, createdAt, updatedAt } = before;
@@ -42,7 +35,8 @@ export function createMyPlaces(
 
   return {
     savePlace,
-    async markSpot() {
+    /** Saves where the rider is, to be named later. */
+    async markSpot(): Promise<void> {
       const fix = position.freshFix();
       if (!fix) throw new Refusal('unavailable', 'No GPS position, so nothing was marked.');
       const isNew = library.store

@@ -8,25 +8,21 @@ import { openFile } from './imports.service';
 
 const FOLDER = 'opened-files';
 
-/** Outside any account: a newcomer leaves the app for their sign-in code, and it may be killed. */
-export interface OpenedFiles {
-  /** Keeps a copy until a rider has signed in, since the other app lends its file only briefly. */
-  holdFile(file: IncomingFile): Promise<void>;
-  /** Hands each held file over once, so that one which stops the app cannot stop it at every start. */
-  takeHeldFiles(take: (file: IncomingFile) => Promise<void>): Promise<void>;
-}
+export type OpenedFiles = ReturnType<typeof createOpenedFiles>;
 
+/** Outside any account: a newcomer leaves the app for their sign-in code, and it may be killed. */
 export function createOpenedFiles(
   { phone: { files }, runtime, phoneStorage }: Pick<Basics, 'phone' | 'runtime' | 'phoneStorage'>,
   store: StoreApi<AppState>,
-): OpenedFiles {
+) {
   const stored = phoneStorage.document<{ path: string; name: string; size: number }[]>(FOLDER, {
     medium: 'key',
   });
   const enqueue = createQueue();
 
   return {
-    holdFile: (file) =>
+    /** Keeps a copy until a rider has signed in, since the other app lends its file only briefly. */
+    holdFile: (file: IncomingFile) =>
       enqueue(async () => {
         const { name, size } = file;
         const path = `${FOLDER}/${runtime.newId()}`;
@@ -38,7 +34,8 @@ export function createOpenedFiles(
         await stored.save([...(others ?? []), { path, name, size }]);
         store.setState({ heldFileName: name });
       }),
-    takeHeldFiles: (take) =>
+    /** Hands each held file over once, so that one which stops the app cannot stop it at every start. */
+    takeHeldFiles: (take: (file: IncomingFile) => Promise<void>) =>
       enqueue(async () => {
         const held = await stored.load();
         await stored.remove();

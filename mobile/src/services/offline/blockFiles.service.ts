@@ -28,26 +28,6 @@ export interface StoredBlock extends HeldRoads {
   places: string;
 }
 
-export interface BlockFiles {
-  /** Those of the newest pack first. */
-  stored(): StoredBlock[];
-  holds(cell: Cell): boolean;
-  download(
-    pack: Pack,
-    block: [number, Cell[]],
-    signal: AbortSignal,
-  ): Promise<Omit<HeldBlock, 'regionVersion'>>;
-  /** Each gives nothing if its file is missing or damaged. */
-  readRoads(block: StoredBlock): Promise<Graph | undefined>;
-  readHeights(block: StoredBlock): Promise<ArrayBufferLike | undefined>;
-  readPlaces(block: StoredBlock): Promise<SearchEntry[] | undefined>;
-  /** Those whose files are gone or cut short, as far as can be told without reading them. */
-  findLost(): Promise<StoredBlock[]>;
-  /** Removes the shared files that no pack needs, but for one that is on its way out. */
-  removeUnused(leaving?: Pack): Promise<void>;
-  removeCorridor(pack: Pack): Promise<void>;
-}
-
 export const notWhole = (): Refusal =>
   new Refusal('unavailable', 'Part of the pack did not arrive whole.');
 
@@ -86,13 +66,16 @@ const storedIn = memoize((packs: Pack[]): StoredBlock[] => [
 
 const cellsIn = memoize((blocks: StoredBlock[]) => new Set(blocks.flatMap(({ cells }) => cells)));
 
+export type BlockFiles = ReturnType<typeof createBlockFiles>;
+
 export function createBlockFiles({
   phone,
   net,
   storage,
   disk,
   packList,
-}: Basics & { disk: Disk; packList: PackList }): BlockFiles {
+}: Basics & { disk: Disk; packList: PackList }) {
+  /** Those of the newest pack first. */
   const stored = (): StoredBlock[] => storedIn(packList.packs());
 
   async function read(name: string): Promise<ArrayBufferLike | undefined> {
@@ -100,6 +83,7 @@ export function createBlockFiles({
     return bytes && new Uint8Array(bytes).buffer;
   }
 
+  /** Each gives nothing if its file is missing or damaged. */
   async function readRoads({ roads }: Pick<StoredBlock, 'roads'>): Promise<Graph | undefined> {
     const buffer = await read(roads);
     try {
@@ -111,6 +95,7 @@ export function createBlockFiles({
     }
   }
 
+  /** Those whose files are gone or cut short, as far as can be told without reading them. */
   async function findLost(): Promise<StoredBlock[]> {
     const blocks = stored();
     const sizes = new Map<string | undefined, number>();
@@ -127,8 +112,12 @@ export function createBlockFiles({
 
   return {
     stored,
-    holds: (cell) => cellsIn(stored()).has(cell),
-    async download(pack, [block, cells], signal) {
+    holds: (cell: Cell) => cellsIn(stored()).has(cell),
+    async download(
+      pack: Pack,
+      [block, cells]: [number, Cell[]],
+      signal: AbortSignal,
+    ): Promise<Omit<HeldBlock, 'regionVersion'>> {
       const options = { signal, timeoutMs: BLOCK_TIMEOUT_MS };
       const lost = (await findLost()).map(({ roads }) => roads);
       const held = stored()
@@ -155,8 +144,8 @@ export function createBlockFiles({
       return { digest, bytes: graph.pointLat.buffer.byteLength + ground.byteLength };
     },
     readRoads,
-    readHeights: async ({ heights }) => (heights ? read(heights) : undefined),
-    async readPlaces({ block, places }) {
+    readHeights: async ({ heights }: StoredBlock) => (heights ? read(heights) : undefined),
+    async readPlaces({ block, places }: StoredBlock): Promise<SearchEntry[] | undefined> {
       if (block !== undefined) return storage.document<SearchEntry[]>(places).load();
       const lists = await Promise.all(
         CORRIDOR_KINDS.map((kind) =>
@@ -170,7 +159,8 @@ export function createBlockFiles({
         );
     },
     findLost,
-    async removeUnused(leaving) {
+    /** Removes the shared files that no pack needs, but for one that is on its way out. */
+    async removeUnused(leaving?: Pack): Promise<void> {
       if (packList.isDamaged()) return;
       const staying = stored().filter(({ pack }) => pack.id !== leaving?.id);
       const used = new Set(staying.flatMap(({ roads, heights }) => [roads, heights]));
@@ -178,7 +168,7 @@ export function createBlockFiles({
         if (!used.has(`${SHARED}/${name}`)) await storage.erase(`${SHARED}/${name}`);
       }
     },
-    async removeCorridor(pack) {
+    async removeCorridor(pack: Pack): Promise<void> {
       for (const name of ['graph', ...CORRIDOR_KINDS])
         await storage.erase(`${packFolder(pack)}/${name}`);
     },

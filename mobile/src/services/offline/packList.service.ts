@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { cellsByBlock } from '@dustline/core/map/cells';
 import { memoize } from '@dustline/core/memoize';
@@ -12,22 +11,11 @@ import {
 import { createQueue } from '@dustline/core/queue';
 import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
-import { createPackStore, type Pack, type PackState } from '../../stores/packStore';
+import { createPackStore, type Pack } from '../../stores/packStore';
 import type { Basics } from '../basics';
 import { inSlices } from '../runtime/inSlices';
 
 const LIST = 'packs/list';
-
-export interface PackList {
-  store: StoreApi<PackState>;
-  packs(): Pack[];
-  changePacks(change: (packs: Pack[]) => Pack[]): Promise<void>;
-  changePack(id: string, patch: Partial<Pack>): Promise<void>;
-  /** There may be packs that the list does not show. */
-  isDamaged(): boolean;
-  /** Tells whether a pack of any rider on this phone, signed in or not, may need a tile. */
-  pinnedTiles(): Promise<(key: TileKey) => boolean>;
-}
 
 interface FirstPack extends Pick<
   Pack,
@@ -76,13 +64,15 @@ export function coversLine(packs: Pack[], line: readonly LinePoint[]): boolean {
   return covered.size > 0 && cellsAlong(line).every((cell) => covered.has(cell));
 }
 
-export function createPackList({ runtime, storage, phoneStorage }: Basics): PackList {
+export type PackList = ReturnType<typeof createPackList>;
+
+export function createPackList({ runtime, storage, phoneStorage }: Basics) {
   const store = createPackStore();
   const stored = storage.document(LIST, LIST_KIND);
   const enqueue = createQueue();
   const packs = (): Pack[] => store.getState().packs;
 
-  const changePacks: PackList['changePacks'] = (change) =>
+  const changePacks = (change: (packs: Pack[]) => Pack[]): Promise<void> =>
     enqueue(async () => {
       const changed = change(packs());
       await (changed.length > 0 ? stored.save(changed) : stored.remove());
@@ -95,10 +85,12 @@ export function createPackList({ runtime, storage, phoneStorage }: Basics): Pack
     store,
     packs,
     changePacks,
-    changePack: (id, patch) =>
+    changePack: (id: string, patch: Partial<Pack>) =>
       changePacks((all) => all.map((pack) => (pack.id === id ? { ...pack, ...patch } : pack))),
+    /** There may be packs that the list does not show. */
     isDamaged: stored.isDamaged,
-    async pinnedTiles() {
+    /** Tells whether a pack of any rider on this phone, signed in or not, may need a tile. */
+    async pinnedTiles(): Promise<(key: TileKey) => boolean> {
       const pinned = new Set<TileKey>();
       let isUnknown = stored.isDamaged();
       for (const riderId of isUnknown ? [] : await phoneStorage.riderIds()) {

@@ -23,12 +23,6 @@ export interface SubjectNeeds extends Basics {
   loadSharedRoute(scopeId: string, routeId: string): Promise<Route>;
 }
 
-export interface PackSubjects {
-  /** What a pack would now cover. For an area, or a subject that is gone, it is what its pack covers. */
-  planPack(subject: PackSubject): Promise<PackPlan>;
-  isGone(subject: PackSubject): boolean;
-}
-
 interface Found {
   subject: PackSubject;
   versions: (RouteVersion & { scopeId?: string })[];
@@ -58,7 +52,7 @@ export function createPackSubjects({
   routes,
   scopeState,
   loadSharedRoute,
-}: SubjectNeeds): PackSubjects {
+}: SubjectNeeds) {
   function find(subject: PackSubject): Found | undefined {
     const { kind, id } = subject;
     const { routes: listed, collections } = library.store.getState();
@@ -139,7 +133,11 @@ export function createPackSubjects({
   );
 
   return {
-    async planPack(asked) {
+    /**
+     * What a pack would now cover. For an area, or a subject that is gone, it is what its pack
+     * covers.
+     */
+    async planPack(asked: PackSubject): Promise<PackPlan> {
       const found = find(asked);
       const held = packList.packs().find(({ subject }) => subject.id === asked.id);
       if (!found && held) return { subject: asked, shape: held.shape, routes: held.routes };
@@ -152,6 +150,6 @@ export function createPackSubjects({
         throw new Refusal('not_found', 'There is no route here to download yet.');
       return planAlong(found?.subject ?? asked, loaded);
     },
-    isGone: (subject) => subject.kind !== 'area' && !find(subject),
+    isGone: (subject: PackSubject) => subject.kind !== 'area' && !find(subject),
   };
 }

@@ -1,31 +1,17 @@
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import type { LinePoint } from '@dustline/core/geo/point';
 import type { PackShape } from '@dustline/core/offline/packShape';
-import type { Pack, PackOrder, PackProgress, PackState } from '../../stores/packStore';
+import type { Pack, PackOrder, PackProgress } from '../../stores/packStore';
 import { explainError, remedyFor } from '../../utils/errors';
 import { createJob } from '../runtime/job.service';
 import { downloadPack, type DownloadNeeds } from './packDownload.service';
-import { estimatePack, type PackEstimate } from './packEstimate.service';
+import { estimatePack } from './packEstimate.service';
 import { coversLine, packFolder, tilesOf } from './packList.service';
-import { createPackSubjects, type PackSubjects, type SubjectNeeds } from './packSubjects.service';
+import { createPackSubjects, type SubjectNeeds } from './packSubjects.service';
 
-export interface Packs extends PackSubjects {
-  store: StoreApi<PackState>;
-  estimatePack(shape: PackShape): Promise<PackEstimate>;
-  /** Begins a download, which goes on by itself through lost signal and restarts. */
-  startPack(order: PackOrder, heldBytes?: number): Promise<void>;
-  /** Tries the unfinished packs now, and says whether all that may run got through. */
-  resumePacks(): Promise<boolean>;
-  stopWaitingForWifi(pack: Pack): Promise<void>;
-  /** Cancels a pack's download if need be, and removes what no other pack shares. */
-  removePack(pack: Pack): Promise<void>;
-  /** Whether finished packs cover the whole of a line, which may be one point. */
-  covers(line: readonly LinePoint[]): boolean;
-  showCoverage(shown: boolean): Promise<void>;
-}
+export type Packs = ReturnType<typeof createPacks>;
 
-export function createPacks(needs: DownloadNeeds & SubjectNeeds): Packs {
+export function createPacks(needs: DownloadNeeds & SubjectNeeds) {
   const { phone, runtime, storage, disk, packList, blockFiles, tileFiles, tileCache } = needs;
   const { store, packs } = packList;
   const storedShowsCoverage = storage.document<boolean>('shows-coverage', { medium: 'key' });
@@ -50,6 +36,7 @@ export function createPacks(needs: DownloadNeeds & SubjectNeeds): Packs {
     followWifi();
   }
 
+  /** Cancels a pack's download if need be, and removes what no other pack shares. */
   async function removePack(pack: Pack): Promise<void> {
     leaving.add(pack.id);
     if (downloadingId === pack.id) await downloads.interrupt();
@@ -111,8 +98,9 @@ export function createPacks(needs: DownloadNeeds & SubjectNeeds): Packs {
   return {
     ...createPackSubjects(needs),
     store,
-    estimatePack: (shape) => estimatePack(needs, shape),
-    async startPack(order, heldBytes = 0) {
+    estimatePack: (shape: PackShape) => estimatePack(needs, shape),
+    /** Begins a download, which goes on by itself through lost signal and restarts. */
+    async startPack(order: PackOrder, heldBytes = 0): Promise<void> {
       await disk.requireRoom(order.bytes - heldBytes);
       const pack: Pack = {
         ...order,
@@ -124,14 +112,16 @@ export function createPacks(needs: DownloadNeeds & SubjectNeeds): Packs {
       await packList.changePacks((others) => [pack, ...others]);
       void downloads.run();
     },
+    /** Tries the unfinished packs now, and says whether all that may run got through. */
     resumePacks: downloads.run,
-    async stopWaitingForWifi({ id }) {
+    async stopWaitingForWifi({ id }: Pack): Promise<void> {
       await packList.changePack(id, { wifiOnly: false });
       void downloads.run();
     },
     removePack,
-    covers: (line) => coversLine(packs(), line),
-    async showCoverage(showsCoverage) {
+    /** Whether finished packs cover the whole of a line, which may be one point. */
+    covers: (line: readonly LinePoint[]) => coversLine(packs(), line),
+    async showCoverage(showsCoverage: boolean): Promise<void> {
       store.setState({ showsCoverage });
       await storedShowsCoverage.save(showsCoverage).catch(runtime.reportError);
     },

@@ -1,5 +1,5 @@
 import type { TileKey } from '@dustline/core/offline/packShape';
-import { createQueue, type Enqueue } from '@dustline/core/queue';
+import { createQueue } from '@dustline/core/queue';
 import { MEGABYTE } from '@dustline/core/text/bytes';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
@@ -28,21 +28,12 @@ export interface TileNeeds extends Basics {
   tileFiles: TileFiles;
 }
 
-export interface TileCache {
-  /** Whatever removes tiles, or vouches that they are there, is queued here. */
-  withTilesAtRest: Enqueue;
-  /** In bytes, with what packs share counted once. */
-  usage(): Promise<Record<'viewed' | 'packs', number>>;
-  /** Removes every tile that is in nobody's pack. */
-  clearViewedTiles(): Promise<void>;
-  /** Runs by itself soon after the start, and then while the map is in use, but never in mid-ride. */
-  tendTiles(): Promise<boolean>;
-}
-
 const totalSize = (tiles: TileFile[]): number => tiles.reduce((sum, { size }) => sum + size, 0);
 const keysOf = (tiles: TileFile[]): TileKey[] => tiles.map(({ key }) => key);
 
-export function createTileCache(needs: TileNeeds & { position: Position }): TileCache {
+export type TileCache = ReturnType<typeof createTileCache>;
+
+export function createTileCache(needs: TileNeeds & { position: Position }) {
   const { runtime, net, phoneStorage, map, disk, packList, blockFiles, tileFiles } = needs;
   const storedLastSweep = phoneStorage.document<{ at: number; version?: string }>('tile-sweep', {
     medium: 'key',
@@ -119,7 +110,9 @@ export function createTileCache(needs: TileNeeds & { position: Position }): Tile
   });
 
   return {
+    /** Whatever removes tiles, or vouches that they are there, is queued here. */
     withTilesAtRest,
+    /** In bytes, with what packs share counted once. */
     usage: () =>
       withTilesAtRest(async () => {
         const tiles = await tileFiles.list();
@@ -131,11 +124,13 @@ export function createTileCache(needs: TileNeeds & { position: Position }): Tile
           packs: [...blocks.values()].reduce((sum, bytes) => sum + bytes, packed),
         };
       }),
+    /** Removes every tile that is in nobody's pack. */
     clearViewedTiles: () =>
       withTilesAtRest(async () => {
         await disk.discardDraft();
         await tileFiles.remove(keysOf(await viewedAmong(await tileFiles.list())));
       }),
+    /** Runs by itself soon after the start, and then while the map is in use, but never in mid-ride. */
     tendTiles: tending.run,
   };
 }

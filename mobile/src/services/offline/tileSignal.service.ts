@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import { statusApi } from '@dustline/core/api/status';
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
@@ -14,19 +14,13 @@ export interface TileSignalState {
   fetches: 'everywhere' | 'outside-packs' | 'nowhere';
 }
 
-export interface TileSignal {
-  store: StoreApi<TileSignalState>;
-  /** Keeps trying the signal while a map shows a pack. Gives the function that undoes it. */
-  watchSignal(): () => void;
-}
-
 /** Each change rebuilds the map, so one call that fails changes nothing until a probe agrees. */
 export function createTileSignal({
   runtime,
   net,
   server,
   position,
-}: Basics & { server: Server; position: Position }): TileSignal {
+}: Basics & { server: Server; position: Position }) {
   const watchers = new Set<symbol>();
   let isCutOff = !net.isOnline();
   let weakAt = -Infinity;
@@ -68,7 +62,8 @@ export function createTileSignal({
 
   return {
     store,
-    watchSignal() {
+    /** Keeps trying the signal while a map shows a pack. Gives the function that undoes it. */
+    watchSignal(): () => void {
       const watcher = Symbol();
       watchers.add(watcher);
       return () => void watchers.delete(watcher);

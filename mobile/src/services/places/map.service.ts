@@ -1,23 +1,17 @@
-import type { StoreApi } from 'zustand';
 import { statusApi } from '@dustline/core/api/status';
 import type { MapLayer, RegionInfo } from '@dustline/core/schemas/region';
 import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
 import type { SceneCamera } from '../../platform/mapScene';
-import { createMapStore, type MapState } from '../../stores/mapStore';
+import { createMapStore } from '../../stores/mapStore';
 import type { Basics } from '../basics';
 import { createJob } from '../runtime/job.service';
 
 const RETRY_MS = 10 * SECOND_MS;
 
-/** The server's region, and how the rider is looking at it. */
-export interface BaseMap {
-  store: StoreApi<MapState>;
-  refreshRegion(signal?: AbortSignal): Promise<RegionInfo>;
-  chooseLayer(layer: MapLayer): Promise<void>;
-  focusHomeMap(focus: SceneCamera): void;
-}
+export type BaseMap = ReturnType<typeof createBaseMap>;
 
-export function createBaseMap({ runtime, net, phoneStorage }: Basics): BaseMap {
+/** The server's region, and how the rider is looking at it. */
+export function createBaseMap({ runtime, net, phoneStorage }: Basics) {
   const store = createMapStore();
   const storedRegion = phoneStorage.document<RegionInfo>('region', { medium: 'key' });
   const storedLayer = phoneStorage.document<MapLayer>('layer', { medium: 'key' });
@@ -49,10 +43,10 @@ export function createBaseMap({ runtime, net, phoneStorage }: Basics): BaseMap {
   return {
     store,
     refreshRegion,
-    async chooseLayer(layer) {
+    async chooseLayer(layer: MapLayer): Promise<void> {
       store.setState({ layer });
       await storedLayer.save(layer).catch(runtime.reportError);
     },
-    focusHomeMap: (focus) => store.setState({ focus }),
+    focusHomeMap: (focus: SceneCamera) => store.setState({ focus }),
   };
 }

@@ -45,20 +45,6 @@ export interface Source {
   failedGaps: number;
 }
 
-export interface Days {
-  /** Reads the routes, and closes each gap between them with a Smart leg. */
-  loadSource(routes: { id: string; reversed?: boolean }[]): Promise<Source>;
-  /** `fromRegion` is false if only the rider's own marked places could be looked through. */
-  findOvernights(source: Source): Promise<{ overnights: Required<DayEnd>[]; fromRegion: boolean }>;
-  /** The fuel along lines that follow one another. A line with no answer counts as unknown. */
-  findFuel(sections: readonly Section[], landmarks: Landmark[]): Promise<RoutePois>;
-  /** These two give the id of a new collection. */
-  saveDays(source: Source, name: string, ends: DayEnd[]): Promise<string>;
-  saveSplit(source: Source, atM: number): Promise<string>;
-  /** Gives the id of a new route. */
-  savePart(source: Source, name: string, fromM?: number, toM?: number): Promise<string>;
-}
-
 interface DaysNeeds extends Basics {
   library: Library;
   routes: Routes;
@@ -68,7 +54,7 @@ interface DaysNeeds extends Basics {
   planner: Pick<LegFinder, 'findShape'>;
 }
 
-export function createDays(needs: DaysNeeds): Days {
+export function createDays(needs: DaysNeeds) {
   const { runtime, net, library, routes, map, places, planner } = needs;
 
   const newRoute = ({ route, trail }: Source, name: string, fromM: number, toM: number): Route => ({
@@ -109,7 +95,8 @@ export function createDays(needs: DaysNeeds): Days {
   }
 
   return {
-    async loadSource(wanted) {
+    /** Reads the routes, and closes each gap between them with a Smart leg. */
+    async loadSource(wanted: { id: string; reversed?: boolean }[]): Promise<Source> {
       const sections: Section[] = [];
       const loaded: Route[] = [];
       const landmarks: Landmark[][] = [];
@@ -134,7 +121,11 @@ export function createDays(needs: DaysNeeds): Days {
       };
     },
 
-    async findOvernights({ trail, landmarks }) {
+    /** `fromRegion` is false if only the rider's own marked places could be looked through. */
+    async findOvernights({
+      trail,
+      landmarks,
+    }: Source): Promise<{ overnights: Required<DayEnd>[]; fromRegion: boolean }> {
       const found = markedOvernights(landmarks);
       let fromRegion = true;
       try {
@@ -153,7 +144,8 @@ export function createDays(needs: DaysNeeds): Days {
       return { overnights, fromRegion };
     },
 
-    async findFuel(sections, landmarks) {
+    /** The fuel along lines that follow one another. A line with no answer counts as unknown. */
+    async findFuel(sections: readonly Section[], landmarks: Landmark[]): Promise<RoutePois> {
       const parts: RoutePois[] = [];
       await inSlices(runtime, sections, async ({ geometry }) => {
         const toM = lengthM(geometry);
@@ -163,7 +155,8 @@ export function createDays(needs: DaysNeeds): Days {
       return joinFuel(parts);
     },
 
-    saveDays: (source, name, ends) =>
+    /** These two give the id of a new collection. */
+    saveDays: (source: Source, name: string, ends: DayEnd[]) =>
       saveParts(
         source,
         {
@@ -180,7 +173,7 @@ export function createDays(needs: DaysNeeds): Days {
         })),
       ),
 
-    saveSplit: (source, atM) =>
+    saveSplit: (source: Source, atM: number) =>
       saveParts(
         source,
         { name: withSuffix(source.route.name, ' in two'), landmarks: source.landmarks },
@@ -190,7 +183,8 @@ export function createDays(needs: DaysNeeds): Days {
         })),
       ),
 
-    async savePart(source, name, fromM = 0, toM = Infinity) {
+    /** Gives the id of a new route. */
+    async savePart(source: Source, name: string, fromM = 0, toM = Infinity): Promise<string> {
       const route = newRoute(source, name, fromM, toM);
       const isWhole = fromM === 0 && toM === Infinity;
       const landmarks = isWhole ? source.landmarks : placesNear(route.geometry, source.landmarks);

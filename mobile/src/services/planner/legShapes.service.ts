@@ -15,19 +15,12 @@ export interface PlannerNeeds extends Basics {
   routing: Routing;
 }
 
-export interface LegFinder {
-  findShape(leg: PlannedLeg): Promise<LegShape>;
-  /** Finds the shapes that the draft lacks, and resolves when it lacks none. */
-  settleLegs(): Promise<void>;
-  retryFailedLegs(): Promise<void>;
-  /** Gives heights to a saved route's Straight and Manual legs that were drawn with no signal. */
-  fillDrawnLegs(route: Route): Promise<void>;
-}
+export type LegFinder = ReturnType<typeof createLegFinder>;
 
 export function createLegFinder(
   { runtime, net, library, routing }: PlannerNeeds,
   store: StoreApi<PlannerState>,
-): LegFinder {
+) {
   const underWay = new Map<string, Promise<void>>();
 
   /** A leg that cannot be found stays straight, and one whose heights cannot be had goes without. */
@@ -51,6 +44,7 @@ export function createLegFinder(
     );
   }
 
+  /** Finds the shapes that the draft lacks, and resolves when it lacks none. */
   async function settleLegs(): Promise<void> {
     for (;;) {
       const { plan, shapes } = store.getState();
@@ -82,6 +76,7 @@ export function createLegFinder(
     return settleLegs();
   }
 
+  /** Gives heights to a saved route's Straight and Manual legs that were drawn with no signal. */
   async function fillDrawnLegs(route: Route): Promise<void> {
     const { plan, shapes } = planOf(route);
     let found = false;

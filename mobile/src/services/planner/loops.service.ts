@@ -1,10 +1,8 @@
-import type { StoreApi } from 'zustand';
 import type { Loop, LoopRequest } from '@dustline/core/api/routing';
 import type { LatLon } from '@dustline/core/geo/point';
 import { compassPoint } from '@dustline/core/navigation/phrases';
 import { loopHeadingDeg, loopLine } from '@dustline/core/planner/loops';
 import { planOf } from '@dustline/core/planner/plannedLine';
-import type { Route } from '@dustline/core/schemas/route';
 import { localDate } from '@dustline/core/text/dates';
 import { formatDistance, METRES_PER_MILE } from '@dustline/core/text/units';
 import { createLoopStore, type LoopWishes } from '../../stores/loopStore';
@@ -17,17 +15,7 @@ export interface LoopOffer {
   loops: Loop[];
 }
 
-export interface Loops {
-  store: StoreApi<LoopWishes>;
-  /** Today's loops for the rider's present wishes. */
-  findLoops(from: LatLon, seed: number): Promise<LoopOffer>;
-  /** An unsaved route, to be navigated. */
-  loopAsRoute(loop: Loop, request: LoopRequest): Route;
-  /** Replaces the draft. A screen asks with `mayReplaceDraft` first. */
-  editLoop(loop: Loop, request: LoopRequest): void;
-}
-
-export function createLoops(needs: PlannerNeeds & { planner: Planner }): Loops {
+export function createLoops(needs: PlannerNeeds & { planner: Planner }) {
   const { runtime, storage, rider, library, routing, planner } = needs;
   const store = createLoopStore();
   persistStore(runtime, store, storage.document<LoopWishes>('loop-wishes', { medium: 'key' }));
@@ -37,7 +25,8 @@ export function createLoops(needs: PlannerNeeds & { planner: Planner }): Loops {
 
   return {
     store,
-    async findLoops({ lat, lon }, seed) {
+    /** Today's loops for the rider's present wishes. */
+    async findLoops({ lat, lon }: LatLon, seed: number): Promise<LoopOffer> {
       const { by, durationS, distance, ...wishes } = store.getState();
       const distanceM = distance * (rider().units === 'km' ? 1000 : METRES_PER_MILE);
       const length = by === 'time' ? { durationS } : { distanceM };
@@ -50,15 +39,17 @@ export function createLoops(needs: PlannerNeeds & { planner: Planner }): Loops {
       };
       return { request, loops: await routing.findLoops(request) };
     },
-    loopAsRoute: (loop, request) => ({
-      kind: 'route',
+    /** An unsaved route, to be navigated. */
+    loopAsRoute: (loop: Loop, request: LoopRequest) => ({
+      kind: 'route' as const,
       ...loopLine(loop, request, 'ride'),
       ...library.newIdentity(),
       name: nameOf(loop),
       color: rider().defaultColor,
       landmarks: [],
     }),
-    editLoop: (loop, request) =>
+    /** Replaces the draft. A screen asks with `mayReplaceDraft` first. */
+    editLoop: (loop: Loop, request: LoopRequest) =>
       planner.startDraft({
         ...planOf(loopLine(loop, request, 'edit')),
         name: nameOf(loop),

@@ -10,25 +10,19 @@ const TRACKING_NOTICE = {
   body: 'Your location is in use for recording, navigation or sharing.',
 };
 
-export interface Gps {
-  /** The background task runs while any feature needs it. */
-  needTracking(feature: string, needed: boolean): Promise<void>;
-  /** Asks for location if the app lacks it, and says whether fixes can now be had. */
-  askForLocation(): Promise<boolean>;
-  /** Brings the watch and the task into line with the permission and with who needs them. */
-  reconcileGps(): Promise<void>;
-}
+export type Gps = ReturnType<typeof createGps>;
 
 export function createGps(
   { phone: { location }, runtime }: Basics,
   store: StoreApi<PositionState>,
   onWatched: (fix: Fix) => void,
-): Gps {
+) {
   const needers = new Set<string>();
   const enqueue = createQueue();
   let hasStarted = false;
   let stopWatching: (() => void) | undefined;
 
+  /** Brings the watch and the task into line with the permission and with who needs them. */
   const reconcileGps = (): Promise<void> =>
     enqueue(async () => {
       const access = await location.access();
@@ -63,13 +57,15 @@ export function createGps(
 
   return {
     reconcileGps,
-    async needTracking(feature, needed) {
+    /** The background task runs while any feature needs it. */
+    async needTracking(feature: string, needed: boolean): Promise<void> {
       if (needed === needers.has(feature)) return;
       if (needed) needers.add(feature);
       else needers.delete(feature);
       if (hasStarted && !runtime.signal.aborted) await reconcileGps();
     },
-    async askForLocation() {
+    /** Asks for location if the app lacks it, and says whether fixes can now be had. */
+    async askForLocation(): Promise<boolean> {
       const access = await location.requestAccess();
       await reconcileGps();
       return canLocate(access);

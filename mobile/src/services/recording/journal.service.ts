@@ -24,21 +24,10 @@ const ROWS_BETWEEN_CHECKPOINTS = 300;
 export type UnwrittenRows = Map<string, { rows: JournalRow[]; trouble: StorageTrouble }>;
 
 /** The ride on the disk. Its calls must not overlap. */
-export interface StoredJournal {
-  /** Reads only the last checkpoint and the rows since, so the track lacks its earlier points. */
-  restore(): Promise<Journal | undefined>;
-  loadEarlierPoints(journal: Journal): Promise<void>;
-  begin(): Promise<Journal>;
-  /** Never fails: what cannot be written now goes ahead of the next rows. */
-  record(journal: Journal, events: RecorderEvent[]): Promise<void>;
-  trouble(): StorageTrouble | undefined;
-  remove(): Promise<void>;
-}
-
 export function createStoredJournal(
   { phone, runtime, storage, rider }: Basics,
   unwritten: UnwrittenRows,
-): StoredJournal {
+) {
   const riderId = rider().id;
   const filesAt = (name: string) => ({
     log: storage.log<JournalRow>(`${name}.journal`, { bare: true }),
@@ -81,18 +70,20 @@ export function createStoredJournal(
   }
 
   return {
+    /** Reads only the last checkpoint and the rows since, so the track lacks its earlier points. */
     restore,
-    async loadEarlierPoints(journal) {
+    async loadEarlierPoints(journal: Journal): Promise<void> {
       if (journal.missingPoints) addEarlierPoints(journal, await checkpoints.load());
     },
-    async begin() {
+    async begin(): Promise<Journal> {
       const recorder = new Recorder(runtime.newId(), runtime.now());
       await log.remove();
       await log.append([journalHeader(recorder)]);
       saved = { rowCount: 0, firstPoint: 0 };
       return { recorder, rowCount: 0 };
     },
-    async record(journal, events) {
+    /** Never fails: what cannot be written now goes ahead of the next rows. */
+    async record(journal: Journal, events: RecorderEvent[]): Promise<void> {
       const added = events.map((event) => recordEvent(journal, event));
       const rows = [...(unwritten.get(riderId)?.rows ?? []), ...added];
       if (rows.length > 0) await append(rows);
@@ -102,7 +93,7 @@ export function createStoredJournal(
     },
     trouble: () => unwritten.get(riderId)?.trouble,
     // In this order, a kill leaves the whole ride or none of it.
-    async remove() {
+    async remove(): Promise<void> {
       for (const part of [latest, checkpoints, log]) await part.remove();
       unwritten.delete(riderId);
     },

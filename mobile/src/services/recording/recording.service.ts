@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import type { Fix } from '@dustline/core/geo/fix';
 import { createQueue } from '@dustline/core/queue';
@@ -11,7 +10,7 @@ import type { RecorderEvent, RecorderState } from '@dustline/core/recording/reco
 import { MAX_TRIP_POINTS, type Trip } from '@dustline/core/schemas/trip';
 import { SECOND_MS } from '@dustline/core/time';
 import { canLocate } from '../../platform/location';
-import { createRecordingStore, type RecordingView } from '../../stores/recordingStore';
+import { createRecordingStore } from '../../stores/recordingStore';
 import type { Alerts } from '../alerts/alerts.service';
 import type { Basics } from '../basics';
 import type { Library } from '../library/library.service';
@@ -36,22 +35,6 @@ interface RecordingNeeds extends Basics {
   unwrittenRows: UnwrittenRows;
 }
 
-export interface Recording {
-  store: StoreApi<{ recording?: RecordingView }>;
-  startRecording(): Promise<void>;
-  pauseRecording(): Promise<void>;
-  resumeRecording(): Promise<void>;
-  stopRecording(): Promise<void>;
-  saveRecording(name: string): Promise<void>;
-  discardRecording(): Promise<void>;
-  /** The trip as it stands, under a name made from its start. */
-  recordedTrip(): Promise<Trip | undefined>;
-  /** A ride that a kill interrupted comes back paused when it is the rider who starts the app. */
-  pauseIfInterrupted(): Promise<void>;
-  /** After a restart the store has only the end of the track, until a map asks for the rest. */
-  loadTrack(): Promise<void>;
-}
-
 interface Ride extends Journal {
   /** The app was killed while this was recording, and it has neither paused nor carried on yet. */
   interrupted?: boolean;
@@ -59,7 +42,9 @@ interface Ride extends Journal {
   heard?: { at: number; signal: 'good' | 'weak' };
 }
 
-export function createRecording(needs: RecordingNeeds): Recording {
+export type Recording = ReturnType<typeof createRecording>;
+
+export function createRecording(needs: RecordingNeeds) {
   const { phone, runtime, rider, position, library, alerts } = needs;
   const store = createRecordingStore();
   const journal = createStoredJournal(needs, needs.unwrittenRows);
@@ -195,7 +180,7 @@ export function createRecording(needs: RecordingNeeds): Recording {
 
   return {
     store,
-    async startRecording() {
+    async startRecording(): Promise<void> {
       if (!canLocate(position.store.getState().access) && !(await position.askForLocation()))
         throw new Refusal('forbidden', 'Allow location to record a trip.');
       await command(async () => {
@@ -208,10 +193,13 @@ export function createRecording(needs: RecordingNeeds): Recording {
     pauseRecording: () => command(() => changeState('paused')),
     resumeRecording: () => command(() => changeState('recording')),
     stopRecording: () => command(() => changeState('stopped')),
-    saveRecording: (name) => command(() => save(name)),
+    saveRecording: (name: string) => command(() => save(name)),
     discardRecording: () => command(discard),
+    /** The trip as it stands, under a name made from its start. */
     recordedTrip: () => enqueue(wholeTrip),
+    /** A ride that a kill interrupted comes back paused when it is the rider who starts the app. */
     pauseIfInterrupted: () => enqueue(pauseIfInterrupted),
+    /** After a restart the store has only the end of the track, until a map asks for the rest. */
     loadTrack: () => command(() => ride && journal.loadEarlierPoints(ride)),
   };
 }

@@ -1,9 +1,7 @@
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
 import {
   routingApi,
-  type Leg,
   type LegRequest,
-  type Loop,
   type LoopRequest,
   type NearestRequest,
   type TarmacRequest,
@@ -37,22 +35,9 @@ export interface OfflineRoads {
   ): Promise<Answer>;
 }
 
-export interface Routing {
-  findLeg(request: LegRequest, signal?: AbortSignal): Promise<Leg>;
-  findLoops(request: LoopRequest): Promise<Loop[]>;
-  /** The quickest way out to a paved road. It has no length for a rider who is on one. */
-  findTarmac(
-    from: LatLon,
-    profile: RidingProfile,
-    limits?: Pick<TarmacRequest, 'date' | 'blocked'>,
-  ): Promise<Leg>;
-  /** The quickest way to whichever of some places is soonest reached. */
-  findNearest(request: NearestRequest): Promise<Leg>;
-  /** A drawn line with the heights of the ground that it crosses. */
-  findHeights(line: LinePoint[]): Promise<LinePoint[]>;
-}
+export type Routing = ReturnType<typeof createRouting>;
 
-export function createRouting({ net, offline }: Basics & { offline: OfflineRoads }): Routing {
+export function createRouting({ net, offline }: Basics & { offline: OfflineRoads }) {
   async function fromServerOrPack<Answer>(
     points: LatLon[],
     askServer: (options: CallOptions) => Promise<Answer>,
@@ -71,14 +56,14 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
   }
 
   return {
-    findLeg: (body, signal) =>
+    findLeg: (body: LegRequest, signal?: AbortSignal) =>
       fromServerOrPack(
         [body.from, body.to],
         (options) => net.api(routingApi.leg, { body }, options).then(withKnownGuide),
         (router) => router.leg(body),
         { signal },
       ),
-    findLoops: (body) =>
+    findLoops: (body: LoopRequest) =>
       fromServerOrPack(
         [body.from],
         async () => {
@@ -92,7 +77,12 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
         (router) => router.loops(body),
         { reachM: (body.distanceM ?? (body.durationS ?? 0) * BRISK_MPS) / 2 },
       ),
-    findTarmac: (from, profile, limits) =>
+    /** The quickest way out to a paved road. It has no length for a rider who is on one. */
+    findTarmac: (
+      from: LatLon,
+      profile: RidingProfile,
+      limits?: Pick<TarmacRequest, 'date' | 'blocked'>,
+    ) =>
       fromServerOrPack(
         [from],
         (options) =>
@@ -101,13 +91,15 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
             .then(withKnownGuide),
         (router) => router.tarmac({ ...limits, from, profile }),
       ),
-    findNearest: (body) =>
+    /** The quickest way to whichever of some places is soonest reached. */
+    findNearest: (body: NearestRequest) =>
       fromServerOrPack(
         [body.from],
         (options) => net.api(routingApi.nearest, { body }, options).then(withKnownGuide),
         (router) => router.nearest(body),
       ),
-    async findHeights(geometry) {
+    /** A drawn line with the heights of the ground that it crosses. */
+    async findHeights(geometry: LinePoint[]): Promise<LinePoint[]> {
       const body = { geometry, densify: true };
       try {
         await net.requireServer();

@@ -19,17 +19,7 @@ import type { Safety } from './safety.service';
 
 const NOTICE_ID = 'back-by';
 
-export interface BackBy {
-  /** Each holds at once on this phone, and reaches the server when it can. */
-  setBackBy(choices: { dueAt: number; scopeId?: string; route?: Route | null }): void;
-  extend(): void;
-  checkIn(): void;
-  /** With the plan's group or event if that is still live, or else with the rider's own. */
-  shareAgain(): void;
-  putReminderAside(): void;
-}
-
-export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Sharing }): BackBy {
+export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Sharing }) {
   const { phone, runtime, notices, position, alerts, scopes, safety, sharing } = needs;
   const { store } = safety;
   const timeOf = (moment: number): string => formatTimeOfDay(moment, runtime.now());
@@ -112,12 +102,22 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
   return {
     extend,
     checkIn,
+    /** With the plan's group or event if that is still live, or else with the rider's own. */
     shareAgain: changing((plan) => {
       const live = scopes.active().find(({ id }) => id === plan.scopeId);
       return withDueTime({ ...plan, ...shareWith(live?.id) }, plan.dueAt);
     }),
     putReminderAside: () => store.setState({ reminding: false }),
-    setBackBy({ dueAt, scopeId, route }) {
+    /** Each holds at once on this phone, and reaches the server when it can. */
+    setBackBy({
+      dueAt,
+      scopeId,
+      route,
+    }: {
+      dueAt: number;
+      scopeId?: string;
+      route?: Route | null;
+    }): void {
       const aheadMs = dueAt - runtime.now();
       if (!(aheadMs > 0 && aheadMs <= LONGEST_BACK_BY_DAYS * DAY_MS)) {
         throw new Refusal(

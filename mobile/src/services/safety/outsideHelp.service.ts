@@ -5,19 +5,18 @@ import type { LiveNeeds } from '../groups/scopes.service';
 import { utcOffsetMin, type Safety } from './safety.service';
 
 /** The ways to call for help that need neither data nor Dustline's server. */
-export interface OutsideHelp {
-  dial(number: string): Promise<void>;
-  textContacts(sos: Pick<SosCase, 'heldAt' | 'place' | 'reason'>): Promise<void>;
-}
-
-export function createOutsideHelp(needs: LiveNeeds & { safety: Safety }): OutsideHelp {
+export function createOutsideHelp(needs: LiveNeeds & { safety: Safety }) {
   const { phone, runtime, rider, link, safety } = needs;
   return {
-    async dial(number) {
+    async dial(number: string): Promise<void> {
       if (await phone.telephone.dial(number)) return;
       throw new Refusal('conflict', `No call was started. Dial ${number} on any phone.`);
     },
-    async textContacts({ heldAt, place, reason }) {
+    async textContacts({
+      heldAt,
+      place,
+      reason,
+    }: Pick<SosCase, 'heldAt' | 'place' | 'reason'>): Promise<void> {
       const numbers = safety.store.getState().contacts.flatMap((contact) => contact.phone ?? []);
       const leadMs = link.clockLeadMs();
       const text = sosText(

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { isPassing } from '@dustline/core/api/errors';
 import { safetyApi, type ContactDetails, type SafetyStatus } from '@dustline/core/api/safety';
 import { watchApi, watchUrl } from '@dustline/core/api/watch';
@@ -11,7 +10,7 @@ import { SECOND_MS } from '@dustline/core/time';
 import { createSafetyStore, type HeldLink, type SafetyState } from '../../stores/safetyStore';
 import type { ScopeCalls } from '../groups/scopeCalls.service';
 import type { LiveNeeds } from '../groups/scopes.service';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 import { createOverdueRiders } from './overdueRiders.service';
@@ -19,29 +18,17 @@ import { createOwnGroup } from './ownGroup.service';
 
 const LONGEST_RETRY_MS = 10 * SECOND_MS;
 
-export interface Safety {
-  store: StoreApi<SafetyState>;
-  /** Sends the server a "Back by" that it has not heard, and fetches the rest. False if it failed. */
-  syncSafety(): Promise<boolean>;
-  /** The server has answered this change of the rider's. */
-  onHeard: Listen<BackByPlan>;
-  saveContact(id: string, details: ContactDetails): Promise<void>;
-  askContactAgain(id: string): Promise<void>;
-  removeContact(id: string): Promise<void>;
-  /** With no group or event, in the rider's own group. What is left out stays as it is. */
-  openLink(choices: { scopeId?: string; hours?: number; route?: Route | null }): Promise<HeldLink>;
-  revokeLink(scopeId: string): Promise<void>;
-  urlOf(link: HeldLink): string;
-  noticeOverdue(userId: string): void;
-}
-
 export const utcOffsetMin = (now: number): number => -new Date(now).getTimezoneOffset();
 
 const unlessPassing = (error: unknown): Promise<never> | null =>
   isPassing(error) ? Promise.reject(error) : null;
 
+type LinkChoices = { scopeId?: string; hours?: number; route?: Route | null };
+
+export type Safety = ReturnType<typeof createSafety>;
+
 /** The phone's copy of who looks out for the rider, kept in step with the server's. */
-export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }): Safety {
+export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
   const { phone, runtime, net, storage, link, scopes } = needs;
   const store = createSafetyStore();
   const heard = createEvent<BackByPlan>(runtime);
@@ -123,27 +110,31 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }): Saf
 
   return {
     store,
+    /** Sends the server a "Back by" that it has not heard, and fetches the rest. False if it failed. */
     syncSafety,
+    /** The server has answered this change of the rider's. */
     onHeard: heard.on,
     noticeOverdue,
-    saveContact(id, details) {
+    saveContact(id: string, details: ContactDetails): Promise<void> {
       const body = { ...details, utcOffsetMin: utcOffsetMin(runtime.now()) };
       return net.api(safetyApi.saveContact, { params: { id }, body }).then(keepContacts);
     },
-    askContactAgain: (id) =>
+    askContactAgain: (id: string) =>
       net.api(safetyApi.askContactAgain, { params: { id } }).then(keepContacts),
-    removeContact: (id) => net.api(safetyApi.removeContact, { params: { id } }).then(keepContacts),
-    async openLink({ scopeId, hours, route }) {
+    removeContact: (id: string) =>
+      net.api(safetyApi.removeContact, { params: { id } }).then(keepContacts),
+    /** With no group or event, in the rider's own group. What is left out stays as it is. */
+    async openLink({ scopeId, hours, route }: LinkChoices): Promise<HeldLink> {
       const params = { id: scopeId ?? (await ownGroupId()) };
       const body = { hours, route: route && plannedRouteOf(route) };
       const opened = held(await net.api(watchApi.open, { params, body }));
       store.setState({ links: [...otherLinks(params.id), opened] });
       return opened;
     },
-    async revokeLink(id) {
+    async revokeLink(id: string): Promise<void> {
       await net.api(watchApi.revoke, { params: { id } });
       store.setState({ links: otherLinks(id) });
     },
-    urlOf: ({ token }) => watchUrl(phone.network.serverUrl, token),
+    urlOf: ({ token }: HeldLink) => watchUrl(phone.network.serverUrl, token),
   };
 }

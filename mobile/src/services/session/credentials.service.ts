@@ -5,16 +5,6 @@ import type { Basics } from '../basics';
 import type { Server } from '../net/server.service';
 import { createJob } from '../runtime/job.service';
 
-export interface Credentials {
-  signedInRiderId(): Promise<string | undefined>;
-  /** Rejects while the vault is locked. */
-  currentToken(): Promise<string | undefined>;
-  keep(riderId: string, token: string): Promise<void>;
-  renew(token: string): Promise<void>;
-  drop(): Promise<void>;
-  revokeSpent(): Promise<boolean>;
-}
-
 /**
  * The vault holds tokens, newest first. While a rider is signed in the first is theirs; every other
  * one was signed out with no signal, or outlived an earlier install, and awaits revoking.
@@ -22,7 +12,7 @@ export interface Credentials {
 export function createCredentials(
   { phone, runtime, phoneStorage }: Pick<Basics, 'phone' | 'runtime' | 'phoneStorage'>,
   server: Server,
-): Credentials {
+) {
   const riderId = phoneStorage.document<string>('signed-in-rider', { medium: 'key' });
   /** An unreadable name must not come back later, beside another rider's token. */
   const forgetRider = (): Promise<void> =>
@@ -50,15 +40,16 @@ export function createCredentials(
 
   return {
     signedInRiderId: riderId.load,
+    /** Rejects while the vault is locked. */
     currentToken: async () => (await enqueue(readTokens))[0],
-    keep: (id, token) =>
+    keep: (id: string, token: string) =>
       enqueue(async () => {
         // Or a kill between the next two lines would leave an earlier rider with this one's token.
         await forgetRider();
         await addToken(token);
         await riderId.save(id);
       }),
-    renew: (token) => enqueue(() => addToken(token)),
+    renew: (token: string) => enqueue(() => addToken(token)),
     drop: () => enqueue(forgetRider),
     revokeSpent: revocation.run,
   };

@@ -1,30 +1,21 @@
-import type { StoreApi } from 'zustand';
 import { authApi } from '@dustline/core/api/auth';
 import { parseOrRefuse } from '@dustline/core/api/errors';
 import type { Profile, User } from '@dustline/core/schemas/user';
 import { createProfileStore, type ProfileState } from '../../stores/profileStore';
 import type { Basics } from '../basics';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import { createJob } from '../runtime/job.service';
 import type { Document, Storage } from '../storage/storage.service';
-
-export interface RiderProfile {
-  store: StoreApi<ProfileState>;
-  rider(): User;
-  onProfileChanged: Listen<{ before: User }>;
-  /** Only the changed fields are sent, so that two phones' edits to different settings both stay. */
-  updateProfile(changes: Partial<Profile>): Promise<void>;
-  /** Says whether the round got through. */
-  syncProfile(): Promise<boolean>;
-}
 
 export const storedProfile = (storage: Storage): Document<ProfileState> =>
   storage.document('profile', { medium: 'key' });
 
+export type RiderProfile = ReturnType<typeof createProfile>;
+
 export function createProfile(
   { runtime, net, storage }: Pick<Basics, 'runtime' | 'net' | 'storage'>,
   initial: ProfileState,
-): RiderProfile {
+) {
   const store = createProfileStore(initial);
   const changed = createEvent<{ before: User }>(runtime);
   const rider = (): User => store.getState().rider;
@@ -52,13 +43,15 @@ export function createProfile(
     store,
     rider,
     onProfileChanged: changed.on,
-    async updateProfile(changes) {
+    /** Only the changed fields are sent, so that two phones' edits to different settings both stay. */
+    async updateProfile(changes: Partial<Profile>): Promise<void> {
       const edits = {
         ...store.getState().unsyncedProfile,
         ...parseOrRefuse(authApi.updateMe.body, changes),
       };
       await adopt(rider(), edits).finally(() => void sync.run());
     },
+    /** Says whether the round got through. */
     syncProfile: sync.run,
   };
 }

@@ -72,7 +72,6 @@ export interface SessionNeeds extends Pick<Basics, 'phone' | 'phoneStorage' | 'n
 export type Session = ReturnType<typeof createSession>;
 
 /** Builds one rider's features. They open and tick in this order, and sign-out drops them all. */
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- `Session` is this list
 export function createSession(app: SessionNeeds, kept: ProfileState) {
   const runtime = createRuntime(app.phone);
   const storage = app.phoneStorage.ofRider(kept.rider.id);

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { scopesApi } from '@dustline/core/api/scopes';
 import { ridingWith } from '@dustline/core/live/company';
@@ -31,25 +30,16 @@ interface SharingNeeds extends LiveNeeds {
   isAwaited(): boolean;
 }
 
-export interface Sharing {
-  store: StoreApi<SharingState>;
-  /** The groups and events that can see the rider. */
-  sharedScopes(): Scope[];
-  /** Of these groups and events, the one that the rider is out with. */
-  currentScope(among?: Scope[]): Scope | undefined;
-  /** Holds at once on this phone, and reaches the server when it can. */
-  setSharing(scopeIds: readonly string[], sharing: boolean): void;
-  startSharing(scopeId: string): void;
-  stopAllSharing(): void;
-}
+export type Sharing = ReturnType<typeof createSharing>;
 
-export function createSharing(needs: SharingNeeds): Sharing {
+export function createSharing(needs: SharingNeeds) {
   const { phone, runtime, net, storage, rider, link, position, alerts, scopes, live } = needs;
   const { showNotice, offerUndo } = needs.notices;
   const { ownSighting } = position;
   const store = createSharingStore();
   let sharedIds: string[] = [];
 
+  /** The groups and events that can see the rider. */
   const sharedScopes = (): Scope[] =>
     scopes.active().filter((scope) => isShared(scope, store.getState().unsent, rider().id));
 
@@ -100,6 +90,7 @@ export function createSharing(needs: SharingNeeds): Sharing {
     }));
   }
 
+  /** Holds at once on this phone, and reaches the server when it can. */
   function setSharing(scopeIds: readonly string[], sharing: boolean): void {
     store.setState(({ unsent }) => ({
       unsent: { ...unsent, ...Object.fromEntries(scopeIds.map((id) => [id, { sharing }])) },
@@ -213,7 +204,8 @@ export function createSharing(needs: SharingNeeds): Sharing {
   link.on('ready', delivery.run);
   scopes.onChanged(({ before }) => followScopes(before));
 
-  const currentScope: Sharing['currentScope'] = (among = scopes.active()) =>
+  /** Of these groups and events, the one that the rider is out with. */
+  const currentScope = (among: Scope[] = scopes.active()): Scope | undefined =>
     ridingWith(among, {
       riderId: rider().id,
       here: ownSighting(),

@@ -14,27 +14,16 @@ import type { LiveNeeds } from '../groups/scopes.service';
 import { measureRollback } from '../runtime/clockRollback';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
-import { createSosAlarm, type SosAlarm } from './sosAlarm.service';
+import { createSosAlarm } from './sosAlarm.service';
 import { createSosDelivery } from './sosDelivery.service';
-
-export interface Sos extends Omit<SosAlarm, 'announce'> {
-  store: StoreApi<SosState>;
-  openCases(): SosCase[];
-  raiseSos(): Promise<void>;
-  /** A rider who says that they are safe says it of every alert of theirs. */
-  resolveSos(id: string): Promise<void>;
-  giveSosReason(id: string, reason: SosReason): Promise<void>;
-  acknowledgeSos(id: string): Promise<void>;
-  showCase(id: string): void;
-  putSosAside(id: string): void;
-  putSosAway(id: string): void;
-}
 
 const merge = (older: SosState, newer: SosState): SosState => ({
   cases: [...new Map([...older.cases, ...newer.cases].map((sos) => [sos.id, sos])).values()],
 });
 
-export function createSos(needs: LiveNeeds & { prompt: StoreApi<SosPrompt> }): Sos {
+export type Sos = ReturnType<typeof createSos>;
+
+export function createSos(needs: LiveNeeds & { prompt: StoreApi<SosPrompt> }) {
   const { runtime, storage, position, prompt } = needs;
   const store = createSosStore();
   const stored = storage.document('sos', { medium: 'key', merge });
@@ -141,15 +130,16 @@ export function createSos(needs: LiveNeeds & { prompt: StoreApi<SosPrompt> }): S
     store,
     openCases,
     raiseSos,
-    async resolveSos(id) {
+    /** A rider who says that they are safe says it of every alert of theirs. */
+    async resolveSos(id: string): Promise<void> {
       const ownIds = ownCases().map((sos) => sos.id);
       const ids = ownIds.includes(id) ? ownIds : [id];
       await Promise.all(ids.map((each) => act(each, { resolving: true, aside: true })));
     },
-    giveSosReason: (id, reason) => act(id, { reason }),
-    acknowledgeSos: (id) => act(id, { acknowledging: true }),
-    showCase: (id) => changeCase(id, { aside: false, putAway: false }),
-    putSosAside: (id) => changeCase(id, { aside: true, noticed: true }),
-    putSosAway: (id) => changeCase(id, { putAway: true, aside: true, noticed: true }),
+    giveSosReason: (id: string, reason: SosReason) => act(id, { reason }),
+    acknowledgeSos: (id: string) => act(id, { acknowledging: true }),
+    showCase: (id: string) => changeCase(id, { aside: false, putAway: false }),
+    putSosAside: (id: string) => changeCase(id, { aside: true, noticed: true }),
+    putSosAway: (id: string) => changeCase(id, { putAway: true, aside: true, noticed: true }),
   };
 }

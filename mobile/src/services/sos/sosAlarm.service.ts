@@ -23,15 +23,7 @@ function endingOf(sos: SosCase): string {
   return `${sosTitle(sos)} was resolved by ${by}.`;
 }
 
-export interface SosAlarm {
-  /** Sounds, speaks and notifies whatever is new between two states of the phone's alerts. */
-  announce(cases: readonly SosCase[], before: readonly SosCase[]): void;
-  /** Sounds for a moment just as another rider's SOS would. */
-  trySiren(): void;
-  endSirenTrial(): void;
-}
-
-export function createSosAlarm(needs: LiveNeeds): SosAlarm {
+export function createSosAlarm(needs: LiveNeeds) {
   const { phone, runtime, notices, rider, position, alerts } = needs;
   const senderOf = ({ alert }: SosCase): string => alert?.senderId ?? rider().id;
   let callingSince: number | undefined;
@@ -99,7 +91,8 @@ export function createSosAlarm(needs: LiveNeeds): SosAlarm {
 
   runtime.add({ urgent: true, tick: tendSiren, stop: () => ringing && phone.signals.stopAlarm() });
 
-  const announce: SosAlarm['announce'] = (cases, before) => {
+  /** Sounds, speaks and notifies whatever is new between two states of the phone's alerts. */
+  const announce = (cases: readonly SosCase[], before: readonly SosCase[]): void => {
     for (const sos of cases) {
       const was = before.find(({ id }) => id === sos.id);
       if (!was || (was.alert?.state === 'resolved' && isOpen(sos))) {
@@ -129,12 +122,13 @@ export function createSosAlarm(needs: LiveNeeds): SosAlarm {
 
   return {
     announce,
-    trySiren() {
+    /** Sounds for a moment just as another rider's SOS would. */
+    trySiren(): void {
       tryingSince = runtime.now();
       if (callingSince === undefined) void phone.signals.notify(TRIAL);
       tendSiren(tryingSince);
     },
-    endSirenTrial() {
+    endSirenTrial(): void {
       tryingSince &&= -Infinity;
       tendSiren(runtime.now());
     },

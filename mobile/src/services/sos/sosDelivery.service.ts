@@ -30,23 +30,17 @@ interface Cases {
   changeCase(id: string, changes: Partial<SosCase>): void;
 }
 
-interface SosDelivery {
-  /** Sends whatever the server lacks. Nothing is awaited, as a background task has only seconds. */
-  deliver(now: number): void;
-  /** Makes every message due now, such as after the rider changed one. */
-  hurry(): void;
-}
-
 const isAmong = (list: readonly { id: string }[], sos: SosCase): boolean =>
   list.some(({ id }) => id === sos.id);
 
 export function createSosDelivery(
   { runtime, net, rider, link, scopes }: LiveNeeds,
   { allCases, openCases, setCases, changeCase }: Cases,
-): SosDelivery {
+) {
   /** The latest try of each message, by alert and type. */
   const tries = new Map<string, { at: number; byHttp: boolean }>();
   const receiptsSent = new Set<string>();
+  /** Makes every message due now, such as after the rider changed one. */
   const hurry = (): void => tries.clear();
   let listedAt = 0;
   let listInDoubt = false;
@@ -121,6 +115,7 @@ export function createSosDelivery(
     post(message).catch(runtime.reportError);
   }
 
+  /** Sends whatever the server lacks. Nothing is awaited, as a background task has only seconds. */
   function deliver(now: number): void {
     const cases = openCases();
     for (const sos of cases) {
