@@ -1,7 +1,7 @@
 import { LineIndex } from '../src/geo/lineIndex';
 import { toLinePoint } from '../src/geo/point';
 import { logOncoming, oncomingDistanceM } from '../src/live/oncoming';
-import { extendTrail, type Sighting, type Trail } from '../src/live/trail';
+import { extendTrail, type Sighting, type Sightings } from '../src/live/trail';
 import { hairpinPass, rideConvoy } from './support/convoy';
 import { at } from './support/lines';
 
@@ -39,7 +39,7 @@ test('a rider warns once a minute, and a later one warns again', () => {
 });
 
 test('a long stop does not push the way here off a trail', () => {
-  let trail: Trail = rider(-500, 0);
+  let trail: Sightings = rider(-500, 0);
   for (let second = 0; second < 3600; second++) {
     trail = extendTrail(trail, rider(second % 5, null, 0, second * 1000)[0]);
   }

@@ -30,10 +30,10 @@ function codeOf(script: string): string[] {
   return texts;
 }
 
-function pruneOldVersions(shelf: string): void {
-  readdirSync(shelf)
+function pruneOldVersions(folder: string): void {
+  readdirSync(folder)
     .filter((name) => !name.includes('.'))
-    .map((name) => join(shelf, name))
+    .map((name) => join(folder, name))
     .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs)
     .slice(KEPT.versions)
     .filter((dir) => Date.now() - statSync(dir).mtimeMs > KEPT.forMs)
@@ -41,7 +41,7 @@ function pruneOldVersions(shelf: string): void {
 }
 
 /** The folder that `script INPUTS… OUTPUT` writes, made again only when code or inputs change. */
-async function cachedOutput(shelf: string, script: string, inputDirs: string[]): Promise<string> {
+async function cachedOutput(folder: string, script: string, inputDirs: string[]): Promise<string> {
   const inputs = inputDirs.flatMap((dir) =>
     readdirSync(dir, { recursive: true, encoding: 'utf8' })
       .sort()
@@ -50,7 +50,7 @@ async function cachedOutput(shelf: string, script: string, inputDirs: string[]):
   const key = createHash('sha1')
     .update([...codeOf(script), ...inputs].join())
     .digest('hex');
-  const dir = join(CACHE_DIR, shelf, key.slice(0, 10));
+  const dir = join(CACHE_DIR, folder, key.slice(0, 10));
   if (existsSync(dir)) return dir;
 
   const draft = `${dir}.${randomUUID()}`;
@@ -58,7 +58,7 @@ async function cachedOutput(shelf: string, script: string, inputDirs: string[]):
     stdio: 'inherit',
   });
   const [exitCode] = await once(child, 'exit');
-  if (exitCode !== 0) throw new Error(`The region "${basename(shelf)}" could not be built.`);
+  if (exitCode !== 0) throw new Error(`The region "${basename(folder)}" could not be built.`);
   // Of test workers that race, the first keeps its folder, which it may be reading already.
   await rename(draft, dir).catch(() => rmSync(draft, { recursive: true }));
   pruneOldVersions(dirname(dir));

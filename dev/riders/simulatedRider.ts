@@ -31,7 +31,7 @@ export interface Riding {
 /** A rider with no phone, who uses the API and the live link as the app does. */
 export class SimulatedRider {
   private distances: Float64Array;
-  private readonly pulse: NodeJS.Timeout;
+  private readonly timer: NodeJS.Timeout;
   private lastReport?: SentReport;
 
   static async join(
@@ -55,9 +55,9 @@ export class SimulatedRider {
     readonly riding: Riding,
   ) {
     this.distances = cumulativeM(line);
-    this.pulse = setInterval(() => this.rideOn(), SECOND_MS);
+    this.timer = setInterval(() => this.rideOn(), SECOND_MS);
     link.on('message', (message) => this.hear(message));
-    link.socket.on('close', () => clearInterval(this.pulse));
+    link.socket.on('close', () => clearInterval(this.timer));
     this.report();
   }
 

@@ -1,4 +1,4 @@
-import type { RiderCard } from '@dustline/core/api/community';
+import type { CommunityRider } from '@dustline/core/api/community';
 import type { Queryable } from '../config/database';
 import { NOT_DELETED } from './scope.model';
 
@@ -53,7 +53,7 @@ export const findRidersInCells = (
   cells: number[],
   seenSince: Date,
   limit: number,
-): Promise<(RiderCard & { cell: number; seenAt: string; memberSince: string })[]> =>
+): Promise<(CommunityRider & { cell: number; seenAt: string; memberSince: string })[]> =>
   db.rows(
     `SELECT rider.*, cell
      FROM unnest($2::integer[]) WITH ORDINALITY AS cells(cell, rank), LATERAL (
@@ -80,7 +80,7 @@ export async function findVisibleAmong(
   return visible.map(({ id }) => id);
 }
 
-export const findBlocked = (db: Queryable, userId: string): Promise<RiderCard[]> =>
+export const findBlocked = (db: Queryable, userId: string): Promise<CommunityRider[]> =>
   db.rows(
     `SELECT blocked_id AS id, coalesce(blocked_name, 'Hidden rider') AS "displayName",
        blocked_vehicle AS vehicle

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { idParams, idSchema, knownEntries, latLonSchema } from '../schemas/common';
 import type { Endpoint } from './endpoint';
 
-const riderCardSchema = z.object({
+const communityRiderSchema = z.object({
   id: idSchema,
   displayName: z.string(),
   vehicle: z.string().nullable(),
 });
 
-const nearbyRiderSchema = riderCardSchema.extend({
+const nearbyRiderSchema = communityRiderSchema.extend({
   /** Between the two riders' grid cells, rounded up to 5, 10, 15, 20 or 25 km. */
   roughDistanceM: z.number(),
   /** Rounded down to five minutes. */
@@ -17,7 +17,7 @@ const nearbyRiderSchema = riderCardSchema.extend({
   memberSince: z.string(),
 });
 
-export type RiderCard = z.infer<typeof riderCardSchema>;
+export type CommunityRider = z.infer<typeof communityRiderSchema>;
 export type NearbyRider = z.infer<typeof nearbyRiderSchema>;
 
 export const communityApi = {
@@ -32,7 +32,11 @@ export const communityApi = {
     response: knownEntries(nearbyRiderSchema),
   },
   /** Each as the caller last saw them. */
-  blocked: { method: 'get', path: '/community/blocks', response: knownEntries(riderCardSchema) },
+  blocked: {
+    method: 'get',
+    path: '/community/blocks',
+    response: knownEntries(communityRiderSchema),
+  },
   /** Hides two riders from each other in the community. Groups, events and SOS are untouched. */
   block: { method: 'put', path: '/community/blocks/:id', params: idParams, response: z.null() },
   unblock: {

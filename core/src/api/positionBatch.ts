@@ -39,7 +39,7 @@ export const positionBatchSchema = z.object({
   batteries: z.array(z.number().nullable()).optional(),
 });
 
-export type PositionBatch = z.infer<typeof positionBatchSchema>;
+type PositionBatch = z.infer<typeof positionBatchSchema>;
 
 const rounded = (value: number, steps: number): number => Math.round(value * steps) / steps;
 

@@ -8,7 +8,7 @@ import { polylineSchema } from './places';
 
 export const MAX_ROUTED_PLACES = 200;
 export const MAX_BLOCKED_SPOTS = 60;
-export const MAX_LOOP = { distanceM: 1_000_000, durationS: 16 * 3600 };
+const MAX_LOOP = { distanceM: 1_000_000, durationS: 16 * 3600 };
 
 const legRequestSchema = routeOptionsSchema.extend({
   from: latLonSchema,

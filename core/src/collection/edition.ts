@@ -56,7 +56,7 @@ export function isUntouched(route: Route, { digests }: FileTrack): boolean {
   return Object.entries(digestFields(route)).every(([field, digest]) => digests[field] === digest);
 }
 
-export interface TrackUpdate {
+interface TrackUpdate {
   /** What to save, if anything. */
   route?: Route;
   /** Both changed the line, so the rider's route stays and this one goes beside it. */
@@ -71,11 +71,11 @@ export function updateTrack(
   ofFresh: FieldDigests,
 ): TrackUpdate {
   const ofHeld = digestFields(held);
-  const isNews = (field: string): boolean =>
+  const hasChanged = (field: string): boolean =>
     ofFresh[field] !== base[field] && ofFresh[field] !== ofHeld[field];
   const sourceOf = (field: string): Route =>
-    isNews(field) && ofHeld[field] === base[field] ? fresh : held;
-  if (isNews('line') && sourceOf('line') === held) return { route: fresh, beside: true };
+    hasChanged(field) && ofHeld[field] === base[field] ? fresh : held;
+  if (hasChanged('line') && sourceOf('line') === held) return { route: fresh, beside: true };
   if (['line', 'name', 'color'].every((field) => sourceOf(field) === held)) return {};
   const { id, createdAt, landmarks } = held;
   return {

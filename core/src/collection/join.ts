@@ -11,7 +11,7 @@ import { atHeight, heightsDue, noteOwnHeights, ownRanges } from '../route/ownHei
 import type { OwnHeights, RidingProfile, Waypoint } from '../schemas/route';
 import type { Section } from './section';
 
-export interface Gap {
+interface Break {
   from: LinePoint;
   to: LinePoint;
   lengthM: number;
@@ -19,16 +19,16 @@ export interface Gap {
 
 type Line = Pick<Section, 'geometry'>;
 
-export function gapBetween(before: Line, after: Line): Gap {
+export function gapBetween(before: Line, after: Line): Break {
   const [from, to] = [before.geometry[before.geometry.length - 1], after.geometry[0]];
   return { from, to, lengthM: lengthM([from, to]) };
 }
 
 /** A narrower gap is only the difference between two riders' receivers. */
-export const needsLeg = (gap: Pick<Gap, 'lengthM'>): boolean => gap.lengthM > LINK_M;
+export const needsLeg = (gap: Pick<Break, 'lengthM'>): boolean => gap.lengthM > LINK_M;
 
 /** The Smart leg across a gap, from its very start to its very end. */
-export function legAcross({ from, to }: Gap, shape: LegShape, profile: RidingProfile): Section {
+export function legAcross({ from, to }: Break, shape: LegShape, profile: RidingProfile): Section {
   const { geometry: found, guide = EMPTY_GUIDE, dashed, noWay } = shape;
   const [first, last] = [found[0], found[found.length - 1]];
   const leadM = lengthM([from, first]);
@@ -68,7 +68,7 @@ function joinOwnHeights(sections: readonly Section[]): OwnHeights {
   };
 }
 
-const isStep = ({ from, to, lengthM }: Gap): boolean =>
+const isStep = ({ from, to, lengthM }: Break): boolean =>
   Math.abs((to[2] ?? NaN) - (from[2] ?? NaN)) > GENTLE_GRADE * lengthM + 1;
 
 /** Puts sections end to end. What gaps remain between them are drawn dashed. */

@@ -20,7 +20,7 @@ interface Holding {
 }
 
 /** A route on its own, or a collection with those of its routes that were searched for. */
-export type LibraryEntry<Route, Collection> =
+type LibraryEntry<Route, Collection> =
   { route: Route } | { collection: Collection; routes: Route[] };
 
 const roughLine = memoize(({ thumbnail }: Drawn) => decodeLine(thumbnail));

@@ -34,7 +34,7 @@ export function mainLine<Route extends Ends>(routes: readonly Route[]): Route[] 
   return longest(rides).routes;
 }
 
-export type Directed<Route> = Route & { reversed: boolean };
+type Directed<Route> = Route & { reversed: boolean };
 
 export const turnedRound = <Route extends Ends>(route: Directed<Route>): Directed<Route> => ({
   ...route,

@@ -9,7 +9,7 @@ import { joinSections } from './join';
 import type { Section } from './section';
 
 /** Two passes of a line this close together are on one road. */
-const SAME_ROAD_M = 25;
+const DOUBLED_BACK_M = 25;
 
 /** Sections end to end, measured as one line. It may be far longer than a route can be. */
 export interface Trail {
@@ -43,7 +43,7 @@ export function cutPlace({ sections, spans }: Trail, atM: number): number {
 /** Where a tap would cut, once for each time that the trail comes by there, in riding order. */
 export function tappedCuts(trail: Trail, tap: LatLon): number[] {
   const { offsetM } = trail.line.nearest(tap);
-  return distinctStops(trail.line.near(tap, offsetM + SAME_ROAD_M), (place) => place.offsetM)
+  return distinctStops(trail.line.near(tap, offsetM + DOUBLED_BACK_M), (place) => place.offsetM)
     .map(({ atM }) => cutPlace(trail, atM))
     .sort((a, b) => a - b);
 }

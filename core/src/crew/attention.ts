@@ -42,9 +42,9 @@ export function raiseConcerns(
       continue;
     }
     const isWorse = !known || CREW_STATUSES.indexOf(status) < CREW_STATUSES.indexOf(known.status);
-    const isNews = isWorse && isCertain(entry, listener);
-    if (isNews) raised.push(entry);
-    concerns[member.userId] = isNews ? { status, at: now } : known && { ...known, at: now };
+    const needsTelling = isWorse && isCertain(entry, listener);
+    if (needsTelling) raised.push(entry);
+    concerns[member.userId] = needsTelling ? { status, at: now } : known && { ...known, at: now };
   }
   return { concerns, raised };
 }

@@ -4,7 +4,7 @@ import type { Sighting } from '../live/trail';
 import { placeOf } from '../navigation/placement';
 import { SECOND_MS } from '../time';
 import { OFF_ROUTE_M, type ProgressByRider, type RiderProgress } from './progress';
-import { SAME_ROAD_M, type RiddenTrack } from './riddenTrack';
+import { SAME_TRACK_M, type RiddenTrack } from './riddenTrack';
 
 export const ALONGSIDE_M = 50;
 const REPORT_LAG_MS = 7 * SECOND_MS;
@@ -41,7 +41,7 @@ function alongTracks(
   { position }: PlacedRider,
 ): number | undefined {
   const onOwn = tracks.get(riderId)?.place(position);
-  if (onOwn && onOwn.offsetM <= SAME_ROAD_M) return onOwn.aheadM;
+  if (onOwn && onOwn.offsetM <= SAME_TRACK_M) return onOwn.aheadM;
   const onTheirs = tracks.get(position.userId)?.place(here);
   return onTheirs && onTheirs.offsetM < (onOwn?.offsetM ?? Infinity)
     ? -onTheirs.aheadM

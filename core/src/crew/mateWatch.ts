@@ -126,9 +126,9 @@ export function watchMates(
       const lapse = lapseOf(gap, usualAheadM, outlook);
       const rank = (one?: Lapse): number => (one ? LAPSES.indexOf(one) : -1);
       // An event's crew looks after those who have been left behind.
-      const isNews = type === 'event' ? lapse && !told : rank(lapse) > rank(told);
-      if (isNews) lapses[rank(lapse)].gaps.push(gap);
-      watch[userId] = { usualAheadM, told: isNews ? lapse : told };
+      const needsTelling = type === 'event' ? lapse && !told : rank(lapse) > rank(told);
+      if (needsTelling) lapses[rank(lapse)].gaps.push(gap);
+      watch[userId] = { usualAheadM, told: needsTelling ? lapse : told };
     }
   }
   return { watch, lapses: lapses.filter((found) => found.gaps.length > 0) };

@@ -6,11 +6,11 @@ const SPACING_M = 25;
 const LONGEST_STEP_M = 3000;
 const ON_TRACK_M = 60;
 /** Two passes of one road differ by no more, and two legs of a hairpin hardly by less. */
-export const SAME_ROAD_M = 15;
+export const SAME_TRACK_M = 15;
 const RETRACED_M = 150;
 
 /** Where a point lies on a track, seen from its rider. */
-export interface TrackPlace {
+interface TrackPlace {
   aheadM: number;
   offsetM: number;
 }
@@ -20,12 +20,12 @@ function presentPlaces(finder: PassFinder): { atM: number; direction: number }[]
   const { lengthM } = finder;
   const cameFrom = finder.pointAt(lengthM - RETRACED_M);
   const again = finder
-    .near(finder.pointAt(lengthM), SAME_ROAD_M)
+    .near(finder.pointAt(lengthM), SAME_TRACK_M)
     .filter(({ atM }) => atM < lengthM - RETRACED_M)
     .flatMap(({ atM }) => [1, -1].map((direction) => ({ atM, direction })))
     .filter(
       ({ atM, direction }) =>
-        distanceM(finder.pointAt(atM - direction * RETRACED_M), cameFrom) <= 2 * SAME_ROAD_M,
+        distanceM(finder.pointAt(atM - direction * RETRACED_M), cameFrom) <= 2 * SAME_TRACK_M,
     );
   return [{ atM: lengthM, direction: 1 }, ...again];
 }
@@ -52,7 +52,7 @@ export class RiddenTrack {
     const passes = finder.near(point, ON_TRACK_M);
     const offsetM = Math.min(...passes.map((pass) => pass.offsetM));
     return passes
-      .filter((pass) => pass.offsetM <= offsetM + SAME_ROAD_M)
+      .filter((pass) => pass.offsetM <= offsetM + SAME_TRACK_M)
       .flatMap((pass) =>
         presentPlaces(finder).map(({ atM, direction }) => ({
           aheadM: direction * (pass.atM - atM),

@@ -62,7 +62,7 @@ export function interpolate(a: LinePoint, b: LinePoint, fraction: number): LineP
     : [lat, lon, a[2] + (b[2] - a[2]) * fraction];
 }
 
-export interface SegmentProjection {
+interface SegmentProjection {
   fraction: number;
   offsetM: number;
 }

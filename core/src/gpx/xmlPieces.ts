@@ -10,7 +10,7 @@ export interface XmlLayout {
 }
 
 /** A small, well-formed document. */
-export interface XmlPiece {
+interface XmlPiece {
   xml: string;
   /** How many elements carry on from the piece before, and into the next. */
   openBefore: number;

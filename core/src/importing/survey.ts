@@ -14,7 +14,7 @@ import { readFile, type FileBatch, type FileLine } from './readFile';
 const THUMBNAIL_POINTS = 48;
 
 /** A route that a file would give. */
-export interface FileTrack {
+export interface SurveyedTrack {
   name: string;
   color: Swatch;
   pointCount: number;
@@ -28,7 +28,7 @@ export interface FileTrack {
 export interface FileSurvey {
   source: ByteSource;
   name: string;
-  tracks: FileTrack[];
+  tracks: SurveyedTrack[];
   landmarks: Landmark[];
   pointCount: number;
   /** Absent if the file is too large for one import. It is then read again, a track at a time. */
@@ -41,7 +41,7 @@ export interface ImportedTrack {
   route: UnsavedRoute;
 }
 
-type LineFacts = Omit<FileTrack, 'name' | 'color'> &
+type LineFacts = Omit<SurveyedTrack, 'name' | 'color'> &
   Pick<FileLine, 'name' | 'color' | 'part' | 'pointsIntoTrack'> & { isTrack: boolean };
 
 /** One GPX or KML file, of which a zip may hold many. */
@@ -74,7 +74,7 @@ const nameOfFile = (fileName: string): string =>
   shortened(fileName.replace(/(\.(gpx|km[lz]))?(\.(xml|zip))?$/i, ''), MAX_NAME_LENGTH) ??
   'Imported route';
 
-function tracksOf(file: XmlFile, fileName: string, defaultColor: Swatch): FileTrack[] {
+function tracksOf(file: XmlFile, fileName: string, defaultColor: Swatch): SurveyedTrack[] {
   const hasTrack = file.lines.some(({ isTrack }) => isTrack);
   return file.lines
     .filter(({ pointsIntoTrack }) => !(hasTrack && pointsIntoTrack))

@@ -47,7 +47,7 @@ const chosenLine = ({ profile, options, waypoints, geometry }: Route): unknown =
   ]),
 ];
 
-export const KINDS: { [Kind in ItemKind]: KindRules<ItemOf<Kind>, SummaryOf<Kind>> } = {
+const KINDS: { [Kind in ItemKind]: KindRules<ItemOf<Kind>, SummaryOf<Kind>> } = {
   place: {
     schema: savedPlaceSchema,
     summarize: (place) => place,

@@ -1,5 +1,5 @@
 import { bearingDeg, distanceM, RADIANS, wrapDegrees } from '../geo/point';
-import { SPACING_M, type Sighting, type Trail } from './trail';
+import { SPACING_M, type Sighting, type Sightings } from './trail';
 
 const HAIRPIN_DEG = 135;
 const HAIRPIN_M = 120;
@@ -12,7 +12,7 @@ const OPPOSED_DEG = 120;
  * The way across the slope that a rider's latest hairpin took them: their heading at its apex.
  * A rider who has been seen for less than a leg may have rounded one before that.
  */
-function slopeBearingDeg(trail: Trail): number | 'open road' | 'unknown' {
+function slopeBearingDeg(trail: Sightings): number | 'open road' | 'unknown' {
   const later: { headingDeg: number; backM: number }[] = [];
   for (let i = trail.length - 1, backM = 0; backM < LONGEST_LEG_M; i--) {
     if (i === 0 || trail[i].afterGap) return 'unknown';
@@ -41,7 +41,7 @@ function areOnOneLeg(a: Sighting, b: Sighting): boolean {
 }
 
 /** Whether one rider climbs hairpins that the other descends. Elsewhere it has no opinion. */
-export function willMeetOnHairpins(mine: Trail, theirs: Trail): boolean | undefined {
+export function willMeetOnHairpins(mine: Sightings, theirs: Sightings): boolean | undefined {
   const [myWay, theirWay] = [slopeBearingDeg(mine), slopeBearingDeg(theirs)];
   if (myWay === 'open road' || theirWay === 'open road') return undefined;
   if (myWay === 'unknown' && theirWay === 'unknown') return undefined;

@@ -12,7 +12,7 @@ import {
 } from './riderMotion';
 import { mayBeOnOneWay, roadsBetween } from './roadBetween';
 import type { RoadMap } from './roadMap';
-import { MOVING_KMH, type Sighting, type Trail } from './trail';
+import { MOVING_KMH, type Sighting, type Sightings } from './trail';
 
 export const ONCOMING_RANGE_M = 500;
 export const ONCOMING_REPEAT_MS = 60 * SECOND_MS;
@@ -46,7 +46,7 @@ const willMeet = (a: RiderMotion | undefined, b: RiderMotion | undefined): boole
   a && b && a.direction !== b.direction && (b.place - a.place) * a.direction >= 0;
 
 /** The follower lately rode into the stretch on which the leader had no signal. */
-function followsThroughGap(follower: Trail, leader: Trail): boolean {
+function followsThroughGap(follower: Sightings, leader: Sightings): boolean {
   return leader.some(({ afterGap, t }, i) => {
     if (!afterGap || i === 0) return false;
     const entry = placeOnRoad(roadOfTrail(follower), leader.slice(0, i));
@@ -56,7 +56,7 @@ function followsThroughGap(follower: Trail, leader: Trail): boolean {
   });
 }
 
-function willMeetOnTrail(leader: Trail, follower: Trail): boolean | undefined {
+function willMeetOnTrail(leader: Sightings, follower: Sightings): boolean | undefined {
   const ahead = motionOnOwnTrail(leader);
   const verdict = willMeet(ahead, motionOn(roadOfTrail(leader), follower));
   if (verdict === false || ahead.direction === -1) return verdict;
@@ -89,8 +89,8 @@ function willMeetOnMap(roads: RoadMap, a: Sighting, b: Sighting): boolean | unde
  * trails are asked, then the riders' latest bends, and headings decide where none of them knows.
  */
 export function oncomingDistanceM(
-  mine: Trail,
-  theirs: Trail,
+  mine: Sightings,
+  theirs: Sightings,
   now: number,
   { route, roads }: { route?: LineIndex; roads?: RoadMap } = {},
 ): number | null {

@@ -12,7 +12,7 @@ const SILENT_AFTER_MS = 2 * MINUTE_MS;
 const HIDDEN_AFTER_MS = 10 * MINUTE_MS;
 
 /** A `silent` rider is greyed. A `hidden` one has left the map, but stays in lists. */
-export type Presence = 'live' | 'silent' | 'hidden';
+type Presence = 'live' | 'silent' | 'hidden';
 
 export function presenceOf(seenAt: number, now: number): Presence {
   if (now - seenAt >= HIDDEN_AFTER_MS) return 'hidden';
@@ -26,7 +26,7 @@ export function fixAgeMs({ t }: Fix, phoneNow: number, serverNow: number): numbe
   return ages.length > 0 ? Math.max(0, Math.min(...ages)) : 0;
 }
 
-export interface Arrival {
+export interface FixArrival {
   t: number;
   /** From the fix's stamp to the phone's clock as it arrived. */
   lagMs: number;
@@ -34,7 +34,7 @@ export interface Arrival {
   isLive: boolean;
 }
 
-export function timeArrival(before: Arrival | undefined, { t }: Fix, now: number): Arrival {
+export function timeArrival(before: FixArrival | undefined, { t }: Fix, now: number): FixArrival {
   if (before?.t === t) return before;
   const lagMs = now - t;
   const slackMs = before ? Math.min((t - before.t) / 2, 2 * SECOND_MS) : 0;

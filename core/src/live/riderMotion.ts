@@ -9,12 +9,12 @@ import {
   wrapDegrees,
   type LatLon,
 } from '../geo/point';
-import { CRAWL_KMH, type Trail } from './trail';
+import { CRAWL_KMH, type Sightings } from './trail';
 
 const REACH_M = 45;
 /** Mean offsets: up to which a rider is on a road, and up to which two passes are one road. */
 const ON_ROAD_M = 25;
-const SAME_ROAD_M = 8;
+const ON_TRAIL_M = 8;
 const STRETCH_M = 100;
 
 interface Passage {
@@ -25,7 +25,7 @@ interface Passage {
 }
 
 /** A road that is known from a route or a trail: it lists where it passes near a point. */
-export type Road = (point: LatLon) => Passage[];
+type Road = (point: LatLon) => Passage[];
 
 /** Where a rider is on a road, and which way they are riding it. */
 export interface RiderMotion {
@@ -43,7 +43,7 @@ export const roadOfRoute =
     }));
 
 export const roadOfTrail =
-  (trail: Trail): Road =>
+  (trail: Sightings): Road =>
   (point) => {
     const { south, west, north, east } = boundsAround(point, REACH_M);
     const passages: Passage[] = [];
@@ -61,7 +61,7 @@ export const roadOfTrail =
   };
 
 /** It begins after any crawl, since that is where a rider can have turned round. */
-function latestStretch(trail: Trail): Trail {
+function latestStretch(trail: Sightings): Sightings {
   let first = trail.length - 1;
   for (let lengthM = 0; first > 0 && lengthM < STRETCH_M; first--) {
     if (trail[first - 1].speedKmh < CRAWL_KMH) break;
@@ -70,7 +70,7 @@ function latestStretch(trail: Trail): Trail {
   return trail.slice(first);
 }
 
-function fit(road: Road, stretch: Trail, direction: 1 | -1): RiderMotion & { offsetM: number } {
+function fit(road: Road, stretch: Sightings, direction: 1 | -1): RiderMotion & { offsetM: number } {
   let place = NaN;
   let sumM = 0;
   for (const sighting of stretch) {
@@ -87,24 +87,24 @@ function fit(road: Road, stretch: Trail, direction: 1 | -1): RiderMotion & { off
 }
 
 /** Fits the end of a trail to a road. One point could belong to the next leg of a hairpin. */
-export function motionOn(road: Road, trail: Trail): RiderMotion | undefined {
+export function motionOn(road: Road, trail: Sightings): RiderMotion | undefined {
   const stretch = latestStretch(trail);
   const [best, other] = [fit(road, stretch, 1), fit(road, stretch, -1)].sort(
     (a, b) => a.offsetM - b.offsetM,
   );
   if (best.offsetM > ON_ROAD_M) return undefined;
   // Where the road doubles back on itself, everyone is placed on its first pass.
-  return other.offsetM <= SAME_ROAD_M && other.place < best.place ? other : best;
+  return other.offsetM <= ON_TRAIL_M && other.place < best.place ? other : best;
 }
 
 /** Where the end of a trail lies on a road, if it runs the road's own way. */
-export function placeOnRoad(road: Road, trail: Trail): number | undefined {
+export function placeOnRoad(road: Road, trail: Sightings): number | undefined {
   const { place, offsetM } = fit(road, latestStretch(trail), 1);
   return offsetM <= ON_ROAD_M ? place : undefined;
 }
 
 /** Riders are at the end of their own trail, unless they have turned back along it. */
-export function motionOnOwnTrail(trail: Trail): RiderMotion {
+export function motionOnOwnTrail(trail: Sightings): RiderMotion {
   const back = fit(roadOfTrail(trail), latestStretch(trail), -1);
-  return back.offsetM <= SAME_ROAD_M ? back : { place: trail.length, direction: 1 };
+  return back.offsetM <= ON_TRAIL_M ? back : { place: trail.length, direction: 1 };
 }

@@ -15,7 +15,7 @@ const MAX_STEPS = 300;
 const TURN_OFF_DEG = 60;
 
 /** The likeliest way from one rider to another. */
-export interface RoadBetween {
+interface RoadBetween {
   /** Each is riding along it towards the other. */
   isClosing: boolean;
   lengthM: number;

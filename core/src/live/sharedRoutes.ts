@@ -4,7 +4,7 @@ import type { Scopes } from './scopes';
 /** By the id of a copy that was replaced: its option's id in an event, or in a group that of the route's first copy. */
 export type ReplacedRoutes = Record<string, string>;
 
-export interface RouteCopy {
+interface RouteCopy {
   scope: Scope;
   route: SharedRoute;
 }

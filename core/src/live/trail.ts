@@ -23,14 +23,14 @@ export interface Sighting extends LatLon {
 }
 
 /** The way a rider came, oldest first. It ends with their latest sighting. */
-export type Trail = readonly Sighting[];
+export type Sightings = readonly Sighting[];
 
 const isWorthKeeping = (sighting: Sighting, before: Sighting): boolean =>
   distanceM(before, sighting) >= SPACING_M ||
   (sighting.speedKmh < CRAWL_KMH && before.speedKmh >= CRAWL_KMH);
 
 /** The latest sighting is replaced until it is worth keeping, so a lunch stop takes no room. */
-export function extendTrail(trail: Trail, sighting: Sighting): Trail {
+export function extendTrail(trail: Sightings, sighting: Sighting): Sightings {
   const last = trail.length - 1;
   const settled = last < 1 || isWorthKeeping(trail[last], trail[last - 1]);
   const afterGap =

@@ -14,7 +14,7 @@ export const BLOCK_SIDE = 32;
 /** Cells are numbered down each column in turn. */
 export type Cell = number;
 
-export const cellOf = ({ x, y }: TileAddress): Cell => x * CELLS_ACROSS + y;
+const cellOf = ({ x, y }: TileAddress): Cell => x * CELLS_ACROSS + y;
 export const cellAt = (point: LatLon): Cell => cellOf(tileAt(point, CELL_ZOOM));
 
 export const cellAddress = (cell: Cell): TileAddress => ({

@@ -29,7 +29,7 @@ export interface TimedPoint extends LatLon {
 }
 
 /** One reading of a sighting, and how unlikely it is. */
-export interface Candidate {
+export interface PossiblePlace {
   atM: number;
   /** 1 along the line, -1 against it. */
   direction: number;
@@ -38,7 +38,7 @@ export interface Candidate {
 }
 
 /** A candidate, with the likeliest ride that leads to it. */
-export interface Guess extends Candidate {
+export interface Guess extends PossiblePlace {
   speedMps: number;
   /** How far the rider has slipped back against their direction. */
   lostM: number;
@@ -60,7 +60,7 @@ export const canReach = (a: TimedPoint, b: TimedPoint): boolean =>
   distanceM(a, b) <= reachM(secondsBetween(a, b));
 
 /** The rider kept about their speed, so jitter can be smoothed out (an alpha-beta filter). */
-function steadyMove(from: Guess, to: Candidate, seconds: number, noise: Noise): Move {
+function steadyMove(from: Guess, to: PossiblePlace, seconds: number, noise: Noise): Move {
   const speedMps = to.direction === from.direction ? from.speedMps : 0;
   const missM = to.atM - from.atM - to.direction * speedMps * seconds;
   const spreadM = 20 + 4 * noise.scatterM + 1.5 * seconds * Math.sqrt(seconds);
@@ -74,7 +74,7 @@ function steadyMove(from: Guess, to: Candidate, seconds: number, noise: Noise): 
 }
 
 /** The rider stopped, set off or was out of sight, and only the ground between sightings counts. */
-function abruptMove(from: Guess, { atM }: Candidate, seconds: number, movedM: number): Move {
+function abruptMove(from: Guess, { atM }: PossiblePlace, seconds: number, movedM: number): Move {
   const unexplainedM = Math.max(0, Math.abs(atM - from.atM) - movedM - 10);
   // Between sightings that lie far apart a road has room to wind, though not over a lunch break.
   const bendsM = seconds > LONGEST_RECKONING_S ? 0 : Math.min(movedM, 10) * seconds;
@@ -88,7 +88,7 @@ function abruptMove(from: Guess, { atM }: Candidate, seconds: number, movedM: nu
 }
 
 /** Lost ground that noise could explain is refunded once regained, so jitter adds up to nothing. */
-function afterMove(from: Guess, to: Candidate, move: Move, noise: Noise): Guess {
+function afterMove(from: Guess, to: PossiblePlace, move: Move, noise: Noise): Guess {
   const { direction, seen } = to;
   const turned = direction !== from.direction;
   const gainedM = (move.atM - from.atM) * direction - (turned ? 0 : from.lostM);
@@ -110,7 +110,7 @@ function afterMove(from: Guess, to: Candidate, move: Move, noise: Noise): Guess 
 /** What each candidate becomes as a sequel to one guess. `travelling` runs from 0 for parked to 1. */
 export function sequelsOf(
   from: Guess,
-  candidates: Candidate[],
+  candidates: PossiblePlace[],
   noise: Noise,
   travelling: number,
 ): Guess[] {

@@ -71,7 +71,7 @@ export interface Following {
   state: NavigatorState;
 }
 
-export interface NavigatorStep {
+interface NavigatorStep {
   state: NavigatorState;
   events: NavigatorEvent[];
 }

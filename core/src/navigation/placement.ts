@@ -4,7 +4,7 @@ import {
   canReach,
   COST,
   sequelsOf,
-  type Candidate,
+  type PossiblePlace,
   type Guess,
   type Noise,
   type TimedPoint,
@@ -79,7 +79,7 @@ function candidatesOf(
   seen: TimedPoint,
   scatterM: number,
   weight: number,
-): Candidate[] {
+): PossiblePlace[] {
   const nearestM = leastBy(passes, ({ offsetM }) => offsetM).offsetM;
   return passes.flatMap(({ atM, offsetM }) => {
     const cost = (weight * (offsetM ** 2 - nearestM ** 2)) / (2 * (2 + 3 * scatterM) ** 2);

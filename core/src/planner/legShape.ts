@@ -7,7 +7,7 @@ import type { LegShape } from './plan';
 
 const U_TURN_DEG = 170;
 
-export interface JoinedShapes {
+interface JoinedShapes {
   geometry: LinePoint[];
   guide: Guide;
   /** The index at which each shape ends. */

@@ -30,7 +30,7 @@ const SHORT_BREAK_M = 100;
 const STEEPEST_JOIN = 0.15;
 
 /** What the server says of a line, which it was sent without added points. */
-export interface MapMatch {
+interface MapMatch {
   guide: Guide;
   heights: readonly (number | null)[];
   between: readonly Station[];

@@ -9,7 +9,7 @@ export type Station = [atM: number, heightM: number];
 export type RouteLine = Pick<Route, 'geometry' | 'waypoints' | 'ownHeights'>;
 
 /** The points from `start` up to `end`, which is not among them. */
-export interface PointRange {
+interface PointRange {
   start: number;
   end: number;
 }

@@ -5,7 +5,7 @@ import { FLAG } from './ways';
 
 /** What a way or a gate is like on one day. `doubtful` is closed at some hours or in some weather. */
 export const DAY = { open: 0, doubtful: 1, closed: 2 } as const;
-export type DayState = (typeof DAY)[keyof typeof DAY];
+type DayState = (typeof DAY)[keyof typeof DAY];
 
 /** A calendar begins on 1 January of this year, and repeats when it runs out. */
 export const FIRST_YEAR = 2024;
@@ -35,7 +35,7 @@ function stateOn(calendar: string, day: number): DayState {
 }
 
 /** Takes the flags and the calendar of an edge or a node. */
-export type DayReader = (flags: number, calendar: number) => DayState;
+type DayReader = (flags: number, calendar: number) => DayState;
 
 /** With no date, a closure is only a doubt, and a way that needs its season is closed. */
 export function dayReader(graph: Graph, date: string | undefined): DayReader {

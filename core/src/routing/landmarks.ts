@@ -130,7 +130,7 @@ export function measureLandmarks(network: Network, landmarks: Landmark[]): Colum
 }
 
 /** The landmarks as measured with one set of costs. */
-export interface LandmarkCosts {
+interface LandmarkCosts {
   edgeCost(edge: number): number;
   table: Float32Array;
   nodeDepth: Float32Array;

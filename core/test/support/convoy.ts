@@ -11,7 +11,7 @@ import {
 } from '../../src/geo/point';
 import { logOncoming, oncomingDistanceM, type OncomingLog } from '../../src/live/oncoming';
 import type { RoadMap } from '../../src/live/roadMap';
-import { extendTrail, type Trail } from '../../src/live/trail';
+import { extendTrail, type Sightings } from '../../src/live/trail';
 import { at } from './lines';
 import { seededRandom } from './random';
 
@@ -102,8 +102,8 @@ export function* convoyFixes(
 /** Each rider's alerts, as the phones of a group raise them. */
 export function rideConvoy(line: LinePoint[], plan: ConvoyRider[], ride: Ride) {
   const phones = plan.map(() => ({
-    own: [] as Trail,
-    sent: [] as Trail,
+    own: [] as Sightings,
+    sent: [] as Sightings,
     log: {} as OncomingLog,
     alerts: [] as Alert[],
   }));

@@ -11,8 +11,7 @@ export function useStoredRoute(id: string): Loaded<Route | undefined> {
 }
 
 /** A route that some feature holds, at once. */
-export const useHeldRoute = (id = ''): Route | undefined =>
-  useFeature('routes', ({ held }) => held[id]);
+const useHeldRoute = (id = ''): Route | undefined => useFeature('routes', ({ held }) => held[id]);
 
 export const useActiveRoute = (): Route | undefined => useHeldRoute(useFeature('activeRoute').id);
 

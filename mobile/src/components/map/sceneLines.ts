@@ -15,7 +15,7 @@ export interface Marks {
 
 export type MapLine = SceneLine | Marks;
 
-export interface LinePart {
+interface LinePart {
   id: string;
   points: readonly LinePoint[];
   dashed?: boolean;

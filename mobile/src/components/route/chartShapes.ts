@@ -11,7 +11,7 @@ export interface ChartShape {
   area: string;
 }
 
-export interface ChartShapes {
+interface ChartShapes {
   distanceM: number;
   lowM: number;
   highM: number;

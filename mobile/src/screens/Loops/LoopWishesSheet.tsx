@@ -8,7 +8,7 @@ import { Sheet } from '../../components/kit/Sheet';
 import { RoadChoices } from '../../components/route/RoadChoices';
 import { useFeature, useUnits } from '../../hooks/useSession';
 import type { LoopWishes } from '../../stores/loopStore';
-import { PROFILES } from '../Planner/choices';
+import { PROFILE_CHOICES } from '../Planner/choices';
 import { HEADINGS, MEASURES, STEPS, wishedLength } from './loopChoices';
 
 interface LoopWishesSheetProps {
@@ -60,7 +60,7 @@ export function LoopWishesSheet({ children, onFind, onClose }: LoopWishesSheetPr
       </Row>
       <Chips
         label="Riding profile"
-        options={PROFILES}
+        options={PROFILE_CHOICES}
         value={wishes.profile}
         onChange={(profile) => change({ profile })}
       />

@@ -3,7 +3,7 @@ import type { Units } from '@dustline/core/schemas/user';
 import { formatDuration } from '@dustline/core/text/units';
 import type { ChipOption } from '../../components/kit/Chips';
 import type { LoopWishes } from '../../stores/loopStore';
-import { PROFILES } from '../Planner/choices';
+import { PROFILE_CHOICES } from '../Planner/choices';
 
 export const MEASURES: ChipOption<LoopWishes['by']>[] = [
   { value: 'time', label: 'Riding time' },
@@ -29,7 +29,7 @@ export const wishedLength = ({ by, durationS, distance }: LoopWishes, units: Uni
 export const wishesSummary = (wishes: LoopWishes, units: Units): string =>
   [
     wishedLength(wishes, units),
-    PROFILES.find(({ value }) => value === wishes.profile)?.label,
+    PROFILE_CHOICES.find(({ value }) => value === wishes.profile)?.label,
     wishes.headingDeg !== undefined && compassPoint(wishes.headingDeg),
   ]
     .filter(Boolean)

@@ -22,7 +22,7 @@ export interface RideOption {
   needsTouch?: boolean;
 }
 
-export interface OptionRow {
+interface OptionRow {
   heading?: string;
   options: RideOption[];
 }

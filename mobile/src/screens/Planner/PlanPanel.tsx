@@ -16,7 +16,7 @@ import { routeFigures } from '../../components/route/routeFigures';
 import { SurfaceBar } from '../../components/route/SurfaceCard';
 import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { LEG_MODES, PROFILES } from './choices';
+import { LEG_MODES, PROFILE_CHOICES } from './choices';
 import { planSummary, planWarning } from './planSummary';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 import { StartHereButton } from './StartHereButton';
@@ -87,7 +87,7 @@ export function PlanPanel({ line, settling, onSave }: PlanPanelProps): ReactElem
         >
           <Icon name="options" size={sizes.smallIcon} color="highlight" />
           <AppText variant="chip">
-            {PROFILES.find(({ value }) => value === line.profile)?.label}
+            {PROFILE_CHOICES.find(({ value }) => value === line.profile)?.label}
           </AppText>
         </Touchable>
         <Button grow label="Save" disabled={!hasLength(line)} onPress={onSave} />

@@ -14,7 +14,7 @@ import { mayReplaceDraft } from '../../components/route/draftQuestions';
 import { RoadChoices } from '../../components/route/RoadChoices';
 import { SurfaceCard } from '../../components/route/SurfaceCard';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
-import { PROFILES } from './choices';
+import { PROFILE_CHOICES } from './choices';
 import { RideDateField } from './RideDateField';
 
 interface RouteOptionsSheetProps {
@@ -44,12 +44,12 @@ export function RouteOptionsSheet({ line, onClose }: RouteOptionsSheetProps): Re
       </AppText>
       <Chips
         label="Riding profile"
-        options={PROFILES}
+        options={PROFILE_CHOICES}
         value={line.profile}
         onChange={(profile) => profile !== line.profile && session.planner.changePlan({ profile })}
       />
       <AppText color="secondary">
-        {PROFILES.find(({ value }) => value === line.profile)?.detail}
+        {PROFILE_CHOICES.find(({ value }) => value === line.profile)?.detail}
       </AppText>
       {ownCount > 0 && (
         <Banner

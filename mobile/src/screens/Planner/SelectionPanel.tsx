@@ -7,7 +7,7 @@ import { Chips } from '../../components/kit/Chips';
 import { Column, Panel, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { useSession } from '../../hooks/useSession';
-import { LEG_MODES, PROFILES } from './choices';
+import { LEG_MODES, PROFILE_CHOICES } from './choices';
 import { deleteSelected, takesBends, type Selection } from './plannerMarkers';
 
 const PROMPTS = {
@@ -54,7 +54,7 @@ export function SelectionPanel({ plan, selection, select }: SelectionPanelProps)
       {!awaiting && hasLeg && stop.legMode === 'smart' && (
         <Chips
           label="Riding profile of this leg"
-          options={PROFILES}
+          options={PROFILE_CHOICES}
           value={stop.profile ?? plan.profile}
           onChange={(profile) =>
             session.planner.editStops((stops) =>

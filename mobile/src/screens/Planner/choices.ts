@@ -7,7 +7,7 @@ export const LEG_MODES: ChipOption<LegMode>[] = [
   { value: 'straight', label: 'Straight' },
 ];
 
-export const PROFILES: (ChipOption<RidingProfile> & { detail: string })[] = [
+export const PROFILE_CHOICES: (ChipOption<RidingProfile> & { detail: string })[] = [
   { value: 'road', label: 'Road', detail: 'Keeps to paved roads where it can.' },
   {
     value: 'offroad',

@@ -4,7 +4,7 @@ import type { Guide } from '@dustline/core/schemas/guide';
 import type { Units } from '@dustline/core/schemas/user';
 import { formatDistance, formatDuration } from '@dustline/core/text/units';
 import { NO_LENGTH_MESSAGE } from '../../services/planner/planner.service';
-import { LEG_MODES, PROFILES } from './choices';
+import { LEG_MODES, PROFILE_CHOICES } from './choices';
 
 /** A tap on a zoomed-out map misses its road by this much. */
 const NEAR_ENOUGH_M = 200;
@@ -15,7 +15,7 @@ function legKinds({ waypoints, profile: routeProfile }: PlannedLine): string {
     const kind = legMode === 'smart' ? profile : legMode;
     return exact
       ? 'Exact line'
-      : [...PROFILES, ...LEG_MODES].find(({ value }) => value === kind)?.label;
+      : [...PROFILE_CHOICES, ...LEG_MODES].find(({ value }) => value === kind)?.label;
   });
   return [...new Set(labels)].join(' + ');
 }

@@ -8,18 +8,18 @@ export function askToSignOut(session: Session, signOut: () => Promise<void>): Pr
     ? ' With no signal, your last position stays on your riders’ maps until Dustline next reaches the server.'
     : '';
   const { backBy } = session.safety.store.getState();
-  const standing = backBy?.heard
+  const backByWarning = backBy?.heard
     ? 'Your “Back by” time still stands on the server. The alarm will go out with no reminder and no position, so check in first. '
     : '';
   return ask(session, {
     title: calling ? 'Sign out with your SOS open?' : 'Sign out?',
     message:
-      standing +
+      backByWarning +
       (calling
         ? 'This phone stops sending it and your position, and you will not see who answers. If it is not delivered yet, nobody gets it until you sign in again.'
         : `Recording and navigation stop. Until you sign in again this phone shares no position and gets no SOS, and anything not synced waits on it.${lastPosition}`),
     confirmLabel: 'Sign out',
-    danger: calling || !!standing,
+    danger: calling || !!backByWarning,
     onConfirm: signOut,
   });
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GPX_LIMITS } from '@dustline/core/gpx/limits';
-import type { FileSurvey, FileTrack } from '@dustline/core/importing/survey';
+import type { FileSurvey, SurveyedTrack } from '@dustline/core/importing/survey';
 import { formatCount } from '@dustline/core/text/count';
 import { formatDistance } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
@@ -16,7 +16,7 @@ import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 interface TrackRowProps {
-  track: FileTrack;
+  track: SurveyedTrack;
   ticked: boolean;
   onPress: () => void;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-export interface Selection {
+interface TickedRows {
   /** In the order that they were chosen. */
   chosen: ReadonlySet<string>;
   /** Chooses all of the ids, or none of them if all were chosen. */
@@ -8,7 +8,7 @@ export interface Selection {
   clear: () => void;
 }
 
-export function useSelection(): Selection {
+export function useSelection(): TickedRows {
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
   const toggle = useCallback(
     (ids: string[]) =>

@@ -24,8 +24,8 @@ export function BackByScreen(): ReactElement {
   const isSharing = useSharedScopes().length > 0;
   const now = useNow();
   const [changing, setChanging] = useState(false);
-  const standing = plan?.checkedIn ? undefined : plan;
-  if (!plan || changing) return <BackByForm plan={standing} onDone={() => setChanging(false)} />;
+  const openPlan = plan?.checkedIn ? undefined : plan;
+  if (!plan || changing) return <BackByForm plan={openPlan} onDone={() => setChanging(false)} />;
 
   const gap = formatDuration(Math.abs(plan.dueAt - now) / SECOND_MS);
   return (
@@ -33,12 +33,12 @@ export function BackByScreen(): ReactElement {
       <SessionBanner />
       <Card>
         <AppText variant="title">{backByTitle(plan, now)}</AppText>
-        {standing && (
+        {openPlan && (
           <AppText color="secondary">{now < plan.dueAt ? `${gap} to go` : `${gap} late`}</AppText>
         )}
         <BackByAnswers plan={plan} />
       </Card>
-      {standing && (
+      {openPlan && (
         <>
           {!isSharing && !plan.wantsOwnGroup && (
             <Banner
@@ -56,7 +56,7 @@ export function BackByScreen(): ReactElement {
       )}
       <Button
         tone="plain"
-        label={standing ? 'Change time or route' : 'Set a new time'}
+        label={openPlan ? 'Change time or route' : 'Set a new time'}
         onPress={() => setChanging(true)}
       />
     </Screen>

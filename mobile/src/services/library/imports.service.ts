@@ -19,7 +19,7 @@ import type { CollectionImport, ImportedFile, SavedImport } from './collectionIm
 /** A shorter file is in before its progress could be read. */
 const LONG_FILE_BYTES = 100_000;
 
-export interface FinishedImport extends SavedImport {
+interface FinishedImport extends SavedImport {
   file: ImportedFile;
   isUpdate: boolean;
 }
@@ -27,7 +27,7 @@ export interface FinishedImport extends SavedImport {
 /** Says which collection a file is to update, if any. Nothing cancels the import. */
 type EditionChoice = (file: ImportedFile) => Promise<{ earlierId?: string } | undefined>;
 
-export interface Imports {
+interface Imports {
   store: StoreApi<ImportState>;
   /**
    * Gives nothing if it was cancelled, and then adds no collection. A file that is too large for one

@@ -15,7 +15,7 @@ const SAME_SPOT_M = 10;
 const NOTICE_MS = 4 * SECOND_MS;
 const FILE_NAME = 'My places';
 
-export type PlaceDetails = Pick<SavedPlace, 'lat' | 'lon' | 'name' | 'symbol' | 'note'>;
+type PlaceDetails = Pick<SavedPlace, 'lat' | 'lon' | 'name' | 'symbol' | 'note'>;
 
 export function createMyPlaces(
   needs: Basics & { library: Library; position: Position; alerts: Alerts },

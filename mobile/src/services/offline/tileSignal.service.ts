@@ -9,7 +9,7 @@ import { createJob } from '../runtime/job.service';
 const PROBE = { everyMs: 15 * SECOND_MS, slowMs: 1.5 * SECOND_MS, timeoutMs: 5 * SECOND_MS };
 const WEAK_FOR_MS = 2 * MINUTE_MS;
 
-export interface TileSignalState {
+interface TileSignalState {
   /** Where the map may ask the server for a tile. Only where it may not does it enlarge a stored one. */
   fetches: 'everywhere' | 'outside-packs' | 'nowhere';
 }

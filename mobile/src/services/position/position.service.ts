@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
-import { fixAgeMs, timeArrival, trustedFix, type Arrival } from '@dustline/core/live/presence';
-import { extendTrail, MOVING_KMH, type Sighting, type Trail } from '@dustline/core/live/trail';
+import { fixAgeMs, timeArrival, trustedFix, type FixArrival } from '@dustline/core/live/presence';
+import { extendTrail, MOVING_KMH, type Sighting, type Sightings } from '@dustline/core/live/trail';
 import { AT_REST, trackMotion } from '@dustline/core/navigation/motion';
 import { createQueue } from '@dustline/core/queue';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dustline/core/time';
@@ -23,7 +23,7 @@ export interface Position extends Gps {
   /** Where the rider is, if the phone has known lately. */
   freshFix(): OwnFix | undefined;
   /** The way that the rider came, by the fixes that are good enough to tell others. */
-  ownTrail(): Trail;
+  ownTrail(): Sightings;
   ownSighting(): Sighting | undefined;
   /** Takes a batch from the background task, and resolves once the features have stored it. */
   receiveFixes(batch: Fix[]): Promise<void>;
@@ -47,9 +47,9 @@ export function createPosition(needs: Basics & { link: Link }): Position {
   const rollbackMs = measureRollback(runtime.now);
   // The screen's watch can be ahead of a batch that the task held back, which a recording still needs.
   const [isLatest, isUnheard] = [createFixGate(), createFixGate()];
-  let arrival: Arrival | undefined;
+  let arrival: FixArrival | undefined;
   let latest: OwnFix | undefined;
-  let trail: Trail = [];
+  let trail: Sightings = [];
   let rodeAt = -Infinity;
 
   function keepAges(): void {
@@ -97,7 +97,7 @@ export function createPosition(needs: Basics & { link: Link }): Position {
       if (fixes.length > 0 && !runtime.signal.aborted) await arrived.emit(read(fixes));
     });
 
-  function ownTrail(): Trail {
+  function ownTrail(): Sightings {
     keepAges();
     return trail;
   }

@@ -5,7 +5,7 @@ import type { Runtime } from './runtime.service';
 
 const FIRST_RETRY_MS = SECOND_MS;
 
-export interface Job {
+interface Job {
   /** Says whether a round that began after this call got through. */
   run(): Promise<boolean>;
   /** Aborts the round under way, and resolves once it has ended. */

@@ -23,7 +23,7 @@ interface AccountNeeds extends Basics {
   tileCache: TileCache;
 }
 
-export interface Account {
+interface Account {
   /** Says whether both the profile and the library got through. */
   syncAccount(): Promise<boolean>;
   /** Shares a zip, and says whether the server could add its part. */

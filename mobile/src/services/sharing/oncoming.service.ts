@@ -9,7 +9,7 @@ import {
 } from '@dustline/core/live/oncoming';
 import { presenceOf } from '@dustline/core/live/presence';
 import { memberOf } from '@dustline/core/live/scopes';
-import { extendTrail, MOVING_KMH, type Trail } from '@dustline/core/live/trail';
+import { extendTrail, MOVING_KMH, type Sightings } from '@dustline/core/live/trail';
 import { memoize } from '@dustline/core/memoize';
 import { presentOption } from '@dustline/core/rally/days';
 import type { Route } from '@dustline/core/schemas/route';
@@ -40,7 +40,7 @@ const indexOfRoute = memoize((route: Route) => new LineIndex(route.geometry));
 export function runOncomingWatch(needs: OncomingNeeds): void {
   const { runtime, rider, link, alerts, scopes, live, routes, activeRoute } = needs;
   const { ownSighting, ownTrail } = needs.position;
-  const trails = new Map<string, Trail>();
+  const trails = new Map<string, Sightings>();
   const unjudged = new Map<string, LivePosition>();
   const roadsAt = createNearbyRoads(needs, judgePositions);
   let lacksRoadsSince: number | undefined;

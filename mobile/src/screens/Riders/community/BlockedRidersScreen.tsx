@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { type RiderCard } from '@dustline/core/api/community';
+import { type CommunityRider } from '@dustline/core/api/community';
 import { Avatar } from '../../../components/kit/Avatar';
 import { Button } from '../../../components/kit/Button';
 import { ListRow } from '../../../components/kit/ListRow';
@@ -17,7 +17,7 @@ function BlockedRow({
   rider,
   onUnblocked,
 }: {
-  rider: RiderCard;
+  rider: CommunityRider;
   onUnblocked: () => void;
 }): ReactElement {
   const { showFailure } = useApp().notices;

@@ -9,7 +9,7 @@ import { useFeature, useSession } from '../../../hooks/useSession';
 import { FoldedList } from '../shared/FoldedList';
 import { Awaited } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
-import { showRiderCard, SightingBadges } from './RiderCard';
+import { showCommunityRider, SightingBadges } from './CommunityRider';
 
 export function NearbyRiders(): ReactElement {
   const session = useSession();
@@ -38,7 +38,7 @@ export function NearbyRiders(): ReactElement {
             title={rider.displayName}
             detail={rider.vehicle ?? undefined}
             leading={<Avatar name={rider.displayName} size={sizes.tile} />}
-            onPress={() => showRiderCard(session, rider, load.retry)}
+            onPress={() => showCommunityRider(session, rider, load.retry)}
           >
             <SightingBadges rider={rider} />
           </ListRow>

@@ -38,7 +38,7 @@ const askToBlock = (session: Session, { id, displayName }: NearbyRider): Promise
     onConfirm: () => session.community.setBlocked(id, true),
   });
 
-export async function showRiderCard(
+export async function showCommunityRider(
   session: Session,
   rider: NearbyRider,
   onBlocked: () => void,
