@@ -66,6 +66,21 @@ describe.each([5, 12, 30, 60])('with a point every %i m', (stepM) => {
     ]);
   });
 
+  test.each([
+    [50, 150],
+    [100, 300],
+    [-50, 100],
+    [-150, 200],
+  ])('first heights that are %i m out and settle over %i m give no warning', (outM, overM) => {
+    const { maxGradePct } = cleaned((m) => climb(m) + outM * Math.exp(-m / overM), stepM);
+    expect(maxGradePct).toBeLessThan(8);
+  });
+
+  test.each([25, -40])('a real pitch of %i%% at the very start stays', (gradePct) => {
+    const { maxGradePct } = cleaned((m) => 1800 + (ramp(m, 0, 180) * gradePct) / 100, stepM);
+    expect(maxGradePct).toBeCloseTo(Math.abs(gradePct), 0);
+  });
+
   test('a noisy barometer adds no warning and little ascent, and hides no pitch', () => {
     for (const seed of [1, 2, 3]) {
       const scatter = noise(seed, 3);
@@ -81,6 +96,7 @@ test.each<[string, Profile, number?]>([
   ['a road by the sea', (m) => Math.max(0, Math.round(3 * Math.sin(m / 200)))],
   ['a climb from the beach', (m) => 0.15 * ramp(m, 1500, 600)],
   ['a road below sea level', (m) => 30 - m / 10],
+  ['a start down into a valley', (m) => 900 + (Math.min(m, 500) - 400) ** 2 / 3200],
   ['a steep hill', (m) => 900 + 0.3 * (ramp(m, 900, 300) - ramp(m, 1200, 300))],
   ['sparse points over hills', (m) => 900 + (m % 1000) / 4, 500],
 ])('%s is left exactly as it is', (_, height, stepM = 30) => {

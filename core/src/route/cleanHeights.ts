@@ -8,6 +8,7 @@ import {
   median,
   STEP_MENDS,
   withoutExcursions,
+  withoutSettling,
   type Reading,
 } from './heightFaults';
 
@@ -157,7 +158,7 @@ export function* cleanHeightsInSteps(
   gaugeNoise(found);
   let sound = found;
   // Many faults together pass for noise, and hide the smaller ones among them.
-  for (const mend of [withoutExcursions, withoutExcursions, ...STEP_MENDS]) {
+  for (const mend of [withoutExcursions, withoutExcursions, withoutSettling, ...STEP_MENDS]) {
     yield;
     const mended = mend(sound);
     yield;

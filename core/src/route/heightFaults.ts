@@ -40,6 +40,7 @@ const TREND_READINGS = 6;
 export const LEAST_JUMP_M = 6;
 const LEAST_JUMP_NOISES = 5;
 const SETTLED = 0.07;
+const SETTLING = { strideM: 55, leastEasing: 0.004, longestM: 1000 };
 const SHORT_STEP = { lengthM: 50, grade: 0.3 };
 /** How long the heights may stay away: on a bump, on a cliff's top, and over a tunnel. */
 const AWAY_M = { bump: 160, cliff: 400, tunnel: 5000 };
@@ -158,6 +159,33 @@ export function withoutExcursions(readings: Reading[]): Reading[] {
     }
     return kept.filter((_, i) => !dropped[i]);
   }, readings);
+}
+
+/**
+ * Drops first heights that close in on the true ones ever more slowly. A real pitch keeps its grade
+ * and then ends, and a valley's side eases evenly.
+ */
+export function withoutSettling(readings: Reading[]): Reading[] {
+  const strides: { from: number; grade: number }[] = [];
+  let side = 0;
+  for (let from = 0, to = 1; to < readings.length; to++) {
+    if (readings[to].atM - readings[from].atM < SETTLING.strideM) continue;
+    const grade = gradeBetween(readings[from], readings[to]);
+    side ||= Math.sign(grade);
+    if (side * grade > (strides.at(-1)?.grade ?? Infinity) - SETTLING.leastEasing) break;
+    strides.push({ from, grade: side * grade });
+    from = to;
+  }
+  const easings = strides.slice(1).map(({ grade }, i) => strides[i].grade - grade);
+  const settled = strides.find(({ grade }) => grade < SETTLED);
+  const isSettling =
+    settled &&
+    easings.length > 2 &&
+    strides[0].grade > STEEPEST_TREND &&
+    readings[settled.from].atM - readings[0].atM < SETTLING.longestM &&
+    easings[0] > 0.8 * Math.max(...easings) &&
+    easings[easings.length - 1] < easings[0] / 2;
+  return isSettling ? readings.slice(settled.from) : readings;
 }
 
 function isStep(readings: Reading[], jump: Jump): boolean {
