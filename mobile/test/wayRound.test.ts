@@ -146,3 +146,16 @@ it('the planner reroutes for a route’s options, and Undo takes them back', asy
   planner.undoEdit();
   expect(await surfacesWith(undefined)).not.toContain('gravel');
 });
+
+it('the way to fuel pays a toll that the route avoids, and the way to a place does not', async () => {
+  const [phone] = await phonesOf(await server.signUp('Anna'));
+  const { guidance } = phone.session;
+  await guidance.startNavigation({ ...routeAlong(valley), options: { avoid: ['toll'] } });
+  await phone.receive([{ ...spots.westEnd, accuracyM: 5, t: clock.now() }]);
+  const cautionsTo = async (purpose) => {
+    await guidance.detourTo({ ...spots.portella, name: 'Portella', purpose });
+    return (await wayOf(phone)).guide.cautions.map(({ kind }) => kind);
+  };
+  expect(await cautionsTo('place')).toEqual([]);
+  expect(await cautionsTo('fuel')).toEqual(['toll']);
+});

@@ -59,7 +59,8 @@ export function createDetourRouting(
 
   return {
     wayTo(journey, to, from, signal) {
-      const { bends, avoid } = (to.purpose !== 'sos' && followedRoute()?.options) || {};
+      const isUrgent = ['sos', 'fuel', 'tarmac'].includes(to.purpose);
+      const { bends, avoid } = (!isUrgent && followedRoute()?.options) || {};
       // A rider who leaves a waypoint out is in no hurry.
       const manner = to.purpose === 'past-waypoint' ? { bends } : { quickest: true };
       return today(from, (request) =>
