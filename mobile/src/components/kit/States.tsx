@@ -45,7 +45,7 @@ export function EmptyState({ icon, title, detail, children }: EmptyStateProps): 
 
 interface FailureProps {
   error: string;
-  remedy?: Remedy;
+  remedy: Remedy | undefined;
   onRetry: () => void;
 }
 

@@ -79,7 +79,12 @@ export function CollectionPage(props: CollectionPageProps): ReactElement {
               ]}
             />
             {contents.error && (
-              <FailureBanner tone="error" error={contents.error} onRetry={contents.retry} />
+              <FailureBanner
+                tone="error"
+                error={contents.error}
+                remedy={contents.remedy}
+                onRetry={contents.retry}
+              />
             )}
             {children}
             {members.length > 0 && (

@@ -137,7 +137,14 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
               onRetry={found.retry}
             />
           )}
-          {ride.error && <FailureBanner tone="error" error={ride.error} onRetry={ride.run} />}
+          {ride.error && (
+            <FailureBanner
+              tone="error"
+              error={ride.error}
+              remedy={ride.remedy}
+              onRetry={ride.run}
+            />
+          )}
           {offer && loop ? (
             <>
               {offer.loops.length > 1 && (

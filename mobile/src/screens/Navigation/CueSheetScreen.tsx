@@ -28,12 +28,12 @@ function RouteCues({ route }: { route: Route }): ReactElement {
 }
 
 function SavedCues({ routeId }: { routeId: string }): ReactElement {
-  const { value: route, loading, error, retry } = useStoredRoute(routeId);
+  const { value: route, loading, error, remedy, retry } = useStoredRoute(routeId);
   if (route) return <RouteCues route={route} />;
   return (
     <Column style={pageContent}>
       {loading && <Skeleton />}
-      {error && <ErrorState error={error} onRetry={retry} />}
+      {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
       {!loading && !error && <EmptyState icon="trail-sign" title="This route has been deleted" />}
     </Column>
   );

@@ -16,13 +16,13 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
   const loaded = useLoaded(`${tripId} ${summary?.updatedAt}`, () =>
     session.library.loadItem('trip', tripId),
   );
-  const { value: trip, loading, error, retry } = loaded;
+  const { value: trip, loading, error, remedy, retry } = loaded;
 
   if (!trip) {
     return (
       <Screen title={summary?.name ?? 'Trip'}>
         {loading && <Skeleton />}
-        {error && <ErrorState error={error} onRetry={retry} />}
+        {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
         {!loading && !error && <EmptyState icon="trash" title="This trip was deleted" />}
       </Screen>
     );

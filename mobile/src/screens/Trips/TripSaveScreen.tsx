@@ -16,11 +16,11 @@ import { TripOverview } from './TripOverview';
 
 export function TripSaveScreen(screen: ScreenProps<'TripSave'>): ReactElement {
   const { recordedTrip } = useSession().recording;
-  const { value: trip, loading, error, retry } = useLoaded('', recordedTrip);
+  const { value: trip, loading, error, remedy, retry } = useLoaded('', recordedTrip);
   if (trip || (!loading && !error)) return <TripForm {...screen} trip={trip} />;
   return (
     <Screen title="Save trip">
-      {error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />}
+      {error ? <ErrorState error={error} remedy={remedy} onRetry={retry} /> : <Skeleton />}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { ask } from '../../../components/kit/prompts';
 import { Screen } from '../../../components/kit/Screen';
+import { FailureBanner } from '../../../components/kit/States';
 import { RidePackCard } from '../../../components/offline/RidePackCard';
 import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
 import { RouteOverview } from '../../../components/route/RouteOverview';
@@ -57,10 +57,11 @@ export function SharedRouteScreen({
       {route ? (
         <>
           {!latest && (
-            <Banner
+            <FailureBanner
               tone="warning"
-              text="This route has changed, and the new one did not load. This is your earlier copy."
-              action={{ label: 'Retry', onPress: load.retry }}
+              error="This route has changed, and the new one did not load. This is your earlier copy."
+              remedy={load.remedy}
+              onRetry={load.retry}
             />
           )}
           <RouteOverview route={route} />
