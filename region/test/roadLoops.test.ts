@@ -1,4 +1,5 @@
 import { Router } from '@dustline/core/routing/router';
+import { loopNotes } from '@dustline/core/planner/loops';
 import { repeatedShare, surfaceShare } from './support/loopFigures';
 import { sketch } from './support/sketch';
 
@@ -112,6 +113,28 @@ describe('in a valley', () => {
     expect(map.spell(loop.geometry)).toMatch(/^Ska(bcd|dcb)akS$/);
     expect(loop.repeatedM / 5000).toBeCloseTo(1, 1);
     expect(others).toEqual([]);
+  });
+
+  test('each way in which the loop falls short is said, and a good one needs no words', () => {
+    const notesOf = (map, asked) => {
+      const loops = loopsOf(map, asked);
+      return loopNotes(loops[0], loops, asked, 'km');
+    };
+    expect(
+      notesOf(valley({ Ska: {}, abcda: {} }), {
+        distanceM: 20_000,
+        profile: 'offroad',
+        headingDeg: 270,
+      }),
+    ).toEqual([
+      '4.0 km shorter than you asked: few roads join up here.',
+      '5.0 km is ridden twice, for want of another good road.',
+      'There is little lawful dirt within reach of a loop like this.',
+      'It lies in another direction than you chose.',
+    ]);
+    expect(notesOf(country(), { distanceM: 16_000, profile: 'offroad', headingDeg: 180 })).toEqual(
+      [],
+    );
   });
 
   test('no spur makes up the length', () => {

@@ -21,6 +21,7 @@ export type ObstacleCost = (arc: number, fromM: number, toM: number) => number;
 
 export interface RequestCosts extends Costs {
   obstacleCost: ObstacleCost;
+  hasBlocks: boolean;
 }
 
 interface Asked extends RouteOptions {
@@ -99,5 +100,6 @@ export function requestCosts(graph: Graph, costs: Costs, asked: Asked): RequestC
     lowerBoundTo: asked.bends ? expectingStraights(costs) : costs.lowerBoundTo,
     edgeCost,
     obstacleCost: spots.size > 0 ? withSpots : nodeCost,
+    hasBlocks: spots.size > 0,
   };
 }

@@ -56,7 +56,7 @@ export const tarmacGoal = (graph: Graph): Goal => ({
 export function isCutOff(
   graph: Graph,
   profile: RidingProfile,
-  { edgeCost, obstacleCost }: RequestCosts,
+  { edgeCost, obstacleCost, hasBlocks }: RequestCosts,
   start: Snap,
   end: Snap,
 ): boolean {
@@ -64,14 +64,20 @@ export function isCutOff(
   const islandOf = ({ edge }: Snap): number => graph.nodeIsland[graph.arcHead[2 * edge]];
   if (islandOf(start) !== islandOf(end)) return true;
   const network = networks[start.edge] || 1;
-  const isReached = (edge: number): boolean => edge === start.edge || networks[edge] === network;
-  if (isReached(end.edge)) return false;
-  const nodes = new Set([graph.arcHead[2 * end.edge], graph.arcHead[2 * end.edge + 1]]);
+  // A block may cut a network in two.
+  const isJoined = (edge: number): boolean => !hasBlocks && networks[edge] === network;
+  const leadsTo = (place: Snap, arc: number): boolean =>
+    arc >> 1 === place.edge && obstacleCost(arc, 0, alongArcM(graph, place, arc)) < Infinity;
+  const [nearM, farM] = [Math.min(start.atM, end.atM), Math.max(start.atM, end.atM)];
+  if (isJoined(end.edge)) return false;
+  if (start.edge === end.edge && obstacleCost(2 * end.edge, nearM, farM) < Infinity) return false;
+  const ways = [2 * end.edge, 2 * end.edge + 1].filter((arc) => leadsTo(end, arc));
+  const nodes = new Set(ways.map((arc) => graph.arcHead[arc ^ 1]));
   for (const node of nodes) {
     if (nodes.size > MAX_CUT_OFF_NODES) return false;
     if (graph.nodeFlags[node] & FLAG.closed) continue;
     for (const arc of exitsOf(graph, node)) {
-      if (isReached(arc >> 1)) return false;
+      if (isJoined(arc >> 1) || leadsTo(start, arc)) return false;
       const cost = edgeCost(arc >> 1) + obstacleCost(arc, 0, Infinity);
       if (isLawful(graph, arc ^ 1) && cost < Infinity) nodes.add(graph.arcHead[arc]);
     }
