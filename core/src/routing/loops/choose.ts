@@ -4,8 +4,8 @@ import type { Candidate, LoopSearch } from './search';
 
 const MOST_LOOPS = 3;
 /** For each loop on offer. A large network has good loops everywhere, so needs few sketches. */
-const SKETCHES = { most: 20, work: 30_000, workWhileNoneFits: 100_000 };
-const STEPS = { eachSketch: 2, bestSketch: 12 };
+const SKETCHES = { most: 20, work: 30_000, workWhileNoneFits: [220_000, 70_000, 50_000] };
+const STEPS = { eachSketch: 2, whileNoneFits: 6, bestSketch: 12 };
 /** Beyond these it is a ride round the block, or there and back, and no loop. */
 const WORST = { error: 0.85, repeatedShare: 0.42 };
 /** A loop that misses its length by more is offered only for want of any other. */
@@ -19,7 +19,7 @@ const shareOf = ({ sums }: Candidate, sum: number): number => sums[sum] / sums[S
 /** Up to three loops that differ from each other, best first. */
 export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
   const isWorthOffering = (loop: Candidate): boolean =>
-    !loop.hasSpur &&
+    !loop.spur &&
     lengthError(loop.sums, wanted) <= WORST.error &&
     shareOf(loop, SUM.repeatedM) <= WORST.repeatedShare &&
     shareOf(loop, SUM.sharedM) <= MOST_SHARED;
@@ -45,10 +45,11 @@ export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
   for (let round = 0; round < MOST_LOOPS; round++) {
     search.work = 0;
     for (let i = 0; i < SKETCHES.most; i++) {
-      if (search.work > (pool.some(fits) ? SKETCHES.work : SKETCHES.workWhileNoneFits)) break;
+      if (search.work > (pool.some(fits) ? SKETCHES.work : SKETCHES.workWhileNoneFits[round]))
+        break;
       const sketch = search.sketch();
       if (sketch) pool.push(sketch);
-      polish(sketch, STEPS.eachSketch);
+      polish(sketch, pool.some(fits) ? STEPS.eachSketch : STEPS.whileNoneFits);
     }
     polish(bestOfPool(), STEPS.bestSketch);
     pool = pool.filter(isWorthOffering);
@@ -63,9 +64,10 @@ export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
   const ownScore = ({ sums }: Candidate): number =>
     search.scoreOf(sums.slice().fill(0, SUM.sharedM));
   chosen.sort((a, b) => ownScore(a) - ownScore(b));
-  // Beside a loop that fits, one that does not needs better roads to earn its place.
+  // Beside a loop that fits, one that does not needs far better roads to earn its place.
   const fitting = chosen.filter(fits);
-  const others = fitting.length > 0 ? chosen.slice(0, chosen.indexOf(fitting[0])) : chosen;
+  const toBeat = fitting.length > 0 ? ownScore(fitting[0]) - FIT_BONUS / 3 : Infinity;
+  const others = chosen.filter((loop) => ownScore(loop) < toBeat);
   return [...fitting, ...others].filter(
     ({ sums }, i) => i === 0 || lengthError(sums, wanted) <= FAR_OFF,
   );

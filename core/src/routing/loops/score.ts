@@ -68,8 +68,8 @@ export function scorerFor({ measure: wanted, headingDeg }: Wanted): Scorer {
 
 export interface Tally {
   sums: Float64Array;
-  /** It rides out to nowhere and back, or round a block, only to make up its length. */
-  hasSpur: boolean;
+  /** The places among its links of a ride out to nowhere and back, or round a block. */
+  spur?: { first: number; end: number };
 }
 
 /** Adds up some links exactly, counting a road as repeated from its second pass. */
@@ -77,12 +77,13 @@ export function tallier(network: LoopNetwork): (links: number[]) => Tally {
   const { linkFork, linkRoad, linkSums, linkTwin } = network;
   const { lengthM, repeatedM } = SUM;
   const width = SUM_COUNT;
-  const [roadSeen, forkSeen] = [0, 1].map(() => new Int32Array(linkRoad.length));
+  const [roadSeen, forkSeen, forkPlace] = [0, 1, 2].map(() => new Int32Array(linkRoad.length));
   const [forkAtM, forkRepeatedM] = [0, 1].map(() => new Float64Array(linkRoad.length));
   let visit = 0;
   return (links) => {
     const sums = new Float64Array(width);
-    let [repeated, smallestM, smallestPoorM] = [0, Infinity, Infinity];
+    const rings: { first: number; end: number; ringM: number; isPoor: boolean }[] = [];
+    let [repeated, place] = [0, 0];
     visit++;
     for (const link of links) {
       for (let i = 0; i < width; i++) sums[i] += linkSums[link * width + i];
@@ -90,13 +91,16 @@ export function tallier(network: LoopNetwork): (links: number[]) => Tally {
         repeated += linkSums[link * width + lengthM];
       roadSeen[linkRoad[link]] = visit;
       const fork = linkFork[link];
+      place++;
       if (forkSeen[fork] === visit) {
         const stemM = repeated - forkRepeatedM[fork];
         const ringM = sums[lengthM] - forkAtM[fork] - 2 * stemM;
-        smallestM = Math.min(smallestM, ringM);
-        if (ringM < RING_PER_STEM * stemM) smallestPoorM = Math.min(smallestPoorM, ringM);
+        const isPoor = ringM < RING_PER_STEM * stemM;
+        if (isPoor || ringM < SMALLEST_RING.metres)
+          rings.push({ first: forkPlace[fork], end: place, ringM, isPoor });
       }
       forkSeen[fork] = visit;
+      forkPlace[fork] = place;
       forkAtM[fork] = sums[lengthM];
       forkRepeatedM[fork] = repeated;
     }
@@ -104,6 +108,9 @@ export function tallier(network: LoopNetwork): (links: number[]) => Tally {
     // The main ring may lie at the end of a long valley.
     const mainRingM = 0.6 * (sums[lengthM] - 2 * repeated);
     const leastM = Math.min(SMALLEST_RING.metres, SMALLEST_RING.share * sums[lengthM]);
-    return { sums, hasSpur: smallestM < leastM || smallestPoorM < mainRingM };
+    return {
+      sums,
+      spur: rings.findLast(({ ringM, isPoor }) => ringM < leastM || (isPoor && ringM < mainRingM)),
+    };
   };
 }

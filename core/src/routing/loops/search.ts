@@ -61,8 +61,8 @@ export class LoopSearch {
   }
 
   candidateOf(links: number[]): Candidate {
-    const { sums, hasSpur } = this.tally(links);
-    return { links, sums, hasSpur, score: this.scoreOf(sums) + (hasSpur ? SPUR_PENALTY : 0) };
+    const { sums, spur } = this.tally(links);
+    return { links, sums, spur, score: this.scoreOf(sums) + (spur ? SPUR_PENALTY : 0) };
   }
 
   /** From now on, the roads of this loop count as shared. */
@@ -82,7 +82,21 @@ export class LoopSearch {
     this.weigh([]);
     this.out.grow(START, this.weights, this.wanted.measure / 2);
     const head = [START, ...this.out.trailFrom(this.drawFarLink()).reverse()];
-    return this.bestBetween(head, [FINISH]) ?? this.bestBetween([START], [FINISH]);
+    const loop = this.bestBetween(head, [FINISH]) ?? this.bestBetween([START], [FINISH]);
+    return loop && this.withoutSpurs(loop);
+  }
+
+  /** Cuts off each spur whose mouth can lawfully be ridden past. */
+  private withoutSpurs(loop: Candidate): Candidate {
+    const { links, spur } = loop;
+    if (!spur) return loop;
+    const { first, link: linked } = this.network.onward;
+    const before = links[spur.first - 1];
+    return linked.subarray(first[before], first[before + 1]).includes(links[spur.end])
+      ? this.withoutSpurs(
+          this.candidateOf([...links.slice(0, spur.first), ...links.slice(spur.end)]),
+        )
+      : loop;
   }
 
   /** A better loop that differs in one part, if a part drawn at random has one. */
@@ -161,7 +175,7 @@ export class LoopSearch {
     const kept = this.tally(keptLinks).sums;
     const limit = rival?.score ?? Infinity;
     // A loop of the right length is only compared with others that are.
-    const isRight = rival && lengthError(rival.sums, wanted) <= TOLERANCE;
+    const isRight = rival && !rival.spur && lengthError(rival.sums, wanted) <= TOLERANCE;
     const reach = (isRight ? 1 + TOLERANCE : LONGEST_SHARE) * wanted.measure - kept[MEASURE];
     const shortest = isRight ? reach - 2 * TOLERANCE * wanted.measure : 0;
     this.weigh(keptLinks);

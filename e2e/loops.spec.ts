@@ -1,0 +1,17 @@
+import { spots } from '@dustline/dev/region/practiceSpots';
+import { expect, test } from './support/fixtures';
+
+test('four taps ride a fresh loop, and two more go round a block on it', async ({ riderPhone }) => {
+  const phone = await riderPhone('Núria');
+  await phone.place(spots.climbTurn);
+  await phone.tap('Where to?');
+  await phone.tap(/^Make a loop/);
+  await phone.tap('Find loops');
+  await expect(phone.page.getByRole('group', { name: /^Dirt: \d\d %/ })).toBeVisible();
+  await phone.inspect('loop-maker');
+  await phone.tap('Ride');
+
+  await phone.tap('Ride options');
+  await phone.tap('1 km');
+  await expect(phone.lines('detour').first()).toBeAttached();
+});
