@@ -72,10 +72,11 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
     attempt,
     add: (feature) => void features.push(feature),
     async open() {
-      const urgent = features.filter((feature) => feature.urgent);
-      for (const feature of urgent) await attempt(() => feature.open?.());
-      running = urgent;
-      tick();
+      for (const feature of features.filter(({ urgent }) => urgent)) {
+        await attempt(() => feature.open?.());
+        running = [...running, feature];
+        tick();
+      }
       for (const feature of features) if (!feature.urgent) await attempt(() => feature.open?.());
       for (const feature of features) await attempt(() => feature.start?.());
       running = features;
