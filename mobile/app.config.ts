@@ -186,7 +186,6 @@ const config: ExpoConfig = {
       // iOS 27 ends an app that lacks the scene life cycle.
       { ios: { enableSceneSupport: true, ...(crashReports && { useFrameworks: 'dynamic' }) } },
     ],
-    // Later plugins edit first, and Firebase looks for a line that scene support removes.
     ...(crashReports ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ],
 };
