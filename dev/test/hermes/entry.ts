@@ -1,0 +1,4 @@
+import './newerBuiltIns';
+import { workloads } from './workloads';
+
+Object.assign(globalThis, { workloads });
