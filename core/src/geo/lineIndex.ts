@@ -16,12 +16,13 @@ const RUN = 16;
 
 /** Finds places on a line of two or more points, in time that does not grow with its length. */
 export class LineIndex {
-  readonly distances: Float64Array;
   readonly lengthM: number;
   private readonly runs: Flatbush;
 
-  constructor(readonly line: readonly LinePoint[]) {
-    this.distances = cumulativeM(line);
+  constructor(
+    readonly line: readonly LinePoint[],
+    readonly distances: Float64Array = cumulativeM(line),
+  ) {
     this.lengthM = this.distances[line.length - 1];
     this.runs = new Flatbush(Math.ceil((line.length - 1) / RUN));
     for (let first = 0; first < line.length - 1; first += RUN) {

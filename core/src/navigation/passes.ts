@@ -12,25 +12,27 @@ export interface Pass {
   offsetM: number;
 }
 
+const asPass = ({ atM, offsetM }: LinePlace): Pass => ({ atM, offsetM });
+
 /** Finds each time that a line goes by a point: twice on an out-and-back, often on hairpins. */
 export class PassFinder {
   readonly distances: Float64Array;
   readonly lengthM: number;
+  /** Fewer points, each at its distance along the full line. */
   private readonly coarse: LineIndex;
-  /** The distance along the full line of each point of the coarse one. */
-  private readonly stationsM: number[] = [];
 
   constructor(readonly line: readonly LinePoint[]) {
-    this.distances = cumulativeM(line);
-    this.lengthM = this.distances[line.length - 1];
-    const kept: LinePoint[] = [];
-    line.forEach((point, i) => {
-      const isEnd = i === 0 || i === line.length - 1;
-      if (!isEnd && this.distances[i + 1] - this.stationsM[kept.length - 1] <= GRAIN_M) return;
-      kept.push(point);
-      this.stationsM.push(this.distances[i]);
-    });
-    this.coarse = new LineIndex(kept);
+    const distances = (this.distances = cumulativeM(line));
+    const last = line.length - 1;
+    this.lengthM = distances[last];
+    const kept = [line[0]];
+    const keptM = new Float64Array(line.length);
+    for (let i = 1; i <= last; i++) {
+      if (i < last && distances[i + 1] - keptM[kept.length - 1] <= GRAIN_M) continue;
+      keptM[kept.length] = distances[i];
+      kept.push(line[i]);
+    }
+    this.coarse = new LineIndex(kept, keptM.subarray(0, kept.length));
   }
 
   /** The passes within `radiusM`, in riding order. */
@@ -45,7 +47,7 @@ export class PassFinder {
         if (!atEnd(place)) return place.segment === 0 || !atStart(place);
         return places[i + 1]?.segment !== place.segment + 1 || atStart(places[i + 1]);
       })
-      .map((place) => this.onFullLine(place));
+      .map(asPass);
   }
 
   pointAt(atM: number): LatLon {
@@ -53,15 +55,6 @@ export class PassFinder {
   }
 
   nearest(point: LatLon): Pass {
-    return this.onFullLine(this.coarse.nearest(point));
-  }
-
-  private onFullLine({ atM, offsetM, segment }: LinePlace): Pass {
-    const { stationsM } = this;
-    const { distances } = this.coarse;
-    const fraction =
-      (atM - distances[segment]) / (distances[segment + 1] - distances[segment] || 1);
-    const spanM = stationsM[segment + 1] - stationsM[segment];
-    return { atM: stationsM[segment] + spanM * fraction, offsetM };
+    return asPass(this.coarse.nearest(point));
   }
 }
