@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { scopesApi } from '@dustline/core/api/scopes';
 import {
   isOnDuty,
@@ -16,7 +15,7 @@ import type { Basics } from '../basics';
 import type { Link } from '../net/link.service';
 import { Unreachable } from '../net/server.service';
 import type { Position } from '../position/position.service';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 
@@ -42,24 +41,6 @@ const migrations = [
   }),
 ];
 
-/** The groups and events that the rider is in. */
-export interface RiderScopes {
-  store: StoreApi<ScopeState>;
-  onChanged: Listen<{ before: Scopes; after: Scopes }>;
-  /** Live events first, then groups. */
-  active(): Scope[];
-  events(): RideEvent[];
-  /** They have been fetched whole since the link last came up, so no change was missed. */
-  isFresh(): boolean;
-  /** Rejects if they cannot be fetched. */
-  refreshScopes(): Promise<void>;
-  /** Takes one as the server just gave it. */
-  rememberScope(scope: Scope): void;
-  rememberMember(update: Parameters<typeof withMember>[1]): void;
-  rememberAnnouncement(announcement: Announcement): void;
-  forgetScope(scopeId: string): void;
-}
-
 /** What a feature needs to act among other riders. */
 export interface LiveNeeds extends Basics {
   link: Link;
@@ -68,7 +49,10 @@ export interface LiveNeeds extends Basics {
   scopes: RiderScopes;
 }
 
-export function createScopes(needs: Basics & { link: Link; alerts: Alerts }): RiderScopes {
+export type RiderScopes = ReturnType<typeof createScopes>;
+
+/** The groups and events that the rider is in. */
+export function createScopes(needs: Basics & { link: Link; alerts: Alerts }) {
   const { phone, runtime, net, storage, rider, link, alerts } = needs;
   const store = createScopeStore();
   const changed = createEvent<{ before: Scopes; after: Scopes }>(runtime);
@@ -109,25 +93,30 @@ export function createScopes(needs: Basics & { link: Link; alerts: Alerts }): Ri
   persistStore(runtime, store, storage.document<ScopeState>('scopes', { migrations }));
   const refresh = createJob(runtime, fetchScopes, { isWanted: () => !isFresh || !link.isLinked() });
 
-  const scopes: RiderScopes = {
+  const scopes = {
     store,
     onChanged: changed.on,
+    /** Live events first, then groups. */
     active: () => activeScopes(store.getState().scopes),
     events: () => Object.values(store.getState().scopes).filter((scope) => scope.type === 'event'),
+    /** They have been fetched whole since the link last came up, so no change was missed. */
     isFresh: () => isFresh,
-    async refreshScopes() {
+    /** Rejects if they cannot be fetched. */
+    async refreshScopes(): Promise<void> {
       if (!(await refresh.run())) throw new Unreachable();
     },
-    rememberScope: (scope) => change((all) => ({ ...all, [scope.id]: scope })),
-    rememberMember(update) {
+    /** Takes one as the server just gave it. */
+    rememberScope: (scope: Scope) => change((all) => ({ ...all, [scope.id]: scope })),
+    rememberMember(update: Parameters<typeof withMember>[1]): void {
       const { scopeId, userId, member } = update;
       if (!member && userId === rider().id) return scopes.forgetScope(scopeId);
       change((all) => withMember(all, update));
       // Whoever has left may now be among the event's visitors.
       if (!member && isOnDuty(store.getState().scopes[scopeId], rider().id)) void refresh.run();
     },
-    rememberAnnouncement: (announcement) => change((all) => withAnnouncement(all, announcement)),
-    forgetScope: (scopeId) => change((all) => withoutScope(all, scopeId)),
+    rememberAnnouncement: (announcement: Announcement) =>
+      change((all) => withAnnouncement(all, announcement)),
+    forgetScope: (scopeId: string) => change((all) => withoutScope(all, scopeId)),
   };
   link.on('ready', refresh.run);
   link.on('event:state', ({ event }) => scopes.rememberScope(event));

@@ -35,17 +35,6 @@ const ALERT_OF: Record<SignKind, AlertKind> = {
   waypoint: 'progress',
 };
 
-export interface Announcer {
-  /** Brings the alerts into line with the journey, after fixes that gave these events. */
-  announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void;
-  announceProgress(title: string): void;
-  /** Tells of a change in where the rider is being led that they did not ask for. */
-  announceChange(words: Pick<RideAlert, 'title' | 'detail' | 'speech'>): void;
-  announceSignal(isLost: boolean): void;
-  /** Takes down what was said about a line that the rider is no longer following. */
-  withdraw(also?: AlertKind[]): void;
-}
-
 const calledAtM = ({ atM, inM }: Call): number => atM - inM;
 
 const cutsIn = (call: Call, progressM = 0): boolean =>
@@ -96,7 +85,9 @@ function progressNotice(event: JourneyEvent, { detour }: Journey): string | unde
   return isWayBack(to) || isBypass(to) ? 'Back on the route' : `You have reached ${to.name}`;
 }
 
-export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Alerts }): Announcer {
+export type Announcer = ReturnType<typeof createAnnouncer>;
+
+export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Alerts }) {
   /** The calls whose signs the rider has yet to pass. */
   let pending: Call[] = [];
   let isAstray = false;
@@ -130,8 +121,9 @@ export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Ale
     isAstray = !!alert;
   }
 
-  const announcer: Announcer = {
-    announce(journey, instruction, events) {
+  const announcer = {
+    /** Brings the alerts into line with the journey, after fixes that gave these events. */
+    announce(journey: Journey, instruction: Instruction, events: JourneyEvent[]): void {
       const state = leadingLine(journey)?.state;
       const isFollowing = state?.status === 'on-route' && !journey.arrived;
       showCalls(
@@ -154,17 +146,19 @@ export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Ale
         });
       } else if (notice && !isAstray) announcer.announceProgress(notice);
     },
-    announceProgress: (title) =>
+    announceProgress: (title: string) =>
       alerts.raise({ kind: 'progress', title, speech: title }, NOTICE_MS),
-    announceChange(words) {
+    /** Tells of a change in where the rider is being led that they did not ask for. */
+    announceChange(words: Pick<RideAlert, 'title' | 'detail' | 'speech'>): void {
       const speech = `${words.title}. ${words.detail}`;
       alerts.raise({ kind: 'guidance', speech, ...words }, 2 * NOTICE_MS);
     },
-    announceSignal(isLost) {
+    announceSignal(isLost: boolean): void {
       const title = isLost ? 'No GPS signal' : 'GPS signal is back';
       alerts.raise({ kind: 'gps', title, speech: title }, isLost ? undefined : NOTICE_MS);
     },
-    withdraw(also = []) {
+    /** Takes down what was said about a line that the rider is no longer following. */
+    withdraw(also: AlertKind[] = []): void {
       showCalls([], undefined);
       showAstray({ kind: 'waiting' }, false);
       also.forEach(alerts.clear);

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { rulesOf, type ItemSummary } from '@dustline/core/library/kinds';
 import { digestFields, mergeEdits, type FieldDigests } from '@dustline/core/library/merge';
 import { afterEdit, afterMatching, keptCopy, withSuffix } from '@dustline/core/library/versions';
@@ -9,9 +8,9 @@ import {
   type LibraryItem,
 } from '@dustline/core/schemas/library';
 import type { Route } from '@dustline/core/schemas/route';
-import { createLibraryStore, type LibraryState } from '../../stores/libraryStore';
+import { createLibraryStore } from '../../stores/libraryStore';
 import type { Basics } from '../basics';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import { createJob } from '../runtime/job.service';
 import { createLibrarySync } from './librarySync.service';
 import {
@@ -22,43 +21,6 @@ import {
 } from './localLibrary.service';
 
 type Identity = Pick<Route, 'id' | 'ownerId' | 'createdAt' | 'updatedAt'>;
-
-export interface Library {
-  store: StoreApi<LibraryState>;
-  /** An item has new content or, with no `item`, is deleted: here or on another phone. */
-  onChanged: Listen<{ id: string; kind: ItemKind; item?: LibraryItem }>;
-  /** The fields that make something a new item of the rider's. */
-  newIdentity(): Identity;
-  loadItem<Kind extends ItemKind>(kind: Kind, id: string): Promise<ItemOf<Kind> | undefined>;
-  /** Saves all of the items or none. One with an unchanged `updatedAt` does not count as edited. */
-  saveItems(items: LibraryItem[]): Promise<void>;
-  /**
-   * `editedFrom` is the item as it was when editing began. Another phone's edit that has arrived
-   * since is merged with this one, or kept beside it.
-   */
-  saveItem(
-    item: LibraryItem,
-    editedFrom?: { updatedAt: string; fields?: FieldDigests },
-  ): Promise<void>;
-  /** Saves filled-in heights or a guide, unless the route was edited or deleted meanwhile. */
-  saveMatched(route: Route): Promise<void>;
-  /** Saves any route as a new one of the rider's. */
-  saveCopy(route: Omit<Route, keyof Identity>, suffix?: string, id?: string): Promise<Route>;
-  /** Changes an item as it stands at that moment, unless it is gone or `edit` gives nothing. */
-  editItem<Kind extends ItemKind>(
-    kind: Kind,
-    id: string,
-    edit: (item: ItemOf<Kind>) => Partial<ItemOf<Kind>> | undefined,
-  ): Promise<ItemOf<Kind> | undefined>;
-  /** Deletes all of the items or none. */
-  deleteItem(...ids: string[]): Promise<void>;
-  /** As opposed to one that never was, or has yet to arrive. */
-  wasDeleted(id: string): boolean;
-  /** Puts what the server refused back in the outbox. */
-  retryRefused(): Promise<void>;
-  /** Says whether the round got through. */
-  syncLibrary(): Promise<boolean>;
-}
 
 /** Untouched summaries stay the same objects, so that their rows are not drawn again. */
 function relist(kind: ItemKind, listed: ItemSummary[], allChanges: Change[]): ItemSummary[] {
@@ -76,7 +38,9 @@ function relist(kind: ItemKind, listed: ItemSummary[], allChanges: Change[]): It
     .sort((a, b) => (isLater(a, b) ? -1 : 1));
 }
 
-export function createLibrary(basics: Basics): Library {
+export type Library = ReturnType<typeof createLibrary>;
+
+export function createLibrary(basics: Basics) {
   const { runtime, rider } = basics;
   const { newId } = runtime;
   const store = createLibraryStore();
@@ -126,19 +90,29 @@ export function createLibrary(basics: Basics): Library {
       .filter(({ refusal, version }) => refusal && !exceptIds.includes(version.id))
       .map((entry) => ({ ...entry, refusal: undefined }));
 
-  const library: Library = {
+  const library = {
     store,
+    /** An item has new content or, with no `item`, is deleted: here or on another phone. */
     onChanged: changed.on,
-    newIdentity() {
+    /** The fields that make something a new item of the rider's. */
+    newIdentity(): Identity {
       const now = new Date(runtime.now()).toISOString();
       return { id: newId(), ownerId: rider().id, createdAt: now, updatedAt: now };
     },
-    async loadItem(kind, id) {
+    async loadItem<Kind extends ItemKind>(
+      kind: Kind,
+      id: string,
+    ): Promise<ItemOf<Kind> | undefined> {
       const item = await local.read(id);
       return item?.kind === kind ? (item as ItemOf<typeof kind>) : undefined;
     },
-    saveItems: (items) => change((read) => savingAll(items, read)),
-    saveItem: (item, editedFrom) =>
+    /** Saves all of the items or none. One with an unchanged `updatedAt` does not count as edited. */
+    saveItems: (items: LibraryItem[]) => change((read) => savingAll(items, read)),
+    /**
+     * `editedFrom` is the item as it was when editing began. Another phone's edit that has arrived
+     * since is merged with this one, or kept beside it.
+     */
+    saveItem: (item: LibraryItem, editedFrom?: { updatedAt: string; fields?: FieldDigests }) =>
       change(async (read) => {
         const overtaken = editedFrom && editedFrom.updatedAt !== storedUpdatedAt(item.id);
         const rival = overtaken ? await read(item.id) : undefined;
@@ -146,16 +120,23 @@ export function createLibrary(basics: Basics): Library {
         const merged = mergeEdits(item, rival, editedFrom?.fields);
         return savingAll(merged ? [merged] : [item, keptCopy(rival, newId(), 'edit')], read);
       }),
-    saveMatched: (route) =>
+    /** Saves filled-in heights or a guide, unless the route was edited or deleted meanwhile. */
+    saveMatched: (route: Route) =>
       change((read) =>
         savingAll(storedUpdatedAt(route.id) === route.updatedAt ? [route] : [], read),
       ),
-    async saveCopy(route, suffix = '', id = newId()) {
+    /** Saves any route as a new one of the rider's. */
+    async saveCopy(route: Omit<Route, keyof Identity>, suffix = '', id = newId()): Promise<Route> {
       const copy = { ...route, ...library.newIdentity(), id, name: withSuffix(route.name, suffix) };
       await library.saveItem(copy);
       return copy;
     },
-    async editItem(kind, id, edit) {
+    /** Changes an item as it stands at that moment, unless it is gone or `edit` gives nothing. */
+    async editItem<Kind extends ItemKind>(
+      kind: Kind,
+      id: string,
+      edit: (item: ItemOf<Kind>) => Partial<ItemOf<Kind>> | undefined,
+    ): Promise<ItemOf<Kind> | undefined> {
       let edited: ItemOf<typeof kind> | undefined;
       await change(async (read) => {
         const item = (await read(id)) as typeof edited;
@@ -168,7 +149,8 @@ export function createLibrary(basics: Basics): Library {
       });
       return edited;
     },
-    deleteItem: (...ids) =>
+    /** Deletes all of the items or none. */
+    deleteItem: (...ids: string[]) =>
       change(() => {
         const deletions = ids.flatMap((id) => {
           const earlier = local.entries.get(id)?.version;
@@ -179,8 +161,11 @@ export function createLibrary(basics: Basics): Library {
         // It may make room for something that was over the quota.
         return deletions.length > 0 ? [...deletions, ...retryingRefused(ids)] : [];
       }),
-    wasDeleted: (id) => local.entries.get(id)?.version.contentId === null,
+    /** As opposed to one that never was, or has yet to arrive. */
+    wasDeleted: (id: string) => local.entries.get(id)?.version.contentId === null,
+    /** Puts what the server refused back in the outbox. */
     retryRefused: () => local.change(() => retryingRefused()),
+    /** Says whether the round got through. */
     syncLibrary: sync.run,
   };
   runtime.add({ open: library.retryRefused, stop: local.ready });

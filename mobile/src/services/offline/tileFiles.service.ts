@@ -19,26 +19,12 @@ export interface TileFile {
   usedAt: number;
 }
 
-export interface TileFiles {
-  tileUrl(key: TileKey, version: string | undefined): string;
-  /** Every tile on the phone, the last used first. */
-  list(): Promise<TileFile[]>;
-  /** A stored tile has no version if it is missing, cut short or not a tile at all. */
-  inspect(key: TileKey): Promise<Partial<TileStamp> & { size: number }>;
-  remove(keys: TileKey[]): Promise<void>;
-  /** Brings tiles up to a version, fetching those that differ. After a failure, those under way finish. */
-  download(
-    keys: TileKey[],
-    version: string,
-    signal: AbortSignal,
-    onStored?: (count: number) => void,
-  ): Promise<void>;
-}
-
 /** The map reads one folder a layer, so viewed tiles and those of every pack lie together. */
 export const tilePath = (...parts: string[]): string => ['tiles', ...parts].join('/');
 
-export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: Disk }): TileFiles {
+export type TileFiles = ReturnType<typeof createTileFiles>;
+
+export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: Disk }) {
   const { files, network } = phone;
 
   async function downloadBundle(
@@ -63,9 +49,11 @@ export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: 
     });
   }
 
-  const tileFiles: TileFiles = {
-    tileUrl: (key, version) => `${network.serverUrl}/tiles/${key}${version ? `?v=${version}` : ''}`,
-    async list() {
+  const tileFiles = {
+    tileUrl: (key: TileKey, version: string | undefined) =>
+      `${network.serverUrl}/tiles/${key}${version ? `?v=${version}` : ''}`,
+    /** Every tile on the phone, the last used first. */
+    async list(): Promise<TileFile[]> {
       const tiles: TileFile[] = [];
       const folders: string[][] = [[]];
       await inSlices(runtime, folders, async (folder) => {
@@ -77,11 +65,12 @@ export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: 
       });
       return tiles.sort((a, b) => b.usedAt - a.usedAt);
     },
-    async inspect(key) {
+    /** A stored tile has no version if it is missing, cut short or not a tile at all. */
+    async inspect(key: TileKey): Promise<Partial<TileStamp> & { size: number }> {
       const bytes = await files.readBytes(tilePath(key));
       return { ...(bytes && readStamp(bytes)), size: bytes?.length ?? 0 };
     },
-    async remove(keys) {
+    async remove(keys: TileKey[]): Promise<void> {
       await inSlices(runtime, keys, (key) => files.remove(tilePath(key)));
       // Even an empty folder's name tells a longitude, and it slows every sweep.
       const columns = new Set(keys.map((key) => tilePath(...key.split('/').slice(0, -1))));
@@ -89,7 +78,16 @@ export function createTileFiles({ phone, runtime, net, disk }: Basics & { disk: 
         if ((await files.list(column)).length === 0) await files.remove(column);
       });
     },
-    async download(keys, version, signal, onStored) {
+    /**
+     * Brings tiles up to a version, fetching those that differ. After a failure, those under way
+     * finish.
+     */
+    async download(
+      keys: TileKey[],
+      version: string,
+      signal: AbortSignal,
+      onStored?: (count: number) => void,
+    ): Promise<void> {
       const failures: unknown[] = [];
       let taken = 0;
       let stored = 0;

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { digestFields } from '@dustline/core/library/merge';
 import { plannedLineOf, hasLength, planOf } from '@dustline/core/planner/plannedLine';
@@ -20,34 +19,15 @@ import {
 } from '../../stores/plannerStore';
 import { persistStore } from '../storage/persistedStore.service';
 import { storedDraft } from './draftStorage.service';
-import { createLegFinder, type LegFinder, type PlannerNeeds } from './legShapes.service';
+import { createLegFinder, type PlannerNeeds } from './legShapes.service';
 
 const UNDO_STEPS = 100;
 
 export const NO_LENGTH_MESSAGE = 'This route has no length yet. Add a point farther away.';
 
-export interface Planner extends LegFinder {
-  store: StoreApi<PlannerState>;
-  changeDraft(changes: Partial<DraftStep>): void;
-  changePlan(changes: Partial<Plan>): void;
-  editStops(edit: (stops: Stop[], legs: PlannedLeg[]) => Stop[]): void;
-  appendStop(place: NamedPoint): void;
-  /** Adds a place where the route passes it. */
-  visitPlace(place: PassedPoint): void;
-  undoEdit(): void;
-  redoEdit(): void;
-  /** Replaces the draft. A screen asks with `mayReplaceDraft` first. */
-  startDraft(draft?: Partial<Draft>): void;
-  /** Someone else's route, such as an event's, is edited as a copy. */
-  editRoute(route: Route): void;
-  planThrough(points: readonly NamedPoint[], name: string): void;
-  draftAsRoute(name: string): Route;
-  /** Saves the draft, in place of the route that it edits if there is one. */
-  saveDraft(name: string): Promise<Route>;
-  saveDraftAsNew(name: string): Promise<Route>;
-}
+export type Planner = ReturnType<typeof createPlanner>;
 
-export function createPlanner(needs: PlannerNeeds): Planner {
+export function createPlanner(needs: PlannerNeeds) {
   const { runtime, notices, rider, library } = needs;
   const store = createPlannerStore();
   const legFinder = createLegFinder(needs, store);
@@ -86,23 +66,24 @@ export function createPlanner(needs: PlannerNeeds): Planner {
     return route;
   }
 
-  const planner: Planner = {
+  const planner = {
     ...legFinder,
     store,
-    changeDraft(changes) {
+    changeDraft(changes: Partial<DraftStep>): void {
       const { plan, color, undoable: earlier } = store.getState();
       const undoable = [{ plan, color }, ...earlier].slice(0, UNDO_STEPS);
       step({ ...changes, undoable, redoable: [], changed: true });
     },
-    changePlan: (changes) =>
+    changePlan: (changes: Partial<Plan>): void =>
       planner.changeDraft({ plan: { ...store.getState().plan, ...changes } }),
-    editStops(edit) {
+    editStops(edit: (stops: Stop[], legs: PlannedLeg[]) => Stop[]): void {
       const { plan, shapes } = store.getState();
       planner.changePlan({ stops: edit(plan.stops, legsOf(plan, shapes)) });
     },
-    appendStop: (place) =>
+    appendStop: (place: NamedPoint): void =>
       planner.editStops((stops) => [...stops, newStop(place, store.getState().mode)]),
-    visitPlace(place) {
+    /** Adds a place where the route passes it. */
+    visitPlace(place: PassedPoint): void {
       if (store.getState().plan.stops.length < 2) return planner.appendStop(place);
       planner.editStops((stops, legs) => insertAlong(stops, legs, place));
       if (place.atM !== undefined) return;
@@ -115,8 +96,10 @@ export function createPlanner(needs: PlannerNeeds): Planner {
     },
     undoEdit: () => travel('undoable', 'redoable'),
     redoEdit: () => travel('redoable', 'undoable'),
-    startDraft: (draft = {}) => step(draft, store.getInitialState()),
-    editRoute(route) {
+    /** Replaces the draft. A screen asks with `mayReplaceDraft` first. */
+    startDraft: (draft: Partial<Draft> = {}) => step(draft, store.getInitialState()),
+    /** Someone else's route, such as an event's, is edited as a copy. */
+    editRoute(route: Route): void {
       const { id, createdAt, updatedAt, name, color, landmarks, ownHeights } = route;
       const editing =
         route.ownerId === rider().id
@@ -124,11 +107,11 @@ export function createPlanner(needs: PlannerNeeds): Planner {
           : undefined;
       planner.startDraft({ ...planOf(route), name, color, landmarks, ownHeights, editing });
     },
-    planThrough(points, name) {
+    planThrough(points: readonly NamedPoint[], name: string): void {
       const stops = points.map((point) => newStop(point, 'smart'));
       planner.startDraft({ plan: { profile: 'offroad', stops }, name, changed: true });
     },
-    draftAsRoute(name) {
+    draftAsRoute(name: string): Route {
       const { plan, shapes, color, landmarks, ownHeights, editing } = store.getState();
       return {
         kind: 'route',
@@ -141,13 +124,14 @@ export function createPlanner(needs: PlannerNeeds): Planner {
         ownHeights,
       };
     },
-    async saveDraft(name) {
+    /** Saves the draft, in place of the route that it edits if there is one. */
+    async saveDraft(name: string): Promise<Route> {
       const route = await finishedRoute(name);
       await library.saveItem(route, store.getState().editing);
       planner.startDraft();
       return route;
     },
-    async saveDraftAsNew(name) {
+    async saveDraftAsNew(name: string): Promise<Route> {
       const suffix = name === store.getState().name ? ' (copy)' : '';
       const route = await library.saveCopy(await finishedRoute(name), suffix);
       planner.startDraft();

@@ -23,23 +23,6 @@ interface AccountNeeds extends Basics {
   tileCache: TileCache;
 }
 
-interface Account {
-  /** Says whether both the profile and the library got through. */
-  syncAccount(): Promise<boolean>;
-  /** Shares a zip, and says whether the server could add its part. */
-  exportAllData(): Promise<'everything' | 'phone only'>;
-  accountExists(): Promise<boolean>;
-  deleteOnServer(): Promise<void>;
-  eraseFromPhone(riderId: string): Promise<void>;
-  /**
-   * The id of an account on this phone that had the rider's address before. It was deleted from
-   * another phone, or lost by the server, and only the rider knows which.
-   */
-  findEarlierAccount(): Promise<string | undefined>;
-  /** Items keep their ids, so doing this again after a kill adds nothing twice. */
-  adoptEarlierAccount(riderId: string): Promise<void>;
-}
-
 type AddFile = (path: string, text: string) => void;
 
 /** Compresses each file as it comes, so that a large library is never in memory unpacked. */
@@ -72,12 +55,14 @@ function addItem(add: AddFile, folder: string, item: LibraryItem | undefined): v
   add(`${stem}.json`, JSON.stringify(item));
 }
 
-export function createAccount(needs: AccountNeeds): Account {
+export function createAccount(needs: AccountNeeds) {
   const { phone, runtime, net, phoneStorage, rider, profile, library, planner, recording } = needs;
-  const account: Account = {
+  const account = {
+    /** Says whether both the profile and the library got through. */
     syncAccount: async () =>
       (await Promise.all([profile.syncProfile(), library.syncLibrary()])).every(Boolean),
-    async exportAllData() {
+    /** Shares a zip, and says whether the server could add its part. */
+    async exportAllData(): Promise<'everything' | 'phone only'> {
       const synced = await net.requireServer().then(account.syncAccount, () => false);
       const held = await net
         .requireServer()
@@ -102,23 +87,28 @@ export function createAccount(needs: AccountNeeds): Account {
       return synced && held ? 'everything' : 'phone only';
     },
     accountExists: () => net.api(accountApi.exists, { params: { id: rider().id } }),
-    async deleteOnServer() {
+    async deleteOnServer(): Promise<void> {
       await net.api(accountApi.remove).catch(async (error: Refusal) => {
         // An earlier try may have got through with its answer lost, or another phone was first.
         if (error.code !== 'unauthorized' || (await account.accountExists())) throw error;
       });
     },
     // Tiles tell where the rider went, and those of their packs are now in nobody's.
-    eraseFromPhone: (riderId) =>
+    eraseFromPhone: (riderId: string) =>
       phoneStorage.eraseRider(riderId).then(needs.tileCache.clearViewedTiles),
-    async findEarlierAccount() {
+    /**
+     * The id of an account on this phone that had the rider's address before. It was deleted from
+     * another phone, or lost by the server, and only the rider knows which.
+     */
+    async findEarlierAccount(): Promise<string | undefined> {
       for (const id of await phoneStorage.riderIds()) {
         const kept = id !== rider().id && (await storedProfile(phoneStorage.ofRider(id)).load());
         if (kept && kept.rider.email === rider().email) return id;
       }
       return undefined;
     },
-    async adoptEarlierAccount(riderId) {
+    /** Items keep their ids, so doing this again after a kill adds nothing twice. */
+    async adoptEarlierAccount(riderId: string): Promise<void> {
       const earlier = createLocalLibrary({ runtime, storage: phoneStorage.ofRider(riderId) });
       await earlier.ready();
       for (const { version } of earlier.entries.values()) {
