@@ -121,7 +121,8 @@ export async function startServer({
   const { relay, redis } = await joinOtherServers(redisUrl, logger);
   const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
-  const shares = { paced: pacing(), queues: createQueues(), knownTokens: new KnownTokens() };
+  const knownTokens = new KnownTokens(sosDb, handedIn.now);
+  const shares = { paced: pacing(), queues: createQueues(), knownTokens };
   const upkeepDb = connectDatabase(databaseUrl, logger, POOLS.upkeep);
   const places = await startPlaceLoader({ ...handedIn, db: upkeepDb });
   let boundPort = port;

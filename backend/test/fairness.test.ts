@@ -84,18 +84,39 @@ test("one rider's stuck queries keep out no acknowledgement or new socket, nor t
   await (await connect(server, ben)).take('sos:open', { alerts: [{ id: alert.id }] });
 });
 
-test('an SOS does not queue with the look-ups of made-up tokens', async () => {
-  const { ana, benLink } = await twoRiding(server);
-  const strangers = server.context.sosDb.for({ network: '127.0.0.1' });
-  await Promise.all([hold(strangers), hold(strangers)]);
-  let answered = 0;
-  const madeUp = times(20, () =>
-    raiseSos({ ...ana, call: apiClient(server.url, randomUUID()) }).catch(() => answered++),
+test('a token that this server has never seen does not queue with made-up ones', async () => {
+  const { ana, ben, benLink } = await twoRiding(server);
+  const { db, sosDb, queues, knownTokens } = server.context;
+  const strangers = { network: '127.0.0.1' };
+  await Promise.all([
+    ...times(2, () => hold(sosDb.for(strangers))),
+    ...times(5, () => hold(db.for(strangers))),
+    ...times(4, async () => undoings.push(await queues.newSockets.enter(strangers))),
+  ]);
+  const madeUp = Promise.all(
+    times(20, () =>
+      raiseSos({ ...ana, call: apiClient(server.url, randomUUID()) }).catch(({ code }) => code),
+    ),
   );
-  const { id } = await raiseSos(ana);
+  const unseen = (rider: TestRider) => {
+    knownTokens.note(rider.token, undefined);
+    return rider;
+  };
+  const { id } = await raiseSos(unseen(ana));
   await benLink.take('sos', { alert: { id } });
-  expect(answered).toBe(0);
-  undoings.push(() => Promise.all(madeUp));
+  expect((await unseen(ben).call(sosApi.ack, byId({ id }))).acks).toEqual([ben.user.id]);
+  await (await connect(server, unseen(ben))).take('sos:open', { alerts: [{ id }] });
+  expect(await madeUp).toEqual(Array(20).fill('unauthorized'));
+});
+
+test('five hundred unknown tokens take one query', async () => {
+  const { token, user } = await server.signUp('Ana');
+  const { sosDb, knownTokens } = server.context;
+  const queries = jest.spyOn(sosDb, 'rows');
+  const tokens = [...times(499, () => randomUUID()), token];
+  const found = await Promise.all(tokens.map((one) => knownTokens.lookUpUnknown(one)));
+  expect(found.map((session) => session?.userId)).toEqual([...Array(499), user.id]);
+  expect(queries.mock.calls.filter(([sql]) => sql.includes('token_hash'))).toHaveLength(1);
 });
 
 test("a token that has been signed out loses its rider's share", async () => {

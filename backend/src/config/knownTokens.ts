@@ -1,10 +1,18 @@
 import { createHash } from 'node:crypto';
+import { batching } from '../live/batching';
+import { findSessions, type FoundSession } from '../models/session.model';
+import type { Queryable } from './database';
 
 const MAX_TOKENS = 200_000;
 
 export const hashToken = (token: string): Buffer => createHash('sha256').update(token).digest();
 
-const keyOf = (token: string): string => hashToken(token).toString('latin1');
+const keyOf = (hash: Buffer): string => hash.toString('latin1');
+
+interface LookUp {
+  hash: Buffer;
+  found?: FoundSession;
+}
 
 /**
  * Whose each token was when it last worked here. That lets nobody in. It only gives the token's
@@ -12,14 +20,32 @@ const keyOf = (token: string): string => hashToken(token).toString('latin1');
  */
 export class KnownTokens {
   private readonly riderIds = new Map<string, string>();
+  private readonly lookUpInBatch = batching<LookUp>(async (_key, lookUps) => {
+    const hashes = lookUps.map(({ hash }) => hash);
+    const sessions = await findSessions(this.db, hashes, new Date(this.now()));
+    const byKey = new Map(sessions.map((found) => [keyOf(found.tokenHash), found]));
+    for (const lookUp of lookUps) lookUp.found = byKey.get(keyOf(lookUp.hash));
+  }, 0);
+
+  constructor(
+    private readonly db: Queryable,
+    private readonly now: () => number,
+  ) {}
+
+  /** Those that are not known share a query, so a real one waits for two at most, in any crowd. */
+  async lookUpUnknown(token: string): Promise<FoundSession | undefined> {
+    const lookUp: LookUp = { hash: hashToken(token) };
+    await this.lookUpInBatch('', lookUp);
+    return lookUp.found;
+  }
 
   riderOf(token: string): string | undefined {
-    return token ? this.riderIds.get(keyOf(token)) : undefined;
+    return token ? this.riderIds.get(keyOf(hashToken(token))) : undefined;
   }
 
   /** With no rider, the token is forgotten. */
   note(token: string, riderId: string | undefined): void {
-    const key = keyOf(token);
+    const key = keyOf(hashToken(token));
     this.riderIds.delete(key);
     if (riderId) this.riderIds.set(key, riderId);
     if (this.riderIds.size <= MAX_TOKENS) return;

@@ -96,12 +96,15 @@ export function runSocketSession(live: LiveState, link: Link, network: string): 
   let authenticated: Promise<OnlineRider> | undefined;
   const lanes = new KeyedQueue();
 
+  async function authenticateInTurn(token: string): Promise<OnlineRider> {
+    const riderId = knownTokens.riderOf(token) ?? (await resumeSession(live.context, token)).userId;
+    const caller = { network, riderId, signal: gone.signal };
+    return queues.newSockets.run(caller, () => authenticate(live, link, token, caller));
+  }
+
   link.onMessage(async (message) => {
     if (message.type === 'auth' && !authenticated) {
-      const caller = { network, riderId: knownTokens.riderOf(message.token), signal: gone.signal };
-      authenticated = queues.newSockets.run(caller, () =>
-        authenticate(live, link, message.token, caller),
-      );
+      authenticated = authenticateInTurn(message.token);
       // A phone that was not told everything must connect again.
       await authenticated.catch((error) => link.dismiss(error));
       return;

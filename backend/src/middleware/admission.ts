@@ -4,6 +4,7 @@ import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Caller, FairQueue } from '@dustline/region/fairQueue';
 import type { ServerContext } from '../config/context';
+import { resumeSession } from '../services/session.service';
 
 const MAX_PIPELINED = 100;
 
@@ -29,20 +30,25 @@ export const oneAtATime =
     });
   };
 
-/** Tells whose request it is, as far as can be told with no look-up, and starts it in their turn. */
-export const takeTurn =
-  ({ paced, knownTokens }: ServerContext): RequestHandler =>
-  (request, response, next) => {
+/** Tells whose request it is, and starts it in their turn. */
+export function takeTurn(context: ServerContext): RequestHandler {
+  const { paced, knownTokens } = context;
+  const urgent = { ...context, db: context.sosDb };
+  return async (request, response, next) => {
     const gone = new AbortController();
     response.once('close', () => response.writableFinished || gone.abort());
-    const caller: Caller = {
-      network: networkOf(request),
-      riderId: knownTokens.riderOf(tokenOf(request)),
-      signal: gone.signal,
-    };
+    const [network, token] = [networkOf(request), tokenOf(request)];
+    let riderId = knownTokens.riderOf(token);
+    // A read does not wait for this, since tiles must come while PostgreSQL is away.
+    if (token && !riderId && request.method !== 'GET') {
+      const resuming = (response.locals.resuming = resumeSession(urgent, token));
+      riderId = (await resuming.catch(() => undefined))?.userId;
+    }
+    const caller: Caller = { network, riderId, signal: gone.signal };
     response.locals.caller = caller;
     return paced(next, caller);
   };
+}
 
 /** Holds one of the caller's slots from before the body is read until the answer has been. */
 export const holdSlot =

@@ -1,5 +1,6 @@
 import type { Request, RequestHandler, Response } from 'express';
 import { contextFor, type ServerContext } from '../config/context';
+import type { Session } from '../models/session.model';
 import { resumeSession } from '../services/session.service';
 import { tokenOf } from './admission';
 
@@ -12,7 +13,8 @@ export const contextOf = (
 export const requireSession =
   (context: ServerContext): RequestHandler =>
   async (request, response, next) => {
-    const session = await resumeSession(contextOf(context, request, response), tokenOf(request));
+    const session: Session = await (response.locals.resuming ??
+ resumeSession(contextOf(context, request, response), tokenOf(request)));
     const caller = { ...response.locals.caller, riderId: session.userId };
     Object.assign(response.locals, session, { caller });
     next();

@@ -18,16 +18,28 @@ export async function insertSession(
   ]);
 }
 
+export interface FoundSession extends Session {
+  tokenHash: Buffer;
+  expiresAt: string;
+}
+
+const UNEXPIRED_SESSIONS = `
+  SELECT id AS "sessionId", user_id AS "userId", token_hash AS "tokenHash", expires_at AS "expiresAt"
+  FROM sessions WHERE expires_at > $2`;
+
 export const findSession = (
   db: Database,
   tokenHash: Buffer,
   now: Date,
-): Promise<(Session & { expiresAt: string }) | undefined> =>
-  db.lookUp(
-    `SELECT id AS "sessionId", user_id AS "userId", expires_at AS "expiresAt"
-     FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
-    [tokenHash, now],
-  );
+): Promise<FoundSession | undefined> =>
+  db.lookUp(`${UNEXPIRED_SESSIONS} AND token_hash = $1`, [tokenHash, now]);
+
+export const findSessions = (
+  db: Queryable,
+  tokenHashes: Buffer[],
+  now: Date,
+): Promise<FoundSession[]> =>
+  db.rows(`${UNEXPIRED_SESSIONS} AND token_hash = ANY($1)`, [tokenHashes, now]);
 
 export async function extendSession(db: Queryable, id: string, expiresAt: Date): Promise<void> {
   await db.rows('UPDATE sessions SET expires_at = $2 WHERE id = $1', [id, expiresAt]);

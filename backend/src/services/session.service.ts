@@ -32,7 +32,10 @@ export async function resumeSession(
   { db, knownTokens, now }: ServerContext,
   token: string,
 ): Promise<Session> {
-  const found = token ? await findSession(db, hashToken(token), new Date(now())) : undefined;
+  if (!token) throw signedOutRefusal();
+  const found = await (knownTokens.riderOf(token)
+    ? findSession(db, hashToken(token), new Date(now()))
+    : knownTokens.lookUpUnknown(token));
   knownTokens.note(token, found?.userId);
   if (!found) throw signedOutRefusal();
   const renewedUntil = now() + IDLE_LIFETIME_MS;
