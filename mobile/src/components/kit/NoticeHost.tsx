@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { motion, radius, space, surfaces } from '../../config/theme';
 import { useApp } from '../../hooks/useApp';
+import { useHeight } from '../../hooks/useHeight';
+import { useOverlayStore } from '../../hooks/useOverlays';
 import type { Notice, UndoOffer } from '../../stores/noticeStore';
 import { TightText } from './AppText';
 import { Banner } from './Banner';
@@ -13,18 +15,35 @@ import { useNoticePlaceStore } from './useNoticePlace';
 /** Earlier offers wait their turn, so that a run of deletions does not cover the list. */
 const UNDOS_AT_ONCE = 3;
 
-function NoticeCard(notice: Notice): ReactElement {
+interface Stacking {
+  /** It stands on another. */
+  stacked: boolean;
+}
+
+/** The room that a notice must leave on its right, should it reach as high as the SOS button. */
+function useRoomForSos(height: number): number {
+  const window = useWindowDimensions();
+  const sos = useOverlayStore((state) => state.sosFrame);
+  const foot = window.height - useNoticePlaceStore((place) => place.bottom);
+  const isLevel = sos && foot > sos.y && foot - height < sos.y + sos.height;
+  return isLevel ? window.width - sos.x + space.sm : 0;
+}
+
+function NoticeCard({ stacked, action, ...notice }: Notice & Stacking): ReactElement {
   const { left = space.gutter, right = space.gutter, minHeight } = useNoticePlaceStore();
+  const locked = useOverlayStore((state) => state.locked);
+  const [height, measure] = useHeight();
+  const marginRight = Math.max(right, useRoomForSos(stacked ? Infinity : height));
   return (
-    <View style={[styles.notice, { marginLeft: left, marginRight: right }]}>
+    <View onLayout={measure} style={[styles.notice, { marginLeft: left, marginRight }]}>
       <TightText>
-        <Banner minHeight={minHeight} {...notice} />
+        <Banner minHeight={minHeight} action={locked ? undefined : action} {...notice} />
       </TightText>
     </View>
   );
 }
 
-function UndoCard({ id, text, undo }: UndoOffer): ReactElement {
+function UndoCard({ id, text, undo, stacked }: UndoOffer & Stacking): ReactElement {
   const { withdrawUndo } = useApp().notices;
   useEffect(() => {
     const timer = setTimeout(() => withdrawUndo(id), motion.undoMs);
@@ -34,15 +53,16 @@ function UndoCard({ id, text, undo }: UndoOffer): ReactElement {
     withdrawUndo(id);
     undo();
   };
-  return <NoticeCard text={text} action={{ label: 'Undo', onPress }} />;
+  return <NoticeCard stacked={stacked} text={text} action={{ label: 'Undo', onPress }} />;
 }
 
 function ToastCard({ action, ...notice }: Notice): ReactElement {
+  const stacked = useStore(useApp().notices.store, ({ offers }) => offers.length > 0);
   const onPress = (): void => {
     Toast.hide();
     action?.onPress();
   };
-  return <NoticeCard {...notice} action={action && { ...action, onPress }} />;
+  return <NoticeCard {...notice} stacked={stacked} action={action && { ...action, onPress }} />;
 }
 
 const CONFIG: ToastConfig = {
@@ -80,7 +100,9 @@ export function NoticeHost(): ReactElement {
         />
       </Column>
       {!underDialog &&
-        offers.slice(-UNDOS_AT_ONCE).map((offer) => <UndoCard key={offer.id} {...offer} />)}
+        offers
+          .slice(-UNDOS_AT_ONCE)
+          .map((offer) => <UndoCard key={offer.id} {...offer} stacked={offer !== offers.at(-1)} />)}
     </Column>
   );
 }
