@@ -18,6 +18,8 @@ import {
 } from '../../backend/test/support/live';
 import { convoyFixes } from '../../core/test/support/convoy';
 import { at, ORIGIN } from '../../core/test/support/lines';
+import { routeAlong } from '../../core/test/support/routes';
+import { planAlong, subjectOf } from '../src/services/offline/packSubjects.service';
 import { advanceClock, clock } from './support/clock';
 import { phoneServer, until } from './support/headlessPhone';
 import { livePhones, type LivePhone } from './support/livePhone';
@@ -150,11 +152,13 @@ describe('a mate on hairpins, with no route and no trail', () => {
     ].map((fixes) => fixes.map(({ sighting }) => sighting));
   const byCompass = ([a, b]: Sighting[]) => oncomingDistanceM([a], [b], a.t) !== null;
 
-  async function firstSight([mine, theirs]: Sighting[], httpFault?: LivePhone['httpFault']) {
+  const stallCalls = (phone: LivePhone) => (phone.httpFault = () => new Promise(() => {}));
+
+  async function firstSight([mine, theirs]: Sighting[], prepare?: (phone: LivePhone) => unknown) {
     const [anna, biel] = await signUpAll(server, 'Anna', 'Biel');
     const group = await groupOf(anna, biel);
     const [phone] = await phonesOf(anna);
-    if (httpFault) phone.httpFault = httpFault;
+    await prepare?.(phone);
     const link = await connect(server, biel);
     const show = async (sighting: Sighting) => {
       await phone.fixAt(mine, { headingDeg: mine.headingDeg, speedKmh: mine.speedKmh });
@@ -167,17 +171,33 @@ describe('a mate on hairpins, with no route and no trail', () => {
     return { phone, show };
   }
 
-  test('is no warning one leg up, and is one when coming down', async () => {
-    const [mine, legUp] = ride(1).find(byCompass)!;
-    const { phone, show } = await firstSight([mine, legUp]);
-    advanceClock(1000);
-    const headingDeg = (mine.headingDeg + 180) % 360;
-    await show({ ...mine, ...travel(mine, mine.headingDeg, 50), headingDeg });
-    await until([phone], () => expect(phone.state('alerts').oncoming.detail).toBe('Biel, 50 m'));
-  });
+  async function onlyPack(phone: LivePhone) {
+    const route = routeAlong(practiceLine('hairpins'));
+    const { map, packs } = phone.session;
+    await map.refreshRegion();
+    const plan = planAlong(subjectOf(route), [route]);
+    await packs.startPack({ ...plan, layers: [], bytes: 1e6, wifiOnly: false });
+    expect(await packs.resumePacks()).toBe(true);
+    stallCalls(phone);
+  }
+
+  test.each([
+    ['the server', undefined],
+    ['a pack', onlyPack],
+  ])(
+    'is no warning one leg up, and is one when coming down, by the roads of %s',
+    async (_from, prepare) => {
+      const [mine, legUp] = ride(1).find(byCompass)!;
+      const { phone, show } = await firstSight([mine, legUp], prepare);
+      advanceClock(1000);
+      const headingDeg = (mine.headingDeg + 180) % 360;
+      await show({ ...mine, ...travel(mine, mine.headingDeg, 50), headingDeg });
+      await until([phone], () => expect(phone.state('alerts').oncoming.detail).toBe('Biel, 50 m'));
+    },
+  );
 
   test('is judged by the compass if the roads cannot be fetched', async () => {
-    const { phone } = await firstSight(ride(-1).find(byCompass)!, () => new Promise(() => {}));
+    const { phone } = await firstSight(ride(-1).find(byCompass)!, stallCalls);
     advanceClock(2000);
     await until([phone], () => expect(phone.state('alerts').oncoming.title).toBe('Oncoming rider'));
   });
