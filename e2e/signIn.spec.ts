@@ -29,6 +29,7 @@ test('a new rider signs in by mailed code, sets up, and accepts the safety note 
     await phone.field('6-digit code').fill(String((code + tries) % 1e6).padStart(6, '0'));
     await expect(phone.text(tries < 5 ? 'That code is wrong' : 'Five wrong tries')).toBeVisible();
   }
+  await expect(phone.field('Long code')).toBeEmpty();
   await phone.inspect('sign-in-code-used-up');
   await phone.tap('Send again');
   await expect(phone.field('6-digit code')).toBeEmpty();

@@ -89,6 +89,48 @@ describe('from two networks', () => {
   });
 });
 
+describe('with a stranger on the same network', () => {
+  const mailsTo = (email: string) => server.inbox.mails.filter(({ to }) => to === email);
+  const longCodeOf = (email: string) => /(\d{4} ){3}\d{4}/.exec(mailsTo(email)[0].text)![0];
+  const mistype = (email: string, code: string) =>
+    Promise.allSettled(Array.from({ length: 5 }, () => verify(email, otherThan(code))));
+
+  test('who asks for five codes and mistypes five times, the owner gets a new one', async () => {
+    const email = 'hotel@example.com';
+    for (let i = 0; i < 4; i++) await askForCode(email);
+    await mistype(email, await askForCode(email));
+    expect((await verify(email, await askForCode(email))).user.email).toBe(email);
+    await expect(verify(email, longCodeOf(email))).rejects.toMatchObject(wrongCode);
+  });
+
+  test('who goes on, the long code outlasts wrong tries and later mails, for its own address', async () => {
+    const email = 'pestered@example.com';
+    await mistype(email, await askForCode(email));
+    const longCode = longCodeOf(email);
+    await mistype(email, await askForCode(email));
+    for (let i = 0; i < 6; i++)
+      await expect(verify(email, String(i).repeat(16))).rejects.toMatchObject(wrongCode);
+    await expect(verify('other@example.com', longCode)).rejects.toMatchObject(wrongCode);
+    expect((await verify(email, longCode)).user.email).toBe(email);
+    await expect(verify(email, longCode)).rejects.toMatchObject(wrongCode);
+  });
+
+  test("who uses up the day's twenty, guessing ends and the owner is mailed a long code", async () => {
+    const email = 'besieged@example.com';
+    for (let i = 0; i < 20; i++) {
+      await askForCode(email);
+      await server.context.db.rows('UPDATE sign_in_codes SET tries = 5 WHERE email = $1', [email]);
+    }
+    const expired = longCodeOf(email);
+    server.advanceClock(10 * MINUTE_MS);
+    await expect(verify(email, expired)).rejects.toMatchObject(wrongCode);
+    await Promise.all([1, 2, 3].map(() => expect(askForCode(email)).rejects.toThrow('long code')));
+    expect(mailsTo(email)).toHaveLength(21);
+    expect(mailsTo(email)[0].text).not.toMatch(/\d{6}/);
+    expect((await verify(email, longCodeOf(email))).user.email).toBe(email);
+  });
+});
+
 test('the right code still works after four wrong ones', async () => {
   const email = 'clumsy@example.com';
   const code = await askForCode(email);

@@ -14,7 +14,7 @@ export const requireSession =
   (context: ServerContext): RequestHandler =>
   async (request, response, next) => {
     const session: Session = await (response.locals.resuming ??
- resumeSession(contextOf(context, request, response), tokenOf(request)));
+      resumeSession(contextOf(context, request, response), tokenOf(request)));
     const caller = { ...response.locals.caller, riderId: session.userId };
     Object.assign(response.locals, session, { caller });
     next();

@@ -3,6 +3,8 @@ import { MemoryStore, rateLimit, type Store } from 'express-rate-limit';
 import type { Redis } from 'ioredis';
 import { RedisStore, type RedisReply } from 'rate-limit-redis';
 import { Refusal } from '@dustline/core/api/errors';
+import type { ServerContext } from '../config/context';
+import { contextOf } from './auth';
 
 export interface RateLimit<Call> {
   limit: number;
@@ -12,6 +14,8 @@ export interface RateLimit<Call> {
   /** A call that is answered with one of these statuses gets back the allowance that it used. */
   freeStatuses?: number[];
   message?: string;
+  /** Runs for a call that is over the limit, and says whether it may pass after all. */
+  excuse?(context: ServerContext, call: Call): Promise<boolean>;
 }
 
 /** Counts for all servers in Redis, and for this one in memory, which holds while Redis is away. */
@@ -38,14 +42,14 @@ function sharedStore(redis: Redis, name: string): Store {
 
 /** `name` tells this limit's counts from those of others, and is the same on every server. */
 export const limitRate = <Call>(
-  { limit, windowMs, per, freeStatuses = [], message }: RateLimit<Call>,
+  { limit, windowMs, per, freeStatuses = [], message, excuse }: RateLimit<Call>,
   name: string,
-  redis: Redis | undefined,
+  context: ServerContext,
 ): RequestHandler =>
   rateLimit({
     limit,
     windowMs,
-    store: redis && sharedStore(redis, name),
+    store: context.redis && sharedStore(context.redis, name),
     skipSuccessfulRequests: freeStatuses.length > 0,
     requestWasSuccessful: (_request, { statusCode }) => freeStatuses.includes(statusCode),
     legacyHeaders: false,
@@ -53,6 +57,9 @@ export const limitRate = <Call>(
     validate: { singleCount: false },
     keyGenerator: (_request, { locals }) =>
       per === 'network' ? locals.caller.network : per(locals as Call),
-    handler: (_request, _response, next) =>
-      next(new Refusal('rate_limited', message ?? 'Too many requests. Try again in a minute.')),
+    async handler(request, response, next) {
+      if (await excuse?.(contextOf(context, request, response), response.locals as Call))
+        return next();
+      next(new Refusal('rate_limited', message ?? 'Too many requests. Try again in a minute.'));
+    },
   });

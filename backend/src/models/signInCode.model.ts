@@ -54,23 +54,55 @@ export const hasUnexpiredCode = async (
 ): Promise<boolean> =>
   !!(await db.row(`SELECT FROM sign_in_codes WHERE ${CODES_IN_REACH}`, [email, network, now]));
 
-/** Ends all the address's codes. True for exactly one caller. */
-export async function consumeCode(
+export const hasUsedUpCode = async (
+  db: Queryable,
+  { email, network }: CodeKey,
+  maxTries: number,
+): Promise<boolean> =>
+  !!(await db.row('SELECT FROM sign_in_codes WHERE email = $1 AND network = $2 AND tries >= $3', [
+    email,
+    network,
+    maxTries,
+  ]));
+
+export async function insertLongCode(
   db: Queryable,
   email: string,
   codeHash: Buffer,
-): Promise<boolean> {
-  const ended = await db.rows<{ isIt: boolean }>(
-    'DELETE FROM sign_in_codes WHERE email = $1 RETURNING code_hash = $2 AS "isIt"',
-    [email, codeHash],
-  );
-  return ended.some(({ isIt }) => isIt);
+  expiresAt: Date,
+): Promise<void> {
+  await db.rows('INSERT INTO long_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)', [
+    email,
+    codeHash,
+    expiresAt,
+  ]);
 }
 
-export async function deleteCode(db: Queryable, email: string): Promise<void> {
-  await db.rows('DELETE FROM sign_in_codes WHERE email = $1', [email]);
-}
+/** With no hash, any one counts. */
+export const hasLongCode = async (
+  db: Queryable,
+  email: string,
+  validAt: Date,
+  codeHash?: Buffer,
+): Promise<boolean> =>
+  !!(await db.row(
+    `SELECT FROM long_codes
+     WHERE email = $1 AND expires_at > $2 AND code_hash = coalesce($3, code_hash)`,
+    [email, validAt, codeHash],
+  ));
+
+const deletingCodes = (condition: string): string => `
+  WITH short AS (DELETE FROM sign_in_codes WHERE ${condition} RETURNING code_hash),
+    long AS (DELETE FROM long_codes WHERE ${condition} RETURNING code_hash)
+  SELECT code_hash AS "codeHash" FROM short UNION ALL SELECT code_hash FROM long`;
+
+export const deleteCodes = (db: Queryable, email: string): Promise<{ codeHash: Buffer }[]> =>
+  db.rows(deletingCodes('email = $1'), [email]);
+
+/** Ends all the address's codes. True for exactly one caller. */
+export const consumeCode = async (db: Queryable, email: string, hash: Buffer): Promise<boolean> =>
+  (await deleteCodes(db, email)).some(({ codeHash }) => codeHash.equals(hash));
 
 export async function deleteExpiredCodes(db: Queryable, now: Date): Promise<void> {
-  await db.rows('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
+  await db.rows(deletingCodes('expires_at <= $1'), [now]);
 }

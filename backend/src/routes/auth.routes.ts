@@ -1,8 +1,10 @@
-import { authApi } from '@dustline/core/api/auth';
+import { authApi, TOO_MANY_CODES } from '@dustline/core/api/auth';
 import { ERROR_STATUS } from '@dustline/core/api/errors';
 import { DAY_MS, MINUTE_MS } from '@dustline/core/time';
 import type { Caller } from '@dustline/region/fairQueue';
+import type { ServerContext } from '../config/context';
 import { authController } from '../controllers/auth.controller';
+import { ensureLongCode, isCodeUsedUp } from '../services/signIn.service';
 import { route } from './route';
 
 type Asking = { body: { email: string }; caller: Caller };
@@ -12,6 +14,9 @@ const mailedCodes = {
   per: ({ body, caller }: Asking): string => `${body.email} ${caller.network}`,
   // Retrying through an outage must not leave a rider locked out when it is over.
   freeStatuses: [ERROR_STATUS.unavailable],
+  message: TOO_MANY_CODES,
+  excuse: (context: ServerContext, { body }: Asking): Promise<boolean> =>
+    ensureLongCode(context, body.email).then(() => false),
 };
 
 // A network's limit is checked first, since it bounds the number of addresses that are counted.
@@ -23,13 +28,14 @@ export const authRoutes = [
         ...mailedCodes,
         limit: 5,
         windowMs: 10 * MINUTE_MS,
-        message: 'Too many codes were sent to this address. Use the last one, or wait 10 minutes.',
+        // Someone on the owner's network may have used up the last. The day's limits bound guesses.
+        excuse: async (context, call) =>
+          (await isCodeUsedUp(context, call.body.email)) || mailedCodes.excuse(context, call),
       },
       {
         ...mailedCodes,
         limit: 20,
         windowMs: DAY_MS,
-        message: 'Too many codes were asked for from this network today. Try on another one.',
       },
       // Bounds the mail, and the guesses, that many networks together can cause.
       {
@@ -37,7 +43,6 @@ export const authRoutes = [
         per: ({ body }) => body.email,
         limit: 80,
         windowMs: DAY_MS,
-        message: 'Too many codes were sent to this address today. Try again tomorrow.',
       },
     ],
   }),

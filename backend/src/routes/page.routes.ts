@@ -21,7 +21,7 @@ const pageRoute =
     router[method](
       path,
       holdSlot(() => context.queues.calls),
-      limitRate(visitorLimit, method + path, context.redis),
+      limitRate(visitorLimit, method + path, context),
       sendPage(context, draw),
       sendErrorPage(context, whenDead),
     );

@@ -68,7 +68,7 @@ export function route<E extends Endpoint>(
 ): RouteMount {
   return (router, context) => {
     const limiter = <Counted>(limit: RateLimit<Counted>, label: string | number): RequestHandler =>
-      limitRate(limit, `${endpoint.method}${endpoint.path}:${label}`, context.redis);
+      limitRate(limit, `${endpoint.method}${endpoint.path}:${label}`, context);
     const guards = endpoint.public
       ? []
       : [

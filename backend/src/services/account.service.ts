@@ -2,7 +2,7 @@ import { JsonParts } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import { listSessionsOf } from '../models/session.model';
 import { findSharedRoute, listRoutesSharedBy } from '../models/sharedRoute.model';
-import { deleteCode } from '../models/signInCode.model';
+import { deleteCodes } from '../models/signInCode.model';
 import { deleteUser, findUser } from '../models/user.model';
 import { tellOfDeletion } from './contactAlert.service';
 import { togetherDataOf, withdrawRider } from './departure.service';
@@ -44,7 +44,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   const { email } = await readProfile(context, userId);
   await withdrawRider(context, userId, async (tx) => {
     await tellOfDeletion(context, tx, userId);
-    await deleteCode(tx, email);
+    await deleteCodes(tx, email);
     await deleteUser(tx, userId);
   });
 }

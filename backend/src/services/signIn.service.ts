@@ -1,15 +1,19 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
-import { CODE_TRIES } from '@dustline/core/api/auth';
+import { CODE_TRIES, CODE_USED_UP, longCodeSchema } from '@dustline/core/api/auth';
 import { Refusal } from '@dustline/core/api/errors';
 import type { User } from '@dustline/core/schemas/user';
 import { MINUTE_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import { requireDatabase } from '../config/database';
+import { hashToken } from '../config/knownTokens';
 import { loggable } from '../config/logger';
 import {
   consumeCode,
   countTry,
+  hasLongCode,
   hasUnexpiredCode,
+  hasUsedUpCode,
+  insertLongCode,
   replaceCode,
   type CodeKey,
 } from '../models/signInCode.model';
@@ -17,10 +21,14 @@ import { ensureUser } from '../models/user.model';
 import { beginSession } from './session.service';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const TIME_TO_TYPE_MS = 2 * MINUTE_MS;
+const MAIL_ENDING =
+  'You can sign in once, within 10 minutes. If you did not ask to, ignore this mail.\n';
 
 const CODE_FAULTS = {
   wrong: 'That code is wrong. Check it, or ask for a new one.',
-  usedUp: 'Five wrong tries used up that code. Ask for a new one.',
+  usedUp: CODE_USED_UP,
+  wrongOrGone: 'That code is wrong or has expired. Check it, or ask for a new one.',
   gone: 'That code has expired or was used. Ask for a new one.',
 };
 
@@ -44,16 +52,11 @@ const keyOf = ({ caller }: ServerContext, email: string): CodeKey => ({
 async function sendCode(
   { mailer, logger }: ServerContext,
   to: string,
-  code: string,
+  subject: string,
+  text: string,
 ): Promise<void> {
   try {
-    await mailer.send({
-      to,
-      subject: `${code} is your Dustline code`,
-      text:
-        `Your Dustline sign-in code is ${code}\n\n` +
-        'It works once, for 10 minutes. If you did not ask for it, ignore this mail.\n',
-    });
+    await mailer.send({ to, subject, text: `${text}\n\n${MAIL_ENDING}` });
   } catch (error) {
     logger.error('mail failed', loggable(error));
     throw new Refusal(
@@ -63,16 +66,41 @@ async function sendCode(
   }
 }
 
+const randomDigits = (count: number): string => String(randomInt(10 ** count)).padStart(count, '0');
+
+const newLongCode = (): string => [4, 4, 4, 4].map(randomDigits).join(' ');
+
+const hashLongCode = (email: string, code: string): Buffer =>
+  hashToken(`${email} ${code.replaceAll(' ', '')}`);
+
 export async function mailSignInCode(context: ServerContext, email: string): Promise<void> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const [code, longCode] = [randomDigits(6), newLongCode()];
   const salt = randomBytes(16);
   const codeHash = await hashCode(context, code, salt);
   await requireDatabase(context.db);
-  await context.queues.mails.run(context.caller, () => sendCode(context, email, code));
+  const text = `Your Dustline sign-in code is ${code}\n\nIf the app asks for the long code: ${longCode}`;
+  await context.queues.mails.run(context.caller, () =>
+    sendCode(context, email, `${code} is your Dustline code`, text),
+  );
   // Only now, so that a mail that fails leaves the rider the code that they already have.
   const expiresAt = new Date(context.now() + CODE_LIFETIME_MS);
   await replaceCode(context.db, keyOf(context, email), { salt, codeHash }, expiresAt);
+  await insertLongCode(context.db, email, hashLongCode(email, longCode), expiresAt);
 }
+
+/** For one who is refused a short code: whoever used those up, their inbox then has a way in. */
+export function ensureLongCode(context: ServerContext, email: string): Promise<void> {
+  const { db, queues, caller, now } = context;
+  return queues.mails.runOnce(caller, email, async () => {
+    if (await hasLongCode(db, email, new Date(now() + TIME_TO_TYPE_MS))) return;
+    const code = newLongCode();
+    await sendCode(context, email, 'Your Dustline code', `Your long code for Dustline is ${code}`);
+    await insertLongCode(db, email, hashLongCode(email, code), new Date(now() + CODE_LIFETIME_MS));
+  });
+}
+
+export const isCodeUsedUp = (context: ServerContext, email: string): Promise<boolean> =>
+  hasUsedUpCode(context.db, keyOf(context, email), CODE_TRIES);
 
 /** Uses up the code if it is right, or else says why it is not. */
 async function faultOf(
@@ -81,6 +109,11 @@ async function faultOf(
   code: string,
 ): Promise<keyof typeof CODE_FAULTS | undefined> {
   const now = new Date(context.now());
+  if (longCodeSchema.safeParse(code).success) {
+    const hash = hashLongCode(key.email, code);
+    if (!(await hasLongCode(context.db, key.email, now, hash))) return 'wrongOrGone';
+    return (await consumeCode(context.db, key.email, hash)) ? undefined : 'gone';
+  }
   // The try is counted before the comparison, so parallel guesses cannot outrun the limit.
   const tried = await countTry(context.db, key, CODE_TRIES, now);
   for (const { codeHash, salt } of tried) {

@@ -14,14 +14,24 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email('Enter an email address like name@example.com'));
 
-export const signInCodeSchema = z
-  .string('Enter the 6-digit code')
-  .max(64, { error: 'Enter the 6-digit code', abort: true })
-  .overwrite((text) => stripBlanks(text).replace(/[-–.]/g, ''))
-  .regex(/^\d{6}$/, 'Enter the 6-digit code');
+const digitsSchema = (pattern: RegExp, error: string): z.ZodString =>
+  z
+    .string(error)
+    .max(64, { error, abort: true })
+    .overwrite((text) => stripBlanks(text).replace(/[-–.]/g, ''))
+    .regex(pattern, error);
+
+export const signInCodeSchema = digitsSchema(/^\d{6}$/, 'Enter the 6-digit code');
+/** It comes in the same mail, and lets an owner in whose short codes someone else uses up. */
+export const longCodeSchema = digitsSchema(/^\d{16}$/, 'Enter all 16 digits of the long code');
+const eitherCodeSchema = digitsSchema(/^(\d{6}|\d{16})$/, 'Enter the 6-digit code');
 
 /** Wrong tries that use up a code. */
 export const CODE_TRIES = 5;
+export const CODE_USED_UP =
+  'Five wrong tries used up that code. Enter the long code from the same mail, or ask for a new one.';
+export const TOO_MANY_CODES =
+  'Too many codes were asked for. Enter the long code from the latest mail.';
 
 export const authApi = {
   requestCode: {
@@ -35,7 +45,7 @@ export const authApi = {
     method: 'post',
     path: '/auth/verify',
     public: true,
-    body: z.object({ email: emailSchema, code: codeField(signInCodeSchema) }),
+    body: z.object({ email: emailSchema, code: codeField(eitherCodeSchema) }),
     response: z.object({ token: z.string(), user: userSchema }),
   },
   signOut: { method: 'post', path: '/auth/signout', response: z.null() },

@@ -1,5 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { CODE_TRIES, signInCodeSchema } from '@dustline/core/api/auth';
+import {
+  CODE_USED_UP,
+  longCodeSchema,
+  signInCodeSchema,
+  TOO_MANY_CODES,
+} from '@dustline/core/api/auth';
 import { parseOrRefuse, Refusal } from '@dustline/core/api/errors';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
@@ -8,26 +13,39 @@ import { Field } from '../../components/kit/Field';
 import { Row } from '../../components/kit/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
+import type { CodeKind } from '../../services/session/app.service';
 
 interface CodeStepProps {
   email: string;
+  kind: CodeKind;
   onChangeEmail?: () => void;
   onSignedIn?: () => void;
 }
 
-export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
+const WHY_LONG = { short: undefined, long: TOO_MANY_CODES };
+
+export function CodeStep({ email, kind, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
   const { signIn, requestCode } = useApp();
   const { showNotice } = useApp().notices;
   const [code, setCode] = useState('');
   const [wrongCodes, setWrongCodes] = useState<string[]>([]);
+  const [whyLong, setWhyLong] = useState(WHY_LONG[kind]);
+  const schema = whyLong ? longCodeSchema : signInCodeSchema;
+  function startAgain(why: string | undefined): void {
+    setWhyLong(why);
+    setCode('');
+    setWrongCodes([]);
+  }
   const verify = useAction(async (typed: string) => {
-    const digits = parseOrRefuse(signInCodeSchema, typed);
+    const digits = parseOrRefuse(schema, typed);
     // A full code is sent as it is typed, and pressing Sign in after that must not cost a try.
     if (wrongCodes.includes(digits))
       throw new Refusal('invalid_code', 'That code did not work. Check it, or ask for a new one.');
     try {
       await signIn(email, digits);
     } catch (error) {
+      if (error instanceof Refusal && error.message === CODE_USED_UP)
+        return startAgain(CODE_USED_UP);
       if (error instanceof Refusal && error.code === 'invalid_code')
         setWrongCodes((earlier) => [...earlier, digits]);
       throw error;
@@ -36,10 +54,10 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
   });
   const resend = useAction(async () => {
     verify.clearError();
-    await requestCode(email);
-    setCode('');
-    setWrongCodes([]);
-    showNotice('A new code is on its way.', { tone: 'success' });
+    const sent = await requestCode(email);
+    startAgain(WHY_LONG[sent]);
+    if (sent === 'short') showNotice('A new code is on its way.', { tone: 'success' });
+    else showNotice('The long code in your latest mail works.');
   });
   const submit = (typed: string): void => {
     resend.clearError();
@@ -49,26 +67,21 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     setCode(typed);
     verify.clearError();
     resend.clearError();
-    if (signInCodeSchema.safeParse(typed).success) submit(typed);
+    if (schema.safeParse(typed).success) submit(typed);
   };
-  if (wrongCodes.length >= CODE_TRIES) {
-    return (
-      <>
-        <Banner tone="error" text="Five wrong tries used up that code. Ask for a new one." />
-        {resend.error && <Banner tone="error" text={resend.error} />}
-        <Button label="Send again" busy={resend.busy} onPress={resend.run} />
-        {onChangeEmail && <Button tone="plain" label="Change email" onPress={onChangeEmail} />}
-      </>
-    );
-  }
   return (
     <>
-      <AppText color="secondary">
-        We sent a code to {email}. It works for 10 minutes and five tries.
-      </AppText>
+      {whyLong ? (
+        <Banner icon="mail" text={whyLong} />
+      ) : (
+        <AppText color="secondary">
+          We sent a code to {email}. It works for 10 minutes and five tries.
+        </AppText>
+      )}
       <Field
-        code
-        label="6-digit code"
+        code={!whyLong}
+        label={whyLong ? 'Long code' : '6-digit code'}
+        placeholder={whyLong && '16 digits'}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus

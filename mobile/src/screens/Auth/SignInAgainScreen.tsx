@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
 import { useRider, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
+import type { CodeKind } from '../../services/session/app.service';
 import { CodeStep } from './CodeStep';
 
 function AccountDeleted(): ReactElement {
@@ -41,17 +42,16 @@ export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>): R
   const { accountExists } = useSession().account;
   const { requestCode } = useApp();
   const { displayName, email } = useRider();
-  const [step, setStep] = useState<'start' | 'code' | 'deleted'>('start');
+  const [step, setStep] = useState<'start' | CodeKind | 'deleted'>('start');
   const send = useAction(async () => {
     if (!(await accountExists())) return setStep('deleted');
-    await requestCode(email);
-    setStep('code');
+    setStep(await requestCode(email));
   });
   if (step === 'deleted') return <AccountDeleted />;
   return (
     <Screen title="Sign in again">
-      {step === 'code' ? (
-        <CodeStep email={email} onSignedIn={navigation.goBack} />
+      {step !== 'start' ? (
+        <CodeStep email={email} kind={step} onSignedIn={navigation.goBack} />
       ) : (
         <>
           <AppText color="secondary">

@@ -9,25 +9,25 @@ import { Field } from '../../components/kit/Field';
 import { Screen } from '../../components/kit/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useApp } from '../../hooks/useApp';
+import type { CodeKind } from '../../services/session/app.service';
 import { CodeStep } from './CodeStep';
 import { Ridgeline } from './Ridgeline';
 
 export function SignInScreen(): ReactElement {
   const { requestCode } = useApp();
   const [typed, setTyped] = useState('');
-  const [sentTo, setSentTo] = useState<string>();
+  const [sent, setSent] = useState<{ email: string; kind: CodeKind }>();
   const heldName = useStore(useApp().store, (state) => state.heldFileName);
   const send = useAction(async () => {
     const email = parseOrRefuse(emailSchema, typed);
-    await requestCode(email);
-    setSentTo(email);
+    setSent({ email, kind: await requestCode(email) });
   });
   return (
     <Screen kind="first">
       <Ridgeline />
       {heldName && <Banner icon="document" text={`Sign in to import “${heldName}”.`} />}
-      {sentTo ? (
-        <CodeStep email={sentTo} onChangeEmail={() => setSentTo(undefined)} />
+      {sent ? (
+        <CodeStep {...sent} onChangeEmail={() => setSent(undefined)} />
       ) : (
         <>
           <Field

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import { authApi } from '@dustline/core/api/auth';
+import { authApi, TOO_MANY_CODES } from '@dustline/core/api/auth';
+import { Refusal } from '@dustline/core/api/errors';
 import type { Fix } from '@dustline/core/geo/fix';
 import { createQueue } from '@dustline/core/queue';
 import { SECOND_MS } from '@dustline/core/time';
@@ -18,6 +19,8 @@ import { createCredentials } from './credentials.service';
 import { storedProfile } from './profile.service';
 import { createSession, type Session, type SessionNeeds } from './session.service';
 
+export type CodeKind = 'short' | 'long';
+
 /** The app on one phone: what outlives a rider, and the session of whoever is signed in. */
 export interface App extends SessionNeeds, Invitations, OpenedFiles {
   store: StoreApi<AppState>;
@@ -30,7 +33,8 @@ export interface App extends SessionNeeds, Invitations, OpenedFiles {
   tick(): void;
   /** For the location task. It waits for the disk, and never for the network. */
   receiveFixes(fixes: Fix[]): Promise<void>;
-  requestCode(email: string): Promise<unknown>;
+  /** Says which of the mail's codes to ask the rider for. */
+  requestCode(email: string): Promise<CodeKind>;
   signIn(email: string, code: string): Promise<void>;
   /** Needs no signal. What is not synced stays on the phone for this rider's return. */
   signOut(): Promise<void>;
@@ -141,7 +145,14 @@ export function createApp(phone: Phone): App {
       await current.getState().session?.position.receiveFixes(fixes);
       runtime.tick();
     },
-    requestCode: (email) => server.api(authApi.requestCode, { body: { email } }),
+    requestCode: (email) =>
+      server.api(authApi.requestCode, { body: { email } }).then(
+        (): CodeKind => 'short',
+        (error) => {
+          if (error instanceof Refusal && error.message === TOO_MANY_CODES) return 'long';
+          throw error;
+        },
+      ),
     async signIn(email, code) {
       const { token, user } = await server.api(authApi.verifyCode, { body: { email, code } });
       await enqueue(async () => {
