@@ -122,7 +122,8 @@ export async function startServer({
   const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
   const knownTokens = new KnownTokens(sosDb, handedIn.now);
-  const shares = { paced: pacing(), queues: createQueues(), knownTokens };
+  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES });
+  const shares = { paced: pacing(http), queues: createQueues(), knownTokens };
   const upkeepDb = connectDatabase(databaseUrl, logger, POOLS.upkeep);
   const places = await startPlaceLoader({ ...handedIn, db: upkeepDb });
   let boundPort = port;
@@ -131,7 +132,7 @@ export async function startServer({
   const upkeep = { ...context, db: upkeepDb };
 
   const app = createApp(context, trustProxy);
-  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, oneAtATime(app));
+  http.on('request', oneAtATime(app));
   http.maxConnections = MAX_CONNECTIONS;
   http.keepAliveTimeout = IDLE_MS;
   // Also frees the answer that a client has stopped reading.

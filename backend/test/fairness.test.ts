@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { Socket } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { authApi } from '@dustline/core/api/auth';
 import { groupsApi } from '@dustline/core/api/groups';
 import { placeApi } from '@dustline/core/api/places';
@@ -14,6 +15,7 @@ import { apiClient } from '@dustline/dev/server/apiClient';
 import { deafCall } from '@dustline/dev/server/deafCall';
 import type { TestRider } from '@dustline/dev/server/testLogins';
 import { FairQueue } from '@dustline/region/fairQueue';
+import { pacing } from '../src/bulk/pacing';
 import type { Database } from '../src/config/database';
 import { ensureUser } from '../src/models/user.model';
 import { beginSession } from '../src/services/session.service';
@@ -166,6 +168,17 @@ test('pipelined requests are answered one by one, and too many end the connectio
   image.mockReturnValue(new Promise(() => {}));
   await once(stall(ana, Array(150).fill('GET /tiles/street/0/0/0')).resume(), 'close');
   expect(image.mock.calls.length).toBeLessThanOrEqual(1);
+});
+
+test('a backlog gives way to connections that wait to be accepted', async () => {
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+  const listener = new EventEmitter();
+  const paced = pacing(listener);
+  const work = jest.fn();
+  listener.emit('connection');
+  const startedInFirstTurn = nextTurn().then(() => work.mock.calls.length);
+  await Promise.all(times(50, () => paced(work)));
+  expect(await startedInFirstTurn).toBe(1);
 });
 
 test("sixty riders all get one route's pack at once", async () => {
