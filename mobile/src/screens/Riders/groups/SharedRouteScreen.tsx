@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { successorOf } from '@dustline/core/live/sharedRoutes';
 import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
@@ -10,7 +11,7 @@ import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
 import { RouteOverview } from '../../../components/route/RouteOverview';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { useScope } from '../../../hooks/useScopes';
-import { useRider, useSession } from '../../../hooks/useSession';
+import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { KeepRouteRows } from '../shared/KeepRouteRows';
 import { Awaited, GoneScreen } from '../shared/states';
@@ -22,7 +23,9 @@ export function SharedRouteScreen({
   navigation,
 }: ScreenProps<'SharedRoute'>): ReactElement {
   const session = useSession();
-  const { groupId, routeId } = params;
+  const { groupId } = params;
+  const routeId =
+    useFeature('scopes', (state) => successorOf(params.routeId, state)?.route.id) ?? params.routeId;
   const openCockpit = useCockpit();
   const riderId = useRider().id;
   const group = useScope(groupId);
@@ -30,7 +33,7 @@ export function SharedRouteScreen({
   const earlier = useLoaded(routeId, () => session.sharedRoutes.readEarlierCopy(routeId)).value;
   const route = latest ?? (load.error ? earlier : undefined);
   const shared = group?.type === 'group' && group.routes.find(({ id }) => id === routeId);
-  if (!shared) return <GoneScreen title="Route" why="This route was replaced or removed" />;
+  if (!shared) return <GoneScreen title="Route" why="This route was removed" />;
 
   const remove = (): Promise<boolean> =>
     ask(session, {
