@@ -76,6 +76,8 @@ describe('from two networks', () => {
     await Promise.allSettled(Array.from({ length: 6 }, () => stranger.verify(otherThan(code))));
     await expect(stranger.verify(code)).rejects.toMatchObject(wrongCode);
     await pester(1);
+    // A sixth is mailed only because the fifth is used up.
+    await stranger.ask();
     await expect(stranger.ask()).rejects.toMatchObject({ code: 'rate_limited' });
     const { user } = await owner.verify(code);
     expect(await owner.verify(await owner.ask())).toMatchObject({ user });
