@@ -116,6 +116,6 @@ export function routeLines(
     ...outlinedLines(links, color, 'track'),
     ...outlinedLines(parts, color, 'route'),
     steepMarks(geometry, steepThresholdPct),
-    dirtMarks(geometry, guide),
+    ...(guide ? [dirtMarks(geometry, guide)] : []),
   ];
 }
