@@ -119,6 +119,24 @@ describe('blocked ahead', () => {
     expect(visited(rider)).toBe('B');
   });
 
+  test('in a one-way beside the way round, the rider is sent to its start and not onward', async () => {
+    const { router, places } = sketch(
+      `
+      A    B                   X    C                                                  Z
+            E                      F`,
+      { AB: {}, BXC: { oneway: 'yes' }, CZ: {}, BEFC: {} },
+      { scaleM: 25 },
+    );
+    const rider = new GuidedRider(router, plannedCourse(router, [places.A, places.Z]));
+    stopAtGate(rider, 625);
+    await rider.routeDetour();
+    rider.stand(rider.here, 30);
+    expect(rider.outlook.instruction).toMatchObject({
+      inM: expect.closeTo(470, -2),
+      bearingDeg: expect.closeTo(270, -1),
+    });
+  });
+
   test('it is offered again when the route comes back by the gate', async () => {
     const rider = riderOn('AZA');
     stopAtGate(rider);

@@ -76,7 +76,7 @@ export function withTurnAround({ blocks, detour, fix, motion }: Journey, leg: Le
 }
 
 const nextPassM = ({ course, state }: Following, at: LatLon): number | undefined =>
-  course.finder.near(at, ON_LINE_M).find(({ atM }) => atM > state.progressM)?.atM;
+  course.finder.near(at, BACK_ON_LINE_M).find(({ atM }) => atM > state.progressM)?.atM;
 
 /** Takes a mate's word of a block, if it lies ahead on this journey and is news. */
 export function hearOfBlock(journey: Journey, id: string, at: LatLon, toldBy: string): Journey {
@@ -110,7 +110,9 @@ function blocksAhead(journey: Journey): BlockAhead[] {
 /** The next block that the rider is heading for, and has not yet said what to do about. */
 export const blockOnOffer = (journey: Journey): BlockAhead | undefined =>
   blocksAhead(journey).find(
-    ({ block, atM }) => Math.abs(atM - (block.answeredAtM ?? Infinity)) > 2 * ROLL_ON_M,
+    // A route may come by it twice. A detour that was found since can only be passing nearby.
+    ({ block: { answeredAtM }, atM }) =>
+      answeredAtM === undefined || (!journey.detour && Math.abs(atM - answeredAtM) > 2 * ROLL_ON_M),
   );
 
 export const declineWayRound = (journey: Journey, { block, atM }: BlockAhead): Journey =>

@@ -14,8 +14,9 @@ import {
   type RoutePlace,
 } from './destination';
 import { afterDetour, beginFollowing, NEW_JOURNEY, RIDDEN_OFF_M, type Journey } from './journey';
-import { suspended, type Following } from './navigator';
+import { resumeAt, suspended, type Following } from './navigator';
 import { oppositePasses } from './ownPass';
+import { ON_LINE_M } from './placement';
 import { bypassTo, forwardJoin, joinPlace, wayBackAt } from './wayBack';
 
 const MOST_JOINS_TRIED = 3;
@@ -163,9 +164,20 @@ export async function findWay(
   return { to, leg };
 }
 
+/** A way round may pass close by on the far side of the block, where the rider must not be placed. */
+function setOut({ blocks, fix }: Journey, course: Course): Following {
+  const way = beginFollowing(course);
+  if (!fix || !blocks.some(({ isAtHand }) => isAtHand)) return way;
+  const state = resumeAt(way.state, 0, fix);
+  return {
+    course,
+    state: distanceM(fix, course.finder.pointAt(0)) > ON_LINE_M ? suspended(state) : state,
+  };
+}
+
 /** Gives the detour its way, which was found to `to`. A person may have moved on since. */
 export function withWay(journey: Journey, to: Destination, way: Course): Journey {
   const latest = journey.detour && 'id' in to ? journey.detour.to : to;
   const routedTo = { lat: to.lat, lon: to.lon };
-  return { ...journey, detour: { to: latest, routedTo, way: beginFollowing(way) } };
+  return { ...journey, detour: { to: latest, routedTo, way: setOut(journey, way) } };
 }
