@@ -135,6 +135,10 @@ describe('blocked ahead', () => {
       inM: expect.closeTo(470, -2),
       bearingDeg: expect.closeTo(270, -1),
     });
+    rider.rideRoute(625, 300);
+    expect(rider.outlook.instruction.kind).toBe('approaching');
+    rider.rideRoute(300, 125);
+    await finish(rider);
   });
 
   test('it is offered again when the route comes back by the gate', async () => {

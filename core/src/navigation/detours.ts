@@ -14,7 +14,7 @@ import {
   type RoutePlace,
 } from './destination';
 import { afterDetour, beginFollowing, NEW_JOURNEY, RIDDEN_OFF_M, type Journey } from './journey';
-import { resumeAt, suspended, type Following } from './navigator';
+import { BACK_ON_LINE_M, resumeAt, suspended, type Following } from './navigator';
 import { oppositePasses } from './ownPass';
 import { ON_LINE_M } from './placement';
 import { bypassTo, forwardJoin, joinPlace, wayBackAt } from './wayBack';
@@ -164,9 +164,18 @@ export async function findWay(
   return { to, leg };
 }
 
-/** A way round may pass close by on the far side of the block, where the rider must not be placed. */
-function setOut({ blocks, fix }: Journey, course: Course): Following {
+/**
+ * A way round may pass close by, beside the blocked road or beyond the block. A rider who was placed
+ * there would be guided on into the block.
+ */
+function setOut({ blocks, fix }: Journey, course: Course, askedFrom?: LatLon): Following {
   const way = beginFollowing(course);
+  if (
+    blocks.length > 0 &&
+    askedFrom &&
+    distanceM(askedFrom, course.finder.pointAt(0)) > BACK_ON_LINE_M
+  )
+    return { course, state: { ...way.state, joinsAtStart: true } };
   if (!fix || !blocks.some(({ isAtHand }) => isAtHand)) return way;
   const state = resumeAt(way.state, 0, fix);
   return {
@@ -176,8 +185,13 @@ function setOut({ blocks, fix }: Journey, course: Course): Following {
 }
 
 /** Gives the detour its way, which was found to `to`. A person may have moved on since. */
-export function withWay(journey: Journey, to: Destination, way: Course): Journey {
+export function withWay(
+  journey: Journey,
+  to: Destination,
+  way: Course,
+  askedFrom: LatLon | undefined = journey.fix,
+): Journey {
   const latest = journey.detour && 'id' in to ? journey.detour.to : to;
   const routedTo = { lat: to.lat, lon: to.lon };
-  return { ...journey, detour: { to: latest, routedTo, way: setOut(journey, way) } };
+  return { ...journey, detour: { to: latest, routedTo, way: setOut(journey, way, askedFrom) } };
 }

@@ -63,6 +63,8 @@ export interface NavigatorState extends Progress {
   joinedAtM: number;
   pace: Pace;
   origin?: LatLon;
+  /** Passing close to a later part of the line is not reaching it. */
+  joinsAtStart?: boolean;
 }
 
 /** A course, and a rider's place on it. */
@@ -132,6 +134,8 @@ export const resumeAt = (state: NavigatorState, atM: number, fix: Fix): Navigato
 });
 
 function approach({ finder }: Course, state: NavigatorState, fix: Fix): NavigatorState {
+  if (state.joinsAtStart)
+    return distanceM(fix, finder.pointAt(0)) <= BACK_ON_LINE_M ? resumeAt(state, 0, fix) : state;
   const placement = locate(finder, state.placement, fix);
   const atM = placeOf(placement);
   if (atM === undefined || placement.offsetM === undefined) return state;

@@ -16,10 +16,11 @@ const NEWCOMER_LOYALTY_M = 300;
 /** Beyond this, too little of a route is left to be worth joining. */
 export const lastJoinM = ({ lengthM }: PassFinder): number => lengthM - Math.min(lengthM / 4, 2000);
 
-function firstJoin(finder: PassFinder, from: LatLon): Pass {
+function firstJoin(finder: PassFinder, from: LatLon, onlyAtStart = false): Pass {
+  const start = { atM: 0, offsetM: distanceM(from, finder.pointAt(0)) };
+  if (onlyAtStart) return start;
   const nearest = ownPass(finder, [0], from, NEWCOMER_LOYALTY_M);
   if (nearest.atM <= lastJoinM(finder)) return nearest;
-  const start = { atM: 0, offsetM: distanceM(from, finder.pointAt(0)) };
   return finder
     .near(from, Math.min(start.offsetM, 2 * nearest.offsetM))
     .filter(({ atM }) => atM <= lastJoinM(finder))
@@ -33,7 +34,7 @@ export const joinPlace = (
   purpose: 'way-back' | 'return' = 'way-back',
 ): Pass =>
   state.status === 'approaching'
-    ? firstJoin(finder, from)
+    ? firstJoin(finder, from, state.joinsAtStart)
     : ownPass(finder, leftAtOf(state), from, purpose === 'return' ? Infinity : undefined);
 
 /** A little further on: clear of any roundabout, but not past a waypoint or a turn for home. */

@@ -56,9 +56,16 @@ export function createDetours(needs: DetourNeeds): Detours {
     return { lat: fix.lat, lon: fix.lon };
   }
 
-  function takeWay(journey: Journey, to: Destination, found: Leg): Promise<void> {
+  function takeWay(
+    journey: Journey,
+    to: Destination,
+    found: Leg,
+    askedFrom?: LatLon,
+  ): Promise<void> {
     const leg = bypasses.withTurnAround(journey, found);
-    return changeCourse(detours.withWay(journey, to, buildCourse(leg, rider())), { leg });
+    return changeCourse(detours.withWay(journey, to, buildCourse(leg, rider()), askedFrom), {
+      leg,
+    });
   }
 
   /** It may come out much further on than was asked, which the rider should know before setting off. */
@@ -92,7 +99,7 @@ export function createDetours(needs: DetourNeeds): Detours {
       const { to, leg } = await detourRouting.wayTo(journey, asked, here(), signal);
       const latest = current();
       if (!latest || !isStillAsked()) return;
-      const taken = takeWay(latest, to, leg);
+      const taken = takeWay(latest, to, leg, journey.fix);
       if (!latest.detour?.way) announceWayRound(latest, to, leg);
       await taken;
     } catch (error) {
@@ -116,6 +123,7 @@ export function createDetours(needs: DetourNeeds): Detours {
   async function redirect(journey: Journey): Promise<void> {
     lastAsked = undefined;
     void rerouting.interrupt();
+    announcer.withdraw(['guidance']);
     await changeCourse(journey);
     if (!lastAsked) void rerouting.run();
   }
@@ -133,7 +141,9 @@ export function createDetours(needs: DetourNeeds): Detours {
   ): Promise<void> {
     if (during && !current()) return;
     const begun = detours.beginDetour(current(), to);
-    await (leg ? takeWay(begun, to, leg) : redirect(begun));
+    if (!leg) return redirect(begun);
+    announcer.withdraw(['guidance']);
+    await takeWay(begun, to, leg, during?.fix);
   }
 
   /** The nearest tarmac that the route itself is known to have, for when nothing can be routed. */
