@@ -24,37 +24,36 @@ export interface LineFigures {
   hasElevation: boolean;
 }
 
-/** Reads heights at ever later places along a line; NaN where the height is unknown. */
-function heightReader(
-  line: readonly LinePoint[],
-  distances: Float64Array,
-): (atM: number) => number {
-  let index = 0;
-  return (atM) => {
-    while (index < line.length - 2 && distances[index + 1] <= atM) index++;
-    const from = line[index][2] ?? NaN;
-    const to = line[index + 1][2] ?? NaN;
-    const spanM = distances[index + 1] - distances[index];
-    return spanM === 0 ? to : from + ((to - from) * (atM - distances[index])) / spanM;
-  };
+/** NaN where the height is unknown. */
+function heightOn(line: readonly LinePoint[], distances: Float64Array, i: number, atM: number) {
+  const from = line[i][2] ?? NaN;
+  const to = line[i + 1][2] ?? NaN;
+  const startM = distances[i];
+  const spanM = distances[i + 1] - startM;
+  return spanM === 0 ? to : from + ((to - from) * (atM - startM)) / spanM;
 }
 
 function* forEachWindow(
   line: readonly LinePoint[],
   distances: Float64Array,
+  leastPct: number,
   visit: (fromM: number, toM: number, gradePct: number) => void,
 ): Steps<void> {
-  const lastStartM = distances[line.length - 1] - WINDOW_M;
-  const tail = heightReader(line, distances);
-  const head = heightReader(line, distances);
-  let segment = 0;
+  const last = line.length - 1;
+  const lastStartM = distances[last] - WINDOW_M;
+  // The segments that hold the window's two ends.
+  let tail = 0;
+  let head = 0;
   for (let fromM = 0, count = 0; fromM <= lastStartM; fromM += STEP_M) {
     if (count++ % WINDOWS_AT_ONCE === 0) yield;
-    while (distances[segment + 1] <= fromM) segment++;
-    const gradePct = ((head(fromM + WINDOW_M) - tail(fromM)) / WINDOW_M) * 100;
+    const toM = fromM + WINDOW_M;
+    while (distances[tail + 1] <= fromM) tail++;
+    while (head + 1 < last && distances[head + 1] <= toM) head++;
+    const riseM = heightOn(line, distances, head, toM) - heightOn(line, distances, tail, fromM);
+    const gradePct = (riseM / WINDOW_M) * 100;
     // Windows inside one long segment all have its grade, so they are visited as one.
-    const alikeM = Math.max(0, distances[segment + 1] - WINDOW_M - fromM);
-    if (!Number.isNaN(gradePct)) visit(fromM, fromM + alikeM + WINDOW_M, gradePct);
+    const alikeM = head === tail ? Math.max(0, distances[tail + 1] - WINDOW_M - fromM) : 0;
+    if (Math.abs(gradePct) >= leastPct) visit(fromM, fromM + alikeM + WINDOW_M, gradePct);
     fromM += alikeM;
   }
 }
@@ -66,8 +65,7 @@ export function steepStretches(
   distances: Float64Array = cumulativeM(line),
 ): SteepStretch[] {
   const stretches: SteepStretch[] = [];
-  const windows = forEachWindow(line, distances, (fromM, toM, gradePct) => {
-    if (Math.abs(gradePct) < thresholdPct - 1e-6) return;
+  const windows = forEachWindow(line, distances, thresholdPct - 1e-6, (fromM, toM, gradePct) => {
     const last = stretches.at(-1);
     if (last && fromM <= last.toM && Math.sign(last.gradePct) === Math.sign(gradePct)) {
       last.toM = toM;
@@ -103,7 +101,7 @@ function ascentOf(line: readonly LinePoint[]): number {
 export function* measureLineInSteps(line: readonly LinePoint[]): Steps<LineFigures> {
   const distances = cumulativeM(line);
   let maxGradePct = 0;
-  yield* forEachWindow(line, distances, (_fromM, _toM, gradePct) => {
+  yield* forEachWindow(line, distances, 0, (_fromM, _toM, gradePct) => {
     maxGradePct = Math.max(maxGradePct, Math.abs(gradePct));
   });
   return {

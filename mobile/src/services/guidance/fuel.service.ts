@@ -38,6 +38,8 @@ export function createFuel(
   }
 
   async function lookUp(): Promise<void> {
+    // Thinning a long route takes a while, and a starting app has fixes to save first.
+    await runtime.pause();
     const route = followedRoute();
     isStale = false;
     const fuel =
