@@ -1,27 +1,15 @@
 import type { ReactElement } from 'react';
-import { contains } from '@dustline/core/geo/bounds';
-import { covers, nearestCovered } from '@dustline/core/geo/coverage';
-import { distanceM } from '@dustline/core/geo/point';
-import { metresPerPoint } from '@dustline/core/map/mercator';
+import { useWindowDimensions } from 'react-native';
+import { isInView } from '@dustline/core/map/regionView';
 import { useFeature } from '../../hooks/useSession';
 import { Banner } from '../kit/Banner';
 
-/** From farther out, a view centred just past a ragged border is still full of the region. */
-const EXACT_FROM_ZOOM = 13;
-const IN_SIGHT_POINTS = 400;
-
+/** Says why the map is bare, once none of the region is on the screen. */
 export function CoverageNotice(): ReactElement | null {
-  const regionLeft = useFeature('map', ({ region, viewport }) => {
-    if (!region || !viewport) return undefined;
-    const { centre, zoom } = viewport;
-    if (covers(region.coverage, centre)) return undefined;
-    const isInSight =
-      zoom < EXACT_FROM_ZOOM &&
-      contains(region.bounds, centre) &&
-      distanceM(centre, nearestCovered(region.coverage, centre)) <
-        IN_SIGHT_POINTS * metresPerPoint(zoom, centre.lat);
-    return isInSight ? undefined : region;
-  });
+  const screen = useWindowDimensions();
+  const regionLeft = useFeature('map', ({ region, viewport }) =>
+    region && viewport && !isInView(region.coverage, viewport, screen) ? region : undefined,
+  );
   if (!regionLeft) return null;
   return <Banner icon="map" text={`No detailed map here, outside ${regionLeft.name}.`} />;
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { viewFilledBy } from '@dustline/core/map/regionView';
 import { colors, radius, space } from '../../config/theme';
 import { useFeature, useSession } from '../../hooks/useSession';
 import type { MapCanvasProps, MapViewport, SceneCamera } from '../../platform/mapScene';
@@ -15,7 +16,6 @@ import { useSceneDetail } from './useSceneDetail';
 import { useSceneTiles } from './useSceneTiles';
 
 const WHOLE_WORLD: SceneCamera = { centre: { lat: 30, lon: 0 }, zoom: 2 };
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export interface RideMapProps extends Pick<
   MapCanvasProps,
@@ -50,7 +50,7 @@ function LayeredMap({
   const own = useOwnMarker(live);
   const insets = useSafeAreaInsets();
   const overview = useMemo(
-    () => (region ? { bounds: region.bounds, padding: NO_PADDING } : WHOLE_WORLD),
+    () => (region ? viewFilledBy(region, Dimensions.get('window')) : WHOLE_WORLD),
     [region],
   );
   const { camera, zoomTo } = useClusterZoom(chosenCamera ?? overview, canvas.onPan);
