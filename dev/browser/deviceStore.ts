@@ -35,5 +35,9 @@ export const useDeviceStore = create<DeviceState>()(
 const ports = portsFrom(Number(location.port) - 1);
 const urlOf = (port: number): string => `${location.protocol}//${location.hostname}:${port}`;
 
-export const SERVER_URL = localStorage.getItem('dev-server-url') ?? urlOf(ports.server);
+const ownServer = localStorage.getItem('dev-server-url');
+
+/** Tests and benchmarks bring a server of their own, which has no tools beside it. */
+export const HAS_TOOLS = !ownServer;
+export const SERVER_URL = ownServer ?? urlOf(ports.server);
 export const TOOLS_URL = urlOf(ports.tools);

@@ -8,7 +8,7 @@ import {
 } from '@dustline/mobile/src/platform/location';
 import type { App } from '@dustline/mobile/src/services/session/app.service';
 import type { UntimedFix } from '../phone/rideFixes';
-import { useDeviceStore } from './deviceStore';
+import { HAS_TOOLS, TOOLS_URL, useDeviceStore } from './deviceStore';
 
 const APPROXIMATE_ACCURACY_M = 2000;
 const FAST_FORWARD_BATCH = 5;
@@ -41,9 +41,15 @@ function nextReading(): UntimedFix | [] {
   return position ? { ...position, speedKmh: 0, headingDeg: undefined } : [];
 }
 
+async function startInTown(): Promise<void> {
+  const town: LatLon = await (await fetch(`${TOOLS_URL}/start`)).json();
+  if (!useDeviceStore.getState().position) await place(town);
+}
+
 /** Stands in for the location task too. */
 export function startGps(receiver: App): void {
   app = receiver;
+  if (HAS_TOOLS) startInTown().catch(console.warn);
   setInterval(() => {
     const readings = fastForwarding
       ? []

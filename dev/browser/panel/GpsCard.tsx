@@ -11,6 +11,7 @@ import type { LocationAccess } from '@dustline/mobile/src/platform/location';
 import { rideFixes } from '../../phone/rideFixes';
 import { useDeviceStore } from '../deviceStore';
 import { follow, place, setLocationAccess } from '../gps';
+import { SampleTourButton } from './SampleTourButton';
 
 const STRAY_M = 250;
 const SPEEDS = [5, 30, 60, 100].map((value) => ({ value, label: `${value} km/h` }));
@@ -51,8 +52,10 @@ export function GpsCard(): ReactElement {
         {position
           ? `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)} at ${position.speedKmh} km/h`
           : 'No fix yet. “Place me” uses the centre of the map.'}
-        {!activeRoute && '\nPlan a route and navigate it, then ride it from here.'}
+        {!activeRoute &&
+          '\nNavigate a route of your own or the sample tour, then ride it from here.'}
       </AppText>
+      <SampleTourButton />
       <Row gap="sm">
         <Button
           grow

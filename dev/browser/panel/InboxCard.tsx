@@ -1,19 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { SECOND_MS } from '@dustline/core/time';
+import type { ReactElement } from 'react';
 import { AppText } from '@dustline/mobile/src/components/kit/AppText';
 import { Card } from '@dustline/mobile/src/components/kit/Layout';
 import { ListRow } from '@dustline/mobile/src/components/kit/ListRow';
-import type { Mail } from '../../server/inbox';
-import { TOOLS_URL } from '../deviceStore';
+import { useMails } from './useMails';
 
 export function InboxCard(): ReactElement {
-  const [mails, setMails] = useState<Mail[]>([]);
-  useEffect(() => {
-    const refresh = async (): Promise<void> =>
-      setMails(await (await fetch(`${TOOLS_URL}/inbox`)).json());
-    const timer = setInterval(() => refresh().catch(() => setMails([])), SECOND_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const mails = useMails();
   return (
     <Card>
       <AppText variant="section">Inbox</AppText>
