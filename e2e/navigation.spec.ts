@@ -9,6 +9,14 @@ import { openNewRoute } from './support/routes';
 const cue = (phone: RiderPhone) => phone.page.getByRole('region', { name: 'Next cue' });
 const figure = (phone: RiderPhone, name: RegExp) => phone.page.getByRole('group', { name });
 
+/** How much of the map between the cue and the rider is clear. */
+async function clearAhead(phone: RiderPhone) {
+  const card = (await cue(phone).boundingBox())!;
+  const rider = (await phone.map().locator('[data-marker=self]').boundingBox())!;
+  const y = card.y + card.height;
+  return phone.clearShare({ ...card, y, height: rider.y - y });
+}
+
 test('acceptance 11: the steep-grade banner appears about 300 m ahead of a 15% climb', async ({
   riderPhone,
 }) => {
@@ -111,10 +119,13 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await expect(phone.button('Re-centre')).toBeVisible();
   await phone.inspect('map-with-everything');
   expect(await phone.collisions()).toEqual([]);
-  await phone.tap('Back to navigation');
   await phone.setConnected(true);
+  await phone.page.setViewportSize({ width: 390, height: 844 });
   await phone.fastForward(line, { speedKmh: 60, fromM: turnM + 300, toM: turnM + 500 });
+  await expect.poll(() => phone.clearShare()).toBeGreaterThanOrEqual(0.65);
+  await phone.tap('Back to navigation');
   await expect(figure(phone, /^Next waypoint/)).toBeVisible();
+  await expect.poll(() => clearAhead(phone)).toBeGreaterThanOrEqual(0.65);
 
   await phone.tap('Lock the screen');
   await phone.button('Pause').click({ force: true });

@@ -79,6 +79,21 @@ export class BrowserPhone {
     );
   }
 
+  /** How much of the map, or of a part of it, no control covers. A passing alert is no control. */
+  async clearShare(part?: { x: number; y: number; width: number; height: number }) {
+    await this.page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+    return this.map().evaluate((map, box = map.getBoundingClientRect()) => {
+      const clear: boolean[] = [];
+      for (let y = box.y + 4; y < box.y + box.height; y += 8) {
+        for (let x = box.x + 4; x < box.x + box.width; x += 8) {
+          const onTop = document.elementFromPoint(x, y);
+          clear.push(map.contains(onTop) || !!onTop?.closest('[role=alert]'));
+        }
+      }
+      return clear.filter(Boolean).length / clear.length;
+    }, part);
+  }
+
   /** The dialog or sheet in front, or else the screen's title or tab. */
   private screenName() {
     const marks = `:is([role=dialog], [role=alertdialog], [role=heading], [role=tab][aria-selected=true], [role=region])${IN_FRONT}`;

@@ -109,8 +109,8 @@ export const sizes = {
   mapPreview: 240,
   cockpitColumn: 320,
   dialog: 420,
-  /** Heights of the home map under which its panels fold. */
-  mapRoom: { crowded: 660, cramped: 500 },
+  /** The height of the home map under which the recording bar folds. */
+  crampedMap: 500,
   sheetHandle: { width: 40, height: 5 },
 } as const;
 

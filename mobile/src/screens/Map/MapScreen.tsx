@@ -45,7 +45,6 @@ export function MapScreen(): ReactElement {
   const isRecording = useFeature('recording', ({ recording }) => !!recording);
   const [height, measure] = useHeight();
   const room = height - useSafeAreaInsets().top;
-  const isCrowded = isRecording && room < sizes.mapRoom.crowded;
   const view = useFollowCamera();
   const { look } = view;
   useEffect(() => focus && look(focus), [focus, look]);
@@ -119,19 +118,19 @@ export function MapScreen(): ReactElement {
           <Row grow gap="sm">
             <RecordButton />
             <RoundButton
-              captioned
+              captioned={!isRecording}
               icon="create"
               label="Plan"
               onPress={async () =>
                 (await openForPlanning(session)) && navigation.navigate('Planner')
               }
             />
-            {isCrowded && <ActiveRoutePanel folded route={route} />}
+            {isRecording && <ActiveRoutePanel folded route={route} />}
           </Row>
           <SosButton />
         </Row>
-        {!isCrowded && <ActiveRoutePanel route={route} />}
-        <RecordingBar compact={room < sizes.mapRoom.cramped} />
+        {!isRecording && <ActiveRoutePanel route={route} />}
+        <RecordingBar compact={room < sizes.crampedMap} />
       </MapOverlay>
     </Column>
   );
