@@ -30,10 +30,14 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={isTight ? textScale.tight : textScale.roomy}
-      style={[type, { color: colors[color] }, centred && styles.centred, style]}
+      style={[styles.within, type, { color: colors[color] }, centred && styles.centred, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A long word breaks, and does not push its neighbours off the screen.
+  within: { minWidth: 0, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});

@@ -15,7 +15,7 @@ export function Badge({ label, icon, color = 'secondary' }: BadgeProps): ReactEl
   return (
     <Row gap="xs" style={styles.badge}>
       {icon && <Icon name={icon} size={typography.tag.fontSize} color={color} />}
-      <AppText variant="tag" color={color}>
+      <AppText variant="tag" color={color} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -25,9 +25,11 @@ export function Badge({ label, icon, color = 'secondary' }: BadgeProps): ReactEl
 const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.hair,
     borderRadius: radius.tag,
     backgroundColor: colors.raised,
   },
+  label: { flexShrink: 1 },
 });

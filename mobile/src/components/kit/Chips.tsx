@@ -38,7 +38,7 @@ function Chip({ role, label, icon, disabled, chosen, onPress }: ChipProps): Reac
       style={[styles.chip, chosen && styles.chosen]}
     >
       {icon && <Icon name={icon} size={sizes.smallIcon} color={color} />}
-      <AppText variant="chip" color={color} tight>
+      <AppText variant="chip" color={color} tight numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -103,8 +103,10 @@ export function ToggleChips<Value extends string>({
 const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
     minHeight: sizes.touch,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.chip,
     backgroundColor: colors.raised,
     flexDirection: 'row',
@@ -112,5 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
   },
+  label: { flexShrink: 1 },
   chosen: { backgroundColor: colors.accent },
 });

@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   card: { ...surfaces.floating, borderRadius: radius.field, paddingLeft: space.md },
   line: {
     justifyContent: 'center',
+    paddingHorizontal: space.sm,
     paddingBottom: space.hair,
     borderBottomWidth: 1,
     borderColor: colors.divider,
