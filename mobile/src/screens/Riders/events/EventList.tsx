@@ -4,13 +4,11 @@ import { ScrollView } from 'react-native';
 import { isActive } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { Button } from '../../../components/kit/Button';
-import { Row } from '../../../components/kit/Layout';
 import { pageContent, Section } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
-import { askForCode } from '../../../components/riders/joinQuestions';
-import { useOpenScope } from '../../../components/riders/useOpenScope';
 import { useOnline } from '../../../hooks/useApp';
-import { useFeature, useSession } from '../../../hooks/useSession';
+import { useFeature } from '../../../hooks/useSession';
+import { JoinOrCreate } from '../shared/JoinOrCreate';
 import { Awaited, LastSeenBanner } from '../shared/states';
 import { EventRow } from './EventRow';
 import { useUpcomingEvents } from './useUpcomingEvents';
@@ -36,9 +34,7 @@ function EventSection({
 }
 
 export function EventList(): ReactElement {
-  const session = useSession();
   const navigation = useNavigation();
-  const open = useOpenScope();
   const scopes = useFeature('scopes', (state) => state.scopes);
   const upcoming = useUpcomingEvents();
   const joined = Object.values(scopes)
@@ -51,21 +47,7 @@ export function EventList(): ReactElement {
   const answered = upcoming.value && !upcoming.error;
   return (
     <ScrollView contentContainerStyle={pageContent}>
-      <Row gap="sm">
-        <Button
-          grow
-          tone="secondary"
-          icon="keypad"
-          label="Join by code"
-          onPress={() => askForCode(session, 'event', open)}
-        />
-        <Button
-          grow
-          icon="add"
-          label="Create event"
-          onPress={() => navigation.navigate('EventEditor', {})}
-        />
-      </Row>
+      <JoinOrCreate type="event" onCreate={() => navigation.navigate('EventEditor', {})} />
       {showsLastSeen && <LastSeenBanner />}
       <EventSection title="Your events" events={current} />
       <EventSection title="Upcoming" events={others} />
