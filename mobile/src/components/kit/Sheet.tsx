@@ -1,12 +1,14 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useRef, type FC, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,14 +17,22 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
 import { SOS_SIZE, SosHoldButton } from '../live/sos/SosHoldButton';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
+
+interface SheetAction {
+  label: string;
+  onPress: () => void;
+}
 
 interface SheetProps {
   title: string;
   count?: number;
   /** A fixed height such as '70%', for content that changes size. Otherwise it fits. */
   height?: `${number}%`;
+  /** The main button, which stays in view under content that scrolls. */
+  action?: SheetAction;
   onClose: () => void;
   /** Drawn through a portal, so a text field must keep its state in a child component. */
   children: ReactNode;
@@ -73,8 +83,37 @@ const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
 );
 const Handle = (): ReactElement => <View style={styles.handle} />;
 
+/** One component for as long as the label lasts, since a new one would drop a press under way. */
+function useFooter(action?: SheetAction): FC<BottomSheetFooterProps> | undefined {
+  const latest = useRef(action);
+  useEffect(() => {
+    latest.current = action;
+  });
+  const label = action?.label;
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  return useMemo(() => {
+    if (!label) return undefined;
+    return function Footer(props) {
+      return (
+        <BottomSheetFooter {...props}>
+          <View style={[styles.footer, { paddingBottom }]}>
+            <Button label={label} onPress={() => latest.current?.onPress()} />
+          </View>
+        </BottomSheetFooter>
+      );
+    };
+  }, [label, paddingBottom]);
+}
+
 /** Open for as long as it is mounted. */
-export function Sheet({ title, count, height, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  count,
+  height,
+  action,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useEffect(() => sheet.current?.present(), []);
@@ -85,9 +124,10 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
   useOpenOverlay('sheets');
   const left = useOverlayStore((state) => state.left);
   const topInset = useTopInset();
+  const footer = useFooter(action);
   const edges = {
     paddingRight: insets.right + space.gutter,
-    paddingBottom: insets.bottom + space.gutter,
+    paddingBottom: insets.bottom + space.gutter + (action ? sizes.control + space.xs : 0),
     paddingLeft: (left ? 0 : insets.left) + space.gutter,
   };
   return (
@@ -106,6 +146,7 @@ export function Sheet({ title, count, height, onClose, children }: SheetProps): 
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      footerComponent={footer}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column role="dialog" aria-label={title} style={edges}>
@@ -143,4 +184,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.handle,
   },
   title: { flex: 1 },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm, backgroundColor: colors.ink },
 });

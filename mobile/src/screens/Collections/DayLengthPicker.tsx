@@ -9,16 +9,15 @@ import {
 import type { DayLength } from '@dustline/core/collection/days';
 import { AppText } from '../../components/kit/AppText';
 import { Chips } from '../../components/kit/Chips';
-import { Row } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
-import { RoundButton } from '../../components/kit/RoundButton';
+import { Stepper } from '../../components/kit/Stepper';
 import { Touchable } from '../../components/kit/Touchable';
 import { sizes } from '../../config/theme';
 import { useSession, useUnits } from '../../hooks/useSession';
 
 const MEASURES = [
-  { value: 'distance', label: 'By distance' },
-  { value: 'time', label: 'By riding time' },
+  { value: 'distance', label: 'Distance' },
+  { value: 'time', label: 'Riding time' },
 ] as const;
 
 interface DayLengthPickerProps {
@@ -57,28 +56,17 @@ export function DayLengthPicker({
         value={measure}
         onChange={(chosen) => chosen !== measure && onMeasure(chosen)}
       />
-      <Row gap="sm">
-        <RoundButton
-          small
-          repeats
-          icon="remove"
-          label="Shorter days"
-          onPress={() => onChange(steppedLength(length, -1, units))}
-        />
+      <Stepper
+        less={{ label: 'Shorter days', onPress: () => onChange(steppedLength(length, -1, units)) }}
+        more={{ label: 'Longer days', onPress: () => onChange(steppedLength(length, 1, units)) }}
+      >
         <Touchable label={`${amount} ${unit} a day`} onPress={type} style={styles.amount}>
           <AppText variant="figure" color="highlight" centred>
             {amount}
             <AppText variant="row" color="secondary" tight>{` ${unit} a day`}</AppText>
           </AppText>
         </Touchable>
-        <RoundButton
-          small
-          repeats
-          icon="add"
-          label="Longer days"
-          onPress={() => onChange(steppedLength(length, 1, units))}
-        />
-      </Row>
+      </Stepper>
     </>
   );
 }

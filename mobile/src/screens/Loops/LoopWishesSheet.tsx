@@ -1,10 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { AppText } from '../../components/kit/AppText';
-import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
-import { Column, Row } from '../../components/kit/Layout';
-import { RoundButton } from '../../components/kit/RoundButton';
 import { Sheet } from '../../components/kit/Sheet';
+import { Stepper } from '../../components/kit/Stepper';
 import { RoadChoices } from '../../components/route/RoadChoices';
 import { useFeature, useUnits } from '../../hooks/useSession';
 import type { LoopWishes } from '../../stores/loopStore';
@@ -24,40 +22,28 @@ export function LoopWishesSheet({ children, onFind, onClose }: LoopWishesSheetPr
   const [wishes, setWishes] = useState(latest);
   const change = (changes: Partial<LoopWishes>): void => setWishes({ ...wishes, ...changes });
   const field = wishes.by === 'time' ? 'durationS' : 'distance';
-  const stepButton = (icon: 'remove' | 'add', label: string, step?: number): ReactElement => (
-    <RoundButton
-      icon={icon}
-      label={label}
-      repeats
-      disabled={!step}
-      onPress={() => change({ [field]: step })}
-    />
-  );
+  const shorter = STEPS[field].findLast((step) => step < wishes[field]);
+  const longer = STEPS[field].find((step) => step > wishes[field]);
   return (
-    <Sheet title="Make a loop" onClose={onClose}>
+    <Sheet
+      title="Make a loop"
+      action={{ label: 'Find loops', onPress: () => onFind(wishes) }}
+      onClose={onClose}
+    >
       <Chips
         label="Measure by"
         options={MEASURES}
         value={wishes.by}
         onChange={(by) => change({ by })}
       />
-      <Row>
-        {stepButton(
-          'remove',
-          'Shorter',
-          STEPS[field].findLast((step) => step < wishes[field]),
-        )}
-        <Column grow>
-          <AppText role="status" variant="rideFigure" centred>
-            {wishedLength(wishes, units)}
-          </AppText>
-        </Column>
-        {stepButton(
-          'add',
-          'Longer',
-          STEPS[field].find((step) => step > wishes[field]),
-        )}
-      </Row>
+      <Stepper
+        less={{ label: 'Shorter', disabled: !shorter, onPress: () => change({ [field]: shorter }) }}
+        more={{ label: 'Longer', disabled: !longer, onPress: () => change({ [field]: longer }) }}
+      >
+        <AppText role="status" variant="figure" color="highlight" centred>
+          {wishedLength(wishes, units)}
+        </AppText>
+      </Stepper>
       <Chips
         label="Riding profile"
         options={PROFILE_CHOICES}
@@ -72,7 +58,6 @@ export function LoopWishesSheet({ children, onFind, onClose }: LoopWishesSheetPr
       />
       <RoadChoices options={wishes} onChange={change} />
       {children}
-      <Button icon="sync" label="Find loops" onPress={() => onFind(wishes)} />
     </Sheet>
   );
 }

@@ -12,8 +12,8 @@ import { Chips } from '../../components/kit/Chips';
 import { Card, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { ask } from '../../components/kit/prompts';
-import { RoundButton } from '../../components/kit/RoundButton';
 import { Sheet } from '../../components/kit/Sheet';
+import { Stepper } from '../../components/kit/Stepper';
 import { SwatchPicker } from '../../components/kit/SwatchPicker';
 import { SwitchRow } from '../../components/kit/SwitchRow';
 import { colors, radius, sizes } from '../../config/theme';
@@ -58,25 +58,22 @@ function GradeStepper({ value, onChange }: Setting<number>): ReactElement {
       <AppText color="secondary" style={styles.fill}>
         Steep from
       </AppText>
-      <RoundButton
-        small
-        icon="remove"
-        label="Lower the threshold"
-        repeats
-        disabled={value <= GRADE_THRESHOLD_PCT.min}
-        onPress={() => onChange(value - 1)}
-      />
-      <AppText variant="section" centred aria-live="polite" style={styles.grade}>
-        {value}%
-      </AppText>
-      <RoundButton
-        small
-        icon="add"
-        label="Raise the threshold"
-        repeats
-        disabled={value >= GRADE_THRESHOLD_PCT.max}
-        onPress={() => onChange(value + 1)}
-      />
+      <Stepper
+        less={{
+          label: 'Lower the threshold',
+          disabled: value <= GRADE_THRESHOLD_PCT.min,
+          onPress: () => onChange(value - 1),
+        }}
+        more={{
+          label: 'Raise the threshold',
+          disabled: value >= GRADE_THRESHOLD_PCT.max,
+          onPress: () => onChange(value + 1),
+        }}
+      >
+        <AppText variant="section" centred aria-live="polite" style={styles.grade}>
+          {value}%
+        </AppText>
+      </Stepper>
     </Row>
   );
 }
