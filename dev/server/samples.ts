@@ -59,5 +59,5 @@ export async function sampleTour(region: Region): Promise<string> {
       .slice(0, STOPS_OF_A_KIND)
       .map(({ lat, lon, name }) => wpt({ lat, lon, name, symbol })),
   );
-  return gpxFile(`${region.info.name} tour`, [...stops, ...sections]);
+  return gpxFile('Sample tour', [...stops, ...sections]);
 }
