@@ -17,7 +17,7 @@ export type Call = Sign & {
 export type Called = Partial<Record<Exclude<SignKind, 'landmark'> | 'junction', number>>;
 
 /** How far ahead each call comes: so many seconds at the rider's speed, within limits. */
-function leadsM(speedKmh: number): Required<Called> {
+export function leadsM(speedKmh: number): Required<Called> {
   const ahead = (seconds: number, leastM: number, mostM: number): number =>
     Math.min(mostM, Math.max(leastM, (speedKmh / 3.6) * seconds));
   return {

@@ -40,7 +40,7 @@ const calledAtM = ({ atM, inM }: Call): number => atM - inM;
 const cutsIn = (call: Call, progressM = 0): boolean =>
   call.kind === 'steep' && progressM - calledAtM(call) < CUT_IN_M;
 
-function callAlert(call: Call, progressM: number, isNew: boolean, units: Units): RideAlert {
+export function callAlert(call: Call, progressM: number, isNew: boolean, units: Units): RideAlert {
   const inM = call.atM - progressM;
   return {
     kind: ALERT_OF[call.kind],

@@ -18,6 +18,7 @@ import { createSharedRoutes } from '../groups/sharedRoutes.service';
 import { createFreeRide } from '../guidance/freeRide.service';
 import { createGo } from '../guidance/go.service';
 import { createGuidance } from '../guidance/guidance.service';
+import { runHazardWatch } from '../guidance/hazardWatch.service';
 import { createOnward } from '../guidance/onward.service';
 import { createActiveRoute } from '../library/activeRoute.service';
 import { createCollections } from '../library/collections.service';
@@ -127,6 +128,9 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   // After sharing, so that a switch that has run out is off before a position is sent.
   runReports({ ...amongRiders, sharing });
   runOncomingWatch({ ...onRoute, packRoads });
+  const freeRide = createFreeRide({ ...onRoute, library, guidance, offline: packRoads });
+  const isRidingFree = (): boolean => freeRide.store.getState().isOn;
+  runHazardWatch({ ...onRoute, library, guidance, isRidingFree });
   const crew = createCrew({ ...onRoute, quickMessages, dayEntries });
 
   return {
@@ -142,7 +146,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
     dayEntries,
     gaps: createGaps({ ...onRoute, crew, guidance, sharing }),
     days: createDays({ ...onRoute, library, map, places, planner }),
-    freeRide: createFreeRide({ ...onRoute, library, guidance, offline: packRoads }),
+    freeRide,
     go: createGo({ ...onRoute, library, routing, guidance }),
     gpx: createGpx({ ...basics, library, landmarks }),
     guidance,
