@@ -23,6 +23,7 @@ jest.mock('react-native-maps', () => {
     __esModule: true,
     default: part('MapView'),
     UrlTile: part('UrlTile'),
+    Polygon: part('Polygon'),
     Polyline: part('Polyline'),
     Marker: part('Marker'),
   };
@@ -100,6 +101,24 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
   test('a new layer is added first, with every line again after it', () => {
     draw({ lines: [line('black'), line('cyan')] })({ tiles: tiles('topo') });
     expect(mockAdded).toEqual(['UrlTile', 'black', 'cyan']);
+  });
+
+  test('night’s shade lies over the same tiles and under every line, and stays as the map moves', () => {
+    const redraw = draw({ lines: [line('cyan')] });
+    const byDay = native('UrlTile').props;
+    redraw({}, { dimmed: true });
+    expect(mockAdded).toEqual(['UrlTile', 'Polygon', 'cyan']);
+    expect(native('UrlTile').props).toEqual(byDay);
+    expect(native('Polygon').props.zIndex).toBeLessThan(native('Polyline').props.zIndex);
+    redraw({ camera: { centre: { lat: 42.6, lon: 1.6 }, zoom: 14 } }, { dimmed: true });
+    expect(mockAdded).toEqual([]);
+  });
+
+  test('a long press on the map gives its place', () => {
+    const onLongPress = jest.fn();
+    draw({}, { onLongPress });
+    fireEvent(native('MapView'), 'longPress', touchAt(42.4));
+    expect(onLongPress.mock.calls).toEqual([[{ lat: 42.4, lon: 1.5 }]]);
   });
 
   test('a changed line is added again with those above it, and none below', () => {

@@ -1,9 +1,11 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, render, renderHook } from '@testing-library/react-native';
+import { useKeyEventListener } from 'expo-key-event';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { AppProvider } from '../../src/components/AppProvider';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useFeature } from '../../src/hooks/useSession';
 import { nativeDisplay } from '../../src/platform/native/display';
+import { RemoteKeys } from '../../src/platform/native/RemoteKeys';
 import { seededApp } from '../support/seededApp';
 
 const fixAt = (t: number) => ({ t, lat: 42, lon: 1, accuracyM: 5 });
@@ -36,4 +38,17 @@ test('Android’s back button stays with what opened last, however often the res
   sheet.rerender({});
   listen.mock.lastCall?.[1]({} as any);
   expect(closed).toEqual(['SOS page']);
+});
+
+test('a remote’s keys are named, listened for afresh after an arrow, and let go with the cockpit', () => {
+  const calls: string[] = [];
+  const listener = jest.mocked(useKeyEventListener).mockReturnValue({
+    startListening: () => void calls.push('start'),
+    stopListening: () => void calls.push('stop'),
+  });
+  const { unmount } = render(<RemoteKeys onKey={(code) => !!calls.push(code)} />);
+  for (const key of ['87', 'ArrowUp', 'KeyM'])
+    act(() => listener.mock.lastCall?.[0]({ key, eventType: 'press' }));
+  unmount();
+  expect(calls).toEqual(['start', 'NumpadAdd', 'ArrowUp', 'stop', 'start', 'KeyM', 'stop']);
 });
