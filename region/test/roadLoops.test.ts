@@ -137,6 +137,15 @@ describe('in a valley', () => {
     );
   });
 
+  test('a wrong length is not blamed on the roads while another loop has the right one', () => {
+    const asked = { distanceM: 16_000, profile: 'offroad' } as any;
+    const [fitting] = loopsOf(country(), asked);
+    const longer = { ...fitting, distanceM: 18_000 };
+    expect(loopNotes(longer, [fitting, longer], asked, 'km')).toEqual([
+      '2.0 km longer than you asked.',
+    ]);
+  });
+
   test('no spur makes up the length', () => {
     const map = valley({ Ska: {}, abcda: {}, kx: {}, xyzx: {} });
     expect(spelt(map, { distanceM: 19_700 })).toEqual([expect.not.stringContaining('x')]);

@@ -66,15 +66,18 @@ export function loopNotes(
 ): string[] {
   const { distanceM, durationS = 0, headingDeg, profile } = request;
   const distance = (metres: number): string => formatDistance(metres, units);
-  const error = distanceM ? loop.distanceM / distanceM - 1 : loop.durationS / durationS - 1;
+  const errorOf = (one: Loop): number =>
+    distanceM ? one.distanceM / distanceM - 1 : one.durationS / durationS - 1;
+  const isOff = (one: Loop): boolean => Math.abs(errorOf(one)) > WORTH_SAYING.lengthError;
+  const error = errorOf(loop);
   const gap = distanceM
     ? distance(Math.abs(error) * distanceM)
     : formatDuration(Math.abs(error) * durationS);
   const roughM = profile === 'road' || profile === 'offroad' ? lengthOn(loop, 'rough') : 0;
   const hasLittleDirt = offered.every((one) => one.dirtM < WORTH_SAYING.littleDirt * one.distanceM);
   return [
-    Math.abs(error) > WORTH_SAYING.lengthError &&
-      `${gap} ${error > 0 ? 'longer' : 'shorter'} than you asked: few roads join up here.`,
+    isOff(loop) &&
+      `${gap} ${error > 0 ? 'longer' : 'shorter'} than you asked${offered.every(isOff) ? ': few roads join up here' : ''}.`,
     loop.repeatedM >= WORTH_SAYING.metres &&
       `${distance(loop.repeatedM)} is ridden twice, for want of another good road.`,
     profile !== 'road' &&
