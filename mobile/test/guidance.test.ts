@@ -467,6 +467,36 @@ describe('Go', () => {
     expect(phone.state('library').routes).toHaveLength(1);
   });
 
+  it('avoids what the rider avoids, also after a restart and on the way to a mate', async () => {
+    const portella = { ...spots.portella, name: 'Portella' };
+    await phone.standAt(spots.westEnd);
+    const [tolled] = await phone.session.go.findWays(portella);
+    expect(tolled.line.guide!.cautions).toMatchObject([{ kind: 'toll' }]);
+    phone.session.routing.store.setState({ avoid: ['toll'] });
+    await phone.tick(1000);
+    await phone.launch();
+    await phone.standAt(spots.westEnd);
+    const { findWays, findDetour } = phone.session.go;
+    for (const { line } of [(await findWays(portella))[0], await findDetour(portella)])
+      expect(line).toMatchObject({ options: { avoid: ['toll'] }, guide: { cautions: [] } });
+  });
+
+  it('becomes a prepared route once a place is added to it and it is saved', async () => {
+    const { go, planner, activeRoute } = phone.session;
+    await phone.standAt(toLatLon(valley[0]));
+    await go.goTo(goal, (await go.findWays(goal))[0]);
+    planner.editRoute(activeRoute.getActiveRoute()!);
+    planner.visitPlace({ ...spots.tunnelWest, name: 'Café' });
+    const { id } = await planner.saveDraft('By the café');
+    await phone.ride(climb, { toM: 600 });
+    expect([go.isOnRoute(), phone.guided.routeId, phone.state('activeRoute').id]).toEqual([
+      true,
+      id,
+      id,
+    ]);
+    expect(phone.guidance.followedRoute()!.waypoints).toHaveLength(3);
+  });
+
   it('only interrupts a prepared route', async () => {
     const route = routeAlong(climb);
     await phone.guidance.startNavigation(route);
@@ -491,6 +521,26 @@ it('speaks a saved hazard with its note, and marks a spot once however often it 
   expect(gpx.match(/<wpt /g)).toHaveLength(2);
   await until([phone], () => expect(phone.state('library').unsyncedCount).toBe(0));
 });
+
+it.each(['no route', 'a detour'])(
+  'speaks a saved hazard once on %s, and none behind',
+  async (kind) => {
+    const hazardAt = (at, name) =>
+      phone.session.myPlaces.savePlace({ ...at, name, symbol: 'Danger Area', note: 'Keep left' });
+    await hazardAt(spots.tunnelWest, 'Ice');
+    await hazardAt(toLatLon(valley[0]), 'Ruts');
+    await phone.session.freeRide.startRide();
+    await phone.ride(valley, { fromM: 200, toM: 250 });
+    if (kind === 'a detour') {
+      await phone.guidance.navigateTo({ ...toLatLon(valley.at(-1)!), name: 'the east portal' });
+      await until([phone], () => expect(phone.guided.leg).toBeDefined());
+    }
+    await phone.ride(valley, { fromM: 250 });
+    expect(phone.spoken.filter((phrase) => phrase.startsWith('Hazard'))).toEqual([
+      expect.stringMatching(/^Hazard in \d\d\d metres. Ice. Keep left$/),
+    ]);
+  },
+);
 
 it('rides with no route through a restart and a fuel stop, and leads back along the track', async () => {
   await phone.session.freeRide.startRide();

@@ -63,6 +63,23 @@ it('finds a way round a block, keeps it over a restart, and offers it to the mat
   expect(spoken(behind)).not.toMatch(/Off route|Skipped/);
 });
 
+it('a change of plan takes the way round’s banner down, and keeps the block', async () => {
+  const [phone] = await phonesOf(await server.signUp('Anna'));
+  const { guidance } = phone.session;
+  await guidance.startNavigation(routeAlong(valley));
+  await ride(phone, valley, { fromM: TUNNEL_M - 200, toM: TUNNEL_M });
+  await guidance.markBlocked(1000);
+  await wayOf(phone);
+  expect(phone.state('alerts').guidance.title).toMatch(/^Way round/);
+  await guidance.detourToStart();
+  expect(phone.state('alerts').guidance).toBeUndefined();
+
+  const home = routeAlong(practiceLine('vallpols'));
+  await guidance.startNavigation({ ...home, ...phone.session.library.newIdentity() });
+  await guidance.navigateTo({ ...toLatLon(valley.at(-1)!), name: 'the far side' });
+  expect(offsetM((await wayOf(phone)).geometry, spots.tunnelEast)).toBeGreaterThan(200);
+});
+
 it('with no signal, a pack gives the way round, and loops', async () => {
   const phone = await OfflinePhone.ofNewRider(server);
   const route = routeAlong(valley, { ownerId: phone.rider.user.id });
@@ -75,7 +92,8 @@ it('with no signal, a pack gives the way round, and loops', async () => {
   await phone.session.guidance.markBlocked(1000);
   expect(offsetM((await wayOf(phone)).geometry, spots.tunnelEast)).toBeGreaterThan(200);
   phone.session.loops.store.setState({ by: 'distance', distance: 5, profile: 'road' });
-  const { loops } = await phone.session.loops.findLoops(spots.tunnelWest, 0);
+  const { loops, isFromPack } = await phone.session.loops.findLoops(spots.tunnelWest, 0);
+  expect(isFromPack).toBe(true);
   expect(offsetM(loops[0].geometry, spots.tunnelEast)).toBeLessThan(5);
   phone.kill();
   jest.restoreAllMocks();

@@ -1,6 +1,7 @@
 import type { Leg } from '../api/routing';
 import type { LatLon } from '../geo/point';
 import { DIRT_SURFACES, surfaceReport } from '../route/guide';
+import { tidyOptions, type Avoidable } from '../schemas/routeOptions';
 import { newStop, type NamedPoint } from './edits';
 import { legsOf, type Plan } from './plan';
 import { plannedLineOf, type PlannedLine } from './plannedLine';
@@ -19,9 +20,16 @@ export interface WayTo {
   unratedM: number;
 }
 
-export function wayTo(from: LatLon, to: NamedPoint, style: WayTo['style'], leg: Leg): WayTo {
+export function wayTo(
+  from: LatLon,
+  to: NamedPoint,
+  style: WayTo['style'],
+  leg: Leg,
+  avoid?: Avoidable[],
+): WayTo {
   const plan: Plan = {
     profile: WAY_PROFILE,
+    options: tidyOptions({ avoid }),
     stops: [from, to].map((end) => newStop(end, 'smart')),
   };
   const line = plannedLineOf(plan, { [legsOf(plan, {})[0].key]: leg });

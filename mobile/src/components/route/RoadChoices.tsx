@@ -4,11 +4,14 @@ import type { ReactElement } from 'react';
 import type { Avoidable, RouteOptions } from '@dustline/core/schemas/routeOptions';
 import { ToggleChips, type ChipOption } from '../kit/Chips';
 
-const CHOICES: ChipOption<Avoidable | 'bends'>[] = [
-  { value: 'bends', label: 'More bends' },
+export const AVOID_CHOICES: ChipOption<Avoidable>[] = [
   { value: 'toll', label: 'Avoid tolls' },
   { value: 'motorway', label: 'Avoid motorways' },
   { value: 'ferry', label: 'Avoid ferries' },
+];
+const CHOICES: ChipOption<Avoidable | 'bends'>[] = [
+  { value: 'bends', label: 'More bends' },
+  ...AVOID_CHOICES,
 ];
 
 const chosenOf = ({ bends, avoid = [] }: RouteOptions): (Avoidable | 'bends')[] =>

@@ -13,6 +13,11 @@ import { useUnits } from '../../hooks/useSession';
 import type { LoopOffer } from '../../services/planner/loops.service';
 import { cautionCounts } from '../Planner/planSummary';
 
+const FEWER_LOOPS: Record<number, string | undefined> = {
+  1: 'Only this loop was found.',
+  2: 'Only two loops were found.',
+};
+
 export function LoopFacts({ loop, offer }: { loop: Loop; offer: LoopOffer }): ReactElement {
   const units = useUnits();
   const { distanceM, durationS, dirtM, bendCount, geometry, guide } = loop;
@@ -27,6 +32,10 @@ export function LoopFacts({ loop, offer }: { loop: Loop; offer: LoopOffer }): Re
     `about ${formatDuration(durationS)}`,
     ...cautionCounts(guide),
   ];
+  const limits = [
+    FEWER_LOOPS[offer.loops.length],
+    offer.isFromPack && 'With no signal, loops keep to the roads in your packs.',
+  ].filter(Boolean);
   return (
     <Column gap="xs">
       <Figures look="bar" figures={figures} />
@@ -39,6 +48,11 @@ export function LoopFacts({ loop, offer }: { loop: Loop; offer: LoopOffer }): Re
           {note}
         </AppText>
       ))}
+      {limits.length > 0 && (
+        <AppText variant="caption" color="secondary" centred>
+          {limits.join(' ')}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -17,7 +17,6 @@ import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { mayReplaceDraft } from '../../components/route/draftQuestions';
 import { colors, markerLayers, sizes, space } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
-import { useOnline } from '../../hooks/useApp';
 import { useHeight } from '../../hooks/useHeight';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useFeature, useSession, useUnits } from '../../hooks/useSession';
@@ -34,7 +33,6 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
   const session = useSession();
   const units = useUnits();
   const wishes = useFeature('loops');
-  const online = useOnline();
   const start = useLoopStart();
   const [showsWishes, setShowsWishes] = useState(true);
   const [asked, setAsked] = useState<{ from: LatLon; seed: number }>();
@@ -47,7 +45,8 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
     async () => asked && session.loops.findLoops(asked.from, asked.seed),
   );
   const isBusy = !!asked && found.loading;
-  const offer = found.value;
+  // The last loops would stand under a title that they were not found for.
+  const offer = found.error ? undefined : found.value;
   const loop = offer?.loops.at(chosen);
   const route = useMemo(
     () => offer && loop && session.loops.loopAsRoute(loop, offer.request),
@@ -179,9 +178,9 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
             <>
               {offer && !isBusy && !found.error && (
                 <AppText role="status" variant="row" centred>
-                  {online
-                    ? 'No loop of this length was found from here'
-                    : 'Your pack holds no loop of this length from here'}
+                  {offer.isFromPack
+                    ? 'Your pack holds no loop of this length from here'
+                    : 'No loop of this length was found from here'}
                 </AppText>
               )}
               <AppText color="secondary" centred>
@@ -200,7 +199,8 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
       {showsWishes && (
         <LoopWishesSheet
           onClose={() => setShowsWishes(false)}
-          onFind={(next) => {
+          onFind={({ avoid, ...next }) => {
+            session.routing.store.setState({ avoid });
             session.loops.store.setState(next);
             ask();
           }}

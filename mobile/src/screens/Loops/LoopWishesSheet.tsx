@@ -6,21 +6,22 @@ import { Stepper } from '../../components/kit/Stepper';
 import { RoadChoices } from '../../components/route/RoadChoices';
 import { useFeature, useUnits } from '../../hooks/useSession';
 import type { LoopWishes } from '../../stores/loopStore';
+import type { RoutingState } from '../../stores/routingStore';
 import { PROFILE_CHOICES } from '../Planner/choices';
 import { HEADINGS, MEASURES, STEPS, wishedLength } from './loopChoices';
 
 interface LoopWishesSheetProps {
   /** A choice of where to start, if there is one. */
   children: ReactNode;
-  onFind: (wishes: LoopWishes) => void;
+  onFind: (wishes: LoopWishes & RoutingState) => void;
   onClose: () => void;
 }
 
 export function LoopWishesSheet({ children, onFind, onClose }: LoopWishesSheetProps): ReactElement {
   const units = useUnits();
-  const latest = useFeature('loops');
+  const latest = { ...useFeature('loops'), ...useFeature('routing') };
   const [wishes, setWishes] = useState(latest);
-  const change = (changes: Partial<LoopWishes>): void => setWishes({ ...wishes, ...changes });
+  const change = (changes: Partial<typeof latest>): void => setWishes({ ...wishes, ...changes });
   const field = wishes.by === 'time' ? 'durationS' : 'distance';
   const shorter = STEPS[field].findLast((step) => step < wishes[field]);
   const longer = STEPS[field].find((step) => step > wishes[field]);

@@ -25,6 +25,7 @@ import { useActiveRoute } from '../../hooks/useRoutes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { foundLandmark, isSameSpot } from '../../stores/placeStore';
+import { AvoidButton } from './AvoidButton';
 import { PlaceCard } from './PlaceCard';
 import { useWays } from './useWays';
 import { WayChoice } from './WayChoice';
@@ -46,7 +47,8 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
         : params.place,
     [params.place, saved],
   );
-  const { ways, chosen, choose, whyOne, start, loading, error, remedy, retry } = useWays(place);
+  const { ways, chosen, choose, isOnRoute, whyOne, start, loading, error, remedy, retry } =
+    useWays(place);
   const go = useAction(() =>
     start(navigation.isFocused).then((started) => {
       if (!started) return;
@@ -98,6 +100,7 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
           <>
             <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
             <LayerButton />
+            {!isOnRoute && <AvoidButton />}
             <Column grow />
             <SosButton />
           </>

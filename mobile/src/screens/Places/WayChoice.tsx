@@ -20,6 +20,8 @@ const CAUTION_NOTES: Partial<Record<Caution['kind'], string>> = {
   seasonal: 'Closed at times.',
 };
 
+const AVOIDED = { toll: 'tolls', motorway: 'motorways', ferry: 'ferries' };
+
 interface WayChoiceProps {
   ways: WayTo[];
   chosen: WayTo;
@@ -34,11 +36,14 @@ function surfaceOf({ style, dirtM, unratedM }: WayTo, units: Units): string {
   return dirtM > 0 ? `${formatDistance(dirtM, units)} dirt` : 'No mapped dirt';
 }
 
-function notesOn({ line: { waypoints, geometry, guide } }: WayTo, units: Units): string[] {
+function notesOn({ line: { waypoints, geometry, guide, options } }: WayTo, units: Units): string[] {
   const shortM = shortfallM(waypoints[1], geometry);
   const cautions = new Set(guide?.cautions.flatMap(({ kind }) => CAUTION_NOTES[kind] ?? []));
   return [
     ...(shortM > LINK_M ? [`The way ends ${formatDistance(shortM, units)} short.`] : []),
+    ...(options?.avoid
+      ? [`Avoids ${options.avoid.map((kind) => AVOIDED[kind]).join(', ')} where it can.`]
+      : []),
     ...cautions,
   ];
 }

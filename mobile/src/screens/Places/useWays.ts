@@ -10,6 +10,7 @@ interface Ways extends Omit<Loaded<WayTo[]>, 'value'> {
   ways?: WayTo[];
   chosen?: WayTo;
   choose: (style: WayTo['style']) => void;
+  isOnRoute: boolean;
   whyOne: string;
   /** Starts guidance, first waiting for the ways if they are still being found. */
   start: (isStillWanted: () => boolean) => Promise<boolean>;
@@ -20,13 +21,14 @@ export function useWays(place: FoundPlace): Ways {
   const goal = { lat: place.lat, lon: place.lon, name: titleOf(place) };
   const isOnRoute = useFeature('guidance', () => go.isOnRoute());
   const hasFix = useFeature('position', () => !!position.freshFix());
+  const avoid = useFeature('routing', (state) => state.avoid);
   const [style, choose] = useState<WayTo['style']>('quick');
   const finding = useRef<Promise<WayTo[]>>(undefined);
   const quickOnly = isOnRoute || place.kind === 'rider';
   const { value, ...loaded } = useLoaded(
-    `${goal.lat} ${goal.lon} ${hasFix} ${quickOnly} ${useOnline()}`,
+    `${goal.lat} ${goal.lon} ${hasFix} ${quickOnly} ${avoid.join()} ${useOnline()}`,
     () => {
-      finding.current = go.findWays(goal).then((found) => found.slice(0, quickOnly ? 1 : 2));
+      finding.current = quickOnly ? go.findDetour(goal).then((way) => [way]) : go.findWays(goal);
       return finding.current;
     },
   );
@@ -38,6 +40,7 @@ export function useWays(place: FoundPlace): Ways {
     ways,
     chosen: pick(ways),
     choose,
+    isOnRoute,
     whyOne: isOnRoute
       ? 'Your route waits, and goes on from here afterwards.'
       : quickOnly

@@ -6,6 +6,8 @@ import type { Destination } from '@dustline/core/navigation/destination';
 import { findWay } from '@dustline/core/navigation/detours';
 import type { Journey } from '@dustline/core/navigation/journey';
 import { ON_LINE_M } from '@dustline/core/navigation/placement';
+import type { RidingProfile } from '@dustline/core/schemas/route';
+import type { RouteOptions } from '@dustline/core/schemas/routeOptions';
 import { localDate } from '@dustline/core/text/dates';
 import type { Basics } from '../basics';
 import type { ActiveRoute } from '../library/activeRoute.service';
@@ -14,6 +16,7 @@ import type { Steering } from './steering.service';
 
 /** Finds ways for the journey in hand: for its bike, round its blocks, and on today's open roads. */
 export interface DetourRouting {
+  detourTerms(): RouteOptions & { profile: RidingProfile };
   wayTo(
     journey: Journey,
     to: Destination,
@@ -32,13 +35,18 @@ export function createDetourRouting(
   const { runtime, routing, activeRoute } = needs;
   const { store, followedRoute } = needs.steering;
 
+  const detourTerms: DetourRouting['detourTerms'] = (route = followedRoute()) => ({
+    ...(route ? route.options : routing.store.getState()),
+    // What the bike can ride is told by the route in hand, or after its finish by the one on the map.
+    profile: (route ?? activeRoute.getActiveRoute())?.profile ?? 'offroad',
+  });
+
   /** Somebody who is already behind today's closure is still led out, or reached, with its caution. */
   async function today<Found extends { leg: Leg; to?: LatLon }>(
     from: LatLon,
     find: (request: TarmacRequest) => Promise<Found>,
   ): Promise<Found> {
-    // What the bike can ride is told by the route in hand, or after its finish by the one on the map.
-    const profile = (followedRoute() ?? activeRoute.getActiveRoute())?.profile ?? 'offroad';
+    const { profile } = detourTerms();
     const anyDay = { from, profile, blocked: blockedSpots(store.getState().journey) };
     const shortfallM = ({ leg, to = endOf(leg) }: Found): number =>
       distanceM(from, toLatLon(leg.geometry[0])) + distanceM(to, endOf(leg));
@@ -58,9 +66,10 @@ export function createDetourRouting(
   ): Promise<Leg> => (await today(from, async (request) => ({ leg: await find(request) }))).leg;
 
   return {
+    detourTerms,
     wayTo(journey, to, from, signal) {
       const isUrgent = ['sos', 'fuel', 'tarmac'].includes(to.purpose);
-      const { bends, avoid } = (!isUrgent && followedRoute()?.options) || {};
+      const { bends, avoid }: RouteOptions = isUrgent ? {} : detourTerms();
       // A rider who leaves a waypoint out is in no hurry.
       const manner = to.purpose === 'past-waypoint' ? { bends } : { quickest: true };
       return today(from, (request) =>

@@ -47,7 +47,11 @@ export function createGo(needs: GoNeeds) {
   const isGoing = ({ ride } = store.getState()): boolean =>
     !!ride && ride.routeId === guidance.store.getState().routeId;
 
-  async function findWay(to: Goal, style: WayTo['style'], signal?: AbortSignal): Promise<WayTo> {
+  async function findWay(
+    to: Goal,
+    style: WayTo['style'],
+    { signal, isDetour }: { signal?: AbortSignal; isDetour?: boolean } = {},
+  ): Promise<WayTo> {
     const fix = position.freshFix();
     if (!fix)
       throw new Refusal('unavailable', 'Waiting for GPS, to find the way from where you are.');
@@ -56,13 +60,11 @@ export function createGo(needs: GoNeeds) {
     const [from, end] = [fix, to].map(({ lat, lon }) => ({ lat, lon }));
     const date = localDate(runtime.now());
     const blocked = blockedSpots(guidance.store.getState().journey);
-    const request = { from, to: end, quickest: style === 'quick', date, blocked };
-    const way = wayTo(
-      from,
-      to,
-      style,
-      await routing.findLeg({ ...request, profile: WAY_PROFILE }, signal),
-    );
+    const { profile, avoid } = isDetour
+      ? guidance.detourTerms()
+      : ({ ...routing.store.getState(), profile: WAY_PROFILE } as const);
+    const request = { from, to: end, quickest: style === 'quick', profile, avoid, date, blocked };
+    const way = wayTo(from, to, style, await routing.findLeg(request, signal), avoid);
     if (!hasLength(way.line)) throw new Refusal('no_path', 'No road or track leads any closer.');
     return way;
   }
@@ -75,7 +77,7 @@ export function createGo(needs: GoNeeds) {
   async function reroute(signal: AbortSignal): Promise<void> {
     const { ride } = store.getState();
     if (!ride) return;
-    const { line } = await findWay(ride.to, ride.style, signal);
+    const { line } = await findWay(ride.to, ride.style, { signal });
     const route = guidance.followedRoute();
     if (signal.aborted || route?.id !== ride.routeId || !hasStrayed()) return;
     await guidance.cancelDetour();
@@ -87,6 +89,10 @@ export function createGo(needs: GoNeeds) {
     isWanted: () => hasStrayed() && !!position.freshFix(),
     restMs: () => REROUTE_MS,
     longestRetryMs: REROUTE_MS,
+  });
+  // Once saved it is the rider's own plan, which a wrong turn must not replace.
+  library.onChanged(({ id }) => {
+    if (id === store.getState().ride?.routeId) store.setState({ ride: undefined });
   });
   runtime.add({
     // Once the ride is over, the map shows what it showed before.
@@ -109,6 +115,8 @@ export function createGo(needs: GoNeeds) {
     /** From the rider: the quick way, and the dirt way if there is one. */
     findWays: async (to: Goal) =>
       distinctWays(...(await Promise.all([findWay(to, 'quick'), findWay(to, 'dirt')]))),
+    /** The way that guidance would take to a mate, or to a place in the midst of a route. */
+    findDetour: (to: Goal) => findWay(to, 'quick', { isDetour: true }),
     /** With no way, the rider is given a bearing until one can be found. */
     async goTo(to: Goal, way?: WayTo): Promise<void> {
       if (!way || isOnRoute()) {

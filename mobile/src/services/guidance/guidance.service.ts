@@ -1,4 +1,5 @@
 import type { LatLon } from '@dustline/core/geo/point';
+import { standingBlocks } from '@dustline/core/navigation/bypasses';
 import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
 import type { Person } from '@dustline/core/navigation/destination';
 import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigation/journey';
@@ -91,6 +92,7 @@ export function createGuidance(needs: GuidanceNeeds) {
     followedRoute,
     endNavigation,
     followPeople,
+    detourTerms: detourRouting.detourTerms,
     /**
      * Follows any route, saved or not, and puts it on the home map. One that is being followed
      * keeps its place.
@@ -103,7 +105,8 @@ export function createGuidance(needs: GuidanceNeeds) {
         fuel.refreshFuel();
         const line = lineOf(routes.heldRoute(route.id) ?? route);
         const following = beginFollowing(buildCourse(line, rider()));
-        await steering.changeCourse({ ...NEW_JOURNEY, route: following }, { routeId: route.id });
+        const next = { ...NEW_JOURNEY, route: following, blocks: standingBlocks(journey) };
+        await steering.changeCourse(next, { routeId: route.id });
       }
       await Promise.all([activeRoute.setActiveRoute(route), position.askForLocation()]);
     },

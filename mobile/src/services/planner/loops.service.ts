@@ -13,6 +13,7 @@ import type { Planner } from './planner.service';
 export interface LoopOffer {
   request: LoopRequest;
   loops: Loop[];
+  isFromPack: boolean;
 }
 
 export function createLoops(needs: PlannerNeeds & { planner: Planner }) {
@@ -32,12 +33,13 @@ export function createLoops(needs: PlannerNeeds & { planner: Planner }) {
       const length = by === 'time' ? { durationS } : { distanceM };
       const request = {
         ...wishes,
+        ...routing.store.getState(),
         ...length,
         from: { lat, lon },
         date: localDate(runtime.now()),
         seed,
       };
-      return { request, loops: await routing.findLoops(request) };
+      return { request, ...(await routing.findLoops(request)) };
     },
     /** An unsaved route, to be navigated. */
     loopAsRoute: (loop: Loop, request: LoopRequest) => ({

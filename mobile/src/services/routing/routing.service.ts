@@ -11,8 +11,10 @@ import type { Router } from '@dustline/core/routing/router';
 import { withKnownGuide } from '@dustline/core/schemas/guide';
 import type { RidingProfile } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
+import { createRoutingStore } from '../../stores/routingStore';
 import type { Basics } from '../basics';
 import type { CallOptions } from '../net/server.service';
+import { persistStore } from '../storage/persistedStore.service';
 
 /** On one bar of signal there is little reason to wait for what the phone can work out itself. */
 const TIMEOUT_MS = { withPack: 3 * SECOND_MS, without: 8 * SECOND_MS, heights: 5 * SECOND_MS };
@@ -37,7 +39,15 @@ export interface OfflineRoads {
 
 export type Routing = ReturnType<typeof createRouting>;
 
-export function createRouting({ net, offline }: Basics & { offline: OfflineRoads }) {
+export function createRouting({
+  runtime,
+  storage,
+  net,
+  offline,
+}: Basics & { offline: OfflineRoads }) {
+  const store = createRoutingStore();
+  persistStore(runtime, store, storage.document('avoidances', { medium: 'key' }));
+
   async function fromServerOrPack<Answer>(
     points: LatLon[],
     askServer: (options: CallOptions) => Promise<Answer>,
@@ -56,6 +66,7 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
   }
 
   return {
+    store,
     findLeg: (body: LegRequest, signal?: AbortSignal) =>
       fromServerOrPack(
         [body.from, body.to],
@@ -72,9 +83,9 @@ export function createRouting({ net, offline }: Basics & { offline: OfflineRoads
             { body },
             { timeoutMs: LOOP_TIMEOUT_MS },
           );
-          return loops.map(withKnownGuide);
+          return { loops: loops.map(withKnownGuide), isFromPack: false };
         },
-        (router) => router.loops(body),
+        (router) => ({ loops: router.loops(body), isFromPack: true }),
         { reachM: (body.distanceM ?? (body.durationS ?? 0) * BRISK_MPS) / 2 },
       ),
     /** The quickest way out to a paved road. It has no length for a rider who is on one. */
