@@ -29,15 +29,14 @@ function useRoomForSos(height: number): number {
   return isLevel ? window.width - sos.x + space.sm : 0;
 }
 
-function NoticeCard({ stacked, action, ...notice }: Notice & Stacking): ReactElement {
+function NoticeCard({ stacked, ...notice }: Notice & Stacking): ReactElement {
   const { left = space.gutter, right = space.gutter, minHeight } = useNoticePlaceStore();
-  const locked = useOverlayStore((state) => state.locked);
   const [height, measure] = useHeight();
   const marginRight = Math.max(right, useRoomForSos(stacked ? Infinity : height));
   return (
     <View onLayout={measure} style={[styles.notice, { marginLeft: left, marginRight }]}>
       <TightText>
-        <Banner minHeight={minHeight} action={locked ? undefined : action} {...notice} />
+        <Banner minHeight={minHeight} {...notice} />
       </TightText>
     </View>
   );
