@@ -47,6 +47,19 @@ describe('on a hairpin with a track across it, and another leaving its apex', ()
   ])('%s', (_, a, b, expected) => expect(warns(map, a, b)).toBe(expected));
 });
 
+test('a rider who follows round a bend is not oncoming, though the two point at each other', () => {
+  const map = sketch(
+    `
+    A  1  B   G  2  F
+              H
+
+          C         E`,
+    { ABCEFGH: { highway: 'secondary' } },
+    { scaleM: 25 },
+  );
+  expect(warns(map, '1B', '2G')).toBe(false);
+});
+
 test('a rider on the other carriageway is oncoming, and one on a side road is not', () => {
   const map = sketch(
     `
@@ -77,7 +90,7 @@ describeWith('shared data').each([
     const climbers = [
       { lat: 42.55212, lon: 1.54382 },
       { lat: 42.54944, lon: 1.54256 },
-    ].map((start) => ({ startM: new LineIndex(line).near(start, 10)[0].atM }));
+    ].map((start) => ({ startM: new LineIndex(line).nearest(start).atM }));
     for (let seed = 1; seed <= 10; seed++) {
       expect(ride(line, climbers, { seconds: 180, seed, roads }).flat()).toEqual([]);
     }

@@ -72,9 +72,12 @@ const asideDeg = (from: Sighting, to: Sighting): number =>
 function willMeetOnMap(roads: RoadMap, a: Sighting, b: Sighting): boolean | undefined {
   const isDivided = mayBeOnOneWay(roads, a) && mayBeOnOneWay(roads, b);
   const offDeg = Math.max(asideDeg(a, b), asideDeg(b, a));
-  if (offDeg <= (isDivided ? DIVIDED_ROAD_DEG : DEAD_AHEAD_DEG)) return undefined;
+  if (isDivided && offDeg <= DIVIDED_ROAD_DEG) return undefined;
   const between = roadsBetween(roads, a, b);
   if (between.length === 0) return undefined;
+  // Two legs of one road may point straight at each other too.
+  if (between.every(({ isClosing, turnsOff }) => !isClosing && !turnsOff)) return false;
+  if (offDeg <= DEAD_AHEAD_DEG) return undefined;
   const facing = headOn(a, b);
   return between.every(
     ({ isClosing, lengthM, turnsOff }) =>
