@@ -281,8 +281,10 @@ describe('a detour', () => {
   it('leads to fuel after the finish, with the GPS running again', async () => {
     await phone.ride(valley, { batch: 50 });
     expect([phone.guided.journey.arrived, phone.tracking]).toEqual([true, false]);
+    expect(JSON.stringify(phone.alerts)).toContain('You have arrived');
     await phone.guidance.detourToFuel();
     expect(phone.tracking).toBe(true);
+    expect(JSON.stringify(phone.alerts)).not.toContain('You have arrived');
     await rideDetour();
     await phone.standAt(phone.guided.journey.detour.to);
     expect([phone.guided.journey.arrived, phone.tracking]).toEqual([true, false]);

@@ -102,7 +102,7 @@ export function createSteering(
     steer,
     settle,
     changeCourse(journey, changes) {
-      announcer.withdraw();
+      announcer.withdraw(store.getState().journey?.arrived ? ['progress'] : []);
       const fix = position.freshFix();
       const routeless = journey.route ? {} : { routeId: undefined };
       steer(journey, fix ? [fix] : [], { wayProblem: undefined, ...routeless, ...changes });
