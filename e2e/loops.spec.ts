@@ -6,6 +6,7 @@ test('four taps ride a fresh loop, and two more go round a block on it', async (
   await phone.place(spots.climbTurn);
   await phone.tap('Where to?');
   await phone.tap(/^Make a loop/);
+  await expect(phone.button('Find loops')).toBeInViewport({ ratio: 1 });
   await phone.tap('Find loops');
   await expect(phone.page.getByRole('group', { name: /^Dirt: \d\d %/ })).toBeVisible();
   await phone.inspect('loop-maker');

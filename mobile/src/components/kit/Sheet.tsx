@@ -40,10 +40,10 @@ interface SheetProps {
 
 const SOS_ROOM = SOS_SIZE + space.sm;
 
-/** How far down the screen a sheet's room begins. */
+/** Where a sheet's room begins. It always allows for SOS, since a change would shift an open sheet. */
 function useTopInset(): number {
-  const { top, sosFrame } = useOverlayStore();
-  return Math.max(top, useSafeAreaInsets().top) + (sosFrame ? SOS_ROOM + space.xs : space.section);
+  const top = useOverlayStore((state) => state.top);
+  return Math.max(top, useSafeAreaInsets().top) + SOS_ROOM + space.xs;
 }
 
 /** It leaves the next turn undimmed, and carries a map's SOS button on the sheet's top edge. */
