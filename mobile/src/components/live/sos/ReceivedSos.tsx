@@ -68,12 +68,7 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
       footer={
         <Row gap="sm">
           {!acknowledged && (
-            <Button
-              grow
-              icon="hand-left"
-              label="Acknowledge"
-              onPress={() => session.sos.acknowledgeSos(id)}
-            />
+            <Button grow label="Acknowledge" onPress={() => session.sos.acknowledgeSos(id)} />
           )}
           <Button
             grow
