@@ -27,7 +27,7 @@ export interface DetourRouting {
   wayToNearest(from: LatLon, places: LatLon[]): Promise<Leg>;
 }
 
-export const endOf = ({ geometry }: Leg): LatLon => toLatLon(geometry[geometry.length - 1]);
+export const legEnd = ({ geometry }: Leg): LatLon => toLatLon(geometry[geometry.length - 1]);
 
 export function createDetourRouting(
   needs: Basics & { routing: Routing; activeRoute: ActiveRoute; steering: Steering },
@@ -48,8 +48,8 @@ export function createDetourRouting(
   ): Promise<Found> {
     const { profile } = detourTerms();
     const anyDay = { from, profile, blocked: blockedSpots(store.getState().journey) };
-    const shortfallM = ({ leg, to = endOf(leg) }: Found): number =>
-      distanceM(from, toLatLon(leg.geometry[0])) + distanceM(to, endOf(leg));
+    const shortfallM = ({ leg, to = legEnd(leg) }: Found): number =>
+      distanceM(from, toLatLon(leg.geometry[0])) + distanceM(to, legEnd(leg));
     try {
       const open = await find({ ...anyDay, date: localDate(runtime.now()) });
       const other = shortfallM(open) > ON_LINE_M ? await find(anyDay).catch(() => open) : open;

@@ -14,7 +14,7 @@ import type { Basics } from '../basics';
 import type { Position } from '../position/position.service';
 import { createJob } from '../runtime/job.service';
 import type { Announcer } from './announcer.service';
-import { endOf, type DetourRouting } from './detourRouting.service';
+import { legEnd, type DetourRouting } from './detourRouting.service';
 import { nearestFirst, type Fuel } from './fuel.service';
 import type { Steering } from './steering.service';
 
@@ -172,7 +172,7 @@ export function createDetours(needs: DetourNeeds): Detours {
       const during = current();
       const { station, leg } = await fuel.findNearestFuel(here());
       // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
-      const { lat, lon } = leg ? endOf(leg) : station;
+      const { lat, lon } = leg ? legEnd(leg) : station;
       const name = station.name ?? 'the fuel station';
       await takeFoundDetour({ lat, lon, name, purpose: 'fuel' }, leg, during);
     },
@@ -180,7 +180,7 @@ export function createDetours(needs: DetourNeeds): Detours {
       const during = current();
       const from = here();
       const { end, leg } = await detourRouting.wayToTarmac(from).then(
-        (found) => ({ leg: found, end: endOf(found) }),
+        (found) => ({ leg: found, end: legEnd(found) }),
         (error: unknown) => {
           const known = tarmacOnRoute(from);
           if (!known) throw error;
