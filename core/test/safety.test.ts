@@ -1,11 +1,17 @@
 import { decodeLine } from '../src/geo/polyline';
-import { describeHearing, extended, isUnheard, withServerCopy } from '../src/live/backBy';
+import {
+  describeHearing,
+  extended,
+  isUnheard,
+  reminderTimes,
+  withServerCopy,
+} from '../src/live/backBy';
 import { emergencyNumberAt } from '../src/live/emergencyNumber';
 import { plannedRouteOf } from '../src/live/plannedRoute';
 import { sosText } from '../src/live/sosText';
 import { plannedRouteSchema } from '../src/schemas/watch';
 import { formatMoment } from '../src/text/moment';
-import { HOUR_MS } from '../src/time';
+import { HOUR_MS, MINUTE_MS } from '../src/time';
 
 const NOON = Date.UTC(2027, 0, 8, 12);
 
@@ -13,13 +19,27 @@ test.each([
   ['Andorra', 42.55, 1.55, '112'],
   ['Wales', 52.3, -3.7, '999'],
   ['Serbia', 43.7, 20.7, '194'],
-  ['Morocco', 31.5, -6, '15'],
+  ['Morocco', 31.5, -6, '150'],
+  ['Norway', 61, 9, '113'],
+  ['Bolivia', -20, -67, '118'],
+  ['Hong Kong', 22.4, 114.1, '999'],
   ['Utah', 38.6, -109.5, '911'],
   ['Alaska', 65, -148, '911'],
   ['Tasmania', -42, 146.5, '000'],
   ['the Atlantic', 30, -40, '112'],
 ])('the emergency number in %s', (_place, lat, lon, number) => {
   expect(emergencyNumberAt({ lat, lon })).toBe(number);
+});
+
+test.each([
+  [60, 45],
+  [15, 7.5],
+  [4, 2],
+])('a time %d minutes ahead is reminded of after %d', (aheadMin, afterMin) => {
+  const copy = { id: 'a', revision: 1, scopeId: null, routeName: null };
+  const set = { ...copy, setAt: NOON, dueAt: NOON + aheadMin * MINUTE_MS };
+  const plan = withServerCopy(set, { ...copy, dueInS: aheadMin * 60, overdue: false }, NOON, set);
+  expect(reminderTimes(plan!)).toEqual([NOON + afterMin * MINUTE_MS, set.dueAt]);
 });
 
 test('a moment names its time zone', () => {

@@ -119,6 +119,26 @@ test('a rider who lies still keeps sharing, and their group hears once each way'
   await until([late, mate], () => expect(ofAna()).toEqual(['Ana is overdue', 'Ana has turned up']));
 });
 
+test('a mate whose network carries no sockets hears too, and loses the position at Stop', async () => {
+  const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
+  const { id: scopeId } = await groupOf(ana, ben);
+  const [late, mate] = await phonesOf(ana, ben);
+  await late.fixAt(ORIGIN);
+  late.session.backBy.setBackBy({ dueAt: clock.now() + HOUR_MS, scopeId });
+  await heard(late);
+  mate.socketFault = () => 'stalled';
+  advanceClock(HOUR_MS);
+  const holds = (place: object | undefined) =>
+    until([late, mate], () => {
+      advanceClock(10_000);
+      expect(mate.state('safety').overdueRiders).toMatchObject([{ place }]);
+    });
+  await holds(ORIGIN);
+  late.sharing.stopAllSharing();
+  await holds(undefined);
+  expect(titlesOf(mate).filter((title) => title.startsWith('Ana'))).toEqual(['Ana is overdue']);
+});
+
 test('times that are set and checked in with no signal alarm nobody, and a text needs none', async () => {
   const ana = await server.signUp('Ana');
   const email = await confirmedContact(server.inbox, ana, { phone: '+376 123 456' });

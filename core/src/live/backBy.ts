@@ -13,6 +13,8 @@ export interface BackByPlan {
   id: string;
   revision: number;
   dueAt: number;
+  /** When the rider chose a time, if that was on this phone. */
+  setAt?: number;
   scopeId: string | null;
   routeName: string | null;
   /** These two are held until the server has them. */
@@ -57,7 +59,8 @@ export function withServerCopy(
   );
   const dueAt = known ?? Math.round(reckoned / MINUTE_MS) * MINUTE_MS;
   if (!isStillOwed) {
-    return { id, revision, dueAt, scopeId, routeName, heard: { revision, dueAt, overdue } };
+    const heard = { revision, dueAt, overdue };
+    return { id, revision, dueAt, setAt: plan?.setAt, scopeId, routeName, heard };
   }
   // Another phone may have made a change with this one's number.
   const isOwn = id === plan.id && dueAt === plan.dueAt;
@@ -65,9 +68,14 @@ export function withServerCopy(
 }
 
 /** A while before the rider's time and at it, and so too for another that the server still holds. */
-export function reminderTimes({ checkedIn, dueAt, heard }: BackByPlan): number[] {
+export function reminderTimes({ checkedIn, dueAt, setAt = 0, heard }: BackByPlan): number[] {
+  // Halfway, for a time that was set too close for the usual lead.
+  const before = (moment: number): number =>
+    moment > setAt && moment - setAt <= REMINDER_LEAD_MS
+      ? Math.round((setAt + moment) / 2)
+      : moment - REMINDER_LEAD_MS;
   return [...new Set([checkedIn ? undefined : dueAt, heard?.dueAt])]
-    .flatMap((moment) => (moment === undefined ? [] : [moment - REMINDER_LEAD_MS, moment]))
+    .flatMap((moment) => (moment === undefined ? [] : [before(moment), moment]))
     .sort((a, b) => a - b);
 }
 

@@ -85,7 +85,7 @@ export function BackByForm({ plan, onDone }: BackByFormProps): ReactElement {
         <WhoIsTold scope={scope} />
         <AppText color="quiet">
           This turns on sharing with {scope?.name ?? 'a group of your own'}. Your phone reminds you
-          15 minutes before.
+          beforehand.
         </AppText>
       </Column>
     </Screen>

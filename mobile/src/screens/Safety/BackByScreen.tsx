@@ -43,7 +43,7 @@ export function BackByScreen(): ReactElement {
           {!isSharing && !plan.wantsOwnGroup && (
             <Banner
               tone="warning"
-              text="Sharing is off, so the alarm would give no position."
+              text="Sharing is off, so the alarm could not say where you are."
               action={{ label: 'Share', onPress: shareAgain }}
             />
           )}

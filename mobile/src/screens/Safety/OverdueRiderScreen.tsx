@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import type { OverdueCase } from '@dustline/core/live/overdue';
-import { memberOf } from '@dustline/core/live/scopes';
 import { formatDistance } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
@@ -53,18 +52,9 @@ function Search({ rider }: { rider: OverdueCase }): ReactElement {
   const openCockpit = useCockpit();
   const linked = useFeature('net', (state) => state.linked);
   const live = useFeature('live', ({ positions }) => positions[scopeId]?.[userId]);
-  const isSharing = useFeature(
-    'scopes',
-    ({ scopes }) => memberOf(scopes[scopeId], userId)?.sharing,
-  );
   const place = useMemo(
-    () =>
-      live
-        ? { ...live, t: live.ts, batteryPct: live.batteryPct ?? null }
-        : isSharing
-          ? rider.place
-          : undefined,
-    [live, isSharing, rider.place],
+    () => (live ? { ...live, t: live.ts, batteryPct: live.batteryPct ?? null } : rider.place),
+    [live, rider.place],
   );
   return (
     <Screen

@@ -2,7 +2,6 @@ import { Refusal } from '@dustline/core/api/errors';
 import {
   describeHearing,
   extended,
-  isUnheard,
   withDueTime,
   type BackByPlan,
 } from '@dustline/core/live/backBy';
@@ -21,14 +20,10 @@ const NOTICE_ID = 'back-by';
 
 export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Sharing }) {
   const { phone, runtime, notices, position, alerts, scopes, safety, sharing } = needs;
-  const { store } = safety;
+  const { store, unheardPlan } = safety;
   const timeOf = (moment: number): string => formatTimeOfDay(moment, runtime.now());
   let isAwaitingFirstTry = false;
   let wasSharing = false;
-
-  function unheardPlan({ backBy } = store.getState()): BackByPlan | undefined {
-    return backBy && isUnheard(backBy) ? backBy : undefined;
-  }
 
   async function change(backBy: BackByPlan): Promise<void> {
     store.setState({ backBy, remindedAt: runtime.now() });
@@ -76,7 +71,7 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
       const isAwaited = !!backBy && !backBy.checkedIn;
       const isSharing = isAwaited && sharing.sharedScopes().length > 0;
       if (isAwaited && wasSharing && !isSharing) {
-        const body = `You are still due back by ${timeOf(backBy.dueAt)}. With sharing off, the alarm would give no position.`;
+        const body = `You are still due back by ${timeOf(backBy.dueAt)}. With sharing off, the alarm could not say where you are.`;
         alerts.tell({ id: NOTICE_ID, title: 'Sharing is off', body });
       }
       wasSharing = isSharing;
@@ -118,7 +113,8 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
       scopeId?: string;
       route?: Route | null;
     }): void {
-      const aheadMs = dueAt - runtime.now();
+      const setAt = runtime.now();
+      const aheadMs = dueAt - setAt;
       if (!(aheadMs > 0 && aheadMs <= LONGEST_BACK_BY_DAYS * DAY_MS)) {
         throw new Refusal(
           'invalid_input',
@@ -137,7 +133,9 @@ export function createBackBy(needs: LiveNeeds & { safety: Safety; sharing: Shari
         routeName: route?.name ?? null,
       };
       const earlier = backBy && !backBy.checkedIn ? backBy : fresh;
-      void change(withDueTime({ ...earlier, ...planned, ...shareWith(scopeId), dueAt }, dueAt));
+      void change(
+        withDueTime({ ...earlier, ...planned, ...shareWith(scopeId), dueAt, setAt }, dueAt),
+      );
     },
   };
 }

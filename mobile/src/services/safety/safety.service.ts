@@ -17,6 +17,8 @@ import { createOverdueRiders } from './overdueRiders.service';
 import { createOwnGroup } from './ownGroup.service';
 
 const LONGEST_RETRY_MS = 10 * SECOND_MS;
+/** Some networks carry HTTP and no sockets, so nothing says that a mate is overdue. */
+const UNLINKED_REST_MS = 30 * SECOND_MS;
 
 export const utcOffsetMin = (now: number): number => -new Date(now).getTimezoneOffset();
 
@@ -43,6 +45,11 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
     expiresAt: runtime.now() + expiresInS * SECOND_MS,
   });
 
+  function unheardPlan(): BackByPlan | undefined {
+    const { backBy } = store.getState();
+    return backBy && isUnheard(backBy) ? backBy : undefined;
+  }
+
   async function deliver(plan: BackByPlan, signal: AbortSignal): Promise<SafetyStatus> {
     const { id, revision, dueAt, route } = plan;
     const checkIn = (from: string): Promise<SafetyStatus> =>
@@ -59,8 +66,7 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
 
   async function exchange(signal: AbortSignal): Promise<void> {
     isBehind = true;
-    const { backBy } = store.getState();
-    const owed = backBy && isUnheard(backBy) ? backBy : undefined;
+    const owed = unheardPlan();
     const status = await (owed
       ? deliver(owed, signal)
       : net.api(safetyApi.status, undefined, { signal }));
@@ -78,26 +84,27 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
 
   persistStore(runtime, store, storage.document<SafetyState>('safety'), { urgent: true });
   const { run: syncSafety } = createJob(runtime, exchange, {
-    isWanted() {
-      const { backBy } = store.getState();
-      // Like an SOS, a check-in is tried whatever the phone believes of its signal.
-      return (!!backBy && isUnheard(backBy)) || (isBehind && net.hasServer());
-    },
-    restMs: () => SECOND_MS,
+    // Like an SOS, a check-in is tried whatever the phone believes of its signal.
+    isWanted: () => !!unheardPlan() || ((isBehind || !link.isLinked()) && net.hasServer()),
+    restMs: () => (unheardPlan() ? SECOND_MS : UNLINKED_REST_MS),
     longestRetryMs: LONGEST_RETRY_MS,
   });
   link.on('ready', syncSafety);
   link.on('safety', syncSafety);
   // Links, and who is told of whom, go with the riders of a group.
-  scopes.onChanged(({ after }) => {
+  scopes.onChanged(({ before, after }) => {
     const { links, backBy, overdueRiders } = store.getState();
     const hasGone = (scopeId: string, userId = needs.rider().id): boolean => {
       const scope = after[scopeId];
       return !memberOf(scope, userId) || (scope.type === 'event' && scope.state === 'ended');
     };
+    const hasSwitched = (scopeId: string, userId: string): boolean =>
+      memberOf(before[scopeId], userId)?.sharing !== memberOf(after[scopeId], userId)?.sharing;
     if (
       [...links, backBy].some((each) => each?.scopeId && hasGone(each.scopeId)) ||
-      overdueRiders.some(({ scopeId, userId }) => hasGone(scopeId, userId))
+      overdueRiders.some(
+        ({ scopeId, userId }) => hasGone(scopeId, userId) || hasSwitched(scopeId, userId),
+      )
     ) {
       void syncSafety();
     }
@@ -112,6 +119,8 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
     store,
     /** Sends the server a "Back by" that it has not heard, and fetches the rest. False if it failed. */
     syncSafety,
+    /** The rider's "Back by", while the server has yet to hear it as it stands. */
+    unheardPlan,
     /** The server has answered this change of the rider's. */
     onHeard: heard.on,
     noticeOverdue,
