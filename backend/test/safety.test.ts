@@ -340,6 +340,46 @@ describe('a time to be back by', () => {
     expect((await lastMail(email, 4)).text).toContain('Planned route: Ridge');
   });
 
+  test('that is put off with another group tells the first of that, and then only the second', async () => {
+    const [ana, ben, cai] = await signUpAll(server, 'Ana', 'Ben', 'Cai');
+    const [first, second] = [await groupOf(ben, ana), await groupOf(cai, ana)];
+    const hears = (mate: TestRider, turnedUp: boolean) =>
+      eventually(async () => {
+        await doChores();
+        expect((await statusOf(mate)).overdueRiders).toMatchObject([{ turnedUp }]);
+      });
+    const { id } = await backBy(ana, { scopeId: first.id });
+    server.advanceClock(HOUR_MS);
+    await hears(ben, false);
+    await backBy(ana, { revision: 2, scopeId: second.id }, id);
+    expect((await statusOf(cai)).overdueRiders).toEqual([]);
+    server.advanceClock(HOUR_MS);
+    await hears(cai, false);
+    await hears(ben, true);
+  });
+
+  test('gives the last position of a dead phone whose event has ended since', async () => {
+    const [ana, olga] = await signUpAll(server, 'Ana', 'Olga');
+    const event = await eventOf({ state: 'live' }, olga, ana);
+    const email = await contactOf(ana);
+    const deadline = await backBy(ana, { scopeId: event.id });
+    (await connect(server, ana)).report([event], { lat: 42.5, lon: 1.5 });
+    const held = () => ana.call(accountApi.exportData);
+    await eventually(async () => expect((await held()).lastPositions).toHaveLength(1));
+    await moveEvent(olga, event, 'ended');
+    server.advanceClock(HOUR_MS);
+    const alert = await lastMail(email, 2);
+    expect(alert.text).toContain('42.50000° N, 1.50000° E');
+    expect(await stateIn(alert)).toMatchObject({ lat: 42.5 });
+    expect((await statusOf(olga)).overdueRiders).toMatchObject([{ position: { lat: 42.5 } }]);
+
+    await ana.call(safetyApi.checkIn, byId(deadline));
+    expect(await held()).toMatchObject({
+      lastPositions: [],
+      backByTimes: [{ keptPosition: null }],
+    });
+  });
+
   test('is not undone or brought back by a request that was held up', async () => {
     const ana = await server.signUp('Ana');
     const { id } = await backBy(ana, { revision: 2, dueInS: 7200 });

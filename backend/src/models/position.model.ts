@@ -67,7 +67,12 @@ export const deletePositionsOfSignedOut = (
   userId: string,
 ): Promise<{ scopeId: string }[]> =>
   db.rows(
-    `UPDATE memberships SET last_position = NULL
+    `WITH kept AS (
+       UPDATE deadlines SET kept_position = NULL
+       WHERE user_id = $1 AND kept_position IS NOT NULL AND NOT EXISTS (
+         SELECT FROM sessions WHERE user_id = $1 AND id::text = kept_position->>'ridingSessionId')
+     )
+     UPDATE memberships SET last_position = NULL
      WHERE user_id = $1 AND sharing AND NOT EXISTS (
        SELECT FROM sessions WHERE user_id = $1 AND id::text = last_position->>'ridingSessionId')
      RETURNING scope_id AS "scopeId"`,

@@ -13,6 +13,7 @@ import {
   saveStatus,
   type EntryKey,
 } from '../models/dayEntry.model';
+import { keepPositionsIn } from '../models/deadline.model';
 import { findMember, stopAllSharing, type MemberKey } from '../models/membership.model';
 import { advanceScope, updateDays, type ScopeRow } from '../models/scope.model';
 import { endScope, lockAsMember, lockAsOwner, readEventMember, requireCrew } from './scope.service';
@@ -80,6 +81,7 @@ export const endDay = (
     await saveSeenStatus(tx, caller, startedIds, 'started', moment);
     await saveSeenStatus(tx, caller, finishedIds, 'finished', moment);
     if (isLastDay(event)) return endScope(tx, event.id, 'finished', now());
+    await keepPositionsIn(tx, event.id);
     await stopAllSharing(tx, event.id);
     await markDayPast(tx, event.id, caller.dayId);
     await updateDays(tx, event.id, event.days, index + 1);

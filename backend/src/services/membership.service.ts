@@ -10,6 +10,7 @@ import {
 import type { Announcer } from '../config/changeFeed';
 import type { ServerContext } from '../config/context';
 import { deleteDayEntries } from '../models/dayEntry.model';
+import { deleteKeptPosition, keepPositionsIn } from '../models/deadline.model';
 import { deleteLiveEntry, saveLiveEntry } from '../models/liveEntry.model';
 import {
   countMembers,
@@ -142,6 +143,7 @@ export const setSharing = (
       throw new Refusal('conflict', 'An event shares positions only while it is live.');
     }
     await updateSharing(tx, caller, sharing);
+    if (!sharing) await deleteKeptPosition(tx, caller.userId);
     tx.announce({ kind: 'member', ...caller });
     return { ...member, sharing };
   });
@@ -185,5 +187,6 @@ export const removeMember = (
     await insertBan(tx, removed);
     await deleteLiveEntry(tx, removed);
     await deleteDayEntries(tx, removed);
+    await keepPositionsIn(tx, scope.id, userId);
     if (await findMember(tx, removed)) await dropMember(tx, scope, userId, now());
   });

@@ -17,8 +17,14 @@ import { alertContacts } from './contactAlert.service';
 /** Longer than a phone waits between tries. */
 const CHECK_IN_GRACE_MS = 15 * SECOND_MS;
 
-const backByOf = ({ dueAt, route, ...deadline }: Deadline, now: number): BackBy => ({
-  ...deadline,
+const backByOf = (
+  { id, revision, scopeId, overdue, dueAt, route }: Deadline,
+  now: number,
+): BackBy => ({
+  id,
+  revision,
+  scopeId,
+  overdue,
   dueInS: (Date.parse(dueAt) - now) / SECOND_MS,
   routeName: route?.name ?? null,
 });

@@ -9,6 +9,7 @@ import {
 } from '@dustline/core/schemas/scope';
 import type { Announcer } from '../config/changeFeed';
 import type { Queryable } from '../config/database';
+import { keepPositionsIn } from '../models/deadline.model';
 import { findMember, stopAllSharing, type MemberKey } from '../models/membership.model';
 import { deleteCardsIn } from '../models/riderCard.model';
 import { findScopeByCode, lockScope, markScopeEnded, type ScopeRow } from '../models/scope.model';
@@ -71,6 +72,7 @@ export async function endScope(
   now: number,
 ): Promise<void> {
   await markScopeEnded(tx, scopeId, reason, new Date(now));
+  await keepPositionsIn(tx, scopeId);
   await stopAllSharing(tx, scopeId);
   await deleteCardsIn(tx, scopeId);
   tx.announce({ kind: 'scope', scopeId });

@@ -42,6 +42,8 @@ export async function readSituation(
     findOpenSosOf(tx, userId),
     findOpenDeadline(tx, userId),
   ]);
-  const place = latestPlace(sharing?.position ?? undefined, sos);
+  const shared = sharing?.position ?? undefined;
+  const kept = !scopeId && deadline?.overdue && deadline.keptPosition;
+  const place = latestPlace(kept && kept.ts > (shared?.ts ?? 0) ? kept : shared, sos);
   return { isSharing: !!sharing, place, sos, deadline };
 }
