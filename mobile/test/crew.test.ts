@@ -69,6 +69,13 @@ test('progress is followed with the board closed, over a restart, and without si
   await reach(at(0, 3000), loop[4], loop[0]);
   await olga.call(eventsApi.setRole, { ...memberOf(event, riders[0]), body: { role: 'sweeper' } });
   await until(phones, () => expect(sweeper.notices.join()).toContain('You are now a sweeper'));
+  for (let life = 0; life < 2; life++) {
+    await sweeper.launch();
+    await reach(at(0, 3000), loop[4], loop[0]);
+  }
+  expect(sweeper.signalled('speak').filter((text: string) => text.includes('Asleep'))).toEqual([
+    expect.stringContaining('Asleep has fallen behind the sweeper'),
+  ]);
 
   await sweeper.launch({ connected: false });
   await sweeper.fixAt(at(0, 4000));
@@ -90,7 +97,7 @@ test('progress is followed with the board closed, over a restart, and without si
   expect(phones.flatMap(({ reportedErrors }) => reportedErrors)).toEqual([]);
 });
 
-test('a group rider hears once of a mate who stops, measured along their own track', async () => {
+test('a group rider hears once of a mate who stops, along their own track and over restarts', async () => {
   const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
   const group = await groupOf(ana, ben);
   const [lead] = await phonesOf(ana);
@@ -106,6 +113,7 @@ test('a group rider hears once of a mate who stops, measured along their own tra
     lead.session.live.store.setState({ positions: { [group.id]: { [ben.user.id]: tail } } });
     await lead.fixAt(bend(200 + 100 * step), { speedKmh: 36 });
     await lead.tick(2000);
+    if (step === 14 || step === 26) await lead.launch({ connected: false });
   }
   expect(lead.state('gaps').aheadM).toEqual({ [ben.user.id]: expect.closeTo(-2000, -2) });
   expect(lead.signalled('speak')).toEqual([expect.stringMatching(/^Ben has stopped/)]);

@@ -32,10 +32,16 @@ function presentPlaces(finder: PassFinder): { atM: number; direction: number }[]
 
 /** The way that a rider has come, along which gaps are measured where there is no route. */
 export class RiddenTrack {
-  private points: LinePoint[] = [];
   private finder?: PassFinder;
 
-  constructor(private readonly maxPoints: number) {}
+  constructor(
+    private readonly maxPoints: number,
+    private points: LinePoint[] = [],
+  ) {}
+
+  get line(): readonly LinePoint[] {
+    return this.points;
+  }
 
   extend(point: LatLon): void {
     const last = this.points.at(-1);

@@ -40,6 +40,7 @@ export function createCrew(needs: CrewNeeds) {
   const { runtime, storage, rider, position, scopes, live, quickMessages, routes } = needs;
   const { phone, link, alerts, dayEntries } = needs;
   const stored = storage.document<RouteProgress>('crew-progress');
+  const storedConcerns = storage.document<Record<string, Concerns>>('crew-concerns');
   let progressByRoute: RouteProgress = {};
   let concernsByDay: Record<string, Concerns> = {};
   let own: HeldPosition | undefined;
@@ -100,7 +101,10 @@ export function createCrew(needs: CrewNeeds) {
   }
 
   runtime.add({
-    open: async () => (progressByRoute = (await stored.load()) ?? {}),
+    async open() {
+      progressByRoute = (await stored.load()) ?? {};
+      concernsByDay = (await storedConcerns.load()) ?? {};
+    },
     everyMs: 20 * SECOND_MS,
     async tick(now) {
       const events = scopes.active().filter((scope) => scope.type === 'event');
@@ -109,9 +113,12 @@ export function createCrew(needs: CrewNeeds) {
         {},
         ...events.map((event) => follow(dayEntries.withUnsent(event))),
       );
+      const before = concernsByDay;
       concernsByDay = Object.fromEntries(
         events.filter((event) => isOnDuty(event, rider().id)).map((event) => speakUp(event, now)),
       );
+      if (Object.keys({ ...before, ...concernsByDay }).length > 0)
+        await storedConcerns.save(concernsByDay);
       await stored.save(progressByRoute);
     },
   });

@@ -4,6 +4,8 @@ import { gapLine, lapseWording } from '@dustline/core/crew/gapWording';
 import { isRidingIn, watchMates, type MateWatch } from '@dustline/core/crew/mateWatch';
 import { trackRiders, type ProgressByRider } from '@dustline/core/crew/progress';
 import { RiddenTrack } from '@dustline/core/crew/riddenTrack';
+import { decodeLine, encodeLine } from '@dustline/core/geo/polyline';
+import { RECENT_MS } from '@dustline/core/live/company';
 import { placedRiders, type PlacedRider } from '@dustline/core/live/roster';
 import { isOnDuty } from '@dustline/core/live/scopes';
 import type { Group, RideEvent } from '@dustline/core/schemas/scope';
@@ -17,10 +19,11 @@ import type { Sharing } from '../sharing/sharing.service';
 import { finderOf, type Crew } from './crew.service';
 
 const SHOWN_MS = 12 * SECOND_MS;
+const SAVE_EVERY_MS = 20 * SECOND_MS;
 const WORST_FIX_M = 30;
 /** The work grows with the number of riders, and so does the time between measurements. */
 const REST_MS = { least: 2 * SECOND_MS, perRider: 50, most: 20 * SECOND_MS };
-// At least 100 km of the rider's own, and 10 km of a mate's. They are never stored.
+// At least 100 km of the rider's own, and 10 km of a mate's, which is never stored.
 const TRACK_POINTS = { own: 4000, mate: 400 };
 
 interface GapNeeds extends LiveNeeds {
@@ -36,15 +39,44 @@ interface Ride extends Pick<Ways, 'route'> {
   order?: GapState['order'];
 }
 
+/** What a restart in mid-ride must not forget, or a mate would be told of twice, or never. */
+interface SavedGaps {
+  savedAt: number;
+  polyline: string;
+  watch: MateWatch;
+}
+
 /** Follows how far by road the rider is from those whom they are out with, and speaks of a lapse. */
 export function createGaps(needs: GapNeeds): { store: StoreApi<GapState> } {
   const { runtime, rider, link, position, alerts, crew, guidance, live, routes, sharing } = needs;
   const store = createGapStore();
-  const ownTrack = new RiddenTrack(TRACK_POINTS.own);
+  const stored = needs.storage.document<SavedGaps>('gaps');
+  let savedAt: number | undefined;
+  let ownTrack = new RiddenTrack(TRACK_POINTS.own);
   let mateTracks = new Map<string, RiddenTrack>();
   let followed: { routeId?: string; progress: ProgressByRider } = { progress: {} };
   let watch: MateWatch = {};
   let measuredAt = -Infinity;
+
+  async function restore(): Promise<void> {
+    const saved = await stored.load();
+    savedAt = saved?.savedAt;
+    if (!saved || Math.abs(runtime.now() - saved.savedAt) > RECENT_MS) return forget();
+    ownTrack = new RiddenTrack(TRACK_POINTS.own, decodeLine(saved.polyline));
+    watch = saved.watch;
+  }
+
+  async function save(now: number, hasTold: boolean): Promise<void> {
+    if (!hasTold && Math.abs(now - (savedAt ?? 0)) < SAVE_EVERY_MS) return;
+    savedAt = now;
+    await stored.save({ savedAt, polyline: encodeLine(ownTrack.line), watch });
+  }
+
+  async function forget(): Promise<void> {
+    if (savedAt === undefined) return;
+    savedAt = undefined;
+    await stored.remove();
+  }
 
   function groupRide(group: Group): Ride {
     const mates = placedRiders([group], live.store.getState().positions).filter(
@@ -87,13 +119,14 @@ export function createGaps(needs: GapNeeds): { store: StoreApi<GapState> } {
     };
   }
 
-  function tick(now: number): void {
+  async function tick(now: number): Promise<void> {
     const here = position.ownSighting();
     const scope = sharing.currentScope();
     if (!scope || scope.members.length < 2) {
       watch = {};
       mateTracks.clear();
-      return store.setState(NO_GAPS, true);
+      store.setState(NO_GAPS, true);
+      return forget();
     }
     if (
       Math.abs(now - measuredAt) < Math.min(REST_MS.most, REST_MS.perRider * scope.members.length)
@@ -130,11 +163,13 @@ export function createGaps(needs: GapNeeds): { store: StoreApi<GapState> } {
       if (found.lapse === 'silent' && isOnDuty(scope, id)) continue;
       alerts.raise({ kind: 'message', ...lapseWording(found, view) }, SHOWN_MS);
     }
+    const hasCompany = mates.some((mate) => now - mate.position.ts < RECENT_MS);
+    await (hasCompany ? save(now, watched.lapses.length > 0) : forget());
   }
 
   position.onFixes((fixes) => {
     for (const fix of fixes) if (fix.accuracyM <= WORST_FIX_M) ownTrack.extend(fix);
   });
-  runtime.add({ everyMs: REST_MS.least, tick });
+  runtime.add({ open: restore, everyMs: REST_MS.least, tick, stop: forget });
   return { store };
 }
