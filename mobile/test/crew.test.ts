@@ -58,8 +58,8 @@ test('progress is followed with the board closed, over a restart, and without si
       for (const rider of riders)
         expect(clock.now() - sweeper.positionOf(rider, event).ts).toBeLessThan(MINUTE_MS);
     });
-    advanceClock(MINUTE_MS / 2);
-    await sweeper.tick();
+    // In two steps, so that the board is read before the link lapses.
+    for (const ms of [20_000, 10_000]) await sweeper.tick(ms);
   };
   const storedProgress = () =>
     JSON.stringify([...sweeper.disk].filter(([path]) => path.includes('crew-progress')));
