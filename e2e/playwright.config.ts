@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findProgram } from '@dustline/dev/checks/requirements';
 
@@ -13,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: 2,
+  workers: availableParallelism() < 4 ? 2 : 3,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
