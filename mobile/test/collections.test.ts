@@ -80,6 +80,30 @@ test('a file’s places are stored once, reach another phone, and follow a route
   expect(await landmarksOn(tablet, routeIds[0])).toEqual([washout]);
 });
 
+test('a deleted collection is put back whole, also on a phone that had heard of the deletion', async () => {
+  const [phone, tablet] = await twoPhones();
+  const { collectionId, routeIds } = await save(
+    phone,
+    [2, 1].map((n) => section(n, 2025)),
+  );
+  const syncBoth = () => phone.sync().then(() => tablet.sync());
+  await syncBoth();
+  const restore = await phone.session.collections.deleteCollection(collectionId, 'delete');
+  await until([phone, tablet], async () => {
+    await syncBoth();
+    expect(tablet.state('library')).toMatchObject({ routes: [], collections: [] });
+  });
+  await restore();
+  await until([phone, tablet], async () => {
+    await syncBoth();
+    for (const one of [phone, tablet]) {
+      expect(namesIn(one, collectionId)).toEqual(['E-2_20250512', 'E-1_20250512']);
+      expect(one.routeNames()).toHaveLength(2);
+      expect(await landmarksOn(one, routeIds[1])).toEqual([washout]);
+    }
+  });
+});
+
 test('a newer edition updates the collection, and keeps all that the rider did', async () => {
   const phone = await onePhone();
   const { library, collections } = phone.session;
@@ -137,6 +161,10 @@ test('an import that fails is taken back, and one that stops early can be comple
   const { collectionId } = await saveImport(file, [{ index: 1, route: routes[1] }]);
   await save(phone, routes, collectionId);
   expect(namesIn(phone, collectionId)).toEqual(file.trackNames);
+
+  const { findEarlierEdition } = phone.session.collections;
+  await phone.library.deleteItem(...findEarlierEdition(file)!.collection.routeIds);
+  expect(findEarlierEdition(file)).toBeUndefined();
 });
 
 test('a group gets a collection in order with its places, and a member can save it', async () => {

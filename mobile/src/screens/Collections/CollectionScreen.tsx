@@ -15,6 +15,7 @@ import { askToRename } from '../../components/route/renameQuestion';
 import { useCollection, useCollectionLandmarks } from '../../hooks/useCollections';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
+import { withUndo } from '../Routes/routeActions';
 import { ActionsSheet, type SheetAction } from './ActionsSheet';
 import { CollectionPage } from './CollectionPage';
 
@@ -46,13 +47,15 @@ export function CollectionScreen({
     navigation.popTo('Tabs', { screen: 'Map' });
   };
   const deleting = (routes: 'delete' | 'keep') => (): Promise<void> =>
-    collections.deleteCollection(collectionId, routes).then(() => navigation.goBack());
+    withUndo(session, `“${collection.name}”`, () =>
+      collections.deleteCollection(collectionId, routes),
+    ).then(() => navigation.goBack());
   const remove = (): Promise<boolean> =>
     ask(session, {
       title: `Delete “${collection.name}”?`,
       message: isEmpty
         ? undefined
-        : `It and its ${formatCount(members.length, 'route')} will be gone for good, from all of your phones.`,
+        : `It and its ${formatCount(members.length, 'route')} will go from all of your phones.`,
       confirmLabel: 'Delete',
       danger: true,
       onConfirm: deleting('delete'),

@@ -7,6 +7,7 @@ import { Row } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { useSession } from '../../hooks/useSession';
+import { withUndo } from './routeActions';
 
 interface SelectionBarProps {
   routeIds: string[];
@@ -21,13 +22,15 @@ export function SelectionBar({ routeIds, onDone }: SelectionBarProps): ReactElem
     navigation.navigate('JoinRoutes', { routeIds });
     onDone();
   };
+  const count = formatCount(routeIds.length, 'route');
   const remove = (): Promise<boolean> =>
     ask(session, {
-      title: `Delete ${formatCount(routeIds.length, 'route')}?`,
-      message: 'This is for good, on all of your phones.',
+      title: `Delete ${count}?`,
+      message: 'This applies to all of your phones.',
       confirmLabel: 'Delete',
       danger: true,
-      onConfirm: () => session.library.deleteItem(...routeIds).then(onDone),
+      onConfirm: () =>
+        withUndo(session, count, () => session.library.deleteRestorably(...routeIds)).then(onDone),
     });
   const isEmpty = routeIds.length === 0;
   return (

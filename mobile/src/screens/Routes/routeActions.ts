@@ -1,23 +1,24 @@
 import type { Route } from '@dustline/core/schemas/route';
 import type { Session } from '../../hooks/useSession';
+import type { Restore } from '../../services/library/library.service';
 
-async function restore(session: Session, route: Route, wasOnMap: boolean): Promise<void> {
-  await session.library.saveItem(route);
-  if (wasOnMap && !session.activeRoute.getActiveRoute())
-    await session.activeRoute.setActiveRoute(route);
+/** Runs a deletion and offers Undo, which also puts back the route that it took off the map. */
+export async function withUndo(
+  { activeRoute, library, notices }: Session,
+  what: string,
+  deletion: () => Promise<Restore>,
+): Promise<void> {
+  const shown = activeRoute.getActiveRoute();
+  const restore = await deletion();
+  const takenOff = shown && library.wasDeleted(shown.id) && shown;
+  const undo = async (): Promise<void> => {
+    await restore();
+    if (takenOff && !activeRoute.getActiveRoute()) await activeRoute.setActiveRoute(takenOff.id);
+  };
+  notices.offerUndo(`Deleted ${what}`, () => undo().catch(notices.showFailure));
 }
 
-export async function deleteWithUndo(
+export const deleteWithUndo = (
   session: Session,
   { id, name }: Pick<Route, 'id' | 'name'>,
-): Promise<void> {
-  const route = await session.routes.loadRoute(id);
-  const wasOnMap = session.activeRoute.getActiveRoute()?.id === id;
-  await session.library.deleteItem(id);
-  const text = `Deleted “${name}”`;
-  if (route)
-    session.notices.offerUndo(text, () =>
-      restore(session, route, wasOnMap).catch(session.notices.showFailure),
-    );
-  else session.notices.showNotice(text);
-}
+): Promise<void> => withUndo(session, `“${name}”`, () => session.library.deleteRestorably(id));

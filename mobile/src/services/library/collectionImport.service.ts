@@ -124,7 +124,11 @@ export function createCollectionImport({ runtime, library }: Basics & { library:
     findEarlierEdition(
       file: FileNames,
     ): { collection: Listed<'collection'>; dropped: FileTrack[] } | undefined {
-      const collection = earlierEdition(library.store.getState().collections, file);
+      // An update would leave an emptied collection empty, since it keeps the rider's deletions.
+      const inUse = library.store
+        .getState()
+        .collections.filter(({ routeIds }) => !routeIds.every(library.wasDeleted));
+      const collection = earlierEdition(inUse, file);
       return collection && { collection, dropped: droppedTracks(collection, file) };
     },
 

@@ -11,7 +11,7 @@ import { inSlices } from '../runtime/inSlices';
 import { persistStore } from '../storage/persistedStore.service';
 import type { ActiveRoute } from './activeRoute.service';
 import { createCollectionImport } from './collectionImport.service';
-import type { Library } from './library.service';
+import type { Library, Restore } from './library.service';
 
 export type Collections = ReturnType<typeof createCollections>;
 
@@ -81,17 +81,18 @@ export function createCollections(needs: Basics & { library: Library; activeRout
         const order = routeIds.filter((one) => held.includes(one));
         return held.map((one) => (routeIds.includes(one) ? order.shift()! : one));
       }),
-    async deleteCollection(id: string, routes: 'delete' | 'keep'): Promise<void> {
+    async deleteCollection(id: string, routes: 'delete' | 'keep'): Promise<Restore> {
       const collection = await library.loadItem('collection', id);
-      if (!collection) return library.deleteItem(id);
+      if (!collection) return library.deleteRestorably(id);
       if (routes === 'keep') await handOverLandmarks(collection, collection.routeIds);
       // Two phones may each have moved one route into a collection of their own.
       const elsewhere = new Set(listed().flatMap((one) => (one.id === id ? [] : one.routeIds)));
       const doomed = collection.routeIds.filter(
         (one) => routes === 'delete' && !elsewhere.has(one),
       );
-      await library.deleteItem(...doomed);
-      await library.deleteItem(id);
+      const restoreRoutes = await library.deleteRestorably(...doomed);
+      const restoreCollection = await library.deleteRestorably(id);
+      return () => restoreCollection().then(restoreRoutes);
     },
     async exportCollection(id: string): Promise<void> {
       const collection = await library.loadItem('collection', id);

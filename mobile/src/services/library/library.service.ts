@@ -11,6 +11,7 @@ import type { Route } from '@dustline/core/schemas/route';
 import { createLibraryStore } from '../../stores/libraryStore';
 import type { Basics } from '../basics';
 import { createEvent } from '../runtime/event.service';
+import { inSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import { createLibrarySync } from './librarySync.service';
 import {
@@ -37,6 +38,9 @@ function relist(kind: ItemKind, listed: ItemSummary[], allChanges: Change[]): It
     .concat(listed.filter(({ id }) => !changedIds.has(id)))
     .sort((a, b) => (isLater(a, b) ? -1 : 1));
 }
+
+/** Puts back what was deleted. */
+export type Restore = () => Promise<void>;
 
 export type Library = ReturnType<typeof createLibrary>;
 
@@ -161,6 +165,17 @@ export function createLibrary(basics: Basics) {
         // It may make room for something that was over the quota.
         return deletions.length > 0 ? [...deletions, ...retryingRefused(ids)] : [];
       }),
+    async deleteRestorably(...ids: string[]): Promise<Restore> {
+      // As text, hundreds of routes take a fraction of the memory.
+      const texts: string[] = [];
+      await inSlices(runtime, ids, async (id) => {
+        const item = await local.read(id);
+        if (item) texts.push(JSON.stringify(item));
+      });
+      await library.deleteItem(...ids);
+      return () =>
+        inSlices(runtime, texts, (text) => library.saveItem(JSON.parse(text) as LibraryItem));
+    },
     /** As opposed to one that never was, or has yet to arrive. */
     wasDeleted: (id: string) => local.entries.get(id)?.version.contentId === null,
     /** Puts what the server refused back in the outbox. */
