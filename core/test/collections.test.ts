@@ -7,11 +7,12 @@ import {
 } from '../src/collection/edition';
 import { listLibrary, withEnds } from '../src/collection/listing';
 import { nextRoute } from '../src/collection/next';
+import { withPackedGuide } from '../src/collection/reverse';
 import { toLinePoint } from '../src/geo/point';
 import { mergeMembers, withRouteIds } from '../src/library/members';
 import { digestFields } from '../src/library/merge';
 import { routeSummary } from '../src/library/summary';
-import { EMPTY_GUIDE } from '../src/route/guide';
+import { EMPTY_GUIDE, WRONG_WAY_NOTE } from '../src/route/guide';
 import { mayMatchBetter } from '../src/route/offMap';
 import { at, ORIGIN } from './support/lines';
 import { routeAlong } from './support/routes';
@@ -141,4 +142,22 @@ it('matches a line again only on another map that reaches where it had no way', 
   expect(mayMatchBetter(offMap, region('refreshed', 1))).toBe(false);
   expect(mayMatchBetter(offMap, region('grown', 2))).toBe(true);
   expect(mayMatchBetter(offMap, region('small-restyled', 2))).toBe(false);
+});
+
+test('a pack that holds part of a reversed line adds its cues, and the rest stay', () => {
+  const beyond = { atM: 9000, turn: 'left' };
+  const roundabout = { atM: 500, turn: 'roundabout', exit: 3, aroundM: 90 };
+  const ford = { atM: 8000, kind: 'ford' };
+  const oneWay = { atM: 700, kind: 'closed', note: WRONG_WAY_NOTE };
+  const surfaces = [{ fromM: 0, toM: 9500, surface: 'gravel', durationS: 900 }];
+  const mirrored = { cues: [{ atM: 590, turn: 'right' }, beyond], surfaces, cautions: [ford] };
+  const packed = { cues: [roundabout], surfaces: [], cautions: [oneWay] };
+  const guide = withPackedGuide(mirrored, packed);
+  expect(guide).toEqual({
+    cues: [roundabout, beyond],
+    surfaces,
+    cautions: [oneWay, ford],
+    partial: true,
+  });
+  expect(withPackedGuide(guide, packed)).toEqual(guide);
 });

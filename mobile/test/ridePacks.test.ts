@@ -6,6 +6,7 @@ import { boundsOf, centreOf } from '@dustline/core/geo/bounds';
 import { toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
 import { cellAt, cellBounds } from '@dustline/core/map/cells';
 import { cellsOf, shapeAlong } from '@dustline/core/offline/packShape';
+import { reverseGuide } from '@dustline/core/route/guide';
 import { ridingProfileSchema } from '@dustline/core/schemas/route';
 import { DAY_MS } from '@dustline/core/time';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
@@ -268,6 +269,32 @@ describe('inside two areas that abut, with no signal', () => {
       expect([q, (await searchPlaces(q, spots.vallpols).catch(() => []))[0]]).toEqual([q, best]);
     }
     await expect(searchPlaces('Benzinera del Pont')).rejects.toThrow('Nothing in your packs');
+  });
+
+  it('a reversed ride gets the cues that the server would give', async () => {
+    const { geometry, guide } = await phone.rider.call(routingApi.leg, {
+      body: { ...request, to: spots.viewpoint },
+    });
+    const back = await phone.rider.call(routingApi.match, {
+      body: { geometry: [...geometry].reverse() },
+    });
+    const turnsOf = ({ cues }) => cues.map(({ turn, road }) => ({ turn, road }));
+    const followed = () => phone.session.guidance.followedRoute()!.guide!;
+    expect(turnsOf(reverseGuide(guide, 0))).not.toEqual(turnsOf(back.guide));
+    await phone.session.onward.rideInReverse(routeAlong(geometry, { guide }));
+    await until([phone], () => expect(turnsOf(followed())).toEqual(turnsOf(back.guide)));
+    expect(followed().partial).toBe(true);
+    phone.network.setConnected(true);
+    await until([phone], () => expect(followed().partial).toBeUndefined());
+  });
+
+  it('days can end at the packs’ villages and camps', async () => {
+    const { days, library } = phone.session;
+    const source = await days.loadSource([await library.saveCopy(valley)]);
+    const { overnights, fromRegion } = await days.findOvernights(source);
+    expect(fromRegion).toBe(false);
+    expect(overnights.map(({ place }) => place.name)).toContain('Vallpols');
+    expect(overnights.map(({ place }) => place.kind)).not.toContain('fuel');
   });
 
   it('a new import gets its cues and heights, and is matched again once there is signal', async () => {

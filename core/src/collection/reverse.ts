@@ -1,7 +1,11 @@
 import { decodeLine, encodeLine } from '../geo/polyline';
 import { reverseShape } from '../planner/legShape';
+import { WRONG_WAY_NOTE } from '../route/guide';
+import type { Caution, Cue, Guide } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
 import { startAt, type Section } from './section';
+
+const SAME_JUNCTION_M = 30;
 
 /** The same points from last to first. Its guide is partial until the line is matched again. */
 export function reverseSection(section: Section): Section {
@@ -25,5 +29,28 @@ export function reverseSection(section: Section): Section {
       places: encodeLine(decodeLine(ownHeights.places).reverse()),
       heights: [...ownHeights.heights].reverse(),
     },
+  };
+}
+
+const isWrongWay = ({ note }: Caution): boolean => note === WRONG_WAY_NOTE;
+const inOrder = <Item extends { atM: number }>(items: Item[]): Item[] =>
+  items.sort((a, b) => a.atM - b.atM);
+
+/** Adds what packs know of a reversed line. They may hold only part of it, so the rest is kept. */
+export function withPackedGuide(mirrored: Guide | undefined, packed: Guide): Guide {
+  const { cues, surfaces, cautions } = mirrored ?? packed;
+  const isReplaced = (cue: Cue): boolean =>
+    packed.cues.some(
+      ({ atM, aroundM = 0 }) =>
+        cue.atM > atM - SAME_JUNCTION_M && cue.atM < atM + aroundM + SAME_JUNCTION_M,
+    );
+  return {
+    cues: inOrder([...packed.cues, ...cues.filter((cue) => !isReplaced(cue))]),
+    surfaces,
+    cautions: inOrder([
+      ...cautions.filter((caution) => !isWrongWay(caution)),
+      ...packed.cautions.filter(isWrongWay),
+    ]),
+    partial: true,
   };
 }

@@ -137,7 +137,7 @@ export function DayEnds(props: DayEndsProps): ReactElement {
             {children}
             {!fromRegion && (
               <Banner
-                text="The map’s towns did not load, so days end at marked places only."
+                text="The server’s places did not load, so days end only at marked places and those in your packs."
                 action={retry}
               />
             )}

@@ -1,7 +1,7 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { membersOf, withEnds } from '@dustline/core/collection/listing';
 import { nextRoute } from '@dustline/core/collection/next';
-import { reverseSection } from '@dustline/core/collection/reverse';
+import { reverseSection, withPackedGuide } from '@dustline/core/collection/reverse';
 import { measured } from '@dustline/core/collection/section';
 import { byCollection } from '@dustline/core/collection/shared';
 import type { RouteSummary } from '@dustline/core/library/summary';
@@ -15,7 +15,7 @@ import type { RiderScopes } from '../groups/scopes.service';
 import type { ActiveRoute } from '../library/activeRoute.service';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Library } from '../library/library.service';
-import { matchedToMap } from '../library/mapMatching.service';
+import { matchedToMap, type OfflineMatching } from '../library/mapMatching.service';
 import type { Routes } from '../library/routes.service';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
@@ -37,6 +37,7 @@ interface OnwardNeeds extends Basics {
   scopes: RiderScopes;
   alerts: Alerts;
   guidance: Guidance;
+  offline: OfflineMatching;
 }
 
 /** Riding a collection's routes one after another, in either direction. */
@@ -97,6 +98,22 @@ export function createOnward(needs: OnwardNeeds) {
     },
     { isWanted: () => !!unmatchedReversal() && net.hasServer(), restMs: () => 0 },
   );
+
+  let triedInPacksId: string | undefined;
+  async function matchToPacks(): Promise<void> {
+    const route = unmatchedReversal();
+    if (!route) return;
+    triedInPacksId = route.id;
+    const match = await needs.offline.match(route.geometry);
+    // The server may have answered meanwhile.
+    if (match && unmatchedReversal() === route)
+      await routes.putCopy({ ...route, guide: withPackedGuide(route.guide, match.guide) });
+  }
+  function arePacksDue(): boolean {
+    const route = unmatchedReversal();
+    return !!route && route.id !== triedInPacksId && !net.hasServer() && needs.offline.hasRoads();
+  }
+  createJob(runtime, matchToPacks, { isWanted: arePacksDue, restMs: () => 0 });
 
   runtime.add({
     start() {

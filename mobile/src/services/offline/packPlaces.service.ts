@@ -4,6 +4,7 @@ import { decodeLine } from '@dustline/core/geo/polyline';
 import { blockOf, cellAt } from '@dustline/core/map/cells';
 import { blocksNear } from '@dustline/core/offline/nearBlocks';
 import { cellsOf, isTooLarge } from '@dustline/core/offline/packShape';
+import { OVERNIGHT_M, overnightSchema } from '@dustline/core/schemas/overnight';
 import { MAX_DETOUR_M, type Poi } from '@dustline/core/schemas/place';
 import { listIndex } from '@dustline/core/search/listIndex';
 import { searchIndex } from '@dustline/core/search/placeSearch';
@@ -45,6 +46,11 @@ export function createPackPlaces({
       (await listsNear(line, reachM))
         .flatMap((list) => list.filter((entry) => entry.kind === kind))
         .map(({ words: _words, ele: _ele, ...poi }) => poi as Poi),
+    overnights: async (line) =>
+      (await listsNear(line, OVERNIGHT_M)).flat().flatMap(({ lat, lon, name, kind: its }) => {
+        const kind = overnightSchema.shape.kind.options.find((one) => one === its);
+        return kind ? { lat, lon, name, kind } : [];
+      }),
     holds(kind, centre, radiusM) {
       const box = boundsAround(centre, radiusM);
       if (!blockFiles.holds(cellAt(centre)) || isTooLarge(box)) return false;

@@ -2,6 +2,7 @@ import { routingApi, type TurnOff, type TurnOffQuestion } from '@dustline/core/a
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { RoutePoi } from '@dustline/core/route/corridor';
 import { measureDetours } from '@dustline/core/route/detourLengths';
+import type { Overnight } from '@dustline/core/schemas/overnight';
 import type { Place, Poi, PoiKind } from '@dustline/core/schemas/place';
 import { SECOND_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
@@ -14,6 +15,7 @@ export const PATIENCE = { timeoutMs: 8 * SECOND_MS };
 export interface OfflinePlaces {
   /** At least those that the rider's packs hold within reach of a line. They do not expire. */
   pois(kind: PoiKind, line: readonly LinePoint[], reachM: number): Promise<Poi[]>;
+  overnights(line: readonly LinePoint[]): Promise<Overnight[]>;
   /** Whether the packs hold every one of a kind round a point. */
   holds(kind: PoiKind, centre: LatLon, radiusM: number): boolean;
   hasPlaces(): boolean;

@@ -19,6 +19,7 @@ import { newStop } from '@dustline/core/planner/edits';
 import { legsOf } from '@dustline/core/planner/plan';
 import type { RoutePois } from '@dustline/core/route/corridor';
 import type { Collection } from '@dustline/core/schemas/collection';
+import type { Overnight } from '@dustline/core/schemas/overnight';
 import {
   MAX_LANDMARKS,
   MAX_NAME_LENGTH,
@@ -32,6 +33,7 @@ import type { Library } from '../library/library.service';
 import type { Routes } from '../library/routes.service';
 import type { BaseMap } from '../places/map.service';
 import type { Places } from '../places/places.service';
+import type { OfflinePlaces } from '../places/turnOffs.service';
 import { inSlices } from '../runtime/inSlices';
 import type { LegFinder } from './legShapes.service';
 
@@ -51,6 +53,7 @@ interface DaysNeeds extends Basics {
   landmarks: Landmarks;
   map: BaseMap;
   places: Places;
+  offline: OfflinePlaces;
   planner: Pick<LegFinder, 'findShape'>;
 }
 
@@ -121,24 +124,25 @@ export function createDays(needs: DaysNeeds) {
       };
     },
 
-    /** `fromRegion` is false if only the rider's own marked places could be looked through. */
+    /** `fromRegion` is false if only the rider's marked places and packs could be looked through. */
     async findOvernights({
       trail,
       landmarks,
     }: Source): Promise<{ overnights: Required<DayEnd>[]; fromRegion: boolean }> {
-      const found = markedOvernights(landmarks);
+      let mapped: Overnight[] = [];
       let fromRegion = true;
       try {
         await net.requireServer();
         const { coverage } = map.store.getState().region ?? (await map.refreshRegion());
         for (const polyline of overnightPieces(trail.line, coverage))
-          found.push(...(await net.api(placeApi.overnights, { query: { polyline } })));
+          mapped.push(...(await net.api(placeApi.overnights, { query: { polyline } })));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         fromRegion = false;
+        mapped = await needs.offline.overnights(trail.line.line);
       }
       const overnights: Required<DayEnd>[] = [];
-      await inSlices(runtime, found, async (place) =>
+      await inSlices(runtime, [...markedOvernights(landmarks), ...mapped], async (place) =>
         overnights.push(...overnightsAlong(trail, [place])),
       );
       return { overnights, fromRegion };
