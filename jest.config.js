@@ -1,11 +1,11 @@
 const { availableParallelism } = require('node:os');
 
-const long = !!process.env.LONG_TESTS;
+const files = process.env.LONG_TESTS ? '*.long' : '!(*.long)';
 
 const nodeProject = (name) => ({
   displayName: name,
   testEnvironment: 'node',
-  testMatch: [`<rootDir>/${name}/test/**/${long ? '*.long' : '!(*.long)'}.test.ts`],
+  testMatch: [`<rootDir>/${name}/test/**/${files}.test.ts`],
   transform: {
     '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
   },
@@ -48,7 +48,7 @@ module.exports = {
       displayName: 'screens',
       rootDir: 'mobile',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      testMatch: [`<rootDir>/test/**/${files}.test.tsx`],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native.ts'],
       transformIgnorePatterns: [

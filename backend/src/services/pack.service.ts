@@ -20,7 +20,7 @@ export function changedTiles(
 ): Promise<Uint8Array[]> {
   // While servers are being replaced, a phone must not keep an old tile under the new version.
   if (version !== region.info.version) {
-    throw new Refusal('unavailable', 'The server’s map has just changed. Try again.');
+    throw new Refusal('conflict', 'The server’s map has just changed. Try again.');
   }
   allowManyWaits(caller);
   return Promise.all(

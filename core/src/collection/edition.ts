@@ -8,6 +8,8 @@ const EDITION_MARK =
 /** What a browser adds to a file that is downloaded again. */
 const COPY_MARK = / ?\(\d+\)$/;
 
+export const withoutCopyMark = (name: string): string => name.replace(COPY_MARK, '') || name;
+
 export interface FileNames {
   name: string;
   trackNames: string[];
@@ -41,7 +43,7 @@ export function earlierEdition<Held extends Pick<Collection, 'edition'>>(
   collections: readonly Held[],
   file: FileNames,
 ): Held | undefined {
-  const fileKey = (name: string): string => lastingName(name.replace(COPY_MARK, ''));
+  const fileKey = (name: string): string => lastingName(withoutCopyMark(name));
   return collections.find(({ edition }) => {
     if (!edition) return false;
     const isSameName = fileKey(edition.name) === fileKey(file.name);

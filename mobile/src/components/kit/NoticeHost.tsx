@@ -76,14 +76,14 @@ export function NoticeHost(): ReactElement {
   const underDialog = useStore(dialogs.store).dialogs.length > 0;
   useEffect(
     () =>
-      notices.store.subscribe(({ latest }) =>
-        latest
-          ? Toast.show({
-              props: latest,
-              visibilityTime: latest.action ? motion.undoMs : motion.noticeMs,
-            })
-          : Toast.hide(),
-      ),
+      notices.store.subscribe(({ latest }, before) => {
+        if (latest === before.latest) return;
+        if (!latest) return Toast.hide();
+        Toast.show({
+          props: latest,
+          visibilityTime: latest.action ? motion.undoMs : motion.noticeMs,
+        });
+      }),
     [notices],
   );
   // The library fixes its offset as a toast appears, and a notice may outlast its screen.

@@ -6,7 +6,7 @@ import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { useSession } from '../../hooks/useSession';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { withUndo } from './routeActions';
 
 interface SelectionBarProps {
@@ -23,14 +23,24 @@ export function SelectionBar({ routeIds, onDone }: SelectionBarProps): ReactElem
     onDone();
   };
   const count = formatCount(routeIds.length, 'route');
+  const { collections, routes } = useFeature('library');
+  const chosen = new Set(routeIds);
+  const kept = new Set(routes.flatMap(({ id }) => (chosen.has(id) ? [] : id)));
+  const emptiedIds = collections.flatMap(({ id, routeIds: held }) =>
+    held.some((one) => chosen.has(one)) && !held.some((one) => kept.has(one)) ? id : [],
+  );
+  const what =
+    emptiedIds.length > 0 ? `${count} and ${formatCount(emptiedIds.length, 'collection')}` : count;
   const remove = (): Promise<boolean> =>
     ask(session, {
-      title: `Delete ${count}?`,
+      title: `Delete ${what}?`,
       message: 'This applies to all of your phones.',
       confirmLabel: 'Delete',
       danger: true,
       onConfirm: () =>
-        withUndo(session, count, () => session.library.deleteRestorably(...routeIds)).then(onDone),
+        withUndo(session, what, () =>
+          session.library.deleteRestorably(...routeIds, ...emptiedIds),
+        ).then(onDone),
     });
   const isEmpty = routeIds.length === 0;
   return (

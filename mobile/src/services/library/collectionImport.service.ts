@@ -4,6 +4,7 @@ import {
   orderAfterUpdate,
   pairTracks,
   updateTrack,
+  withoutCopyMark,
   type FileNames,
 } from '@dustline/core/collection/edition';
 import type { UnsavedRoute } from '@dustline/core/gpx/import';
@@ -62,15 +63,16 @@ export function createCollectionImport({ runtime, library }: Basics & { library:
       ...(paired[i] ?? { routeId: library.newIdentity().id, digests: {} }),
       name,
     }));
+    const name = withoutCopyMark(file.name);
     const idsOf = (some: FileTrack[]): string[] => some.map(({ routeId }) => routeId);
     const wanted = idsOf(tracks).filter((id, i) => !paired[i] || held.routeIds.includes(id));
     return {
       ...held,
-      name: held.name === held.edition?.name ? file.name : held.name,
+      name: held.name === held.edition?.name ? name : held.name,
       landmarks: file.landmarks,
       routeIds: orderAfterUpdate(held.routeIds, idsOf(earlier), wanted),
       edition: {
-        name: file.name,
+        name,
         importedAt: library.newIdentity().updatedAt,
         tracks: [...tracks, ...droppedTracks(held, file)],
       },
@@ -141,7 +143,8 @@ export function createCollectionImport({ runtime, library }: Basics & { library:
       tracks: ImportedTracks,
       earlierId?: string,
     ): Promise<SavedImport> {
-      const { name, days, landmarks, trackNames } = file;
+      const { days, landmarks, trackNames } = file;
+      const name = withoutCopyMark(file.name);
       const earlier =
         earlierId &&
         (await library.editItem('collection', earlierId, (held) => withEdition(held, file)));
