@@ -35,7 +35,7 @@ const section = (n, year, extraM = 0) =>
   );
 const save = (phone, routes, earlierId?) =>
   phone.session.collections.saveImport(
-    { name: 'E', landmarks: [washout], trackNames: routes.map(({ name }) => name) },
+    { name: earlierId ? 'E (1)' : 'E', landmarks: [washout], trackNames: routes.map(({ name }) => name) },
     routes.map((route, index) => ({ index, route })),
     earlierId,
   );
@@ -144,6 +144,7 @@ test('a newer edition updates the collection, and keeps all that the rider did',
     removedCount: 0,
   });
   expect(phone.routeNames()).toHaveLength(6);
+  expect(phone.state('library').collections).toMatchObject([{ name: 'E' }]);
 });
 
 test('an import that fails is taken back, and one that stops early can be completed', async () => {
