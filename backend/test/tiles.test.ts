@@ -95,7 +95,7 @@ describe('what a pack is made from', () => {
       { key: keys[1], digest: 'older' },
     ];
     expect(await bundleOf(held)).toEqual([new Uint8Array(), singles[1]]);
-    await expect(bundleOf(held, 'older')).rejects.toMatchObject({ code: 'unavailable' });
+    await expect(bundleOf(held, 'older')).rejects.toMatchObject({ code: 'conflict' });
   });
 
   test('roads and heights come compressed, at about the size promised, and only once', async () => {

@@ -35,7 +35,11 @@ const section = (n, year, extraM = 0) =>
   );
 const save = (phone, routes, earlierId?) =>
   phone.session.collections.saveImport(
-    { name: earlierId ? 'E (1)' : 'E', landmarks: [washout], trackNames: routes.map(({ name }) => name) },
+    {
+      name: earlierId ? 'E (1)' : 'E',
+      landmarks: [washout],
+      trackNames: routes.map(({ name }) => name),
+    },
     routes.map((route, index) => ({ index, route })),
     earlierId,
   );
