@@ -112,7 +112,7 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
             {tooLarge ? 'Too large for one area' : sides.join(' × ')}
           </AppText>
           <AppText variant="caption" color="secondary">
-            Tap where a corner should go, or drag it.
+            Tap to place a corner, or hold it and drag.
           </AppText>
           <Button label="See the size" disabled={tooLarge} onPress={() => setChoosing(true)} />
         </Card>
