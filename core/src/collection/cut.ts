@@ -1,7 +1,6 @@
-import { pointAt, segmentAt } from '../geo/line';
+import { distancesAlong, pointAt, segmentAt } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LinePoint } from '../geo/point';
-import { distancesAlong } from '../planner/legShape';
 import { memoize } from '../memoize';
 import { sliceGuide } from '../route/guide';
 import { asImported, noteOwnHeights, ownRanges, type RouteLine } from '../route/ownHeights';
@@ -24,7 +23,7 @@ function nearestPoint(distances: Float64Array, atM: number): number {
 
 /** Moves a cut to a point that the line came with, so that it adds none, unless all are far off. */
 export function snapCut(section: Section, atM: number): number {
-  const distances = distancesAlong(importedLine(section));
+  const distances = distancesAlong(importedLine(section).geometry);
   const lengthM = distances[distances.length - 1];
   const reachM = Math.min(SNAP.mostM, Math.max(SNAP.leastM, lengthM * SNAP.share));
   const pointM = distances[nearestPoint(distances, atM)];
@@ -38,7 +37,7 @@ interface Cut {
 }
 
 function cutAt(line: RouteLine, atM: number): Cut {
-  const distances = distancesAlong(line);
+  const distances = distancesAlong(line.geometry);
   const index = atM <= SAME_PLACE_M ? 0 : nearestPoint(distances, atM);
   const isAtPoint =
     Math.abs(distances[index] - atM) <= SAME_PLACE_M || atM > distances[distances.length - 1];

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { haversineM, interpolate, type LinePoint } from './point';
 
 /** The distance from the start of a line to each of its points. */
@@ -9,6 +10,9 @@ export function cumulativeM(line: readonly LinePoint[]): Float64Array {
   }
   return distances;
 }
+
+/** The same for a line that no longer changes, which its chart, maps and guidance then share. */
+export const distancesAlong = memoize(cumulativeM);
 
 export const lengthM = (line: readonly LinePoint[]): number =>
   cumulativeM(line)[line.length - 1] ?? 0;

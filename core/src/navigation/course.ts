@@ -1,9 +1,10 @@
 import type { LinePoint } from '../geo/point';
 import type { RoutePois } from '../route/corridor';
-import { steepStretches } from '../route/grade';
+import { steepStretchesInSteps, type SteepStretch } from '../route/grade';
 import type { Caution, Guide, Surface, SurfaceSpan } from '../schemas/guide';
 import type { Landmark, Waypoint } from '../schemas/route';
 import type { Profile } from '../schemas/user';
+import { finish, type Steps } from '../steps';
 import { fuelSigns, type FuelDetails } from './fuelSigns';
 import { landmarkSigns, type LandmarkDetails } from './landmarkSigns';
 import { PassFinder } from './passes';
@@ -23,7 +24,7 @@ export interface CourseLine {
   landmarks?: readonly Landmark[];
 }
 
-export type Warnings = Pick<Profile, 'warnSteep' | 'warnOffRoute' | 'gradeThresholdPct'>;
+type Warnings = Pick<Profile, 'warnSteep' | 'warnOffRoute' | 'gradeThresholdPct'>;
 
 const USUAL_WARNINGS: Warnings = { warnSteep: true, warnOffRoute: true, gradeThresholdPct: 12 };
 
@@ -56,10 +57,10 @@ export interface Course {
   warnings: Warnings;
 }
 
-function steepSigns({ line, distances }: PassFinder, thresholdPct: number): Sign<'steep'>[] {
+function steepSigns(stretches: readonly SteepStretch[]): Sign<'steep'>[] {
   const signs: Sign<'steep'>[] = [];
   const latest = new Map<number, Sign<'steep'>>();
-  for (const { fromM, toM, gradePct } of steepStretches(line, thresholdPct, distances)) {
+  for (const { fromM, toM, gradePct } of stretches) {
     const alike = latest.get(Math.sign(gradePct));
     if (alike && fromM - (alike.atM + alike.lengthM) <= STEEP_GAP_M) {
       alike.lengthM = toM - alike.atM;
@@ -95,11 +96,14 @@ const waypointSigns = (stops: readonly Stop[], { distances }: PassFinder): Sign<
     return isBreak ? [] : { kind: 'waypoint', atM: distances[index], number: i + 2, name };
   });
 
-export function buildCourse(
+export function* buildCourseInSteps(
   { geometry, waypoints = [], guide, landmarks = [] }: CourseLine,
   warnings: Warnings = USUAL_WARNINGS,
-): Course {
+): Steps<Course> {
+  yield;
+  const steep = yield* steepStretchesInSteps(geometry, warnings.gradeThresholdPct);
   const finder = new PassFinder(geometry);
+  yield;
   const { cues = [], surfaces = [], cautions = [] } = guide ?? {};
   return {
     finder,
@@ -107,7 +111,7 @@ export function buildCourse(
     timetable: buildTimetable(surfaces, finder.lengthM),
     signs: {
       turn: turnSigns(cues, finder),
-      steep: steepSigns(finder, warnings.gradeThresholdPct),
+      steep: steepSigns(steep),
       surface: surfaceSigns(surfaces),
       caution: cautions.map((caution) => ({ ...caution, kind: 'caution', caution: caution.kind })),
       fuel: [],
@@ -116,6 +120,9 @@ export function buildCourse(
     },
   };
 }
+
+export const buildCourse = (line: CourseLine, warnings?: Warnings): Course =>
+  finish(buildCourseInSteps(line, warnings));
 
 export function withFuel(course: Course, fuel: RoutePois, tankRangeKm: number | null): Course {
   return { ...course, signs: { ...course.signs, fuel: fuelSigns(fuel, tankRangeKm) } };

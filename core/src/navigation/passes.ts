@@ -1,4 +1,4 @@
-import { cumulativeM, pointAt } from '../geo/line';
+import { distancesAlong, pointAt } from '../geo/line';
 import { LineIndex, type LinePlace } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 
@@ -22,7 +22,7 @@ export class PassFinder {
   private readonly coarse: LineIndex;
 
   constructor(readonly line: readonly LinePoint[]) {
-    const distances = (this.distances = cumulativeM(line));
+    const distances = (this.distances = distancesAlong(line));
     const last = line.length - 1;
     this.lengthM = distances[last];
     const kept = [line[0]];

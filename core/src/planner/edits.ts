@@ -1,15 +1,8 @@
-import { cumulativeM } from '../geo/line';
+import { cumulativeM, distancesAlong } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import { distanceM, toLatLon, toLinePoint, type LatLon } from '../geo/point';
 import type { LegMode, RidingProfile } from '../schemas/route';
-import {
-  distancesAlong,
-  joinShapes,
-  reverseShape,
-  splitShape,
-  withEnd,
-  withStart,
-} from './legShape';
+import { joinShapes, reverseShape, splitShape, withEnd, withStart } from './legShape';
 import type { PlannedLeg, Stop } from './plan';
 
 // A place this near an exact line is on it.
@@ -110,7 +103,7 @@ export function insertAlong(
   const { geometry, ends } = joinShapes(legs.map(({ shape }) => shape));
   const distances = cumulativeM(geometry);
   const leg = ends.findIndex((end, i) => distances[end] >= atM || i === ends.length - 1);
-  const legStartM = distances[ends[leg]] - (distancesAlong(legs[leg].shape).at(-1) ?? 0);
+  const legStartM = distances[ends[leg]] - (distancesAlong(legs[leg].shape.geometry).at(-1) ?? 0);
   return insertStop(stops, legs, leg + 1, { ...place, atM: Math.max(0, atM - legStartM) });
 }
 

@@ -1,6 +1,5 @@
-import { cumulativeM, lengthM, sliceLine } from '../geo/line';
+import { distancesAlong, lengthM, sliceLine } from '../geo/line';
 import { bearingDeg, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
-import { memoize } from '../memoize';
 import { EMPTY_GUIDE, joinGuides, reverseGuide, shiftGuide, sliceGuide } from '../route/guide';
 import type { Guide } from '../schemas/guide';
 import type { LegShape } from './plan';
@@ -13,9 +12,6 @@ interface JoinedShapes {
   /** The index at which each shape ends. */
   ends: number[];
 }
-
-/** Most legs outlast an edit, so each is measured once. */
-export const distancesAlong = memoize(({ geometry }: LegShape) => cumulativeM(geometry));
 
 function doublesBack(arriving: readonly LinePoint[], leaving: readonly LinePoint[]): boolean {
   const [before, end, start, after] = [...arriving.slice(-2), ...leaving.slice(0, 2)].map(toLatLon);
@@ -38,7 +34,7 @@ export function joinShapes(shapes: readonly LegShape[]): JoinedShapes {
     }
     if (guide) guides.push(shiftGuide(guide, atM));
     for (let i = 1; i < points.length; i++) geometry.push(points[i]);
-    atM += distancesAlong(shapes[index])[points.length - 1];
+    atM += distancesAlong(points)[points.length - 1];
     return geometry.length - 1;
   });
   const guide = joinGuides(guides);
@@ -49,7 +45,7 @@ export function joinShapes(shapes: readonly LegShape[]): JoinedShapes {
 }
 
 export function splitShape({ geometry, guide }: LegShape, atM: number): LegShape[] {
-  const distances = cumulativeM(geometry);
+  const distances = distancesAlong(geometry);
   return [
     [0, atM],
     [atM, Infinity],

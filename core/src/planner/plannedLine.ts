@@ -1,4 +1,4 @@
-import { cumulativeM, lengthM } from '../geo/line';
+import { distancesAlong, lengthM } from '../geo/line';
 import { distanceM, toLatLon } from '../geo/point';
 import { measureLine, type LineFigures } from '../route/grade';
 import { sliceGuide } from '../route/guide';
@@ -68,7 +68,7 @@ export function planOf({
   plan: Plan;
   shapes: LegShapes;
 } {
-  const distances = cumulativeM(geometry);
+  const distances = distancesAlong(geometry);
   const legShapes = waypoints.slice(1).map(({ index, dashed, noWay, linked }, i): LegShape => {
     const start = Math.min(waypoints[i].index + (linked ? 1 : 0), index);
     const endM = i === waypoints.length - 2 ? Infinity : distances[index];

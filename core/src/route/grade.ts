@@ -1,5 +1,6 @@
-import { cumulativeM } from '../geo/line';
+import { distancesAlong } from '../geo/line';
 import type { LinePoint } from '../geo/point';
+import { memoize } from '../memoize';
 import { finish, type Steps } from '../steps';
 
 const WINDOW_M = 100;
@@ -35,10 +36,10 @@ function heightOn(line: readonly LinePoint[], distances: Float64Array, i: number
 
 function* forEachWindow(
   line: readonly LinePoint[],
-  distances: Float64Array,
   leastPct: number,
   visit: (fromM: number, toM: number, gradePct: number) => void,
 ): Steps<void> {
+  const distances = distancesAlong(line);
   const last = line.length - 1;
   const lastStartM = distances[last] - WINDOW_M;
   // The segments that hold the window's two ends.
@@ -58,14 +59,19 @@ function* forEachWindow(
   }
 }
 
+const stretchesByThreshold = memoize<readonly LinePoint[], Map<number, SteepStretch[]>>(
+  () => new Map(),
+);
+
 /** The stretches whose grade, over sliding 100 m windows, reaches the threshold up or down. */
-export function steepStretches(
+export function* steepStretchesInSteps(
   line: readonly LinePoint[],
   thresholdPct: number,
-  distances: Float64Array = cumulativeM(line),
-): SteepStretch[] {
+): Steps<readonly SteepStretch[]> {
+  const known = stretchesByThreshold(line).get(thresholdPct);
+  if (known) return known;
   const stretches: SteepStretch[] = [];
-  const windows = forEachWindow(line, distances, thresholdPct - 1e-6, (fromM, toM, gradePct) => {
+  yield* forEachWindow(line, thresholdPct - 1e-6, (fromM, toM, gradePct) => {
     const last = stretches.at(-1);
     if (last && fromM <= last.toM && Math.sign(last.gradePct) === Math.sign(gradePct)) {
       last.toM = toM;
@@ -74,9 +80,14 @@ export function steepStretches(
       stretches.push({ fromM, toM, gradePct });
     }
   });
-  finish(windows);
+  stretchesByThreshold(line).set(thresholdPct, stretches);
   return stretches;
 }
+
+export const steepStretches = (
+  line: readonly LinePoint[],
+  thresholdPct: number,
+): readonly SteepStretch[] => finish(steepStretchesInSteps(line, thresholdPct));
 
 function ascentOf(line: readonly LinePoint[]): number {
   let ascentM = 0;
@@ -99,13 +110,12 @@ function ascentOf(line: readonly LinePoint[]): number {
 }
 
 export function* measureLineInSteps(line: readonly LinePoint[]): Steps<LineFigures> {
-  const distances = cumulativeM(line);
   let maxGradePct = 0;
-  yield* forEachWindow(line, distances, 0, (_fromM, _toM, gradePct) => {
+  yield* forEachWindow(line, 0, (_fromM, _toM, gradePct) => {
     maxGradePct = Math.max(maxGradePct, Math.abs(gradePct));
   });
   return {
-    distanceM: distances[line.length - 1] ?? 0,
+    distanceM: distancesAlong(line)[line.length - 1] ?? 0,
     ascentM: ascentOf(line),
     maxGradePct,
     hasElevation: line.some((point, i) => point[2] !== undefined && line[i + 1]?.[2] !== undefined),

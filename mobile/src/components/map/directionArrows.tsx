@@ -1,9 +1,8 @@
 import Svg, { Path } from 'react-native-svg';
-import { pointAt } from '@dustline/core/geo/line';
+import { distancesAlong, pointAt } from '@dustline/core/geo/line';
 import { bearingDeg, distanceM, toLatLon, type LinePoint } from '@dustline/core/geo/point';
 import { colors, mapLines, sizes } from '../../config/theme';
 import { metresPerPointIn, type SceneMarker } from '../../platform/mapScene';
-import { steepnessOf } from '../route/steepness';
 import type { MarkerGroup } from './clusters';
 
 const REACH_POINTS = 600;
@@ -27,7 +26,7 @@ export function directionArrows(line: readonly LinePoint[], color: string): Mark
   return {
     markersIn(viewport) {
       if (line.length < 2) return [];
-      const { distances } = steepnessOf(line);
+      const distances = distancesAlong(line);
       const pointM = metresPerPointIn(viewport);
       // A power of two, so that arrows stay where they are as the map moves.
       const spacingM = 2 ** Math.ceil(Math.log2(mapLines.arrowSpacing * pointM));

@@ -1,12 +1,12 @@
-import { sliceLine } from '@dustline/core/geo/line';
+import { distancesAlong, sliceLine } from '@dustline/core/geo/line';
 import { toLinePoint, type LinePoint } from '@dustline/core/geo/point';
 import { LINK_M, shortfallM } from '@dustline/core/planner/plannedLine';
+import { steepStretches } from '@dustline/core/route/grade';
+import { DIRT_SURFACES } from '@dustline/core/route/guide';
+import type { Guide } from '@dustline/core/schemas/guide';
 import type { Route } from '@dustline/core/schemas/route';
 import { colors, mapLines } from '../../config/theme';
 import type { SceneLine } from '../../platform/mapScene';
-import { steepnessOf } from '../route/steepness';
-import { DIRT_SURFACES } from '@dustline/core/route/guide';
-import type { Guide } from '@dustline/core/schemas/guide';
 
 /** Short strokes along a line, of which a map draws only those that can be seen. */
 export interface Marks {
@@ -49,10 +49,9 @@ export function outlinedLines(
 }
 
 function steepMarks(line: readonly LinePoint[], thresholdPct: number): Marks {
-  const { distances, stretchesOver } = steepnessOf(line);
-  const parts = stretchesOver(thresholdPct).map(({ fromM, toM }, i) => ({
+  const parts = steepStretches(line, thresholdPct).map(({ fromM, toM }, i) => ({
     id: `steep-${i}`,
-    points: sliceLine(line, distances, fromM, toM),
+    points: sliceLine(line, distancesAlong(line), fromM, toM),
   }));
   return { marks: strokesOf(parts, colors.steep, mapLines.route.width) };
 }
@@ -73,7 +72,7 @@ export function dirtMarks(line: readonly LinePoint[], guide: Guide | undefined):
   return {
     marks: spans.map(({ fromM, toM, isUnrated }, i) => ({
       id: `dirt-${i}`,
-      points: sliceLine(line, steepnessOf(line).distances, fromM, toM),
+      points: sliceLine(line, distancesAlong(line), fromM, toM),
       color: colors.ink,
       width,
       dash: isUnrated ? dots : undefined,

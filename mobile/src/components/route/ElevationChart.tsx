@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { pointAt } from '@dustline/core/geo/line';
+import { distancesAlong, pointAt } from '@dustline/core/geo/line';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import { formatDistance, formatHeight } from '@dustline/core/text/units';
 import { colors, opacity, sizes, space } from '../../config/theme';
@@ -11,7 +11,6 @@ import { Banner } from '../kit/Banner';
 import { Card, Row } from '../kit/Layout';
 import { chartShapes, type ChartShape } from './chartShapes';
 import { LegendItem } from './LegendItem';
-import { steepnessOf } from './steepness';
 
 interface ElevationChartProps {
   line: readonly LinePoint[];
@@ -53,7 +52,7 @@ export function ElevationChart({
   const touch = ({ nativeEvent }: GestureResponderEvent): void => {
     const share = Math.max(0, Math.min(1, nativeEvent.locationX / width));
     const atM = share * chart.distanceM;
-    const [lat, lon, ele] = pointAt(line, steepnessOf(line).distances, atM);
+    const [lat, lon, ele] = pointAt(line, distancesAlong(line), atM);
     const height = ele === undefined ? 'No height' : formatHeight(ele, units);
     setTouched({ share, reading: `${height} at ${formatDistance(atM, units)}` });
     onTouch({ lat, lon });

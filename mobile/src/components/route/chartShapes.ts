@@ -1,6 +1,6 @@
-import { pointAt } from '@dustline/core/geo/line';
+import { distancesAlong, pointAt } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { steepnessOf } from './steepness';
+import { steepStretches } from '@dustline/core/route/grade';
 
 // A flat ride is not stretched into mountains.
 const LEAST_RANGE_M = 80;
@@ -42,11 +42,16 @@ export function chartShapes(
   height: number,
   steepThresholdPct?: number,
 ): ChartShapes | undefined {
-  const heights = line.map((point) => point[2]).filter((ele) => ele !== undefined);
-  if (heights.length < 2) return undefined;
-  const lowM = heights.reduce((a, b) => Math.min(a, b));
-  const highM = heights.reduce((a, b) => Math.max(a, b));
-  const { distances, stretchesOver } = steepnessOf(line);
+  let [lowM, highM, knownCount] = [Infinity, -Infinity, 0];
+  for (let i = 0; i < line.length; i++) {
+    const ele = line[i][2];
+    if (ele === undefined) continue;
+    knownCount++;
+    if (ele < lowM) lowM = ele;
+    if (ele > highM) highM = ele;
+  }
+  if (knownCount < 2) return undefined;
+  const distances = distancesAlong(line);
   const distanceM = distances[line.length - 1] || 1;
   const rangeM = Math.max(highM - lowM, LEAST_RANGE_M) * 1.2;
 
@@ -73,7 +78,7 @@ export function chartShapes(
     };
   }
 
-  const steep = steepThresholdPct ? stretchesOver(steepThresholdPct) : [];
+  const steep = steepThresholdPct ? steepStretches(line, steepThresholdPct) : [];
   return {
     distanceM,
     lowM,

@@ -1,4 +1,4 @@
-import { pointAt } from '@dustline/core/geo/line';
+import { distancesAlong, pointAt } from '@dustline/core/geo/line';
 import { interpolate, toLatLon, toLinePoint, type LatLon } from '@dustline/core/geo/point';
 import {
   addBend,
@@ -8,7 +8,6 @@ import {
   removeStop,
   type PassedPoint,
 } from '@dustline/core/planner/edits';
-import { distancesAlong } from '@dustline/core/planner/legShape';
 import type { PlannedLeg, Stop } from '@dustline/core/planner/plan';
 import { discMarker } from '../../components/map/discMarker';
 import { markerLayers, sizes } from '../../config/theme';
@@ -43,7 +42,7 @@ function handle(id: string, label: string, at: LatLon, add: (at: LatLon) => void
 }
 
 function middleOf({ shape }: PlannedLeg): PassedPoint {
-  const distances = distancesAlong(shape);
+  const distances = distancesAlong(shape.geometry);
   const atM = distances[distances.length - 1] / 2;
   return { ...toLatLon(pointAt(shape.geometry, distances, atM)), atM };
 }
