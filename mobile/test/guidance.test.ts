@@ -137,6 +137,58 @@ it('says nothing of a hill that a late batch of fixes has already passed', async
   expect(phone.spoken).toEqual([]);
 });
 
+describe('a restart in mid-ride', () => {
+  const route = routeAlong(valley);
+  /** As with the screen off, when no timer fires. */
+  async function restart() {
+    await phone.session.library.saveItem(route);
+    await phone.guidance.startNavigation(route);
+    await phone.ride(valley, { toM: 300 });
+    phone.signals.length = 0;
+    const timerless = { ...clock, after: () => () => {} };
+    await phone.launch({ isWhole: false, prepare: (adapters) => (adapters.clock = timerless) });
+  }
+
+  it('starts before the route is read, says so, keeps the GPS and loses no fix', async () => {
+    await restart();
+    expect(phone.state('routes').held).toEqual({});
+    expect([phone.alerts.guidance.title, phone.tracking]).toEqual(['Resuming navigation…', true]);
+
+    const rest = [...rideFixes(valley, { speedKmh: 60, fromM: 300 })];
+    await phone.receive(rest.map((fix, i) => ({ ...fix, t: clock.now() + 1000 * (i + 1) })));
+    expect(phone.guided.journey).toBeUndefined();
+    await phone.tick(1000);
+    expect([phone.guided.journey.arrived, phone.alerts.guidance]).toEqual([true, undefined]);
+  });
+
+  it('takes in an edit or a stop that comes meanwhile', async () => {
+    await restart();
+    await phone.session.library.editItem('route', route.id, () => ({
+      ...routeAlong(climb),
+      id: route.id,
+    }));
+    await phone.guidance.navigateTo({ ...spots.portella, name: 'Portella' });
+    const { journey } = phone.guided;
+    expect([journey.route.course.finder.lengthM, journey.detour.to.name]).toEqual([
+      lengthM(climb),
+      'Portella',
+    ]);
+  });
+
+  it('does not undo an end or a sign-out that comes meanwhile', async () => {
+    await restart();
+    await phone.guidance.endNavigation();
+    await phone.tick(1000);
+    expect([phone.guided.journey, phone.tracking]).toEqual([undefined, false]);
+
+    await restart();
+    const { guidance, runtime } = phone.session;
+    await phone.app.signOut();
+    await runtime.finishLoading();
+    expect([guidance.store.getState().journey, phone.tracking]).toEqual([undefined, false]);
+  });
+});
+
 it('is on the way back of an out-and-back after a restart with no signal', async () => {
   const line = [...valley, ...[...valley].reverse()];
   const lunchM = lengthM(line) * 0.7;

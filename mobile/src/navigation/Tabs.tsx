@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { useSession } from '../hooks/useSession';
+import { useFeature, useSession } from '../hooks/useSession';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RidersScreen } from '../screens/Riders/RidersScreen';
@@ -15,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   const session = useSession();
   const navigation = useNavigation();
+  const isRestoring = useFeature('guidance', (state) => !!state.isRestoring);
   // A restart in mid-ride goes straight back to the cockpit.
   useEffect(() => {
     if (
@@ -22,7 +23,7 @@ export function Tabs(): ReactElement {
       session.freeRide.store.getState().isOn
     )
       navigation.navigate('Navigation');
-  }, [navigation, session]);
+  }, [navigation, session, isRestoring]);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />

@@ -11,6 +11,8 @@ export interface GuidanceState {
   /** Present for as long as navigation is on, and `outlook` with it. */
   journey?: Journey;
   outlook?: Outlook;
+  /** The app has restarted in mid-ride, and the journey is still being read. */
+  isRestoring?: boolean;
   /** Epoch milliseconds by the phone's clock. */
   arrivalAt?: number;
   /** Absent when the rider is only being led to a place. */

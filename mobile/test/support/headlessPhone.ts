@@ -37,7 +37,11 @@ export class HeadlessPhone extends Device {
   state = (feature: string): any => this.session[feature].store.getState();
 
   /** Starts the app afresh, as after a kill. `prepare` may change its adapters first. */
-  async launch({ connected = true, prepare = (_adapters: MemoryPhone) => {} } = {}) {
+  async launch({
+    connected = true,
+    isWhole = true,
+    prepare = (_adapters: MemoryPhone) => {},
+  } = {}) {
     this.kill();
     const reportError = (error: unknown) => this.reportedErrors.push(error);
     this.adapters = memoryPhone(this.serverUrl, this, { clock, reportError });
@@ -45,6 +49,7 @@ export class HeadlessPhone extends Device {
     prepare(this.adapters);
     this.app = createApp(this.adapters);
     await this.app.start();
+    if (isWhole) await this.session?.runtime.finishLoading();
     return this;
   }
 
@@ -55,6 +60,7 @@ export class HeadlessPhone extends Device {
   async signIn(server: Stack, email: string) {
     await apiClient(server.url)(authApi.requestCode, { body: { email } });
     await this.app.signIn(email, server.inbox.latestCode(email));
+    await this.session.runtime.finishLoading();
     return this;
   }
 

@@ -65,12 +65,12 @@ export function createSharedRoutes({
     if (failures.length > 0) throw failures[0];
   });
 
-  function holdLiveRoutes(): void {
+  function holdLiveRoutes(): Promise<void> {
     const ids = scopes
       .active()
       .flatMap((scope) => (scope.type === 'event' ? presentDay(scope).options : []))
       .flatMap(({ route }) => route?.id ?? []);
-    void runtime.attempt(() => routes.holdRoutes('live events', ids));
+    return routes.holdRoutes('live events', ids);
   }
 
   routes.keepCopies((id, kept) => {
@@ -79,7 +79,7 @@ export function createSharedRoutes({
     const nextId = nextIdOf(id);
     return !!nextId && !kept.includes(nextId);
   });
-  runtime.add({ start: holdLiveRoutes });
+  runtime.add({ load: holdLiveRoutes });
   scopes.onChanged(holdLiveRoutes);
   scopes.onChanged(fetching.run);
 

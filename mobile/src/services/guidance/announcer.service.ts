@@ -153,6 +153,7 @@ export function createAnnouncer({ phone, rider, alerts }: Basics & { alerts: Ale
       const speech = `${words.title}. ${words.detail}`;
       alerts.raise({ kind: 'guidance', speech, ...words }, 2 * NOTICE_MS);
     },
+    announceRestoring: () => alerts.raise({ kind: 'guidance', title: 'Resuming navigation…' }),
     announceSignal(isLost: boolean): void {
       const title = isLost ? 'No GPS signal' : 'GPS signal is back';
       alerts.raise({ kind: 'gps', title, speech: title }, isLost ? undefined : NOTICE_MS);

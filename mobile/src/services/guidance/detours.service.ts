@@ -139,6 +139,7 @@ export function createDetours(needs: DetourNeeds): Detours {
     leg: Leg | undefined,
     during: Journey | undefined,
   ): Promise<void> {
+    await runtime.finishLoading();
     if (during && !current()) return;
     const begun = detours.beginDetour(current(), to);
     if (!leg) return redirect(begun);

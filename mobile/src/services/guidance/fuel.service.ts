@@ -54,7 +54,7 @@ export function createFuel(
 
   const canImprove = (): boolean => store.getState().fuel?.fromCache !== false && net.isOnline();
   createJob(runtime, lookUp, {
-    isWanted: () => !!followedRoute() && (isStale || canImprove()),
+    isWanted: () => !!store.getState().journey?.route && (isStale || canImprove()),
     restMs: () => (isStale ? 0 : MINUTE_MS),
   });
 

@@ -119,6 +119,7 @@ export function createGo(needs: GoNeeds) {
     findDetour: (to: Goal) => findWay(to, 'quick', { isDetour: true }),
     /** With no way, the rider is given a bearing until one can be found. */
     async goTo(to: Goal, way?: WayTo): Promise<void> {
+      await runtime.finishLoading();
       if (!way || isOnRoute()) {
         if (isGoing()) await guidance.endNavigation();
         return guidance.navigateTo(to);

@@ -59,6 +59,7 @@ export function createGuidance(needs: GuidanceNeeds) {
 
   /** Takes in, mid-ride, new settings or a route that was edited or has gained its cues. */
   async function rebuildCourses(): Promise<void> {
+    if (store.getState().isRestoring) await runtime.finishLoading();
     const { journey, leg } = store.getState();
     if (!journey) return;
     const detour = journey.detour && { ...journey.detour, way: rebuilt(leg, journey.detour.way) };
@@ -98,6 +99,7 @@ export function createGuidance(needs: GuidanceNeeds) {
      * keeps its place.
      */
     async startNavigation(route: Route): Promise<void> {
+      await runtime.finishLoading();
       await routes.holdRoutes('guidance', [route]);
       const { routeId, journey } = store.getState();
       if (routeId !== route.id || journey?.arrived) {
@@ -118,6 +120,7 @@ export function createGuidance(needs: GuidanceNeeds) {
       { lat, lon, name }: LatLon & { name: string },
       person?: Pick<Person, 'purpose' | 'id'>,
     ): Promise<void> {
+      if (store.getState().isRestoring) await runtime.finishLoading();
       await detours.detourTo({ lat, lon, name, ...(person ?? { purpose: 'place' }) });
       await position.askForLocation();
     },

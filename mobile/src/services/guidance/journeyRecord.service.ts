@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 import type { Leg } from '@dustline/core/api/routing';
-import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
+import { buildCourseInSteps, type CourseLine } from '@dustline/core/navigation/course';
 import type { Destination } from '@dustline/core/navigation/destination';
 import { headForRoute, headForStart } from '@dustline/core/navigation/detours';
 import { NEW_JOURNEY, type Detour, type Journey } from '@dustline/core/navigation/journey';
@@ -16,6 +16,8 @@ import type { GuidanceState } from '../../stores/guidanceStore';
 import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
 import { ROUTE_MIGRATIONS, type Routes } from '../library/routes.service';
+import { finishInSlices } from '../runtime/inSlices';
+import type { Pace } from '../runtime/runtime.service';
 
 interface Bookmark {
   /** Tells whether the state belongs to the stored line, should a kill have come between them. */
@@ -54,9 +56,13 @@ export function createJourneyRecord(
   const enqueue = createQueue();
   let writtenLeg: Leg | undefined;
 
-  function reopen(line?: CourseLine, bookmark?: Bookmark): Following | undefined {
+  async function reopen(
+    pace: Pace,
+    line?: CourseLine,
+    bookmark?: Bookmark,
+  ): Promise<Following | undefined> {
     if (!line || !bookmark) return undefined;
-    const course = buildCourse(line, rider());
+    const course = await finishInSlices(pace, buildCourseInSteps(line, rider()));
     const isSame = course.finder.lengthM === bookmark.lengthM;
     return { course, state: isSame ? withCallsForgotten(bookmark.state) : NAVIGATOR_START };
   }
@@ -69,7 +75,9 @@ export function createJourneyRecord(
   }
 
   return {
-    async load(): Promise<Pick<GuidanceState, 'journey' | 'routeId' | 'leg'>> {
+    load: stored.load,
+    /** Reads the stored journey's lines and makes them ready to follow. */
+    async restore(pace: Pace): Promise<Pick<GuidanceState, 'journey' | 'leg'>> {
       const kept = await stored.load();
       if (!kept) return {};
       const { routeId, detour, waiting, blocks = [] } = kept;
@@ -78,12 +86,16 @@ export function createJourneyRecord(
       const leg = (writtenLeg = await storedLeg.load());
       const journey = {
         ...NEW_JOURNEY,
-        route: reopen(route && { ...route, landmarks: landmarks.landmarksOf(route) }, kept.route),
-        detour: detour && { ...detour, way: reopen(leg, detour.way) },
+        route: await reopen(
+          pace,
+          route && { ...route, landmarks: landmarks.landmarksOf(route) },
+          kept.route,
+        ),
+        detour: detour && { ...detour, way: await reopen(pace, leg, detour.way) },
         waiting,
         blocks,
       };
-      return journey.route || detour ? { journey: withPlaceOnRoute(journey), routeId, leg } : {};
+      return journey.route || detour ? { journey: withPlaceOnRoute(journey), leg } : {};
     },
     /** Stores the journey as it stands, or removes one that is over. A full disk stops nothing. */
     save: () =>

@@ -46,6 +46,8 @@ export function createSteering(
   const record = createJourneyRecord(needs, store);
   let heardAt = 0;
   let savedT = 0;
+  /** Those that came while the journey was being restored. */
+  const earlyFixes: Fix[] = [];
 
   const steer: Steering['steer'] = (from, fixes = [], changes) => {
     if (fixes.some(isUsable)) heardAt = runtime.now();
@@ -64,8 +66,8 @@ export function createSteering(
     return events;
   };
 
-  const holdGps = (): Promise<void> =>
-    position.needTracking('navigation', store.getState().journey?.arrived === false);
+  const holdGps = ({ journey, isRestoring } = store.getState()): Promise<void> =>
+    position.needTracking('navigation', isRestoring || journey?.arrived === false);
   const settle = async (): Promise<void> => void (await Promise.all([record.save(), holdGps()]));
 
   function forgetJourney(): void {
@@ -73,19 +75,33 @@ export function createSteering(
     store.setState(({ northUp }) => ({ ...store.getInitialState(), northUp }), true);
   }
 
-  position.onFixes(async (fixes) => {
-    const before = store.getState().journey;
+  async function takeFixes(fixes: Fix[]): Promise<void> {
+    const { journey: before, isRestoring } = store.getState();
+    if (isRestoring) earlyFixes.push(...fixes);
     if (!before || before.arrived) return;
     const { t } = fixes[fixes.length - 1];
     if (steer(before, fixes).length === 0 && Math.abs(t - savedT) < SAVE_EVERY_MS) return holdGps();
     savedT = t;
     await settle();
-  });
+  }
+
+  position.onFixes(takeFixes);
   runtime.add({
     async open() {
-      const { journey, ...lines } = await record.load();
-      if (journey) steer(journey, [], lines);
+      const kept = await record.load();
+      if (!kept) return;
+      store.setState({ isRestoring: true, routeId: kept.routeId });
+      announcer.announceRestoring();
       await holdGps();
+    },
+    async load(pace) {
+      if (!store.getState().isRestoring) return;
+      const { journey, leg } = (await record.restore(pace).catch(runtime.reportError)) ?? {};
+      if (runtime.signal.aborted) return;
+      announcer.withdraw(['guidance']);
+      if (journey) steer(journey, [], { leg, isRestoring: false });
+      else forgetJourney();
+      await (earlyFixes.length > 0 && journey ? takeFixes(earlyFixes.splice(0)) : holdGps());
     },
     tick(now) {
       const { journey, signalLost } = store.getState();
@@ -110,6 +126,7 @@ export function createSteering(
     },
     forgetJourney,
     async endNavigation() {
+      if (store.getState().isRestoring) await runtime.finishLoading();
       forgetJourney();
       await Promise.all([settle(), routes.holdRoutes('guidance', [])]);
     },

@@ -29,7 +29,12 @@ export function createActiveRoute({ runtime, storage, routes }: Basics & { route
   );
   runtime.add({
     open: () =>
-      stored.load().then((kept) => (typeof kept === 'object' ? setActiveRoute : show)(kept)),
+      stored
+        .load()
+        .then((kept) =>
+          typeof kept === 'object' ? setActiveRoute(kept) : store.setState({ id: kept }),
+        ),
+    load: () => show(store.getState().id),
   });
 
   return { store, setActiveRoute, getActiveRoute: () => routes.heldRoute(store.getState().id) };

@@ -50,7 +50,6 @@ export function createRoutes({
   const keepers: Parameters<Routes['keepCopies']>[0][] = [isHeld];
   /** A route passes from its page to the map and the cockpit, and a long one is slow to read. */
   let lastRead: Route | undefined;
-  let hasStarted = false;
 
   const copyOf = (id: string): Document<Route> =>
     storage.document(`${COPIES}/${id}`, { migrations: ROUTE_MIGRATIONS });
@@ -98,7 +97,8 @@ export function createRoutes({
   }
 
   async function removeUnwanted(): Promise<void> {
-    const ids = hasStarted ? await storage.list(COPIES) : [];
+    // Until then, a feature may be about to hold a copy.
+    const ids = runtime.hasLoaded() ? await storage.list(COPIES) : [];
     for (const id of ids) {
       if (keepers.some((isWanted) => isWanted(id, ids))) continue;
       if (lastRead?.id === id) lastRead = undefined;
@@ -117,8 +117,6 @@ export function createRoutes({
       store.setState(({ held }) => ({ held: { ...held, [id]: whole } }));
     return writeCopy(whole);
   });
-  // Until then, a feature that has yet to open may be about to hold a copy.
-  runtime.add({ start: () => (hasStarted = true) });
 
   return {
     store,

@@ -1,5 +1,9 @@
 import { v4 } from 'uuid';
+import { SECOND_MS } from '@dustline/core/time';
 import type { Phone } from '../../platform/phone';
+
+/** After this long, loading no longer pauses: guidance matters more, and timers may have stopped. */
+const UNHURRIED_LOAD_MS = SECOND_MS;
 
 /** The part of a feature that runs by itself, outside React. */
 interface Feature {
@@ -9,6 +13,8 @@ interface Feature {
   open?(): unknown;
   /** Runs once every feature is open. */
   start?(): unknown;
+  /** Reads what is too slow for start-up to wait for. Fixes and ticks come meanwhile. */
+  load?(pace: Pace): unknown;
   /** Checks deadlines, because timers stop with the screen off. Nothing waits for it. */
   tick?(now: number): unknown;
   /** The least time between its ticks. */
@@ -19,18 +25,24 @@ interface Feature {
   stop?(): unknown;
 }
 
-export interface Runtime {
-  /** Aborted at sign-out. */
-  signal: AbortSignal;
+export interface Pace {
   now(): number;
-  newId(): string;
   /** Leaves a turn for the screen and for fixes. */
   pause(): Promise<void>;
+}
+
+export interface Runtime extends Pace {
+  /** Aborted at sign-out. */
+  signal: AbortSignal;
+  newId(): string;
   reportError(error: unknown): void;
   /** Starts work whose fault must stop nothing else. */
   attempt(work: () => unknown): Promise<void>;
   add(feature: Feature): void;
   open(): Promise<void>;
+  hasLoaded(): boolean;
+  /** Hurries the features through their `load`, for a command that needs what they read. */
+  finishLoading(): Promise<void>;
   /** Driven by fixes, socket messages, changes of connectivity and a timer. */
   tick(): void;
   noteSignal(): void;
@@ -43,6 +55,12 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
   const features: Feature[] = [];
   const tickedAt = new Map<Feature, number>();
   let running: Feature[] = [];
+  let openedAt = 0;
+  let hurry: (() => void) | undefined;
+  let loaded: Promise<void> | undefined;
+  let hasLoaded = false;
+
+  const pause = (): Promise<void> => new Promise((resolve) => clock.after(0, resolve));
 
   const attempt: Runtime['attempt'] = async (work) => {
     try {
@@ -52,8 +70,17 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
     }
   };
 
+  async function load(hurried: Promise<void>): Promise<void> {
+    const pace = { now: clock.now, pause: () => Promise.race([pause(), hurried]) };
+    await pace.pause();
+    for (const feature of features)
+      if (feature.load && !life.signal.aborted) await attempt(() => feature.load?.(pace));
+    hasLoaded = true;
+  }
+
   function tick(): void {
     const now = clock.now();
+    if (Math.abs(now - openedAt) >= UNHURRIED_LOAD_MS) hurry?.();
     for (const feature of running) {
       const sinceMs = Math.abs(now - (tickedAt.get(feature) ?? -Infinity));
       if (!feature.tick || sinceMs < (feature.everyMs ?? 0)) continue;
@@ -67,7 +94,7 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
     now: clock.now,
     // Hermes has no global crypto for uuid to draw on.
     newId: () => v4({ random: randomBytes(16) }),
-    pause: () => new Promise((resolve) => clock.after(0, resolve)),
+    pause,
     reportError,
     attempt,
     add: (feature) => void features.push(feature),
@@ -80,6 +107,13 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
       for (const feature of features) if (!feature.urgent) await attempt(() => feature.open?.());
       for (const feature of features) await attempt(() => feature.start?.());
       running = features;
+      openedAt = clock.now();
+      loaded = load(new Promise((resolve) => (hurry = resolve)));
+    },
+    hasLoaded: () => hasLoaded,
+    async finishLoading() {
+      hurry?.();
+      await loaded;
     },
     tick,
     noteSignal: () => running.forEach((feature) => feature.onSignal?.()),
