@@ -61,8 +61,7 @@ export function createRiderCards({ runtime, net, storage, rider, link, scopes }:
 
   return {
     store,
-    readOwnCard: (id: string) =>
-      net.requireServer().then(() => net.api(rallyApi.card, { params: { id } })),
+    readOwnCard: (id: string) => net.onlineApi(rallyApi.card, { params: { id } }),
     giveCard: (id: string, body: RiderCard) => net.api(rallyApi.giveCard, { params: { id }, body }),
     withdrawCard: (id: string) => net.api(rallyApi.withdrawCard, { params: { id } }),
   };

@@ -22,7 +22,7 @@ export type ScopeCalls = ReturnType<typeof createScopeCalls>;
 /** What a rider can ask of the server about groups and events. */
 export function createScopeCalls(needs: Basics & { scopes: RiderScopes; position: Position }) {
   const { runtime, scopes, position } = needs;
-  const { api, requireServer } = needs.net;
+  const { api, onlineApi } = needs.net;
 
   /** If the live link spoke of the scope meanwhile, it is left to it: the answer may be the older. */
   async function keep(request: Promise<Scope>): Promise<Scope> {
@@ -43,7 +43,7 @@ export function createScopeCalls(needs: Basics & { scopes: RiderScopes; position
     after?: RideEvent,
   ): Promise<{ events: RideEvent[]; hasMore: boolean }> => {
     const query = after ? { afterStartAt: after.startAt, afterId: after.id } : {};
-    const page = await requireServer().then(() => api(eventsApi.upcoming, { query }));
+    const page = await onlineApi(eventsApi.upcoming, { query });
     // An event that cannot be read still counts towards a full page.
     const events = knownEntries(eventSchema).parse(page);
     const hasMore = page.length === EVENTS_PAGE_SIZE;
@@ -81,9 +81,9 @@ export function createScopeCalls(needs: Basics & { scopes: RiderScopes; position
     upcomingEvents,
     /** Null if the rider may not see it. */
     readEvent: (id: string) =>
-      requireServer()
-        .then(() => api(eventsApi.read, { params: { id } }))
-        .catch((error: Refusal) => (error.code === 'not_found' ? null : Promise.reject(error))),
+      onlineApi(eventsApi.read, { params: { id } }).catch((error: Refusal) =>
+        error.code === 'not_found' ? null : Promise.reject(error),
+      ),
     joinEvent: (id: string) => enter(api(eventsApi.join, { params: { id } })),
     createEvent: (body: EventPlan) => keep(api(eventsApi.create, { body }, { gzip: true })),
     editEvent: (id: string, body: Partial<EventPlan>) =>
@@ -93,8 +93,7 @@ export function createScopeCalls(needs: Basics & { scopes: RiderScopes; position
     /** The last day ends the event. */
     endDay: (id: string, dayId: string, body: RollCall) =>
       keep(api(rallyApi.endDay, { params: { id, dayId }, body })),
-    readResults: (id: string) =>
-      requireServer().then(() => api(rallyApi.results, { params: { id } })),
+    readResults: (id: string) => onlineApi(rallyApi.results, { params: { id } }),
     setEntriesClosed: (id: string, closed: boolean) =>
       keep(api(eventsApi.setEntries, { params: { id }, body: { closed } })),
     setSweeper(id: string, userId: string, sweeps: boolean): Promise<Scope> {

@@ -34,10 +34,8 @@ export function createSharedRoutes({
   }
 
   async function fetchCopy(params: { id: string; routeId: string }): Promise<Route> {
-    await net.requireServer();
-    return keep(
-      withCleanHeights({ ...(await net.api(scopesApi.route, { params })), kind: 'route' }),
-    );
+    const route = await net.onlineApi(scopesApi.route, { params });
+    return keep(withCleanHeights({ ...route, kind: 'route' }));
   }
 
   /**

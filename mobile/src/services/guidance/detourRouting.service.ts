@@ -14,28 +14,18 @@ import type { ActiveRoute } from '../library/activeRoute.service';
 import type { Routing } from '../routing/routing.service';
 import type { Steering } from './steering.service';
 
-/** Finds ways for the journey in hand: for its bike, round its blocks, and on today's open roads. */
-export interface DetourRouting {
-  detourTerms(): RouteOptions & { profile: RidingProfile };
-  wayTo(
-    journey: Journey,
-    to: Destination,
-    from: LatLon,
-    signal?: AbortSignal,
-  ): ReturnType<typeof findWay>;
-  wayToTarmac(from: LatLon): Promise<Leg>;
-  wayToNearest(from: LatLon, places: LatLon[]): Promise<Leg>;
-}
+export type DetourRouting = ReturnType<typeof createDetourRouting>;
 
 export const legEnd = ({ geometry }: Leg): LatLon => toLatLon(geometry[geometry.length - 1]);
 
+/** Finds ways for the journey in hand: for its bike, round its blocks, and on today's open roads. */
 export function createDetourRouting(
   needs: Basics & { routing: Routing; activeRoute: ActiveRoute; steering: Steering },
-): DetourRouting {
+) {
   const { runtime, routing, activeRoute } = needs;
   const { store, followedRoute } = needs.steering;
 
-  const detourTerms: DetourRouting['detourTerms'] = (route = followedRoute()) => ({
+  const detourTerms = (route = followedRoute()): RouteOptions & { profile: RidingProfile } => ({
     ...(route ? route.options : routing.store.getState()),
     // What the bike can ride is told by the route in hand, or after its finish by the one on the map.
     profile: (route ?? activeRoute.getActiveRoute())?.profile ?? 'offroad',
@@ -67,7 +57,7 @@ export function createDetourRouting(
 
   return {
     detourTerms,
-    wayTo(journey, to, from, signal) {
+    wayTo(journey: Journey, to: Destination, from: LatLon, signal?: AbortSignal) {
       const isUrgent = ['sos', 'fuel', 'tarmac'].includes(to.purpose);
       const { bends, avoid }: RouteOptions = isUrgent ? {} : detourTerms();
       // A rider who leaves a waypoint out is in no hurry.
@@ -78,9 +68,9 @@ export function createDetourRouting(
         ),
       );
     },
-    wayToTarmac: (from) =>
+    wayToTarmac: (from: LatLon) =>
       legToday(from, (request) => routing.findTarmac(from, request.profile, request)),
-    wayToNearest: (from, places) =>
+    wayToNearest: (from: LatLon, places: LatLon[]) =>
       legToday(from, (request) => routing.findNearest({ ...request, places })),
   };
 }

@@ -28,23 +28,10 @@ interface DetourNeeds extends Basics {
   fuel: Fuel;
 }
 
-/** Each points the rider at once. The way follows when routing answers. */
-export interface Detours {
-  detourTo(to: Destination): Promise<void>;
-  cancelDetour(): Promise<void>;
-  detourToStart(): Promise<void>;
-  detourToSkipped(): Promise<void>;
-  detourToRoute(): Promise<void>;
-  detourToFuel(): Promise<void>;
-  detourToTarmac(): Promise<void>;
-  /** The way just ahead cannot be passed. A route is met again at least `furtherM` beyond it. */
-  markBlocked(furtherM?: number): Promise<void>;
-  skipWaypoint(): Promise<void>;
-  /** Takes up a journey whose detour has yet to be routed. */
-  redirect(journey: Journey): Promise<void>;
-}
+export type Detours = ReturnType<typeof createDetours>;
 
-export function createDetours(needs: DetourNeeds): Detours {
+/** Each detour points the rider at once. The way follows when routing answers. */
+export function createDetours(needs: DetourNeeds) {
   const { runtime, rider, position, detourRouting, announcer, fuel } = needs;
   const { store, changeCourse, followedRoute } = needs.steering;
   const current = (): Journey | undefined => store.getState().journey;
@@ -120,6 +107,7 @@ export function createDetours(needs: DetourNeeds): Detours {
     restMs: (to = unrouted()) => (to && lastAsked && servesSameEnd(lastAsked, to) ? REROUTE_MS : 0),
   });
 
+  /** Takes up a journey whose detour has yet to be routed. */
   async function redirect(journey: Journey): Promise<void> {
     lastAsked = undefined;
     void rerouting.interrupt();
@@ -160,16 +148,17 @@ export function createDetours(needs: DetourNeeds): Detours {
   }
 
   return {
-    detourTo: (to) => redirect(detours.beginDetour(current(), to)),
+    detourTo: (to: Destination) => redirect(detours.beginDetour(current(), to)),
     cancelDetour: () => changeJourney(detours.cancelDetour),
     detourToStart: () => changeJourney(detours.headForStart),
     detourToSkipped: () => changeJourney(detours.headForSkipped),
     detourToRoute: () => changeJourney((journey) => detours.headForRoute(journey, here())),
     redirect,
-    markBlocked: (furtherM) =>
+    /** The way just ahead cannot be passed. A route is met again at least `furtherM` beyond it. */
+    markBlocked: (furtherM?: number) =>
       changeJourney((journey) => bypasses.markBlocked(journey, runtime.newId(), furtherM)),
     skipWaypoint: () => changeJourney(bypasses.skipWaypoint),
-    async detourToFuel() {
+    async detourToFuel(): Promise<void> {
       const during = current();
       const { station, leg } = await fuel.findNearestFuel(here());
       // The way ends at the station's own road. The way nearest to its pumps may be a tunnel.
@@ -177,7 +166,7 @@ export function createDetours(needs: DetourNeeds): Detours {
       const name = station.name ?? 'the fuel station';
       await takeFoundDetour({ lat, lon, name, purpose: 'fuel' }, leg, during);
     },
-    async detourToTarmac() {
+    async detourToTarmac(): Promise<void> {
       const during = current();
       const from = here();
       const { end, leg } = await detourRouting.wayToTarmac(from).then(

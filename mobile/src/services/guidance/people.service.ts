@@ -10,14 +10,9 @@ import type { Steering } from './steering.service';
 type Whereabouts = (LatLon & { lastKnown: boolean }) | { endedBecause: string };
 
 /** Keeps guidance aimed at where people are now, and ends it for those who no longer need it. */
-export type FollowPeople = (
-  purpose: Person['purpose'],
-  find: (person: Person) => Whereabouts,
-) => void;
-
 export function createPeople(
   needs: LiveNeeds & { live: LivePositions; steering: Steering; announcer: Announcer },
-): FollowPeople {
+) {
   const { runtime, scopes, live, steering, announcer } = needs;
 
   async function follow(person: Person, found: Whereabouts): Promise<void> {
@@ -37,7 +32,7 @@ export function createPeople(
       steering.steer(movePerson(journey, { ...person, lat, lon, lastKnown }));
   }
 
-  const followPeople: FollowPeople = (purpose, find) =>
+  const followPeople = (purpose: Person['purpose'], find: (person: Person) => Whereabouts): void =>
     runtime.add({
       tick() {
         const { journey } = steering.store.getState();

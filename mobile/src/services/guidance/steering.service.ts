@@ -1,9 +1,7 @@
-import type { StoreApi } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
 import { advance, type Journey, type JourneyEvent } from '@dustline/core/navigation/journey';
 import { isUsable } from '@dustline/core/navigation/navigator';
 import { outlookOf } from '@dustline/core/navigation/outlook';
-import type { Route } from '@dustline/core/schemas/route';
 import { SECOND_MS } from '@dustline/core/time';
 import {
   createGuidanceStore,
@@ -19,20 +17,10 @@ import { createJourneyRecord } from './journeyRecord.service';
 
 const SAVE_EVERY_MS = 3 * SECOND_MS;
 
-/** Owns the journey: moves it on with each fix, and keeps it over a restart. */
-export interface Steering {
-  store: StoreApi<GuidanceState>;
-  followedRoute(): Route | undefined;
-  /** Moves a journey through these fixes, then shows and says where that leaves the rider. */
-  steer(from: Journey, fixes?: Fix[], changes?: Partial<GuidanceState>): JourneyEvent[];
-  /** Turns to a different line, without waiting for the next fix. */
-  changeCourse(journey: Journey, changes?: Partial<GuidanceState>): Promise<void>;
-  /** Stores the journey, and holds the GPS for exactly as long as there is somewhere to go. */
-  settle(): Promise<void>;
-  forgetJourney(): void;
-  endNavigation(): Promise<void>;
-}
+type Changes = Partial<GuidanceState>;
+export type Steering = ReturnType<typeof createSteering>;
 
+/** Owns the journey: moves it on with each fix, and keeps it over a restart. */
 export function createSteering(
   needs: Basics & {
     position: Position;
@@ -40,7 +28,7 @@ export function createSteering(
     landmarks: Landmarks;
     announcer: Announcer;
   },
-): Steering {
+) {
   const { runtime, position, routes, announcer } = needs;
   const store = createGuidanceStore();
   const record = createJourneyRecord(needs, store);
@@ -49,7 +37,8 @@ export function createSteering(
   /** Those that came while the journey was being restored. */
   const earlyFixes: Fix[] = [];
 
-  const steer: Steering['steer'] = (from, fixes = [], changes) => {
+  /** Moves a journey through these fixes, then shows and says where that leaves the rider. */
+  function steer(from: Journey, fixes: Fix[] = [], changes?: Changes): JourneyEvent[] {
     if (fixes.some(isUsable)) heardAt = runtime.now();
     let journey = from;
     const events = fixes.flatMap((fix) => {
@@ -64,10 +53,11 @@ export function createSteering(
     store.setState({ ...changes, ...spent, journey, outlook, arrivalAt });
     announcer.announce(journey, outlook.instruction, events);
     return events;
-  };
+  }
 
   const holdGps = ({ journey, isRestoring } = store.getState()): Promise<void> =>
     position.needTracking('navigation', isRestoring || journey?.arrived === false);
+  /** Stores the journey, and holds the GPS for exactly as long as there is somewhere to go. */
   const settle = async (): Promise<void> => void (await Promise.all([record.save(), holdGps()]));
 
   function forgetJourney(): void {
@@ -117,7 +107,8 @@ export function createSteering(
     followedRoute: () => routes.heldRoute(store.getState().routeId),
     steer,
     settle,
-    changeCourse(journey, changes) {
+    /** Turns to a different line, without waiting for the next fix. */
+    changeCourse(journey: Journey, changes?: Changes): Promise<void> {
       announcer.withdraw(store.getState().journey?.arrived ? ['progress'] : []);
       const fix = position.freshFix();
       const routeless = journey.route ? {} : { routeId: undefined };

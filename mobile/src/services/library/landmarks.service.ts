@@ -1,26 +1,14 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import { landmarksAlong } from '@dustline/core/collection/landmarks';
 import { memoize } from '@dustline/core/memoize';
 import { MAX_LANDMARKS, type Landmark, type Route } from '@dustline/core/schemas/route';
 import type { Basics } from '../basics';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import type { Library } from './library.service';
 
-type LandmarksOf = (route: Route) => Landmark[];
+export type Landmarks = ReturnType<typeof createLandmarks>;
 
-export interface Landmarks {
-  /** Holds a new function whenever the answers may have changed. */
-  store: StoreApi<{ landmarksOf: LandmarksOf }>;
-  onChanged: Listen<void>;
-  /** The marked places along a route from the repository: its own, its collection's and the rider's. */
-  landmarksOf: LandmarksOf;
-  /** A route that holds its collection's places itself, for a copy that goes elsewhere. */
-  withLandmarks(route: Route): Route;
-  /** Reads what `landmarksOf` needs. The repository does so before it hands a route out. */
-  loadLandmarks(routeId: string): Promise<void>;
-}
-
-export function createLandmarks({ runtime, library }: Basics & { library: Library }): Landmarks {
+export function createLandmarks({ runtime, library }: Basics & { library: Library }) {
   const changed = createEvent<void>(runtime);
   const ofCollection = new Map<string, Landmark[]>();
   const collectionIdsOf = (routeId: string): string[] =>
@@ -30,8 +18,9 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
 
   const ofCollections = (route: Route): Landmark[] =>
     collectionIdsOf(route.id).flatMap((id) => ofCollection.get(id) ?? []);
-  const findAlong: LandmarksOf = (route) =>
+  const findAlong = (route: Route): Landmark[] =>
     landmarksAlong(route, [...ofCollections(route), ...library.store.getState().places]);
+  /** Holds a new function whenever the answers may have changed. */
   const store = createStore(() => ({ landmarksOf: memoize(findAlong) }));
 
   library.onChanged(({ id, kind, item }) => {
@@ -45,12 +34,15 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
   return {
     store,
     onChanged: changed.on,
-    landmarksOf: (route) => store.getState().landmarksOf(route),
-    withLandmarks: (route) => ({
+    /** The marked places along a route: its own, its collection's and the rider's. */
+    landmarksOf: (route: Route) => store.getState().landmarksOf(route),
+    /** A route that holds its collection's places itself, for a copy that goes elsewhere. */
+    withLandmarks: (route: Route): Route => ({
       ...route,
       landmarks: landmarksAlong(route, ofCollections(route)).slice(0, MAX_LANDMARKS),
     }),
-    async loadLandmarks(routeId) {
+    /** Reads what `landmarksOf` needs. The repository does so before it hands a route out. */
+    async loadLandmarks(routeId: string): Promise<void> {
       for (const id of collectionIdsOf(routeId).filter((one) => !ofCollection.has(one))) {
         const collection = await library.loadItem('collection', id);
         if (collection && !ofCollection.has(id)) ofCollection.set(id, collection.landmarks);

@@ -29,13 +29,11 @@ export async function upload(
   }
 }
 
-/** Resolves to nothing for a version that has no content on the server, or no longer has. */
-type Download = (version: SentVersion, signal: AbortSignal) => Promise<LibraryItem | undefined>;
-
 /** A download that was cut off carries on from the pieces that it had. */
-export function createDownload(api: Api): Download {
+export function createDownload(api: Api) {
   const unfinished = new Map<string, string[]>();
-  return async ({ id, kind, contentId, pieceCount }, signal) => {
+  // It gives nothing for a version that has no content on the server, or no longer has.
+  return async ({ id, kind, contentId, pieceCount }: SentVersion, signal: AbortSignal) => {
     if (!contentId) return undefined;
     const pieces = unfinished.get(contentId) ?? [];
     unfinished.delete(contentId);

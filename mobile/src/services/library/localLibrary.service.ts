@@ -24,16 +24,7 @@ export interface Change extends Entry {
 }
 
 export type ReadItem = (id: string) => Promise<LibraryItem | undefined>;
-
-/** One rider's items on this phone. Its unsynced entries are the outbox. */
-export interface LocalLibrary {
-  entries: ReadonlyMap<string, Entry>;
-  read: ReadItem;
-  /** Runs `decide` with the library to itself, then keeps all of the changes or none. */
-  change(decide: (read: ReadItem) => Change[] | Promise<Change[]>): Promise<void>;
-  /** Resolves once the entries are loaded and every earlier call has finished. */
-  ready(): Promise<void>;
-}
+export type LocalLibrary = ReturnType<typeof createLocalLibrary>;
 
 const ENTRY_MIGRATIONS = [
   (entries: (Entry & { outline?: object })[]): unknown =>
@@ -46,10 +37,11 @@ const ITEM_MIGRATIONS = [
   (item: object): unknown => ({ kind: 'points' in item ? 'trip' : 'route', ...item }),
 ];
 
+/** One rider's items on this phone. Its unsynced entries are the outbox. */
 export function createLocalLibrary(
   { storage, runtime }: Pick<Basics, 'storage' | 'runtime'>,
   onChanged?: (changes: Change[], isFirstLoad: boolean) => void,
-): LocalLibrary {
+) {
   const index = storage.document<Entry[]>('library/index', { migrations: ENTRY_MIGRATIONS });
   const log = storage.log<Entry[]>('library/log', { migrations: ENTRY_MIGRATIONS });
   const content = (id: string): Document<LibraryItem> =>
@@ -115,13 +107,15 @@ export function createLocalLibrary(
   }
 
   return {
-    entries,
-    read: (id) => whenLoaded(() => read(id)),
-    change: (decide) =>
+    entries: entries as ReadonlyMap<string, Entry>,
+    read: (id: string) => whenLoaded(() => read(id)),
+    /** Runs `decide` with the library to itself, then keeps all of the changes or none. */
+    change: (decide: (read: ReadItem) => Change[] | Promise<Change[]>) =>
       whenLoaded(async () => {
         const changes = await decide(read);
         if (changes.length > 0) await keep(changes);
       }),
+    /** Resolves once the entries are loaded and every earlier call has finished. */
     ready: () => whenLoaded(() => {}),
   };
 }

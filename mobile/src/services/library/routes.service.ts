@@ -1,9 +1,8 @@
-import type { StoreApi } from 'zustand';
 import { withKnownGuide } from '@dustline/core/schemas/guide';
 import type { Route } from '@dustline/core/schemas/route';
-import { createRouteStore, type RouteState } from '../../stores/routeStore';
+import { createRouteStore } from '../../stores/routeStore';
 import type { Basics } from '../basics';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import type { Document } from '../storage/storage.service';
 import type { Landmarks } from './landmarks.service';
 import type { Library } from './library.service';
@@ -16,44 +15,24 @@ export const ROUTE_MIGRATIONS = [
   (route: Route): Route => withCleanHeights({ ...route, kind: 'route' }),
 ];
 
-/** The content of every route on the phone: the rider's own, shared ones and unsaved ones. */
-export interface Routes {
-  store: StoreApi<RouteState>;
-  /** A route has new content or, with no `route`, has left the library. */
-  onChanged: Listen<{ id: string; route?: Route }>;
-  loadRoute(id: string): Promise<Route | undefined>;
-  /** A route that some feature holds, at once. */
-  heldRoute(id: string | null | undefined): Route | undefined;
-  /**
-   * Says which routes a feature now uses. They stay in memory and on the phone, even if they are
-   * deleted or unshared. One that is given whole is stored, if the phone lacks its id.
-   */
-  holdRoutes(holder: string, wanted: (Route | string)[]): Promise<void>;
-  /** Stores or replaces a route outside the library. It stays while it is held or kept. */
-  putCopy(route: Route): Promise<void>;
-  copyIds(): Promise<string[]>;
-  /** Adds a reason to keep copies on the phone, though not in memory. */
-  keepCopies(isWanted: (id: string, copyIds: string[]) => boolean): void;
-  removeUnwanted(): Promise<void>;
-}
+type Keeper = (id: string, copyIds: string[]) => boolean;
+export type Routes = ReturnType<typeof createRoutes>;
 
-export function createRoutes({
-  runtime,
-  storage,
-  library,
-  landmarks,
-}: Basics & { library: Library; landmarks: Landmarks }): Routes {
+/** The content of every route on the phone: the rider's own, shared ones and unsaved ones. */
+export function createRoutes(needs: Basics & { library: Library; landmarks: Landmarks }) {
+  const { runtime, storage, library, landmarks } = needs;
   const store = createRouteStore();
   const changed = createEvent<{ id: string; route?: Route }>(runtime);
   const holders = new Map<string, string[]>();
   const isHeld = (id: string): boolean => [...holders.values()].some((ids) => ids.includes(id));
-  const keepers: Parameters<Routes['keepCopies']>[0][] = [isHeld];
+  const keepers: Keeper[] = [isHeld];
   /** A route passes from its page to the map and the cockpit, and a long one is slow to read. */
   let lastRead: Route | undefined;
 
   const copyOf = (id: string): Document<Route> =>
     storage.document(`${COPIES}/${id}`, { migrations: ROUTE_MIGRATIONS });
-  const heldRoute: Routes['heldRoute'] = (id) => store.getState().held[id ?? ''];
+  /** A route that some feature holds, at once. */
+  const heldRoute = (id?: string | null): Route | undefined => store.getState().held[id ?? ''];
 
   function remember(route: Route): void {
     lastRead = route;
@@ -90,6 +69,7 @@ export function createRoutes({
         if (!(await copyOf(route.id).load())) await copyOf(route.id).remove();
       });
 
+  /** Stores or replaces a route outside the library. It stays while it is held or kept. */
   function putCopy(route: Route): Promise<void> {
     const written = writeCopy(route);
     publish(route.id, route);
@@ -120,10 +100,15 @@ export function createRoutes({
 
   return {
     store,
+    /** A route has new content or, with no `route`, has left the library. */
     onChanged: changed.on,
     loadRoute,
     heldRoute,
-    async holdRoutes(holder, wanted) {
+    /**
+     * Says which routes a feature now uses. They stay in memory and on the phone, even if they are
+     * deleted or unshared. One that is given whole is stored, if the phone lacks its id.
+     */
+    async holdRoutes(holder: string, wanted: (Route | string)[]): Promise<void> {
       const ids = wanted.map((one) => (typeof one === 'string' ? one : one.id));
       holders.set(holder, ids);
       for (const [i, one] of wanted.entries()) {
@@ -136,7 +121,8 @@ export function createRoutes({
     },
     putCopy,
     copyIds: () => storage.list(COPIES),
-    keepCopies: (isWanted) => void keepers.push(isWanted),
+    /** Adds a reason to keep copies on the phone, though not in memory. */
+    keepCopies: (isWanted: Keeper) => void keepers.push(isWanted),
     removeUnwanted,
   };
 }

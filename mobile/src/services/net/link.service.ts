@@ -13,27 +13,13 @@ import {
 } from '@dustline/core/live/link';
 import type { Socket } from '../../platform/network';
 import type { Phone } from '../../platform/phone';
-import { createEvent, type Listen } from '../runtime/event.service';
+import { createEvent } from '../runtime/event.service';
 import type { Runtime } from '../runtime/runtime.service';
 import type { Net } from './net.service';
 
 type MessageOf<Type> = Extract<ServerMessage, { type: Type }>;
-
-/** Keeps one socket open for the rider, and never gives up. */
-export interface Link {
-  on<Type extends ServerMessage['type']>(
-    type: Type,
-    listener: (message: MessageOf<Type>) => unknown,
-  ): void;
-  onDropped: Listen<void>;
-  isLinked(): boolean;
-  /** When the link came up, if it is up. */
-  linkedSince(): number | undefined;
-  /** Says whether the message left, which is not to say that it arrived. */
-  send(message: ClientMessage): boolean;
-  /** By how much the phone's clock is ahead of the server's. */
-  clockLeadMs(): number;
-}
+type Listener<Type> = (message: MessageOf<Type>) => unknown;
+export type Link = ReturnType<typeof createLink>;
 
 /** A newer server's messages are passed over, like whatever else is not ours. */
 function parse(text: string): ServerMessage | undefined {
@@ -44,15 +30,8 @@ function parse(text: string): ServerMessage | undefined {
   }
 }
 
-export function createLink({
-  phone,
-  runtime,
-  net,
-}: {
-  phone: Phone;
-  runtime: Runtime;
-  net: Net;
-}): Link {
+/** Keeps one socket open for the rider, and never gives up. */
+export function createLink({ phone, runtime, net }: { phone: Phone; runtime: Runtime; net: Net }) {
   const heard = createEvent<ServerMessage>(runtime);
   const dropped = createEvent(runtime);
   const isLinked = (): boolean => net.store.getState().linked;
@@ -130,16 +109,19 @@ export function createLink({
   });
 
   return {
-    on: (type, listener) =>
-      heard.on((message) => message.type === type && listener(message as MessageOf<typeof type>)),
+    on: <Type extends ServerMessage['type']>(type: Type, listener: Listener<Type>) =>
+      heard.on((message) => message.type === type && listener(message as MessageOf<Type>)),
     onDropped: dropped.on,
     isLinked,
+    /** When the link came up, if it is up. */
     linkedSince: () => (isLinked() ? readyAt : undefined),
-    send(message) {
+    /** Says whether the message left, which is not to say that it arrived. */
+    send(message: ClientMessage): boolean {
       if (!isLinked()) return false;
       open?.socket.send(JSON.stringify(message));
       return true;
     },
+    /** By how much the phone's clock is ahead of the server's. */
     clockLeadMs: () => clockLeadMs(readings),
   };
 }

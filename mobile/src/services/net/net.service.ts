@@ -1,18 +1,12 @@
-import type { StoreApi } from 'zustand';
 import type { Refusal } from '@dustline/core/api/errors';
-import { createNetStore, type NetState } from '../../stores/netStore';
+import { createNetStore } from '../../stores/netStore';
 import type { Runtime } from '../runtime/runtime.service';
 import type { Api, Server } from './server.service';
 
-/** The server as one rider calls it. No call outlives their session. */
-export interface Net extends Omit<Server, 'store' | 'setOnline'> {
-  store: StoreApi<NetState>;
-  /** It is in reach, and has not refused the rider's token. */
-  hasServer(): boolean;
-  noteRefused(token: string | undefined): void;
-}
+export type Net = ReturnType<typeof createNet>;
 
-export function createNet({ server, runtime }: { server: Server; runtime: Runtime }): Net {
+/** The server as one rider calls it. No call outlives their session. */
+export function createNet({ server, runtime }: { server: Server; runtime: Runtime }) {
   const store = createNetStore();
 
   function noteRefused(token: string | undefined): void {
@@ -28,6 +22,10 @@ export function createNet({ server, runtime }: { server: Server; runtime: Runtim
     });
   };
 
-  const hasServer = (): boolean => server.isOnline() && !store.getState().expired;
-  return { ...server, store, api, hasServer, noteRefused };
+  const { isOnline, requireServer } = server;
+  /** For what a rider waits on: with no signal it fails at once, not after a timeout. */
+  const onlineApi: Api = (endpoint, ...call) => requireServer().then(() => api(endpoint, ...call));
+  /** It is in reach, and has not refused the rider's token. */
+  const hasServer = (): boolean => isOnline() && !store.getState().expired;
+  return { store, api, onlineApi, isOnline, requireServer, hasServer, noteRefused };
 }

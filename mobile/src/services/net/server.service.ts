@@ -1,6 +1,5 @@
 import axios, { type AxiosResponseHeaders } from 'axios';
 import { strFromU8 } from 'fflate';
-import type { StoreApi } from 'zustand';
 import { BUNDLE_TYPE, readBundle } from '@dustline/core/api/bundle';
 import {
   requestPath,
@@ -38,16 +37,7 @@ export type Api = <E extends Endpoint>(
   ...input: CallArguments<E, CallOptions>
 ) => Promise<ResponseData<E>>;
 
-/** The server as the phone reaches it, with or without a rider. */
-export interface Server {
-  store: StoreApi<{ online: boolean }>;
-  api: Api;
-  /** Whether it was in reach when last tried. */
-  isOnline(): boolean;
-  setOnline(online: boolean): void;
-  /** Fails at once while it is known to be out of reach, unless it has just come back. */
-  requireServer(): Promise<void>;
-}
+export type Server = ReturnType<typeof createServer>;
 
 /** A call for a bundle is answered with one, or else with an envelope that holds the refusal. */
 function envelopeOf(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
@@ -57,10 +47,8 @@ function envelopeOf(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
     : JSON.parse(strFromU8(bytes));
 }
 
-export function createServer(
-  { network, clock }: Phone,
-  onReach: (online: boolean) => void,
-): Server {
+/** The server as the phone reaches it, with or without a rider. */
+export function createServer({ network, clock }: Phone, onReach: (online: boolean) => void) {
   const store = createReachStore();
   const http = axios.create({
     adapter: (request) => network.httpAdapter(request),
@@ -114,6 +102,7 @@ export function createServer(
       api(statusApi.health).then(finish, finish);
     }));
 
+  /** Fails at once while it is known to be out of reach, unless it has just come back. */
   async function requireServer(): Promise<void> {
     if (!isOnline()) await probeServer();
     if (!isOnline()) throw new Unreachable();

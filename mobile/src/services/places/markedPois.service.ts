@@ -7,15 +7,10 @@ import type { PoiKind } from '@dustline/core/schemas/place';
 import type { Landmark } from '@dustline/core/schemas/route';
 import type { createDetourMeasure, PlacesNeeds } from './turnOffs.service';
 
-type Found = RoutePois & { fromCache: boolean };
+/** With `fromCache`, a call failed and they come from what the phone had saved. */
+export type FoundPois = RoutePois & { fromCache: boolean };
 
-type PoisAlong = (
-  line: readonly LinePoint[],
-  kind: PoiKind,
-  landmarks?: readonly Landmark[],
-) => Promise<Found>;
-
-const nothingKnown = (toM: number): Found => ({
+const nothingKnown = (toM: number): FoundPois => ({
   lengthM: toM,
   pois: [],
   unknown: [{ fromM: 0, toM }],
@@ -25,11 +20,11 @@ const nothingKnown = (toM: number): Found => ({
 /** Adds the marked places that the map lacks, which count outside the region and with no signal. */
 export const withMarkedPois =
   (
-    mappedAlong: PoisAlong,
+    mappedAlong: (line: readonly LinePoint[], kind: PoiKind) => Promise<FoundPois>,
     measure: ReturnType<typeof createDetourMeasure>,
     map: PlacesNeeds['map'],
-  ): PoisAlong =>
-  async (line, kind, landmarks = []) => {
+  ) =>
+  async (line: readonly LinePoint[], kind: PoiKind, landmarks: readonly Landmark[] = []) => {
     const marked = markedPois(landmarks, kind);
     if (marked.length === 0) return mappedAlong(line, kind);
     const mapped = await mappedAlong(line, kind).catch(() => nothingKnown(lengthM(line)));

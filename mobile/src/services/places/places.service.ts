@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { isPassing, Refusal } from '@dustline/core/api/errors';
 import { placeApi } from '@dustline/core/api/places';
 import { MAX_ROUTED_PLACES } from '@dustline/core/api/routing';
@@ -12,7 +11,6 @@ import {
   placeAlong,
   unknownM,
   unmeasured,
-  type RoutePois,
 } from '@dustline/core/route/corridor';
 import {
   NEARBY_M,
@@ -22,27 +20,17 @@ import {
   type PoiKind,
 } from '@dustline/core/schemas/place';
 import type { Coverage, RegionInfo } from '@dustline/core/schemas/region';
-import type { Landmark } from '@dustline/core/schemas/route';
-import {
-  createPlaceStore,
-  nearestMarks,
-  type FoundPlace,
-  type PlaceState,
-} from '../../stores/placeStore';
-import { withMarkedPois } from './markedPois.service';
+import { createPlaceStore, nearestMarks, type FoundPlace } from '../../stores/placeStore';
+import { withMarkedPois, type FoundPois } from './markedPois.service';
 import { createPoiCache, type PoiArea } from './poiCache.service';
 import { createDetourMeasure, PATIENCE, type PlacesNeeds } from './turnOffs.service';
-
-interface Provenance {
-  /** The call failed, so these come from what the phone had saved. */
-  fromCache: boolean;
-}
 
 interface NearbyPois {
   /** Nearest first. */
   pois: (Poi & { awayM: number })[];
   /** Whether the region has data at the centre, so that an empty list means that there are none. */
   covered: boolean;
+  fromCache: boolean;
 }
 
 interface Gathered {
@@ -52,23 +40,7 @@ interface Gathered {
   failure?: unknown;
 }
 
-/** A look-up of POIs fails only if its call does and nothing saved can stand in. */
-export interface Places {
-  store: StoreApi<PlaceState>;
-  /** The POIs within 1 km of a line, and the `landmarks` of their kind, with their detours. */
-  poisAlong(
-    line: readonly LinePoint[],
-    kind: PoiKind,
-    landmarks?: readonly Landmark[],
-  ): Promise<RoutePois & Provenance>;
-  poisNear(centre: LatLon, kind: PoiKind, radiusM?: number): Promise<NearbyPois & Provenance>;
-  /** How far the first of some POIs are by road, by their ids, as far as that can be found out. */
-  ridesFrom(from: LatLon, kind: PoiKind, pois: Poi[]): Promise<Map<string, number>>;
-  searchPlaces(q: string, near?: LatLon): Promise<Place[]>;
-  /** Marks a place on the map, and the nearest of those that were listed with it. */
-  markPlace(chosen: FoundPlace, listed?: readonly FoundPlace[]): void;
-  clearPlaceMarks(): void;
-}
+export type Places = ReturnType<typeof createPlaces>;
 
 /** Each POI once, as the newest area has it. */
 function poisOf({ areas, packed = [] }: Gathered): Poi[] {
@@ -86,9 +58,10 @@ function corridorTest(areas: PoiArea[]): (point: LatLon) => boolean {
   return (point) => reaches.some(({ index, slackM }) => index.near(point, slackM).length > 0);
 }
 
-export function createPlaces(needs: PlacesNeeds): Places {
+/** A look-up of POIs fails only if its call does and nothing saved can stand in. */
+export function createPlaces(needs: PlacesNeeds) {
   const { runtime, map, offline } = needs;
-  const { api, requireServer } = needs.net;
+  const { onlineApi, requireServer } = needs.net;
   const store = createPlaceStore();
   const caches = createPoiCache(needs);
   const measure = createDetourMeasure(needs, caches);
@@ -114,7 +87,6 @@ export function createPlaces(needs: PlacesNeeds): Places {
     const fresh: PoiArea[] = [];
     try {
       for (const polyline of wanted) {
-        await requireServer();
         const pois = await ask(polyline);
         fresh.push({ polyline, radiusM, pois, fetchedAt: runtime.now(), regionVersion: version });
       }
@@ -127,25 +99,28 @@ export function createPlaces(needs: PlacesNeeds): Places {
     }
   }
 
-  const places: Places = {
+  async function mappedAlong(line: readonly LinePoint[], kind: PoiKind): Promise<FoundPois> {
+    const ask = (polyline: string): Promise<Poi[]> =>
+      onlineApi(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
+    const gathered = await gather(kind, corridorPieces(line), PIECE_RADIUS_M, ask);
+    const { areas, coverage, failure } = gathered;
+    const wasAsked = failure ? corridorTest(areas) : () => true;
+    const isKnown = (at: LatLon): boolean =>
+      covers(coverage, at) && (wasAsked(at) || offline.holds(kind, at, POI_CORRIDOR_M));
+    const found = placeAlong(line, poisOf(gathered), isKnown);
+    if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
+    const { pois, fromCache } = await measure(kind, line, found.pois);
+    return { ...found, pois, fromCache: fromCache || !!failure };
+  }
+
+  return {
     store,
-    async poisAlong(line, kind) {
-      const ask = (polyline: string): Promise<Poi[]> =>
-        api(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
-      const gathered = await gather(kind, corridorPieces(line), PIECE_RADIUS_M, ask);
-      const { areas, coverage, failure } = gathered;
-      const wasAsked = failure ? corridorTest(areas) : () => true;
-      const isKnown = (at: LatLon): boolean =>
-        covers(coverage, at) && (wasAsked(at) || offline.holds(kind, at, POI_CORRIDOR_M));
-      const found = placeAlong(line, poisOf(gathered), isKnown);
-      if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
-      const { pois, fromCache } = await measure(kind, line, found.pois);
-      return { ...found, pois, fromCache: fromCache || !!failure };
-    },
-    async poisNear({ lat, lon }, kind, radiusM = NEARBY_M) {
+    /** The POIs within 1 km of a line, and the `landmarks` of their kind, with their detours. */
+    poisAlong: withMarkedPois(mappedAlong, measure, map),
+    async poisNear({ lat, lon }: LatLon, kind: PoiKind, radiusM = NEARBY_M): Promise<NearbyPois> {
       const centre = { lat, lon };
       const ask = (): Promise<Poi[]> =>
-        api(placeApi.nearby, { query: { kind, ...centre, radius: radiusM } }, PATIENCE);
+        onlineApi(placeApi.nearby, { query: { kind, ...centre, radius: radiusM } }, PATIENCE);
       const gathered = await gather(kind, [[toLinePoint(centre)]], radiusM, ask);
       const { coverage, failure } = gathered;
       const pois = poisOf(gathered)
@@ -155,7 +130,8 @@ export function createPlaces(needs: PlacesNeeds): Places {
       if (failure && pois.length === 0 && !offline.holds(kind, centre, radiusM)) throw failure;
       return { pois, covered: covers(coverage, centre), fromCache: !!failure };
     },
-    async ridesFrom(from, kind, pois) {
+    /** How far the first of some POIs are by road, by their ids, as far as that can be found out. */
+    async ridesFrom(from: LatLon, kind: PoiKind, pois: Poi[]): Promise<Map<string, number>> {
       const passes = pois
         .slice(0, MAX_ROUTED_PLACES)
         .map((poi) => unmeasured(poi, { atM: 0, offsetM: distanceM(from, poi) }));
@@ -163,11 +139,10 @@ export function createPlaces(needs: PlacesNeeds): Places {
       const found = await measure(kind, [here, here], passes);
       return new Map(found.pois.map(({ id, thereM }) => [id, thereM]));
     },
-    async searchPlaces(q, near) {
+    async searchPlaces(q: string, near?: LatLon): Promise<Place[]> {
       try {
-        await requireServer();
         const query = { q, lat: near?.lat, lon: near?.lon };
-        return await api(placeApi.search, { query }, PATIENCE);
+        return await onlineApi(placeApi.search, { query }, PATIENCE);
       } catch (failure) {
         if (!isPassing(failure) || !offline.hasPlaces()) throw failure;
         const found = await offline.search(q, near);
@@ -178,8 +153,9 @@ export function createPlaces(needs: PlacesNeeds): Places {
         );
       }
     },
-    markPlace: (chosen, listed = []) => store.setState({ marked: nearestMarks(chosen, listed) }),
+    /** Marks a place on the map, and the nearest of those that were listed with it. */
+    markPlace: (chosen: FoundPlace, listed: readonly FoundPlace[] = []) =>
+      store.setState({ marked: nearestMarks(chosen, listed) }),
     clearPlaceMarks: () => store.setState({ marked: [] }),
   };
-  return { ...places, poisAlong: withMarkedPois(places.poisAlong, measure, map) };
 }

@@ -28,28 +28,20 @@ export interface TurnOffAnswer extends Answer {
   turnOffs: TurnOff[][];
 }
 
-interface Cache<Kept> {
-  /** Newest first. */
-  load(): Promise<Kept[]>;
-  add(answers: Kept[]): Promise<void>;
-}
-
-export interface PoiCache {
-  areas(kind: PoiKind): Cache<PoiArea>;
-  turnOffs(kind: PoiKind): Cache<TurnOffAnswer>;
-}
+export type PoiCache = ReturnType<typeof createPoiCache>;
 
 /** The rider's answers of the last 7 days. A fault in it never costs a fresh answer. */
-export function createPoiCache({ runtime, storage }: Basics): PoiCache {
+export function createPoiCache({ runtime, storage }: Basics) {
   const enqueue = createQueue();
 
   function answerCache<Kept extends Answer>(
     name: string,
     keyOf: (answer: Kept) => string,
     shareOfRoom: (answer: Kept) => number,
-  ): Cache<Kept> {
+  ) {
     const stored = storage.document<Kept[]>(`pois/${name}`);
 
+    /** Newest first. */
     async function load(): Promise<Kept[]> {
       const answers = (await stored.load()) ?? [];
       return answers.filter(({ fetchedAt }) => Math.abs(runtime.now() - fetchedAt) <= KEPT_MS);
@@ -63,18 +55,18 @@ export function createPoiCache({ runtime, storage }: Basics): PoiCache {
       await stored.save(kept.slice(0, MAX_ANSWERS));
     }
 
-    return { load, add: (fresh) => enqueue(() => add(fresh)).catch(runtime.reportError) };
+    return { load, add: (fresh: Kept[]) => enqueue(() => add(fresh)).catch(runtime.reportError) };
   }
 
   return {
-    areas: (kind) =>
-      answerCache(
+    areas: (kind: PoiKind) =>
+      answerCache<PoiArea>(
         kind,
         ({ polyline }) => polyline,
         ({ pois }) => pois.length / MAX_POIS,
       ),
-    turnOffs: (kind) =>
-      answerCache(
+    turnOffs: (kind: PoiKind) =>
+      answerCache<TurnOffAnswer>(
         `${kind}-turn-offs`,
         ({ question }) => question,
         ({ question }) => question.length / MAX_QUESTION_CHARS,

@@ -28,18 +28,9 @@ export interface PlacesNeeds extends Basics {
   offline: OfflinePlaces;
 }
 
-type DetourMeasure = (
-  kind: PoiKind,
-  line: readonly LinePoint[],
-  passes: RoutePoi[],
-) => Promise<{ pois: RoutePoi[]; fromCache: boolean }>;
-
 /** Measures detours by the server, the cache or a ride pack. */
-export function createDetourMeasure(
-  { runtime, net, map, offline }: PlacesNeeds,
-  caches: PoiCache,
-): DetourMeasure {
-  return async (kind, line, passes) => {
+export function createDetourMeasure({ runtime, net, map, offline }: PlacesNeeds, caches: PoiCache) {
+  return async (kind: PoiKind, line: readonly LinePoint[], passes: RoutePoi[]) => {
     const cache = caches.turnOffs(kind);
     const regionVersion = map.store.getState().region?.version;
     const saved = await cache.load();
@@ -52,8 +43,7 @@ export function createDetourMeasure(
       if (regionVersion && known?.regionVersion === regionVersion) return known.turnOffs;
       // Each section tries anew. With no signal, that also frees the screen between a pack's searches.
       try {
-        await net.requireServer();
-        const turnOffs = await net.api(routingApi.turnOffs, { body }, PATIENCE);
+        const turnOffs = await net.onlineApi(routingApi.turnOffs, { body }, PATIENCE);
         fresh.push({ ...asked, turnOffs, regionVersion });
         return turnOffs;
       } catch {

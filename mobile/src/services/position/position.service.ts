@@ -1,33 +1,21 @@
-import type { StoreApi } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
 import { fixAgeMs, timeArrival, trustedFix, type FixArrival } from '@dustline/core/live/presence';
-import { extendTrail, MOVING_KMH, type Sighting, type Sightings } from '@dustline/core/live/trail';
+import { extendTrail, MOVING_KMH, type Sightings } from '@dustline/core/live/trail';
 import { AT_REST, trackMotion } from '@dustline/core/navigation/motion';
 import { createQueue } from '@dustline/core/queue';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dustline/core/time';
-import { createPositionStore, type OwnFix, type PositionState } from '../../stores/positionStore';
+import { createPositionStore, type OwnFix } from '../../stores/positionStore';
 import type { Basics } from '../basics';
 import type { Link } from '../net/link.service';
 import { measureRollback } from '../runtime/clockRollback';
-import { createEvent, type Listen } from '../runtime/event.service';
-import { createGps, type Gps } from './gps.service';
+import { createEvent } from '../runtime/event.service';
+import { createGps } from './gps.service';
 import { runStoppedNotice } from './stoppedNotice.service';
 
 const FRESH_MS = 30 * SECOND_MS;
 const RIDING = { leastKmh: 10, longestStopMs: 5 * MINUTE_MS };
 
-export interface Position extends Gps {
-  store: StoreApi<PositionState>;
-  /** Every fix: in order, never repeated, one batch at a time. */
-  onFixes: Listen<OwnFix[]>;
-  /** Where the rider is, if the phone has known lately. */
-  freshFix(): OwnFix | undefined;
-  /** The way that the rider came, by the fixes that are good enough to tell others. */
-  ownTrail(): Sightings;
-  ownSighting(): Sighting | undefined;
-  /** Takes a batch from the background task, and resolves once the features have stored it. */
-  receiveFixes(batch: Fix[]): Promise<void>;
-}
+export type Position = ReturnType<typeof createPosition>;
 
 /** Passes each fix once and in order, and starts afresh when the GPS's or the phone's clock goes back. */
 function createFixGate(): (fix: Fix, now: number) => boolean {
@@ -39,7 +27,7 @@ function createFixGate(): (fix: Fix, now: number) => boolean {
   };
 }
 
-export function createPosition(needs: Basics & { link: Link }): Position {
+export function createPosition(needs: Basics & { link: Link }) {
   const { runtime, link } = needs;
   const store = createPositionStore();
   const arrived = createEvent<OwnFix[]>(runtime);
@@ -89,6 +77,7 @@ export function createPosition(needs: Basics & { link: Link }): Position {
     return own;
   }
 
+  /** Takes a batch from the background task, and resolves once the features have stored it. */
   const receiveFixes = (batch: Fix[]): Promise<void> =>
     enqueue(async () => {
       const fixes = [...batch]
@@ -97,6 +86,7 @@ export function createPosition(needs: Basics & { link: Link }): Position {
       if (fixes.length > 0 && !runtime.signal.aborted) await arrived.emit(read(fixes));
     });
 
+  /** The way that the rider came, by the fixes that are good enough to tell others. */
   function ownTrail(): Sightings {
     keepAges();
     return trail;
@@ -117,8 +107,10 @@ export function createPosition(needs: Basics & { link: Link }): Position {
   return {
     ...gps,
     store,
+    /** Every fix: in order, never repeated, one batch at a time. */
     onFixes: arrived.on,
-    freshFix() {
+    /** Where the rider is, if the phone has known lately. */
+    freshFix(): OwnFix | undefined {
       keepAges();
       return latest && runtime.now() - latest.takenAt < FRESH_MS ? latest : undefined;
     },

@@ -5,13 +5,6 @@ import type { Runtime } from './runtime.service';
 
 const FIRST_RETRY_MS = SECOND_MS;
 
-interface Job {
-  /** Says whether a round that began after this call got through. */
-  run(): Promise<boolean>;
-  /** Aborts the round under way, and resolves once it has ended. */
-  interrupt(): Promise<void>;
-}
-
 interface JobOptions {
   /** While this is false, only `run` starts a round. */
   isWanted?(now: number): boolean;
@@ -31,7 +24,7 @@ export function createJob(
     longestRetryMs = MINUTE_MS,
     onOutcome,
   }: JobOptions = {},
-): Job {
+) {
   const enqueue = createQueue();
   let next: Promise<boolean> | undefined;
   let current: AbortController | undefined;
@@ -56,6 +49,7 @@ export function createJob(
     return !failure;
   }
 
+  /** Says whether a round that began after this call got through. */
   const run = (): Promise<boolean> => (next ??= enqueue(round));
 
   runtime.add({
@@ -71,7 +65,8 @@ export function createJob(
 
   return {
     run,
-    async interrupt() {
+    /** Aborts the round under way, and resolves once it has ended. */
+    async interrupt(): Promise<void> {
       current?.abort();
       await outcome;
     },

@@ -64,10 +64,7 @@ export function createAccount(needs: AccountNeeds) {
     /** Shares a zip, and says whether the server could add its part. */
     async exportAllData(): Promise<'everything' | 'phone only'> {
       const synced = await net.requireServer().then(account.syncAccount, () => false);
-      const held = await net
-        .requireServer()
-        .then(() => net.api(accountApi.exportData))
-        .catch(() => undefined);
+      const held = await net.onlineApi(accountApi.exportData).catch(() => undefined);
       const bytes = await zipOf(async (add) => {
         add('account.json', JSON.stringify({ ...held, user: rider() }, null, 2));
         const packs = needs.packList

@@ -1,51 +1,33 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import { authApi, TOO_MANY_CODES } from '@dustline/core/api/auth';
 import { Refusal } from '@dustline/core/api/errors';
 import type { Fix } from '@dustline/core/geo/fix';
 import { createQueue } from '@dustline/core/queue';
 import { SECOND_MS } from '@dustline/core/time';
 import type { Phone } from '../../platform/phone';
-import { createAppStore, type AppState } from '../../stores/appStore';
+import { createAppStore } from '../../stores/appStore';
 import { createDialogs } from '../../stores/dialogStore';
 import { createNotices } from '../../stores/noticeStore';
 import type { ProfileState } from '../../stores/profileStore';
-import { createInvitations, type Invitations } from '../groups/invitation.service';
-import { createOpenedFiles, type OpenedFiles } from '../library/openedFiles.service';
+import { createInvitations } from '../groups/invitation.service';
+import { createOpenedFiles } from '../library/openedFiles.service';
 import { createServer } from '../net/server.service';
 import { createJob } from '../runtime/job.service';
 import { createRuntime } from '../runtime/runtime.service';
 import { createStorage } from '../storage/storage.service';
 import { createCredentials } from './credentials.service';
 import { storedProfile } from './profile.service';
-import { createSession, type Session, type SessionNeeds } from './session.service';
+import { createSession, type Session } from './session.service';
 
 export type CodeKind = 'short' | 'long';
+export type App = ReturnType<typeof createApp>;
 
 /** The app on one phone: what outlives a rider, and the session of whoever is signed in. */
-export interface App extends SessionNeeds, Invitations, OpenedFiles {
-  store: StoreApi<AppState>;
-  /** It has a session only once all of that session's features are open. */
-  current: StoreApi<{ hasStarted: boolean; session?: Session }>;
-  /** Starts once, for the screens or for a background task with no screens. */
-  start(): Promise<void>;
-  /** Starts for a rider who has opened the app, and ticks each second until that is undone. */
-  showScreens(): () => void;
-  tick(): void;
-  /** For the location task. It waits for the disk, and never for the network. */
-  receiveFixes(fixes: Fix[]): Promise<void>;
-  /** Says which of the mail's codes to ask the rider for. */
-  requestCode(email: string): Promise<CodeKind>;
-  signIn(email: string, code: string): Promise<void>;
-  /** Needs no signal. What is not synced stays on the phone for this rider's return. */
-  signOut(): Promise<void>;
-  /** Clears the phone only once the server has confirmed that the account is gone. */
-  deleteAccount(): Promise<void>;
-}
-
-export function createApp(phone: Phone): App {
+export function createApp(phone: Phone) {
   const runtime = createRuntime(phone);
   const store = createAppStore();
-  const current: App['current'] = createStore(() => ({ hasStarted: false }));
+  /** It has a session only once all of that session's features are open. */
+  const current = createStore<{ hasStarted?: boolean; session?: Session }>(() => ({}));
   const phoneStorage = createStorage(phone);
   const server = createServer(phone, (online) => {
     if (online) for (const runner of [runtime, session?.runtime]) runner?.noteSignal();
@@ -113,6 +95,7 @@ export function createApp(phone: Phone): App {
   createJob(runtime, () => enqueue(readToken), { isWanted: () => lacksToken(), restMs: () => 0 });
   runtime.add({ tick: () => session?.runtime.tick() });
 
+  /** Starts once, for the screens or for a background task with no screens. */
   const start = (): Promise<void> =>
     (started ??= runtime.attempt(async () => {
       await runtime.open();
@@ -131,29 +114,32 @@ export function createApp(phone: Phone): App {
     store,
     current,
     start,
-    showScreens() {
+    /** Starts for a rider who has opened the app, and ticks each second until that is undone. */
+    showScreens(): () => void {
       hasScreens = true;
       void session?.recording.pauseIfInterrupted();
       void start();
       return phone.clock.every(SECOND_MS, runtime.tick);
     },
     tick: runtime.tick,
-    async receiveFixes(fixes) {
+    /** For the location task. It waits for the disk, and never for the network. */
+    async receiveFixes(fixes: Fix[]): Promise<void> {
       // A queued SOS is retried while the rest is still opening.
       if (!current.getState().hasStarted) runtime.tick();
       await start();
       await current.getState().session?.position.receiveFixes(fixes);
       runtime.tick();
     },
-    requestCode: (email) =>
+    /** Says which of the mail's codes to ask the rider for. */
+    requestCode: (email: string) =>
       server.api(authApi.requestCode, { body: { email } }).then(
         (): CodeKind => 'short',
-        (error) => {
+        (error): CodeKind => {
           if (error instanceof Refusal && error.message === TOO_MANY_CODES) return 'long';
           throw error;
         },
       ),
-    async signIn(email, code) {
+    async signIn(email: string, code: string): Promise<void> {
       const { token, user } = await server.api(authApi.verifyCode, { body: { email, code } });
       await enqueue(async () => {
         if (session?.rider().id === user.id) {
@@ -171,8 +157,10 @@ export function createApp(phone: Phone): App {
         await enter(kept, token);
       });
     },
+    /** Needs no signal. What is not synced stays on the phone for this rider's return. */
     signOut: () => enqueue(leave),
-    async deleteAccount() {
+    /** Clears the phone only once the server has confirmed that the account is gone. */
+    async deleteAccount(): Promise<void> {
       if (!session) return;
       const { account, rider } = session;
       await account.deleteOnServer();
