@@ -8,14 +8,16 @@ export interface Bounds {
 }
 
 export function boundsOf(line: readonly LinePoint[]): Bounds {
-  const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-  for (const point of line) {
-    bounds.south = Math.min(bounds.south, point[0]);
-    bounds.north = Math.max(bounds.north, point[0]);
-    bounds.west = Math.min(bounds.west, point[1]);
-    bounds.east = Math.max(bounds.east, point[1]);
+  let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let i = 0; i < line.length; i++) {
+    const lat = line[i][0];
+    const lon = line[i][1];
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
   }
-  return bounds;
+  return { south, west, north, east };
 }
 
 export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {

@@ -7,7 +7,8 @@ export const LOSS = { seconds: 60, metres: 200 };
 
 /** The step to such a point counts as ridden, but its straight line is only a guess. */
 export function followsLoss(points: readonly TrackPoint[], index: number): boolean {
-  const [before, point] = [points[index - 1], points[index]];
+  const before = points[index - 1];
+  const point = points[index];
   return (
     index > 0 &&
     !point.afterGap &&

@@ -1,7 +1,7 @@
 import { cumulativeM } from '../geo/line';
 import { lineOf, METRES_PER_DEGREE, wrapDegrees, type LinePoint } from '../geo/point';
 import { cleanHeights, heightsOf } from '../route/cleanHeights';
-import { measureLine, type LineFigures } from '../route/grade';
+import { ascentOf, hasHeights, type LineFigures } from '../route/grade';
 import { atHeight } from '../route/ownHeights';
 import type { TrackPoint } from '../schemas/trip';
 import { followsLoss } from './loss';
@@ -34,10 +34,9 @@ export function trackHeights(points: readonly TrackPoint[]): TrackHeights {
       atHeight([0, wrapDegrees((startM + distances[i]) / METRES_PER_DEGREE)], heights[i]),
     );
   });
-  const figures = parts.map(measureLine);
   return {
     profile: parts.flat(),
-    ascentM: figures.reduce((sum, { ascentM }) => sum + ascentM, 0),
-    hasElevation: figures.some(({ hasElevation }) => hasElevation),
+    ascentM: parts.reduce((sum, part) => sum + ascentOf(part), 0),
+    hasElevation: parts.some(hasHeights),
   };
 }

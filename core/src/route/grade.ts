@@ -25,23 +25,22 @@ export interface LineFigures {
   hasElevation: boolean;
 }
 
-/** NaN where the height is unknown. */
-function heightOn(line: readonly LinePoint[], distances: Float64Array, i: number, atM: number) {
-  const from = line[i][2] ?? NaN;
-  const to = line[i + 1][2] ?? NaN;
-  const startM = distances[i];
-  const spanM = distances[i + 1] - startM;
-  return spanM === 0 ? to : from + ((to - from) * (atM - startM)) / spanM;
-}
-
+/**
+ * Visits the windows that are at least so steep, and gives the steepest grade of all. A phone
+ * interprets this loop a hundred times for each kilometre, so it makes no other call.
+ */
 function* forEachWindow(
   line: readonly LinePoint[],
-  leastPct: number,
-  visit: (fromM: number, toM: number, gradePct: number) => void,
-): Steps<void> {
+  leastPct = Infinity,
+  visit?: (fromM: number, toM: number, gradePct: number) => void,
+): Steps<number> {
   const distances = distancesAlong(line);
   const last = line.length - 1;
   const lastStartM = distances[last] - WINDOW_M;
+  // NaN where the height is unknown.
+  const heights = new Float64Array(line.length);
+  for (let i = 0; i <= last; i++) heights[i] = line[i][2] ?? NaN;
+  let steepestPct = 0;
   // The segments that hold the window's two ends.
   let tail = 0;
   let head = 0;
@@ -50,13 +49,23 @@ function* forEachWindow(
     const toM = fromM + WINDOW_M;
     while (distances[tail + 1] <= fromM) tail++;
     while (head + 1 < last && distances[head + 1] <= toM) head++;
-    const riseM = heightOn(line, distances, head, toM) - heightOn(line, distances, tail, fromM);
-    const gradePct = (riseM / WINDOW_M) * 100;
+    const tailShare = (fromM - distances[tail]) / (distances[tail + 1] - distances[tail]);
+    // A line may end on a point that it repeats.
+    const headSpanM = distances[head + 1] - distances[head];
+    const headShare = headSpanM === 0 ? 1 : (toM - distances[head]) / headSpanM;
+    const riseM =
+      heights[head] +
+      (heights[head + 1] - heights[head]) * headShare -
+      (heights[tail] + (heights[tail + 1] - heights[tail]) * tailShare);
+    const gradePct = riseM * (100 / WINDOW_M);
+    const sizePct = gradePct < 0 ? -gradePct : gradePct;
+    if (sizePct > steepestPct) steepestPct = sizePct;
     // Windows inside one long segment all have its grade, so they are visited as one.
     const alikeM = head === tail ? Math.max(0, distances[tail + 1] - WINDOW_M - fromM) : 0;
-    if (Math.abs(gradePct) >= leastPct) visit(fromM, fromM + alikeM + WINDOW_M, gradePct);
+    if (sizePct >= leastPct) visit?.(fromM, fromM + alikeM + WINDOW_M, gradePct);
     fromM += alikeM;
   }
+  return steepestPct;
 }
 
 const stretchesByThreshold = memoize<readonly LinePoint[], Map<number, SteepStretch[]>>(
@@ -73,7 +82,7 @@ export function* steepStretchesInSteps(
   const stretches: SteepStretch[] = [];
   yield* forEachWindow(line, thresholdPct - 1e-6, (fromM, toM, gradePct) => {
     const last = stretches.at(-1);
-    if (last && fromM <= last.toM && Math.sign(last.gradePct) === Math.sign(gradePct)) {
+    if (last && fromM <= last.toM && last.gradePct * gradePct > 0) {
       last.toM = toM;
       if (Math.abs(gradePct) > Math.abs(last.gradePct)) last.gradePct = gradePct;
     } else {
@@ -89,7 +98,7 @@ export const steepStretches = (
   thresholdPct: number,
 ): readonly SteepStretch[] => finish(steepStretchesInSteps(line, thresholdPct));
 
-function ascentOf(line: readonly LinePoint[]): number {
+export function ascentOf(line: readonly LinePoint[]): number {
   let ascentM = 0;
   let level: number | undefined;
   let climbing = false;
@@ -109,16 +118,16 @@ function ascentOf(line: readonly LinePoint[]): number {
   return ascentM;
 }
 
+export const hasHeights = (line: readonly LinePoint[]): boolean =>
+  line.some((point, i) => point[2] !== undefined && line[i + 1]?.[2] !== undefined);
+
 export function* measureLineInSteps(line: readonly LinePoint[]): Steps<LineFigures> {
-  let maxGradePct = 0;
-  yield* forEachWindow(line, 0, (_fromM, _toM, gradePct) => {
-    maxGradePct = Math.max(maxGradePct, Math.abs(gradePct));
-  });
+  const maxGradePct = yield* forEachWindow(line);
   return {
     distanceM: distancesAlong(line)[line.length - 1] ?? 0,
     ascentM: ascentOf(line),
     maxGradePct,
-    hasElevation: line.some((point, i) => point[2] !== undefined && line[i + 1]?.[2] !== undefined),
+    hasElevation: hasHeights(line),
   };
 }
 
