@@ -1,4 +1,4 @@
-import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
+import { isPassing, Refusal } from '@dustline/core/api/errors';
 
 /** What to tell the rider. An error that was not written for them is reported as a fault. */
 export function explainError(
@@ -13,13 +13,8 @@ export function explainError(
 /** What the rider can do about a failure. */
 export type Remedy = 'retry' | 'signIn' | 'none';
 
-const REMEDIES: Partial<Record<ErrorCode, Remedy>> = {
-  unauthorized: 'signIn',
-  rate_limited: 'retry',
-  internal: 'retry',
-  unavailable: 'retry',
-};
-
-/** Any other refusal is an answer, which asking again would only repeat. */
-export const remedyFor = (error: unknown): Remedy =>
-  error instanceof Refusal ? (REMEDIES[error.code] ?? 'none') : 'retry';
+/** A refusal that will not pass is an answer, which asking again would only repeat. */
+export function remedyFor(error: unknown): Remedy {
+  if (error instanceof Refusal && error.code === 'unauthorized') return 'signIn';
+  return isPassing(error) ? 'retry' : 'none';
+}

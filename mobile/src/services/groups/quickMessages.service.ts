@@ -1,3 +1,4 @@
+import { isPassing, Refusal } from '@dustline/core/api/errors';
 import type { LatLon } from '@dustline/core/geo/point';
 import { presenceOf } from '@dustline/core/live/presence';
 import type { HeldMessage } from '@dustline/core/live/quickMessages';
@@ -79,8 +80,8 @@ export function createQuickMessages(needs: LiveNeeds) {
   });
   link.on('refused', ({ id, code, error }) => {
     const refused = heldMessage(id);
-    // Trouble of the server's own says nothing of the message, which is tried again.
-    if (!refused || code === 'unavailable' || code === 'internal') return;
+    // A passing failure says nothing of the message, which is tried again.
+    if (!refused || isPassing(new Refusal(code, error))) return;
     replace(refused.id);
     showNotice(`“${QUICK_LABELS[refused.kind]}” was not sent. ${error}`, { tone: 'error' });
   });
