@@ -80,6 +80,22 @@ it('a change of plan takes the way round’s banner down, and keeps the block', 
   expect(offsetM((await wayOf(phone)).geometry, spots.tunnelEast)).toBeGreaterThan(200);
 });
 
+it('a Go that has no way yet keeps the blocks of the Go that it replaces', async () => {
+  const [phone] = await phonesOf(await server.signUp('Anna'));
+  const { go, guidance } = phone.session;
+  const farSide = { ...toLatLon(valley.at(-1)!), name: 'the far side' };
+  await ride(phone, valley, { fromM: TUNNEL_M - 250, toM: TUNNEL_M - 200 });
+  await go.goTo(farSide, (await go.findWays(farSide))[0]);
+  await ride(phone, valley, { fromM: TUNNEL_M - 200, toM: TUNNEL_M });
+  await guidance.markBlocked(1000);
+  await wayOf(phone);
+
+  await go.goTo({ ...farSide, name: 'the inn' });
+  expect(journeyOf(phone)).toMatchObject({ waiting: [], detour: { to: { name: 'the inn' } } });
+  expect([phone.state('guidance').routeId, phone.tracking]).toEqual([undefined, true]);
+  expect(offsetM((await wayOf(phone)).geometry, spots.tunnelEast)).toBeGreaterThan(200);
+});
+
 it('with no signal, a pack gives the way round, and loops', async () => {
   const phone = await OfflinePhone.ofNewRider(server);
   const route = routeAlong(valley, { ownerId: phone.rider.user.id });

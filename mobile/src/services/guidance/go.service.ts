@@ -120,10 +120,8 @@ export function createGo(needs: GoNeeds) {
     /** With no way, the rider is given a bearing until one can be found. */
     async goTo(to: Goal, way?: WayTo): Promise<void> {
       await runtime.finishLoading();
-      if (!way || isOnRoute()) {
-        if (isGoing()) await guidance.endNavigation();
-        return guidance.navigateTo(to);
-      }
+      if (!way && isGoing()) return guidance.navigateInstead(to);
+      if (!way || isOnRoute()) return guidance.navigateTo(to);
       const earlier = store.getState().ride;
       const shownBeforeId = earlier ? earlier.shownBeforeId : activeRoute.store.getState().id;
       const identity = library.newIdentity();

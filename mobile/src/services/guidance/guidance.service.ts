@@ -124,6 +124,17 @@ export function createGuidance(needs: GuidanceNeeds) {
       await detours.detourTo({ lat, lon, name, ...(person ?? { purpose: 'place' }) });
       await position.askForLocation();
     },
+    /** Leads to a place and gives the route up. What was blocked stays blocked. */
+    async navigateInstead({ lat, lon, name }: LatLon & { name: string }): Promise<void> {
+      const blocks = standingBlocks(store.getState().journey);
+      steering.forgetJourney();
+      await detours.redirect({
+        ...NEW_JOURNEY,
+        blocks,
+        detour: { to: { lat, lon, name, purpose: 'place' } },
+      });
+      await routes.holdRoutes('guidance', []);
+    },
     async chooseNorthUp(northUp: boolean): Promise<void> {
       store.setState({ northUp });
       await storedNorthUp.save(northUp).catch(runtime.reportError);
