@@ -1,5 +1,5 @@
 import { proposeDayEnds } from '@dustline/core/collection/days';
-import { membersOf } from '@dustline/core/collection/listing';
+import { emptiedBy, membersOf } from '@dustline/core/collection/listing';
 import { byCollection } from '@dustline/core/collection/shared';
 import { cutPlace } from '@dustline/core/collection/trail';
 import { toLatLon } from '@dustline/core/geo/point';
@@ -106,6 +106,26 @@ test('a deleted collection is put back whole, also on a phone that had heard of 
       expect(await landmarksOn(one, routeIds[1])).toEqual([washout]);
     }
   });
+});
+
+test('a collection goes with the last of its routes, and Undo brings all back', async () => {
+  const phone = await onePhone();
+  const { collections, library } = phone.session;
+  const { collectionId, routeIds } = await save(
+    phone,
+    [1, 2, 3].map((n) => section(n, 2025)),
+  );
+  const emptyId = await collections.createCollection('Ideas', []);
+  const emptiedIds = (ids) => emptiedBy<any>(ids, phone.state('library')).map(({ id }) => id);
+  await library.deleteItem(routeIds[2]);
+  const rest = routeIds.slice(0, 2);
+  expect([emptiedIds(rest.slice(1)), emptiedIds(rest)]).toEqual([[], [collectionId]]);
+
+  const restore = await library.deleteRestorably(...rest, collectionId);
+  expect(phone.state('library')).toMatchObject({ routes: [], collections: [{ id: emptyId }] });
+  await restore();
+  expect(namesIn(phone, collectionId)).toEqual(['E-1_20250512', 'E-2_20250512']);
+  expect(await landmarksOn(phone, routeIds[0])).toEqual([washout]);
 });
 
 test('a newer edition updates the collection, and keeps all that the rider did', async () => {

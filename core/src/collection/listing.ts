@@ -63,6 +63,18 @@ const routesById = memoize(
   (routes: readonly { id: string }[]) => new Map(routes.map((route) => [route.id, route])),
 );
 
+/** The collections whose last routes on the phone are among these, and which go with them. */
+export function emptiedBy<Collection extends Holding>(
+  deletedIds: readonly string[],
+  { collections, routes }: { collections: Collection[]; routes: { id: string }[] },
+): Collection[] {
+  const deleted = new Set(deletedIds);
+  return collections.filter((collection) => {
+    const members = membersOf(collection, routes);
+    return members.length > 0 && members.every(({ id }) => deleted.has(id));
+  });
+}
+
 /** The library as it is listed. Inside a collection, "recent" keeps the riding order. */
 export function listLibrary<Route extends Named & Drawn, Collection extends Named & Holding>(
   routes: readonly Route[],

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { emptiedBy } from '@dustline/core/collection/listing';
 import { formatCount } from '@dustline/core/text/count';
 import { askToMove } from '../../components/collection/MoveDialog';
 import { Button } from '../../components/kit/Button';
@@ -23,12 +24,7 @@ export function SelectionBar({ routeIds, onDone }: SelectionBarProps): ReactElem
     onDone();
   };
   const count = formatCount(routeIds.length, 'route');
-  const { collections, routes } = useFeature('library');
-  const chosen = new Set(routeIds);
-  const kept = new Set(routes.flatMap(({ id }) => (chosen.has(id) ? [] : id)));
-  const emptiedIds = collections.flatMap(({ id, routeIds: held }) =>
-    held.some((one) => chosen.has(one)) && !held.some((one) => kept.has(one)) ? id : [],
-  );
+  const emptiedIds = emptiedBy(routeIds, useFeature('library')).map(({ id }) => id);
   const what =
     emptiedIds.length > 0 ? `${count} and ${formatCount(emptiedIds.length, 'collection')}` : count;
   const remove = (): Promise<boolean> =>
