@@ -63,7 +63,6 @@ type ScreenParams = {
 
 export type ScreenProps<Name extends keyof ScreenParams> = StackScreenProps<ScreenParams, Name>;
 
-/** The stack screens of one area. */
 export type Screens = { [Name in keyof ScreenParams]?: ComponentType<ScreenProps<Name>> };
 
 declare global {
