@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, sizes, space, textScale, typography } from '../../config/theme';
 import { usePhone } from '../../hooks/useApp';
-import { AppText } from './AppText';
-import { Column } from './Layout';
+import { Labelled } from './Labelled';
 
 interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -19,10 +18,7 @@ export function Field({ label, error, inSheet, code, ...props }: FieldProps): Re
   const { SheetTextInput } = usePhone();
   const Input = inSheet ? SheetTextInput : TextInput;
   return (
-    <Column gap="sm">
-      <AppText variant="label" color="quiet">
-        {label}
-      </AppText>
+    <Labelled label={label} error={error}>
       <Input
         aria-label={label}
         placeholderTextColor={colors.quiet}
@@ -40,12 +36,7 @@ export function Field({ label, error, inSheet, code, ...props }: FieldProps): Re
         ]}
         {...props}
       />
-      {error ? (
-        <AppText role="alert" color="error">
-          {error}
-        </AppText>
-      ) : null}
-    </Column>
+    </Labelled>
   );
 }
 

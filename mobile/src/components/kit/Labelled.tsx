@@ -8,7 +8,7 @@ interface LabelledProps {
   children: ReactNode;
 }
 
-/** A part of a form that is not a text field. */
+/** A part of a form, with its label above and its error below. */
 export function Labelled({ label, error, children }: LabelledProps): ReactElement {
   return (
     <Column gap="sm">
@@ -16,7 +16,7 @@ export function Labelled({ label, error, children }: LabelledProps): ReactElemen
         {label}
       </AppText>
       {children}
-      {error && (
+      {!!error && (
         <AppText role="alert" color="error">
           {error}
         </AppText>

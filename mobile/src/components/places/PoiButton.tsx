@@ -5,22 +5,15 @@ import { PoiSheet } from './PoiSheet';
 import { usePlaceSheet, type PlaceActions } from './usePlaceSheet';
 
 interface PoiButtonProps extends PlaceActions {
-  small?: boolean;
   /** The route to look along. */
   line?: readonly LinePoint[];
 }
 
-export function PoiButton({ small, line = [], ...actions }: PoiButtonProps): ReactElement {
+export function PoiButton({ line = [], ...actions }: PoiButtonProps): ReactElement {
   const { open, sheet } = usePlaceSheet(actions);
   return (
     <>
-      <RoundButton
-        small={small}
-        icon="fuel"
-        label="Fuel and food"
-        active={!!sheet}
-        onPress={open}
-      />
+      <RoundButton icon="fuel" label="Fuel and food" active={!!sheet} onPress={open} />
       {sheet && <PoiSheet line={line.length > 1 ? line : undefined} {...sheet} />}
     </>
   );

@@ -54,13 +54,9 @@ function SavePlaceDialog({
     await myPlaces.savePlace({ lat: place.lat, lon: place.lon, ...words.data, symbol }, saved);
     close();
   });
-  const remove = useAction(async ({ id }: SavedPlace) => {
-    const item = await library.loadItem('place', id);
-    await library.deleteItem(id);
-    if (item)
-      notices.offerUndo(`Deleted “${item.name}”`, () =>
-        library.saveItem(item).catch(notices.showFailure),
-      );
+  const remove = useAction(async (gone: SavedPlace) => {
+    const restore = await library.deleteRestorably(gone.id);
+    notices.offerUndo(`Deleted “${gone.name}”`, () => restore().catch(notices.showFailure));
     close();
   });
   const error = save.error ?? remove.error;

@@ -3,7 +3,6 @@ import { byCollection, collectionKey } from '@dustline/core/collection/shared';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Layout';
-import { ask } from '../../components/kit/prompts';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { useAction } from '../../hooks/useAction';
 import { useScope } from '../../hooks/useScopes';
@@ -11,6 +10,7 @@ import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { askAboutEdition, describeUpdate } from '../../components/collection/editionQuestion';
 import { GoneScreen } from '../Riders/shared/states';
+import { askToUnshare } from '../Riders/shared/unshareQuestion';
 import { CollectionPage } from './CollectionPage';
 
 export function SharedCollectionScreen({
@@ -42,14 +42,9 @@ export function SharedCollectionScreen({
     return <GoneScreen title="Collection" why="This collection was removed" />;
 
   const remove = (): Promise<boolean> =>
-    ask(session, {
-      title: `Remove from ${group.name}?`,
-      message: 'The copies that members have saved stay theirs.',
-      confirmLabel: 'Remove',
-      danger: true,
-      onConfirm: () =>
-        session.scopeCalls.unshareCollection(groupId, routes[0].id).then(() => navigation.goBack()),
-    });
+    askToUnshare(session, group, () =>
+      session.scopeCalls.unshareCollection(groupId, routes[0].id).then(() => navigation.goBack()),
+    );
   return (
     <CollectionPage
       collection={collection}

@@ -21,12 +21,11 @@ import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { SosButton } from '../../components/live/SosButton';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
-import { useOnline } from '../../hooks/useApp';
-import { useLoaded } from '../../hooks/useLoaded';
 import { useActiveRoute } from '../../hooks/useRoutes';
 import { useIsSharing, useSharedScopes } from '../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import { useEvent } from '../Riders/events/useEvent';
+import { useSharedRoute } from '../Riders/shared/useSharedRoute';
 import { RiderFinder } from './RiderFinder';
 import { useRidersCamera } from './useRidersCamera';
 
@@ -37,7 +36,6 @@ interface LiveMapProps {
 }
 
 export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
-  const { loadSharedRoute } = useSession().sharedRoutes;
   const { startSharing } = useSession().sharing;
   const navigation = useNavigation();
   const [soughtId, setSoughtId] = useState(riderId);
@@ -54,9 +52,7 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   const ownId = useRider().id;
   const eventRoute = event && presentOption(event, soughtId ?? ownId).route;
   const ownRoute = useActiveRoute();
-  const loaded = useLoaded(`${eventRoute?.id} ${useOnline()}`, async () =>
-    eventRoute ? loadSharedRoute(scope.id, eventRoute.id) : undefined,
-  );
+  const loaded = useSharedRoute(scope.id, eventRoute?.id ?? null);
   const routeScene = useRouteScene(eventRoute ? loaded.value : ownRoute);
   const riders = useRiderMarkers(scope.id, soughtId);
   const markers = useMemo(() => [...routeScene.markers, ...riders], [routeScene, riders]);

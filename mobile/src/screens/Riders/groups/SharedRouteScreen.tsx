@@ -3,7 +3,6 @@ import { successorOf } from '@dustline/core/live/sharedRoutes';
 import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
-import { ask } from '../../../components/kit/prompts';
 import { Screen } from '../../../components/kit/Screen';
 import { FailureBanner } from '../../../components/kit/States';
 import { RidePackCard } from '../../../components/offline/RidePackCard';
@@ -15,6 +14,7 @@ import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { KeepRouteRows } from '../shared/KeepRouteRows';
 import { Awaited, GoneScreen } from '../shared/states';
+import { askToUnshare } from '../shared/unshareQuestion';
 import { useCockpit } from '../shared/useCockpit';
 import { useSharedRoute } from '../shared/useSharedRoute';
 
@@ -36,14 +36,9 @@ export function SharedRouteScreen({
   if (!shared) return <GoneScreen title="Route" why="This route was removed" />;
 
   const remove = (): Promise<boolean> =>
-    ask(session, {
-      title: `Remove from ${group.name}?`,
-      message: 'The copies that members have saved stay theirs.',
-      confirmLabel: 'Remove',
-      danger: true,
-      onConfirm: () =>
-        session.scopeCalls.unshareRoute(groupId, routeId).then(() => navigation.goBack()),
-    });
+    askToUnshare(session, group, () =>
+      session.scopeCalls.unshareRoute(groupId, routeId).then(() => navigation.goBack()),
+    );
   return (
     <Screen
       title={shared.name}
