@@ -161,6 +161,13 @@ describe('a restart in mid-ride', () => {
     expect([phone.guided.journey.arrived, phone.alerts.guidance]).toEqual([true, undefined]);
   });
 
+  it('leaves a collection on the map beside the route', async () => {
+    await restart();
+    phone.session.collections.showCollection('trail');
+    await phone.session.runtime.finishLoading();
+    expect(phone.state('collections').shownId).toBe('trail');
+  });
+
   it('takes in an edit or a stop that comes meanwhile', async () => {
     await restart();
     await phone.session.library.editItem('route', route.id, () => ({

@@ -24,7 +24,8 @@ export function SelectionBar({ routeIds, onDone }: SelectionBarProps): ReactElem
     onDone();
   };
   const count = formatCount(routeIds.length, 'route');
-  const emptiedIds = emptiedBy(routeIds, useFeature('library')).map(({ id }) => id);
+  const listed = useFeature('library');
+  const emptiedIds = emptiedBy(routeIds, listed).map(({ id }) => id);
   const what =
     emptiedIds.length > 0 ? `${count} and ${formatCount(emptiedIds.length, 'collection')}` : count;
   const remove = (): Promise<boolean> =>

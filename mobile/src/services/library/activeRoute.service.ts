@@ -13,13 +13,12 @@ export function createActiveRoute({ runtime, storage, routes }: Basics & { route
     migrations: [ROUTE_MIGRATIONS[0]],
   });
 
-  async function show(route: Route | string | undefined): Promise<void> {
-    store.setState({ id: typeof route === 'string' ? route : route?.id });
-    await routes.holdRoutes('map', route ? [route] : []);
-  }
+  const hold = (route?: Route | string): Promise<void> =>
+    routes.holdRoutes('map', route ? [route] : []);
 
   async function setActiveRoute(route: Route | string | undefined): Promise<void> {
-    await show(route);
+    store.setState({ id: typeof route === 'string' ? route : route?.id });
+    await hold(route);
     const { id } = store.getState();
     await runtime.attempt(() => (id ? stored.save(id) : stored.remove()));
   }
@@ -34,7 +33,7 @@ export function createActiveRoute({ runtime, storage, routes }: Basics & { route
         .then((kept) =>
           typeof kept === 'object' ? setActiveRoute(kept) : store.setState({ id: kept }),
         ),
-    load: () => show(store.getState().id),
+    load: () => hold(store.getState().id),
   });
 
   return { store, setActiveRoute, getActiveRoute: () => routes.heldRoute(store.getState().id) };
