@@ -7,7 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { FailureBanner } from '../kit/States';
 import { ListRow } from '../kit/ListRow';
 
-export function ExportDataRow({ bare }: { bare?: boolean }): ReactElement {
+export function ExportDataRow(): ReactElement {
   const { exportAllData } = useSession().account;
   const { showNotice } = useApp().notices;
   const { run, busy, error, remedy } = useAction(async () => {
@@ -18,7 +18,6 @@ export function ExportDataRow({ bare }: { bare?: boolean }): ReactElement {
   return (
     <>
       <ListRow
-        bare={bare}
         icon="download"
         title="Export all my data"
         detail={busy ? 'Packing your data…' : 'A zip of GPX and JSON files'}

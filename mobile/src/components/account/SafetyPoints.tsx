@@ -12,19 +12,16 @@ export function SafetyPoints(): ReactElement {
       </AppText>
       <Card gap="lg">
         <ListRow
-          bare
           icon="eye"
           title="Trust the ground"
           detail="Maps can be wrong. A track may be closed, washed out or beyond you. Signs and local law come first."
         />
         <ListRow
-          bare
           icon="medkit"
           title="SOS is not 112 or 911"
           detail="It alerts riders in your groups and live events, mails your confirmed contacts, and needs a data signal. A closed app receives no alert."
         />
         <ListRow
-          bare
           icon="battery-half"
           title="Plan for a dead phone"
           detail="Carry water, tools and a way to call for help, and tell someone your route."

@@ -42,18 +42,17 @@ function MoveDialog({ routeIds, close }: MoveDialogProps): ReactElement {
     <Dialog title={`Move ${formatCount(routeIds.length, 'route')}`} busy={move.busy}>
       {move.error && <Banner tone="error" text={move.error} />}
       <ListRow
-        bare
         icon="add"
         title="New collection"
         onPress={async () => (await askForNewCollection(session, routeIds)) && close(true)}
       />
       {isCollected && (
-        <ListRow bare icon="exit" title="Out of the collection" onPress={() => move.run()} />
+        <ListRow icon="exit" title="Out of the collection" onPress={() => move.run()} />
       )}
       {collections
         .filter((one) => !routeIds.every((id) => one.routeIds.includes(id)))
         .map((one) => (
-          <ListRow key={one.id} bare icon="albums" title={one.name} onPress={() => move.run(one)} />
+          <ListRow key={one.id} icon="albums" title={one.name} onPress={() => move.run(one)} />
         ))}
       <Button tone="secondary" label="Cancel" onPress={close} />
     </Dialog>

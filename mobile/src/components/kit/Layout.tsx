@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space, surfaces } from '../../config/theme';
 
@@ -17,8 +17,14 @@ export function Row({ wrap, style, ...props }: LayoutProps & { wrap?: boolean })
   return <Column style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
+export const InCard = createContext(false);
+
 export function Card({ style, ...props }: LayoutProps): ReactElement {
-  return <Column style={[styles.card, style]} {...props} />;
+  return (
+    <InCard value>
+      <Column style={[styles.card, style]} {...props} />
+    </InCard>
+  );
 }
 
 /** An opaque panel that floats over the map. */

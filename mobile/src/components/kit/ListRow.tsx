@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space, surfaces } from '../../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Column, InCard } from './Layout';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -17,7 +17,7 @@ export interface ListRowProps {
   /** Under the two lines, such as badges. */
   children?: ReactNode;
   onPress?: () => void;
-  /** Without a card of its own, for rows that share one. */
+  /** Without a card of its own, as every row inside a card is. */
   bare?: boolean;
   danger?: boolean;
   /** Makes the row a switch. */
@@ -36,7 +36,7 @@ export function ListRow({
   danger,
   checked,
 }: ListRowProps): ReactElement {
-  const style = [styles.row, !bare && styles.card];
+  const style = [styles.row, !use(InCard) && !bare && styles.card];
   const content = (
     <>
       {leading}

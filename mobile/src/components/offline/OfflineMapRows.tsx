@@ -13,7 +13,6 @@ export function OfflineMapRows({ onNewArea }: { onNewArea?: () => void }): React
     <Card gap="sm">
       {onNewArea && (
         <ListRow
-          bare
           icon="cloud-download"
           title="Download an area"
           detail="Search, plan and ride with no signal"
@@ -22,7 +21,6 @@ export function OfflineMapRows({ onNewArea }: { onNewArea?: () => void }): React
       )}
       {hasPacks && (
         <SwitchRow
-          bare
           icon="scan"
           title="Show what is covered"
           detail="Outlined in lime"

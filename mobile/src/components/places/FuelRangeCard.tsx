@@ -64,7 +64,6 @@ function FuelReport({ fuel }: { fuel: RoutePois }): ReactElement {
   return (
     <Card>
       <ListRow
-        bare
         icon="fuel"
         title={`Longest stretch without fuel: ${longest.uncertain ? 'up to ' : ''}${stretch}`}
         detail={describeEnds(longest)}

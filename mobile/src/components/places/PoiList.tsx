@@ -32,7 +32,7 @@ export function PoiList({ rows, show, addWaypoint }: PoiListProps): ReactElement
       <Column role="list" gap="sm">
         {rows.slice(0, shownCount).map(({ poi, detail }, position) => (
           <Card key={position} role="listitem" gap="sm" style={styles.row}>
-            <ListRow bare icon={PLACE_KINDS[poi.kind].icon} title={titleOf(poi)} detail={detail}>
+            <ListRow icon={PLACE_KINDS[poi.kind].icon} title={titleOf(poi)} detail={detail}>
               {(poi.hours ?? poi.phone) ? (
                 <AppText variant="caption" color="quiet">
                   {[poi.hours, poi.phone].filter(Boolean).join(' · ')}

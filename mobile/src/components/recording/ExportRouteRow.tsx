@@ -10,21 +10,18 @@ const chooseForm = (session: Session): Promise<RouteForm | undefined> =>
   session.dialogs.showDialog((close) => (
     <Dialog title="Export GPX">
       <ListRow
-        bare
         icon="git-branch"
         title="As a route"
         detail="Keeps its waypoints and leg modes"
         onPress={() => close('rte')}
       />
       <ListRow
-        bare
         icon="analytics"
         title="As a track"
         detail="The exact line, for any app or GPS unit"
         onPress={() => close('trk')}
       />
       <ListRow
-        bare
         icon="navigate"
         title="For a Garmin"
         detail="The exact track, and a route that a zūmo can take"
@@ -40,5 +37,5 @@ export function ExportRouteRow({ route }: { route: Route }): ReactElement {
     chooseForm(session)
       .then((form) => form && session.gpx.exportRoute(route, form))
       .catch(session.notices.showFailure);
-  return <ListRow bare icon="share-outline" title="Export GPX" onPress={onPress} />;
+  return <ListRow icon="share-outline" title="Export GPX" onPress={onPress} />;
 }

@@ -40,7 +40,6 @@ function ShareDialog({ send, close }: { send: Send; close: () => void }): ReactE
         groups.map((group) => (
           <ListRow
             key={group.id}
-            bare
             icon="people"
             title={group.name}
             detail={countRiders(group.members.length)}
@@ -63,5 +62,5 @@ export function ShareRouteRow({ route }: { route: Route }): ReactElement {
     askToShare(session, (id) =>
       session.scopeCalls.shareRoute(id, session.landmarks.withLandmarks(route)),
     );
-  return <ListRow bare icon="people" title="Share with a group" onPress={onPress} />;
+  return <ListRow icon="people" title="Share with a group" onPress={onPress} />;
 }

@@ -103,7 +103,6 @@ export function SurfaceCard({
       {cautions.slice(0, shownCount).map(({ kind, atM, lengthM, note }, position) => (
         <ListRow
           key={position}
-          bare
           {...CAUTIONS[kind]}
           danger={kind === 'closed'}
           detail={[

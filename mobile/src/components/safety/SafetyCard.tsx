@@ -19,14 +19,12 @@ export function SafetyCard(): ReactElement {
   return (
     <Card gap="lg">
       <ListRow
-        bare
         icon="checkmark-done"
         title="Ready to ride"
         detail="Check your phone before you set off"
         onPress={() => navigate('Ready')}
       />
       <ListRow
-        bare
         icon="alarm"
         title={backBy ? backByTitle(backBy, now) : 'Back by'}
         detail={hearing ?? 'Raise the alarm if you are not back in time'}
@@ -34,7 +32,6 @@ export function SafetyCard(): ReactElement {
         onPress={() => navigate('BackBy')}
       />
       <ListRow
-        bare
         icon="eye"
         title="Let someone follow me"
         detail={
@@ -45,7 +42,6 @@ export function SafetyCard(): ReactElement {
         onPress={() => navigate('WatchLink')}
       />
       <ListRow
-        bare
         icon="heart"
         title="Emergency contacts"
         detail={listNames(contacts.map(({ name }) => name)) || 'Who should hear of your SOS'}

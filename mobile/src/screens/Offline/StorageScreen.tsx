@@ -72,7 +72,6 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
       )}
       <Card>
         <ListRow
-          bare
           icon="map"
           title="Viewed maps"
           detail={`Kept for use with no signal, up to ${formatBytes(CACHE_CAP_BYTES)}. The oldest go first.`}

@@ -42,7 +42,7 @@ const SHARING: ListRowProps[] = [
 
 const Facts = ({ rows }: { rows: ListRowProps[] }): ReactElement => (
   <Card gap="lg">
-    {rows.map((row) => (row.detail ? <ListRow key={row.title} bare {...row} /> : null))}
+    {rows.map((row) => (row.detail ? <ListRow key={row.title} {...row} /> : null))}
   </Card>
 );
 

@@ -83,29 +83,25 @@ export function ProfileScreen(): ReactElement {
       <Section title="Account and data">
         <Card gap="lg">
           <ListRow
-            bare
             icon="server"
             title="Storage"
             detail="Maps and ride packs on this phone"
             onPress={() => navigate('Storage')}
           />
-          <ExportDataRow bare />
+          <ExportDataRow />
           <ListRow
-            bare
             icon="information-circle"
             title="About"
             detail="Safety, privacy and credits"
             onPress={() => navigate('About')}
           />
           <ListRow
-            bare
             icon="log-out"
             title="Sign out"
             detail={email}
             onPress={() => askToSignOut(session, signOut)}
           />
           <ListRow
-            bare
             danger
             icon="trash"
             title="Delete account"

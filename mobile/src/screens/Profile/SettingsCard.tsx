@@ -93,7 +93,6 @@ export function SettingsCard(): ReactElement {
   return (
     <Card>
       <ListRow
-        bare
         icon="speedometer"
         title="Units"
         detail={units === 'km' ? 'Heights in metres' : 'Heights in feet'}
@@ -101,7 +100,6 @@ export function SettingsCard(): ReactElement {
       <Chips label="Units" options={UNITS} {...setting('units')} />
       <Divider />
       <ListRow
-        bare
         icon="color-palette"
         title="Default route colour"
         detail={SWATCH_NAMES[defaultColor]}
@@ -110,18 +108,16 @@ export function SettingsCard(): ReactElement {
       />
       <Divider />
       <ListRow
-        bare
         icon="fuel"
         title="Tank range"
         detail={tankRangeKm ? formatDistance(tankRangeKm * 1000, units) : 'Not set'}
         onPress={() => askForTankRange(session, rider)}
       />
       <Divider />
-      <ListRow bare icon="volume-high" title="Voice" detail="What is spoken as you ride" />
+      <ListRow icon="volume-high" title="Voice" detail="What is spoken as you ride" />
       <Chips label="Voice" options={VOICES} {...setting('voice')} />
       <Divider />
       <SwitchRow
-        bare
         icon="trending-up"
         title="Steep grades"
         detail="Warn before climbs and descents"
@@ -130,7 +126,6 @@ export function SettingsCard(): ReactElement {
       <GradeStepper {...setting('gradeThresholdPct')} />
       <Divider />
       <SwitchRow
-        bare
         icon="swap-vertical"
         title="Oncoming riders"
         detail="Warn of riders who share their position"
@@ -138,14 +133,13 @@ export function SettingsCard(): ReactElement {
       />
       <Divider />
       <SwitchRow
-        bare
         icon="git-branch"
         title="Off route"
         detail="Warn when you leave the line"
         {...setting('warnOffRoute')}
       />
       <Divider />
-      <CommunitySwitch bare icon="people" {...setting('communityVisible')} />
+      <CommunitySwitch icon="people" {...setting('communityVisible')} />
       {pickingColor && (
         <Sheet title="Default route colour" onClose={() => setPickingColor(false)}>
           <SwatchPicker {...setting('defaultColor')} />

@@ -85,21 +85,18 @@ function RouteDetail({
       <FuelRangeCard route={route} />
       <Card gap="sm">
         <ListRow
-          bare
           icon="swap-horizontal"
           title="Ride in reverse"
           onPress={() => navigate(session.onward.rideInReverse).catch(session.notices.showFailure)}
         />
-        <ListRow bare icon="map" title="Show on map" onPress={showOnMap} />
+        <ListRow icon="map" title="Show on map" onPress={showOnMap} />
         <ListRow
-          bare
           icon="list"
           title="Cue sheet"
           onPress={() => navigation.navigate('CueSheet', { routeId: route.id })}
         />
         {route.waypoints.some(({ legMode }, i) => i > 0 && legMode === 'smart') && (
           <ListRow
-            bare
             icon="calendar"
             title="Ride date and roads"
             detail={optionsSummary(route.options)}
@@ -112,12 +109,11 @@ function RouteDetail({
       <Card gap="sm">
         <RouteToolRows route={route} />
         <ListRow
-          bare
           icon="copy"
           title="Duplicate"
           onPress={() => duplicate().catch(session.notices.showFailure)}
         />
-        <ListRow bare danger icon="trash" title="Delete route" onPress={remove} />
+        <ListRow danger icon="trash" title="Delete route" onPress={remove} />
       </Card>
       <SyncBadge id={route.id} />
     </Screen>

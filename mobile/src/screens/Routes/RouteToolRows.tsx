@@ -17,25 +17,22 @@ export function RouteToolRows({ route }: { route: Route }): ReactElement {
   return (
     <>
       <ListRow
-        bare
         icon="calendar"
         title="Make days"
         onPress={() => navigation.navigate('MakeDays', { id })}
       />
       <ListRow
-        bare
         icon="cut"
         title="Split or trim"
         onPress={() => navigation.navigate('CutRoute', { routeId: id })}
       />
       <ListRow
-        bare
         icon="albums"
         title="Move to a collection"
         detail={collection && `Now in ${collection.name}`}
         onPress={() => askToMove(session, [id])}
       />
-      <ListRow bare icon="pencil" title="Rename" onPress={() => askToRename(session, route)} />
+      <ListRow icon="pencil" title="Rename" onPress={() => askToRename(session, route)} />
     </>
   );
 }

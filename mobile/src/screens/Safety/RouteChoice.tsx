@@ -25,7 +25,6 @@ export function RouteChoice({ title, routeName, onChange }: RouteChoiceProps): R
   return (
     <Card gap="xs">
       <SwitchRow
-        bare
         icon="trail-sign"
         title={title}
         detail={routeName ?? 'No route is given'}

@@ -35,9 +35,9 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <Card>
-      <ListRow bare icon="git-branch" title="Save as route" onPress={saveAsRoute} />
-      <ListRow bare icon="pencil" title="Rename" onPress={() => askToRename(session, trip)} />
-      <ListRow bare danger icon="trash" title="Delete trip" onPress={remove} />
+      <ListRow icon="git-branch" title="Save as route" onPress={saveAsRoute} />
+      <ListRow icon="pencil" title="Rename" onPress={() => askToRename(session, trip)} />
+      <ListRow danger icon="trash" title="Delete trip" onPress={remove} />
     </Card>
   );
 }

@@ -46,7 +46,6 @@ export async function showCommunityRider(
   const blocking = await session.dialogs.showDialog<boolean>((close) => (
     <Dialog title={rider.displayName}>
       <ListRow
-        bare
         leading={<Avatar name={rider.displayName} size={sizes.emblem} />}
         title={rider.vehicle || 'No vehicle given'}
         detail={`On Dustline since ${format(parseISO(rider.memberSince), 'MMMM yyyy')}`}

@@ -23,7 +23,6 @@ function CardView({ card, name }: { card: RiderCard; name: string }): ReactEleme
     <Card gap="sm">
       {!!card.phone && (
         <ListRow
-          bare
           icon="call"
           title={`Call ${name}`}
           detail={card.phone}
@@ -32,7 +31,6 @@ function CardView({ card, name }: { card: RiderCard; name: string }): ReactEleme
       )}
       {!!card.contactPhone && (
         <ListRow
-          bare
           icon="home"
           title={`Call ${contact}`}
           detail={`Emergency contact · ${card.contactPhone}`}
@@ -40,7 +38,7 @@ function CardView({ card, name }: { card: RiderCard; name: string }): ReactEleme
         />
       )}
       {!card.contactPhone && !!card.contactName && (
-        <ListRow bare icon="home" title={contact} detail="Emergency contact, with no number" />
+        <ListRow icon="home" title={contact} detail="Emergency contact, with no number" />
       )}
       {!!card.medicalNote && (
         <Labelled label="Medical note">

@@ -65,7 +65,6 @@ export function DayFields({
   }
   const routeRow = ({ id, summary }: Partial<OptionForm> = {}): ReactElement => (
     <ListRow
-      bare={options.length > 1}
       title={summary?.name ?? 'Choose a route'}
       detail={summary ? formatDistance(summary.distanceM, units) : undefined}
       icon={summary ? undefined : 'trail-sign'}

@@ -74,14 +74,12 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
     <Card gap="sm">
       {event.entriesClosed ? (
         <ListRow
-          bare
           icon="lock-open"
           title="Open entries"
           onPress={() => askToOpenEntries(session, event)}
         />
       ) : (
         <ListRow
-          bare
           icon="lock-closed"
           title="Close entries"
           onPress={() => askToCloseEntries(session, event)}
@@ -90,22 +88,15 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
       <ReplaceCodeRow scope={event} />
       {event.state === 'live' && !isLastDay(event) && (
         <ListRow
-          bare
           icon="moon"
           title={endingLabel(event, 'day')}
           onPress={() => askToEnd(session, event, 'day')}
         />
       )}
       {(event.state === 'live' || isBetweenDays(event)) && (
-        <ListRow
-          bare
-          icon="flag"
-          title="End event"
-          onPress={() => askToEnd(session, event, 'finish')}
-        />
+        <ListRow icon="flag" title="End event" onPress={() => askToEnd(session, event, 'finish')} />
       )}
       <ListRow
-        bare
         danger
         icon="close-circle"
         title="Cancel event"

@@ -73,7 +73,6 @@ function DayRoutes({ event, day }: { event: RideEvent; day: EventDay }): ReactEl
         <Card gap="sm">
           {event.state !== 'live' && (
             <ListRow
-              bare
               icon="navigate"
               title="Navigate"
               onPress={() => {
@@ -112,16 +111,14 @@ export function EventDayPlan({ event }: { event: RideEvent }): ReactElement {
       )}
       <Card gap="sm">
         <ListRow
-          bare
           icon="calendar"
           title={formatStart(day.startAt)}
           detail="Start, in this phone’s time zone"
         />
         {event.organizerName && (
-          <ListRow bare icon="star" title={event.organizerName} detail="Organizer" />
+          <ListRow icon="star" title={event.organizerName} detail="Organizer" />
         )}
         <ListRow
-          bare
           icon="location"
           title={meeting.name}
           detail={formatHemispheres(meeting).join(', ')}

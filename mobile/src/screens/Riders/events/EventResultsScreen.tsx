@@ -58,7 +58,6 @@ function DayTable({
               {having(outcome).map((rider) => (
                 <ListRow
                   key={rider.userId}
-                  bare
                   title={rider.displayName}
                   detail={day.options.length > 1 ? rider.optionName : undefined}
                   leading={<Avatar name={rider.displayName} />}

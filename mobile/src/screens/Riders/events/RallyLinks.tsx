@@ -15,7 +15,6 @@ export function RallyLinks({ event, role }: { event: RideEvent; role: Role }): R
     <Card gap="sm">
       {(isOver || event.dayIndex > 0) && (
         <ListRow
-          bare
           icon="trophy"
           title="Results"
           detail="Who started, finished and retired"
@@ -24,7 +23,6 @@ export function RallyLinks({ event, role }: { event: RideEvent; role: Role }): R
       )}
       {(latest || (isCrew(role) && !isOver)) && (
         <ListRow
-          bare
           icon="megaphone"
           title="Announcements"
           detail={latest ? `${latest.senderName}: ${latest.text}` : 'Tell every rider something'}
@@ -33,7 +31,6 @@ export function RallyLinks({ event, role }: { event: RideEvent; role: Role }): R
       )}
       {!isOver && (
         <ListRow
-          bare
           icon="id-card"
           title="Your rider card"
           detail="Only the crew sees it"

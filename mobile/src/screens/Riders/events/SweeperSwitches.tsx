@@ -31,7 +31,6 @@ export function SweeperSwitches({ members, sweeps, onChange }: SweeperSwitchesPr
         {candidates.map(({ userId, displayName, vehicle, role }) => (
           <SwitchRow
             key={userId}
-            bare
             title={displayName}
             detail={vehicle ?? undefined}
             leading={<Avatar name={displayName} size={sizes.touch} />}

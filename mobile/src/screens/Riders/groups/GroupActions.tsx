@@ -54,17 +54,11 @@ export function GroupActions({ group }: { group: Group }): ReactElement {
     <Card gap="sm">
       {isOwner && (
         <>
-          <ListRow
-            bare
-            icon="create"
-            title="Rename group"
-            onPress={() => askToRename(session, group)}
-          />
+          <ListRow icon="create" title="Rename group" onPress={() => askToRename(session, group)} />
           <ReplaceCodeRow scope={group} />
         </>
       )}
       <ListRow
-        bare
         danger
         icon="exit"
         title="Leave group"
@@ -72,7 +66,6 @@ export function GroupActions({ group }: { group: Group }): ReactElement {
       />
       {isOwner && (
         <ListRow
-          bare
           danger
           icon="trash"
           title="Delete group"

@@ -68,7 +68,7 @@ export function SharedRouteScreen({
           <Card gap="sm">
             <KeepRouteRows route={route} />
             {[group.ownerId, shared.ownerId].includes(riderId) && (
-              <ListRow bare danger icon="trash" title="Remove from group" onPress={remove} />
+              <ListRow danger icon="trash" title="Remove from group" onPress={remove} />
             )}
           </Card>
         </>

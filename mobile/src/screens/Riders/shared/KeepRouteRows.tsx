@@ -17,9 +17,9 @@ export function KeepRouteRows({ route }: { route: Route }): ReactElement {
   return (
     <>
       {saved ? (
-        <ListRow bare icon="checkmark-circle" title="Saved to your routes" />
+        <ListRow icon="checkmark-circle" title="Saved to your routes" />
       ) : (
-        <ListRow bare icon="bookmark" title="Save to my routes" onPress={save.run} />
+        <ListRow icon="bookmark" title="Save to my routes" onPress={save.run} />
       )}
       {save.error && <Banner tone="error" text={save.error} />}
       <ExportRouteRow route={route} />

@@ -22,7 +22,7 @@ export function MemberList({ scope }: { scope: Scope }): ReactElement {
           const { userId } = rider.member;
           const status = scope.type === 'event' && entryOf(presentDay(scope), rider.member)?.status;
           return (
-            <MemberRow key={userId} {...rider} now={now} bare onPress={() => setChosenId(userId)}>
+            <MemberRow key={userId} {...rider} now={now} onPress={() => setChosenId(userId)}>
               {status && <Badge {...STATUS_TAGS[status]} />}
               {scope.type === 'group' && scope.ownerId === userId && (
                 <Badge icon="key" label="Owner" />

@@ -20,11 +20,6 @@ function askToReplaceCode(session: Session, scope: Scope): Promise<boolean> {
 export function ReplaceCodeRow({ scope }: { scope: Scope }): ReactElement {
   const session = useSession();
   return (
-    <ListRow
-      bare
-      icon="refresh"
-      title="Replace code"
-      onPress={() => askToReplaceCode(session, scope)}
-    />
+    <ListRow icon="refresh" title="Replace code" onPress={() => askToReplaceCode(session, scope)} />
   );
 }
