@@ -9,21 +9,22 @@ test('a batch goes out in slices, and what changes between them holds for the re
     has: () => true,
     sendFrame(userId: string, frame: Buffer) {
       frames.set(userId, String(frame));
-      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 3);
+      if (frames.size === 1) Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 3);
     },
   };
   const room = new Room('ride', slowSockets, () => 0);
-  for (const userId of ['first', 'removed', 'last', 'mover']) {
+  const first = Array.from({ length: 25 }, (_, i) => `rider ${i}`);
+  for (const userId of [...first, 'removed', 'last', 'mover']) {
     room.setMember(userId, { sharing: true } as any);
   }
   const sighting = { ...ORIGIN, headingDeg: 0, speedKmh: 50, t: 0 };
   room.place(holdPosition({ userId: 'mover', scopeId: 'ride' }, sighting, undefined));
 
   await nextTurn();
-  expect([...frames]).toEqual([['first', expect.stringContaining('mover')]]);
+  expect([...frames]).toEqual(first.map((userId) => [userId, expect.stringContaining('mover')]));
   room.setMember('removed', undefined);
   room.setMember('mover', { sharing: false } as any);
   while (!frames.has('mover')) await nextTurn();
-  expect([...frames.keys()]).toEqual(['first', 'last', 'mover']);
+  expect([...frames.keys()]).toEqual([...first, 'last', 'mover']);
   expect(frames.get('last')).not.toContain('mover');
 });

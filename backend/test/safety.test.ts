@@ -82,6 +82,13 @@ async function backBy(rider: TestRider, body = {}, id: string = randomUUID()) {
   return { id };
 }
 
+test('while nobody is in trouble and no mail waits, each chore only looks up one row', async () => {
+  const lookUp = jest.fn(server.context.db.lookUp);
+  const context: any = { ...server.context, db: { lookUp }, changes: undefined };
+  for (const chore of [raisingAlarms, sendingMail]) await chore(context)();
+  expect(lookUp).toHaveBeenCalledTimes(2);
+});
+
 describe('a watch link', () => {
   test('shows its rider alone, under their own switch', async () => {
     const { ana, group, anaLink, benLink } = await twoRiding(server);

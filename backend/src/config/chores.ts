@@ -8,6 +8,10 @@ export interface Chores {
   finish(): Promise<void>;
 }
 
+/** All chores wake at the same moment, since waking costs more than most of them do. */
+const untilNextSecond = (): number =>
+  1.5 * SECOND_MS - ((performance.now() + SECOND_MS / 2) % SECOND_MS);
+
 /** Does each chore every second. An outage is logged once, as a failure of `name`. */
 export function startChores(name: string, logger: Logger, chores: (() => unknown)[]): Chores {
   const finishing = new AbortController();
@@ -16,7 +20,7 @@ export function startChores(name: string, logger: Logger, chores: (() => unknown
     let isFailing = false;
     let isLastRound = false;
     while (!isLastRound) {
-      isLastRound = await sleep(SECOND_MS, false, { signal }).catch(() => true);
+      isLastRound = await sleep(untilNextSecond(), false, { signal }).catch(() => true);
       try {
         await chore();
         isFailing = false;

@@ -9,6 +9,8 @@ import { frameOf } from './link';
 import type { OnlineRiders } from './onlineRiders';
 
 const BATCH_MS = SECOND_MS;
+/** Taking a turn costs as much as sending a frame. */
+const RIDERS_AT_ONCE = 25;
 
 // Rooms write thousands of frames a second, which an SOS must not queue behind.
 const paced = pacing();
@@ -79,12 +81,14 @@ export class Room {
 
   private async sendToAll(currentFrame: () => Buffer): Promise<void> {
     const onlineIds = [...this.roster.keys()].filter((userId) => this.riders.has(userId));
+    const sendToSome = (first: number): void => {
+      for (const userId of onlineIds.slice(first, first + RIDERS_AT_ONCE)) {
+        if (this.roster.has(userId)) this.riders.sendFrame(userId, currentFrame());
+      }
+    };
+    const length = Math.ceil(onlineIds.length / RIDERS_AT_ONCE);
     await Promise.all(
-      onlineIds.map((userId) =>
-        paced(async () => {
-          if (this.roster.has(userId)) this.riders.sendFrame(userId, currentFrame());
-        }),
-      ),
+      Array.from({ length }, (_, i) => paced(() => sendToSome(i * RIDERS_AT_ONCE))),
     );
   }
 

@@ -1,4 +1,4 @@
-import type { Queryable } from '../config/database';
+import type { Database, Queryable } from '../config/database';
 
 export interface AlertChange {
   kind: 'sos' | 'sos:ack' | 'sos:received';
@@ -37,10 +37,10 @@ export async function insertLogEntry(db: Queryable, { id, changes }: LogEntry): 
  * of any serial number, so a cursor on one would skip entries.
  */
 export async function findLogEntriesSince(
-  db: Queryable,
+  db: Database,
   snapshot: string | null,
 ): Promise<{ snapshot: string; entries: LogEntry[] }> {
-  const [found] = await db.rows<{ snapshot: string; entries: LogEntry[] }>(
+  const found = await db.lookUp<{ snapshot: string; entries: LogEntry[] }>(
     `SELECT pg_current_snapshot()::text AS snapshot, ARRAY(
        SELECT json_build_object('id', id, 'changes', changes) FROM change_log
        WHERE transaction_id >= pg_snapshot_xmin($1) AND NOT pg_visible_in_snapshot(transaction_id, $1)
@@ -48,7 +48,7 @@ export async function findLogEntriesSince(
      ) AS entries`,
     [snapshot],
   );
-  return found;
+  return found!;
 }
 
 export async function deleteLogEntriesNaming(db: Queryable, userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ContactAlertKind } from '@dustline/core/schemas/contact';
 import type { SosReason } from '@dustline/core/schemas/sos';
 import type { Units } from '@dustline/core/schemas/user';
-import type { Queryable } from '../config/database';
+import type { Database, Queryable } from '../config/database';
 
 /** A confirmed contact, the rider whom they look out for, and what they are to be told of. */
 export interface Addressee {
@@ -29,6 +29,15 @@ const ADDRESSEE_FIELDS = `kind, contacts.consent_token AS "consentToken", contac
   utc_offset_min AS "utcOffsetMin"`;
 
 const BATCH = 200;
+
+/** False while no SOS is open, nobody is late, and no contact waits for an all-clear. */
+export const mayNeedAlerting = async (db: Database, now: Date): Promise<boolean> =>
+  !!(await db.lookUp(
+    `SELECT WHERE EXISTS (SELECT FROM sos_alerts WHERE NOT resolved)
+       OR EXISTS (SELECT FROM deadlines WHERE state <> 'closed' AND (state = 'overdue' OR due_at <= $1))
+       OR EXISTS (SELECT FROM contact_alerts WHERE NOT ended)`,
+    [now],
+  ));
 
 /** False if another server has the turn. It lasts until the transaction ends. */
 export const takeAlertingTurn = async (tx: Queryable): Promise<boolean> =>

@@ -1,4 +1,4 @@
-import type { Queryable } from '../config/database';
+import type { Database, Queryable } from '../config/database';
 import type { Mail } from '../config/mailer';
 
 export interface OutboxEntry {
@@ -26,6 +26,9 @@ export async function insertMail(
     [consentToken, riderId, isAlert, mail, now],
   );
 }
+
+export const hasMail = async (db: Database): Promise<boolean> =>
+  !!(await db.lookUp('SELECT FROM outbox LIMIT 1'));
 
 /**
  * Takes mails that are due, which no other server then tries before `until`. A contact's mails go

@@ -1,7 +1,13 @@
 import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
-import { claimMails, deleteMail, noteMailFailure, type ClaimedMail } from '../models/outbox.model';
+import {
+  claimMails,
+  deleteMail,
+  hasMail,
+  noteMailFailure,
+  type ClaimedMail,
+} from '../models/outbox.model';
 
 const AT_ONCE = 8;
 /** Many riders choose the same hour. */
@@ -47,6 +53,7 @@ export function sendingMail({
 
   return async () => {
     await strikeOffSent();
+    if (!(await hasMail(db))) return;
     for (let batch = 0, isFlowing = true; isFlowing && batch < BATCHES_A_ROUND; batch++) {
       const claimed = await claimMails(db, AT_ONCE, new Date(now()), new Date(now() + CLAIM_MS));
       await Promise.allSettled(claimed.map(send));

@@ -3,7 +3,11 @@ import type { BackBy } from '@dustline/core/schemas/backBy';
 import { SECOND_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import { findContacts, findUtcOffset } from '../models/contact.model';
-import { findContactAlertsOf, takeAlertingTurn } from '../models/contactAlert.model';
+import {
+  findContactAlertsOf,
+  mayNeedAlerting,
+  takeAlertingTurn,
+} from '../models/contactAlert.model';
 import {
   findDeadlinesOf,
   findOpenDeadline,
@@ -64,17 +68,19 @@ export const safetyDataOf = async (
  * first lets in the check-ins that phones have been trying to deliver.
  */
 export function raisingAlarms(context: ServerContext): () => Promise<void> {
-  const { changes, now } = context;
+  const { changes, db, now } = context;
   let workingSince = now();
-  return () =>
-    changes
-      .commit(async (tx) => {
+  return async () => {
+    try {
+      if (!(await mayNeedAlerting(db, new Date(now())))) return;
+      await changes.commit(async (tx) => {
         if (!(await takeAlertingTurn(tx))) return;
         if (Math.abs(now() - workingSince) >= CHECK_IN_GRACE_MS) await passDeadlines(tx, now());
         await alertContacts(context, tx);
-      })
-      .catch((error: unknown) => {
-        workingSince = now();
-        throw error;
       });
+    } catch (error) {
+      workingSince = now();
+      throw error;
+    }
+  };
 }
