@@ -39,11 +39,10 @@ export class ChangeFeed {
 
   async commit<Result>(work: (tx: Announcer) => Promise<Result>, db = this.db): Promise<Result> {
     const entry: LogEntry = { id: randomUUID(), changes: [] };
-    const result = await db.transaction(async (tx) => {
-      const made = await work({ ...tx, announce: (change) => entry.changes.push(change) });
-      if (entry.changes.length) await insertLogEntry(tx, entry);
-      return made;
-    });
+    const result = await db.transaction(
+      (tx) => work({ ...tx, announce: (change) => entry.changes.push(change) }),
+      (tx) => entry.changes.length && insertLogEntry(tx, entry),
+    );
     if (entry.changes.length) {
       this.relay.publish(CHANNEL, entry);
       await this.applyOrLeaveForCatchUp(entry);

@@ -14,10 +14,16 @@ export interface Queryable {
 export interface Database extends Queryable {
   /** The same pool, in this caller's share. */
   for(caller: Caller | undefined): Database;
-  /** For one row by its key, which cannot run long, and so is spared the cost of a time limit. */
+  /** For one row from an index, which cannot run long, and so is spared the cost of a time limit. */
   lookUp: Queryable['row'];
-  /** The work must query only `tx`: its caller may have no second connection. */
-  transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
+  /**
+   * The work must query only `tx`: its caller may have no second connection. `lastQuery` makes one
+   * query at most, which travels with the commit.
+   */
+  transaction<Result>(
+    work: (tx: Queryable) => Promise<Result>,
+    lastQuery?: (tx: Queryable) => unknown,
+  ): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -35,8 +41,14 @@ const queryable = (rows: Queryable['rows']): Queryable => ({
     (await rows<Row>(sql, values))[0],
 });
 
+/** Queries that are made together leave in one write, which is most of what each costs. */
 const onConnection = (client: PoolClient): Queryable =>
-  queryable(async (sql, values) => (await client.query(sql, values).catch(explainOutage)).rows);
+  queryable(async (sql, values) => {
+    const { stream } = client.connection;
+    stream.cork();
+    queueMicrotask(() => stream.uncork());
+    return (await client.query(sql, values).catch(explainOutage)).rows;
+  });
 
 function explainOutage(cause: { severity?: string; code?: string }): never {
   // PostgreSQL's lost connections, exhaustion and shutdowns, and races lost to another
@@ -129,11 +141,10 @@ export function connectDatabase(
         }),
       ),
       lookUp: (sql, values) => enqueue(({ row }) => row(sql, values)),
-      transaction: (work) =>
+      transaction: (work, lastQuery) =>
         enqueue(async (tx) => {
-          await tx.rows(begin);
-          const result = await work(tx);
-          await tx.rows('COMMIT');
+          const [, result] = await Promise.all([tx.rows(begin), work(tx)]);
+          await Promise.all([lastQuery?.(tx), tx.rows('COMMIT')]);
           return result;
         }),
       for: databaseFor,

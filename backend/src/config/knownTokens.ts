@@ -1,11 +1,11 @@
-import { createHash } from 'node:crypto';
+import { hash as digest } from 'node:crypto';
 import { batching } from '../live/batching';
 import { findSessions, type FoundSession } from '../models/session.model';
 import type { Queryable } from './database';
 
 const MAX_TOKENS = 200_000;
 
-export const hashToken = (token: string): Buffer => createHash('sha256').update(token).digest();
+export const hashToken = (token: string): Buffer => digest('sha256', token, 'buffer');
 
 const keyOf = (hash: Buffer): string => hash.toString('latin1');
 
