@@ -1,3 +1,4 @@
+import type { ResourceLimits } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { Refusal, type ErrorCode } from '@dustline/core/api/errors';
 import { MINUTE_MS } from '@dustline/core/time';
@@ -5,7 +6,7 @@ import { FairQueue, type Caller } from './fairQueue';
 import type { RegionOptions } from './sources';
 
 // Only Linux has a priority for each thread. Elsewhere this would lower the whole process.
-const NICENESS = process.platform === 'linux' ? 5 : 0;
+const NICENESS = process.platform === 'linux' ? 10 : 0;
 const MAX_WAITING = 2000;
 
 type Tasks = Record<string, (...input: never[]) => unknown>;
@@ -32,6 +33,7 @@ interface PoolPlan {
   filename: string;
   workerData?: unknown;
   maxThreads: number;
+  resourceLimits?: ResourceLimits;
   /** A task that has run this long is refused, and its thread replaced. */
   deadlineMs?: number;
 }

@@ -6,6 +6,8 @@ import { bulkTasks } from './bulkTasks';
 
 /** Reading this much takes a millisecond or two. */
 const MAIN_THREAD_CHARS = PIECE_CHARS;
+/** Several times what the longest item needs. With no limit, V8 lets that much garbage pile up. */
+const HEAP = { maxOldGenerationSizeMb: 512 };
 
 export interface BulkReader extends TaskRunner<typeof bulkTasks> {
   for(caller: Caller): BulkReader;
@@ -15,7 +17,7 @@ export interface BulkReader extends TaskRunner<typeof bulkTasks> {
 /** Reads long routes and trips on other threads, since on the main one they would delay an SOS. */
 export function startBulkReader(options: RegionOptions): BulkReader {
   const threads = startThreads<typeof bulkTasks>(
-    { filename: require.resolve('./bulk.worker'), maxThreads: 2 },
+    { filename: require.resolve('./bulk.worker'), maxThreads: 2, resourceLimits: HEAP },
     options,
   );
   const readerFor = (caller?: Caller): BulkReader => ({

@@ -12,29 +12,32 @@ type Run = [west: number, east: number];
 
 /** The line with its long segments cut up, so that their boxes stay close to it. */
 function withShortSegments(line: LinePoint[]): LinePoint[] {
-  const spansDeg = line.map(([lat, lon], i) => {
-    const [fromLat, fromLon] = line[Math.max(0, i - 1)];
-    return Math.max(Math.abs(lat - fromLat), Math.abs(wrapDegrees(lon - fromLon)));
+  const spansDeg = line.map((to, i) => {
+    const from = line[Math.max(0, i - 1)];
+    return Math.max(Math.abs(to[0] - from[0]), Math.abs(wrapDegrees(to[1] - from[1])));
   });
   const stepDeg = Math.max(
     MAX_SEGMENT_DEG,
     spansDeg.reduce((sum, span) => sum + span) / MAX_POINTS,
   );
-  return [line[0]].concat(
-    line.flatMap((to, i) => {
-      const parts = Math.floor(spansDeg[i] / stepDeg) + 1;
-      const from = line[Math.max(0, i - 1)];
-      return Array.from({ length: parts }, (_, part) => interpolate(from, to, (part + 1) / parts));
-    }),
-  );
+  const points = [line[0]];
+  line.forEach((to, i) => {
+    const parts = Math.floor(spansDeg[i] / stepDeg) + 1;
+    for (let part = 1; part < parts; part++)
+      points.push(interpolate(line[i - 1], to, part / parts));
+    points.push(to);
+  });
+  return points;
 }
 
 /** The ground near a line as runs of longitude in each band. None overlap, however the line winds. */
 function runsAlong(line: LinePoint[], radiusM: number): [band: number, ...Run][] {
   const bands = new Map<number, Run[]>();
   function add(band: number, west: number, east: number): void {
+    const runs = bands.get(band) ?? [];
+    if (runs.some((run) => run[0] <= west && run[1] >= east)) return;
     const apart: Run[] = [];
-    for (const run of bands.get(band) ?? []) {
+    for (const run of runs) {
       if (run[1] < west || run[0] > east) apart.push(run);
       else [west, east] = [Math.min(west, run[0]), Math.max(east, run[1])];
     }

@@ -14,7 +14,7 @@ function compiled<S extends z.core.$ZodType>(schema: S): S {
 /** Parsing takes memory by the value, not by the byte, so the values are counted first. */
 export function parseJson(text: string): unknown {
   const valueStart = /[,[{]/g;
-  for (let values = 1; valueStart.test(text); values++) {
+  for (let values = 1; text.length > MAX_JSON_VALUES && valueStart.test(text); values++) {
     if (values > MAX_JSON_VALUES) throw new Refusal('too_large', 'This holds too many points.');
   }
   try {
