@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import compression from 'compression';
@@ -15,6 +15,7 @@ import { ChangeFeed } from './config/changeFeed';
 import { startChores } from './config/chores';
 import type { ServerContext } from './config/context';
 import { connectDatabase } from './config/database';
+import { createHttpServer } from './config/httpServer';
 import { KnownTokens } from './config/knownTokens';
 import { loggable } from './config/logger';
 import { migrate } from './config/migrate';
@@ -22,7 +23,8 @@ import { createQueues } from './config/queues';
 import { joinOtherServers } from './config/relay';
 import { createSite, type PageFiles } from './config/site';
 import { startHub } from './live/hub';
-import { networkOf, oneAtATime, takeTurn, watchForUntrustedProxy } from './middleware/admission';
+import { identifyCaller, inTurn, watchForUntrustedProxy } from './middleware/admission';
+import { admitInTurn, oneAtATime } from './middleware/connections';
 import { answerErrors, refuseUnknownPath } from './middleware/errorHandler';
 import { apiRoutes } from './routes';
 import { pageRoutes } from './routes/page.routes';
@@ -33,13 +35,8 @@ import { startPlaceLoader } from './services/placeLoader.service';
 import { raisingAlarms } from './services/safety.service';
 
 const DRAIN_MS = 10_000;
-const MAX_CONNECTIONS = 50_000;
 /** Past it, one client's burst of connections would cost another's a second's wait to try again. */
 const BACKLOG = 4096;
-// Longer than proxies keep an idle connection, so that none sends a request into one that is closing.
-const IDLE_MS = 125_000;
-/** Room for the longest polyline, percent-encoded. */
-const MAX_HEADER_BYTES = 64 * 1024;
 
 // A phone waits 15 s for an answer, so a request gives up on the database sooner.
 const POOLS = {
@@ -76,13 +73,13 @@ const forbidIndexing: RequestHandler = (_request, response, next) => {
   next();
 };
 
-function createApp(
+function mountRoutes(
+  app: Express,
   context: ServerContext,
   trustProxy: ServerParts['trustProxy'] = ['loopback'],
-): Express {
-  const app = express();
+): void {
   app.set('trust proxy', trustProxy).set('etag', false).disable('x-powered-by');
-  app.use(watchForUntrustedProxy(context), takeTurn(context));
+  app.use(watchForUntrustedProxy(context), identifyCaller(context), inTurn(context));
   // Tiles are public images and most of the traffic, so they pass by the API's middleware.
   for (const mount of tileRoutes) mount(app, context);
   // Any origin may call: the API has no cookies, so a page gains nothing without a token.
@@ -90,7 +87,6 @@ function createApp(
   app.use(forbidIndexing);
   for (const mount of [...apiRoutes, ...pageRoutes]) mount(app, context);
   app.use(refuseUnknownPath, answerErrors(context.logger));
-  return app;
 }
 
 async function drain(http: Server): Promise<void> {
@@ -122,7 +118,8 @@ export async function startServer({
   const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
   const knownTokens = new KnownTokens(sosDb, handedIn.now);
-  const http = createServer({ maxHeaderSize: MAX_HEADER_BYTES });
+  const app = express();
+  const http = createHttpServer(app);
   const shares = { paced: pacing(http), queues: createQueues(), knownTokens };
   const upkeepDb = connectDatabase(databaseUrl, logger, POOLS.upkeep);
   const places = await startPlaceLoader({ ...handedIn, db: upkeepDb });
@@ -131,16 +128,10 @@ export async function startServer({
   const context = { ...handedIn, ...shares, db, sosDb, relay, redis, changes, bulk, places, site };
   const upkeep = { ...context, db: upkeepDb };
 
-  const app = createApp(context, trustProxy);
+  mountRoutes(app, context, trustProxy);
+  admitInTurn(http, context);
   http.on('request', oneAtATime(app));
-  http.maxConnections = MAX_CONNECTIONS;
-  http.keepAliveTimeout = IDLE_MS;
-  // Also frees the answer that a client has stopped reading.
-  http.timeout = IDLE_MS;
-  // A socket's request passes Express by, which alone knows the proxies to believe.
-  const hub = await startHub(context, http, (request) =>
-    networkOf(Object.setPrototypeOf(request, app.request)),
-  );
+  const hub = await startHub(context, http);
   await once(http.listen({ port, host, backlog: BACKLOG }), 'listening').catch((error: Error) => {
     throw new Error(`Cannot serve at ${host}:${port} (${error.message}). Change PORT or HOST.`);
   });

@@ -3,6 +3,5 @@ import { waysNear } from '@dustline/core/live/roadMap';
 import type { Controllers } from './controller';
 
 export const roadMapController: Controllers<typeof roadMapApi> = {
-  near: ({ region, paced, caller }, { body }) =>
-    paced(async () => waysNear(region.roads.graph, body), caller),
+  near: ({ region }, { body }) => waysNear(region.roads.graph, body),
 };

@@ -5,16 +5,15 @@ import { JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Controllers } from './controller';
 
-// Short answers are worked out on the main thread, and a planner may ask for hundreds at once.
 const search =
   <Q extends Search>(question: Q) =>
-  ({ region, paced, caller }: ServerContext, { body }: { body: Input<Q> }): Promise<Answer<Q>> =>
-    paced(() => region.roads.ask(question, body, caller), caller);
+  ({ region, caller }: ServerContext, { body }: { body: Input<Q> }): Promise<Answer<Q>> =>
+    region.roads.ask(question, body, caller);
 
 const aboutLine =
   (question: LineQuestion) =>
-  async ({ region, paced, caller }: ServerContext, { body }: { body: string }): Promise<JsonText> =>
-    new JsonText(await paced(() => region.roads.askAboutLine(question, body, caller), caller));
+  async ({ region, caller }: ServerContext, { body }: { body: string }): Promise<JsonText> =>
+    new JsonText(await region.roads.askAboutLine(question, body, caller));
 
 export const routingController: Controllers<typeof routingApi> = {
   leg: search('leg'),

@@ -13,7 +13,7 @@ function cacheControl(askedVersion: unknown, version: string): string {
 }
 
 export const sendTile =
-  ({ region }: ServerContext): RequestHandler =>
+  ({ region, paced }: ServerContext): RequestHandler =>
   async (request, response) => {
     const tile = parseOrRefuse(tilePathSchema, request.params);
     const caller: Caller = response.locals.caller;
@@ -25,7 +25,7 @@ export const sendTile =
       'Access-Control-Allow-Origin': '*',
       'X-Content-Type-Options': 'nosniff',
     });
-    response.end(image);
+    await paced(() => void response.end(image), caller);
   };
 
 /** iOS would store an error's body as the tile, and never ask again. */

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
-import type { IncomingMessage, Server } from 'node:http';
+import type { Server } from 'node:http';
+import type { Request } from 'express';
 import { WebSocketServer } from 'ws';
 import { SOCKET_PATH } from '@dustline/core/api/socket';
 import { SECOND_MS } from '@dustline/core/time';
 import type { ChangeFeed } from '../config/changeFeed';
 import { startChores } from '../config/chores';
 import type { ServerContext } from '../config/context';
+import { networkOf } from '../middleware/admission';
 import { runSocketSession } from './socketSession';
 import { Link } from './link';
 import { applyChange, createLiveState } from './liveState';
@@ -28,14 +30,13 @@ export interface Hub {
 export async function startHub(
   context: ServerContext & { changes: ChangeFeed },
   http: Server,
-  networkOf: (request: IncomingMessage) => string,
 ): Promise<Hub> {
   const live = createLiveState(context);
   const { rooms, community } = live;
   await context.changes.follow((change) => applyChange(live, change));
 
   const sockets = new WebSocketServer(SOCKET_OPTIONS);
-  http.on('upgrade', (request, stream, head) =>
+  http.on('upgrade', (request: Request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, (socket) =>
       runSocketSession(live, new Link(context, socket), networkOf(request)),
     ),

@@ -1,52 +1,51 @@
-import type { RequestListener, ServerResponse } from 'node:http';
-import type { Socket } from 'node:net';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
+import { sosApi } from '@dustline/core/api/sos';
 import type { Caller, FairQueue } from '@dustline/region/fairQueue';
 import type { ServerContext } from '../config/context';
 import { resumeSession } from '../services/session.service';
-
-const MAX_PIPELINED = 100;
-
-const pipelined = new WeakMap<Socket, Set<ServerResponse>>();
 
 export const networkOf = ({ ip }: Request): string => ipKeyGenerator(ip ?? '');
 
 export const tokenOf = ({ headers }: Request): string =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
-/** Node would start every request on a connection, and keep all the answers that are not read. */
-export const oneAtATime =
-  (serve: RequestListener): RequestListener =>
-  (request, response) => {
-    if (response.socket) return serve(request, response);
-    const { socket } = request;
-    const waiting = pipelined.get(socket) ?? new Set();
-    pipelined.set(socket, waiting.add(response));
-    if (waiting.size > MAX_PIPELINED) socket.destroy();
-    response.once('socket', () => {
-      waiting.delete(response);
-      if (!socket.destroyed) serve(request, response);
-    });
-  };
+export const isAboutAlert = (requestLine: string): boolean =>
+  requestLine.startsWith(`POST ${sosApi.raise.path}`);
 
-/** Tells whose request it is, and starts it in their turn. */
-export function takeTurn(context: ServerContext): RequestHandler {
+/** Does what follows, up to its next wait, in the caller's turn at the main thread. */
+export const inTurn =
+  ({ paced }: ServerContext): RequestHandler =>
+  (_request, { locals }, next) =>
+    locals.goesFirst ? next() : paced(next, locals.caller);
+
+/** Tells whose request it is. One call of each rider's about an alert waits for no turn. */
+export function identifyCaller(context: ServerContext): RequestHandler {
   const { paced, knownTokens } = context;
   const urgent = { ...context, db: context.sosDb };
+  const goingFirst = new Set<string | undefined>();
   return async (request, response, next) => {
+    const { locals } = response;
     const gone = new AbortController();
-    response.once('close', () => response.writableFinished || gone.abort());
     const [network, token] = [networkOf(request), tokenOf(request)];
     let riderId = knownTokens.riderOf(token);
+    response.on('close', () => {
+      if (locals.goesFirst) goingFirst.delete(riderId);
+      // A client may drop a thousand calls at once.
+      if (!response.writableFinished) void paced(() => gone.abort());
+    });
     // A read does not wait for this, since tiles must come while PostgreSQL is away.
     if (token && !riderId && request.method !== 'GET') {
-      const resuming = (response.locals.resuming = resumeSession(urgent, token));
+      const resuming = (locals.resuming = resumeSession(urgent, token));
       riderId = (await resuming.catch(() => undefined))?.userId;
     }
-    const caller: Caller = { network, riderId, signal: gone.signal };
-    response.locals.caller = caller;
-    return paced(next, caller);
+    locals.caller = { network, riderId, signal: gone.signal } satisfies Caller;
+    const isAlert = isAboutAlert(`${request.method} ${request.url}`);
+    if (isAlert && riderId && !goingFirst.has(riderId) && !response.closed) {
+      locals.goesFirst = true;
+      goingFirst.add(riderId);
+    }
+    next();
   };
 }
 

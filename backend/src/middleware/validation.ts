@@ -14,8 +14,12 @@ export function mayBeLarge({ headers }: Request): boolean {
   return isSizeUnknown || Number(headers['content-length']) > SMALL_BODY_BYTES;
 }
 
-export function parseInput(endpoint: Endpoint): RequestHandler[] {
-  const check: RequestHandler = (request, { locals }, next) => {
+export const receiveBody = ({ body, largeBody }: Endpoint): RequestHandler[] =>
+  body ? [receiveText(largeBody ? LARGE_BODY_BYTES : SMALL_BODY_BYTES)] : [];
+
+export const parseInput =
+  (endpoint: Endpoint): RequestHandler =>
+  (request, { locals }, next) => {
     for (const part of ['params', 'query'] as const) {
       const schema = endpoint[part];
       if (schema) locals[part] = parseOrRefuse(schema, request[part]);
@@ -24,6 +28,3 @@ export function parseInput(endpoint: Endpoint): RequestHandler[] {
     if (endpoint.body) locals.body = endpoint.largeBody ? json : readJson(endpoint.body, json);
     next();
   };
-  if (endpoint.largeBody) return [receiveText(LARGE_BODY_BYTES), check];
-  return endpoint.body ? [receiveText(SMALL_BODY_BYTES), check] : [check];
-}

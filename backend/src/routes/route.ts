@@ -7,10 +7,10 @@ import type { Caller } from '@dustline/region/fairQueue';
 import { JsonParts, JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Call, Controller } from '../controllers/controller';
-import { holdSlot } from '../middleware/admission';
+import { holdSlot, inTurn } from '../middleware/admission';
 import { contextOf, requireSession } from '../middleware/auth';
 import { limitRate, type RateLimit } from '../middleware/rateLimiter';
-import { mayBeLarge, parseInput } from '../middleware/validation';
+import { mayBeLarge, parseInput, receiveBody } from '../middleware/validation';
 import type { Session } from '../models/session.model';
 import { sendBundle, type Bundle } from './sendBundle';
 
@@ -92,7 +92,9 @@ export function route<E extends Endpoint>(
     router[endpoint.method](endpoint.path, [
       ...guards,
       ...(urgent ? [] : [slot]),
-      ...parseInput(endpoint),
+      ...receiveBody(endpoint),
+      inTurn(context),
+      parseInput(endpoint),
       ...limits.map(limiter),
       answer,
     ]);
