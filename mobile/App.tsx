@@ -14,6 +14,7 @@ import { useStore } from 'zustand';
 import { AppProvider } from './src/components/AppProvider';
 import { EarlierAccountOverlay } from './src/components/account/EarlierAccountOverlay';
 import { CrashBoundary } from './src/components/CrashBoundary';
+import { AppFrame } from './src/components/kit/AppFrame';
 import { TightText } from './src/components/kit/AppText';
 import { DialogHost } from './src/components/kit/Dialog';
 import { DoubleTapGuard } from './src/components/kit/DoubleTapGuard';
@@ -57,38 +58,41 @@ function Screens(): ReactElement | null {
   if (!hasStarted || !(fontsLoaded || fontError)) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <StatusBar style="light" />
-        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-          <View style={styles.root}>
-            <CrashBoundary onError={app.phone.reportError}>
-              <View style={styles.root} aria-hidden={behindDialog}>
-                {/* Measured apart, because the SOS strip can come between it and the home bar. */}
-                <SafeAreaProvider>
-                  <BottomSheetModalProvider key={riderId}>
-                    <RootStack />
-                  </BottomSheetModalProvider>
-                </SafeAreaProvider>
-              </View>
-              {riding ? (
-                <>
-                  <EarlierAccountOverlay />
-                  <LiveOverlay />
-                  <SafetyOverlay />
-                  <GpxOverlay />
-                  <RidersOverlay />
-                </>
-              ) : (
-                <GpxHolder />
-              )}
-              {!locked && <DialogHost />}
-              <NoticeHost />
-            </CrashBoundary>
-          </View>
-          <TightText>{riding && <SosOverlay />}</TightText>
-        </NavigationContainer>
-        <DoubleTapGuard />
-      </SafeAreaProvider>
+      <AppFrame>
+        {' '}
+        <SafeAreaProvider>
+          <StatusBar style="light" />
+          <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+            <View style={styles.root}>
+              <CrashBoundary onError={app.phone.reportError}>
+                <View style={styles.root} aria-hidden={behindDialog}>
+                  {/* Measured apart, because the SOS strip can come between it and the home bar. */}
+                  <SafeAreaProvider>
+                    <BottomSheetModalProvider key={riderId}>
+                      <RootStack />
+                    </BottomSheetModalProvider>
+                  </SafeAreaProvider>
+                </View>
+                {riding ? (
+                  <>
+                    <EarlierAccountOverlay />
+                    <LiveOverlay />
+                    <SafetyOverlay />
+                    <GpxOverlay />
+                    <RidersOverlay />
+                  </>
+                ) : (
+                  <GpxHolder />
+                )}
+                {!locked && <DialogHost />}
+                <NoticeHost />
+              </CrashBoundary>
+            </View>
+            <TightText>{riding && <SosOverlay />}</TightText>
+          </NavigationContainer>
+          <DoubleTapGuard />
+        </SafeAreaProvider>
+      </AppFrame>
     </GestureHandlerRootView>
   );
 }

@@ -1,17 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useApp } from '../../hooks/useApp';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
+import { useAppFrame } from './AppFrame';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { Card } from './Layout';
@@ -45,7 +39,7 @@ export function Dialog({ title, message, busy = false, children }: DialogProps):
 
 /** Keeps to the roomiest side of the screen's SOS button, which stays where it is. */
 function useRoomBesideSos(): ViewStyle {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useAppFrame();
   const { top, sosFrame: sos } = useOverlayStore();
   if (!sos) return {};
   if (width > height) return { marginRight: width - sos.x };

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { motion, radius, space, surfaces } from '../../config/theme';
@@ -7,6 +7,7 @@ import { useApp } from '../../hooks/useApp';
 import { useHeight } from '../../hooks/useHeight';
 import { useOverlayStore } from '../../hooks/useOverlays';
 import type { Notice, UndoOffer } from '../../stores/noticeStore';
+import { useAppFrame } from './AppFrame';
 import { TightText } from './AppText';
 import { Banner } from './Banner';
 import { Column } from './Layout';
@@ -22,11 +23,11 @@ interface Stacking {
 
 /** The room that a notice must leave on its right, should it reach as high as the SOS button. */
 function useRoomForSos(height: number): number {
-  const window = useWindowDimensions();
+  const screen = useAppFrame();
   const sos = useOverlayStore((state) => state.sosFrame);
-  const foot = window.height - useNoticePlaceStore((place) => place.bottom);
+  const foot = screen.height - useNoticePlaceStore((place) => place.bottom);
   const isLevel = sos && foot > sos.y && foot - height < sos.y + sos.height;
-  return isLevel ? window.width - sos.x + space.sm : 0;
+  return isLevel ? screen.width - sos.x + space.sm : 0;
 }
 
 function NoticeCard({ stacked, ...notice }: Notice & Stacking): ReactElement {

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useOverlayStore } from '../../hooks/useOverlays';
+import { useAppFrame } from '../kit/AppFrame';
 import { Column } from '../kit/Layout';
 import { SosHoldButton } from './sos/SosHoldButton';
 
@@ -11,15 +12,17 @@ export function SosButton({ holdOnly }: { holdOnly?: boolean }): ReactElement {
   const place = useRef<View>(null);
   const focused = useIsFocused();
   const screen = useSafeAreaFrame();
+  const app = useAppFrame();
   const top = useOverlayStore((state) => state.top);
   const overlays = useOverlayStore(({ dialogs, sheets, sosPages }) => dialogs + sheets + sosPages);
   useEffect(() => {
     let wanted = focused;
-    place.current?.measureInWindow((x, y, width, height) => {
-      if (wanted) useOverlayStore.setState({ sosFrame: { x, y, width, height } });
-    });
+    if (app.view.current)
+      place.current?.measureLayout(app.view.current, (x, y, width, height) => {
+        if (wanted) useOverlayStore.setState({ sosFrame: { x, y, width, height } });
+      });
     return () => void (wanted = false);
-  }, [focused, overlays, screen, top]);
+  }, [focused, overlays, screen, app, top]);
   useFocusEffect(useCallback(() => () => useOverlayStore.setState({ sosFrame: undefined }), []));
   return (
     <View ref={place} collapsable={false}>

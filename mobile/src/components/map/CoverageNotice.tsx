@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { isInView } from '@dustline/core/map/regionView';
 import { useFeature } from '../../hooks/useSession';
+import { useAppFrame } from '../kit/AppFrame';
 import { Banner } from '../kit/Banner';
 
 /** Says why the map is bare, once none of the region is on the screen. */
 export function CoverageNotice(): ReactElement | null {
-  const screen = useWindowDimensions();
+  const screen = useAppFrame();
   const regionLeft = useFeature('map', ({ region, viewport }) =>
     region && viewport && !isInView(region.coverage, viewport, screen) ? region : undefined,
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { isStillOut, rollCallOf } from '@dustline/core/crew/board';
 import { listNames } from '@dustline/core/live/scopes';
 import { isLastDay, presentDay } from '@dustline/core/rally/days';
 import type { RideEvent } from '@dustline/core/schemas/scope';
+import { useAppFrame } from '../../../components/kit/AppFrame';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
@@ -34,7 +35,7 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
     entry.status === 'unseen' && !isStillOut(entry) ? entry.member.displayName : [],
   );
   // However many are out, the dialog's buttons stay in view.
-  const maxHeight = useWindowDimensions().height * 0.4;
+  const maxHeight = useAppFrame().height * 0.4;
   return (
     <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
       <Column>
