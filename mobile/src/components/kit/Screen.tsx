@@ -33,7 +33,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const edges = { paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom };
+  const edges = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+  };
   const [footerHeight, measureFooter] = useHeight();
   useNoticePlace({
     bottom:

@@ -37,7 +37,9 @@ export function MapOverlay({
   const insets = useSafeAreaInsets();
   const edges = {
     paddingTop: insets.top + space.md,
+    paddingRight: insets.right + space.gutter,
     paddingBottom: (aboveTabs ? 0 : insets.bottom) + space.gutter,
+    paddingLeft: insets.left + space.gutter,
   };
   const [dockHeight, measureDock] = useHeight();
   const [cornerHeight, measureCorner] = useHeight();
@@ -48,7 +50,7 @@ export function MapOverlay({
   });
   return (
     <TightText>
-      <Column gap="sm" style={[StyleSheet.absoluteFill, styles.overlay, edges]}>
+      <Column gap="sm" style={[StyleSheet.absoluteFill, edges]}>
         <Row gap="sm">{header}</Row>
         <Row grow gap="sm" style={styles.middle}>
           <Column grow gap="hair">
@@ -104,7 +106,6 @@ export function RecentrePill({
 }
 
 const styles = StyleSheet.create({
-  overlay: { paddingHorizontal: space.gutter },
   middle: { alignItems: 'stretch', minHeight: 0 },
   // Where a small phone runs out of height, notices scroll and controls take a second column.
   notices: { flexGrow: 0 },

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { boundsAround, boundsOf } from '@dustline/core/geo/bounds';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
+import { useAppFrame } from '../../components/kit/AppFrame';
 import { AppText } from '../../components/kit/AppText';
 import { Column } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
@@ -74,7 +74,10 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
   const riders = useRiderMarkers();
   const markers = useMemo(() => [...pins, ...riders], [pins, riders]);
 
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const { width, height } = useAppFrame();
+  // Opened from a cockpit that lies on its side, the card stands beside the map.
+  const isLandscape = width > height;
   const [cardHeight, measureCard] = useHeight();
   const camera = useMemo(
     () => ({
@@ -84,13 +87,15 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
       padding: {
         top: top + 2 * sizes.control,
         right: sizes.control,
-        bottom: bottom + cardHeight + sizes.control,
-        left: sizes.control,
+        bottom: bottom + (isLandscape ? 0 : cardHeight) + sizes.control,
+        left: left + (isLandscape ? sizes.cockpitColumn : 0) + sizes.control,
       },
     }),
-    [ways, params.place, top, bottom, cardHeight],
+    [ways, params.place, top, bottom, left, cardHeight, isLandscape],
   );
-  const maxHeight = useWindowDimensions().height * CARD_SHARE;
+  const room = isLandscape
+    ? { width: sizes.cockpitColumn, maxHeight: height - top - bottom - 2 * sizes.control }
+    : { maxHeight: height * CARD_SHARE };
 
   return (
     <>
@@ -113,7 +118,7 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
           </>
         }
       >
-        <Column onLayout={measureCard} style={{ maxHeight }}>
+        <Column onLayout={measureCard} style={room}>
           <PlaceCard place={place} saved={saved} go={go}>
             {loading && <Skeleton rows={1} />}
             {error ? (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { isCrew, isActive, listNames, memberOf } from '@dustline/core/live/scopes';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { SosAlert } from '@dustline/core/schemas/sos';
@@ -9,7 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import { AppText } from '../../kit/AppText';
 import { Button } from '../../kit/Button';
-import { Card, Row } from '../../kit/Layout';
+import { Card, Column, Row } from '../../kit/Layout';
 import { CoordinatesCard } from './CoordinatesCard';
 import { SceneMap } from './SceneMap';
 import { SosHoldButton } from './SosHoldButton';
@@ -68,12 +69,14 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
       footer={
         <Row gap="sm">
           {!acknowledged && (
-            <Button grow label="Acknowledge" onPress={() => session.sos.acknowledgeSos(id)} />
+            <Column style={styles.answer}>
+              <Button label="Acknowledge" onPress={() => session.sos.acknowledgeSos(id)} />
+            </Column>
           )}
           <Button
             grow
             tone={acknowledged ? 'primary' : 'secondary'}
-            icon="navigate"
+            icon={acknowledged ? 'navigate' : undefined}
             label="Navigate to"
             disabled={!place}
             onPress={() => rideThere().catch(session.notices.showFailure)}
@@ -108,3 +111,6 @@ export function ReceivedSos({ sos, alert }: { sos: SosCase; alert: SosAlert }): 
     </SosPage>
   );
 }
+
+// Beside the cockpit in landscape, half of the row would break the word.
+const styles = StyleSheet.create({ answer: { minWidth: '50%' } });
