@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useUnits } from '../../hooks/useSession';
+import { AppText } from '../kit/AppText';
+import { Card, Column } from '../kit/Layout';
 import { SwitchRow } from '../kit/SwitchRow';
 
 const REACH = { km: '25 km', mi: '16 mi' };
@@ -8,11 +10,14 @@ export function CommunitySwitch(
   props: Omit<ComponentProps<typeof SwitchRow>, 'title' | 'detail'>,
 ): ReactElement {
   const reach = REACH[useUnits()];
+  const Frame = props.bare ? Column : Card;
   return (
-    <SwitchRow
-      title="Visible to nearby riders"
-      detail={`Riders within ${reach}, even those who stay hidden, see your name, vehicle and rough distance, never your position. While you ride, GPS stays on to warn of oncoming riders.`}
-      {...props}
-    />
+    <Frame gap="xs">
+      <SwitchRow title="Visible to nearby riders" {...props} bare />
+      <AppText variant="caption" color="secondary">
+        Riders within {reach}, even those who stay hidden, see your name, vehicle and rough
+        distance, never your position. While you ride, GPS stays on to warn of oncoming riders.
+      </AppText>
+    </Frame>
   );
 }

@@ -5,10 +5,14 @@ import { useSession } from '../../hooks/useSession';
 import { QUICK_LABELS } from '../../stores/quickMessageStore';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
-import { Column } from '../kit/Layout';
+import { Column, Row } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
 import { Sheet } from '../kit/Sheet';
 import { QUICK_ICONS } from './looks';
+
+const KINDS = Object.keys(QUICK_LABELS) as QuickKind[];
+// Two abreast, so that none needs scrolling to under the cockpit's cue.
+const ROWS = KINDS.flatMap((_, index) => (index % 2 ? [] : [KINDS.slice(index, index + 2)]));
 
 /** Speaks to the group or event that is named, or else to the one that the rider is riding with. */
 export function QuickMessageButton({ scopeId }: { scopeId?: string }): ReactElement | null {
@@ -34,18 +38,23 @@ export function QuickMessageButton({ scopeId }: { scopeId?: string }): ReactElem
       {scope && (
         <Sheet title={`Tell ${scope.name}`} onClose={close}>
           <Column gap="sm">
-            <AppText variant="ride" color="secondary">
+            {ROWS.map((kinds) => (
+              <Row key={kinds[0]} gap="sm">
+                {kinds.map((kind) => (
+                  <Button
+                    key={kind}
+                    grow
+                    tone="secondary"
+                    icon={QUICK_ICONS[kind]}
+                    label={QUICK_LABELS[kind]}
+                    onPress={() => send(kind)}
+                  />
+                ))}
+              </Row>
+            ))}
+            <AppText variant="ride" color="secondary" centred tight>
               They hear it, and see where you sent it.
             </AppText>
-            {(Object.keys(QUICK_LABELS) as QuickKind[]).map((kind) => (
-              <Button
-                key={kind}
-                tone="secondary"
-                icon={QUICK_ICONS[kind]}
-                label={QUICK_LABELS[kind]}
-                onPress={() => send(kind)}
-              />
-            ))}
             {next !== scope && (
               <Button
                 tone="plain"

@@ -67,7 +67,7 @@ export function MakeDaysScreen({
             <Button
               grow
               tone="secondary"
-              label={ticked.length > 0 ? 'Untick all' : 'Tick all'}
+              label={ticked.length > 0 ? 'Tick none' : 'Tick all'}
               onPress={() => setTicked(ticked.length > 0 ? [] : members.map(({ id }) => id))}
             />
             <Button grow label="Done" disabled={ticked.length === 0} onPress={closeSheet} />

@@ -6,15 +6,19 @@ import { formatDistance } from '@dustline/core/text/units';
 import { SignSymbol } from '../../components/alerts/SignSymbol';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
-import { Icon } from '../../components/kit/Icon';
+import { Icon, type IconName } from '../../components/kit/Icon';
 import { Column, Row } from '../../components/kit/Layout';
 import { colors, sizes, space, surfaces } from '../../config/theme';
 import { useUnits } from '../../hooks/useSession';
+
+const SAME_SPOT_M = 5;
 
 interface CueRowProps {
   title: string;
   detail?: string;
   sign?: Sign;
+  /** For a row that has no sign. */
+  icon?: IconName;
   atM: number;
   /** From the row above. */
   afterM?: number;
@@ -26,7 +30,14 @@ const isWarning = (sign?: Sign): boolean =>
   sign?.kind === 'hazard' ||
   (sign?.kind === 'fuel' && !!sign.dryM);
 
-function CueRow({ title, detail, sign, atM, afterM }: CueRowProps): ReactElement {
+function CueRow({
+  title,
+  detail,
+  sign,
+  icon = 'flag',
+  atM,
+  afterM = 0,
+}: CueRowProps): ReactElement {
   const units = useUnits();
   return (
     <Row accessible style={styles.row}>
@@ -38,7 +49,7 @@ function CueRow({ title, detail, sign, atM, afterM }: CueRowProps): ReactElement
             color={isWarning(sign) ? 'ink' : 'highlight'}
           />
         ) : (
-          <Icon name="flag" />
+          <Icon name={icon} />
         )}
       </View>
       <Column grow gap="hair">
@@ -51,7 +62,7 @@ function CueRow({ title, detail, sign, atM, afterM }: CueRowProps): ReactElement
       </Column>
       <Column gap="hair" style={styles.distances}>
         <AppText variant="section">{formatDistance(atM, units)}</AppText>
-        {afterM !== undefined && (
+        {afterM >= SAME_SPOT_M && (
           <AppText variant="ride" color="secondary">
             +{formatDistance(afterM, units)}
           </AppText>
@@ -84,7 +95,12 @@ export function CueList({ name, course, hasGuide, fromM = 0 }: CueListProps): Re
           {!hasGuide && (
             <Banner text="Junctions are added once the server has matched this line to the map." />
           )}
-          <CueRow title={fromM > 0 ? 'You are here' : 'Start'} detail={name} atM={fromM} />
+          <CueRow
+            title={fromM > 0 ? 'You are here' : 'Start'}
+            icon={fromM > 0 ? 'navigate' : 'play'}
+            detail={name}
+            atM={fromM}
+          />
         </>
       }
       renderItem={({ item, index }) => <SignRow sign={item} afterM={afterM(item.atM, index)} />}

@@ -34,7 +34,7 @@ function SavedCues({ routeId }: { routeId: string }): ReactElement {
     <Column style={pageContent}>
       {loading && <Skeleton />}
       {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
-      {!loading && !error && <EmptyState icon="trail-sign" title="This route has been deleted" />}
+      {!loading && !error && <EmptyState icon="trash" title="This route was deleted" />}
     </Column>
   );
 }

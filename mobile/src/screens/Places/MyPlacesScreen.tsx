@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { searchLandmarks } from '@dustline/core/search/landmarkSearch';
 import { finish } from '@dustline/core/steps';
-import { Field } from '../../components/kit/Field';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { pageContent, Screen } from '../../components/kit/Screen';
+import { SearchField } from '../../components/kit/SearchField';
 import { EmptyState } from '../../components/kit/States';
 import { SearchResult } from '../../components/places/SearchResult';
 import { useOpenPlace } from '../../components/places/useOpenPlace';
@@ -36,13 +36,8 @@ export function MyPlacesScreen(): ReactElement {
         contentContainerStyle={pageContent}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          hasAny ? (
-            <Field
-              label="Search my places"
-              autoCorrect={false}
-              value={text}
-              onChangeText={setText}
-            />
+          places.length > 1 || text ? (
+            <SearchField label="Search my places" value={text} onChange={setText} />
           ) : null
         }
         ListEmptyComponent={
