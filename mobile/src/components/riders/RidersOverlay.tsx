@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import type { Invitation } from '@dustline/core/text/invitation';
+import { invitationIn, type Invitation } from '@dustline/core/text/invitation';
 import { useApp } from '../../hooks/useApp';
 import { useSession } from '../../hooks/useSession';
 import { askToAccept } from './joinQuestions';
@@ -12,12 +12,17 @@ export function useJoinLinks(): void {
   const app = useApp();
   useEffect(() => {
     const { holdInvitation, restoreInvitation, phone } = app;
-    holdInvitation(Linking.getLinkingURL() ?? '')
+    function take(url: string): Promise<void> {
+      // The process can outlive its screens, and the next set of them must not ask again.
+      if (invitationIn(url)) Linking.clearInitialURL();
+      return holdInvitation(url);
+    }
+    take(Linking.getLinkingURL() ?? '')
       .then(restoreInvitation)
       .catch(phone.reportError);
     const subscription = Linking.addEventListener('url', ({ url, nativeEvent }) => {
       // In a browser any window message repeats the page's address, and only those carry an event.
-      if (!nativeEvent) holdInvitation(url).catch(phone.reportError);
+      if (!nativeEvent) take(url).catch(phone.reportError);
     });
     return () => subscription.remove();
   }, [app]);
