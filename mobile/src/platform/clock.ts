@@ -1,4 +1,4 @@
-/** Each timer returns the function that cancels it. Timers stop while the screen is off. */
+/** Each timer returns the function that cancels it. With the screen off, it may be late or stop. */
 export interface Clock {
   /** Epoch milliseconds. The rider or the network may set it, forwards or back. */
   now(): number;

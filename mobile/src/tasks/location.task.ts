@@ -1,5 +1,6 @@
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { runDueTimers } from '../platform/native/clock';
 import { LOCATION_TASK, toFix } from '../platform/native/location';
 import { aboveSeaLevel } from '../platform/native/seaLevel';
 import type { App } from '../services/session/app.service';
@@ -12,6 +13,7 @@ export const defineLocationTask = (app: App): void =>
   defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, ({ data }) => {
     const fixes = data?.locations?.map(toFix).map(aboveSeaLevel) ?? [];
     app.receiveFixes(fixes).catch(app.phone.reportError);
+    runDueTimers();
     // Android runs each call as a job, and allows jobs only minutes a day, so this waits for
     // nothing once the app has started.
     return app.start();

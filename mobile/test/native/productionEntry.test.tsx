@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { sessionValues } from '@dustline/dev/phone/seededSession';
 import { at } from '../../../core/test/support/lines';
 import { AppProvider } from '../../src/components/AppProvider';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
+import { useJoinLinks } from '../../src/components/riders/RidersOverlay';
 import '../../index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -77,6 +79,29 @@ test('the task returns while a feature is still busy with its fixes', async () =
   finish();
   await App().props.app.receiveFixes([]);
   expect(heard).toHaveBeenCalledTimes(1);
+});
+
+test('the task runs a timer that is due, which Android would not', async () => {
+  const run = jest.fn();
+  App().props.app.phone.clock.after(0, run);
+  const task = runTask({ data: null });
+  expect(run).toHaveBeenCalledTimes(1);
+  await task;
+});
+
+test('a join link that was answered is not asked about again by a new set of screens', async () => {
+  const { app } = App().props;
+  const launchUrl = jest.mocked(Linking.getLinkingURL);
+  launchUrl.mockReturnValue('dustline://join/group/ACD346');
+  jest.mocked(Linking.clearInitialURL).mockImplementation(() => launchUrl.mockReturnValue(null));
+  const asked: unknown[] = [];
+  for (let mounts = 0; mounts < 2; mounts++) {
+    renderHook(useJoinLinks, { wrapper: (props) => <AppProvider app={app} {...props} /> });
+    await act(async () => {});
+    asked.push(app.store.getState().invitation?.code);
+    await act(app.dropInvitation);
+  }
+  expect(asked).toEqual(['ACD346', undefined]);
 });
 
 test('the screens then open on the map, with the recording still running', async () => {

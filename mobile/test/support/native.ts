@@ -57,7 +57,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: async () => {},
-  requestPermissionsAsync: async () => ({ granted: true }),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -76,3 +76,5 @@ jest.mock('@exodus/bytes/encoding.js', () => {
   Object.assign(globalThis, nodeGlobals);
   return library;
 });
+
+Object.assign(globalThis, { requestIdleCallback: jest.fn() });

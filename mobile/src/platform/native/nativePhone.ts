@@ -1,9 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
-import { systemClock } from '../clock';
 import type { Phone } from '../phone';
 import { nativeBattery } from './battery';
+import { nativeClock } from './clock';
 import { reportError } from './crashReports';
 import { DateTimeInput } from './DateTimeInput';
 import { nativeDisplay } from './display';
@@ -20,7 +20,7 @@ import { nativeTokenVault } from './tokenVault';
 import { RemoteKeys } from './RemoteKeys';
 
 export const nativePhone: Phone = {
-  clock: systemClock,
+  clock: nativeClock,
   files: nativeFiles,
   keyValues: AsyncStorage,
   token: nativeTokenVault,
