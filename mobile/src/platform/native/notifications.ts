@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Signals } from '../signals';
 import type { Hindrances } from '../systemSettings';
 
@@ -9,7 +9,7 @@ const SOS_CHANNEL = 'sos';
 
 export const ALARM_VIBRATION_MS = [0, 700, 300, 700, 300];
 
-let lastUrgent: Parameters<Signals['notify']>[0] | undefined;
+const urgentById = new Map<string, Parameters<Signals['notify']>[0]>();
 let hasRested = false;
 
 // In front, the app shows each alert itself; the list keeps it for later.
@@ -18,7 +18,7 @@ Notifications.setNotificationHandler({
     shouldShowBanner: false,
     shouldShowList: true,
     // Android plays the app's own siren at media volume, which may be off.
-    shouldPlaySound: Platform.OS === 'android' && request.identifier === lastUrgent?.id,
+    shouldPlaySound: Platform.OS === 'android' && urgentById.has(request.identifier),
     shouldSetBadge: false,
   }),
 });
@@ -48,22 +48,24 @@ export async function notificationAccess(): Promise<Hindrances['notifications']>
   return isMuted || ios?.allowsSound === false ? 'quiet' : 'allowed';
 }
 
-function forget(id: string): void {
-  if (id === lastUrgent?.id) lastUrgent = undefined;
-}
-
 export const nativeNotifications: Pick<
   Signals,
   'allowNotifications' | 'notify' | 'dismissNotification'
 > = {
   async allowNotifications() {
     await createChannels();
+    const { granted } = await Notifications.getPermissionsAsync();
+    // Android answers a request only once the app is in front, even if it has nothing to ask.
+    if (granted || AppState.currentState === 'background') return granted;
     return (await Notifications.requestPermissionsAsync()).granted;
   },
   async notify(notification) {
     const { id, title, body, urgent } = notification;
-    if (urgent) [lastUrgent, hasRested] = [notification, false];
-    else forget(id);
+    urgentById.delete(id);
+    if (urgent) {
+      urgentById.set(id, notification);
+      hasRested = false;
+    }
     await createChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -77,14 +79,15 @@ export const nativeNotifications: Pick<
     });
   },
   dismissNotification(id) {
-    forget(id);
+    urgentById.delete(id);
     return Notifications.dismissNotificationAsync(id);
   },
 };
 
 /** A notification sounds once, so Android posts the SOS again after each rest of the siren. */
 export async function followSiren(isRinging: boolean): Promise<void> {
+  const latest = [...urgentById.values()].at(-1);
   if (!isRinging) hasRested = true;
-  else if (Platform.OS === 'android' && hasRested && lastUrgent)
-    await nativeNotifications.notify(lastUrgent);
+  else if (Platform.OS === 'android' && hasRested && latest)
+    await nativeNotifications.notify(latest);
 }

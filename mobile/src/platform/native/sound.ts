@@ -19,14 +19,26 @@ const setMode = (): Promise<void> =>
 function loopOf(asset: number): { start(): Promise<void>; stop(): void } {
   let player: AudioPlayer | undefined;
   let isWanted = false;
+
+  function load(): AudioPlayer {
+    const loaded = createAudioPlayer(asset);
+    loaded.loop = true;
+    // After a phone call Android resumes what the call cut off, even if it has been stopped since.
+    loaded.addListener('playbackStatusUpdate', ({ playing }) => {
+      if (playing && !isWanted) loaded.pause();
+    });
+    return loaded;
+  }
+
   return {
     async start() {
       isWanted = true;
       await setMode();
       if (!isWanted) return;
       try {
-        player ??= createAudioPlayer(asset);
-        player.loop = true;
+        player ??= load();
+        // Each interruption halves the volume, and not every one restores it.
+        player.volume = 1;
         player.play();
       } catch (error) {
         // iOS can refuse to play during a phone call.
