@@ -137,7 +137,13 @@ const config: ExpoConfig = {
     },
     // A restored backup would have the rider's files but not their token.
     allowBackup: false,
-    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
+    // Without exact alarms, a reminder to check in can come after the alarm has gone out.
+    permissions: [
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+    ],
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',

@@ -52,6 +52,7 @@ test('Android asks for only the permissions that the app uses', () => {
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
   ]);
   expect(built.gradle).toContainEqual({
