@@ -5,7 +5,6 @@ import { systemClock } from '@dustline/mobile/src/platform/clock';
 import { openWebSocket } from '@dustline/mobile/src/platform/network';
 import type { Phone } from '@dustline/mobile/src/platform/phone';
 import { switchableNetwork } from '../phone/switchableNetwork';
-import { unhinderedSettings } from '../phone/unhinderedSettings';
 import { DateTimeInput } from './DateTimeInput';
 import { SERVER_URL, useDeviceStore } from './deviceStore';
 import { browserExchange } from './exchange';
@@ -14,6 +13,7 @@ import { simulatedLocation } from './gps';
 import { LeafletCanvas } from './map/LeafletCanvas';
 import { loggedReminders, loggedSignals, loggedTelephone, logSignal } from './signals';
 import { RemoteKeys } from './RemoteKeys';
+import { simulatedSettings } from './systemSettings';
 
 const TOKEN_KEY = 'dev-token';
 const BATTERY_PCT = 64;
@@ -49,7 +49,7 @@ export const browserPhone: Phone = {
   reminders: loggedReminders,
   telephone: loggedTelephone,
   battery: { levelPct: async () => BATTERY_PCT },
-  systemSettings: unhinderedSettings,
+  systemSettings: simulatedSettings,
   display: {
     keepAwake: () => logWhile('awake'),
     allowLandscape: () => logWhile('landscape'),

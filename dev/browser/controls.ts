@@ -5,12 +5,14 @@ import { openFileInApp } from './exchange';
 import { fastForward, follow, place, setLocationAccess } from './gps';
 import { frontMap } from './map/frontMap';
 import { useSignalLog } from './signals';
+import { setHindrances } from './systemSettings';
 
 const controls: DevControls = {
   place,
   ride: (line, options) => follow(rideFixes(line, options)),
   fastForward: (line, options) => fastForward([...rideFixes(line, options)]),
   setLocationAccess,
+  setHindrances,
   setConnected: (connected) => void useDeviceStore.setState({ connected }),
   setWifi: (wifi) => void useDeviceStore.setState({ wifi }),
   setFreeBytes: (freeBytes) => void useDeviceStore.setState({ freeBytes }),

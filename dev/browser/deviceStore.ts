@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { LocationAccess } from '@dustline/mobile/src/platform/location';
+import type { Hindrances } from '@dustline/mobile/src/platform/systemSettings';
 import type { UntimedFix } from '../phone/rideFixes';
+import { NO_HINDRANCES } from '../phone/unhinderedSettings';
 import { portsFrom } from '../ports';
 
 interface DeviceState {
   access: LocationAccess;
+  hindrances: Hindrances;
   tracking: boolean;
   position?: UntimedFix;
   /** The last fix's time. Fast-forwarding puts it ahead of the clock. */
@@ -20,6 +23,7 @@ export const useDeviceStore = create<DeviceState>()(
   persist(
     (): DeviceState => ({
       access: 'precise',
+      hindrances: NO_HINDRANCES,
       tracking: false,
       gpsTime: 0,
       connected: true,

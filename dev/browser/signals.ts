@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { Reminders, Telephone } from '@dustline/mobile/src/platform/safety';
 import type { Signals } from '@dustline/mobile/src/platform/signals';
+import { simulatedSettings } from './systemSettings';
 
 const SPOKEN_MS_PER_LETTER = 20;
 
@@ -22,7 +23,7 @@ export const loggedSignals: Signals = {
   stopSpeaking() {},
   startAlarm: () => logSignal('alarm', 'on'),
   stopAlarm: () => logSignal('alarm', 'off'),
-  allowNotifications: async () => true,
+  allowNotifications: () => simulatedSettings.open('notifications').then(() => true),
   notify: async ({ title, body }) => logSignal('notification', `${title}: ${body}`),
   async dismissNotification() {},
 };

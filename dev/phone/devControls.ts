@@ -1,5 +1,6 @@
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { LocationAccess } from '@dustline/mobile/src/platform/location';
+import type { Hindrances } from '@dustline/mobile/src/platform/systemSettings';
 import type { RideOptions } from './rideFixes';
 
 /** What the browser's stand-ins offer to the tests, as `window.dustline`. */
@@ -10,6 +11,7 @@ export interface DevControls {
   /** Delivers a whole ride's fixes at once, stamped a second apart, and stops at its end. */
   fastForward(line: LinePoint[], options: RideOptions): Promise<void>;
   setLocationAccess(access: LocationAccess): void;
+  setHindrances(changed: Partial<Hindrances>): void;
   setConnected(connected: boolean): void;
   setWifi(wifi: boolean): void;
   setFreeBytes(bytes: number): void;

@@ -1,6 +1,12 @@
-import type { SystemSettings } from '@dustline/mobile/src/platform/systemSettings';
+import type { Hindrances, SystemSettings } from '@dustline/mobile/src/platform/systemSettings';
+
+export const NO_HINDRANCES: Hindrances = {
+  notifications: 'allowed',
+  batterySaver: false,
+  batteryOptimisation: false,
+};
 
 export const unhinderedSettings: SystemSettings = {
-  read: async () => ({ notifications: 'allowed', batterySaver: false, batteryOptimisation: false }),
+  read: async () => NO_HINDRANCES,
   async open() {},
 };

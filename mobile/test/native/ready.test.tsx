@@ -57,6 +57,30 @@ test('what the phone would hinder is counted, and a tap opens its page in Settin
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test('it follows the quick settings, and promises no SOS that could not go out', async () => {
+  let access = 'precise';
+  const location: any = { access: async () => access, watch: jest.fn(), isTracking: jest.fn() };
+  const { app, session } = await seededApp({ location });
+  session.net.store.setState({ token: 'token', expired: false });
+  render(<ReadyScreen />, { wrapper: (props) => <AppProvider app={app} {...props} /> });
+  await act(async () => {});
+  expect(screen.getByText('Precise location is on.')).toBeOnTheScreen();
+  expect(screen.getByText('This shows once the server is in reach.')).toBeOnTheScreen();
+
+  const contacts: any = [{ name: 'Marta', consent: 'confirmed' }];
+  act(() => session.safety.store.setState({ loaded: true, contacts }));
+  expect(screen.getByText('Marta by mail.')).toBeOnTheScreen();
+
+  access = 'off';
+  await act(async () => {
+    session.net.store.setState({ expired: true });
+    advanceClock(5000);
+    app.tick();
+  });
+  expect(screen.getByText(/^It is switched off/)).toBeOnTheScreen();
+  expect(screen.getByText('Nobody, until you sign in again.')).toBeOnTheScreen();
+});
+
 test('a trial of the siren sounds once however often it is tapped, ends by itself and raises no SOS', async () => {
   const { app, device, session } = await seededApp();
   session.sos.trySiren();

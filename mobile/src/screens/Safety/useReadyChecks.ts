@@ -126,16 +126,28 @@ function usePackFinding(offerPack: (route: Route) => void): Finding {
   };
 }
 
+function useSosFinding(): Finding {
+  const { navigate } = useNavigation();
+  const audience = useSosAudience();
+  const expired = useFeature('net', (state) => state.expired);
+  const loaded = [
+    useFeature('scopes', (state) => state.loaded),
+    useFeature('safety', (state) => state.loaded),
+  ];
+  if (expired)
+    return { detail: 'Nobody, until you sign in again.', mend: () => navigate('SignInAgain') };
+  if (audience) return { detail: `${audience}.` };
+  return {
+    detail: loaded.every(Boolean)
+      ? 'Nobody. Ride with a group, or have a contact confirm their email.'
+      : 'This shows once the server is in reach.',
+    mend: () => navigate('Contacts'),
+  };
+}
+
 /** What a ride depends on, once the phone has answered. */
 export function useReadyChecks(offerPack: (route: Route) => void): ReadyCheck[] | undefined {
-  const { navigate } = useNavigation();
-  const [ofPhone, pack, audience] = [usePhoneChecks(), usePackFinding(offerPack), useSosAudience()];
-  const sos = audience
-    ? { detail: `${audience}.` }
-    : {
-        detail: 'Nobody. Ride with a group, or have a contact confirm their email.',
-        mend: () => navigate('Contacts'),
-      };
+  const [ofPhone, pack, sos] = [usePhoneChecks(), usePackFinding(offerPack), useSosFinding()];
   return (
     ofPhone && [
       ...ofPhone,

@@ -1,10 +1,12 @@
 import type { StoreApi } from 'zustand';
 import type { Fix } from '@dustline/core/geo/fix';
 import { createQueue } from '@dustline/core/queue';
+import { SECOND_MS } from '@dustline/core/time';
 import { canLocate } from '../../platform/location';
 import type { PositionState } from '../../stores/positionStore';
 import type { Basics } from '../basics';
 
+const ACCESS_CHECK_MS = 5 * SECOND_MS;
 const TRACKING_NOTICE = {
   title: 'Dustline is following your ride',
   body: 'Your location is in use for recording, navigation or sharing.',
@@ -52,6 +54,9 @@ export function createGps(
       hasStarted = true;
       return reconcileGps();
     },
+    // The quick settings switch location on and off without the app leaving the front.
+    everyMs: ACCESS_CHECK_MS,
+    tick: async () => (await location.access()) !== store.getState().access && reconcileGps(),
     stop: reconcileGps,
   });
 
