@@ -1,10 +1,9 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { PROJECT_DIR } from '../paths';
+import { buildServer } from './buildServer';
 
 export interface RunningProcess {
   url: string;
@@ -39,15 +38,11 @@ export function startProcess(
   });
 }
 
-let building: Promise<unknown> | undefined;
-
 /** Builds the production server, and runs what was built on a free loopback port. */
 export async function startServerProcess(
   settings: Record<string, string>,
 ): Promise<RunningProcess> {
-  await (building ??= promisify(execFile)(process.execPath, ['--require', 'tsx/cjs', 'build.ts'], {
-    cwd: join(PROJECT_DIR, 'backend'),
-  }));
+  await buildServer();
   return startProcess(
     [process.execPath, 'backend/dist/server.js'],
     {

@@ -4,6 +4,7 @@ import { createLogger } from '@dustline/backend/config/logger';
 import { createMailer } from '@dustline/backend/config/mailer';
 import { bundlePageFiles } from '@dustline/backend/pages/bundle';
 import { openRegion } from '@dustline/region/region';
+import { builtThreads } from './buildServer';
 import { throwAwayDatabase } from './databases';
 import { fakePush, type FakePush } from './fakePush';
 import { startInbox, type Inbox } from './inbox';
@@ -25,7 +26,7 @@ type StackParts = Pick<ServerParts, 'databaseUrl'> & Partial<ServerParts>;
 
 export async function startStack(packDir: string, parts: StackParts): Promise<Stack> {
   const inbox = await startInbox();
-  const threadOptions = { workerExecArgv: ['--require', 'tsx/cjs'] };
+  const threadOptions = await builtThreads();
   const region = await openRegion(packDir, threadOptions);
   const push = fakePush();
   let clockAheadMs = 0;
