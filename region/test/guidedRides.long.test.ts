@@ -6,14 +6,14 @@ import {
   rideWithMishaps,
 } from './support/guidedRider';
 
-describeWith('shared data')('thirty rides with mishaps', () => {
+describeWith('shared data')('32 rides with mishaps', () => {
   test.each(Object.entries(ANDORRA_RIDES))(
     'keep their pass on %s',
     async (_name, stops) => {
       const router = await andorraRouter();
       const course = plannedCourse(router, stops);
       const faults: string[] = [];
-      for (let seed = 3; seed < 33; seed++)
+      for (let seed = 1; seed <= 32; seed++)
         faults.push(...(await rideWithMishaps(router, course, seed)).faults);
       expect(faults).toEqual([]);
     },
