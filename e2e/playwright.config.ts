@@ -3,9 +3,21 @@ import { defineConfig } from '@playwright/test';
 import { findProgram } from '@dustline/dev/checks/requirements';
 
 const port = Number(process.env.E2E_PORT || 4011);
+// The headless shell opens a page in a fraction of the time, since it builds no window around it.
 const executablePath =
-  process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser', 'google-chrome');
+  process.env.CHROMIUM_PATH ||
+  findProgram('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
 if (!executablePath) throw new Error('Chromium is not on the PATH. Set CHROMIUM_PATH to it.');
+
+// A whole Chromium would draw each window's unseen address bar in processes of its own.
+const unseenParts = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'InitialWebUI',
+  'PaintHolding',
+];
 
 export default defineConfig({
   testDir: '.',
@@ -14,7 +26,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: availableParallelism() < 4 ? 2 : 3,
+  workers: availableParallelism() < 4 ? 2 : 4,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
@@ -22,7 +34,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-gpu'] },
+    launchOptions: { executablePath, args: ['--disable-gpu', `--disable-features=${unseenParts}`] },
   },
   webServer: {
     command: `tsx ../dev/server/serveApp.ts ${port}`,

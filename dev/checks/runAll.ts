@@ -4,6 +4,7 @@ import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { andorraPack, practicePack } from '../region/packs';
+import { buildServer } from '../server/buildServer';
 import { throwAwayDatabase } from '../server/databases';
 import { freePort } from '../server/serverProcess';
 import { has } from './requirements';
@@ -17,20 +18,16 @@ async function run(script: string, ...args: string[]): Promise<void> {
 }
 
 /** Uses only the processor time that the tests leave, and holds its output until they are done. */
-async function runAside(scripts: string[]): Promise<string> {
-  let report = '';
-  for (const script of scripts) {
-    const child = spawn('npm', ['run', script], { stdio: ['ignore', 'pipe', 'pipe'] });
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
-    const [[exitCode], ...output] = await Promise.all([
-      once(child, 'close'),
-      text(child.stdout),
-      text(child.stderr),
-    ]);
-    if (exitCode !== 0) failed.push(script);
-    report += output.join('');
-  }
-  return report;
+async function runAside(script: string): Promise<string> {
+  const child = spawn('npm', ['run', script], { stdio: ['ignore', 'pipe', 'pipe'] });
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  const [[exitCode], ...output] = await Promise.all([
+    once(child, 'close'),
+    text(child.stdout),
+    text(child.stderr),
+  ]);
+  if (exitCode !== 0) failed.push(script);
+  return output.join('');
 }
 
 /** Resolves once the app is served. If its export fails, the browser tests try again and say why. */
@@ -49,12 +46,12 @@ async function runAll(long: boolean): Promise<void> {
   // Fails at once, in one line, when PostgreSQL is not there.
   await (await throwAwayDatabase()).drop();
   const served = serveApp();
-  const report = runAside(long ? ['test:bundles'] : ['format:check', 'lint', 'types']);
-  await Promise.all([practicePack(), has('shared data') && andorraPack()]);
+  const reports = (long ? ['test:bundles'] : ['format:check', 'lint', 'types']).map(runAside);
+  await Promise.all([buildServer(), practicePack(), has('shared data') && andorraPack()]);
   await run('test:unit');
   await served;
   await run('test:e2e', ...(long ? ['--pass-with-no-tests'] : []));
-  console.log(await report);
+  console.log((await Promise.all(reports)).join(''));
   if (failed.length > 0) throw new Error(`Failed: ${failed.join(', ')}`);
   console.log('All checks passed.');
 }

@@ -1,6 +1,8 @@
+import { hash } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type {} from '@dustline/dev/phone/devControls';
 import type { RideOptions } from '@dustline/dev/phone/rideFixes';
@@ -9,7 +11,11 @@ import type { Stack } from '@dustline/dev/server/stack';
 // Screens under the one in front stay in the page, hidden from assistive technology.
 const IN_FRONT = ':not([aria-hidden=true], [aria-hidden=true] *)';
 
-const scannedScreens = new Set<string>();
+/** Workers share what they have seen as folders, which each run starts without. */
+function isFirstSight(screen: string) {
+  const folder = join(test.info().project.outputDir, 'seen', hash('sha1', screen));
+  return mkdirSync(folder, { recursive: true }) !== undefined;
+}
 
 /** One browser, driven the way that a rider uses a phone. */
 export class BrowserPhone {
@@ -113,9 +119,7 @@ export class BrowserPhone {
       await this.page.waitForTimeout(600);
       await this.page.screenshot({ path: join(folder, `${name}.png`) });
     }
-    const screen = await this.screenName();
-    if (scannedScreens.has(screen)) return;
-    scannedScreens.add(screen);
+    if (!isFirstSight(await this.screenName())) return;
     const { violations } = await new AxeBuilder({ page: this.page })
       .options({ resultTypes: ['violations'] })
       .setLegacyMode()
