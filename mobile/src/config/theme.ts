@@ -79,7 +79,7 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 /** How far text may grow with the system's setting. */
-export const textScale = { roomy: 1.4, tight: 1.15 } as const;
+export const textScale = { roomy: 1.4, tight: 1.15, none: 1 } as const;
 
 export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, section: 32 } as const;
 
@@ -109,8 +109,9 @@ export const sizes = {
   mapPreview: 240,
   cockpitColumn: 320,
   dialog: 420,
-  /** The height of the home map under which the recording bar folds. */
-  crampedMap: 500,
+  /** The height under which the cockpit's panels fold. */
+  shortCockpit: 700,
+  shortCue: 113,
   sheetHandle: { width: 40, height: 5 },
 } as const;
 

@@ -27,9 +27,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const type = typography[variant];
   const isTight = use(IsTight) || tight || type.fontSize > typography.section.fontSize;
+  const isHuge = type.fontSize >= typography.rideFigure.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={isTight ? textScale.tight : textScale.roomy}
+      maxFontSizeMultiplier={textScale[isHuge ? 'none' : isTight ? 'tight' : 'roomy']}
       style={[styles.within, type, { color: colors[color] }, centred && styles.centred, style]}
       {...props}
     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, surfaces } from '../../config/theme';
 import { AppText } from './AppText';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 
 export interface Figure {
   label: string;
@@ -12,45 +12,38 @@ export interface Figure {
 
 interface FiguresProps {
   figures: readonly Figure[];
-  /** `cards` stand on a page, `bar` inside a panel, and `riding` is a bar read at speed. */
-  look?: 'cards' | 'bar' | 'riding';
+  /** A second row, whose figures line up with those above. */
+  below?: readonly Figure[];
+  /** `cards` stand on a page, and a `bar` inside a panel. */
+  look?: 'cards' | 'bar';
 }
 
-export function Figures({ figures, look = 'cards' }: FiguresProps): ReactElement {
-  const riding = look === 'riding';
+export function Figures({ figures, below, look = 'cards' }: FiguresProps): ReactElement {
+  const cell = ({ label, value, unit = '' }: Figure): ReactElement => (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value} ${unit}`.trim()}
+      style={[styles.figure, look === 'cards' && styles.card]}
+    >
+      <AppText variant="figure" color={look === 'cards' ? 'highlight' : 'text'}>
+        {value}
+        {unit ? (
+          <AppText variant="chip" color="secondary" tight style={styles.unit}>{` ${unit}`}</AppText>
+        ) : null}
+      </AppText>
+      <AppText variant="label" color="quiet" centred tight>
+        {label}
+      </AppText>
+    </View>
+  );
   return (
     <Row gap="sm" wrap style={styles.row}>
-      {figures.map(({ label, value, unit = '' }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value} ${unit}`.trim()}
-          style={[styles.figure, look === 'cards' && styles.card]}
-        >
-          <AppText
-            variant={riding ? 'rideFigure' : 'figure'}
-            color={look === 'cards' ? 'highlight' : 'text'}
-          >
-            {value}
-            {unit ? (
-              <AppText
-                variant={riding ? 'row' : 'chip'}
-                color="secondary"
-                tight
-                style={styles.unit}
-              >{` ${unit}`}</AppText>
-            ) : null}
-          </AppText>
-          <AppText
-            variant={riding ? 'ride' : 'label'}
-            color={riding ? 'secondary' : 'quiet'}
-            centred
-            tight
-          >
-            {label}
-          </AppText>
-        </View>
+      {figures.map((figure, index) => (
+        <Column key={figure.label} gap="sm" style={styles.column}>
+          {cell(figure)}
+          {below && cell(below[index])}
+        </Column>
       ))}
     </Row>
   );
@@ -58,6 +51,7 @@ export function Figures({ figures, look = 'cards' }: FiguresProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
+  column: { flexGrow: 1 },
   figure: { flexGrow: 1, alignItems: 'center' },
   card: { ...surfaces.card, paddingVertical: space.lg, paddingHorizontal: space.xs },
   unit: { letterSpacing: 0 },

@@ -17,7 +17,7 @@ import { useShownCollection } from './useShownCollection';
 
 interface ActiveRoutePanelProps {
   route?: Route;
-  /** Only the buttons, to stand in another row. */
+  /** Only the button that rides it, to stand in another row. */
   folded?: boolean;
 }
 
@@ -26,12 +26,33 @@ interface ShownPanelProps {
   detail: string;
   /** What a tap on the name does. */
   action: { label: string; onPress: () => void };
-  folded?: boolean;
   children: ReactNode;
 }
 
-function ShownPanel({ name, detail, action, folded, children }: ShownPanelProps): ReactNode {
-  if (folded) return children;
+/** Takes the route off the map unless it is being ridden, or else the collection. */
+export function HideShownButton({
+  route,
+  captioned,
+}: {
+  route?: Route;
+  captioned?: boolean;
+}): ReactElement | null {
+  const { activeRoute, collections } = useSession();
+  const { collection } = useShownCollection();
+  const hidesRoute = !useIsRiding() && !!route;
+  if (!hidesRoute && !collection) return null;
+  const hide = hidesRoute ? activeRoute.setActiveRoute : collections.showCollection;
+  return (
+    <RoundButton
+      captioned={captioned}
+      icon="eye-off"
+      label={hidesRoute ? 'Hide route' : 'Hide collection'}
+      onPress={() => hide(undefined)}
+    />
+  );
+}
+
+function ShownPanel({ name, detail, action, children }: ShownPanelProps): ReactElement {
   return (
     <Panel gap="sm" style={styles.panel}>
       <Touchable {...action} style={styles.name}>
@@ -47,8 +68,7 @@ function ShownPanel({ name, detail, action, folded, children }: ShownPanelProps)
   );
 }
 
-function CollectionPanel({ folded }: Pick<ShownPanelProps, 'folded'>): ReactElement | null {
-  const { showCollection } = useSession().collections;
+function CollectionPanel(): ReactElement | null {
   const navigation = useNavigation();
   const units = useUnits();
   const { collection, members } = useShownCollection();
@@ -60,18 +80,13 @@ function CollectionPanel({ folded }: Pick<ShownPanelProps, 'folded'>): ReactElem
       name={name}
       detail={describeCollection(collection, members, units)}
       action={{ label: `Open ${name}`, onPress: open }}
-      folded={folded}
     >
-      <RoundButton
-        icon="eye-off"
-        label="Hide collection"
-        onPress={() => showCollection(undefined)}
-      />
+      <HideShownButton />
     </ShownPanel>
   );
 }
 
-export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): ReactElement {
+export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): ReactNode {
   const session = useSession();
   const navigation = useNavigation();
   const units = useUnits();
@@ -80,19 +95,29 @@ export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): Reac
   const label = useIsNavigating() ? 'Back to navigation' : 'Back to the ride';
   if (useIsRiding()) {
     const back = { icon: 'navigate', label, onPress: openCockpit } as const;
+    if (folded) return <RoundButton active {...back} />;
     return (
       <>
-        <CollectionPanel folded={folded} />
-        {folded ? <RoundButton active {...back} /> : <Button {...back} />}
+        <CollectionPanel />
+        <Button {...back} />
       </>
     );
   }
-  if (!route) return <CollectionPanel folded={folded} />;
+  if (!route) return !folded && <CollectionPanel />;
   const navigate = (): Promise<void> =>
     (next ? session.onward.rideNext(next) : session.guidance.startNavigation(route)).then(
       openCockpit,
       session.notices.showFailure,
     );
+  const ride = (
+    <RoundButton
+      active
+      icon="navigate"
+      label={next ? `Ride ${next.name}` : 'Navigate'}
+      onPress={navigate}
+    />
+  );
+  if (folded) return ride;
   return (
     <ShownPanel
       name={(next ?? route).name}
@@ -101,19 +126,9 @@ export function ActiveRoutePanel({ route, folded }: ActiveRoutePanelProps): Reac
         label: `Show all of ${route.name}`,
         onPress: () => session.map.focusHomeMap(fitLine(route.geometry, CONTROLS_PADDING)),
       }}
-      folded={folded}
     >
-      <RoundButton
-        icon="eye-off"
-        label="Hide route"
-        onPress={() => session.activeRoute.setActiveRoute(undefined)}
-      />
-      <RoundButton
-        active
-        icon="navigate"
-        label={next ? `Ride ${next.name}` : 'Navigate'}
-        onPress={navigate}
-      />
+      <HideShownButton route={route} />
+      {ride}
     </ShownPanel>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionBanner } from '../../components/account/SessionBanner';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Column, Row } from '../../components/kit/Layout';
@@ -19,6 +18,7 @@ import { useAddToRoute } from '../../components/places/useAddToRoute';
 import { useOpenPlace } from '../../components/places/useOpenPlace';
 import { WhereTo } from '../../components/places/WhereTo';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
+import { PauseAndStop } from '../../components/recording/PauseAndStop';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { useTrackLines } from '../../components/recording/useTrackLines';
@@ -28,11 +28,9 @@ import { openForPlanning } from '../../components/route/draftQuestions';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SosButton } from '../../components/live/SosButton';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
-import { sizes } from '../../config/theme';
-import { useHeight } from '../../hooks/useHeight';
 import { useActiveRoute } from '../../hooks/useRoutes';
 import { useFeature, useSession } from '../../hooks/useSession';
-import { ActiveRoutePanel } from './ActiveRoutePanel';
+import { ActiveRoutePanel, HideShownButton } from './ActiveRoutePanel';
 import { useShownCollectionScene } from './useShownCollection';
 import { foundPosition, type FoundPlace } from '../../stores/placeStore';
 
@@ -43,8 +41,6 @@ export function MapScreen(): ReactElement {
   const focus = useFeature('map', (state) => state.focus);
   const isFollowed = useFeature('guidance', (state) => state.routeId === route?.id);
   const isRecording = useFeature('recording', ({ recording }) => !!recording);
-  const [height, measure] = useHeight();
-  const room = height - useSafeAreaInsets().top;
   const view = useFollowCamera();
   const { look } = view;
   useEffect(() => focus && look(focus), [focus, look]);
@@ -72,7 +68,7 @@ export function MapScreen(): ReactElement {
   };
 
   return (
-    <Column grow onLayout={measure}>
+    <Column grow>
       <RideMap
         aboveTabs
         lines={lines}
@@ -102,21 +98,20 @@ export function MapScreen(): ReactElement {
         }
         controls={
           <>
-            <LayerButton />
+            <LayerButton>
+              <HideShownButton captioned route={route} />
+            </LayerButton>
             <PoiButton line={route?.geometry} {...placeActions} />
             <GroupButton />
-          </>
-        }
-        corner={
-          <>
             <QuickMessageButton />
-            <RecentrePill view={view} />
           </>
         }
+        corner={<RecentrePill view={view} />}
       >
         <Row gap="sm">
           <Row grow gap="sm">
             <RecordButton />
+            <PauseAndStop />
             <RoundButton
               captioned={!isRecording}
               icon="create"
@@ -130,7 +125,7 @@ export function MapScreen(): ReactElement {
           <SosButton />
         </Row>
         {!isRecording && <ActiveRoutePanel route={route} />}
-        <RecordingBar compact={room < sizes.crampedMap} />
+        <RecordingBar />
       </MapOverlay>
     </Column>
   );

@@ -63,14 +63,12 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
         figures={[
           { label: 'Distance', ...distanceMeasure(distanceM, units) },
           { label: 'Moving', ...timeMeasure(movingTimeS) },
-          { label: 'Total time', ...timeMeasure(totalS) },
-        ]}
-      />
-      <Figures
-        figures={[
           { label: 'Average', ...speedMeasure(averageKmh, units) },
-          { label: 'Top speed', ...speedMeasure(maxSpeedKmh, units) },
+        ]}
+        below={[
           ascentFigure(heights, units),
+          { label: 'Total time', ...timeMeasure(totalS) },
+          { label: 'Top speed', ...speedMeasure(maxSpeedKmh, units) },
         ]}
       />
       <ElevationChart line={heights.hasElevation ? heights.profile : []} onTouch={markOnMap} />
