@@ -88,7 +88,10 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await expect(phone.map()).not.toHaveAttribute('data-heading', '0');
   await expect(phone.button(/^Ben/)).toBeAttached();
   await phone.inspect('cockpit-upright');
+  await expect.poll(() => phone.clearShare()).toBeGreaterThanOrEqual(0.55);
+  expect(await clearAhead(phone)).toBeGreaterThanOrEqual(0.65);
   await phone.page.setViewportSize({ width: 640, height: 360 });
+  await expect(figure(phone, /^Arrival/)).toBeInViewport({ ratio: 1 });
   await phone.inspect('cockpit-landscape');
   await phone.page.setViewportSize({ width: 360, height: 640 });
 
@@ -120,9 +123,10 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await phone.inspect('map-with-everything');
   expect(await phone.collisions()).toEqual([]);
   await phone.setConnected(true);
-  await phone.page.setViewportSize({ width: 390, height: 844 });
+  await phone.tap('Re-centre');
   await phone.fastForward(line, { speedKmh: 60, fromM: turnM + 300, toM: turnM + 500 });
   await expect.poll(() => phone.clearShare()).toBeGreaterThanOrEqual(0.65);
+  await phone.page.setViewportSize({ width: 390, height: 844 });
   await phone.tap('Back to navigation');
   await expect(figure(phone, /^Next waypoint/)).toBeVisible();
   await expect.poll(() => clearAhead(phone)).toBeGreaterThanOrEqual(0.65);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { listNames } from '@dustline/core/live/scopes';
-import { colors, radius, sizes, space, surfaces } from '../../config/theme';
+import { radius, sizes, space, surfaces } from '../../config/theme';
 import { useSharedScopes } from '../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import { canLocate } from '../../platform/location';
@@ -20,8 +20,8 @@ const STATES = {
 } as const;
 
 interface SharingIndicatorProps {
-  /** A `title` fills a map's capsule, and a `line` has nothing to press, for the cockpit. */
-  look?: 'card' | 'title' | 'line';
+  /** A `title` fills a map's capsule. The cockpit's `line`, or bare `names`, has nothing to press. */
+  look?: 'card' | 'title' | 'line' | 'names';
   /** Shown while nobody can see the rider. */
   fallback?: ReactNode;
   /** Shown at its end while anyone can. */
@@ -50,13 +50,18 @@ export function SharingIndicator({
       scopes.length === 0 && !tracking ? 'visible' : linked && located ? 'sending' : 'waiting'
     ];
   const icon = <Icon {...symbol} size={sizes.smallIcon} />;
-  if (look === 'line') {
+  if (look === 'line' || look === 'names') {
     const sentence = state + audience;
     return (
-      <Row accessible role="status" aria-label={sentence} gap="xs" style={styles.line}>
+      <Row accessible role="status" aria-label={sentence} gap="xs" style={styles.text}>
         {icon}
-        <AppText variant="ride" numberOfLines={2} allowFontScaling={false} style={styles.text}>
-          {sentence.length > LINE_LETTERS ? audience : sentence}
+        <AppText
+          variant="ride"
+          numberOfLines={look === 'line' ? 2 : 1}
+          allowFontScaling={false}
+          style={styles.text}
+        >
+          {look === 'line' && sentence.length <= LINE_LETTERS ? sentence : audience}
         </AppText>
       </Row>
     );
@@ -96,14 +101,7 @@ export function SharingIndicator({
 }
 
 const styles = StyleSheet.create({
-  card: { ...surfaces.floating, borderRadius: radius.field, paddingLeft: space.md },
-  line: {
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    paddingBottom: space.hair,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-  },
+  card: { ...surfaces.floating, borderRadius: radius.field, paddingHorizontal: space.md },
   text: { flexShrink: 1 },
   audience: {
     flex: 1,

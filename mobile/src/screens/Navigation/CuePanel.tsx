@@ -14,7 +14,7 @@ import { mostUrgent } from '../../stores/alertStore';
 import { cueWording } from './cueWording';
 import { NextStops } from './NextStops';
 
-const SYMBOL_SIZE = 2 * sizes.largeIcon;
+const SYMBOL_SIZES = { full: 2 * sizes.largeIcon, compact: sizes.control + space.xs };
 
 interface CueSymbolProps {
   instruction: Instruction;
@@ -22,10 +22,10 @@ interface CueSymbolProps {
   upDeg: number;
   at?: LatLon;
   color: ColorName;
+  size: number;
 }
 
-function CueSymbol({ instruction, upDeg, at, color }: CueSymbolProps): ReactElement {
-  const look = { size: SYMBOL_SIZE, color };
+function CueSymbol({ instruction, upDeg, at, ...look }: CueSymbolProps): ReactElement {
   switch (instruction.kind) {
     case 'waiting':
       return <Icon name="locate" {...look} />;
@@ -43,7 +43,7 @@ function CueSymbol({ instruction, upDeg, at, color }: CueSymbolProps): ReactElem
 }
 
 /** The one thing to do next, large enough for half a second's glance. */
-export function CuePanel(): ReactElement | null {
+export function CuePanel({ compact }: { compact: boolean }): ReactElement | null {
   const guidance = { ...useFeature('guidance'), route: useFollowedRoute() };
   const units = useUnits();
   const isAlarm = useFeature('alerts', (alerts) => mostUrgent(alerts)?.kind === 'off-route');
@@ -53,26 +53,35 @@ export function CuePanel(): ReactElement | null {
   const { instruction } = outlook;
   const { figure, title, detail } = cueWording(instruction, guidance, units);
   const color = isAlarm ? 'ink' : 'text';
+  const hasStopsBeside = compact && !!figure && !journey.detour;
   return (
     <Panel
       role="region"
       aria-label="Next cue"
       gap="xs"
-      style={[styles.panel, isAlarm && styles.alarm]}
+      style={[styles.panel, compact && styles.compact, isAlarm && styles.alarm]}
     >
-      <Row role={isAlarm ? 'alert' : undefined} style={styles.cue}>
+      <Row
+        role={isAlarm ? 'alert' : undefined}
+        gap={compact ? 'sm' : 'md'}
+        style={[!compact && styles.cue, (!compact || !!figure) && styles.threeLines]}
+      >
         <CueSymbol
           instruction={instruction}
           at={journey.fix}
           upDeg={northUp ? 0 : (journey.motion.headingDeg ?? 0)}
           color={isAlarm ? 'ink' : 'highlight'}
+          size={SYMBOL_SIZES[compact ? 'compact' : 'full']}
         />
         <View style={styles.words}>
           {figure && (
-            <AppText variant="cueFigure" color={color} numberOfLines={1}>
-              {figure.value}
-              <AppText variant="heading" color={color}>{` ${figure.unit}`}</AppText>
-            </AppText>
+            <Row gap="xs" style={styles.distances}>
+              <AppText variant="cueFigure" color={color} numberOfLines={1}>
+                {figure.value}
+                <AppText variant="heading" color={color}>{` ${figure.unit}`}</AppText>
+              </AppText>
+              {hasStopsBeside && <NextStops stacked />}
+            </Row>
           )}
           <AppText variant={figure ? 'heading' : 'figure'} color={color} numberOfLines={1}>
             {title}
@@ -84,15 +93,18 @@ export function CuePanel(): ReactElement | null {
           )}
         </View>
       </Row>
-      <NextStops />
+      {!hasStopsBeside && <NextStops />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { padding: space.sm, paddingTop: space.xs },
+  compact: { minHeight: sizes.shortCue, paddingBottom: space.xs, justifyContent: 'center' },
   alarm: { backgroundColor: colors.warning, borderColor: colors.ink },
+  cue: { paddingLeft: space.xs },
   // As tall with a road's name as without, so that the map does not jump from cue to cue.
-  cue: { minHeight: sizes.emblem + space.sm, paddingLeft: space.xs },
+  threeLines: { minHeight: sizes.emblem + space.sm },
+  distances: { justifyContent: 'space-between' },
   words: { flex: 1 },
 });

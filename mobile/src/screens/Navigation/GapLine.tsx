@@ -42,11 +42,13 @@ export function GapLine(): ReactElement | null {
 
 const styles = StyleSheet.create({
   strip: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     backgroundColor: colors.ink,
   },
   worrying: { backgroundColor: colors.warning },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

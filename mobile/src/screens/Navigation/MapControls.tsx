@@ -68,23 +68,20 @@ export function MapControls({
     return !!button;
   }
 
-  const zoomButtons = (
-    <>
-      <RoundButton repeats icon="add" label="Zoom in" onPress={() => view.zoom(1)} />
-      <RoundButton repeats icon="remove" label="Zoom out" onPress={() => view.zoom(-1)} />
-    </>
-  );
-  const isTall = railButtons >= 5;
   return (
     <Row grow gap="sm" style={styles.frame}>
       <Column grow gap="xs">
-        <Column gap="xs" style={styles.foot}>
+        <Row gap="xs" style={styles.foot}>
           {locked ? (
             <UnlockButton onUnlock={() => onLock(false)} />
           ) : (
             <>
-              {isTall && zoomButtons}
-              <Row gap="xs">
+              <Column gap="xs">
+                <RoundButton repeats icon="add" label="Zoom in" onPress={() => view.zoom(1)} />
+                <RoundButton repeats icon="remove" label="Zoom out" onPress={() => view.zoom(-1)} />
+              </Column>
+              <Column gap="xs">
+                <RoundButton icon="bookmark" label="Mark this spot" onPress={mark} />
                 {view.following ? (
                   <RoundButton
                     icon="lock-open"
@@ -94,12 +91,10 @@ export function MapControls({
                 ) : (
                   <RoundButton active icon="locate" label="Re-centre" onPress={view.follow} />
                 )}
-                <RoundButton icon="bookmark" label="Mark this spot" onPress={mark} />
-                {!isTall && zoomButtons}
-              </Row>
+              </Column>
             </>
           )}
-        </Column>
+        </Row>
         {!locked && <RideOffers />}
         <RideNotices />
         <OfflineIndicator />
@@ -136,8 +131,8 @@ export function MapControls({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'stretch', minHeight: 0 },
-  // Behind the rider, where it hides only road that has been ridden.
-  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'flex-start' },
+  // Beside the rider, where it hides neither them nor the road ahead.
+  foot: { position: 'absolute', left: 0, bottom: 0 },
   abreast: { flexDirection: 'row' },
   // On a screen too short for them all, the rail overflows upward and SOS keeps its place.
   rail: { alignItems: 'flex-end', justifyContent: 'flex-end' },

@@ -45,6 +45,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
   useBackButton(locked ? ignore : undefined);
 
   const isLandscape = !!screen && screen.width > screen.height;
+  const compact = !!screen && screen.height - insets.top - insets.bottom < sizes.shortCockpit;
   const { x = 0, y = 0 } = opening ?? {};
   useScreenNeeds({ locked, top: isLandscape ? 0 : y, left: isLandscape ? x : 0 });
   const edges = {
@@ -65,9 +66,9 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
   });
   const gauges = (
     <Column gap="xs">
-      <RecordingBar compact />
+      {!compact && <RecordingBar compact />}
       <Column onLayout={measureFigures}>
-        <RideFigures />
+        <RideFigures compact={compact} />
       </Column>
     </Column>
   );
@@ -87,7 +88,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
       >
         <Column gap="xs" style={isLandscape && styles.side}>
           <Column gap="xs">
-            {isNavigating ? <CuePanel /> : isRiding && <FreeRidePanel />}
+            {isNavigating ? <CuePanel compact={compact} /> : isRiding && <FreeRidePanel />}
             <GapLine />
           </Column>
           {isLandscape && gauges}

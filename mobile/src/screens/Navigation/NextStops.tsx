@@ -14,10 +14,7 @@ import { type GuidanceState } from '../../stores/guidanceStore';
 
 function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): string {
   const next = outlook?.fuel;
-  if (next) {
-    const distance = formatDistance(next.inM + next.thereM, units);
-    return isRoadside(next) ? distance : `${distance} by detour`;
-  }
+  if (next) return formatDistance(next.inM + next.thereM, units);
   return fuel && !mayHideFuel(fuel, journey?.route?.state.progressM) ? 'None' : 'No data';
 }
 
@@ -28,11 +25,11 @@ export const StopsStrip = ({ children }: { children: ReactNode }): ReactElement 
 );
 
 /** How far it is to the next waypoint and the next fuel, or where a detour leads. */
-export function NextStops(): ReactElement {
+export function NextStops({ stacked }: { stacked?: boolean }): ReactElement {
   const guidance = useFeature('guidance');
   const units = useUnits();
   const detour = guidance.journey?.detour;
-  const { waypoint, detourM, remainingM = 0 } = guidance.outlook ?? {};
+  const { waypoint, fuel: nextPump, detourM, remainingM = 0 } = guidance.outlook ?? {};
   if (detour) {
     const next = guidance.journey?.waiting.at(-1);
     return (
@@ -51,18 +48,37 @@ export function NextStops(): ReactElement {
   const name = waypoint ? (waypoint.name ?? signTitle(waypoint)) : 'Finish';
   const distance = formatDistance(waypoint?.inM ?? remainingM, units);
   const fuel = nextFuel(guidance, units);
+  const way = nextPump && !isRoadside(nextPump) ? ' by detour' : '';
   return (
-    <Row style={styles.strip}>
-      <Row grow gap="xs" accessible role="group" aria-label={`Next waypoint: ${name}, ${distance}`}>
+    <Row style={[styles.strip, stacked && styles.stack]}>
+      <Row
+        grow={!stacked}
+        gap="xs"
+        accessible
+        role="group"
+        aria-label={`Next waypoint: ${name}, ${distance}`}
+      >
         <Icon name={waypoint ? 'location' : 'flag'} size={sizes.smallIcon} color="highlight" />
-        <AppText variant="row">{distance}</AppText>
-        <AppText variant="ride" color="secondary" numberOfLines={1} style={styles.name}>
-          {name}
+        <AppText variant="row" allowFontScaling={false}>
+          {distance}
         </AppText>
+        {!stacked && (
+          <AppText
+            variant="ride"
+            color="secondary"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+        )}
       </Row>
-      <Row gap="xs" accessible role="group" aria-label={`Next fuel: ${fuel}`}>
+      <Row gap="xs" accessible role="group" aria-label={`Next fuel: ${fuel}${way}`}>
         <Icon name="fuel" size={sizes.smallIcon} color="highlight" />
-        <AppText variant="row">{fuel}</AppText>
+        <AppText variant="row" allowFontScaling={false}>
+          {stacked ? fuel : fuel + way}
+        </AppText>
       </Row>
     </Row>
   );
@@ -74,6 +90,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.field,
     backgroundColor: colors.raised,
+  },
+  stack: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: 0,
+    paddingVertical: space.hair,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tile,
   },
   name: { flex: 1 },
 });

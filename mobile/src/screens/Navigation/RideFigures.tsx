@@ -5,6 +5,7 @@ import { distanceMeasure, heightMeasure, speedMeasure } from '@dustline/core/tex
 import { AppText } from '../../components/kit/AppText';
 import { Panel, Row } from '../../components/kit/Layout';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
+import { RecordingStatus } from '../../components/recording/RecordingStatus';
 import { space } from '../../config/theme';
 import { useFeature, useIsNavigating, useUnits } from '../../hooks/useSession';
 import { useNow } from '../../hooks/useNow';
@@ -70,10 +71,15 @@ function FreeGauges(): ReactElement {
   );
 }
 
-export function RideFigures(): ReactElement {
+/** A `compact` cockpit has no recording bar, so this says how the recording is doing. */
+export function RideFigures({ compact }: { compact: boolean }): ReactElement {
+  const showsRecording = useFeature('recording', ({ recording }) => compact && !!recording);
   return (
     <Panel gap="hair" style={styles.panel}>
-      <SharingIndicator look="line" />
+      <Row style={styles.status}>
+        {showsRecording && <RecordingStatus />}
+        <SharingIndicator look={showsRecording ? 'names' : 'line'} />
+      </Row>
       {useIsNavigating() ? <GuidedGauges /> : <FreeGauges />}
     </Panel>
   );
@@ -81,5 +87,6 @@ export function RideFigures(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { padding: space.xs },
+  status: { justifyContent: 'center', paddingHorizontal: space.sm },
   gauge: { flex: 1, alignItems: 'center' },
 });

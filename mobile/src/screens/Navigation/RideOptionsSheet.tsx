@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
-import { AppText } from '../../components/kit/AppText';
+import { AppText, TightText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Column, Row } from '../../components/kit/Layout';
@@ -82,23 +82,26 @@ export function RideOptionsSheet({
   const problem = choose.error ?? wayProblem;
   return (
     <Sheet title="Ride options" onClose={onClose}>
-      <Column gap="sm">
-        {problem && <Banner tone="error" text={problem} />}
-        {byRemote ? (
-          [-1, 0, 1].map((by) => <Row key={by}>{button(turned(by), by === 0)}</Row>)
-        ) : (
-          <>
-            {rows.map(({ heading, options }) => (
-              <Column key={options[0].label} gap="sm">
-                {heading ? <AppText variant="row">{heading}</AppText> : null}
-                <Row gap="sm">{options.map((option) => button(option))}</Row>
-              </Column>
-            ))}
-            <EndRideButton captioned />
-            <SharingIndicator />
-          </>
-        )}
-      </Column>
+      <TightText>
+        {' '}
+        <Column gap="sm">
+          {problem && <Banner tone="error" text={problem} />}
+          {byRemote ? (
+            [-1, 0, 1].map((by) => <Row key={by}>{button(turned(by), by === 0)}</Row>)
+          ) : (
+            <>
+              {rows.map(({ heading, options }) => (
+                <Column key={options[0].label} gap="sm">
+                  {heading ? <AppText variant="row">{heading}</AppText> : null}
+                  <Row gap="sm">{options.map((option) => button(option))}</Row>
+                </Column>
+              ))}
+              <EndRideButton captioned />
+              <SharingIndicator />
+            </>
+          )}
+        </Column>
+      </TightText>
     </Sheet>
   );
 }

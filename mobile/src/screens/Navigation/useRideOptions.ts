@@ -39,7 +39,7 @@ export function useRideOptions(openLayers: () => void): OptionRow[] {
   const navigation = useNavigation();
   const rider = useRider();
   const isFree = useFeature('freeRide', (state) => state.isOn);
-  const isRecording = useFeature('recording', (state) => !!state.recording);
+  const trip = useFeature('recording', (state) => state.recording?.state);
   const now = useFeature(
     'guidance',
     useShallow(({ journey, northUp }) => ({
@@ -58,6 +58,7 @@ export function useRideOptions(openLayers: () => void): OptionRow[] {
     const { value, unit } = distanceMeasure(furtherM, rider.units);
     return { label: `${Number(value)} ${unit}`, act: () => guidance.markBlocked(furtherM) };
   });
+  const openTripSave = (): void => navigation.navigate('TripSave');
   const needsTouch = true;
   const rows: OptionRow[] = [
     row(
@@ -108,7 +109,26 @@ export function useRideOptions(openLayers: () => void): OptionRow[] {
     ),
     row(
       now.canRestart && { label: 'To the start', icon: 'flag', act: guidance.detourToStart },
-      !isRecording && { label: 'Record', icon: 'radio-button-on', act: recording.startRecording },
+      !trip && { label: 'Record', icon: 'radio-button-on', act: recording.startRecording },
+      trip === 'stopped' && { label: 'Save trip', icon: 'save', needsTouch, act: openTripSave },
+    ),
+    row(
+      trip === 'recording' && {
+        label: 'Pause recording',
+        icon: 'pause',
+        act: recording.pauseRecording,
+      },
+      trip === 'paused' && {
+        label: 'Resume recording',
+        icon: 'play',
+        act: recording.resumeRecording,
+      },
+      (trip === 'recording' || trip === 'paused') && {
+        label: 'Stop recording',
+        icon: 'stop',
+        needsTouch,
+        act: () => recording.stopRecording().then(openTripSave),
+      },
     ),
     row(
       {
