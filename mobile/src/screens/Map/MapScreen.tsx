@@ -98,15 +98,18 @@ export function MapScreen(): ReactElement {
         }
         controls={
           <>
-            <LayerButton>
-              <HideShownButton captioned route={route} />
-            </LayerButton>
+            <LayerButton />
             <PoiButton line={route?.geometry} {...placeActions} />
             <GroupButton />
             <QuickMessageButton />
           </>
         }
-        corner={<RecentrePill view={view} />}
+        corner={
+          <>
+            {isRecording && <HideShownButton route={route} />}
+            <RecentrePill view={view} />
+          </>
+        }
       >
         <Row gap="sm">
           <Row grow gap="sm">
