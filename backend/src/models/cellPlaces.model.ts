@@ -15,7 +15,7 @@ export async function findPlacesIn(db: Queryable, cells: Cell[]): Promise<string
   const [{ json }] = await db.rows<{ json: string }>(
     `SELECT coalesce(json_strip_nulls(json_agg(place ORDER BY id)), '[]')::text AS json FROM (
        SELECT id, kind, name, lat, lon, ele, hours, phone,
-         ARRAY(SELECT word FROM unnest(tsvector_to_array(words)) AS word WHERE word !~ '^[#@]') AS words
+         ARRAY(SELECT word FROM unnest(tsvector_to_array(words)) AS word WHERE word !~ '^[#@^]') AS words
        FROM places
        WHERE kind = ANY($1) AND lon BETWEEN $4 AND $5
          AND floor(lat * 50) = ANY(ARRAY(SELECT generate_series($2::int, $3::int)::float8))

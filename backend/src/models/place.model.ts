@@ -20,6 +20,7 @@ export async function replacePlaces(
   tx: Queryable,
   regionVersion: string,
   batches: AsyncIterable<SearchEntry[]>,
+  commonStarts: Set<string>,
 ): Promise<void> {
   // Not TRUNCATE, which would stall the servers that go on reading the old places meanwhile.
   await tx.rows('DELETE FROM places');
@@ -31,10 +32,18 @@ export async function replacePlaces(
        FROM json_to_recordset($1) AS place (
          id text, kind text, name text, lat float8, lon float8, ele float8,
          hours text, phone text, words text[])`,
-      [JSON.stringify(batch.map((place) => ({ ...place, words: storedWords(place) })))],
+      [
+        JSON.stringify(
+          batch.map((place) => ({ ...place, words: storedWords(place, commonStarts) })),
+        ),
+      ],
     );
   }
   await tx.rows('INSERT INTO places_source VALUES ($1)', [regionVersion]);
+  await tx.rows('INSERT INTO common_starts SELECT unnest($1::text[]), $2', [
+    [...commonStarts],
+    regionVersion,
+  ]);
   await tx.rows('ANALYZE places');
 }
 

@@ -6,11 +6,14 @@ import type { RegionPlace } from '@dustline/region/places/findPlaces';
 import type { ServerContext } from '../config/context';
 import { loggable } from '../config/logger';
 import { hasPlacesOf, replacePlaces, tryLockPlaces } from '../models/place.model';
+import { startsOf } from '../models/placeSearch.model';
 
 const LOCK_RETRY_MS = 100;
 const FAILURE_RETRY_MS = 10 * SECOND_MS;
 /** About a second's work. A restart must not keep an SOS waiting for more. */
 const MAX_BYTES_BEFORE_SERVING = 1e6;
+/** A start is common if one place in `every` shows it this often. A wrong guess costs only time. */
+const COMMON = { every: 17, times: 40 };
 
 type Needs = Pick<ServerContext, 'db' | 'region' | 'logger'>;
 
@@ -25,6 +28,22 @@ const searchable = ({ otherNames, ...place }: RegionPlace): SearchEntry => ({
   words: indexWords([place.name ?? '', ...otherNames]),
 });
 
+async function findCommonStarts({ readPlaces }: Needs['region']): Promise<Set<string>> {
+  const counts = new Map<string, number>();
+  const common = new Set<string>();
+  let read = 0;
+  for await (const places of readPlaces()) {
+    for (const place of places.filter(() => read++ % COMMON.every === 0)) {
+      for (const start of startsOf(searchable(place), counts)) {
+        const count = (counts.get(start) ?? 0) + 1;
+        counts.set(start, count);
+        if (count === COMMON.times) common.add(start);
+      }
+    }
+  }
+  return common;
+}
+
 /** Copies the pack's places into the database, unless this version of them is there already. */
 export async function loadRegionPlaces({ db, region }: Needs, signal?: AbortSignal): Promise<void> {
   async function* batches(): AsyncGenerator<SearchEntry[]> {
@@ -37,7 +56,7 @@ export async function loadRegionPlaces({ db, region }: Needs, signal?: AbortSign
     // Another server may need longer for a large region than one query is allowed to wait.
     while (!(await tryLockPlaces(tx))) await sleep(LOCK_RETRY_MS, undefined, { signal });
     if (await hasPlacesOf(tx, region.info.version)) return;
-    await replacePlaces(tx, region.info.version, batches());
+    await replacePlaces(tx, region.info.version, batches(), await findCommonStarts(region));
   });
 }
 
