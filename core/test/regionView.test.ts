@@ -14,8 +14,28 @@ const coverage = {
 };
 
 it('opens close enough for the region to fill the screen', () => {
-  expect(viewFilledBy({ bounds, coverage }, screen).zoom).toBe(13);
-  expect(viewFilledBy({ bounds, coverage }, { width: 360, height: 640 }).zoom).toBe(12);
+  const box = { bounds, coverage: { ...coverage, rows: Array(2).fill([0, 4]) } };
+  expect(viewFilledBy(box, screen)).toEqual({ centre: { lat: 42.1, lon: 1.2 }, zoom: 13 });
+  expect(viewFilledBy(box, { width: 360, height: 640 }).zoom).toBe(12);
+});
+
+it('opens clear of a neighbour in the corner of its box', () => {
+  expect(viewFilledBy({ bounds, coverage }, { width: 844, height: 390 })).toEqual({
+    centre: { lat: 42.05, lon: 1.2 },
+    zoom: 12,
+  });
+});
+
+it('opens inside the larger of two countries that lie far apart', () => {
+  const rows = [...Array(50).fill([0, 60]), ...Array(700).fill([]), ...Array(10).fill([700, 710])];
+  const { centre, zoom } = viewFilledBy(
+    {
+      bounds: { south: -35, west: -70, north: 41, east: 1 },
+      coverage: { south: -35, west: -70, cellDeg: 0.1, rows },
+    },
+    screen,
+  );
+  expect([centre.lat, centre.lon, zoom]).toEqual([expect.closeTo(-32.5, 0), -67, 8]);
 });
 
 it.each([

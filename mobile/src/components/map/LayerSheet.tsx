@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { centreOf } from '@dustline/core/geo/bounds';
-import { covers, nearestCovered } from '@dustline/core/geo/coverage';
+import { covers } from '@dustline/core/geo/coverage';
 import { tileAt, type TileAddress } from '@dustline/core/map/mercator';
+import { middleOf } from '@dustline/core/map/regionView';
 import { mapLayerSchema, type MapLayer, type RegionInfo } from '@dustline/core/schemas/region';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useOnline } from '../../hooks/useApp';
@@ -31,9 +31,7 @@ export const LAYERS: Record<MapLayer, { name: string; icon: IconName }> = {
 function previewTile({ region, viewport }: MapState): TileAddress {
   if (!region) return WHOLE_WORLD;
   const isOverRegion = viewport && covers(region.coverage, viewport.centre);
-  const place = isOverRegion
-    ? viewport.centre
-    : nearestCovered(region.coverage, centreOf(region.bounds));
+  const place = isOverRegion ? viewport.centre : middleOf(region);
   return tileAt(place, PREVIEW_ZOOM);
 }
 

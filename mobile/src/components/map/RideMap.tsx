@@ -49,11 +49,11 @@ function LayeredMap({
   const live = !canvas.covered && !preview;
   const own = useOwnMarker(live);
   const insets = useSafeAreaInsets();
-  const overview = useMemo(
-    () => (region ? viewFilledBy(region, Dimensions.get('window')) : WHOLE_WORLD),
-    [region],
+  const firstCamera = useMemo(
+    () => chosenCamera ?? (region ? viewFilledBy(region, Dimensions.get('window')) : WHOLE_WORLD),
+    [chosenCamera, region],
   );
-  const { camera, zoomTo } = useClusterZoom(chosenCamera ?? overview, canvas.onPan);
+  const { camera, zoomTo } = useClusterZoom(firstCamera, canvas.onPan);
   const coverage = useCoverageLines(preview ? false : showsCoverage);
   const allLines = useMemo(() => [...coverage, ...(ownLines ?? [])], [coverage, ownLines]);
   const { lines, markers, follow } = useSceneDetail(allLines, allMarkers, camera, zoomTo, preview);
