@@ -8,7 +8,16 @@ import {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useMemo, useRef, type FC, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  type ComponentProps,
+  type FC,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,10 +30,10 @@ import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
 
-interface SheetAction {
-  label: string;
-  onPress: () => void;
-}
+type SheetAction = Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'icon' | 'busy' | 'disabled' | 'onPress'
+>;
 
 interface SheetProps {
   title: string;
@@ -83,13 +92,13 @@ const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
 );
 const Handle = (): ReactElement => <View style={styles.handle} />;
 
-/** One component for as long as the label lasts, since a new one would drop a press under way. */
+/** One component for as long as it looks the same, since a new one would drop a press under way. */
 function useFooter(action?: SheetAction): FC<BottomSheetFooterProps> | undefined {
   const latest = useRef(action);
   useEffect(() => {
     latest.current = action;
   });
-  const label = action?.label;
+  const { label, icon, busy, disabled } = action ?? {};
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
   return useMemo(() => {
     if (!label) return undefined;
@@ -97,12 +106,15 @@ function useFooter(action?: SheetAction): FC<BottomSheetFooterProps> | undefined
       return (
         <BottomSheetFooter {...props}>
           <View style={[styles.footer, { paddingBottom }]}>
-            <Button label={label} onPress={() => latest.current?.onPress()} />
+            <Button
+              {...{ label, icon, busy, disabled }}
+              onPress={() => latest.current?.onPress()}
+            />
           </View>
         </BottomSheetFooter>
       );
     };
-  }, [label, paddingBottom]);
+  }, [label, icon, busy, disabled, paddingBottom]);
 }
 
 /** Open for as long as it is mounted. */

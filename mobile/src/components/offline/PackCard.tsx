@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useFeature, useSession } from '../../hooks/useSession';
 import type { Pack } from '../../stores/packStore';
@@ -10,14 +10,15 @@ import { ListRow, type ListRowProps } from '../kit/ListRow';
 import { ProgressBar } from '../kit/ProgressBar';
 import { ask } from '../kit/prompts';
 import { RoundButton } from '../kit/RoundButton';
-import { Sheet } from '../kit/Sheet';
 import { FailureBanner } from '../kit/States';
-import { PackForm } from './PackForm';
+import { PackSheet } from './PackSheet';
 import { describeContents, usePackStatus } from './usePackStatus';
 
 interface PackCardProps {
   pack: Pack;
-  heading: Pick<ListRowProps, 'title' | 'icon' | 'leading' | 'children'>;
+  heading: Pick<ListRowProps, 'title' | 'icon' | 'leading'>;
+  /** Badges, which need the card's whole width in large text. */
+  children?: ReactNode;
 }
 
 function RemoveButton({ pack }: { pack: Pack }): ReactElement {
@@ -74,16 +75,12 @@ function ChangeOffer({ pack }: { pack: Pack }): ReactElement {
       ) : (
         <Button tone="secondary" icon="layers" label="Change layers" onPress={open} />
       )}
-      {choosing && (
-        <Sheet title={pack.subject.kind === 'area' ? 'Offline area' : 'Ride pack'} onClose={close}>
-          <PackForm subject={pack.subject} held={pack} onStarted={close} />
-        </Sheet>
-      )}
+      {choosing && <PackSheet subject={pack.subject} held={pack} onClose={close} />}
     </>
   );
 }
 
-export function PackCard({ pack, heading }: PackCardProps): ReactElement {
+export function PackCard({ pack, heading, children }: PackCardProps): ReactElement {
   const { resumePacks, stopWaitingForWifi } = useSession().packs;
   const { fraction = 0, failure, remedy, waitsForWifi } = usePackStatus(pack);
   const goOn = useAction(() => stopWaitingForWifi(pack));
@@ -95,6 +92,7 @@ export function PackCard({ pack, heading }: PackCardProps): ReactElement {
         detail={describeContents(pack)}
         trailing={<RemoveButton pack={pack} />}
       />
+      {children}
       {pack.complete ? (
         <ChangeOffer pack={pack} />
       ) : (

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useFeature } from '../../hooks/useSession';
 import type { Pack, PackSubject } from '../../stores/packStore';
 import { ListRow } from '../kit/ListRow';
-import { Sheet } from '../kit/Sheet';
 import { PackCard } from './PackCard';
-import { PackForm } from './PackForm';
+import { PackSheet } from './PackSheet';
 import { usePackStatus } from './usePackStatus';
 
 const OFFER = {
@@ -43,11 +42,7 @@ export function PackOffer({
       ) : (
         <ListRow {...(isCovered ? COVERED : OFFER)} onPress={() => setChoosing(true)} />
       )}
-      {choosing && (
-        <Sheet title="Ride pack" onClose={close}>
-          <PackForm subject={subject} onStarted={close} />
-        </Sheet>
-      )}
+      {choosing && <PackSheet subject={subject} onClose={close} />}
     </>
   );
 }

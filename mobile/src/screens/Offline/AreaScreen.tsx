@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { boundsAround, centreOf, type Bounds } from '@dustline/core/geo/bounds';
+import { boundsAround, type Bounds } from '@dustline/core/geo/bounds';
 import { distanceM, toLinePoint, travel, type LatLon } from '@dustline/core/geo/point';
+import { middleOf } from '@dustline/core/map/regionView';
 import { cornersOf, withCornerAt } from '@dustline/core/offline/box';
 import { isTooLarge } from '@dustline/core/offline/packShape';
 import { formatDistance } from '@dustline/core/text/units';
@@ -9,7 +10,6 @@ import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { Card, Column, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { Sheet } from '../../components/kit/Sheet';
 import { SosButton } from '../../components/live/SosButton';
 import { discMarker } from '../../components/map/discMarker';
 import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
@@ -21,29 +21,30 @@ import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { metresPerPointIn } from '../../platform/mapScene';
 import type { MapState } from '../../stores/mapStore';
-import { AreaForm } from './AreaForm';
+import { AreaSheet } from './AreaSheet';
 
 const CORNER_NAMES = ['North-west', 'North-east', 'South-east', 'South-west'];
 /** From the middle of a first box to its sides: room for a day's riding, and not a whole country. */
 const FIRST_REACH_M = { least: 10_000, most: 100_000 };
-const PADDING = {
-  top: 2 * sizes.control,
-  right: sizes.control,
-  bottom: 5 * sizes.control,
-  left: sizes.control,
-};
 
-/** Half the width of the square that the controls leave clear. */
-const clearReachPoints = ({ width, height }: { width: number; height: number }): number =>
-  Math.max(
-    sizes.control,
-    Math.min(width - PADDING.left - PADDING.right, height - PADDING.top - PADDING.bottom) / 2,
-  );
+/** The map that the controls leave clear. They stand below it, or in landscape to its left. */
+function openMapOf({ width, height }: { width: number; height: number }) {
+  const { control } = sizes;
+  const dockWidth = width > height ? width / 2 - control / 2 : undefined;
+  const [top, right] = [2 * control, control];
+  const [bottom, left] = dockWidth ? [control, dockWidth + control] : [5 * control, control];
+  return {
+    dockWidth,
+    padding: { top, right, bottom, left },
+    /** Half the width of the square that fits. */
+    reachPoints: Math.max(control, Math.min(width - left - right, height - top - bottom) / 2),
+  };
+}
 
 function firstBox({ viewport, region }: MapState, reachPoints: number): Bounds {
   const { least, most } = FIRST_REACH_M;
   const reachM = viewport ? reachPoints * metresPerPointIn(viewport) : least;
-  const centre = viewport?.centre ?? (region ? centreOf(region.bounds) : { lat: 0, lon: 0 });
+  const centre = viewport?.centre ?? (region ? middleOf(region) : { lat: 0, lon: 0 });
   return boundsAround(centre, Math.max(least, Math.min(most, reachM)));
 }
 
@@ -51,9 +52,9 @@ function firstBox({ viewport, region }: MapState, reachPoints: number): Bounds {
 export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
   const { map } = useSession();
   const units = useUnits();
-  const reachPoints = clearReachPoints(useWindowDimensions());
+  const { dockWidth, padding, reachPoints } = openMapOf(useWindowDimensions());
   const [box, setBox] = useState(() => firstBox(map.store.getState(), reachPoints));
-  const [camera] = useState({ bounds: box, padding: PADDING });
+  const [camera] = useState({ bounds: box, padding });
   const [name, setName] = useState('');
   const [choosing, setChoosing] = useState(false);
 
@@ -74,7 +75,8 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
     const { viewport } = map.store.getState();
     if (!viewport) return;
     const pointM = metresPerPointIn(viewport);
-    const middle = travel(viewport.centre, 0, (pointM * (PADDING.bottom - PADDING.top)) / 2);
+    const above = travel(viewport.centre, 0, (pointM * (padding.bottom - padding.top)) / 2);
+    const middle = travel(above, 90, (pointM * (padding.left - padding.right)) / 2);
     setBox(boundsAround(middle, pointM * reachPoints));
   }
 
@@ -102,30 +104,31 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
         }
         notices={<OfflineIndicator />}
       >
-        <Row>
-          <RoundButton captioned icon="scan" label="Box this view" onPress={boxTheView} />
-          <Column grow />
-          <SosButton />
-        </Row>
-        <Card gap="sm">
-          <AppText variant="row" color={tooLarge ? 'warning' : 'text'} aria-live="polite">
-            {tooLarge ? 'Too large for one area' : sides.join(' × ')}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            Tap to place a corner, or hold it and drag.
-          </AppText>
-          <Button label="See the size" disabled={tooLarge} onPress={() => setChoosing(true)} />
-        </Card>
+        <Column gap="sm" style={{ width: dockWidth }}>
+          <Row>
+            <RoundButton captioned icon="scan" label="Box this view" onPress={boxTheView} />
+            <Column grow />
+            <SosButton />
+          </Row>
+          <Card gap="sm">
+            <AppText variant="row" color={tooLarge ? 'warning' : 'text'} aria-live="polite">
+              {tooLarge ? 'Too large for one area' : sides.join(' × ')}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              Tap to place a corner, or hold it and drag.
+            </AppText>
+            <Button label="See the size" disabled={tooLarge} onPress={() => setChoosing(true)} />
+          </Card>
+        </Column>
       </MapOverlay>
       {choosing && (
-        <Sheet title="Offline area" onClose={() => setChoosing(false)}>
-          <AreaForm
-            box={box}
-            typedName={name}
-            onTyped={setName}
-            onStarted={() => navigation.popTo('Storage')}
-          />
-        </Sheet>
+        <AreaSheet
+          box={box}
+          name={name}
+          onTyped={setName}
+          onClose={() => setChoosing(false)}
+          onStarted={() => navigation.popTo('Storage')}
+        />
       )}
     </>
   );

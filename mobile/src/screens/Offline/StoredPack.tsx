@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import { thumbnailOf } from '@dustline/core/library/summary';
 import { Badge } from '../../components/kit/Badge';
+import { Row } from '../../components/kit/Layout';
 import { PackBadge } from '../../components/offline/PackBadge';
 import { PackCard } from '../../components/offline/PackCard';
 import { LineThumbnail } from '../../components/route/LineThumbnail';
@@ -19,15 +20,16 @@ export function StoredPack({ pack }: { pack: Pack }): ReactElement {
   );
   const check = (): boolean => packs.isGone(subject);
   const isGone = [useFeature('library', check), useFeature('scopes', check)].every(Boolean);
-  const badges = (
-    <>
-      <PackBadge pack={pack} />
-      {isGone && <Badge icon="unlink" label={`Its ${subject.kind} is gone`} />}
-    </>
-  );
   const picture =
     thumbnail && subject.color
       ? { leading: <LineThumbnail polyline={thumbnail} color={subject.color} /> }
       : { icon: ICONS[subject.kind] };
-  return <PackCard pack={pack} heading={{ title: subject.name, ...picture, children: badges }} />;
+  return (
+    <PackCard pack={pack} heading={{ title: subject.name, ...picture }}>
+      <Row wrap gap="sm">
+        <PackBadge pack={pack} />
+        {isGone && <Badge icon="unlink" label={`Its ${subject.kind} is gone`} />}
+      </Row>
+    </PackCard>
+  );
 }

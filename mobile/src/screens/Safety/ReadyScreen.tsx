@@ -6,8 +6,7 @@ import { Icon } from '../../components/kit/Icon';
 import { Card, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
-import { Sheet } from '../../components/kit/Sheet';
-import { PackForm } from '../../components/offline/PackForm';
+import { PackSheet } from '../../components/offline/PackSheet';
 import { sizes } from '../../config/theme';
 import { useApp } from '../../hooks/useApp';
 import { useRider, useSession } from '../../hooks/useSession';
@@ -91,11 +90,7 @@ export function ReadyScreen(): ReactElement {
     <Screen title="Ready to ride">
       {checks && <Checks checks={checks} />}
       {checks && <SoundCheck />}
-      {offered && (
-        <Sheet title="Ride pack" onClose={close}>
-          <PackForm subject={offered} onStarted={close} />
-        </Sheet>
-      )}
+      {offered && <PackSheet subject={offered} onClose={close} />}
     </Screen>
   );
 }

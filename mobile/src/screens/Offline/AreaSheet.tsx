@@ -2,15 +2,19 @@ import { useState, type ReactElement } from 'react';
 import type { Bounds } from '@dustline/core/geo/bounds';
 import { MAX_NAME_LENGTH } from '@dustline/core/schemas/route';
 import { Field } from '../../components/kit/Field';
-import { PackForm } from '../../components/offline/PackForm';
+import { PackSheet } from '../../components/offline/PackSheet';
 import { useSession } from '../../hooks/useSession';
 import type { Pack, PackSubject } from '../../stores/packStore';
 
-interface AreaFormProps {
-  box: Bounds;
-  /** What was typed before the sheet was closed to move the box. */
-  typedName: string;
+interface NameProps {
+  /** It outlasts the sheet, which may be closed to move the box. */
+  name: string;
   onTyped: (name: string) => void;
+}
+
+interface AreaSheetProps extends NameProps {
+  box: Bounds;
+  onClose: () => void;
   onStarted: () => void;
 }
 
@@ -19,32 +23,42 @@ function unusedName(packs: Pack[], number = 1): string {
   return packs.some(({ subject }) => subject.name === name) ? unusedName(packs, number + 1) : name;
 }
 
-export function AreaForm({ box, typedName, onTyped, onStarted }: AreaFormProps): ReactElement {
+function NameField({
+  name,
+  onTyped,
+  placeholder,
+}: NameProps & { placeholder: string }): ReactElement {
+  const [text, setText] = useState(name);
+  return (
+    <Field
+      inSheet
+      label="Name"
+      placeholder={placeholder}
+      maxLength={MAX_NAME_LENGTH}
+      value={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        onTyped(typed);
+      }}
+    />
+  );
+}
+
+export function AreaSheet({ box, name, onTyped, ...sheet }: AreaSheetProps): ReactElement {
   const { runtime, packs } = useSession();
   const [unnamed] = useState((): PackSubject => ({
     kind: 'area',
     id: runtime.newId(),
     name: unusedName(packs.store.getState().packs),
   }));
-  const [name, setName] = useState(typedName);
   const subject = { ...unnamed, name: name.trim() || unnamed.name };
   return (
-    <PackForm
+    <PackSheet
+      {...sheet}
       subject={subject}
       plan={{ subject, shape: { box, closeUp: false }, routes: [] }}
-      onStarted={onStarted}
     >
-      <Field
-        inSheet
-        label="Name"
-        placeholder={unnamed.name}
-        maxLength={MAX_NAME_LENGTH}
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          onTyped(text);
-        }}
-      />
-    </PackForm>
+      <NameField name={name} placeholder={unnamed.name} onTyped={onTyped} />
+    </PackSheet>
   );
 }

@@ -9,8 +9,8 @@ import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import type { Pack, PackPlan, PackSubject } from '../../stores/packStore';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
-import { Button } from '../kit/Button';
 import { Card } from '../kit/Layout';
+import { Sheet } from '../kit/Sheet';
 import { FailureBanner } from '../kit/States';
 import { SwitchRow } from '../kit/SwitchRow';
 import { LAYERS } from '../map/LayerSheet';
@@ -18,24 +18,27 @@ import { LAYERS } from '../map/LayerSheet';
 /** A larger download waits for Wi-Fi unless the rider says otherwise. */
 const MOBILE_DATA_BYTES = 100 * MEGABYTE;
 
-interface PackFormProps {
+interface PackSheetProps {
   subject: PackSubject;
   /** For a new area. Any other subject has its routes, or its pack, to go by. */
   plan?: PackPlan;
   /** The pack that this one replaces. */
   held?: Pack;
-  onStarted: () => void;
+  onClose: () => void;
+  /** Without this, the sheet closes. */
+  onStarted?: () => void;
   children?: ReactNode;
 }
 
-export function PackForm({
+export function PackSheet({
   subject,
   plan: given,
   held,
-  onStarted,
+  onClose,
+  onStarted = onClose,
   children,
-}: PackFormProps): ReactElement {
-  const { map, packs } = useSession();
+}: PackSheetProps): ReactElement {
+  const { map, packs, notices } = useSession();
   const reach = formatDistance(PACK_CORRIDOR_M, useUnits());
   const hasWifi = useFeature('packs', (state) => state.hasWifi);
   const [layers, setLayers] = useState(held?.layers ?? [map.store.getState().layer]);
@@ -55,8 +58,10 @@ export function PackForm({
   const start = useAction(async () => {
     if (!sized) return;
     const named = given ? subject : sized.plan.subject;
-    await packs.startPack({ ...sized.plan, subject: named, layers, bytes, wifiOnly }, heldBytes);
-    onStarted();
+    // A notice, since no part of the sheet is sure to be in view but its button.
+    await packs
+      .startPack({ ...sized.plan, subject: named, layers, bytes, wifiOnly }, heldBytes)
+      .then(onStarted, notices.showFailure);
   });
   const toggle = (toggled: MapLayer): void =>
     setLayers(
@@ -77,7 +82,17 @@ export function PackForm({
       ? 'in this area'
       : `within ${reach} of ${subject.kind === 'route' ? 'the route' : 'each route'}`;
   return (
-    <>
+    <Sheet
+      title={subject.kind === 'area' ? 'Offline area' : 'Ride pack'}
+      onClose={onClose}
+      action={{
+        icon: 'cloud-download',
+        label: buttonLabel(),
+        busy: sizing.loading || start.busy,
+        disabled: !sized || layers.length === 0,
+        onPress: start.run,
+      }}
+    >
       <AppText color="secondary">
         The map, roads, heights and places {where}.
         {heldBytes >= MEGABYTE &&
@@ -126,14 +141,6 @@ export function PackForm({
           onChange={setWifiChoice}
         />
       </Card>
-      {start.error && <Banner tone="error" text={start.error} />}
-      <Button
-        icon="cloud-download"
-        label={buttonLabel()}
-        busy={sizing.loading || start.busy}
-        disabled={!sized || layers.length === 0}
-        onPress={start.run}
-      />
-    </>
+    </Sheet>
   );
 }
