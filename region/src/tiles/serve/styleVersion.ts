@@ -3,7 +3,7 @@ import * as labelStyles from '../style/labelStyles';
 import * as shapeStyles from '../style/shapeStyles';
 import * as symbols from '../style/symbols';
 
-/** Raise this when code draws or encodes a pack differently. The tables in `style` count by themselves. */
+/** Raise this when code makes a pack look different. The tables in `style` count by themselves. */
 const STYLE_REVISION = 4;
 
 /** Tells tiles of this style from those of another, wherever they are cached. */

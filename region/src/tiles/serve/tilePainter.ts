@@ -12,6 +12,8 @@ export const TILE_THREADS = Math.max(1, Math.min(8, availableParallelism() - 1))
 
 /** Shaded relief makes a PNG several times larger. This table keeps lettering crisp in few bytes. */
 const JPEG = { quality: 70, chromaSubsampling: '4:2:0', quantisationTable: 3 };
+/** Flat colour is soon drawn and hides a coarser coding, so there is time and room to make it small. */
+const PLAIN = { quality: 62, mozjpeg: true };
 const RAW = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
 
 export interface TilePainter {
@@ -28,8 +30,7 @@ export function startTilePainter(data: MapData, options: RegionOptions): TilePai
   return {
     async paint(request) {
       const { pixels, digest, isPlain } = await threads.for().run('draw', request);
-      // A plain tile is soon drawn, which leaves time to make it much smaller. A shaded one gains little.
-      const coding = { ...JPEG, mozjpeg: isPlain, optimiseCoding: isPlain };
+      const coding = { ...JPEG, ...(isPlain && PLAIN), optimiseCoding: isPlain };
       return {
         jpeg: await sharp(pixels, { raw: RAW }).removeAlpha().jpeg(coding).toBuffer(),
         digest,
