@@ -9,7 +9,7 @@ export function finish<Result>(steps: Generator<unknown, Result>): Result {
 }
 
 export function* mapInSteps<Item, Result>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   work: (item: Item, index: number) => Result,
   itemsAtOnce = 1000,
 ): Steps<Result[]> {
@@ -19,4 +19,19 @@ export function* mapInSteps<Item, Result>(
     results.push(work(items[i], i));
   }
   return results;
+}
+
+/** Repeats some work for as long as it says that there is more. */
+export function* repeatInSteps(work: (round: number) => boolean, roundsAtOnce = 1000): Steps<void> {
+  for (let round = 0; work(round);) if (++round % roundsAtOnce === 0) yield;
+}
+
+export function* countInSteps(
+  count: number,
+  work: (index: number) => unknown,
+  itemsAtOnce = 1000,
+): Steps<void> {
+  for (let i = 0; i < count; yield) {
+    for (const end = Math.min(count, i + itemsAtOnce); i < end; i++) work(i);
+  }
 }

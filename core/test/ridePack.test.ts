@@ -12,6 +12,7 @@ import { cellsOf, PARENT_ZOOMS, shapeAlong, tileKeysOf } from '../src/offline/pa
 import { hasCentreline, centrelineOf } from '../src/offline/centreline';
 import { MAX_TILE_ZOOM } from '../src/schemas/region';
 import { formatBytes } from '../src/text/bytes';
+import { finish } from '../src/steps';
 
 const START = { lat: 46, lon: 14 };
 
@@ -32,7 +33,7 @@ test('wherever a pack can route, it has a tile or a near parent at every zoom', 
     fc.property(start, headings, fc.nat(16_000), heading, (from, turns, atM, aside) => {
       const line = lineFrom(from, turns);
       const shape = shapeAlong([line], atM % 2 === 0);
-      const held = new Set(tileKeysOf(shape, ['topo']));
+      const held = new Set(finish(tileKeysOf(shape, ['topo'])));
       const point = travel(toLatLon(pointAt(line, cumulativeM(line), atM)), aside, 4850);
       const zooms = Array.from({ length: MAX_TILE_ZOOM - 1 }, (_, i) => i + 2);
       const heldZooms = zooms.filter((z) => {
@@ -61,7 +62,7 @@ test('a centreline knows its line through heights and added points, and no other
 });
 
 test('a route of no length has a pack, and one of over 3,000 km is refused', () => {
-  expect(tileKeysOf(shapeAlong([lineFrom(START, [0], 0)], true), ['street'])).toContain(
+  expect(finish(tileKeysOf(shapeAlong([lineFrom(START, [0], 0)], true), ['street']))).toContain(
     'street/2/2/1',
   );
   expect(() => centrelineOf(lineFrom(START, [180], 3_001_000))).toThrow('Split it into parts');
@@ -76,7 +77,7 @@ test.each([START, { lat: -17, lon: 179.99 }])(
       [45, 135, 225, 315].map((heading) => cells.has(cellAt(travel(centre, heading, metres))));
     expect([covers(14_000), covers(18_000)]).toEqual([Array(4).fill(true), Array(4).fill(false)]);
     const zoomsOf = (closeUp) =>
-      new Set(tileKeysOf({ box, closeUp }, ['topo']).map((key) => key.split('/')[1]));
+      new Set(finish(tileKeysOf({ box, closeUp }, ['topo'])).map((key) => key.split('/')[1]));
     expect([zoomsOf(false).size, zoomsOf(true).size]).toEqual([13, 14]);
     expect(() => cellsOf({ box: boundsAround(centre, 400_000), closeUp: false })).toThrow(
       'too much',

@@ -7,12 +7,13 @@ import { toLatLon, toLinePoint, travel } from '@dustline/core/geo/point';
 import { cellAt, cellBounds } from '@dustline/core/map/cells';
 import { cellsOf, shapeAlong } from '@dustline/core/offline/packShape';
 import { reverseGuide } from '@dustline/core/route/guide';
+import { Frontier } from '@dustline/core/routing/frontier';
 import { ridingProfileSchema } from '@dustline/core/schemas/route';
 import { DAY_MS } from '@dustline/core/time';
 import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { eventOf } from '../../backend/test/support/live';
 import { routeAlong } from '../../core/test/support/routes';
-import { advanceClock } from './support/clock';
+import { advanceClock, clock } from './support/clock';
 import { phoneServer, until } from './support/headlessPhone';
 import { edited } from './support/libraryPhone';
 import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
@@ -248,6 +249,30 @@ describe('inside two areas that abut, with no signal', () => {
     await phone.session.packs.removePack(phone.packs()[0]);
     expect(phone.session.packs.covers(valley.geometry)).toBe(false);
     await expect(findLeg(request)).rejects.toThrow('Cannot reach the server');
+  });
+
+  it('slow searches leave turns for other work, do not mix, and can be called off', async () => {
+    const { findLeg } = phone.session.routing;
+    const requests = [request, { ...request, from: request.to, to: request.from }];
+    const findBoth = () => Promise.all(requests.map((body) => findLeg(body)));
+    const expected = await findBoth();
+    const otherWork = jest.fn();
+    const { restart } = Frontier.prototype;
+    const slowed = jest.spyOn(Frontier.prototype, 'restart').mockImplementation(function () {
+      advanceClock(50);
+      clock.after(0, otherWork);
+      restart.call(this);
+    });
+    await findLeg(request);
+    expect(otherWork).toHaveBeenCalled();
+    expect(await findBoth()).toEqual(expected);
+
+    const asking = new AbortController();
+    slowed.mockImplementationOnce(function () {
+      asking.abort();
+      this.restart();
+    });
+    await expect(findLeg(request, asking.signal)).rejects.toThrow('called off');
   });
 
   it('a straight leg has the heights of the ground, but only where packs hold all of it', async () => {

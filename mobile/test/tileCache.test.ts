@@ -64,6 +64,19 @@ test('error pages and torn files are purged', async () => {
   expect(phone.tilePaths()).toEqual([sound]);
 });
 
+test('Storage does not wait for a sweep that is reading tiles', async () => {
+  view(3);
+  const { tileFiles } = phone.session;
+  const { inspect } = tileFiles;
+  let viewed;
+  jest.spyOn(tileFiles, 'inspect').mockImplementationOnce(async (key) => {
+    ({ viewed } = await phone.cache().usage());
+    return inspect(key);
+  });
+  await phone.sweep();
+  expect(viewed).toBeCloseTo(3000, -2);
+});
+
 test('after a rebuild, tiles stay until they are renewed: the latest, then any seen', async () => {
   const viewed = view(305);
   const renewed = () => viewed.filter((path) => phone.versionAt(path) === 'rebuilt');
@@ -114,18 +127,40 @@ test('deleting an account removes its packs and the viewed tiles, and no other p
 
 const fetches = () => phone.state('tileSignal').fetches;
 
-test('in mid-ride nothing is swept, and a pack’s map does not depend on the signal', async () => {
-  await phone.sweep();
-  const listed = jest.spyOn(phone.session.tileFiles, 'list');
-  phone.session.map.focusHomeMap({ centre: at(0, 0) });
-  advanceClock(HOUR_MS);
-  await phone.receive(
+const setOff = () =>
+  phone.receive(
     [4, 3, 2, 1, 0].map((ageS) => ({
       t: clock.now() - ageS * 1000,
       ...at(0, -15 * ageS),
       accuracyM: 5,
     })),
   );
+
+test('in mid-ride the cap is held, and tiles are listed only when it is near', async () => {
+  view(400, 1e6);
+  await phone.sweep();
+  const listed = jest.spyOn(phone.session.tileFiles, 'list');
+  await setOff();
+  async function rideOn(viewedMb: number, takenMb: number) {
+    view(viewedMb, 1e6);
+    phone.freeBytes -= takenMb * 1e6;
+    await phone.tick(MINUTE_MS / 2);
+    await phone.cache().withTilesAtRest(() => {});
+    return [phone.tilePaths().length, listed.mock.calls.length];
+  }
+  expect(await rideOn(460, 60)).toEqual([460, 0]);
+  // Another app frees some of the disk.
+  expect(await rideOn(460, -2000)).toEqual([460, 0]);
+  expect(await rideOn(480, 20)).toEqual([450, 1]);
+  expect(await rideOn(10, 10)).toEqual([460, 1]);
+});
+
+test('in mid-ride nothing else is swept, and a pack’s map does not depend on the signal', async () => {
+  await phone.sweep();
+  const listed = jest.spyOn(phone.session.tileFiles, 'list');
+  phone.session.map.focusHomeMap({ centre: at(0, 0) });
+  advanceClock(HOUR_MS);
+  await setOff();
   await phone.tick(4 * MINUTE_MS);
   expect([fetches(), listed.mock.calls.length]).toEqual(['outside-packs', 0]);
   await phone.tick(2 * MINUTE_MS);

@@ -3,6 +3,7 @@ import { extractCells, extractCorridor } from '@dustline/core/routing/extract';
 import { readGraph } from '@dustline/core/routing/graph';
 import { joinGraphs } from '@dustline/core/routing/join';
 import { Router } from '@dustline/core/routing/router';
+import { finish } from '@dustline/core/steps';
 import { sketch } from './support/sketch';
 
 // Far enough apart for each place to have a cell of its own.
@@ -22,7 +23,7 @@ const around = (map, names) =>
   );
 
 function rideAcross(map, parts) {
-  const router = new Router(joinGraphs(parts), { covers: () => true });
+  const router = new Router(finish(joinGraphs(parts)), { covers: () => true });
   return map.spell(router.leg({ from: map.places.A, to: map.places.F, profile: 'road' }).geometry);
 }
 

@@ -6,6 +6,7 @@ import { correctHeights } from '@dustline/core/route/heights';
 import { asImported } from '@dustline/core/route/ownHeights';
 import { matchLine } from '@dustline/core/routing/match';
 import { guideSchema } from '@dustline/core/schemas/guide';
+import { finish } from '@dustline/core/steps';
 import fc from 'fast-check';
 import { at, ORIGIN } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
@@ -32,9 +33,11 @@ function guideThrough(places: string) {
   const corners = map.line(places);
   const distances = cumulativeM(corners);
   const length = Math.ceil(lengthM(corners) / 20) + 1;
-  return matchLine(
-    map.graph,
-    Array.from({ length }, (_, i) => pointAt(corners, distances, i * 20)),
+  return finish(
+    matchLine(
+      map.graph,
+      Array.from({ length }, (_, i) => pointAt(corners, distances, i * 20)),
+    ),
   ).guide;
 }
 const about = (metres: number) => expect.closeTo(metres, -2);
@@ -80,7 +83,7 @@ test('any line gets a valid guide whose spans run from its start to its end', ()
   const faraway = fc.constantFrom<LinePoint>([90, 0], [-90, 180], [0, 179.99], [0, -179.99]);
   fc.assert(
     fc.property(fc.array(fc.oneof(nearby, onWay, onWay, faraway), { minLength: 2 }), (line) => {
-      const { guide, heights } = matchLine(map.graph, line);
+      const { guide, heights } = finish(matchLine(map.graph, line));
       const { surfaces } = guideSchema.parse(guide);
       expect(heights.filter((height) => height === 700 || height === undefined)).toHaveLength(
         line.length,
@@ -101,7 +104,7 @@ test.each([15, 120, 1000])('with a point every %i m, a line warns as its road do
     return [lat, lon, 500 + 40 * Math.sin((i * stepM) / 200)];
   });
   const imported = correctHeights(routeAlong(line));
-  const match = matchLine(road.graph, line);
+  const match = finish(matchLine(road.graph, line));
   const route = correctHeights(imported, { ...match, heights: match.heights as number[] });
 
   const [{ fromM, toM, gradePct }] = steepStretches(planned, 12);

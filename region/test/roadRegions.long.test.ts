@@ -5,6 +5,7 @@ import { distanceM, toLatLon, toLinePoint, travel } from '@dustline/core/geo/poi
 import { simplifyLine } from '@dustline/core/geo/simplify';
 import { steepStretches } from '@dustline/core/route/grade';
 import { matchLine } from '@dustline/core/routing/match';
+import { finish } from '@dustline/core/steps';
 import { importGpxFile } from '@dustline/dev/commands/gpxFiles';
 import { SHARED_DIR } from '@dustline/dev/paths';
 import { sharedLegs } from '@dustline/dev/region/sharedLegs';
@@ -61,7 +62,7 @@ describeWith('shared data')('Andorra', () => {
       const geometry = simplifyLine(leg.geometry, 10).map((point) =>
         toLinePoint(travel(toLatLon(point), 360 * random(), strayM())),
       );
-      const { guide } = matchLine(andorra.graph, geometry);
+      const { guide } = finish(matchLine(andorra.graph, geometry));
       const onMap = guide.surfaces.filter(({ surface }) => surface !== 'off-map');
       expect(totalM(onMap) / totalM(guide.surfaces)).toBeGreaterThanOrEqual(0.95);
 
@@ -86,7 +87,7 @@ describeWith('shared data')('Andorra', () => {
     const [{ geometry }] = importGpxFile(
       join(SHARED_DIR, 'gpx/files/komoot-andorra-climb.gpx'),
     ).routes;
-    const { cues, cautions } = matchLine(andorra.graph, geometry).guide;
+    const { cues, cautions } = finish(matchLine(andorra.graph, geometry)).guide;
     const upTheValley = cues.filter(({ atM }) => atM > 4000 && atM < 15_000);
     expect(upTheValley.map(({ turn, exit }) => exit ?? turn).join(' ')).toBe(
       '1 1 1 keep-right 2 2 2 2 2 2',

@@ -7,6 +7,7 @@ import { mercatorX, mercatorY, tileAt } from '../map/mercator';
 import { memoize } from '../memoize';
 import { PACK_CORRIDOR_M } from '../routing/extract';
 import type { MapLayer } from '../schemas/region';
+import { countInSteps, type Steps } from '../steps';
 import { centrelineOf } from './centreline';
 
 /** Offline, a phone's map fills in for a missing tile from this many zooms above it. */
@@ -110,7 +111,7 @@ export const cellsOf = memoize((shape: PackShape): ReadonlySet<Cell> => {
 });
 
 /** A pack's tiles, far zooms first, so that a download that is cut short covers all of it. */
-export function tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): TileKey[] {
+export function* tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): Steps<TileKey[]> {
   const closestZoom = !shape.closeUp
     ? CELL_ZOOM
     : 'box' in shape
@@ -119,9 +120,10 @@ export function tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): TileK
   const cells = cellsOf(shape);
   const keys: TileKey[] = [];
   for (let z = FARTHEST_ZOOM; z <= closestZoom; z++) {
-    for (const tile of Uint32Array.from(z === CELL_ZOOM ? cells : tilesAt(shape, z)).sort()) {
-      for (const layer of layers) keys.push(`${layer}/${z}/${tile >>> z}/${tile % 2 ** z}`);
-    }
+    const tiles = Uint32Array.from(z === CELL_ZOOM ? cells : tilesAt(shape, z)).sort();
+    yield* countInSteps(tiles.length, (i) => {
+      for (const layer of layers) keys.push(`${layer}/${z}/${tiles[i] >>> z}/${tiles[i] % 2 ** z}`);
+    });
   }
   return keys;
 }

@@ -79,16 +79,41 @@ export interface RegionColumns extends Columns {
   nodeDepthS: Float32Array;
 }
 
-export interface Graph extends RegionColumns {
-  chunks: Flatbush;
+export interface Graph extends Omit<RegionColumns, 'chunkTree'> {
+  chunks: { search(west: number, south: number, east: number, north: number): number[] };
   landmarkCount: number;
 }
 
+/** An extract as it was read, with the bytes of its tree. */
+export type Extract = Graph & Columns;
+
+export const readTree = (tree: Columns['chunkTree']): Flatbush =>
+  Flatbush.from(tree.buffer, tree.byteOffset);
+
 export const graphOf = (columns: RegionColumns): Graph => ({
   ...columns,
-  chunks: Flatbush.from(columns.chunkTree.buffer, columns.chunkTree.byteOffset),
+  chunks: readTree(columns.chunkTree),
   landmarkCount: REGION_LANDMARKS,
 });
+
+/** Stands in for what only a region's graph has. */
+export function asGraph<Own extends Omit<Columns, 'chunkTree'>>(
+  columns: Own,
+  chunks: Graph['chunks'],
+): Graph & Own {
+  const nodeCount = columns.nodeFlags.length;
+  const nodeDepthCost = new Float32Array(PROFILE_ORDER.length * nodeCount);
+  return {
+    ...columns,
+    chunks,
+    nodeIsland: new Uint32Array(nodeCount),
+    nodeLandmarkRow: new Uint32Array(nodeCount).map((_, node) => node),
+    nodeDepthCost,
+    landmarkTimeS: new Float32Array(),
+    nodeDepthS: new Float32Array(),
+    landmarkCount: columns.landmarkCost.length / nodeDepthCost.length,
+  };
+}
 
 const COLUMN_NAMES = Object.keys(COLUMNS) as ColumnName[];
 const COLUMN_COUNTS: Record<number, number | undefined> = {
@@ -130,7 +155,7 @@ export function writeGraph(extract: Columns, format: 1 | 2 = FORMAT_VERSION): Ar
 }
 
 /** Views an extract in place, without copying it. */
-export function readGraph(buffer: ArrayBufferLike): Graph {
+export function readGraph(buffer: ArrayBufferLike): Extract {
   const words = new Uint32Array(buffer, 0, buffer.byteLength >>> 2);
   const [magic, version] = words;
   const count = COLUMN_COUNTS[version] ?? 0;
@@ -148,18 +173,8 @@ export function readGraph(buffer: ArrayBufferLike): Graph {
       new COLUMNS[name](buffer as ArrayBuffer, offsets[i], lengths[i]),
     ]),
   ) as unknown as Columns;
-  const nodeCount = columns.nodeFlags.length;
   columns.edgeCalendar ??= new Uint32Array(columns.edgeFlags.length);
-  columns.nodeCalendar ??= new Uint32Array(nodeCount);
+  columns.nodeCalendar ??= new Uint32Array(columns.nodeFlags.length);
   columns.edgeBends ??= new Uint8Array(columns.edgeFlags.length);
-  const nodeDepthCost = new Float32Array(PROFILE_ORDER.length * nodeCount);
-  const graph = graphOf({
-    ...columns,
-    nodeIsland: new Uint32Array(nodeCount),
-    nodeLandmarkRow: new Uint32Array(nodeCount).map((_, node) => node),
-    nodeDepthCost,
-    landmarkTimeS: new Float32Array(),
-    nodeDepthS: new Float32Array(),
-  });
-  return { ...graph, landmarkCount: columns.landmarkCost.length / nodeDepthCost.length };
+  return asGraph(columns, readTree(columns.chunkTree));
 }

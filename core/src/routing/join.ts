@@ -1,7 +1,7 @@
+import { countInSteps, mapInSteps, type Steps } from '../steps';
 import { edgeLengthM, forProfile, linkNodes } from './arcs';
-import { readGraph, writeGraph, type Columns, type Graph } from './graph';
+import { asGraph, readTree, type Columns, type Extract, type Graph } from './graph';
 import { PROFILE_ORDER } from './profiles';
-import { indexEdges } from './snap';
 import { readText, TextTable } from './texts';
 
 type Column = Columns[keyof Columns];
@@ -12,92 +12,121 @@ interface Places {
   count: number;
 }
 
+const rowsLike = (parts: Extract[], name: keyof Columns): Int32Array[] =>
+  parts.map((part) => new Int32Array(part[name].length).fill(-1));
+
+/** Visits each row of each part's column in turn. */
+function* eachRow(columns: Column[], visit: (p: number, row: number) => unknown): Steps<void> {
+  for (const [p, { length }] of columns.entries())
+    yield* countInSteps(length, visit.bind(undefined, p));
+}
+
 /** Extracts number their nodes afresh, so it is by where they lie that they are known again. */
-function placeNodes(parts: Graph[]): Places {
+function* placeNodes(parts: Extract[]): Steps<Places> {
   const byPosition = new Map<number, number>();
-  const ofParts = parts.map(({ arcHead, edgeFirstPoint, pointLat, pointLon, nodeFlags }) => {
-    const places = new Int32Array(nodeFlags.length).fill(-1);
-    arcHead.forEach((node, arc) => {
-      if (places[node] >= 0) return;
-      const point = arc & 1 ? edgeFirstPoint[arc >> 1] : edgeFirstPoint[(arc >> 1) + 1] - 1;
-      // Part of the latitude, so that the two fit in one number.
-      const position = (pointLat[point] & 0xffffff) * 2 ** 29 + pointLon[point];
-      places[node] = byPosition.get(position) ?? byPosition.set(position, byPosition.size).size - 1;
-    });
-    return places;
+  const ofParts = rowsLike(parts, 'nodeFlags');
+  const heads = parts.map(({ arcHead }) => arcHead);
+  yield* eachRow(heads, (p, arc) => {
+    const node = heads[p][arc];
+    if (ofParts[p][node] >= 0) return;
+    const { edgeFirstPoint, pointLat, pointLon } = parts[p];
+    const point = arc & 1 ? edgeFirstPoint[arc >> 1] : edgeFirstPoint[(arc >> 1) + 1] - 1;
+    // Part of the latitude, so that the two fit in one number.
+    const position = (pointLat[point] & 0xffffff) * 2 ** 29 + pointLon[point];
+    ofParts[p][node] =
+      byPosition.get(position) ?? byPosition.set(position, byPosition.size).size - 1;
   });
   return { ofParts, count: byPosition.size };
 }
 
 /** An edge is one of an earlier part's if it has the same ends and the same length. */
-function placeEdges(parts: Graph[], nodes: Places): Places {
-  const byTail = new Map<number, { place: number; head: number; lengthM: number; part: Graph }[]>();
-  let count = 0;
-  const ofParts = parts.map((part, p) =>
-    new Int32Array(part.edgeFlags.length).map((_, edge) => {
-      const head = nodes.ofParts[p][part.arcHead[2 * edge]];
-      const tail = nodes.ofParts[p][part.arcHead[2 * edge + 1]];
-      const lengthM = edgeLengthM(part, edge);
-      const known = byTail.get(tail) ?? [];
-      const same = known.find(
-        (other) => other.part !== part && other.head === head && other.lengthM === lengthM,
-      );
-      if (same) return Object.assign(same, { part }).place;
-      known.push({ place: count, head, lengthM, part });
-      byTail.set(tail, known);
-      return count++;
-    }),
-  );
-  return { ofParts, count };
+function* placeEdges(parts: Extract[], nodes: Places): Steps<Places & { firstPart: number[] }> {
+  const ofParts = rowsLike(parts, 'edgeFlags');
+  const [heads, lengthsM, firstPart, lastPart]: number[][] = [[], [], [], []];
+  // The edges that leave each node form a list, from the latest back.
+  const latestFrom = new Int32Array(nodes.count).fill(-1);
+  const earlier: number[] = [];
+  yield* eachRow(ofParts, (p, edge) => {
+    const head = nodes.ofParts[p][parts[p].arcHead[2 * edge]];
+    const tail = nodes.ofParts[p][parts[p].arcHead[2 * edge + 1]];
+    const lengthM = edgeLengthM(parts[p], edge);
+    let place = -1;
+    for (let other = latestFrom[tail]; other >= 0; other = earlier[other]) {
+      if (lastPart[other] !== p && heads[other] === head && lengthsM[other] === lengthM)
+        place = other;
+    }
+    if (place < 0) {
+      place = latestFrom[tail] = earlier.push(latestFrom[tail]) - 1;
+      heads.push(head);
+      lengthsM.push(lengthM);
+      firstPart.push(p);
+    }
+    lastPart[place] = p;
+    ofParts[p][edge] = place;
+  });
+  return { ofParts, count: heads.length, firstPart };
 }
 
-/** One column from those of the parts. Where they overlap, the first part's value stands. */
-function gather<C extends Column>({ ofParts, count }: Places, columns: C[]): C {
+/**
+ * One column from those of the parts. Where they overlap, the first part's value stands. Values that
+ * each part numbered by itself are looked up in its `numbers`.
+ */
+function* gather<C extends Column>(
+  { ofParts, count }: Places,
+  columns: C[],
+  numbers?: Int32Array[],
+): Steps<C> {
   const whole = new (columns[0].constructor as new (length: number) => C)(count);
+  function copy(places: Int32Array, column: C, number?: Int32Array): void {
+    for (let i = 0, { length } = places; i < length; i++)
+      whole[places[i]] = number ? number[column[i]] : column[i];
+  }
   for (let p = columns.length - 1; p >= 0; p--) {
-    const [places, column] = [ofParts[p], columns[p]];
-    for (let i = 0; i < places.length; i++) whole[places[i]] = column[i];
+    copy(ofParts[p], columns[p], numbers?.[p]);
+    yield;
   }
   return whole;
 }
 
 /** Gathers labels that each part gave by itself. Those that share a row become one, and 0 stays 0. */
-function gatherLabels({ ofParts, count }: Places, columns: Column[]): Uint32Array {
+function* gatherLabels({ ofParts, count }: Places, columns: Column[]): Steps<Uint32Array> {
   const whole = new Uint32Array(count);
   const lower = new Map<number, number>();
   const rootOf = (label: number): number =>
     lower.has(label) ? rootOf(lower.get(label) as number) : label;
-  columns.forEach((column, p) => {
-    ofParts[p].forEach((place, i) => {
-      if (!column[i]) return;
-      const label = rootOf(column[i] * columns.length + p);
-      const other = rootOf((whole[place] ||= label));
-      if (other !== label) lower.set(Math.max(label, other), Math.min(label, other));
-    });
+  yield* eachRow(ofParts, (p, row) => {
+    if (!columns[p][row]) return;
+    const own = columns[p][row] * columns.length + p;
+    const held = (whole[ofParts[p][row]] ||= own);
+    if (held === own) return;
+    const [label, other] = [rootOf(own), rootOf(held)];
+    if (other !== label) lower.set(Math.max(label, other), Math.min(label, other));
   });
-  const roots = whole.map(rootOf);
-  const ranks = new Map(
-    [...new Set(roots).add(0)].sort((a, b) => a - b).map((root, rank) => [root, rank]),
-  );
-  return roots.map((root) => ranks.get(root) as number);
+  const roots = new Set([0]);
+  yield* countInSteps(count, (i) => roots.add((whole[i] = rootOf(whole[i]))));
+  const ranks = new Map<number, number>();
+  new Uint32Array(roots).sort().forEach((root, rank) => ranks.set(root, rank));
+  yield* countInSteps(count, (i) => (whole[i] = ranks.get(whole[i]) as number));
+  return whole;
 }
 
-function gatherPoints(
-  parts: Graph[],
+function* gatherPoints(
+  parts: Extract[],
   edges: Places,
-): Pick<Columns, 'edgeFirstPoint' | 'pointLat' | 'pointLon' | 'pointHeightDm' | 'pointAtM'> {
+): Steps<Pick<Columns, 'edgeFirstPoint' | 'pointLat' | 'pointLon' | 'pointHeightDm' | 'pointAtM'>> {
   const edgeFirstPoint = new Uint32Array(edges.count + 1);
   const runs: { part: Graph; from: number; to: number; at: number }[] = [];
   let next = 0;
-  parts.forEach((part, p) => {
-    edges.ofParts[p].forEach((place, edge) => {
-      if (place !== next) return;
-      const [from, to] = [part.edgeFirstPoint[edge], part.edgeFirstPoint[edge + 1]];
-      const run = runs.at(-1);
-      if (run?.part === part && run.to === from) run.to = to;
-      else runs.push({ part, from, to, at: edgeFirstPoint[place] });
-      edgeFirstPoint[++next] = edgeFirstPoint[place] + to - from;
-    });
+  yield* eachRow(edges.ofParts, (p, edge) => {
+    if (edges.ofParts[p][edge] !== next) return;
+    const part = parts[p];
+    const from = part.edgeFirstPoint[edge];
+    const to = part.edgeFirstPoint[edge + 1];
+    const at = edgeFirstPoint[next];
+    const run = runs.at(-1);
+    if (run?.part === part && run.to === from) run.to = to;
+    else runs.push({ part, from, to, at });
+    edgeFirstPoint[++next] = at + to - from;
   });
   const count = edgeFirstPoint[edges.count];
   const points = {
@@ -108,48 +137,97 @@ function gatherPoints(
   };
   for (const name of Object.keys(points) as (keyof typeof points)[]) {
     for (const { part, from, to, at } of runs) points[name].set(part[name].subarray(from, to), at);
+    yield;
   }
   return { edgeFirstPoint, ...points };
 }
 
-/** An arc takes its turns from the first of the parts that have the most ways at its end. */
-function gatherTurns(
-  parts: Graph[],
-  arcs: Places,
-): Pick<Columns, 'stateArc' | 'stateFirstTurn' | 'turnState' | 'turnCost'> {
-  let { count } = arcs;
-  const ofParts = parts.map(({ stateArc }, p) =>
-    new Int32Array(stateArc.length).map((_, state) => arcs.ofParts[p][state] ?? count++),
-  );
-  const [ways, sourcePart, sourceState] = [0, 1, 2].map(() => new Uint32Array(count));
-  parts.forEach(({ stateArc, arcHead, nodeFirstExit }, p) => {
-    ofParts[p].forEach((place, state) => {
-      const head = arcHead[stateArc[state]];
-      const exits = nodeFirstExit[head + 1] - nodeFirstExit[head];
-      if (exits <= ways[place]) return;
-      ways[place] = exits;
-      sourcePart[place] = p;
-      sourceState[place] = state;
-    });
-  });
-  const stateFirstTurn = new Uint32Array(count + 1);
-  const [turnState, turnCost]: number[][] = [[], []];
-  sourceState.forEach((state, place) => {
-    const part = parts[sourcePart[place]];
-    for (let turn = part.stateFirstTurn[state]; turn < part.stateFirstTurn[state + 1]; turn++) {
-      turnState.push(ofParts[sourcePart[place]][part.turnState[turn]]);
-      turnCost.push(part.turnCost[turn]);
-    }
-    stateFirstTurn[place + 1] = turnState.length;
+/** The parts' trees are searched in turn, since a new one could not be built in steps. */
+function* gatherChunks(
+  parts: Extract[],
+  edges: Places & { firstPart: number[] },
+  edgeFirstPoint: Uint32Array,
+): Steps<Pick<Graph, 'chunks' | 'chunkEdge' | 'chunkPoint'>> {
+  const places = rowsLike(parts, 'chunkEdge');
+  const [chunkEdge, chunkPoint]: number[][] = [[], []];
+  yield* eachRow(places, (p, chunk) => {
+    const part = parts[p];
+    const own = part.chunkEdge[chunk];
+    const edge = edges.ofParts[p][own];
+    if (edges.firstPart[edge] !== p) return;
+    places[p][chunk] = chunkEdge.push(edge) - 1;
+    chunkPoint.push(edgeFirstPoint[edge] + part.chunkPoint[chunk] - part.edgeFirstPoint[own]);
   });
   return {
-    stateArc: gather(
-      { ofParts, count },
-      parts.map(({ stateArc }, p) => stateArc.map((arc) => arcs.ofParts[p][arc])),
+    chunkEdge: new Uint32Array(chunkEdge),
+    chunkPoint: new Uint32Array(chunkPoint),
+    chunks: asOneTree(
+      // Copied, so that the rest of each part can leave memory.
+      parts.map(({ chunkTree }) => chunkTree.slice()),
+      places,
     ),
+  };
+}
+
+function asOneTree(stored: Uint8Array[], places: Int32Array[]): Graph['chunks'] {
+  const trees = stored.map(readTree);
+  return {
+    search(west, south, east, north) {
+      const found: number[] = [];
+      for (let p = 0; p < trees.length; p++) {
+        const tree = trees[p];
+        if (tree.minX > east || tree.maxX < west || tree.minY > north || tree.maxY < south)
+          continue;
+        for (const chunk of tree.search(west, south, east, north))
+          if (places[p][chunk] >= 0) found.push(places[p][chunk]);
+      }
+      return found;
+    },
+  };
+}
+
+/** An arc takes its turns from the first of the parts that have the most ways at its end. */
+function* gatherTurns(
+  parts: Extract[],
+  arcs: Places,
+): Steps<Pick<Columns, 'stateArc' | 'stateFirstTurn' | 'turnState' | 'turnCost'>> {
+  const count = parts.reduce(
+    (sum, { stateArc, arcHead }) => sum + stateArc.length - arcHead.length,
+    arcs.count,
+  );
+  const ofParts = rowsLike(parts, 'stateArc');
+  const [ways, sourcePart, sourceState] = [0, 1, 2].map(() => new Uint32Array(count));
+  let next = arcs.count;
+  yield* eachRow(ofParts, (p, state) => {
+    const { stateArc, arcHead, nodeFirstExit } = parts[p];
+    const place = (ofParts[p][state] = arcs.ofParts[p][state] ?? next++);
+    const head = arcHead[stateArc[state]];
+    const exits = nodeFirstExit[head + 1] - nodeFirstExit[head];
+    if (exits <= ways[place]) return;
+    ways[place] = exits;
+    sourcePart[place] = p;
+    sourceState[place] = state;
+  });
+  const stateFirstTurn = new Uint32Array(count + 1);
+  const most = parts.reduce((sum, part) => sum + part.turnState.length, 0);
+  const [turnState, turnCost] = [new Uint32Array(most), new Uint32Array(most)];
+  let turns = 0;
+  yield* countInSteps(count, (place) => {
+    const p = sourcePart[place];
+    const state = sourceState[place];
+    const part = parts[p];
+    for (let turn = part.stateFirstTurn[state]; turn < part.stateFirstTurn[state + 1]; turn++) {
+      turnState[turns] = ofParts[p][part.turnState[turn]];
+      turnCost[turns++] = part.turnCost[turn];
+    }
+    stateFirstTurn[place + 1] = turns;
+  });
+  const stateArcs = parts.map(({ stateArc }) => stateArc);
+  return {
+    stateArc: yield* gather({ ofParts, count }, stateArcs, arcs.ofParts),
     stateFirstTurn,
-    turnState: new Uint32Array(turnState),
-    turnCost: new Uint32Array(turnCost),
+    turnState: turnState.subarray(0, turns),
+    turnCost: turnCost.subarray(0, turns),
   };
 }
 
@@ -157,78 +235,72 @@ function gatherTurns(
  * One graph from extracts that abut or overlap, so that a leg can run from one into the next. They
  * may be of different editions of the map: give the newest first, since its law then holds.
  */
-export function joinGraphs(parts: Graph[]): Graph {
+export function* joinGraphs(parts: Extract[]): Steps<Graph> {
   if (parts.length === 1) return parts[0];
-  const nodes = placeNodes(parts);
-  const edges = placeEdges(parts, nodes);
-  const arcs: Places = {
-    ofParts: edges.ofParts.map((places) =>
-      new Int32Array(2 * places.length).map((_, arc) => 2 * places[arc >> 1] + (arc & 1)),
-    ),
-    count: 2 * edges.count,
-  };
-  const plain = <Name extends keyof Columns>(places: Places, name: Name): Columns[Name] =>
+  const nodes = yield* placeNodes(parts);
+  const edges = yield* placeEdges(parts, nodes);
+  const arcs: Places = { ofParts: rowsLike(parts, 'arcHead'), count: 2 * edges.count };
+  yield* eachRow(
+    arcs.ofParts,
+    (p, arc) => (arcs.ofParts[p][arc] = 2 * edges.ofParts[p][arc >> 1] + (arc & 1)),
+  );
+  const texts = new TextTable();
+  const textIds: Int32Array[] = [];
+  for (const part of parts) {
+    const ends = part.textFirstChar.subarray(1);
+    textIds.push(
+      new Int32Array(yield* mapInSteps(ends, (_, id) => texts.idOf(readText(part, id)))),
+    );
+  }
+  const column = <Name extends keyof Columns>(
+    places: Places,
+    name: Name,
+    numbers?: Int32Array[],
+  ): Steps<Columns[Name]> =>
     gather(
       places,
       parts.map((part: Columns) => part[name]),
-    );
-  const texts = new TextTable();
-  const textIds = parts.map((part) =>
-    part.textFirstChar.subarray(1).map((_, id) => texts.idOf(readText(part, id))),
-  );
-  const worded = (places: Places, name: keyof Columns): Uint32Array =>
-    gather(
-      places,
-      parts.map((part, p) => new Uint32Array(part[name]).map((id) => textIds[p][id])),
+      numbers,
     );
 
   const edgeCost = new Float32Array(PROFILE_ORDER.length * edges.count);
   const edgeNetwork = new Uint8Array(edgeCost.length);
   for (const profile of PROFILE_ORDER) {
-    forProfile(edgeCost, profile).set(
-      gather(
-        edges,
-        parts.map((part) => forProfile(part.edgeCost, profile)),
-      ),
+    const costs = parts.map((part) => forProfile(part.edgeCost, profile));
+    const networks = parts.map((part) => forProfile(part.edgeNetwork, profile));
+    forProfile(edgeCost, profile).set(yield* gather(edges, costs));
+    forProfile(edgeNetwork, profile).set(
+      new Uint8ClampedArray(yield* gatherLabels(edges, networks)),
     );
-    const networks = gatherLabels(
-      edges,
-      parts.map((part) => forProfile(part.edgeNetwork, profile)),
-    );
-    forProfile(edgeNetwork, profile).set(new Uint8ClampedArray(networks));
   }
-  const arcHead = gather(
-    arcs,
-    parts.map((part, p) => part.arcHead.map((node) => nodes.ofParts[p][node])),
-  );
-  const points = gatherPoints(parts, edges);
-  return readGraph(
-    writeGraph({
-      ...points,
-      ...indexEdges(points),
-      ...linkNodes(arcHead, nodes.count),
-      ...gatherTurns(parts, arcs),
-      edgeClass: plain(edges, 'edgeClass'),
-      edgeSurface: plain(edges, 'edgeSurface'),
-      edgeFlags: plain(edges, 'edgeFlags'),
-      edgeSpeedKmh: plain(edges, 'edgeSpeedKmh'),
-      edgeBends: plain(edges, 'edgeBends'),
-      edgeName: worded(edges, 'edgeName'),
-      edgeRef: worded(edges, 'edgeRef'),
-      edgeNote: worded(edges, 'edgeNote'),
-      edgeCalendar: worded(edges, 'edgeCalendar'),
-      edgeCost,
-      edgeNetwork,
-      arcBearing: plain(arcs, 'arcBearing'),
-      nodeFlags: plain(nodes, 'nodeFlags'),
-      nodeNote: worded(nodes, 'nodeNote'),
-      nodeCalendar: worded(nodes, 'nodeCalendar'),
-      nodePocket: gatherLabels(
-        nodes,
-        parts.map((part) => part.nodePocket),
-      ),
-      landmarkCost: new Float32Array(),
-      ...texts.toColumns(),
-    }),
-  );
+  const points = yield* gatherPoints(parts, edges);
+  const { chunks, ...chunkColumns } = yield* gatherChunks(parts, edges, points.edgeFirstPoint);
+  const columns = {
+    ...points,
+    ...chunkColumns,
+    ...linkNodes(yield* column(arcs, 'arcHead', nodes.ofParts), nodes.count),
+    ...(yield* gatherTurns(parts, arcs)),
+    ...texts.toColumns(),
+    edgeClass: yield* column(edges, 'edgeClass'),
+    edgeSurface: yield* column(edges, 'edgeSurface'),
+    edgeFlags: yield* column(edges, 'edgeFlags'),
+    edgeSpeedKmh: yield* column(edges, 'edgeSpeedKmh'),
+    edgeBends: yield* column(edges, 'edgeBends'),
+    edgeName: yield* column(edges, 'edgeName', textIds),
+    edgeRef: yield* column(edges, 'edgeRef', textIds),
+    edgeNote: yield* column(edges, 'edgeNote', textIds),
+    edgeCalendar: yield* column(edges, 'edgeCalendar', textIds),
+    edgeCost,
+    edgeNetwork,
+    arcBearing: yield* column(arcs, 'arcBearing'),
+    nodeFlags: yield* column(nodes, 'nodeFlags'),
+    nodeNote: yield* column(nodes, 'nodeNote', textIds),
+    nodeCalendar: yield* column(nodes, 'nodeCalendar', textIds),
+    nodePocket: yield* gatherLabels(
+      nodes,
+      parts.map((part) => part.nodePocket),
+    ),
+    landmarkCost: new Float32Array(),
+  };
+  return asGraph(columns, chunks);
 }

@@ -4,6 +4,7 @@ import { cumulativeM } from '../geo/line';
 import { interpolate, type LinePoint } from '../geo/point';
 import { fillHeights } from '../route/heights';
 import { MAX_LINE_POINTS } from '../schemas/common';
+import { mapInSteps, type Steps } from '../steps';
 import type { Graph } from './graph';
 import { matchLine } from './match';
 import { toTenths } from './path';
@@ -43,10 +44,16 @@ export function drapeLine(line: LinePoint[], densify: boolean, heightAt: HeightA
 }
 
 /** A line's guide, with the heights of the ways that it follows, or else of the ground. */
-export function matchWithHeights(graph: Graph, line: LinePoint[], heightAt: HeightAt): Match {
-  const { guide, heights, between } = matchLine(graph, line);
+export function* matchWithHeights(
+  graph: Graph,
+  line: LinePoint[],
+  heightAt: HeightAt,
+): Steps<Match> {
+  const { guide, heights, between } = yield* matchLine(graph, line);
   const onWays = Float64Array.from(heights, (height) => height ?? NaN);
-  const ground = Float64Array.from(line, ([lat, lon]) => heightAt(lat, lon) ?? NaN);
+  const ground = new Float64Array(
+    yield* mapInSteps(line, ([lat, lon]) => heightAt(lat, lon) ?? NaN),
+  );
   const filled = fillHeights(cumulativeM(line), onWays, ground);
   return {
     guide,

@@ -4,6 +4,7 @@ import { distanceM, interpolate, toLatLon, type LatLon, type LinePoint } from '.
 import { EMPTY_GUIDE, joinGuides, UNKNOWN_GROUND_KMH } from '../route/guide';
 import type { Station } from '../route/ownHeights';
 import { MAX_GUIDE_ITEMS, type Guide } from '../schemas/guide';
+import { countInSteps, type Steps } from '../steps';
 import { edgeLengthM } from './arcs';
 import { OutOfSteps } from './frontier';
 import type { Graph } from './graph';
@@ -42,9 +43,14 @@ interface Run {
 const tooLong = (): Refusal =>
   new Refusal('too_large', 'This line is too long to match to the map. Split it into days.');
 
-function sampleLine(line: readonly LinePoint[], distances: Float64Array, stepM: number): Sample[] {
+function* sampleLine(
+  line: readonly LinePoint[],
+  distances: Float64Array,
+  stepM: number,
+): Steps<Sample[]> {
   const samples = [{ ...toLatLon(line[0]), lineM: 0 }];
-  for (let i = 1; i < line.length; i++) {
+  yield* countInSteps(line.length - 1, (segment) => {
+    const i = segment + 1;
     const segmentM = distances[i] - distances[i - 1];
     const parts =
       segmentM > MAX_SEGMENT_M ? 1 : 1 + Math.floor(segmentM / (MAX_STEP_M - 2 * MIN_STEP_M));
@@ -54,7 +60,7 @@ function sampleLine(line: readonly LinePoint[], distances: Float64Array, stepM: 
       samples.push({ ...point, lineM: distances[i] - segmentM * (1 - part / parts) });
     }
     if (samples.length > MAX_SAMPLES) throw tooLong();
-  }
+  });
   return samples;
 }
 
@@ -130,32 +136,36 @@ function offMapGuide(startM: number, endM: number): Guide {
   return { ...EMPTY_GUIDE, surfaces: [{ fromM, toM, surface: 'off-map', durationS }] };
 }
 
-function findRuns(graph: Graph, samples: Sample[], noiseM: number): Run[] {
+function* findRuns(graph: Graph, samples: Sample[], noiseM: number): Steps<Run[]> {
   try {
-    return runsOf(graph, tracePoints(graph, samples, noiseM), samples);
+    return runsOf(graph, yield* tracePoints(graph, samples, noiseM), samples);
   } catch (error) {
     throw error instanceof OutOfSteps ? tooLong() : error;
   }
 }
 
 /** What the map knows of a line that came from elsewhere, measured along that line as it is. */
-export function matchLine(graph: Graph, line: readonly LinePoint[]): LineMatch {
+export function* matchLine(graph: Graph, line: readonly LinePoint[]): Steps<LineMatch> {
   const distances = cumulativeM(line);
-  const sparse = sampleLine(line, distances, MIN_STEP_M);
-  const noiseM = noiseOf(graph, sparse);
-  const samples = noiseM > PRECISE_NOISE_M ? sparse : sampleLine(line, distances, PRECISE_STEP_M);
+  const sparse = yield* sampleLine(line, distances, MIN_STEP_M);
+  const noiseM = yield* noiseOf(graph, sparse);
+  const samples =
+    noiseM > PRECISE_NOISE_M ? sparse : yield* sampleLine(line, distances, PRECISE_STEP_M);
   const heights: LineMatch['heights'] = line.map(() => undefined);
   const between: Station[][] = [];
   const guides: Guide[] = [];
   let describedM = 0;
   let point = 0;
-  for (const run of findRuns(graph, samples, noiseM)) {
+  for (const run of yield* findRuns(graph, samples, noiseM)) {
+    yield;
     guides.push(offMapGuide(describedM, run.lineM[0]), guideOfRun(graph, run, noiseM));
     describedM = run.lineM[run.lineM.length - 1];
     while (distances[point] < run.lineM[0]) point++;
     const first = point;
     while (distances[point] <= describedM) point++;
-    const profile = wayProfile(pathLine(graph, run.path), distances.subarray(first, point), (atM) =>
+    yield;
+    const way = pathLine(graph, run.path);
+    const profile = yield* wayProfile(way, distances.subarray(first, point), (atM) =>
       convert(atM, run.lineM, run.pathM),
     );
     between.push(profile.between);

@@ -3,6 +3,7 @@ import { Refusal } from '../api/errors';
 import type { LatLon } from '../geo/point';
 import { isSameStop } from '../route/corridor';
 import type { RidingProfile } from '../schemas/route';
+import { countInSteps, type Steps } from '../steps';
 import { edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
 import { OutOfSteps } from './frontier';
 import type { Graph } from './graph';
@@ -17,6 +18,7 @@ const EITHER_SIDE_M = 10;
 /** A forecourt is often for customers only, so such ways are ridden, but not as short cuts. */
 const DESTINATION_RATE = 5;
 const MAX_STEPS = 1_000_000;
+const AT_ONCE = { places: 20, steps: 200 };
 
 /** Where a ride to one of the places ends. */
 export interface Entrance extends Snap {
@@ -69,13 +71,14 @@ export const eitherWay = (graph: Graph, { arc, atM, lineM }: Outset): Outset[] =
     { arc: arc ^ 1, atM: edgeLengthM(graph, arc >> 1) - atM, lineM },
   ].filter((outset) => isLawful(graph, outset.arc));
 
-export function entrancesOf(
+export function* entrancesOf(
   graph: Graph,
   profile: RidingProfile,
   places: readonly LatLon[],
-): RideSearch['entrances'] {
+): Steps<RideSearch['entrances']> {
   const entrances: RideSearch['entrances'] = new Map();
-  places.forEach((point, place) => {
+  function addEntrances(place: number): void {
+    const point = places[place];
     const snaps = ENTRANCE_RADII_M.reduce<Snap[]>(
       (found, radiusM) => (found.length > 0 ? found : groundWays(graph, profile, point, radiusM)),
       [],
@@ -86,7 +89,8 @@ export function entrancesOf(
       if (snap !== snaps[0] && mayBeFarCarriageway) continue;
       entrances.set(snap.edge, [...(entrances.get(snap.edge) ?? []), { ...snap, place }]);
     }
-  });
+  }
+  yield* countInSteps(places.length, addEntrances, AT_ONCE.places);
   return entrances;
 }
 
@@ -98,10 +102,14 @@ function mayTurn(graph: Graph, from: number, to: number): boolean {
 }
 
 /**
- * The lawful rides from any of the outsets to the places, quickest first, all in one search. An arc
- * is ridden again from each separate pass of the line, so that a loop finds a place both times.
+ * Offers the lawful rides from any of the outsets to the places, quickest first, until one is taken.
+ * An arc is ridden again from each separate pass of the line, so that a loop finds a place both times.
  */
-export function* ridesToPlaces(graph: Graph, search: RideSearch): Generator<Arrival, void> {
+export function* rideToPlaces(
+  graph: Graph,
+  search: RideSearch,
+  isTaken: (arrival: Arrival) => boolean,
+): Steps<Arrival | undefined> {
   const { outsets, entrances, back, maxSteps = Infinity, isWanted = () => true } = search;
   const { edgeCost, obstacleCost } = search.costs;
   const queue = new FlatQueue<Step>();
@@ -128,17 +136,20 @@ export function* ridesToPlaces(graph: Graph, search: RideSearch): Generator<Arri
     queueAt(lengthM - fromM);
   }
 
-  for (const { arc, atM, lineM } of outsets) {
+  yield* countInSteps(outsets.length, (i) => {
+    const { arc, atM, lineM } = outsets[i];
     const start = { lineM, rideM: 0, cost: 0 };
     if (back) rideAlong(arc ^ 1, edgeLengthM(graph, arc >> 1) - atM, start);
     else rideAlong(arc, atM, start);
-  }
+  });
   for (let step, steps = 0; (step = queue.pop()); steps++) {
     const { arc, lineM, rideM, entrance } = step;
     if (steps > maxSteps) throw new OutOfSteps();
     if (steps > MAX_STEPS) throw new Refusal('too_large', 'There are too many roads to search.');
+    if (steps % AT_ONCE.steps === 0) yield;
     if (entrance) {
-      yield { lineM, rideM, entrance };
+      const arrival = { lineM, rideM, entrance };
+      if (isTaken(arrival)) return arrival;
       continue;
     }
     const earlier = ridden.get(arc) ?? [];
@@ -152,4 +163,5 @@ export function* ridesToPlaces(graph: Graph, search: RideSearch): Generator<Arri
       if (isOpen(exit) && (!isOpen(arc) || follows(arc, exit))) rideAlong(exit, 0, step);
     }
   }
+  return undefined;
 }

@@ -13,6 +13,7 @@ function scaledBound(
   profile: RidingProfile,
   edgeCost: EdgeCost,
 ): Costs['lowerBoundTo'] {
+  if (graph.landmarkCount === 0) return () => () => 0;
   return (end) => {
     const share = (sharesOf(graph)[profile] ??= forProfile(graph.edgeCost, profile).reduce(
       (least, usual, edge) => (edgeCost(edge) / usual < least ? edgeCost(edge) / usual : least),

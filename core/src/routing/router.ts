@@ -12,6 +12,7 @@ import type {
 import { distanceM, toLatLon, type LatLon } from '../geo/point';
 import { MAX_LINE_POINTS } from '../schemas/common';
 import type { RidingProfile } from '../schemas/route';
+import { finish, type Steps } from '../steps';
 import { forProfile } from './arcs';
 import { profileCosts, type Costs } from './costs';
 import { Frontier } from './frontier';
@@ -20,7 +21,7 @@ import { guideAlong } from './guide';
 import { isThroughRoad } from './loops/area';
 import { findLoops } from './loops/findLoops';
 import { pathLine, toTenths, type Path } from './path';
-import { eitherWay, entrancesOf, ridesToPlaces } from './placeRides';
+import { eitherWay, entrancesOf, rideToPlaces } from './placeRides';
 import { quickestCosts } from './quickest';
 import { requestCosts } from './requestCosts';
 import { cheapestPath, forksBehind, isCutOff, placeGoal, tarmacGoal } from './search';
@@ -49,7 +50,10 @@ function noPath({ date, blocked = [] }: TarmacRequest, doing: string): Refusal {
   return new Refusal('no_path', `No ${way} ${doing}.`);
 }
 
-/** Finds legs on a graph: a whole region's on the server, or an extract of it on a phone. */
+/**
+ * Finds legs on a graph: a whole region's on the server, or an extract of it on a phone, which takes
+ * each request in steps. It works on one request at a time.
+ */
 export class Router {
   private readonly frontier: Frontier;
 
@@ -60,47 +64,47 @@ export class Router {
     this.frontier = new Frontier(graph.stateArc.length);
   }
 
-  leg(request: LegRequest): Leg {
+  leg = (request: LegRequest): Leg => finish(this.legInSteps(request));
+  loops = (request: LoopRequest): Loop[] => finish(this.loopsInSteps(request));
+  tarmac = (request: TarmacRequest): Leg => finish(this.tarmacInSteps(request));
+  nearest = (request: NearestRequest): Leg => finish(this.nearestInSteps(request));
+  turnOffs = (request: TurnOffRequest): TurnOff[][] => finish(findTurnOffs(this.graph, request));
+
+  *legInSteps(request: LegRequest): Steps<Leg> {
     const { graph, frontier } = this;
     const { from, to, profile, quickest, date } = request;
     const usual = (quickest ? quickestCosts : profileCosts)(graph, profile);
     const costs = requestCosts(graph, usual, request);
     const { edgeCost, obstacleCost } = costs;
-    const between = (start: Snap, end: Snap): Path | undefined =>
-      isCutOff(graph, profile, costs, start, end)
-        ? undefined
-        : cheapestPath(
-            graph,
-            frontier,
-            edgeCost,
-            start,
-            placeGoal(graph, costs, end),
-            obstacleCost,
-          );
+    function* between(start: Snap, end: Snap): Steps<Path | undefined> {
+      if (isCutOff(graph, profile, costs, start, end)) return undefined;
+      const goal = placeGoal(graph, costs, end);
+      return yield* cheapestPath(graph, frontier, edgeCost, start, goal, obstacleCost);
+    }
 
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
     const [first, last] = [this.nearestWay(from, costs), this.nearestWay(to, costs)];
-    const direct = between(first, last);
-    if (direct) return this.toLeg(direct, date);
+    const direct = yield* between(first, last);
+    if (direct) return yield* this.toLeg(direct, date);
 
     // Nobody is sent against a one-way, so the way round begins where it was entered.
     for (const fork of request.blocked?.length ? forksBehind(graph, first) : []) {
-      const path = between(fork, last);
-      if (path) return this.toLeg(path, date);
+      const path = yield* between(fork, last);
+      if (path) return yield* this.toLeg(path, date);
     }
 
     const ends = this.nearestByNetwork(to, profile, costs);
     for (const [network, start] of this.otherStarts(request, costs)) {
       const end = ends.get(network);
       if (!end || (start.edge === first.edge && end.edge === last.edge)) continue;
-      const path = between(start, end);
-      if (path && path[0].toM > path[0].fromM) return this.toLeg(path, date);
+      const path = yield* between(start, end);
+      if (path && path[0].toM > path[0].fromM) return yield* this.toLeg(path, date);
     }
     throw noPath(request, request.blocked?.length ? 'leads there' : 'joins these two points');
   }
 
   /** Up to three different round trips, best first. */
-  loops(request: LoopRequest): Loop[] {
+  *loopsInSteps(request: LoopRequest): Steps<Loop[]> {
     const { graph } = this;
     const { from, profile, date } = request;
     const costs = requestCosts(graph, profileCosts(graph, profile), { ...request, strict: true });
@@ -113,15 +117,16 @@ export class Router {
     for (const start of [nearest, joined[0], through]) {
       if (!start || tried.has(start.edge)) continue;
       tried.add(start.edge);
-      const loops = findLoops(graph, costs, start, request);
-      if (loops.length > 0)
-        return loops.map(({ path, ...figures }) => ({ ...this.toLeg(path, date), ...figures }));
+      const loops: Loop[] = [];
+      for (const { path, ...figures } of yield* findLoops(graph, costs, start, request))
+        loops.push({ ...(yield* this.toLeg(path, date)), ...figures });
+      if (loops.length > 0) return loops;
     }
     return [];
   }
 
   /** The quickest way out to a paved road. It has no length for a rider who is on one. */
-  tarmac(request: TarmacRequest): Leg {
+  *tarmacInSteps(request: TarmacRequest): Steps<Leg> {
     const { graph, frontier } = this;
     const costs = requestCosts(graph, quickestCosts(graph, request.profile), request);
     const { edgeCost, obstacleCost } = costs;
@@ -131,32 +136,28 @@ export class Router {
       const path =
         graph.edgeFlags[start.edge] & FLAG.tarmac
           ? [{ arc: 2 * start.edge, fromM: start.atM, toM: start.atM }]
-          : cheapestPath(graph, frontier, edgeCost, start, tarmacGoal(graph), obstacleCost);
-      if (path) return this.toLeg(path, request.date);
+          : yield* cheapestPath(graph, frontier, edgeCost, start, tarmacGoal(graph), obstacleCost);
+      if (path) return yield* this.toLeg(path, request.date);
     }
     throw noPath(request, 'leads to tarmac from here');
   }
 
   /** The quickest way to whichever of some places is soonest reached. */
-  nearest({ places, ...request }: NearestRequest): Leg {
+  *nearestInSteps({ places, ...request }: NearestRequest): Steps<Leg> {
     const { graph } = this;
     const costs = requestCosts(graph, quickestCosts(graph, request.profile), request);
-    const entrances = entrancesOf(graph, request.profile, places);
+    const entrances = yield* entrancesOf(graph, request.profile, places);
     const nearest = this.nearestWay(request.from, costs);
     for (const { edge, atM } of [nearest, ...this.otherStarts(request, costs).values()]) {
       const outsets = eitherWay(graph, { arc: 2 * edge, atM, lineM: 0 });
       const search = { costs, outsets, entrances, maxSteps: this.options.maxSteps };
-      const [first] = ridesToPlaces(graph, search);
+      const first = yield* rideToPlaces(graph, search, () => true);
       if (!first) continue;
       const { edge: endEdge, atM: endM } = first.entrance;
       const [to] = pathLine(graph, [{ arc: 2 * endEdge, fromM: endM, toM: endM }]);
-      return this.leg({ ...request, to: toLatLon(to), quickest: true });
+      return yield* this.legInSteps({ ...request, to: toLatLon(to), quickest: true });
     }
     throw noPath(request, 'leads to one from here');
-  }
-
-  turnOffs(request: TurnOffRequest): TurnOff[][] {
-    return findTurnOffs(this.graph, request);
   }
 
   /** The places near a point where a leg can begin or end, nearest first. */
@@ -207,11 +208,13 @@ export class Router {
     return new Map(starts.filter(([, { offsetM }]) => offsetM < reachM));
   }
 
-  private toLeg(path: Path, date: string | undefined): Leg {
+  private *toLeg(path: Path, date: string | undefined): Steps<Leg> {
+    yield;
     const geometry = pathLine(this.graph, path);
     if (geometry.length > MAX_LINE_POINTS) {
       throw new Refusal('too_large', 'This leg is too long for one route. Plan it in parts.');
     }
+    yield;
     const guide = guideAlong(this.graph, path, date);
     return {
       geometry,

@@ -1,4 +1,5 @@
 import type { RidingProfile } from '../schemas/route';
+import { repeatInSteps, type Steps } from '../steps';
 import { classOf, edgeLengthM, exitsOf, forProfile, hasFlag, isLawful } from './arcs';
 import type { Costs, EdgeCost } from './costs';
 import type { Frontier } from './frontier';
@@ -122,14 +123,14 @@ function departuresFrom(graph: Graph, edgeCost: EdgeCost, start: Snap): Departur
 }
 
 /** A* over the graph's states. The law is all in the turns, so no set of costs can relax it. */
-export function cheapestPath(
+export function* cheapestPath(
   graph: Graph,
   frontier: Frontier,
   edgeCost: EdgeCost,
   start: Snap,
   goal: Goal,
   obstacleCost: ObstacleCost = () => 0,
-): Path | undefined {
+): Steps<Path | undefined> {
   const { stateArc, stateFirstTurn, turnState, turnCost } = graph;
   const costOf = (arc: number, fromM: number, toM: number): number =>
     (edgeCost(arc >> 1) * (toM - fromM)) / edgeLengthM(graph, arc >> 1) +
@@ -146,7 +147,9 @@ export function cheapestPath(
     if (atEnd < Infinity) frontier.enqueue(arc, -1, atEnd, atEnd + goal.leastCostAfter(arc));
   }
 
-  for (let fork; (fork = frontier.next(best.cost + ROUNDING_COST)) >= 0;) {
+  yield* repeatInSteps(() => {
+    const fork = frontier.next(best.cost + ROUNDING_COST);
+    if (fork < 0) return false;
     for (let choice = stateFirstTurn[fork]; choice < stateFirstTurn[fork + 1]; choice++) {
       // About half of all states have one way on, and are ridden through without being queued.
       for (let state = fork, turn = choice; ; turn = stateFirstTurn[state]) {
@@ -166,7 +169,8 @@ export function cheapestPath(
         state = next;
       }
     }
-  }
+    return true;
+  });
 
   if (best.arc < 0) return undefined;
   const arcs = [...frontier.trailTo(best.before).map((state) => stateArc[state]), best.arc];

@@ -1,4 +1,5 @@
 import { distanceM, type LatLon } from '../geo/point';
+import { countInSteps, mapInSteps, type Steps } from '../steps';
 import { edgeLengthM, exitsOf, isLawful, turnDeg } from './arcs';
 import { Frontier } from './frontier';
 import type { Graph } from './graph';
@@ -25,6 +26,7 @@ const BEAM_COST = 300;
 export const MAX_STEP_M = 400;
 const MAX_SEARCH_STEPS = 5_000_000;
 const NOISE_SAMPLES = 200;
+const POINTS_AT_ONCE = 10;
 
 export const OFF_MAP = -1;
 
@@ -60,10 +62,15 @@ function turnCost(graph: Graph, from: number, to: number): number {
 }
 
 /** How far some points typically stray from the ways that they follow. */
-export function noiseOf(graph: Graph, points: LatLon[]): number {
+export function* noiseOf(graph: Graph, points: LatLon[]): Steps<number> {
   const stride = Math.ceil(points.length / NOISE_SAMPLES);
-  const offsetsM = points
-    .flatMap((point, i) => (i % stride ? [] : snapsAround(graph, point, REACH_M).slice(0, 1)))
+  const nearest = yield* mapInSteps(
+    points.filter((_, i) => i % stride === 0),
+    (point) => snapsAround(graph, point, REACH_M).slice(0, 1),
+    POINTS_AT_ONCE,
+  );
+  const offsetsM = nearest
+    .flat()
     .map(({ offsetM }) => offsetM)
     .sort((a, b) => a - b);
   return Math.max(0.5, offsetsM[Math.floor(offsetsM.length * 0.75)] ?? 0);
@@ -112,13 +119,14 @@ function rideBetween(
 }
 
 /** The likeliest place on the graph, or off it, of each point in turn (Viterbi's algorithm). */
-export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): TraceStep[] {
+export function* tracePoints(graph: Graph, points: LatLon[], noiseM: number): Steps<TraceStep[]> {
   const frontier = new Frontier(graph.arcHead.length);
   frontier.stepsLeft = MAX_SEARCH_STEPS;
   let offMap: TraceStep = { point: -1, arc: OFF_MAP, atM: 0, cost: 0, entered: [] };
   let onMap: TraceStep[] = [];
 
-  points.forEach((position, point) => {
+  function moveTo(point: number): void {
+    const position = points[point];
     const stepM = distanceM(points[point - 1] ?? position, position);
     const leaving = cheapest([
       offMap,
@@ -152,7 +160,8 @@ export function tracePoints(graph: Graph, points: LatLon[], noiseM: number): Tra
       back.cost += offsetCost(snap.offsetM, noiseM);
     });
     onMap = places;
-  });
+  }
+  yield* countInSteps(points.length, moveTo, POINTS_AT_ONCE);
 
   const trace: TraceStep[] = [];
   for (let guess = cheapest([offMap, ...onMap]); guess.before; guess = guess.before)

@@ -2,6 +2,7 @@ import type { TurnOff, TurnOffRequest } from '../api/routing';
 import { toLatLon, type LatLon } from '../geo/point';
 import { isSameStop } from '../route/corridor';
 import { MAX_DETOUR_M } from '../schemas/place';
+import { mapInSteps, type Steps } from '../steps';
 import { edgeLengthM } from './arcs';
 import type { Graph } from './graph';
 import { pathAlong } from './path';
@@ -9,7 +10,7 @@ import {
   eitherWay,
   entrancesOf,
   groundWays,
-  ridesToPlaces,
+  rideToPlaces,
   type Arrival,
   type Outset,
   type RideSearch,
@@ -56,12 +57,12 @@ const isAtTunnel = (graph: Graph, point?: LatLon): boolean =>
   );
 
 /** Every place where a rider can leave a line, or come back to it. */
-function outsetsAlong(
+function* outsetsAlong(
   graph: Graph,
   entrances: RideSearch['entrances'],
   points: LatLon[],
   stepM: number,
-): Outset[] {
+): Steps<Outset[]> {
   const crossings = (first: number, end: number): Outset[] => {
     // With no GPS in a tunnel, a recording runs straight from mouth to mouth, under other roads.
     if (isAtTunnel(graph, points[first - 1]) && isAtTunnel(graph, points[end])) return [];
@@ -74,9 +75,9 @@ function outsetsAlong(
       );
   };
 
-  const trace = tracePoints(graph, points, noiseOf(graph, points));
+  const trace = yield* tracePoints(graph, points, yield* noiseOf(graph, points));
   const onMap = trace.filter(({ arc }) => arc !== OFF_MAP);
-  const outsets = onMap.flatMap((guess, i) => {
+  const outsets = yield* mapInSteps(onMap, (guess, i) => {
     const { arc, atM, point } = guess;
     const before = onMap[i - 1];
     const isRiddenTo = guess.before === before && before.point < point;
@@ -88,18 +89,18 @@ function outsetsAlong(
       ...(endsOrTurnsRound ? eitherWay(graph, { arc, atM, lineM: point * stepM }) : []),
     ];
   });
-  return outsets.concat(crossings((onMap.at(-1)?.point ?? -1) + 1, points.length));
+  return outsets.flat().concat(crossings((onMap.at(-1)?.point ?? -1) + 1, points.length));
 }
 
 /** For each place, the rides that serve a rider who is at one of its `passesM` on the line. */
-function ridesServing(graph: Graph, search: RideSearch, passesM: number[][]): Arrival[][] {
+function* ridesServing(graph: Graph, search: RideSearch, passesM: number[][]): Steps<Arrival[][]> {
   const passes = passesM.map((all) => all.map((atM) => ({ atM, shortestM: MAX_DETOUR_M })));
   const everyPass = passes.flat();
   const isWanted: RideSearch['isWanted'] = ({ lineM, rideM }) =>
     everyPass.some(({ atM, shortestM }) => rideM + Math.abs(lineM - atM) < shortestM);
 
   const rides = passesM.map((): Arrival[] => []);
-  for (const arrival of ridesToPlaces(graph, { ...search, isWanted })) {
+  yield* rideToPlaces(graph, { ...search, isWanted }, (arrival) => {
     const { lineM, rideM, entrance } = arrival;
     const found = rides[entrance.place];
     for (const pass of passes[entrance.place]) {
@@ -110,7 +111,8 @@ function ridesServing(graph: Graph, search: RideSearch, passesM: number[][]): Ar
         found.push(arrival);
       }
     }
-  }
+    return false;
+  });
   return rides;
 }
 
@@ -125,20 +127,20 @@ function turnOffOf({ lineM: atM, rideM: thereM }: Arrival, returns: Arrival[]): 
 }
 
 /** For each place near a line: where to turn off for it on each pass, and how far it then is. */
-export function findTurnOffs(
+export function* findTurnOffs(
   graph: Graph,
   { polyline, stepM, places }: TurnOffRequest,
-): TurnOff[][] {
-  const entrances = entrancesOf(graph, PROFILE, places);
-  const outsets = outsetsAlong(graph, entrances, polyline.map(toLatLon), stepM);
+): Steps<TurnOff[][]> {
+  const entrances = yield* entrancesOf(graph, PROFILE, places);
+  const outsets = yield* outsetsAlong(graph, entrances, polyline.map(toLatLon), stepM);
   const costs = requestCosts(graph, quickestCosts(graph, PROFILE), {});
   const search = { costs, outsets, entrances };
-  const there = ridesServing(
+  const there = yield* ridesServing(
     graph,
     search,
     places.map(({ passesM }) => passesM),
   );
   const leftAtM = there.map((rides) => rides.map(({ lineM }) => lineM));
-  const back = ridesServing(graph, { ...search, back: true }, leftAtM);
+  const back = yield* ridesServing(graph, { ...search, back: true }, leftAtM);
   return there.map((rides, place) => rides.map((ride) => turnOffOf(ride, back[place])));
 }

@@ -2,6 +2,7 @@ import { cumulativeM, pointAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { GENTLE_GRADE } from '../route/grade';
 import type { Station } from '../route/ownHeights';
+import { mapInSteps, type Steps } from '../steps';
 import { toTenths } from './path';
 
 const STEP_M = 30;
@@ -13,7 +14,7 @@ const SAG_M = { steep: 0.15, gentle: 4 };
 
 interface WayProfile {
   /** NaN where the way has none. */
-  heights: Float64Array;
+  heights: number[];
   between: Station[];
 }
 
@@ -22,11 +23,12 @@ interface WayProfile {
  * corners and longer where it jitters, so the heights keep to the way's grade, and make up the
  * difference where that is gentle.
  */
-export function wayProfile(
+export function* wayProfile(
   way: readonly LinePoint[],
   placesM: Float64Array,
   toWayM: (lineM: number) => number,
-): WayProfile {
+): Steps<WayProfile> {
+  yield;
   const distances = cumulativeM(way);
   const heightAt = (wayM: number): number => pointAt(way, distances, wayM)[2] ?? NaN;
   const between: Station[] = [];
@@ -47,7 +49,7 @@ export function wayProfile(
     return grade;
   }
 
-  const heights = placesM.map((endM, i) => {
+  const heights = yield* mapInSteps(placesM, (endM, i) => {
     const [startM, startHeightM] = [placesM[i - 1] ?? endM, heightM];
     const steps = Math.max(1, Math.round((endM - startM) / STEP_M));
     const stations: Station[] = [];

@@ -1,6 +1,6 @@
-import { distanceM } from '../geo/point';
+import { distanceM, type LatLon } from '../geo/point';
 import { memoize } from '../memoize';
-import type { PlaceIndex } from './placeSearch';
+import { mapInSteps, type Steps } from '../steps';
 import { KIND_POINTS } from './ranking';
 import type { SearchEntry, Term } from './terms';
 
@@ -23,18 +23,26 @@ function meeting(list: SearchEntry[], { start, words, kinds }: Term): Set<Search
   ]);
 }
 
-/** Lists in memory as a `PlaceIndex`. */
-export const listIndex =
-  (lists: SearchEntry[][]): PlaceIndex =>
-  async (terms, near) => {
-    const found = lists
-      .flatMap((list) => {
-        const [first, ...others] = terms.map((term) => meeting(list, term));
-        return [...first].filter((entry) => others.every((entries) => entries.has(entry)));
-      })
-      .map((entry) => ({ entry, awayM: near ? distanceM(near, entry) : 0 }))
-      .sort((a, b) => a.awayM - b.awayM)
-      .map(({ entry }) => entry);
-    const notable = found.slice(NEAREST_KEPT).filter(({ kind }) => KIND_POINTS[kind]);
-    return [...found.slice(0, NEAREST_KEPT), ...notable.slice(0, NEAREST_KEPT)];
-  };
+/** The nearest of some entries, and after those the nearest that are notable. */
+function nearestOf(entries: SearchEntry[], near?: LatLon): SearchEntry[] {
+  const sorted = entries
+    .map((entry) => ({ entry, awayM: near ? distanceM(near, entry) : 0 }))
+    .sort((a, b) => a.awayM - b.awayM)
+    .map(({ entry }) => entry);
+  const notable = sorted.slice(NEAREST_KEPT).filter(({ kind }) => KIND_POINTS[kind]);
+  return [...sorted.slice(0, NEAREST_KEPT), ...notable.slice(0, NEAREST_KEPT)];
+}
+
+/** What a `PlaceIndex` gives, from lists in memory. */
+export function* findInLists(
+  lists: SearchEntry[][],
+  terms: Term[],
+  near?: LatLon,
+): Steps<SearchEntry[]> {
+  function findIn(list: SearchEntry[]): SearchEntry[] {
+    const [first, ...others] = terms.map((term) => meeting(list, term));
+    const found = [...first].filter((entry) => others.every((entries) => entries.has(entry)));
+    return nearestOf(found, near);
+  }
+  return nearestOf((yield* mapInSteps(lists, findIn, 1)).flat(), near);
+}

@@ -6,6 +6,7 @@ import { graphOf, type RegionColumns } from '@dustline/core/routing/graph';
 import { drapeLine, matchWithHeights } from '@dustline/core/routing/lineHeights';
 import { Router } from '@dustline/core/routing/router';
 import type { Coverage } from '@dustline/core/schemas/region';
+import { finish } from '@dustline/core/steps';
 import type { z } from 'zod';
 import type { HeightAt } from '../sources';
 
@@ -34,7 +35,7 @@ export function roadAnswers(data: RoadData, heightAt: HeightAt, maxSteps?: numbe
     turnOffs: (request) => router.turnOffs(request),
     elevation: ({ geometry, densify }) => ({ geometry: drapeLine(geometry, densify, heightAt) }),
     match({ geometry }) {
-      const match = matchWithHeights(graph, geometry, heightAt);
+      const match = finish(matchWithHeights(graph, geometry, heightAt));
       return { ...match, guide: { ...match.guide, mapVersion: data.version } };
     },
     graph: ({ geometry }) => ({

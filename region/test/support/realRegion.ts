@@ -14,6 +14,7 @@ import { quickestCosts } from '@dustline/core/routing/quickest';
 import { Router } from '@dustline/core/routing/router';
 import { cheapestPath, placeGoal } from '@dustline/core/routing/search';
 import { ridingProfileSchema, type RidingProfile } from '@dustline/core/schemas/route';
+import { finish } from '@dustline/core/steps';
 import { SHARED_DIR } from '@dustline/dev/paths';
 import { cachedPack } from '@dustline/dev/region/packs';
 import { sharedLegs } from '@dustline/dev/region/sharedLegs';
@@ -98,12 +99,14 @@ export function testRegion(name: string) {
       const middleOf = (edge: number) => ({ edge, atM: edgeLengthM(graph, edge) / 2, offsetM: 0 });
       for (let pair = 0; pair < 25; pair++) {
         const [from, to] = [0, 1].map(() => edges[Math.floor(random() * edges.length)]);
-        const path = cheapestPath(
-          graph,
-          frontier,
-          (edge) => costs[edge],
-          middleOf(from),
-          placeGoal(graph, bounded, middleOf(to)),
+        const path = finish(
+          cheapestPath(
+            graph,
+            frontier,
+            (edge) => costs[edge],
+            middleOf(from),
+            placeGoal(graph, bounded, middleOf(to)),
+          ),
         );
         const alongPath = dijkstra(graph, costs, from, to, new Set(path?.map(({ arc }) => arc)));
         expect(alongPath).toBeCloseTo(dijkstra(graph, costs, from, to), 6);
@@ -134,7 +137,7 @@ export function testRegion(name: string) {
       const parts = [...colours, cells.slice(0, cells.length / 2)].map((some) =>
         readGraph(extractCells(region.graph, some)),
       );
-      const joined = joinGraphs(i % 2 ? parts : parts.reverse());
+      const joined = finish(joinGraphs(i % 2 ? parts : parts.reverse()));
       const random = seededRandom(i);
       const anywhere = () => toLatLon(geometry[Math.floor(random() * geometry.length)]);
       for (let pair = 0; pair < 10; pair++) {
@@ -142,7 +145,9 @@ export function testRegion(name: string) {
         expect(routerOn(joined).leg(request)).toEqual(routerOn(region.graph).leg(request));
       }
       const inOne = readGraph(extractCells(region.graph, cells));
-      expect(matchLine(joined, geometry).guide).toEqual(matchLine(inOne, geometry).guide);
+      expect(finish(matchLine(joined, geometry)).guide).toEqual(
+        finish(matchLine(inOne, geometry)).guide,
+      );
     });
   });
   return region;

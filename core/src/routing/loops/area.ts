@@ -1,3 +1,4 @@
+import { repeatInSteps, type Steps } from '../../steps';
 import { edgeLengthM } from '../arcs';
 import type { EdgeCost } from '../costs';
 import { Frontier } from '../frontier';
@@ -17,13 +18,13 @@ export const isThroughRoad = ({ arcHead, edgeFlags, nodePocket }: Graph, edge: n
   !nodePocket[arcHead[2 * edge + 1]];
 
 /** The edges that a loop might ride, within `reach` of its start by `measureOf`. */
-export function edgesInReach(
+export function* edgesInReach(
   graph: Graph,
   edgeCost: EdgeCost,
   start: Snap,
   measureOf: EdgeCost,
   reach: number,
-): Set<number> {
+): Steps<Set<number>> {
   const { arcHead, edgeClass, edgeFlags, exitArc, nodeFirstExit, nodeFlags, nodePocket } = graph;
   const { destination } = FLAG;
   const ends = [arcHead[2 * start.edge], arcHead[2 * start.edge + 1]];
@@ -33,11 +34,9 @@ export function edgesInReach(
   const frontier = new Frontier(nodeFlags.length);
   for (const node of ends) frontier.enqueue(node, -1, 0);
 
-  for (
-    let node, count = 0;
-    count < MOST_NODES.atAll && (node = frontier.next(reach)) >= 0;
-    count++
-  ) {
+  yield* repeatInSteps((count) => {
+    const node = frontier.next(reach);
+    if (node < 0 || count === MOST_NODES.atAll) return false;
     const here = frontier.costOf(node);
     for (let exit = nodeFirstExit[node]; exit < nodeFirstExit[node + 1]; exit++) {
       const edge = exitArc[exit] >> 1;
@@ -56,6 +55,7 @@ export function edgesInReach(
       const there = here + measureOf(edge);
       if (there < frontier.costOf(next)) frontier.enqueue(next, node, there);
     }
-  }
+    return true;
+  });
   return edges;
 }

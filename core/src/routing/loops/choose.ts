@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import { SUM } from './network';
 import { lengthError, MOST_SHARED, TOLERANCE, type Wanted } from './score';
 import type { Candidate, LoopSearch } from './search';
@@ -17,7 +18,7 @@ const FIT_BONUS = 0.8;
 const shareOf = ({ sums }: Candidate, sum: number): number => sums[sum] / sums[SUM.lengthM];
 
 /** Up to three loops that differ from each other, best first. */
-export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
+export function* chooseLoops(search: LoopSearch, wanted: Wanted): Steps<Candidate[]> {
   const isWorthOffering = (loop: Candidate): boolean =>
     !loop.spur &&
     lengthError(loop.sums, wanted) <= WORST.error &&
@@ -28,8 +29,9 @@ export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
     Math.max(lengthError(loop.sums, wanted), shareOf(loop, SUM.repeatedM)) <= TOLERANCE;
 
   let pool: Candidate[] = [];
-  function polish(first: Candidate | undefined, steps: number): void {
+  function* polish(first: Candidate | undefined, steps: number): Steps<void> {
     for (let loop = first, step = 0; loop && step < steps; step++) {
+      yield;
       const better = search.improve(loop);
       if (better) pool.push((loop = better));
     }
@@ -47,11 +49,12 @@ export function chooseLoops(search: LoopSearch, wanted: Wanted): Candidate[] {
     for (let i = 0; i < SKETCHES.most; i++) {
       if (search.work > (pool.some(fits) ? SKETCHES.work : SKETCHES.workWhileNoneFits[round]))
         break;
+      yield;
       const sketch = search.sketch();
       if (sketch) pool.push(sketch);
-      polish(sketch, pool.some(fits) ? STEPS.eachSketch : STEPS.whileNoneFits);
+      yield* polish(sketch, pool.some(fits) ? STEPS.eachSketch : STEPS.whileNoneFits);
     }
-    polish(bestOfPool(), STEPS.bestSketch);
+    yield* polish(bestOfPool(), STEPS.bestSketch);
     pool = pool.filter(isWorthOffering);
     const best = bestOfPool();
     if (!best) continue;

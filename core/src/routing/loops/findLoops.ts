@@ -1,5 +1,6 @@
 import type { Loop, LoopRequest } from '../../api/routing';
 import { seededRandom } from '../../random';
+import type { Steps } from '../../steps';
 import { classOf, edgeLengthM } from '../arcs';
 import { edgeTimeS } from '../costs';
 import type { Graph } from '../graph';
@@ -41,23 +42,24 @@ const dirtAlongM = (graph: Graph, path: Path): number =>
     return isDirt ? sum + toM - fromM : sum;
   }, 0);
 
-export function findLoops(
+export function* findLoops(
   graph: Graph,
   asked: RequestCosts,
   start: Snap,
   request: LoopRequest,
-): (Pick<Loop, 'repeatedM' | 'dirtM' | 'bendCount'> & { path: Path })[] {
+): Steps<(Pick<Loop, 'repeatedM' | 'dirtM' | 'bendCount'> & { path: Path })[]> {
   const { distanceM, durationS = 0, headingDeg, seed = 0 } = request;
   const wanted = { measure: distanceM ?? durationS, headingDeg };
   const random = seededRandom(Math.imul(seed + 1, 0x9e3779b1));
   const costs = loopCosts(graph, asked, request);
   const reach = (LONGEST_SHARE * wanted.measure) / 2;
-  const edges = edgesInReach(graph, asked.edgeCost, start, costs.measureOf, reach);
-  let network = loopNetwork(graph, costs, start, edges);
+  const edges = yield* edgesInReach(graph, asked.edgeCost, start, costs.measureOf, reach);
+  let network = yield* loopNetwork(graph, costs, start, edges);
   if (network.linkArcs.length > MOST_LINKS)
-    network = loopNetwork(graph, costs, start, bestEdges(network, random));
+    network = yield* loopNetwork(graph, costs, start, yield* bestEdges(network, random));
 
-  return chooseLoops(new LoopSearch(network, wanted, random), wanted).map(({ links, sums }) => {
+  const chosen = yield* chooseLoops(new LoopSearch(network, wanted, random), wanted);
+  return chosen.map(({ links, sums }) => {
     const arcs = links.flatMap((link) => network.linkArcs[link]);
     const [fromM, toM] = [arcs[0], arcs[arcs.length - 1]].map((arc) =>
       alongArcM(graph, start, arc),

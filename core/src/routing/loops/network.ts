@@ -1,4 +1,5 @@
 import { METRES_PER_DEGREE, RADIANS, toLatLon, wrapDegrees } from '../../geo/point';
+import { countInSteps, mapInSteps, type Steps } from '../../steps';
 import { edgeLengthM, isLawful } from '../arcs';
 import type { EdgeCost } from '../costs';
 import { UNITS_PER_DEGREE, type Graph } from '../graph';
@@ -30,6 +31,7 @@ export const [START, FINISH] = [0, 1];
 
 const ONE_WAY = FLAG.noForward | FLAG.noBackward;
 const CARRIAGEWAYS = { apartM: 40, shortestM: 100 };
+const LINKS_AT_ONCE = 100;
 
 /** For each link, a run of the links next to it and the cost of turning between them. */
 export interface Neighbours {
@@ -62,17 +64,19 @@ export interface LoopCosts {
 }
 
 /** Takes the dead ends out of `edges`, and counts those that are left at each node. */
-function dropDeadEnds(graph: Graph, edges: Set<number>, start: Snap): Map<number, number> {
+function* dropDeadEnds(graph: Graph, edges: Set<number>, start: Snap): Steps<Map<number, number>> {
   const { arcHead, exitArc, nodeFirstExit } = graph;
   // The ends of the start's edge stay forks, whatever else is dropped.
   const degrees = new Map([0, 1].map((side) => [arcHead[2 * start.edge + side], 3]));
   edges.delete(start.edge);
-  for (const edge of edges) {
-    for (let arc = 2 * edge; arc < 2 * edge + 2; arc++)
-      degrees.set(arcHead[arc], (degrees.get(arcHead[arc]) ?? 0) + 1);
-  }
-  degrees.forEach((count, tip) => {
-    for (let node = tip, degree = count; degree === 1;) {
+  const listed = [...edges];
+  yield* countInSteps(2 * listed.length, (end) => {
+    const node = arcHead[2 * listed[end >> 1] + (end & 1)];
+    degrees.set(node, (degrees.get(node) ?? 0) + 1);
+  });
+  const nodes = [...degrees.keys()];
+  yield* countInSteps(nodes.length, (tip) => {
+    for (let node = nodes[tip], degree = degrees.get(node); degree === 1;) {
       let exit = nodeFirstExit[node];
       while (!edges.delete(exitArc[exit] >> 1)) exit++;
       degrees.set(node, 0);
@@ -103,15 +107,15 @@ function numbering(): (key: number) => number {
 }
 
 /** Out by one carriageway and back by the other is the same road twice. */
-function twinsOf(graph: Graph, linkArcs: number[][], linkRoad: number[]): number[] {
+function* twinsOf(graph: Graph, linkArcs: number[][], linkRoad: number[]): Steps<number[]> {
   const { edgeClass, edgeFlags, edgeName } = graph;
   const isDivided = (arc: number): boolean =>
     !!(edgeFlags[arc >> 1] & ONE_WAY) && !(edgeFlags[arc >> 1] & FLAG.roundabout);
   const roads = new Map<number, number>();
-  linkArcs.forEach((arcs, link) => {
-    for (const arc of arcs) if (isDivided(arc)) roads.set(arc >> 1, linkRoad[link]);
+  yield* countInSteps(linkArcs.length, (link) => {
+    for (const arc of linkArcs[link]) if (isDivided(arc)) roads.set(arc >> 1, linkRoad[link]);
   });
-  return linkRoad.map((road, link) => {
+  function twinOf(road: number, link: number): number {
     const arcs = linkArcs[link];
     if (!arcs.every(isDivided)) return road;
     let leftM = arcs.reduce((sum, arc) => sum + edgeLengthM(graph, arc >> 1), 0) / 2;
@@ -125,19 +129,20 @@ function twinsOf(graph: Graph, linkArcs: number[][], linkRoad: number[]): number
         edgeName[edge] === edgeName[middle >> 1],
     );
     return (twin && roads.get(twin.edge)) ?? road;
-  });
+  }
+  return yield* mapInSteps(linkRoad, twinOf, LINKS_AT_ONCE);
 }
 
 /** Uses up `edges`. */
-export function loopNetwork(
+export function* loopNetwork(
   graph: Graph,
   { edgeCost, obstacleCost, measureOf }: LoopCosts,
   start: Snap,
   edges: Set<number>,
-): LoopNetwork {
+): Steps<LoopNetwork> {
   const { arcHead, edgeFirstPoint, nodePocket, pointLat, pointLon } = graph;
   const { stateArc, stateFirstTurn, turnCost, turnState } = graph;
-  const degrees = dropDeadEnds(graph, edges, start);
+  const degrees = yield* dropDeadEnds(graph, edges, start);
   const [lat, lon] = pointOnArc(graph, 2 * start.edge, start.atM);
   const [units, northScale] = [UNITS_PER_DEGREE, METRES_PER_DEGREE];
   const eastScale = northScale * Math.cos(lat * RADIANS);
@@ -222,6 +227,7 @@ export function loopNetwork(
   }
   const linkByState = new Map<number, number>();
   for (let link = FINISH + 1; link < linkArcs.length; link++) {
+    if (link % LINKS_AT_ONCE === 0) yield;
     const state = lastStates[link];
     if (state < 0) {
       join(link, FINISH, 0);
@@ -241,7 +247,7 @@ export function loopNetwork(
   return {
     linkArcs,
     linkRoad,
-    linkTwin: twinsOf(graph, linkArcs, linkRoad),
+    linkTwin: yield* twinsOf(graph, linkArcs, linkRoad),
     linkFork,
     linkSums: new Float64Array(sums),
     onward: neighbours(linkArcs.length, turns.from, turns.to, turns.cost),

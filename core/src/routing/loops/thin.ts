@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import { FINISH, START, SUM, SUM_COUNT, type LoopNetwork } from './network';
 import { RideTree } from './tree';
 
@@ -5,7 +6,8 @@ const BEST_ROADS = 160;
 const CROSS_RIDES = 8;
 
 /** The edges of the best roads of a dense network, and of enough rides between them to form rings. */
-export function bestEdges(network: LoopNetwork, random: () => number): Set<number> {
+export function* bestEdges(network: LoopNetwork, random: () => number): Steps<Set<number>> {
+  yield;
   const { linkArcs, linkRoad, linkSums, onward, backward } = network;
   const sumOf = (sum: number): Float64Array =>
     new Float64Array(linkArcs.length).map((_, link) => linkSums[link * SUM_COUNT + sum]);
@@ -17,8 +19,8 @@ export function bestEdges(network: LoopNetwork, random: () => number): Set<numbe
   const best = [...draws.keys()].filter((link) => draws[link] < cutOff);
 
   const edges = new Set<number>();
-  function addRides(tree: RideTree, root: number): void {
-    tree.grow(root, costs, Infinity);
+  function* addRides(tree: RideTree, root: number): Steps<void> {
+    yield* tree.growInSteps(root, costs, Infinity);
     const isAdded = new Uint8Array(costs.length);
     for (const last of best.filter((link) => tree.isReached[link])) {
       for (let link = last; link >= 0 && !isAdded[link]; link = tree.parents[link]) {
@@ -28,10 +30,11 @@ export function bestEdges(network: LoopNetwork, random: () => number): Set<numbe
     }
   }
   const outward = new RideTree(onward, linkSums);
-  addRides(outward, START);
-  for (let i = 0; i < CROSS_RIDES; i++) addRides(outward, best[Math.floor(random() * best.length)]);
+  yield* addRides(outward, START);
+  for (let i = 0; i < CROSS_RIDES; i++)
+    yield* addRides(outward, best[Math.floor(random() * best.length)]);
   // The rides home shun those so far, so that there is a second way into the start's own town.
   linkArcs.forEach(([arc], link) => (costs[link] *= edges.has(arc >> 1) ? 5 : 1));
-  addRides(new RideTree(backward, linkSums), FINISH);
+  yield* addRides(new RideTree(backward, linkSums), FINISH);
   return edges;
 }

@@ -1,5 +1,8 @@
 import FlatQueue from 'flatqueue';
+import { finish, type Steps } from '../../steps';
 import { SUM, SUM_COUNT, type Neighbours } from './network';
+
+const LINKS_AT_ONCE = 2000;
 
 /** The cheapest rides from one link to all others, or to it from all others, with their sums. */
 export class RideTree {
@@ -27,6 +30,15 @@ export class RideTree {
 
   /** A ride goes no further once it measures more than `reach`, with its ride in `meeting`, if any. */
   grow(root: number, weights: Float64Array, reach: number, meeting?: RideTree): void {
+    finish(this.growInSteps(root, weights, reach, meeting));
+  }
+
+  *growInSteps(
+    root: number,
+    weights: Float64Array,
+    reach: number,
+    meeting?: RideTree,
+  ): Steps<void> {
     const { costs, isReached, linkSums, parents, queue, sums } = this;
     const { first, link: linked, turnCost } = this.neighbours;
     const [width, measure] = [SUM_COUNT, SUM.measure];
@@ -40,7 +52,7 @@ export class RideTree {
     for (let link = queue.pop(); link !== undefined; link = queue.pop()) {
       if (isReached[link]) continue;
       isReached[link] = 1;
-      reached.push(link);
+      if (reached.push(link) % LINKS_AT_ONCE === 0) yield;
       const row = link * width;
       for (let i = 0, before = parents[link] * width; i < width && before >= 0; i++)
         sums[row + i] = sums[before + i] + linkSums[row + i];

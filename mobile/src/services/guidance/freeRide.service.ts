@@ -111,7 +111,7 @@ export function createFreeRide(needs: FreeRideNeeds) {
         const matched = await net
           .requireServer()
           .then(() => matchedToMap(net.api, route))
-          .catch(() => matchedToPacks(offline, route));
+          .catch(() => matchedToPacks(runtime, offline, route));
         if (matched && routes.heldRoute(route.id)) await routes.putCopy(matched);
       });
     },

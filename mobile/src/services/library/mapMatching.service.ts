@@ -3,7 +3,7 @@ import { Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
-import { correctHeights } from '@dustline/core/route/heights';
+import { correctHeights, correctHeightsInSteps } from '@dustline/core/route/heights';
 import { mayMatchBetter, offMapOf } from '@dustline/core/route/offMap';
 import { heightsDue, withoutAddedPoints } from '@dustline/core/route/ownHeights';
 import type { Match } from '@dustline/core/routing/lineHeights';
@@ -14,6 +14,7 @@ import type { Listed } from '../../stores/libraryStore';
 import type { MapState } from '../../stores/mapStore';
 import type { Basics } from '../basics';
 import type { Api, CallOptions } from '../net/server.service';
+import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { Library } from './library.service';
 
@@ -27,11 +28,12 @@ export interface OfflineMatching {
 
 /** A pack may hold only part of the line, and has no footpaths, so the server matches it again. */
 export async function matchedToPacks(
+  runtime: Basics['runtime'],
   offline: OfflineMatching,
   route: Route,
 ): Promise<Route | undefined> {
   const match = await offline.match(withoutAddedPoints(route).geometry);
-  const matched = match && correctHeights(route, match);
+  const matched = match && (await finishInSlices(runtime, correctHeightsInSteps(route, match)));
   return (
     matched?.ownHeights && { ...matched, ownHeights: { ...matched.ownHeights, matched: false } }
   );
@@ -98,7 +100,7 @@ export function runMapMatching({ runtime, net, library, offline, map }: Matching
       const work = {
         cleaning: () => withCleanHeights(route),
         server: () => matchedToMap(net.api, route, { signal }),
-        packs: () => matchedToPacks(offline, route),
+        packs: () => matchedToPacks(runtime, offline, route),
         // Another phone may have matched it to a newer region than this one has heard of.
         again: async () =>
           mayMatchBetter(offMapOf(route), await map.refreshRegion(signal)) &&

@@ -5,7 +5,7 @@ import type { Cell } from '@dustline/core/map/cells';
 import { memoize } from '@dustline/core/memoize';
 import type { HeldRoads } from '@dustline/core/offline/nearBlocks';
 import { cellsOf } from '@dustline/core/offline/packShape';
-import { readGraph, type Graph } from '@dustline/core/routing/graph';
+import { readGraph, type Extract } from '@dustline/core/routing/graph';
 import type { Poi } from '@dustline/core/schemas/place';
 import { indexWords, type SearchEntry } from '@dustline/core/search/terms';
 import { MINUTE_MS } from '@dustline/core/time';
@@ -84,7 +84,7 @@ export function createBlockFiles({
   }
 
   /** Each gives nothing if its file is missing or damaged. */
-  async function readRoads({ roads }: Pick<StoredBlock, 'roads'>): Promise<Graph | undefined> {
+  async function readRoads({ roads }: Pick<StoredBlock, 'roads'>): Promise<Extract | undefined> {
     const buffer = await read(roads);
     try {
       return buffer && readGraph(buffer);

@@ -2,7 +2,7 @@ import type { TileKey } from '@dustline/core/offline/packShape';
 import type { Pack, PackProgress } from '../../stores/packStore';
 import { inSlices } from '../runtime/inSlices';
 import { notWhole } from './blockFiles.service';
-import { blocksOf, tilesOf } from './packList.service';
+import { blocksOf } from './packList.service';
 import type { TileCache, TileNeeds } from './tileCache.service';
 
 /** Of the whole download, about what its roads, heights and places take. */
@@ -23,7 +23,7 @@ export async function downloadPack(
   const { version } = await map.refreshRegion(signal);
   report({ failure: undefined });
 
-  const keys = tilesOf(pack);
+  const keys = await packList.tilesOf(pack);
   async function checkTiles(): Promise<{ missing: TileKey[]; size: number }> {
     const missing: TileKey[] = [];
     let size = 0;

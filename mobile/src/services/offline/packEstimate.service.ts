@@ -5,10 +5,9 @@ import { covers } from '@dustline/core/geo/coverage';
 import { toLatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import { BLOCK_SIDE, cellBounds } from '@dustline/core/map/cells';
-import { cellsOf, tileKeysOf, type PackShape } from '@dustline/core/offline/packShape';
+import { cellsOf, type PackShape, type TileKey } from '@dustline/core/offline/packShape';
 import { mapLayerSchema, type MapLayer } from '@dustline/core/schemas/region';
 import { MINUTE_MS } from '@dustline/core/time';
-import { tilesOf } from './packList.service';
 import type { TileNeeds } from './tileCache.service';
 
 /** A desert's tiles are a fraction of a city's, so the server weighs a few of the real ones. */
@@ -46,13 +45,15 @@ export async function estimatePack(
     );
   }
 
-  const keys = mapLayerSchema.options.map((layer) => tileKeysOf(shape, [layer]));
+  const keys: TileKey[][] = [];
+  for (const layer of mapLayerSchema.options)
+    keys.push(await packList.tilesOf({ shape, layers: [layer] }));
   const body = {
     tiles: keys.flatMap((ofLayer) => spreadOver(ofLayer, SAMPLE_TILES)),
     cells: spreadOver(cells, Math.min(cells.length, BLOCK_SIDE ** 2)),
   };
   const { tileBytes, cellBytes } = await net.api(packApi.size, { body }, { timeoutMs: MINUTE_MS });
-  const held = new Set(packList.packs().flatMap((pack) => (pack.complete ? tilesOf(pack) : [])));
+  const held = await packList.tilesIn(packList.packs().filter(({ complete }) => complete));
   const heldBytes = { street: 0, topo: 0, satellite: 0 };
   const bytes = { ...heldBytes, roads: (cellBytes * cells.length) / body.cells.length };
   mapLayerSchema.options.forEach((layer, i) => {

@@ -13,7 +13,7 @@ import type { MapLayer } from '@dustline/core/schemas/region';
 import type { Route } from '@dustline/core/schemas/route';
 import { createPackStore, type Pack } from '../../stores/packStore';
 import type { Basics } from '../basics';
-import { inSlices } from '../runtime/inSlices';
+import { finishInSlices, inSlices } from '../runtime/inSlices';
 
 const LIST = 'packs/list';
 
@@ -47,7 +47,6 @@ const LIST_KIND = {
 };
 
 export const packFolder = ({ id }: Pack): string => `packs/${id}`;
-export const tilesOf = ({ shape, layers }: Pack): TileKey[] => tileKeysOf(shape, layers);
 export const blocksOf = memoize((shape: PackShape) => [...cellsByBlock(cellsOf(shape))]);
 
 /** The cells of the finished packs. */
@@ -72,6 +71,17 @@ export function createPackList({ runtime, storage, phoneStorage }: Basics) {
   const enqueue = createQueue();
   const packs = (): Pack[] => store.getState().packs;
 
+  const tilesOf = ({ shape, layers }: Pick<Pack, 'shape' | 'layers'>): Promise<TileKey[]> =>
+    finishInSlices(runtime, tileKeysOf(shape, layers));
+
+  async function tilesIn(some: Pack[]): Promise<Set<TileKey>> {
+    const tiles = new Set<TileKey>();
+    await inSlices(runtime, some, async (pack) => {
+      for (const key of await tilesOf(pack)) tiles.add(key);
+    });
+    return tiles;
+  }
+
   const changePacks = (change: (packs: Pack[]) => Pack[]): Promise<void> =>
     enqueue(async () => {
       const changed = change(packs());
@@ -84,6 +94,8 @@ export function createPackList({ runtime, storage, phoneStorage }: Basics) {
   return {
     store,
     packs,
+    tilesOf,
+    tilesIn,
     changePacks,
     changePack: (id: string, patch: Partial<Pack>) =>
       changePacks((all) => all.map((pack) => (pack.id === id ? { ...pack, ...patch } : pack))),
@@ -91,15 +103,14 @@ export function createPackList({ runtime, storage, phoneStorage }: Basics) {
     isDamaged: stored.isDamaged,
     /** Tells whether a pack of any rider on this phone, signed in or not, may need a tile. */
     async pinnedTiles(): Promise<(key: TileKey) => boolean> {
-      const pinned = new Set<TileKey>();
+      const all: Pack[] = [];
       let isUnknown = stored.isDamaged();
       for (const riderId of isUnknown ? [] : await phoneStorage.riderIds()) {
         const list = phoneStorage.ofRider(riderId).document(LIST, LIST_KIND);
-        await inSlices(runtime, (await list.load()) ?? [], async (pack) => {
-          for (const key of tilesOf(pack)) pinned.add(key);
-        });
+        all.push(...((await list.load()) ?? []));
         isUnknown ||= list.isDamaged();
       }
+      const pinned = await tilesIn(all);
       return (key) => isUnknown || pinned.has(key);
     },
   };

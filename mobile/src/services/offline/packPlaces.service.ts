@@ -4,14 +4,15 @@ import { decodeLine } from '@dustline/core/geo/polyline';
 import { blockOf, cellAt } from '@dustline/core/map/cells';
 import { blocksNear } from '@dustline/core/offline/nearBlocks';
 import { cellsOf, isTooLarge } from '@dustline/core/offline/packShape';
+import { findTurnOffs } from '@dustline/core/routing/turnOffs';
 import { OVERNIGHT_M, overnightSchema } from '@dustline/core/schemas/overnight';
 import { MAX_DETOUR_M, type Poi } from '@dustline/core/schemas/place';
-import { listIndex } from '@dustline/core/search/listIndex';
+import { findInLists } from '@dustline/core/search/listIndex';
 import { searchIndex } from '@dustline/core/search/placeSearch';
 import type { SearchEntry } from '@dustline/core/search/terms';
 import type { Basics } from '../basics';
 import type { OfflinePlaces } from '../places/turnOffs.service';
-import { inSlices } from '../runtime/inSlices';
+import { finishInSlices, inSlices } from '../runtime/inSlices';
 import { CORRIDOR_KINDS, type BlockFiles, type StoredBlock } from './blockFiles.service';
 import type { PackList } from './packList.service';
 import type { PackRoads } from './packRoads.service';
@@ -65,19 +66,22 @@ export function createPackPlaces({
       );
     },
     hasPlaces: () => blockFiles.stored().length > 0,
-    search: async (text, near) =>
-      searchIndex(
-        listIndex(await listsNear(near ? [toLinePoint(near)] : [], Infinity)),
+    async search(text, near) {
+      const lists = await listsNear(near ? [toLinePoint(near)] : [], Infinity);
+      return searchIndex(
+        (terms, around) => finishInSlices(runtime, findInLists(lists, terms, around)),
         text,
         near,
-      ),
+      );
+    },
     async turnOffs(question) {
       const places = question.places.filter((place) => packRoads.reaches([place]));
       const polyline = decodeLine(question.polyline);
       if (places.length === 0) return question.places.map(() => undefined);
+      const request = { ...question, polyline, places };
       const found = await packRoads
         .near(polyline, MAX_DETOUR_M)
-        .then((roads) => roads?.router.turnOffs({ ...question, polyline, places }))
+        .then((roads) => roads && finishInSlices(runtime, findTurnOffs(roads.graph, request)))
         .catch(() => undefined);
       return question.places.map((place) => found?.[places.indexOf(place)]);
     },

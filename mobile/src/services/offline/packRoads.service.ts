@@ -5,7 +5,7 @@ import { cellAt } from '@dustline/core/map/cells';
 import { readHeights } from '@dustline/core/offline/cellHeights';
 import { blocksNear, cellsAlong, roadsToLoad } from '@dustline/core/offline/nearBlocks';
 import { createQueue } from '@dustline/core/queue';
-import type { Graph } from '@dustline/core/routing/graph';
+import type { Extract, Graph } from '@dustline/core/routing/graph';
 import { joinGraphs } from '@dustline/core/routing/join';
 import { drapeLine, matchWithHeights, type HeightAt } from '@dustline/core/routing/lineHeights';
 import { Router } from '@dustline/core/routing/router';
@@ -13,6 +13,7 @@ import { MINUTE_MS } from '@dustline/core/time';
 import type { Basics } from '../basics';
 import type { OfflineMatching } from '../library/mapMatching.service';
 import type { OfflineRoads } from '../routing/routing.service';
+import { finishInSlices } from '../runtime/inSlices';
 import type { BlockFiles } from './blockFiles.service';
 import type { PackList } from './packList.service';
 
@@ -24,7 +25,6 @@ const KEPT_IDLE_MS = 10 * MINUTE_MS;
 interface Roads {
   files: string[];
   graph: Graph;
-  router: Router;
 }
 
 export interface PackRoads extends OfflineRoads, OfflineMatching {
@@ -51,19 +51,15 @@ export function createPackRoads({
       if (blocks.every(({ roads }) => loaded?.files.includes(roads))) return loaded;
 
       loaded = undefined;
-      const parts = new Map<string, Graph>();
+      const parts = new Map<string, Extract>();
       for (const block of blocks) {
         const part = await blockFiles.readRoads(block);
         if (part) parts.set(block.roads, part);
         else await runtime.attempt(() => packList.changePack(block.pack.id, { complete: false }));
       }
       if (parts.size === 0) return undefined;
-      const graph = joinGraphs([...parts.values()]);
-      return (loaded = {
-        files: [...parts.keys()],
-        graph,
-        router: new Router(graph, { covers: () => true }),
-      });
+      const graph = await finishInSlices(runtime, joinGraphs([...parts.values()]));
+      return (loaded = { files: [...parts.keys()], graph });
     });
 
   async function groundAlong(line: LinePoint[]): Promise<HeightAt> {
@@ -87,7 +83,12 @@ export function createPackRoads({
     reaches,
     graphAt: async (point) =>
       reaches([point]) ? (await near([toLinePoint(point)], AROUND_RIDER_M))?.graph : undefined,
-    async route(points, find, reachM = 0) {
+    async route(points, find, { reachM = 0, signal }) {
+      // Searches take turns, so each has a router of its own.
+      const search = ({ graph }: Roads) =>
+        finishInSlices(runtime, find(new Router(graph, { covers: () => true })), () => {
+          if (signal?.aborted) throw new Refusal('unavailable', 'The search was called off.');
+        });
       const line = points.map(toLinePoint);
       let searched: Roads | undefined;
       for (const widthM of [
@@ -96,7 +97,7 @@ export function createPackRoads({
       ]) {
         const roads = await near(line, widthM);
         try {
-          if (roads && roads !== searched) return find(roads.router);
+          if (roads && roads !== searched) return await search(roads);
         } catch (error) {
           if (!(error instanceof Refusal && error.code === 'no_path')) throw error;
         }
@@ -111,7 +112,8 @@ export function createPackRoads({
     hasRoads: () => blockFiles.stored().length > 0,
     async match(line) {
       const roads = cellsAlong(line).some(blockFiles.holds) ? await near(line, 0) : undefined;
-      return roads && matchWithHeights(roads.graph, line, await groundAlong(line));
+      if (!roads) return undefined;
+      return finishInSlices(runtime, matchWithHeights(roads.graph, line, await groundAlong(line)));
     },
   };
 }

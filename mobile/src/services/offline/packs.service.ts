@@ -6,7 +6,7 @@ import { explainError, remedyFor } from '../../utils/errors';
 import { createJob } from '../runtime/job.service';
 import { downloadPack, type DownloadNeeds } from './packDownload.service';
 import { estimatePack } from './packEstimate.service';
-import { coversLine, packFolder, tilesOf } from './packList.service';
+import { coversLine, packFolder } from './packList.service';
 import { createPackSubjects, type SubjectNeeds } from './packSubjects.service';
 
 export type Packs = ReturnType<typeof createPacks>;
@@ -47,7 +47,7 @@ export function createPacks(needs: DownloadNeeds & SubjectNeeds) {
         await blockFiles.removeUnused(pack);
         await packList.changePacks((all) => all.filter(({ id }) => id !== pack.id));
         const isPinned = await packList.pinnedTiles();
-        await tileFiles.remove(tilesOf(pack).filter((key) => !isPinned(key)));
+        await tileFiles.remove((await packList.tilesOf(pack)).filter((key) => !isPinned(key)));
       })
       .finally(() => leaving.delete(pack.id));
   }

@@ -10,6 +10,7 @@ import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { Router } from '@dustline/core/routing/router';
 import { withKnownGuide } from '@dustline/core/schemas/guide';
 import type { RidingProfile } from '@dustline/core/schemas/route';
+import type { Steps } from '@dustline/core/steps';
 import { SECOND_MS } from '@dustline/core/time';
 import { createRoutingStore } from '../../stores/routingStore';
 import type { Basics } from '../basics';
@@ -24,16 +25,22 @@ const BRISK_MPS = 15;
 /** The server searched the whole region, so a pack has nothing to add. */
 const VERDICTS: ErrorCode[] = ['outside_region', 'no_way_nearby', 'no_path'];
 
+interface SearchOptions {
+  signal?: AbortSignal;
+  /** Packs are searched at least this far around. */
+  reachM?: number;
+}
+
 export interface OfflineRoads {
   /** Gives nothing unless packs hold the whole line. */
   drape(line: LinePoint[]): Promise<LinePoint[] | undefined>;
   /** Whether packs hold the roads at all of these points. */
   reaches(points: LatLon[]): boolean;
-  /** The answer that they give together, from at least `reachM` of roads around. */
+  /** The answer that they give together. */
   route<Answer>(
     points: LatLon[],
-    find: (router: Router) => Answer,
-    reachM?: number,
+    find: (router: Router) => Steps<Answer>,
+    options: SearchOptions,
   ): Promise<Answer>;
 }
 
@@ -51,8 +58,8 @@ export function createRouting({
   async function fromServerOrPack<Answer>(
     points: LatLon[],
     askServer: (options: CallOptions) => Promise<Answer>,
-    askPack: (router: Router) => Answer,
-    { signal, reachM }: { signal?: AbortSignal; reachM?: number } = {},
+    askPack: (router: Router) => Steps<Answer>,
+    { signal, reachM }: SearchOptions = {},
   ): Promise<Answer> {
     const hasPack = offline.reaches(points);
     try {
@@ -61,7 +68,7 @@ export function createRouting({
     } catch (error) {
       const isVerdict = error instanceof Refusal && VERDICTS.includes(error.code);
       if (isVerdict || !hasPack || signal?.aborted) throw error;
-      return offline.route(points, askPack, reachM);
+      return offline.route(points, askPack, { signal, reachM });
     }
   }
 
@@ -71,7 +78,7 @@ export function createRouting({
       fromServerOrPack(
         [body.from, body.to],
         (options) => net.api(routingApi.leg, { body }, options).then(withKnownGuide),
-        (router) => router.leg(body),
+        (router) => router.legInSteps(body),
         { signal },
       ),
     findLoops: (body: LoopRequest) =>
@@ -85,7 +92,9 @@ export function createRouting({
           );
           return { loops: loops.map(withKnownGuide), isFromPack: false };
         },
-        (router) => ({ loops: router.loops(body), isFromPack: true }),
+        function* (router) {
+          return { loops: yield* router.loopsInSteps(body), isFromPack: true };
+        },
         { reachM: (body.distanceM ?? (body.durationS ?? 0) * BRISK_MPS) / 2 },
       ),
     /** The quickest way out to a paved road. It has no length for a rider who is on one. */
@@ -100,14 +109,14 @@ export function createRouting({
           net
             .api(routingApi.tarmac, { body: { ...limits, from, profile } }, options)
             .then(withKnownGuide),
-        (router) => router.tarmac({ ...limits, from, profile }),
+        (router) => router.tarmacInSteps({ ...limits, from, profile }),
       ),
     /** The quickest way to whichever of some places is soonest reached. */
     findNearest: (body: NearestRequest) =>
       fromServerOrPack(
         [body.from],
         (options) => net.api(routingApi.nearest, { body }, options).then(withKnownGuide),
-        (router) => router.nearest(body),
+        (router) => router.nearestInSteps(body),
       ),
     /** A drawn line with the heights of the ground that it crosses. */
     async findHeights(geometry: LinePoint[]): Promise<LinePoint[]> {
