@@ -1,6 +1,7 @@
 import { CommunityTracker } from '../src/community/communityTracker';
 import { trackRider, type TrackedRider } from '../src/community/trackedRider';
 import { roadMapOf } from '../src/live/roadMap';
+import type { Graph } from '../src/routing/graph';
 import { at } from './support/lines';
 
 const seen = (second: number, northM: number, speedKmh = 54, headingDeg = 0) => ({
@@ -9,9 +10,10 @@ const seen = (second: number, northM: number, speedKmh = 54, headingDeg = 0) => 
   speedKmh,
   headingDeg,
 });
+const noRoads = roadMapOf([]) as Graph;
 const follow = (...sightings: ReturnType<typeof seen>[]) =>
   sightings.reduce<TrackedRider | undefined>(
-    (rider, next) => trackRider(rider, next, next.t),
+    (rider, next) => trackRider(noRoads, rider, next, next.t),
     undefined,
   );
 
@@ -36,8 +38,8 @@ test.each([
 });
 
 test('a burst of back-dated reports is not a ride', () => {
-  const first = trackRider(undefined, seen(0, 0), 5000);
-  expect(trackRider(first, seen(5, 75), 5001)).toMatchObject({ isUnderWay: false });
+  const first = trackRider(noRoads, undefined, seen(0, 0), 5000);
+  expect(trackRider(noRoads, first, seen(5, 75), 5001)).toMatchObject({ isUnderWay: false });
 });
 
 test('only the latest position at riding speed is held', () => {
@@ -47,12 +49,13 @@ test('only the latest position at riding speed is held', () => {
     heardAt: 495_000,
     isUnderWay: false,
     distrustedUntil: 0,
+    offRoadUntil: 555_000,
   });
   expect(follow(seen(0, 0, 5))).toBeUndefined();
 });
 
-test('a stranger sets off two warnings in half an hour, however often both go silent', () => {
-  const tracker = new CommunityTracker(roadMapOf([]), (userId) => userId === 'ana');
+test('a stranger sets off two warnings in six hours, however often both go silent', () => {
+  const tracker = new CommunityTracker(noRoads, (userId) => userId === 'ana');
   const isWarned = (minute: number, strangerId = 'ben') => {
     tracker.forgetOld(minute * 60_000);
     const now = (minute * 60 + 5) * 1000;
@@ -64,6 +67,6 @@ test('a stranger sets off two warnings in half an hour, however often both go si
     const encounters = tracker.report('ana', seen(minute * 60 + 5, 75), now)!;
     return encounters.some((encounter) => tracker.admit(encounter, now));
   };
-  expect([0, 0.5, 3, 6, 20].filter((minute) => isWarned(minute))).toEqual([0, 3]);
-  expect([isWarned(25, 'cleo'), isWarned(31)]).toEqual([true, true]);
+  expect([0, 0.5, 3, 6, 20, 350].filter((minute) => isWarned(minute))).toEqual([0, 3]);
+  expect([isWarned(355, 'cleo'), isWarned(361)]).toEqual([true, true]);
 });

@@ -1,3 +1,4 @@
+import { CommunityTracker } from '@dustline/core/community/communityTracker';
 import { bearingDeg } from '@dustline/core/geo/point';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import { oncomingDistanceM } from '@dustline/core/live/oncoming';
@@ -45,6 +46,34 @@ describe('on a hairpin with a track across it, and another leaving its apex', ()
     ['two who will meet in the bend', '3C', '4D', true],
     ['two on one leg', '1C', '3A', true],
   ])('%s', (_, a, b, expected) => expect(warns(map, a, b)).toBe(expected));
+});
+
+describe('a stranger who comes down a hairpin towards a community rider', () => {
+  const { places, graph } = sketch(
+    `
+    A            1   2 B
+    D 6 5        4   3 C`,
+    { ABCD: { highway: 'secondary' } },
+    { scaleM: 40 },
+  );
+
+  test.each([
+    ['rounds it at 70 km/h', true, '23', 10, 70],
+    ['rounds it at 145 km/h, claiming 70,', false, '23', 5, 70],
+    ['drops from one leg to the next', false, '14', 5, 30],
+  ])('and %s hears of them: %s', (_, hears, step, seconds, speedKmh) => {
+    const tracker = new CommunityTracker(graph, () => true);
+    const warned = [0, 1].flatMap((i) => {
+      const t = i * seconds * 1000;
+      tracker.report('rider', { ...places['65'[i]], t, speedKmh: 40, headingDeg: 95 }, t);
+      return tracker.report(
+        'stranger',
+        { ...places[step[i]], t, speedKmh, headingDeg: i ? 265 : 170 },
+        t,
+      )!;
+    });
+    expect(warned.map(({ userId }) => userId)).toEqual(hears ? ['stranger', 'rider'] : ['rider']);
+  });
 });
 
 test('a rider who follows round a bend is not oncoming, though the two point at each other', () => {

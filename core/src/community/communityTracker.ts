@@ -4,16 +4,17 @@ import {
   ONCOMING_RANGE_M,
   ONCOMING_REPEAT_MS,
   oncomingDistanceM,
+  pointAtEachOther,
 } from '../live/oncoming';
-import type { RoadMap } from '../live/roadMap';
 import type { Sighting } from '../live/trail';
-import { MINUTE_MS } from '../time';
+import type { Graph } from '../routing/graph';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { trackRider, type TrackedRider } from './trackedRider';
 
 const FORGET_MS = 2 * MINUTE_MS;
 /** Enough for a rider who turns back and is met again, and too few to follow anyone by. */
 const WARNINGS_PER_STRANGER = 2;
-const WARNINGS_WINDOW_MS = 30 * MINUTE_MS;
+const WARNINGS_WINDOW_MS = 6 * HOUR_MS;
 
 const grid = new Grid(2 * ONCOMING_RANGE_M);
 
@@ -32,14 +33,14 @@ export class CommunityTracker {
   private readonly warnings = new Map<string, [strangerId: string, at: number][]>();
 
   constructor(
-    private readonly roads: RoadMap,
+    private readonly roads: Graph,
     private readonly needsWarning: (userId: string, strangerId: string) => boolean,
   ) {}
 
   /** Gives nothing for a sighting that it has no use for. */
   report(userId: string, sighting: Sighting, now: number): Encounter[] | undefined {
     const before = this.riders.get(userId);
-    const rider = trackRider(before, sighting, now);
+    const rider = trackRider(this.roads, before, sighting, now);
     if (!rider || rider === before) return undefined;
     this.forget(userId);
     this.riders.set(userId, rider);
@@ -77,8 +78,8 @@ export class CommunityTracker {
     const others: Encounter[] = [];
     for (const cell of grid.cellsNear(sighting, ONCOMING_RANGE_M)) {
       for (const [otherId, other] of this.cells.get(cell) ?? []) {
-        const warnsRider = this.needsWarning(userId, otherId) && this.isDue(userId, otherId, now);
-        const warnsOther = this.needsWarning(otherId, userId) && this.isDue(otherId, userId, now);
+        const warnsRider = this.mayHearOf(userId, otherId, now);
+        const warnsOther = this.mayHearOf(otherId, userId, now);
         if (!warnsRider && !warnsOther) continue;
         if (oncomingDistanceM([sighting], [other], now, { roads: this.roads }) === null) continue;
         if (warnsRider) own.strangerIds.push(otherId);
@@ -86,6 +87,18 @@ export class CommunityTracker {
       }
     }
     return own.strangerIds.length > 0 ? [own, ...others] : others;
+  }
+
+  /** Cutting across a road's bends is a quick way to search it, so it tells of nobody on it. */
+  private mayHearOf(userId: string, strangerId: string, now: number): boolean {
+    if (!this.needsWarning(userId, strangerId) || !this.isDue(userId, strangerId, now))
+      return false;
+    const [rider, stranger] = [this.riders.get(userId)!, this.riders.get(strangerId)!];
+    return (
+      now >= rider.offRoadUntil ||
+      now < stranger.offRoadUntil ||
+      pointAtEachOther(rider.sighting, stranger.sighting)
+    );
   }
 
   private isDue(userId: string, strangerId: string, now: number): boolean {

@@ -2,17 +2,18 @@ import { bearingDeg, distanceM, RADIANS, wrapDegrees } from '../geo/point';
 import { FRESH_MS } from '../live/oncoming';
 import { isRiding } from '../live/standstill';
 import { CRAWL_KMH, GAP_MS, type Sighting } from '../live/trail';
+import type { Graph } from '../routing/graph';
 import { MINUTE_MS, SECOND_MS } from '../time';
+import { GRIP, isByRoad, TOP_SPEED } from './roadStep';
 
-const TOP_KMH = 200;
-/** What tyres can give, in m/s², to speeding up, braking or turning. */
-const GRIP = 9;
 /** Over a shorter step, the slack that GPS errors need would excuse anything. */
 const MIN_STEP_MS = 2 * SECOND_MS;
 const SLACK_M = 20;
 const SLACK_DEG = 45;
 const MAX_SLEW_DEG = 120;
 const DISTRUST_MS = MINUTE_MS;
+/** One wild fix must cost little, so it is a run of such steps that adds up. */
+const OFF_ROAD_MS = { eachStep: 15 * SECOND_MS, most: MINUTE_MS };
 
 /** All that is held of a community rider's movement: one sighting, and whether it is believed. */
 export interface TrackedRider {
@@ -23,6 +24,8 @@ export interface TrackedRider {
   /** They rode there from the sighting before, and have not slowed since. */
   isUnderWay: boolean;
   distrustedUntil: number;
+  /** They lately left the mapped roads, or went faster than their bends allow. */
+  offRoadUntil: number;
 }
 
 const metresPerSecond = (kmh: number): number => kmh / 3.6;
@@ -50,6 +53,7 @@ function isRideable(from: Sighting, to: Sighting): boolean {
  * movement that a motorcycle could have made counts, and a leap costs a minute of it.
  */
 export function trackRider(
+  roads: Graph,
   before: TrackedRider | undefined,
   sighting: Sighting,
   now: number,
@@ -57,12 +61,15 @@ export function trackRider(
   if (!isRiding(sighting, now))
     return before?.isUnderWay ? { ...before, isUnderWay: false } : before;
   if (now - sighting.t >= FRESH_MS) return before;
-  if (!before) return { sighting, heardAt: now, isUnderWay: false, distrustedUntil: 0 };
+  if (!before)
+    return { sighting, heardAt: now, isUnderWay: false, distrustedUntil: 0, offRoadUntil: 0 };
   const stepMs = sighting.t - before.sighting.t;
   if (Math.min(stepMs, now - before.heardAt) < MIN_STEP_MS) return before;
-  const hasLeapt =
-    distanceM(before.sighting, sighting) > (metresPerSecond(TOP_KMH) * stepMs) / SECOND_MS;
+  const hasLeapt = distanceM(before.sighting, sighting) > (TOP_SPEED * stepMs) / SECOND_MS;
   const distrustedUntil = hasLeapt ? now + DISTRUST_MS : before.distrustedUntil;
   const isUnderWay = now >= distrustedUntil && isRideable(before.sighting, sighting);
-  return { sighting, heardAt: now, isUnderWay, distrustedUntil };
+  const offRoadUntil = isByRoad(roads, before.sighting, sighting)
+    ? before.offRoadUntil
+    : Math.min(Math.max(now, before.offRoadUntil) + OFF_ROAD_MS.eachStep, now + OFF_ROAD_MS.most);
+  return { sighting, heardAt: now, isUnderWay, distrustedUntil, offRoadUntil };
 }

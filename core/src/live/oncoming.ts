@@ -24,6 +24,8 @@ const BEND_M = 120;
 /** By road: how near riders who do not face each other are warned, and those who do. */
 const ROUND_BEND_M = 300;
 const FACING_BY_ROAD_M = 700;
+/** Faster riders are warned from further round the bend, so as to get this much notice. */
+const NOTICE_S = 12;
 /** Riders who point this nearly at each other are on one road, or on its two carriageways. */
 const DEAD_AHEAD_DEG = 1;
 const DIVIDED_ROAD_DEG = 25;
@@ -68,20 +70,27 @@ function willMeetOnTrail(leader: Sightings, follower: Sightings): boolean | unde
 const asideDeg = (from: Sighting, to: Sighting): number =>
   Math.abs(wrapDegrees((from.headingDeg ?? NaN) - bearingDeg(from, to)));
 
+export const pointAtEachOther = (a: Sighting, b: Sighting, withinDeg = DEAD_AHEAD_DEG): boolean =>
+  Math.max(asideDeg(a, b), asideDeg(b, a)) <= withinDeg;
+
+const roundBendM = (a: Sighting, b: Sighting): number =>
+  Math.max(ROUND_BEND_M, ((a.speedKmh + b.speedKmh) / 3.6) * NOTICE_S);
+
 /** While a rider could be on either leg of a hairpin it says no, and the next position decides. */
 function willMeetOnMap(roads: RoadMap, a: Sighting, b: Sighting): boolean | undefined {
   const isDivided = mayBeOnOneWay(roads, a) && mayBeOnOneWay(roads, b);
-  const offDeg = Math.max(asideDeg(a, b), asideDeg(b, a));
-  if (isDivided && offDeg <= DIVIDED_ROAD_DEG) return undefined;
+  if (isDivided && pointAtEachOther(a, b, DIVIDED_ROAD_DEG)) return undefined;
   const between = roadsBetween(roads, a, b);
   if (between.length === 0) return undefined;
   // Two legs of one road may point straight at each other too.
   if (between.every(({ isClosing, turnsOff }) => !isClosing && !turnsOff)) return false;
-  if (offDeg <= DEAD_AHEAD_DEG) return undefined;
+  if (pointAtEachOther(a, b)) return undefined;
   const facing = headOn(a, b);
   return between.every(
     ({ isClosing, lengthM, turnsOff }) =>
-      isClosing && (facing ? lengthM <= FACING_BY_ROAD_M : !turnsOff && lengthM <= ROUND_BEND_M),
+      isClosing &&
+      lengthM <= FACING_BY_ROAD_M &&
+      (facing || (!turnsOff && lengthM <= roundBendM(a, b))),
   );
 }
 
@@ -104,7 +113,7 @@ export function oncomingDistanceM(
   if (apartM > ONCOMING_RANGE_M || Math.min(me.speedKmh, them.speedKmh) < MOVING_KMH) return null;
   if (me.speedKmh + them.speedKmh <= CLOSING_KMH) return null;
   const facing = headOn(me, them);
-  if (!facing && apartM > ROUND_BEND_M) return null;
+  if (!facing && apartM > roundBendM(me, them)) return null;
   const mapped = roads && willMeetOnMap(roads, me, them);
   if (!facing && !mapped && apartM > BEND_M) return null;
   const road = route && roadOfRoute(route);

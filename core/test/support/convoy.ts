@@ -1,8 +1,9 @@
 import { CommunityTracker } from '../../src/community/communityTracker';
-import { cumulativeM, pointAt } from '../../src/geo/line';
+import { cumulativeM, evenlySpaced, lengthM, pointAt } from '../../src/geo/line';
 import type { LineIndex } from '../../src/geo/lineIndex';
 import {
   bearingDeg,
+  RADIANS,
   toLatLon,
   toLinePoint,
   travel,
@@ -10,8 +11,9 @@ import {
   type LinePoint,
 } from '../../src/geo/point';
 import { logOncoming, oncomingDistanceM, type OncomingLog } from '../../src/live/oncoming';
-import type { RoadMap } from '../../src/live/roadMap';
 import { extendTrail, type Sightings } from '../../src/live/trail';
+import { memoize } from '../../src/memoize';
+import type { Graph } from '../../src/routing/graph';
 import { at } from './lines';
 import { seededRandom } from './random';
 
@@ -29,6 +31,21 @@ export function hairpinPass(): LinePoint[] {
   return [...points, at(125, northM), at(8000, northM)].map(toLinePoint);
 }
 
+/** The speed every 5 m along a line. */
+export const briskKmh = memoize((line: LinePoint[]) => {
+  const places = evenlySpaced(line, Math.round(lengthM(line) / 5) + 1).map(toLatLon);
+  const squares = places.map((place, i) => {
+    const [before, after] = [places[i - 4], places[i + 4]];
+    const turnDeg = before && after && bearingDeg(place, after) - bearingDeg(before, place);
+    return Math.min(30.5 ** 2, (6 * 20) / Math.abs(wrapDegrees(turnDeg ?? 0) * RADIANS));
+  });
+  for (let pass = 0; pass < 2; pass++) {
+    squares.reverse();
+    for (let i = 1; i < squares.length; i++) squares[i] = Math.min(squares[i], squares[i - 1] + 40);
+  }
+  return squares.map((square) => 3.6 * Math.sqrt(square));
+});
+
 interface ConvoyRider {
   startM: number;
   direction?: number;
@@ -37,13 +54,15 @@ interface ConvoyRider {
   heard?: (second: number) => boolean;
 }
 
-interface Ride {
+export interface Ride {
   seconds: number;
   seed?: number;
   route?: LineIndex;
-  roads?: RoadMap;
+  roads?: Graph;
   /** Multiplies every GPS error. */
   noise?: number;
+  /** As fast as a good rider goes: up to 110 km/h, with two thirds of what tyres can give. */
+  brisk?: boolean;
 }
 
 interface Alert {
@@ -59,7 +78,7 @@ interface Alert {
 export function* convoyFixes(
   line: LinePoint[],
   plan: ConvoyRider[],
-  { seconds, seed = 1, noise = 1 }: Ride,
+  { seconds, seed = 1, noise = 1, brisk }: Ride,
 ) {
   const random = seededRandom(seed);
   const normal = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
@@ -77,8 +96,13 @@ export function* convoyFixes(
     yield riders.map((rider, index) => {
       if (second === rider.turnsBackAtS) rider.direction *= -1;
       const bend = Math.abs(wrapDegrees(headingAt(rider.atM + 20) - headingAt(rider.atM - 20)));
+      const paceKmh = brisk
+        ? (briskKmh(line)[Math.round(rider.atM / 5)] ?? 20)
+        : bend > 45
+          ? 20
+          : 42;
       const turning = Math.abs(second - (rider.turnsBackAtS ?? Infinity)) < 4;
-      const speedKmh = turning ? 5 : (bend > 45 ? 20 : 42) + 2 * normal();
+      const speedKmh = turning ? 5 : paceKmh + 2 * normal();
       rider.atM += (rider.direction * speedKmh) / 3.6;
       rider.drift = rider.drift.map((metres) => 0.98 * metres + 0.8 * normal());
       const [eastM, northM] = rider.drift.map((metres) => noise * (metres + 2 * normal()));

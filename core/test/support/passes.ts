@@ -1,9 +1,8 @@
 import { lengthM } from '../../src/geo/line';
 import type { LinePoint } from '../../src/geo/point';
-import type { RoadMap } from '../../src/live/roadMap';
 import type { Graph } from '../../src/routing/graph';
 import { Router } from '../../src/routing/router';
-import type { rideConvoy } from './convoy';
+import type { Ride, rideConvoy } from './convoy';
 import { seededRandom } from './random';
 
 const FOOT_AND_TOP = {
@@ -27,12 +26,12 @@ const IN_TIME_M = 50;
 
 /**
  * Rides pairs from random places on a road, with no route and no trail: some the same way for two
- * minutes, 100 to 1,500 m apart, and as many head-on from 400 to 1,500 m.
+ * minutes, 100 to 1,500 m apart, and as many head-on from 400 m (800 if brisk) to 1,500 m.
  */
 export function ridePairs(
   line: LinePoint[],
   ride: typeof rideConvoy,
-  { pairs, seed, ...conditions }: { pairs: number; seed: number; roads?: RoadMap; noise?: number },
+  { pairs, seed, ...conditions }: Partial<Ride> & { pairs: number; seed: number },
 ) {
   const random = seededRandom(seed);
   const totalM = lengthM(line);
@@ -47,7 +46,9 @@ export function ridePairs(
   for (let pair = 0; pair < pairs; pair++) {
     const road = bothWays[pair % 2];
     if (run(road, 100, 1).flat().length > 0) tally.warnedSameWay++;
-    const noticeM = Math.min(...run(road, 400, -1).map(([first]) => first?.aheadM ?? 0));
+    const noticeM = Math.min(
+      ...run(road, conditions.brisk ? 800 : 400, -1).map(([first]) => first?.aheadM ?? 0),
+    );
     if (noticeM < IN_TIME_M) tally.missedHeadOn++;
     tally.noticesM.push(noticeM);
   }
