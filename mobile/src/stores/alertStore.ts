@@ -29,6 +29,8 @@ export interface RideAlert {
   sign?: Sign;
   /** Shown ahead of a turn or a caution, whose countdown could otherwise outlast it. */
   cutsIn?: boolean;
+  /** The text of a notice that says the same on screens with no banner. */
+  notice?: string;
   /** Spoken once, when the alert is raised. */
   speech?: string;
   /** Epoch milliseconds. */

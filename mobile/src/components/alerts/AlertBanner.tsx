@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, space, type ColorName } from '../../config/theme';
-import { useFeature } from '../../hooks/useSession';
+import { useFeature, useSession } from '../../hooks/useSession';
 import { mostUrgent, type AlertKind } from '../../stores/alertStore';
 import { AppText } from '../kit/AppText';
 import { Icon, type IconName } from '../kit/Icon';
@@ -24,9 +25,17 @@ const LOOKS: Record<AlertKind, { ground: ColorName; icon?: IconName }> = {
   recording: { ground: 'warning' },
 };
 
+const DETAIL_LINES = { atAGlance: 2, inPlaceOfNotice: 5 };
+
 /** The most urgent alert, if there is one. */
 export function AlertBanner({ except }: { except?: readonly AlertKind[] }): ReactElement | null {
   const alert = useFeature('alerts', (alerts) => mostUrgent(alerts, except));
+  const { notices } = useSession();
+  const replacing = useIsFocused() && alert;
+  useEffect(() => {
+    const { latest } = notices.store.getState();
+    if (replacing && latest && latest.text === replacing.notice) notices.hideNotice();
+  }, [replacing, notices]);
   if (!alert) return null;
   const { ground, icon = 'warning' } = LOOKS[alert.kind];
   const color = ground === 'warning' ? 'ink' : 'text';
@@ -42,7 +51,11 @@ export function AlertBanner({ except }: { except?: readonly AlertKind[] }): Reac
           {alert.title}
         </AppText>
         {alert.detail ? (
-          <AppText variant="row" color={color} numberOfLines={2}>
+          <AppText
+            variant="row"
+            color={color}
+            numberOfLines={DETAIL_LINES[alert.notice ? 'inPlaceOfNotice' : 'atAGlance']}
+          >
             {alert.detail}
           </AppText>
         ) : null}

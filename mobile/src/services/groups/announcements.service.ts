@@ -36,10 +36,11 @@ export function createAnnouncements(needs: LiveNeeds) {
     const isOld = presenceOf(madeAt, now) !== 'live';
     const title = isOld ? `${senderName}, ${formatAge(now - madeAt)}` : senderName;
     const speech = `${isOld ? 'Earlier announcement' : 'Announcement'} from ${senderName}: ${text}`;
-    alerts.raise({ kind: 'message', title, detail: text, speech }, TURN_MS);
-    const notice = { id, title: 'Announcement', body: `${title}: ${text}` };
-    if (isRiding(position.ownSighting(), now)) void phone.signals.notify(notice);
-    else alerts.tell(notice);
+    const notification = { id, title: 'Announcement', body: `${title}: ${text}` };
+    const notice = isRiding(position.ownSighting(), now) ? undefined : notification.body;
+    if (notice) alerts.tell(notification);
+    else void phone.signals.notify(notification);
+    alerts.raise({ kind: 'message', title, detail: text, notice, speech }, TURN_MS);
   }
 
   // A rider who leaves and joins again has no receipt on the server.

@@ -79,7 +79,7 @@ export function createSosAlarm(needs: LiveNeeds) {
     // One whose sender has left the group may well be open still.
     const title = sos.withdrawn ? 'SOS withdrawn' : 'SOS over';
     alerts.tell({ id: sos.id, title, body });
-    alerts.raise({ kind: 'message', title, speech: body }, BANNER_MS);
+    alerts.raise({ kind: 'message', title, detail: body, notice: body, speech: body }, BANNER_MS);
   }
 
   /** A rider who is hurt may not be able to look at the screen. */
