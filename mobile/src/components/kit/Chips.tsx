@@ -38,7 +38,7 @@ function Chip({ role, label, icon, disabled, chosen, onPress }: ChipProps): Reac
       style={[styles.chip, chosen && styles.chosen]}
     >
       {icon && <Icon name={icon} size={sizes.smallIcon} color={color} />}
-      <AppText variant="chip" color={color} tight numberOfLines={2} style={styles.label}>
+      <AppText variant="chip" color={color} centred tight numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: space.xs },
   chosen: { backgroundColor: colors.accent },
 });
