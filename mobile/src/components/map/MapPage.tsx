@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,9 +6,8 @@ import { useHeight } from '../../hooks/useHeight';
 import type { Insets } from '../../platform/mapScene';
 import { TightText } from '../kit/AppText';
 import { Column, Row } from '../kit/Layout';
-import { RoundButton } from '../kit/RoundButton';
 import { useNoticePlace } from '../kit/useNoticePlace';
-import { MapTitle, TitleCapsule } from './MapOverlay';
+import { MapHeader } from './MapHeader';
 import { RideMap, type RideMapProps } from './RideMap';
 
 interface MapPageProps {
@@ -30,7 +28,6 @@ export const useMapPagePadding = (): Insets => ({
 
 /** A page whose list needs a map in sight that can be moved and tapped. */
 export function MapPage({ title, map, footer, children }: MapPageProps): ReactElement {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [footerHeight, measureFooter] = useHeight();
   useNoticePlace({ bottom: insets.bottom + footerHeight });
@@ -40,10 +37,7 @@ export function MapPage({ title, map, footer, children }: MapPageProps): ReactEl
         <RideMap aboveTabs {...map} />
         <TightText>
           <Row gap="sm" style={[styles.header, { marginTop: insets.top }]}>
-            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <TitleCapsule>
-              <MapTitle>{title}</MapTitle>
-            </TitleCapsule>
+            <MapHeader title={title} />
           </Row>
         </TightText>
       </View>

@@ -15,7 +15,8 @@ import { SosButton } from '../../components/live/SosButton';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { discMarker } from '../../components/map/discMarker';
 import { LayerButton } from '../../components/map/LayerButton';
-import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapHeader } from '../../components/map/MapHeader';
+import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { colors, markerLayers, sizes } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
@@ -117,14 +118,7 @@ function CutRoute({
     <>
       <RideMap lines={lines} markers={markers} camera={camera} onPress={onPress} />
       <MapOverlay
-        header={
-          <>
-            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <TitleCapsule>
-              <MapTitle>{route.name}</MapTitle>
-            </TitleCapsule>
-          </>
-        }
+        header={<MapHeader title={route.name} />}
         notices={
           passesM.length > 1 &&
           pass >= 0 && (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { toLatLon, type LatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
-import { memberOf } from '@dustline/core/live/scopes';
+import { isCrew, memberOf } from '@dustline/core/live/scopes';
 import { presentOption } from '@dustline/core/rally/days';
 import type { Scope } from '@dustline/core/schemas/scope';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
@@ -12,11 +12,11 @@ import { Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { LayerButton } from '../../components/map/LayerButton';
 import { LocationBanner } from '../../components/map/LocationBanner';
-import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapHeader } from '../../components/map/MapHeader';
+import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { useRouteScene } from '../../components/map/useRouteScene';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
-import { ROLE_TAGS } from '../../components/live/looks';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { SosButton } from '../../components/live/SosButton';
@@ -46,7 +46,6 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
   const sharing = useIsSharing(scope.id);
   const unsent = useFeature('sharing', (state) => scope.id in state.unsent);
   const sharesHereOnly = useSharedScopes().length === 1 && sharing;
-  const isCrew = ROLE_TAGS[memberOf(scope, useRider().id)?.role ?? 'member'] !== undefined;
 
   const event = useEvent(scope.id);
   const ownId = useRider().id;
@@ -82,16 +81,9 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
       />
       <MapOverlay
         header={
-          <>
-            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <TitleCapsule>
-              {sharesHereOnly ? (
-                <SharingIndicator look="title" />
-              ) : (
-                <MapTitle>{scope.name}</MapTitle>
-              )}
-            </TitleCapsule>
-          </>
+          <MapHeader title={sharesHereOnly ? undefined : scope.name}>
+            {sharesHereOnly && <SharingIndicator look="title" />}
+          </MapHeader>
         }
         notices={
           <>
@@ -124,7 +116,7 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
               onPress={() => seek()}
             />
             <QuickMessageButton scopeId={scope.id} />
-            {isCrew && (
+            {isCrew(memberOf(scope, ownId)?.role) && (
               <RoundButton
                 icon="clipboard"
                 label="Crew board"

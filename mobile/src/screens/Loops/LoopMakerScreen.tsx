@@ -10,7 +10,8 @@ import { SosButton } from '../../components/live/SosButton';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { discMarker } from '../../components/map/discMarker';
 import { LayerButton } from '../../components/map/LayerButton';
-import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapHeader } from '../../components/map/MapHeader';
+import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { outlinedLines, routeLines } from '../../components/map/sceneLines';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
@@ -106,18 +107,14 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
       />
       <MapOverlay
         header={
-          <>
-            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <TitleCapsule>
-              <MapTitle>{wishesSummary(wishes, units)}</MapTitle>
-              <RoundButton
-                small
-                icon="options"
-                label="Length, profile and direction"
-                onPress={() => setShowsWishes(true)}
-              />
-            </TitleCapsule>
-          </>
+          <MapHeader title={wishesSummary(wishes, units)}>
+            <RoundButton
+              small
+              icon="options"
+              label="Length, profile and direction"
+              onPress={() => setShowsWishes(true)}
+            />
+          </MapHeader>
         }
         notices={<OfflineIndicator />}
         controls={

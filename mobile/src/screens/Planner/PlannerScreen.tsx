@@ -7,7 +7,8 @@ import { RoundButton } from '../../components/kit/RoundButton';
 import { closeUp, CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { CoverageNotice } from '../../components/map/CoverageNotice';
 import { LayerButton } from '../../components/map/LayerButton';
-import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapHeader } from '../../components/map/MapHeader';
+import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { PoiButton } from '../../components/places/PoiButton';
@@ -101,13 +102,9 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
       <RideMap lines={lines} markers={markers} camera={camera} onPress={onMapPress} />
       <MapOverlay
         header={
-          <>
-            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <TitleCapsule>
-              <MapTitle>{name || 'Plan a route'}</MapTitle>
-              <SearchButton small {...placeActions} />
-            </TitleCapsule>
-          </>
+          <MapHeader title={name || 'Plan a route'}>
+            <SearchButton small {...placeActions} />
+          </MapHeader>
         }
         notices={
           <>

@@ -7,10 +7,10 @@ import { formatWayTo } from '@dustline/core/live/whereabouts';
 import { AppText } from '../../../components/kit/AppText';
 import { Button } from '../../../components/kit/Button';
 import { Column, Panel, Row } from '../../../components/kit/Layout';
-import { RoundButton } from '../../../components/kit/RoundButton';
 import { closeUp } from '../../../components/map/cameras';
 import { LayerButton } from '../../../components/map/LayerButton';
-import { MapOverlay, MapTitle, TitleCapsule } from '../../../components/map/MapOverlay';
+import { MapHeader } from '../../../components/map/MapHeader';
+import { MapOverlay } from '../../../components/map/MapOverlay';
 import { RideMap } from '../../../components/map/RideMap';
 import { useRouteScene } from '../../../components/map/useRouteScene';
 import { SosButton } from '../../../components/live/SosButton';
@@ -59,14 +59,7 @@ export function MeetingPicker({
         onPress={setMeeting}
       />
       <MapOverlay
-        header={
-          <>
-            <RoundButton icon="arrow-back" label="Back" onPress={onClose} />
-            <TitleCapsule>
-              <MapTitle>Meeting point</MapTitle>
-            </TitleCapsule>
-          </>
-        }
+        header={<MapHeader title="Meeting point" onBack={onClose} />}
         controls={<LayerButton />}
       >
         <Row>
