@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
+import { ActionButton } from '../../components/kit/ActionButton';
 import { AppText } from '../../components/kit/AppText';
-import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { ListRow } from '../../components/kit/ListRow';
 import { ask } from '../../components/kit/prompts';
@@ -59,8 +59,7 @@ export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>): R
             a new code.
           </AppText>
           <ListRow icon="mail" title={displayName} detail={email} />
-          {send.error && <Banner tone="error" text={send.error} />}
-          <Button label="Send code" busy={send.busy} onPress={send.run} />
+          <ActionButton label="Send code" action={send} />
         </>
       )}
     </Screen>

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { nameFilter } from '@dustline/core/collection/listing';
 import { formatCount } from '@dustline/core/text/count';
-import { Banner } from '../../components/kit/Banner';
-import { Button } from '../../components/kit/Button';
+import { ActionButton } from '../../components/kit/ActionButton';
 import { pageContent, Screen } from '../../components/kit/Screen';
 import { SearchField } from '../../components/kit/SearchField';
 import { EmptyState } from '../../components/kit/States';
@@ -33,17 +32,11 @@ export function AddRoutesScreen({
       title="Add routes"
       scrolls={false}
       footer={
-        <>
-          {add.error && <Banner tone="error" text={add.error} />}
-          <Button
-            label={
-              chosen.size > 0 ? `Move in ${formatCount(chosen.size, 'route')}` : 'Choose routes'
-            }
-            disabled={chosen.size === 0}
-            busy={add.busy}
-            onPress={add.run}
-          />
-        </>
+        <ActionButton
+          label={chosen.size > 0 ? `Move in ${formatCount(chosen.size, 'route')}` : 'Choose routes'}
+          disabled={chosen.size === 0}
+          action={add}
+        />
       }
     >
       <FlatList

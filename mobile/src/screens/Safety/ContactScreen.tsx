@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { contactDetailsSchema } from '@dustline/core/api/safety';
+import { ActionButton } from '../../components/kit/ActionButton';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
@@ -66,12 +67,7 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>): Re
   return (
     <Screen
       title={contactId ? 'Edit contact' : 'New contact'}
-      footer={
-        <Column gap="sm">
-          {save.error && <Banner tone="error" text={save.error} />}
-          <Button label="Save" busy={save.busy} onPress={save.run} />
-        </Column>
-      }
+      footer={<ActionButton label="Save" action={save} />}
     >
       <Column gap="gutter">
         <Field label="Name" autoCapitalize="words" {...bound('name')} />

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
 import { WATCH_HOURS } from '@dustline/core/schemas/watch';
+import { ActionButton } from '../../components/kit/ActionButton';
 import { AppText } from '../../components/kit/AppText';
-import { Banner } from '../../components/kit/Banner';
-import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
 import { Labelled } from '../../components/kit/Labelled';
 import { Column } from '../../components/kit/Layout';
@@ -35,15 +34,7 @@ function NewLink(): ReactElement {
     sharing.startSharing(scopeId);
   });
   return (
-    <Screen
-      title={TITLE}
-      footer={
-        <Column gap="sm">
-          {create.error && <Banner tone="error" text={create.error} />}
-          <Button icon="link" label="Create link" busy={create.busy} onPress={create.run} />
-        </Column>
-      }
-    >
+    <Screen title={TITLE} footer={<ActionButton icon="link" label="Create link" action={create} />}>
       <Column gap="gutter">
         <AppText color="secondary">
           Whoever has the link sees your latest position, your battery, your “Back by” time and any

@@ -9,9 +9,8 @@ import {
 } from '@dustline/core/rally/results';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { safeFileName } from '@dustline/core/text/fileName';
+import { ActionButton } from '../../../components/kit/ActionButton';
 import { Avatar } from '../../../components/kit/Avatar';
-import { Banner } from '../../../components/kit/Banner';
-import { Button } from '../../../components/kit/Button';
 import { Chips } from '../../../components/kit/Chips';
 import { Figures } from '../../../components/kit/Figures';
 import { Card } from '../../../components/kit/Layout';
@@ -103,14 +102,7 @@ function Results({ event }: { event: RideEvent }): ReactElement {
   return (
     <Screen
       title="Results"
-      footer={
-        shown && (
-          <>
-            {share.error && <Banner tone="error" text={share.error} />}
-            <Button icon="share" label="Export CSV" busy={share.busy} onPress={share.run} />
-          </>
-        )
-      }
+      footer={shown && <ActionButton icon="share" label="Export CSV" action={share} />}
     >
       {value ? <LastSeenBanner /> : <Awaited {...load} />}
       {value && !shown && <EmptyState icon="trophy" title="Nobody started this event" />}

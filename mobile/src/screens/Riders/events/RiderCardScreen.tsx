@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { riderCardSchema, type RiderCard } from '@dustline/core/schemas/riderCard';
 import type { RideEvent } from '@dustline/core/schemas/scope';
+import { ActionButton } from '../../../components/kit/ActionButton';
 import { AppText } from '../../../components/kit/AppText';
-import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Field } from '../../../components/kit/Field';
 import { Column } from '../../../components/kit/Layout';
@@ -70,15 +70,11 @@ function CardForm({ event, given }: { event: RideEvent; given: RiderCard | null 
     <Screen
       title={TITLE}
       footer={
-        <>
-          {give.error && <Banner tone="error" text={give.error} />}
-          <Button
-            label={given ? 'Save' : 'Give to the crew'}
-            disabled={!Object.values(card).join('').trim()}
-            busy={give.busy}
-            onPress={give.run}
-          />
-        </>
+        <ActionButton
+          label={given ? 'Save' : 'Give to the crew'}
+          disabled={!Object.values(card).join('').trim()}
+          action={give}
+        />
       }
     >
       <Column gap="gutter">
