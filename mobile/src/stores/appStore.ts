@@ -9,5 +9,4 @@ export interface AppState {
   heldFileName?: string;
 }
 
-export const createAppStore = (): StoreApi<AppState> =>
-  createStore<AppState>(() => ({ inFront: true }));
+export const createAppStore = (): StoreApi<AppState> => createStore(() => ({ inFront: true }));

@@ -12,7 +12,7 @@ export interface CollectionState {
 }
 
 export const createCollectionStore = (): StoreApi<CollectionState> =>
-  createStore<CollectionState>(() => ({ folded: {} }));
+  createStore(() => ({ folded: {} }));
 
 export interface OnwardState {
   /** The route that was last ridden to its end. */
@@ -21,4 +21,4 @@ export interface OnwardState {
   reversed?: { id: string; sourceId: string; sourceUpdatedAt: string };
 }
 
-export const createOnwardStore = (): StoreApi<OnwardState> => createStore<OnwardState>(() => ({}));
+export const createOnwardStore = (): StoreApi<OnwardState> => createStore(() => ({}));

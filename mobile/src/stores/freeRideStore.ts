@@ -11,4 +11,4 @@ export interface FreeRideState {
 }
 
 export const createFreeRideStore = (): StoreApi<FreeRideState> =>
-  createStore<FreeRideState>(() => ({ isOn: false, track: [], markCount: 0 }));
+  createStore(() => ({ isOn: false, track: [], markCount: 0 }));

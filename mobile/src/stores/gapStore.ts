@@ -11,4 +11,4 @@ export interface GapState {
 
 export const NO_GAPS: GapState = { line: undefined, aheadM: {}, order: {} };
 
-export const createGapStore = (): StoreApi<GapState> => createStore<GapState>(() => NO_GAPS);
+export const createGapStore = (): StoreApi<GapState> => createStore(() => NO_GAPS);

@@ -13,4 +13,4 @@ interface GoState {
   };
 }
 
-export const createGoStore = (): StoreApi<GoState> => createStore<GoState>(() => ({}));
+export const createGoStore = (): StoreApi<GoState> => createStore(() => ({}));

@@ -28,4 +28,4 @@ export interface GuidanceState {
 }
 
 export const createGuidanceStore = (): StoreApi<GuidanceState> =>
-  createStore<GuidanceState>(() => ({ signalLost: false, northUp: false }));
+  createStore(() => ({ signalLost: false, northUp: false }));

@@ -8,4 +8,4 @@ export interface ImportState {
   offer?: FileSurvey;
 }
 
-export const createImportStore = (): StoreApi<ImportState> => createStore<ImportState>(() => ({}));
+export const createImportStore = (): StoreApi<ImportState> => createStore(() => ({}));

@@ -6,5 +6,4 @@ export interface LiveState {
   positions: Positions;
 }
 
-export const createLiveStore = (): StoreApi<LiveState> =>
-  createStore<LiveState>(() => ({ positions: {} }));
+export const createLiveStore = (): StoreApi<LiveState> => createStore(() => ({ positions: {} }));

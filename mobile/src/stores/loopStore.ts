@@ -10,7 +10,7 @@ export interface LoopWishes extends Pick<LoopRequest, 'profile' | 'headingDeg' |
 }
 
 export const createLoopStore = (): StoreApi<LoopWishes> =>
-  createStore<LoopWishes>(() => ({
+  createStore(() => ({
     by: 'time',
     durationS: 7200,
     distance: 80,

@@ -11,5 +11,4 @@ export interface MapState {
   focus?: SceneCamera;
 }
 
-export const createMapStore = (): StoreApi<MapState> =>
-  createStore<MapState>(() => ({ layer: 'street' }));
+export const createMapStore = (): StoreApi<MapState> => createStore(() => ({ layer: 'street' }));

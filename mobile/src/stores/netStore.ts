@@ -10,8 +10,8 @@ export interface NetState {
 }
 
 export const createNetStore = (): StoreApi<NetState> =>
-  createStore<NetState>(() => ({ expired: false, linked: false }));
+  createStore(() => ({ expired: false, linked: false }));
 
 /** Whether the server was in reach when last tried. */
 export const createReachStore = (): StoreApi<{ online: boolean }> =>
-  createStore<{ online: boolean }>(() => ({ online: true }));
+  createStore(() => ({ online: true }));

@@ -65,4 +65,4 @@ export interface PackState {
 }
 
 export const createPackStore = (): StoreApi<PackState> =>
-  createStore<PackState>(() => ({ packs: [], progress: {}, hasWifi: false, showsCoverage: false }));
+  createStore(() => ({ packs: [], progress: {}, hasWifi: false, showsCoverage: false }));

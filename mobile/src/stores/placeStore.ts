@@ -32,8 +32,7 @@ export interface PlaceState {
   marked: readonly FoundPlace[];
 }
 
-export const createPlaceStore = (): StoreApi<PlaceState> =>
-  createStore<PlaceState>(() => ({ marked: [] }));
+export const createPlaceStore = (): StoreApi<PlaceState> => createStore(() => ({ marked: [] }));
 
 export function nearestMarks(chosen: FoundPlace, listed: readonly FoundPlace[]): FoundPlace[] {
   const distinct = new Map([chosen, ...listed].map((place) => [place.id, place]));

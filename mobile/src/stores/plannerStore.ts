@@ -29,7 +29,7 @@ export interface PlannerState extends Draft {
 }
 
 export const createPlannerStore = (): StoreApi<PlannerState> =>
-  createStore<PlannerState>(() => ({
+  createStore(() => ({
     plan: { profile: 'offroad', stops: [] },
     shapes: {},
     mode: 'smart',

@@ -19,4 +19,4 @@ export interface PositionState {
 }
 
 export const createPositionStore = (): StoreApi<PositionState> =>
-  createStore<PositionState>(() => ({ tracking: false, riding: false }));
+  createStore(() => ({ tracking: false, riding: false }));

@@ -16,4 +16,4 @@ export interface QuickMessageState {
 }
 
 export const createQuickMessageStore = (): StoreApi<QuickMessageState> =>
-  createStore<QuickMessageState>(() => ({ messages: [] }));
+  createStore(() => ({ messages: [] }));

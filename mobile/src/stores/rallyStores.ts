@@ -9,7 +9,7 @@ export interface DayEntryState {
 }
 
 export const createDayEntryStore = (): StoreApi<DayEntryState> =>
-  createStore<DayEntryState>(() => ({ unsent: [] }));
+  createStore(() => ({ unsent: [] }));
 
 export interface AnnouncementState {
   /** The rider's own. `tappedAt` is by this phone's clock. */
@@ -19,11 +19,11 @@ export interface AnnouncementState {
 }
 
 export const createAnnouncementStore = (): StoreApi<AnnouncementState> =>
-  createStore<AnnouncementState>(() => ({ unsent: [], unspoken: [] }));
+  createStore(() => ({ unsent: [], unspoken: [] }));
 
 export interface RiderCardState {
   held: HeldCards;
 }
 
 export const createRiderCardStore = (): StoreApi<RiderCardState> =>
-  createStore<RiderCardState>(() => ({ held: {} }));
+  createStore(() => ({ held: {} }));

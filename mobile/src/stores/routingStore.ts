@@ -6,5 +6,4 @@ export interface RoutingState {
   avoid: Avoidable[];
 }
 
-export const createRoutingStore = (): StoreApi<RoutingState> =>
-  createStore<RoutingState>(() => ({ avoid: [] }));
+export const createRoutingStore = (): StoreApi<RoutingState> => createStore(() => ({ avoid: [] }));

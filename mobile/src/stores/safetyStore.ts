@@ -23,7 +23,7 @@ export interface SafetyState {
 }
 
 export const createSafetyStore = (): StoreApi<SafetyState> =>
-  createStore<SafetyState>(() => ({
+  createStore(() => ({
     loaded: false,
     contacts: [],
     links: [],

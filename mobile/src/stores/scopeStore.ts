@@ -11,7 +11,7 @@ export interface ScopeState {
 }
 
 export const createScopeStore = (): StoreApi<ScopeState> =>
-  createStore<ScopeState>(() => ({ scopes: {}, loaded: false }));
+  createStore(() => ({ scopes: {}, loaded: false }));
 
 /** Live events first, then groups. */
 export const activeScopes = memoize((scopes: Scopes) =>

@@ -14,7 +14,7 @@ export interface SharingState {
 }
 
 export const createSharingStore = (): StoreApi<SharingState> =>
-  createStore<SharingState>(() => ({ unsent: {}, answered: [] }));
+  createStore(() => ({ unsent: {}, answered: [] }));
 
 export const isShared = (scope: Scope, unsent: SharingState['unsent'], riderId: string): boolean =>
   (unsent[scope.id] ?? memberOf(scope, riderId))?.sharing ?? false;

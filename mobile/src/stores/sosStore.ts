@@ -6,8 +6,7 @@ export interface SosState {
   cases: SosCase[];
 }
 
-export const createSosStore = (): StoreApi<SosState> =>
-  createStore<SosState>(() => ({ cases: [] }));
+export const createSosStore = (): StoreApi<SosState> => createStore(() => ({ cases: [] }));
 
 export interface SosPrompt {
   /** From 0 to 1, while an SOS button is held. */

@@ -1,6 +1,6 @@
 import { distancesAlong, pointAt } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
-import { steepStretches } from '@dustline/core/route/grade';
+import { steepStretches, type SteepStretch } from '@dustline/core/route/grade';
 
 // A flat ride is not stretched into mountains.
 const LEAST_RANGE_M = 80;
@@ -19,10 +19,7 @@ interface ChartShapes {
   steep: ChartShape;
 }
 
-interface Stretch {
-  fromM: number;
-  toM: number;
-}
+type Stretch = Pick<SteepStretch, 'fromM' | 'toM'>;
 
 /** Joins the stretches that lie too close together to be told apart. */
 function joinNear(stretches: readonly Stretch[], gapM: number): Stretch[] {

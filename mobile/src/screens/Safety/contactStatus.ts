@@ -1,13 +1,7 @@
 import type { Contact } from '@dustline/core/schemas/contact';
-import type { IconName } from '../../components/kit/Icon';
-import type { ColorName } from '../../config/theme';
+import type { Tag } from '../../components/live/looks';
 
-interface ContactStatus {
-  label: string;
-  icon: IconName;
-  color: ColorName;
-  meaning: string;
-}
+type ContactStatus = Required<Tag> & { meaning: string };
 
 const STATUSES = {
   phoneOnly: {

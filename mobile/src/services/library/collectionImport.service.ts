@@ -7,7 +7,7 @@ import {
   withoutCopyMark,
   type FileNames,
 } from '@dustline/core/collection/edition';
-import type { UnsavedRoute } from '@dustline/core/gpx/import';
+import type { ImportedTrack } from '@dustline/core/importing/survey';
 import { digestFieldsInSteps } from '@dustline/core/library/merge';
 import type { Collection, FileTrack } from '@dustline/core/schemas/collection';
 import type { Landmark, Route } from '@dustline/core/schemas/route';
@@ -20,11 +20,6 @@ export interface ImportedFile extends FileNames, Pick<Collection, 'days'> {
   landmarks: Landmark[];
 }
 
-interface ImportedTrack {
-  /** Into the file's `trackNames`. */
-  index: number;
-  route: UnsavedRoute;
-}
 type ImportedTracks = Iterable<ImportedTrack> | AsyncIterable<ImportedTrack>;
 
 export interface SavedImport {

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { Refusal } from '@dustline/core/api/errors';
 import { checkGpxLimit } from '@dustline/core/gpx/limits';
 import type { ByteSource } from '@dustline/core/importing/bytes';
@@ -27,20 +26,6 @@ interface FinishedImport extends SavedImport {
 /** Says which collection a file is to update, if any. Nothing cancels the import. */
 type EditionChoice = (file: ImportedFile) => Promise<{ earlierId?: string } | undefined>;
 
-interface Imports {
-  store: StoreApi<ImportState>;
-  /**
-   * Gives nothing if it was cancelled, and then adds no collection. A file that is too large for one
-   * import waits in the store's `offer` for `chooseTracks`.
-   */
-  importFile(
-    file: IncomingFile,
-    chooseEdition?: EditionChoice,
-  ): Promise<FinishedImport | undefined>;
-  chooseTracks(indices: number[]): void;
-  cancelImport(): void;
-}
-
 export async function openFile(file: IncomingFile): Promise<OpenFile> {
   checkGpxLimit('bytes', file.size);
   return file.open().catch(() => {
@@ -60,11 +45,11 @@ export function createImports({
   runtime,
   rider,
   collections,
-}: Basics & { collections: CollectionImport }): Imports {
+}: Basics & { collections: CollectionImport }) {
   const store = createImportStore();
   const enqueue = createQueue();
   let isCancelled = false;
-  let answerOffer: Imports['chooseTracks'] | undefined;
+  let answerOffer: typeof chooseTracks | undefined;
 
   function chooseTracks(indices: number[]): void {
     store.setState({ offer: undefined });
@@ -152,7 +137,11 @@ export function createImports({
 
   return {
     store,
-    importFile: (...given) => enqueue(() => importFile(...given)),
+    /**
+     * Gives nothing if it was cancelled, and then adds no collection. A file that is too large for
+     * one import waits in the store's `offer` for `chooseTracks`.
+     */
+    importFile: (...given: Parameters<typeof importFile>) => enqueue(() => importFile(...given)),
     chooseTracks,
     cancelImport,
   };

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Polygon } from 'react-native-maps';
+import type { LatLon } from '@dustline/core/geo/point';
 import { colors } from '../../../config/theme';
 
 const REACH_DEG = 4;
@@ -11,13 +12,7 @@ const CORNERS = [
 ];
 
 /** Darkens the tiles round a place. It lies over them, and under every line. */
-export const NightShade = memo(function NightShade({
-  lat,
-  lon,
-}: {
-  lat: number;
-  lon: number;
-}): ReactElement {
+export const NightShade = memo(function NightShade({ lat, lon }: LatLon): ReactElement {
   const coordinates = CORNERS.map(([north, east]) => ({
     latitude: lat + north * REACH_DEG,
     longitude: lon + east * REACH_DEG,
