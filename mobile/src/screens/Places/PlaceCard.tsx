@@ -53,10 +53,8 @@ export function PlaceCard({ place, saved, go, children }: PlaceCardProps): React
   const facts = [note, hours && `Hours: ${hours}`, number && `Phone: ${number}`]
     .filter(Boolean)
     .join('\n');
-  const call = async (dialled: string): Promise<void> => {
-    if (!(await phone.telephone.dial(dialled.replace(/\(0\)|[^+\d]/g, ''))))
-      notices.showNotice('This phone cannot make calls.', { tone: 'error' });
-  };
+  const call = (dialled: string): Promise<void> =>
+    session.outsideHelp.dial(dialled.replace(/\(0\)|[^+\d]/g, '')).catch(notices.showFailure);
   const share = (): Promise<void> =>
     phone.exchange
       .shareText([...new Set([title, formatCoordinates(place), geoLink(place)])].join('\n'))

@@ -11,13 +11,9 @@ import { StatusControls } from './StatusControls';
 import { useEvent } from './useEvent';
 
 function CardView({ card, name }: { card: RiderCard; name: string }): ReactElement {
-  const { phone, notices } = useSession();
-  async function call(number: string): Promise<void> {
-    if (!(await phone.telephone.dial(number)))
-      notices.showNotice(`This device cannot make calls. Dial ${number} on another.`, {
-        tone: 'error',
-      });
-  }
+  const { outsideHelp, notices } = useSession();
+  const call = (number: string): Promise<void> =>
+    outsideHelp.dial(number).catch(notices.showFailure);
   const contact = card.contactName || 'their contact';
   return (
     <Card gap="sm">
