@@ -6,6 +6,13 @@ import { Icon, type IconName } from './Icon';
 import { Column, InCard } from './Layout';
 import { Touchable } from './Touchable';
 
+/** By whether the row is checked. */
+const END_ICONS = {
+  true: { name: 'checkbox', color: 'accent' },
+  false: { name: 'square-outline', color: 'quiet' },
+  undefined: { name: 'chevron-forward', size: sizes.smallIcon, color: 'quiet' },
+} as const;
+
 export interface ListRowProps {
   title: string;
   detail?: string;
@@ -20,7 +27,7 @@ export interface ListRowProps {
   /** Without a card of its own, as every row inside a card is. */
   bare?: boolean;
   danger?: boolean;
-  /** Makes the row a switch. */
+  /** Makes the row a switch, which ends in a tick. */
   checked?: boolean;
 }
 
@@ -56,8 +63,7 @@ export function ListRow({
         ) : null}
         {children}
       </Column>
-      {trailing ??
-        (onPress && <Icon name="chevron-forward" size={sizes.smallIcon} color="quiet" />)}
+      {trailing ?? (onPress && <Icon {...END_ICONS[`${checked}`]} />)}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;

@@ -4,7 +4,11 @@ import Svg, { Polyline } from 'react-native-svg';
 import { boundsOf } from '@dustline/core/geo/bounds';
 import { RADIANS, wrapDegrees, type LinePoint } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
+import type { RouteSummary } from '@dustline/core/library/summary';
+import type { Units } from '@dustline/core/schemas/user';
+import { formatDistance } from '@dustline/core/text/units';
 import { colors, radius, sizes, space } from '../../config/theme';
+import type { ListRowProps } from '../kit/ListRow';
 
 interface LineThumbnailProps {
   polyline: string;
@@ -39,6 +43,16 @@ export function LineThumbnail({ polyline, color }: LineThumbnailProps): ReactEle
     </View>
   );
 }
+
+/** A route as a list's row shows it. */
+export const routeLook = (
+  route: Pick<RouteSummary, 'name' | 'distanceM' | 'thumbnail' | 'color'>,
+  units: Units,
+): ListRowProps => ({
+  title: route.name,
+  detail: formatDistance(route.distanceM, units),
+  leading: <LineThumbnail polyline={route.thumbnail} color={route.color} />,
+});
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.tile, backgroundColor: colors.raised },

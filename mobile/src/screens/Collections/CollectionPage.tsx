@@ -4,7 +4,7 @@ import { figuresOfDays } from '@dustline/core/collection/dayFigures';
 import { totalM } from '@dustline/core/collection/listing';
 import type { Landmark } from '@dustline/core/schemas/route';
 import type { SharedRoute } from '@dustline/core/schemas/scope';
-import { distanceMeasure, formatDistance, heightMeasure } from '@dustline/core/text/units';
+import { distanceMeasure, heightMeasure } from '@dustline/core/text/units';
 import { fitRoutes } from '../../components/collection/collectionScene';
 import { useCollectionScene } from '../../components/collection/useCollectionScene';
 import { Figures } from '../../components/kit/Figures';
@@ -13,7 +13,7 @@ import { ListRow } from '../../components/kit/ListRow';
 import { FailureBanner } from '../../components/kit/States';
 import { MapPage, mapPageContent, useMapPagePadding } from '../../components/map/MapPage';
 import { PackOffer } from '../../components/offline/PackOffer';
-import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { routeLook } from '../../components/route/LineThumbnail';
 import { useRouteContents } from '../../hooks/useCollections';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSession, useUnits } from '../../hooks/useSession';
@@ -94,16 +94,12 @@ export function CollectionPage(props: CollectionPageProps): ReactElement {
             )}
           </Column>
         }
-        renderItem={({ item: { id, name, color, distanceM, thumbnail }, index }) => {
-          const row = { title: name, onPress: () => onOpen(id) };
-          return figures && days?.[index]?.id === id ? (
-            <DayRow {...row} number={index + 1} color={color} figures={figures[index]} />
+        renderItem={({ item, index }) => {
+          const row = { title: item.name, onPress: () => onOpen(item.id) };
+          return figures && days?.[index]?.id === item.id ? (
+            <DayRow {...row} number={index + 1} color={item.color} figures={figures[index]} />
           ) : (
-            <ListRow
-              {...row}
-              detail={formatDistance(distanceM, units)}
-              leading={<LineThumbnail polyline={thumbnail} color={color} />}
-            />
+            <ListRow {...row} {...routeLook(item, units)} />
           );
         }}
       />

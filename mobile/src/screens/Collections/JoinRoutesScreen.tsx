@@ -9,12 +9,13 @@ import { formatDistance } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
+import { ListRow } from '../../components/kit/ListRow';
 import { OrderedList } from '../../components/kit/OrderedList';
 import { ask } from '../../components/kit/prompts';
 import { Screen } from '../../components/kit/Screen';
+import { routeLook } from '../../components/route/LineThumbnail';
 import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { RouteHeading } from './RouteHeading';
 
 const DIRECTIONS = [
   { value: 'forward', label: 'Forward' },
@@ -64,7 +65,7 @@ export function JoinRoutesScreen({
         }
         renderItem={(route, index) => (
           <>
-            <RouteHeading route={route} />
+            <ListRow bare {...routeLook(route, units)} />
             <Chips
               label={`Direction of ${route.name}`}
               options={DIRECTIONS}

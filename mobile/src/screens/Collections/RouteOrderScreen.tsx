@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/kit/AppText';
+import { ListRow } from '../../components/kit/ListRow';
 import { OrderedList } from '../../components/kit/OrderedList';
 import { Screen } from '../../components/kit/Screen';
+import { routeLook } from '../../components/route/LineThumbnail';
 import { useCollection } from '../../hooks/useCollections';
-import { useSession } from '../../hooks/useSession';
+import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { RouteHeading } from './RouteHeading';
 
 export function RouteOrderScreen({ route: { params } }: ScreenProps<'RouteOrder'>): ReactElement {
   const { collections, notices } = useSession();
+  const units = useUnits();
   const { members } = useCollection(params.collectionId);
   // A dropped row must stay where it fell while the order is being saved.
   const [routes, setRoutes] = useState(members);
@@ -25,7 +27,7 @@ export function RouteOrderScreen({ route: { params } }: ScreenProps<'RouteOrder'
       <OrderedList
         items={routes}
         onChange={reorder}
-        renderItem={(route) => <RouteHeading route={route} />}
+        renderItem={(route) => <ListRow bare {...routeLook(route, units)} />}
         header={<AppText color="secondary">Drag a route by its handle, or use its arrows.</AppText>}
       />
     </Screen>

@@ -6,7 +6,6 @@ import { describeCollection } from '../../components/collection/wording';
 import { Column, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { RoundButton } from '../../components/kit/RoundButton';
-import { Tick } from '../../components/kit/Tick';
 import { colors, space, surfaces } from '../../config/theme';
 import { useCollection } from '../../hooks/useCollections';
 import { useSession, useUnits } from '../../hooks/useSession';
@@ -33,7 +32,7 @@ export function CollectionRow({ collection, folded, choice }: CollectionRowProps
           icon={days ? 'calendar' : 'albums'}
           title={name}
           detail={describeCollection(collection, members, useUnits())}
-          trailing={!!choice && <Tick checked={choice.checked} />}
+          trailing={choice ? undefined : false}
           onPress={() => navigation.navigate('Collection', { collectionId: id })}
           {...choice}
         >

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GPX_LIMITS } from '@dustline/core/gpx/limits';
-import type { FileSurvey, SurveyedTrack } from '@dustline/core/importing/survey';
+import type { FileSurvey } from '@dustline/core/importing/survey';
 import { formatCount } from '@dustline/core/text/count';
 import { formatDistance } from '@dustline/core/text/units';
 import { AppText } from '../../components/kit/AppText';
@@ -10,29 +10,9 @@ import { Button } from '../../components/kit/Button';
 import { Column, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { pageContent, Screen } from '../../components/kit/Screen';
-import { Tick } from '../../components/kit/Tick';
-import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { routeLook } from '../../components/route/LineThumbnail';
 import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-
-interface TrackRowProps {
-  track: SurveyedTrack;
-  ticked: boolean;
-  onPress: () => void;
-}
-
-function TrackRow({ track, ticked, onPress }: TrackRowProps): ReactElement {
-  return (
-    <ListRow
-      title={track.name}
-      detail={`${formatDistance(track.distanceM, useUnits())} · ${formatCount(track.pointCount, 'point')}`}
-      leading={<LineThumbnail polyline={track.thumbnail} color={track.color} />}
-      trailing={<Tick checked={ticked} />}
-      checked={ticked}
-      onPress={onPress}
-    />
-  );
-}
 
 function explain({ name, pointCount, landmarks }: FileSurvey): string {
   const excess =
@@ -107,7 +87,12 @@ export function ImportTracksScreen({ navigation }: ScreenProps<'ImportTracks'>):
           </Column>
         }
         renderItem={({ item, index }) => (
-          <TrackRow track={item} ticked={ticked.includes(index)} onPress={() => toggle(index)} />
+          <ListRow
+            {...routeLook(item, units)}
+            detail={`${formatDistance(item.distanceM, units)} · ${formatCount(item.pointCount, 'point')}`}
+            checked={ticked.includes(index)}
+            onPress={() => toggle(index)}
+          />
         )}
       />
     </Screen>

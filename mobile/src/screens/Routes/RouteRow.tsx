@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { formatDistance, formatHeight } from '@dustline/core/text/units';
+import { formatHeight } from '@dustline/core/text/units';
 import { SyncBadge } from '../../components/account/SyncBadge';
 import { Badge } from '../../components/kit/Badge';
 import { Icon } from '../../components/kit/Icon';
 import { ListRow, type ListRowProps } from '../../components/kit/ListRow';
-import { Tick } from '../../components/kit/Tick';
 import { RoutePackBadge } from '../../components/offline/PackBadge';
-import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { routeLook } from '../../components/route/LineThumbnail';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useSession, useUnits } from '../../hooks/useSession';
 import type { Listed } from '../../stores/libraryStore';
@@ -24,11 +23,8 @@ const renderDelete = (): ReactElement => (
 function useRouteLook(route: Listed<'route'>): ListRowProps {
   const units = useUnits();
   const climb = route.hasElevation ? ` · ${formatHeight(route.ascentM, units)} up` : '';
-  return {
-    title: route.name,
-    detail: formatDistance(route.distanceM, units) + climb,
-    leading: <LineThumbnail polyline={route.thumbnail} color={route.color} />,
-  };
+  const look = routeLook(route, units);
+  return { ...look, detail: look.detail + climb };
 }
 
 interface RouteChoiceRowProps {
@@ -43,12 +39,7 @@ export const RouteChoiceRow = memo(function RouteChoiceRow({
   onToggle,
 }: RouteChoiceRowProps): ReactElement {
   return (
-    <ListRow
-      {...useRouteLook(route)}
-      checked={checked}
-      trailing={<Tick checked={checked} />}
-      onPress={() => onToggle([route.id])}
-    />
+    <ListRow {...useRouteLook(route)} checked={checked} onPress={() => onToggle([route.id])} />
   );
 });
 

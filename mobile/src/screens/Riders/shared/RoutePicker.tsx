@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
-import { formatDistance } from '@dustline/core/text/units';
 import { Banner } from '../../../components/kit/Banner';
 import { ListRow } from '../../../components/kit/ListRow';
 import { Sheet } from '../../../components/kit/Sheet';
 import { EmptyState, Skeleton } from '../../../components/kit/States';
 import { ImportButton } from '../../../components/recording/ImportButton';
-import { LineThumbnail } from '../../../components/route/LineThumbnail';
+import { routeLook } from '../../../components/route/LineThumbnail';
 import { useAction } from '../../../hooks/useAction';
 import { useFeature, useSession, useUnits } from '../../../hooks/useSession';
 import { FoldedList } from './FoldedList';
@@ -44,13 +43,11 @@ export function RoutePicker({ onPick, onClose }: RoutePickerProps): ReactElement
         <Skeleton rows={1} />
       ) : (
         <FoldedList>
-          {routes.map(({ id, name, distanceM, thumbnail, color }) => (
+          {routes.map((route) => (
             <ListRow
-              key={id}
-              title={name}
-              detail={formatDistance(distanceM, units)}
-              leading={<LineThumbnail polyline={thumbnail} color={color} />}
-              onPress={() => pick.run(id)}
+              key={route.id}
+              {...routeLook(route, units)}
+              onPress={() => pick.run(route.id)}
             />
           ))}
         </FoldedList>
