@@ -31,5 +31,10 @@ export const centreOf = ({ south, west, north, east }: Bounds): LatLon => ({
   lon: (west + east) / 2,
 });
 
+export const overlaps = (a: Bounds, b: Bounds): boolean =>
+  a.south < b.north &&
+  a.north > b.south &&
+  [0, 360, -360].some((turn) => a.west + turn < b.east && a.east + turn > b.west);
+
 export const contains = ({ south, west, north, east }: Bounds, { lat, lon }: LatLon): boolean =>
   lat >= south && lat <= north && lon >= west && lon <= east;

@@ -1,4 +1,4 @@
-import { boundsAround, boundsOf } from '@dustline/core/geo/bounds';
+import { boundsAround, overlaps } from '@dustline/core/geo/bounds';
 import { LineIndex } from '@dustline/core/geo/lineIndex';
 import type { LatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
@@ -12,6 +12,7 @@ import {
   type SceneCamera,
 } from '../../platform/mapScene';
 import { fitLine } from '../map/cameras';
+import { boundsOfLine } from '../map/sceneDetail';
 import { outlinedLines, type MapLine } from '../map/sceneLines';
 
 type Track = Pick<Route, 'id' | 'geometry' | 'color'>;
@@ -19,7 +20,6 @@ type Track = Pick<Route, 'id' | 'geometry' | 'color'>;
 const linesOf = memoize(({ id, geometry, color }: Track) =>
   outlinedLines([{ id: `collection-${id}`, points: geometry }], color, 'track'),
 );
-const boundsOfTrack = memoize(({ geometry }: Track) => boundsOf(geometry));
 
 export const collectionLines = (tracks: readonly Track[]): MapLine[] => tracks.flatMap(linesOf);
 
@@ -38,12 +38,7 @@ export function tappedTrack(
   const reachM = view ? (metresPerPointIn(view) * sizes.touch) / 2 : 0;
   const finger = boundsAround(at, reachM);
   return tracks
-    .filter((track) => {
-      const { south, west, north, east } = boundsOfTrack(track);
-      return (
-        south < finger.north && north > finger.south && west < finger.east && east > finger.west
-      );
-    })
+    .filter(({ geometry }) => overlaps(boundsOfLine(geometry), finger))
     .map((track) => ({ track, offsetM: new LineIndex(track.geometry).nearest(at).offsetM }))
     .filter(({ offsetM }) => offsetM <= reachM)
     .sort((a, b) => a.offsetM - b.offsetM)[0]?.track;

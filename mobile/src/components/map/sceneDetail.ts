@@ -1,4 +1,4 @@
-import { boundsAround, boundsOf, centreOf } from '@dustline/core/geo/bounds';
+import { boundsAround, boundsOf, centreOf, overlaps } from '@dustline/core/geo/bounds';
 import {
   distanceM,
   METRES_PER_DEGREE,
@@ -72,7 +72,7 @@ function spacedOut(points: readonly LinePoint[], spacingM: number): readonly Lin
   return kept;
 }
 
-const boundsOfLine = memoize(boundsOf);
+export const boundsOfLine = memoize(boundsOf);
 
 /** A long line in pieces, so that those far from a view can be left out. */
 export const piecesOf = memoize((line: SceneLine): SceneLine[] => {
@@ -100,11 +100,7 @@ export function withoutFarRiders(
 /** The lines that come near a view. */
 export function linesAround(lines: readonly SceneLine[], view: MapViewport): SceneLine[] {
   const near = boundsAround(view.centre, MARKS_REACH_POINTS * metresPerPointIn(view));
-  return lines.filter(({ points }) => {
-    const { south, west, north, east } = boundsOfLine(points);
-    const overlaps = (turn: number): boolean => west + turn < near.east && east + turn > near.west;
-    return south < near.north && north > near.south && [0, 360, -360].some(overlaps);
-  });
+  return lines.filter(({ points }) => overlaps(boundsOfLine(points), near));
 }
 
 /** Simplifies each line once, and a stroke together with its outline. */

@@ -1,8 +1,7 @@
 import { createURL } from 'expo-linking';
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Scope } from '@dustline/core/schemas/scope';
-import { invitationPath, type Invitation } from '@dustline/core/text/invitation';
+import { invitationPath } from '@dustline/core/text/invitation';
 import { space } from '../../config/theme';
 import type { Session } from '../../hooks/useSession';
 import { AppText } from '../kit/AppText';
@@ -12,19 +11,15 @@ import { Column } from '../kit/Layout';
 import { QrCode } from './QrCode';
 import { CopyOrShare, ShareBox } from './ShareBox';
 
-interface InviteDialogProps extends Invitation {
-  name: string;
-  entriesClosed: boolean;
-  close: () => void;
-}
-
-function InviteDialog({ type, code, name, entriesClosed, close }: InviteDialogProps): ReactElement {
+export function showInvite(session: Session, scope: Scope): void {
+  const { type, code, name } = scope;
+  if (!code) return;
   const link = createURL(invitationPath({ type, code }));
-  return (
+  void session.dialogs.showDialog((close) => (
     <Dialog
       title="Invite riders"
       message={
-        entriesClosed
+        type === 'event' && scope.entriesClosed
           ? 'Entries are closed. This code works once they are open again.'
           : 'Anyone with this code can join.'
       }
@@ -43,15 +38,6 @@ function InviteDialog({ type, code, name, entriesClosed, close }: InviteDialogPr
         <Button tone="plain" label="Done" onPress={close} />
       </Column>
     </Dialog>
-  );
-}
-
-export function showInvite(session: Session, scope: Scope): void {
-  const { type, code, name } = scope;
-  const entriesClosed = type === 'event' && scope.entriesClosed;
-  if (!code) return;
-  void session.dialogs.showDialog((close) => (
-    <InviteDialog {...{ type, code, name, entriesClosed, close }} />
   ));
 }
 

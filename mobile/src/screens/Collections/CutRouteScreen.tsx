@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { partColor } from '@dustline/core/collection/days';
 import { cutPlace, tappedCuts } from '@dustline/core/collection/trail';
@@ -37,15 +38,8 @@ const CUTS = [
 ] as const;
 type Cut = (typeof CUTS)[number]['value'];
 
-type Navigation = ScreenProps<'CutRoute'>['navigation'];
-
-function CutRoute({
-  source,
-  navigation,
-}: {
-  source: Source;
-  navigation: Navigation;
-}): ReactElement {
+function CutRoute({ source }: { source: Source }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'CutRoute'>['navigation']>();
   const { days, notices } = useSession();
   const units = useUnits();
   const { route, trail } = source;
@@ -179,12 +173,9 @@ function CutRoute({
   );
 }
 
-export function CutRouteScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'CutRoute'>): ReactElement {
+export function CutRouteScreen({ route: { params } }: ScreenProps<'CutRoute'>): ReactElement {
   const { loadSource } = useSession().days;
   const source = useLoaded(params.routeId, () => loadSource([{ id: params.routeId }]));
   if (!source.value) return <AwaitedSource title="Split or trim" {...source} />;
-  return <CutRoute source={source.value} navigation={navigation} />;
+  return <CutRoute source={source.value} />;
 }

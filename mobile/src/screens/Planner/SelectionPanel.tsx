@@ -28,6 +28,14 @@ export function SelectionPanel({ plan, selection, select }: SelectionPanelProps)
   const stop = plan.stops[index];
   const hasLeg = bend === undefined && index > 0;
   const legNote = `${stop.exact ? 'Exact line' : 'Leg'} from waypoint ${index}`;
+  const tool = (label: string, tap: Selection['awaiting']): ReactElement => (
+    <Button
+      grow
+      tone="secondary"
+      label={label}
+      onPress={() => select({ ...selection, awaiting: tap })}
+    />
+  );
   return (
     <Panel gap="sm">
       <Row>
@@ -65,28 +73,9 @@ export function SelectionPanel({ plan, selection, select }: SelectionPanelProps)
       )}
       {!awaiting && (
         <Row gap="sm">
-          <Button
-            grow
-            tone="secondary"
-            label="Move"
-            onPress={() => select({ ...selection, awaiting: 'move' })}
-          />
-          {hasLeg && (
-            <Button
-              grow
-              tone="secondary"
-              label="Insert"
-              onPress={() => select({ index, awaiting: 'insert' })}
-            />
-          )}
-          {hasLeg && takesBends(stop) && (
-            <Button
-              grow
-              tone="secondary"
-              label="Bend"
-              onPress={() => select({ index, awaiting: 'bend' })}
-            />
-          )}
+          {tool('Move', 'move')}
+          {hasLeg && tool('Insert', 'insert')}
+          {hasLeg && takesBends(stop) && tool('Bend', 'bend')}
           <RoundButton
             icon="trash"
             label="Delete"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { Route } from '@dustline/core/schemas/route';
 import { SyncBadge } from '../../components/account/SyncBadge';
@@ -21,15 +22,8 @@ import type { ScreenProps } from '../../navigation/screenParams';
 import { deleteWithUndo } from './routeActions';
 import { RouteToolRows } from './RouteToolRows';
 
-type Navigation = ScreenProps<'RouteDetail'>['navigation'];
-
-function RouteDetail({
-  route,
-  navigation,
-}: {
-  route: Route;
-  navigation: Navigation;
-}): ReactElement {
+function RouteDetail({ route }: { route: Route }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'RouteDetail'>['navigation']>();
   const session = useSession();
   useEffect(
     () => void session.planner.fillDrawnLegs(route).catch(session.notices.showFailure),
@@ -120,12 +114,9 @@ function RouteDetail({
   );
 }
 
-export function RouteDetailScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'RouteDetail'>): ReactElement {
+export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>): ReactElement {
   const { value: route, loading, error, remedy, retry } = useStoredRoute(params.routeId);
-  if (route) return <RouteDetail route={route} navigation={navigation} />;
+  if (route) return <RouteDetail route={route} />;
   return (
     <Screen title="Route">
       {loading && <Skeleton />}

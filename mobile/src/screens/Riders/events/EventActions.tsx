@@ -72,19 +72,11 @@ export function EventActions({ event, role }: { event: RideEvent; role: Role }):
   }
   return (
     <Card gap="sm">
-      {event.entriesClosed ? (
-        <ListRow
-          icon="lock-open"
-          title="Open entries"
-          onPress={() => askToOpenEntries(session, event)}
-        />
-      ) : (
-        <ListRow
-          icon="lock-closed"
-          title="Close entries"
-          onPress={() => askToCloseEntries(session, event)}
-        />
-      )}
+      <ListRow
+        icon={event.entriesClosed ? 'lock-open' : 'lock-closed'}
+        title={event.entriesClosed ? 'Open entries' : 'Close entries'}
+        onPress={() => (event.entriesClosed ? askToOpenEntries : askToCloseEntries)(session, event)}
+      />
       <ReplaceCodeRow scope={event} />
       {event.state === 'live' && !isLastDay(event) && (
         <ListRow

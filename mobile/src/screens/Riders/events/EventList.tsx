@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { isActive } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
@@ -7,11 +7,11 @@ import { Button } from '../../../components/kit/Button';
 import { pageContent, Section } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
 import { useOnline } from '../../../hooks/useApp';
-import { useFeature } from '../../../hooks/useSession';
+import { useFeature, useSession } from '../../../hooks/useSession';
 import { JoinOrCreate } from '../shared/JoinOrCreate';
 import { Awaited, LastSeenBanner } from '../shared/states';
+import { useFetched } from '../shared/useFetched';
 import { EventRow } from './EventRow';
-import { useUpcomingEvents } from './useUpcomingEvents';
 
 const liveThenSoonest = (a: RideEvent, b: RideEvent): number =>
   Number(isActive(b)) - Number(isActive(a)) || Date.parse(a.startAt) - Date.parse(b.startAt);
@@ -36,13 +36,16 @@ function EventSection({
 export function EventList(): ReactElement {
   const navigation = useNavigation();
   const scopes = useFeature('scopes', (state) => state.scopes);
-  const upcoming = useUpcomingEvents();
+  const [pages, setPages] = useState(1);
+  const { upcomingEvents } = useSession().scopeCalls;
+  const upcoming = useFetched(() => upcomingEvents(pages), String(pages));
+  const showMore = (): void => setPages(pages + 1);
   const joined = Object.values(scopes)
     .filter((scope) => scope.type === 'event')
     .sort(liveThenSoonest);
   const current = joined.filter(({ state }) => state !== 'ended');
   const past = joined.filter(({ state }) => state === 'ended').reverse();
-  const others = upcoming.value?.filter(({ id }) => !scopes[id]) ?? [];
+  const others = upcoming.value?.events.filter(({ id }) => !scopes[id]) ?? [];
   const showsLastSeen = !useOnline() && joined.length + others.length > 0;
   const answered = upcoming.value && !upcoming.error;
   return (
@@ -51,8 +54,8 @@ export function EventList(): ReactElement {
       {showsLastSeen && <LastSeenBanner />}
       <EventSection title="Your events" events={current} />
       <EventSection title="Upcoming" events={others} />
-      {upcoming.showMore && (
-        <Button tone="plain" icon="chevron-down" label="Show more" onPress={upcoming.showMore} />
+      {upcoming.value?.hasMore && (
+        <Button tone="plain" icon="chevron-down" label="Show more" onPress={showMore} />
       )}
       {!answered && !showsLastSeen && <Awaited {...upcoming} />}
       {answered && current.length + others.length === 0 && (
