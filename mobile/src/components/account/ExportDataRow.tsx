@@ -24,7 +24,7 @@ export function ExportDataRow(): ReactElement {
         trailing={busy ? <ActivityIndicator aria-hidden color={colors.highlight} /> : undefined}
         onPress={run}
       />
-      {error && <FailureBanner tone="error" error={error} remedy={remedy} onRetry={run} />}
+      <FailureBanner tone="error" error={error} remedy={remedy} retry={run} />
     </>
   );
 }

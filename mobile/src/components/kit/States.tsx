@@ -11,6 +11,7 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { Screen } from './Screen';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -43,40 +44,35 @@ export function EmptyState({ icon, title, detail, children }: EmptyStateProps): 
   );
 }
 
-interface FailureProps {
-  error: string;
-  remedy: Remedy | undefined;
-  onRetry: () => void;
+/** As `useLoaded` gives it. */
+interface Failure {
+  error?: string;
+  remedy?: Remedy;
+  retry?: () => void;
+  onRetry?: () => void;
 }
 
 /** Offers only what can help. Once the rider has signed in again, that is a retry. */
-function useRemedy({
-  remedy = 'retry',
-  onRetry,
-}: FailureProps): { label: string; icon: IconName; onPress: () => void } | undefined {
-  const navigation = useNavigation();
+function useRemedy({ remedy = 'retry', onRetry = () => {}, retry = onRetry }: Failure) {
+  const { navigate } = useNavigation();
   const expired = useFeature('net', (session) => session.expired);
   if (remedy === 'none') return undefined;
   return remedy === 'signIn' && expired
-    ? { label: 'Sign in', icon: 'log-in', onPress: () => navigation.navigate('SignInAgain') }
-    : { label: 'Retry', icon: 'refresh', onPress: onRetry };
+    ? ({ label: 'Sign in', icon: 'log-in', onPress: () => navigate('SignInAgain') } as const)
+    : ({ label: 'Retry', icon: 'refresh', onPress: retry } as const);
 }
 
-export function FailureBanner({
-  tone,
-  ...failure
-}: FailureProps & Pick<ComponentProps<typeof Banner>, 'tone'>): ReactElement {
-  const action = useRemedy(failure);
-  return (
-    <Banner
-      tone={tone}
-      text={failure.error}
-      action={action && { label: action.label, onPress: action.onPress }}
-    />
-  );
+/** Draws nothing until there is an error. `text` says it in other words. */
+export function FailureBanner(
+  props: Failure & Partial<Pick<ComponentProps<typeof Banner>, 'tone' | 'text'>>,
+): ReactElement | null {
+  const { error, text = error, tone } = props;
+  const remedy = useRemedy(props);
+  const action = remedy && { label: remedy.label, onPress: remedy.onPress };
+  return error && text ? <Banner tone={tone} text={text} action={action} /> : null;
 }
 
-export function ErrorState(failure: FailureProps): ReactElement {
+export function ErrorState(failure: Failure): ReactElement {
   const online = useOnline();
   const action = useRemedy(failure);
   return (
@@ -111,6 +107,27 @@ export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
     </MotiView>
   );
 }
+
+interface AwaitedProps extends Failure {
+  loading: boolean;
+  /** What to say if the load finds nothing. */
+  gone?: EmptyStateProps;
+}
+
+/** Stands in for a value that is on its way, or that failed to come. */
+export function Awaited({ loading, gone, ...failure }: AwaitedProps): ReactElement {
+  if (failure.error) return <ErrorState {...failure} />;
+  return gone && !loading ? <EmptyState {...gone} /> : <Skeleton />;
+}
+
+export const AwaitedScreen = ({
+  title,
+  ...load
+}: AwaitedProps & { title: string }): ReactElement => (
+  <Screen title={title}>
+    <Awaited {...load} />
+  </Screen>
+);
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.gutter },

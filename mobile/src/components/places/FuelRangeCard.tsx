@@ -102,19 +102,10 @@ export function FuelRangeCard({ route }: { route: Route }): ReactElement {
   const landmarks = useLandmarks(route);
   // Coming back online asks again for what the phone had not saved.
   const key = `${route.id} ${route.updatedAt} ${landmarks.length} ${useOnline()}`;
-  const {
-    value: fuel,
-    loading,
-    error,
-    remedy,
-    retry,
-  } = useLoaded(key, () => poisAlong(route.geometry, 'fuel', landmarks));
-  if (error) {
-    return (
-      <FailureBanner error={`Fuel stops did not load. ${error}`} remedy={remedy} onRetry={retry} />
-    );
-  }
-  return fuel && !loading ? <FuelReport fuel={fuel} /> : <Skeleton rows={1} />;
+  const load = useLoaded(key, () => poisAlong(route.geometry, 'fuel', landmarks));
+  if (load.error)
+    return <FailureBanner {...load} text={`Fuel stops did not load. ${load.error}`} />;
+  return load.value && !load.loading ? <FuelReport fuel={load.value} /> : <Skeleton rows={1} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Chips } from '../kit/Chips';
 import { Sheet } from '../kit/Sheet';
-import { EmptyState, ErrorState, FailureBanner, Skeleton } from '../kit/States';
+import { Awaited, EmptyState, FailureBanner } from '../kit/States';
 import { ClearMarksButton } from './ClearMarksButton';
 import { PLACE_KINDS } from './placeKinds';
 import { PoiList } from './PoiList';
@@ -33,7 +33,7 @@ export function PoiSheet({
   const [kind, setKind] = useState(firstKind);
   const [scope, setScope] = useState<'nearby' | 'route'>(line ? 'route' : 'nearby');
   // The length is in the key because a Smart leg may arrive while the sheet is open.
-  const { value, loading, error, remedy, retry } = useLoaded(
+  const { value, ...load } = useLoaded(
     `${kind} ${scope} ${origin?.isRider} ${line?.length}`,
     async () => {
       if (scope === 'route' && line) return listAlong(session, line, kind, units);
@@ -44,7 +44,7 @@ export function PoiSheet({
       );
     },
   );
-  const listing = loading || error ? undefined : value;
+  const listing = load.loading || load.error ? undefined : value;
   const reach = REACH[units];
   const centre = origin?.isRider ? 'you' : 'the middle of the map';
 
@@ -66,13 +66,12 @@ export function PoiSheet({
         onChange={setScope}
       />
       {scope === 'nearby' && chips}
-      {loading && <Skeleton />}
-      {error ? <ErrorState error={error} remedy={remedy} onRetry={retry} /> : null}
+      {!listing && <Awaited {...load} />}
       {listing?.fromCache && (
         <FailureBanner
           error="Showing saved places. There may be more."
           remedy="signIn"
-          onRetry={retry}
+          retry={load.retry}
         />
       )}
       {listing?.covered && listing.missingM > 0 && (

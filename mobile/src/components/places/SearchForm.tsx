@@ -43,17 +43,13 @@ function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): Re
   }, [name]);
   const key = `${sheet.origin?.isRider} ${asked}`;
   const marked = useLoaded(key, () => findLandmarks(asked, sheet.origin));
-  const {
-    value: mapped,
-    error,
-    remedy,
-    retry,
-  } = useLoaded(key, () => searchPlaces(asked, sheet.origin));
+  const mapped = useLoaded(key, () => searchPlaces(asked, sheet.origin));
+  const { error } = mapped;
   const own = marked.value?.map(foundLandmark) ?? [];
   // A trail has dozens of waypoints that mention a town, and they must not bury the town.
   const places = [
     ...own.slice(0, LEADING_LANDMARKS),
-    ...(error ? [] : (mapped ?? [])),
+    ...(error ? [] : (mapped.value ?? [])),
     ...own.slice(LEADING_LANDMARKS),
   ];
 
@@ -63,21 +59,12 @@ function NameMatches({ name, ...sheet }: PlaceSheetProps & { name: string }): Re
         {places.map((place) => (
           <SearchResult key={place.id} place={place} {...sheet} />
         ))}
-        {error && (
-          <FailureBanner
-            error={`These are only your marked places. ${error}`}
-            remedy={remedy}
-            onRetry={retry}
-          />
-        )}
+        <FailureBanner {...mapped} text={`These are only your marked places. ${error}`} />
       </>
     );
   }
-  if (error)
-    return (
-      <ErrorState error={`${error} Coordinates still work.`} remedy={remedy} onRetry={retry} />
-    );
-  if (!mapped || marked.loading) return <Skeleton />;
+  if (error) return <ErrorState {...mapped} error={`${error} Coordinates still work.`} />;
+  if (!mapped.value || marked.loading) return <Skeleton />;
   return (
     <EmptyState
       icon="search"

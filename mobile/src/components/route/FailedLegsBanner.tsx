@@ -22,7 +22,7 @@ export function FailedLegsBanner({ legs, onRetry }: FailedLegsBannerProps): Reac
       error={sentences.filter(Boolean).join(' ')}
       // That is Retry, for as long as the session holds.
       remedy={retriable ? 'signIn' : 'none'}
-      onRetry={onRetry}
+      retry={onRetry}
     />
   );
 }

@@ -78,14 +78,7 @@ export function CollectionPage(props: CollectionPageProps): ReactElement {
                 { label: 'Ascent', ...heightMeasure(ascentM, units) },
               ]}
             />
-            {contents.error && (
-              <FailureBanner
-                tone="error"
-                error={contents.error}
-                remedy={contents.remedy}
-                onRetry={contents.retry}
-              />
-            )}
+            <FailureBanner tone="error" {...contents} />
             {children}
             {members.length > 0 && (
               <PackOffer

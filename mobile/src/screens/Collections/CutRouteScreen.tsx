@@ -12,6 +12,7 @@ import { Button } from '../../components/kit/Button';
 import { Chips } from '../../components/kit/Chips';
 import { Column, Panel, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
+import { AwaitedScreen } from '../../components/kit/States';
 import { SosButton } from '../../components/live/SosButton';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { discMarker } from '../../components/map/discMarker';
@@ -25,7 +26,6 @@ import { useLoaded } from '../../hooks/useLoaded';
 import { useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { Source } from '../../services/planner/days.service';
-import { AwaitedSource } from './AwaitedSource';
 import { placeOn, stretchLines } from './trailScene';
 
 const PADDING = { ...CONTROLS_PADDING, bottom: 5.25 * sizes.control };
@@ -176,6 +176,6 @@ function CutRoute({ source }: { source: Source }): ReactElement {
 export function CutRouteScreen({ route: { params } }: ScreenProps<'CutRoute'>): ReactElement {
   const { loadSource } = useSession().days;
   const source = useLoaded(params.routeId, () => loadSource([{ id: params.routeId }]));
-  if (!source.value) return <AwaitedSource title="Split or trim" {...source} />;
+  if (!source.value) return <AwaitedScreen title="Split or trim" {...source} />;
   return <CutRoute source={source.value} />;
 }

@@ -6,13 +6,13 @@ import { ListRow } from '../../components/kit/ListRow';
 import { Sheet } from '../../components/kit/Sheet';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Layout';
+import { AwaitedScreen } from '../../components/kit/States';
 import { SwitchRow } from '../../components/kit/SwitchRow';
-import { LineThumbnail } from '../../components/route/LineThumbnail';
+import { routeLook } from '../../components/route/LineThumbnail';
 import { useCollection } from '../../hooks/useCollections';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useFeature, useSession, useUnits } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { AwaitedSource } from './AwaitedSource';
 import { DayEnds } from './DayEnds';
 
 export function MakeDaysScreen({
@@ -36,7 +36,7 @@ export function MakeDaysScreen({
     return { routeIds, source, ...(await days.findOvernights(source)) };
   });
   if (loaded.value?.routeIds.join() !== routeIds.join())
-    return <AwaitedSource title="Make days" {...loaded} />;
+    return <AwaitedScreen title="Make days" {...loaded} />;
 
   const closeSheet = (): void => {
     const chosen = members.map(({ id }) => id).filter((id) => ticked?.includes(id));
@@ -72,15 +72,13 @@ export function MakeDaysScreen({
             />
             <Button grow label="Done" disabled={ticked.length === 0} onPress={closeSheet} />
           </Row>
-          {members.map(({ id, name, distanceM, thumbnail, color }) => (
+          {members.map((route) => (
             <SwitchRow
-              key={id}
-              title={name}
-              detail={formatDistance(distanceM, units)}
-              leading={<LineThumbnail polyline={thumbnail} color={color} />}
-              value={ticked.includes(id)}
+              key={route.id}
+              {...routeLook(route, units)}
+              value={ticked.includes(route.id)}
               onChange={(isOn) =>
-                setTicked(isOn ? [...ticked, id] : ticked.filter((one) => one !== id))
+                setTicked(isOn ? [...ticked, route.id] : ticked.filter((id) => id !== route.id))
               }
             />
           ))}

@@ -96,14 +96,7 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
               />
             )}
             <OfflineIndicator />
-            {loaded.error && (
-              <FailureBanner
-                tone="error"
-                error="The route did not load."
-                remedy={loaded.remedy}
-                onRetry={loaded.retry}
-              />
-            )}
+            <FailureBanner tone="error" {...loaded} text="The route did not load." />
           </>
         }
         controls={

@@ -125,22 +125,8 @@ export function LoopMakerScreen({ navigation }: ScreenProps<'LoopMaker'>): React
         }
       >
         <Panel gap="sm" onLayout={measurePanel}>
-          {found.error && (
-            <FailureBanner
-              tone="error"
-              error={found.error}
-              remedy={found.remedy}
-              onRetry={found.retry}
-            />
-          )}
-          {ride.error && (
-            <FailureBanner
-              tone="error"
-              error={ride.error}
-              remedy={ride.remedy}
-              onRetry={ride.run}
-            />
-          )}
+          <FailureBanner tone="error" {...found} />
+          <FailureBanner tone="error" {...ride} retry={ride.run} />
           {offer && loop ? (
             <>
               {offer.loops.length > 1 && (

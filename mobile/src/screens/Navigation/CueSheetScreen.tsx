@@ -4,7 +4,7 @@ import { leadingLine } from '@dustline/core/navigation/journey';
 import type { Route } from '@dustline/core/schemas/route';
 import { Column } from '../../components/kit/Layout';
 import { pageContent, Screen } from '../../components/kit/Screen';
-import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { Awaited, EmptyState } from '../../components/kit/States';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useFollowedRoute, useStoredRoute } from '../../hooks/useRoutes';
@@ -28,13 +28,11 @@ function RouteCues({ route }: { route: Route }): ReactElement {
 }
 
 function SavedCues({ routeId }: { routeId: string }): ReactElement {
-  const { value: route, loading, error, remedy, retry } = useStoredRoute(routeId);
+  const { value: route, ...load } = useStoredRoute(routeId);
   if (route) return <RouteCues route={route} />;
   return (
     <Column style={pageContent}>
-      {loading && <Skeleton />}
-      {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
-      {!loading && !error && <EmptyState icon="trash" title="This route was deleted" />}
+      <Awaited gone={{ icon: 'trash', title: 'This route was deleted' }} {...load} />
     </Column>
   );
 }

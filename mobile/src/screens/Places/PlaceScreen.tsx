@@ -123,7 +123,7 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
             {loading && <Skeleton rows={1} />}
             {error ? (
               <>
-                <FailureBanner error={error} remedy={remedy} onRetry={retry} />
+                <FailureBanner error={error} remedy={remedy} retry={retry} />
                 <AppText variant="caption" color="secondary">
                   Go points straight at it until a way is found.
                 </AppText>

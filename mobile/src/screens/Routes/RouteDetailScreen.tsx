@@ -6,7 +6,7 @@ import { Button } from '../../components/kit/Button';
 import { Card, Row } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
-import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { AwaitedScreen } from '../../components/kit/States';
 import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
 import { RidePackCard } from '../../components/offline/RidePackCard';
 import { FuelRangeCard } from '../../components/places/FuelRangeCard';
@@ -115,13 +115,8 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
 }
 
 export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>): ReactElement {
-  const { value: route, loading, error, remedy, retry } = useStoredRoute(params.routeId);
+  const { value: route, ...load } = useStoredRoute(params.routeId);
   if (route) return <RouteDetail route={route} />;
-  return (
-    <Screen title="Route">
-      {loading && <Skeleton />}
-      {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
-      {!loading && !error && <EmptyState icon="trash" title="This route was deleted" />}
-    </Screen>
-  );
+  const gone = { icon: 'trash', title: 'This route was deleted' } as const;
+  return <AwaitedScreen title="Route" gone={gone} {...load} />;
 }

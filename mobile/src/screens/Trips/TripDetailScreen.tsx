@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SyncBadge } from '../../components/account/SyncBadge';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/kit/Screen';
-import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { AwaitedScreen } from '../../components/kit/States';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useFeature, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -13,20 +13,11 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
   const session = useSession();
   const { tripId } = route.params;
   const summary = useFeature('library', ({ trips }) => trips.find(({ id }) => id === tripId));
-  const loaded = useLoaded(`${tripId} ${summary?.updatedAt}`, () =>
+  const { value: trip, ...load } = useLoaded(`${tripId} ${summary?.updatedAt}`, () =>
     session.library.loadItem('trip', tripId),
   );
-  const { value: trip, loading, error, remedy, retry } = loaded;
-
-  if (!trip) {
-    return (
-      <Screen title={summary?.name ?? 'Trip'}>
-        {loading && <Skeleton />}
-        {error && <ErrorState error={error} remedy={remedy} onRetry={retry} />}
-        {!loading && !error && <EmptyState icon="trash" title="This trip was deleted" />}
-      </Screen>
-    );
-  }
+  const gone = { icon: 'trash', title: 'This trip was deleted' } as const;
+  if (!trip) return <AwaitedScreen title={summary?.name ?? 'Trip'} gone={gone} {...load} />;
   const onExport = (): Promise<void> =>
     session.gpx.exportTrip(trip).catch(session.notices.showFailure);
   return (

@@ -7,7 +7,7 @@ import { Field } from '../../components/kit/Field';
 import { Row } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
 import { Screen } from '../../components/kit/Screen';
-import { EmptyState, ErrorState, Skeleton } from '../../components/kit/States';
+import { AwaitedScreen, EmptyState } from '../../components/kit/States';
 import { useAction } from '../../hooks/useAction';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useSession } from '../../hooks/useSession';
@@ -16,13 +16,9 @@ import { TripOverview } from './TripOverview';
 
 export function TripSaveScreen(screen: ScreenProps<'TripSave'>): ReactElement {
   const { recordedTrip } = useSession().recording;
-  const { value: trip, loading, error, remedy, retry } = useLoaded('', recordedTrip);
-  if (trip || (!loading && !error)) return <TripForm {...screen} trip={trip} />;
-  return (
-    <Screen title="Save trip">
-      {error ? <ErrorState error={error} remedy={remedy} onRetry={retry} /> : <Skeleton />}
-    </Screen>
-  );
+  const { value: trip, ...load } = useLoaded('', recordedTrip);
+  if (trip || (!load.loading && !load.error)) return <TripForm {...screen} trip={trip} />;
+  return <AwaitedScreen title="Save trip" {...load} />;
 }
 
 function TripForm({ navigation, trip }: ScreenProps<'TripSave'> & { trip?: Trip }): ReactElement {

@@ -5,12 +5,11 @@ import { Avatar } from '../../../components/kit/Avatar';
 import { Button } from '../../../components/kit/Button';
 import { ListRow } from '../../../components/kit/ListRow';
 import { pageContent, Screen } from '../../../components/kit/Screen';
-import { EmptyState } from '../../../components/kit/States';
+import { Awaited, EmptyState } from '../../../components/kit/States';
 import { sizes } from '../../../config/theme';
 import { useAction } from '../../../hooks/useAction';
 import { useApp } from '../../../hooks/useApp';
 import { useSession } from '../../../hooks/useSession';
-import { Awaited } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 
 function BlockedRow({

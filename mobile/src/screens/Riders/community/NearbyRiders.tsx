@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/kit/Avatar';
 import { ListRow } from '../../../components/kit/ListRow';
 import { Section } from '../../../components/kit/Screen';
-import { EmptyState } from '../../../components/kit/States';
+import { Awaited, EmptyState } from '../../../components/kit/States';
 import { countRiders } from '../../../components/riders/wording';
 import { sizes } from '../../../config/theme';
 import { useFeature, useSession } from '../../../hooks/useSession';
 import { FoldedList } from '../shared/FoldedList';
-import { Awaited } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { showCommunityRider, SightingBadges } from './CommunityRider';
 

@@ -58,9 +58,8 @@ function OptionNote({ event, option, sweeper }: OptionNoteProps): ReactElement {
   return route.error ? (
     <FailureBanner
       tone="error"
-      error={`${which}The route did not load, so nobody can be placed on it.`}
-      remedy={route.remedy}
-      onRetry={route.retry}
+      {...route}
+      text={`${which}The route did not load, so nobody can be placed on it.`}
     />
   ) : (
     <AppText variant="ride" color="secondary">

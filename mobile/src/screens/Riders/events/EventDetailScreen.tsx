@@ -7,6 +7,7 @@ import { Banner } from '../../../components/kit/Banner';
 import { Column, Row } from '../../../components/kit/Layout';
 import { RoundButton } from '../../../components/kit/RoundButton';
 import { Screen, Section } from '../../../components/kit/Screen';
+import { AwaitedScreen } from '../../../components/kit/States';
 import { PackOffer } from '../../../components/offline/PackOffer';
 import { showInvite } from '../../../components/riders/InviteDialog';
 import { SharingSwitch } from '../../../components/live/SharingSwitch';
@@ -15,7 +16,7 @@ import { SosReachNotice } from '../../../components/live/SosReachNotice';
 import { useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { MemberList } from '../shared/MemberList';
-import { Awaited, GoneScreen, LastSeenBanner } from '../shared/states';
+import { GoneScreen, LastSeenBanner } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { CrewBoardRow } from './CrewBoardRow';
 import { EventActions } from './EventActions';
@@ -104,11 +105,7 @@ function EventPreview({ id }: { id: string }): ReactElement {
   const { value: event, ...load } = useFetched(() => readEvent(id));
   if (event) return <EventPage event={event} />;
   if (event === null) return <GoneScreen title="Event" why="This event is no longer open to you" />;
-  return (
-    <Screen title="Event">
-      <Awaited {...load} />
-    </Screen>
-  );
+  return <AwaitedScreen title="Event" {...load} />;
 }
 
 export function EventDetailScreen({ route: { params } }: ScreenProps<'EventDetail'>): ReactElement {

@@ -5,11 +5,11 @@ import { isActive } from '@dustline/core/live/scopes';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { Button } from '../../../components/kit/Button';
 import { pageContent, Section } from '../../../components/kit/Screen';
-import { EmptyState } from '../../../components/kit/States';
+import { Awaited, EmptyState } from '../../../components/kit/States';
 import { useOnline } from '../../../hooks/useApp';
 import { useFeature, useSession } from '../../../hooks/useSession';
 import { JoinOrCreate } from '../shared/JoinOrCreate';
-import { Awaited, LastSeenBanner } from '../shared/states';
+import { LastSeenBanner } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { EventRow } from './EventRow';
 

@@ -17,12 +17,12 @@ import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { Screen, Section } from '../../../components/kit/Screen';
 import { Sheet } from '../../../components/kit/Sheet';
-import { EmptyState } from '../../../components/kit/States';
+import { Awaited, EmptyState } from '../../../components/kit/States';
 import { useAction } from '../../../hooks/useAction';
 import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { FoldedList } from '../shared/FoldedList';
-import { Awaited, GoneScreen, LastSeenBanner } from '../shared/states';
+import { GoneScreen, LastSeenBanner } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { useEvent } from './useEvent';
 

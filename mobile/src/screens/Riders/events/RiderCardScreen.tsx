@@ -9,12 +9,13 @@ import { Field } from '../../../components/kit/Field';
 import { Column } from '../../../components/kit/Layout';
 import { ask } from '../../../components/kit/prompts';
 import { Screen } from '../../../components/kit/Screen';
+import { AwaitedScreen } from '../../../components/kit/States';
 import { useDiscardGuard } from '../../../components/kit/useDiscardGuard';
 import { useAction } from '../../../hooks/useAction';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
-import { Awaited, GoneScreen } from '../shared/states';
+import { GoneScreen } from '../shared/states';
 import { useEvent } from './useEvent';
 
 const TITLE = 'Your rider card';
@@ -112,9 +113,5 @@ export function RiderCardScreen({ route: { params } }: ScreenProps<'RiderCard'>)
   if (event.state === 'ended')
     return <GoneScreen title={TITLE} why="This event has ended, and its cards are deleted" />;
   if (given !== undefined) return <CardForm event={event} given={given} />;
-  return (
-    <Screen title={TITLE}>
-      <Awaited {...load} />
-    </Screen>
-  );
+  return <AwaitedScreen title={TITLE} {...load} />;
 }

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Column } from '../../../components/kit/Layout';
 import { pageContent } from '../../../components/kit/Screen';
-import { EmptyState } from '../../../components/kit/States';
+import { Awaited, EmptyState } from '../../../components/kit/States';
 import { askToCreateGroup } from '../../../components/riders/joinQuestions';
 import { useOpenScope } from '../../../components/riders/useOpenScope';
 import { useOnline } from '../../../hooks/useApp';
 import { useActiveScopes } from '../../../hooks/useScopes';
 import { useFeature, useSession } from '../../../hooks/useSession';
 import { JoinOrCreate } from '../shared/JoinOrCreate';
-import { Awaited, LastSeenBanner } from '../shared/states';
+import { LastSeenBanner } from '../shared/states';
 import { useFetched } from '../shared/useFetched';
 import { GroupRow } from './GroupRow';
 

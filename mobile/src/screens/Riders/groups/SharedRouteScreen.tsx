@@ -4,7 +4,7 @@ import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Layout';
 import { ListRow } from '../../../components/kit/ListRow';
 import { Screen } from '../../../components/kit/Screen';
-import { FailureBanner } from '../../../components/kit/States';
+import { Awaited, FailureBanner } from '../../../components/kit/States';
 import { RidePackCard } from '../../../components/offline/RidePackCard';
 import { FuelRangeCard } from '../../../components/places/FuelRangeCard';
 import { RouteOverview } from '../../../components/route/RouteOverview';
@@ -13,7 +13,7 @@ import { useScope } from '../../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { KeepRouteRows } from '../shared/KeepRouteRows';
-import { Awaited, GoneScreen } from '../shared/states';
+import { GoneScreen } from '../shared/states';
 import { askToUnshare } from '../shared/unshareQuestion';
 import { useCockpit } from '../shared/useCockpit';
 import { useSharedRoute } from '../shared/useSharedRoute';
@@ -57,9 +57,8 @@ export function SharedRouteScreen({
           {!latest && (
             <FailureBanner
               tone="warning"
-              error="This route has changed, and the new one did not load. This is your earlier copy."
-              remedy={load.remedy}
-              onRetry={load.retry}
+              {...load}
+              text="This route has changed, and the new one did not load. This is your earlier copy."
             />
           )}
           <RouteOverview route={route} />

@@ -1,18 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/kit/Banner';
 import { Screen } from '../../../components/kit/Screen';
-import { EmptyState, ErrorState, Skeleton } from '../../../components/kit/States';
+import { EmptyState } from '../../../components/kit/States';
 import { useOnline } from '../../../hooks/useApp';
-import type { Loaded } from '../../../hooks/useLoaded';
-
-/** Stands in for a value that is on its way, or that failed to come. */
-export function Awaited({
-  error,
-  remedy,
-  retry,
-}: Pick<Loaded<unknown>, 'error' | 'remedy' | 'retry'>): ReactElement {
-  return error ? <ErrorState error={error} remedy={remedy} onRetry={retry} /> : <Skeleton />;
-}
 
 export function LastSeenBanner(): ReactElement | null {
   return useOnline() ? null : (
