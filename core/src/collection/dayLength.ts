@@ -4,7 +4,7 @@ import { METRES_PER_MILE } from '../text/units';
 import { countDays, SHORTEST_DAY_M, type DayLength } from './days';
 import type { Trail } from './trail';
 
-const MAX_DAYS = 100;
+const MOST_PLANNED_DAYS = 100;
 const USUAL = { distance: { km: 200, mi: 125 }, time: { km: 6, mi: 6 } };
 const METRES = { km: 1000, mi: METRES_PER_MILE };
 
@@ -37,7 +37,9 @@ export function steppedLength(length: DayLength, way: -1 | 1, units: Units): Day
 
 export function isWorkable(trail: Trail, length: DayLength): boolean {
   const count = countDays(trail, length);
-  return count === 1 || count <= Math.min(MAX_DAYS, trail.line.lengthM / (2 * SHORTEST_DAY_M));
+  return (
+    count === 1 || count <= Math.min(MOST_PLANNED_DAYS, trail.line.lengthM / (2 * SHORTEST_DAY_M))
+  );
 }
 
 /** A usual day's ride, or the nearest length that makes at least two days and not too many. */

@@ -17,7 +17,7 @@ const GONE_AHEAD_M = 5000;
 const IN_SIGHT_M = 300;
 const STOP_MS = 2 * MINUTE_MS;
 /** A gap to an older report grows only because the rider rides on. */
-const FRESH_MS = { moving: 15 * SECOND_MS, stopped: 45 * SECOND_MS };
+const RECENT_REPORT_MS = { moving: 15 * SECOND_MS, stopped: 45 * SECOND_MS };
 
 /** Each is worse than the one before. */
 const LAPSES = ['dropped', 'stopped', 'silent'] as const;
@@ -51,7 +51,7 @@ export const isHeardToBeSilent = (
   linkedSince !== undefined && presenceOf(Math.max(seenAt, linkedSince), now) !== 'live';
 
 export const isFresh = ({ ts, speedKmh }: { ts: number; speedKmh: number }, now: number): boolean =>
-  now - ts <= FRESH_MS[speedKmh >= MOVING_KMH ? 'moving' : 'stopped'];
+  now - ts <= RECENT_REPORT_MS[speedKmh >= MOVING_KMH ? 'moving' : 'stopped'];
 
 /** Whoever stays at the start of an event without checking in, as a marshal does, is not its tail. */
 export function isRidingIn(entry: BoardEntry, watch: MateWatch): boolean {

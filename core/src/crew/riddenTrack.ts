@@ -1,7 +1,7 @@
 import { distanceM, toLatLon, toLinePoint, type LatLon, type LinePoint } from '../geo/point';
 import { PassFinder } from '../navigation/passes';
 
-const SPACING_M = 25;
+const TRACK_STEP_M = 25;
 /** The way that a rider took unseen is unknown, and over more than this no straight line will do. */
 const LONGEST_STEP_M = 3000;
 const ON_TRACK_M = 60;
@@ -46,7 +46,7 @@ export class RiddenTrack {
   extend(point: LatLon): void {
     const last = this.points.at(-1);
     const stepM = last ? distanceM(toLatLon(last), point) : Infinity;
-    if (stepM < SPACING_M) return;
+    if (stepM < TRACK_STEP_M) return;
     if (stepM > LONGEST_STEP_M) this.points = [];
     if (this.points.push(toLinePoint(point)) > this.maxPoints) this.points.shift();
     this.finder = undefined;

@@ -4,7 +4,7 @@ import { formatDistance } from '../text/units';
 import { MINUTE_MS } from '../time';
 import { LONG_STOP_MS, type BoardEntry, type CrewStatus } from './board';
 
-const ALONGSIDE_M = 100;
+const LEVEL_WITH_M = 100;
 
 /** Where a rider is on an event's route, such as "2.4 km behind the sweeper". */
 export function formatProgress(
@@ -18,8 +18,8 @@ export function formatProgress(
   }
   if (finished || atM === undefined) return undefined;
   if (behindM === undefined)
-    return atM < ALONGSIDE_M ? 'At the start' : `${far(atM)} along the route`;
-  if (Math.abs(behindM) < ALONGSIDE_M) return `Level with ${sweeper}`;
+    return atM < LEVEL_WITH_M ? 'At the start' : `${far(atM)} along the route`;
+  if (Math.abs(behindM) < LEVEL_WITH_M) return `Level with ${sweeper}`;
   return `${far(behindM)} ${behindM > 0 ? 'behind' : 'ahead of'} ${sweeper}`;
 }
 

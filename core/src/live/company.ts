@@ -5,7 +5,7 @@ import type { Positions } from './roster';
 import { memberOf } from './scopes';
 
 export const WITHIN_REACH_M = 25_000;
-const ALONGSIDE_M = 1000;
+const TOGETHER_M = 1000;
 // Long enough for a dead zone, in which nobody is heard.
 export const RECENT_MS = 2 * HOUR_MS;
 
@@ -24,7 +24,7 @@ function companyIn({ id }: Scope, { riderId, here, positions, now }: Surrounding
     .filter(({ userId, ts }) => userId !== riderId && now - ts < RECENT_MS)
     .map((position) => (here ? distanceM(here, position) : 0))
     .filter((apartM) => apartM <= WITHIN_REACH_M)
-    .reduce((sum, apartM) => sum + 1 / (1 + apartM / ALONGSIDE_M) ** 2, 0);
+    .reduce((sum, apartM) => sum + 1 / (1 + apartM / TOGETHER_M) ** 2, 0);
 }
 
 /** The group or live event that the rider is most likely out with. */

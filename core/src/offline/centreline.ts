@@ -3,7 +3,7 @@ import { evenlySpaced, lengthM } from '../geo/line';
 import { haversineM, type LinePoint } from '../geo/point';
 
 const STEP_M = 200;
-const SAME_PLACE_M = 30;
+const SAME_LINE_M = 30;
 const MAX_LENGTH_M = 3_000_000;
 
 /** All that a ride pack knows of its route: a point about every 200 m, with no heights. */
@@ -21,5 +21,5 @@ export const hasCentreline = (
   centreline: readonly LinePoint[],
 ): boolean =>
   evenlySpaced(line, centreline.length).every(
-    ([lat, lon], i) => haversineM(lat, lon, centreline[i][0], centreline[i][1]) <= SAME_PLACE_M,
+    ([lat, lon], i) => haversineM(lat, lon, centreline[i][0], centreline[i][1]) <= SAME_LINE_M,
   );

@@ -6,7 +6,7 @@ import { joinShapes, reverseShape, splitShape, withEnd, withStart } from './legS
 import type { PlannedLeg, Stop } from './plan';
 
 // A place this near an exact line is on it.
-const ON_LINE_M = 15;
+const ON_EXACT_LINE_M = 15;
 
 export type NamedPoint = LatLon & { name?: string };
 /** `atM` says which pass is meant, where a line comes by a place more than once. */
@@ -80,7 +80,7 @@ export function insertStop(
   const [before, after] = splitShape(shape, atM);
   const fork = toLatLon(after.geometry[0]);
   const visit =
-    distanceM(place, fork) <= ON_LINE_M
+    distanceM(place, fork) <= ON_EXACT_LINE_M
       ? [{ ...added, ...fork, exact: before }]
       : [
           { ...newStop(fork, 'manual'), exact: before },

@@ -41,14 +41,14 @@ export function CollectionPage(props: CollectionPageProps): ReactElement {
   const scene = useCollectionScene(contents.value, landmarks, onOpen);
 
   const padding = useMapPagePadding();
-  const outline = members
+  const memberIds = members
     .map(({ id }) => id)
     .sort()
     .join();
   const camera = useMemo(
     () => (members.length > 0 ? fitRoutes(members, padding) : undefined),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- only other routes may move the map
-    [outline],
+    [memberIds],
   );
 
   const days = collection.days ? contents.value : undefined;

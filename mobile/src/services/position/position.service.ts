@@ -12,7 +12,7 @@ import { createEvent } from '../runtime/event.service';
 import { createGps } from './gps.service';
 import { runStoppedNotice } from './stoppedNotice.service';
 
-const FRESH_MS = 30 * SECOND_MS;
+const FRESH_FIX_MS = 30 * SECOND_MS;
 const RIDING = { leastKmh: 10, longestStopMs: 5 * MINUTE_MS };
 
 export type Position = ReturnType<typeof createPosition>;
@@ -112,7 +112,7 @@ export function createPosition(needs: Basics & { link: Link }) {
     /** Where the rider is, if the phone has known lately. */
     freshFix(): OwnFix | undefined {
       keepAges();
-      return latest && runtime.now() - latest.takenAt < FRESH_MS ? latest : undefined;
+      return latest && runtime.now() - latest.takenAt < FRESH_FIX_MS ? latest : undefined;
     },
     ownTrail,
     ownSighting: () => ownTrail().at(-1),
