@@ -26,6 +26,7 @@ export const loggedSignals: Signals = {
   allowNotifications: () => simulatedSettings.open('notifications').then(() => true),
   notify: async ({ title, body }) => logSignal('notification', `${title}: ${body}`),
   async dismissNotification() {},
+  async dismissAllNotifications() {},
 };
 
 /** A closed tab shows nothing, and an open one is reminded by the app itself. */

@@ -259,6 +259,7 @@ test('the next rider on the phone finds nothing of the last', async () => {
     expect([mate.state('net').linked, mate.state('live').positions]).toEqual([true, {}]),
   );
   expect([mate.cases(), mate.state('scopes').scopes, mate.tracking]).toEqual([[], {}, false]);
+  expect(mate.signalled('dismissAllNotifications')).toHaveLength(1);
 });
 
 test('one raised alone says so, goes to a group that is joined later, and leaves it with its rider', async () => {

@@ -16,6 +16,7 @@ export interface Signals {
     urgent?: boolean;
   }): Promise<void>;
   dismissNotification(id: string): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
 }
 
 export interface Display {

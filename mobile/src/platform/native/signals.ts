@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { dismissAllNotificationsAsync } from 'expo-notifications';
 import { Vibration } from 'react-native';
 import type { Signals } from '../signals';
 import { reportError } from './crashReports';
@@ -29,4 +30,5 @@ export const nativeSignals: Signals = {
   allowNotifications: () => nativeNotifications.allowNotifications().catch(() => false),
   notify: (notification) => nativeNotifications.notify(notification).catch(reportError),
   dismissNotification: (id) => nativeNotifications.dismissNotification(id).catch(reportError),
+  dismissAllNotifications: () => dismissAllNotificationsAsync().catch(reportError),
 };

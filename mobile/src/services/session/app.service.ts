@@ -71,6 +71,7 @@ export function createApp(phone: Phone) {
     // What was offered to this rider must not be done as the next one, or as nobody.
     notices.clear();
     dialogs.dismissAll();
+    void phone.signals.dismissAllNotifications();
     current.setState({ session: (session = undefined) });
     void credentials.revokeSpent();
   }
