@@ -139,7 +139,7 @@ export function SettingsCard(): ReactElement {
         {...setting('warnOffRoute')}
       />
       <Divider />
-      <CommunitySwitch icon="people" {...setting('communityVisible')} />
+      <CommunitySwitch bare icon="people" {...setting('communityVisible')} />
       {pickingColor && (
         <Sheet title="Default route colour" onClose={() => setPickingColor(false)}>
           <SwatchPicker {...setting('defaultColor')} />
