@@ -48,12 +48,11 @@ export function EmptyState({ icon, title, detail, children }: EmptyStateProps): 
 interface Failure {
   error?: string;
   remedy?: Remedy;
-  retry?: () => void;
-  onRetry?: () => void;
+  retry: () => void;
 }
 
 /** Offers only what can help. Once the rider has signed in again, that is a retry. */
-function useRemedy({ remedy = 'retry', onRetry = () => {}, retry = onRetry }: Failure) {
+function useRemedy({ remedy = 'retry', retry }: Failure) {
   const { navigate } = useNavigation();
   const expired = useFeature('net', (session) => session.expired);
   if (remedy === 'none') return undefined;

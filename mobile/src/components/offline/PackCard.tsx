@@ -87,7 +87,6 @@ export function PackCard({ pack, heading, children }: PackCardProps): ReactEleme
   return (
     <Card>
       <ListRow
-        bare
         {...heading}
         detail={describeContents(pack)}
         trailing={<RemoveButton pack={pack} />}
@@ -98,7 +97,7 @@ export function PackCard({ pack, heading, children }: PackCardProps): ReactEleme
       ) : (
         <ProgressBar label="Ride pack" fraction={fraction} />
       )}
-      {failure && <FailureBanner error={failure} remedy={remedy} onRetry={resumePacks} />}
+      {failure && <FailureBanner error={failure} remedy={remedy} retry={resumePacks} />}
       {waitsForWifi && (
         <Button tone="secondary" icon="cellular" label="Use mobile data" onPress={goOn.run} />
       )}

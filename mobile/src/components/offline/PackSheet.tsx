@@ -104,20 +104,12 @@ export function PackSheet({
           text={`Part of this ${subject.kind} lies beyond Dustline’s detailed map.`}
         />
       )}
-      {sizing.error && (
-        <FailureBanner
-          tone="error"
-          error={sizing.error}
-          remedy={sizing.remedy}
-          onRetry={sizing.retry}
-        />
-      )}
+      <FailureBanner tone="error" {...sizing} />
       {children}
       <Card gap="xs">
         {mapLayerSchema.options.map((layer) => (
           <SwitchRow
             key={layer}
-            bare
             icon={LAYERS[layer].icon}
             title={LAYERS[layer].name}
             detail={sized && formatBytes(sized.bytes[layer])}
@@ -126,20 +118,13 @@ export function PackSheet({
           />
         ))}
         <SwitchRow
-          bare
           icon="search"
           title="Close-up detail"
           detail="Sharper, and larger"
           value={closeUp ?? sizing.value?.plan.shape.closeUp ?? !given}
           onChange={setCloseUp}
         />
-        <SwitchRow
-          bare
-          icon="wifi"
-          title="Only on Wi-Fi"
-          value={wifiOnly}
-          onChange={setWifiChoice}
-        />
+        <SwitchRow icon="wifi" title="Only on Wi-Fi" value={wifiOnly} onChange={setWifiChoice} />
       </Card>
     </Sheet>
   );

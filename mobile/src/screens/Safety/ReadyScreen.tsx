@@ -38,7 +38,6 @@ function Checks({ checks }: { checks: ReadyCheck[] }): ReactElement {
         {checks.map(({ mend, ...check }) => (
           <ListRow
             key={check.title}
-            bare
             {...check}
             trailing={
               mend ? (

@@ -101,8 +101,7 @@ export function createAnnouncements(needs: LiveNeeds) {
       post({ id: runtime.newId(), eventId, text, tappedAt: runtime.now() }),
     /** By rider: the serial up to which their phone has the event's announcements. */
     async readReceipts(id: string): Promise<Map<string, number>> {
-      await net.requireServer();
-      const receipts = await net.api(rallyApi.receipts, { params: { id } });
+      const receipts = await net.onlineApi(rallyApi.receipts, { params: { id } });
       return new Map(receipts.map(({ userId, serial }) => [userId, serial]));
     },
   };

@@ -122,9 +122,8 @@ export function createRouting({
     async findHeights(geometry: LinePoint[]): Promise<LinePoint[]> {
       const body = { geometry, densify: true };
       try {
-        await net.requireServer();
-        return (await net.api(routingApi.elevation, { body }, { timeoutMs: TIMEOUT_MS.heights }))
-          .geometry;
+        const options = { timeoutMs: TIMEOUT_MS.heights };
+        return (await net.onlineApi(routingApi.elevation, { body }, options)).geometry;
       } catch (error) {
         const draped = await offline.drape(geometry);
         if (draped?.every((point) => point[2] !== undefined)) return draped;
