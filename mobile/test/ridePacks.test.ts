@@ -364,7 +364,9 @@ describe('with no signal', () => {
         fc.pre(!!leg?.geometry.every((point) => cells.has(cellAt(toLatLon(point)))));
         expect(await findLeg(body)).toEqual(leg);
         const wayOut = await phone.rider.call(routingApi.tarmac, { body });
-        expect((await findTarmac(body.from, body.profile)).geometry).toEqual(wayOut.geometry);
+        expect((await findTarmac({ from: body.from, profile: body.profile })).geometry).toEqual(
+          wayOut.geometry,
+        );
       }),
       { numRuns: 40 },
     );

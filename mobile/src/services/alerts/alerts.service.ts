@@ -1,24 +1,15 @@
-import type { StoreApi } from 'zustand';
 import {
   ALERT_PRIORITY,
   createAlertStore,
   type AlertKind,
-  type AlertState,
   type RideAlert,
 } from '../../stores/alertStore';
 import type { Basics } from '../basics';
 import { createVoice } from './voice.service';
 
-export interface Alerts {
-  store: StoreApi<AlertState>;
-  /** Shows a banner, for `shownMs` or until it is cleared, and queues its speech. */
-  raise(alert: Omit<RideAlert, 'expiresAt'>, shownMs?: number): void;
-  clear(kind: AlertKind): void;
-  /** A notice for a rider who is looking, and a notification that waits for one who is not. */
-  tell(notice: { id: string; title: string; body: string }): void;
-}
+export type Alerts = ReturnType<typeof createAlerts>;
 
-export function createAlerts(basics: Basics): Alerts {
+export function createAlerts(basics: Basics) {
   const { phone, runtime, notices } = basics;
   const store = createAlertStore();
   const clear = (kind: AlertKind): void => store.setState({ [kind]: undefined });
@@ -35,11 +26,13 @@ export function createAlerts(basics: Basics): Alerts {
   return {
     store,
     clear,
-    raise(alert, shownMs = Infinity) {
+    /** Shows a banner, for `shownMs` or until it is cleared, and queues its speech. */
+    raise(alert: Omit<RideAlert, 'expiresAt'>, shownMs = Infinity): void {
       store.setState({ [alert.kind]: { ...alert, expiresAt: runtime.now() + shownMs } });
       if (alert.speech) say(alert.kind, alert.speech);
     },
-    tell(notice) {
+    /** A notice for a rider who is looking, and a notification that waits for one who is not. */
+    tell(notice: { id: string; title: string; body: string }): void {
       if (runtime.signal.aborted) return;
       notices.showNotice(notice.body);
       void phone.signals.notify(notice);

@@ -68,8 +68,7 @@ export function createDetourRouting(
         ),
       );
     },
-    wayToTarmac: (from: LatLon) =>
-      legToday(from, (request) => routing.findTarmac(from, request.profile, request)),
+    wayToTarmac: (from: LatLon) => legToday(from, routing.findTarmac),
     wayToNearest: (from: LatLon, places: LatLon[]) =>
       legToday(from, (request) => routing.findNearest({ ...request, places })),
   };

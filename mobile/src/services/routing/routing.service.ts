@@ -9,7 +9,6 @@ import {
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import type { Router } from '@dustline/core/routing/router';
 import { withKnownGuide } from '@dustline/core/schemas/guide';
-import type { RidingProfile } from '@dustline/core/schemas/route';
 import type { Steps } from '@dustline/core/steps';
 import { SECOND_MS } from '@dustline/core/time';
 import { createRoutingStore } from '../../stores/routingStore';
@@ -98,18 +97,11 @@ export function createRouting({
         { reachM: (body.distanceM ?? (body.durationS ?? 0) * BRISK_MPS) / 2 },
       ),
     /** The quickest way out to a paved road. It has no length for a rider who is on one. */
-    findTarmac: (
-      from: LatLon,
-      profile: RidingProfile,
-      limits?: Pick<TarmacRequest, 'date' | 'blocked'>,
-    ) =>
+    findTarmac: (body: TarmacRequest) =>
       fromServerOrPack(
-        [from],
-        (options) =>
-          net
-            .api(routingApi.tarmac, { body: { ...limits, from, profile } }, options)
-            .then(withKnownGuide),
-        (router) => router.tarmacInSteps({ ...limits, from, profile }),
+        [body.from],
+        (options) => net.api(routingApi.tarmac, { body }, options).then(withKnownGuide),
+        (router) => router.tarmacInSteps(body),
       ),
     /** The quickest way to whichever of some places is soonest reached. */
     findNearest: (body: NearestRequest) =>
