@@ -9,6 +9,8 @@ export function TightText({ children }: { children: ReactNode }): ReactElement {
   return <IsTight value>{children}</IsTight>;
 }
 
+const USUAL_COLORS: Partial<Record<string, ColorName>> = { caption: 'secondary', label: 'quiet' };
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -19,7 +21,7 @@ interface AppTextProps extends TextProps {
 
 export function AppText({
   variant = 'body',
-  color = 'text',
+  color = USUAL_COLORS[variant] ?? 'text',
   centred,
   tight,
   style,

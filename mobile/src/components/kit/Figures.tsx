@@ -32,7 +32,7 @@ export function Figures({ figures, below, look = 'cards' }: FiguresProps): React
           <AppText variant="chip" color="secondary" tight style={styles.unit}>{` ${unit}`}</AppText>
         ) : null}
       </AppText>
-      <AppText variant="label" color="quiet" centred tight>
+      <AppText variant="label" centred tight>
         {label}
       </AppText>
     </View>

@@ -12,9 +12,7 @@ interface LabelledProps {
 export function Labelled({ label, error, children }: LabelledProps): ReactElement {
   return (
     <Column gap="sm">
-      <AppText variant="label" color="quiet">
-        {label}
-      </AppText>
+      <AppText variant="label">{label}</AppText>
       {children}
       {!!error && (
         <AppText role="alert" color="error">

@@ -56,11 +56,7 @@ export function ListRow({
         <AppText variant="row" color={danger ? 'error' : 'text'} numberOfLines={3}>
           {title}
         </AppText>
-        {detail ? (
-          <AppText variant="caption" color="secondary">
-            {detail}
-          </AppText>
-        ) : null}
+        {detail ? <AppText variant="caption">{detail}</AppText> : null}
         {children}
       </Column>
       {trailing ?? (onPress && <Icon {...END_ICONS[`${checked}`]} />)}

@@ -43,14 +43,12 @@ function Sample({ look }: { look: WayLook }): ReactElement {
 export function WayLegend(): ReactElement {
   return (
     <Card>
-      <AppText variant="label" color="quiet">
-        Off the tarmac
-      </AppText>
+      <AppText variant="label">Off the tarmac</AppText>
       <View style={styles.grid}>
         {(Object.keys(MEANINGS) as WayLook[]).map((look) => (
           <Row key={look} gap="sm" style={styles.entry}>
             <Sample look={look} />
-            <AppText variant="caption" color="secondary" style={styles.meaning}>
+            <AppText variant="caption" style={styles.meaning}>
               {MEANINGS[look]}
             </AppText>
           </Row>

@@ -1,15 +1,11 @@
 import { formatBytes } from '@dustline/core/text/bytes';
-import type { ColorName } from '../../config/theme';
 import { useOnline } from '../../hooks/useApp';
 import { useFeature } from '../../hooks/useSession';
 import { type Pack, type PackProgress } from '../../stores/packStore';
-import type { IconName } from '../kit/Icon';
+import type { Tag } from '../live/looks';
 import { LAYERS } from '../map/LayerSheet';
 
-interface PackStatus extends PackProgress {
-  label: string;
-  icon: IconName;
-  color: ColorName;
+interface PackStatus extends PackProgress, Required<Tag> {
   waitsForWifi?: boolean;
 }
 

@@ -8,9 +8,7 @@ export function LegendItem({ color, label }: { color: string; label: string }): 
   return (
     <Row gap="xs">
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <AppText variant="caption" color="secondary">
-        {label}
-      </AppText>
+      <AppText variant="caption">{label}</AppText>
     </Row>
   );
 }

@@ -40,7 +40,7 @@ export function LoopFacts({ loop, offer }: { loop: Loop; offer: LoopOffer }): Re
     <Column gap="xs">
       <Figures look="bar" figures={figures} />
       <SurfaceBar shares={surfaceReport(guide, distanceM).shares} />
-      <AppText variant="caption" color="secondary" centred>
+      <AppText variant="caption" centred>
         {summary.join(' · ')}
       </AppText>
       {loopNotes(loop, offer.loops, offer.request, units).map((note) => (
@@ -49,7 +49,7 @@ export function LoopFacts({ loop, offer }: { loop: Loop; offer: LoopOffer }): Re
         </AppText>
       ))}
       {limits.length > 0 && (
-        <AppText variant="caption" color="secondary" centred>
+        <AppText variant="caption" centred>
           {limits.join(' ')}
         </AppText>
       )}

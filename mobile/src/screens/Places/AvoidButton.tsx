@@ -28,7 +28,7 @@ export function AvoidButton(): ReactElement {
             values={avoid}
             onChange={(chosen) => store.setState({ avoid: chosen })}
           />
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption">
             Go takes one only where nothing else leads there, and a loop never does. A planned route
             keeps its own choices.
           </AppText>

@@ -37,7 +37,7 @@ function CardAction({
   return (
     <Touchable {...button} style={styles.action}>
       <Icon name={icon} color="highlight" />
-      <AppText variant="caption" color="secondary" centred>
+      <AppText variant="caption" centred>
         {button.label}
       </AppText>
     </Touchable>

@@ -124,9 +124,7 @@ export function PlaceScreen({ navigation, route: { params } }: ScreenProps<'Plac
             {error ? (
               <>
                 <FailureBanner error={error} remedy={remedy} retry={retry} />
-                <AppText variant="caption" color="secondary">
-                  Go points straight at it until a way is found.
-                </AppText>
+                <AppText variant="caption">Go points straight at it until a way is found.</AppText>
               </>
             ) : null}
             {ways && chosen && (

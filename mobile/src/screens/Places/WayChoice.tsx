@@ -76,18 +76,12 @@ export function WayChoice({ ways, chosen, onChange, whyOne }: WayChoiceProps): R
                 {lines[0]}
               </AppText>
               <AppText variant="heading">{lines[1]}</AppText>
-              <AppText variant="caption" color="secondary">
-                {lines[2]}
-              </AppText>
+              <AppText variant="caption">{lines[2]}</AppText>
             </Touchable>
           );
         })}
       </Row>
-      {notes ? (
-        <AppText variant="caption" color="secondary">
-          {notes}
-        </AppText>
-      ) : null}
+      {notes ? <AppText variant="caption">{notes}</AppText> : null}
     </>
   );
 }

@@ -39,9 +39,7 @@ export function RouteOptionsSheet({ line, onClose }: RouteOptionsSheetProps): Re
   };
   return (
     <Sheet title="Route options" onClose={onClose}>
-      <AppText variant="label" color="quiet">
-        Smart legs
-      </AppText>
+      <AppText variant="label">Smart legs</AppText>
       <Chips
         label="Riding profile"
         options={PROFILE_CHOICES}
@@ -69,9 +67,7 @@ export function RouteOptionsSheet({ line, onClose }: RouteOptionsSheetProps): Re
       )}
       <RoadChoices options={line.options ?? {}} onChange={changeOptions} />
       <RideDateField date={line.options?.date} onChange={(date) => changeOptions({ date })} />
-      <AppText variant="label" color="quiet">
-        Colour
-      </AppText>
+      <AppText variant="label">Colour</AppText>
       <SwatchPicker
         value={color}
         onChange={(next) => next !== color && session.planner.changeDraft({ color: next })}

@@ -74,9 +74,7 @@ export function ImportTracksScreen({ navigation }: ScreenProps<'ImportTracks'>):
                 <AppText variant="section">
                   {ticked.length} of {formatCount(tracks.length, 'track')}
                 </AppText>
-                <AppText variant="caption" color="secondary">
-                  {formatDistance(tickedM, units)}
-                </AppText>
+                <AppText variant="caption">{formatDistance(tickedM, units)}</AppText>
               </Column>
               <Button
                 tone="secondary"

@@ -70,7 +70,7 @@ function SoundCheck(): ReactElement {
   return (
     <Card>
       <AppText variant="row">Can you hear it?</AppText>
-      <AppText variant="caption" color="secondary">
+      <AppText variant="caption">
         Try both with your helmet on and the engine running.{VOICE_NOTES[voice]}
       </AppText>
       <Row wrap>

@@ -95,10 +95,7 @@ function AnnouncementList({ event }: { event: RideEvent }): ReactElement {
           const [lacking, reached] = Object.values(reachOf(made)).map(({ length }) => length);
           return (
             <Card key={made.id} gap="sm">
-              <AppText
-                variant="caption"
-                color="secondary"
-              >{`${made.senderName} · ${formatStart(made.sentAt)}`}</AppText>
+              <AppText variant="caption">{`${made.senderName} · ${formatStart(made.sentAt)}`}</AppText>
               <AppText variant="ride">{made.text}</AppText>
               {receipts && (
                 <Button
