@@ -19,6 +19,7 @@ import { EMPTY_GUIDE } from '../src/route/guide';
 import { correctHeights } from '../src/route/heights';
 import { asImported, heightsDue } from '../src/route/ownHeights';
 import { routeSchema } from '../src/schemas/route';
+import { finish } from '../src/steps';
 import { at, northward } from './support/lines';
 import { routeAlong } from './support/routes';
 
@@ -36,7 +37,7 @@ const span = (fromM, toM, surface, kmh) => ({
   durationS: ((toM - fromM) * 3.6) / kmh,
 });
 const asRoute = (section) =>
-  routeSchema.parse({ ...routeAlong(section.geometry), ...measured(section) });
+  routeSchema.parse({ ...routeAlong(section.geometry), ...finish(measured(section)) });
 const km = (metres) => Math.round(metres / 100) / 10;
 
 /** Imported with heights 40 m too low, then matched to a road that adds points between its own. */
@@ -55,16 +56,16 @@ const matched = (() => {
 
 describe('cutting and joining', () => {
   it('keeps every point and both sets of heights, wherever the cuts fall', () => {
-    const trail = trailOf([matched]);
+    const trail = finish(trailOf([matched]));
     expect(matched.ownHeights!.added).toHaveLength(2);
     const cuts = fc.uniqueArray(fc.integer({ min: 1, max: 66 }), { maxLength: 5 });
     fc.assert(
       fc.property(cuts, (marks) => {
         const endsM = [...marks.sort((a, b) => a - b).map((m) => cutPlace(trail, m * 297)), 1e9];
-        const parts = endsM.map((toM, i) => asRoute(partOf(trail, endsM[i - 1] ?? 0, toM)));
+        const parts = endsM.map((toM, i) => asRoute(finish(partOf(trail, endsM[i - 1] ?? 0, toM))));
         const points = parts.flatMap((part, i) => asImported(part).geometry.slice(i && 1));
         expect(points).toEqual(lineOf(0, 20_000));
-        const joined = asRoute(joinSections(parts));
+        const joined = asRoute(finish(joinSections(parts)));
         expect(joined.geometry).toEqual(matched.geometry);
         expect(asImported(joined).geometry).toEqual(points);
         expect(joined.guide!.cues.map(({ atM }) => km(atM))).toEqual([15]);
@@ -80,9 +81,11 @@ describe('cutting and joining', () => {
       ...stop,
       legMode: 'manual' as const,
     }));
-    const trail = trailOf([plannedLineOf({ profile: 'trail', stops }, {})]);
+    const trail = finish(trailOf([plannedLineOf({ profile: 'trail', stops }, {})]));
     const [atM] = tappedCuts(trail, at(1040, 500));
-    const parts = [partOf(trail, 0, atM), partOf(trail, atM, Infinity)].map(asRoute);
+    const parts = [finish(partOf(trail, 0, atM)), finish(partOf(trail, atM, Infinity))].map(
+      asRoute,
+    );
     expect(parts.map(({ waypoints }) => waypoints[1].bends)).toEqual([[bends[0]], [bends[1]]]);
     expect(parts.map(({ waypoints }) => waypoints[1].name)).toEqual([undefined, 'Hut']);
     for (const part of parts) {
@@ -94,7 +97,7 @@ describe('cutting and joining', () => {
 
   it('offers both passes of an out-and-back', () => {
     const out = lineOf(0, 5000);
-    const trail = trailOf([routeAlong([...out, ...[...out].reverse().slice(1)])]);
+    const trail = finish(trailOf([routeAlong([...out, ...[...out].reverse().slice(1)])]));
     expect(tappedCuts(trail, at(30, 2000)).map(km)).toEqual([2, 8]);
   });
 
@@ -105,7 +108,7 @@ describe('cutting and joining', () => {
       guide: { ...EMPTY_GUIDE, cues: [{ atM: 400, turn: 'right' as const }] },
     };
     const leg = legAcross(gapBetween(matched, next), shape, 'offroad');
-    const joined = asRoute(joinSections([matched, leg, next]));
+    const joined = asRoute(finish(joinSections([matched, leg, next])));
     expect(joined.waypoints.map(({ legMode }) => legMode).slice(1)).toEqual([
       'manual',
       'smart',
@@ -119,17 +122,21 @@ describe('cutting and joining', () => {
 
   it('makes no steep grade where two receivers disagree on a height', () => {
     const [low, high] = [lineOf(0, 3000, 30, () => 900), lineOf(3000, 6000, 30, () => 1020)];
-    const joined = joinSections([low, high].map((line) => correctHeights(routeAlong(line))));
+    const joined = finish(
+      joinSections([low, high].map((line) => correctHeights(routeAlong(line)))),
+    );
     expect(asRoute(joined).maxGradePct).toBeLessThan(8);
   });
 
   it('refuses to make a route of more points than one can hold', () => {
     const long = routeAlong(lineOf(0, 60_000, 1, () => undefined));
-    expect(() => measured(joinSections([long, reverseSection(long)]))).toThrow('too long');
+    expect(() =>
+      finish(measured(finish(joinSections([long, finish(reverseSection(long))])))),
+    ).toThrow('too long');
   });
 
   it('reverses the points, turns, cautions and own heights', () => {
-    const back = asRoute(reverseSection(matched));
+    const back = asRoute(finish(reverseSection(matched)));
     expect(asImported(back).geometry).toEqual(lineOf(0, 20_000).reverse());
     expect(back.guide!.cues.map(({ atM, turn }) => [km(atM), turn])).toEqual([[5, 'right']]);
     expect(km(back.guide!.cautions[0].atM)).toBe(17);
@@ -140,15 +147,17 @@ describe('cutting and joining', () => {
 describe('days', () => {
   const surfaces = [span(0, 300_000, 'paved', 75), span(300_000, 400_000, 'rough', 25)];
   const route = routeAlong(lineOf(0, 400_000, 500), { guide: { ...EMPTY_GUIDE, surfaces } });
-  const trail = trailOf([route]);
+  const trail = finish(trailOf([route]));
   const place = (name, kind, northKm, eastM = 100) => ({ name, kind, ...at(eastM, northKm * 1e3) });
-  const beds = overnightsAlong(trail, [
-    place('Early camp', 'camp', 60),
-    place('Hamlet', 'village', 133),
-    place('River camp', 'camp', 140),
-    place('Far hotel', 'lodging', 134, 9000),
-    place('Market town', 'town', 262),
-  ]);
+  const beds = finish(
+    overnightsAlong(trail, [
+      place('Early camp', 'camp', 60),
+      place('Hamlet', 'village', 133),
+      place('River camp', 'camp', 140),
+      place('Far hotel', 'lodging', 134, 9000),
+      place('Market town', 'town', 262),
+    ]),
+  );
   const named = (ends) => ends.map((end) => [km(end.atM), end.place?.name]);
 
   it('ends at a camp before a village, and at a town where there is no camp', () => {

@@ -5,6 +5,7 @@ import { corridorPieces, PIECE_RADIUS_M, placeAlong, unknownM } from '../src/rou
 import { measureDetours } from '../src/route/detourLengths';
 import { exceedsRange, fuelGaps, longestGap } from '../src/route/fuelRange';
 import { POI_CORRIDOR_M, type Poi } from '../src/schemas/place';
+import { finish } from '../src/steps';
 
 const KM = 1000 / METRES_PER_DEGREE;
 const at = (eastKm, northKm = 0): LinePoint => [northKm * KM, eastKm * KM];
@@ -20,19 +21,21 @@ const passes = ({ pois }) => pois.map(({ id, atM, offsetM }) => [id, km(atM), km
 describe('the corridor', () => {
   it('keeps what is within 1 km, in riding order', () => {
     const candidates = [station('late', 80, 0.99), station('far', 50, 1.01), station('early', 10)];
-    expect(passes(placeAlong([at(0), at(100)], candidates, everywhere))).toEqual([
+    expect(passes(finish(placeAlong([at(0), at(100)], candidates, everywhere)))).toEqual([
       ['early', 10, 0],
       ['late', 80, 1],
     ]);
   });
 
   it('lists a station on the way out and on the way back, but not for every hairpin', async () => {
-    expect(passes(placeAlong([at(0), at(50), at(0)], [station('a', 10)], everywhere))).toEqual([
+    expect(
+      passes(finish(placeAlong([at(0), at(50), at(0)], [station('a', 10)], everywhere))),
+    ).toEqual([
       ['a', 10, 0],
       ['a', 90, 0],
     ]);
     const hairpins = Array.from({ length: 14 }, (_, i) => at(i % 2 ? 0.4 : 0, i * 0.06));
-    const { pois } = placeAlong(hairpins, [station('a', 0, 0.3)], everywhere);
+    const { pois } = finish(placeAlong(hairpins, [station('a', 0, 0.3)], everywhere));
     expect(await measureDetours(hairpins, pois, async () => [])).toHaveLength(1);
   });
 
@@ -55,7 +58,7 @@ describe('fuel range', () => {
   const stations = [station('a', 20), station('b', 230), station('c', 260)];
   /** Stations are at the roadside, but for those with a ride in `ridesKm` or another access. */
   function measured(lengthKm, ridesKm = {}, hasData: any = everywhere) {
-    const found = placeAlong([at(0), at(lengthKm)], stations, hasData);
+    const found = finish(placeAlong([at(0), at(lengthKm)], stations, hasData));
     const pois = found.pois.map((poi): any => {
       const ride = ridesKm[poi.id] ?? 0;
       if (typeof ride === 'string') return { ...poi, access: ride };

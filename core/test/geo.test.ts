@@ -14,7 +14,10 @@ test('the index finds the same nearest place as a full scan', () => {
   fc.assert(
     fc.property(lines, points, (line, point) => {
       const offsets = line.slice(1).map((end, i) => projectOnSegment(point, line[i], end).offsetM);
-      expect(new LineIndex(line).nearest(point).offsetM).toBeCloseTo(Math.min(...offsets), 3);
+      const [index, leastM] = [new LineIndex(line), Math.min(...offsets)];
+      expect(index.nearest(point).offsetM).toBeCloseTo(leastM, 3);
+      expect(index.offsetWithin(point, 3 * leastM + 1)).toBeCloseTo(leastM, 3);
+      expect(index.offsetWithin(point, leastM - 1)).toBeUndefined();
     }),
   );
 });

@@ -96,7 +96,7 @@ test('marked fuel counts towards range where no roads are known, and all is in t
     { ...at(150_000, 400), symbol: 'Campground', name: 'Pines' },
     { ...at(200_000, 9000), symbol: 'Gas Station', name: 'On another section' },
   ];
-  const passes = markedPasses(geometry, markedPois(landmarks, 'fuel'));
+  const passes = finish(markedPasses(geometry, markedPois(landmarks, 'fuel')));
   const fuel = { lengthM: 300_000, pois: passes.map(takenOnTrust), unknown: [] };
   expect(fuelGaps(fuel).map(({ rideM }) => Math.round(rideM))).toEqual([103_000, 203_000]);
   expect(

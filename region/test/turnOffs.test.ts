@@ -7,6 +7,7 @@ import { fuelGaps, fuelStops, longestGap } from '@dustline/core/route/fuelRange'
 import { extractCorridor } from '@dustline/core/routing/extract';
 import { graphOf, readGraph } from '@dustline/core/routing/graph';
 import { Router } from '@dustline/core/routing/router';
+import { finish } from '@dustline/core/steps';
 import { andorraPack } from '@dustline/dev/region/packs';
 import { describeWith } from '../../core/test/support/needs';
 import { readPlaces } from '../src/places/places';
@@ -14,7 +15,7 @@ import { readGraphFile } from '../src/roads/graphFile';
 import { sketch } from './support/sketch';
 
 async function fuelAlong(router: Router, line, stations) {
-  const found = placeAlong(line, stations, () => true);
+  const found = finish(placeAlong(line, stations, () => true));
   const pois = await measureDetours(line, found.pois, async (question) =>
     router.turnOffs({ ...question, polyline: decodeLine(question.polyline) }),
   );

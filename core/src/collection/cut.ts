@@ -3,15 +3,23 @@ import { LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LinePoint } from '../geo/point';
 import { memoize } from '../memoize';
 import { sliceGuide } from '../route/guide';
-import { asImported, noteOwnHeights, ownRanges, type RouteLine } from '../route/ownHeights';
-import type { OwnHeights, Waypoint } from '../schemas/route';
+import {
+  asImportedInSteps,
+  noteOwnHeightsInSteps,
+  ownRanges,
+  withoutAddedPoints,
+  type RouteLine,
+} from '../route/ownHeights';
+import type { Waypoint } from '../schemas/route';
+import type { Steps } from '../steps';
 import { startAt, type Section } from './section';
 
 /** Distances to one point differ by less than this, with and without a line's added points. */
 const SAME_PLACE_M = 0.5;
 const SNAP = { leastM: 15, mostM: 500, share: 1 / 200 };
 
-const importedLine = memoize((section: Section) => asImported(section));
+const ownPoints = memoize((section: Section) => withoutAddedPoints(section).geometry);
+const imported = memoize<Section, { line?: RouteLine }>(() => ({}));
 
 function nearestPoint(distances: Float64Array, atM: number): number {
   const i = segmentAt(distances, atM);
@@ -23,7 +31,7 @@ function nearestPoint(distances: Float64Array, atM: number): number {
 
 /** Moves a cut to a point that the line came with, so that it adds none, unless all are far off. */
 export function snapCut(section: Section, atM: number): number {
-  const distances = distancesAlong(importedLine(section).geometry);
+  const distances = distancesAlong(ownPoints(section));
   const lengthM = distances[distances.length - 1];
   const reachM = Math.min(SNAP.mostM, Math.max(SNAP.leastM, lengthM * SNAP.share));
   const pointM = distances[nearestPoint(distances, atM)];
@@ -78,24 +86,16 @@ function cutLine(line: RouteLine, fromM: number, toM: number): RouteLine {
   return { geometry, waypoints };
 }
 
-function ownHeightsOf(part: RouteLine, imported: RouteLine, whole: OwnHeights): OwnHeights {
-  const places = new Set(whole.added && part.geometry.map(([lat, lon]) => `${lat},${lon}`));
-  const added = whole.added?.filter((place) => places.has(place.join()));
-  return { ...noteOwnHeights(imported), added, matched: whole.matched };
-}
-
 /** The part between two places, with its points, legs, guide and own heights as they were. */
-export function cutSection(section: Section, fromM: number, toM: number): Section {
-  const { profile, options, guide, ownHeights } = section;
-  const part = cutLine(section, fromM, toM);
-  return {
-    ...part,
-    profile,
-    options,
-    guide: guide && sliceGuide(guide, fromM, toM),
-    ownHeights:
-      ownHeights && ownRanges(part.waypoints).length > 0
-        ? ownHeightsOf(part, cutLine(importedLine(section), fromM, toM), ownHeights)
-        : undefined,
-  };
+export function* cutSection(section: Section, fromM: number, toM: number): Steps<Section> {
+  const { profile, options, guide, ownHeights: whole } = section;
+  const line = cutLine(section, fromM, toM);
+  const part = { ...line, profile, options, guide: guide && sliceGuide(guide, fromM, toM) };
+  if (!whole || ownRanges(line.waypoints).length === 0) return part;
+
+  const original = (imported(section).line ??= yield* asImportedInSteps(section));
+  const own = yield* noteOwnHeightsInSteps(cutLine(original, fromM, toM));
+  const places = new Set(whole.added && line.geometry.map(([lat, lon]) => `${lat},${lon}`));
+  const added = whole.added?.filter((place) => places.has(place.join()));
+  return { ...part, ownHeights: { ...own, added, matched: whole.matched } };
 }

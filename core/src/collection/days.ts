@@ -3,6 +3,7 @@ import { secondsLeft } from '../navigation/timetable';
 import { distinctStops } from '../route/corridor';
 import { OVERNIGHT_M, type Overnight } from '../schemas/overnight';
 import { SWATCHES, type Swatch } from '../schemas/swatch';
+import { mapInSteps, type Steps } from '../steps';
 import { cutPlace, type Trail } from './trail';
 
 export const SHORTEST_DAY_M = 200;
@@ -31,16 +32,25 @@ export interface DayEnd {
 export const partColor = (first: Swatch, index: number): Swatch =>
   SWATCHES[(SWATCHES.indexOf(first) + 3 * index) % SWATCHES.length];
 
+function passesOf({ line }: Trail, place: Overnight): Required<DayEnd>[] {
+  const nearestM = line.offsetWithin(place, OVERNIGHT_M);
+  if (nearestM === undefined) return [];
+  // A winding line comes in range again and again. Only a pass as near as the best is one.
+  const near = line.near(place, Math.min(OVERNIGHT_M, 1.5 * nearestM + 100));
+  return distinctStops(near, ({ offsetM }) => offsetM).map(({ atM, offsetM }) => ({
+    atM,
+    place: { ...place, offsetM },
+  }));
+}
+
 /** Each time that the trail passes one of the places, in riding order. */
-export const overnightsAlong = (trail: Trail, places: readonly Overnight[]): Required<DayEnd>[] =>
-  places
-    .flatMap((place) =>
-      distinctStops(trail.line.near(place, OVERNIGHT_M), ({ offsetM }) => offsetM)
-        // A winding line comes in range again and again. Only a pass as near as the best is one.
-        .filter(({ offsetM }, _, [nearest]) => offsetM <= 1.5 * nearest.offsetM + 100)
-        .map(({ atM, offsetM }) => ({ atM, place: { ...place, offsetM } })),
-    )
-    .sort((a, b) => a.atM - b.atM);
+export function* overnightsAlong(
+  trail: Trail,
+  places: readonly Overnight[],
+): Steps<Required<DayEnd>[]> {
+  const passes = yield* mapInSteps(places, (place) => passesOf(trail, place), 1);
+  return passes.flat().sort((a, b) => a.atM - b.atM);
+}
 
 /** Metres or seconds from the start to a place, and back. */
 function scaleOf(
@@ -79,7 +89,7 @@ export function proposeDayEnds(
 ): DayEnd[] {
   const { upTo, placeAt } = scaleOf(trail, length);
   const total = upTo(trail.line.lengthM);
-  const candidates = overnights.map((end) => ({ end, amount: upTo(end.atM) }));
+  const bedsM = overnights.map(({ atM }) => atM);
   const ends: DayEnd[] = [];
   for (let left = countDays(trail, length); left > 1; left--) {
     const startM = ends.at(-1)?.atM ?? 0;
@@ -87,8 +97,11 @@ export function proposeDayEnds(
     const ideal = upTo(startM) + day;
     const dayM = placeAt(ideal) - startM;
     let best = { end: { atM: placeAt(ideal) } as DayEnd, cost: Infinity };
-    for (const { end, amount } of candidates) {
-      const stray = Math.abs(amount - ideal) / day;
+    const [first, last] = [-LEEWAY, LEEWAY].map((by) =>
+      segmentAt(bedsM, placeAt(ideal + by * day)),
+    );
+    for (const end of overnights.slice(first, last + 2)) {
+      const stray = Math.abs(upTo(end.atM) - ideal) / day;
       const cost = stray + DOUBT[end.place.kind] + (4 * end.place.offsetM) / dayM;
       if (stray <= LEEWAY && cost < best.cost) best = { end, cost };
     }

@@ -1,14 +1,15 @@
 import { lengthM } from '../geo/line';
 import { toLatLon, type LinePoint } from '../geo/point';
-import { decodeLine, encodeLine } from '../geo/polyline';
+import { decodeLine, encodeLineInSteps } from '../geo/polyline';
 import { LINK_M } from '../planner/plannedLine';
 import { joinShapes } from '../planner/legShape';
 import type { LegShape } from '../planner/plan';
 import { GENTLE_GRADE } from '../route/grade';
 import { EMPTY_GUIDE, shiftGuide } from '../route/guide';
-import { correctHeights, levelOwnLegs } from '../route/heights';
-import { atHeight, heightsDue, noteOwnHeights, ownRanges } from '../route/ownHeights';
+import { correctHeightsInSteps, levelOwnLegs } from '../route/heights';
+import { atHeight, heightsDue, noteOwnHeightsInSteps, ownRanges } from '../route/ownHeights';
 import type { OwnHeights, RidingProfile, Waypoint } from '../schemas/route';
+import type { Steps } from '../steps';
 import type { Section } from './section';
 
 interface Break {
@@ -49,11 +50,12 @@ export function legAcross({ from, to }: Break, shape: LegShape, profile: RidingP
   };
 }
 
-function joinOwnHeights(sections: readonly Section[]): OwnHeights {
+function* joinOwnHeights(sections: readonly Section[]): Steps<OwnHeights> {
   let places: LinePoint[] = [];
   let heights: OwnHeights['heights'] = [];
   for (const section of sections) {
-    const own = section.ownHeights ?? noteOwnHeights(section);
+    yield;
+    const own = section.ownHeights ?? (yield* noteOwnHeightsInSteps(section));
     const next = decodeLine(own.places);
     const shared = next.length > 0 && next[0].join() === places.at(-1)?.join() ? 1 : 0;
     places = places.concat(next.slice(shared));
@@ -61,7 +63,7 @@ function joinOwnHeights(sections: readonly Section[]): OwnHeights {
   }
   const added = sections.flatMap(({ ownHeights }) => ownHeights?.added ?? []);
   return {
-    places: encodeLine(places),
+    places: yield* encodeLineInSteps(places),
     heights,
     ...(added.length > 0 && { added }),
     matched: sections.every((section) => heightsDue(section) === 'nothing'),
@@ -72,7 +74,7 @@ const isStep = ({ from, to, lengthM }: Break): boolean =>
   Math.abs((to[2] ?? NaN) - (from[2] ?? NaN)) > GENTLE_GRADE * lengthM + 1;
 
 /** Puts sections end to end. What gaps remain between them are drawn dashed. */
-export function joinSections(sections: readonly Section[]): Section {
+export function* joinSections(sections: readonly Section[]): Steps<Section> {
   if (sections.length === 1) return sections[0];
   const [{ profile, options }] = sections;
   const { geometry, guide, ends } = joinShapes(sections);
@@ -104,8 +106,8 @@ export function joinSections(sections: readonly Section[]): Section {
     waypoints,
     geometry: levelOwnLegs(geometry, waypoints),
     guide: guided === sections.length ? guide : guided ? { ...guide, partial: true } : undefined,
-    ownHeights: ownRanges(waypoints).length > 0 ? joinOwnHeights(sections) : undefined,
+    ownHeights: ownRanges(waypoints).length > 0 ? yield* joinOwnHeights(sections) : undefined,
   };
   // Two receivers seldom agree on a height, and the step between them would read as a steep grade.
-  return hasStep ? correctHeights(joined) : joined;
+  return hasStep ? yield* correctHeightsInSteps(joined) : joined;
 }

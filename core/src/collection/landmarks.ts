@@ -1,19 +1,15 @@
 import { boundsAround, boundsOf, contains } from '../geo/bounds';
-import { evenlySpaced, lengthM } from '../geo/line';
+import { distancesAlong, pointAt } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import type { LatLon, LinePoint } from '../geo/point';
+import { memoize } from '../memoize';
 import type { Landmark, Route } from '../schemas/route';
 
 /** A trail's authors mark fuel and beds that are worth a ride of this far. */
 const LANDMARK_REACH_M = 10_000;
 const COARSE_STEP_M = 1000;
 
-/** The places within reach of a line, give or take half a kilometre. */
-export function placesNear<Place extends LatLon>(
-  line: readonly LinePoint[],
-  places: readonly Place[],
-): Place[] {
-  if (places.length === 0) return [];
+const surroundingsOf = memoize((line: readonly LinePoint[]) => {
   const { south, west, north, east } = boundsOf(line);
   const poleward = Math.max(-south, north);
   const box = {
@@ -22,14 +18,27 @@ export function placesNear<Place extends LatLon>(
     west: boundsAround({ lat: poleward, lon: west }, LANDMARK_REACH_M).west,
     east: boundsAround({ lat: poleward, lon: east }, LANDMARK_REACH_M).east,
   };
-  const coarse = new LineIndex(evenlySpaced(line, Math.ceil(lengthM(line) / COARSE_STEP_M) + 2));
+  const distances = distancesAlong(line);
+  const length = Math.ceil(distances[line.length - 1] / COARSE_STEP_M) + 2;
+  const points = Array.from({ length }, (_, i) => pointAt(line, distances, i * COARSE_STEP_M));
+  return { box, coarse: new LineIndex(points) };
+});
+
+/** The places within reach of a line, give or take half a kilometre. */
+export function placesNear<Place extends LatLon>(
+  line: readonly LinePoint[],
+  places: readonly Place[],
+): Place[] {
+  if (places.length === 0) return [];
+  const { box, coarse } = surroundingsOf(line);
   return places.filter(
-    (place) => contains(box, place) && coarse.near(place, LANDMARK_REACH_M).length > 0,
+    (place) => contains(box, place) && coarse.near(place, LANDMARK_REACH_M, 1).length > 0,
   );
 }
 
-const keyOf = ({ lat, lon, name, symbol, note }: Landmark): string =>
-  [lat, lon, name, symbol, note].join();
+const keyOf = memoize(({ lat, lon, name, symbol, note }: Landmark) =>
+  [lat, lon, name, symbol, note].join(),
+);
 
 export const distinctLandmarks = (landmarks: readonly Landmark[]): Landmark[] => [
   ...new Map(landmarks.map((landmark) => [keyOf(landmark), landmark])).values(),

@@ -3,10 +3,11 @@ import { pointAt } from '../geo/line';
 import type { LineIndex } from '../geo/lineIndex';
 import { toLatLon } from '../geo/point';
 import { encodeLine } from '../geo/polyline';
-import { landmarkKind } from '../landmarks/kinds';
+import { kindsOf } from '../landmarks/kinds';
 import type { Overnight } from '../schemas/overnight';
 import type { Coverage } from '../schemas/region';
 import type { Landmark } from '../schemas/route';
+import type { Steps } from '../steps';
 import { shorten } from '../text/shorten';
 
 /** The server looks 5 km to either side, which takes in what such a step cuts off. */
@@ -30,12 +31,13 @@ export function overnightPieces(
   return pieces;
 }
 
-export const markedOvernights = (landmarks: readonly Landmark[]): Overnight[] =>
-  landmarks.flatMap((landmark) => {
-    const { lat, lon, name } = landmark;
-    const kind = landmarkKind(landmark);
+export function* markedOvernights(landmarks: readonly Landmark[]): Steps<Overnight[]> {
+  const kinds = yield* kindsOf(landmarks);
+  return landmarks.flatMap(({ lat, lon, name }, i) => {
+    const kind = kinds[i];
     return kind === 'camp' || kind === 'lodging' ? { lat, lon, name, kind } : [];
   });
+}
 
 /** A day ends on the line, so a bed beside it needs a mark, unless it has one. */
 export function landmarkOf(

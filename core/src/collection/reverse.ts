@@ -1,16 +1,18 @@
-import { decodeLine, encodeLine } from '../geo/polyline';
+import { decodeLine, encodeLineInSteps } from '../geo/polyline';
 import { reverseShape } from '../planner/legShape';
 import { WRONG_WAY_NOTE } from '../route/guide';
 import type { Caution, Cue, Guide } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
+import type { Steps } from '../steps';
 import { startAt, type Section } from './section';
 
 const SAME_JUNCTION_M = 30;
 
 /** The same points from last to first. Its guide is partial until the line is matched again. */
-export function reverseSection(section: Section): Section {
+export function* reverseSection(section: Section): Steps<Section> {
   const { profile, options, waypoints, ownHeights } = section;
   const { geometry, guide } = reverseShape(section);
+  yield;
   const reversed = waypoints.map((waypoint, i): Waypoint => {
     const leg = waypoints[i + 1];
     if (!leg) return startAt(waypoint);
@@ -26,7 +28,7 @@ export function reverseSection(section: Section): Section {
     waypoints: reversed.reverse(),
     ownHeights: ownHeights && {
       ...ownHeights,
-      places: encodeLine(decodeLine(ownHeights.places).reverse()),
+      places: yield* encodeLineInSteps(decodeLine(ownHeights.places).reverse()),
       heights: [...ownHeights.heights].reverse(),
     },
   };

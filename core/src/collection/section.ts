@@ -1,8 +1,9 @@
 import { Refusal } from '../api/errors';
-import { measureLine, type LineFigures } from '../route/grade';
+import { measureLineInSteps, type LineFigures } from '../route/grade';
 import { MAX_LINE_POINTS } from '../schemas/common';
 import { MAX_GUIDE_ITEMS } from '../schemas/guide';
 import { MAX_WAYPOINTS, type Route, type Waypoint } from '../schemas/route';
+import type { Steps } from '../steps';
 
 /** The part of a route that is cut, joined and reversed. */
 export type Section = Pick<
@@ -20,7 +21,7 @@ export const startAt = ({ lat, lon, name, legMode }: Waypoint): Waypoint => ({
 });
 
 /** A section with its figures, ready to be a route. Refuses one that is too long for that. */
-export function measured(section: Section): Section & LineFigures {
+export function* measured(section: Section): Steps<Section & LineFigures> {
   const { profile, options, waypoints, geometry, ownHeights, guide } = section;
   const fits =
     geometry.length <= MAX_LINE_POINTS &&
@@ -30,5 +31,6 @@ export function measured(section: Section): Section & LineFigures {
       (items = []) => items.length <= MAX_GUIDE_ITEMS,
     );
   if (!fits) throw new Refusal('too_large', 'That is too long for one route. Choose less of it.');
-  return { profile, options, waypoints, geometry, ownHeights, guide, ...measureLine(geometry) };
+  const figures = yield* measureLineInSteps(geometry);
+  return { profile, options, waypoints, geometry, ownHeights, guide, ...figures };
 }

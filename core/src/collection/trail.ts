@@ -1,11 +1,13 @@
+import { distancesAlong } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import type { LatLon } from '../geo/point';
 import { buildTimetable, type Timetable } from '../navigation/timetable';
 import { joinShapes } from '../planner/legShape';
 import { distinctStops } from '../route/corridor';
 import type { Guide } from '../schemas/guide';
+import { mapInSteps, type Steps } from '../steps';
 import { cutSection, snapCut } from './cut';
-import { joinSections } from './join';
+import { gapBetween, joinSections } from './join';
 import type { Section } from './section';
 
 /** Two passes of a line this close together are on one road. */
@@ -21,13 +23,24 @@ export interface Trail {
   timetable: Timetable;
 }
 
-export function trailOf(sections: readonly Section[]): Trail {
+export function* trailOf(sections: readonly Section[]): Steps<Trail> {
+  const measures = yield* mapInSteps(sections, ({ geometry }) => distancesAlong(geometry), 1);
+  yield;
   const { geometry, guide, ends } = joinShapes(sections);
-  const line = new LineIndex(geometry);
-  const spans = ends.map((end, i) => ({
-    fromM: line.distances[end - (sections[i].geometry.length - 1)],
-    toM: line.distances[end],
-  }));
+  const distances = new Float64Array(geometry.length);
+  const spans: Trail['spans'] = [];
+  for (const [i, own] of measures.entries()) {
+    yield;
+    const fromM = i && spans[i - 1].toM + gapBetween(sections[i - 1], sections[i]).lengthM;
+    distances.set(
+      own.map((atM) => fromM + atM),
+      ends[i] + 1 - own.length,
+    );
+    spans.push({ fromM, toM: distances[ends[i]] });
+  }
+  yield;
+  const line = new LineIndex(geometry, distances);
+  yield;
   return { sections, spans, line, guide, timetable: buildTimetable(guide.surfaces, line.lengthM) };
 }
 
@@ -48,13 +61,12 @@ export function tappedCuts(trail: Trail, tap: LatLon): number[] {
     .sort((a, b) => a - b);
 }
 
-export function partOf({ sections, spans }: Trail, fromM: number, toM: number): Section {
-  return joinSections(
-    sections.flatMap((section, i) => {
-      const span = spans[i];
-      if (Math.min(toM, span.toM) - Math.max(fromM, span.fromM) < 1) return [];
-      const endM = toM >= span.toM ? Infinity : toM - span.fromM;
-      return cutSection(section, Math.max(0, fromM - span.fromM), endM);
-    }),
-  );
+export function* partOf({ sections, spans }: Trail, fromM: number, toM: number): Steps<Section> {
+  const parts: Section[] = [];
+  for (const [i, span] of spans.entries()) {
+    if (Math.min(toM, span.toM) - Math.max(fromM, span.fromM) < 1) continue;
+    const endM = toM >= span.toM ? Infinity : toM - span.fromM;
+    parts.push(yield* cutSection(sections[i], Math.max(0, fromM - span.fromM), endM));
+  }
+  return yield* joinSections(parts);
 }

@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
+import { memoize } from '../memoize';
 import { boundsAround } from './bounds';
-import { cumulativeM } from './line';
+import { cumulativeM, distancesAlong } from './line';
 import { projectOnSegment, type LatLon, type LinePoint } from './point';
 
 export interface LinePlace {
@@ -13,6 +14,9 @@ export interface LinePlace {
 
 // Segments in a row lie together, so one box for several finds them as fast and is far quicker built.
 const RUN = 16;
+
+const nearer = (best: LinePlace, place: LinePlace): LinePlace =>
+  place.offsetM < best.offsetM ? place : best;
 
 /** Finds places on a line of two or more points, in time that does not grow with its length. */
 export class LineIndex {
@@ -42,7 +46,7 @@ export class LineIndex {
   }
 
   /** The nearest place on each segment that comes within `radiusM` of the point. */
-  near(point: LatLon, radiusM: number): LinePlace[] {
+  near(point: LatLon, radiusM: number, mostPlaces = Infinity): LinePlace[] {
     const { line } = this;
     const { west, south, east, north } = boundsAround(point, radiusM);
     const places: LinePlace[] = [];
@@ -56,16 +60,24 @@ export class LineIndex {
         // One that crosses the antimeridian lies outside its ends, not between them.
         if (isAside && Math.abs(a[1] - b[1]) <= 180) continue;
         const place = this.placeOn(segment, point);
-        if (place.offsetM <= radiusM) places.push(place);
+        if (place.offsetM <= radiusM && places.push(place) === mostPlaces) return places;
       }
     }
     return places;
   }
 
+  /** How near the line comes, if within `radiusM`. A wide circle holds far more segments, so it comes last. */
+  offsetWithin(point: LatLon, radiusM: number): number | undefined {
+    const [some] = this.near(point, radiusM, 1);
+    if (!some) return undefined;
+    for (let reachM = some.offsetM / 16; ; reachM *= 2) {
+      const places = this.near(point, reachM);
+      if (places.length > 0 || reachM >= some.offsetM) return places.reduce(nearer, some).offsetM;
+    }
+  }
+
   nearest(point: LatLon): LinePlace {
     const [run] = this.runs.neighbors(point.lon, point.lat, 1);
-    const nearer = (best: LinePlace, place: LinePlace): LinePlace =>
-      place.offsetM < best.offsetM ? place : best;
     const length = Math.min(RUN, this.line.length - 1 - run * RUN);
     const first = Array.from({ length }, (_, i) => this.placeOn(run * RUN + i, point)).reduce(
       nearer,
@@ -80,3 +92,8 @@ export class LineIndex {
     return { atM, offsetM, segment };
   }
 }
+
+/** For a line that no longer changes. */
+export const indexOfLine = memoize(
+  (line: readonly LinePoint[]) => new LineIndex(line, distancesAlong(line)),
+);

@@ -1,4 +1,4 @@
-import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
+import type { LatLon, LinePoint } from '../geo/point';
 import { tidyText } from '../schemas/common';
 import type { Landmark, Route } from '../schemas/route';
 import { nearestGarminColor } from './colors';
@@ -34,16 +34,23 @@ export function text(tag: string, words = ''): string {
 }
 
 // The schema allows neither an exponent nor a longitude of +180.
-const decimal = (value: number, digits: number): string =>
-  value.toFixed(digits).replace(/\.?0+$/, '');
+function decimal(value: number, digits: number): string {
+  const fixed = value.toFixed(digits);
+  return fixed.endsWith('0') ? fixed.replace(/\.?0+$/, '') : fixed;
+}
+function longitude(lon: number): string {
+  const written = decimal(lon, 7);
+  return written === '180' ? '-180' : written;
+}
 export const position = ({ lat, lon }: LatLon): Attributes => ({
   lat: decimal(lat, 7),
-  lon: decimal(lon, 7).replace(/^180$/, '-180'),
+  lon: longitude(lon),
 });
 
+/** Written out, since a country's trail has 140,000 of them. */
 export function point(tag: string, at: LinePoint, details = ''): string {
-  const height = at[2] === undefined ? '' : element('ele', decimal(at[2], 2));
-  return element(tag, height + details, position(toLatLon(at)));
+  const height = at[2] === undefined ? '' : `<ele>${decimal(at[2], 2)}</ele>`;
+  return `<${tag} lat="${decimal(at[0], 7)}" lon="${longitude(at[1])}">${height}${details}</${tag}>`;
 }
 
 export const wpt = ({ name, note, symbol, type, ...at }: Landmark): string =>

@@ -1,4 +1,6 @@
+import { memoize } from '../memoize';
 import type { Landmark } from '../schemas/route';
+import { mapInSteps, type Steps } from '../steps';
 
 /** Each kind's name on screen, and the symbol by which GPS units know it. */
 export const LANDMARK_KINDS = {
@@ -83,7 +85,7 @@ function hasPump(name: string, note: string, bySymbol: boolean): boolean {
 }
 
 /** Files choose their symbols freely, so the kind goes by words: symbol, then type, then name. */
-export function landmarkKind(landmark: Wording): LandmarkKind {
+export const landmarkKind = memoize((landmark: Wording): LandmarkKind => {
   const [symbol, type, name, note] = [
     plain(landmark.symbol),
     plain(landmark.type),
@@ -102,7 +104,10 @@ export function landmarkKind(landmark: Wording): LandmarkKind {
   if (named === 'lodging' || named === 'food' || named === 'repair') return named;
   if (OBSTACLE.test(name) || (!named && (OBSTACLE.test(note) || warns(note)))) return 'hazard';
   return named ?? marked ?? 'other';
-}
+});
+
+export const kindsOf = (landmarks: readonly Wording[]): Steps<LandmarkKind[]> =>
+  mapInSteps(landmarks, landmarkKind, 100);
 
 /** Whether a rider must hear of a place ahead of it. A camp or a view may carry a warning too. */
 export const isHazard = (landmark: Wording): boolean =>

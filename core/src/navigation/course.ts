@@ -115,7 +115,7 @@ export function* buildCourseInSteps(
       surface: surfaceSigns(surfaces),
       caution: cautions.map((caution) => ({ ...caution, kind: 'caution', caution: caution.kind })),
       fuel: [],
-      ...landmarkSigns(finder, landmarks),
+      ...(yield* landmarkSigns(finder, landmarks)),
       waypoint: waypointSigns(waypoints, finder),
     },
   };

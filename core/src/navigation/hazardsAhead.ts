@@ -1,6 +1,7 @@
 import { bearingDeg, distanceM, wrapDegrees, type LatLon } from '../geo/point';
 import { isHazard } from '../landmarks/kinds';
 import type { Landmark } from '../schemas/route';
+import { finish } from '../steps';
 import { leadsM, type Call } from './calls';
 import { landmarkSigns } from './landmarkSigns';
 import { isMoving, type Motion } from './motion';
@@ -25,7 +26,7 @@ export function hazardsAhead(
     Math.abs(wrapDegrees(bearingDeg(at, landmark) - headingDeg)) <= AHEAD_DEG;
   const calls =
     way?.state.status === 'on-route'
-      ? landmarkSigns(way.course.finder, near).hazard.map((sign) => ({
+      ? finish(landmarkSigns(way.course.finder, near)).hazard.map((sign) => ({
           ...sign,
           inM: sign.atM - way.state.progressM,
         }))

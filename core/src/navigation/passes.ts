@@ -50,6 +50,10 @@ export class PassFinder {
       .map(asPass);
   }
 
+  offsetWithin(point: LatLon, radiusM: number): number | undefined {
+    return this.coarse.offsetWithin(point, radiusM);
+  }
+
   pointAt(atM: number): LatLon {
     return toLatLon(pointAt(this.line, this.distances, atM));
   }

@@ -1,10 +1,11 @@
 import type { TurnOff } from '../api/routing';
 import { pointAt } from '../geo/line';
-import { LineIndex } from '../geo/lineIndex';
+import { indexOfLine, type LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
 import { POI_CORRIDOR_M, type Poi } from '../schemas/place';
 import type { Landmark } from '../schemas/route';
+import { mapInSteps, type Steps } from '../steps';
 
 const THINNING_M = 80;
 /** A corridor this wide round the thinned pieces holds the whole corridor of the exact line. */
@@ -87,15 +88,17 @@ function unknownStretches(
 }
 
 /** Places the candidates in a line's corridor where it comes nearest, ready for `measureDetours`. */
-export function placeAlong(
+export function* placeAlong(
   line: readonly LinePoint[],
   candidates: readonly Poi[],
   hasData: (point: LatLon) => boolean,
-): RoutePois {
-  const index = new LineIndex(line);
+): Steps<RoutePois> {
+  const index = indexOfLine(line);
+  const passes = yield* mapInSteps(candidates, (poi) => passesOf(index, poi), 10);
+  yield;
   return {
     lengthM: index.lengthM,
-    pois: candidates.flatMap((poi) => passesOf(index, poi)).sort((a, b) => a.atM - b.atM),
+    pois: passes.flat().sort((a, b) => a.atM - b.atM),
     unknown: unknownStretches(index, hasData),
   };
 }

@@ -1,5 +1,5 @@
 import { MAX_ROUTED_PLACES, type TurnOff, type TurnOffQuestion } from '../api/routing';
-import { cumulativeM, evenlySpaced, sliceLine } from '../geo/line';
+import { distancesAlong, evenlySpaced, sliceLine } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { encodeLine } from '../geo/polyline';
 import { POI_CORRIDOR_M, MAX_DETOUR_M } from '../schemas/place';
@@ -44,7 +44,7 @@ export async function measureDetours(
   passes: readonly RoutePoi[],
   ask: TurnOffSource,
 ): Promise<RoutePoi[]> {
-  const distances = cumulativeM(line);
+  const distances = distancesAlong(line);
   const stops: RoutePoi[] = [];
   for (const section of sectionsOf(passes)) {
     const fromM = Math.max(0, section[0].atM - MAX_DETOUR_M);

@@ -4,16 +4,10 @@ import { MAX_FILE_POINTS } from '../schemas/common';
 import type { Guide, SurfaceSpan } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
 import { finish, mapInSteps, type Steps } from '../steps';
-import {
-  cleanHeights,
-  cleanHeightsInSteps,
-  heightsOf,
-  READING_M,
-  type Heights,
-} from './cleanHeights';
+import { cleanHeightsInSteps, heightsOf, READING_M, type Heights } from './cleanHeights';
 import { GENTLE_GRADE, measureLineInSteps, type LineFigures } from './grade';
 import {
-  asImported,
+  asImportedInSteps,
   atHeight,
   withPointsAdded,
   noteOwnHeightsInSteps,
@@ -81,20 +75,22 @@ function roadHeights(distances: Float64Array, mapHeights: Heights, guide: Guide)
 }
 
 /** The road's where it is paved, then the line's own, and the map's only where it has none. */
-function chooseHeights(
+function* chooseHeights(
   distances: Float64Array,
   own: Heights,
   map: Heights,
   road: Heights,
-): Heights {
-  const cleaned = cleanHeights(
+): Steps<Heights> {
+  let whole = yield* cleanHeightsInSteps(
     distances,
     own,
     (point, holeM) => holeM > SHORT_BREAK_M && !Number.isNaN(map[point]),
   );
-  const whole = cleaned.some(Number.isNaN)
-    ? fillHeights(distances, cleaned, fillHeights(distances, cleanHeights(distances, map), map))
-    : cleaned;
+  if (whole.some(Number.isNaN)) {
+    const cleanMap = yield* cleanHeightsInSteps(distances, map);
+    whole = fillHeights(distances, whole, fillHeights(distances, cleanMap, map));
+  }
+  yield;
   return fillHeights(distances, road, whole);
 }
 
@@ -134,9 +130,10 @@ export function* correctHeightsInSteps<Line extends RouteLine>(
   route: Line,
   match?: MapMatch,
 ): Steps<Line & RouteLine & LineFigures> {
-  const imported = asImported(route);
+  const imported = yield* asImportedInSteps(route);
   const { waypoints, geometry: line } = imported;
   const distances = cumulativeM(line);
+  yield;
   const heights = heightsOf(line);
   const map = match && Float64Array.from(match.heights, (heightM) => heightM ?? NaN);
   const road = map && roadHeights(distances, map, match.guide);
@@ -156,7 +153,7 @@ export function* correctHeightsInSteps<Line extends RouteLine>(
     const part = (values: Float64Array): Float64Array => values.subarray(start, end);
     const chosen =
       map && road
-        ? chooseHeights(part(ridden), part(heights), part(map), part(road))
+        ? yield* chooseHeights(part(ridden), part(heights), part(map), part(road))
         : yield* cleanHeightsInSteps(part(ridden), part(heights));
     heights.set(chosen, start);
   }

@@ -1,8 +1,9 @@
-import { LineIndex } from '../geo/lineIndex';
-import { distanceM, type LatLon, type LinePoint } from '../geo/point';
+import { indexOfLine } from '../geo/lineIndex';
+import { distanceM, METRES_PER_DEGREE, type LatLon, type LinePoint } from '../geo/point';
 import { landmarkKind } from '../landmarks/kinds';
 import { POI_CORRIDOR_M, type Poi, type PoiKind } from '../schemas/place';
 import type { Landmark } from '../schemas/route';
+import { mapInSteps, type Steps } from '../steps';
 import { distinctStops, unmeasured, type RoutePoi } from './corridor';
 
 /** A trail's authors mark the pump in the village below, as well as those beside the track. */
@@ -23,23 +24,23 @@ export const markedPois = (landmarks: readonly Landmark[], kind: PoiKind): Marke
     });
 
 /** The places that are none of some others. A file and the map seldom agree to the metre. */
-export const apartFrom = <Place extends LatLon>(
+export function apartFrom<Place extends LatLon>(
   places: Place[],
   others: readonly LatLon[],
-): Place[] =>
-  places.filter((place) => !others.some((other) => distanceM(place, other) < SAME_PLACE_M));
+): Place[] {
+  const isSame = (a: LatLon, b: LatLon): boolean =>
+    Math.abs(a.lat - b.lat) * METRES_PER_DEGREE < SAME_PLACE_M && distanceM(a, b) < SAME_PLACE_M;
+  return places.filter((place) => !others.some((other) => isSame(place, other)));
+}
 
 /** Where a line passes marked places, ready for `measureDetours`. */
-export function markedPasses(line: readonly LinePoint[], marked: MarkedPoi[]): RoutePoi[] {
-  if (marked.length === 0) return [];
-  const index = new LineIndex(line);
-  return marked
-    .flatMap((poi) => {
-      const close = index.near(poi, POI_CORRIDOR_M);
-      const places = close.length > 0 ? close : index.near(poi, MARKED_REACH_M);
-      return distinctStops(places, ({ offsetM }) => offsetM).map((at) => unmeasured(poi, at));
-    })
-    .sort((a, b) => a.atM - b.atM);
+export function* markedPasses(line: readonly LinePoint[], marked: MarkedPoi[]): Steps<RoutePoi[]> {
+  const passesOf = (poi: MarkedPoi): RoutePoi[] => {
+    const close = indexOfLine(line).near(poi, POI_CORRIDOR_M);
+    const places = close.length > 0 ? close : indexOfLine(line).near(poi, MARKED_REACH_M);
+    return distinctStops(places, ({ offsetM }) => offsetM).map((at) => unmeasured(poi, at));
+  };
+  return (yield* mapInSteps(marked, passesOf, 10)).flat().sort((a, b) => a.atM - b.atM);
 }
 
 /**

@@ -1,8 +1,8 @@
 import { cumulativeM, pointAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
-import { decodeLine, encodeLine, encodeLineInSteps } from '../geo/polyline';
+import { decodeLine, encodeLineInSteps } from '../geo/polyline';
 import type { OwnHeights, Route, Waypoint } from '../schemas/route';
-import { finish, type Steps } from '../steps';
+import { finish, mapInSteps, type Steps } from '../steps';
 
 export type Station = [atM: number, heightM: number];
 
@@ -41,9 +41,6 @@ export function* noteOwnHeightsInSteps({ geometry, waypoints }: RouteLine): Step
   };
 }
 
-export const noteOwnHeights = (route: RouteLine): OwnHeights =>
-  finish(noteOwnHeightsInSteps(route));
-
 /** Puts points along a line, which leave its course as it is. */
 export function withPointsAdded<Line extends RouteLine>(
   route: Line,
@@ -74,10 +71,12 @@ export function withoutAddedPoints<Line extends RouteLine>(route: Line): Line {
   if (!route.ownHeights?.added) return route;
   const { added, ...ownHeights } = route.ownHeights;
   const places = new Set(added.map((place) => place.join()));
+  const lats = new Set(added.map(([lat]) => lat));
   const corners = new Set(route.waypoints.map(({ index }) => index));
   const geometry: LinePoint[] = [];
   const indices = route.geometry.map((point, i) => {
-    if (corners.has(i) || !places.has(`${point[0]},${point[1]}`)) geometry.push(point);
+    const wasAdded = lats.has(point[0]) && places.has(`${point[0]},${point[1]}`);
+    if (!wasAdded || corners.has(i)) geometry.push(point);
     return geometry.length - 1;
   });
   const waypoints = route.waypoints.map((waypoint) => ({
@@ -87,11 +86,12 @@ export function withoutAddedPoints<Line extends RouteLine>(route: Line): Line {
   return { ...route, geometry, waypoints, ownHeights };
 }
 
-function lineWithOwnHeights({ geometry, waypoints, ownHeights }: RouteLine): LinePoint[] {
+function* lineWithOwnHeights({ geometry, waypoints, ownHeights }: RouteLine): Steps<LinePoint[]> {
   if (!ownHeights?.places) return geometry;
   const { places, heights } = ownHeights;
-  const placesNow = encodeLine(geometry);
-  if (placesNow === places) return geometry.map((point, i) => atHeight(point, heights[i] ?? NaN));
+  const placesNow = yield* encodeLineInSteps(geometry);
+  if (placesNow === places)
+    return yield* mapInSteps(geometry, (point, i) => atHeight(point, heights[i] ?? NaN));
 
   const heightsAt = new Map<string, { heights: number[]; used: number }>();
   decodeLine(places).forEach((place, i) => {
@@ -112,12 +112,15 @@ function lineWithOwnHeights({ geometry, waypoints, ownHeights }: RouteLine): Lin
 }
 
 /** A route with the points and heights that it came with, wherever no edit has changed it. */
-export function asImported<Line extends RouteLine>(route: Line): Line {
+export function* asImportedInSteps<Line extends RouteLine>(route: Line): Steps<Line> {
   const plain = withoutAddedPoints(route);
   return route.ownHeights
-    ? { ...plain, geometry: lineWithOwnHeights(plain), ownHeights: undefined }
+    ? { ...plain, geometry: yield* lineWithOwnHeights(plain), ownHeights: undefined }
     : route;
 }
+
+export const asImported = <Line extends RouteLine>(route: Line): Line =>
+  finish(asImportedInSteps(route));
 
 /** What a route's heights still wait for. */
 export function heightsDue({ waypoints, ownHeights }: RouteLine): 'cleaning' | 'map' | 'nothing' {

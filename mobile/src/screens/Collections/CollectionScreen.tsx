@@ -9,6 +9,7 @@ import { Row } from '../../components/kit/Layout';
 import { ask } from '../../components/kit/prompts';
 import { Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/States';
+import { withProgress } from '../../components/kit/withProgress';
 import { CONTROLS_PADDING } from '../../components/map/cameras';
 import { askToShare } from '../../components/riders/ShareRouteRow';
 import { askToRename } from '../../components/route/renameQuestion';
@@ -74,7 +75,10 @@ export function CollectionScreen({
     !isEmpty && {
       icon: 'share',
       title: 'Export GPX',
-      act: () => collections.exportCollection(collectionId),
+      act: () =>
+        withProgress(session, 'Making the GPX file', (onProgress) =>
+          collections.exportCollection(collectionId, onProgress),
+        ),
     },
     { icon: 'add', title: 'Add routes', act: addRoutes },
     members.length > 1 && {

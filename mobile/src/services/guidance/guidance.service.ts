@@ -4,6 +4,7 @@ import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
 import type { Person } from '@dustline/core/navigation/destination';
 import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigation/journey';
 import type { Following } from '@dustline/core/navigation/navigator';
+import { steepStretchesInSteps } from '@dustline/core/route/grade';
 import type { Route } from '@dustline/core/schemas/route';
 import type { User } from '@dustline/core/schemas/user';
 import type { LivePositions } from '../groups/livePositions.service';
@@ -15,6 +16,7 @@ import type { Routes } from '../library/routes.service';
 import type { Places } from '../places/places.service';
 import type { Routing } from '../routing/routing.service';
 import type { Listen } from '../runtime/event.service';
+import { finishInSlices } from '../runtime/inSlices';
 import { createAnnouncer } from './announcer.service';
 import { createDetourRouting } from './detourRouting.service';
 import { createDetours } from './detours.service';
@@ -54,6 +56,9 @@ export function createGuidance(needs: GuidanceNeeds) {
     ...route,
     landmarks: landmarks.landmarksOf(route),
   });
+  /** The slowest part of a course, done ahead so that the journey itself changes in one go. */
+  const grade = ({ geometry }: Route): Promise<unknown> =>
+    finishInSlices(runtime, steepStretchesInSteps(geometry, rider().gradeThresholdPct));
   const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
     line && before && carryOver(before, buildCourse(line, rider()));
 
@@ -73,7 +78,7 @@ export function createGuidance(needs: GuidanceNeeds) {
   routes.onChanged(async ({ route }) => {
     if (!route || route.id !== store.getState().routeId) return;
     fuel.refreshFuel();
-    await rebuildCourses();
+    await grade(route).then(rebuildCourses);
   });
   landmarks.onChanged(() => {
     fuel.refreshFuel();
@@ -100,6 +105,7 @@ export function createGuidance(needs: GuidanceNeeds) {
      */
     async startNavigation(route: Route): Promise<void> {
       await runtime.finishLoading();
+      await grade(route);
       await routes.holdRoutes('guidance', [route]);
       const { routeId, journey } = store.getState();
       if (routeId !== route.id || journey?.arrived) {

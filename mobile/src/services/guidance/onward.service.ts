@@ -7,6 +7,7 @@ import { byCollection } from '@dustline/core/collection/shared';
 import type { RouteSummary } from '@dustline/core/library/summary';
 import { withSuffix } from '@dustline/core/library/versions';
 import type { Route } from '@dustline/core/schemas/route';
+import type { Steps } from '@dustline/core/steps';
 import { SECOND_MS } from '@dustline/core/time';
 import { createOnwardStore, type OnwardState } from '../../stores/collectionStore';
 import type { Alerts } from '../alerts/alerts.service';
@@ -17,6 +18,7 @@ import type { Landmarks } from '../library/landmarks.service';
 import type { Library } from '../library/library.service';
 import { matchedToMap, type OfflineMatching } from '../library/mapMatching.service';
 import type { Routes } from '../library/routes.service';
+import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 import type { Guidance } from './guidance.service';
@@ -69,16 +71,21 @@ export function createOnward(needs: OnwardNeeds) {
     return next && { ...next, reversed };
   }
 
+  function* reversal(source: Route): Steps<Route> {
+    return {
+      ...landmarks.withLandmarks(source),
+      ...library.newIdentity(),
+      ...(yield* measured(yield* reverseSection(source))),
+      name: withSuffix(source.name, ' in reverse'),
+    };
+  }
+
   /** Follows an unsaved copy, from the route's end to its start. */
   async function rideInReverse(source: Route): Promise<void> {
     const { reversed: last } = store.getState();
     const isSame = last?.sourceId === source.id && last.sourceUpdatedAt === source.updatedAt;
-    const route = (isSame && routes.heldRoute(last.id)) || {
-      ...landmarks.withLandmarks(source),
-      ...library.newIdentity(),
-      ...measured(reverseSection(source)),
-      name: withSuffix(source.name, ' in reverse'),
-    };
+    const route =
+      (isSame && routes.heldRoute(last.id)) || (await finishInSlices(runtime, reversal(source)));
     store.setState({
       reversed: { id: route.id, sourceId: source.id, sourceUpdatedAt: source.updatedAt },
     });

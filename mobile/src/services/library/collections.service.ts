@@ -94,15 +94,18 @@ export function createCollections(needs: Basics & { library: Library; activeRout
       const restoreCollection = await library.deleteRestorably(id);
       return () => restoreCollection().then(restoreRoutes);
     },
-    async exportCollection(id: string): Promise<void> {
+    async exportCollection(id: string, onProgress?: (fraction: number) => void): Promise<void> {
       const collection = await library.loadItem('collection', id);
       if (!collection) return;
       const tracks: GpxTrack[] = [];
       await inSlices(runtime, collection.routeIds, async (routeId) => {
+        onProgress?.(tracks.length / collection.routeIds.length);
         const route = await library.loadItem('route', routeId);
         if (route) tracks.push(gpxTrackOf(thinRoute(route)));
       });
+      await runtime.pause();
       const gpx = collectionToGpx(collection, tracks);
+      onProgress?.(1);
       await phone.exchange.shareFile(gpxFileName(collection.name), gpx, 'gpx');
     },
     foldCollection: (id: string, isFolded: boolean) =>

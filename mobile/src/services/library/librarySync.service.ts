@@ -110,7 +110,9 @@ export function createLibrarySync(
     const { version } = entry;
     const isCurrent = (): boolean => local.entries.get(version.id) === entry && !signal.aborted;
     try {
-      const item = await local.read(version.id);
+      // Saving, reading and packing a long item each take a slice of their own.
+      const item = await runtime.pause().then(() => local.read(version.id));
+      await runtime.pause();
       if (isCurrent()) await receive(await upload(net.api, version, item, signal), signal);
     } catch (error) {
       if (isPassing(error)) throw error;

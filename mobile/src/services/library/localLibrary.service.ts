@@ -5,6 +5,7 @@ import { createQueue, type Enqueue } from '@dustline/core/queue';
 import type { LibraryItem, Version } from '@dustline/core/schemas/library';
 import type { SyncStatus } from '../../stores/libraryStore';
 import type { Basics } from '../basics';
+import { inSlices } from '../runtime/inSlices';
 import type { Document } from '../storage/storage.service';
 
 const LOG_LINES_BEFORE_TIDYING = 100;
@@ -90,9 +91,9 @@ export function createLocalLibrary(
       item ? { ...entry, summary: summaryOf(item) } : entry,
     );
     try {
-      for (const { item, version } of changes) {
+      await inSlices(runtime, changes, async ({ item, version }) => {
         if (item && version.contentId) await content(version.contentId).save(item);
-      }
+      });
       // This one line is the commit: until it is whole, the library is as it was.
       await log.append([added]);
       for (const entry of added) entries.set(entry.version.id, entry);

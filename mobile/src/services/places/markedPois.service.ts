@@ -1,10 +1,12 @@
 import { covers } from '@dustline/core/geo/coverage';
 import { lengthM } from '@dustline/core/geo/line';
 import type { LinePoint } from '@dustline/core/geo/point';
+import { kindsOf } from '@dustline/core/landmarks/kinds';
 import type { RoutePoi, RoutePois } from '@dustline/core/route/corridor';
 import { markedPasses, markedPois, takenOnTrust, apartFrom } from '@dustline/core/route/markedPois';
 import type { PoiKind } from '@dustline/core/schemas/place';
 import type { Landmark } from '@dustline/core/schemas/route';
+import { finishInSlices } from '../runtime/inSlices';
 import type { createDetourMeasure, PlacesNeeds } from './turnOffs.service';
 
 /** With `fromCache`, a call failed and they come from what the phone had saved. */
@@ -22,14 +24,15 @@ export const withMarkedPois =
   (
     mappedAlong: (line: readonly LinePoint[], kind: PoiKind) => Promise<FoundPois>,
     measure: ReturnType<typeof createDetourMeasure>,
-    map: PlacesNeeds['map'],
+    { runtime, map }: PlacesNeeds,
   ) =>
   async (line: readonly LinePoint[], kind: PoiKind, landmarks: readonly Landmark[] = []) => {
+    await finishInSlices(runtime, kindsOf(landmarks));
     const marked = markedPois(landmarks, kind);
     if (marked.length === 0) return mappedAlong(line, kind);
     const mapped = await mappedAlong(line, kind).catch(() => nothingKnown(lengthM(line)));
     const reached = mapped.pois.filter(({ access }) => access === 'road');
-    const passes = markedPasses(line, apartFrom(marked, reached));
+    const passes = await finishInSlices(runtime, markedPasses(line, apartFrom(marked, reached)));
 
     const coverage = map.store.getState().region?.coverage;
     const isInRegion = (pass: RoutePoi): boolean => !!coverage && covers(coverage, pass);

@@ -21,6 +21,7 @@ import {
 } from '@dustline/core/schemas/place';
 import type { Coverage, RegionInfo } from '@dustline/core/schemas/region';
 import { createPlaceStore, nearestMarks, type FoundPlace } from '../../stores/placeStore';
+import { finishInSlices } from '../runtime/inSlices';
 import { withMarkedPois, type FoundPois } from './markedPois.service';
 import { createPoiCache, type PoiArea } from './poiCache.service';
 import { createDetourMeasure, PATIENCE, type PlacesNeeds } from './turnOffs.service';
@@ -107,7 +108,7 @@ export function createPlaces(needs: PlacesNeeds) {
     const wasAsked = failure ? corridorTest(areas) : () => true;
     const isKnown = (at: LatLon): boolean =>
       covers(coverage, at) && (wasAsked(at) || offline.holds(kind, at, POI_CORRIDOR_M));
-    const found = placeAlong(line, poisOf(gathered), isKnown);
+    const found = await finishInSlices(runtime, placeAlong(line, poisOf(gathered), isKnown));
     if (failure && found.pois.length === 0 && unknownM(found) >= found.lengthM) throw failure;
     const { pois, fromCache } = await measure(kind, line, found.pois);
     return { ...found, pois, fromCache: fromCache || !!failure };
@@ -116,7 +117,7 @@ export function createPlaces(needs: PlacesNeeds) {
   return {
     store,
     /** The POIs within 1 km of a line, and the `landmarks` of their kind, with their detours. */
-    poisAlong: withMarkedPois(mappedAlong, measure, map),
+    poisAlong: withMarkedPois(mappedAlong, measure, needs),
     async poisNear({ lat, lon }: LatLon, kind: PoiKind, radiusM = NEARBY_M): Promise<NearbyPois> {
       const centre = { lat, lon };
       const ask = (): Promise<Poi[]> =>

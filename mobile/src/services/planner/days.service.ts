@@ -12,7 +12,7 @@ import {
 import { reverseSection } from '@dustline/core/collection/reverse';
 import { measured, type Section } from '@dustline/core/collection/section';
 import { partOf, trailOf, type Trail } from '@dustline/core/collection/trail';
-import { lengthM } from '@dustline/core/geo/line';
+import { distancesAlong } from '@dustline/core/geo/line';
 import { toLatLon } from '@dustline/core/geo/point';
 import { withSuffix } from '@dustline/core/library/versions';
 import { newStop } from '@dustline/core/planner/edits';
@@ -26,6 +26,7 @@ import {
   type Landmark,
   type Route,
 } from '@dustline/core/schemas/route';
+import type { Steps } from '@dustline/core/steps';
 import { shorten } from '@dustline/core/text/shorten';
 import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
@@ -34,7 +35,7 @@ import type { Routes } from '../library/routes.service';
 import type { BaseMap } from '../places/map.service';
 import type { Places } from '../places/places.service';
 import type { OfflinePlaces } from '../places/turnOffs.service';
-import { inSlices } from '../runtime/inSlices';
+import { finishInSlices, inSlices } from '../runtime/inSlices';
 import type { LegFinder } from './legShapes.service';
 
 /** Routes end to end, from which new ones are cut. They themselves never change. */
@@ -60,13 +61,20 @@ interface DaysNeeds extends Basics {
 export function createDays(needs: DaysNeeds) {
   const { runtime, net, library, routes, map, places, planner } = needs;
 
-  const newRoute = ({ route, trail }: Source, name: string, fromM: number, toM: number): Route => ({
-    ...route,
-    ...library.newIdentity(),
-    ...measured(partOf(trail, fromM, toM)),
-    name: shorten(name, MAX_NAME_LENGTH),
-    landmarks: [],
-  });
+  function* newRoute(
+    { route, trail }: Source,
+    name: string,
+    fromM: number,
+    toM: number,
+  ): Steps<Route> {
+    return {
+      ...route,
+      ...(yield* measured(yield* partOf(trail, fromM, toM))),
+      ...library.newIdentity(),
+      name: shorten(name, MAX_NAME_LENGTH),
+      landmarks: [],
+    };
+  }
 
   async function saveParts(
     source: Source,
@@ -76,7 +84,8 @@ export function createDays(needs: DaysNeeds) {
     const made: Route[] = [];
     await inSlices(runtime, parts.entries(), async ([i, { name, toM }]) => {
       const color = partColor(source.route.color, i);
-      made.push({ ...newRoute(source, name, parts[i - 1]?.toM ?? 0, toM), color });
+      const part = newRoute(source, name, parts[i - 1]?.toM ?? 0, toM);
+      made.push({ ...(await finishInSlices(runtime, part)), color });
     });
     const collection: Collection = {
       ...library.newIdentity(),
@@ -107,7 +116,7 @@ export function createDays(needs: DaysNeeds) {
       await inSlices(runtime, wanted, async ({ id, reversed }) => {
         const route = await routes.loadRoute(id);
         if (!route) throw new Refusal('not_found', 'That route has been deleted.');
-        const section = reversed ? reverseSection(route) : route;
+        const section = reversed ? await finishInSlices(runtime, reverseSection(route)) : route;
         const before = sections.at(-1);
         const leg = before && (await legBetween(before, section));
         if (leg?.waypoints[1].dashed) failedGaps++;
@@ -115,11 +124,11 @@ export function createDays(needs: DaysNeeds) {
         landmarks.push(needs.landmarks.withLandmarks(route).landmarks);
         loaded.push(route);
       });
-      const trail = trailOf(sections);
+      const trail = await finishInSlices(runtime, trailOf(sections));
       return {
         route: loaded[0],
         trail,
-        landmarks: distinctLandmarks(landmarks.flat()),
+        landmarks: distinctLandmarks([...new Set(landmarks.flat())]),
         failedGaps,
       };
     },
@@ -141,20 +150,26 @@ export function createDays(needs: DaysNeeds) {
         fromRegion = false;
         mapped = await needs.offline.overnights(trail.line.line);
       }
-      const overnights: Required<DayEnd>[] = [];
-      await inSlices(runtime, [...markedOvernights(landmarks), ...mapped], async (place) =>
-        overnights.push(...overnightsAlong(trail, [place])),
-      );
-      return { overnights, fromRegion };
+      // Where a trail comes back on itself, several of its pieces find the same place.
+      const distinct = new Map(mapped.map((one) => [`${one.lat} ${one.lon} ${one.kind}`, one]));
+      const beds = [
+        ...(await finishInSlices(runtime, markedOvernights(landmarks))),
+        ...distinct.values(),
+      ];
+      return {
+        overnights: await finishInSlices(runtime, overnightsAlong(trail, beds)),
+        fromRegion,
+      };
     },
 
     /** The fuel along lines that follow one another. A line with no answer counts as unknown. */
     async findFuel(sections: readonly Section[], landmarks: Landmark[]): Promise<RoutePois> {
       const parts: RoutePois[] = [];
       await inSlices(runtime, sections, async ({ geometry }) => {
-        const toM = lengthM(geometry);
+        const toM = distancesAlong(geometry)[geometry.length - 1];
         const unknown = { lengthM: toM, pois: [], unknown: [{ fromM: 0, toM }] };
-        parts.push(await places.poisAlong(geometry, 'fuel', landmarks).catch(() => unknown));
+        const near = placesNear(geometry, landmarks);
+        parts.push(await places.poisAlong(geometry, 'fuel', near).catch(() => unknown));
       });
       return joinFuel(parts);
     },
@@ -189,7 +204,7 @@ export function createDays(needs: DaysNeeds) {
 
     /** Gives the id of a new route. */
     async savePart(source: Source, name: string, fromM = 0, toM = Infinity): Promise<string> {
-      const route = newRoute(source, name, fromM, toM);
+      const route = await finishInSlices(runtime, newRoute(source, name, fromM, toM));
       const isWhole = fromM === 0 && toM === Infinity;
       const landmarks = isWhole ? source.landmarks : placesNear(route.geometry, source.landmarks);
       await library.saveItem({ ...route, landmarks: landmarks.slice(0, MAX_LANDMARKS) });

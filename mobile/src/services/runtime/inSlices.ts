@@ -11,10 +11,11 @@ export async function inSlices<Item>(
 ): Promise<void> {
   let pausedAt = now();
   for (const item of items) {
+    if (Math.abs(now() - pausedAt) >= SLICE_MS) {
+      await pause();
+      pausedAt = now();
+    }
     await step(item);
-    if (Math.abs(now() - pausedAt) < SLICE_MS) continue;
-    await pause();
-    pausedAt = now();
   }
 }
 
