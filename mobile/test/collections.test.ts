@@ -128,6 +128,20 @@ test('a collection goes with the last of its routes, and Undo brings all back', 
   expect(await landmarksOn(phone, routeIds[0])).toEqual([washout]);
 });
 
+test('the section that is being ridden gets its turns before the others', async () => {
+  const phone = await onePhone();
+  const { routes, guidance, library } = phone.session;
+  phone.network.setConnected(false);
+  const sections = [1, 2, 3].map((n) => section(n, 2025));
+  const [, riddenId] = (await save(phone, sections)).routeIds;
+  await guidance.startNavigation((await routes.loadRoute(riddenId))!);
+  const matched: string[] = [];
+  library.onChanged(({ id }) => matched.push(id));
+  phone.network.setConnected(true);
+  await until([phone], () => expect(matched).toHaveLength(3));
+  expect(matched[0]).toBe(riddenId);
+});
+
 test('a newer edition updates the collection, and keeps all that the rider did', async () => {
   const phone = await onePhone();
   const { library, collections } = phone.session;
@@ -210,7 +224,9 @@ test('a group gets a collection in order with its places, and a member can save 
   );
   expect(namesIn(bens, saved.collectionId)).toEqual(['E-2_20250512', 'E-1_20250512']);
 
-  await bens.session.collections.exportCollection(saved.collectionId!);
+  const progress: number[] = [];
+  await bens.session.collections.exportCollection(saved.collectionId!, (at) => progress.push(at));
+  expect(progress).toEqual([0, 0.5, 1]);
   const gpx = bens.signals.find(([name]) => name === 'shareFile')![2] as string;
   expect(gpx.match(/(?<=<name>)[^<]+/g)).toEqual([
     'E',

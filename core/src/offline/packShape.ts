@@ -7,7 +7,7 @@ import { mercatorX, mercatorY, tileAt } from '../map/mercator';
 import { memoize } from '../memoize';
 import { PACK_CORRIDOR_M } from '../routing/extract';
 import type { MapLayer } from '../schemas/region';
-import { countInSteps, type Steps } from '../steps';
+import { countInSteps, finish, type Steps } from '../steps';
 import { centrelineOf } from './centreline';
 
 /** Offline, a phone's map fills in for a missing tile from this many zooms above it. */
@@ -36,8 +36,12 @@ export type PackShape = ({ polylines: string[] } | { box: Bounds }) & {
 /** The tiles of one zoom, numbered as cells are. */
 type Tiles = Set<number>;
 
+export const centrePolyline = memoize((line: readonly LinePoint[]) =>
+  encodeLine(centrelineOf(line)),
+);
+
 export const shapeAlong = (lines: (readonly LinePoint[])[], closeUp: boolean): PackShape => ({
-  polylines: lines.map((line) => encodeLine(centrelineOf(line))),
+  polylines: lines.map(centrePolyline),
   closeUp,
 });
 
@@ -46,8 +50,9 @@ function addAround(tiles: Tiles, line: LinePoint[], z: number, reach: number): v
   const across = 2 ** z;
   // One point mostly reaches the same rows of a column as the point before.
   const lastRows = new Map<number, number>();
-  for (const [lat, lon] of line) {
-    const [x, y] = [mercatorX(lon) * across, mercatorY(lat) * across];
+  for (const point of line) {
+    const x = mercatorX(point[1]) * across;
+    const y = mercatorY(point[0]) * across;
     for (let column = Math.floor(x - reach); column < x + reach; column++) {
       const half = Math.sqrt(reach ** 2 - Math.max(0, column - x, x - column - 1) ** 2);
       const first = Math.max(0, Math.floor(y - half));
@@ -61,10 +66,12 @@ function addAround(tiles: Tiles, line: LinePoint[], z: number, reach: number): v
 }
 
 const centrelinesOf = memoize((polylines: string[]) => polylines.map(decodeLine));
+const tilesByZoom = memoize<string[], Tiles[]>(() => []);
 
-function tilesAlong(polylines: string[], z: number): Tiles {
+function* tilesAlong(polylines: string[], z: number): Steps<Tiles> {
   const tiles: Tiles = new Set();
   for (const line of centrelinesOf(polylines)) {
+    yield;
     const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(line)).lat * RADIANS);
     const tileM = worldM / 2 ** z;
     if (z === CLOSEST_LINE_ZOOM && tileM < SMALLEST_TILE_M) continue;
@@ -96,19 +103,24 @@ function tilesOver(box: Bounds, z: number): Tiles {
   return tiles;
 }
 
-const tilesAt = (shape: PackShape, z: number): Tiles =>
-  'box' in shape ? tilesOver(shape.box, z) : tilesAlong(shape.polylines, z);
+function* tilesAt(shape: PackShape, z: number): Steps<Tiles> {
+  if ('box' in shape) return tilesOver(shape.box, z);
+  return (tilesByZoom(shape.polylines)[z] ??= yield* tilesAlong(shape.polylines, z));
+}
 
 export function isTooLarge(box: Bounds): boolean {
   const { columns, rows } = spanOf(box, CELL_ZOOM);
   return box.east - box.west > 180 || columns * rows > MAX_CELLS;
 }
 
-export const cellsOf = memoize((shape: PackShape): ReadonlySet<Cell> => {
-  const cells = 'box' in shape && isTooLarge(shape.box) ? undefined : tilesAt(shape, CELL_ZOOM);
+export function* cellsInSteps(shape: PackShape): Steps<ReadonlySet<Cell>> {
+  const cells =
+    'box' in shape && isTooLarge(shape.box) ? undefined : yield* tilesAt(shape, CELL_ZOOM);
   if (cells && cells.size <= MAX_CELLS) return cells;
   throw new Refusal('too_large', 'This is too much for one pack. Download it in parts.');
-});
+}
+
+export const cellsOf = memoize((shape: PackShape) => finish(cellsInSteps(shape)));
 
 /** A pack's tiles, far zooms first, so that a download that is cut short covers all of it. */
 export function* tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): Steps<TileKey[]> {
@@ -117,10 +129,10 @@ export function* tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): Step
     : 'box' in shape
       ? CELL_ZOOM + 1
       : CLOSEST_LINE_ZOOM;
-  const cells = cellsOf(shape);
+  const cells = yield* cellsInSteps(shape);
   const keys: TileKey[] = [];
   for (let z = FARTHEST_ZOOM; z <= closestZoom; z++) {
-    const tiles = Uint32Array.from(z === CELL_ZOOM ? cells : tilesAt(shape, z)).sort();
+    const tiles = Uint32Array.from(z === CELL_ZOOM ? cells : yield* tilesAt(shape, z)).sort();
     yield* countInSteps(tiles.length, (i) => {
       for (const layer of layers) keys.push(`${layer}/${z}/${tiles[i] >>> z}/${tiles[i] % 2 ** z}`);
     });

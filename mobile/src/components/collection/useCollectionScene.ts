@@ -22,14 +22,13 @@ export function useCollectionScene(
 ): CollectionScene {
   const { map } = useSession();
   const places = useLandmarkMarkers(
-    useMemo(
-      () =>
-        distinctLandmarks([
-          ...(landmarks ?? []),
-          ...(routes ?? []).flatMap((route) => route.landmarks),
-        ]),
-      [routes, landmarks],
-    ),
+    useMemo(() => {
+      const own = (routes ?? []).flatMap((route) => route.landmarks);
+      // Thousands are slow to cluster, and the same list is clustered only once.
+      return own.length > 0 || !landmarks
+        ? distinctLandmarks([...(landmarks ?? []), ...own])
+        : landmarks;
+    }, [routes, landmarks]),
   );
   return {
     lines: useMemo(() => collectionLines(routes ?? []), [routes]),

@@ -17,13 +17,10 @@ const MATCH_TIMEOUT_MS = 5 * SECOND_MS;
 export type SharedRoutes = ReturnType<typeof createSharedRoutes>;
 
 /** Brings the routes of groups and events into the repository, and holds those of live events. */
-export function createSharedRoutes({
-  runtime,
-  net,
-  scopes,
-  routes,
-  map,
-}: Basics & { scopes: RiderScopes; routes: Routes; map: BaseMap }) {
+export function createSharedRoutes(
+  needs: Basics & { scopes: RiderScopes; routes: Routes; map: BaseMap },
+) {
+  const { runtime, net, scopes, routes, map } = needs;
   const copies = (): ReturnType<typeof routeCopies> => routeCopies(scopes.store.getState().scopes);
   const nextIdOf = (id: string): string | undefined =>
     successorOf(id, scopes.store.getState())?.route.id;
@@ -48,7 +45,7 @@ export function createSharedRoutes({
     const isDue =
       heightsDue(route) !== 'nothing' || (region && mayMatchBetter(offMapOf(route), region));
     if (!isDue || !net.isOnline()) return route;
-    return matchedToMap(net.api, route, { timeoutMs: MATCH_TIMEOUT_MS }).then(keep, () => route);
+    return matchedToMap(needs, route, { timeoutMs: MATCH_TIMEOUT_MS }).then(keep, () => route);
   }
 
   const fetching = createJob(runtime, async (signal) => {

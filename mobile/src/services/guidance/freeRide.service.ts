@@ -1,6 +1,6 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { distanceM, type LatLon } from '@dustline/core/geo/point';
-import { routeOf } from '@dustline/core/gpx/import';
+import { routeInSteps } from '@dustline/core/gpx/import';
 import { RIDDEN_OFF_M } from '@dustline/core/navigation/journey';
 import { nextMark, type TrackMark } from '@dustline/core/navigation/ownTrack';
 import { MAX_FILE_POINTS } from '@dustline/core/schemas/common';
@@ -11,6 +11,7 @@ import type { Library } from '../library/library.service';
 import { matchedToMap, matchedToPacks, type OfflineMatching } from '../library/mapMatching.service';
 import type { Routes } from '../library/routes.service';
 import type { Position } from '../position/position.service';
+import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { Guidance } from './guidance.service';
 
@@ -104,13 +105,14 @@ export function createFreeRide(needs: FreeRideNeeds) {
         ownWaypoints: [],
       };
       const heading = { name: 'Back along my track', color: needs.rider().defaultColor };
-      const route = { ...routeOf(line, heading), ...library.newIdentity() };
+      const unsaved = await finishInSlices(runtime, routeInSteps(line, heading));
+      const route = { ...unsaved, ...library.newIdentity() };
       await guidance.startNavigation(route);
       // The line guides at once, and gains its turns when a map can give them.
       void runtime.attempt(async () => {
         const matched = await net
           .requireServer()
-          .then(() => matchedToMap(net.api, route))
+          .then(() => matchedToMap(needs, route))
           .catch(() => matchedToPacks(runtime, offline, route));
         if (matched && routes.heldRoute(route.id)) await routes.putCopy(matched);
       });

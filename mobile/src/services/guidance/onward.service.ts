@@ -101,7 +101,7 @@ export function createOnward(needs: OnwardNeeds) {
     runtime,
     async (signal) => {
       const route = unmatchedReversal();
-      if (route) await routes.putCopy(await matchedToMap(net.api, route, { signal }));
+      if (route) await routes.putCopy(await matchedToMap(needs, route, { signal }));
     },
     { isWanted: () => !!unmatchedReversal() && net.hasServer(), restMs: () => 0 },
   );

@@ -13,7 +13,7 @@ import { HOUR_MS, SECOND_MS } from '@dustline/core/time';
 import type { Listed } from '../../stores/libraryStore';
 import type { MapState } from '../../stores/mapStore';
 import type { Basics } from '../basics';
-import type { Api, CallOptions } from '../net/server.service';
+import type { CallOptions } from '../net/server.service';
 import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { Library } from './library.service';
@@ -39,9 +39,14 @@ export async function matchedToPacks(
   );
 }
 
-export async function matchedToMap(api: Api, route: Route, options?: CallOptions): Promise<Route> {
+export async function matchedToMap(
+  { runtime, net }: Basics,
+  route: Route,
+  options?: CallOptions,
+): Promise<Route> {
   const body = { geometry: withoutAddedPoints(route).geometry };
-  return correctHeights(route, await api(routingApi.match, { body }, options));
+  const match = await net.api(routingApi.match, { body }, options);
+  return finishInSlices(runtime, correctHeightsInSteps(route, match));
 }
 
 /** A route that was saved before heights were cleaned gets that first, as it needs no signal. */
@@ -63,12 +68,14 @@ const versionOf = (route: Listed<'route'>): string => route.id + route.updatedAt
 
 interface MatchingNeeds extends Basics {
   library: Library;
+  routes: { heldRoute(id: string): Route | undefined };
   offline: OfflineMatching;
   map: { store: StoreApi<MapState>; refreshRegion(signal: AbortSignal): Promise<RegionInfo> };
 }
 
 /** Gives imported and recorded lines their turns, surfaces and true heights, one at a time. */
-export function runMapMatching({ runtime, net, library, offline, map }: MatchingNeeds): void {
+export function runMapMatching(needs: MatchingNeeds): void {
+  const { runtime, net, library, offline, map } = needs;
   /** A route that failed stands back, so that it holds up no other. */
   const notBefore = new Map<string, number>();
 
@@ -83,7 +90,9 @@ export function runMapMatching({ runtime, net, library, offline, map }: Matching
       ['again', region && net.hasServer() ? outgrown(region) : []],
     ];
     for (const [step, routes] of steps) {
-      const due = routes.find((route) => (notBefore.get(step + versionOf(route)) ?? 0) <= now);
+      const ready = routes.filter((route) => (notBefore.get(step + versionOf(route)) ?? 0) <= now);
+      // Day 1 must not wait for its turns behind the rest of a trail.
+      const due = ready.find(({ id }) => needs.routes.heldRoute(id)) ?? ready.at(0);
       if (due) return { id: due.id, step, key: step + versionOf(due) };
     }
     return undefined;
@@ -99,12 +108,12 @@ export function runMapMatching({ runtime, net, library, offline, map }: Matching
       if (!route) return;
       const work = {
         cleaning: () => withCleanHeights(route),
-        server: () => matchedToMap(net.api, route, { signal }),
+        server: () => matchedToMap(needs, route, { signal }),
         packs: () => matchedToPacks(runtime, offline, route),
         // Another phone may have matched it to a newer region than this one has heard of.
         again: async () =>
           mayMatchBetter(offMapOf(route), await map.refreshRegion(signal)) &&
-          matchedToMap(net.api, route, { signal }),
+          matchedToMap(needs, route, { signal }),
       };
       const improved = await work[due.step]();
       if (improved) await library.saveMatched(improved);

@@ -5,9 +5,11 @@ import { covers } from '@dustline/core/geo/coverage';
 import { toLatLon } from '@dustline/core/geo/point';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import { BLOCK_SIDE, cellBounds } from '@dustline/core/map/cells';
-import { cellsOf, type PackShape, type TileKey } from '@dustline/core/offline/packShape';
+import { cellsInSteps, type PackShape, type TileKey } from '@dustline/core/offline/packShape';
 import { mapLayerSchema, type MapLayer } from '@dustline/core/schemas/region';
+import { mapInSteps } from '@dustline/core/steps';
 import { MINUTE_MS } from '@dustline/core/time';
+import { finishInSlices } from '../runtime/inSlices';
 import type { TileNeeds } from './tileCache.service';
 
 /** A desert's tiles are a fraction of a city's, so the server weighs a few of the real ones. */
@@ -25,18 +27,19 @@ const spreadOver = <Item>(items: Item[], count: number): Item[] =>
   Array.from({ length: count }, (_, i) => items[Math.floor(((i + 0.5) * items.length) / count)]);
 
 export async function estimatePack(
-  { net, map, packList }: TileNeeds,
+  { runtime, net, map, packList }: TileNeeds,
   shape: PackShape,
 ): Promise<PackEstimate> {
-  const cells = [...cellsOf(shape)];
+  const cells = [...(await finishInSlices(runtime, cellsInSteps(shape)))];
   await net.requireServer();
   const { coverage } = await map.refreshRegion();
-  const points =
+  const isMapped = await finishInSlices(
+    runtime,
     'box' in shape
-      ? cells.map(cellBounds).map(centreOf)
-      : shape.polylines.flatMap(decodeLine).map(toLatLon);
-  const mapped = points.filter((point) => covers(coverage, point));
-  if (mapped.length === 0) {
+      ? mapInSteps(cells, (cell) => covers(coverage, centreOf(cellBounds(cell))))
+      : mapInSteps(shape.polylines.flatMap(decodeLine), (at) => covers(coverage, toLatLon(at))),
+  );
+  if (!isMapped.includes(true)) {
     throw new Refusal(
       'outside_region',
       'box' in shape
@@ -62,5 +65,5 @@ export async function estimatePack(
     bytes[layer] = mean * keys[i].length;
     heldBytes[layer] = mean * keys[i].filter((key) => held.has(key)).length;
   });
-  return { bytes, heldBytes, leavesMap: mapped.length < points.length };
+  return { bytes, heldBytes, leavesMap: isMapped.includes(false) };
 }

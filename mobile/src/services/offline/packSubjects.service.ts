@@ -2,13 +2,14 @@ import { Refusal } from '@dustline/core/api/errors';
 import { decodeLine } from '@dustline/core/geo/polyline';
 import { routeCopies, successorOf } from '@dustline/core/live/sharedRoutes';
 import { hasCentreline } from '@dustline/core/offline/centreline';
-import { shapeAlong } from '@dustline/core/offline/packShape';
+import { centrePolyline, shapeAlong } from '@dustline/core/offline/packShape';
 import type { Route } from '@dustline/core/schemas/route';
 import type { Pack, PackPlan, PackSubject, RouteVersion } from '../../stores/packStore';
 import type { ScopeState } from '../../stores/scopeStore';
 import type { Basics } from '../basics';
 import type { Library } from '../library/library.service';
 import type { Routes } from '../library/routes.service';
+import { inSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { PackList } from './packList.service';
 
@@ -142,10 +143,14 @@ export function createPackSubjects({
       const held = packList.packs().find(({ subject }) => subject.id === asked.id);
       if (!found && held) return { subject: asked, shape: held.shape, routes: held.routes };
       const loaded: Route[] = [];
-      for (const { id, scopeId } of found?.versions ?? [{ id: asked.id, scopeId: undefined }]) {
+      const wanted = found?.versions ?? [{ id: asked.id, scopeId: undefined }];
+      await inSlices(runtime, wanted, async ({ id, scopeId }) => {
         const route = await (scopeId ? loadSharedRoute(scopeId, id) : routes.loadRoute(id));
-        if (route) loaded.push(route);
-      }
+        if (!route) return;
+        // Worked out now, so that the plan does not do all of a trail's at once.
+        centrePolyline(route.geometry);
+        loaded.push(route);
+      });
       if (loaded.length === 0)
         throw new Refusal('not_found', 'There is no route here to download yet.');
       return planAlong(found?.subject ?? asked, loaded);

@@ -106,7 +106,7 @@ export function createSession(app: SessionNeeds, kept: ProfileState) {
   const tileFiles = createTileFiles(offline);
   const tileCache = createTileCache({ ...offline, tileFiles, position });
   const packParts = { ...offline, tileFiles, tileCache, library, routes };
-  runMapMatching({ ...basics, library, map, offline: packRoads });
+  runMapMatching({ ...basics, library, routes, map, offline: packRoads });
   const routing = createRouting({ ...basics, offline: packRoads });
   const places = createPlaces({ ...basics, map, offline: packPlaces });
 
