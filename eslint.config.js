@@ -55,10 +55,14 @@ const banFolders = (folder, banned, message) => ({
   },
 });
 
+/** For code that runs on a phone. */
 const banSyntax = (messages) => ({
   'no-restricted-syntax': [
     'error',
-    ...Object.entries(messages).map(([selector, message]) => ({ selector, message })),
+    ...Object.entries({ ...notOnHermes.syntax, ...messages }).map(([selector, message]) => ({
+      selector,
+      message,
+    })),
   ],
 });
 
@@ -95,11 +99,19 @@ const notOnHermes = {
       'isSubsetOf',
       'isSupersetOf',
       'isDisjointFrom',
+      'throwIfAborted',
+      'toBase64',
+      'fromBase64',
     ].map((property) => ({ property, allowObjects: ['z'] })),
     { object: 'Object', property: 'groupBy' },
     { object: 'Map', property: 'groupBy' },
     { object: 'Array', property: 'fromAsync' },
+    { object: 'signal', property: 'reason' },
   ].map((lacking) => ({ ...lacking, message: 'Hermes lacks it.' })),
+  syntax: {
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]':
+      'Hermes lacks the methods of iterators: spread it into an array.',
+  },
 };
 
 module.exports = defineConfig([
@@ -144,6 +156,14 @@ module.exports = defineConfig([
   importsOnly(['region/src/**'], ['core']),
   importsOnly(['backend/src/**'], ['core', 'region']),
   importsOnly(['mobile/src/**', 'mobile/{index.ts,App.tsx}'], ['core'], nodeModules),
+  {
+    files: ['core/src/**', 'mobile/src/**', 'mobile/{index.ts,App.tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', ...notOnHermes.globals],
+      'no-restricted-properties': ['error', ...notOnHermes.properties],
+      ...banSyntax(),
+    },
+  },
   ...['core/src', 'mobile/src'].flatMap(oneWayFolders),
   ...serviceLayers.flatMap((layer, depth) =>
     layer.map((folder) =>
@@ -183,13 +203,6 @@ module.exports = defineConfig([
       'Identifier[name=/^(api|http|axios|[a-z]\\w*Api)$/], CallExpression[callee.name="fetch"]':
         'Screens make no API calls: give the call to a service.',
     }),
-  },
-  {
-    files: ['core/src/**', 'mobile/src/**', 'mobile/{index.ts,App.tsx}'],
-    rules: {
-      'no-restricted-globals': ['error', ...notOnHermes.globals],
-      'no-restricted-properties': ['error', ...notOnHermes.properties],
-    },
   },
   {
     files: ['core/src/**'],

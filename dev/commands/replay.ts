@@ -14,7 +14,7 @@ interface Replay {
 
 const isTimed = ({ t }: Fix): boolean => !Number.isNaN(t);
 
-function fixesOf(file: string): Fix[] {
+export function fixesOf(file: string): Fix[] {
   const fixes = readGpxFile(file)
     .lines.filter(({ routePoints }) => routePoints.length === 0)
     .flatMap(({ points }) => points)

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -10,9 +10,11 @@ import { cumulativeM } from '@dustline/core/geo/line';
 import { extractCorridor } from '@dustline/core/routing/extract';
 import { graphOf } from '@dustline/core/routing/graph';
 import { readGraphFile } from '@dustline/region/roads/graphFile';
+import { describeWith } from '../../core/test/support/needs';
 import { routeAlong } from '../../core/test/support/routes';
+import { fixesOf } from '../commands/replay';
 import { spawnExpo } from '../expo';
-import { PROJECT_DIR } from '../paths';
+import { PROJECT_DIR, SHARED_DIR } from '../paths';
 import { practicePack } from '../region/packs';
 import { practiceLine } from '../region/practiceSpots';
 import { workloads } from './hermes/workloads';
@@ -48,6 +50,36 @@ const parseRounded = (json: string) =>
   JSON.parse(json, (_, value) =>
     typeof value === 'number' ? Number(value.toFixed(6)) + 0 : value,
   );
+
+const kindsIn = (steps: any[]) =>
+  steps.flatMap(({ events }) => events.map(({ kind }: any) => kind));
+
+test.each(['core/src/geo', 'mobile/src/services/net', 'mobile/src/screens'])(
+  'ESLint refuses what Hermes lacks in %s',
+  (folder) => {
+    const lacking = [
+      'list.toSorted()',
+      'Object.groupBy(list, String)',
+      'set.union(other)',
+      'Array.fromAsync(list)',
+      'map.values().filter(Boolean)',
+      'signal.throwIfAborted()',
+      'crypto.randomUUID()',
+    ];
+    const { stdout } = spawnSync(
+      process.execPath,
+      [
+        'node_modules/eslint/bin/eslint.js',
+        '--format=json',
+        '--stdin',
+        `--stdin-filename=${folder}/sample.ts`,
+      ],
+      { cwd: PROJECT_DIR, input: [...lacking, 'Object.values(map).filter(Boolean)'].join(';\n') },
+    );
+    const [{ messages }] = JSON.parse(String(stdout));
+    expect(messages.map(({ line }: any) => lacking[line - 1])).toEqual(lacking);
+  },
+);
 
 (binaries ? describe : describe.skip)('Hermes gives the results that Node does', () => {
   let folder: string;
@@ -100,9 +132,17 @@ const parseRounded = (json: string) =>
   test('recording and guiding a ride', () => {
     const { distanceM, steps } = onBoth('replay', { route: routeAlong(line), fixes });
     expect(distanceM).toBeGreaterThan(2000);
-    expect(steps.flatMap(({ events }: any) => events.map(({ kind }: any) => kind))).toContain(
-      'off-route',
-    );
+    expect(kindsIn(steps)).toContain('off-route');
+  });
+
+  describeWith('shared data')('a recorded ride', () => {
+    test('imported, and then replayed against its own line', () => {
+      const file = join(SHARED_DIR, 'gpx/files/replay-bmw-motorcycle-out-and-back.gpx');
+      const [{ route }] = onBoth('importFile', [...readFileSync(file)]).tracks;
+      const { distanceM, steps } = onBoth('replay', { route, fixes: fixesOf(file) });
+      expect(distanceM / route.distanceM).toBeCloseTo(1, 1);
+      expect(kindsIn(steps)).toContain('arrived');
+    });
   });
 
   test('finding a leg on a pack’s roads', async () => {
