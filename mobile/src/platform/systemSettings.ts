@@ -1,6 +1,6 @@
 /** What in the phone's own settings could stop a ride's tracking or its alerts. */
 export interface Hindrances {
-  /** `askable` can still prompt; `quiet` shows an SOS with no sound. */
+  /** `askable` can still prompt; `quiet` gives an SOS or a reminder no sound. */
   notifications: 'allowed' | 'quiet' | 'askable' | 'blocked';
   batterySaver: boolean;
   /** Android may put this app to sleep. */

@@ -35,6 +35,17 @@ test.each([
   expect((await systemSettings.read()).notifications).toBe(expected);
 });
 
+test('notifications are not taken as allowed while Android blocks the reminders’ channel', async () => {
+  notificationsAre(GRANTED);
+  jest
+    .mocked<any>(Notifications.getNotificationChannelAsync)
+    .mockImplementation(async (id: string) => ({
+      importance: id === 'sos' ? 7 : 2,
+      sound: 'default',
+    }));
+  expect((await systemSettings.read()).notifications).toBe('quiet');
+});
+
 test('what the phone would hinder is counted, and a tap opens its page in Settings', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   notificationsAre({ status: 'denied' });

@@ -6,6 +6,7 @@ import type { Hindrances } from '../systemSettings';
 const SIREN = 'siren.wav';
 /** The patch to expo-notifications makes this channel an alarm, which sounds on a muted phone. */
 const SOS_CHANNEL = 'sos';
+export const RIDE_CHANNEL = 'ride';
 
 export const ALARM_VIBRATION_MS = [0, 700, 300, 700, 300];
 
@@ -33,7 +34,7 @@ export const createChannels = (): Promise<unknown> =>
       audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
       vibrationPattern: ALARM_VIBRATION_MS,
     }),
-    Notifications.setNotificationChannelAsync('ride', {
+    Notifications.setNotificationChannelAsync(RIDE_CHANNEL, {
       name: 'Ride notices',
       importance: Notifications.AndroidImportance.HIGH,
     }),
@@ -42,9 +43,13 @@ export const createChannels = (): Promise<unknown> =>
 export async function notificationAccess(): Promise<Hindrances['notifications']> {
   const { granted, canAskAgain, status, ios } = await Notifications.getPermissionsAsync();
   if (!granted || status !== 'granted') return canAskAgain && !granted ? 'askable' : 'blocked';
-  const channel = await Notifications.getNotificationChannelAsync(SOS_CHANNEL);
-  const isMuted =
-    channel && (channel.importance < Notifications.AndroidImportance.DEFAULT || !channel.sound);
+  const channels = await Promise.all(
+    [SOS_CHANNEL, RIDE_CHANNEL].map((id) => Notifications.getNotificationChannelAsync(id)),
+  );
+  const isMuted = channels.some(
+    (channel) =>
+      channel && (channel.importance < Notifications.AndroidImportance.DEFAULT || !channel.sound),
+  );
   return isMuted || ios?.allowsSound === false ? 'quiet' : 'allowed';
 }
 
@@ -75,7 +80,7 @@ export const nativeNotifications: Pick<
         sound: urgent ? SIREN : true,
         interruptionLevel: urgent ? 'timeSensitive' : 'active',
       },
-      trigger: { channelId: urgent ? SOS_CHANNEL : 'ride' },
+      trigger: { channelId: urgent ? SOS_CHANNEL : RIDE_CHANNEL },
     });
   },
   dismissNotification(id) {

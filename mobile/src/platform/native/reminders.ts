@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { REMINDER_BUTTONS, type ReminderAnswer, type Reminders } from '../safety';
-import { createChannels } from './notifications';
+import { createChannels, RIDE_CHANNEL } from './notifications';
 
 const CATEGORY = 'reminder';
 
@@ -18,7 +18,7 @@ export const nativeReminders: Reminders = {
     await createChannels();
     await Notifications.setNotificationCategoryAsync(CATEGORY, ACTIONS);
     const buttons = about ? { categoryIdentifier: CATEGORY, data: { about } } : {};
-    const channelId = 'ride';
+    const channelId = RIDE_CHANNEL;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, interruptionLevel: 'timeSensitive', ...buttons },

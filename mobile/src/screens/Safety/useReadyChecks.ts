@@ -34,7 +34,7 @@ const LOCATION: Record<LocationAccess, string> = {
 
 const NOTIFICATIONS: Record<Hindrances['notifications'], string> = {
   allowed: 'They are allowed, with sound.',
-  quiet: 'An SOS would make no sound. Turn their sound on in Settings.',
+  quiet: 'An SOS or a reminder would be silent. Turn their sound on in Settings.',
   askable: 'Allow them, or you could miss an SOS with the screen off.',
   blocked: 'Allow them in Settings, or you could miss an SOS with the screen off.',
 };
