@@ -53,10 +53,11 @@ async function serve(): Promise<void> {
   if (!settings.PUBLIC_URL) {
     logger.info('PUBLIC_URL is not set, so riders elsewhere cannot have emergency contacts mailed');
   }
+  const warming = region.tiles.warmUp();
 
   await stopping;
   setTimeout(() => process.exit(1), EXIT_DEADLINE_MS).unref();
-  await server.close();
+  await Promise.all([server.close(), warming]);
   await region.close();
 }
 

@@ -1,5 +1,7 @@
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { centreOf } from '@dustline/core/geo/bounds';
+import { tileAt } from '@dustline/core/map/mercator';
 import { readStamp, stampTile } from '@dustline/core/map/tileStamp';
 import type { RegionInfo } from '@dustline/core/schemas/region';
 import { FairQueue, type Caller } from '../fairQueue';
@@ -12,6 +14,7 @@ import { startTilePainter, TILE_THREADS } from './serve/tilePainter';
 
 const MAX_WAITING_TILES = 4000;
 const DEFAULT_CACHE_MB = 1024;
+const WARM_UP_ZOOM = 12;
 
 export interface TileOptions extends RegionOptions {
   tileCacheDir?: string;
@@ -25,12 +28,14 @@ export interface Tiles {
   image(request: TileRequest, caller?: Caller): Promise<Buffer>;
   /** The digest that the tile is stamped with, which needs no drawing. */
   digest(request: TileRequest, caller?: Caller): Promise<string>;
+  /** Has each thread draw a tile that is thrown away, since its first takes many times as long. */
+  warmUp(): Promise<void>;
   close(): Promise<void>;
 }
 
 export async function openTiles(
   packDir: string,
-  { version: packVersion, coverage }: Pick<RegionInfo, 'version' | 'coverage'>,
+  { version: packVersion, bounds, coverage }: Pick<RegionInfo, 'version' | 'bounds' | 'coverage'>,
   options: TileOptions,
 ): Promise<Tiles> {
   const { tileCacheDir = join(tmpdir(), 'dustline-tiles'), tileCacheMb = DEFAULT_CACHE_MB } =
@@ -63,6 +68,12 @@ export async function openTiles(
       const cached = await cache.read(keyOf(request));
       return (
         (cached && readStamp(cached)?.digest) ?? queue.run(caller, () => painter.digest(request))
+      );
+    },
+    async warmUp() {
+      const middle = tileAt(centreOf(bounds), WARM_UP_ZOOM);
+      await Promise.allSettled(
+        Array.from({ length: TILE_THREADS }, () => painter.paint({ layer: 'topo', ...middle })),
       );
     },
     async close() {
