@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { KeyedQueue } from '@dustline/core/queue';
 
-/** Waits a moment for more items of the same key, and then works on them together. */
+/** Works on a key's first item at once. Those that come until `restMs` after that go together. */
 export function batching<Item>(
   work: (key: string, items: Item[]) => Promise<void>,
-  waitMs: number,
+  restMs: number,
 ): (key: string, item: Item) => Promise<void> {
   const queue = new KeyedQueue();
   const waiting = new Map<string, { items: Item[]; done: Promise<void> }>();
@@ -12,11 +12,11 @@ export function batching<Item>(
     let batch = waiting.get(key);
     if (!batch) {
       const items: Item[] = [];
-      const done = queue.enqueue(key, async () => {
-        await sleep(waitMs);
+      const done = queue.enqueue(key, () => {
         waiting.delete(key);
         return work(key, items);
       });
+      void queue.enqueue(key, () => sleep(restMs));
       batch = { items, done };
       waiting.set(key, batch);
     }

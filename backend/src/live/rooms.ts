@@ -55,10 +55,8 @@ export class Rooms {
     return scopeIds.filter((scopeId) => {
       const room = this.get(scopeId);
       const previous = room?.positions.get(userId);
-      const position = {
-        ...holdPosition({ userId, scopeId }, sighting, previous),
-        ridingSessionId,
-      };
+      const position = holdPosition({ userId, scopeId }, sighting, previous);
+      position.ridingSessionId = ridingSessionId;
       if (!room?.place(position)) return false;
       this.unsaved.set(scopeId + userId, position);
       this.context.relay.publish(scopeId, position);
