@@ -10,13 +10,14 @@ import { scopesApi } from '@dustline/core/api/scopes';
 import { sosApi } from '@dustline/core/api/sos';
 import { encodeLine } from '@dustline/core/geo/polyline';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
-import { practiceLine } from '@dustline/dev/region/practiceSpots';
+import { practiceLine, spots } from '@dustline/dev/region/practiceSpots';
 import { apiClient } from '@dustline/dev/server/apiClient';
 import { deafCall } from '@dustline/dev/server/deafCall';
 import type { TestRider } from '@dustline/dev/server/testLogins';
 import { FairQueue } from '@dustline/region/fairQueue';
 import { pacing } from '../src/bulk/pacing';
 import type { Database } from '../src/config/database';
+import { batching } from '../src/live/batching';
 import { ensureUser } from '../src/models/user.model';
 import { beginSession } from '../src/services/session.service';
 import { byId, connect, eventually, groupOf, raiseSos, signUpAll, twoRiding } from './support/live';
@@ -143,12 +144,32 @@ test('five hundred unknown tokens take one query', async () => {
   expect(queries.mock.calls.filter(([sql]) => sql.includes('token_hash'))).toHaveLength(1);
 });
 
+test('the first answer to an alert waits for no others, and the rest go together', async () => {
+  const batches: string[][] = [];
+  const answer = batching<string>(async (_alertId, names) => void batches.push(names), 1);
+  void answer('alert', 'Ana');
+  await Promise.resolve();
+  expect(batches).toEqual([['Ana']]);
+  await Promise.all([answer('alert', 'Ben'), answer('alert', 'Cai')]);
+  expect(batches).toEqual([['Ana'], ['Ben', 'Cai']]);
+});
+
 test("a token that has been signed out loses its rider's share", async () => {
   const { call, token, user } = await server.signUp('Ana');
   expect(server.context.knownTokens.riderOf(token)).toBe(user.id);
   await call(authApi.signOut);
   await expect(call(authApi.me)).rejects.toMatchObject({ code: 'unauthorized' });
   expect(server.context.knownTokens.riderOf(token)).toBeUndefined();
+});
+
+test.each([
+  ['a leg', spots.pass],
+  ['a refusal', { lat: 0, lon: 0 }],
+])('%s is kept from a session that another server has just ended', async (_what, to) => {
+  const { call, user } = await server.signUp('Ana');
+  await server.context.db.rows('DELETE FROM sessions WHERE user_id = $1', [user.id]);
+  const leg = call(routingApi.leg, { body: { from: spots.vallpols, to } });
+  await expect(leg).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
 test('slow uploads from eight accounts leave room for a route, and are dropped as they go', async () => {

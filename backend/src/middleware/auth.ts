@@ -1,4 +1,5 @@
-import type { Request, RequestHandler, Response } from 'express';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express';
 import { contextFor, type ServerContext } from '../config/context';
 import type { Session } from '../models/session.model';
 import { resumeSession } from '../services/session.service';
@@ -10,12 +11,37 @@ export const contextOf = (
   { locals }: Response,
 ): ServerContext => contextFor(context, locals.caller, { onlyReads: method === 'GET' });
 
+/**
+ * With `mayBegin`, a call whose token worked here last time goes on while its session is looked up.
+ * Nothing may be answered until `locals.resuming` has been awaited.
+ */
 export const requireSession =
-  (context: ServerContext): RequestHandler =>
+  (context: ServerContext, mayBegin = false): RequestHandler =>
   async (request, response, next) => {
-    const session: Session = await (response.locals.resuming ??
-      resumeSession(contextOf(context, request, response), tokenOf(request)));
-    const caller = { ...response.locals.caller, riderId: session.userId };
-    Object.assign(response.locals, session, { caller });
+    const { locals } = response;
+    const resuming: Promise<Session> = (locals.resuming ??= resumeSession(
+      contextOf(context, request, response),
+      tokenOf(request),
+    ));
+    if (mayBegin && locals.caller.riderId) {
+      resuming.catch(() => {});
+      locals.userId = locals.caller.riderId;
+      // By then the query has left.
+      await nextTurn();
+    } else {
+      const session = await resuming;
+      Object.assign(locals, session, { caller: { ...locals.caller, riderId: session.userId } });
+    }
     next();
   };
+
+/** A rider who is signed out is told so, whatever else is wrong with their call. */
+export const refuseSignedOutFirst: ErrorRequestHandler = async (
+  error,
+  _request,
+  { locals },
+  next,
+) => {
+  await locals.resuming;
+  next(error);
+};

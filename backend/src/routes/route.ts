@@ -8,7 +8,7 @@ import { JsonParts, JsonText } from '../bulk/jsonText';
 import type { ServerContext } from '../config/context';
 import type { Call, Controller } from '../controllers/controller';
 import { holdSlot, inTurn } from '../middleware/admission';
-import { contextOf, requireSession } from '../middleware/auth';
+import { contextOf, refuseSignedOutFirst, requireSession } from '../middleware/auth';
 import { limitRate, type RateLimit } from '../middleware/rateLimiter';
 import { mayBeLarge, parseInput, receiveBody } from '../middleware/validation';
 import type { Session } from '../models/session.model';
@@ -25,6 +25,8 @@ interface RouteOptions<E extends Endpoint> {
   largeAnswer?: boolean;
   /** It does not wait for the rider's other calls, which bad signal may have stalled. */
   urgent?: boolean;
+  /** It reads only the map, so it is worked out while the session is looked up. */
+  mapOnly?: boolean;
 }
 
 const ENVELOPE = { start: '{"success":true,"data":', end: '}' };
@@ -64,7 +66,7 @@ async function sendData(
 export function route<E extends Endpoint>(
   endpoint: E,
   controller: Controller<E>,
-  { perMinute = 300, limits = [], largeAnswer, urgent }: RouteOptions<E> = {},
+  { perMinute = 300, limits = [], largeAnswer, urgent, mapOnly }: RouteOptions<E> = {},
 ): RouteMount {
   return (router, context) => {
     const limiter = <Counted>(limit: RateLimit<Counted>, label: string | number): RequestHandler =>
@@ -72,7 +74,7 @@ export function route<E extends Endpoint>(
     const guards = endpoint.public
       ? []
       : [
-          requireSession(context),
+          requireSession(context, mapOnly),
           limiter<Session>(
             { limit: perMinute, windowMs: MINUTE_MS, per: (call) => call.userId },
             'rider',
@@ -85,6 +87,7 @@ export function route<E extends Endpoint>(
     const answer: RequestHandler = async (request, response) => {
       const share = contextOf(context, request, response);
       const data = await controller(share, response.locals as Call<E>);
+      await response.locals.resuming;
       await (endpoint.bundled
         ? sendBundle(response, data as Bundle)
         : sendData(share, response, data));
@@ -97,6 +100,7 @@ export function route<E extends Endpoint>(
       parseInput(endpoint),
       ...limits.map(limiter),
       answer,
+      refuseSignedOutFirst,
     ]);
   };
 }
