@@ -16,7 +16,8 @@ export function CommunitySwitch(
       <SwitchRow title="Visible to nearby riders" {...props} bare />
       <AppText variant="caption" color="secondary">
         Riders within {reach}, even those who stay hidden, see your name, vehicle and rough
-        distance, never your position. While you ride, GPS stays on to warn of oncoming riders.
+        distance. While you ride, GPS stays on for oncoming warnings. They name nobody, but someone
+        who rides towards you, or pretends to, can tell from one where you are on the road.
       </AppText>
     </Frame>
   );

@@ -31,7 +31,7 @@ const SHARING: ListRowProps[] = [
     icon: 'radio',
     title: 'Riders nearby',
     detail:
-      'Nothing, unless you choose to be visible. Then they see your name, vehicle, rough distance and when you were last seen.',
+      'Nothing, unless you choose to be visible. Then they see your name, vehicle, rough distance and when you were last seen. An oncoming warning also tells them that a rider is just ahead.',
   },
   {
     icon: 'bug',
