@@ -154,6 +154,8 @@ test('nothing that opens over the cockpit blocks SOS or the next turn, or takes 
   await phone.hold('Hold to unlock', 1500);
   await expectClearOfCue(page.getByRole('dialog', { name: 'Three passes is live' }));
   await phone.inspect('over-cockpit-dialog');
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect(phone.button('SOS')).toBeInViewport();
   await phone.hold('SOS', 3200);
   await expect(sosPage(phone)).toContainText('Your SOS');
 });

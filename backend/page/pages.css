@@ -45,7 +45,7 @@ body {
 
 h1 {
   color: var(--text);
-  font-size: 1.75rem;
+  font-size: clamp(1.25rem, 8vw, 1.75rem);
   font-weight: 800;
   line-height: 1.2;
   letter-spacing: -0.02em;

@@ -168,3 +168,9 @@ test('in an event, a rider who was only overtaken is no mate', () => {
   after(200);
   expect(phone.spoken).toEqual([expect.stringMatching(/^Ana has stopped/)]);
 });
+
+test('a long name leaves the line room for the distance', () => {
+  const { riders, after } = rideOn(STRAIGHT, { me: 0, Wolfeschlegelsteinhausen: 0 });
+  riders.Wolfeschlegelsteinhausen.on = road([2000, 0], [2000, 9000]);
+  expect(after(20).line).toBe('Wolfeschl… 2.0 km east');
+});

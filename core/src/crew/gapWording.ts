@@ -6,6 +6,7 @@ import { MOVING_KMH } from '../live/trail';
 import { formatActivity, formatAge, formatWayTo } from '../live/whereabouts';
 import { spokenDistance } from '../navigation/phrases';
 import type { Units } from '../schemas/user';
+import { shorten } from '../text/shorten';
 import { formatDistance, formatDuration } from '../text/units';
 import { MINUTE_MS } from '../time';
 import { ALONGSIDE_M, type Gap } from './gaps';
@@ -47,6 +48,9 @@ function troubleOf(
   return ts - stillSince < MINUTE_MS ? 'stopped' : `stopped ${wholeMinutes(ts - stillSince)}`;
 }
 
+/** A longer name would push the distance off the line. */
+const NAME_LETTERS = 10;
+
 export interface GapLine {
   text: string;
   isWorrying: boolean;
@@ -74,7 +78,7 @@ export function gapLine(
   const { aheadM, member, position } = gap;
   const who =
     aheadM === undefined
-      ? member.displayName.split(' ')[0]
+      ? shorten(member.displayName.split(' ')[0], NAME_LETTERS)
       : aheadM < ALONGSIDE_M
         ? 'Tail'
         : 'Next rider';

@@ -14,6 +14,8 @@ interface MemberRowProps extends Pick<ListRowProps, 'onPress' | 'bare' | 'traili
   member: Membership;
   position?: LivePosition;
   now: number;
+  /** Its children say where the rider is. */
+  hidesGap?: boolean;
 }
 
 /** A rider with their role, and where and when they were last seen. */
@@ -21,6 +23,7 @@ export function MemberRow({
   member,
   position,
   now,
+  hidesGap,
   children,
   ...row
 }: MemberRowProps): ReactElement {
@@ -30,7 +33,8 @@ export function MemberRow({
   const state = useFeature(
     'position',
     ({ fix }) =>
-      position && formatRiderState({ position, aheadM }, isSelf ? undefined : fix, units, now),
+      position &&
+      formatRiderState({ position, aheadM }, isSelf || hidesGap ? undefined : fix, units, now),
   );
   const live = !!position && presenceOf(position.ts, now) === 'live';
   const badge = ROLE_TAGS[member.role];

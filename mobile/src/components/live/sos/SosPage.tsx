@@ -51,7 +51,11 @@ export function SosPage({
     >
       <Row gap="sm" style={styles.band}>
         <Column grow gap="hair">
-          <AppText role="heading" variant={corner ? 'heading' : 'title'} numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant={corner ? 'heading' : 'title'}
+            numberOfLines={clear.top ? 2 : 3}
+          >
             {title}
           </AppText>
           <AppText variant="section">{subtitle}</AppText>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { chosenOption, isBetweenDays, presentDay } from '@dustline/core/rally/days';
 import type { Membership, RideEvent, RouteOption } from '@dustline/core/schemas/scope';
 import { formatDistance } from '@dustline/core/text/units';
-import { AppText } from '../../../components/kit/AppText';
+import { AppText, TightText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Button } from '../../../components/kit/Button';
 import { Row } from '../../../components/kit/Layout';
@@ -128,14 +128,16 @@ export function EventFooter({ event, member }: EventFooterProps): ReactElement {
   }
   if (member.role !== 'organizer')
     return (
-      <Banner
-        tone="success"
-        text={
-          isBetweenDays(event)
-            ? `Sharing is off for the night. You will be asked again on day ${event.dayIndex + 1}.`
-            : 'You are in. You will be asked to share your position when it goes live.'
-        }
-      />
+      <TightText>
+        <Banner
+          tone="success"
+          text={
+            isBetweenDays(event)
+              ? `Sharing is off for the night. You will be asked again on day ${event.dayIndex + 1}.`
+              : 'You are in. You will be asked to share your position when it goes live.'
+          }
+        />
+      </TightText>
     );
   return event.state === 'draft' ? (
     <Button icon="megaphone" label="Publish" onPress={() => askToPublish(session, event)} />

@@ -33,7 +33,13 @@ export function EntryRow({
   const isLow = (batteryPct ?? 100) <= LOW_BATTERY_PCT;
   const status = formatProgress(entry, sweeperId === id ? 'you' : 'the sweeper', units);
   return (
-    <MemberRow member={entry.member} position={entry.position} now={now} onPress={onPress}>
+    <MemberRow
+      member={entry.member}
+      position={entry.position}
+      now={now}
+      hidesGap={sweeperId === id && !!status && !entry.offRouteM}
+      onPress={onPress}
+    >
       <Row gap="xs" wrap>
         {showsOption && <Badge icon="git-branch" label={option.name} />}
         {declared === 'started' && !finished && <Badge {...STATUS_TAGS.started} />}
