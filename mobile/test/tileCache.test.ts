@@ -1,9 +1,11 @@
+import { boundsAround } from '@dustline/core/geo/bounds';
 import { stampTile } from '@dustline/core/map/tileStamp';
 import { HOUR_MS, MINUTE_MS } from '@dustline/core/time';
 import { practiceLine } from '@dustline/dev/region/practiceSpots';
 import { eventually } from '../../backend/test/support/live';
 import { at } from '../../core/test/support/lines';
 import { routeAlong } from '../../core/test/support/routes';
+import { lacksCloseUp } from '../src/services/offline/packList.service';
 import { advanceClock, clock } from './support/clock';
 import { phoneServer, until } from './support/headlessPhone';
 import { OfflinePhone, rebuildRegion } from './support/offlinePhone';
@@ -123,6 +125,16 @@ test('deleting an account removes its packs and the viewed tiles, and no other p
   await phone.changeRider(server, first);
   await phone.sweep();
   expect(phone.packs()).toMatchObject([{ subject: { id: climb.id }, complete: true }]);
+});
+
+test('the map is coarse only where every pack lacks close-up detail', () => {
+  const area = (reachM: number, closeUp: boolean) => ({
+    complete: true,
+    shape: { box: boundsAround(at(0, 0), reachM), closeUp },
+  });
+  const packs = [area(1000, true), area(10_000, false)];
+  const coarse = [0, 8000, 20_000].map((awayM) => lacksCloseUp(packs, at(awayM, 0)));
+  expect(coarse).toEqual([false, true, false]);
 });
 
 const fetches = () => phone.state('tileSignal').fetches;

@@ -14,6 +14,7 @@ import { colors, markerLayers } from '../../config/theme';
 import { useFollowedRoute } from '../../hooks/useRoutes';
 import { useFeature } from '../../hooks/useSession';
 import type { SceneCamera, SceneLine, SceneMarker } from '../../platform/mapScene';
+import { lacksCloseUp, packsWith } from '../../services/offline/packList.service';
 import { cockpitCamera } from './cockpitCamera';
 import { isSunDown } from '@dustline/core/map/daylight';
 import { usePlaceMarkers } from '../../components/places/usePlaceMarkers';
@@ -77,6 +78,11 @@ function useCamera({ screen, opening, view }: CockpitMapProps): SceneCamera | un
   const motion = (journey ?? freeFix)?.motion;
   const route = useFollowedRoute();
   const isFocused = useIsFocused();
+  const layer = useFeature('map', (state) => state.layer);
+  const isMapCoarse = useFeature(
+    'packs',
+    ({ packs }) => !!at && lacksCloseUp(packsWith(packs, layer), at),
+  );
   const wanted = useMemo(
     () =>
       at && motion && screen && opening
@@ -85,12 +91,13 @@ function useCamera({ screen, opening, view }: CockpitMapProps): SceneCamera | un
             motion,
             instruction: outlook?.instruction,
             zoomBy,
+            isMapCoarse,
             northUp,
             screen,
             opening,
           })
         : route && fitLine(route.geometry, CONTROLS_PADDING),
-    [at, motion, outlook, route, zoomBy, northUp, screen, opening],
+    [at, motion, outlook, route, zoomBy, isMapCoarse, northUp, screen, opening],
   );
   const [held, setHeld] = useState(wanted);
   if (following && isFocused && held !== wanted) setHeld(wanted);

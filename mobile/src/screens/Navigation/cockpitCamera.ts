@@ -8,6 +8,8 @@ const EQUATOR_M_PER_POINT = (2 * Math.PI * EARTH_RADIUS_M) / 256;
 const LOOK_AHEAD_S = 25;
 const LEAST_VIEW_M = 250;
 const CLOSEST_ZOOM = 16.5;
+/** Any closer, and a pack without close-up detail is a blur of huge lettering. */
+const CLOSEST_COARSE_ZOOM = 15.5;
 const ZOOM_STEP = 0.25;
 // Heading up, the rider sits low so that most of the map is road to come.
 const RIDER_DOWN = { headingUp: 0.74, northUp: 0.5 };
@@ -19,6 +21,7 @@ interface CameraInput {
   motion: Motion;
   instruction?: Instruction;
   zoomBy: number;
+  isMapCoarse: boolean;
   northUp: boolean;
   screen: LayoutRectangle;
   /** The part of the screen that no panel covers. */
@@ -39,6 +42,7 @@ export function cockpitCamera({
   motion,
   instruction,
   zoomBy,
+  isMapCoarse,
   northUp,
   screen,
   opening,
@@ -47,8 +51,9 @@ export function cockpitCamera({
   const aheadPoints = Math.max(1, opening.height) * RIDER_DOWN[northUp ? 'northUp' : 'headingUp'];
   const worldMPerPoint = EQUATOR_M_PER_POINT * Math.cos(at.lat * RADIANS);
   const exactZoom = Math.log2((worldMPerPoint * aheadPoints) / viewM(motion, instruction));
+  const closestZoom = isMapCoarse ? CLOSEST_COARSE_ZOOM : CLOSEST_ZOOM;
   const zoom = withinZooms(
-    Math.min(CLOSEST_ZOOM, Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP) + zoomBy,
+    Math.min(closestZoom, Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP) + zoomBy,
   );
 
   const right = screen.width / 2 - (opening.x + opening.width / 2);

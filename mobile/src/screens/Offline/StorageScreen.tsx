@@ -21,7 +21,11 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   const session = useSession();
   const packs = useFeature('packs', (state) => state.packs);
   const complete = packs.filter((pack) => pack.complete);
-  const usage = useLoaded(`${packs.length} ${complete.length}`, async () => ({
+  const paused = useFeature(
+    'packs',
+    ({ progress }) => packs.filter(({ id }) => progress[id]?.failure).length,
+  );
+  const usage = useLoaded(`${packs.length} ${complete.length} ${paused}`, async () => ({
     ...(await session.tileCache.usage()),
     free: await session.phone.files.freeBytes(),
   }));

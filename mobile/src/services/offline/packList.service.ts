@@ -1,5 +1,5 @@
-import type { LinePoint } from '@dustline/core/geo/point';
-import { cellsByBlock } from '@dustline/core/map/cells';
+import type { LatLon, LinePoint } from '@dustline/core/geo/point';
+import { cellAt, cellsByBlock } from '@dustline/core/map/cells';
 import { memoize } from '@dustline/core/memoize';
 import { cellsAlong } from '@dustline/core/offline/nearBlocks';
 import {
@@ -61,6 +61,12 @@ export const packsWith = (packs: Pack[], layer: MapLayer): Pack[] =>
 export function coversLine(packs: Pack[], line: readonly LinePoint[]): boolean {
   const covered = coveredCells(packs);
   return covered.size > 0 && cellsAlong(line).every((cell) => covered.has(cell));
+}
+
+/** Whether finished packs cover a point, but none of them has the closest zooms. */
+export function lacksCloseUp(packs: Pack[], point: LatLon): boolean {
+  const here = packs.filter(({ complete, shape }) => complete && cellsOf(shape).has(cellAt(point)));
+  return here.length > 0 && !here.some(({ shape }) => shape.closeUp);
 }
 
 export type PackList = ReturnType<typeof createPackList>;
