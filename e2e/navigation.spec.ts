@@ -90,14 +90,16 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await phone.inspect('cockpit-upright');
   await expect.poll(() => phone.clearShare()).toBeGreaterThanOrEqual(0.55);
   expect(await clearAhead(phone)).toBeGreaterThanOrEqual(0.65);
+  await phone.tap('Ride options');
+  await expect(phone.button('Nearest tarmac')).toBeInViewport({ ratio: 1 });
   await phone.page.setViewportSize({ width: 640, height: 360 });
+  await expect(phone.button('Nearest tarmac').last()).toBeInViewport({ ratio: 1 });
   await expect(figure(phone, /^Arrival/)).toBeInViewport({ ratio: 1 });
   await phone.inspect('cockpit-landscape');
-  await phone.page.setViewportSize({ width: 360, height: 640 });
-
-  await phone.tap('Ride options');
+  await expect(phone.button('Nearest tarmac')).toHaveCount(1);
   await phone.tap('Nearest tarmac');
   await expect(phone.text('You are already on tarmac')).toBeVisible();
+  await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.inspect('cockpit-news');
   await phone.tap('Ride options');
   await phone.inspect('cockpit-options');

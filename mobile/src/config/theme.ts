@@ -141,6 +141,7 @@ export const motion = {
   enterOffset: 12,
   pulseMs: 900,
   cameraMs: 500,
+  sheetExitMs: 600,
   longPressMs: 500,
   doubleTapMs: 500,
   noticeMs: 4000,

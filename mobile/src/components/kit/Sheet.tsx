@@ -14,14 +14,17 @@ import {
   useMemo,
   useRef,
   type ComponentProps,
+  useState,
   type FC,
+  type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, opacity, radius, sizes, space } from '../../config/theme';
+import { createStore, useStore } from 'zustand';
+import { colors, motion, opacity, radius, sizes, space } from '../../config/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
 import { SOS_SIZE, SosHoldButton } from '../live/sos/SosHoldButton';
@@ -117,8 +120,32 @@ function useFooter(action?: SheetAction): FC<BottomSheetFooterProps> | undefined
   }, [label, icon, busy, disabled, paddingBottom]);
 }
 
+/** The library never removes a sheet that was closed before it settled, so this empties it. */
+function useContainer(): FC<PropsWithChildren> {
+  const [gone] = useState(() => createStore(() => false));
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => {
+    clearTimeout(timer.current);
+    return () => {
+      timer.current = setTimeout(() => gone.setState(true), motion.sheetExitMs);
+    };
+  }, [gone]);
+  return useMemo(
+    () =>
+      function Container({ children }) {
+        return !useStore(gone) && children;
+      },
+    [gone],
+  );
+}
+
 /** Open for as long as it is mounted. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement {
+  // The library keeps its old place when its room changes, as on turning the phone.
+  return <PlacedSheet key={useTopInset()} {...props} />;
+}
+
+function PlacedSheet({
   title,
   count,
   height,
@@ -137,6 +164,7 @@ export function Sheet({
   const left = useOverlayStore((state) => state.left);
   const topInset = useTopInset();
   const footer = useFooter(action);
+  const container = useContainer();
   const edges = {
     paddingRight: insets.right + space.gutter,
     paddingBottom: insets.bottom + space.gutter + (action ? sizes.control + space.xs : 0),
@@ -155,6 +183,7 @@ export function Sheet({
       topInset={topInset}
       style={{ marginLeft: left }}
       keyboardBlurBehavior="restore"
+      containerComponent={container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
