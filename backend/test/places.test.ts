@@ -47,6 +47,8 @@ it.each([
     await search(asked, { lat, lon }),
   ];
   expect(lists.map(([first]) => first)).toMatchObject(Array(3).fill({ kind, ...facts }));
+  // Where the dev GPS starts.
+  expect(await nearby({ kind, ...spots.santGenis })).not.toEqual([]);
 });
 
 it('lists the towns and villages along a line, and no pumps', async () => {

@@ -31,11 +31,9 @@ export function Workbench({ children }: { children: ReactNode }): ReactElement {
           style={wide ? styles.panel : styles.drawer}
           contentContainerStyle={styles.cards}
         >
+          <Column style={styles.column}>{session ? <GpsCard /> : <InboxCard />}</Column>
           <Column style={styles.column}>
-            <InboxCard />
-            {session && <GpsCard />}
-          </Column>
-          <Column style={styles.column}>
+            {session && <InboxCard />}
             {session && <RidersCard />}
             <DeviceCard sideways={sideways} onTurn={setSideways} />
           </Column>

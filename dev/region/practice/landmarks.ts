@@ -47,6 +47,17 @@ export const LANDMARKS = {
   }),
   grocer: along(ROADS.santGenis, 220, -18, { shop: 'convenience', name: 'Queviures Mir' }),
   hospital: along(ROADS.vallpols, 120, -30, { amenity: 'hospital', name: 'Hospital Comarcal' }),
+  // The dev GPS starts in Sant Genís, so every kind of place is found near it.
+  campSantGenis: along(ROADS.toQuarry, 600, -30, { tourism: 'camp_site', name: 'Els Pollancres' }),
+  hotelSantGenis: along(ROADS.santGenis, 560, 18, { tourism: 'hotel', name: 'Cal Batlle' }),
+  workshopSantGenis: along(ROADS.toQuarry, 150, 18, {
+    shop: 'motorcycle_repair',
+    name: 'Tallers Puig',
+  }),
+  hospitalSantGenis: along(ROADS.santGenis, 700, -30, {
+    amenity: 'hospital',
+    name: 'Clínica del Coll',
+  }),
   gate: along(ROADS.untagged, 2500, 0, { barrier: 'gate' }),
   lockedGate: along(ROADS.quarry, 400, 0, { barrier: 'gate', access: 'private' }),
   ford: { at: JUNCTIONS.ford, tags: { ford: 'yes' } },
