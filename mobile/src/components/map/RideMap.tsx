@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useMemo, type ReactElement } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { viewFilledBy } from '@dustline/core/map/regionView';
 import { colors, radius, space } from '../../config/theme';
 import { useFeature, useSession } from '../../hooks/useSession';
 import type { MapCanvasProps, MapViewport, SceneCamera } from '../../platform/mapScene';
+import { useAppFrame } from '../kit/AppFrame';
 import { AppText } from '../kit/AppText';
 import { useCoverageLines } from '../offline/useCoverageLines';
 import type { MapMarker } from './clusters';
@@ -49,9 +50,10 @@ function LayeredMap({
   const live = !canvas.covered && !preview;
   const own = useOwnMarker(live);
   const insets = useSafeAreaInsets();
+  const [screen] = useState(useAppFrame());
   const firstCamera = useMemo(
-    () => chosenCamera ?? (region ? viewFilledBy(region, Dimensions.get('window')) : WHOLE_WORLD),
-    [chosenCamera, region],
+    () => chosenCamera ?? (region ? viewFilledBy(region, screen) : WHOLE_WORLD),
+    [chosenCamera, region, screen],
   );
   const { camera, zoomTo } = useClusterZoom(firstCamera, canvas.onPan);
   const coverage = useCoverageLines(preview ? false : showsCoverage);

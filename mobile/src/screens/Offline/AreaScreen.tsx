@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { boundsAround, type Bounds } from '@dustline/core/geo/bounds';
 import { distanceM, toLinePoint, travel, type LatLon } from '@dustline/core/geo/point';
 import { middleOf } from '@dustline/core/map/regionView';
 import { cornersOf, withCornerAt } from '@dustline/core/offline/box';
 import { isTooLarge } from '@dustline/core/offline/packShape';
 import { formatDistance } from '@dustline/core/text/units';
+import { useAppFrame } from '../../components/kit/AppFrame';
 import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { Card, Column, Row } from '../../components/kit/Layout';
@@ -52,7 +52,7 @@ function firstBox({ viewport, region }: MapState, reachPoints: number): Bounds {
 export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
   const { map } = useSession();
   const units = useUnits();
-  const { dockWidth, padding, reachPoints } = openMapOf(useWindowDimensions());
+  const { dockWidth, padding, reachPoints } = openMapOf(useAppFrame());
   const [box, setBox] = useState(() => firstBox(map.store.getState(), reachPoints));
   const [camera] = useState({ bounds: box, padding });
   const [name, setName] = useState('');
