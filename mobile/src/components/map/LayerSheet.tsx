@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { covers } from '@dustline/core/geo/coverage';
 import { tileAt, type TileAddress } from '@dustline/core/map/mercator';
@@ -83,7 +83,13 @@ function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void 
   );
 }
 
-export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function LayerSheet({
+  onClose,
+  children,
+}: {
+  onClose: () => void;
+  children?: ReactNode;
+}): ReactElement {
   const { chooseLayer } = useSession().map;
   const credits = useFeature('map', (state) => state.region?.credits);
   const online = useOnline();
@@ -106,6 +112,7 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
           text="Offline, a layer shows only what this phone has stored."
         />
       )}
+      {children}
       <OfflineMapRows onNewArea={isRiding ? undefined : () => navigation.navigate('Area')} />
       <WayLegend />
       <AppText variant="credit" color="quiet">

@@ -52,7 +52,7 @@ export function PoiSheet({
     <Sheet
       title={kind === 'fuel' || kind === 'food' ? 'Fuel and food' : PLACE_KINDS[kind].label}
       count={listing?.rows.length || undefined}
-      height="88%"
+      height="100%"
       onClose={close}
     >
       <PoiKindTiles value={kind} onChange={setKind} />

@@ -98,18 +98,13 @@ export function MapScreen(): ReactElement {
         }
         controls={
           <>
-            <LayerButton />
+            <LayerButton>{isRecording && <HideShownButton captioned route={route} />}</LayerButton>
             <PoiButton line={route?.geometry} {...placeActions} />
             <GroupButton />
             <QuickMessageButton />
           </>
         }
-        corner={
-          <>
-            {isRecording && <HideShownButton route={route} />}
-            <RecentrePill view={view} />
-          </>
-        }
+        corner={<RecentrePill view={view} />}
       >
         <Row gap="sm">
           <Row grow gap="sm">
