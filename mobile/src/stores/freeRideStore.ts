@@ -8,6 +8,7 @@ export interface FreeRideState {
   markCount: number;
   /** The nearest station. Without `byRoad` the distance is a straight line. */
   fuel?: { name?: string; distanceM: number; byRoad: boolean };
+  hasSoughtFuel?: boolean;
 }
 
 export const createFreeRideStore = (): StoreApi<FreeRideState> =>

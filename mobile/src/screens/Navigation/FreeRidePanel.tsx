@@ -15,6 +15,8 @@ export function FreeRidePanel(): ReactElement {
   const units = useUnits();
   const { motion } = useCurrentFix() ?? {};
   const fuel = useFeature('freeRide', (state) => state.fuel);
+  const isSeeking = useFeature('freeRide', (state) => !state.hasSoughtFuel) && !!motion;
+  const noFuel = isSeeking ? 'Looking for fuel…' : 'No fuel known';
   const speed = speedMeasure(motion?.speedKmh ?? 0, units);
   const heading = motion?.headingDeg === undefined ? '' : compassPoint(motion.headingDeg);
   return (
@@ -30,9 +32,7 @@ export function FreeRidePanel(): ReactElement {
       </Row>
       <StopsStrip>
         <Icon name="fuel" size={sizes.smallIcon} color="highlight" />
-        <AppText variant="row">
-          {fuel ? formatDistance(fuel.distanceM, units) : 'No fuel known'}
-        </AppText>
+        <AppText variant="row">{fuel ? formatDistance(fuel.distanceM, units) : noFuel}</AppText>
         <AppText variant="ride" color="secondary" numberOfLines={1} style={styles.grown}>
           {fuel?.byRoad === false ? 'in a straight line' : fuel?.name}
         </AppText>

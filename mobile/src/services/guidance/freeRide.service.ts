@@ -61,6 +61,7 @@ export function createFreeRide(needs: FreeRideNeeds) {
     const from = (fuelSoughtAt = { lat: fix.lat, lon: fix.lon });
     const { station, leg } = (await guidance.findNearestFuel(from).catch(() => undefined)) ?? {};
     store.setState({
+      hasSoughtFuel: true,
       fuel: station && {
         name: station.name,
         distanceM: leg?.distanceM ?? distanceM(from, station),
