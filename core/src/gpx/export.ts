@@ -1,6 +1,7 @@
 import { trackSegments } from '../recording/track';
-import { asImported } from '../route/ownHeights';
+import { asImported, asImportedInSteps } from '../route/ownHeights';
 import type { Collection } from '../schemas/collection';
+import type { Steps } from '../steps';
 import { safeFileName } from '../text/fileName';
 import type { Landmark, Route, Waypoint } from '../schemas/route';
 import type { TrackPoint, Trip } from '../schemas/trip';
@@ -43,10 +44,11 @@ export interface GpxTrack {
   trk: string;
 }
 
-export const gpxTrackOf = (route: Route): GpxTrack => ({
-  wpts: [...route.landmarks.map(wpt), ...namedWaypoints(route)],
-  trk: trk(asImported(route)),
-});
+export function* gpxTrackOf(route: Route): Steps<GpxTrack> {
+  const imported = yield* asImportedInSteps(route);
+  yield;
+  return { wpts: [...route.landmarks.map(wpt), ...namedWaypoints(route)], trk: trk(imported) };
+}
 
 export function collectionToGpx({ name, landmarks }: Collection, tracks: GpxTrack[] = []): string {
   const wpts = new Set([...landmarks.map(wpt), ...tracks.flatMap((track) => track.wpts)]);

@@ -1,7 +1,6 @@
 import { sliceLine } from '../geo/line';
 import { distanceM, toLatLon, type LatLon, type LinePoint } from '../geo/point';
-import { memoize } from '../memoize';
-import { PassFinder } from './passes';
+import { finderOf, type PassFinder } from './passes';
 
 /** The gate or the slide is taken to stand between these distances in front of the rider. */
 const AHEAD_M = { nearest: 10, farthest: 60 };
@@ -29,8 +28,6 @@ export interface Block {
   leaveAtM?: number;
 }
 
-const roadOf = memoize((road: LinePoint[]) => new PassFinder(road));
-
 export const blockAt = (id: string, { line, distances }: PassFinder, atM: number): Block => ({
   id,
   road: sliceLine(line, distances, atM, atM + ROLL_ON_M + AHEAD_M.farthest),
@@ -39,7 +36,7 @@ export const blockAt = (id: string, { line, distances }: PassFinder, atM: number
 
 /** For the router. There are two, so that a lay-by is not taken for a way round. */
 export const spotsOf = ({ road, reachedM }: Block): LatLon[] =>
-  Object.values(AHEAD_M).map((aheadM) => roadOf(road).pointAt(reachedM + aheadM));
+  Object.values(AHEAD_M).map((aheadM) => finderOf(road).pointAt(reachedM + aheadM));
 
 /** Keeps each block in front of the rider who marked it, and forgets one that was ridden through. */
 export const trackBlocks = (blocks: Block[], at: LatLon): Block[] =>
@@ -47,7 +44,7 @@ export const trackBlocks = (blocks: Block[], at: LatLon): Block[] =>
     ? blocks
     : blocks.flatMap((block) => {
         if (!block.isAtHand) return block;
-        const { atM, offsetM } = roadOf(block.road).nearest(at);
+        const { atM, offsetM } = finderOf(block.road).nearest(at);
         if (offsetM <= ON_ROAD_M && atM > block.reachedM)
           return atM > ROLL_ON_M ? [] : { ...block, reachedM: atM };
         const hasLeft = distanceM(at, toLatLon(block.road[0])) > block.reachedM + LEFT_BEHIND_M;

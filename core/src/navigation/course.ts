@@ -7,7 +7,7 @@ import type { Profile } from '../schemas/user';
 import { finish, type Steps } from '../steps';
 import { fuelSigns, type FuelDetails } from './fuelSigns';
 import { landmarkSigns, type LandmarkDetails } from './landmarkSigns';
-import { PassFinder } from './passes';
+import { finderOf, type PassFinder } from './passes';
 import { buildTimetable, type Timetable } from './timetable';
 import { turnSigns, type Turn } from './turnSigns';
 
@@ -102,7 +102,7 @@ export function* buildCourseInSteps(
 ): Steps<Course> {
   yield;
   const steep = yield* steepStretchesInSteps(geometry, warnings.gradeThresholdPct);
-  const finder = new PassFinder(geometry);
+  const finder = finderOf(geometry);
   yield;
   const { cues = [], surfaces = [], cautions = [] } = guide ?? {};
   return {

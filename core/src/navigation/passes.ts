@@ -1,6 +1,7 @@
 import { distancesAlong, pointAt } from '../geo/line';
 import { LineIndex, type LinePlace } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
+import { memoize } from '../memoize';
 
 // Detail finer than this is lost in GPS noise, and would make a dense line slow to search.
 const GRAIN_M = 20;
@@ -62,3 +63,6 @@ export class PassFinder {
     return asPass(this.coarse.nearest(point));
   }
 }
+
+/** For a line that no longer changes. */
+export const finderOf = memoize((line: readonly LinePoint[]) => new PassFinder(line));

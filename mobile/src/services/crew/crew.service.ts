@@ -4,10 +4,8 @@ import { trackRiders, type ProgressByRider } from '@dustline/core/crew/progress'
 import { formatConcerns } from '@dustline/core/crew/wording';
 import { holdPosition, type HeldPosition } from '@dustline/core/live/heldPosition';
 import { isOnDuty } from '@dustline/core/live/scopes';
-import { memoize } from '@dustline/core/memoize';
-import { PassFinder } from '@dustline/core/navigation/passes';
+import { finderOf } from '@dustline/core/navigation/passes';
 import { optionOf, presentDay } from '@dustline/core/rally/days';
-import type { Route } from '@dustline/core/schemas/route';
 import type { RideEvent, Scope } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
 import type { DayEntries } from '../groups/dayEntries.service';
@@ -27,8 +25,6 @@ interface CrewNeeds extends LiveNeeds {
   quickMessages: QuickMessages;
   routes: Routes;
 }
-
-export const finderOf = memoize((route: Route) => new PassFinder(route.geometry));
 
 export type Crew = ReturnType<typeof createCrew>;
 
@@ -62,7 +58,9 @@ export function createCrew(needs: CrewNeeds) {
       const userIds = event.members.flatMap((member) =>
         optionOf(day, member) === option ? member.userId : [],
       );
-      followed[routeId] = route ? trackRiders(finderOf(route), known, userIds, positions) : known;
+      followed[routeId] = route
+        ? trackRiders(finderOf(route.geometry), known, userIds, positions)
+        : known;
     }
     Object.assign(progressByRoute, followed);
     return followed;

@@ -8,6 +8,7 @@ import { decodeLine, encodeLine } from '@dustline/core/geo/polyline';
 import { RECENT_MS } from '@dustline/core/live/company';
 import { placedRiders, type PlacedRider } from '@dustline/core/live/roster';
 import { isOnDuty } from '@dustline/core/live/scopes';
+import { finderOf } from '@dustline/core/navigation/passes';
 import type { Group, RideEvent } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
 import { createGapStore, NO_GAPS, type GapState } from '../../stores/gapStore';
@@ -16,7 +17,7 @@ import type { LiveNeeds } from '../groups/scopes.service';
 import type { Guidance } from '../guidance/guidance.service';
 import type { Routes } from '../library/routes.service';
 import type { Sharing } from '../sharing/sharing.service';
-import { finderOf, type Crew } from './crew.service';
+import type { Crew } from './crew.service';
 
 const SHOWN_MS = 12 * SECOND_MS;
 const SAVE_EVERY_MS = 20 * SECOND_MS;
@@ -93,9 +94,9 @@ export function createGaps(needs: GapNeeds): { store: StoreApi<GapState> } {
     if (!route) return { mates };
     const known = followed.routeId === route.id ? followed.progress : {};
     const userIds = group.members.map(({ userId }) => userId);
-    const progress = trackRiders(finderOf(route), known, userIds, crew.positionsIn(group));
+    const progress = trackRiders(finderOf(route.geometry), known, userIds, crew.positionsIn(group));
     followed = { routeId: route.id, progress };
-    return { mates, route: { lengthM: finderOf(route).lengthM, progress } };
+    return { mates, route: { lengthM: finderOf(route.geometry).lengthM, progress } };
   }
 
   function eventRide(event: RideEvent, now: number): Ride {

@@ -1,10 +1,9 @@
 import type { LatLon } from '@dustline/core/geo/point';
 import { standingBlocks } from '@dustline/core/navigation/bypasses';
-import { buildCourse, type CourseLine } from '@dustline/core/navigation/course';
+import { buildCourse, buildCourseInSteps, type CourseLine } from '@dustline/core/navigation/course';
 import type { Person } from '@dustline/core/navigation/destination';
 import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigation/journey';
 import type { Following } from '@dustline/core/navigation/navigator';
-import { steepStretchesInSteps } from '@dustline/core/route/grade';
 import type { Route } from '@dustline/core/schemas/route';
 import type { User } from '@dustline/core/schemas/user';
 import type { LivePositions } from '../groups/livePositions.service';
@@ -56,9 +55,9 @@ export function createGuidance(needs: GuidanceNeeds) {
     ...route,
     landmarks: landmarks.landmarksOf(route),
   });
-  /** The slowest part of a course, done ahead so that the journey itself changes in one go. */
-  const grade = ({ geometry }: Route): Promise<unknown> =>
-    finishInSlices(runtime, steepStretchesInSteps(geometry, rider().gradeThresholdPct));
+  /** A course's slow parts are kept once they are worked out, so the journey then changes in one go. */
+  const prepareCourse = (route: Route): Promise<unknown> =>
+    finishInSlices(runtime, buildCourseInSteps(lineOf(route), rider()));
   const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
     line && before && carryOver(before, buildCourse(line, rider()));
 
@@ -78,7 +77,7 @@ export function createGuidance(needs: GuidanceNeeds) {
   routes.onChanged(async ({ route }) => {
     if (!route || route.id !== store.getState().routeId) return;
     fuel.refreshFuel();
-    await grade(route).then(rebuildCourses);
+    await prepareCourse(route).then(rebuildCourses);
   });
   landmarks.onChanged(() => {
     fuel.refreshFuel();
@@ -105,7 +104,7 @@ export function createGuidance(needs: GuidanceNeeds) {
      */
     async startNavigation(route: Route): Promise<void> {
       await runtime.finishLoading();
-      await grade(route);
+      await prepareCourse(route);
       await routes.holdRoutes('guidance', [route]);
       const { routeId, journey } = store.getState();
       if (routeId !== route.id || journey?.arrived) {

@@ -7,7 +7,7 @@ import { MAX_LANDMARKS, type Landmark } from '@dustline/core/schemas/route';
 import { createCollectionStore, type CollectionState } from '../../stores/collectionStore';
 import type { Listed } from '../../stores/libraryStore';
 import type { Basics } from '../basics';
-import { inSlices } from '../runtime/inSlices';
+import { finishInSlices, inSlices } from '../runtime/inSlices';
 import { persistStore } from '../storage/persistedStore.service';
 import type { ActiveRoute } from './activeRoute.service';
 import { createCollectionImport } from './collectionImport.service';
@@ -101,7 +101,7 @@ export function createCollections(needs: Basics & { library: Library; activeRout
       await inSlices(runtime, collection.routeIds, async (routeId) => {
         onProgress?.(tracks.length / collection.routeIds.length);
         const route = await library.loadItem('route', routeId);
-        if (route) tracks.push(gpxTrackOf(thinRoute(route)));
+        if (route) tracks.push(await finishInSlices(runtime, gpxTrackOf(thinRoute(route))));
       });
       await runtime.pause();
       const gpx = collectionToGpx(collection, tracks);
