@@ -68,6 +68,9 @@ test('a two-day event with two options runs with 60 simulated riders', async ({
     await sam.inspect('rally-preview');
     await sam.tap('Join');
     await sam.tap(/^Your rider card/);
+    await sam.field('Your phone number').fill('none');
+    await sam.tap('Give to the crew');
+    await expect(sam.text('Check “Your phone number”.')).toBeInViewport();
     await sam.field('Your phone number').fill('+376 612 345');
     await sam.field('Medical note').fill('Allergic to penicillin');
     await sam.inspect('rider-card');

@@ -62,7 +62,7 @@ function OptionNote({ event, option, sweeper }: OptionNoteProps): ReactElement {
       text={`${which}The route did not load, so nobody can be placed on it.`}
     />
   ) : (
-    <AppText variant="ride" color="secondary">
+    <AppText variant="ride" color="secondary" tight>
       {which}
       {sweeper
         ? `Gaps are measured along the route from ${sweeper.userId === riderId ? 'you' : sweeper.displayName}.`

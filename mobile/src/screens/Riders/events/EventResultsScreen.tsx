@@ -106,7 +106,7 @@ function Results({ event }: { event: RideEvent }): ReactElement {
     >
       {value ? <LastSeenBanner /> : <Awaited {...load} />}
       {value && !shown && <EmptyState icon="trophy" title="Nobody started this event" />}
-      {days.length > 1 && (
+      {shown && event.days.length > 1 && (
         <Chips
           label="Day"
           value={shown?.number}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { Refusal } from '@dustline/core/api/errors';
 import { riderCardSchema, type RiderCard } from '@dustline/core/schemas/riderCard';
 import type { RideEvent } from '@dustline/core/schemas/scope';
 import { ActionButton } from '../../../components/kit/ActionButton';
@@ -53,7 +54,11 @@ function CardForm({ event, given }: { event: RideEvent; given: RiderCard | null 
 
   const give = useAction(async () => {
     setSubmitted(true);
-    if (!checked.success) return;
+    if (!checked.success) {
+      // The field and its error may be scrolled out of view.
+      const { label } = FIELDS[checked.error.issues[0].path[0] as keyof RiderCard];
+      throw new Refusal('invalid_input', `Check “${label}”.`);
+    }
     await whileSaving(session.riderCards.giveCard(event.id, checked.data));
     session.notices.showNotice('Your card is saved for the crew.', { tone: 'success' });
     navigation.goBack();
@@ -88,7 +93,10 @@ function CardForm({ event, given }: { event: RideEvent; given: RiderCard | null 
             key={key}
             {...FIELDS[key]}
             value={card[key]}
-            onChangeText={(text) => setEdits((before) => ({ ...before, [key]: text }))}
+            onChangeText={(text) => {
+              give.clearError();
+              setEdits((before) => ({ ...before, [key]: text }));
+            }}
             error={checked.error?.issues.find(({ path }) => submitted && path[0] === key)?.message}
           />
         ))}
