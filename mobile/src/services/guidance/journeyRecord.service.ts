@@ -62,6 +62,8 @@ export function createJourneyRecord(
     bookmark?: Bookmark,
   ): Promise<Following | undefined> {
     if (!line || !bookmark) return undefined;
+    // Reading it was a slice already.
+    await pace.pause();
     const course = await finishInSlices(pace, buildCourseInSteps(line, rider()));
     const isSame = course.finder.lengthM === bookmark.lengthM;
     return { course, state: isSame ? withCallsForgotten(bookmark.state) : NAVIGATOR_START };
