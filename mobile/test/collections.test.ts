@@ -312,6 +312,20 @@ test('a Smart leg closes the gap of a join, or a dashed one that can be retried'
   expect((await join()).waypoints[2]).toMatchObject({ legMode: 'smart', dashed: 'failed' });
 });
 
+test('a route that met a fault of the server’s has its cues half a minute later', async () => {
+  const phone = await onePhone();
+  const sound = phone.network.httpAdapter;
+  let faults = 0;
+  phone.network.httpAdapter = async (request): Promise<any> =>
+    request.url!.endsWith('/route/match') && faults++ === 0
+      ? { status: 500, data: { success: false, code: 'internal', error: 'It broke.' } }
+      : sound(request);
+  await phone.library.saveCopy(correctHeights(routeAlong(valley)));
+  await until([phone], () => expect(faults).toBe(1));
+  await phone.tick(30_000);
+  await until([phone], () => expect(phone.state('library').routes[0].hasGuide).toBe(true));
+});
+
 test('a route that was matched beyond a smaller region is matched again, once', async () => {
   const phone = await onePhone();
   let matches = 0;

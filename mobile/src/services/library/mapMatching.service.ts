@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import { Refusal } from '@dustline/core/api/errors';
+import { isPassing, Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
@@ -78,6 +78,7 @@ export function runMapMatching(needs: MatchingNeeds): void {
   const { runtime, net, library, offline, map } = needs;
   /** A route that failed stands back, so that it holds up no other. */
   const notBefore = new Map<string, number>();
+  const retryMs = new Map<string, number>();
 
   function nextDue(now: number): { id: string; step: Step; key: string } | undefined {
     const { uncleaned, unguided, unmatched, outgrown } = waiting(library.store.getState().routes);
@@ -119,8 +120,11 @@ export function runMapMatching(needs: MatchingNeeds): void {
       if (improved) await library.saveMatched(improved);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      if (error.code === 'unavailable' || error.code === 'rate_limited')
-        notBefore.set(due.key, now + RETRY_MS);
+      if (!isPassing(error)) return;
+      const waitMs = retryMs.get(due.key) ?? RETRY_MS;
+      notBefore.set(due.key, now + waitMs);
+      // A server that fails on one long route must not be sent it all day.
+      if (error.code === 'internal') retryMs.set(due.key, Math.min(HOUR_MS, 2 * waitMs));
     }
   }
 
