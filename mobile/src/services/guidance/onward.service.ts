@@ -1,7 +1,7 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { membersOf, withEnds } from '@dustline/core/collection/listing';
 import { nextRoute } from '@dustline/core/collection/next';
-import { reverseSection, withPackedGuide } from '@dustline/core/collection/reverse';
+import { reverseSection } from '@dustline/core/collection/reverse';
 import { measured } from '@dustline/core/collection/section';
 import { byCollection } from '@dustline/core/collection/shared';
 import type { RouteSummary } from '@dustline/core/library/summary';
@@ -16,10 +16,9 @@ import type { RiderScopes } from '../groups/scopes.service';
 import type { ActiveRoute } from '../library/activeRoute.service';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Library } from '../library/library.service';
-import { matchedToMap, type OfflineMatching } from '../library/mapMatching.service';
+import { runUnsavedMatching, type OfflineMatching } from '../library/mapMatching.service';
 import type { Routes } from '../library/routes.service';
 import { finishInSlices } from '../runtime/inSlices';
-import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 import type { Guidance } from './guidance.service';
 
@@ -44,8 +43,7 @@ interface OnwardNeeds extends Basics {
 
 /** Riding a collection's routes one after another, in either direction. */
 export function createOnward(needs: OnwardNeeds) {
-  const { runtime, storage, net, library, routes, landmarks, activeRoute, scopes, guidance } =
-    needs;
+  const { runtime, storage, library, routes, landmarks, activeRoute, scopes, guidance } = needs;
   const store = createOnwardStore();
   persistStore(runtime, store, storage.document<OnwardState>('onward', { medium: 'key' }));
 
@@ -92,35 +90,8 @@ export function createOnward(needs: OnwardNeeds) {
     await guidance.startNavigation(route);
   }
 
-  /** Forks, roundabout exits and one-way streets are not a mirror of themselves. */
-  function unmatchedReversal(): Route | undefined {
-    const route = routes.heldRoute(store.getState().reversed?.id);
-    return route?.guide && !route.guide.partial ? undefined : route;
-  }
-  createJob(
-    runtime,
-    async (signal) => {
-      const route = unmatchedReversal();
-      if (route) await routes.putCopy(await matchedToMap(needs, route, { signal }));
-    },
-    { isWanted: () => !!unmatchedReversal() && net.hasServer(), restMs: () => 0 },
-  );
-
-  let triedInPacksId: string | undefined;
-  async function matchToPacks(): Promise<void> {
-    const route = unmatchedReversal();
-    if (!route) return;
-    triedInPacksId = route.id;
-    const match = await needs.offline.match(route.geometry);
-    // The server may have answered meanwhile.
-    if (match && unmatchedReversal() === route)
-      await routes.putCopy({ ...route, guide: withPackedGuide(route.guide, match.guide) });
-  }
-  function arePacksDue(): boolean {
-    const route = unmatchedReversal();
-    return !!route && route.id !== triedInPacksId && !net.hasServer() && needs.offline.hasRoads();
-  }
-  createJob(runtime, matchToPacks, { isWanted: arePacksDue, restMs: () => 0 });
+  // Forks, roundabout exits and one-way streets are not a mirror of themselves.
+  runUnsavedMatching(needs, () => store.getState().reversed?.id);
 
   runtime.add({
     start() {

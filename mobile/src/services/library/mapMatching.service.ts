@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { isPassing, Refusal } from '@dustline/core/api/errors';
 import { routingApi } from '@dustline/core/api/routing';
+import { withPackedGuide } from '@dustline/core/collection/reverse';
 import type { LinePoint } from '@dustline/core/geo/point';
 import { memoize } from '@dustline/core/memoize';
 import { correctHeights, correctHeightsInSteps } from '@dustline/core/route/heights';
@@ -17,6 +18,7 @@ import type { CallOptions } from '../net/server.service';
 import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { Library } from './library.service';
+import type { Routes } from './routes.service';
 
 const RETRY_MS = 30 * SECOND_MS;
 
@@ -49,6 +51,43 @@ export async function matchedToMap(
   return finishInSlices(runtime, correctHeightsInSteps(route, match));
 }
 
+/** Gives an unsaved route that is held its turns: from the server, and until then from packs. */
+export function runUnsavedMatching(
+  needs: Basics & { routes: Routes; offline: OfflineMatching },
+  routeId: () => string | undefined,
+): void {
+  const { runtime, net, routes, offline } = needs;
+  let triedInPacksId: string | undefined;
+
+  const unmatched = (route = routes.heldRoute(routeId())): Route | undefined =>
+    route?.guide && !route.guide.partial ? undefined : route;
+
+  async function askServer(signal: AbortSignal): Promise<void> {
+    const route = unmatched();
+    if (route) await routes.putCopy(await matchedToMap(needs, route, { signal }));
+  }
+
+  async function askPacks(): Promise<void> {
+    const route = unmatched();
+    triedInPacksId = route?.id;
+    const match = route && (await offline.match(route.geometry));
+    if (!match) return;
+    // One that has a guide has had its heights from the map already.
+    const level = route.guide
+      ? route
+      : await finishInSlices(runtime, correctHeightsInSteps(route, match));
+    // The server may have answered meanwhile.
+    if (unmatched() === route)
+      await routes.putCopy({ ...level, guide: withPackedGuide(route.guide, match.guide) });
+  }
+
+  const arePacksDue = (route = unmatched()): boolean =>
+    !!route && route.id !== triedInPacksId && !net.hasServer() && offline.hasRoads();
+  const restMs = (): number => 0;
+  createJob(runtime, askServer, { isWanted: () => !!unmatched() && net.hasServer(), restMs });
+  createJob(runtime, askPacks, { isWanted: () => arePacksDue(), restMs });
+}
+
 /** A route that was saved before heights were cleaned gets that first, as it needs no signal. */
 export const withCleanHeights = (route: Route): Route =>
   heightsDue(route) === 'cleaning' ? correctHeights(route) : route;
@@ -68,7 +107,7 @@ const versionOf = (route: Listed<'route'>): string => route.id + route.updatedAt
 
 interface MatchingNeeds extends Basics {
   library: Library;
-  routes: { heldRoute(id: string): Route | undefined };
+  routes: Routes;
   offline: OfflineMatching;
   map: { store: StoreApi<MapState>; refreshRegion(signal: AbortSignal): Promise<RegionInfo> };
 }
