@@ -3,6 +3,7 @@ import { pointAt } from '../geo/line';
 import { indexOfLine, type LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
 import { simplifyLine } from '../geo/simplify';
+import { memoize } from '../memoize';
 import { POI_CORRIDOR_M, type Poi } from '../schemas/place';
 import type { Landmark } from '../schemas/route';
 import { mapInSteps, type Steps } from '../steps';
@@ -39,14 +40,14 @@ export interface RoutePois {
 }
 
 /** A line of any length, thinned and cut into pieces that are small enough to ask about. */
-export function corridorPieces(line: readonly LinePoint[]): LinePoint[][] {
+export const corridorPieces = memoize((line: readonly LinePoint[]): LinePoint[][] => {
   const thinned = simplifyLine(line, THINNING_M);
   const pieces: LinePoint[][] = [];
   for (let first = 0; first < thinned.length - 1; first += PIECE_POINTS - 1) {
     pieces.push(thinned.slice(first, first + PIECE_POINTS));
   }
   return pieces;
-}
+});
 
 /** Of the points from which a line could be left for one place, the best of each pass. */
 export function distinctStops<Stop extends { atM: number }>(

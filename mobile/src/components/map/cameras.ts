@@ -1,7 +1,7 @@
-import { boundsOf } from '@dustline/core/geo/bounds';
 import type { LatLon, LinePoint } from '@dustline/core/geo/point';
 import { sizes, space } from '../../config/theme';
 import type { Insets, SceneCamera } from '../../platform/mapScene';
+import { boundsOfLine } from './sceneDetail';
 
 export const CLOSE_ZOOM = 14;
 
@@ -21,7 +21,7 @@ export const CONTROLS_PADDING: Insets = {
 };
 
 export const fitLine = (line: readonly LinePoint[], padding = PREVIEW_PADDING): SceneCamera => ({
-  bounds: boundsOf(line),
+  bounds: boundsOfLine(line),
   padding,
 });
 
