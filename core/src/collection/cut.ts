@@ -15,7 +15,7 @@ import type { Steps } from '../steps';
 import { startAt, type Section } from './section';
 
 /** Distances to one point differ by less than this, with and without a line's added points. */
-const SAME_PLACE_M = 0.5;
+const SAME_POINT_M = 0.5;
 const SNAP = { leastM: 15, mostM: 500, share: 1 / 200 };
 
 const ownPoints = memoize((section: Section) => withoutAddedPoints(section).geometry);
@@ -46,9 +46,9 @@ interface Cut {
 
 function cutAt(line: RouteLine, atM: number): Cut {
   const distances = distancesAlong(line.geometry);
-  const index = atM <= SAME_PLACE_M ? 0 : nearestPoint(distances, atM);
+  const index = atM <= SAME_POINT_M ? 0 : nearestPoint(distances, atM);
   const isAtPoint =
-    Math.abs(distances[index] - atM) <= SAME_PLACE_M || atM > distances[distances.length - 1];
+    Math.abs(distances[index] - atM) <= SAME_POINT_M || atM > distances[distances.length - 1];
   return isAtPoint
     ? { index, point: line.geometry[index] }
     : { index: segmentAt(distances, atM) + 0.5, point: pointAt(line.geometry, distances, atM) };

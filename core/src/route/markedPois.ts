@@ -8,7 +8,7 @@ import { distinctStops, unmeasured, type RoutePoi } from './corridor';
 
 /** A trail's authors mark the pump in the village below, as well as those beside the track. */
 export const MARKED_REACH_M = 5000;
-const SAME_PLACE_M = 150;
+const SAME_POI_M = 150;
 /** How much longer than the straight line a ride is reckoned, where no roads are known. */
 const WINDING = 1.5;
 
@@ -29,7 +29,7 @@ export function apartFrom<Place extends LatLon>(
   others: readonly LatLon[],
 ): Place[] {
   const isSame = (a: LatLon, b: LatLon): boolean =>
-    Math.abs(a.lat - b.lat) * METRES_PER_DEGREE < SAME_PLACE_M && distanceM(a, b) < SAME_PLACE_M;
+    Math.abs(a.lat - b.lat) * METRES_PER_DEGREE < SAME_POI_M && distanceM(a, b) < SAME_POI_M;
   return places.filter((place) => !others.some((other) => isSame(place, other)));
 }
 
@@ -49,7 +49,7 @@ export function* markedPasses(line: readonly LinePoint[], marked: MarkedPoi[]): 
  */
 export function takenOnTrust(pass: RoutePoi): RoutePoi {
   const { landmark, access, offsetM } = pass;
-  if (!landmark || access === 'road' || (access === 'none' && offsetM > SAME_PLACE_M)) return pass;
+  if (!landmark || access === 'road' || (access === 'none' && offsetM > SAME_POI_M)) return pass;
   const rideM = Math.round(WINDING * offsetM);
   return { ...pass, access: 'road', thereM: rideM, backM: rideM };
 }

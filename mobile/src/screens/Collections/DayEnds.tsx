@@ -14,8 +14,8 @@ import { tappedCuts } from '@dustline/core/collection/trail';
 import { sliceLine } from '@dustline/core/geo/line';
 import type { LatLon } from '@dustline/core/geo/point';
 import { formatCount } from '@dustline/core/text/count';
+import { ActionButton } from '../../components/kit/ActionButton';
 import { Banner } from '../../components/kit/Banner';
-import { Button } from '../../components/kit/Button';
 import { Column } from '../../components/kit/Layout';
 import { useDiscardGuard } from '../../components/kit/useDiscardGuard';
 import { fitLine } from '../../components/map/cameras';
@@ -112,16 +112,12 @@ export function DayEnds(props: DayEndsProps): ReactElement {
       title={name}
       map={{ lines, markers, camera, onPress: moveNearestEnd }}
       footer={
-        <>
-          {save.error && <Banner tone="error" text={save.error} />}
-          <Button
-            icon="calendar"
-            label={ends.length > 0 ? `Save ${endsM.length} days` : 'It fits in one day'}
-            disabled={ends.length === 0}
-            busy={save.busy}
-            onPress={save.run}
-          />
-        </>
+        <ActionButton
+          icon="calendar"
+          label={ends.length > 0 ? `Save ${endsM.length} days` : 'It fits in one day'}
+          disabled={ends.length === 0}
+          action={save}
+        />
       }
     >
       <FlatList
