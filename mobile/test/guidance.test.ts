@@ -617,6 +617,7 @@ it('rides with no route through a restart and a fuel stop, and leads back along 
   expect(phone.tracking).toBe(true);
 
   await phone.session.freeRide.trackBack();
+  await until([phone], () => expect(phone.guidance.followedRoute()!.guide).toBeDefined());
   await phone.ride(phone.guidance.followedRoute()!.geometry);
   expect(distanceM(phone.guided.journey!.fix!, toLatLon(valley[0]))).toBeLessThan(50);
   expect(phone.spoken).toContain('You have arrived');

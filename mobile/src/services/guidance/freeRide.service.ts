@@ -8,7 +8,7 @@ import { SECOND_MS } from '@dustline/core/time';
 import { createFreeRideStore } from '../../stores/freeRideStore';
 import type { Basics } from '../basics';
 import type { Library } from '../library/library.service';
-import { matchedToMap, matchedToPacks, type OfflineMatching } from '../library/mapMatching.service';
+import { runUnsavedMatching, type OfflineMatching } from '../library/mapMatching.service';
 import type { Routes } from '../library/routes.service';
 import type { Position } from '../position/position.service';
 import { finishInSlices } from '../runtime/inSlices';
@@ -27,11 +27,12 @@ interface FreeRideNeeds extends Basics {
 
 /** A ride with no route. Guidance may come and go in its midst. */
 export function createFreeRide(needs: FreeRideNeeds) {
-  const { runtime, storage, net, position, library, routes, guidance, offline } = needs;
+  const { runtime, storage, position, library, guidance } = needs;
   const store = createFreeRideStore();
   const storedIsOn = storage.document<boolean>('free-ride', { medium: 'key' });
   const log = storage.log<TrackMark>('free-ride-track');
   let fuelSoughtAt: LatLon | undefined;
+  let trackBackId: string | undefined;
 
   function show(isOn: boolean, track: TrackMark[] = []): Promise<void> {
     fuelSoughtAt = undefined;
@@ -76,6 +77,7 @@ export function createFreeRide(needs: FreeRideNeeds) {
     return !fuel?.byRoad || !fuelSoughtAt || distanceM(fuelSoughtAt, fix) > FUEL.everyM;
   }
 
+  runUnsavedMatching(needs, () => trackBackId);
   createJob(runtime, findFuel, {
     isWanted: () => isFuelStale(),
     restMs: () => (fuelSoughtAt ? FUEL.everyMs : 0),
@@ -110,13 +112,7 @@ export function createFreeRide(needs: FreeRideNeeds) {
       const route = { ...unsaved, ...library.newIdentity() };
       await guidance.startNavigation(route);
       // The line guides at once, and gains its turns when a map can give them.
-      void runtime.attempt(async () => {
-        const matched = await net
-          .requireServer()
-          .then(() => matchedToMap(needs, route))
-          .catch(() => matchedToPacks(runtime, offline, route));
-        if (matched && routes.heldRoute(route.id)) await routes.putCopy(matched);
-      });
+      trackBackId = route.id;
     },
   };
 }

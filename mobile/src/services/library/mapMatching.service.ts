@@ -29,7 +29,7 @@ export interface OfflineMatching {
 }
 
 /** A pack may hold only part of the line, and has no footpaths, so the server matches it again. */
-export async function matchedToPacks(
+async function matchedToPacks(
   runtime: Basics['runtime'],
   offline: OfflineMatching,
   route: Route,
