@@ -100,9 +100,14 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
             <TitleCapsule>
               <MapTitle>Download an area</MapTitle>
             </TitleCapsule>
+            {!!dockWidth && (
+              <Column>
+                <OfflineIndicator />
+              </Column>
+            )}
           </>
         }
-        notices={<OfflineIndicator />}
+        notices={!dockWidth && <OfflineIndicator />}
       >
         <Column gap="sm" style={{ width: dockWidth }}>
           <Row>
