@@ -66,4 +66,20 @@ test('without location the map says so, and stays usable', async ({ riderPhone }
   await phone.inspect('map-no-permission');
   await phone.tap('Allow location');
   await expect(phone.page.getByLabel('Your position')).toBeVisible();
+
+  // A sheet that is closed the moment that it appears must not stay over the map.
+  const closed = await phone.page.evaluateHandle(() => ({
+    done: new Promise<void>((resolve) => {
+      new MutationObserver((_, observer) => {
+        const close = document.querySelector<HTMLElement>('[role=dialog] [aria-label=Close]');
+        if (!close) return;
+        observer.disconnect();
+        close.click();
+        resolve();
+      }).observe(document.body, { childList: true, subtree: true });
+    }),
+  }));
+  await phone.tap('Map layers');
+  await closed.evaluate(({ done }) => done);
+  await expect(phone.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 });
