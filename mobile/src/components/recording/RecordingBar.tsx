@@ -9,7 +9,7 @@ import {
 } from '@dustline/core/text/units';
 import { radius, space } from '../../config/theme';
 import { useUnits } from '../../hooks/useSession';
-import { AppText } from '../kit/AppText';
+import { AppText, TightText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Column, Panel, Row } from '../kit/Layout';
 import { PauseAndStop } from './PauseAndStop';
@@ -51,10 +51,13 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
     return (
       <Panel gap="sm" style={styles.compact}>
         <Column grow gap="hair">
-          <RecordingStatus />
-          <AppText variant="row" numberOfLines={1}>
-            {formatDistance(recording.distanceM, units)} · {elapsed.value} {elapsed.unit}
-          </AppText>
+          <TightText>
+            {' '}
+            <RecordingStatus />
+            <AppText variant="row" numberOfLines={1}>
+              {formatDistance(recording.distanceM, units)} · {elapsed.value} {elapsed.unit}
+            </AppText>
+          </TightText>
         </Column>
         <PauseAndStop />
       </Panel>
