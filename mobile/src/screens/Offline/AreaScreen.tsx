@@ -12,7 +12,8 @@ import { Card, Column, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { SosButton } from '../../components/live/SosButton';
 import { discMarker } from '../../components/map/discMarker';
-import { MapOverlay, MapTitle, TitleCapsule } from '../../components/map/MapOverlay';
+import { MapHeader } from '../../components/map/MapHeader';
+import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { outlinedLines } from '../../components/map/sceneLines';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
@@ -96,10 +97,7 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
       <MapOverlay
         header={
           <>
-            <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <TitleCapsule>
-              <MapTitle>Download an area</MapTitle>
-            </TitleCapsule>
+            <MapHeader title="Download an area" />
             {!!dockWidth && (
               <Column>
                 <OfflineIndicator />
