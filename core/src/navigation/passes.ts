@@ -8,10 +8,7 @@ const GRAIN_M = 20;
 const TOUCH_M = 0.001;
 
 /** Where a line comes closest to a point, on one of the times that it goes by. */
-export interface Pass {
-  atM: number;
-  offsetM: number;
-}
+export type Pass = Omit<LinePlace, 'segment'>;
 
 const asPass = ({ atM, offsetM }: LinePlace): Pass => ({ atM, offsetM });
 

@@ -39,7 +39,7 @@ export interface RideAlert {
 
 export type AlertState = Partial<Record<AlertKind, RideAlert>>;
 
-export const createAlertStore = (): StoreApi<AlertState> => createStore<AlertState>(() => ({}));
+export const createAlertStore = (): StoreApi<AlertState> => createStore(() => ({}));
 
 /** The one alert to show, leaving out kinds that a screen shows in its own way. */
 export function mostUrgent(

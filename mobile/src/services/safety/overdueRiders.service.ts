@@ -12,14 +12,14 @@ const BANNER_MS = 12 * SECOND_MS;
 export function createOverdueRiders(
   { phone, runtime, notices, alerts }: LiveNeeds,
   store: StoreApi<SafetyState>,
-): { takeOverdueRiders(listed: OverdueRider[]): void; noticeOverdue(userId: string): void } {
+) {
   function announce(userId: string, title: string, body: string): void {
     void phone.signals.notify({ id: `overdue-${userId}`, title, body });
     alerts.raise({ kind: 'message', title, speech: body }, BANNER_MS);
   }
 
   return {
-    takeOverdueRiders(listed) {
+    takeOverdueRiders(listed: OverdueRider[]): void {
       const now = runtime.now();
       const { cases, added, turnedUp } = withOverdueRiders(
         store.getState().overdueRiders,
@@ -40,7 +40,7 @@ export function createOverdueRiders(
         announce(userId, `${name} is overdue`, body);
       }
     },
-    noticeOverdue: (userId) =>
+    noticeOverdue: (userId: string) =>
       store.setState(({ overdueRiders }) => ({
         overdueRiders: overdueRiders.map((each) =>
           each.userId === userId ? { ...each, noticed: true } : each,

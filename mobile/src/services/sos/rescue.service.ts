@@ -9,7 +9,7 @@ export function createRescue({
   runtime,
   sos,
   guidance,
-}: Basics & { sos: Sos; guidance: Guidance }): { rideToSos(sos: SosCase): Promise<void> } {
+}: Basics & { sos: Sos; guidance: Guidance }) {
   guidance.followPeople('sos', (sender) => {
     const found = sos.store.getState().cases.find(({ id }) => id === sender.id);
     if (found?.alert?.state === 'resolved') return { endedBecause: 'The SOS is resolved' };
@@ -20,7 +20,7 @@ export function createRescue({
   });
 
   return {
-    async rideToSos({ id, place, alert }) {
+    async rideToSos({ id, place, alert }: SosCase): Promise<void> {
       if (!place || !alert) return;
       sos.putSosAside(id);
       await guidance.navigateTo({ ...place, name: alert.senderName }, { purpose: 'sos', id });
