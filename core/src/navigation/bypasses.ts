@@ -27,14 +27,14 @@ export const withBlock = (journey: Journey, block: Block): Journey => ({
 });
 
 /** The gate is still locked when the rider changes their plan, but their answer was for the old line. */
-export const standingBlocks = (journey: Journey | undefined): Block[] =>
+export const blocksInForce = (journey: Journey | undefined): Block[] =>
   journey && !journey.arrived
     ? journey.blocks.map((block) => ({ ...block, answeredAtM: undefined, leaveAtM: undefined }))
     : [];
 
 /** What no detour of this journey may ride through. */
 export const blockedSpots = (journey: Journey | undefined): LatLon[] =>
-  standingBlocks(journey).flatMap(spotsOf);
+  blocksInForce(journey).flatMap(spotsOf);
 
 /** The line whose next few metres the rider can say are blocked. */
 export function lineUnderWheel(journey: Journey): Following | undefined {

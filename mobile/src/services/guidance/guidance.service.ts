@@ -1,5 +1,5 @@
 import type { LatLon } from '@dustline/core/geo/point';
-import { standingBlocks } from '@dustline/core/navigation/bypasses';
+import { blocksInForce } from '@dustline/core/navigation/bypasses';
 import { buildCourse, buildCourseInSteps, type CourseLine } from '@dustline/core/navigation/course';
 import type { Person } from '@dustline/core/navigation/destination';
 import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigation/journey';
@@ -112,7 +112,7 @@ export function createGuidance(needs: GuidanceNeeds) {
         fuel.refreshFuel();
         const line = lineOf(routes.heldRoute(route.id) ?? route);
         const following = beginFollowing(buildCourse(line, rider()));
-        const next = { ...NEW_JOURNEY, route: following, blocks: standingBlocks(journey) };
+        const next = { ...NEW_JOURNEY, route: following, blocks: blocksInForce(journey) };
         await steering.changeCourse(next, { routeId: route.id });
       }
       await Promise.all([activeRoute.setActiveRoute(route), position.askForLocation()]);
@@ -131,7 +131,7 @@ export function createGuidance(needs: GuidanceNeeds) {
     },
     /** Leads to a place and gives the route up. What was blocked stays blocked. */
     async navigateInstead({ lat, lon, name }: LatLon & { name: string }): Promise<void> {
-      const blocks = standingBlocks(store.getState().journey);
+      const blocks = blocksInForce(store.getState().journey);
       steering.forgetJourney();
       await detours.redirect({
         ...NEW_JOURNEY,

@@ -17,7 +17,7 @@ import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
 import { ROUTE_MIGRATIONS, type Routes } from '../library/routes.service';
 import { finishInSlices } from '../runtime/inSlices';
-import type { Pace } from '../runtime/runtime.service';
+import type { Pauses } from '../runtime/runtime.service';
 
 interface Bookmark {
   /** Tells whether the state belongs to the stored line, should a kill have come between them. */
@@ -57,14 +57,14 @@ export function createJourneyRecord(
   let writtenLeg: Leg | undefined;
 
   async function reopen(
-    pace: Pace,
+    pauses: Pauses,
     line?: CourseLine,
     bookmark?: Bookmark,
   ): Promise<Following | undefined> {
     if (!line || !bookmark) return undefined;
     // Reading it was a slice already.
-    await pace.pause();
-    const course = await finishInSlices(pace, buildCourseInSteps(line, rider()));
+    await pauses.pause();
+    const course = await finishInSlices(pauses, buildCourseInSteps(line, rider()));
     const isSame = course.finder.lengthM === bookmark.lengthM;
     return { course, state: isSame ? withCallsForgotten(bookmark.state) : NAVIGATOR_START };
   }
@@ -79,7 +79,7 @@ export function createJourneyRecord(
   return {
     load: stored.load,
     /** Reads the stored journey's lines and makes them ready to follow. */
-    async restore(pace: Pace): Promise<Pick<GuidanceState, 'journey' | 'leg'>> {
+    async restore(pauses: Pauses): Promise<Pick<GuidanceState, 'journey' | 'leg'>> {
       const kept = await stored.load();
       if (!kept) return {};
       const { routeId, detour, waiting, blocks = [] } = kept;
@@ -89,11 +89,11 @@ export function createJourneyRecord(
       const journey = {
         ...NEW_JOURNEY,
         route: await reopen(
-          pace,
+          pauses,
           route && { ...route, landmarks: landmarks.landmarksOf(route) },
           kept.route,
         ),
-        detour: detour && { ...detour, way: await reopen(pace, leg, detour.way) },
+        detour: detour && { ...detour, way: await reopen(pauses, leg, detour.way) },
         waiting,
         blocks,
       };

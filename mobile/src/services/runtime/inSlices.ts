@@ -1,11 +1,11 @@
 import type { Steps } from '@dustline/core/steps';
-import type { Pace } from './runtime.service';
+import type { Pauses } from './runtime.service';
 
 const SLICE_MS = 12;
 
 /** Works through items with pauses for the screen, as the phone's file calls block JavaScript. */
 export async function inSlices<Item>(
-  { now, pause }: Pace,
+  { now, pause }: Pauses,
   items: Iterable<Item>,
   step: (item: Item) => Promise<unknown>,
 ): Promise<void> {
@@ -21,7 +21,7 @@ export async function inSlices<Item>(
 
 /** Runs long work to its end, with pauses for the screen. `beforePause` may throw to stop it. */
 export async function finishInSlices<Result>(
-  { now, pause }: Pace,
+  { now, pause }: Pauses,
   steps: Steps<Result>,
   beforePause?: () => void,
 ): Promise<Result> {

@@ -14,7 +14,7 @@ interface Feature {
   /** Runs once every feature is open. */
   start?(): unknown;
   /** Reads what is too slow for start-up to wait for. Fixes and ticks come meanwhile. */
-  load?(pace: Pace): unknown;
+  load?(pauses: Pauses): unknown;
   /** Checks deadlines, because timers stop with the screen off. Nothing waits for it. */
   tick?(now: number): unknown;
   /** The least time between its ticks. */
@@ -25,13 +25,13 @@ interface Feature {
   stop?(): unknown;
 }
 
-export interface Pace {
+export interface Pauses {
   now(): number;
   /** Leaves a turn for the screen and for fixes. */
   pause(): Promise<void>;
 }
 
-export interface Runtime extends Pace {
+export interface Runtime extends Pauses {
   /** Aborted at sign-out. */
   signal: AbortSignal;
   newId(): string;
@@ -71,10 +71,10 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
   };
 
   async function load(hurried: Promise<void>): Promise<void> {
-    const pace = { now: clock.now, pause: () => Promise.race([pause(), hurried]) };
-    await pace.pause();
+    const pauses = { now: clock.now, pause: () => Promise.race([pause(), hurried]) };
+    await pauses.pause();
     for (const feature of features)
-      if (feature.load && !life.signal.aborted) await attempt(() => feature.load?.(pace));
+      if (feature.load && !life.signal.aborted) await attempt(() => feature.load?.(pauses));
     hasLoaded = true;
   }
 
