@@ -97,7 +97,7 @@ export function hearOfBlock(journey: Journey, id: string, at: LatLon, toldBy: st
   return journey;
 }
 
-export interface BlockAhead {
+interface BlockAhead {
   block: Block;
   atM: number;
   inM: number;

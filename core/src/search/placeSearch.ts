@@ -15,7 +15,7 @@ const LOCALITY = { radiusM: 25_000, maxWords: 3 };
  * Gives the entries that pass `meetsTerms`. Of very many it may give only the nearest, with the
  * nearest of the kinds in `KIND_POINTS`.
  */
-export type PlaceIndex = (terms: Term[], near?: LatLon) => Promise<SearchEntry[]>;
+type PlaceIndex = (terms: Term[], near?: LatLon) => Promise<SearchEntry[]>;
 
 async function byName(index: PlaceIndex, typed: string[], near?: LatLon): Promise<SearchEntry[]> {
   const words = mainWords(typed).slice(0, MAX_TERMS);

@@ -37,7 +37,7 @@ export interface RideAlert {
   expiresAt?: number;
 }
 
-export type AlertState = Partial<Record<AlertKind, RideAlert>>;
+type AlertState = Partial<Record<AlertKind, RideAlert>>;
 
 export const createAlertStore = (): StoreApi<AlertState> => createStore(() => ({}));
 

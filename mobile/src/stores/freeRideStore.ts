@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { TrackMark } from '@dustline/core/navigation/ownTrack';
 
-export interface FreeRideState {
+interface FreeRideState {
   isOn: boolean;
   /** Grows in place, so `markCount` is what tells of a change. */
   track: TrackMark[];

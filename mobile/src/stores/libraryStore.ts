@@ -14,7 +14,7 @@ export type Listed<Kind extends ItemKind> = SummaryOf<Kind> & SyncStatus;
 /** `routes`, `trips` and so on, each with the latest first. */
 type Lists = { [Kind in ItemKind as `${Kind}s`]: Listed<Kind>[] };
 
-export interface LibraryState extends Lists {
+interface LibraryState extends Lists {
   /** The saves and deletions that the server does not have yet. */
   unsyncedCount: number;
   /** Why the last round of sync did not get through. */

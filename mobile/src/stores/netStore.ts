@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface NetState {
+interface NetState {
   /** Absent while a locked phone keeps it from being read. */
   token?: string;
   /** The server refused the token. Everything on the phone keeps working. */

@@ -55,7 +55,7 @@ export interface PackProgress {
   remedy?: Remedy;
 }
 
-export interface PackState {
+interface PackState {
   /** Newest first. A subject keeps its old pack until the one that replaces it is complete. */
   packs: Pack[];
   progress: Record<string, PackProgress | undefined>;

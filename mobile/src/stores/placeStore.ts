@@ -27,7 +27,7 @@ export function foundLandmark(landmark: Landmark): FoundPlace {
 
 export const isSameSpot = (a: LatLon, b: LatLon): boolean => a.lat === b.lat && a.lon === b.lon;
 
-export interface PlaceState {
+interface PlaceState {
   /** The places marked on the map. The first is the one that the rider asked to see. */
   marked: readonly FoundPlace[];
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Route } from '@dustline/core/schemas/route';
 
-export interface RouteState {
+interface RouteState {
   /** The routes that features are using, by id. */
   held: Record<string, Route | undefined>;
   /** How often each route has changed since the start. It grows in place. */

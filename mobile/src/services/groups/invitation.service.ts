@@ -3,8 +3,6 @@ import { invitationIn, type Invitation } from '@dustline/core/text/invitation';
 import type { AppState } from '../../stores/appStore';
 import type { Storage } from '../storage/storage.service';
 
-export type Invitations = ReturnType<typeof createInvitations>;
-
 /** Outside any account: a newcomer leaves the app for their sign-in code, and it may be killed. */
 export function createInvitations(storage: Storage, store: StoreApi<AppState>) {
   const stored = storage.document<Invitation>('invitation', { medium: 'key' });

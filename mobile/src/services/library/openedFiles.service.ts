@@ -8,8 +8,6 @@ import { openFile } from './imports.service';
 
 const FOLDER = 'opened-files';
 
-export type OpenedFiles = ReturnType<typeof createOpenedFiles>;
-
 /** Outside any account: a newcomer leaves the app for their sign-in code, and it may be killed. */
 export function createOpenedFiles(
   { phone: { files }, runtime, phoneStorage }: Pick<Basics, 'phone' | 'runtime' | 'phoneStorage'>,

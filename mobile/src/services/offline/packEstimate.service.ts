@@ -15,7 +15,7 @@ import type { TileNeeds } from './tileCache.service';
 /** A desert's tiles are a fraction of a city's, so the server weighs a few of the real ones. */
 const SAMPLE_TILES = 20;
 
-export interface PackEstimate {
+interface PackEstimate {
   bytes: Record<MapLayer | 'roads', number>;
   /** How much of each layer finished packs have put on the phone already. */
   heldBytes: Record<MapLayer, number>;

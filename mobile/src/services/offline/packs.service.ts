@@ -9,8 +9,6 @@ import { estimatePack } from './packEstimate.service';
 import { coversLine, packFolder } from './packList.service';
 import { createPackSubjects, type SubjectNeeds } from './packSubjects.service';
 
-export type Packs = ReturnType<typeof createPacks>;
-
 export function createPacks(needs: DownloadNeeds & SubjectNeeds) {
   const { phone, runtime, storage, disk, packList, blockFiles, tileFiles, tileCache } = needs;
   const { store, packs } = packList;

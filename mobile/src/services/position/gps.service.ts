@@ -12,8 +12,6 @@ const TRACKING_NOTICE = {
   body: 'Your location is in use for recording, navigation or sharing.',
 };
 
-export type Gps = ReturnType<typeof createGps>;
-
 export function createGps(
   { phone: { location }, runtime }: Basics,
   store: StoreApi<PositionState>,

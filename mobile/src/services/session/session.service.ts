@@ -64,7 +64,7 @@ import { createAccount } from './account.service';
 import { createProfile } from './profile.service';
 
 /** What outlives a rider. */
-export interface SessionNeeds extends Pick<Basics, 'phone' | 'phoneStorage' | 'notices'> {
+interface SessionNeeds extends Pick<Basics, 'phone' | 'phoneStorage' | 'notices'> {
   server: Server;
   dialogs: Dialogs;
   unwrittenRows: UnwrittenRows;
