@@ -6,7 +6,9 @@ import { join } from 'node:path';
 import { transformSync } from '@swc/core';
 import { zipSync } from 'fflate';
 import { routingApi } from '@dustline/core/api/routing';
+import { boundsOf } from '@dustline/core/geo/bounds';
 import { cumulativeM } from '@dustline/core/geo/line';
+import { shapeAlong } from '@dustline/core/offline/packShape';
 import { extractCorridor } from '@dustline/core/routing/extract';
 import { graphOf } from '@dustline/core/routing/graph';
 import { readGraphFile } from '@dustline/region/roads/graphFile';
@@ -145,13 +147,25 @@ test.each(['core/src/geo', 'mobile/src/services/net', 'mobile/src/screens'])(
     });
   });
 
-  test('finding a leg on a pack’s roads', async () => {
+  test.each([
+    ['a route', shapeAlong([line], true)],
+    ['an area', { box: boundsOf(line), closeUp: true }],
+  ])('listing the tiles and blocks for %s', (_, shape) => {
+    const { tiles, blocks } = onBoth('pack', shape);
+    expect(Math.min(tiles.length, blocks.length)).toBeGreaterThan(0);
+  });
+
+  test('routing and matching on the joined roads of two packs', async () => {
     const roads = graphOf(await readGraphFile(await practicePack()));
-    const request = routingApi.leg.body.parse({ from: fixes[0], to: fixes.at(-1) });
-    const leg = onBoth('leg', {
-      graph: [...new Uint8Array(extractCorridor(roads, line))],
-      request,
+    const { leg, loops } = onBoth('roads', {
+      extracts: [line.slice(0, 2), line].map((part) => [
+        ...new Uint8Array(extractCorridor(roads, part)),
+      ]),
+      leg: routingApi.leg.body.parse({ from: fixes[0], to: fixes.at(-1) }),
+      loops: routingApi.loops.body.parse({ from: fixes[0], distanceM: 20_000 }),
+      line,
     });
     expect(leg.geometry.length).toBeGreaterThan(50);
+    expect(loops.length).toBeGreaterThan(0);
   });
 });

@@ -1,3 +1,4 @@
+import { ascending } from '../ascending';
 import type { Bounds } from '../geo/bounds';
 import type { LatLon, LinePoint } from '../geo/point';
 import { mercatorLat, mercatorLon, tileAt, tileBounds, type TileAddress } from './mercator';
@@ -33,7 +34,7 @@ export function blockOf(cell: Cell): number {
 
 export function cellsByBlock(cells: Iterable<Cell>): Map<number, Cell[]> {
   const blocks = new Map<number, Cell[]>();
-  for (const cell of Uint32Array.from(cells).sort()) {
+  for (const cell of ascending(cells)) {
     const block = blocks.get(blockOf(cell)) ?? [];
     blocks.set(blockOf(cell), block);
     block.push(cell);

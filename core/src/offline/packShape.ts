@@ -1,4 +1,5 @@
 import { Refusal } from '../api/errors';
+import { ascending } from '../ascending';
 import { boundsOf, centreOf, type Bounds } from '../geo/bounds';
 import { METRES_PER_DEGREE, RADIANS, type LinePoint } from '../geo/point';
 import { decodeLine, encodeLine } from '../geo/polyline';
@@ -132,7 +133,7 @@ export function* tileKeysOf(shape: PackShape, layers: readonly MapLayer[]): Step
   const cells = yield* cellsInSteps(shape);
   const keys: TileKey[] = [];
   for (let z = FARTHEST_ZOOM; z <= closestZoom; z++) {
-    const tiles = Uint32Array.from(z === CELL_ZOOM ? cells : yield* tilesAt(shape, z)).sort();
+    const tiles = ascending(z === CELL_ZOOM ? cells : yield* tilesAt(shape, z));
     yield* countInSteps(tiles.length, (i) => {
       for (const layer of layers) keys.push(`${layer}/${z}/${tiles[i] >>> z}/${tiles[i] % 2 ** z}`);
     });

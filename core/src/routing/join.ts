@@ -1,3 +1,4 @@
+import { ascending } from '../ascending';
 import { countInSteps, mapInSteps, type Steps } from '../steps';
 import { edgeLengthM, forProfile, linkNodes } from './arcs';
 import { asGraph, readTree, type Columns, type Extract, type Graph } from './graph';
@@ -105,7 +106,7 @@ function* gatherLabels({ ofParts, count }: Places, columns: Column[]): Steps<Uin
   const roots = new Set([0]);
   yield* countInSteps(count, (i) => roots.add((whole[i] = rootOf(whole[i]))));
   const ranks = new Map<number, number>();
-  new Uint32Array(roots).sort().forEach((root, rank) => ranks.set(root, rank));
+  ascending(roots).forEach((root, rank) => ranks.set(root, rank));
   yield* countInSteps(count, (i) => (whole[i] = ranks.get(whole[i]) as number));
   return whole;
 }

@@ -1,9 +1,13 @@
 import { sourceOf } from '@dustline/core/importing/bytes';
 import { routesIn, surveyFile } from '@dustline/core/importing/survey';
+import { cellsByBlock, outlinesOf } from '@dustline/core/map/cells';
 import { buildCourse } from '@dustline/core/navigation/course';
 import { navigate, NAVIGATOR_START } from '@dustline/core/navigation/navigator';
+import { cellsOf, tileKeysOf } from '@dustline/core/offline/packShape';
 import { Recorder } from '@dustline/core/recording/recorder';
 import { readGraph } from '@dustline/core/routing/graph';
+import { joinGraphs } from '@dustline/core/routing/join';
+import { matchWithHeights } from '@dustline/core/routing/lineHeights';
 import { Router } from '@dustline/core/routing/router';
 import { SWATCHES } from '@dustline/core/schemas/swatch';
 import { finish } from '@dustline/core/steps';
@@ -27,6 +31,20 @@ export const workloads = {
     const { distanceM, movingTimeS, maxSpeedKmh } = recorder.track;
     return { steps, distanceM, movingTimeS, maxSpeedKmh };
   },
-  leg: ({ graph, request }: any) =>
-    new Router(readGraph(Uint8Array.from(graph).buffer), { covers: () => true }).leg(request),
+  pack: (shape: any) => ({
+    tiles: finish(tileKeysOf(shape, ['topo'])),
+    blocks: [...cellsByBlock(cellsOf(shape))],
+    outlines: outlinesOf(cellsOf(shape)),
+  }),
+  roads({ extracts, leg, loops, line }: any) {
+    const parts = extracts.map((bytes: number[]) => readGraph(Uint8Array.from(bytes).buffer));
+    const graph = finish(joinGraphs(parts));
+    const router = new Router(graph, { covers: () => true });
+    return {
+      leg: router.leg(leg),
+      nearest: router.nearest({ ...leg, places: [leg.to] }),
+      loops: router.loops(loops),
+      match: finish(matchWithHeights(graph, line, () => undefined)),
+    };
+  },
 };
