@@ -111,6 +111,8 @@ const notOnHermes = {
   syntax: {
     'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]':
       'Hermes lacks the methods of iterators: spread it into an array.',
+    'JSXElement[openingElement.name.name!="AppText"] > JSXExpressionContainer > Literal':
+      'On a phone, text outside AppText is an error, even a space.',
   },
 };
 

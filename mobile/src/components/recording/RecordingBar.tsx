@@ -52,7 +52,6 @@ export function RecordingBar({ compact }: { compact?: boolean }): ReactElement |
       <Panel gap="sm" style={styles.compact}>
         <Column grow gap="hair">
           <TightText>
-            {' '}
             <RecordingStatus />
             <AppText variant="row" numberOfLines={1}>
               {formatDistance(recording.distanceM, units)} · {elapsed.value} {elapsed.unit}

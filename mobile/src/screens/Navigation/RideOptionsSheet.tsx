@@ -83,7 +83,6 @@ export function RideOptionsSheet({
   return (
     <Sheet title="Ride options" onClose={onClose}>
       <TightText>
-        {' '}
         <Column gap="sm">
           {problem && <Banner tone="error" text={problem} />}
           {byRemote ? (
