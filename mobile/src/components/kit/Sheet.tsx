@@ -10,6 +10,7 @@ import {
 import { NavigationContext } from '@react-navigation/native';
 import {
   use,
+  useCallback,
   useEffect,
   useMemo,
   useRef,
@@ -59,10 +60,13 @@ function useTopInset(): number {
 }
 
 /** It leaves the next turn undimmed, and carries a map's SOS button on the sheet's top edge. */
-function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
+function Backdrop({
+  style,
+  topInset,
+  ...props
+}: BottomSheetBackdropProps & { topInset: number }): ReactElement {
   const { top, left, sosFrame, sheets, dialogs, sosPages } = useOverlayStore();
   const { animatedPosition } = props;
-  const topInset = useTopInset();
   const restingY = sosFrame?.y ?? 0;
   const lift = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(restingY, topInset + animatedPosition.get() - SOS_ROOM) }],
@@ -141,8 +145,12 @@ function useContainer(): FC<PropsWithChildren> {
 
 /** Open for as long as it is mounted. */
 export function Sheet(props: SheetProps): ReactElement {
+  const wanted = useTopInset();
+  const [topInset, setTopInset] = useState(wanted);
+  // The cockpit gains and loses a line in mid-ride, which must not reopen a sheet under a thumb.
+  if (Math.abs(wanted - topInset) > SOS_ROOM) setTopInset(wanted);
   // The library keeps its old place when its room changes, as on turning the phone.
-  return <PlacedSheet key={useTopInset()} {...props} />;
+  return <PlacedSheet key={topInset} topInset={topInset} {...props} />;
 }
 
 function PlacedSheet({
@@ -152,7 +160,8 @@ function PlacedSheet({
   action,
   onClose,
   children,
-}: SheetProps): ReactElement {
+  topInset,
+}: SheetProps & { topInset: number }): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useEffect(() => sheet.current?.present(), []);
@@ -162,7 +171,10 @@ function PlacedSheet({
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
   useOpenOverlay('sheets');
   const left = useOverlayStore((state) => state.left);
-  const topInset = useTopInset();
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <Backdrop {...props} topInset={topInset} />,
+    [topInset],
+  );
   const footer = useFooter(action);
   const container = useContainer();
   const edges = {
@@ -184,7 +196,7 @@ function PlacedSheet({
       style={{ marginLeft: left }}
       keyboardBlurBehavior="restore"
       containerComponent={container}
-      backdropComponent={Backdrop}
+      backdropComponent={backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       footerComponent={footer}
