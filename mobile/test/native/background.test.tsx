@@ -174,4 +174,9 @@ test('where the siren cannot be heard, Android vibrates and sounds the SOS as an
   await signals.dismissNotification('sos-1');
   expect(await postsAfterRing()).toBe(4);
   expect(vibrate).toHaveBeenCalledTimes(5);
+
+  // The next rider's siren must not bring back an SOS of the one who signed out.
+  await signals.notify({ id: 'sos-3', title: 'SOS', body: 'Ana', urgent: true });
+  await signals.dismissAllNotifications();
+  expect([await postsAfterRing(), await postsAfterRing()]).toEqual([5, 5]);
 });

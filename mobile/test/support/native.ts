@@ -57,6 +57,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock('react-native-maps', () => ({

@@ -55,7 +55,7 @@ export async function notificationAccess(): Promise<Hindrances['notifications']>
 
 export const nativeNotifications: Pick<
   Signals,
-  'allowNotifications' | 'notify' | 'dismissNotification'
+  'allowNotifications' | 'notify' | 'dismissNotification' | 'dismissAllNotifications'
 > = {
   async allowNotifications() {
     await createChannels();
@@ -86,6 +86,10 @@ export const nativeNotifications: Pick<
   dismissNotification(id) {
     urgentById.delete(id);
     return Notifications.dismissNotificationAsync(id);
+  },
+  dismissAllNotifications() {
+    urgentById.clear();
+    return Notifications.dismissAllNotificationsAsync();
   },
 };
 

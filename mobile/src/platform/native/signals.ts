@@ -1,5 +1,4 @@
 import * as Haptics from 'expo-haptics';
-import { dismissAllNotificationsAsync } from 'expo-notifications';
 import { Vibration } from 'react-native';
 import type { Signals } from '../signals';
 import { reportError } from './crashReports';
@@ -30,5 +29,5 @@ export const nativeSignals: Signals = {
   allowNotifications: () => nativeNotifications.allowNotifications().catch(() => false),
   notify: (notification) => nativeNotifications.notify(notification).catch(reportError),
   dismissNotification: (id) => nativeNotifications.dismissNotification(id).catch(reportError),
-  dismissAllNotifications: () => dismissAllNotificationsAsync().catch(reportError),
+  dismissAllNotifications: () => nativeNotifications.dismissAllNotifications().catch(reportError),
 };
