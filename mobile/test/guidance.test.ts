@@ -182,6 +182,15 @@ describe('a restart in mid-ride', () => {
     ]);
   });
 
+  it('says once that navigation has ended, if its route cannot be read', async () => {
+    await phone.guidance.startNavigation(route);
+    await phone.session.storage.erase(`shared-routes/${route.id}`);
+    await phone.launch();
+    expect([phone.alerts.guidance.title, phone.tracking]).toEqual(['Navigation ended', false]);
+    await phone.launch();
+    expect(phone.alerts.guidance).toBeUndefined();
+  });
+
   it('does not undo an end or a sign-out that comes meanwhile', async () => {
     await restart();
     await phone.guidance.endNavigation();

@@ -12,6 +12,7 @@ import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Routes } from '../library/routes.service';
 import type { Position } from '../position/position.service';
+import type { Pace } from '../runtime/runtime.service';
 import type { Announcer } from './announcer.service';
 import { createJourneyRecord } from './journeyRecord.service';
 
@@ -75,6 +76,14 @@ export function createSteering(
     await settle();
   }
 
+  async function resume(pace: Pace): Promise<void> {
+    const { journey, leg } = await record.restore(pace);
+    if (!journey || runtime.signal.aborted) return;
+    announcer.withdraw(['guidance']);
+    steer(journey, [], { leg, isRestoring: false });
+    await (earlyFixes.length > 0 ? takeFixes(earlyFixes.splice(0)) : holdGps());
+  }
+
   position.onFixes(takeFixes);
   runtime.add({
     async open() {
@@ -86,12 +95,14 @@ export function createSteering(
     },
     async load(pace) {
       if (!store.getState().isRestoring) return;
-      const { journey, leg } = (await record.restore(pace).catch(runtime.reportError)) ?? {};
-      if (runtime.signal.aborted) return;
-      announcer.withdraw(['guidance']);
-      if (journey) steer(journey, [], { leg, isRestoring: false });
-      else forgetJourney();
-      await (earlyFixes.length > 0 && journey ? takeFixes(earlyFixes.splice(0)) : holdGps());
+      await runtime.attempt(() => resume(pace));
+      if (!store.getState().isRestoring || runtime.signal.aborted) return;
+      forgetJourney();
+      announcer.announceChange({
+        title: 'Navigation ended',
+        detail: 'Its route could not be read',
+      });
+      await settle();
     },
     tick(now) {
       const { journey, signalLost } = store.getState();
