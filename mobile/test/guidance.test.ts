@@ -137,6 +137,13 @@ it('says nothing of a hill that a late batch of fixes has already passed', async
   expect(phone.spoken).toEqual([]);
 });
 
+it('passes no verdict on fuel before it has looked along each new route', async () => {
+  await phone.guidance.startNavigation(routeAlong(valley));
+  await until([phone], () => phone.guided.hasSoughtFuel);
+  await phone.guidance.endNavigation();
+  expect(phone.guided.hasSoughtFuel).toBeUndefined();
+});
+
 describe('a restart in mid-ride', () => {
   const route = routeAlong(valley);
   /** As with the screen off, when no timer fires. */

@@ -23,6 +23,7 @@ export interface GuidanceState {
   wayProblem?: string;
   /** The stations along the route, once they are known. */
   fuel?: RoutePois & { fromCache: boolean };
+  hasSoughtFuel?: boolean;
   signalLost: boolean;
   northUp: boolean;
 }

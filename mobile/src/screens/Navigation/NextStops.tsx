@@ -12,9 +12,10 @@ import { colors, radius, sizes, space } from '../../config/theme';
 import { useFeature, useUnits } from '../../hooks/useSession';
 import { type GuidanceState } from '../../stores/guidanceStore';
 
-function nextFuel({ journey, outlook, fuel }: GuidanceState, units: Units): string {
+function nextFuel({ journey, outlook, fuel, hasSoughtFuel }: GuidanceState, units: Units): string {
   const next = outlook?.fuel;
   if (next) return formatDistance(next.inM + next.thereM, units);
+  if (!hasSoughtFuel) return 'Looking';
   return fuel && !mayHideFuel(fuel, journey?.route?.state.progressM) ? 'None' : 'No data';
 }
 

@@ -47,8 +47,8 @@ export function createFuel(
       (await places
         .poisAlong(route.geometry, 'fuel', needs.landmarks.landmarksOf(route))
         .catch(() => undefined));
-    if (!fuel || followedRoute() !== route) return;
-    store.setState({ fuel });
+    if (!route || followedRoute() !== route) return;
+    store.setState({ hasSoughtFuel: true, ...(fuel && { fuel }) });
     markFuel();
   }
 
