@@ -12,7 +12,7 @@ import type { Basics } from '../basics';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Routes } from '../library/routes.service';
 import type { Position } from '../position/position.service';
-import type { Pace } from '../runtime/runtime.service';
+import type { Pauses } from '../runtime/runtime.service';
 import type { Announcer } from './announcer.service';
 import { createJourneyRecord } from './journeyRecord.service';
 
@@ -76,8 +76,8 @@ export function createSteering(
     await settle();
   }
 
-  async function resume(pace: Pace): Promise<void> {
-    const { journey, leg } = await record.restore(pace);
+  async function resume(pauses: Pauses): Promise<void> {
+    const { journey, leg } = await record.restore(pauses);
     if (!journey || runtime.signal.aborted) return;
     announcer.withdraw(['guidance']);
     steer(journey, [], { leg, isRestoring: false });
@@ -93,9 +93,9 @@ export function createSteering(
       announcer.announceRestoring();
       await holdGps();
     },
-    async load(pace) {
+    async load(pauses) {
       if (!store.getState().isRestoring) return;
-      await runtime.attempt(() => resume(pace));
+      await runtime.attempt(() => resume(pauses));
       if (!store.getState().isRestoring || runtime.signal.aborted) return;
       forgetJourney();
       announcer.announceChange({
