@@ -4,8 +4,9 @@ import type { RegionOptions } from '@dustline/region/sources';
 import { startThreads, type TaskRunner } from '@dustline/region/threads';
 import { bulkTasks } from './bulkTasks';
 
-/** Reading this much takes a millisecond or two. */
-const MAIN_THREAD_CHARS = PIECE_CHARS;
+/** This much takes a few milliseconds. A route to share is copied and measured, not only checked. */
+const mainThreadChars = (task: keyof typeof bulkTasks): number =>
+  task === 'isLibraryItem' ? PIECE_CHARS : PIECE_CHARS / 10;
 /** Several times what the longest item needs. With no limit, V8 lets that much garbage pile up. */
 const HEAP = { maxOldGenerationSizeMb: 512 };
 
@@ -24,7 +25,7 @@ export function startBulkReader(options: RegionOptions): BulkReader {
     for: readerFor,
     close: threads.close,
     run: async (name, ...input) =>
-      input[0].length <= MAIN_THREAD_CHARS
+      input[0].length <= mainThreadChars(name)
         ? Reflect.apply(bulkTasks[name], bulkTasks, input)
         : threads.for(caller).run(name, ...input),
   });
