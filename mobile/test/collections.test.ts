@@ -242,6 +242,8 @@ test('days keep the line, and the next is offered at the end of one, also after 
   const route = await phone.library.saveCopy(routeAlong(valley, { landmarks: [camp] }));
   const { days } = phone.session;
   const source = await days.loadSource([route]);
+  const abandoned = await days.findFuel([route], [], AbortSignal.abort());
+  expect(abandoned).toMatchObject({ pois: [], unknown: [{ fromM: 0, toM: abandoned.lengthM }] });
   const { overnights } = await days.findOvernights(source);
   const names = overnights.map(({ place }) => place.name);
   expect(names).toEqual(expect.arrayContaining(['El Pla', 'Vallpols']));

@@ -1,7 +1,7 @@
 import { boundsOf, type Bounds } from '../geo/bounds';
 import { evenlySpaced, lengthM } from '../geo/line';
 import { haversineM, type LinePoint } from '../geo/point';
-import { cellAt, cellBounds, type Cell } from '../map/cells';
+import { cellAddress, cellAt, cellBounds, type Cell } from '../map/cells';
 import { memoize } from '../memoize';
 
 const STEP_M = 2000;
@@ -14,14 +14,18 @@ export interface HeldRoads {
   bytes: number;
 }
 
-const extentOf = memoize((cells: Cell[]): Bounds =>
-  boundsOf(
-    cells.map(cellBounds).flatMap(({ south, west, north, east }): LinePoint[] => [
+const extentOf = memoize((cells: Cell[]): Bounds => {
+  // Cells are numbered column by column.
+  const outermost = [cells, cells.map((cell) => cellAddress(cell).y)].flatMap((order) =>
+    [Math.min(...order), Math.max(...order)].map((end) => cells[order.indexOf(end)]),
+  );
+  return boundsOf(
+    outermost.map(cellBounds).flatMap(({ south, west, north, east }): LinePoint[] => [
       [south, west],
       [north, east],
     ]),
-  ),
-);
+  );
+});
 
 const stepsAlong = (line: readonly LinePoint[], stepM: number): readonly LinePoint[] =>
   line.length < 2 ? line : evenlySpaced(line, Math.floor(lengthM(line) / stepM) + 2);

@@ -17,26 +17,28 @@ type Outcome<Value> = Pick<Loaded<Value>, 'value' | 'error'> & {
   remedy?: Remedy;
 };
 
-/** Loads a value, and again whenever `key` changes or the rider signs in again. */
-export function useLoaded<Value>(key: string, load: () => Promise<Value>): Loaded<Value> {
+/** Loads a value, and again whenever `key` changes or the rider signs in again. Long work can stop at the signal. */
+export function useLoaded<Value>(
+  key: string,
+  load: (signal: AbortSignal) => Promise<Value>,
+): Loaded<Value> {
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Value>>({});
   const phone = usePhone();
   const request = `${attempt} ${useFeature('net', ({ token }) => token)} ${key}`;
   const loadLatest = useEffectEvent(load);
   useEffect(() => {
-    let current = true;
-    loadLatest().then(
-      (value) => current && setOutcome({ request, value }),
+    const wanted = new AbortController();
+    const { signal } = wanted;
+    loadLatest(signal).then(
+      (value) => signal.aborted || setOutcome({ request, value }),
       (failure) => {
         const error = explainError(failure, phone);
-        if (current)
+        if (!signal.aborted)
           setOutcome(({ value }) => ({ request, value, error, remedy: remedyFor(failure) }));
       },
     );
-    return () => {
-      current = false;
-    };
+    return () => wanted.abort();
   }, [request, phone]);
   const loading = outcome.request !== request;
   return {

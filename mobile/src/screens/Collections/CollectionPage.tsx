@@ -54,8 +54,9 @@ export function CollectionPage(props: CollectionPageProps): ReactElement {
   const days = collection.days ? contents.value : undefined;
   const fuel = useLoaded(
     `${days?.map(({ id, updatedAt }) => id + updatedAt)} ${landmarks?.length}`,
-    async () =>
-      days && findFuel(days, [...(landmarks ?? []), ...days.flatMap((day) => day.landmarks)]),
+    async (signal) =>
+      days &&
+      findFuel(days, [...(landmarks ?? []), ...days.flatMap((day) => day.landmarks)], signal),
   );
   const knownFuel = fuel.loading ? undefined : fuel.value;
   const figures = useMemo(() => days && figuresOfDays(days, knownFuel), [days, knownFuel]);

@@ -58,8 +58,11 @@ export function DayEnds(props: DayEndsProps): ReactElement {
   );
   const ends = shifted ?? proposed;
   const endsM = useMemo(() => [...ends.map(({ atM }) => atM), lengthM], [ends, lengthM]);
-  const fuel = useLoaded(`${lengthM.toFixed()} ${fromRegion}`, () =>
-    days.findFuel(trail.sections, landmarks),
+  const saving = useDiscardGuard(!!shifted);
+  const save = useAction(async () => onSaved(await saving(days.saveDays(source, name, ends))));
+  // Looking along a whole trail would slow its saving, so what was found stays as it is meanwhile.
+  const fuel = useLoaded(`${lengthM.toFixed()} ${fromRegion} ${save.busy}`, (signal) =>
+    save.busy ? new Promise<never>(() => {}) : days.findFuel(trail.sections, landmarks, signal),
   ).value;
   const figures = useMemo(() => dayFigures(trail.guide, endsM, fuel), [trail, endsM, fuel]);
 
@@ -104,8 +107,6 @@ export function DayEnds(props: DayEndsProps): ReactElement {
     [trail, ends],
   );
 
-  const saving = useDiscardGuard(!!shifted);
-  const save = useAction(async () => onSaved(await saving(days.saveDays(source, name, ends))));
   const retry = { label: 'Retry', onPress: onRetry };
   return (
     <MapPage

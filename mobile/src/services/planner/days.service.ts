@@ -163,13 +163,18 @@ export function createDays(needs: DaysNeeds) {
     },
 
     /** The fuel along lines that follow one another. A line with no answer counts as unknown. */
-    async findFuel(sections: readonly Section[], landmarks: Landmark[]): Promise<RoutePois> {
+    async findFuel(
+      sections: readonly Section[],
+      landmarks: Landmark[],
+      signal: AbortSignal,
+    ): Promise<RoutePois> {
       const parts: RoutePois[] = [];
       await inSlices(runtime, sections, async ({ geometry }) => {
         const toM = distancesAlong(geometry)[geometry.length - 1];
         const unknown = { lengthM: toM, pois: [], unknown: [{ fromM: 0, toM }] };
+        if (signal.aborted) return parts.push(unknown);
         const near = placesNear(geometry, landmarks);
-        parts.push(await places.poisAlong(geometry, 'fuel', near).catch(() => unknown));
+        return parts.push(await places.poisAlong(geometry, 'fuel', near).catch(() => unknown));
       });
       return joinFuel(parts);
     },
