@@ -88,7 +88,8 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await expect(phone.map()).not.toHaveAttribute('data-heading', '0');
   await expect(phone.button(/^Ben/)).toBeAttached();
   await phone.inspect('cockpit-upright');
-  await expect.poll(() => phone.clearShare()).toBeGreaterThanOrEqual(0.55);
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  expect(await phone.clearShare()).toBeGreaterThanOrEqual(0.55);
   expect(await clearAhead(phone)).toBeGreaterThanOrEqual(0.65);
   await phone.tap('Ride options');
   await expect(phone.button('Nearest tarmac')).toBeInViewport({ ratio: 1 });
