@@ -83,7 +83,12 @@ export function CuePanel({ compact }: { compact: boolean }): ReactElement | null
               {hasStopsBeside && <NextStops stacked />}
             </Row>
           )}
-          <AppText variant={figure ? 'heading' : 'figure'} color={color} numberOfLines={1}>
+          <AppText
+            variant={figure ? 'heading' : 'figure'}
+            color={color}
+            numberOfLines={1}
+            allowFontScaling={!!figure}
+          >
             {title}
           </AppText>
           {detail && (
