@@ -23,7 +23,7 @@ import { findLoops } from './loops/findLoops';
 import { pathLine, toTenths, type Path } from './path';
 import { eitherWay, entrancesOf, rideToPlaces } from './placeRides';
 import { quickestCosts } from './quickest';
-import { requestCosts } from './requestCosts';
+import { requestCosts, type RequestCosts } from './requestCosts';
 import { cheapestPath, forksBehind, isCutOff, placeGoal, tarmacGoal } from './search';
 import { snapsAround, type Snap } from './snap';
 import { readText } from './texts';
@@ -75,12 +75,8 @@ export class Router {
     const { from, to, profile, quickest, date } = request;
     const usual = (quickest ? quickestCosts : profileCosts)(graph, profile);
     const costs = requestCosts(graph, usual, request);
-    const { edgeCost, obstacleCost } = costs;
-    function* between(start: Snap, end: Snap): Steps<Path | undefined> {
-      if (isCutOff(graph, profile, costs, start, end)) return undefined;
-      const goal = placeGoal(graph, costs, end);
-      return yield* cheapestPath(graph, frontier, edgeCost, start, goal, obstacleCost);
-    }
+    const between = (start: Snap, end: Snap): Steps<Path | undefined> =>
+      this.pathBetween(start, end, profile, costs);
 
     frontier.stepsLeft = this.options.maxSteps ?? Infinity;
     const [first, last] = [this.nearestWay(from, costs), this.nearestWay(to, costs)];
@@ -158,6 +154,18 @@ export class Router {
       return yield* this.legInSteps({ ...request, to: toLatLon(to), quickest: true });
     }
     throw noPath(request, 'leads to one from here');
+  }
+
+  private *pathBetween(
+    start: Snap,
+    end: Snap,
+    profile: RidingProfile,
+    costs: RequestCosts,
+  ): Steps<Path | undefined> {
+    const { graph, frontier } = this;
+    if (isCutOff(graph, profile, costs, start, end)) return undefined;
+    const goal = placeGoal(graph, costs, end);
+    return yield* cheapestPath(graph, frontier, costs.edgeCost, start, goal, costs.obstacleCost);
   }
 
   /** The places near a point where a leg can begin or end, nearest first. */
