@@ -68,6 +68,14 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+// Each answer carries these, so those for Flash and old browsers are left out. A page sets its own policy.
+const securityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 const forbidIndexing: RequestHandler = (_request, response, next) => {
   response.set('X-Robots-Tag', 'noindex, nofollow');
   next();
@@ -83,7 +91,7 @@ function mountRoutes(
   // Tiles are public images and most of the traffic, so they pass by the API's middleware.
   for (const mount of tileRoutes) mount(app, context);
   // Any origin may call: the API has no cookies, so a page gains nothing without a token.
-  app.use(helmet(), cors({ maxAge: 7200 }), compression());
+  app.use(securityHeaders, cors({ maxAge: 7200 }), compression());
   app.use(forbidIndexing);
   for (const mount of [...apiRoutes, ...pageRoutes]) mount(app, context);
   app.use(refuseUnknownPath, answerErrors(context.logger));
@@ -117,7 +125,7 @@ export async function startServer({
   const { relay, redis } = await joinOtherServers(redisUrl, logger);
   const changes = new ChangeFeed(db, sosDb, relay);
   const bulk = startBulkReader(threadOptions);
-  const knownTokens = new KnownTokens(sosDb, handedIn.now);
+  const knownTokens = new KnownTokens(sosDb);
   const app = express();
   const http = createHttpServer(app);
   const shares = { paced: pacing(http), queues: createQueues(), knownTokens };

@@ -7,10 +7,10 @@ const MAX_TOKENS = 200_000;
 
 export const hashToken = (token: string): Buffer => digest('sha256', token, 'buffer');
 
-const keyOf = (hash: Buffer): string => hash.toString('latin1');
+const keyOf = (token: string): string => digest('sha256', token, 'base64');
 
 interface LookUp {
-  hash: Buffer;
+  token: string;
   found?: FoundSession;
 }
 
@@ -21,31 +21,30 @@ interface LookUp {
 export class KnownTokens {
   private readonly riderIds = new Map<string, string>();
   private readonly lookUpInBatch = batching<LookUp>(async (_key, lookUps) => {
-    const hashes = lookUps.map(({ hash }) => hash);
-    const sessions = await findSessions(this.db, hashes, new Date(this.now()));
-    const byKey = new Map(sessions.map((found) => [keyOf(found.tokenHash), found]));
-    for (const lookUp of lookUps) lookUp.found = byKey.get(keyOf(lookUp.hash));
+    const hashes = lookUps.map(({ token }) => hashToken(token));
+    const sessions = await findSessions(this.db, hashes);
+    const byKey = new Map(sessions.map((found) => [found.tokenHash.toString('base64'), found]));
+    for (const lookUp of lookUps) lookUp.found = byKey.get(keyOf(lookUp.token));
   }, 0);
 
   constructor(
     private readonly db: Queryable,
-    private readonly now: () => number,
   ) {}
 
   /** Those that are not known share a query, so a real one waits for two at most, in any crowd. */
   async lookUpUnknown(token: string): Promise<FoundSession | undefined> {
-    const lookUp: LookUp = { hash: hashToken(token) };
+    const lookUp: LookUp = { token };
     await this.lookUpInBatch('', lookUp);
     return lookUp.found;
   }
 
   riderOf(token: string): string | undefined {
-    return token ? this.riderIds.get(keyOf(hashToken(token))) : undefined;
+    return token ? this.riderIds.get(keyOf(token)) : undefined;
   }
 
   /** With no rider, the token is forgotten. */
   note(token: string, riderId: string | undefined): void {
-    const key = keyOf(hashToken(token));
+    const key = keyOf(token);
     this.riderIds.delete(key);
     if (riderId) this.riderIds.set(key, riderId);
     if (this.riderIds.size <= MAX_TOKENS) return;

@@ -18,28 +18,25 @@ export async function insertSession(
   ]);
 }
 
+/** It may have expired. Every call reads one, so its time is a number, which needs no parsing. */
 export interface FoundSession extends Session {
-  tokenHash: Buffer;
-  expiresAt: string;
+  expiresAtMs: number;
 }
 
-const UNEXPIRED_SESSIONS = `
-  SELECT id AS "sessionId", user_id AS "userId", token_hash AS "tokenHash", expires_at AS "expiresAt"
-  FROM sessions WHERE expires_at > $2`;
+const SESSION_FIELDS = `id AS "sessionId", user_id AS "userId",
+  date_part('epoch', expires_at) * 1000 AS "expiresAtMs"`;
 
-export const findSession = (
-  db: Database,
-  tokenHash: Buffer,
-  now: Date,
-): Promise<FoundSession | undefined> =>
-  db.lookUp(`${UNEXPIRED_SESSIONS} AND token_hash = $1`, [tokenHash, now]);
+export const findSession = (db: Database, tokenHash: Buffer): Promise<FoundSession | undefined> =>
+  db.lookUp(`SELECT ${SESSION_FIELDS} FROM sessions WHERE token_hash = $1`, [tokenHash]);
 
 export const findSessions = (
   db: Queryable,
   tokenHashes: Buffer[],
-  now: Date,
-): Promise<FoundSession[]> =>
-  db.rows(`${UNEXPIRED_SESSIONS} AND token_hash = ANY($1)`, [tokenHashes, now]);
+): Promise<(FoundSession & { tokenHash: Buffer })[]> =>
+  db.rows(
+    `SELECT ${SESSION_FIELDS}, token_hash AS "tokenHash" FROM sessions WHERE token_hash = ANY($1)`,
+    [tokenHashes],
+  );
 
 export async function extendSession(db: Queryable, id: string, expiresAt: Date): Promise<void> {
   await db.rows('UPDATE sessions SET expires_at = $2 WHERE id = $1', [id, expiresAt]);

@@ -32,6 +32,8 @@ interface RouteOptions<E extends Endpoint> {
 const ENVELOPE = { start: '{"success":true,"data":', end: '}' };
 /** Shorter answers are not worth compressing, and longer ones would hold up the main thread. */
 const COMPRESSED_AT_ONCE_CHARS = { min: 1024, max: 32_768 };
+/** A quarter quicker than the usual level, for a twentieth more bytes. */
+const QUICK_GZIP = { level: 4, windowBits: 13, memLevel: 6 };
 
 /** For a short answer, handing it to another thread and back takes longer than compressing it. */
 function sendText(response: Response, text: string): void {
@@ -40,7 +42,8 @@ function sendText(response: Response, text: string): void {
     response.send(text);
     return;
   }
-  response.vary('Accept-Encoding').set('Content-Encoding', 'gzip').send(gzipSync(text));
+  const gzipped = gzipSync(text, QUICK_GZIP);
+  response.vary('Accept-Encoding').setHeader('Content-Encoding', 'gzip').end(gzipped);
 }
 
 async function sendData(

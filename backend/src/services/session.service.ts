@@ -33,13 +33,14 @@ export async function resumeSession(
   token: string,
 ): Promise<Session> {
   if (!token) throw signedOutRefusal();
-  const found = await (knownTokens.riderOf(token)
-    ? findSession(db, hashToken(token), new Date(now()))
+  const stored = await (knownTokens.riderOf(token)
+    ? findSession(db, hashToken(token))
     : knownTokens.lookUpUnknown(token));
+  const found = stored && stored.expiresAtMs > now() ? stored : undefined;
   knownTokens.note(token, found?.userId);
   if (!found) throw signedOutRefusal();
   const renewedUntil = now() + IDLE_LIFETIME_MS;
-  if (renewedUntil - Date.parse(found.expiresAt) > DAY_MS) {
+  if (renewedUntil - found.expiresAtMs > DAY_MS) {
     await extendSession(db, found.sessionId, new Date(renewedUntil));
   }
   return { userId: found.userId, sessionId: found.sessionId };
