@@ -27,9 +27,7 @@ export class KnownTokens {
     for (const lookUp of lookUps) lookUp.found = byKey.get(keyOf(lookUp.token));
   }, 0);
 
-  constructor(
-    private readonly db: Queryable,
-  ) {}
+  constructor(private readonly db: Queryable) {}
 
   /** Those that are not known share a query, so a real one waits for two at most, in any crowd. */
   async lookUpUnknown(token: string): Promise<FoundSession | undefined> {
