@@ -90,7 +90,7 @@ export function route<E extends Endpoint>(
     const answer: RequestHandler = async (request, response) => {
       const share = contextOf(context, request, response);
       const data = await controller(share, response.locals as Call<E>);
-      await response.locals.resuming;
+      if (mapOnly) await response.locals.resuming;
       await (endpoint.bundled
         ? sendBundle(response, data as Bundle)
         : sendData(share, response, data));
@@ -103,7 +103,7 @@ export function route<E extends Endpoint>(
       parseInput(endpoint),
       ...limits.map(limiter),
       answer,
-      refuseSignedOutFirst,
+      ...(mapOnly ? [refuseSignedOutFirst] : []),
     ]);
   };
 }
