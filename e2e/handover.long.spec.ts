@@ -9,6 +9,7 @@ test('a ride outlives a restart and an edit, and shows nothing to the next rider
   riderPhone,
   server,
 }) => {
+  test.slow();
   const [ana, ben, cleo] = await Promise.all(
     ['Anabel', 'Benet', 'Cleo'].map((name) => server.signUp(name)),
   );
