@@ -12,14 +12,14 @@ import {
 } from '../route/ownHeights';
 import type { Waypoint } from '../schemas/route';
 import type { Steps } from '../steps';
-import { startAt, type Section } from './section';
+import { startAt, type TrailSection } from './section';
 
 /** Distances to one point differ by less than this, with and without a line's added points. */
 const SAME_POINT_M = 0.5;
 const SNAP = { leastM: 15, mostM: 500, share: 1 / 200 };
 
-const ownPoints = memoize((section: Section) => withoutAddedPoints(section).geometry);
-const imported = memoize<Section, { line?: RouteLine }>(() => ({}));
+const ownPoints = memoize((section: TrailSection) => withoutAddedPoints(section).geometry);
+const imported = memoize<TrailSection, { line?: RouteLine }>(() => ({}));
 
 function nearestPoint(distances: Float64Array, atM: number): number {
   const i = segmentAt(distances, atM);
@@ -30,7 +30,7 @@ function nearestPoint(distances: Float64Array, atM: number): number {
 }
 
 /** Moves a cut to a point that the line came with, so that it adds none, unless all are far off. */
-export function snapCut(section: Section, atM: number): number {
+export function snapCut(section: TrailSection, atM: number): number {
   const distances = distancesAlong(ownPoints(section));
   const lengthM = distances[distances.length - 1];
   const reachM = Math.min(SNAP.mostM, Math.max(SNAP.leastM, lengthM * SNAP.share));
@@ -87,7 +87,11 @@ function cutLine(line: RouteLine, fromM: number, toM: number): RouteLine {
 }
 
 /** The part between two places, with its points, legs, guide and own heights as they were. */
-export function* cutSection(section: Section, fromM: number, toM: number): Steps<Section> {
+export function* cutSection(
+  section: TrailSection,
+  fromM: number,
+  toM: number,
+): Steps<TrailSection> {
   const { profile, options, guide, ownHeights: whole } = section;
   const line = cutLine(section, fromM, toM);
   const part = { ...line, profile, options, guide: guide && sliceGuide(guide, fromM, toM) };

@@ -10,7 +10,7 @@ import { correctHeightsInSteps, levelOwnLegs } from '../route/heights';
 import { atHeight, heightsDue, noteOwnHeightsInSteps, ownRanges } from '../route/ownHeights';
 import type { OwnHeights, RidingProfile, Waypoint } from '../schemas/route';
 import type { Steps } from '../steps';
-import type { Section } from './section';
+import type { TrailSection } from './section';
 
 interface Break {
   from: LinePoint;
@@ -18,7 +18,7 @@ interface Break {
   lengthM: number;
 }
 
-type Line = Pick<Section, 'geometry'>;
+type Line = Pick<TrailSection, 'geometry'>;
 
 export function gapBetween(before: Line, after: Line): Break {
   const [from, to] = [before.geometry[before.geometry.length - 1], after.geometry[0]];
@@ -29,7 +29,11 @@ export function gapBetween(before: Line, after: Line): Break {
 export const needsLeg = (gap: Pick<Break, 'lengthM'>): boolean => gap.lengthM > LINK_M;
 
 /** The Smart leg across a gap, from its very start to its very end. */
-export function legAcross({ from, to }: Break, shape: LegShape, profile: RidingProfile): Section {
+export function legAcross(
+  { from, to }: Break,
+  shape: LegShape,
+  profile: RidingProfile,
+): TrailSection {
   const { geometry: found, guide = EMPTY_GUIDE, dashed, noWay } = shape;
   const [first, last] = [found[0], found[found.length - 1]];
   const leadM = lengthM([from, first]);
@@ -50,7 +54,7 @@ export function legAcross({ from, to }: Break, shape: LegShape, profile: RidingP
   };
 }
 
-function* joinOwnHeights(sections: readonly Section[]): Steps<OwnHeights> {
+function* joinOwnHeights(sections: readonly TrailSection[]): Steps<OwnHeights> {
   let places: LinePoint[] = [];
   let heights: OwnHeights['heights'] = [];
   for (const section of sections) {
@@ -74,7 +78,7 @@ const isStep = ({ from, to, lengthM }: Break): boolean =>
   Math.abs((to[2] ?? NaN) - (from[2] ?? NaN)) > GENTLE_GRADE * lengthM + 1;
 
 /** Puts sections end to end. What gaps remain between them are drawn dashed. */
-export function* joinSections(sections: readonly Section[]): Steps<Section> {
+export function* joinSections(sections: readonly TrailSection[]): Steps<TrailSection> {
   if (sections.length === 1) return sections[0];
   const [{ profile, options }] = sections;
   const { geometry, guide, ends } = joinShapes(sections);
@@ -100,7 +104,7 @@ export function* joinSections(sections: readonly Section[]): Steps<Section> {
     }
   });
   const guided = sections.filter((section) => section.guide).length;
-  const joined: Section = {
+  const joined: TrailSection = {
     profile,
     options,
     waypoints,

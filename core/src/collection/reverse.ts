@@ -4,12 +4,12 @@ import { WRONG_WAY_NOTE } from '../route/guide';
 import type { Caution, Cue, Guide } from '../schemas/guide';
 import type { Waypoint } from '../schemas/route';
 import type { Steps } from '../steps';
-import { startAt, type Section } from './section';
+import { startAt, type TrailSection } from './section';
 
 const SAME_JUNCTION_M = 30;
 
 /** The same points from last to first. Its guide is partial until the line is matched again. */
-export function* reverseSection(section: Section): Steps<Section> {
+export function* reverseSection(section: TrailSection): Steps<TrailSection> {
   const { profile, options, waypoints, ownHeights } = section;
   const { geometry, guide } = reverseShape(section);
   yield;

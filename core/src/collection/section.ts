@@ -6,7 +6,7 @@ import { MAX_WAYPOINTS, type Route, type Waypoint } from '../schemas/route';
 import type { Steps } from '../steps';
 
 /** The part of a route that is cut, joined and reversed. */
-export type Section = Pick<
+export type TrailSection = Pick<
   Route,
   'profile' | 'options' | 'waypoints' | 'geometry' | 'ownHeights' | 'guide'
 >;
@@ -21,7 +21,7 @@ export const startAt = ({ lat, lon, name, legMode }: Waypoint): Waypoint => ({
 });
 
 /** A section with its figures, ready to be a route. Refuses one that is too long for that. */
-export function* measured(section: Section): Steps<Section & LineFigures> {
+export function* measured(section: TrailSection): Steps<TrailSection & LineFigures> {
   const { profile, options, waypoints, geometry, ownHeights, guide } = section;
   const fits =
     geometry.length <= MAX_LINE_POINTS &&

@@ -8,14 +8,14 @@ import type { Guide } from '../schemas/guide';
 import { mapInSteps, type Steps } from '../steps';
 import { cutSection, snapCut } from './cut';
 import { gapBetween, joinSections } from './join';
-import type { Section } from './section';
+import type { TrailSection } from './section';
 
 /** Two passes of a line this close together are on one road. */
 const DOUBLED_BACK_M = 25;
 
 /** Sections end to end, measured as one line. It may be far longer than a route can be. */
 export interface Trail {
-  sections: readonly Section[];
+  sections: readonly TrailSection[];
   /** Where each section begins and ends. */
   spans: { fromM: number; toM: number }[];
   line: LineIndex;
@@ -23,7 +23,7 @@ export interface Trail {
   timetable: Timetable;
 }
 
-export function* trailOf(sections: readonly Section[]): Steps<Trail> {
+export function* trailOf(sections: readonly TrailSection[]): Steps<Trail> {
   const measures = yield* mapInSteps(sections, ({ geometry }) => distancesAlong(geometry), 1);
   yield;
   const { geometry, guide, ends } = joinShapes(sections);
@@ -61,8 +61,12 @@ export function tappedCuts(trail: Trail, tap: LatLon): number[] {
     .sort((a, b) => a - b);
 }
 
-export function* partOf({ sections, spans }: Trail, fromM: number, toM: number): Steps<Section> {
-  const parts: Section[] = [];
+export function* partOf(
+  { sections, spans }: Trail,
+  fromM: number,
+  toM: number,
+): Steps<TrailSection> {
+  const parts: TrailSection[] = [];
   for (const [i, span] of spans.entries()) {
     if (Math.min(toM, span.toM) - Math.max(fromM, span.fromM) < 1) continue;
     const endM = toM >= span.toM ? Infinity : toM - span.fromM;

@@ -51,7 +51,7 @@ function troubleOf(
 /** A longer name would push the distance off the line. */
 const NAME_LETTERS = 10;
 
-export interface GapLine {
+export interface GapWording {
   text: string;
   isWorrying: boolean;
 }
@@ -61,7 +61,7 @@ export function gapLine(
   gaps: readonly Gap[],
   watch: MateWatch,
   view: Viewpoint & { linked: boolean; now: number },
-): GapLine | undefined {
+): GapWording | undefined {
   const { here, linked, now } = view;
   const recent = gaps.filter(({ position }) => now - position.ts < RECENT_MS);
   const unplaced = recent

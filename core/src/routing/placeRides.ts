@@ -21,7 +21,7 @@ const MAX_STEPS = 1_000_000;
 const AT_ONCE = { places: 20, steps: 200 };
 
 /** Where a ride to one of the places ends. */
-export interface Entrance extends Snap {
+export interface PlaceEntrance extends Snap {
   place: number;
 }
 
@@ -37,14 +37,14 @@ interface Ride {
   rideM: number;
 }
 
-export type Arrival = Ride & { entrance: Entrance };
-type Step = Ride & { cost: number; arc: number; entrance?: Entrance };
+export type Arrival = Ride & { entrance: PlaceEntrance };
+type Step = Ride & { cost: number; arc: number; entrance?: PlaceEntrance };
 
 export interface RideSearch {
   costs: RequestCosts;
   outsets: Outset[];
   /** By edge. */
-  entrances: Map<number, Entrance[]>;
+  entrances: Map<number, PlaceEntrance[]>;
   /** A search that needs more steps than this throws OutOfSteps. */
   maxSteps?: number;
   /** Finds the rides from the places to the outsets instead. */
@@ -123,7 +123,7 @@ export function* rideToPlaces(
     const edge = arc >> 1;
     const lengthM = edgeLengthM(graph, edge);
     const rate = hasFlag(graph, arc, FLAG.destination) ? DESTINATION_RATE : 1;
-    const queueAt = (metres: number, entrance?: Entrance): void => {
+    const queueAt = (metres: number, entrance?: PlaceEntrance): void => {
       const ridingCost = metres > 0 ? (rate * edgeCost(edge) * metres) / lengthM : 0;
       const cost = start.cost + ridingCost + obstacleCost(arc, fromM, fromM + metres);
       const rideM = start.rideM + metres + (entrance?.offsetM ?? 0);

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { GapLine } from '@dustline/core/crew/gapWording';
+import type { GapWording } from '@dustline/core/crew/gapWording';
 
 export interface GapState {
-  line?: GapLine;
+  line?: GapWording;
   /** By rider: how far ahead they are by road, where that is known. */
   aheadM: Record<string, number | undefined>;
   /** By rider: higher towards the front of the ride. */

@@ -10,7 +10,7 @@ import {
   overnightPieces,
 } from '@dustline/core/collection/overnights';
 import { reverseSection } from '@dustline/core/collection/reverse';
-import { measured, type Section } from '@dustline/core/collection/section';
+import { measured, type TrailSection } from '@dustline/core/collection/section';
 import { partOf, trailOf, type Trail } from '@dustline/core/collection/trail';
 import { distancesAlong } from '@dustline/core/geo/line';
 import { toLatLon } from '@dustline/core/geo/point';
@@ -98,7 +98,10 @@ export function createDays(needs: DaysNeeds) {
     return collection.id;
   }
 
-  async function legBetween(before: Section, after: Section): Promise<Section | undefined> {
+  async function legBetween(
+    before: TrailSection,
+    after: TrailSection,
+  ): Promise<TrailSection | undefined> {
     const gap = gapBetween(before, after);
     if (!needsLeg(gap)) return undefined;
     const stops = [gap.from, gap.to].map((point) => newStop(toLatLon(point), 'smart'));
@@ -109,7 +112,7 @@ export function createDays(needs: DaysNeeds) {
   return {
     /** Reads the routes, and closes each gap between them with a Smart leg. */
     async loadSource(wanted: { id: string; reversed?: boolean }[]): Promise<Source> {
-      const sections: Section[] = [];
+      const sections: TrailSection[] = [];
       const loaded: Route[] = [];
       const landmarks: Landmark[][] = [];
       let failedGaps = 0;
@@ -164,7 +167,7 @@ export function createDays(needs: DaysNeeds) {
 
     /** The fuel along lines that follow one another. A line with no answer counts as unknown. */
     async findFuel(
-      sections: readonly Section[],
+      sections: readonly TrailSection[],
       landmarks: Landmark[],
       signal: AbortSignal,
     ): Promise<RoutePois> {
