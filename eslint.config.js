@@ -56,6 +56,8 @@ const banFolders = (folder, banned, message) => ({
 });
 
 /** For code that runs on a phone. */
+const switchedOff = (rules) => Object.fromEntries(rules.map((rule) => [rule, 'off']));
+
 const banSyntax = (messages) => ({
   'no-restricted-syntax': [
     'error',
@@ -121,7 +123,7 @@ module.exports = defineConfig([
   expo,
   {
     // The compiler already checks these, and they are the slowest rules by far.
-    rules: Object.fromEntries(
+    rules: switchedOff(
       [
         'namespace',
         'default',
@@ -129,7 +131,7 @@ module.exports = defineConfig([
         'no-unresolved',
         'no-named-as-default',
         'no-named-as-default-member',
-      ].map((rule) => [`import/${rule}`, 'off']),
+      ].map((rule) => `import/${rule}`),
     ),
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
@@ -150,9 +152,13 @@ module.exports = defineConfig([
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
-    // Playwright names its fixture callback `use`.
-    files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    // These hold no React, whose rules take half of the time.
+    files: ['{core,region,backend,e2e,bench}/**', 'mobile/src/services/**', '**/*.test.ts'],
+    rules: switchedOff(
+      expo
+        .flatMap(({ rules = {} }) => Object.keys(rules))
+        .filter((rule) => rule.startsWith('react')),
+    ),
   },
   importsOnly(['core/src/**'], [], [...nodeModules, '/react', '/react-native*']),
   importsOnly(['region/src/**'], ['core']),
