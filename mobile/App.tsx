@@ -59,7 +59,6 @@ function Screens(): ReactElement | null {
   return (
     <GestureHandlerRootView style={styles.root}>
       <AppFrame>
-        {' '}
         <SafeAreaProvider>
           <StatusBar style="light" />
           <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>

@@ -1,4 +1,5 @@
-import { noteOwnHeights } from '@dustline/core/route/ownHeights';
+import { noteOwnHeightsInSteps } from '@dustline/core/route/ownHeights';
+import { finish } from '@dustline/core/steps';
 import { sampleRoute } from '@dustline/dev/phone/sampleItems';
 import { storedDraft } from '../src/services/planner/draftStorage.service';
 import { seededApp } from './support/seededApp';
@@ -12,7 +13,7 @@ test('a long leg is written once, comes back whole, and goes with its draft', as
     changed: true,
     plan: { stops: [{ lat: 1 }, { lat: 2, exact: shapeOf(5000) }] },
     shapes: { short: shapeOf(3), long: shapeOf(900) },
-    ownHeights: noteOwnHeights(sampleRoute('', 5000)),
+    ownHeights: finish(noteOwnHeightsInSteps(sampleRoute('', 5000))),
   };
   await storedDraft(session).save(draft);
   const [exactFile, , heightsFile] = legFiles();
