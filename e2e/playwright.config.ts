@@ -21,7 +21,6 @@ const unseenParts = [
 
 export default defineConfig({
   testDir: '.',
-  testMatch: process.env.LONG_TESTS ? /\.long\.spec\.ts$/ : /(?<!\.long)\.spec\.ts$/,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,

@@ -17,10 +17,10 @@ async function run(script: string, ...args: string[]): Promise<void> {
   if (exitCode !== 0) failed.push(script);
 }
 
-/** Uses only the processor time that the tests leave, and holds its output until they are done. */
-async function runAside(script: string): Promise<string> {
-  const child = spawn('npm', ['run', script], { stdio: ['ignore', 'pipe', 'pipe'] });
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+/** Holds the output, so that it does not mix with Jest's. */
+async function runAside(script: string, args: string[], priority?: number): Promise<string> {
+  const child = spawn('npm', ['run', script, '--', ...args], { stdio: ['ignore', 'pipe', 'pipe'] });
+  if (child.pid && priority) setPriority(child.pid, priority);
   const [[exitCode], ...output] = await Promise.all([
     once(child, 'close'),
     text(child.stdout),
@@ -29,6 +29,9 @@ async function runAside(script: string): Promise<string> {
   if (exitCode !== 0) failed.push(script);
   return output.join('');
 }
+
+const inSpareTime = (script: string): Promise<string> =>
+  runAside(script, [], constants.priority.PRIORITY_BELOW_NORMAL);
 
 /** Resolves once the app is served. If its export fails, the browser tests try again and say why. */
 async function serveApp(): Promise<void> {
@@ -46,11 +49,12 @@ async function runAll(long: boolean): Promise<void> {
   // Fails at once, in one line, when PostgreSQL is not there.
   await (await throwAwayDatabase()).drop();
   const served = serveApp();
-  const reports = (long ? ['test:bundles'] : ['format:check', 'lint', 'types']).map(runAside);
+  const reports = (long ? ['test:bundles'] : ['format:check', 'lint', 'types']).map(inSpareTime);
   await Promise.all([buildServer(), practicePack(), has('shared data') && andorraPack()]);
+  if (!long)
+    reports.push(served.then(() => runAside('test:e2e', ['--grep=acceptance', '--workers=50%'])));
   await run('test:unit');
-  await served;
-  await run('test:e2e', ...(long ? ['--pass-with-no-tests'] : []));
+  if (long) await served.then(() => run('test:e2e', '--grep-invert=acceptance'));
   console.log((await Promise.all(reports)).join(''));
   if (failed.length > 0) throw new Error(`Failed: ${failed.join(', ')}`);
   console.log('All checks passed.');
