@@ -39,26 +39,29 @@ const nativePackages = [
   'standard-navigation',
 ];
 
+const phoneProject = {
+  displayName: 'screens',
+  rootDir: 'mobile',
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  // Expo's Babel is many times slower, and these need nothing of it.
+  transform: {
+    [`/(core/src|mobile/src/services)/.*\\.ts$|/node_modules/(@react-navigation|${esmOnlyPackages.join('|')})/.*\\.js$`]:
+      swc,
+  },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${[...nativePackages, ...esmOnlyPackages].join('|')})/)`,
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: Math.min(4, Math.max(2, availableParallelism())),
   projects: [
     ...['core', 'region', 'backend', 'mobile', 'dev'].map(nodeProject),
-    {
-      displayName: 'screens',
-      rootDir: 'mobile',
-      preset: 'jest-expo',
-      testMatch: [`<rootDir>/test/**/${files}.test.tsx`],
-      // Expo's Babel is many times slower, and these need nothing of it.
-      transform: {
-        [`/(core/src|mobile/src/services)/.*\\.ts$|/node_modules/(@react-navigation|${esmOnlyPackages.join('|')})/.*\\.js$`]:
-          swc,
-      },
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native.ts'],
-      transformIgnorePatterns: [
-        `/node_modules/(?!(${[...nativePackages, ...esmOnlyPackages].join('|')})/)`,
-      ],
-    },
+    // Like the phone bundles, these must first compile React Native.
+    ...(process.env.LONG_TESTS ? [phoneProject] : []),
   ],
 };
