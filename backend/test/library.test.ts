@@ -127,14 +127,16 @@ test('a long item is read with no lock held, and once for sixty repeats of its l
   const { version, pieces } = offerOf(sampleRoute('Long', 5000));
   const last = pieces.pop()!;
   for (const piece of pieces) await offer(rider, { version, piece });
-  await expect(offer(rider, { version, piece: { ...last, text: '}' } })).rejects.toThrow(
-    'cannot read',
-  );
+  const offerBroken = () => offer(rider, { version, piece: { ...last, text: '}' } });
+  await expect(offerBroken()).rejects.toThrow('cannot read');
 
   const { bulk, queues } = server.context;
   let finishReading = (_isReadable: boolean) => {};
   const run = jest.fn((): any => new Promise((resolve) => (finishReading = resolve)));
   jest.spyOn(bulk, 'for').mockReturnValue({ ...bulk, run });
+  await expect(offerBroken()).rejects.toThrow('cannot read');
+  expect(run).not.toHaveBeenCalled();
+
   const arrivals = jest.spyOn(queues.finishedUploads, 'runOnce');
   const repeats = Array.from({ length: 60 }, () => offer(rider, { version, piece: last }));
   // Each has had the rider's lock on its way there. The others wait for their turn.

@@ -8,6 +8,7 @@ export interface ContentKey extends Pick<SentVersion, 'id' | 'contentId'> {
 
 const VERSION_FIELDS = `id, kind, edits, enrichments,
   content_id AS "contentId", piece_count AS "pieceCount"`;
+const PIECES_AT_ONCE = 4;
 const OF_CONTENT = 'owner_id = $1 AND item_id = $2 AND content_id = $3';
 
 const keyValues = ({ ownerId, id, contentId }: ContentKey): unknown[] => [ownerId, id, contentId];
@@ -107,12 +108,17 @@ export const findPiece = (
     index,
   ]);
 
+/** A few at a time, since decoding a long item's all at once would hold the main thread. */
 export async function listPieces(db: Queryable, key: ContentKey): Promise<string[]> {
-  const pieces = await db.rows<{ text: string }>(
-    `SELECT text FROM library_pieces WHERE ${OF_CONTENT} ORDER BY index`,
-    keyValues(key),
-  );
-  return pieces.map(({ text }) => text);
+  const texts: string[] = [];
+  for (;;) {
+    const pieces = await db.rows<{ text: string }>(
+      `SELECT text FROM library_pieces WHERE ${OF_CONTENT} AND index >= $4 ORDER BY index LIMIT $5`,
+      [...keyValues(key), texts.length, PIECES_AT_ONCE],
+    );
+    texts.push(...pieces.map(({ text }) => text));
+    if (pieces.length < PIECES_AT_ONCE) return texts;
+  }
 }
 
 /** Keeps this content for good, and drops every other content of its item. */

@@ -1,9 +1,11 @@
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import type { ResponseData } from '@dustline/core/api/endpoint';
 import { Refusal } from '@dustline/core/api/errors';
 import type { libraryApi, Piece } from '@dustline/core/api/library';
 import { compareVersions } from '@dustline/core/library/versions';
 import { PIECE_CHARS, type SentVersion } from '@dustline/core/schemas/library';
-import { DAY_MS } from '@dustline/core/time';
+import { DAY_MS, MINUTE_MS } from '@dustline/core/time';
 import type { ServerContext } from '../config/context';
 import type { Queryable } from '../config/database';
 import {
@@ -80,16 +82,22 @@ interface Offer {
   piece: Piece | undefined;
 }
 
+/** Otherwise repeating one short piece would have a long item read again and again. */
+const unreadableOffers = new LRUCache<string, true>({ max: 1000, ttl: MINUTE_MS });
+
 async function requireReadable(
   { bulk }: ServerContext,
   db: Queryable,
   { ownerId, offered, piece }: Offer,
 ): Promise<void> {
-  const pieces = await listPieces(db, { ownerId, ...offered });
-  if (piece && pieces.length < offered.pieceCount) pieces.push(piece.text);
-  if (!(await bulk.run('isLibraryItem', pieces.join(''), offered))) {
-    throw new Refusal('invalid_input', `The server cannot read this ${offered.kind}.`);
+  const key = hash('sha256', JSON.stringify([ownerId, offered, piece]));
+  if (!unreadableOffers.has(key)) {
+    const pieces = await listPieces(db, { ownerId, ...offered });
+    if (piece && pieces.length < offered.pieceCount) pieces.push(piece.text);
+    if (await bulk.run('isLibraryItem', pieces.join(''), offered)) return;
+    unreadableOffers.set(key, true);
   }
+  throw new Refusal('invalid_input', `The server cannot read this ${offered.kind}.`);
 }
 
 /** If the offer would make its version whole, this only counts the pieces that are stored. */
