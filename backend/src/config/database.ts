@@ -1,7 +1,7 @@
 import { Pool, TypeOverrides, types, type PoolClient, type QueryResultRow } from 'pg';
 import type { Logger } from 'winston';
 import { Refusal } from '@dustline/core/api/errors';
-import { SECOND_MS } from '@dustline/core/time';
+import { MINUTE_MS, SECOND_MS } from '@dustline/core/time';
 import { FairQueue, type Caller } from '@dustline/region/fairQueue';
 import { loggable } from './logger';
 
@@ -76,6 +76,8 @@ export function connectDatabase(
     types: isoTimestamps,
     max: connections,
     connectionTimeoutMillis: 5 * SECOND_MS,
+    // Opening a connection takes longest in a rush, which is when the spare ones are needed.
+    idleTimeoutMillis: 3 * MINUTE_MS,
     // Gives up on a PostgreSQL that has gone silent. One that is only slow says so first.
     query_timeout: patienceMs + SECOND_MS / 2,
     pipeline: true,

@@ -33,8 +33,14 @@ export class Rooms {
     if (this.rooms.has(scopeId)) return;
     const { db, now, relay } = this.context;
     const room = new Room(scopeId, this.riders, now);
-    room.setMembers(await findMembers(db, [scopeId]));
-    for (const held of await findPositionsIn(db, [scopeId])) room.positions.set(held.userId, held);
+    const [members, positions] = await Promise.all([
+      findMembers(db, [scopeId]),
+      findPositionsIn(db, [scopeId]),
+    ]);
+    room.setMembers(members);
+    for (const held of positions) {
+      if (room.roster.get(held.userId)) room.positions.set(held.userId, held);
+    }
     relay.subscribe(scopeId, (position: HeldPosition) => room.place(position));
     this.rooms.set(scopeId, room);
   }

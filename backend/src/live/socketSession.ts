@@ -32,8 +32,10 @@ async function authenticate(
   const { userId } = session;
   // Online first, then read: a change is thus either in what is read, or applied after it.
   const rider = riders.enter(link, session);
-  await riders.refresh(userId);
-  const scopeIds = await findScopeIdsOf(context.db, userId, 'unended');
+  const [scopeIds] = await Promise.all([
+    findScopeIdsOf(context.db, userId, 'unended'),
+    riders.refresh(userId),
+  ]);
   // An open room's turn is not waited for: as a large event goes live, its queue is long.
   for (const scopeId of scopeIds) {
     if (!rooms.get(scopeId)) await rooms.queue.enqueue(scopeId, () => rooms.open(scopeId));
