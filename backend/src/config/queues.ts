@@ -10,6 +10,8 @@ const PLANS = {
   newSockets: { slots: 8, maxWaiting: 50_000 },
   receipts: { slots: 50_000, maxWaiting: 50_000, maxSlotsPerRider: 4 },
   corridors: { slots: 4, maxWaiting: 4000 },
+  /** Each holds the main thread while it is decoded, so they must not arrive together. */
+  exportedRoutes: { slots: 1, maxWaiting: 4000, isBrief: true },
   finishedUploads: { slots: 3, maxWaiting: 1000 },
   /** Two of the four threads that Node also needs for files and compression. */
   codeHashes: { slots: 2, maxWaiting: 4000, isBrief: true },

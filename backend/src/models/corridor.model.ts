@@ -35,7 +35,7 @@ function runsAlong(line: LinePoint[], radiusM: number): [band: number, ...Run][]
   const bands = new Map<number, Run[]>();
   function add(band: number, west: number, east: number): void {
     const runs = bands.get(band) ?? [];
-    if (runs.some((run) => run[0] <= west && run[1] >= east)) return;
+    for (const run of runs) if (run[0] <= west && run[1] >= east) return;
     const apart: Run[] = [];
     for (const run of runs) {
       if (run[1] < west || run[0] > east) apart.push(run);

@@ -16,7 +16,7 @@ export async function gatherAccountData(
   context: ServerContext,
   userId: string,
 ): Promise<JsonParts> {
-  const { db } = context;
+  const { db, queues, caller } = context;
   const data = {
     user: await readProfile(context, userId),
     sessions: await listSessionsOf(db, userId),
@@ -29,9 +29,9 @@ export async function gatherAccountData(
     yield `${JSON.stringify(data).slice(0, -1)},"sharedRoutes":[`;
     let separator = '';
     for (const { id, scopeId } of shared) {
-      const route = await findSharedRoute(db, scopeId, id);
+      const route = await queues.exportedRoutes.run(caller, () => findSharedRoute(db, scopeId, id));
       if (!route) continue;
-      yield `${separator}{"scopeId":"${scopeId}","route":${route.text}}`;
+      yield* [`${separator}{"scopeId":"${scopeId}","route":`, route.text, '}'];
       separator = ',';
     }
     yield ']}';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { decodeLine } from '../geo/polyline';
-import { knownEntries, latSchema, linePointSchema, lonSchema, textSchema } from '../schemas/common';
+import { knownEntries, latSchema, lonSchema, textSchema } from '../schemas/common';
 import { overnightSchema } from '../schemas/overnight';
 import {
   POI_CORRIDOR_M,
@@ -26,7 +26,11 @@ export const polylineSchema = z
   .max(16_000, { abort: true })
   .regex(/^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/, 'Not a polyline encoded at precision 5')
   .transform(decodeLine)
-  .pipe(z.array(linePointSchema));
+  // A schema for each point would hold the server's thread for milliseconds.
+  .refine(
+    (line) => line.every(([lat, lon]) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180),
+    'Has a latitude or longitude out of range',
+  );
 
 export const placeApi = {
   /** Nearest first. */

@@ -43,9 +43,9 @@ export async function openTiles(
   const data = await openMapData(packDir, coverage);
   const cache = await openTileCache(tileCacheDir, tileCacheMb * 2 ** 20);
   const painter = startTilePainter(data, options);
-  // Twice the threads, so that they draw on while other tiles are encoded and stored.
+  // A slot is held while its tile is encoded too, or that would take the core that is left free.
   const queue = new FairQueue({
-    slots: 2 * TILE_THREADS,
+    slots: TILE_THREADS,
     maxWaiting: MAX_WAITING_TILES,
     isBrief: true,
   });
