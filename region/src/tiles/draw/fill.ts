@@ -11,16 +11,21 @@ const { mix } = inks;
  */
 
 const SIDE = TILE_SIZE_PX;
-/** A row is 32 runs of pixels, so that one number can tell which of them an edge crosses. */
-const RUN_BITS = Math.log2(SIDE / 32) | 0;
+const WORDS_A_ROW = SIDE >> 5;
 
 const changes = new Float32Array(SIDE * SIDE);
-const crossedRuns = new Int32Array(SIDE);
+/** A bit for each pixel that has a change, and in each row a bit for each such word. */
+const changedPixels = new Int32Array(SIDE * WORDS_A_ROW);
+const changedWords = new Int32Array(SIDE);
+
+const lowestBit = (bits: number): number => 31 - Math.clz32(bits & -bits);
 
 function addChange(row: number, column: number, change: number): void {
   if (column >= SIDE) return;
-  changes[row * SIDE + column] += change;
-  crossedRuns[row] |= 1 << (column >> RUN_BITS);
+  const at = row * SIDE + column;
+  changes[at] += change;
+  changedPixels[at >> 5] |= 1 << (at & 31);
+  changedWords[row] |= 1 << (column >> 5);
 }
 
 /** The part of an edge that lies in one row, where it spans `west` to `east` and falls by `drop`. */
@@ -40,7 +45,6 @@ function addCrossing(row: number, west: number, east: number, drop: number): voi
 function addEdge(x0: number, y0: number, x1: number, y1: number): void {
   const top = Math.max(0, y0 < y1 ? y0 : y1);
   const bottom = Math.min(SIDE, y0 < y1 ? y1 : y0);
-  if (top >= bottom || (x0 >= SIDE && x1 >= SIDE)) return;
   const slope = (x1 - x0) / (y1 - y0);
   for (let row = top | 0, from = top; row < bottom; from = ++row) {
     const to = bottom < row + 1 ? bottom : row + 1;
@@ -62,20 +66,21 @@ function paintCover(pixels: Int32Array, { rgb, share }: inks.Ink): void {
     let cover = 0;
     let part = 0;
     let from = 0;
-    for (let runs = crossedRuns[row]; runs !== 0; runs &= runs - 1) {
-      const start = row * SIDE + ((31 - Math.clz32(runs & -runs)) << RUN_BITS);
-      for (let at = start; at < start + (1 << RUN_BITS); at++) {
-        if (changes[at] === 0) continue;
+    for (let words = changedWords[row]; words !== 0; words &= words - 1) {
+      const word = row * WORDS_A_ROW + lowestBit(words);
+      for (let bits = changedPixels[word]; bits !== 0; bits &= bits - 1) {
+        const at = (word << 5) + lowestBit(bits);
         if (part > 0) paintSpan(pixels, from, at, rgb, part);
         cover += changes[at];
         changes[at] = 0;
         part = Math.abs(cover) < 1 ? (Math.abs(cover) * share + 0.5) | 0 : share;
         from = at;
       }
+      changedPixels[word] = 0;
     }
     if (part > 0) paintSpan(pixels, from, (row + 1) * SIDE, rgb, part);
   }
-  crossedRuns.fill(0);
+  changedWords.fill(0);
 }
 
 /** Fills rings in world units as one shape, so that pieces which abut show no seam. */
@@ -84,12 +89,19 @@ export function fillRings(
   rings: Int32Array[],
   ink: inks.Ink,
 ): void {
+  if (rings.length === 0) return;
   const scale = SIDE / span;
   for (const ring of rings) {
     let x = (ring[ring.length - 2] - left) * scale;
     let y = (ring[ring.length - 1] - top) * scale;
     for (let i = 0; i < ring.length; i += 2) {
-      addEdge(x, y, (x = (ring[i] - left) * scale), (y = (ring[i + 1] - top) * scale));
+      const toX = (ring[i] - left) * scale;
+      const toY = (ring[i + 1] - top) * scale;
+      const isOutside =
+        (y <= 0 && toY <= 0) || (y >= SIDE && toY >= SIDE) || (x >= SIDE && toX >= SIDE);
+      if (!isOutside && y !== toY) addEdge(x, y, toX, toY);
+      x = toX;
+      y = toY;
     }
   }
   paintCover(pixels, ink);

@@ -1,4 +1,4 @@
-import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, Path2D } from '@napi-rs/canvas';
 import { TILE_SIZE_PX } from '@dustline/core/schemas/region';
 import type { Box } from '../featureTable';
 import {
@@ -19,6 +19,7 @@ import type { Sheet } from './sheet';
 
 const { mix } = inks;
 
+const SIDE = TILE_SIZE_PX;
 const HALO: Tones = { bright: '#FCFBF6E6', dark: '#10141AD9' };
 const HALO_WIDTH = 2.8;
 const TEXT_ON_DARK = '#FFFFFF';
@@ -27,6 +28,9 @@ const SHIELD_FILLS = { main: '#FFE066', minor: '#FFFFFF' };
 const BASELINE_DROP = 0.35;
 /** Halos and leaning letters reach this far out of a label's boxes. */
 const OVERHANG_POINTS = 8;
+
+/** Kept from tile to tile, since each new canvas brings a full garbage collection nearer. */
+const pen = createCanvas(SIDE, SIDE).getContext('2d');
 
 /** A piece of text, centred on a point. */
 interface Run {
@@ -56,7 +60,7 @@ function runsOf({ kind, text, points }: Label): Run[] {
   });
 }
 
-function drawSymbol(pen: SKRSContext2D, symbol: SymbolName, [x, y]: Point): void {
+function drawSymbol(symbol: SymbolName, [x, y]: Point): void {
   pen.save();
   pen.translate(x, y);
   pen.lineCap = 'round';
@@ -71,7 +75,7 @@ function drawSymbol(pen: SKRSContext2D, symbol: SymbolName, [x, y]: Point): void
   pen.restore();
 }
 
-function drawShield(pen: SKRSContext2D, { kind, text, points: [, [x, y]] }: Label): void {
+function drawShield({ kind, text, points: [, [x, y]] }: Label): void {
   const [width, height] = textBlockSize(kind, text);
   pen.beginPath();
   pen.roundRect(x - width / 2, y - height / 2, width, height, 4);
@@ -82,7 +86,7 @@ function drawShield(pen: SKRSContext2D, { kind, text, points: [, [x, y]] }: Labe
   pen.stroke();
 }
 
-function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
+function drawLabel(label: Label, tone: keyof Tones): void {
   const style = LABEL_STYLES[label.kind];
   const runs = runsOf(label);
   const write = (method: 'strokeText' | 'fillText'): void => {
@@ -96,8 +100,9 @@ function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
   };
   pen.font = fontOf(style);
   pen.textAlign = 'center';
-  if (style.symbol) drawSymbol(pen, style.symbol, label.points[0]);
-  if (style.form === 'shield') drawShield(pen, label);
+  pen.lineJoin = 'round';
+  if (style.symbol) drawSymbol(style.symbol, label.points[0]);
+  if (style.form === 'shield') drawShield(label);
   else {
     pen.strokeStyle = HALO[tone];
     pen.lineWidth = HALO_WIDTH;
@@ -107,31 +112,32 @@ function drawLabel(pen: SKRSContext2D, label: Label, tone: keyof Tones): void {
   write('fillText');
 }
 
-/** The canvas's colours are premultiplied, so they add to what their alpha leaves of the map. */
-function layOver(pixels: Int32Array, overlay: Int32Array): void {
-  for (let at = 0; at < overlay.length; at++) {
-    if (overlay[at] === 0) continue;
-    pixels[at] = mix(pixels[at], 0, (overlay[at] >>> 24) + 1) + (overlay[at] & 0xffffff);
+/** Lays a box of the canvas, in pixels, over the map. */
+function layOver(pixels: Int32Array, [left, top, right, bottom]: number[]): void {
+  const { data } = pen.getImageData(left, top, right - left, bottom - top);
+  const overlay = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+  for (let row = top, from = 0; row < bottom; row++) {
+    for (let at = row * SIDE + left; at < row * SIDE + right; at++, from++) {
+      const ink = overlay[from];
+      if (ink !== 0) pixels[at] = mix(pixels[at], ink, (ink >>> 24) + 1);
+    }
   }
 }
 
 export function drawLabels({ pixels, size }: Sheet, labels: Label[], tone: keyof Tones): void {
-  const inked = labels.map((label) => ({
-    label,
-    boxes: labelBoxes(label)
+  const scale = SIDE / size;
+  for (const label of labels) {
+    const boxes = labelBoxes(label)
       .map((box) => box.map((edge, i) => edge + (i < 2 ? -1 : 1) * OVERHANG_POINTS) as Box)
-      .filter((box) => overlaps(box, [0, 0, size, size])),
-  }));
-  const boxes = inked.flatMap((each) => each.boxes);
-  if (boxes.length === 0) return;
-  const scale = TILE_SIZE_PX / size;
-  const top = Math.floor(scale * Math.max(0, Math.min(...boxes.map((box) => box[1]))));
-  const bottom = Math.ceil(scale * Math.min(size, Math.max(...boxes.map((box) => box[3]))));
-  const canvas = createCanvas(TILE_SIZE_PX, bottom - top);
-  const pen = canvas.getContext('2d');
-  pen.setTransform(scale, 0, 0, scale, 0, -top);
-  pen.lineJoin = 'round';
-  for (const each of inked) if (each.boxes.length > 0) drawLabel(pen, each.label, tone);
-  const { buffer, byteOffset, length } = canvas.data();
-  layOver(pixels.subarray(top * TILE_SIZE_PX), new Int32Array(buffer, byteOffset, length / 4));
+      .filter((box) => overlaps(box, [0, 0, size, size]));
+    if (boxes.length === 0) continue;
+    const edgesAt = (i: number): number[] => boxes.map((box) => box[i] * scale);
+    pen.reset();
+    pen.scale(scale, scale);
+    drawLabel(label, tone);
+    layOver(pixels, [
+      ...[0, 1].map((i) => Math.floor(Math.max(0, Math.min(...edgesAt(i))))),
+      ...[2, 3].map((i) => Math.ceil(Math.min(SIDE, Math.max(...edgesAt(i))))),
+    ]);
+  }
 }

@@ -21,7 +21,7 @@ import { drawHillshade, sampleRelief, type Relief } from './relief';
 import { cellsPerTile } from './resample';
 import { drawLines, partsOf, type Shape } from './shapes';
 import { inkOf, mix } from './ink';
-import type { Sheet } from './sheet';
+import { packPixels, type Sheet } from './sheet';
 import { strokeLines } from './stroke';
 
 const SIDE = TILE_SIZE_PX;
@@ -106,8 +106,8 @@ function clearGround({ pixels, size }: Sheet, labels: Label[]): (box: Box) => bo
   };
 }
 
-/** A tile's pixels, until the next is drawn: red, green, blue and a byte that means nothing. */
-export function drawTile(content: TileContent): Uint8Array {
+/** Leaves the tile in `rgb`, at three bytes a pixel. */
+export function drawTile(content: TileContent, rgb: ArrayBufferLike): void {
   const { layer, frame, shapes } = content;
   const sheet = { ...frame, pixels: sheetPixels };
   const tone = layer === 'satellite' ? 'dark' : 'bright';
@@ -128,5 +128,5 @@ export function drawTile(content: TileContent): Uint8Array {
   drawWays(sheet, shapes, layer === 'satellite' ? ROAD_WEIGHT_ON_PHOTO : 1);
   if (hasContours) labels.push(...contourLabels(sheet, relief, clearGround(sheet, labels)));
   drawLabels(sheet, labels, tone);
-  return new Uint8Array(sheet.pixels.buffer);
+  packPixels(sheet, new Int32Array(rgb));
 }

@@ -35,3 +35,12 @@ export function searchBox({ left, top, span, unitsPerPoint }: Frame, marginPoint
   const margin = marginPoints * unitsPerPoint;
   return [left - margin, top - margin, left + span + margin, top + span + margin];
 }
+
+/** Drops each pixel's unused byte, which takes the encoder several times as long. */
+export function packPixels({ pixels }: Sheet, packed: Int32Array): void {
+  for (let from = 0, to = 0; from < pixels.length; from += 4, to += 3) {
+    packed[to] = (pixels[from] & 0xffffff) | (pixels[from + 1] << 24);
+    packed[to + 1] = ((pixels[from + 1] >> 8) & 0xffff) | (pixels[from + 2] << 16);
+    packed[to + 2] = ((pixels[from + 2] >> 16) & 0xff) | (pixels[from + 3] << 8);
+  }
+}

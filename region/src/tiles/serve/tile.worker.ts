@@ -8,10 +8,11 @@ const contentOf = contentReader(workerData);
 
 const tasks = {
   digest: (request: TileRequest): string => tileDigest(contentOf(request)),
-  draw(request: TileRequest): { pixels: Uint8Array; digest: string; isPlain: boolean } {
+  draw(request: TileRequest, rgb: SharedArrayBuffer): { digest: string; isPlain: boolean } {
     const content = contentOf(request);
     const isPlain = content.terrain.length + content.imagery.length === 0;
-    return { pixels: drawTile(content), digest: tileDigest(content), isPlain };
+    drawTile(content, rgb);
+    return { digest: tileDigest(content), isPlain };
   },
 };
 
