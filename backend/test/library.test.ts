@@ -30,6 +30,23 @@ const offer = (rider: TestRider, { version, piece }: any) =>
   rider.call(libraryApi.offer, { body: { version, piece } });
 const changes = (rider: TestRider, after = 0) =>
   rider.call(libraryApi.changes, { query: { after } });
+/** Sends the pieces that the server asks for, as a phone does. */
+async function upload(rider: TestRider, { version, pieces }: ReturnType<typeof offerOf>) {
+  let receipt = await offer(rider, { version });
+  while ('nextPiece' in receipt) {
+    receipt = await offer(rider, { version, piece: pieces[receipt.nextPiece] });
+  }
+  return receipt;
+}
+/** Has this happen after a last piece has come, while it waits for its turn to be read. */
+function beforeNextReading(happening: () => Promise<unknown>): void {
+  const { finishedUploads } = server.context.queues;
+  const spy = jest.spyOn(finishedUploads, 'runOnce').mockImplementation(async (...job) => {
+    spy.mockRestore();
+    await happening();
+    return finishedUploads.runOnce(...job);
+  });
+}
 const firstPiece = (rider: TestRider, { id, contentId }: SentVersion) =>
   rider.call(libraryApi.piece, { params: { id, contentId: contentId!, index: 0 } });
 
@@ -87,6 +104,39 @@ test('half an upload is in no feed, resumes where it stopped, and goes after 14 
   await removeExpired(server.context);
   expect(await offer(rider, { version })).toEqual({ nextPiece: 0 });
   expect(await firstPiece(rider, whole.version)).toEqual({ text: whole.piece.text });
+});
+
+test('an upload whose first pieces have expired is asked for those again', async () => {
+  const rider = await server.signUp('Marta');
+  const long = offerOf(sampleRoute('Long', 20_000));
+  const { version, pieces } = long;
+  expect(pieces.length).toBeGreaterThan(5);
+  await offer(rider, { version, piece: pieces[0] });
+  server.advanceClock(7 * DAY_MS);
+  for (const piece of pieces.slice(1, -1)) await offer(rider, { version, piece });
+  server.advanceClock(7 * DAY_MS);
+  await removeExpired(server.context);
+  expect(await offer(rider, { version })).toEqual({ nextPiece: 0 });
+  expect(await upload(rider, long)).toEqual({ held: version });
+});
+
+test('an upload that expires just before it is read is asked for again, not refused', async () => {
+  const rider = await server.signUp('Marta');
+  const long = offerOf(sampleRoute('Long', 5000));
+  beforeNextReading(() => {
+    server.advanceClock(14 * DAY_MS);
+    return removeExpired(server.context);
+  });
+  expect(await upload(rider, long)).toEqual({ held: long.version });
+  expect(await firstPiece(rider, long.version)).toEqual({ text: long.piece.text });
+});
+
+test("an upload that another phone's overtakes is told of that version, not refused", async () => {
+  const rider = await server.signUp('Marta');
+  const long = offerOf(sampleRoute('Long', 5000));
+  const rival = offerOf({ ...sampleRoute('Short'), id: long.route.id });
+  beforeNextReading(() => offer(rider, rival));
+  expect(await upload(rider, long)).toEqual({ held: rival.version });
 });
 
 test('content that is not the route it claims to be is refused', async () => {

@@ -77,9 +77,12 @@ export async function measureLibrary(
   return usage;
 }
 
+/** Up to the first that is missing, since each piece of half an upload expires by itself. */
 export async function countPieces(db: Queryable, key: ContentKey): Promise<number> {
   const [{ count }] = await db.rows<{ count: number }>(
-    `SELECT count(*)::int FROM library_pieces WHERE ${OF_CONTENT}`,
+    `SELECT count(*)::int FROM (
+       SELECT index, row_number() OVER (ORDER BY index) FROM library_pieces WHERE ${OF_CONTENT}
+     ) AS piece WHERE index = row_number - 1`,
     keyValues(key),
   );
   return count;
@@ -108,15 +111,18 @@ export const findPiece = (
     index,
   ]);
 
-/** A few at a time, since decoding a long item's all at once would hold the main thread. */
+/** Up to the first that is missing. Decoding a long item's all at once would hold the main thread. */
 export async function listPieces(db: Queryable, key: ContentKey): Promise<string[]> {
   const texts: string[] = [];
   for (;;) {
-    const pieces = await db.rows<{ text: string }>(
-      `SELECT text FROM library_pieces WHERE ${OF_CONTENT} AND index >= $4 ORDER BY index LIMIT $5`,
+    const pieces = await db.rows<Piece>(
+      `SELECT index, text FROM library_pieces WHERE ${OF_CONTENT} AND index >= $4 ORDER BY index LIMIT $5`,
       [...keyValues(key), texts.length, PIECES_AT_ONCE],
     );
-    texts.push(...pieces.map(({ text }) => text));
+    for (const { index, text } of pieces) {
+      if (index > texts.length) return texts;
+      texts.push(text);
+    }
     if (pieces.length < PIECES_AT_ONCE) return texts;
   }
 }

@@ -85,16 +85,19 @@ interface Offer {
 /** Otherwise repeating one short piece would have a long item read again and again. */
 const unreadableOffers = new LRUCache<string, true>({ max: 1000, ttl: MINUTE_MS });
 
-async function requireReadable(
+/** False if pieces have gone since they were counted. A phone takes a refusal as final. */
+async function checkContent(
   { bulk }: ServerContext,
   db: Queryable,
   { ownerId, offered, piece }: Offer,
-): Promise<void> {
+): Promise<boolean> {
   const key = hash('sha256', JSON.stringify([ownerId, offered, piece]));
   if (!unreadableOffers.has(key)) {
     const pieces = await listPieces(db, { ownerId, ...offered });
-    if (piece && pieces.length < offered.pieceCount) pieces.push(piece.text);
-    if (await bulk.run('isLibraryItem', pieces.join(''), offered)) return;
+    if (piece?.index === pieces.length && pieces.length < offered.pieceCount)
+      pieces.push(piece.text);
+    if (pieces.length < offered.pieceCount) return false;
+    if (await bulk.run('isLibraryItem', pieces.join(''), offered)) return true;
     unreadableOffers.set(key, true);
   }
   throw new Refusal('invalid_input', `The server cannot read this ${offered.kind}.`);
@@ -152,17 +155,19 @@ export async function takeOffer(
     const taken = await takeUnlessWhole(context, tx, offer);
     if (!('stored' in taken)) return taken;
     if (Math.max(taken.stored, offered.pieceCount) > 1) return undefined;
-    if (offered.contentId) await requireReadable(context, tx, offer);
+    if (offered.contentId && !(await checkContent(context, tx, offer))) return { nextPiece: 0 };
     return takeWhole(context, tx, offer, taken.stored);
   });
   if (receipt) return receipt;
 
   // A long item is read with no connection or lock held, and once for all repeats of its last piece.
   return queues.finishedUploads.runOnce(caller, JSON.stringify(offer), async () => {
-    await requireReadable(context, db, offer);
+    const isChecked = await checkContent(context, db, offer);
     return db.transaction(async (tx) => {
       const taken = await takeUnlessWhole(context, tx, offer);
-      return 'stored' in taken ? takeWhole(context, tx, offer, taken.stored) : taken;
+      if (!('stored' in taken)) return taken;
+      if (!isChecked) return { nextPiece: offered.pieceCount - 1 };
+      return takeWhole(context, tx, offer, taken.stored);
     });
   });
 }
