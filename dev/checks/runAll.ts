@@ -45,7 +45,8 @@ async function serveApp(): Promise<void> {
 }
 
 async function runAll(long: boolean): Promise<void> {
-  if (long) process.env.LONG_TESTS = '1';
+  // One left set in the shell would have the short run pass without its tests.
+  process.env.LONG_TESTS = long ? '1' : '';
   // Fails at once, in one line, when PostgreSQL is not there.
   await (await throwAwayDatabase()).drop();
   const served = serveApp();
