@@ -44,8 +44,7 @@ interface Cut {
   point: LinePoint;
 }
 
-function cutAt(line: RouteLine, atM: number): Cut {
-  const distances = distancesAlong(line.geometry);
+function cutAt(line: RouteLine, distances: Float64Array, atM: number): Cut {
   const index = atM <= SAME_POINT_M ? 0 : nearestPoint(distances, atM);
   const isAtPoint =
     Math.abs(distances[index] - atM) <= SAME_POINT_M || atM > distances[distances.length - 1];
@@ -63,8 +62,9 @@ function bendsOn(leg: LinePoint[], bends: Waypoint['bends']): Waypoint['bends'] 
   );
 }
 
-function cutLine(line: RouteLine, fromM: number, toM: number): RouteLine {
-  const [from, to] = [cutAt(line, fromM), cutAt(line, toM)];
+function* cutLine(line: RouteLine, fromM: number, toM: number): Steps<RouteLine> {
+  const distances = yield* distancesAlong.inSteps(line.geometry);
+  const [from, to] = [cutAt(line, distances, fromM), cutAt(line, distances, toM)];
   const offset = Math.floor(from.index);
   const geometry = [from.point, ...line.geometry.slice(offset + 1, Math.ceil(to.index)), to.point];
   const waypointAt = ({ index, point }: Cut): Waypoint => {
@@ -93,12 +93,12 @@ export function* cutSection(
   toM: number,
 ): Steps<TrailSection> {
   const { profile, options, guide, ownHeights: whole } = section;
-  const line = cutLine(section, fromM, toM);
+  const line = yield* cutLine(section, fromM, toM);
   const part = { ...line, profile, options, guide: guide && sliceGuide(guide, fromM, toM) };
   if (!whole || ownRanges(line.waypoints).length === 0) return part;
 
   const original = (imported(section).line ??= yield* asImportedInSteps(section));
-  const own = yield* noteOwnHeightsInSteps(cutLine(original, fromM, toM));
+  const own = yield* noteOwnHeightsInSteps(yield* cutLine(original, fromM, toM));
   const places = new Set(whole.added && line.geometry.map(([lat, lon]) => `${lat},${lon}`));
   const added = whole.added?.filter((place) => places.has(place.join()));
   return { ...part, ownHeights: { ...own, added, matched: whole.matched } };

@@ -2,7 +2,7 @@ import { lengthM } from '../geo/line';
 import { toLatLon, type LinePoint } from '../geo/point';
 import { decodeLine, encodeLineInSteps } from '../geo/polyline';
 import { LINK_M } from '../planner/plannedLine';
-import { joinShapes } from '../planner/legShape';
+import { joinShapesInSteps } from '../planner/legShape';
 import type { LegShape } from '../planner/plan';
 import { GENTLE_GRADE } from '../route/grade';
 import { EMPTY_GUIDE, shiftGuide } from '../route/guide';
@@ -81,7 +81,7 @@ const isStep = ({ from, to, lengthM }: Break): boolean =>
 export function* joinSections(sections: readonly TrailSection[]): Steps<TrailSection> {
   if (sections.length === 1) return sections[0];
   const [{ profile, options }] = sections;
-  const { geometry, guide, ends } = joinShapes(sections);
+  const { geometry, guide, ends } = yield* joinShapesInSteps(sections);
   const waypoints: Waypoint[] = [];
   let hasStep = false;
   sections.forEach((section, i) => {

@@ -16,15 +16,16 @@ const PIECE_POINTS = 200;
 const SYMBOLS = { camp: 'Campground', lodging: 'Lodging' };
 
 /** Polylines that are short enough to ask about, of those parts of a line that a region reaches. */
-export function overnightPieces(
+export function* overnightPieces(
   { line, distances, lengthM }: LineIndex,
   coverage: Coverage,
-): string[] {
+): Steps<string[]> {
   const points = Array.from({ length: Math.ceil(lengthM / STEP_M) + 1 }, (_, i) =>
     pointAt(line, distances, i * STEP_M),
   );
   const pieces: string[] = [];
   for (let first = 0; first < points.length - 1; first += PIECE_POINTS - 1) {
+    yield;
     const piece = points.slice(first, first + PIECE_POINTS);
     if (piece.some((point) => covers(coverage, toLatLon(point)))) pieces.push(encodeLine(piece));
   }

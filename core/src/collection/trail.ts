@@ -2,10 +2,10 @@ import { distancesAlong } from '../geo/line';
 import { LineIndex } from '../geo/lineIndex';
 import type { LatLon } from '../geo/point';
 import { buildTimetable, type Timetable } from '../navigation/timetable';
-import { joinShapes } from '../planner/legShape';
+import { joinShapesInSteps } from '../planner/legShape';
 import { distinctStops } from '../route/corridor';
 import type { Guide } from '../schemas/guide';
-import { mapInSteps, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import { cutSection, snapCut } from './cut';
 import { gapBetween, joinSections } from './join';
 import type { TrailSection } from './section';
@@ -24,13 +24,12 @@ export interface Trail {
 }
 
 export function* trailOf(sections: readonly TrailSection[]): Steps<Trail> {
-  const measures = yield* mapInSteps(sections, ({ geometry }) => distancesAlong(geometry), 1);
-  yield;
-  const { geometry, guide, ends } = joinShapes(sections);
+  const { geometry, guide, ends } = yield* joinShapesInSteps(sections);
   const distances = new Float64Array(geometry.length);
   const spans: Trail['spans'] = [];
-  for (const [i, own] of measures.entries()) {
+  for (const [i, section] of sections.entries()) {
     yield;
+    const own = distancesAlong(section.geometry);
     const fromM = i && spans[i - 1].toM + gapBetween(sections[i - 1], sections[i]).lengthM;
     distances.set(
       own.map((atM) => fromM + atM),
@@ -38,8 +37,7 @@ export function* trailOf(sections: readonly TrailSection[]): Steps<Trail> {
     );
     spans.push({ fromM, toM: distances[ends[i]] });
   }
-  yield;
-  const line = new LineIndex(geometry, distances);
+  const line = yield* LineIndex.inSteps(geometry, distances);
   yield;
   return { sections, spans, line, guide, timetable: buildTimetable(guide.surfaces, line.lengthM) };
 }

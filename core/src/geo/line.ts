@@ -1,18 +1,37 @@
-import { memoize } from '../memoize';
+import { memoizeSteps } from '../memoize';
+import type { Steps } from '../steps';
 import { haversineM, interpolate, type LinePoint } from './point';
+
+const POINTS_AT_ONCE = 4000;
+
+function measureRun(
+  line: readonly LinePoint[],
+  distances: Float64Array,
+  first: number,
+  end: number,
+): void {
+  for (let i = first; i < end; i++) {
+    distances[i] =
+      distances[i - 1] + haversineM(line[i - 1][0], line[i - 1][1], line[i][0], line[i][1]);
+  }
+}
 
 /** The distance from the start of a line to each of its points. */
 export function cumulativeM(line: readonly LinePoint[]): Float64Array {
   const distances = new Float64Array(line.length);
-  for (let i = 1; i < line.length; i++) {
-    distances[i] =
-      distances[i - 1] + haversineM(line[i - 1][0], line[i - 1][1], line[i][0], line[i][1]);
-  }
+  measureRun(line, distances, 1, line.length);
   return distances;
 }
 
 /** The same for a line that no longer changes, which its chart, maps and guidance then share. */
-export const distancesAlong = memoize(cumulativeM);
+export const distancesAlong = memoizeSteps(function* (
+  line: readonly LinePoint[],
+): Steps<Float64Array> {
+  const distances = new Float64Array(line.length);
+  for (let first = 1; first < line.length; first += POINTS_AT_ONCE, yield)
+    measureRun(line, distances, first, Math.min(first + POINTS_AT_ONCE, line.length));
+  return distances;
+});
 
 export const lengthM = (line: readonly LinePoint[]): number =>
   cumulativeM(line)[line.length - 1] ?? 0;
@@ -56,8 +75,11 @@ export function sliceLine(
   ];
 }
 
-export function evenlySpaced(line: readonly LinePoint[], count: number): LinePoint[] {
-  const distances = cumulativeM(line);
+export function evenlySpaced(
+  line: readonly LinePoint[],
+  count: number,
+  distances = cumulativeM(line),
+): LinePoint[] {
   const stepM = distances[line.length - 1] / (count - 1);
   return Array.from({ length: count }, (_, i) => {
     const [lat, lon] = pointAt(line, distances, i * stepM);

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
-import { memoize } from '../memoize';
+import { memoizeSteps } from '../memoize';
+import { finish, type Steps } from '../steps';
 import { boundsAround } from './bounds';
 import { cumulativeM, distancesAlong } from './line';
 import { projectOnSegment, type LatLon, type LinePoint } from './point';
@@ -14,35 +15,46 @@ export interface LinePlace {
 
 // Segments in a row lie together, so one box for several finds them as fast and is far quicker built.
 const RUN = 16;
+const POINTS_AT_ONCE = 500 * RUN;
 
 const nearer = (best: LinePlace, place: LinePlace): LinePlace =>
   place.offsetM < best.offsetM ? place : best;
 
+function* boxRuns(line: readonly LinePoint[]): Steps<Flatbush> {
+  const runs = new Flatbush(Math.ceil((line.length - 1) / RUN));
+  for (let first = 0; first < line.length - 1; first += RUN) {
+    if (first % POINTS_AT_ONCE === 0) yield;
+    let [south, west, north, east] = [90, 180, -90, -180];
+    for (let i = Math.min(first + RUN, line.length - 1); i >= first; i--) {
+      const lat = line[i][0];
+      const lon = line[i][1];
+      if (lat < south) south = lat;
+      if (lat > north) north = lat;
+      if (lon < west) west = lon;
+      if (lon > east) east = lon;
+    }
+    if (east - west > 180) runs.add(-180, south, 180, north);
+    else runs.add(west, south, east, north);
+  }
+  yield;
+  runs.finish();
+  return runs;
+}
+
 /** Finds places on a line of two or more points, in time that does not grow with its length. */
 export class LineIndex {
   readonly lengthM: number;
-  private readonly runs: Flatbush;
 
   constructor(
     readonly line: readonly LinePoint[],
     readonly distances: Float64Array = cumulativeM(line),
+    private readonly runs: Flatbush = finish(boxRuns(line)),
   ) {
     this.lengthM = this.distances[line.length - 1];
-    this.runs = new Flatbush(Math.ceil((line.length - 1) / RUN));
-    for (let first = 0; first < line.length - 1; first += RUN) {
-      let [south, west, north, east] = [90, 180, -90, -180];
-      for (let i = Math.min(first + RUN, line.length - 1); i >= first; i--) {
-        const lat = line[i][0];
-        const lon = line[i][1];
-        if (lat < south) south = lat;
-        if (lat > north) north = lat;
-        if (lon < west) west = lon;
-        if (lon > east) east = lon;
-      }
-      if (east - west > 180) this.runs.add(-180, south, 180, north);
-      else this.runs.add(west, south, east, north);
-    }
-    this.runs.finish();
+  }
+
+  static *inSteps(line: readonly LinePoint[], distances: Float64Array): Steps<LineIndex> {
+    return new LineIndex(line, distances, yield* boxRuns(line));
   }
 
   /** The nearest place on each segment that comes within `radiusM` of the point. */
@@ -94,6 +106,6 @@ export class LineIndex {
 }
 
 /** For a line that no longer changes. */
-export const indexOfLine = memoize(
-  (line: readonly LinePoint[]) => new LineIndex(line, distancesAlong(line)),
-);
+export const indexOfLine = memoizeSteps(function* (line: readonly LinePoint[]): Steps<LineIndex> {
+  return yield* LineIndex.inSteps(line, yield* distancesAlong.inSteps(line));
+});

@@ -1,3 +1,4 @@
+import { countInSteps, finish, type Steps } from '../steps';
 import { METRES_PER_DEGREE, RADIANS, wrapDegrees, type LinePoint } from './point';
 
 // Douglas–Peucker is quadratic on a line that keeps doubling back, so it runs on short runs.
@@ -39,10 +40,11 @@ function farthestBetween(
 }
 
 /** Drops the points that lie within `toleranceM` of the line that remains. */
-export function simplifyLine(line: readonly LinePoint[], toleranceM: number): LinePoint[] {
+export function* simplifyLineInSteps(
+  line: readonly LinePoint[],
+  toleranceM: number,
+): Steps<LinePoint[]> {
   const unwrappedLons = new Float64Array(line.length);
-  for (let i = 1; i < line.length; i++)
-    unwrappedLons[i] = unwrappedLons[i - 1] + wrapDegrees(line[i][1] - line[i - 1][1]);
   const kept = line.slice(0, 1);
   const keepUpTo = (first: number, last: number): void => {
     const farthest =
@@ -54,8 +56,16 @@ export function simplifyLine(line: readonly LinePoint[], toleranceM: number): Li
     keepUpTo(first, farthest);
     keepUpTo(farthest, last);
   };
-  for (let first = 0; first < line.length - 1; first += RUN_POINTS) {
-    keepUpTo(first, Math.min(first + RUN_POINTS, line.length - 1));
-  }
+  const keepRun = (run: number): void => {
+    const first = run * RUN_POINTS;
+    const last = Math.min(first + RUN_POINTS, line.length - 1);
+    for (let i = first + 1; i <= last; i++)
+      unwrappedLons[i] = unwrappedLons[i - 1] + wrapDegrees(line[i][1] - line[i - 1][1]);
+    keepUpTo(first, last);
+  };
+  yield* countInSteps(Math.ceil((line.length - 1) / RUN_POINTS), keepRun, 1);
   return kept;
 }
+
+export const simplifyLine = (line: readonly LinePoint[], toleranceM: number): LinePoint[] =>
+  finish(simplifyLineInSteps(line, toleranceM));

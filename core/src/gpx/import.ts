@@ -20,7 +20,7 @@ export function* routeInSteps(line: GpxLine, { name, color }: Heading): Steps<Un
     name,
     color,
     profile: line.profile ?? 'offroad',
-    waypoints: waypointsOf(line),
+    waypoints: yield* waypointsOf(line),
     geometry: lineOf(line.points),
     landmarks: [],
   };

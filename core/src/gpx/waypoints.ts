@@ -1,5 +1,6 @@
 import { distanceM } from '../geo/point';
 import { MAX_WAYPOINTS, type Waypoint } from '../schemas/route';
+import { countInSteps, type Steps } from '../steps';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import type { GpxPoint } from './points';
 import type { GpxLine } from './read';
@@ -21,9 +22,9 @@ function followsLoss(points: GpxPoint[], index: number): boolean {
 }
 
 /** The index of the point after each gap. Past the limit, the narrowest gaps are drawn solid. */
-function gapEnds({ points, segmentStarts }: GpxLine): number[] {
+function* gapEnds({ points, segmentStarts }: GpxLine): Steps<number[]> {
   const starts = new Set(segmentStarts);
-  for (let i = 1; i < points.length; i++) if (followsLoss(points, i)) starts.add(i);
+  yield* countInSteps(points.length, (i) => i > 0 && followsLoss(points, i) && starts.add(i));
   return [...starts]
     .filter((index) => index > 0 && index < points.length)
     .map((index) => ({ index, widthM: distanceM(points[index - 1], points[index]) }))
@@ -41,13 +42,13 @@ function placedPoints({ routePoints }: GpxLine): GpxLine['routePoints'] {
 }
 
 /** Divides a line into legs that keep it exactly as it is. */
-export function waypointsOf(line: GpxLine): Waypoint[] {
+export function* waypointsOf(line: GpxLine): Steps<Waypoint[]> {
   const { points, ownWaypoints: own } = line;
   const last = points.length - 1;
   // Another app may have cut or joined an exported route, and then its legs no longer fit.
   if (own[0]?.index === 0 && own.at(-1)?.index === last && own.length <= MAX_WAYPOINTS) return own;
 
-  const gaps = gapEnds(line);
+  const gaps = yield* gapEnds(line);
   const names = new Map(placedPoints(line).map(({ index, name }) => [index, name]));
   return [...new Set([0, last, ...names.keys(), ...gaps.flatMap((end) => [end - 1, end])])]
     .sort((a, b) => a - b)

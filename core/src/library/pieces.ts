@@ -1,12 +1,16 @@
 import { PIECE_CHARS, type ItemKind, type LibraryItem } from '../schemas/library';
+import { finish, type Steps } from '../steps';
 import { asciiJson } from '../text/asciiJson';
+import { jsonInSteps } from '../text/jsonInSteps';
 
-export function toPieces(item: LibraryItem): string[] {
-  const text = asciiJson(JSON.stringify(item));
+export function* piecesInSteps(item: LibraryItem): Steps<string[]> {
+  const text = yield* jsonInSteps(item, asciiJson);
   return Array.from({ length: Math.ceil(text.length / PIECE_CHARS) }, (_, index) =>
     text.slice(index * PIECE_CHARS, (index + 1) * PIECE_CHARS),
   );
 }
+
+export const toPieces = (item: LibraryItem): string[] => finish(piecesInSteps(item));
 
 /** An item that release 1.0 sent does not say its kind, but its version does. */
 export const fromPieces = (pieces: string[], kind: ItemKind): LibraryItem => ({

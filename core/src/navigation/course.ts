@@ -102,6 +102,7 @@ export function* buildCourseInSteps(
 ): Steps<Course> {
   yield;
   const steep = yield* steepStretchesInSteps(geometry, warnings.gradeThresholdPct);
+  yield;
   const finder = finderOf(geometry);
   yield;
   const { cues = [], surfaces = [], cautions = [] } = guide ?? {};

@@ -1,14 +1,15 @@
 import { Refusal } from '../api/errors';
 import { ascending } from '../ascending';
 import { boundsOf, centreOf, type Bounds } from '../geo/bounds';
+import { distancesAlong } from '../geo/line';
 import { METRES_PER_DEGREE, RADIANS, type LinePoint } from '../geo/point';
-import { decodeLine, encodeLine } from '../geo/polyline';
+import { decodeLine, encodeLineInSteps } from '../geo/polyline';
 import { CELL_ZOOM, type Cell } from '../map/cells';
 import { mercatorX, mercatorY, tileAt } from '../map/mercator';
-import { memoize } from '../memoize';
+import { memoize, memoizeSteps } from '../memoize';
 import { PACK_CORRIDOR_M } from '../routing/extract';
 import type { MapLayer } from '../schemas/region';
-import { countInSteps, finish, type Steps } from '../steps';
+import { countInSteps, finish, mapInSteps, type Steps } from '../steps';
 import { centrelineOf } from './centreline';
 
 /** Offline, a phone's map fills in for a missing tile from this many zooms above it. */
@@ -24,6 +25,7 @@ const HALF_SCREEN_TILES = 0.8;
 const SMALLEST_TILE_M = 300;
 /** About 400 km square in Spain, or the whole of a country's trail. */
 const MAX_CELLS = 50_000;
+const POINTS_AT_ONCE = 200;
 
 /** `layer/z/x/y`, both in a tile's address and in its path on the phone. */
 export type TileKey = string;
@@ -37,9 +39,10 @@ export type PackShape = ({ polylines: string[] } | { box: Bounds }) & {
 /** The tiles of one zoom, numbered as cells are. */
 type Tiles = Set<number>;
 
-export const centrePolyline = memoize((line: readonly LinePoint[]) =>
-  encodeLine(centrelineOf(line)),
-);
+export const centrePolyline = memoizeSteps(function* (line: readonly LinePoint[]): Steps<string> {
+  yield* distancesAlong.inSteps(line);
+  return yield* encodeLineInSteps(centrelineOf(line));
+});
 
 export const shapeAlong = (lines: (readonly LinePoint[])[], closeUp: boolean): PackShape => ({
   polylines: lines.map(centrePolyline),
@@ -47,11 +50,13 @@ export const shapeAlong = (lines: (readonly LinePoint[])[], closeUp: boolean): P
 });
 
 /** Adds the tiles that come within `reach` tile widths of a line's points. */
-function addAround(tiles: Tiles, line: LinePoint[], z: number, reach: number): void {
+function* addAround(tiles: Tiles, line: LinePoint[], z: number, reach: number): Steps<void> {
   const across = 2 ** z;
   // One point mostly reaches the same rows of a column as the point before.
   const lastRows = new Map<number, number>();
-  for (const point of line) {
+  for (let i = 0; i < line.length; i++) {
+    if (i % POINTS_AT_ONCE === 0) yield;
+    const point = line[i];
     const x = mercatorX(point[1]) * across;
     const y = mercatorY(point[0]) * across;
     for (let column = Math.floor(x - reach); column < x + reach; column++) {
@@ -66,19 +71,20 @@ function addAround(tiles: Tiles, line: LinePoint[], z: number, reach: number): v
   }
 }
 
-const centrelinesOf = memoize((polylines: string[]) => polylines.map(decodeLine));
+export const centrelinesOf = memoizeSteps((polylines: string[]) =>
+  mapInSteps(polylines, decodeLine, 1),
+);
 const tilesByZoom = memoize<string[], Tiles[]>(() => []);
 
 function* tilesAlong(polylines: string[], z: number): Steps<Tiles> {
   const tiles: Tiles = new Set();
-  for (const line of centrelinesOf(polylines)) {
-    yield;
+  for (const line of yield* centrelinesOf.inSteps(polylines)) {
     const worldM = 360 * METRES_PER_DEGREE * Math.cos(centreOf(boundsOf(line)).lat * RADIANS);
     const tileM = worldM / 2 ** z;
     if (z === CLOSEST_LINE_ZOOM && tileM < SMALLEST_TILE_M) continue;
     // The zoom just above the cells' is passed through quickly, so away from the line it is enlarged.
     const corridorM = z > CELL_ZOOM || z === CELL_ZOOM - 1 ? 0 : PACK_CORRIDOR_M;
-    addAround(tiles, line, z, Math.max(HALF_SCREEN_TILES, corridorM / tileM));
+    yield* addAround(tiles, line, z, Math.max(HALF_SCREEN_TILES, corridorM / tileM));
   }
   return tiles;
 }
@@ -92,11 +98,12 @@ function spanOf(
   return { x, y, columns: ((last.x - x + 2 ** z) % 2 ** z) + 1, rows: last.y - y + 1 };
 }
 
-function tilesOver(box: Bounds, z: number): Tiles {
+function* tilesOver(box: Bounds, z: number): Steps<Tiles> {
   const { x, y, columns, rows } = spanOf(box, z);
   const tiles: Tiles = new Set();
   const [across, margin] = [2 ** z, Number(z <= BOX_MARGIN_ZOOM)];
   for (let column = x - margin; column < x + columns + margin; column++) {
+    yield;
     for (let row = Math.max(0, y - margin); row < Math.min(across, y + rows + margin); row++) {
       tiles.add(((column + across) % across) * across + row);
     }
@@ -105,7 +112,7 @@ function tilesOver(box: Bounds, z: number): Tiles {
 }
 
 function* tilesAt(shape: PackShape, z: number): Steps<Tiles> {
-  if ('box' in shape) return tilesOver(shape.box, z);
+  if ('box' in shape) return yield* tilesOver(shape.box, z);
   return (tilesByZoom(shape.polylines)[z] ??= yield* tilesAlong(shape.polylines, z));
 }
 

@@ -2,6 +2,7 @@ import { distancesAlong, lengthM, sliceLine } from '../geo/line';
 import { bearingDeg, toLatLon, wrapDegrees, type LinePoint } from '../geo/point';
 import { EMPTY_GUIDE, joinGuides, reverseGuide, shiftGuide, sliceGuide } from '../route/guide';
 import type { Guide } from '../schemas/guide';
+import { finish, type Steps } from '../steps';
 import type { LegShape } from './plan';
 
 const U_TURN_DEG = 170;
@@ -18,11 +19,13 @@ function doublesBack(arriving: readonly LinePoint[], leaving: readonly LinePoint
   return Math.abs(wrapDegrees(bearingDeg(before, end) - bearingDeg(start, after))) > U_TURN_DEG;
 }
 
-export function joinShapes(shapes: readonly LegShape[]): JoinedShapes {
+export function* joinShapesInSteps(shapes: readonly LegShape[]): Steps<JoinedShapes> {
   const geometry: LinePoint[] = [];
   const guides: Guide[] = [];
   let atM = 0;
-  const ends = shapes.map(({ geometry: points, guide }, index) => {
+  const ends: number[] = [];
+  for (const [index, { geometry: points, guide }] of shapes.entries()) {
+    yield;
     const [first] = points;
     const last = geometry.at(-1);
     if (last?.[0] !== first[0] || last[1] !== first[1]) geometry.push(first);
@@ -34,15 +37,18 @@ export function joinShapes(shapes: readonly LegShape[]): JoinedShapes {
     }
     if (guide) guides.push(shiftGuide(guide, atM));
     for (let i = 1; i < points.length; i++) geometry.push(points[i]);
-    atM += distancesAlong(points)[points.length - 1];
-    return geometry.length - 1;
-  });
+    atM += (yield* distancesAlong.inSteps(points))[points.length - 1];
+    ends.push(geometry.length - 1);
+  }
   const guide = joinGuides(guides);
   const cues = guide.cues.filter(
     (cue, i, all) => i === 0 || cue.turn !== all[i - 1].turn || cue.atM - all[i - 1].atM > 1,
   );
   return { geometry, guide: { ...guide, cues }, ends };
 }
+
+export const joinShapes = (shapes: readonly LegShape[]): JoinedShapes =>
+  finish(joinShapesInSteps(shapes));
 
 export function splitShape({ geometry, guide }: LegShape, atM: number): LegShape[] {
   const distances = distancesAlong(geometry);

@@ -1,10 +1,11 @@
 import { distancesAlong, lengthM } from '../geo/line';
 import { distanceM, toLatLon } from '../geo/point';
-import { measureLine, type LineFigures } from '../route/grade';
+import { measureLineInSteps, type LineFigures } from '../route/grade';
 import { sliceGuide } from '../route/guide';
 import { levelOwnLegs } from '../route/heights';
 import type { Route, Waypoint } from '../schemas/route';
-import { joinShapes } from './legShape';
+import { finish, type Steps } from '../steps';
+import { joinShapesInSteps } from './legShape';
 import { legsOf, type LegShape, type LegShapes, type Plan } from './plan';
 
 /** The parts of a route that come from its plan. */
@@ -23,9 +24,9 @@ export const hasLength = (line: Pick<PlannedLine, 'distanceM'>): boolean =>
 export const shortfallM = (waypoint: Waypoint, geometry: Route['geometry']): number =>
   distanceM(waypoint, toLatLon(geometry[waypoint.index]));
 
-export function plannedLineOf(plan: Plan, shapes: LegShapes): PlannedLine {
+export function* plannedLineInSteps(plan: Plan, shapes: LegShapes): Steps<PlannedLine> {
   const legs = legsOf(plan, shapes);
-  const { geometry, guide, ends } = joinShapes(legs.map(({ shape }) => shape));
+  const { geometry, guide, ends } = yield* joinShapesInSteps(legs.map(({ shape }) => shape));
   const waypoints = plan.stops.map(({ exact, gap: _gap, ...stop }, i): Waypoint => {
     const leg = legs[i - 1];
     const unrouted = leg?.mode === 'smart' && !leg.settled;
@@ -53,9 +54,12 @@ export function plannedLineOf(plan: Plan, shapes: LegShapes): PlannedLine {
     waypoints,
     geometry: level,
     guide: partial && isBlank ? undefined : { ...guide, ...(partial && { partial }) },
-    ...measureLine(level),
+    ...(yield* measureLineInSteps(level)),
   };
 }
+
+export const plannedLineOf = (plan: Plan, shapes: LegShapes): PlannedLine =>
+  finish(plannedLineInSteps(plan, shapes));
 
 /** Takes a route apart for editing. Only hand-drawn legs that lack heights are left to be found. */
 export function planOf({

@@ -2,9 +2,10 @@ import type { Leg } from '../api/routing';
 import type { LatLon } from '../geo/point';
 import { DIRT_SURFACES, surfaceReport } from '../route/guide';
 import { tidyOptions, type Avoidable } from '../schemas/routeOptions';
+import type { Steps } from '../steps';
 import { newStop, type NamedPoint } from './edits';
 import { legsOf, type Plan } from './plan';
-import { plannedLineOf, type PlannedLine } from './plannedLine';
+import { plannedLineInSteps, type PlannedLine } from './plannedLine';
 
 export const WAY_PROFILE = 'offroad';
 const MORE_DIRT_M = 300;
@@ -20,19 +21,19 @@ export interface WayTo {
   unratedM: number;
 }
 
-export function wayTo(
+export function* wayTo(
   from: LatLon,
   to: NamedPoint,
   style: WayTo['style'],
   leg: Leg,
   avoid?: Avoidable[],
-): WayTo {
+): Steps<WayTo> {
   const plan: Plan = {
     profile: WAY_PROFILE,
     options: tidyOptions({ avoid }),
     stops: [from, to].map((end) => newStop(end, 'smart')),
   };
-  const line = plannedLineOf(plan, { [legsOf(plan, {})[0].key]: leg });
+  const line = yield* plannedLineInSteps(plan, { [legsOf(plan, {})[0].key]: leg });
   const { shares } = surfaceReport(leg.guide, leg.distanceM);
   const lengthOn = (surfaces: readonly string[]): number =>
     shares.reduce(

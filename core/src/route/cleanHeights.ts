@@ -6,6 +6,7 @@ import {
   gradeBetween,
   LEAST_JUMP_M,
   median,
+  READINGS_AT_ONCE,
   STEP_MENDS,
   withoutExcursions,
   withoutSettling,
@@ -60,10 +61,11 @@ function measuredPoints(distances: Float64Array, heights: Heights): number[] {
 }
 
 /** Points that lie too close to show a grade, as at a stop, become one reading: their median. */
-function readingsOf(distances: Float64Array, heights: Heights): Reading[] {
+function* readingsOf(distances: Float64Array, heights: Heights): Steps<Reading[]> {
   const points = measuredPoints(distances, heights);
   const readings: Reading[] = [];
   for (let start = 0, end = 1; start < points.length; start = end++) {
+    if (readings.length % READINGS_AT_ONCE === 0) yield;
     const first = points[start];
     while (distances[points[end]] - distances[first] < READING_M) end++;
     const last = points[end - 1];
@@ -91,14 +93,13 @@ function heightBetween(a: Reading, b: Reading, atM: number): number {
 }
 
 /** Part by part, since one line may come from many devices. */
-function gaugeNoise(readings: Reading[]): void {
-  const strays = readings
-    .slice(1, -1)
-    .map(({ atM, heightM }, i) =>
-      Math.abs(heightM - heightBetween(readings[i], readings[i + 2], atM)),
-    );
+function* gaugeNoise(readings: Reading[]): Steps<void> {
+  const strays = yield* mapInSteps(readings.slice(1, -1), ({ atM, heightM }, i) =>
+    Math.abs(heightM - heightBetween(readings[i], readings[i + 2], atM)),
+  );
   if (strays.length < NOISE_READINGS / 2) return;
   for (let start = 0; start < readings.length; start += NOISE_READINGS) {
+    if (start % READINGS_AT_ONCE < NOISE_READINGS) yield;
     const around = strays.slice(Math.max(0, start - NOISE_READINGS), start + 2 * NOISE_READINGS);
     // The median stray of pure noise is 0.83 of its standard deviation.
     const noiseM = Math.min(NOISE_M.most, median(around) / 0.83);
@@ -152,17 +153,14 @@ export function* cleanHeightsInSteps(
   canFill: (point: number, holeM: number) => boolean = () => false,
 ): Steps<Heights> {
   const cleaned = new Float64Array(heights.length).fill(NaN);
-  const found = readingsOf(distances, heights);
+  const found = yield* readingsOf(distances, heights);
   if (found.length === 0) return cleaned;
-  yield;
-  gaugeNoise(found);
+  yield* gaugeNoise(found);
   let sound = found;
   // Many faults together pass for noise, and hide the smaller ones among them.
   for (const mend of [withoutExcursions, withoutExcursions, withoutSettling, ...STEP_MENDS]) {
-    yield;
-    const mended = mend(sound);
-    yield;
-    if (mended.length < sound.length) gaugeNoise(mended);
+    const mended = yield* mend(sound);
+    if (mended.length < sound.length) yield* gaugeNoise(mended);
     sound = mended;
   }
   const readings = yield* mapInSteps(sound, (reading, index) => smoothed(reading, index, sound));

@@ -2,8 +2,8 @@ import type { TurnOff } from '../api/routing';
 import { pointAt } from '../geo/line';
 import { indexOfLine, type LineIndex } from '../geo/lineIndex';
 import { toLatLon, type LatLon, type LinePoint } from '../geo/point';
-import { simplifyLine } from '../geo/simplify';
-import { memoize } from '../memoize';
+import { simplifyLineInSteps } from '../geo/simplify';
+import { memoizeSteps } from '../memoize';
 import { POI_CORRIDOR_M, type Poi } from '../schemas/place';
 import type { Landmark } from '../schemas/route';
 import { mapInSteps, type Steps } from '../steps';
@@ -40,8 +40,10 @@ export interface RoutePois {
 }
 
 /** A line of any length, thinned and cut into pieces that are small enough to ask about. */
-export const corridorPieces = memoize((line: readonly LinePoint[]): LinePoint[][] => {
-  const thinned = simplifyLine(line, THINNING_M);
+export const corridorPieces = memoizeSteps(function* (
+  line: readonly LinePoint[],
+): Steps<LinePoint[][]> {
+  const thinned = yield* simplifyLineInSteps(line, THINNING_M);
   const pieces: LinePoint[][] = [];
   for (let first = 0; first < thinned.length - 1; first += PIECE_POINTS - 1) {
     pieces.push(thinned.slice(first, first + PIECE_POINTS));
@@ -94,7 +96,7 @@ export function* placeAlong(
   candidates: readonly Poi[],
   hasData: (point: LatLon) => boolean,
 ): Steps<RoutePois> {
-  const index = indexOfLine(line);
+  const index = yield* indexOfLine.inSteps(line);
   const passes = yield* mapInSteps(candidates, (poi) => passesOf(index, poi), 10);
   yield;
   return {

@@ -34,7 +34,7 @@ function* forEachWindow(
   leastPct = Infinity,
   visit?: (fromM: number, toM: number, gradePct: number) => void,
 ): Steps<number> {
-  const distances = distancesAlong(line);
+  const distances = yield* distancesAlong.inSteps(line);
   const last = line.length - 1;
   const lastStartM = distances[last] - WINDOW_M;
   // NaN where the height is unknown.

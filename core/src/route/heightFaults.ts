@@ -4,6 +4,8 @@
  * Grades here are fractions, not percentages.
  */
 
+import { countInSteps, type Steps } from '../steps';
+
 /** A reading that stands for the points `first` to `last` of a line. */
 export interface Reading {
   atM: number;
@@ -30,6 +32,7 @@ interface Jump {
 
 type Mouth = Pick<Jump, 'from' | 'to'>;
 
+export const READINGS_AT_ONCE = 1000;
 const SHARP = 0.22;
 const UNRIDEABLE = 0.56;
 const SHEER = 2;
@@ -80,9 +83,10 @@ function trendAt(readings: Reading[], index: number): number {
   return median(grades);
 }
 
-function findJumps(readings: Reading[], leastGrade: number, trend = trendAt): Jump[] {
+function* findJumps(readings: Reading[], leastGrade: number, trend = trendAt): Steps<Jump[]> {
   const jumps: Jump[] = [];
   for (let i = 0; i < readings.length - 1; i++) {
+    if (i % READINGS_AT_ONCE === 0) yield;
     const grade = gradeBetween(readings[i], readings[i + 1]);
     if (Math.abs(grade) < leastGrade - STEEPEST_TREND) continue;
     const excess = grade - trend(readings, i);
@@ -144,11 +148,12 @@ function footOf(readings: Reading[], flank: Jump, side: number, grade: number): 
 }
 
 /** Drops wild points, a cliff's height taken beside the road, and the mountain over a tunnel. */
-export function withoutExcursions(readings: Reading[]): Reading[] {
-  return [SHEER, SHARP, UNRIDEABLE].reduce((kept, leastGrade) => {
+export function* withoutExcursions(readings: Reading[]): Steps<Reading[]> {
+  let kept = readings;
+  for (const leastGrade of [SHEER, SHARP, UNRIDEABLE]) {
     // On a long flank the trend would be the flank itself.
-    const jumps = findJumps(kept, leastGrade, () => 0);
-    if (jumps.length === 0) return kept;
+    const jumps = yield* findJumps(kept, leastGrade, () => 0);
+    if (jumps.length === 0) continue;
     const dropped = new Uint8Array(kept.length);
     for (let i = 0; i < jumps.length; i++) {
       const back = findReturn(kept, jumps, i);
@@ -157,15 +162,17 @@ export function withoutExcursions(readings: Reading[]): Reading[] {
       dropped.fill(1, footOf(kept, jumps[i], -1, across) + 1, footOf(kept, jumps[back], 1, across));
       i = back;
     }
-    return kept.filter((_, i) => !dropped[i]);
-  }, readings);
+    kept = kept.filter((_, i) => !dropped[i]);
+  }
+  return kept;
 }
 
 /**
  * Drops first heights that close in on the true ones ever more slowly. A real pitch keeps its grade
  * and then ends, and a valley's side eases evenly.
  */
-export function withoutSettling(readings: Reading[]): Reading[] {
+export function* withoutSettling(readings: Reading[]): Steps<Reading[]> {
+  yield;
   const strides: { from: number; grade: number }[] = [];
   let side = 0;
   for (let from = 0, to = 1; to < readings.length; to++) {
@@ -281,7 +288,7 @@ function findFreeze(readings: Reading[], step: Jump, limit: number): number | un
 }
 
 /** Moves the parts between steps up or down to meet the longest one. */
-function closeSteps(readings: Reading[], steps: Jump[]): void {
+function* closeSteps(readings: Reading[], steps: Jump[]): Steps<void> {
   const starts = [0, ...steps.map(({ to }) => to)];
   const ends = [...steps.map(({ from }) => from), readings.length - 1];
   const lengths = starts.map((start, i) => readings[ends[i]].atM - readings[start].atM);
@@ -292,6 +299,7 @@ function closeSteps(readings: Reading[], steps: Jump[]): void {
       shiftM -= side * steps[side > 0 ? part - 1 : part].excessM;
       const [near, far] = side > 0 ? [starts[part], ends[part]] : [ends[part], starts[part]];
       for (let i = near; i !== far + side; i += side) {
+        if (i % READINGS_AT_ONCE === 0) yield;
         shiftM -= within(shiftM, SHIFT_FADE * Math.abs(readings[i].atM - readings[i - side].atM));
         readings[i].heightM += shiftM;
         readings[i].shiftM += shiftM;
@@ -300,9 +308,9 @@ function closeSteps(readings: Reading[], steps: Jump[]): void {
   }
 }
 
-function mendSteps(readings: Reading[], leastGrade: number): Reading[] {
+function* mendSteps(readings: Reading[], leastGrade: number): Steps<Reading[]> {
   const last = readings.length - 1;
-  const steps = findJumps(readings, leastGrade)
+  const steps = (yield* findJumps(readings, leastGrade))
     .filter((jump) => isStep(readings, jump))
     .map((step, i, all) =>
       steepnessOf(readings, step) > UNRIDEABLE
@@ -312,7 +320,8 @@ function mendSteps(readings: Reading[], leastGrade: number): Reading[] {
   const dropped = new Uint8Array(readings.length);
   const joins: Jump[] = [];
   let mended = 0;
-  steps.forEach((step, i) => {
+  const mendStep = (i: number): void => {
+    const step = steps[i];
     if (step.to <= mended) return;
     const next = steps[i + 1];
     const drift = findDrift(readings, step, -1, mended);
@@ -324,8 +333,9 @@ function mendSteps(readings: Reading[], leastGrade: number): Reading[] {
     if ((start ?? end) === undefined) joins.push(step);
     mended = end ?? step.to;
     dropped.fill(1, (start ?? step.from) + 1, mended);
-  });
-  closeSteps(readings, joins);
+  };
+  yield* countInSteps(steps.length, mendStep, 10);
+  yield* closeSteps(readings, joins);
   return readings.filter((_, i) => !dropped[i]);
 }
 

@@ -1,4 +1,4 @@
-import { cumulativeM, lengthM, segmentAt } from '../geo/line';
+import { cumulativeM, distancesAlong, lengthM, segmentAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { MAX_FILE_POINTS } from '../schemas/common';
 import type { Guide, SurfaceSpan } from '../schemas/guide';
@@ -132,8 +132,7 @@ export function* correctHeightsInSteps<Line extends RouteLine>(
 ): Steps<Line & RouteLine & LineFigures> {
   const imported = yield* asImportedInSteps(route);
   const { waypoints, geometry: line } = imported;
-  const distances = cumulativeM(line);
-  yield;
+  const distances = yield* distancesAlong.inSteps(line);
   const heights = heightsOf(line);
   const map = match && Float64Array.from(match.heights, (heightM) => heightM ?? NaN);
   const road = map && roadHeights(distances, map, match.guide);
@@ -173,7 +172,7 @@ export function* correctHeightsInSteps<Line extends RouteLine>(
     return isOwn && !!road && !Number.isNaN(road[to - 1] + road[to]);
   };
   const room = Math.max(0, MAX_FILE_POINTS - line.length);
-  const detailed = withPointsAdded(
+  const detailed = yield* withPointsAdded(
     { ...imported, ...(match && { guide: match.guide }), geometry: corrected, ownHeights },
     match?.between.filter(isOnOwnRoad).slice(0, room) ?? [],
   );

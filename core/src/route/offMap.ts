@@ -1,5 +1,5 @@
 import { covers } from '../geo/coverage';
-import { cumulativeM, pointAt } from '../geo/line';
+import { distancesAlong, pointAt } from '../geo/line';
 import { toLatLon } from '../geo/point';
 import { decodeLine, encodeLine } from '../geo/polyline';
 import type { RegionInfo } from '../schemas/region';
@@ -27,7 +27,7 @@ export function offMapOf({
     .sort((a, b) => b.lengthM - a.lengthM)
     .slice(0, MAX_PLACES);
   if (spans.length === 0) return undefined;
-  const distances = cumulativeM(geometry);
+  const distances = distancesAlong(geometry);
   const stepM = Math.max(STEP_M, spans.reduce((sum, span) => sum + span.lengthM, 0) / MAX_PLACES);
   const places = spans.flatMap(({ fromM, lengthM }) => {
     const steps = Math.ceil(lengthM / stepM);

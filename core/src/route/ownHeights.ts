@@ -1,4 +1,4 @@
-import { cumulativeM, pointAt } from '../geo/line';
+import { distancesAlong, pointAt } from '../geo/line';
 import type { LinePoint } from '../geo/point';
 import { decodeLine, encodeLineInSteps } from '../geo/polyline';
 import type { OwnHeights, Route, Waypoint } from '../schemas/route';
@@ -42,20 +42,20 @@ export function* noteOwnHeightsInSteps({ geometry, waypoints }: RouteLine): Step
 }
 
 /** Puts points along a line, which leave its course as it is. */
-export function withPointsAdded<Line extends RouteLine>(
+export function* withPointsAdded<Line extends RouteLine>(
   route: Line,
   stations: readonly Station[],
-): Line {
+): Steps<Line> {
   const { geometry, waypoints, ownHeights } = route;
   if (!ownHeights || stations.length === 0) return route;
-  const distances = cumulativeM(geometry);
-  const added = stations.map(([atM, heightM]): LinePoint => {
+  const distances = yield* distancesAlong.inSteps(geometry);
+  const added = yield* mapInSteps(stations, ([atM, heightM]): LinePoint => {
     const [lat, lon] = pointAt(geometry, distances, atM);
     return [Number(lat.toFixed(7)), Number(lon.toFixed(7)), heightM];
   });
   const line: LinePoint[] = [];
   let next = 0;
-  const indices = geometry.map((point, i) => {
+  const indices = yield* mapInSteps(geometry, (point, i) => {
     while (stations[next]?.[0] < distances[i]) line.push(added[next++]);
     return line.push(point) - 1;
   });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { BackByPlan } from '@dustline/core/live/backBy';
 import type { Route } from '@dustline/core/schemas/route';
 import { formatDuration } from '@dustline/core/text/units';
@@ -29,13 +29,16 @@ interface BackByFormProps {
 }
 
 export function BackByForm({ plan, onDone }: BackByFormProps): ReactElement {
-  const { backBy, phone } = useSession();
+  const { backBy, safety, phone } = useSession();
   const now = useNow();
   const inHours = (hours: number): number => Math.ceil((now + hours * HOUR_MS) / STEP_MS) * STEP_MS;
   const [dueAt, setDueAt] = useState(plan && plan.dueAt > now ? plan.dueAt : inHours(USUAL_HOURS));
   const { scope, picker } = useScopeChoice(plan?.scopeId);
   const inUse = useRouteInUse();
   const [route, setRoute] = useState<Route | null | undefined>(plan ? undefined : (inUse ?? null));
+  useEffect(() => {
+    if (route) void safety.thinRoute(route);
+  }, [safety, route]);
   const set = useAction(async () => {
     backBy.setBackBy({ dueAt, scopeId: scope?.id, route });
     onDone();

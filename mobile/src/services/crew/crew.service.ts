@@ -7,14 +7,17 @@ import { isOnDuty } from '@dustline/core/live/scopes';
 import { finderOf } from '@dustline/core/navigation/passes';
 import { optionOf, presentDay } from '@dustline/core/rally/days';
 import type { RideEvent, Scope } from '@dustline/core/schemas/scope';
+import type { Steps } from '@dustline/core/steps';
 import { SECOND_MS } from '@dustline/core/time';
 import type { DayEntries } from '../groups/dayEntries.service';
 import type { LivePositions } from '../groups/livePositions.service';
 import type { QuickMessages } from '../groups/quickMessages.service';
 import type { LiveNeeds } from '../groups/scopes.service';
 import type { Routes } from '../library/routes.service';
+import { finishInSlices } from '../runtime/inSlices';
 
 const SHOWN_MS = 12 * SECOND_MS;
+const RIDERS_AT_ONCE = 20;
 
 /** By an event's route, then by rider. A changed route has a new id, and so starts afresh. */
 type RouteProgress = Record<string, ProgressByRider>;
@@ -24,6 +27,16 @@ interface CrewNeeds extends LiveNeeds {
   live: LivePositions;
   quickMessages: QuickMessages;
   routes: Routes;
+}
+
+function ridersByRoute(event: RideEvent): { routeId: string; userIds: string[] }[] {
+  const day = presentDay(event);
+  return day.options.map((option) => ({
+    routeId: option.route?.id ?? '',
+    userIds: event.members.flatMap((member) =>
+      optionOf(day, member) === option ? member.userId : [],
+    ),
+  }));
 }
 
 export type Crew = ReturnType<typeof createCrew>;
@@ -50,14 +63,9 @@ export function createCrew(needs: CrewNeeds) {
   }
 
   function follow(event: RideEvent, positions = positionsIn(event)): RouteProgress {
-    const day = presentDay(event);
     const followed: RouteProgress = {};
-    for (const option of day.options) {
-      const routeId = option.route?.id ?? '';
+    for (const { routeId, userIds } of ridersByRoute(event)) {
       const [route, known = {}] = [routes.heldRoute(routeId), progressByRoute[routeId]];
-      const userIds = event.members.flatMap((member) =>
-        optionOf(day, member) === option ? member.userId : [],
-      );
       followed[routeId] = route
         ? trackRiders(finderOf(route.geometry), known, userIds, positions)
         : known;
@@ -65,6 +73,24 @@ export function createCrew(needs: CrewNeeds) {
     Object.assign(progressByRoute, followed);
     return followed;
   }
+
+  /** Each step starts from the progress and positions as they then are, so it can undo nothing. */
+  function* followInSteps(event: RideEvent): Steps<void> {
+    for (const { routeId, userIds } of ridersByRoute(dayEntries.withUnsent(event))) {
+      for (let first = 0; first < userIds.length; first += RIDERS_AT_ONCE) {
+        const [route, known = {}] = [routes.heldRoute(routeId), progressByRoute[routeId]];
+        if (!route) break;
+        const some = userIds.slice(first, first + RIDERS_AT_ONCE);
+        const tracked = trackRiders(finderOf(route.geometry), known, some, positionsIn(event));
+        progressByRoute[routeId] = { ...known, ...tracked };
+        yield;
+      }
+    }
+  }
+
+  const catchUp = (event: RideEvent): Promise<void> =>
+    finishInSlices(runtime.briefPauses(), followInSteps(event));
+  const activeEvents = (): RideEvent[] => scopes.active().filter((scope) => scope.type === 'event');
 
   function readCrewBoard(heard: RideEvent, now: number): CrewBoard {
     const event = dayEntries.withUnsent(heard);
@@ -104,8 +130,10 @@ export function createCrew(needs: CrewNeeds) {
       concernsByDay = (await storedConcerns.load()) ?? {};
     },
     everyMs: 20 * SECOND_MS,
-    async tick(now) {
-      const events = scopes.active().filter((scope) => scope.type === 'event');
+    async tick() {
+      for (const event of activeEvents()) await catchUp(event);
+      if (runtime.signal.aborted) return;
+      const [events, now] = [activeEvents(), runtime.now()];
       if (events.length === 0 && Object.keys(progressByRoute).length === 0) return;
       progressByRoute = Object.assign(
         {},
@@ -123,6 +151,8 @@ export function createCrew(needs: CrewNeeds) {
 
   return {
     readCrewBoard,
+    /** Follows an event's riders in slices, which leaves the next reading of its board little to do. */
+    catchUp,
     positionsIn,
     /** Of those who ride this route of an event, as of the board's last reading. */
     progressOn: (routeId: string) => progressByRoute[routeId] ?? {},

@@ -9,7 +9,7 @@ import { RECENT_MS } from '@dustline/core/live/company';
 import { placedRiders, type PlacedRider } from '@dustline/core/live/roster';
 import { isOnDuty } from '@dustline/core/live/scopes';
 import { finderOf } from '@dustline/core/navigation/passes';
-import type { Group, RideEvent } from '@dustline/core/schemas/scope';
+import type { Group, RideEvent, Scope } from '@dustline/core/schemas/scope';
 import { SECOND_MS } from '@dustline/core/time';
 import { createGapStore, NO_GAPS, type GapState } from '../../stores/gapStore';
 import type { LivePositions } from '../groups/livePositions.service';
@@ -121,7 +121,6 @@ export function createGaps(needs: GapNeeds): { store: StoreApi<GapState> } {
   }
 
   async function tick(now: number): Promise<void> {
-    const here = position.ownSighting();
     const scope = sharing.currentScope();
     if (!scope || scope.members.length < 2) {
       watch = {};
@@ -134,6 +133,14 @@ export function createGaps(needs: GapNeeds): { store: StoreApi<GapState> } {
     )
       return;
     measuredAt = now;
+    if (scope.type === 'event') await crew.catchUp(scope);
+    // The rider may have left it, or signed out, meanwhile.
+    const current = sharing.currentScope();
+    if (current?.id === scope.id && !runtime.signal.aborted) await measure(current, runtime.now());
+  }
+
+  async function measure(scope: Scope, now: number): Promise<void> {
+    const here = position.ownSighting();
     const { id, units } = rider();
     const { mates, route, order } =
       scope.type === 'event' ? eventRide(scope, now) : groupRide(scope);

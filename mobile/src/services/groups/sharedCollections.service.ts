@@ -4,15 +4,17 @@ import { membersOf } from '@dustline/core/collection/listing';
 import { MAX_SHARED_COLLECTION_ROUTES } from '@dustline/core/schemas/collection';
 import { MAX_LANDMARKS, type Route } from '@dustline/core/schemas/route';
 import type { SharedRoute } from '@dustline/core/schemas/scope';
+import type { Basics } from '../basics';
 import type { SavedImport } from '../library/collectionImport.service';
 import type { Collections } from '../library/collections.service';
 import type { Landmarks } from '../library/landmarks.service';
 import type { Library } from '../library/library.service';
 import type { Routes } from '../library/routes.service';
+import { finishInSlices } from '../runtime/inSlices';
 import type { ScopeCalls } from './scopeCalls.service';
 import type { SharedRoutes } from './sharedRoutes.service';
 
-interface SharedCollectionNeeds {
+interface SharedCollectionNeeds extends Basics {
   library: Library;
   routes: Routes;
   landmarks: Landmarks;
@@ -22,7 +24,7 @@ interface SharedCollectionNeeds {
 }
 
 export function createSharedCollections(needs: SharedCollectionNeeds) {
-  const { library, routes, collections, scopeCalls, sharedRoutes } = needs;
+  const { runtime, library, routes, collections, scopeCalls, sharedRoutes } = needs;
   return {
     /** Sends one route after another. Sharing again completes it, or brings it up to date. */
     async shareCollection(
@@ -44,13 +46,9 @@ export function createSharedCollections(needs: SharedCollectionNeeds) {
       for (const [i, routeId] of routeIds.entries()) {
         onProgress?.(i / routeIds.length);
         const route = await routes.loadRoute(routeId);
-        if (route)
-          await scopeCalls.shareRoute(groupId, needs.landmarks.withLandmarks(route), {
-            id,
-            name,
-            days,
-            routeIds,
-          });
+        if (!route) continue;
+        const whole = await finishInSlices(runtime, needs.landmarks.withLandmarksInSteps(route));
+        await scopeCalls.shareRoute(groupId, whole, { id, name, days, routeIds });
       }
     },
 

@@ -18,6 +18,7 @@ import type { Library } from '../library/library.service';
 import type { Routes } from '../library/routes.service';
 import type { Position } from '../position/position.service';
 import type { Routing } from '../routing/routing.service';
+import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 import type { Guidance } from './guidance.service';
@@ -64,7 +65,8 @@ export function createGo(needs: GoNeeds) {
       ? guidance.detourTerms()
       : ({ ...routing.store.getState(), profile: WAY_PROFILE } as const);
     const request = { from, to: end, quickest: style === 'quick', profile, avoid, date, blocked };
-    const way = wayTo(from, to, style, await routing.findLeg(request, signal), avoid);
+    const leg = await routing.findLeg(request, signal);
+    const way = await finishInSlices(runtime.briefPauses(), wayTo(from, to, style, leg, avoid));
     if (!hasLength(way.line)) throw new Refusal('no_path', 'No road or track leads any closer.');
     return way;
   }

@@ -6,6 +6,7 @@ import { beginFollowing, carryOver, NEW_JOURNEY } from '@dustline/core/navigatio
 import type { Following } from '@dustline/core/navigation/navigator';
 import type { Route } from '@dustline/core/schemas/route';
 import type { User } from '@dustline/core/schemas/user';
+import type { Steps } from '@dustline/core/steps';
 import type { LivePositions } from '../groups/livePositions.service';
 import type { QuickMessages } from '../groups/quickMessages.service';
 import type { LiveNeeds } from '../groups/scopes.service';
@@ -55,9 +56,13 @@ export function createGuidance(needs: GuidanceNeeds) {
     ...route,
     landmarks: landmarks.landmarksOf(route),
   });
+  function* courseSteps(route: Route): Steps<unknown> {
+    yield* landmarks.landmarksInSteps(route);
+    return yield* buildCourseInSteps(lineOf(route), rider());
+  }
   /** A course's slow parts are kept once they are worked out, so the journey then changes in one go. */
   const prepareCourse = (route: Route): Promise<unknown> =>
-    finishInSlices(runtime, buildCourseInSteps(lineOf(route), rider()));
+    finishInSlices(runtime, courseSteps(route));
   const rebuilt = (line?: CourseLine, before?: Following): Following | undefined =>
     line && before && carryOver(before, buildCourse(line, rider()));
 

@@ -62,8 +62,6 @@ export function createJourneyRecord(
     bookmark?: Bookmark,
   ): Promise<Following | undefined> {
     if (!line || !bookmark) return undefined;
-    // Reading it was a slice already.
-    await pauses.pause();
     const course = await finishInSlices(pauses, buildCourseInSteps(line, rider()));
     const isSame = course.finder.lengthM === bookmark.lengthM;
     return { course, state: isSame ? withCallsForgotten(bookmark.state) : NAVIGATOR_START };
@@ -86,13 +84,12 @@ export function createJourneyRecord(
       if (routeId) await runtime.attempt(() => holdRoute(routeId));
       const route = routes.heldRoute(routeId);
       const leg = (writtenLeg = await storedLeg.load());
+      // Reading them was a slice already.
+      await pauses.pause();
+      const marked = route && (await finishInSlices(pauses, landmarks.landmarksInSteps(route)));
       const journey = {
         ...NEW_JOURNEY,
-        route: await reopen(
-          pauses,
-          route && { ...route, landmarks: landmarks.landmarksOf(route) },
-          kept.route,
-        ),
+        route: await reopen(pauses, route && { ...route, landmarks: marked }, kept.route),
         detour: detour && { ...detour, way: await reopen(pauses, leg, detour.way) },
         waiting,
         blocks,

@@ -71,7 +71,7 @@ export function createOnward(needs: OnwardNeeds) {
 
   function* reversal(source: Route): Steps<Route> {
     return {
-      ...landmarks.withLandmarks(source),
+      ...(yield* landmarks.withLandmarksInSteps(source)),
       ...library.newIdentity(),
       ...(yield* measured(yield* reverseSection(source))),
       name: withSuffix(source.name, ' in reverse'),

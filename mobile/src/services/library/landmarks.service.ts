@@ -1,7 +1,8 @@
 import { createStore } from 'zustand';
-import { landmarksAlong } from '@dustline/core/collection/landmarks';
-import { memoize } from '@dustline/core/memoize';
+import { landmarksAlongInSteps } from '@dustline/core/collection/landmarks';
+import { memoizeSteps } from '@dustline/core/memoize';
 import { MAX_LANDMARKS, type Landmark, type Route } from '@dustline/core/schemas/route';
+import { finish, type Steps } from '@dustline/core/steps';
 import type { Basics } from '../basics';
 import { createEvent } from '../runtime/event.service';
 import type { Library } from './library.service';
@@ -18,16 +19,21 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
 
   const ofCollections = (route: Route): Landmark[] =>
     collectionIdsOf(route.id).flatMap((id) => ofCollection.get(id) ?? []);
-  const findAlong = (route: Route): Landmark[] =>
-    landmarksAlong(route, [...ofCollections(route), ...library.store.getState().places]);
+  const findAlong = (route: Route): Steps<Landmark[]> =>
+    landmarksAlongInSteps(route, [...ofCollections(route), ...library.store.getState().places]);
   /** Holds a new function whenever the answers may have changed. */
-  const store = createStore(() => ({ landmarksOf: memoize(findAlong) }));
+  const store = createStore(() => ({ landmarksOf: memoizeSteps(findAlong) }));
+
+  function* withLandmarksInSteps(route: Route): Steps<Route> {
+    const along = yield* landmarksAlongInSteps(route, ofCollections(route));
+    return { ...route, landmarks: along.slice(0, MAX_LANDMARKS) };
+  }
 
   library.onChanged(({ id, kind, item }) => {
     if (kind !== 'collection' && kind !== 'place') return;
     if (item?.kind === 'collection') ofCollection.set(id, item.landmarks);
     else ofCollection.delete(id);
-    store.setState({ landmarksOf: memoize(findAlong) });
+    store.setState({ landmarksOf: memoizeSteps(findAlong) });
     return changed.emit();
   });
 
@@ -36,11 +42,10 @@ export function createLandmarks({ runtime, library }: Basics & { library: Librar
     onChanged: changed.on,
     /** The marked places along a route: its own, its collection's and the rider's. */
     landmarksOf: (route: Route) => store.getState().landmarksOf(route),
+    landmarksInSteps: (route: Route) => store.getState().landmarksOf.inSteps(route),
     /** A route that holds its collection's places itself, for a copy that goes elsewhere. */
-    withLandmarks: (route: Route): Route => ({
-      ...route,
-      landmarks: landmarksAlong(route, ofCollections(route)).slice(0, MAX_LANDMARKS),
-    }),
+    withLandmarks: (route: Route): Route => finish(withLandmarksInSteps(route)),
+    withLandmarksInSteps,
     /** Reads what `landmarksOf` needs. The repository does so before it hands a route out. */
     async loadLandmarks(routeId: string): Promise<void> {
       for (const id of collectionIdsOf(routeId).filter((one) => !ofCollection.has(one))) {

@@ -3,6 +3,7 @@ import { libraryApi } from '@dustline/core/api/library';
 import { statusApi } from '@dustline/core/api/status';
 import { isKnownKind } from '@dustline/core/library/kinds';
 import { digestFields, mergeEdits } from '@dustline/core/library/merge';
+import { piecesInSteps } from '@dustline/core/library/pieces';
 import {
   afterEdit,
   afterMerge,
@@ -20,6 +21,7 @@ import {
 } from '@dustline/core/schemas/library';
 import { explainError } from '../../utils/errors';
 import type { Basics } from '../basics';
+import { finishInSlices } from '../runtime/inSlices';
 import { createDownload, upload } from './libraryTransfer.service';
 import type { Change, Entry, LocalLibrary } from './localLibrary.service';
 
@@ -113,7 +115,8 @@ export function createLibrarySync(
       // Saving, reading and packing a long item each take a slice of their own.
       const item = await runtime.pause().then(() => local.read(version.id));
       await runtime.pause();
-      if (isCurrent()) await receive(await upload(net.api, version, item, signal), signal);
+      const pieces = item ? await finishInSlices(runtime, piecesInSteps(item)) : [];
+      if (isCurrent()) await receive(await upload(net.api, version, pieces, signal), signal);
     } catch (error) {
       if (isPassing(error)) throw error;
       await local.change(() =>

@@ -1,7 +1,7 @@
 import { Refusal } from '@dustline/core/api/errors';
 import { libraryApi } from '@dustline/core/api/library';
-import { fromPieces, toPieces } from '@dustline/core/library/pieces';
-import type { LibraryItem, SentVersion, Version } from '@dustline/core/schemas/library';
+import { fromPieces } from '@dustline/core/library/pieces';
+import type { SentVersion, Version } from '@dustline/core/schemas/library';
 import { MINUTE_MS } from '@dustline/core/time';
 import type { Api } from '../net/server.service';
 
@@ -11,10 +11,9 @@ const PIECE_TIMEOUT_MS = MINUTE_MS;
 export async function upload(
   api: Api,
   offered: Version,
-  item: LibraryItem | undefined,
+  pieces: string[],
   signal: AbortSignal,
 ): Promise<SentVersion> {
-  const pieces = item ? toPieces(item) : [];
   const version = { ...offered, pieceCount: pieces.length };
   // A long item first asks how far the last try got.
   let piece = pieces.length === 1 ? { index: 0, text: pieces[0] } : undefined;

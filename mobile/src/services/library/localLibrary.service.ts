@@ -87,12 +87,12 @@ export function createLocalLibrary(
 
   async function keep(changes: Change[]): Promise<void> {
     const replaced = changes.flatMap(({ version }) => entries.get(version.id) ?? []);
-    const added = changes.map(({ item, ...entry }) =>
-      item ? { ...entry, summary: summaryOf(item) } : entry,
-    );
+    const added: Entry[] = [];
     try {
-      await inSlices(runtime, changes, async ({ item, version }) => {
-        if (item && version.contentId) await content(version.contentId).save(item);
+      await inSlices(runtime, changes, async ({ item, ...entry }) => {
+        added.push(item ? { ...entry, summary: summaryOf(item) } : entry);
+        const { contentId } = entry.version;
+        if (item && contentId) await content(contentId).save(item, runtime.briefPauses());
       });
       // This one line is the commit: until it is whole, the library is as it was.
       await log.append([added]);

@@ -3,9 +3,13 @@ import { packApi } from '@dustline/core/api/packs';
 import { centreOf } from '@dustline/core/geo/bounds';
 import { covers } from '@dustline/core/geo/coverage';
 import { toLatLon } from '@dustline/core/geo/point';
-import { decodeLine } from '@dustline/core/geo/polyline';
 import { BLOCK_SIDE, cellBounds } from '@dustline/core/map/cells';
-import { cellsInSteps, type PackShape, type TileKey } from '@dustline/core/offline/packShape';
+import {
+  cellsInSteps,
+  centrelinesOf,
+  type PackShape,
+  type TileKey,
+} from '@dustline/core/offline/packShape';
 import { mapLayerSchema, type MapLayer } from '@dustline/core/schemas/region';
 import { mapInSteps } from '@dustline/core/steps';
 import { MINUTE_MS } from '@dustline/core/time';
@@ -37,7 +41,7 @@ export async function estimatePack(
     runtime,
     'box' in shape
       ? mapInSteps(cells, (cell) => covers(coverage, centreOf(cellBounds(cell))))
-      : mapInSteps(shape.polylines.flatMap(decodeLine), (at) => covers(coverage, toLatLon(at))),
+      : mapInSteps(centrelinesOf(shape.polylines).flat(), (at) => covers(coverage, toLatLon(at))),
   );
   if (!isMapped.includes(true)) {
     throw new Refusal(

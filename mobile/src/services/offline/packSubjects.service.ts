@@ -9,7 +9,7 @@ import type { ScopeState } from '../../stores/scopeStore';
 import type { Basics } from '../basics';
 import type { Library } from '../library/library.service';
 import type { Routes } from '../library/routes.service';
-import { inSlices } from '../runtime/inSlices';
+import { finishInSlices, inSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import type { PackList } from './packList.service';
 
@@ -148,7 +148,7 @@ export function createPackSubjects({
         const route = await (scopeId ? loadSharedRoute(scopeId, id) : routes.loadRoute(id));
         if (!route) return;
         // Worked out now, so that the plan does not do all of a trail's at once.
-        centrePolyline(route.geometry);
+        await finishInSlices(runtime, centrePolyline.inSteps(route.geometry));
         loaded.push(route);
       });
       if (loaded.length === 0)

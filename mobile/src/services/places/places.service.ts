@@ -103,7 +103,8 @@ export function createPlaces(needs: PlacesNeeds) {
   async function mappedAlong(line: readonly LinePoint[], kind: PoiKind): Promise<FoundPois> {
     const ask = (polyline: string): Promise<Poi[]> =>
       onlineApi(placeApi.corridor, { query: { kind, polyline, radius: PIECE_RADIUS_M } }, PATIENCE);
-    const gathered = await gather(kind, corridorPieces(line), PIECE_RADIUS_M, ask);
+    const pieces = await finishInSlices(runtime, corridorPieces.inSteps(line));
+    const gathered = await gather(kind, pieces, PIECE_RADIUS_M, ask);
     const { areas, coverage, failure } = gathered;
     const wasAsked = failure ? corridorTest(areas) : () => true;
     const isKnown = (at: LatLon): boolean =>

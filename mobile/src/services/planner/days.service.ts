@@ -3,7 +3,7 @@ import { placeApi } from '@dustline/core/api/places';
 import { joinFuel } from '@dustline/core/collection/dayFigures';
 import { overnightsAlong, partColor, type DayEnd } from '@dustline/core/collection/days';
 import { gapBetween, legAcross, needsLeg } from '@dustline/core/collection/join';
-import { distinctLandmarks, placesNear } from '@dustline/core/collection/landmarks';
+import { distinctLandmarks, placesNearInSteps } from '@dustline/core/collection/landmarks';
 import {
   landmarkOf,
   markedOvernights,
@@ -124,7 +124,8 @@ export function createDays(needs: DaysNeeds) {
         const leg = before && (await legBetween(before, section));
         if (leg?.waypoints[1].dashed) failedGaps++;
         sections.push(...(leg ? [leg] : []), section);
-        landmarks.push(needs.landmarks.withLandmarks(route).landmarks);
+        const whole = await finishInSlices(runtime, needs.landmarks.withLandmarksInSteps(route));
+        landmarks.push(whole.landmarks);
         loaded.push(route);
       });
       const trail = await finishInSlices(runtime, trailOf(sections));
@@ -146,7 +147,8 @@ export function createDays(needs: DaysNeeds) {
       try {
         await net.requireServer();
         const { coverage } = map.store.getState().region ?? (await map.refreshRegion());
-        for (const polyline of overnightPieces(trail.line, coverage))
+        const pieces = await finishInSlices(runtime, overnightPieces(trail.line, coverage));
+        for (const polyline of pieces)
           mapped.push(...(await net.api(placeApi.overnights, { query: { polyline } })));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
@@ -176,7 +178,7 @@ export function createDays(needs: DaysNeeds) {
         const toM = distancesAlong(geometry)[geometry.length - 1];
         const unknown = { lengthM: toM, pois: [], unknown: [{ fromM: 0, toM }] };
         if (signal.aborted) return parts.push(unknown);
-        const near = placesNear(geometry, landmarks);
+        const near = await finishInSlices(runtime, placesNearInSteps(geometry, landmarks));
         return parts.push(await places.poisAlong(geometry, 'fuel', near).catch(() => unknown));
       });
       return joinFuel(parts);
@@ -214,7 +216,9 @@ export function createDays(needs: DaysNeeds) {
     async savePart(source: Source, name: string, fromM = 0, toM = Infinity): Promise<string> {
       const route = await finishInSlices(runtime, newRoute(source, name, fromM, toM));
       const isWhole = fromM === 0 && toM === Infinity;
-      const landmarks = isWhole ? source.landmarks : placesNear(route.geometry, source.landmarks);
+      const landmarks = isWhole
+        ? source.landmarks
+        : await finishInSlices(runtime, placesNearInSteps(route.geometry, source.landmarks));
       await library.saveItem({ ...route, landmarks: landmarks.slice(0, MAX_LANDMARKS) });
       return route.id;
     },

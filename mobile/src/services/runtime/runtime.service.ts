@@ -2,8 +2,8 @@ import { v4 } from 'uuid';
 import { SECOND_MS } from '@dustline/core/time';
 import type { Phone } from '../../platform/phone';
 
-/** After this long, loading no longer pauses: guidance matters more, and timers may have stopped. */
-const UNHURRIED_LOAD_MS = SECOND_MS;
+/** After this long, brief pauses end: guidance matters more, and timers may have stopped. */
+const UNHURRIED_MS = SECOND_MS;
 
 /** The part of a feature that runs by itself, outside React. */
 interface Feature {
@@ -31,9 +31,15 @@ export interface Pauses {
   pause(): Promise<void>;
 }
 
+interface BriefPauses extends Pauses {
+  hurry(): void;
+}
+
 export interface Runtime extends Pauses {
   /** Aborted at sign-out. */
   signal: AbortSignal;
+  /** For work that must also finish with the screen off: a tick soon hurries it to its end. */
+  briefPauses(): Pauses;
   newId(): string;
   reportError(error: unknown): void;
   /** Starts work whose fault must stop nothing else. */
@@ -55,12 +61,27 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
   const features: Feature[] = [];
   const tickedAt = new Map<Feature, number>();
   let running: Feature[] = [];
-  let openedAt = 0;
-  let hurry: (() => void) | undefined;
+  const unhurriedSince = new Map<BriefPauses, number>();
+  let loading: BriefPauses | undefined;
   let loaded: Promise<void> | undefined;
   let hasLoaded = false;
 
   const pause = (): Promise<void> => new Promise((resolve) => clock.after(0, resolve));
+
+  function briefPauses(): BriefPauses {
+    let wake: (() => void) | undefined;
+    const hurried = new Promise<void>((resolve) => (wake = resolve));
+    const pauses: BriefPauses = {
+      now: clock.now,
+      pause: () => Promise.race([pause(), hurried]),
+      hurry() {
+        unhurriedSince.delete(pauses);
+        wake?.();
+      },
+    };
+    unhurriedSince.set(pauses, clock.now());
+    return pauses;
+  }
 
   const attempt: Runtime['attempt'] = async (work) => {
     try {
@@ -70,8 +91,7 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
     }
   };
 
-  async function load(hurried: Promise<void>): Promise<void> {
-    const pauses = { now: clock.now, pause: () => Promise.race([pause(), hurried]) };
+  async function load(pauses: Pauses): Promise<void> {
     await pauses.pause();
     for (const feature of features)
       if (feature.load && !life.signal.aborted) await attempt(() => feature.load?.(pauses));
@@ -80,7 +100,8 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
 
   function tick(): void {
     const now = clock.now();
-    if (Math.abs(now - openedAt) >= UNHURRIED_LOAD_MS) hurry?.();
+    for (const [pauses, since] of unhurriedSince)
+      if (Math.abs(now - since) >= UNHURRIED_MS) pauses.hurry();
     for (const feature of running) {
       const sinceMs = Math.abs(now - (tickedAt.get(feature) ?? -Infinity));
       if (!feature.tick || sinceMs < (feature.everyMs ?? 0)) continue;
@@ -95,6 +116,7 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
     // Hermes has no global crypto for uuid to draw on.
     newId: () => v4({ random: randomBytes(16) }),
     pause,
+    briefPauses,
     reportError,
     attempt,
     add: (feature) => void features.push(feature),
@@ -107,12 +129,12 @@ export function createRuntime({ clock, randomBytes, reportError }: Phone): Runti
       for (const feature of features) if (!feature.urgent) await attempt(() => feature.open?.());
       for (const feature of features) await attempt(() => feature.start?.());
       running = features;
-      openedAt = clock.now();
-      loaded = load(new Promise((resolve) => (hurry = resolve)));
+      loading = briefPauses();
+      loaded = load(loading);
     },
     hasLoaded: () => hasLoaded,
     async finishLoading() {
-      hurry?.();
+      loading?.hurry();
       await loaded;
     },
     tick,

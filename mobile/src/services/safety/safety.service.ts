@@ -5,12 +5,13 @@ import { isUnheard, withServerCopy, type BackByPlan } from '@dustline/core/live/
 import { plannedRouteOf } from '@dustline/core/live/plannedRoute';
 import { memberOf } from '@dustline/core/live/scopes';
 import type { Route } from '@dustline/core/schemas/route';
-import type { WatchLink } from '@dustline/core/schemas/watch';
+import type { PlannedRoute, WatchLink } from '@dustline/core/schemas/watch';
 import { SECOND_MS } from '@dustline/core/time';
 import { createSafetyStore, type HeldLink, type SafetyState } from '../../stores/safetyStore';
 import type { ScopeCalls } from '../groups/scopeCalls.service';
 import type { LiveNeeds } from '../groups/scopes.service';
 import { createEvent } from '../runtime/event.service';
+import { finishInSlices } from '../runtime/inSlices';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 import { createOverdueRiders } from './overdueRiders.service';
@@ -115,6 +116,9 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
   const otherLinks = (scopeId: string): HeldLink[] =>
     store.getState().links.filter((each) => each.scopeId !== scopeId);
 
+  const thinRoute = (route: Route): Promise<PlannedRoute> =>
+    finishInSlices(runtime.briefPauses(), plannedRouteOf.inSteps(route));
+
   return {
     store,
     /** Sends the server a "Back by" that it has not heard, and fetches the rest. False if it failed. */
@@ -124,6 +128,8 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
     /** The server has answered this change of the rider's. */
     onHeard: heard.on,
     noticeOverdue,
+    /** A "Back by" is set in one go, so its form has a long route thinned beforehand. */
+    thinRoute,
     saveContact(id: string, details: ContactDetails): Promise<void> {
       const body = { ...details, utcOffsetMin: utcOffsetMin(runtime.now()) };
       return net.api(safetyApi.saveContact, { params: { id }, body }).then(keepContacts);
@@ -135,7 +141,7 @@ export function createSafety(needs: LiveNeeds & { scopeCalls: ScopeCalls }) {
     /** With no group or event, in the rider's own group. What is left out stays as it is. */
     async openLink({ scopeId, hours, route }: LinkChoices): Promise<HeldLink> {
       const params = { id: scopeId ?? (await ownGroupId()) };
-      const body = { hours, route: route && plannedRouteOf(route) };
+      const body = { hours, route: route && (await thinRoute(route)) };
       const opened = held(await net.api(watchApi.open, { params, body }));
       store.setState({ links: [...otherLinks(params.id), opened] });
       return opened;

@@ -1,8 +1,19 @@
+import type { Steps } from '@dustline/core/steps';
+import { jsonInSteps } from '@dustline/core/text/jsonInSteps';
+
 /** The first makes format 2 of format 1, and so on. A kind with none is in format 1. */
 export type Migrations = readonly ((earlier: never) => unknown)[];
 
+const withFormat = (value: unknown, migrations: Migrations): object => ({
+  format: migrations.length + 1,
+  value,
+});
+
 export const encode = (value: unknown, migrations: Migrations): string =>
-  JSON.stringify({ format: migrations.length + 1, value });
+  JSON.stringify(withFormat(value, migrations));
+
+export const encodeInSteps = (value: unknown, migrations: Migrations): Steps<string> =>
+  jsonInSteps(withFormat(value, migrations));
 
 export function decode<Value>(text: string, migrations: Migrations): Value {
   const { format, value } = JSON.parse(text) as { format: number; value: unknown };

@@ -1,7 +1,9 @@
 import { KeyedQueue } from '@dustline/core/queue';
 import { asciiJson } from '@dustline/core/text/asciiJson';
 import type { Phone } from '../../platform/phone';
-import { decode, encode, type Migrations } from './formats';
+import { finishInSlices } from '../runtime/inSlices';
+import type { Pauses } from '../runtime/runtime.service';
+import { decode, encode, encodeInSteps, type Migrations } from './formats';
 import { MEDIA, type Medium } from './media';
 
 interface DocumentKind<Value> {
@@ -23,7 +25,8 @@ interface Stored {
  */
 export interface Document<Value> extends Stored {
   load(): Promise<Value | undefined>;
-  save(value: Value): Promise<void>;
+  /** With `pauses`, a long value is written out in slices, and must not change meanwhile. */
+  save(value: Value, pauses?: Pauses): Promise<void>;
 }
 
 /** Values added one to a line. A line that is cut short or of a later format is passed over. */
@@ -101,9 +104,18 @@ export function createStorage(phone: Phone): PhoneStorage {
         return damaged.get(path) ? spare : main;
       }
 
+      async function write(value: Value, pauses?: Pauses): Promise<void> {
+        const to = await inUse();
+        await to.write(
+          pauses
+            ? await finishInSlices(pauses, encodeInSteps(value, migrations))
+            : encode(value, migrations),
+        );
+      }
+
       return {
         load: () => queue.enqueue(path, medium === 'file' ? () => read(main) : load),
-        save: (value) => change(path, async () => (await inUse()).write(encode(value, migrations))),
+        save: (value, pauses) => change(path, () => write(value, pauses)),
         remove: () => change(path, async () => (await inUse()).remove()),
         isDamaged: () => !!damaged.get(path),
       };

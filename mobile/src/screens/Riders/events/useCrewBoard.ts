@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { CrewBoard } from '@dustline/core/crew/board';
 import type { SosCase } from '@dustline/core/live/sos';
 import type { RideEvent } from '@dustline/core/schemas/scope';
@@ -8,8 +8,14 @@ import { useSession } from '../../../hooks/useSession';
 
 /** It changes every few seconds and not with each report, so that rows hold still under a thumb. */
 export function useCrewBoard(event: RideEvent): CrewBoard & { alerts: SosCase[]; now: number } {
-  const { readCrewBoard } = useSession().crew;
-  const now = useNow();
+  const { readCrewBoard, catchUp } = useSession().crew;
+  const dueAt = useNow();
+  const [now, setNow] = useState(dueAt);
+  useEffect(() => {
+    let isCurrent = true;
+    if (now !== dueAt) void catchUp(event).then(() => isCurrent && setNow(dueAt));
+    return () => void (isCurrent = false);
+  }, [catchUp, event, now, dueAt]);
   const board = useMemo(() => readCrewBoard(event, now), [readCrewBoard, event, now]);
   const alerts = useCasesIn(event);
   return { ...board, alerts, now };
