@@ -1,7 +1,7 @@
 import { trackSegments } from '../recording/track';
 import { asImported, asImportedInSteps } from '../route/ownHeights';
 import type { Collection } from '../schemas/collection';
-import type { Steps } from '../steps';
+import { mapInSteps, type Steps } from '../steps';
 import { safeFileName } from '../text/fileName';
 import type { Landmark, Route, Waypoint } from '../schemas/route';
 import type { TrackPoint, Trip } from '../schemas/trip';
@@ -50,8 +50,12 @@ export function* gpxTrackOf(route: Route): Steps<GpxTrack> {
   return { wpts: [...route.landmarks.map(wpt), ...namedWaypoints(route)], trk: trk(imported) };
 }
 
-export function collectionToGpx({ name, landmarks }: Collection, tracks: GpxTrack[] = []): string {
-  const wpts = new Set([...landmarks.map(wpt), ...tracks.flatMap((track) => track.wpts)]);
+export function* collectionToGpx(
+  { name, landmarks }: Collection,
+  tracks: GpxTrack[] = [],
+): Steps<string> {
+  const own = yield* mapInSteps(landmarks, wpt, 200);
+  const wpts = new Set([...own, ...tracks.flatMap((track) => track.wpts)]);
   return gpxFile(name, [...wpts, ...tracks.map((track) => track.trk)]);
 }
 

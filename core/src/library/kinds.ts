@@ -6,6 +6,7 @@ import type { ItemKind, ItemOf, LibraryItem } from '../schemas/library';
 import { routeSchema, type Route } from '../schemas/route';
 import { savedPlaceSchema, type SavedPlace } from '../schemas/savedPlace';
 import { tripSchema } from '../schemas/trip';
+import { finish } from '../steps';
 import { mergeCollections } from './members';
 import {
   routeSummary,
@@ -64,7 +65,7 @@ const KINDS: { [Kind in ItemKind]: KindRules<ItemOf<Kind>, SummaryOf<Kind>> } = 
     // Its landmarks change only with its edition.
     lineOf: ({ routeIds, moves, edition }) => [routeIds, moves, edition],
     mergeLines: mergeCollections,
-    toGpx: (collection) => collectionToGpx(collection),
+    toGpx: (collection) => finish(collectionToGpx(collection)),
   },
   route: {
     schema: routeSchema,

@@ -1,5 +1,6 @@
 import { subtle } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { distanceM } from '@dustline/core/geo/point';
 import type { Cell } from '@dustline/core/map/cells';
 import { OutOfSteps } from '@dustline/core/routing/frontier';
 import { graphOf, type Graph } from '@dustline/core/routing/graph';
@@ -16,6 +17,7 @@ import { roadTasks, type LineQuestion, type RoadTasks, type Search } from './roa
 // The main thread also carries every SOS, so it takes only what it can finish in milliseconds.
 const MAIN_THREAD_STEPS = 30_000;
 const MAIN_THREAD_CHARS = 30_000;
+const MAIN_THREAD_LEG_M = 50_000;
 const THREADS = 2;
 const KEPT_CORRIDORS = { max: 1000, maxSize: 128e6, ttl: HOUR_MS, ttlAutopurge: true };
 
@@ -30,6 +32,10 @@ export interface Roads {
   blockBytes(cells: Cell[], caller?: Caller): Promise<number>;
   close(): Promise<void>;
 }
+
+/** A far leg may take few steps to find, and still be slow to draw and cue. */
+const isFar = (input: Input<Search>): boolean =>
+  'to' in input && distanceM(input.from, input.to) > MAIN_THREAD_LEG_M;
 
 export async function openRoads(
   packDir: string,
@@ -71,7 +77,8 @@ export async function openRoads(
     graph: graphOf(data.columns),
     async ask<Q extends Search>(question: Q, input: Input<Q>, caller?: Caller) {
       try {
-        if (question !== 'loops') return onMainThread.search(question, input) as Answer<Q>;
+        if (question !== 'loops' && !isFar(input))
+          return onMainThread.search(question, input) as Answer<Q>;
       } catch (error) {
         if (!(error instanceof OutOfSteps)) throw error;
       }

@@ -103,8 +103,7 @@ export function createCollections(needs: Basics & { library: Library; activeRout
         const route = await library.loadItem('route', routeId);
         if (route) tracks.push(await finishInSlices(runtime, gpxTrackOf(thinRoute(route))));
       });
-      await runtime.pause();
-      const gpx = collectionToGpx(collection, tracks);
+      const gpx = await finishInSlices(runtime, collectionToGpx(collection, tracks));
       onProgress?.(1);
       await phone.exchange.shareFile(gpxFileName(collection.name), gpx, 'gpx');
     },
