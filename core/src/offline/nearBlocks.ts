@@ -1,5 +1,5 @@
 import { boundsOf, type Bounds } from '../geo/bounds';
-import { evenlySpaced, lengthM } from '../geo/line';
+import { distancesAlong, evenlySpaced } from '../geo/line';
 import { haversineM, type LinePoint } from '../geo/point';
 import { cellAddress, cellAt, cellBounds, type Cell } from '../map/cells';
 import { memoize } from '../memoize';
@@ -27,8 +27,11 @@ const extentOf = memoize((cells: Cell[]): Bounds => {
   );
 });
 
-const stepsAlong = (line: readonly LinePoint[], stepM: number): readonly LinePoint[] =>
-  line.length < 2 ? line : evenlySpaced(line, Math.floor(lengthM(line) / stepM) + 2);
+function stepsAlong(line: readonly LinePoint[], stepM: number): readonly LinePoint[] {
+  if (line.length < 2) return line;
+  const distances = distancesAlong(line);
+  return evenlySpaced(line, Math.floor(distances[line.length - 1] / stepM) + 2, distances);
+}
 
 export const cellsAlong = (line: readonly LinePoint[]): Cell[] => [
   ...new Set(stepsAlong(line, STEP_M / 10).map(([lat, lon]) => cellAt({ lat, lon }))),
