@@ -12,9 +12,8 @@ export function useCrewBoard(event: RideEvent): CrewBoard & { alerts: SosCase[];
   const dueAt = useNow();
   const [now, setNow] = useState(dueAt);
   useEffect(() => {
-    let isCurrent = true;
-    if (now !== dueAt) void catchUp(event).then(() => isCurrent && setNow(dueAt));
-    return () => void (isCurrent = false);
+    // Not cancelled by a newer event: in a busy one the board's clock would then never move.
+    if (now !== dueAt) void catchUp(event).then(() => setNow(dueAt));
   }, [catchUp, event, now, dueAt]);
   const board = useMemo(() => readCrewBoard(event, now), [readCrewBoard, event, now]);
   const alerts = useCasesIn(event);
