@@ -112,6 +112,8 @@ export const sizes = {
   /** The height under which the cockpit's panels fold. */
   shortCockpit: 700,
   shortCue: 113,
+  /** Four lines of an alert in large text. */
+  alert: 124,
   sheetHandle: { width: 40, height: 5 },
 } as const;
 

@@ -27,11 +27,17 @@ const LOOKS: Record<AlertKind, { ground: ColorName; icon?: IconName }> = {
 
 const DETAIL_LINES = { atAGlance: 2, inPlaceOfNotice: 5 };
 
+interface AlertBannerProps {
+  except?: readonly AlertKind[];
+  /** Lies over its parent, in two lines. */
+  fills?: boolean;
+}
+
 /** The most urgent alert, if there is one. */
-export function AlertBanner({ except }: { except?: readonly AlertKind[] }): ReactElement | null {
+export function AlertBanner({ except, fills }: AlertBannerProps): ReactElement | null {
   const alert = useFeature('alerts', (alerts) => mostUrgent(alerts, except));
   const { notices } = useSession();
-  const replacing = useIsFocused() && alert;
+  const replacing = useIsFocused() && !fills && alert;
   useEffect(() => {
     const { latest } = notices.store.getState();
     if (replacing && latest && latest.text === replacing.notice) notices.hideNotice();
@@ -40,21 +46,25 @@ export function AlertBanner({ except }: { except?: readonly AlertKind[] }): Reac
   const { ground, icon = 'warning' } = LOOKS[alert.kind];
   const color = ground === 'warning' ? 'ink' : 'text';
   return (
-    <Row role="alert" gap="sm" style={[styles.banner, { backgroundColor: colors[ground] }]}>
+    <Row
+      role="alert"
+      gap="sm"
+      style={[styles.banner, fills && StyleSheet.absoluteFill, { backgroundColor: colors[ground] }]}
+    >
       {alert.sign ? (
         <SignSymbol sign={alert.sign} size={sizes.avatar} color={color} />
       ) : (
         <Icon name={icon} size={sizes.avatar} color={color} />
       )}
       <Column grow gap="hair">
-        <AppText variant="section" color={color}>
+        <AppText variant="section" color={color} numberOfLines={fills ? 1 : undefined}>
           {alert.title}
         </AppText>
         {alert.detail ? (
           <AppText
             variant="row"
             color={color}
-            numberOfLines={DETAIL_LINES[alert.notice ? 'inPlaceOfNotice' : 'atAGlance']}
+            numberOfLines={fills ? 1 : DETAIL_LINES[alert.notice ? 'inPlaceOfNotice' : 'atAGlance']}
           >
             {alert.detail}
           </AppText>

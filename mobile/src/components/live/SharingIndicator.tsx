@@ -86,7 +86,7 @@ export function SharingIndicator({
             {state}
           </AppText>
         </Row>
-        <AppText variant="row" numberOfLines={3}>
+        <AppText variant="row" numberOfLines={scopes.length > 1 || communityVisible ? 3 : 2}>
           {audience}
         </AppText>
       </Touchable>

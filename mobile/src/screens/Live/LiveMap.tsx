@@ -16,7 +16,6 @@ import { MapHeader } from '../../components/map/MapHeader';
 import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { useRouteScene } from '../../components/map/useRouteScene';
-import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SharingIndicator } from '../../components/live/SharingIndicator';
 import { SosButton } from '../../components/live/SosButton';
@@ -88,14 +87,13 @@ export function LiveMap({ scope, riderId }: LiveMapProps): ReactElement {
         notices={
           <>
             <AlertBanner />
-            {!sharesHereOnly && <SharingIndicator />}
             {!sharing && (
               <Banner
-                text={unsent ? 'They may still see your last position.' : 'They cannot see you.'}
+                text={`This ${scope.type} ${unsent ? 'may still see your last position' : 'cannot see you'}.`}
                 action={{ label: 'Share', onPress: () => startSharing(scope.id) }}
               />
             )}
-            <OfflineIndicator />
+            {!sharesHereOnly && <SharingIndicator />}
             <FailureBanner tone="error" {...loaded} text="The route did not load." />
           </>
         }

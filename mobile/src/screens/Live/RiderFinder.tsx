@@ -14,6 +14,7 @@ import { SosReachNotice } from '../../components/live/SosReachNotice';
 import { useRoster } from '../../components/live/useRoster';
 import { sizes, space, surfaces } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
+import { useFeature } from '../../hooks/useSession';
 
 interface RiderFinderProps {
   scope: Scope;
@@ -35,8 +36,11 @@ export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
   const [open, setOpen] = useState(false);
   const now = useNow();
   const { live, silent, unseen } = useRoster(scope, now);
-  const count = `${live.length} of ${scope.members.length} live`;
-  const detail = silent.length > 0 ? `${silent.length} silent` : 'Find a rider';
+  // With no link every rider turns silent, which says nothing about them.
+  const linked = useFeature('net', (state) => state.linked);
+  const count = linked ? `${live.length} of ${scope.members.length} live` : 'Not connected';
+  const warning = linked ? silent.length > 0 && `${silent.length} silent` : 'Riders as last heard';
+  const detail = warning || 'Find a rider';
   const find = useCallback(
     (userId: string) => {
       setOpen(false);
@@ -47,16 +51,18 @@ export function RiderFinder({ scope, onFind }: RiderFinderProps): ReactElement {
   return (
     <>
       <Touchable label={`${count}, ${detail}`} onPress={() => setOpen(true)} style={styles.bar}>
-        <View style={styles.avatars}>
-          {scope.members.slice(0, AVATARS_SHOWN).map(({ userId, displayName }) => (
-            <View key={userId} style={styles.avatar}>
-              <Avatar name={displayName} />
-            </View>
-          ))}
-        </View>
+        {linked && (
+          <View style={styles.avatars}>
+            {scope.members.slice(0, AVATARS_SHOWN).map(({ userId, displayName }) => (
+              <View key={userId} style={styles.avatar}>
+                <Avatar name={displayName} />
+              </View>
+            ))}
+          </View>
+        )}
         <Column grow gap="hair">
           <AppText variant="row">{count}</AppText>
-          <AppText variant="ride" color={silent.length > 0 ? 'warning' : 'secondary'}>
+          <AppText variant="ride" color={warning ? 'warning' : 'secondary'}>
             {detail}
           </AppText>
         </Column>

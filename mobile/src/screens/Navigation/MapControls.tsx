@@ -1,25 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/kit/Layout';
 import { RoundButton } from '../../components/kit/RoundButton';
 import { QuickMessageButton } from '../../components/live/QuickMessageButton';
 import { SosButton } from '../../components/live/SosButton';
 import { LayerSheet } from '../../components/map/LayerSheet';
-import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { sizes, space } from '../../config/theme';
 import { useOverlayStore } from '../../hooks/useOverlays';
 import { useActiveScopes } from '../../hooks/useScopes';
 import { useSession } from '../../hooks/useSession';
 import { EndRideButton } from './EndRideButton';
 import { REMOTE_BUTTONS, type RemoteButton } from './remote';
-import { RideNotices } from './RideNotices';
-import { RideOffers } from './RideOffers';
 import { RideOptionsSheet } from './RideOptionsSheet';
 import { UnlockButton } from './UnlockButton';
 import type { CockpitView } from './useCockpitView';
 
 const PAN_DEG = { up: 0, right: 90, down: 180, left: 270 };
+
+/** The height of the buttons beside the rider, with the gap above them. */
+export const FOOT_HEIGHT = 2 * (sizes.control + space.xs);
 
 interface MapControlsProps {
   locked: boolean;
@@ -27,6 +27,8 @@ interface MapControlsProps {
   view: CockpitView;
   /** Of the open map. */
   height?: number;
+  /** Takes the room above the buttons. */
+  children: ReactNode;
 }
 
 /**
@@ -38,6 +40,7 @@ export function MapControls({
   onLock,
   view,
   height = Infinity,
+  children,
 }: MapControlsProps): ReactElement {
   const {
     myPlaces,
@@ -71,6 +74,7 @@ export function MapControls({
   return (
     <Row grow gap="sm" style={styles.frame}>
       <Column grow gap="xs">
+        {children}
         <Row gap="xs" style={styles.foot}>
           {locked ? (
             <UnlockButton onUnlock={() => onLock(false)} />
@@ -95,9 +99,6 @@ export function MapControls({
             </>
           )}
         </Row>
-        {!locked && <RideOffers />}
-        <RideNotices />
-        <OfflineIndicator />
       </Column>
       <Column gap="xs" style={styles.rail}>
         {!locked && (
@@ -132,7 +133,7 @@ export function MapControls({
 const styles = StyleSheet.create({
   frame: { alignItems: 'stretch', minHeight: 0 },
   // Beside the rider, where it hides neither them nor the road ahead.
-  foot: { position: 'absolute', left: 0, bottom: 0 },
+  foot: { marginTop: 'auto' },
   abreast: { flexDirection: 'row' },
   // On a screen too short for them all, the rail overflows upward and SOS keeps its place.
   rail: { alignItems: 'flex-end', justifyContent: 'flex-end' },

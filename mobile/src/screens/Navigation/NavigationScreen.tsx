@@ -16,8 +16,10 @@ import { useScreenNeeds } from '../../hooks/useOverlays';
 import { CockpitMap } from './CockpitMap';
 import { CuePanel } from './CuePanel';
 import { GapLine } from './GapLine';
-import { MapControls } from './MapControls';
+import { FOOT_HEIGHT, MapControls } from './MapControls';
+import { RideAlert } from './RideAlert';
 import { RideFigures } from './RideFigures';
+import { RideNotices } from './RideNotices';
 import { FreeRidePanel } from './FreeRidePanel';
 import { ScaleBar } from './ScaleBar';
 import { useCockpitView } from './useCockpitView';
@@ -64,11 +66,15 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
       ? screen.width - edges.paddingLeft - sizes.cockpitColumn
       : edges.paddingRight,
   });
+  const [offersHeight, measureOffers] = useHeight();
+  // An alert that would be scrolled out of sight lies there too.
+  const isCrowded = !!opening && opening.height - FOOT_HEIGHT - offersHeight < sizes.alert;
   const gauges = (
     <Column gap="xs">
       {!compact && <RecordingBar compact />}
       <Column onLayout={measureFigures}>
         <RideFigures compact={compact} />
+        {isCrowded && <RideAlert fills />}
       </Column>
     </Column>
   );
@@ -106,7 +112,9 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
               view.follow();
             }}
             view={view}
-          />
+          >
+            <RideNotices locked={locked} showsAlert={!isCrowded} onOffersLayout={measureOffers} />
+          </MapControls>
         </Column>
         {!isLandscape && gauges}
         {locked && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />}

@@ -1,23 +1,37 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { localDate } from '@dustline/core/text/dates';
-import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { Banner } from '../../components/kit/Banner';
+import { Column } from '../../components/kit/Layout';
 import { LocationBanner } from '../../components/map/LocationBanner';
+import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { NewRouteBanner } from '../../components/riders/NewRouteBanner';
 import { formatRideDate } from '../../components/route/RoadChoices';
+import { space } from '../../config/theme';
 import { usePhone } from '../../hooks/useApp';
 import { useFollowedRoute } from '../../hooks/useRoutes';
 import { useFeature, useSession } from '../../hooks/useSession';
-import type { AlertKind } from '../../stores/alertStore';
+import { RideAlert } from './RideAlert';
+import { RideOffers } from './RideOffers';
 
-const SHOWN_APART: AlertKind[] = ['off-route', 'turn', 'gps'];
 const SETTING_OFF_M = 500;
 
-export function RideNotices(): ReactElement {
+interface RideNoticesProps {
+  locked: boolean;
+  showsAlert: boolean;
+  /** Measures whatever has a button. */
+  onOffersLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** They scroll where the open map is too short for them, and so cover no control. */
+export function RideNotices({
+  locked,
+  showsAlert,
+  onOffersLayout,
+}: RideNoticesProps): ReactElement {
   const { startNavigation } = useSession().guidance;
   const signalLost = useFeature('guidance', (state) => state.signalLost);
   const route = useFollowedRoute();
-  const arrived = useFeature('guidance', ({ journey }) => journey?.arrived);
   const isSettingOff = useFeature(
     'guidance',
     ({ journey }) => (journey?.route?.state.riddenM ?? 0) < SETTING_OFF_M,
@@ -26,11 +40,14 @@ export function RideNotices(): ReactElement {
   const today = localDate(usePhone().clock.now());
   const date = route?.options?.date ?? today;
   return (
-    <>
-      <LocationBanner />
-      <NewRouteBanner routeId={route?.id} onSwitch={startNavigation} />
+    <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.list}>
+      <Column gap="xs" onLayout={onOffersLayout}>
+        {!locked && <RideOffers />}
+        <LocationBanner />
+        <NewRouteBanner routeId={route?.id} onSwitch={startNavigation} />
+      </Column>
       {/* Below whatever has a button, which it would otherwise move. */}
-      <AlertBanner except={arrived ? [...SHOWN_APART, 'progress'] : SHOWN_APART} />
+      {showsAlert && <RideAlert />}
       {signalLost && <Banner icon="locate" text="No GPS signal" />}
       {isSettingOff && date !== today && (
         <Banner
@@ -39,6 +56,9 @@ export function RideNotices(): ReactElement {
         />
       )}
       {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
-    </>
+      <OfflineIndicator />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ notices: { flexGrow: 0 }, list: { gap: space.xs } });

@@ -40,6 +40,9 @@ export function SosPage({
     paddingBottom: bottom,
     paddingLeft: clear.left ? 0 : left,
   };
+  // Beside the cue, a full heading would leave no room for the way to the rider.
+  const isCramped = clear.left > 0;
+  const band = [styles.band, isCramped && styles.thinBand];
   useBackButton(leave.onPress);
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -49,31 +52,38 @@ export function SosPage({
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.page, edges]}
     >
-      <Row gap="sm" style={styles.band}>
-        <Column grow gap="hair">
-          <AppText
-            role="heading"
-            variant={corner ? 'heading' : 'title'}
-            numberOfLines={clear.top ? 2 : 3}
-          >
-            {title}
+      <Column gap="hair" style={band}>
+        <Row gap="sm">
+          <Column grow gap="hair">
+            <AppText
+              role="heading"
+              variant={isCramped ? 'section' : corner ? 'heading' : 'title'}
+              numberOfLines={clear.top || isCramped ? 2 : 3}
+            >
+              {title}
+            </AppText>
+            {!isCramped && <AppText variant="section">{subtitle}</AppText>}
+          </Column>
+          {corner}
+          <RoundButton {...leave} />
+        </Row>
+        {isCramped && (
+          <AppText variant="row" tight>
+            {subtitle}
           </AppText>
-          <AppText variant="section">{subtitle}</AppText>
-        </Column>
-        {corner}
-        <RoundButton {...leave} />
-      </Row>
+        )}
+      </Column>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <Column gap="sm" style={styles.band}>
+      <Column gap="sm" style={band}>
         {clear.locked && (
-          <AppText variant="row" centred>
+          <AppText variant="row" centred tight={isCramped}>
             Locked: hold a button to use it
           </AppText>
         )}
         {footer}
-        <AppText variant="ride" centred>
+        <AppText variant="ride" centred tight={isCramped}>
           {SOS_DISCLAIMER}
         </AppText>
       </Column>
@@ -84,5 +94,6 @@ export function SosPage({
 const styles = StyleSheet.create({
   page: { backgroundColor: colors.sos },
   band: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  thinBand: { paddingVertical: space.sm },
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -139,14 +139,26 @@ function CrewBoard({ event }: { event: RideEvent }): ReactElement {
   );
 }
 
-export function CrewBoardScreen({ route: { params } }: ScreenProps<'CrewBoard'>): ReactElement {
+export function CrewBoardScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'CrewBoard'>): ReactElement {
   const event = useEvent(params.eventId);
   const role = memberOf(event, useRider().id)?.role;
   const gone = (why: string): ReactElement => <GoneScreen title="Crew board" why={why} />;
   if (!event) return gone('You are no longer in this event');
   if (event.state !== 'live')
-    return gone(
-      event.state === 'ended' ? 'This event has ended' : `Day ${event.dayIndex} has ended`,
+    return (
+      <GoneScreen
+        title="Crew board"
+        why={event.state === 'ended' ? 'This event has ended' : `Day ${event.dayIndex} has ended`}
+      >
+        <Button
+          icon="trophy"
+          label="Results"
+          onPress={() => navigation.replace('EventResults', params)}
+        />
+      </GoneScreen>
     );
   return isCrew(role) ? <CrewBoard event={event} /> : gone('You are no longer a sweeper');
 }

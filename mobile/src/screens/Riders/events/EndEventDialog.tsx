@@ -35,7 +35,7 @@ function LastRollCall({ event }: { event: RideEvent }): ReactElement {
     entry.status === 'unseen' && !isStillOut(entry) ? entry.member.displayName : [],
   );
   // However many are out, the dialog's buttons stay in view.
-  const maxHeight = useAppFrame().height * 0.4;
+  const maxHeight = useAppFrame().height * 0.3;
   return (
     <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
       <Column>

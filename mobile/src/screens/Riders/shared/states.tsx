@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '../../../components/kit/Banner';
 import { Screen } from '../../../components/kit/Screen';
 import { EmptyState } from '../../../components/kit/States';
@@ -10,11 +10,20 @@ export function LastSeenBanner(): ReactElement | null {
   );
 }
 
+interface GoneScreenProps {
+  title: string;
+  why: string;
+  /** Where to go instead. */
+  children?: ReactNode;
+}
+
 /** For a screen whose subject went away while it was open. */
-export function GoneScreen({ title, why }: { title: string; why: string }): ReactElement {
+export function GoneScreen({ title, why, children }: GoneScreenProps): ReactElement {
   return (
     <Screen title={title}>
-      <EmptyState icon="exit" title={why} />
+      <EmptyState icon="exit" title={why}>
+        {children}
+      </EmptyState>
     </Screen>
   );
 }
