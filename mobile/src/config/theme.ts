@@ -109,6 +109,8 @@ export const sizes = {
   mapPreview: 240,
   cockpitColumn: 320,
   dialog: 420,
+  /** With less height than this above or below SOS, a dialog stands beside it. */
+  shortDialog: 260,
   /** The height under which the cockpit's panels fold. */
   shortCockpit: 700,
   shortCue: 113,

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useApp } from '../../hooks/useApp';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useHeight } from '../../hooks/useHeight';
 import { useOpenOverlay, useOverlayStore } from '../../hooks/useOverlays';
 import { useAppFrame } from './AppFrame';
 import { AppText } from './AppText';
@@ -19,19 +20,35 @@ interface DialogProps {
   children: ReactNode;
 }
 
+/** The height that a dialog has, and whether it shares the screen with the next turn. */
+const Room = createContext({ height: 0, isCramped: false });
+
 /** The frame of whatever is passed to `showDialog`. */
 export function Dialog({ title, message, busy = false, children }: DialogProps): ReactElement {
   useBackButton(busy ? () => {} : undefined);
+  const { height, isCramped } = use(Room);
+  const [padding, gap] = isCramped ? [space.md, space.sm] : [space.gutter, space.lg];
+  // The words scroll before they push what answers them out of sight.
+  const maxHeight = height
+    ? Math.max(2 * sizes.control, height - 2 * padding - gap - sizes.control - space.hair)
+    : undefined;
   return (
-    <Card role="dialog" aria-modal aria-label={title} gap="lg" style={styles.card}>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
-      {message ? (
-        <AppText variant="ride" color="secondary">
-          {message}
+    <Card role="dialog" aria-modal aria-label={title} style={[styles.card, { padding, gap }]}>
+      <ScrollView
+        tabIndex={0}
+        nestedScrollEnabled
+        style={{ maxHeight }}
+        contentContainerStyle={{ gap }}
+      >
+        <AppText role="heading" variant={isCramped ? 'section' : 'heading'} tight>
+          {title}
         </AppText>
-      ) : null}
+        {message ? (
+          <AppText variant="ride" color="secondary" tight={isCramped}>
+            {message}
+          </AppText>
+        ) : null}
+      </ScrollView>
       <ButtonsOff value={busy}>{children}</ButtonsOff>
     </Card>
   );
@@ -42,11 +59,11 @@ function useRoomBesideSos(): ViewStyle {
   const { width, height } = useAppFrame();
   const { top, sosFrame: sos } = useOverlayStore();
   if (!sos) return {};
-  if (width > height) return { marginRight: width - sos.x };
   const sosBottom = sos.y + sos.height;
-  return sos.y - top >= height - sosBottom
-    ? { maxHeight: sos.y - top }
-    : { marginTop: sosBottom - top };
+  const [above, below] = [sos.y - top, height - sosBottom];
+  if (width > height || Math.max(above, below) < sizes.shortDialog)
+    return { marginRight: width - sos.x };
+  return above >= below ? { maxHeight: above } : { marginTop: sosBottom - top };
 }
 
 /** Holds a dialog over the screen. It covers neither SOS nor the next turn. */
@@ -60,19 +77,26 @@ export function DialogLayer({
   useOpenOverlay('dialogs');
   const { top, left, sosFrame } = useOverlayStore();
   const room = useRoomBesideSos();
+  const [height, measure] = useHeight();
+  const isCramped = top > 0 || left > 0;
   const edges = {
-    paddingTop: top || left ? space.sm : sizes.control,
+    paddingHorizontal: isCramped ? space.sm : space.gutter,
+    paddingTop: isCramped ? space.sm : sizes.control,
     paddingBottom: sosFrame && !room.marginTop ? space.sm : sizes.control,
   };
+  const inner = height && height - edges.paddingTop - space.sm;
   return (
     <KeyboardAvoidingView behavior="padding" aria-hidden={hidden} style={StyleSheet.absoluteFill}>
       <View style={[styles.scrim, { marginTop: top, marginLeft: left }]}>
         <ScrollView
           style={room}
+          onLayout={measure}
           contentContainerStyle={[styles.centre, edges]}
           keyboardShouldPersistTaps="handled"
         >
-          <Entrance style={styles.frame}>{children}</Entrance>
+          <Entrance style={styles.frame}>
+            <Room value={{ height: inner, isCramped }}>{children}</Room>
+          </Entrance>
         </ScrollView>
       </View>
     </KeyboardAvoidingView>
@@ -95,8 +119,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     alignItems: 'center',
-    paddingHorizontal: space.gutter,
   },
   frame: { width: '100%', maxWidth: sizes.dialog },
-  card: { padding: space.gutter, borderRadius: radius.panel },
+  card: { borderRadius: radius.panel },
 });

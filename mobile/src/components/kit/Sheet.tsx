@@ -204,7 +204,12 @@ function PlacedSheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column role="dialog" aria-label={title} style={edges}>
           <Row>
-            <AppText role="heading" variant="heading" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={left ? 1 : undefined}
+              style={styles.title}
+            >
               {title}
               {count !== undefined && (
                 <AppText variant="heading" color="highlight">{`  ${count}`}</AppText>

@@ -20,6 +20,7 @@ import type { LiveNeeds } from '../groups/scopes.service';
 import { createJob } from '../runtime/job.service';
 import { persistStore } from '../storage/persistedStore.service';
 
+const STOP_TO_SHARE = 'Stop to share your position';
 const BANNER_MS = 12 * SECOND_MS;
 
 interface SharingNeeds extends LiveNeeds {
@@ -82,6 +83,7 @@ export function createSharing(needs: SharingNeeds) {
   }
 
   function markAnswered(scopeIds: readonly string[]): void {
+    if (alerts.store.getState().message?.detail === STOP_TO_SHARE) alerts.clear('message');
     store.setState(({ answered }) => ({
       answered: scopes
         .active()
@@ -183,7 +185,7 @@ export function createSharing(needs: SharingNeeds) {
       const title = `${name} is live`;
       void phone.signals.notify({ id, title, body });
       if (!isRiding(ownSighting(), runtime.now())) continue;
-      const detail = 'Stop to share your position';
+      const detail = STOP_TO_SHARE;
       alerts.raise({ kind: 'message', title, detail, speech: `${title}. ${detail}.` }, BANNER_MS);
     }
   }
