@@ -104,8 +104,17 @@ test('a 40-rider event goes live, and its crew and an SOS stand out on the map',
   await phone.tap('Regroup here');
   await expect(phone.text('“Regroup here” was sent.')).toBeVisible();
 
+  await phone.page.setViewportSize({ width: 640, height: 360 });
+  await phone.tap('Show everyone');
+  const sos = (await phone.button('SOS').boundingBox())!;
+  await expect(phone.map().getByLabel('Olga Serra')).toBeInViewport();
+  await expect
+    .poll(async () => (await phone.pixelOf(placeOf(20))).x)
+    .toBeGreaterThan(sos.x + sos.width);
+  await phone.button('Crew board').click({ trial: true });
+
   await phone.tap('Stop sharing');
-  await expect(phone.text('They cannot see you.')).toBeVisible();
+  await expect(phone.text('This event cannot see you.')).toBeVisible();
   await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.tap('Show everyone');
   await phone.inspect('live-map-small');
@@ -114,6 +123,11 @@ test('a 40-rider event goes live, and its crew and an SOS stand out on the map',
   await phone.inspect('live-map-not-sharing');
   await phone.page.getByRole('switch', { name: 'Share my position' }).click();
   await expect(phone.text('An SOS cannot reach you')).toBeHidden();
+
+  await phone.setConnected(false);
+  await expect(phone.text('sees where you are, once the server is in reach')).toBeVisible();
+  await expect(phone.button('Not connected, Riders as last heard')).toBeAttached();
+  await phone.setConnected(true);
 
   await moveEvent(olga, event, 'ended');
   await expect(phone.text('This event has ended')).toBeVisible();

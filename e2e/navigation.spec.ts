@@ -76,7 +76,7 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await expect(phone.lines('detour')).toHaveCount(0);
   await expect(figure(phone, /^Next fuel: \d/)).toBeVisible();
 
-  await SimulatedRider.join(server.url, await server.signUp('Ben'), group, line, {
+  const ben = await SimulatedRider.join(server.url, await server.signUp('Ben'), group, line, {
     atM: turnM - 250,
     speedKmh: 30,
   });
@@ -113,6 +113,13 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   await expect(cue(phone)).toContainText('Off route');
   expect(await railTop()).toBe(usualY);
   await phone.inspect('cockpit-off-route');
+  // As short as an SOS strip leaves it in landscape.
+  await phone.page.setViewportSize({ width: 640, height: 300 });
+  ben.say('puncture');
+  const message = phone.page.getByRole('alert').filter({ hasText: 'Puncture' });
+  await expect(message).toBeInViewport({ ratio: 1 });
+  expect((await message.boundingBox())!.x).toBe((await cue(phone).boundingBox())!.x);
+  await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.setConnected(false);
   await phone.tap('Way back to the route');
   await expect(cue(phone)).toContainText('No routing');
@@ -161,6 +168,9 @@ test('a route with no elevation says so, and waits for location', async ({ rider
 
   await phone.page.evaluate(() => dustline.setLocationAccess('blocked'));
   await phone.inspect('cockpit-waiting');
+  await phone.page.setViewportSize({ width: 640, height: 300 });
+  await phone.button('Zoom in').click({ trial: true });
+  await phone.page.setViewportSize({ width: 390, height: 844 });
   await phone.tap('Allow location');
   await phone.place(points[0]);
   await expect(figure(phone, /^Remaining: 2.0 km/)).toBeVisible();

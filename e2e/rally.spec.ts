@@ -203,8 +203,7 @@ test('a two-day event with two options runs with 60 simulated riders', async ({
     await say(1, 'finished');
     await olga.tap('End event');
     await olga.tap('End event');
-    await olga.tap('Back');
-    await olga.tap(/^Results/);
+    await olga.tap('Results');
     await expect(listed('Finished: 60')).toBeVisible();
     await olga.choose('Day 1');
     for (const figure of ['Started: 61', 'Finished: 59', 'Retired: 1'])

@@ -156,6 +156,7 @@ test('nothing that opens over the cockpit blocks SOS or the next turn, or takes 
   await phone.inspect('over-cockpit-dialog');
   await page.setViewportSize({ width: 640, height: 360 });
   await expect(phone.button('SOS')).toBeInViewport();
+  await expect(phone.button('Share')).toBeInViewport({ ratio: 1 });
   await phone.hold('SOS', 3200);
   await expect(sosPage(phone)).toContainText('Your SOS');
 });

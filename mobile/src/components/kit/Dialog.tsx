@@ -20,7 +20,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** The height that a dialog has, and whether it shares the screen with the next turn. */
+/** The height that a dialog has, and whether the next turn or landscape leaves it little. */
 const Room = createContext({ height: 0, isCramped: false });
 
 /** The frame of whatever is passed to `showDialog`. */
@@ -78,7 +78,8 @@ export function DialogLayer({
   const { top, left, sosFrame } = useOverlayStore();
   const room = useRoomBesideSos();
   const [height, measure] = useHeight();
-  const isCramped = top > 0 || left > 0;
+  const frame = useAppFrame();
+  const isCramped = top > 0 || frame.width > frame.height;
   const edges = {
     paddingHorizontal: isCramped ? space.sm : space.gutter,
     paddingTop: isCramped ? space.sm : sizes.control,

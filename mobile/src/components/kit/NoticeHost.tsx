@@ -25,8 +25,9 @@ interface Stacking {
 function useRoomForSos(height: number): number {
   const screen = useAppFrame();
   const sos = useOverlayStore((state) => state.sosFrame);
-  const foot = screen.height - useNoticePlaceStore((place) => place.bottom);
-  const isLevel = sos && foot > sos.y && foot - height < sos.y + sos.height;
+  const { bottom, left = 0 } = useNoticePlaceStore();
+  const foot = screen.height - bottom;
+  const isLevel = sos && sos.x > left && foot > sos.y && foot - height < sos.y + sos.height;
   return isLevel ? screen.width - sos.x + space.sm : 0;
 }
 

@@ -71,7 +71,7 @@ function LayerChoice({ layer, onPress }: { layer: MapLayer; onPress: () => void 
           )}
         </View>
       </View>
-      <AppText variant="row" color={chosen ? 'highlight' : 'text'} centred>
+      <AppText variant="row" color={chosen ? 'highlight' : 'text'} centred tight>
         {name}
       </AppText>
       {shortcoming && (

@@ -10,6 +10,7 @@ import { Column, Row } from '../kit/Layout';
 import { RoundButton } from '../kit/RoundButton';
 import { useNoticePlace } from '../kit/useNoticePlace';
 import type { FollowCamera } from './useFollowCamera';
+import { useSidePanel } from './useSidePanel';
 
 interface MapOverlayProps {
   /** One row across the top. */
@@ -25,7 +26,7 @@ interface MapOverlayProps {
   aboveTabs?: boolean;
 }
 
-/** Lays a screen's controls over a full-screen map. */
+/** Lays a screen's controls over a full-screen map. In landscape its panels keep to the left. */
 export function MapOverlay({
   header,
   notices,
@@ -44,35 +45,43 @@ export function MapOverlay({
   const [dockHeight, measureDock] = useHeight();
   const [cornerHeight, measureCorner] = useHeight();
   const floor = insets.bottom + (aboveTabs ? sizes.tabBar : 0) + space.gutter;
+  const side = useSidePanel();
   useNoticePlace({
-    bottom: floor + dockHeight + cornerHeight + space.sm,
-    right: space.gutter + sizes.control + space.md,
+    bottom: side ? floor : floor + dockHeight + cornerHeight + space.sm,
+    left: side && side + space.sm,
+    right: edges.paddingRight + sizes.control + space.md,
   });
+  const rail = (
+    <Column gap="sm" style={styles.controls}>
+      {controls}
+    </Column>
+  );
   return (
     <TightText>
-      <Column gap="sm" style={[StyleSheet.absoluteFill, edges]}>
-        <Row gap="sm">{header}</Row>
-        <Row grow gap="sm" style={styles.middle}>
-          <Column grow gap="hair">
-            <ScrollView
-              tabIndex={0}
-              style={styles.notices}
-              contentContainerStyle={styles.noticeList}
-            >
-              {notices}
-            </ScrollView>
-            <Row gap="sm" onLayout={measureCorner} style={styles.corner}>
-              {corner}
-            </Row>
+      <Row style={[StyleSheet.absoluteFill, styles.frame, edges]}>
+        <Column grow gap="sm" style={!!side && styles.side}>
+          <Row gap="sm">{header}</Row>
+          <Row grow gap="sm" style={styles.middle}>
+            <Column grow gap="hair">
+              <ScrollView
+                tabIndex={0}
+                style={styles.notices}
+                contentContainerStyle={styles.noticeList}
+              >
+                {notices}
+              </ScrollView>
+              <Row gap="sm" onLayout={measureCorner} style={styles.corner}>
+                {corner}
+              </Row>
+            </Column>
+            {!side && rail}
+          </Row>
+          <Column gap="sm" onLayout={measureDock}>
+            {children}
           </Column>
-          <Column gap="sm" style={styles.controls}>
-            {controls}
-          </Column>
-        </Row>
-        <Column gap="sm" onLayout={measureDock}>
-          {children}
         </Column>
-      </Column>
+        {!!side && rail}
+      </Row>
     </TightText>
   );
 }
@@ -106,6 +115,8 @@ export function RecentrePill({
 }
 
 const styles = StyleSheet.create({
+  frame: { alignItems: 'stretch', justifyContent: 'space-between' },
+  side: { maxWidth: sizes.cockpitColumn },
   middle: { alignItems: 'stretch', minHeight: 0 },
   // Where a small phone runs out of height, notices scroll and controls take a second column.
   notices: { flexGrow: 0 },

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { boundsAround, boundsOf, contains, type Bounds } from '@dustline/core/geo/bounds';
 import { distanceM, type LatLon, type LinePoint } from '@dustline/core/geo/point';
 import { CONTROLS_PADDING } from '../../components/map/cameras';
+import { useControlsPadding } from '../../components/map/useSidePanel';
 import { sizes } from '../../config/theme';
 import type { Insets, SceneCamera } from '../../platform/mapScene';
 
@@ -34,16 +35,17 @@ export function useRidersCamera(places: readonly LatLon[]): {
   release: () => void;
 } {
   const [camera, setCamera] = useState<{ bounds: Bounds; padding: Insets }>();
+  const padding = useControlsPadding(PADDING);
   const [mode, setMode] = useState<'due' | 'fitting' | 'free'>('due');
   if (mode !== 'free' && places.length > 0) {
     const bounds = withRoom(places);
     const serves =
       mode === 'fitting' &&
-      camera &&
+      camera?.padding === padding &&
       places.every((place) => contains(camera.bounds, place)) &&
       diagonalM(camera.bounds) <= 2 * diagonalM(bounds);
     if (!serves) {
-      setCamera({ bounds, padding: PADDING });
+      setCamera({ bounds, padding });
       setMode('fitting');
     }
   }

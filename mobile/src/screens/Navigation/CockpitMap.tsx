@@ -3,11 +3,12 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { toLinePoint } from '@dustline/core/geo/point';
 import { spotsOf, type Block } from '@dustline/core/navigation/blocks';
-import { CONTROLS_PADDING, fitLine } from '../../components/map/cameras';
+import { fitLine } from '../../components/map/cameras';
 import { discMarker } from '../../components/map/discMarker';
 import { RideMap } from '../../components/map/RideMap';
 import { outlinedLines } from '../../components/map/sceneLines';
 import { useRouteScene } from '../../components/map/useRouteScene';
+import { useControlsPadding } from '../../components/map/useSidePanel';
 import { useTrackLines } from '../../components/recording/useTrackLines';
 import { useRiderMarkers } from '../../components/live/useRiderMarkers';
 import { colors, markerLayers } from '../../config/theme';
@@ -83,6 +84,7 @@ function useCamera({ screen, opening, view }: CockpitMapProps): SceneCamera | un
     'packs',
     ({ packs }) => !!at && lacksCloseUp(packsWith(packs, layer), at),
   );
+  const padding = useControlsPadding();
   const wanted = useMemo(
     () =>
       at && motion && screen && opening
@@ -96,8 +98,8 @@ function useCamera({ screen, opening, view }: CockpitMapProps): SceneCamera | un
             screen,
             opening,
           })
-        : route && fitLine(route.geometry, CONTROLS_PADDING),
-    [at, motion, outlook, route, zoomBy, isMapCoarse, northUp, screen, opening],
+        : route && fitLine(route.geometry, padding),
+    [at, motion, outlook, route, zoomBy, isMapCoarse, northUp, screen, opening, padding],
   );
   const [held, setHeld] = useState(wanted);
   if (following && isFocused && held !== wanted) setHeld(wanted);

@@ -16,6 +16,7 @@ import { MapHeader } from '../../components/map/MapHeader';
 import { MapOverlay } from '../../components/map/MapOverlay';
 import { RideMap } from '../../components/map/RideMap';
 import { outlinedLines } from '../../components/map/sceneLines';
+import { useSidePanel } from '../../components/map/useSidePanel';
 import { OfflineIndicator } from '../../components/offline/OfflineIndicator';
 import { colors, sizes } from '../../config/theme';
 import { useSession, useUnits } from '../../hooks/useSession';
@@ -29,13 +30,13 @@ const CORNER_NAMES = ['North-west', 'North-east', 'South-east', 'South-west'];
 const FIRST_REACH_M = { least: 10_000, most: 100_000 };
 
 /** The map that the controls leave clear. They stand below it, or in landscape to its left. */
-function openMapOf({ width, height }: { width: number; height: number }) {
+function openMapOf({ width, height }: { width: number; height: number }, side?: number) {
   const { control } = sizes;
-  const dockWidth = width > height ? width / 2 - control / 2 : undefined;
-  const [top, right] = [2 * control, control];
-  const [bottom, left] = dockWidth ? [control, dockWidth + control] : [5 * control, control];
+  const right = control;
+  const [top, bottom, left] = side
+    ? [control, control, side + control]
+    : [2 * control, 5 * control, control];
   return {
-    dockWidth,
     padding: { top, right, bottom, left },
     /** Half the width of the square that fits. */
     reachPoints: Math.max(control, Math.min(width - left - right, height - top - bottom) / 2),
@@ -53,7 +54,8 @@ function firstBox({ viewport, region }: MapState, reachPoints: number): Bounds {
 export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
   const { map } = useSession();
   const units = useUnits();
-  const { dockWidth, padding, reachPoints } = openMapOf(useAppFrame());
+  const side = useSidePanel();
+  const { padding, reachPoints } = openMapOf(useAppFrame(), side);
   const [box, setBox] = useState(() => firstBox(map.store.getState(), reachPoints));
   const [camera] = useState({ bounds: box, padding });
   const [name, setName] = useState('');
@@ -98,16 +100,16 @@ export function AreaScreen({ navigation }: ScreenProps<'Area'>): ReactElement {
         header={
           <>
             <MapHeader title="Download an area" />
-            {!!dockWidth && (
+            {!!side && (
               <Column>
                 <OfflineIndicator />
               </Column>
             )}
           </>
         }
-        notices={!dockWidth && <OfflineIndicator />}
+        notices={!side && <OfflineIndicator />}
       >
-        <Column gap="sm" style={{ width: dockWidth }}>
+        <Column gap="sm">
           <Row>
             <RoundButton captioned icon="scan" label="Box this view" onPress={boxTheView} />
             <Column grow />
