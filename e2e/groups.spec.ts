@@ -75,6 +75,7 @@ test('acceptance 7: a rider joins by code, and each sees the other within 10 s',
   });
 
   await test.step('the owner removes a member, replaces the code and deletes the group', async () => {
+    await ben.tap(/^Viewpoint, .* from Ana/);
     await ana.inspect('group');
     await ana.tap(/^Benedikt/);
     await ana.inspect('member');

@@ -63,13 +63,16 @@ test('an event that goes live asks, shares only on a yes, and stops when it ends
   const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
   const event = await eventOf({ state: 'scheduled' }, olga, biel);
   const [phone] = await phonesOf(biel);
-  await phone.fixAt(ORIGIN);
+  await phone.fixAt(ORIGIN, { speedKmh: 50 });
   await moveEvent(olga, event, 'live');
   await until([phone], () =>
     expect(phone.signalled('notify')).toMatchObject([{ title: 'Three passes is live' }]),
   );
   expect([phone.reports(), phone.tracking]).toEqual([[], false]);
+  const banner = () => phone.state('alerts').message?.detail;
+  expect(banner()).toBe('Stop to share your position');
   phone.sharing.startSharing(event.id);
+  expect(banner()).toBeUndefined();
   await until([phone], () => expect(phone.positionOf(biel, event)).toMatchObject(ORIGIN));
   await moveEvent(olga, event, 'ended');
   await until([phone], () => expect(phone.tracking).toBe(false));

@@ -9,7 +9,7 @@ import { useScope } from '../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { askAboutEdition, describeUpdate } from '../../components/collection/editionQuestion';
-import { GoneScreen } from '../Riders/shared/states';
+import { GoneScreen, OUT_OF_GROUP } from '../Riders/shared/states';
 import { askToUnshare } from '../Riders/shared/unshareQuestion';
 import { CollectionPage } from './CollectionPage';
 
@@ -39,7 +39,9 @@ export function SharedCollectionScreen({
     session.notices.showNotice(text, { tone: 'success' });
   });
   if (group?.type !== 'group' || !collection)
-    return <GoneScreen title="Collection" why="This collection was removed" />;
+    return (
+      <GoneScreen title="Collection" why={group ? 'This collection was removed' : OUT_OF_GROUP} />
+    );
 
   const remove = (): Promise<boolean> =>
     askToUnshare(session, group, () =>

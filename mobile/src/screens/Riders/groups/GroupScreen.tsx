@@ -14,7 +14,7 @@ import { useScope } from '../../../hooks/useScopes';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { MemberList } from '../shared/MemberList';
-import { GoneScreen, LastSeenBanner } from '../shared/states';
+import { GoneScreen, LastSeenBanner, OUT_OF_GROUP } from '../shared/states';
 import { GroupActions } from './GroupActions';
 import { GroupRoutes } from './GroupRoutes';
 import { useHeadcount } from './useHeadcount';
@@ -67,7 +67,6 @@ function GroupPage({ group }: { group: Group }): ReactElement {
 
 export function GroupScreen({ route: { params } }: ScreenProps<'Group'>): ReactElement {
   const group = useScope(params.groupId);
-  if (group?.type !== 'group')
-    return <GoneScreen title="Group" why="You are no longer in this group" />;
+  if (group?.type !== 'group') return <GoneScreen title="Group" why={OUT_OF_GROUP} />;
   return <GroupPage group={group} />;
 }

@@ -13,7 +13,7 @@ import { useScope } from '../../../hooks/useScopes';
 import { useFeature, useRider, useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenParams';
 import { KeepRouteRows } from '../shared/KeepRouteRows';
-import { GoneScreen } from '../shared/states';
+import { GoneScreen, OUT_OF_GROUP } from '../shared/states';
 import { askToUnshare } from '../shared/unshareQuestion';
 import { useCockpit } from '../shared/useCockpit';
 import { useSharedRoute } from '../shared/useSharedRoute';
@@ -33,7 +33,8 @@ export function SharedRouteScreen({
   const earlier = useLoaded(routeId, () => session.sharedRoutes.readEarlierCopy(routeId)).value;
   const route = latest ?? (load.error ? earlier : undefined);
   const shared = group?.type === 'group' && group.routes.find(({ id }) => id === routeId);
-  if (!shared) return <GoneScreen title="Route" why="This route was removed" />;
+  if (!shared)
+    return <GoneScreen title="Route" why={group ? 'This route was removed' : OUT_OF_GROUP} />;
 
   const remove = (): Promise<boolean> =>
     askToUnshare(session, group, () =>

@@ -10,6 +10,8 @@ export function LastSeenBanner(): ReactElement | null {
   );
 }
 
+export const OUT_OF_GROUP = 'You are no longer in this group';
+
 interface GoneScreenProps {
   title: string;
   why: string;
