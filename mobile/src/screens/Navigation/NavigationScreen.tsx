@@ -113,7 +113,12 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
             }}
             view={view}
           >
-            <RideNotices locked={locked} showsAlert={!isCrowded} onOffersLayout={measureOffers} />
+            <RideNotices
+              locked={locked}
+              showsAlert={!isCrowded}
+              offersHeight={offersHeight}
+              onOffersLayout={measureOffers}
+            />
           </MapControls>
         </Column>
         {!isLandscape && gauges}

@@ -19,7 +19,8 @@ const SETTING_OFF_M = 500;
 interface RideNoticesProps {
   locked: boolean;
   showsAlert: boolean;
-  /** Measures whatever has a button. */
+  /** Of whatever has a button. */
+  offersHeight: number;
   onOffersLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -27,6 +28,7 @@ interface RideNoticesProps {
 export function RideNotices({
   locked,
   showsAlert,
+  offersHeight,
   onOffersLayout,
 }: RideNoticesProps): ReactElement {
   const { startNavigation } = useSession().guidance;
@@ -40,25 +42,27 @@ export function RideNotices({
   const today = localDate(usePhone().clock.now());
   const date = route?.options?.date ?? today;
   return (
-    <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.list}>
+    <ScrollView tabIndex={0} style={styles.notices}>
       <Column gap="xs" onLayout={onOffersLayout}>
         {!locked && <RideOffers />}
         <LocationBanner />
         <NewRouteBanner routeId={route?.id} onSwitch={startNavigation} />
       </Column>
       {/* Below whatever has a button, which it would otherwise move. */}
-      {showsAlert && <RideAlert />}
-      {signalLost && <Banner icon="locate" text="No GPS signal" />}
-      {isSettingOff && date !== today && (
-        <Banner
-          icon="calendar"
-          text={`Closures were checked for ${formatRideDate(date)}, not today`}
-        />
-      )}
-      {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
-      <OfflineIndicator />
+      <Column gap="xs" style={offersHeight > 0 && styles.below}>
+        {showsAlert && <RideAlert />}
+        {signalLost && <Banner icon="locate" text="No GPS signal" />}
+        {isSettingOff && date !== today && (
+          <Banner
+            icon="calendar"
+            text={`Closures were checked for ${formatRideDate(date)}, not today`}
+          />
+        )}
+        {lacksElevation && <Banner text="No elevation, so no steep warnings" />}
+        <OfflineIndicator />
+      </Column>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ notices: { flexGrow: 0 }, list: { gap: space.xs } });
+const styles = StyleSheet.create({ notices: { flexGrow: 0 }, below: { marginTop: space.xs } });
