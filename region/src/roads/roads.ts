@@ -17,7 +17,7 @@ import { roadTasks, type LineQuestion, type RoadTasks, type Search } from './roa
 // The main thread also carries every SOS, so it takes only what it can finish in milliseconds.
 const MAIN_THREAD_STEPS = 30_000;
 const MAIN_THREAD_CHARS = 30_000;
-const MAIN_THREAD_LEG_M = 50_000;
+const MAIN_THREAD_LEG_M = 300_000;
 const THREADS = 2;
 const KEPT_CORRIDORS = { max: 1000, maxSize: 128e6, ttl: HOUR_MS, ttlAutopurge: true };
 
