@@ -118,6 +118,7 @@ test('the cockpit guides a rider who records in a group, on a small phone', asyn
   ben.say('puncture');
   const message = phone.page.getByRole('alert').filter({ hasText: 'Puncture' });
   await expect(message).toBeInViewport({ ratio: 1 });
+  await expect(message).toContainText(/, from Ben/);
   const columnX = (await cue(phone).boundingBox())!.x;
   await expect.poll(async () => (await message.boundingBox())?.x).toBe(columnX);
   await phone.page.setViewportSize({ width: 360, height: 640 });

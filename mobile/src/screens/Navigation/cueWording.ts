@@ -7,6 +7,9 @@ import type { Units } from '@dustline/core/schemas/user';
 import { distanceMeasure, type Measure } from '@dustline/core/text/units';
 import type { GuidanceState } from '../../stores/guidanceStore';
 
+/** A rider this near to the line is on it, though guidance takes a few fixes to be sure. */
+const AT_LINE_M = 10;
+
 interface CueWording {
   figure?: Measure;
   title: string;
@@ -44,9 +47,13 @@ export function cueWording(
     case 'wrong-way':
       return { title: 'Wrong way', detail: 'Turn around when it is safe' };
     case 'approaching':
-      return { figure, title: `Head ${side}`, detail: `to join the ${detour ? 'way' : 'route'}` };
-    case 'off-route':
-      return { figure, title: 'Off route', detail: `The route is ${side}` };
+    case 'off-route': {
+      const line = detour ? 'way' : 'route';
+      if (instruction.inM < AT_LINE_M) return { title: `At the ${line}`, detail: 'Ride along it' };
+      return instruction.kind === 'approaching'
+        ? { figure, title: `Head ${side}`, detail: `to join the ${line}` }
+        : { figure, title: 'Off route', detail: `The route is ${side}` };
+    }
     case 'direct':
       return { figure, title: `Head ${side}`, detail: whyByBearing(detour, wayProblem) };
     case 'follow':

@@ -44,8 +44,9 @@ export function createQuickMessages(needs: LiveNeeds) {
     const here = ownSighting();
     const title = QUICK_LABELS[kind];
     const age = presenceOf(tappedAt, now) !== 'live' && formatAge(now - tappedAt);
-    const way = position ? here && formatWayTo(here, position, rider().units) : 'position unknown';
-    const detail = [senderName, way, age].filter(Boolean).join(', ');
+    const way = position ? here && formatWayTo(here, position, rider().units) : 'Position unknown';
+    // The name comes last, since a long one is cut short.
+    const detail = [way, age, `from ${senderName}`].filter(Boolean).join(', ');
     const speech = `${age ? 'Earlier message' : 'Message'} from ${senderName}: ${title}`;
     alerts.raise({ kind: 'message', title, detail, speech }, SHOWN_MS);
   }
