@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { libraryApi } from '@dustline/core/api/library';
-import { toPieces } from '@dustline/core/library/pieces';
+import { piecesInSteps } from '@dustline/core/library/pieces';
+import { finish } from '@dustline/core/steps';
 import { afterEdit } from '@dustline/core/library/versions';
 import type { SentVersion } from '@dustline/core/schemas/library';
 import { DAY_MS } from '@dustline/core/time';
@@ -13,7 +14,7 @@ import { testServer } from './support/server';
 const server = testServer();
 
 function offerOf(route = sampleRoute('Ridge'), earlier?: SentVersion) {
-  const pieces = toPieces(route).map((text, index) => ({ text, index }));
+  const pieces = finish(piecesInSteps(route)).map((text, index) => ({ text, index }));
   const version: SentVersion = {
     id: route.id,
     kind: 'route',

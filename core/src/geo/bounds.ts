@@ -7,9 +7,10 @@ export interface Bounds {
   east: number;
 }
 
-export function boundsOf(line: readonly LinePoint[]): Bounds {
+/** Of a line, or of its points from `first` up to `end`. */
+export function boundsOf(line: readonly LinePoint[], first = 0, end = line.length): Bounds {
   let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let i = 0; i < line.length; i++) {
+  for (let i = first; i < end; i++) {
     const lat = line[i][0];
     const lon = line[i][1];
     if (lat < south) south = lat;

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import { memoizeSteps } from '../memoize';
 import { finish, type Steps } from '../steps';
-import { boundsAround } from './bounds';
+import { boundsAround, boundsOf } from './bounds';
 import { cumulativeM, distancesAlong } from './line';
 import { projectOnSegment, type LatLon, type LinePoint } from './point';
 
@@ -24,15 +24,8 @@ function* boxRuns(line: readonly LinePoint[]): Steps<Flatbush> {
   const runs = new Flatbush(Math.ceil((line.length - 1) / RUN));
   for (let first = 0; first < line.length - 1; first += RUN) {
     if (first % POINTS_AT_ONCE === 0) yield;
-    let [south, west, north, east] = [90, 180, -90, -180];
-    for (let i = Math.min(first + RUN, line.length - 1); i >= first; i--) {
-      const lat = line[i][0];
-      const lon = line[i][1];
-      if (lat < south) south = lat;
-      if (lat > north) north = lat;
-      if (lon < west) west = lon;
-      if (lon > east) east = lon;
-    }
+    const end = Math.min(first + RUN + 1, line.length);
+    const { south, west, north, east } = boundsOf(line, first, end);
     if (east - west > 180) runs.add(-180, south, 180, north);
     else runs.add(west, south, east, north);
   }

@@ -1,5 +1,5 @@
 import { PIECE_CHARS, type ItemKind, type LibraryItem } from '../schemas/library';
-import { finish, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import { asciiJson } from '../text/asciiJson';
 import { jsonInSteps } from '../text/jsonInSteps';
 
@@ -9,8 +9,6 @@ export function* piecesInSteps(item: LibraryItem): Steps<string[]> {
     text.slice(index * PIECE_CHARS, (index + 1) * PIECE_CHARS),
   );
 }
-
-export const toPieces = (item: LibraryItem): string[] => finish(piecesInSteps(item));
 
 /** An item that release 1.0 sent does not say its kind, but its version does. */
 export const fromPieces = (pieces: string[], kind: ItemKind): LibraryItem => ({

@@ -36,7 +36,7 @@ export function searchBox({ left, top, span, unitsPerPoint }: Frame, marginPoint
   return [left - margin, top - margin, left + span + margin, top + span + margin];
 }
 
-/** Drops each pixel's unused byte, which takes the encoder several times as long. */
+/** Drops each pixel's unused byte. The encoder takes several times as long to do that. */
 export function packPixels({ pixels }: Sheet, packed: Int32Array): void {
   for (let from = 0, to = 0; from < pixels.length; from += 4, to += 3) {
     packed[to] = (pixels[from] & 0xffffff) | (pixels[from + 1] << 24);

@@ -145,20 +145,20 @@ export function CrewBoardScreen({
 }: ScreenProps<'CrewBoard'>): ReactElement {
   const event = useEvent(params.eventId);
   const role = memberOf(event, useRider().id)?.role;
-  const gone = (why: string): ReactElement => <GoneScreen title="Crew board" why={why} />;
+  const gone = (why: string, instead?: ReactElement): ReactElement => (
+    <GoneScreen title="Crew board" why={why}>
+      {instead}
+    </GoneScreen>
+  );
   if (!event) return gone('You are no longer in this event');
   if (event.state !== 'live')
-    return (
-      <GoneScreen
-        title="Crew board"
-        why={event.state === 'ended' ? 'This event has ended' : `Day ${event.dayIndex} has ended`}
-      >
-        <Button
-          icon="trophy"
-          label="Results"
-          onPress={() => navigation.replace('EventResults', params)}
-        />
-      </GoneScreen>
+    return gone(
+      event.state === 'ended' ? 'This event has ended' : `Day ${event.dayIndex} has ended`,
+      <Button
+        icon="trophy"
+        label="Results"
+        onPress={() => navigation.replace('EventResults', params)}
+      />,
     );
   return isCrew(role) ? <CrewBoard event={event} /> : gone('You are no longer a sweeper');
 }
