@@ -253,3 +253,15 @@ describe('six hours', () => {
     expect(phone.sharedNames()).toEqual(['Sunday crew']);
   });
 });
+
+test('word that sharing has stopped goes as soon as the rider shares again', async () => {
+  const [olga, biel] = await signUpAll(server, 'Olga', 'Biel');
+  const event = await eventOf({ state: 'live' }, olga, biel);
+  const [phone] = await phonesOf(biel);
+  const offers = () => phone.session.notices.store.getState().offers.map(({ text }) => text);
+  phone.sharing.startSharing(event.id);
+  phone.sharing.stopAllSharing();
+  expect(offers()).toEqual(['You have stopped sharing your position.']);
+  phone.sharing.startSharing(event.id);
+  expect(offers()).toEqual([]);
+});

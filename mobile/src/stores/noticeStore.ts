@@ -28,7 +28,8 @@ export interface Notices {
   showFailure(error: unknown): void;
   /** Takes the toast away, as when its action no longer applies. */
   hideNotice(): void;
-  offerUndo(text: string, undo: UndoOffer['undo']): void;
+  /** Gives the offer's id. */
+  offerUndo(text: string, undo: UndoOffer['undo']): number;
   withdrawUndo(id: number): void;
   clear(): void;
 }
@@ -42,8 +43,11 @@ export function createNotices(phone: Phone): Notices {
     showFailure: (error) =>
       store.setState({ latest: { text: explainError(error, phone), tone: 'error' } }),
     hideNotice: () => store.setState({ latest: undefined }),
-    offerUndo: (text, undo) =>
-      store.setState(({ offers }) => ({ offers: [...offers, { id: nextId++, text, undo }] })),
+    offerUndo(text, undo) {
+      const id = nextId++;
+      store.setState(({ offers }) => ({ offers: [...offers, { id, text, undo }] }));
+      return id;
+    },
     withdrawUndo: (id) =>
       store.setState(({ offers }) => ({ offers: offers.filter((offer) => offer.id !== id) })),
     clear: () => store.setState({ latest: undefined, offers: [] }),

@@ -35,10 +35,12 @@ export type Sharing = ReturnType<typeof createSharing>;
 
 export function createSharing(needs: SharingNeeds) {
   const { phone, runtime, net, storage, rider, link, position, alerts, scopes, live } = needs;
-  const { showNotice, offerUndo } = needs.notices;
+  const { showNotice, offerUndo, withdrawUndo } = needs.notices;
   const { ownSighting } = position;
   const store = createSharingStore();
   let sharedIds: string[] = [];
+  /** They say that sharing has stopped, so they must go when it starts again. */
+  const stopOfferIds: number[] = [];
 
   /** The groups and events that can see the rider. */
   const sharedScopes = (): Scope[] =>
@@ -97,6 +99,7 @@ export function createSharing(needs: SharingNeeds) {
     store.setState(({ unsent }) => ({
       unsent: { ...unsent, ...Object.fromEntries(scopeIds.map((id) => [id, { sharing }])) },
     }));
+    if (sharing) for (const id of stopOfferIds.splice(0)) withdrawUndo(id);
     markAnswered(scopeIds);
     followAudience();
     void delivery.run();
@@ -119,7 +122,7 @@ export function createSharing(needs: SharingNeeds) {
     const text = net.isOnline()
       ? 'You have stopped sharing your position.'
       : 'Sharing has stopped. Your last position shows until you have signal.';
-    offerUndo(text, () => switchAll(true));
+    stopOfferIds.push(offerUndo(text, () => switchAll(true)));
   }
 
   function followStandstill(now: number): void {
